@@ -1,0 +1,57 @@
+import type { Document, DocumentFields } from './document';
+import { isPercentLine, type Line } from './line';
+
+/**
+ * An edit makes a new document and shares every line that it leaves alone. Undo is then a list of
+ * documents, and what to save or redraw is found by comparing references.
+ */
+export type Edit = (document: Document) => Document;
+
+export function changeHeader(fields: Partial<DocumentFields>): Edit {
+  return (document) =>
+    changesNothing(document.header, fields)
+      ? document
+      : { ...document, header: { ...document.header, ...fields } };
+}
+
+export function changeLine(id: string, fields: Partial<Line>): Edit {
+  return (document) => {
+    const index = document.lines.findIndex((line) => line.id === id);
+    const line = document.lines[index];
+    if (!line || changesNothing(line, fields)) return document;
+    const lines = [...document.lines];
+    lines[index] = { ...line, ...fields };
+    return { ...document, lines };
+  };
+}
+
+/** Adds at the end, or at `index`. */
+export function addLines(added: readonly Line[], index?: number): Edit {
+  return ({ header, lines }) => ({ header, lines: inserted(lines, index ?? lines.length, added) });
+}
+
+export function removeLine(id: string): Edit {
+  return ({ header, lines }) => ({ header, lines: lines.filter((line) => line.id !== id) });
+}
+
+/** Moves a line so that it ends up at `index`. */
+export function moveLine(id: string, index: number): Edit {
+  return (document) => {
+    const moved = document.lines.filter((line) => line.id === id);
+    const others = document.lines.filter((line) => line.id !== id);
+    return { ...document, lines: inserted(others, Math.max(0, index), moved) };
+  };
+}
+
+/** The index of the last line of work. A percent line above it misses some of the work. */
+export function lastWorkIndex(lines: readonly Line[]): number {
+  return lines.findLastIndex((line) => !line.isHeading && !isPercentLine(line));
+}
+
+function inserted(lines: readonly Line[], index: number, added: readonly Line[]): Line[] {
+  return [...lines.slice(0, index), ...added, ...lines.slice(index)];
+}
+
+function changesNothing<T extends object>(record: T, fields: Partial<T>): boolean {
+  return (Object.keys(fields) as (keyof T)[]).every((key) => record[key] === fields[key]);
+}

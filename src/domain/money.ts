@@ -1,0 +1,39 @@
+import {
+  type Cents,
+  divideRounded,
+  HUNDRED_PERCENT,
+  ONE_PRICE,
+  type Percent,
+  type Price,
+  type Quantity,
+} from './decimal';
+
+/** Thousandths times ten-thousandths have five decimals more than cents. */
+const PRODUCT_PER_CENT = 100_000n;
+const PRICE_PER_CENT = 100n;
+const WHOLE = BigInt(HUNDRED_PERCENT);
+
+export function amountOf(quantity: Quantity, unitPrice: Price): Cents {
+  return divideRounded(BigInt(quantity) * BigInt(unitPrice), PRODUCT_PER_CENT);
+}
+
+export function percentOf(amount: Cents, percent: Percent): Cents {
+  return divideRounded(amount * BigInt(percent), WHOLE);
+}
+
+export function sumOf(amounts: readonly Cents[]): Cents {
+  return amounts.reduce((sum, amount) => sum + amount, 0n);
+}
+
+/**
+ * The unit price nearest to a fraction of ten-thousandths: two decimals, or four below 1.00.
+ * It rounds once, since rounding to four decimals first would lift 1.00495 to 1.01.
+ */
+export function roundPrice(dividend: bigint, divisor = 1n): Price {
+  const step = dividend < BigInt(ONE_PRICE) * divisor ? 1n : PRICE_PER_CENT;
+  return Number(divideRounded(dividend, divisor * step) * step);
+}
+
+export function raisePrice(price: Price, percent: Percent): Price {
+  return roundPrice(BigInt(price) * (WHOLE + BigInt(percent)), WHOLE);
+}

@@ -1,0 +1,37 @@
+import type { Percent } from './decimal';
+
+export interface Settings {
+  companyName: string;
+  /** Contact lines for the head of a document. */
+  headerLines: string;
+  taxNumber: string;
+  language: string;
+  currency: string;
+
+  chargesTax: boolean;
+  /** Empty means the usual name in the reader's language (VAT, IVA). */
+  taxName: string;
+  /** Null until the user has said, so that an untouched 0 % is not mistaken for a choice. */
+  vatRate: Percent | null;
+  /** Printed instead of the tax rows by those who charge none. */
+  noTaxNote: string;
+  /** The tax that those who charge none pay their suppliers, which is part of their cost. */
+  purchaseTaxRate: Percent | null;
+
+  numberPrefix: string;
+  nextEstimateNumber: number;
+  nextOrderNumber: number;
+
+  validDays: number | null;
+  depositRate: Percent;
+  terms: string;
+
+  /** Null until the first material is picked into an estimate, which asks for it. */
+  markup: Percent | null;
+  marginFloor: Percent | null;
+  showMargin: boolean;
+}
+
+export function isBusinessSetUp({ companyName, chargesTax, vatRate }: Settings): boolean {
+  return companyName !== '' && (!chargesTax || vatRate !== null);
+}
