@@ -1,0 +1,3 @@
+import { expo } from './lib/expo';
+
+expo(['start', ...process.argv.slice(2)]);
