@@ -4,7 +4,8 @@ const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
 
 function findChromium(): string {
   const found =
-    process.env.CHROMIUM_PATH ?? NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+    process.env.CHROMIUM_PATH ??
+    NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
   if (!found) throw new Error('Install Chromium, or set CHROMIUM_PATH to it or to Chrome.');
   return found;
 }

@@ -1,0 +1,53 @@
+import {
+  type Cents,
+  DECIMALS,
+  decimalText,
+  type Percent,
+  type Price,
+  type Quantity,
+} from '@/domain/decimal';
+import type { NumberRule } from '@/domain/number-rules';
+import type { DecimalMark } from '@/domain/typed-number';
+import { isBuiltInUnit, OFFERED_UNITS, type Unit } from '@/domain/units';
+
+import { createDateFormats } from './date-format';
+import { createNumberFormat, type NumberFormat } from './number-format';
+import type { Translate } from './translator';
+
+export type Formats = ReturnType<typeof createFormats>;
+
+export function createFormats(locale: string, t: Translate) {
+  const number = createNumberFormat(locale);
+  const decimalMark: DecimalMark = number(15, 1).includes(',') ? ',' : '.';
+  const currencyFormats: Record<string, NumberFormat> = {};
+  const inCurrency = (currency?: string) =>
+    currency
+      ? (currencyFormats[currency] ??= createNumberFormat(locale, { style: 'currency', currency }))
+      : number;
+
+  function unit(name: Unit): string {
+    const known = isBuiltInUnit(name) ? name : OFFERED_UNITS.find((offered) => offered === name);
+    return known ? t(`units.${known}`) : name;
+  }
+
+  return {
+    ...createDateFormats(locale, t),
+    decimalMark,
+    number,
+    unit,
+    count: (value: number) => number(value, 0),
+    /** With the currency's sign when one is given. */
+    money: (amount: Cents, currency?: string) =>
+      inCurrency(currency)(amount, DECIMALS.cents, DECIMALS.cents),
+    price: (price: Price, currency?: string) =>
+      inCurrency(currency)(price, DECIMALS.price, DECIMALS.cents),
+    quantity: (quantity: Quantity, of?: Unit) =>
+      number(quantity, DECIMALS.quantity) + (of ? `\u00a0${unit(of)}` : ''),
+    percent: (percent: Percent) => `${number(percent, DECIMALS.percent)}\u00a0%`,
+    /** For a field: no thousands marks, so that it can be edited and reads back the same. */
+    entry: (value: number, { scale, minDecimals }: NumberRule) =>
+      decimalText(value, scale, minDecimals).replace('.', decimalMark),
+    /** The name that the user gave their tax, or the usual one. */
+    taxName: (name: string) => name || t('totals.vat'),
+  };
+}

@@ -1,0 +1,24 @@
+import { createFormats, type Formats } from './formats';
+import type { Language } from './languages';
+import { createI18n, type Translate } from './translator';
+
+/** How to speak to one reader: the app's user, or the client that a document is for. */
+export interface Locale {
+  language: Language;
+  /** The device's country, which decides how numbers and dates are written. */
+  region: string | null;
+  /** `es-MX`. */
+  tag: string;
+  t: Translate;
+  format: Formats;
+}
+
+export function createLocale(language: Language, region: string | null = null): Locale {
+  const tag = region ? `${language}-${region}` : language;
+  const i18n = createI18n(language);
+  const t = i18n.getFixedT(language);
+  const format = createFormats(tag, t);
+  // `{{count, number}}` in a string is then written like every other figure.
+  i18n.services.formatter?.add('number', format.count);
+  return { language, region, tag, t, format };
+}

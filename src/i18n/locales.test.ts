@@ -1,0 +1,41 @@
+import { LANGUAGES } from './languages';
+import { createLocale } from './locale';
+import { STRINGS } from './translator';
+
+const flatten = (strings, prefix = '') =>
+  Object.entries(strings).flatMap(([key, value]) =>
+    typeof value === 'string' ? [[prefix + key, value]] : flatten(value, `${prefix}${key}.`),
+  );
+
+/** Each key with the placeholders of its text. */
+const shapeOf = (language) =>
+  Object.fromEntries(
+    flatten(STRINGS[language]).map(([key, text]) => [
+      key,
+      text.trim() && [...new Set(text.match(/(?<={{)\w+/g))].sort(),
+    ]),
+  );
+
+test.each(LANGUAGES)('%s has every key, with the same placeholders', (language) => {
+  expect(shapeOf(language)).toEqual(shapeOf('en'));
+  expect(Object.values(shapeOf(language))).not.toContain('');
+});
+
+test('figures follow the region and stay exact past 2^53', () => {
+  const british = createLocale('en', 'GB').format;
+  expect(british.money(123456789012345678901n, 'GBP')).toBe('£1,234,567,890,123,456,789.01');
+  expect(british.money(-5n)).toBe('−0.05');
+  expect(british.money(100n, 'JPY')).toBe('JP¥1.00');
+  expect([345, 400_000].map((price) => british.price(price))).toEqual(['0.0345', '40.00']);
+  expect(british.quantity(10_200, 'ml')).toBe('10.2\u00a0m');
+  expect(createLocale('en', 'IN').format.money(1234567800n)).toBe('1,23,45,678.00');
+  expect(createLocale('es', 'ES').format.money(1234567n, 'EUR')).toBe('12.345,67\u00a0€');
+});
+
+test('plurals follow the language', () => {
+  const { t } = createLocale('es', 'ES');
+  expect([1, 20_000].map((count) => t('common.items', { count }))).toEqual([
+    '1 artículo',
+    '20.000 artículos',
+  ]);
+});

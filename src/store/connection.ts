@@ -1,0 +1,23 @@
+export type SqlValue = string | number | null | Uint8Array;
+
+/** One open SQLite database, from whichever driver the platform has. */
+export interface Connection {
+  /** Runs any number of statements that take no parameters. */
+  exec(sql: string): Promise<void>;
+  /** Runs one statement, and gives each row as an array of its columns. */
+  query(sql: string, params?: readonly SqlValue[]): Promise<SqlValue[][]>;
+  close(): Promise<void>;
+}
+
+export async function inTransaction<T>(connection: Connection, work: () => Promise<T>): Promise<T> {
+  await connection.exec('BEGIN IMMEDIATE');
+  try {
+    const result = await work();
+    await connection.exec('COMMIT');
+    return result;
+  } catch (error) {
+    // After a full disk SQLite has rolled back already, and saying so would hide the real cause.
+    await connection.exec('ROLLBACK').catch(() => undefined);
+    throw error;
+  }
+}

@@ -1,0 +1,71 @@
+import { addDays, calendarDateOf } from '@/domain/calendar-date';
+import type { DocumentHeader } from '@/domain/document';
+import type { Line } from '@/domain/line';
+import type { Settings } from '@/domain/settings';
+
+import { upsertRows } from '../bulk';
+import { getProject, touchProject } from '../projects';
+import { documents, lines } from '../schema';
+import { getSettings } from '../settings';
+import type { Transaction } from '../store';
+import { takeNumber } from './numbers';
+import { getDocument } from './read';
+
+export type NewDocument = Pick<DocumentHeader, 'projectId' | 'kind' | 'title'> &
+  Partial<Omit<DocumentHeader, 'id' | 'status' | 'number' | 'date' | 'signature'>>;
+
+/** A draft of today. What it takes from Settings it keeps, whatever Settings says later. */
+export async function createDocument(
+  tx: Transaction,
+  fields: NewDocument,
+  startingLines: readonly Line[] = [],
+): Promise<string> {
+  const { db, now, newId } = tx;
+  const settings = await getSettings(db);
+  const project = await getProject(db, fields.projectId);
+  const date = calendarDateOf(now);
+  const isEstimate = fields.kind === 'estimate';
+  const documentId = newId();
+
+  await db.insert(documents).values({
+    currency: settings.currency,
+    ...(isEstimate ? estimateDefaults(settings, date) : { deliveryAddress: project.siteAddress }),
+    ...fields,
+    id: documentId,
+    status: 'draft',
+    number: isEstimate ? await takeNumber(tx, 'nextEstimateNumber', settings.numberPrefix) : null,
+    date,
+    createdAt: now,
+    updatedAt: now,
+  });
+  const rows = startingLines.map((line, position) => ({ ...line, documentId, position }));
+  await upsertRows(db, lines, rows);
+  await touchProject(tx, project.id);
+  return documentId;
+}
+
+/** A new draft with the same lines and terms, and nothing that was agreed, signed or delivered. */
+export async function duplicateDocument(tx: Transaction, id: string, intoProjectId?: string) {
+  const { header, lines: originals } = await getDocument(tx.db, id);
+  const { validUntil: _validUntil, deliveryAddress: _deliveryAddress, ...kept } = header;
+  const copy = {
+    ...kept,
+    projectId: intoProjectId ?? header.projectId,
+    parentId: null,
+    signature: null,
+    neededBy: null,
+    discountAmount: header.agreedTotal === null ? header.discountAmount : null,
+    agreedTotal: null,
+    agreedSubtotal: null,
+  };
+  const copiedLines = originals
+    .filter((line) => line.creditedLineId === null)
+    .map((line) => ({ ...line, id: tx.newId(), delivered: 0 }));
+  return createDocument(tx, copy, copiedLines);
+}
+
+function estimateDefaults(settings: Settings, date: string) {
+  const { chargesTax, taxName, noTaxNote, vatRate, depositRate, terms, validDays } = settings;
+  const validUntil = validDays === null ? null : addDays(date, validDays);
+  return { chargesTax, taxName, noTaxNote, vatRate: vatRate ?? 0, depositRate, terms, validUntil };
+}

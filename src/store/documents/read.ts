@@ -1,0 +1,28 @@
+import { eq, getTableColumns } from 'drizzle-orm';
+
+import type { Document, DocumentHeader } from '@/domain/document';
+import type { Line } from '@/domain/line';
+
+import { found } from '../errors';
+import { documents, lines } from '../schema';
+import type { Database } from '../store';
+
+const { createdAt: _createdAt, updatedAt: _updatedAt, ...header } = getTableColumns(documents);
+const { documentId: _documentId, position: _position, ...line } = getTableColumns(lines);
+export { header as headerColumns, line as lineColumns };
+
+export async function getHeader(db: Database, id: string): Promise<DocumentHeader> {
+  return found(await db.select(header).from(documents).where(eq(documents.id, id)).get());
+}
+
+export function getLines(db: Database, documentId: string): Promise<Line[]> {
+  return db
+    .select(line)
+    .from(lines)
+    .where(eq(lines.documentId, documentId))
+    .orderBy(lines.position);
+}
+
+export async function getDocument(db: Database, id: string): Promise<Document> {
+  return { header: await getHeader(db, id), lines: await getLines(db, id) };
+}

@@ -1,0 +1,95 @@
+import { isNotNull } from 'drizzle-orm';
+import {
+  type AnySQLiteColumn,
+  index,
+  integer,
+  sqliteTable,
+  text,
+  uniqueIndex,
+} from 'drizzle-orm/sqlite-core';
+
+import { DOCUMENT_KINDS, DOCUMENT_STATUSES, type Signature } from '@/domain/document';
+import type { OptionState } from '@/domain/line';
+import type { MeasureRow } from '@/domain/measure-row';
+
+import { cents, flag, id, optionalText, timestamps } from './columns';
+import { projects } from './projects';
+
+export const documents = sqliteTable(
+  'documents',
+  {
+    id: id(),
+    projectId: text()
+      .notNull()
+      .references(() => projects.id, { onDelete: 'cascade' }),
+    parentId: text().references((): AnySQLiteColumn => documents.id, { onDelete: 'set null' }),
+    kind: text({ enum: DOCUMENT_KINDS }).notNull(),
+    status: text({ enum: DOCUMENT_STATUSES }).notNull(),
+    title: text().notNull(),
+    number: text(),
+    date: text().notNull(),
+    currency: text().notNull(),
+    ...timestamps(),
+
+    discountRate: integer().notNull().default(0),
+    discountAmount: cents(),
+    agreedTotal: cents(),
+    agreedSubtotal: cents(),
+    chargesTax: flag(),
+    taxName: optionalText(),
+    noTaxNote: optionalText(),
+    vatRate: integer().notNull().default(0),
+    validUntil: text(),
+    depositRate: integer().notNull().default(0),
+    terms: optionalText(),
+    showMeasurements: flag(),
+    sectionTotalsOnly: flag(),
+    signature: text({ mode: 'json' }).$type<Signature>(),
+
+    supplier: optionalText(),
+    supplierEmail: optionalText(),
+    neededBy: text(),
+    deliveryAddress: optionalText(),
+    willCollect: flag(),
+    showsPricesToSupplier: flag(),
+  },
+  (table) => [
+    uniqueIndex('documents_by_number').on(table.number),
+    index('documents_by_project').on(table.projectId, table.kind, table.createdAt),
+    index('documents_by_parent').on(table.parentId),
+    index('documents_by_status').on(table.kind, table.status, table.validUntil),
+  ],
+);
+
+export const lines = sqliteTable(
+  'lines',
+  {
+    id: id(),
+    documentId: text()
+      .notNull()
+      .references(() => documents.id, { onDelete: 'cascade' }),
+    position: integer().notNull(),
+    isHeading: flag(),
+    code: optionalText(),
+    description: text().notNull(),
+    note: optionalText(),
+    unit: text().notNull(),
+    quantity: integer().notNull(),
+    unitPrice: integer(),
+    cost: integer(),
+    vatRate: integer(),
+    option: text().$type<OptionState>(),
+    measurements: text({ mode: 'json' }).$type<MeasureRow[]>(),
+    // No foreign key: deleting a pricelist must not so much as touch a line.
+    sourceItemId: text(),
+    sourcePrice: integer(),
+    creditedLineId: text(),
+    creditAmount: cents(),
+    packSize: integer(),
+    delivered: integer().notNull().default(0),
+  },
+  (table) => [
+    index('lines_by_document').on(table.documentId, table.position),
+    index('lines_by_item').on(table.sourceItemId).where(isNotNull(table.sourceItemId)),
+  ],
+);

@@ -1,0 +1,4 @@
+export * from './documents';
+export * from './pricelists';
+export * from './projects';
+export * from './settings';

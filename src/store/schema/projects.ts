@@ -1,0 +1,50 @@
+import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { PROJECT_STATUSES } from '@/domain/project';
+
+import { flag, id, optionalText, timestamps } from './columns';
+
+export const clients = sqliteTable(
+  'clients',
+  {
+    id: id(),
+    name: text().notNull(),
+    company: optionalText(),
+    email: optionalText(),
+    phone: optionalText(),
+    address: optionalText(),
+    taxNumber: optionalText(),
+    language: text(),
+    notes: optionalText(),
+    isSample: flag(),
+    /** Folded name and company, which also orders the list. */
+    nameSearch: text().notNull(),
+    /** Folded address and phone number. */
+    contactSearch: text().notNull(),
+    ...timestamps(),
+  },
+  (table) => [index('clients_by_name').on(table.nameSearch)],
+);
+
+export const projects = sqliteTable(
+  'projects',
+  {
+    id: id(),
+    clientId: text()
+      .notNull()
+      .references(() => clients.id, { onDelete: 'restrict' }),
+    name: text().notNull(),
+    siteAddress: optionalText(),
+    status: text({ enum: PROJECT_STATUSES }).notNull(),
+    startDate: text(),
+    notes: optionalText(),
+    isSample: flag(),
+    search: text().notNull(),
+    ...timestamps(),
+  },
+  (table) => [
+    index('projects_by_client').on(table.clientId, table.updatedAt),
+    index('projects_by_edit').on(table.updatedAt),
+    index('projects_by_status').on(table.status, table.updatedAt),
+  ],
+);

@@ -1,0 +1,29 @@
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { DEFAULT_NUMBER_PREFIX } from '@/domain/numbering';
+
+import { flag, optionalText } from './columns';
+
+/** A single row. */
+export const settings = sqliteTable('settings', {
+  id: integer().primaryKey(),
+  companyName: optionalText(),
+  headerLines: optionalText(),
+  taxNumber: optionalText(),
+  language: text().notNull(),
+  currency: text().notNull(),
+  chargesTax: flag().default(true),
+  taxName: optionalText(),
+  vatRate: integer(),
+  noTaxNote: optionalText(),
+  purchaseTaxRate: integer(),
+  numberPrefix: text().notNull().default(DEFAULT_NUMBER_PREFIX),
+  nextEstimateNumber: integer().notNull().default(1),
+  nextOrderNumber: integer().notNull().default(1),
+  validDays: integer().default(30),
+  depositRate: integer().notNull().default(0),
+  terms: optionalText(),
+  markup: integer(),
+  marginFloor: integer(),
+  showMargin: flag(),
+});

@@ -1,0 +1,40 @@
+import { randomUUID } from 'node:crypto';
+
+import { DatabaseSync } from '@photostructure/sqlite';
+
+import { BLANK_CLIENT } from '@/domain/client';
+import { createClient } from '@/store/clients';
+import { openStore } from '@/store/open-store';
+import { createProject } from '@/store/projects';
+
+/** A real SQLite database that starts as a phone's does, with foreign keys off. */
+export function openConnection(path = ':memory:') {
+  const database = new DatabaseSync(path, { enableForeignKeyConstraints: false });
+  return {
+    exec: async (sql) => database.exec(sql),
+    query: async (sql, params = []) => {
+      const statement = database.prepare(sql);
+      statement.setReturnArrays(true);
+      return Array.from(statement.all(...params), (row) => [...row]);
+    },
+    close: async () => database.close(),
+  };
+}
+
+export function openTestStore({ connection = openConnection(), now = Date.now } = {}) {
+  return openStore(connection, { now, newId: randomUUID }, { language: 'en', currency: 'EUR' });
+}
+
+/** A project with a client of its own. */
+export async function addProject(store, fields = {}) {
+  const clientId = await store.write(createClient, { ...BLANK_CLIENT, name: 'Client A' });
+  return store.write(createProject, {
+    clientId,
+    name: 'Bathroom refit',
+    siteAddress: '',
+    status: 'prospect',
+    startDate: null,
+    notes: '',
+    ...fields,
+  });
+}
