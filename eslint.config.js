@@ -1,0 +1,101 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const importSort = require('eslint-plugin-simple-import-sort');
+
+/** The folders of src/ that each one may import. Screens may import them all. */
+const uses = {
+  domain: [],
+  spreadsheet: [],
+  import: ['domain', 'spreadsheet'],
+  export: ['domain', 'spreadsheet'],
+  store: ['domain'],
+  platform: [],
+  i18n: ['domain'],
+  ui: ['domain', 'i18n'],
+};
+/** These run under Node and bare Hermes too. */
+const pure = ['domain', 'spreadsheet', 'import', 'export', 'store'];
+const tests = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
+
+const labelProp = '/^(.*(label|title|hint)|placeholder|message|description|text|error|alt)$/i';
+const label = `JSXAttribute[name.name=${labelProp}]`;
+const shown = `:matches(JSXElement, JSXFragment, ${label}) > JSXExpressionContainer`;
+const words =
+  ':matches(Literal[value=/[a-z]/i][raw=/^["\']/], TemplateLiteral:has(> TemplateElement[value.cooked=/[a-z]/i]))';
+const untranslated = [
+  'JSXText[value=/[a-z]/i]',
+  `${label} > ${words}`,
+  `${shown} > ${words}`,
+  `${shown} > :matches(ConditionalExpression, LogicalExpression) > ${words}`,
+  `JSXAttribute[name.name='options'] Property[key.name=${labelProp}] > ${words}`,
+].map((selector) => ({ selector, message: 'Text that a user reads comes from t().' }));
+
+const wholeIconSet = {
+  name: 'lucide-react-native',
+  message: 'Import lucide-react-native/icons/NAME, or every icon is bundled.',
+  allowTypeImports: true,
+};
+
+function layer([folder, allowed]) {
+  const others = [...Object.keys(uses), 'screens', 'App'].filter(
+    (other) => other !== folder && !allowed.includes(other),
+  );
+  const patterns = [
+    {
+      regex: `^(@/|(\\.\\./)+)(${others.join('|')})(/|$)`,
+      message: `${folder}/ may use ${allowed.join(' and ') || 'no other folder'}.`,
+      // The platform implements interfaces that the folders above it declare.
+      allowTypeImports: folder === 'platform',
+    },
+  ];
+  if (pure.includes(folder)) {
+    patterns.push({
+      regex: '^(@?(react|expo)|@tanstack/react|@shopify/|lucide-|node:)',
+      message: `${folder}/ imports no React, no Expo and nothing of Node.`,
+    });
+  }
+  return {
+    files: [`src/${folder}/**`],
+    ignores: tests,
+    rules: { 'no-restricted-imports': ['error', { paths: [wholeIconSet], patterns }] },
+  };
+}
+
+module.exports = defineConfig([
+  globalIgnores(['dist', 'build', 'android', 'ios', '.expo', 'test-results', 'playwright-report']),
+  expo,
+  {
+    plugins: { 'import-sort': importSort },
+    settings: { 'import/ignore': ['node_modules'] },
+    rules: {
+      'import-sort/imports': 'error',
+      'no-restricted-imports': ['error', { paths: [wholeIconSet] }],
+      // tsc checks these, and far sooner.
+      'import/export': 'off',
+      'import/named': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
+    },
+  },
+  { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+  {
+    files: ['**/*.{js,mjs}'],
+    languageOptions: { globals: { __dirname: 'readonly', __filename: 'readonly' } },
+  },
+  {
+    files: ['src/**'],
+    ignores: tests,
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'no-restricted-syntax': ['error', ...untranslated],
+    },
+  },
+  ...Object.entries(uses).map(layer),
+  {
+    // Jest's mock factories cannot import, and Playwright's fixtures call a function named use.
+    files: tests,
+    rules: { '@typescript-eslint/no-require-imports': 'off', 'react-hooks/rules-of-hooks': 'off' },
+  },
+]);

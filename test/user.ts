@@ -1,0 +1,76 @@
+// What a user does to a screen. Each step waits for its target, so tests need no sleeps.
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+const CONTROL = /^(button|link|checkbox|radio|switch|tab|menuitem|combobox|option)$/;
+
+const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
+
+/** Every text on the screen in front, in reading order. */
+export const texts = () => screen.queryAllByText(/\S/).map(textOf);
+
+/** Waits for a search to succeed. A failure says what the screen shows instead. */
+function eventually(wanted, search) {
+  const failure = new Error();
+  const attempt = () => {
+    const found = search();
+    if (!found) throw failure;
+    return found;
+  };
+  const onTimeout = (error) => {
+    if (error !== failure) return error;
+    return new Error(`Expected ${wanted}. The screen shows: ${texts().join(' | ')}`);
+  };
+  return waitFor(attempt, { interval: 10, onTimeout });
+}
+
+/** Lets the queries and renders that an action started run. */
+export const settle = () => act(() => new Promise((resolve) => setTimeout(resolve)));
+
+const isEnabled = (node) =>
+  !node ||
+  (!(node.props['aria-disabled'] ?? node.props.accessibilityState?.disabled) &&
+    isEnabled(node.parent));
+
+/** Taps the control with this accessible name, or else whatever shows this text. */
+export async function tap(name) {
+  const control = await eventually(`an enabled control named ${name}`, () => {
+    // Dialogs and sheets are drawn last, so the last match is the one on top.
+    const found =
+      screen.queryAllByRole(CONTROL, { name }).at(-1) ??
+      screen.queryAllByText(name).at(-1) ??
+      screen.queryAllByLabelText(name).at(-1);
+    return isEnabled(found) && found;
+  });
+  if (/Switch$/.test(control.type)) {
+    await fireEvent(control, 'valueChange', !(control.props.value ?? control.props.on));
+  } else {
+    await fireEvent.press(control);
+  }
+  await settle();
+}
+
+/** The text field with this label. */
+export const field = (label) =>
+  eventually(`a field labelled ${label}`, () =>
+    screen.queryAllByLabelText(label).findLast(({ type }) => type === 'TextInput'),
+  );
+
+/** Replaces a field's text and leaves the field, unless told to stay. */
+export async function type(label, text, { stay = false } = {}) {
+  const input = await field(label);
+  const event = { nativeEvent: { text }, persist() {} };
+  await fireEvent(input, 'focus', event);
+  await fireEvent.changeText(input, text);
+  if (!stay) {
+    await fireEvent(input, 'endEditing', event);
+    await fireEvent(input, 'blur', event);
+  }
+  await settle();
+}
+
+/** Waits until the text is on the screen in front. */
+export const see = (text) => eventually(`to see ${text}`, () => screen.queryAllByText(text).at(-1));
+
+/** Waits until the text is not on the screen in front. */
+export const seeNo = (text) =>
+  eventually(`not to see ${text}`, () => screen.queryAllByText(text).length === 0);
