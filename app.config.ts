@@ -1,0 +1,53 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+const ID = 'app.constructionestimates';
+const SLATE = '#1e293b';
+
+// A development build loads its code from the computer, so it alone keeps the network.
+const isDevelopment = process.env.APP_VARIANT === 'development';
+
+/** Everything that Expo's template and the installed modules ask for. The app needs none of it. */
+const unwantedPermissions = [
+  'ACCESS_LOCAL_NETWORK',
+  'INTERNET',
+  'READ_EXTERNAL_STORAGE',
+  'SYSTEM_ALERT_WINDOW',
+  'VIBRATE',
+  'WRITE_EXTERNAL_STORAGE',
+].map((name) => `android.permission.${name}`);
+
+const config: ExpoConfig = {
+  name: 'Estimates',
+  slug: 'construction-estimates',
+  version,
+  platforms: ['android', 'ios', 'web'],
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  android: {
+    package: isDevelopment ? `${ID}.dev` : ID,
+    allowBackup: false,
+    blockedPermissions: isDevelopment ? [] : unwantedPermissions,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: SLATE,
+    },
+  },
+  ios: {
+    bundleIdentifier: isDevelopment ? `${ID}.dev` : ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    // Lets the system's own sheets and pickers follow the phone's language.
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
+  plugins: [
+    [
+      'expo-splash-screen',
+      { image: './assets/splash.png', imageWidth: 180, backgroundColor: SLATE },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,28 @@
+import { readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { filesIn } from '../lib/files';
+
+/**
+ * Moves Expo's bundles and assets beside index.html and makes their addresses relative.
+ * As exported they work only at a host's root, and sit in folders that some hosts skip
+ * (`_expo`, `node_modules`). Their names hold a hash, so they cannot clash.
+ */
+export function flatten(site: string): void {
+  const folders = ['_expo', 'assets'].map((name) => path.join(site, name));
+  const moves = folders.flatMap(filesIn).map((file) => {
+    const name = path.basename(file);
+    renameSync(file, path.join(site, name));
+    return { from: `"/${path.relative(site, file).replaceAll(path.sep, '/')}"`, to: `"./${name}"` };
+  });
+  for (const entry of [...folders, path.join(site, 'metadata.json')]) {
+    rmSync(entry, { recursive: true, force: true });
+  }
+  for (const file of filesIn(site).filter((name) => /\.(html|js|css)$/.test(name))) {
+    const text = readFileSync(file, 'utf8');
+    writeFileSync(
+      file,
+      moves.reduce((rewritten, { from, to }) => rewritten.replaceAll(from, to), text),
+    );
+  }
+}

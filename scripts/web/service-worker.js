@@ -1,0 +1,8 @@
+/* global APP_FILES -- listed by the build */
+import { precacheAndRoute } from 'workbox-precaching';
+
+precacheAndRoute(APP_FILES, { ignoreURLParametersMatching: [/.*/] });
+
+self.addEventListener('message', ({ data }) => {
+  if (data === 'take-over') self.skipWaiting();
+});
