@@ -9,6 +9,11 @@ export default defineConfig({
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 15_000 },
+  projects: [
+    { name: 'app', testIgnore: 'package.spec.ts' },
+    // Installing from a git URL downloads the dependencies and builds the app.
+    { name: 'package', testMatch: 'package.spec.ts', timeout: 20 * 60_000, workers: 1 },
+  ],
   use: {
     viewport: { width: 390, height: 844 },
     hasTouch: true,
