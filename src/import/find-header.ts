@@ -1,0 +1,133 @@
+import { cellText } from '@/spreadsheet/read/cell-text';
+import type { Row } from '@/spreadsheet/read/cells';
+import type { Pace } from '@/spreadsheet/read/pace';
+
+import { filledTexts, roughNumber } from './cell-kind';
+import { headerMeaning } from './header-meaning';
+import type { Meaning } from './header-words';
+import { looksLikeUnit } from './trade-units';
+
+export interface Header {
+  /** One row, two where the header is split, or none. */
+  rows: Row[];
+  /** Each column's header. */
+  labels: string[];
+  /** Whether it is in words that we know. */
+  recognised: boolean;
+  /** Indexes into the sheet's rows: of the header's first, and of the first below it. */
+  start: number;
+  end: number;
+}
+
+const ROWS_SEARCHED = 100;
+/** The search ends once this many rows that look like items have followed a header. */
+const ITEMS_TO_CONFIRM = 5;
+const NAMING: readonly Meaning[] = ['description', 'item', 'code', 'unit', 'price', 'cost'];
+
+export async function findHeader(rows: Row[], pace: Pace): Promise<Header> {
+  let best = { index: -1, score: 1 };
+  let itemsBelow = 0;
+  for (const [index, row] of rows.slice(0, ROWS_SEARCHED).entries()) {
+    const score = headerScore(row);
+    if (score > best.score) [best, itemsBelow] = [{ index, score }, 0];
+    else if (best.score > 2 && looksLikeItem(row) && ++itemsBelow === ITEMS_TO_CONFIRM) break;
+    await pace(0);
+  }
+  return best.index < 0 ? unrecognisedHeader(rows) : withSecondRow(rows, best.index);
+}
+
+/** How many kinds of column a row names. Numbers speak against it, years excepted. */
+export function headerScore({ cells }: Row): number {
+  const meanings = new Set<Meaning>();
+  let numbers = 0;
+  for (const cell of cells) {
+    const text = cellText(cell);
+    if (!text || /^20\d\d$/.test(text)) continue;
+    const { main } = headerMeaning(text);
+    if (roughNumber(cell) !== null) numbers++;
+    else if (main && !/\d{3}\D*\d\d/.test(text)) meanings.add(main);
+  }
+  return NAMING.some((meaning) => meanings.has(meaning)) ? meanings.size - 2 * numbers : 0;
+}
+
+function hasNumber({ cells }: Row): boolean {
+  return cells.some((cell) => roughNumber(cell) !== null);
+}
+
+function looksLikeItem(row: Row): boolean {
+  const texts = filledTexts(row.cells);
+  return texts.length > 1 && (hasNumber(row) || texts.some(looksLikeUnit));
+}
+
+/** The fullest row of plain words above the first item, if there is one. */
+function unrecognisedHeader(rows: Row[]): Header {
+  const top = rows.slice(0, ROWS_SEARCHED);
+  const width = (row: Row) => filledTexts(row.cells).length;
+  const itemWidth = Math.min(3, Math.max(0, ...top.map(width)));
+  const firstItem = top.findIndex(
+    (row) => width(row) >= itemWidth && looksLikeItem(row) && (hasNumber(row) || headerScore(row) < 1),
+  );
+  const above = top.slice(0, Math.max(0, firstItem));
+  const widest = Math.max(2, itemWidth, ...above.map(width));
+  const start = above.map(width).lastIndexOf(widest);
+  const row = rows[start];
+  if (!row) return { rows: [], labels: [], recognised: false, start: 0, end: 0 };
+  return { rows: [row], labels: row.cells.map(label), recognised: false, start, end: start + 1 };
+}
+
+function withSecondRow(rows: Row[], index: number): Header {
+  const main = rows[index] as Row;
+  const [above, below] = [rows[index - 1], rows[index + 1]];
+  const header = { rows: [main], labels: main.cells.map(label), recognised: true, start: index, end: index + 1 };
+
+  if (below && continuesHeader(below, header.labels)) {
+    // A merged cell has its text in its first column only: "Price" above "net" and "gross".
+    let group = '';
+    const labels = mergeLabels(main, below, (upper, lower) => {
+      group = upper || (lower && group);
+      const isPlain = /^(?:description|unit|code)$/.test(headerMeaning(lower).main ?? '');
+      return isPlain ? lower : `${group} ${lower}`;
+    });
+    return { ...header, rows: [main, below], labels, end: index + 2 };
+  }
+  if (above?.number === main.number - 1 && !hasNumber(above) && headsColumns(above, header.labels)) {
+    const labels = mergeLabels(above, main, (upper, lower) =>
+      standsAlone(lower) ? lower : `${upper} ${lower}`,
+    );
+    return { ...header, rows: [above, main], labels, start: index - 1 };
+  }
+  return header;
+}
+
+/** A row of header words or notes such as "(EUR)" — not an item, and not a chapter's name. */
+function continuesHeader(row: Row, labels: string[]): boolean {
+  const texts = row.cells.map(label);
+  const filled = texts.filter(Boolean);
+  if (filled.length === 0 || hasNumber(row)) return false;
+  const described = labels.findIndex((text) => headerMeaning(text).main === 'description');
+  if (filled.length === 1 && texts.findIndex(Boolean) <= Math.max(0, described)) return false;
+  return filled.every((text) => {
+    const { complete, main, all } = headerMeaning(text);
+    return complete || /^[([].*[)\]]$/.test(text) || (main === 'price' && all.length === 0);
+  });
+}
+
+/** Whether a row above the header names a column that the header leaves open. A title does not. */
+function headsColumns({ cells }: Row, labels: string[]): boolean {
+  if (filledTexts(cells.slice(1)).length === 0) return false;
+  return cells.some((cell, index) => headerMeaning(label(cell)).complete && !standsAlone(labels[index] ?? ''));
+}
+
+function standsAlone(text: string): boolean {
+  const { main, all } = headerMeaning(text);
+  return main !== null && all.includes(main);
+}
+
+function mergeLabels(upper: Row, lower: Row, merge: (upper: string, lower: string) => string) {
+  const length = Math.max(upper.cells.length, lower.cells.length);
+  return Array.from({ length }, (_, at) => merge(label(upper.cells[at]), label(lower.cells[at])).trim());
+}
+
+function label(cell: Row['cells'][number] | undefined): string {
+  return cellText(cell).replace(/\s+/g, ' ');
+}

@@ -1,0 +1,64 @@
+import { fold } from '@/domain/search-text';
+
+import { HEADER_WORDS, type Meaning } from './header-words';
+
+const LONGEST_HEADER = 100;
+const LONGEST_PHRASE = 3;
+/** These say which price a column holds. Alone, as under a merged "Price", they are a price. */
+const QUALIFIERS: readonly Meaning[] = ['net', 'gross', 'single', 'former'];
+const MEANINGS = Object.keys(HEADER_WORDS) as Meaning[];
+
+/** Lower-case words without accents, digits or punctuation. "UnitCost" is two. */
+export function wordsOf(text: string): string[] {
+  return fold(text.replace(/([a-z]{2})([A-Z][a-z])/g, '$1 $2')).match(/[a-z\u0370-\u052f]+|#/g) ?? [];
+}
+
+const PHRASES = new Map<string, Meaning[]>();
+const ENDINGS: [string, Meaning][] = [];
+for (const meaning of MEANINGS) {
+  for (const entry of HEADER_WORDS[meaning].split(',')) {
+    const phrase = wordsOf(entry).join(' ');
+    PHRASES.set(phrase, [...(PHRASES.get(phrase) ?? []), meaning]);
+    if (entry.includes('*')) ENDINGS.push([phrase, meaning]);
+  }
+}
+
+export interface HeaderMeaning {
+  /** Null for a header in words that we don't know. */
+  main: Meaning | null;
+  all: Meaning[];
+  /** Whether every word is a header's word. */
+  complete: boolean;
+}
+
+export function headerMeaning(header: string): HeaderMeaning {
+  const words = header.length > LONGEST_HEADER ? [] : wordsOf(header);
+  const all: Meaning[] = [];
+  let complete = words.length > 0;
+  for (let at = 0; at < words.length; ) {
+    const { meanings, length } = longestPhrase(words, at);
+    all.push(...meanings);
+    complete &&= meanings.length > 0;
+    at += length;
+  }
+  return { main: mainMeaning(all, header), all, complete };
+}
+
+function longestPhrase(words: string[], at: number): { meanings: Meaning[]; length: number } {
+  for (let length = Math.min(LONGEST_PHRASE, words.length - at); length > 0; length--) {
+    const meanings = PHRASES.get(words.slice(at, at + length).join(' '));
+    if (meanings) return { meanings, length };
+  }
+  const ending = ENDINGS.find(([text]) => words[at]?.endsWith(text));
+  return { meanings: ending ? [ending[1]] : [], length: 1 };
+}
+
+function mainMeaning(all: Meaning[], header: string): Meaning | null {
+  const main = MEANINGS.find((meaning) => all.includes(meaning));
+  if (main === undefined) return /[€$£₽₺]|^\W*(?:eur|usd|gbp|chf|pln)\W*$/i.test(header) ? 'price' : null;
+  if (main === 'price' && header.includes('%') && !all.some((meaning) => QUALIFIERS.includes(meaning))) {
+    return 'detail';
+  }
+  if (main === 'former') return null;
+  return QUALIFIERS.includes(main) ? 'price' : main;
+}

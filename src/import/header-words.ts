@@ -1,0 +1,83 @@
+/**
+ * What the trade calls its columns, in English, Spanish, French, German, Italian, Portuguese, Dutch,
+ * Polish, Russian and Turkish, and a few neighbours. A star stands for the start of a compound word.
+ * When a header holds words of several meanings, the meaning listed first wins: "unit price" is a
+ * price, "total price" an amount and "price date" neither.
+ */
+export const HEADER_WORDS = {
+  unrelated: `date, fecha, datum, data, дата, tarih, url, link, image, photo, foto, imagen, bild, currency,
+    moneda, devise, währung, valuta, moeda, waluta, валюта, para birimi, döviz, vat rate, tax rate,
+    discount rate, vat amount, tax amount, tax code, vat code, price group, preisgruppe, rabattgruppe,
+    parent, hs code, change, increase, difference, variación, supplier name, brand name,
+    manufacturer name, coverage rate, weight unit`,
+  /** The number of units that the price is for, as in "12.50 per 100". */
+  priceBasis: `price unit, price basis, price quantity, preiseinheit, preisbasis, preismenge, pe,
+    prijseenheid, unité de prix, unidad de precio`,
+  amount: `total, totals, totale, totaal, subtotal, amount, extended, extension, ext, sum, importe, parcial,
+    monto, montant, gesamt, *gesamtpreis, gesamtbetrag, betrag, summe, gp, importo, bedrag, totaalprijs,
+    wartość, razem, сумма, всего, итого, tutar, tutarı, toplam`,
+  cost: `cost, costs, unitcost, purchase, buy, buying, coste, costo, compra, coût, achat, revient,
+    déboursé, ek, *kosten, einkauf, einkaufspreis, ekpreis, selbstkostenpreis, acquisto, custo, inkoop,
+    inkoopprijs, kostprijs, koszt, zakupu, себестоимость, закупка, закупочная, maliyet, alış`,
+  price: `price, prices, nettopreis, bruttopreis, einzelpreis, einheitspreis, eenheidsprijs,
+    unitprice, rate, rates, rrp, msrp, sell, selling, retail, charge, precio, precios,
+    pvp, tarifa, venta, vr, vlr, valor, p u, pu, p unit, puht, pv, pvht, prix, tarif, vente, *preis, *preise,
+    ep, vk, uvp, prezzo, prezzi, listino, preço, preços, venda, *prijs, tarief, cena, stawka, цена, цены,
+    стоимость, расценка, тариф, ціна, fiyat, fiyatı, *pris, hinta, preț, ár, egységár, τιμή, harga`,
+  detail: `vat, tax, gst, iva, tva, mwst, ust, btw, ндс, kdv, discount, descuento, dto, remise, rabatt,
+    sconto, desconto, korting, rabat, скидка, iskonto, margin, markup, margen, marge, weight, peso, poids,
+    gewicht, waga, вес, ağırlık, length, width, height, thickness, size, colour, color, stock, bestand,
+    остаток, note, notes, remarks, comment, comments, notas, observaciones, bemerkung, uwagi,
+    примечание, brand, marca, marque, hersteller, factor, faktor, consumption, rendimiento, year, page`,
+  packSize: `pack, packsize, pack size, package size, pack qty, pack quantity, qty per pack, units per pack,
+    box qty, envase, tamaño del envase, tamaño de envase, tamaño del paquete, unidades por envase,
+    conditionnement, colisage, ve, vpe, gebinde, gebindegröße, packungsgröße, packungsinhalt,
+    verpackungseinheit, confezione, quantità per confezione, embalagem, tamanho da embalagem,
+    quantidade por embalagem, verpakking, opakowanie, упаковка, фасовка, ambalaj`,
+  quantity: `qty, quantity, quantities, count, cant, cantidad, medición, metrado, qté, qte, quantité, *menge,
+    massen, anzahl, quantità, qtà, q tà, quantidade, qtd, qtde, quant, aantal, hoeveelheid, ilość,
+    obmiar, количество, кол во, кол, объем, miktar, miktarı`,
+  category: `category, group, section, chapter, family, trade, class, division, categoría, familia, grupo,
+    capítulo, rubro, sección, catégorie, famille, groupe, chapitre, lot, rubrique, kategorie, *gruppe, gewerk,
+    famiglia, gruppo, capitolo, categorie, *groep, hoofdstuk, kategoria, grupa, dział, категория, группа,
+    раздел, kategori, grup, grubu`,
+  code: `code, codes, itemcode, cost code, sku, ref, reference, id, part, item no, item number, item nr,
+    product no, product number, article no, article number, stock code, stock no, cat no, código, cod,
+    clave, referencia, n article, artikelnummer, artikelnr, artnr, art nr, artikel nr, bestellnummer,
+    bestell nr, materialnummer, *code, codice, tariffa, kod, kodu, indeks, symbol, nr katalogowy, код,
+    артикул, шифр, poz no, varenr, varenummer`,
+  barcode: 'barcode, bar code, ean, ean code, code ean, gtin, upc, código de barras, code barre, штрихкод',
+  unit: `unit, units, uom, u m, um, u o m, measure, unidad, unidades, ud, uds, und, unid, un, u, medida, unité,
+    *einheit, einheiten, einh, me, eh, unità, misura, udm, unidade, eenheid, eenh, jednostka, jedn, jm, j m,
+    mj, ед, изм, единица, birim, birimi, enhet, enhed, jednotka`,
+  description: `description, descriptions, desc, descr, name, designation, particulars, details, text,
+    specification, descripción, concepto, denominación, nombre, detalle, resumen, libellé, intitulé, nom,
+    descriptif, *bezeichnung, *beschreibung, *text, benennung, descrizione, denominazione, nome,
+    descrição, designação, discriminação, *omschrijving, naam, opis, nazwa, wyszczególnienie,
+    наименование, название, описание, номенклатура, найменування, açıklama, tanım, tanımı, adı, cinsi,
+    název, popis, benämning, beskrivelse, denumire, megnevezés`,
+  /** Often no more than the row's number. */
+  position: `no, nr, n, num, number, #, pos, position, sl, sr, oz, número, nro, nummer, lp, l p, п п, номер,
+    poz, sıra`,
+  /** Heads a description in one list and a code in the next. */
+  item: `item, items, product, article, material, materials, service, services, work, task, artículo,
+    producto, partida, servicio, actividad, produit, prestation, ouvrage, artikel, produkt, leistung,
+    articolo, prodotto, voce, lavorazione, artigo, produto, serviço, insumo, towar, usługa, товар, материал,
+    работа, работы, услуга, ürün, malzeme`,
+  net: `net, nett, ex, excl, excluding, exgst, without, before, neto, sin, s iva, ht, hors, netto, nettopreis,
+    ohne, zzgl, escl, esclusa, sem, líquido, без, hariç`,
+  gross: `gross, inc, incl, including, incgst, with, bruto, con, c iva, incluido, ttc, brut, brutto,
+    bruttopreis, inkl, mit, lordo, ivato, inclusa, com, с ндс, dahil`,
+  /** Marks the price of one unit, among several prices. */
+  single: 'each, per, unitario, unitaire, unitário, einzelpreis, einheitspreis, eenheidsprijs, jednostkowa',
+  /** Marks a price that no longer holds. */
+  former: 'old, previous, was, anterior, ancien, alt, alter, vecchio, oude, stara, старая, eski',
+} as const;
+
+export type Meaning = keyof typeof HEADER_WORDS;
+
+/** How a row that adds up others begins. */
+export const TOTAL_WORDS = `total, totals, subtotal, sub total, grand total, sum, carried forward,
+  brought forward, suma, totales, sous total, montant total, summe, zwischensumme, gesamt, gesamtsumme,
+  gesamtbetrag, nettosumme, übertrag, totale, subtotale, sommano, soma, totaal, subtotaal, razem, ogółem,
+  итого, всего, toplam, ara toplam, genel toplam`;

@@ -1,0 +1,162 @@
+import { fold } from '@/domain/search-text';
+import type { DecimalMark } from '@/domain/typed-number';
+import type { Unit } from '@/domain/units';
+import { cellText } from '@/spreadsheet/read/cell-text';
+import type { Cell, Row } from '@/spreadsheet/read/cells';
+
+import { filledTexts, hasLetter } from './cell-kind';
+import type { ImportChoices } from './choices';
+import type { Columns } from './find-columns';
+import { NumberColumn } from './number-column';
+import type { AcceptedRow, RejectedRow, RejectReason, SkippedRow, SkipReason } from './preview-types';
+import type { Table } from './table';
+import { namesTotal } from './total-row';
+import { isPackage } from './trade-units';
+import { UnitResolver } from './unit-resolver';
+
+export const NUMBER_ROLES = ['price', 'cost', 'packSize'] as const;
+export type NumberRole = (typeof NUMBER_ROLES)[number];
+export type DecimalMarks = Partial<Record<NumberRole, DecimalMark>>;
+
+const ERROR_VALUE = /^#(?:N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|SPILL!)$/;
+const RULE = /^[-–—=_*.\s]*$/;
+const NO_COLUMN = 1_000;
+
+/** Sorts the rows below a header into accepted, rejected and skipped. */
+export class RowReader {
+  readonly accepted: AcceptedRow[] = [];
+  readonly rejected: RejectedRow[] = [];
+  readonly skipped: SkippedRow[] = [];
+  readonly units: UnitResolver;
+  readonly numbers: Record<NumberRole, NumberColumn>;
+  private readonly at: Record<keyof Columns, number>;
+  private readonly descriptionHeaders: string[];
+  private chapter = '';
+
+  constructor(
+    private readonly table: Table,
+    private readonly choices: ImportChoices,
+    ownUnits: readonly Unit[],
+    marks: DecimalMarks,
+  ) {
+    const index = (role: keyof Columns) => table.columns[role]?.column.index ?? NO_COLUMN;
+    this.at = {
+      code: index('code'),
+      description: index('description'),
+      unit: index('unit'),
+      price: index('price'),
+      category: index('category'),
+      cost: index('cost'),
+      packSize: index('packSize'),
+      priceBasis: index('priceBasis'),
+    };
+    this.units = new UnitResolver(choices, ownUnits);
+    this.numbers = {
+      price: new NumberColumn(marks.price),
+      cost: new NumberColumn(marks.cost),
+      packSize: new NumberColumn(marks.packSize),
+    };
+    this.descriptionHeaders = table.header.rows.map(({ cells }) => cellText(cells[this.at.description]));
+  }
+
+  read(row: Row): void {
+    const { at } = this;
+    const { cells, number } = row;
+    const code = cellText(cells[at.code]);
+    const description = cellText(cells[at.description]);
+    const ownUnit = cellText(cells[at.unit]);
+    const hasUnit = ownUnit !== '' && ownUnit !== '-';
+    const unitText = hasUnit ? ownUnit : (this.choices.defaultUnit ?? '');
+    const price = this.numbers.price.price(cells[at.price], unitText, number);
+
+    const isPlainItem = hasUnit && description !== '' && typeof price === 'number';
+    if (!isPlainItem && this.skip(row, { code, description, hasUnit, isPriced: price !== null })) return;
+
+    if (description === '') return this.reject(row, 'noDescription');
+    if (cells.length > this.table.width && this.hasExtraCells(cells)) {
+      return this.reject(row, 'extraCells', cells.length - 1);
+    }
+    if (typeof price === 'string') return this.reject(row, price, at.price);
+    if (price === null && this.choices.kind !== 'product') return this.reject(row, 'noPrice');
+    if (unitText === '') return this.reject(row, 'noUnit');
+    if (isError(code)) return this.reject(row, 'errorCell', at.code);
+    if (isError(description)) return this.reject(row, 'errorCell', at.description);
+    if (isError(unitText)) return this.reject(row, 'errorCell', at.unit);
+
+    const basis = at.priceBasis === NO_COLUMN ? '' : cellText(cells[at.priceBasis]);
+    const isPerMany = basis !== '' && /^(?!1(?:[.,]0{1,2})?$)[1-9]/.test(basis);
+    const spelling = isPerMany ? `${basis} ${unitText}` : unitText;
+    const unit = this.units.resolve(spelling);
+    if (unit === null) {
+      this.rejected.push({ row: number, reason: 'unknownUnit', description, value: spelling });
+      return;
+    }
+
+    const cost = at.cost === NO_COLUMN ? null : this.numbers.cost.price(cells[at.cost], unitText, number);
+    this.accepted.push({
+      row: number,
+      code,
+      description,
+      unit,
+      unitPrice: price,
+      cost: typeof cost === 'number' ? cost : null,
+      category: at.category === NO_COLUMN ? this.chapter : cellText(cells[at.category]),
+      packSize: at.packSize === NO_COLUMN || isPerMany ? null : this.packSize(row, unit),
+    });
+  }
+
+  /** Beside the unit "box", a pack size of 100 counts what is in the box, and not boxes. */
+  private packSize({ cells, number }: Row, unit: Unit) {
+    const size = this.numbers.packSize.quantity(cells[this.at.packSize], unit, number);
+    return size !== null && this.table.packsCountContents && isPackage(unit) ? null : size;
+  }
+
+  /** Whether the row is no item at all. */
+  private skip(row: Row, seen: { code: string; description: string; hasUnit: boolean; isPriced: boolean }): boolean {
+    const { description, hasUnit, isPriced } = seen;
+    if (RULE.test(description) && filledTexts(row.cells).every((text) => RULE.test(text))) return true;
+    if (this.repeatsHeader(row, description)) return this.note(row, 'repeatedHeader');
+    if (!hasUnit && this.isTotal(row, seen)) return this.note(row, 'total');
+    if (hasUnit || isPriced || this.choices.defaultUnit) return false;
+    this.chapter = description || (filledTexts(row.cells).find(hasLetter) ?? this.chapter);
+    return this.note(row, 'heading');
+  }
+
+  private repeatsHeader({ cells }: Row, description: string): boolean {
+    return this.table.header.rows.some((header, at) => {
+      if (this.descriptionHeaders[at]?.length !== description.length) return false;
+      const isSame = (cell: Cell, index: number) => fold(cellText(cell)) === fold(cellText(cells[index]));
+      return header.cells.filter((cell, index) => cell !== '' && isSame(cell, index)).length > 1;
+    });
+  }
+
+  private isTotal({ cells }: Row, { code, description }: { code: string; description: string }): boolean {
+    // An item has a code and a description; a total's label may stand in either column.
+    if (code !== '' && description !== '') return false;
+    const verdict = namesTotal(description || (filledTexts(cells).find(hasLetter) ?? ''));
+    if (verdict !== 'maybe') return verdict === 'surely';
+    const lacksWhatItemsHave = this.at.code !== NO_COLUMN || this.at.unit !== NO_COLUMN;
+    return lacksWhatItemsHave && filledTexts(cells).length > 1;
+  }
+
+  /** A separator in a cell without quotes shifts the rest of the row, as in 12,50 between commas. */
+  private hasExtraCells(cells: Cell[]): boolean {
+    if (filledTexts(cells.slice(this.table.width)).length === 0) return false;
+    const pair = `${cellText(cells[this.at.price])},${cellText(cells[this.at.price + 1])}`;
+    return !this.table.hasUnheadedColumns || (this.table.sheet.text?.separator === ',' && /\d,\d+(?:\.\d+)?\D{0,4}$/.test(pair));
+  }
+
+  private note({ cells, number }: Row, reason: SkipReason): true {
+    this.skipped.push({ row: number, reason, text: filledTexts(cells).join(' · ') });
+    return true;
+  }
+
+  private reject({ cells, number }: Row, reason: RejectReason, column = NO_COLUMN): void {
+    const description = cellText(cells[this.at.description]);
+    this.rejected.push({ row: number, reason, description, value: cellText(cells[column]) });
+  }
+}
+
+function isError(text: string): boolean {
+  return text[0] === '#' && ERROR_VALUE.test(text);
+}

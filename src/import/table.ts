@@ -1,0 +1,77 @@
+import type { Row, Sheet, Workbook } from '@/spreadsheet/read/cells';
+import { type Pace, stage } from '@/spreadsheet/read/pace';
+import { Refusal } from '@/spreadsheet/read/refusal';
+
+import type { ColumnRole, ImportChoices } from './choices';
+import { type ColumnProfile, profileColumns } from './column-profile';
+import { type Columns, findColumns } from './find-columns';
+import { findHeader, type Header } from './find-header';
+
+/** A sheet with its header and columns found. */
+export interface Table {
+  name: string;
+  sheet: Sheet;
+  header: Header;
+  body: Row[];
+  profiles: ColumnProfile[];
+  columns: Columns;
+  missing: ColumnRole[];
+  /** How many cells a row of a text file should have at most. */
+  width: number;
+  hasUnheadedColumns: boolean;
+  packsCountContents: boolean;
+}
+
+/** The chosen sheet, else the first visible one that holds a table, else the nearest thing to it. */
+export async function findTable(workbook: Workbook, choices: ImportChoices, pace: Pace) {
+  const { sheets } = workbook;
+  const read = async (index: number) => {
+    const sheet = await workbook.readSheet(index, stage(pace, 0, 0.95), choices.encoding);
+    return layOut(sheets[index]?.name ?? '', sheet, choices, stage(pace, 1, 1));
+  };
+  const chosen = sheets.findIndex(({ name }) => name === choices.sheet);
+  if (chosen >= 0) return read(chosen);
+
+  const anyVisible = sheets.some(({ hidden }) => !hidden);
+  let nearest: Table | undefined;
+  for (const [index, { hidden }] of sheets.entries()) {
+    if (hidden && anyVisible) continue;
+    const table = await read(index);
+    if (holdsItems(table, choices)) return table;
+    const isNearer = !nearest || table.missing.length < nearest.missing.length;
+    if (table.sheet.rows.length > 0 && isNearer) nearest = table;
+  }
+  if (!nearest) throw new Refusal('empty');
+  return nearest;
+}
+
+async function layOut(name: string, sheet: Sheet, choices: ImportChoices, pace: Pace): Promise<Table> {
+  const header = await findHeader(sheet.rows, pace);
+  const body = sheet.rows.slice(header.end);
+  const profiles = await profileColumns(body, header.labels, pace);
+  const columns = findColumns(profiles, choices);
+  const needed: ColumnRole[] = ['description'];
+  if (!choices.defaultUnit) needed.push('unit');
+  if (choices.kind !== 'product') needed.push('price');
+
+  const width = sheet.text && header.rows.length > 0 ? header.labels.length : Infinity;
+  return {
+    name,
+    sheet,
+    header,
+    body,
+    profiles,
+    columns,
+    missing: needed.filter((role) => !columns[role]),
+    width,
+    hasUnheadedColumns: (profiles[width]?.filled ?? 0) > 0.5,
+    packsCountContents: true,
+  };
+}
+
+/** A cover sheet's few labels and figures are no table, even where columns could be guessed. */
+function holdsItems({ header, columns, missing, body }: Table, { kind }: ImportChoices): boolean {
+  const isPriced = (columns.price?.column.numbers ?? 0) > 0;
+  if (!columns.description || body.length === 0 || (kind !== 'product' && !isPriced)) return false;
+  return header.recognised || (missing.length === 0 && columns.unit !== undefined);
+}

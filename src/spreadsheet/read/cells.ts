@@ -1,0 +1,38 @@
+import type { NumberFormat } from './number-format';
+import type { Pace } from './pace';
+import { LIMITS, Refusal } from './refusal';
+
+/** A stored number that the sheet shows in a format: 00045, 3.10, 8 % or a date. */
+export interface FormattedNumber {
+  value: number;
+  format: NumberFormat;
+}
+
+/** An empty cell is the empty string. Errors and booleans are text, as a spreadsheet shows them. */
+export type Cell = string | number | FormattedNumber;
+
+export interface Row {
+  /** From 1, as the spreadsheet counts. */
+  number: number;
+  cells: Cell[];
+}
+
+export interface Sheet {
+  /** Only rows with something in them. */
+  rows: Row[];
+  /** The last row looked at, when reading gave up in a long run of formatted, empty rows. */
+  stoppedAtRow?: number;
+  /** How a text file was read. */
+  text?: { encoding: string; separator: string };
+}
+
+export interface Workbook {
+  /** A text file has one sheet, without a name. */
+  sheets: { name: string; hidden: boolean }[];
+  /** `encoding` overrides the one detected in a text file. */
+  readSheet(index: number, pace: Pace, encoding?: string): Promise<Sheet>;
+}
+
+export function addRow(rows: Row[], row: Row): void {
+  if (rows.push(row) > LIMITS.rows) throw new Refusal('tooManyRows');
+}

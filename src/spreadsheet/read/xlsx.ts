@@ -1,0 +1,42 @@
+import type { Workbook } from './cells';
+import { type Pace, stage } from './pace';
+import { Refusal } from './refusal';
+import { readFormats, readRelationships, readWorkbookPart } from './xlsx-parts';
+import { type Lookups, readXlsxSheet } from './xlsx-sheet';
+import { readSharedStrings } from './xlsx-strings';
+import { listZip } from './zip';
+
+/** Reads the list of sheets. Their cells, and the strings that they share, wait until asked for. */
+export async function openXlsx(bytes: Uint8Array, pace: Pace): Promise<Workbook> {
+  const zip = listZip(bytes);
+  if (zip.has('content.xml')) throw new Refusal('openDocument');
+
+  const start = stage(pace, 0, 0);
+  const main = (await readRelationships(zip, '', start)).find((part) => part.type === 'officeDocument');
+  const path = main?.path ?? 'xl/workbook.xml';
+  const entry = path.endsWith('.xml') ? zip.get(path) : undefined;
+  const { sheets: listed, epoch } = entry ? await readWorkbookPart(entry, start) : { sheets: [], epoch: 0 };
+  if (listed.length === 0) throw new Refusal('notASpreadsheet');
+
+  const parts = await readRelationships(zip, path, start);
+  const partOfType = (type: string) => zip.get(parts.find((part) => part.type === type)?.path ?? '');
+  const partsById = new Map(parts.map((part) => [part.id, part]));
+  const sheets = listed.filter(({ id }) => partsById.get(id)?.type === 'worksheet');
+  if (sheets.length === 0) throw new Refusal('damaged');
+
+  let lookups: Lookups | undefined;
+  return {
+    sheets: sheets.map(({ name, hidden }) => ({ name, hidden })),
+    async readSheet(index, sheetPace) {
+      const sheet = zip.get(partsById.get(sheets[index]?.id)?.path ?? '');
+      if (!sheet) throw new Refusal('damaged');
+      const strings = partOfType('sharedStrings');
+      const share = lookups || !strings ? 0 : strings.size / (strings.size + sheet.size + 1);
+      lookups ??= {
+        formats: await readFormats(partOfType('styles'), epoch, stage(sheetPace, 0, 0)),
+        strings: await readSharedStrings(strings, stage(sheetPace, 0, share)),
+      };
+      return readXlsxSheet(sheet, lookups, stage(sheetPace, share, 1));
+    },
+  };
+}
