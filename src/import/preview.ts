@@ -1,5 +1,6 @@
 import type { Unit } from '@/domain/units';
 import type { Workbook } from '@/spreadsheet/read/cells';
+import { columnLetters } from '@/spreadsheet/read/column-letters';
 import { createPace, stage, type Task } from '@/spreadsheet/read/pace';
 
 import { COLUMN_ROLES, type ImportChoices } from './choices';
@@ -44,12 +45,7 @@ function previewColumns({ profiles, columns }: Table): PreviewColumn[] {
       const { index, header, samples } = profile;
       const role = COLUMN_ROLES.find((each) => columns[each]?.column === profile) ?? null;
       const guessed = role !== null && columns[role]?.guessed === true;
-      return { index, letter: columnLetter(index), header, samples, role, guessed };
+      return { index, letter: columnLetters(index), header, samples, role, guessed };
     })
     .filter(({ header, samples, role }) => header || samples.length > 0 || role);
-}
-
-function columnLetter(index: number): string {
-  const last = String.fromCharCode(65 + (index % 26));
-  return index < 26 ? last : columnLetter(Math.floor(index / 26) - 1) + last;
 }

@@ -108,7 +108,7 @@ export class RowReader {
   /** Beside the unit "box", a pack size of 100 counts what is in the box, and not boxes. */
   private packSize({ cells, number }: Row, unit: Unit) {
     const size = this.numbers.packSize.quantity(cells[this.at.packSize], unit, number);
-    return size !== null && this.table.packsCountContents && isPackage(unit) ? null : size;
+    return size !== null && isPackage(unit) ? null : size;
   }
 
   /** Whether the row is no item at all. */

@@ -19,7 +19,6 @@ export interface Table {
   /** How many cells a row of a text file should have at most. */
   width: number;
   hasUnheadedColumns: boolean;
-  packsCountContents: boolean;
 }
 
 /** The chosen sheet, else the first visible one that holds a table, else the nearest thing to it. */
@@ -65,7 +64,6 @@ async function layOut(name: string, sheet: Sheet, choices: ImportChoices, pace: 
     missing: needed.filter((role) => !columns[role]),
     width,
     hasUnheadedColumns: (profiles[width]?.filled ?? 0) > 0.5,
-    packsCountContents: true,
   };
 }
 

@@ -1,4 +1,5 @@
 import { addRow, type Cell, type Row, type Sheet } from './cells';
+import { columnIndex } from './column-letters';
 import type { NumberFormat } from './number-format';
 import type { Pace } from './pace';
 import { LIMITS, MEGABYTE, Refusal } from './refusal';
@@ -122,11 +123,4 @@ class SheetScanner implements TextConsumer {
     while (cells.length < column) cells.push('');
     cells[column] = cell;
   }
-}
-
-/** A is 0 and AA is 26, in either case. */
-export function columnIndex(letters: string): number {
-  let number = 0;
-  for (let at = 0; at < letters.length; at++) number = number * 26 + (letters.charCodeAt(at) & 31);
-  return number - 1;
 }

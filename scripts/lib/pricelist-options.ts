@@ -1,0 +1,58 @@
+import { parseArgs } from 'node:util';
+
+import { PRICELIST_KINDS } from '@/domain/pricelist';
+import { COLUMN_ROLES, type ImportChoices } from '@/import';
+import { columnIndex } from '@/spreadsheet/read/column-letters';
+
+const USAGE = `Usage: npm run -s pricelist -- FILE [options]
+  --kind service|material|product   what the list holds (default: service)
+  --keep-units                      keep the units that the app does not know
+  --unit u                          the unit of rows that have none
+  --sheet 2                         the sheet, by number or by name
+  --columns code=A,price=F          the columns that are not found, or found wrong; - for none
+  --decimal ,                       the decimal mark of numbers such as 1.250
+  --encoding windows-1250           the encoding of a CSV file`;
+
+/** Ends the command with its message. */
+export class Stop extends Error {}
+
+export function readOptions(args: string[]) {
+  const { values, positionals } = parse(args);
+  const [file] = positionals;
+  if (file === undefined || positionals.length > 1) throw new Stop(USAGE);
+  const choices: ImportChoices = {
+    kind: oneOf('--kind', PRICELIST_KINDS, values.kind ?? 'service'),
+    keepUnits: values['keep-units'],
+    defaultUnit: values.unit?.trim(),
+    columns: values.columns === undefined ? undefined : readColumns(values.columns),
+    decimalMark: values.decimal === undefined ? undefined : oneOf('--decimal', ['.', ','] as const, values.decimal),
+    encoding: values.encoding,
+  };
+  return { file, sheet: values.sheet, choices };
+}
+
+function parse(args: string[]) {
+  const text = { type: 'string' } as const;
+  const options = { kind: text, unit: text, sheet: text, columns: text, decimal: text, encoding: text };
+  try {
+    return parseArgs({ args, allowPositionals: true, options: { ...options, 'keep-units': { type: 'boolean' } } });
+  } catch (error) {
+    throw new Stop(`${(error as Error).message}\n${USAGE}`);
+  }
+}
+
+function readColumns(text: string): ImportChoices['columns'] {
+  return Object.fromEntries(
+    text.split(',').map((pair) => {
+      const [, role = '', letters] = /^\s*(\w+)=([a-z]{1,2}|-)\s*$/i.exec(pair) ?? [];
+      if (!letters) throw new Stop(`--columns takes pairs such as price=F, not "${pair}".`);
+      return [oneOf('--columns', COLUMN_ROLES, role), letters === '-' ? null : { index: columnIndex(letters) }];
+    }),
+  );
+}
+
+function oneOf<T extends string>(option: string, allowed: readonly T[], value: string): T {
+  const found = allowed.find((each) => each.toLowerCase() === value.toLowerCase());
+  if (found) return found;
+  throw new Stop(`${option} takes ${allowed.map((each) => `"${each}"`).join(' or ')}, not "${value}".`);
+}
