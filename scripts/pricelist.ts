@@ -3,7 +3,16 @@ import { resolve } from 'node:path';
 
 import { DECIMALS, decimalText, type Price } from '@/domain/decimal';
 import { createLocale } from '@/i18n/locale';
-import { checkFileSize, COLUMN_ROLES, type ImportChoices, type ImportPreview, openWorkbook, previewImport, Refusal, type Workbook } from '@/import';
+import {
+  checkFileSize,
+  COLUMN_ROLES,
+  type ImportChoices,
+  type ImportPreview,
+  openWorkbook,
+  previewImport,
+  Refusal,
+  type Workbook,
+} from '@/import';
 import { columnLetters } from '@/spreadsheet/read/column-letters';
 
 import { readOptions, Stop } from './lib/pricelist-options';
@@ -13,7 +22,10 @@ const { t } = createLocale('en');
 async function main() {
   const { file, sheet, choices } = readOptions(process.argv.slice(2));
   const workbook = await openWorkbook(load(file));
-  const preview = await previewImport(workbook, { ...choices, sheet: sheet && sheetName(workbook, sheet) });
+  const preview = await previewImport(workbook, {
+    ...choices,
+    sheet: sheet && sheetName(workbook, sheet),
+  });
   stopWhereTheAppAsks(preview, choices);
   if (preview.stoppedAtRow) console.error(t('import.stoppedAtRow', { row: preview.stoppedAtRow }));
   console.log(toJson(report(preview)));
@@ -27,7 +39,9 @@ function load(file: string): Uint8Array {
     if (stats.isFile()) checkFileSize(stats.size);
     return readFileSync(path);
   } catch (error) {
-    throw error instanceof Refusal ? error : new Stop(`Cannot read ${file}: ${(error as Error).message}`);
+    throw error instanceof Refusal
+      ? error
+      : new Stop(`Cannot read ${file}: ${(error as Error).message}`);
   }
 }
 
@@ -53,19 +67,31 @@ function stopWhereTheAppAsks(preview: ImportPreview, choices: ImportChoices) {
   }
   if (decimalQuestion && !choices.decimalMark) {
     const { row, text, readings } = decimalQuestion;
-    const question = t('import.decimalQuestion', { row, text, point: readings['.'], comma: readings[','] });
+    const question = t('import.decimalQuestion', {
+      row,
+      text,
+      point: readings['.'],
+      comma: readings[','],
+    });
     throw new Stop(`${question} (--decimal . or --decimal ,)`);
   }
   if (accepted.length + rejected.length === 0) throw new Stop(t('import.noRows'));
 }
 
 function report(preview: ImportPreview) {
-  const price = (value: Price | null) => (value === null ? null : decimalText(value, DECIMALS.price, DECIMALS.cents));
+  const price = (value: Price | null) =>
+    value === null ? null : decimalText(value, DECIMALS.price, DECIMALS.cents);
   return {
     sheet: preview.sheet || null,
     encoding: preview.encoding,
-    columns: preview.columns.flatMap(({ role, letter, header, guessed }) => (role ? [{ role, letter, header, guessed }] : [])),
-    unknownUnits: preview.unknownUnits.map(({ spelling, count, unit }) => ({ spelling, count, kept: unit !== null })),
+    columns: preview.columns.flatMap(({ role, letter, header, guessed }) =>
+      role ? [{ role, letter, header, guessed }] : [],
+    ),
+    unknownUnits: preview.unknownUnits.map(({ spelling, count, unit }) => ({
+      spelling,
+      count,
+      kept: unit !== null,
+    })),
     accepted: preview.accepted.map((item) => ({
       row: item.row,
       code: item.code || null,
@@ -76,7 +102,10 @@ function report(preview: ImportPreview) {
       cost: price(item.cost) ?? undefined,
       packSize: item.packSize === null ? undefined : decimalText(item.packSize, DECIMALS.quantity),
     })),
-    rejected: preview.rejected.map((row) => ({ ...row, reason: t(`import.rejected.${row.reason}`) })),
+    rejected: preview.rejected.map((row) => ({
+      ...row,
+      reason: t(`import.rejected.${row.reason}`),
+    })),
     skipped: preview.skipped.map((row) => ({ ...row, reason: t(`import.skipped.${row.reason}`) })),
   };
 }
@@ -87,7 +116,9 @@ function toJson(result: object): string {
     Array.isArray(part) && part.length > 0
       ? `[\n${part.map((row) => `    ${JSON.stringify(row)}`).join(',\n')}\n  ]`
       : JSON.stringify(part);
-  return `{\n${Object.entries(result).map(([key, part]) => `  "${key}": ${value(part)}`).join(',\n')}\n}`;
+  return `{\n${Object.entries(result)
+    .map(([key, part]) => `  "${key}": ${value(part)}`)
+    .join(',\n')}\n}`;
 }
 
 main().catch((error: unknown) => {

@@ -25,7 +25,10 @@ export function readOptions(args: string[]) {
     keepUnits: values['keep-units'],
     defaultUnit: values.unit?.trim(),
     columns: values.columns === undefined ? undefined : readColumns(values.columns),
-    decimalMark: values.decimal === undefined ? undefined : oneOf('--decimal', ['.', ','] as const, values.decimal),
+    decimalMark:
+      values.decimal === undefined
+        ? undefined
+        : oneOf('--decimal', ['.', ','] as const, values.decimal),
     encoding: values.encoding,
   };
   return { file, sheet: values.sheet, choices };
@@ -33,9 +36,20 @@ export function readOptions(args: string[]) {
 
 function parse(args: string[]) {
   const text = { type: 'string' } as const;
-  const options = { kind: text, unit: text, sheet: text, columns: text, decimal: text, encoding: text };
+  const options = {
+    kind: text,
+    unit: text,
+    sheet: text,
+    columns: text,
+    decimal: text,
+    encoding: text,
+  };
   try {
-    return parseArgs({ args, allowPositionals: true, options: { ...options, 'keep-units': { type: 'boolean' } } });
+    return parseArgs({
+      args,
+      allowPositionals: true,
+      options: { ...options, 'keep-units': { type: 'boolean' } },
+    });
   } catch (error) {
     throw new Stop(`${(error as Error).message}\n${USAGE}`);
   }
@@ -46,7 +60,10 @@ function readColumns(text: string): ImportChoices['columns'] {
     text.split(',').map((pair) => {
       const [, role = '', letters] = /^\s*(\w+)=([a-z]{1,2}|-)\s*$/i.exec(pair) ?? [];
       if (!letters) throw new Stop(`--columns takes pairs such as price=F, not "${pair}".`);
-      return [oneOf('--columns', COLUMN_ROLES, role), letters === '-' ? null : { index: columnIndex(letters) }];
+      return [
+        oneOf('--columns', COLUMN_ROLES, role),
+        letters === '-' ? null : { index: columnIndex(letters) },
+      ];
     }),
   );
 }
@@ -54,5 +71,7 @@ function readColumns(text: string): ImportChoices['columns'] {
 function oneOf<T extends string>(option: string, allowed: readonly T[], value: string): T {
   const found = allowed.find((each) => each.toLowerCase() === value.toLowerCase());
   if (found) return found;
-  throw new Stop(`${option} takes ${allowed.map((each) => `"${each}"`).join(' or ')}, not "${value}".`);
+  throw new Stop(
+    `${option} takes ${allowed.map((each) => `"${each}"`).join(' or ')}, not "${value}".`,
+  );
 }

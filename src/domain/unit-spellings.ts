@@ -31,7 +31,8 @@ const OFFERED_SPELLINGS: Record<(typeof OFFERED_UNITS)[number], string> = {
 };
 
 /** "per m²", "€/m²" and "price for a piece" all name the unit that follows. */
-const PER = /^(?:(?:price |prix |precio |preis |цена )?(?:per|par|por|pro|je|al|за) |(?:[€$£]|eur)? ?\/)/;
+const PER =
+  /^(?:(?:price |prix |precio |preis |цена )?(?:per|par|por|pro|je|al|за) |(?:[€$£]|eur)? ?\/)/;
 
 /** Under which own units match, whatever their case, accents, spaces and dots: "Kg." is "kg". */
 export function unitKey(spelling: string): string {
@@ -41,7 +42,9 @@ export function unitKey(spelling: string): string {
 function bySpelling<U extends Unit>(spellings: Record<U, string>): Map<string, U> {
   const units = Object.keys(spellings) as U[];
   return new Map(
-    units.flatMap((unit) => spellings[unit].split(',').map((text) => [unitKey(text), unit] as const)),
+    units.flatMap((unit) =>
+      spellings[unit].split(',').map((text) => [unitKey(text), unit] as const),
+    ),
   );
 }
 

@@ -2,7 +2,15 @@ import type { PricelistKind } from '@/domain/pricelist';
 import type { DecimalMark } from '@/domain/typed-number';
 import type { Unit } from '@/domain/units';
 
-export const COLUMN_ROLES = ['code', 'description', 'unit', 'price', 'category', 'cost', 'packSize'] as const;
+export const COLUMN_ROLES = [
+  'code',
+  'description',
+  'unit',
+  'price',
+  'category',
+  'cost',
+  'packSize',
+] as const;
 export type ColumnRole = (typeof COLUMN_ROLES)[number];
 
 /** With its header, the choice follows the column when a later file has moved it. */

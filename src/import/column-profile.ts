@@ -49,7 +49,8 @@ export async function profileColumns(body: Row[], labels: string[], pace: Pace) 
 function sampleRows(body: Row[]): Row[] {
   const sample = body.slice(0, SAMPLE.first);
   const step = Math.max(1, (body.length - SAMPLE.first) / SAMPLE.spread);
-  for (let at = SAMPLE.first; at < body.length; at += step) sample.push(body[Math.floor(at)] as Row);
+  for (let at = SAMPLE.first; at < body.length; at += step)
+    sample.push(body[Math.floor(at)] as Row);
   const items = sample.filter(({ cells }) => cells.filter((cell) => cell !== '').length > 1);
   return items.length > 0 ? items : sample;
 }

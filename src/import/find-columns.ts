@@ -39,7 +39,9 @@ export function findColumns(all: ColumnProfile[], choices: ImportChoices): Colum
       return column && { column, guessed: costs.length > 1 };
     });
   }
-  assign('packSize', () => sure(headed(free, 'packSize').find(({ samples }) => samples.every((text) => /\d/.test(text)))));
+  assign('packSize', () =>
+    sure(headed(free, 'packSize').find(({ samples }) => samples.every((text) => /\d/.test(text)))),
+  );
   assign('priceBasis', () => sure(numeric().find(isPriceBasis)));
   return columns;
 }
@@ -55,9 +57,14 @@ function chosenColumn(all: ColumnProfile[], { index, header }: ColumnChoice) {
 
 function findUnit(free: ColumnProfile[]): Found | undefined {
   const score = ({ units, filled }: ColumnProfile) => units * filled;
-  const named = best(headed(free, 'unit').filter(({ numbers }) => numbers < 0.5), score);
+  const named = best(
+    headed(free, 'unit').filter(({ numbers }) => numbers < 0.5),
+    score,
+  );
   if (named && named.units > 0) return sure(named);
-  const others = free.filter(({ units, meaning }) => units > (meaning.main ? 0.7 : 0.3) && meaning.main !== 'detail');
+  const others = free.filter(
+    ({ units, meaning }) => units > (meaning.main ? 0.7 : 0.3) && meaning.main !== 'detail',
+  );
   return guess(best(others, score)) ?? sure(named);
 }
 
@@ -73,18 +80,30 @@ function findDescription(free: ColumnProfile[]): Found | undefined {
   const [plain] = headed(free, 'description').concat(headed(free, 'item'));
   if (plain && plain.filled > 0 && plain.numbers < 0.5 && plain.meanLength > 8) return sure(plain);
   const score = ({ meanLength, filled, distinct }: ColumnProfile) => meanLength * filled * distinct;
-  return guess(best(headed(wordy, null, 'code', 'position', 'unit', 'price'), score)) ?? sure(plain);
+  return (
+    guess(best(headed(wordy, null, 'code', 'position', 'unit', 'price'), score)) ?? sure(plain)
+  );
 }
 
 function findCode(free: ColumnProfile[], description?: ColumnProfile): Found | undefined {
-  const named = best(headed(free, 'code'), ({ filled, distinct }) => Math.round(filled * distinct * 2));
+  const named = best(headed(free, 'code'), ({ filled, distinct }) =>
+    Math.round(filled * distinct * 2),
+  );
   if (named) return sure(named);
 
-  const unique = free.filter(({ codes, distinct, counts }) => codes > 0.6 && distinct > 0.7 && !counts);
+  const unique = free.filter(
+    ({ codes, distinct, counts }) => codes > 0.6 && distinct > 0.7 && !counts,
+  );
   const likely = headed(unique, 'item')[0] ?? headed(unique, 'position')[0];
   if (likely) return sure(likely);
-  const leading = headed(unique, null, 'description').find(({ index }) => index < (description?.index ?? 0));
-  return guess(leading ?? headed(unique, null).find(({ numbers }) => numbers < 0.3) ?? headed(unique, 'barcode')[0]);
+  const leading = headed(unique, null, 'description').find(
+    ({ index }) => index < (description?.index ?? 0),
+  );
+  return guess(
+    leading ??
+      headed(unique, null).find(({ numbers }) => numbers < 0.3) ??
+      headed(unique, 'barcode')[0],
+  );
 }
 
 function isPriceBasis({ meaning, header, values }: ColumnProfile): boolean {

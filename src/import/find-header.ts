@@ -65,7 +65,8 @@ function unrecognisedHeader(rows: Row[]): Header {
   const width = (row: Row) => filledTexts(row.cells).length;
   const itemWidth = Math.min(3, Math.max(0, ...top.map(width)));
   const firstItem = top.findIndex(
-    (row) => width(row) >= itemWidth && looksLikeItem(row) && (hasNumber(row) || headerScore(row) < 1),
+    (row) =>
+      width(row) >= itemWidth && looksLikeItem(row) && (hasNumber(row) || headerScore(row) < 1),
   );
   const above = top.slice(0, Math.max(0, firstItem));
   const widest = Math.max(2, itemWidth, ...above.map(width));
@@ -78,7 +79,13 @@ function unrecognisedHeader(rows: Row[]): Header {
 function withSecondRow(rows: Row[], index: number): Header {
   const main = rows[index] as Row;
   const [above, below] = [rows[index - 1], rows[index + 1]];
-  const header = { rows: [main], labels: main.cells.map(label), recognised: true, start: index, end: index + 1 };
+  const header = {
+    rows: [main],
+    labels: main.cells.map(label),
+    recognised: true,
+    start: index,
+    end: index + 1,
+  };
 
   if (below && continuesHeader(below, header.labels)) {
     // A merged cell has its text in its first column only: "Price" above "net" and "gross".
@@ -90,7 +97,11 @@ function withSecondRow(rows: Row[], index: number): Header {
     });
     return { ...header, rows: [main, below], labels, end: index + 2 };
   }
-  if (above?.number === main.number - 1 && !hasNumber(above) && headsColumns(above, header.labels)) {
+  if (
+    above?.number === main.number - 1 &&
+    !hasNumber(above) &&
+    headsColumns(above, header.labels)
+  ) {
     const labels = mergeLabels(above, main, (upper, lower) =>
       standsAlone(lower) ? lower : `${upper} ${lower}`,
     );
@@ -115,7 +126,9 @@ function continuesHeader(row: Row, labels: string[]): boolean {
 /** Whether a row above the header names a column that the header leaves open. A title does not. */
 function headsColumns({ cells }: Row, labels: string[]): boolean {
   if (filledTexts(cells.slice(1)).length === 0) return false;
-  return cells.some((cell, index) => headerMeaning(label(cell)).complete && !standsAlone(labels[index] ?? ''));
+  return cells.some(
+    (cell, index) => headerMeaning(label(cell)).complete && !standsAlone(labels[index] ?? ''),
+  );
 }
 
 function standsAlone(text: string): boolean {
@@ -125,7 +138,9 @@ function standsAlone(text: string): boolean {
 
 function mergeLabels(upper: Row, lower: Row, merge: (upper: string, lower: string) => string) {
   const length = Math.max(upper.cells.length, lower.cells.length);
-  return Array.from({ length }, (_, at) => merge(label(upper.cells[at]), label(lower.cells[at])).trim());
+  return Array.from({ length }, (_, at) =>
+    merge(label(upper.cells[at]), label(lower.cells[at])).trim(),
+  );
 }
 
 function label(cell: Row['cells'][number] | undefined): string {

@@ -20,10 +20,16 @@ export function best(columns: ColumnProfile[], score: (column: ColumnProfile) =>
 }
 
 /** Chooses among the `free` columns. Nothing is better than a doubtful guess: the user is asked. */
-export function findPrice(free: ColumnProfile[], all: ColumnProfile[], kind: PricelistKind): Found | undefined {
+export function findPrice(
+  free: ColumnProfile[],
+  all: ColumnProfile[],
+  kind: PricelistKind,
+): Found | undefined {
   const numeric = free.filter((column) => column.numbers > 0);
   const perUnit = numeric.filter((column) => !isProduct(column, all));
-  const hasQuantity = headed(all, 'quantity').some((column) => column.values.some((value) => value && value !== 1));
+  const hasQuantity = headed(all, 'quantity').some((column) =>
+    column.values.some((value) => value && value !== 1),
+  );
   const totals = hasQuantity ? [] : headed(perUnit, 'amount');
 
   const [prices, costs] = [headed(perUnit, 'price'), headed(perUnit, 'cost')];
@@ -34,10 +40,15 @@ export function findPrice(free: ColumnProfile[], all: ColumnProfile[], kind: Pri
   const column = best(named, preference);
   if (column) return { column, guessed: named.length > 1 };
 
-  const [empty] = headed(free, 'price', 'cost').filter(({ units, numbers }) => units < 0.5 && numbers === 0);
+  const [empty] = headed(free, 'price', 'cost').filter(
+    ({ units, numbers }) => units < 0.5 && numbers === 0,
+  );
   if (empty) return { column: empty, guessed: false };
 
-  const unnamed = kind === 'product' ? [] : headed(perUnit, null, 'unit').filter(({ numbers, counts }) => numbers > 0.6 && !counts);
+  const unnamed =
+    kind === 'product'
+      ? []
+      : headed(perUnit, null, 'unit').filter(({ numbers, counts }) => numbers > 0.6 && !counts);
   const guess = unnamed.length === 0 ? only(totals) : guessPrice(unnamed, totals, all);
   return guess && { column: guess, guessed: true };
 }
@@ -46,7 +57,14 @@ export function findPrice(free: ColumnProfile[], all: ColumnProfile[], kind: Pri
 export function preference({ meaning: { all }, filled, numbers }: ColumnProfile): number {
   const has = (meaning: Meaning) => Number(all.includes(meaning));
   const isSparse = Number(filled * numbers < 0.3);
-  return has('net') + Math.max(has('single'), has('unit')) / 2 - has('packSize') - 2 * has('gross') - 4 * has('former') - 3 * isSparse;
+  return (
+    has('net') +
+    Math.max(has('single'), has('unit')) / 2 -
+    has('packSize') -
+    2 * has('gross') -
+    4 * has('former') -
+    3 * isSparse
+  );
 }
 
 function guessPrice(unnamed: ColumnProfile[], totals: ColumnProfile[], all: ColumnProfile[]) {
@@ -75,7 +93,9 @@ function factorsOf(amount: ColumnProfile, all: ColumnProfile[]): ColumnProfile[]
     .slice(-MOST_FACTORS);
   for (const quantity of headed(left, null, 'quantity', 'unit')) {
     if (quantity.values.every((value) => !value || value === 1)) continue;
-    const price = left.find((other) => other !== quantity && agrees(amount, quantity, other, (a, b) => a * b));
+    const price = left.find(
+      (other) => other !== quantity && agrees(amount, quantity, other, (a, b) => a * b),
+    );
     if (price) return [quantity, price];
   }
   return undefined;
@@ -86,7 +106,12 @@ function isSum(total: ColumnProfile, [first, second]: ColumnProfile[]): boolean 
   return agrees(total, first, second, (a, b) => a + b);
 }
 
-function agrees(result: ColumnProfile, a: ColumnProfile, b: ColumnProfile, combine: (a: number, b: number) => number): boolean {
+function agrees(
+  result: ColumnProfile,
+  a: ColumnProfile,
+  b: ColumnProfile,
+  combine: (a: number, b: number) => number,
+): boolean {
   let [tried, right] = [0, 0];
   result.values.forEach((value, at) => {
     const [x, y] = [a.values[at], b.values[at]];

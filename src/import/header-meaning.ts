@@ -10,7 +10,9 @@ const MEANINGS = Object.keys(HEADER_WORDS) as Meaning[];
 
 /** Lower-case words without accents, digits or punctuation. "UnitCost" is two. */
 export function wordsOf(text: string): string[] {
-  return fold(text.replace(/([a-z]{2})([A-Z][a-z])/g, '$1 $2')).match(/[a-z\u0370-\u052f]+|#/g) ?? [];
+  return (
+    fold(text.replace(/([a-z]{2})([A-Z][a-z])/g, '$1 $2')).match(/[a-z\u0370-\u052f]+|#/g) ?? []
+  );
 }
 
 const PHRASES = new Map<string, Meaning[]>();
@@ -35,7 +37,7 @@ export function headerMeaning(header: string): HeaderMeaning {
   const words = header.length > LONGEST_HEADER ? [] : wordsOf(header);
   const all: Meaning[] = [];
   let complete = words.length > 0;
-  for (let at = 0; at < words.length; ) {
+  for (let at = 0; at < words.length;) {
     const { meanings, length } = longestPhrase(words, at);
     all.push(...meanings);
     complete &&= meanings.length > 0;
@@ -55,8 +57,13 @@ function longestPhrase(words: string[], at: number): { meanings: Meaning[]; leng
 
 function mainMeaning(all: Meaning[], header: string): Meaning | null {
   const main = MEANINGS.find((meaning) => all.includes(meaning));
-  if (main === undefined) return /[€$£₽₺]|^\W*(?:eur|usd|gbp|chf|pln)\W*$/i.test(header) ? 'price' : null;
-  if (main === 'price' && header.includes('%') && !all.some((meaning) => QUALIFIERS.includes(meaning))) {
+  if (main === undefined)
+    return /[€$£₽₺]|^\W*(?:eur|usd|gbp|chf|pln)\W*$/i.test(header) ? 'price' : null;
+  if (
+    main === 'price' &&
+    header.includes('%') &&
+    !all.some((meaning) => QUALIFIERS.includes(meaning))
+  ) {
     return 'detail';
   }
   if (main === 'former') return null;

@@ -46,7 +46,8 @@ export const HEADER_WORDS = {
     clave, referencia, n article, artikelnummer, artikelnr, artnr, art nr, artikel nr, bestellnummer,
     bestell nr, materialnummer, *code, codice, tariffa, kod, kodu, indeks, symbol, nr katalogowy, код,
     артикул, шифр, poz no, varenr, varenummer`,
-  barcode: 'barcode, bar code, ean, ean code, code ean, gtin, upc, código de barras, code barre, штрихкод',
+  barcode:
+    'barcode, bar code, ean, ean code, code ean, gtin, upc, código de barras, code barre, штрихкод',
   unit: `unit, units, uom, u m, um, u o m, measure, unidad, unidades, ud, uds, und, unid, un, u, medida, unité,
     *einheit, einheiten, einh, me, eh, unità, misura, udm, unidade, eenheid, eenh, jednostka, jedn, jm, j m,
     mj, ед, изм, единица, birim, birimi, enhet, enhed, jednotka`,
@@ -69,7 +70,8 @@ export const HEADER_WORDS = {
   gross: `gross, inc, incl, including, incgst, with, bruto, con, c iva, incluido, ttc, brut, brutto,
     bruttopreis, inkl, mit, lordo, ivato, inclusa, com, с ндс, dahil`,
   /** Marks the price of one unit, among several prices. */
-  single: 'each, per, unitario, unitaire, unitário, einzelpreis, einheitspreis, eenheidsprijs, jednostkowa',
+  single:
+    'each, per, unitario, unitaire, unitário, einzelpreis, einheitspreis, eenheidsprijs, jednostkowa',
   /** Marks a price that no longer holds. */
   former: 'old, previous, was, anterior, ancien, alt, alter, vecchio, oude, stara, старая, eski',
 } as const;

@@ -69,7 +69,9 @@ export class NumberColumn {
 
     const reading = (mark: DecimalMark) => String(Number(digitsWithMark(number, mark)));
     this.question ??= { row, text, readings: { '.': reading('.'), ',': reading(',') } };
-    return this.decimalMark ? { digits: digitsWithMark(number, this.decimalMark) } : 'ambiguousNumber';
+    return this.decimalMark
+      ? { digits: digitsWithMark(number, this.decimalMark) }
+      : 'ambiguousNumber';
   }
 }
 

@@ -30,7 +30,12 @@ export function readWrittenNumber(text: string): WrittenNumber | null {
   const plain = readPlain(text, false);
   if (plain || !/[\d０-９]/.test(text)) return plain;
 
-  const tidy = text.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').replace(/[−–—]/g, '-').replace(/’/g, "'");
+  const tidy = text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .replace(/[−–—]/g, '-')
+    .replace(/’/g, "'");
   const [, before = '', inside = '', number = '', after = ''] = DECORATED.exec(tidy) ?? [];
   if (!number) return null;
   const negative = /[-()]/.test(before + inside + after);
@@ -52,7 +57,12 @@ function readGrouped(text: string, negative: boolean): WrittenNumber | null {
   if (!whole) return null;
   const implied = group === '.' ? ',' : group === ',' ? '.' : null;
   const digits = whole.replace(/\D/g, '') + (fraction ? `.${fraction}` : '');
-  return { digits, negative, mark: (point as DecimalMark | undefined) ?? implied, ambiguous: false };
+  return {
+    digits,
+    negative,
+    mark: (point as DecimalMark | undefined) ?? implied,
+    ambiguous: false,
+  };
 }
 
 /** An ambiguous number's digits once the decimal mark is known. */

@@ -16,17 +16,30 @@ export interface PreviewOptions extends Task {
 /** The share of the work that is reading the sheet's cells. */
 const READING = 0.85;
 
-const NO_ROWS: RowsRead = { accepted: [], rejected: [], skipped: [], unknownUnits: [], decimalQuestion: null };
+const NO_ROWS: RowsRead = {
+  accepted: [],
+  rejected: [],
+  skipped: [],
+  unknownUnits: [],
+  decimalQuestion: null,
+};
 
 /**
  * What a workbook from `openWorkbook` gives under these choices. Call it again after each change of
  * a choice: the cells are kept. It rejects with a `Refusal`, or with an `AbortError` if cancelled.
  */
-export async function previewImport(workbook: Workbook, choices: ImportChoices, { ownUnits = [], ...task }: PreviewOptions = {}): Promise<ImportPreview> {
+export async function previewImport(
+  workbook: Workbook,
+  choices: ImportChoices,
+  { ownUnits = [], ...task }: PreviewOptions = {},
+): Promise<ImportPreview> {
   const pace = createPace(task);
   const table = await findTable(workbook, choices, stage(pace, 0, READING));
   const { sheet, header, missing } = table;
-  const rows = missing.length > 0 ? NO_ROWS : await readRows(table, choices, ownUnits, stage(pace, READING, 1));
+  const rows =
+    missing.length > 0
+      ? NO_ROWS
+      : await readRows(table, choices, ownUnits, stage(pace, READING, 1));
   return {
     ...rows,
     sheets: workbook.sheets,

@@ -13,13 +13,19 @@ import type { Table } from './table';
 export const MOST_ROWS = 20_000;
 const ROWS_PER_STEP = 100;
 
-export async function readRows(table: Table, choices: ImportChoices, ownUnits: readonly Unit[], pace: Pace): Promise<RowsRead> {
+export async function readRows(
+  table: Table,
+  choices: ImportChoices,
+  ownUnits: readonly Unit[],
+  pace: Pace,
+): Promise<RowsRead> {
   async function pass(marks: DecimalMarks) {
     const reader = new RowReader(table, choices, ownUnits, marks);
     const { body } = table;
     for (let at = 0; at < body.length; at += ROWS_PER_STEP) {
       body.slice(at, at + ROWS_PER_STEP).forEach(reader.read, reader);
-      if (reader.accepted.length + reader.rejected.length > MOST_ROWS) throw new Refusal('tooManyRows');
+      if (reader.accepted.length + reader.rejected.length > MOST_ROWS)
+        throw new Refusal('tooManyRows');
       await pace(at / body.length);
     }
     return reader;
@@ -29,7 +35,9 @@ export async function readRows(table: Table, choices: ImportChoices, ownUnits: r
   const first = await pass({});
   const doubtful = NUMBER_ROLES.filter((role) => first.numbers[role].question);
   const open = doubtful.find((role) => !provenMark(first, role));
-  const marks = Object.fromEntries(doubtful.map((role) => [role, provenMark(first, role) ?? choices.decimalMark]));
+  const marks = Object.fromEntries(
+    doubtful.map((role) => [role, provenMark(first, role) ?? choices.decimalMark]),
+  );
   const reader = Object.values(marks).some(Boolean) ? await pass(marks) : first;
 
   return {
@@ -51,6 +59,10 @@ function provenMark({ numbers }: RowReader, role: NumberRole): DecimalMark | und
 function titleRows({ sheet, header }: Table): SkippedRow[] {
   return sheet.rows
     .slice(0, header.start)
-    .map(({ number, cells }) => ({ row: number, reason: 'title' as const, text: filledTexts(cells).join(' · ') }))
+    .map(({ number, cells }) => ({
+      row: number,
+      reason: 'title' as const,
+      text: filledTexts(cells).join(' · '),
+    }))
     .filter(({ text }) => text !== '');
 }

@@ -8,7 +8,13 @@ import { filledTexts, hasLetter } from './cell-kind';
 import type { ImportChoices } from './choices';
 import type { Columns } from './find-columns';
 import { NumberColumn } from './number-column';
-import type { AcceptedRow, RejectedRow, RejectReason, SkippedRow, SkipReason } from './preview-types';
+import type {
+  AcceptedRow,
+  RejectedRow,
+  RejectReason,
+  SkippedRow,
+  SkipReason,
+} from './preview-types';
 import type { Table } from './table';
 import { namesTotal } from './total-row';
 import { isPackage } from './trade-units';
@@ -56,7 +62,9 @@ export class RowReader {
       cost: new NumberColumn(marks.cost),
       packSize: new NumberColumn(marks.packSize),
     };
-    this.descriptionHeaders = table.header.rows.map(({ cells }) => cellText(cells[this.at.description]));
+    this.descriptionHeaders = table.header.rows.map(({ cells }) =>
+      cellText(cells[this.at.description]),
+    );
   }
 
   read(row: Row): void {
@@ -70,7 +78,8 @@ export class RowReader {
     const price = this.numbers.price.price(cells[at.price], unitText, number);
 
     const isPlainItem = hasUnit && description !== '' && typeof price === 'number';
-    if (!isPlainItem && this.skip(row, { code, description, hasUnit, isPriced: price !== null })) return;
+    if (!isPlainItem && this.skip(row, { code, description, hasUnit, isPriced: price !== null }))
+      return;
 
     if (description === '') return this.reject(row, 'noDescription');
     if (cells.length > this.table.width && this.hasExtraCells(cells)) {
@@ -92,7 +101,8 @@ export class RowReader {
       return;
     }
 
-    const cost = at.cost === NO_COLUMN ? null : this.numbers.cost.price(cells[at.cost], unitText, number);
+    const cost =
+      at.cost === NO_COLUMN ? null : this.numbers.cost.price(cells[at.cost], unitText, number);
     this.accepted.push({
       row: number,
       code,
@@ -112,9 +122,13 @@ export class RowReader {
   }
 
   /** Whether the row is no item at all. */
-  private skip(row: Row, seen: { code: string; description: string; hasUnit: boolean; isPriced: boolean }): boolean {
+  private skip(
+    row: Row,
+    seen: { code: string; description: string; hasUnit: boolean; isPriced: boolean },
+  ): boolean {
     const { description, hasUnit, isPriced } = seen;
-    if (RULE.test(description) && filledTexts(row.cells).every((text) => RULE.test(text))) return true;
+    if (RULE.test(description) && filledTexts(row.cells).every((text) => RULE.test(text)))
+      return true;
     if (this.repeatsHeader(row, description)) return this.note(row, 'repeatedHeader');
     if (!hasUnit && this.isTotal(row, seen)) return this.note(row, 'total');
     if (hasUnit || isPriced || this.choices.defaultUnit) return false;
@@ -125,12 +139,16 @@ export class RowReader {
   private repeatsHeader({ cells }: Row, description: string): boolean {
     return this.table.header.rows.some((header, at) => {
       if (this.descriptionHeaders[at]?.length !== description.length) return false;
-      const isSame = (cell: Cell, index: number) => fold(cellText(cell)) === fold(cellText(cells[index]));
+      const isSame = (cell: Cell, index: number) =>
+        fold(cellText(cell)) === fold(cellText(cells[index]));
       return header.cells.filter((cell, index) => cell !== '' && isSame(cell, index)).length > 1;
     });
   }
 
-  private isTotal({ cells }: Row, { code, description }: { code: string; description: string }): boolean {
+  private isTotal(
+    { cells }: Row,
+    { code, description }: { code: string; description: string },
+  ): boolean {
     // An item has a code and a description; a total's label may stand in either column.
     if (code !== '' && description !== '') return false;
     const verdict = namesTotal(description || (filledTexts(cells).find(hasLetter) ?? ''));
@@ -143,7 +161,10 @@ export class RowReader {
   private hasExtraCells(cells: Cell[]): boolean {
     if (filledTexts(cells.slice(this.table.width)).length === 0) return false;
     const pair = `${cellText(cells[this.at.price])},${cellText(cells[this.at.price + 1])}`;
-    return !this.table.hasUnheadedColumns || (this.table.sheet.text?.separator === ',' && /\d,\d+(?:\.\d+)?\D{0,4}$/.test(pair));
+    return (
+      !this.table.hasUnheadedColumns ||
+      (this.table.sheet.text?.separator === ',' && /\d,\d+(?:\.\d+)?\D{0,4}$/.test(pair))
+    );
   }
 
   private note({ cells, number }: Row, reason: SkipReason): true {

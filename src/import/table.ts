@@ -44,7 +44,12 @@ export async function findTable(workbook: Workbook, choices: ImportChoices, pace
   return nearest;
 }
 
-async function layOut(name: string, sheet: Sheet, choices: ImportChoices, pace: Pace): Promise<Table> {
+async function layOut(
+  name: string,
+  sheet: Sheet,
+  choices: ImportChoices,
+  pace: Pace,
+): Promise<Table> {
   const header = await findHeader(sheet.rows, pace);
   const body = sheet.rows.slice(header.end);
   const profiles = await profileColumns(body, header.labels, pace);

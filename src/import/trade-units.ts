@@ -2,12 +2,14 @@ import { builtInUnit, unitKey } from '@/domain/unit-spellings';
 
 const keys = (spellings: string) => new Set(spellings.split(',').map(unitKey));
 
-const PACKAGES = keys(`bag, box, roll, pack, pk, pkt, bundle, carton, ctn, pallet, tub, drum, bucket,
+const PACKAGES =
+  keys(`bag, box, roll, pack, pk, pkt, bundle, carton, ctn, pallet, tub, drum, bucket,
   saco, bolsa, bulto, caja, rollo, paquete, sac, boîte, bte, rouleau, rlx, seau, palette, sack, karton,
   rolle, eimer, pak, paket, packung, gebinde, sacco, scatola, rotolo, conf, confezione, caixa, cx, rolo,
   sc, zak, doos, rol, worek, op, opak, rolka, torba, kutu, rulo, мешок, уп, упак, упаковка, рулон`);
 
-const OTHERS = keys(`kg, g, t, to, ton, tonne, tn, l, lt, ltr, litre, liter, litro, km, cm, h, hr, hrs,
+const OTHERS =
+  keys(`kg, g, t, to, ton, tonne, tn, l, lt, ltr, litre, liter, litro, km, cm, h, hr, hrs,
   hour, hora, heure, std, ora, uur, godz, saat, day, día, jour, tag, week, month, mes, job, set, kit,
   lot, pair, sheet, sf, sq ft, lf, sy, cy, cf, ft, lb, gal, ls, pa, gl, glb, ens, ff, forfait, psch,
   a corpo, vb, vg, post, kpl, takım, кг, т, л, ч, час, компл, комплект`);

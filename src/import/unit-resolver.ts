@@ -16,7 +16,8 @@ export class UnitResolver {
   ) {
     this.decided = new Map(Object.entries(choices.units ?? {}));
     const { defaultUnit } = choices;
-    if (defaultUnit) this.bySpelling.set(defaultUnit, knownUnit(defaultUnit, ownUnits) ?? defaultUnit);
+    if (defaultUnit)
+      this.bySpelling.set(defaultUnit, knownUnit(defaultUnit, ownUnits) ?? defaultUnit);
   }
 
   /** Null for an unknown unit that the user has neither kept nor mapped. */
@@ -40,7 +41,12 @@ export class UnitResolver {
     const found = isMapped ? undefined : knownUnit(spelling, this.ownUnits);
     if (found === undefined && !this.unknown.has(key)) {
       const undecided = this.choices.keepUnits ? spelling : null;
-      this.unknown.set(key, { key, spelling, count: 0, unit: decision === undefined ? undecided : decision });
+      this.unknown.set(key, {
+        key,
+        spelling,
+        count: 0,
+        unit: decision === undefined ? undecided : decision,
+      });
     }
     const result = found ?? (this.unknown.get(key) as UnknownUnit);
     this.bySpelling.set(raw, result);

@@ -3,7 +3,7 @@ import Papa, { type ParseResult } from 'papaparse';
 import { addRow, type Row, type Workbook } from './cells';
 import { findSeparator } from './csv-separator';
 import { decodeText, detectEncoding } from './csv-text';
-import { type Pace, stage } from './pace';
+import { stage } from './pace';
 import { LIMITS, Refusal } from './refusal';
 
 /** Excel's way to name the separator. It shows no such line and gives it no row number. */

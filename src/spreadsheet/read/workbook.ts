@@ -19,7 +19,9 @@ export async function openWorkbook(bytes: Uint8Array, task?: Task): Promise<Work
   if (start.startsWith(COMPOUND_FILE)) {
     throw new Refusal(isEncrypted(bytes) ? 'passwordProtected' : 'oldExcel');
   }
-  return keepingSheets(start.startsWith(ZIP) ? await openXlsx(bytes, createPace(task)) : openCsv(bytes));
+  return keepingSheets(
+    start.startsWith(ZIP) ? await openXlsx(bytes, createPace(task)) : openCsv(bytes),
+  );
 }
 
 /** For refusing a file by its size, before it is loaded. */

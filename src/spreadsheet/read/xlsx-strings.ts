@@ -5,7 +5,8 @@ import { decodeXml, richText, scanInPieces } from './xml-text';
 import type { ZipEntry } from './zip';
 
 /** A whole plain string, as nearly all are, or else only the opening tag of any other. */
-const STRING = /<si><t(?: xml:space="preserve")?>([^<]*)<\/t><\/si>|<((?:[\w.-]+:)?si)(?:\s[^<>]*?)?(\/?)>/g;
+const STRING =
+  /<si><t(?: xml:space="preserve")?>([^<]*)<\/t><\/si>|<((?:[\w.-]+:)?si)(?:\s[^<>]*?)?(\/?)>/g;
 const MOST_STRINGS = 2_000_000;
 
 /** The texts that cells refer to by index. */

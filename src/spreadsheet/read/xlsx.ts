@@ -12,14 +12,19 @@ export async function openXlsx(bytes: Uint8Array, pace: Pace): Promise<Workbook>
   if (zip.has('content.xml')) throw new Refusal('openDocument');
 
   const start = stage(pace, 0, 0);
-  const main = (await readRelationships(zip, '', start)).find((part) => part.type === 'officeDocument');
+  const main = (await readRelationships(zip, '', start)).find(
+    (part) => part.type === 'officeDocument',
+  );
   const path = main?.path ?? 'xl/workbook.xml';
   const entry = path.endsWith('.xml') ? zip.get(path) : undefined;
-  const { sheets: listed, epoch } = entry ? await readWorkbookPart(entry, start) : { sheets: [], epoch: 0 };
+  const { sheets: listed, epoch } = entry
+    ? await readWorkbookPart(entry, start)
+    : { sheets: [], epoch: 0 };
   if (listed.length === 0) throw new Refusal('notASpreadsheet');
 
   const parts = await readRelationships(zip, path, start);
-  const partOfType = (type: string) => zip.get(parts.find((part) => part.type === type)?.path ?? '');
+  const partOfType = (type: string) =>
+    zip.get(parts.find((part) => part.type === type)?.path ?? '');
   const partsById = new Map(parts.map((part) => [part.id, part]));
   const sheets = listed.filter(({ id }) => partsById.get(id)?.type === 'worksheet');
   if (sheets.length === 0) throw new Refusal('damaged');

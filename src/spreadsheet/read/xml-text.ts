@@ -21,7 +21,8 @@ function decodeEntity(entity: string, name?: string, decimal?: string, hex = '')
   return code > LAST_CODE_POINT ? entity : String.fromCodePoint(code);
 }
 
-const RUN_PART = /<(\/?)(?:[\w.-]+:)?(t|rPh)(?:\s[^<>]*)?>(?:<!\[CDATA\[(.{0,32767}?)\]\]>|([^<]*))/gs;
+const RUN_PART =
+  /<(\/?)(?:[\w.-]+:)?(t|rPh)(?:\s[^<>]*)?>(?:<!\[CDATA\[(.{0,32767}?)\]\]>|([^<]*))/gs;
 
 /** The text of a string made of runs, without the phonetic guides that may follow them. */
 export function richText(xml: string): string {
