@@ -17,7 +17,8 @@ const uses = {
 const pure = ['domain', 'spreadsheet', 'import', 'export', 'store'];
 const tests = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
 
-const labelProp = '/^(.*(label|title|hint)|placeholder|message|description|text|error|alt)$/i';
+const labelProp =
+  '/^(?!enterKeyHint)(.*(label|title|hint)|placeholder|message|description|detail|text|error|alt)$/i';
 const label = `JSXAttribute[name.name=${labelProp}]`;
 const shown = `:matches(JSXElement, JSXFragment, ${label}) > JSXExpressionContainer`;
 const words =

@@ -1,7 +1,7 @@
-import fc from 'fast-check';
-import extendedCases from '@test/cases/totals-extended.json';
 import plainCases from '@test/cases/totals.json';
+import extendedCases from '@test/cases/totals-extended.json';
 import { documentOfCase } from '@test/pricing-cases';
+import fc from 'fast-check';
 
 import { decimalText, parseDecimal } from './decimal';
 import { newLine } from './line';

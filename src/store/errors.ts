@@ -6,6 +6,7 @@ export type StoreErrorCode =
   | 'hasExtraWork'
   | 'numberTaken'
   | 'statusChange'
+  | 'invalidField'
   | 'unexpected';
 
 /** All that the store throws. Screens translate the code; the cause is for developers. */

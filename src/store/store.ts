@@ -25,13 +25,16 @@ export type Write<Args extends unknown[], Result> = (
   ...args: Args
 ) => Promise<Result>;
 
+/** Told which write was committed, so that its author can tell its own from others. */
+type CommitListener = (write: unknown) => void;
+
 /**
  * The one gate to the database. There is a single connection, so a statement that skipped the queue
  * would join someone else's transaction and be lost with it.
  */
 export class Store {
   private readonly db: Database;
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = new Set<CommitListener>();
   private queue: Promise<unknown> = Promise.resolve();
 
   constructor(
@@ -54,12 +57,12 @@ export class Store {
     const result = await this.enqueue(() =>
       inTransaction(this.connection, () => write({ db: this.db, now: now(), newId }, ...args)),
     );
-    this.listeners.forEach((listener) => listener());
+    this.listeners.forEach((listener) => listener(write));
     return result;
   }
 
   /** Calls the listener after each commit, until the returned function is called. */
-  onCommit(listener: () => void): () => void {
+  onCommit(listener: CommitListener): () => void {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
   }

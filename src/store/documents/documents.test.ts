@@ -1,5 +1,5 @@
-import fc from 'fast-check';
 import { addProject, openConnection, openTestStore } from '@test/sqlite';
+import fc from 'fast-check';
 
 import { addLines, changeHeader, changeLine, moveLine, removeLine } from '@/domain/document-edits';
 import { newLine } from '@/domain/line';

@@ -1,0 +1,43 @@
+import { useQuery } from '@tanstack/react-query';
+import { type ReactNode, useMemo, useState, useSyncExternalStore } from 'react';
+
+import { type DocumentState, OpenDocument } from '@/store/documents/open-document';
+import { getDocument } from '@/store/documents/read';
+
+import { LoadingScreen } from '../common/loading-screen';
+import { useIsInFront, useStore } from '../common/store';
+
+export interface DocumentProps {
+  open: OpenDocument;
+  state: DocumentState;
+}
+
+/**
+ * Makes a screen of a component that works on a document. Screens with the same `id` share one open
+ * document, and so its edits and its undo.
+ */
+export function withDocument<Params extends object = object>(
+  Component: (props: DocumentProps & Params) => ReactNode,
+): (params: { id: string } & Params) => ReactNode {
+  function Loaded({ open, params }: { open: OpenDocument; params: Params }) {
+    const live = useSyncExternalStore(open.subscribe, open.getState);
+    const isInFront = useIsInFront();
+    // A screen further down the stack keeps its last drawing, so typing redraws only the top one.
+    const [last, setLast] = useState(live);
+    if (isInFront && last !== live) setLast(live);
+    const state = isInFront ? live : last;
+    return useMemo(
+      () => <Component {...params} open={open} state={state} />,
+      [params, open, state],
+    );
+  }
+
+  return function DocumentScreen(params) {
+    const store = useStore();
+    const { data: open } = useQuery({
+      queryKey: ['open-document', params.id],
+      queryFn: async () => new OpenDocument(store, await store.read(getDocument, params.id)),
+    });
+    return open ? <Loaded open={open} params={params} /> : <LoadingScreen />;
+  };
+}

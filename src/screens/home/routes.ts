@@ -1,0 +1,5 @@
+import { HomeScreen } from './home-screen';
+
+export const homeRoutes = {
+  Home: { screen: HomeScreen, path: '' },
+};

@@ -1,0 +1,36 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+
+import { createLinking } from '@/platform/linking';
+import { useColors, useIsDark } from '@/ui/theme';
+
+import { ROUTES } from './routes';
+
+const Stack = createNativeStackNavigator();
+
+const screens = Object.entries(ROUTES).map(([name, { screen }]) => {
+  const Screen = screen as ComponentType<object>;
+  return (
+    <Stack.Screen key={name} name={name}>
+      {({ route }) => <Screen {...route.params} />}
+    </Stack.Screen>
+  );
+});
+
+const linking = createLinking({
+  initialRouteName: 'Home',
+  screens: Object.fromEntries(Object.entries(ROUTES).map(([name, { path }]) => [name, path])),
+});
+
+export function Navigator() {
+  const base = useIsDark() ? DarkTheme : DefaultTheme;
+  const theme = { ...base, colors: { ...base.colors, background: useColors().ground } };
+  return (
+    <NavigationContainer theme={theme} linking={linking}>
+      <Stack.Navigator initialRouteName="Home" screenOptions={{ headerShown: false }}>
+        {screens}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

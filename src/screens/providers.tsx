@@ -1,0 +1,43 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { type PropsWithChildren, useCallback, useMemo } from 'react';
+
+import { supportedLanguage } from '@/i18n/languages';
+import { createLocale } from '@/i18n/locale';
+import { deviceLocale } from '@/platform/device';
+import { getSettings } from '@/store/settings';
+import type { Store } from '@/store/store';
+import { UiProvider } from '@/ui/ui-provider';
+import { FailureContext } from '@/ui/use-action';
+
+import { showFailure } from './common/failure';
+import { createQueryClient, SettingsContext, StoreContext, useRead } from './common/store';
+
+/** Gives the screens the store, the settings and the user's language. */
+export function Providers({ store, children }: PropsWithChildren<{ store: Store }>) {
+  const queryClient = useMemo(() => createQueryClient(store), [store]);
+  return (
+    <StoreContext value={store}>
+      <QueryClientProvider client={queryClient}>
+        <SettingsProvider>{children}</SettingsProvider>
+      </QueryClientProvider>
+    </StoreContext>
+  );
+}
+
+function SettingsProvider({ children }: PropsWithChildren) {
+  const settings = useRead(getSettings);
+  const language = supportedLanguage(settings?.language);
+  const locale = useMemo(() => createLocale(language, deviceLocale().region), [language]);
+  const onFailure = useCallback(
+    (error: unknown, retry: () => void) => showFailure(error, retry, locale.t),
+    [locale],
+  );
+  if (!settings) return null;
+  return (
+    <SettingsContext value={settings}>
+      <FailureContext value={onFailure}>
+        <UiProvider locale={locale}>{children}</UiProvider>
+      </FailureContext>
+    </SettingsContext>
+  );
+}

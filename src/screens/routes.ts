@@ -1,0 +1,16 @@
+import { homeRoutes } from './home/routes';
+
+/** Each screen with its address. A screen's props are its params, which are all strings. */
+export const ROUTES = {
+  ...homeRoutes,
+};
+
+type ParamsOf<Screen> = Screen extends (params: infer Params) => unknown
+  ? object extends Params
+    ? (Params & object) | undefined
+    : Params
+  : never;
+
+export type RouteParams = {
+  [Name in keyof typeof ROUTES]: ParamsOf<(typeof ROUTES)[Name]['screen']>;
+};

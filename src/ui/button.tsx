@@ -1,0 +1,77 @@
+import { type Glyph, Icon } from './icon';
+import { Text } from './text';
+import { type Color, makeStyles, RADIUS, space } from './theme';
+import { Touchable } from './touchable';
+import type { Action } from './use-action';
+
+export interface ButtonProps {
+  label: string;
+  onPress: Action;
+  icon?: Glyph;
+  disabled?: boolean;
+}
+
+const INK = {
+  primary: 'onAccent',
+  outlined: 'text',
+  danger: 'danger',
+  quiet: 'text',
+} as const satisfies Record<string, Color>;
+
+interface Props extends ButtonProps {
+  /** A screen has one `primary`, the amber one. */
+  variant?: keyof typeof INK;
+  /** Shares a row's width with its neighbours. */
+  grow?: boolean;
+}
+
+export function Button({ label, icon, variant = 'outlined', grow, ...props }: Props) {
+  const styles = useStyles();
+  const isQuiet = variant === 'quiet';
+  return (
+    <Touchable {...props} style={[styles.button, styles[variant], grow && styles.grow]}>
+      {icon && <Icon glyph={icon} color={INK[variant]} />}
+      <Text
+        variant={isQuiet ? 'label' : 'strong'}
+        color={INK[variant]}
+        style={[styles.label, isQuiet && styles.link]}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function IconButton({
+  label,
+  icon,
+  color,
+  ...props
+}: ButtonProps & { icon: Glyph; color?: Color }) {
+  return (
+    <Touchable {...props} aria-label={label} style={useStyles().iconButton}>
+      <Icon glyph={icon} color={color} size={22} />
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: 52,
+    maxWidth: '100%',
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: RADIUS,
+  },
+  primary: { backgroundColor: colors.accent },
+  outlined: { borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.surface },
+  danger: { borderWidth: 1, borderColor: colors.danger, backgroundColor: colors.surface },
+  quiet: { minHeight: 48, paddingHorizontal: space.sm },
+  grow: { flexGrow: 1, minWidth: '40%' },
+  label: { flexShrink: 1, textAlign: 'center', fontWeight: '700' },
+  link: { textDecorationLine: 'underline' },
+  iconButton: { alignItems: 'center' },
+}));

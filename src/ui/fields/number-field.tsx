@@ -1,0 +1,66 @@
+import Calculator from 'lucide-react-native/icons/calculator';
+import { useState } from 'react';
+
+import { Button, type ButtonProps, IconButton } from '../button';
+import { Pair } from '../layout';
+import { useLocale } from '../locale';
+import { Text } from '../text';
+import { useFieldStyles } from './field-frame';
+import { TextField, type TextFieldProps } from './text-field';
+import { type NumberEntryProps, useNumberEntry } from './use-number-entry';
+
+export interface NumberFieldProps
+  extends NumberEntryProps, Omit<TextFieldProps, 'value' | 'onChangeText' | 'trailing'> {
+  /** A unit or a sign, after the number. */
+  suffix?: string;
+  /** Adds a button that brings up the keys for a sum, which the decimal keypad lacks. */
+  offersSums?: boolean;
+}
+
+export function NumberField(props: NumberFieldProps) {
+  const { entry, rule, optional, onChange, onBlur, suffix, offersSums, ...field } = props;
+  const { t } = useLocale();
+  const styles = useFieldStyles();
+  const { input, error, readings } = useNumberEntry({ entry, rule, optional, onChange, onBlur });
+  const [hasSumKeys, setHasSumKeys] = useState(false);
+
+  return (
+    <TextField
+      {...field}
+      {...input}
+      {...(hasSumKeys && { inputMode: undefined, keyboardType: 'numbers-and-punctuation' })}
+      error={error ?? field.error}
+      hint={hasSumKeys ? t('common.sumHint') : field.hint}
+      below={<Readings readings={readings} />}
+      trailing={
+        <>
+          {suffix ? (
+            <Text color="muted" style={styles.suffix}>
+              {suffix}
+            </Text>
+          ) : null}
+          {offersSums && (
+            <IconButton
+              label={t('common.typeSum')}
+              icon={Calculator}
+              color={hasSumKeys ? 'text' : 'muted'}
+              onPress={() => setHasSumKeys(!hasSumKeys)}
+            />
+          )}
+        </>
+      }
+    />
+  );
+}
+
+/** The values that an entry such as "1,234" could mean. */
+export function Readings({ readings }: { readings: readonly ButtonProps[] }) {
+  if (readings.length === 0) return null;
+  return (
+    <Pair>
+      {readings.map((reading) => (
+        <Button key={reading.label} grow {...reading} />
+      ))}
+    </Pair>
+  );
+}

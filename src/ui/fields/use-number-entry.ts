@@ -1,0 +1,77 @@
+import { useState } from 'react';
+
+import type { NumberProblem, NumberRule } from '@/domain/number-rules';
+import { readTypedNumber } from '@/domain/typed-number';
+import type { Locale } from '@/i18n/locale';
+
+import { useLocale } from '../locale';
+
+/** What a number field holds: a scaled integer, null when empty, or the text that is not valid. */
+export type NumberEntry = number | null | string;
+
+export interface NumberEntryProps {
+  entry: NumberEntry;
+  rule: NumberRule;
+  /** Whether it may be left empty. */
+  optional?: boolean;
+  onChange: (entry: NumberEntry) => void;
+  onBlur?: () => void;
+}
+
+/** Turns keystrokes into entries, and an entry into what its input shows. */
+export function useNumberEntry({ entry, rule, optional, onChange, onBlur }: NumberEntryProps) {
+  const locale = useLocale();
+  const { decimalMark, entry: asText } = locale.format;
+  // "12," must stay as it was typed, but only for as long as it still says what the entry is.
+  const [typed, setTyped] = useState<{ text: string; entry: NumberEntry } | null>(null);
+  const shown = typeof entry === 'number' ? asText(entry, rule) : (entry ?? '');
+  const problem =
+    typeof entry === 'string' ? readTypedNumber(entry, rule, decimalMark).problem : null;
+
+  function onChangeText(text: string) {
+    const reading = readTypedNumber(text, rule, decimalMark);
+    const whenUnread = optional && text.trim() === '' ? null : text;
+    const next = reading.problem ? whenUnread : reading.value;
+    setTyped({ text, entry: next });
+    onChange(next);
+  }
+
+  const isUnfinished = typed !== null && UNFINISHED.test(typed.text);
+  return {
+    error: problem && !isUnfinished ? describeProblem(problem, rule, locale) : undefined,
+    readings: (problem?.kind === 'ambiguous' ? problem.readings : []).map((value) => ({
+      label: asText(value, rule),
+      onPress: () => onChange(value),
+    })),
+    input: {
+      value: typed?.entry === entry ? typed.text : shown,
+      inputMode: 'decimal' as const,
+      selectTextOnFocus: true,
+      onChangeText,
+      onBlur() {
+        setTyped(null);
+        onBlur?.();
+      },
+    },
+  };
+}
+
+/** On the way to a number, so not worth an error until the field is left. */
+const UNFINISHED = /(^|[-+*/x(.,])\s*$/;
+
+function describeProblem(problem: NumberProblem, rule: NumberRule, { t, format }: Locale): string {
+  switch (problem.kind) {
+    case 'tooSmall':
+      return rule.min === 1
+        ? t('errors.field.positive')
+        : t('errors.field.tooSmall', { min: format.number(rule.min, rule.scale) });
+    case 'tooLarge':
+      return t('errors.field.tooLarge', { max: format.number(rule.max, rule.scale) });
+    case 'tooManyDecimals':
+      return problem.allowed === 0
+        ? t('errors.field.wholeNumber')
+        : t('errors.field.tooManyDecimals', { allowed: problem.allowed });
+    default:
+      return t(`errors.field.${problem.kind}`);
+  }
+}

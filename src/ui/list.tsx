@@ -1,0 +1,17 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { Ref } from 'react';
+
+import { ScreenScroll } from './screen';
+
+/** Draws only the rows in view. It goes in a `Screen` whose layout is `fill`. */
+export function List<Row>(props: FlashListProps<Row> & { ref?: Ref<FlashListRef<Row>> }) {
+  return (
+    <FlashList
+      renderScrollComponent={ScreenScroll}
+      onEndReachedThreshold={1}
+      // Otherwise a new first row, such as a better search result, would arrive out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      {...props}
+    />
+  );
+}

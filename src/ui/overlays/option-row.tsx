@@ -1,0 +1,42 @@
+import Check from 'lucide-react-native/icons/check';
+import { StyleSheet } from 'react-native';
+
+import { type Glyph, Icon } from '../icon';
+import { Stack } from '../layout';
+import { Text } from '../text';
+import { space } from '../theme';
+import { Touchable } from '../touchable';
+
+export interface OptionLook {
+  label: string;
+  detail?: string;
+  icon?: Glyph;
+  destructive?: boolean;
+}
+
+export function OptionRow(props: OptionLook & { isChosen: boolean; onPress: () => void }) {
+  const { label, detail, icon, destructive, isChosen, onPress } = props;
+  const color = destructive ? 'danger' : 'text';
+  return (
+    <Touchable onPress={onPress} style={styles.option}>
+      {icon && <Icon glyph={icon} color={color} size={22} />}
+      <Stack grow gap="none">
+        <Text variant={isChosen ? 'strong' : 'body'} color={color}>
+          {label}
+        </Text>
+        {detail ? <Text variant="detail">{detail}</Text> : null}
+      </Stack>
+      {isChosen && <Icon glyph={Check} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.lg,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+});

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+
+import { useLocale } from '../locale';
+
+export interface OverlayProps {
+  label: string;
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/** Not a native modal: iOS would refuse to open the share sheet while that was still closing. */
+export function Overlay({ onDismiss, children }: OverlayProps) {
+  return (
+    <Portal>
+      <Modal
+        visible
+        onDismiss={onDismiss}
+        overlayAccessibilityLabel={useLocale().t('common.close')}
+        style={styles.wrapper}
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </Modal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapper: { justifyContent: 'flex-end', marginBottom: 0 },
+  content: { maxHeight: '90%' },
+});

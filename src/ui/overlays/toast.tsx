@@ -1,0 +1,70 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+
+import { Inline } from '../layout';
+import { Text } from '../text';
+import { COLUMN_WIDTH, makeStyles, RADIUS, space, TARGET } from '../theme';
+import { TOP_BAR_HEIGHT } from '../top-bar';
+import { Touchable } from '../touchable';
+import type { Action } from '../use-action';
+
+interface Notice {
+  message: string;
+  action?: { label: string; onPress: Action };
+  isError?: boolean;
+}
+
+export function showToast(notice: Notice) {
+  const visibilityTime = notice.action || notice.isError ? 7_000 : 3_000;
+  Toast.show({ type: 'notice', props: notice, visibilityTime });
+}
+
+/** At the top, since the total and the main action at the bottom must never be covered. */
+export function ToastHost() {
+  const topOffset = useSafeAreaInsets().top + TOP_BAR_HEIGHT + space.sm;
+  return <Toast config={config} topOffset={topOffset} />;
+}
+
+const config = {
+  notice: ({ isVisible, props }: ToastConfigParams<Notice>) =>
+    isVisible && <NoticeBar {...props} />,
+};
+
+function NoticeBar({ message, action, isError }: Notice) {
+  const styles = useStyles();
+  const color = isError ? 'danger' : 'onSelected';
+  return (
+    <Inline role="alert" style={[styles.toast, isError && styles.error]}>
+      <Text variant="detail" color={color} style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable
+          onPress={() => {
+            Toast.hide();
+            return action.onPress();
+          }}
+        >
+          <Text variant="label" color={color} style={styles.action}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </Inline>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  toast: {
+    width: '92%',
+    maxWidth: COLUMN_WIDTH,
+    minHeight: TARGET,
+    paddingHorizontal: space.lg,
+    borderRadius: RADIUS,
+    backgroundColor: colors.selected,
+    boxShadow: `0 2px 10px ${colors.scrim}`,
+  },
+  error: { backgroundColor: colors.dangerFill },
+  message: { flex: 1, paddingVertical: space.md, fontWeight: '500' },
+  action: { textAlign: 'right', textDecorationLine: 'underline' },
+}));

@@ -1,0 +1,111 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { type Glyph, Icon } from './icon';
+import { Inline, Stack } from './layout';
+import { Text } from './text';
+import { type Color, makeStyles, space, TARGET } from './theme';
+import { Touchable, type TouchableProps } from './touchable';
+
+interface Props extends Partial<Pick<TouchableProps, 'onPress' | 'role' | 'aria-checked'>> {
+  title: string;
+  detail?: string;
+  detailColor?: Color;
+  icon?: Glyph;
+  /** An amount or a count, at the top right. */
+  figure?: string;
+  /** Under the figure: a badge, say. */
+  aside?: ReactNode;
+  /** A control of its own, beside the part that is tapped. */
+  control?: ReactNode;
+  /** Long titles are cut after this many lines. */
+  titleLines?: number;
+}
+
+export function Row(props: Props) {
+  const {
+    title,
+    detail,
+    detailColor,
+    icon,
+    figure,
+    aside,
+    control,
+    titleLines = 2,
+    ...tap
+  } = props;
+  const styles = useRowStyles();
+  const content = (
+    <>
+      {icon && <Icon glyph={icon} color="muted" size={22} />}
+      <Stack grow gap="none">
+        <Text variant="strong" numberOfLines={titleLines}>
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="detail" color={detailColor}>
+            {detail}
+          </Text>
+        ) : null}
+      </Stack>
+      {figure || aside ? (
+        <View style={styles.aside}>
+          {figure ? (
+            <Text variant="strong" figure>
+              {figure}
+            </Text>
+          ) : null}
+          {aside}
+        </View>
+      ) : null}
+    </>
+  );
+
+  return (
+    <Inline gap="none" style={styles.row}>
+      {tap.onPress ? (
+        <Touchable {...tap} onPress={tap.onPress} style={styles.content}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {control ? <View style={styles.control}>{control}</View> : null}
+    </Inline>
+  );
+}
+
+interface HeadingProps {
+  title: string;
+  /** At the right: a sum, or a button that adds to the section. */
+  children?: ReactNode;
+}
+
+export function SectionHeading({ title, children }: HeadingProps) {
+  const styles = useRowStyles();
+  return (
+    <Inline style={styles.heading}>
+      <Text role="heading" aria-level={2} variant="label" color="neutral" style={styles.grow}>
+        {title}
+      </Text>
+      {children}
+    </Inline>
+  );
+}
+
+export const useRowStyles = makeStyles((colors) => ({
+  row: { backgroundColor: colors.surface, borderBottomWidth: 1, borderColor: colors.divider },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 56,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  aside: { alignItems: 'flex-end', gap: 2, maxWidth: '55%' },
+  control: { paddingRight: space.sm },
+  heading: { minHeight: TARGET, paddingHorizontal: space.lg, paddingTop: space.xs },
+  grow: { flex: 1 },
+}));

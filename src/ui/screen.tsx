@@ -1,0 +1,83 @@
+import { createContext, type ReactNode, type Ref, use, useState } from 'react';
+import { type ScrollViewProps, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
+import { Stack } from './layout';
+import { COLUMN_WIDTH, makeStyles, space } from './theme';
+import { TopBar, type TopBarProps } from './top-bar';
+
+interface Props extends TopBarProps {
+  children?: ReactNode;
+  /** Stays at the bottom, under the thumb and above the keyboard. */
+  footer?: ReactNode;
+  /** `form` scrolls inside a margin, `scroll` from edge to edge; with `fill`, a `List` scrolls. */
+  layout?: 'form' | 'scroll' | 'fill';
+  /** Uses the whole width of a tablet or desktop. */
+  wide?: boolean;
+}
+
+const FooterHeight = createContext(0);
+
+/** The frame of every screen, and the one owner of insets and the keyboard. */
+export function Screen({ children, footer, layout = 'scroll', wide, ...bar }: Props) {
+  const styles = useStyles();
+  const { bottom, left, right } = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const column = !wide && styles.column;
+
+  return (
+    <View style={[styles.screen, { paddingLeft: left, paddingRight: right }]}>
+      <TopBar {...bar} />
+      <View role="main" style={styles.fill}>
+        <FooterHeight value={footerHeight}>
+          <View
+            style={[styles.fill, layout === 'fill' && column, !footer && { marginBottom: bottom }]}
+          >
+            {layout === 'fill' ? (
+              children
+            ) : (
+              <ScreenScroll contentContainerStyle={[column, styles[layout]]}>
+                {children}
+              </ScreenScroll>
+            )}
+          </View>
+        </FooterHeight>
+        {footer ? (
+          <KeyboardStickyView offset={{ opened: bottom }}>
+            <View
+              style={[styles.footer, { paddingBottom: bottom }]}
+              onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            >
+              <Stack gap="sm" style={[column, styles.footerContent]}>
+                {footer}
+              </Stack>
+            </View>
+          </KeyboardStickyView>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+/** Keeps the focused field clear of the keyboard, and of the footer that rides on it. */
+export function ScreenScroll(props: ScrollViewProps & { ref?: Ref<never> }) {
+  const footerHeight = use(FooterHeight);
+  return (
+    <KeyboardAwareScrollView
+      keyboardShouldPersistTaps="handled"
+      bottomOffset={footerHeight + space.xl}
+      {...props}
+    />
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.ground },
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  scroll: { flexGrow: 1, paddingBottom: space.xl },
+  form: { flexGrow: 1, padding: space.lg, gap: space.md },
+  footer: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.divider },
+  footerContent: { paddingHorizontal: space.lg, paddingVertical: space.md },
+}));

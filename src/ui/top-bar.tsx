@@ -1,0 +1,69 @@
+import { NavigationContext } from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import X from 'lucide-react-native/icons/x';
+import { use, useEffect } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { type ButtonProps, IconButton } from './button';
+import type { Glyph } from './icon';
+import { Inline, Stack } from './layout';
+import { useLocale } from './locale';
+import { Text } from './text';
+import { makeStyles, space } from './theme';
+
+export const TOP_BAR_HEIGHT = 60;
+
+export interface TopBarProps {
+  title: string;
+  subtitle?: string;
+  /** `close` is for a task that is finished or abandoned, `back` for a place that is left. */
+  exit?: 'back' | 'close' | 'none';
+  /** Instead of going back, for a step within a screen. */
+  onExit?: () => void;
+  actions?: readonly (false | (ButtonProps & { icon: Glyph }))[];
+}
+
+export function TopBar({ title, subtitle, exit = 'back', onExit, actions = [] }: TopBarProps) {
+  const { t } = useLocale();
+  const styles = useStyles();
+  const navigation = use(NavigationContext);
+  const { top } = useSafeAreaInsets();
+  // The browser's tab and history take their names from this.
+  useEffect(() => navigation?.setOptions({ title }), [navigation, title]);
+
+  return (
+    <Inline
+      role="banner"
+      gap="none"
+      style={[styles.bar, { paddingTop: top, minHeight: top + TOP_BAR_HEIGHT }]}
+    >
+      {exit !== 'none' && (
+        <IconButton
+          label={t(`common.${exit}`)}
+          icon={exit === 'back' ? ArrowLeft : X}
+          color="onBar"
+          onPress={onExit ?? (() => navigation?.goBack())}
+        />
+      )}
+      <Stack grow gap="none" style={exit === 'none' ? styles.firstTitle : styles.title}>
+        <Text role="heading" variant="title" color="onBar" numberOfLines={1}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="onBarMuted" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </Stack>
+      {actions.map(
+        (action) => action && <IconButton key={action.label} color="onBar" {...action} />,
+      )}
+    </Inline>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  bar: { backgroundColor: colors.bar, paddingHorizontal: space.xs },
+  title: { padding: space.xs },
+  firstTitle: { paddingHorizontal: space.md },
+}));
