@@ -1,0 +1,45 @@
+import { act, waitFor } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
+import { Linking } from 'react-native';
+
+import { eraseDatabases } from './sqlite';
+import { device as state, factoryState } from './state';
+
+const { writeSync } = File.prototype;
+File.prototype.writeSync = function (...args) {
+  if (state.diskFull) throw new Error('ENOSPC (No space left on device)');
+  writeSync.apply(this, args);
+};
+
+/** The phone around the app: set its fields (see state.ts) and read what the app handed it. */
+export const device = Object.assign(state, {
+  /** Chooses this file the next time the picker opens. With none on offer, the user cancels. */
+  offerFile(name, content, mimeType = 'application/octet-stream') {
+    state.offeredFiles.push({ name, content, mimeType });
+  },
+
+  /** Waits for the share sheet to receive a file, and takes it. */
+  async takeSharedFile() {
+    await waitFor(() => expect(state.sharedFiles).not.toHaveLength(0));
+    return state.sharedFiles.shift();
+  },
+
+  /** Answers the open date picker with a day such as '2026-03-01'. */
+  async pickDate(day) {
+    await waitFor(() => expect(state.datePicker).not.toBeNull());
+    const date = new Date(`${day}T12:00`);
+    const event = { type: 'set', nativeEvent: { timestamp: date.getTime() } };
+    const { onValueChange, onChange } = state.datePicker;
+    await act(() => (onValueChange ?? onChange)(event, date));
+  },
+
+  openedUrls: () => Linking.openURL.mock.calls.map(([url]) => url),
+});
+
+/** Makes this a new phone, on which the app has never run. */
+export function resetDevice() {
+  eraseDatabases();
+  for (const entry of [...Paths.cache.list(), ...Paths.document.list()]) entry.delete();
+  Object.assign(state, factoryState());
+  Linking.openURL.mockReset().mockResolvedValue(true);
+}
