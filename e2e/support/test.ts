@@ -1,6 +1,7 @@
 import { test as base } from '@playwright/test';
 
 import { serve } from '../../scripts/lib/serve';
+import { browserUser } from './user';
 
 export { expect } from '@playwright/test';
 export { catchDownload, pickFile } from './files';
@@ -18,6 +19,8 @@ export const test = base.extend({
   ],
 
   baseURL: ({ host }, use) => use(host.url),
+
+  user: ({ page }, use) => use(browserUser(page)),
 
   context: async ({ context, baseURL }, use) => {
     const faults = [];

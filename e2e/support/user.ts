@@ -1,0 +1,45 @@
+import { expect } from '@playwright/test';
+
+import { catchDownload, pickFile } from './files';
+
+const CONTROLS = ['button', 'link', 'checkbox', 'radio', 'switch', 'tab', 'menuitem', 'option'];
+
+/** The steps of the screen tests (test/user.ts), in a browser. It counts its taps. */
+export function browserUser(page) {
+  // Screens below the front one are hidden, and dialogs and sheets are drawn last.
+  const shown = (text) => page.getByText(text, { exact: true }).filter({ visible: true });
+  const named = (name) =>
+    CONTROLS.map((role) => page.getByRole(role, { name, exact: true })).reduce((a, b) => a.or(b));
+
+  const user = {
+    taps: 0,
+
+    async tap(name) {
+      await named(name).or(shown(name)).first().waitFor();
+      await ((await named(name).count()) ? named(name) : shown(name)).last().click();
+      user.taps += 1;
+    },
+
+    field: (label) =>
+      page
+        .getByRole('textbox', { name: label, exact: true })
+        .or(page.getByRole('searchbox', { name: label, exact: true }))
+        .last(),
+
+    async type(label, text, { stay = false } = {}) {
+      await user.field(label).fill(text);
+      if (!stay) await user.field(label).blur();
+    },
+
+    see: (text) => expect(shown(text).last()).toBeVisible(),
+
+    seeNo: (text) => expect(shown(text)).toHaveCount(0),
+
+    /** Taps a control that opens the file picker, and picks a path or a { name, content }. */
+    tapAndPick: (name, file) => pickFile(page, file, () => user.tap(name)),
+
+    /** Taps a control that shares a file, and returns its name and bytes. */
+    tapAndReceive: (name) => catchDownload(page, () => user.tap(name)),
+  };
+  return user;
+}
