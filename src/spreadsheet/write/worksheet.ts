@@ -1,0 +1,87 @@
+import { columnLetters } from '../read/column-letters';
+import type { Cell, Sheet } from './sheet';
+import type { Styles } from './styles';
+import { escapeXml, MAIN, RELATIONS, type Table } from './xml';
+
+const PAPER_CODES = { letter: 1, a4: 9 };
+/** Excel offers to repair a file that passes these. */
+const MAX_CELL_CHARACTERS = 32_767;
+const MAX_FOOTER_CHARACTERS = 100;
+/** In points, the same on every side. */
+export const PAGE_MARGIN = 43.2;
+
+export function worksheetXml(sheet: Sheet, styles: Styles, strings: Table): string {
+  const letters = sheet.columns.map((_, index) => columnLetters(index));
+  const merges: string[] = [];
+
+  function cellXml({ text, number, formula, style }: Cell, address: string): string {
+    const start = `<c r="${address}" s="${styles.indexOf(style)}"`;
+    if (text) {
+      return `${start} t="s"><v>${strings.indexOf(text.slice(0, MAX_CELL_CHARACTERS))}</v></c>`;
+    }
+    if (number === undefined) return `${start}/>`;
+    return `${start}>${formula ? `<f>${escapeXml(formula)}</f>` : ''}<v>${number}</v></c>`;
+  }
+
+  const rows = sheet.rows.map(({ cells, height }, index) => {
+    const row = index + 1;
+    const parts = [
+      height ? `<row r="${row}" ht="${height}" customHeight="1">` : `<row r="${row}">`,
+    ];
+    let column = 0;
+    for (const cell of cells) {
+      const first = column++;
+      if (!cell) continue;
+      parts.push(cellXml(cell, `${letters[first]}${row}`));
+      if (!cell.span || cell.span < 2) continue;
+      // Lines are drawn from each cell of a merge, so they all take the style.
+      while (column < first + cell.span) {
+        parts.push(cellXml({ style: cell.style }, `${letters[column++]}${row}`));
+      }
+      merges.push(`<mergeCell ref="${letters[first]}${row}:${letters[column - 1]}${row}"/>`);
+    }
+    return `${parts.join('')}</row>`;
+  });
+  const columns = sheet.columns.map(
+    ({ width, style }, index) =>
+      `<col min="${index + 1}" max="${index + 1}" width="${width}" style="${styles.indexOf(style)}" customWidth="1"/>`,
+  );
+  const extent = `A1:${letters.at(-1)}${Math.max(1, rows.length)}`;
+
+  return [
+    `<worksheet xmlns="${MAIN}" xmlns:r="${RELATIONS}">`,
+    `<sheetPr><pageSetUpPr fitToPage="1"/></sheetPr><dimension ref="${extent}"/>`,
+    viewXml(sheet),
+    `<cols>${columns.join('')}</cols><sheetData>${rows.join('')}</sheetData>`,
+    merges.length > 0 ? `<mergeCells count="${merges.length}">${merges.join('')}</mergeCells>` : '',
+    pageXml(sheet),
+    `<ignoredErrors><ignoredError sqref="${extent}" numberStoredAsText="1" formula="1" formulaRange="1"/></ignoredErrors>`,
+    sheet.picture || sheet.sketch ? '<drawing r:id="rId1"/>' : '',
+    '</worksheet>',
+  ].join('');
+}
+
+function viewXml({ headerRow, hidesGrid }: Sheet): string {
+  const pane =
+    headerRow === undefined
+      ? ''
+      : `<pane ySplit="${headerRow + 1}" topLeftCell="A${headerRow + 2}" activePane="bottomLeft" state="frozen"/>`;
+  return `<sheetViews><sheetView showGridLines="${hidesGrid ? 0 : 1}" workbookViewId="0">${pane}</sheetView></sheetViews>`;
+}
+
+function pageXml({ paper = 'a4', footer = '', pageStarts = [] }: Sheet): string {
+  const margins = ['left', 'right', 'top', 'bottom'].map(
+    (side) => `${side}="${(PAGE_MARGIN / 72).toFixed(2)}"`,
+  );
+  // In a footer & starts a code: &L left, &8 the size, &P the page, &N how many.
+  const label = footer.slice(0, MAX_FOOTER_CHARACTERS).replace(/&/g, '&&');
+  const breaks = pageStarts.map((row) => `<brk id="${row}" max="16383" man="1"/>`);
+  return [
+    `<printOptions horizontalCentered="1"/><pageMargins ${margins.join(' ')} header="0.3" footer="0.3"/>`,
+    `<pageSetup paperSize="${PAPER_CODES[paper]}" orientation="portrait" fitToHeight="0"/>`,
+    `<headerFooter><oddFooter>${escapeXml(`&L&8 ${label}&R&8&P / &N`)}</oddFooter></headerFooter>`,
+    breaks.length > 0
+      ? `<rowBreaks count="${breaks.length}" manualBreakCount="${breaks.length}">${breaks.join('')}</rowBreaks>`
+      : '',
+  ].join('');
+}
