@@ -1,5 +1,8 @@
 export type StoreErrorCode =
   | 'storageFull'
+  | 'damaged'
+  | 'newerVersion'
+  | 'upgradeFailed'
   | 'notFound'
   | 'clientHasProjects'
   | 'estimateAccepted'
@@ -19,11 +22,17 @@ export class StoreError extends Error {
   }
 }
 
+/** Native modules and workers pass on only a message, so these faults are known by their words. */
+const SYMPTOMS: [StoreErrorCode, RegExp][] = [
+  ['storageFull', /disk is full|ENOSPC|No space|out of space|enough space|QuotaExceeded/],
+  ['damaged', /disk image is malformed|malformed database schema|file is not a database/],
+];
+
 export function asStoreError(error: unknown): StoreError {
   if (error instanceof StoreError) return error;
   const reason = rootCause(error);
-  const isFull = /database or disk is full/.test(String(reason));
-  return new StoreError(isFull ? 'storageFull' : 'unexpected', reason);
+  const [code = 'unexpected'] = SYMPTOMS.find(([, words]) => words.test(String(reason))) ?? [];
+  return new StoreError(code, reason);
 }
 
 /** Drizzle's own message lists every bound value, which is the user's data. */

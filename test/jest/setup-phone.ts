@@ -10,7 +10,14 @@ jest.mock('../../node_modules/expo-sqlite/build/SQLiteDevToolsClient', () => ({
   registerDatabaseForDevToolsAsync() {},
   unregisterDatabaseForDevToolsAsync() {},
 }));
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => {
+  const { randomUUID, subtle } = require('node:crypto');
+  return {
+    randomUUID,
+    CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+    digest: (algorithm, bytes) => subtle.digest(algorithm, bytes),
+  };
+});
 jest.mock('expo-document-picker', () => require('../device/system-apps').documentPicker);
 jest.mock('expo-localization', () => require('../device/system-apps').localization);
 jest.mock('expo-mail-composer', () => require('../device/system-apps').mailComposer);

@@ -1,3 +1,10 @@
+CREATE TABLE `backup_state` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`changed_at` integer NOT NULL,
+	`exported_at` integer,
+	`unexported_since` integer
+);
+--> statement-breakpoint
 CREATE TABLE `documents` (
 	`id` text PRIMARY KEY NOT NULL,
 	`project_id` text NOT NULL,

@@ -1,3 +1,4 @@
+export * from './backup';
 export * from './documents';
 export * from './pricelists';
 export * from './projects';

@@ -1,3 +1,4 @@
+export { default as backup } from './backup.json';
 export { default as common } from './common.json';
 export { default as errors } from './errors.json';
 export { default as import } from './import.json';

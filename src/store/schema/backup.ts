@@ -1,0 +1,10 @@
+import { integer, sqliteTable } from 'drizzle-orm/sqlite-core';
+
+/** A single row, which tells when a copy or a backup is due. */
+export const backupState = sqliteTable('backup_state', {
+  id: integer().primaryKey(),
+  changedAt: integer().notNull(),
+  exportedAt: integer(),
+  /** When the first change was made that no exported backup holds. */
+  unexportedSince: integer(),
+});
