@@ -1,3 +1,4 @@
+import type { Instant } from './calendar-date';
 import type { Price, Quantity } from './decimal';
 import type { Unit } from './units';
 
@@ -22,4 +23,35 @@ export interface Item extends ItemFields {
   pricelistId: string;
   /** Whether another item of its list has the same description. */
   repeatsDescription: boolean;
+}
+
+export interface PricelistFields {
+  name: string;
+  kind: PricelistKind;
+  supplier: string;
+  supplierEmail: string;
+}
+
+export interface Pricelist extends PricelistFields {
+  id: string;
+  /** Empty for a list that was made in the app. */
+  sourceFileName: string;
+  importedAt: Instant;
+  itemCount: number;
+  isSample: boolean;
+}
+
+export const BLANK_ITEM: ItemFields = {
+  code: '',
+  description: '',
+  unit: 'u',
+  unitPrice: null,
+  cost: null,
+  category: '',
+  packSize: null,
+};
+
+/** Services are the user's own work; everything else is bought from someone. */
+export function hasSupplier(kind: PricelistKind): boolean {
+  return kind !== 'service';
 }

@@ -2,6 +2,7 @@ import { isNotNull } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { PRICELIST_KINDS } from '@/domain/pricelist';
+import type { Unit } from '@/domain/units';
 
 import { flag, id, optionalText } from './columns';
 
@@ -14,7 +15,10 @@ export const pricelists = sqliteTable('pricelists', {
   importedAt: integer().notNull(),
   /** The import preview's choices as JSON, for the next re-import. */
   importChoices: text(),
+  /** These three sum up its items, so that no screen has to read them all. */
   itemCount: integer().notNull().default(0),
+  categories: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
+  units: text({ mode: 'json' }).$type<Unit[]>().notNull().default([]),
   supplier: optionalText(),
   supplierEmail: optionalText(),
   isSample: flag(),
@@ -27,6 +31,7 @@ export const items = sqliteTable(
     pricelistId: text()
       .notNull()
       .references(() => pricelists.id, { onDelete: 'cascade' }),
+    /** Never changes, since the search index refers to it. */
     position: integer().notNull(),
     search: text().notNull(),
     code: optionalText(),
@@ -46,6 +51,22 @@ export const items = sqliteTable(
   (table) => [
     index('items_by_position').on(table.pricelistId, table.position),
     index('items_by_category').on(table.pricelistId, table.category, table.position),
-    index('items_by_use').on(table.lastUsedAt).where(isNotNull(table.lastUsedAt)),
+    index('items_by_use').on(table.pricelistId, table.lastUsedAt).where(isNotNull(table.lastUsedAt)),
   ],
+);
+
+/** The search index: which items of a list hold a run of up to three letters. */
+export const itemGrams = sqliteTable(
+  'item_grams',
+  {
+    id: integer().primaryKey(),
+    pricelistId: text()
+      .notNull()
+      .references(() => pricelists.id, { onDelete: 'cascade' }),
+    gram: text().notNull(),
+    itemCount: integer().notNull(),
+    /** From each item's position to the next, which is shorter to write than the positions. */
+    gaps: text({ mode: 'json' }).$type<number[]>().notNull(),
+  },
+  (table) => [index('item_grams_by_list').on(table.pricelistId, table.gram, table.itemCount)],
 );

@@ -1,0 +1,116 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Item } from '@/domain/pricelist';
+import { listCategories, listPricelists, type ListScope } from '@/store/pricelists/read';
+import { searchItems } from '@/store/pricelists/search-items';
+import { NoMatches } from '@/ui/empty-state';
+import { SearchField } from '@/ui/fields/search-field';
+import { Inline, Stack } from '@/ui/layout';
+import { List } from '@/ui/list';
+import { useLocale } from '@/ui/locale';
+import { useDialogs } from '@/ui/overlays/dialogs';
+import { space } from '@/ui/theme';
+
+import { usePagedRead, useRead } from '../../common/store';
+import { CategoryList } from './category-list';
+import { FilterButton } from './filter-button';
+import { ItemRow } from './item-row';
+
+interface Props extends ListScope {
+  onPressItem: (item: Item) => unknown;
+  /** Makes the rows checkboxes. The owner toggles them in `onPressItem`. */
+  selectedIds?: Pick<ReadonlySet<string>, 'has'>;
+  /** Shown instead when there are no items at all. */
+  empty: ReactElement;
+}
+
+/** Search, filters and rows, for a `Screen` whose layout is `fill`. */
+export function ItemBrowser({ kind, pricelistId, onPressItem, selectedIds, empty }: Props) {
+  const { t } = useLocale();
+  const dialogs = useDialogs();
+  const [query, setQuery] = useState('');
+  const [chosenListId, setChosenListId] = useState<string>();
+  const [chosenCategory, setChosenCategory] = useState<string>();
+  const [isChoosingCategory, setIsChoosingCategory] = useState(false);
+
+  const lists = useRead(listPricelists, { kind, pricelistId });
+  const chosenList = lists?.find(({ id }) => id === chosenListId);
+  const scope = { kind, pricelistId: pricelistId ?? chosenList?.id };
+  const categories = useRead(listCategories, scope) ?? [];
+  const category = categories.find((name) => name === chosenCategory);
+  const inListOrder = pricelistId !== undefined;
+  const { rows, loadMore } = usePagedRead(searchItems, { ...scope, category, query, inListOrder });
+
+  const list = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query, category, chosenListId]);
+
+  if (!lists) return null;
+  if (lists.every(({ itemCount }) => itemCount === 0)) return empty;
+  if (isChoosingCategory) {
+    const choose = (name: string | undefined) => {
+      setChosenCategory(name);
+      setIsChoosingCategory(false);
+    };
+    return <CategoryList categories={categories} chosen={category} onChoose={choose} />;
+  }
+
+  const chooseList = async () => {
+    const options = [
+      { value: '', label: t('pricelists.allLists') },
+      ...lists.map(({ id, name }) => ({ value: id, label: name })),
+    ];
+    const title = t('pricelists.title');
+    const id = await dialogs.choose({ title, options, chosen: chosenList?.id ?? '' });
+    if (id !== undefined) setChosenListId(id);
+  };
+  const spansLists = lists.length > 1 && !chosenList;
+  const listName = (item: Item) => lists.find(({ id }) => id === item.pricelistId)?.name;
+
+  return (
+    <>
+      <Stack gap="xs" style={styles.filters}>
+        <SearchField label={t('pricelists.searchItems')} value={query} onChangeText={setQuery} />
+        <Inline style={styles.chips}>
+          {lists.length > 1 && (
+            <FilterButton
+              label={chosenList?.name ?? t('pricelists.allLists')}
+              isActive={!!chosenList}
+              onPress={chooseList}
+            />
+          )}
+          {categories.length > 0 && (
+            <FilterButton
+              label={category ?? t('pricelists.allCategories')}
+              isActive={!!category}
+              onPress={() => setIsChoosingCategory(true)}
+            />
+          )}
+        </Inline>
+      </Stack>
+      <List
+        ref={list}
+        data={rows}
+        keyExtractor={({ id }) => id}
+        onEndReached={loadMore}
+        ListEmptyComponent={rows ? <NoMatches /> : null}
+        renderItem={({ item }) => (
+          <ItemRow
+            item={item}
+            note={spansLists ? listName(item) : undefined}
+            isSelected={selectedIds?.has(item.id)}
+            onPress={() => onPressItem(item)}
+          />
+        )}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
+  chips: { minHeight: space.xs },
+});

@@ -1,0 +1,133 @@
+// A trigram index, because the browser's SQLite has no full-text search. It only narrows a search
+// down to candidates, so entries are added and never removed: a stale one costs a wasted look.
+import { and, type SQL, sql } from 'drizzle-orm';
+
+import { upsertRows } from '../bulk';
+import { itemGrams, items } from '../schema';
+import type { Database } from '../store';
+
+const GRAM_LENGTH = 3;
+/** Beyond the rarest few grams of a query, another one rules out little. */
+const GRAMS_USED = 4;
+const LAST_CHARACTER = sql.raw('char(1114111)');
+
+/** One from each letter on, so the last two are short and any short word starts some gram. */
+function gramsOf(word: string): string[] {
+  const letters = Array.from(word);
+  return letters.map((_, at) => letters.slice(at, at + GRAM_LENGTH).join(''));
+}
+
+/** Collects the index entries of items, which must be added in rising position. */
+export class GramCollector {
+  private readonly byGram = new Map<string, { last: number; gaps: number[] }>();
+  private readonly byWord = new Map<string, { last: number; gaps: number[] }[]>();
+
+  add(position: number, foldedText: string): void {
+    for (const word of foldedText.split(/\s+/)) {
+      for (const entry of this.entriesOf(word)) {
+        if (entry.last === position && entry.gaps.length > 0) continue;
+        entry.gaps.push(position - entry.last);
+        entry.last = position;
+      }
+    }
+  }
+
+  save(db: Database, pricelistId: string): Promise<void> {
+    const rows = [...this.byGram].map(([gram, { gaps }]) => ({
+      pricelistId,
+      gram,
+      itemCount: gaps.length,
+      gaps,
+    }));
+    return upsertRows(db, itemGrams, rows);
+  }
+
+  private entriesOf(word: string) {
+    const known = this.byWord.get(word);
+    if (known) return known;
+    const entries = gramsOf(word).map((gram) => {
+      const entry = this.byGram.get(gram) ?? { last: 0, gaps: [] };
+      this.byGram.set(gram, entry);
+      return entry;
+    });
+    this.byWord.set(word, entries);
+    return entries;
+  }
+}
+
+/** The start of a gram that every match holds, and about how many items of a list hold it. */
+interface Clue {
+  start: string;
+  itemCount: number;
+}
+
+/** For each list that may hold all the words, the clues that narrow it down the most. */
+export async function findClues(
+  db: Database,
+  lists: readonly { id: string; itemCount: number }[],
+  words: readonly string[],
+): Promise<Map<string, Clue[]>> {
+  const starts = [...new Set(words.flatMap(startsOf))];
+  const rows = await db.values<[string, string, number]>(sql`
+    SELECT list.value, start.value, (
+      SELECT total(${itemGrams.itemCount}) FROM ${itemGrams}
+      WHERE ${startsWith(sql`list.value`, sql`start.value`)}
+    ) AS size
+    FROM json_each(${JSON.stringify(lists.map(({ id }) => id))}) AS list,
+      json_each(${JSON.stringify(starts)}) AS start
+    ORDER BY size`);
+
+  const cluesByList = new Map<string, Clue[]>();
+  for (const list of lists) {
+    const clues = rows.flatMap(([id, start, itemCount]) =>
+      id === list.id ? [{ start, itemCount }] : [],
+    );
+    if (clues[0]?.itemCount === 0) continue;
+    cluesByList.set(list.id, spread(clues, words, list.itemCount));
+  }
+  return cluesByList;
+}
+
+/** A condition that only candidates meet, or null when there are none. */
+export async function candidates(db: Database, pricelistId: string, clues: readonly Clue[]) {
+  if (clues.length === 0) return undefined;
+  const rows = await db.values<[string, string]>(sql`
+    SELECT start.value, ${itemGrams.gaps}
+    FROM json_each(${JSON.stringify(clues.map(({ start }) => start))}) AS start
+    CROSS JOIN ${itemGrams} ON ${startsWith(sql`${pricelistId}`, sql`start.value`)}`);
+
+  let remaining: Set<number> | undefined;
+  for (const clue of clues) {
+    const holding = new Set<number>();
+    for (const [, gaps] of rows.filter(([start]) => start === clue.start)) {
+      let position = 0;
+      for (const gap of JSON.parse(gaps) as number[]) {
+        position += gap;
+        if (remaining?.has(position) ?? true) holding.add(position);
+      }
+    }
+    if (holding.size === 0) return null;
+    remaining = holding;
+  }
+  const positions = JSON.stringify([...(remaining ?? [])]);
+  return sql`${items.position} IN (SELECT value FROM json_each(${positions}))`;
+}
+
+function startsOf(word: string): string[] {
+  const grams = gramsOf(word);
+  return grams.slice(0, Math.max(1, grams.length - GRAM_LENGTH + 1));
+}
+
+/** The rarest clue of each word, then the rarest others. One that most items hold is no help. */
+function spread(rarestFirst: readonly Clue[], words: readonly string[], listSize: number): Clue[] {
+  const telling = rarestFirst.filter(({ itemCount }) => itemCount < listSize);
+  const ofWords = words.flatMap((word) => telling.find(({ start }) => word.includes(start)) ?? []);
+  return [...new Set([...ofWords, ...telling])].slice(0, Math.max(GRAMS_USED, ofWords.length));
+}
+
+function startsWith(pricelistId: SQL, start: SQL) {
+  return and(
+    sql`${itemGrams.pricelistId} = ${pricelistId}`,
+    sql`${itemGrams.gram} BETWEEN ${start} AND ${start} || ${LAST_CHARACTER}`,
+  );
+}

@@ -1,0 +1,49 @@
+import { eq } from 'drizzle-orm';
+
+import type { ItemFields, PricelistFields } from '@/domain/pricelist';
+
+import { pricelists } from '../schema';
+import type { Transaction } from '../store';
+import { type ItemRecord, type OnProgress, writeItems } from './write-items';
+
+/** Where a list's items came from. The choices are the import preview's, as JSON. */
+export interface ImportSource {
+  sourceFileName: string;
+  importChoices: string;
+}
+
+export type NewPricelist = Pick<PricelistFields, 'name' | 'kind'> &
+  Partial<PricelistFields & ImportSource & { isSample: boolean }>;
+
+export async function createPricelist(
+  tx: Transaction,
+  fields: NewPricelist,
+  startingItems: readonly ItemFields[] = [],
+  onProgress?: OnProgress,
+): Promise<string> {
+  const id = tx.newId();
+  await tx.db.insert(pricelists).values({ ...fields, id, importedAt: tx.now });
+  const added = startingItems.map(fields.sourceFileName ? asImported : asTyped);
+  await writeItems(tx, id, { added }, onProgress);
+  return id;
+}
+
+export async function updatePricelist(
+  { db }: Transaction,
+  id: string,
+  fields: Omit<PricelistFields, 'kind'>,
+) {
+  await db.update(pricelists).set(fields).where(eq(pricelists.id, id));
+}
+
+export async function deletePricelist({ db }: Transaction, id: string) {
+  await db.delete(pricelists).where(eq(pricelists.id, id));
+}
+
+export function asImported(item: ItemFields): ItemRecord {
+  return { ...item, isImported: true, importedPrice: item.unitPrice };
+}
+
+export function asTyped(item: ItemFields): ItemRecord {
+  return { ...item, isImported: false, importedPrice: null };
+}

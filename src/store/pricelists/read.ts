@@ -1,0 +1,91 @@
+import { and, asc, eq, gt, sql } from 'drizzle-orm';
+
+import type { Item, Pricelist, PricelistKind } from '@/domain/pricelist';
+import { fold } from '@/domain/search-text';
+
+import { found } from '../errors';
+import { items, pricelists } from '../schema';
+import type { Database } from '../store';
+
+const PRICELIST_COLUMNS = {
+  id: pricelists.id,
+  name: pricelists.name,
+  kind: pricelists.kind,
+  supplier: pricelists.supplier,
+  supplierEmail: pricelists.supplierEmail,
+  sourceFileName: pricelists.sourceFileName,
+  importedAt: pricelists.importedAt,
+  itemCount: pricelists.itemCount,
+  isSample: pricelists.isSample,
+};
+
+/** What to select for a domain `Item`. */
+export const ITEM_COLUMNS = {
+  id: items.id,
+  pricelistId: items.pricelistId,
+  code: items.code,
+  description: items.description,
+  repeatsDescription: items.repeatsDescription,
+  unit: items.unit,
+  unitPrice: items.unitPrice,
+  cost: items.cost,
+  category: items.category,
+  packSize: items.packSize,
+};
+
+/** The lists of one or more kinds, or just one of them. */
+export interface ListScope {
+  kind: PricelistKind | readonly PricelistKind[];
+  pricelistId?: string;
+}
+
+function isInScope({ kind, pricelistId }: ListScope) {
+  return and(
+    sql`${pricelists.kind} IN ${[kind].flat()}`,
+    pricelistId ? eq(pricelists.id, pricelistId) : undefined,
+  );
+}
+
+/** By name, with the samples after the user's own. */
+export function listPricelists(db: Database, scope?: ListScope): Promise<Pricelist[]> {
+  return db
+    .select(PRICELIST_COLUMNS)
+    .from(pricelists)
+    .where(scope && isInScope(scope))
+    .orderBy(pricelists.isSample, sql`${pricelists.name} COLLATE NOCASE`, pricelists.id);
+}
+
+export async function getPricelist(db: Database, id: string): Promise<Pricelist> {
+  return found(
+    await db.select(PRICELIST_COLUMNS).from(pricelists).where(eq(pricelists.id, id)).get(),
+  );
+}
+
+export async function hasItems(db: Database, kind: ListScope['kind']): Promise<boolean> {
+  return (await db.$count(pricelists, and(isInScope({ kind }), gt(pricelists.itemCount, 0)))) > 0;
+}
+
+/** In alphabetical order. */
+export async function listCategories(db: Database, scope: ListScope): Promise<string[]> {
+  const lists = await db
+    .select({ categories: pricelists.categories })
+    .from(pricelists)
+    .where(isInScope(scope));
+  return [...new Set(lists.flatMap(({ categories }) => categories))]
+    .map((name) => ({ name, key: fold(name) }))
+    .sort((a, b) => (a.key < b.key ? -1 : 1))
+    .map(({ name }) => name);
+}
+
+export async function getItem(db: Database, id: string): Promise<Item> {
+  return found(await db.select(ITEM_COLUMNS).from(items).where(eq(items.id, id)).get());
+}
+
+/** A whole list, in its order. */
+export function listItems(db: Database, pricelistId: string): Promise<Item[]> {
+  return db
+    .select(ITEM_COLUMNS)
+    .from(items)
+    .where(eq(items.pricelistId, pricelistId))
+    .orderBy(asc(items.position));
+}

@@ -1,0 +1,114 @@
+// Every change to a list's items goes through here, which keeps its index and its summary true.
+import { eq, max, sql } from 'drizzle-orm';
+
+import type { ItemFields } from '@/domain/pricelist';
+import { searchText } from '@/domain/search-text';
+
+import { isAmong, upsertRows } from '../bulk';
+import { items, pricelists } from '../schema';
+import type { Database, Transaction } from '../store';
+import { GramCollector } from './gram-index';
+
+const ROWS_PER_STEP = 1_000;
+
+export interface ItemRecord extends ItemFields {
+  isImported: boolean;
+  importedPrice: number | null;
+}
+
+export interface PlacedItem extends ItemRecord {
+  id: string;
+  position: number;
+}
+
+export interface ItemChanges {
+  added?: readonly ItemRecord[];
+  /** In rising position. */
+  changed?: readonly { before: PlacedItem; after: ItemRecord }[];
+  removedIds?: readonly string[];
+}
+
+/** Told how far a long write has come, from 0 to 1. Throwing takes the whole write back. */
+export type OnProgress = (fraction: number) => void;
+
+/** New items go to the end of the list. Gives their ids. */
+export async function writeItems(
+  { db, newId }: Transaction,
+  pricelistId: string,
+  { added = [], changed = [], removedIds = [] }: ItemChanges,
+  onProgress?: OnProgress,
+): Promise<string[]> {
+  const first = await nextPosition(db, pricelistId);
+  // Ids that share a start sit together in their index, where random ones would touch every page.
+  const batchId = newId();
+  const newIds = added.map((_, index) => `${batchId}-${index}`);
+  const writes = [
+    ...changed.map(({ before, after }) => ({ place: before, before, after })),
+    ...added.map((after, index) => {
+      const place = { id: newIds[index] as string, position: first + index };
+      return { place, before: null, after };
+    }),
+  ];
+
+  if (removedIds.length > 0) await db.delete(items).where(isAmong(items.id, removedIds));
+  const grams = new GramCollector();
+  for (let start = 0; start < writes.length; start += ROWS_PER_STEP) {
+    onProgress?.(start / writes.length);
+    const rows = writes.slice(start, start + ROWS_PER_STEP).map(({ place, before, after }) => {
+      const row = toRow(pricelistId, place, after);
+      if (!before || textOf(before) !== row.search) grams.add(row.position, row.search);
+      return row;
+    });
+    await upsertRows(db, items, rows);
+  }
+  await grams.save(db, pricelistId);
+  await summarise(db, pricelistId);
+  onProgress?.(1);
+  return newIds;
+}
+
+function textOf({ code, description, category }: ItemFields): string {
+  return searchText(code, description, category);
+}
+
+function toRow(pricelistId: string, place: Pick<PlacedItem, 'id' | 'position'>, item: ItemRecord) {
+  return {
+    id: place.id,
+    pricelistId,
+    position: place.position,
+    search: textOf(item),
+    code: item.code,
+    description: item.description,
+    unit: item.unit,
+    unitPrice: item.unitPrice,
+    cost: item.cost,
+    category: item.category,
+    packSize: item.packSize,
+    isImported: item.isImported,
+    importedPrice: item.importedPrice,
+  };
+}
+
+async function nextPosition(db: Database, pricelistId: string): Promise<number> {
+  const [row] = await db
+    .select({ last: max(items.position) })
+    .from(items)
+    .where(eq(items.pricelistId, pricelistId));
+  return (row?.last ?? -1) + 1;
+}
+
+async function summarise(db: Database, pricelistId: string) {
+  const ofList = sql`FROM items WHERE pricelist_id = ${pricelistId}`;
+  await db.run(sql`
+    UPDATE items SET repeats_description = NOT repeats_description
+    WHERE pricelist_id = ${pricelistId} AND repeats_description <>
+      (description IN (SELECT description ${ofList} GROUP BY description HAVING count(*) > 1))`);
+  await db
+    .update(pricelists)
+    .set({
+      itemCount: sql`(SELECT count(*) ${ofList})`,
+      categories: sql`(SELECT json_group_array(DISTINCT category) ${ofList} AND category <> '')`,
+      units: sql`(SELECT json_group_array(DISTINCT unit) ${ofList})`,
+    })
+    .where(eq(pricelists.id, pricelistId));
+}
