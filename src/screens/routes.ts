@@ -1,8 +1,10 @@
 import { homeRoutes } from './home/routes';
+import { pricelistRoutes } from './pricelists/routes';
 
 /** Each screen with its address. A screen's props are its params, which are all strings. */
 export const ROUTES = {
   ...homeRoutes,
+  ...pricelistRoutes,
 };
 
 type ParamsOf<Screen> = Screen extends (params: infer Params) => unknown

@@ -70,7 +70,18 @@ CREATE TABLE `lines` (
 );
 --> statement-breakpoint
 CREATE INDEX `lines_by_document` ON `lines` (`document_id`,`position`);--> statement-breakpoint
+CREATE INDEX `lines_by_unit` ON `lines` (`unit`);--> statement-breakpoint
 CREATE INDEX `lines_by_item` ON `lines` (`source_item_id`) WHERE "lines"."source_item_id" is not null;--> statement-breakpoint
+CREATE TABLE `item_grams` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`pricelist_id` text NOT NULL,
+	`gram` text NOT NULL,
+	`item_count` integer NOT NULL,
+	`gaps` text NOT NULL,
+	FOREIGN KEY (`pricelist_id`) REFERENCES `pricelists`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `item_grams_by_list` ON `item_grams` (`pricelist_id`,`gram`,`item_count`);--> statement-breakpoint
 CREATE TABLE `items` (
 	`id` text PRIMARY KEY NOT NULL,
 	`pricelist_id` text NOT NULL,
@@ -92,7 +103,7 @@ CREATE TABLE `items` (
 --> statement-breakpoint
 CREATE INDEX `items_by_position` ON `items` (`pricelist_id`,`position`);--> statement-breakpoint
 CREATE INDEX `items_by_category` ON `items` (`pricelist_id`,`category`,`position`);--> statement-breakpoint
-CREATE INDEX `items_by_use` ON `items` (`last_used_at`) WHERE "items"."last_used_at" is not null;--> statement-breakpoint
+CREATE INDEX `items_by_use` ON `items` (`pricelist_id`,`last_used_at`) WHERE "items"."last_used_at" is not null;--> statement-breakpoint
 CREATE TABLE `pricelists` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
@@ -101,6 +112,8 @@ CREATE TABLE `pricelists` (
 	`imported_at` integer NOT NULL,
 	`import_choices` text,
 	`item_count` integer DEFAULT 0 NOT NULL,
+	`categories` text DEFAULT '[]' NOT NULL,
+	`units` text DEFAULT '[]' NOT NULL,
 	`supplier` text DEFAULT '' NOT NULL,
 	`supplier_email` text DEFAULT '' NOT NULL,
 	`is_sample` integer DEFAULT false NOT NULL

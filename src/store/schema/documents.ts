@@ -90,6 +90,7 @@ export const lines = sqliteTable(
   },
   (table) => [
     index('lines_by_document').on(table.documentId, table.position),
+    index('lines_by_unit').on(table.unit),
     index('lines_by_item').on(table.sourceItemId).where(isNotNull(table.sourceItemId)),
   ],
 );

@@ -51,7 +51,9 @@ export const items = sqliteTable(
   (table) => [
     index('items_by_position').on(table.pricelistId, table.position),
     index('items_by_category').on(table.pricelistId, table.category, table.position),
-    index('items_by_use').on(table.pricelistId, table.lastUsedAt).where(isNotNull(table.lastUsedAt)),
+    index('items_by_use')
+      .on(table.pricelistId, table.lastUsedAt)
+      .where(isNotNull(table.lastUsedAt)),
   ],
 );
 

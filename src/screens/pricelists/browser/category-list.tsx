@@ -27,7 +27,11 @@ export function CategoryList({ categories, chosen, onChoose }: Props) {
   return (
     <>
       <Stack padded>
-        <SearchField label={t('pricelists.searchCategories')} value={query} onChangeText={setQuery} />
+        <SearchField
+          label={t('pricelists.searchCategories')}
+          value={query}
+          onChangeText={setQuery}
+        />
       </Stack>
       <List
         data={options}

@@ -5,5 +5,7 @@ import { type ImportTarget, usePickedFile } from './use-import-pricelist';
 
 export function ImportScreen(_target: ImportTarget) {
   const { t } = useLocale();
-  return <Screen exit="close" title={t('pricelists.preview.title')} subtitle={usePickedFile()?.name} />;
+  return (
+    <Screen exit="close" title={t('pricelists.preview.title')} subtitle={usePickedFile()?.name} />
+  );
 }
