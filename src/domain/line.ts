@@ -7,7 +7,7 @@ import {
   type Price,
   type Quantity,
 } from './decimal';
-import type { MeasureRow } from './measure-row';
+import type { MeasureRow } from './measuring/row';
 import { NUMBER_RULES, type NumberRule } from './number-rules';
 import type { Item } from './pricelist';
 import { PERCENT_UNIT, type Unit } from './units';

@@ -10,7 +10,7 @@ import {
 
 import { DOCUMENT_KINDS, DOCUMENT_STATUSES, type Signature } from '@/domain/document';
 import type { OptionState } from '@/domain/line';
-import type { MeasureRow } from '@/domain/measure-row';
+import type { MeasureRow } from '@/domain/measuring/row';
 
 import { cents, flag, id, optionalText, timestamps } from './columns';
 import { projects } from './projects';

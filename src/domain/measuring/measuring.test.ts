@@ -1,0 +1,130 @@
+import { SEEDED } from '@test/any-document';
+import fc from 'fast-check';
+
+import { createNumberFormat } from '@/i18n/number-format';
+
+import { decimalText } from '../decimal';
+import { geometryOf } from './geometry';
+import { FOOT, lengthText, readLength } from './length';
+import { readPitch } from './pitch';
+import { roomRows } from './room';
+import { describeRow, measuredQuantity, rowQuantity } from './row';
+
+const row = (dimensions, more) => ({
+  label: '',
+  deduct: false,
+  count: 1_000,
+  dimensions,
+  upright: false,
+  pitch: null,
+  ...more,
+});
+const inches = (text) => {
+  const { value, problem } = readLength(text, 'imperial', '.');
+  return problem?.kind ?? value / 10_000;
+};
+
+const bathroom = {
+  name: 'Bathroom',
+  system: 'metric',
+  length: 3_200,
+  width: 2_400,
+  height: 2_500,
+  openings: [
+    { kind: 'door', count: 1_000, width: 800, height: 2_050 },
+    { kind: 'window', count: 1_000, width: 1_200, height: 1_000 },
+  ],
+};
+
+test.each([
+  ['walls', 'm2', 25_160],
+  ['floor', 'm2', 7_680],
+  ['ceiling', 'm2', 7_680],
+  ['skirting', 'ml', 10_400],
+  ['perimeter', 'ml', 11_200],
+  ['volume', 'm3', 19_200],
+  ['floor', 'SF', 82_688],
+])("a room's %s in %s", (part, unit, quantity) => {
+  expect(measuredQuantity(roomRows(bathroom, part, unit, String), unit)).toBe(quantity);
+});
+
+test.each([
+  [`10' 6"`, 126],
+  [`10'6`, 126],
+  [`10’ 6”`, 126],
+  [`10'-6"`, 126],
+  [`10 6`, 126],
+  [`10-6`, 126],
+  [`10 ft 6 in`, 126],
+  [`10,5`, 126],
+  [`10.5'`, 126],
+  [`10'`, 120],
+  [`10' 6 1/2"`, 126.5],
+  [`10' 6-3/16''`, 126.1875],
+  [`10' 11/16"`, 120.6875],
+  [`30"`, 30],
+  [`10 1/2"`, 10.5],
+  [`3/4"`, 0.75],
+  [`10+2`, 144],
+  [`10 1/2`, 'notANumber'],
+  [`10' 1/0"`, 'notANumber'],
+  [`ten`, 'notANumber'],
+  [`0' 0"`, 'tooSmall'],
+  [`1,250`, 'ambiguous'],
+])('%s is read in inches as %s', (text, expected) => {
+  expect(inches(text)).toBe(expected);
+});
+
+test('any length reads back from its text', () => {
+  const anyLength = fc.oneof(
+    fc.integer({ min: 1, max: 9_999_999 }),
+    fc.integer({ min: 1, max: 9_999 }).map((sixteenths) => sixteenths * 625),
+  );
+  const property = fc.property(
+    anyLength,
+    fc.constantFrom('metric', 'imperial'),
+    (value, system) => {
+      expect(readLength(lengthText(value, system, decimalText), system, '.')).toEqual({ value });
+    },
+  );
+  fc.assert(property, SEEDED);
+});
+
+test.each([
+  ['L.F.', 10_500],
+  ['sq. ft.', 126_000],
+  ['ft²', 126_000],
+  ['SY', 14_000],
+  ['cu yd', 1_556],
+])(`10' 6" × 12' × 4" in %s`, (unit, quantity) => {
+  const sizes = [10.5 * FOOT, 12 * FOOT, FOOT / 3].slice(0, geometryOf(unit).dimensions);
+  expect(rowQuantity(row(sizes), unit)).toBe(quantity);
+});
+
+test.each([
+  ['degrees', '30°', 57_735],
+  ['degrees', '60', 100_000],
+  ['rise', '6/12', 55_902],
+  ['rise', '9', 62_500],
+])('a roof of 10 × 5 at %s %s', (kind, text, quantity) => {
+  const pitch = { kind, value: readPitch(text, kind, '.').value };
+  expect(rowQuantity(row([10_000, 5_000], { pitch }), 'm2')).toBe(quantity);
+});
+
+test('a deduction takes back exactly what the same row adds', () => {
+  const sizes = fc.array(fc.integer({ min: 1, max: 50_000 }), { minLength: 3, maxLength: 3 });
+  const property = fc.property(sizes, (dimensions) => {
+    expect(measuredQuantity([row(dimensions), row(dimensions, { deduct: true })], 'm3')).toBe(0);
+  });
+  fc.assert(property, SEEDED);
+});
+
+test('rows are described in the numbers of the reader', () => {
+  const german = createNumberFormat('de');
+  const [walls, , door] = roomRows(bathroom, 'walls', 'm2', String);
+  const roof = row([10.5 * FOOT, 8 * FOOT], { pitch: { kind: 'rise', value: 9_000 } });
+  expect(describeRow(walls, 'm2', german)).toBe('longWalls: 2 × 3,20 × 2,50 = 16,00');
+  expect(describeRow(door, 'm2', german)).toBe('door: 1 × 0,80 × 2,05 = −1,64');
+  expect(describeRow(roof, 'SF', german)).toBe(`1 × 10' 6" × 8' (9/12) = 105,00`);
+  expect(describeRow(row([], { label: 'Hall', count: 4_000 }), 'u', german)).toBe('Hall: 4');
+});
