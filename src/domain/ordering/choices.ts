@@ -1,0 +1,80 @@
+import type { Quantity } from '../decimal';
+import { divide, type Fraction, fraction, multiply } from '../fraction';
+import { type Material, materialKey } from './material';
+
+/** `quantity` of `to` does the work of `replaces` of `from`. */
+export interface Swap {
+  from: Material;
+  to: Material;
+  quantity: Quantity;
+  replaces: Quantity;
+}
+
+/** What the user decided in an estimate's review. It is kept, so the next run counts the same. */
+export interface OrderChoices {
+  /** Oldest first. */
+  swaps: Swap[];
+  added: (Material & { quantity: Quantity })[];
+  /** The keys of materials not to order. */
+  leftOut: string[];
+}
+
+export const NO_CHOICES: OrderChoices = { swaps: [], added: [], leftOut: [] };
+
+export interface Replacement {
+  material: Material;
+  /** How many of it stand for one of the original. */
+  ratio: Fraction;
+}
+
+/**
+ * What each swapped material is bought as now, by its key. Materials linked by any swap all count
+ * as the one that was chosen last, so what was ordered before a swap still covers the need after it.
+ */
+export function replacementsOf(swaps: readonly Swap[]): Map<string, Replacement> {
+  const replacements = new Map<string, Replacement>();
+  for (const { from, to, quantity, replaces } of swaps) {
+    const moveGroup = (member: Material, perMember: Fraction) => {
+      const head = replacements.get(materialKey(member)) ?? { material: member, ratio: fraction(1) };
+      const headKey = materialKey(head.material);
+      const perHead = divide(perMember, head.ratio);
+      for (const [key, { material, ratio }] of replacements) {
+        if (materialKey(material) !== headKey) continue;
+        replacements.set(key, { material: to, ratio: multiply(ratio, perHead) });
+      }
+      replacements.set(headKey, { material: to, ratio: perHead });
+    };
+    moveGroup(to, fraction(1));
+    replacements.delete(materialKey(to));
+    if (!isBoughtAs(replacements, from, to)) moveGroup(from, fraction(quantity, replaces));
+  }
+  return replacements;
+}
+
+function isBoughtAs(replacements: Map<string, Replacement>, from: Material, to: Material) {
+  const bought = replacements.get(materialKey(from))?.material ?? from;
+  return materialKey(bought) === materialKey(to);
+}
+
+export type Choice = (choices: OrderChoices) => OrderChoices;
+
+export function swapMaterial(swap: Swap): Choice {
+  return (choices) => ({ ...choices, swaps: [...choices.swaps, swap] });
+}
+
+/** Sets how much of a material is wanted besides what the lines need. Null takes it off again. */
+export function addByHand(material: Material, quantity: Quantity | null): Choice {
+  const key = materialKey(material);
+  return (choices) => {
+    const others = choices.added.filter((added) => materialKey(added) !== key);
+    if (quantity === null) return { ...choices, added: others };
+    return leaveOut(key, false)({ ...choices, added: [...others, { ...material, quantity }] });
+  };
+}
+
+export function leaveOut(key: string, isLeftOut: boolean): Choice {
+  return (choices) => {
+    const others = choices.leftOut.filter((other) => other !== key);
+    return { ...choices, leftOut: isLeftOut ? [...others, key] : others };
+  };
+}

@@ -1,0 +1,97 @@
+import type { Quantity } from '../decimal';
+import { type Fraction, fraction, multiply } from '../fraction';
+import type { Line } from '../line';
+import { type OrderChoices, replacementsOf } from './choices';
+import { addTo } from './groups';
+import { type Catalogue, currentItem, type Material, materialKey } from './material';
+import { type Recipe, recipeFor, type Recipes, takenPerUnit } from './recipe';
+import { type WorkLine, workOf } from './work';
+
+export interface OrderInput {
+  /** The lines of an estimate and of its extra work. */
+  lines: readonly Line[];
+  recipes: Recipes;
+  catalogue: Catalogue;
+  choices: OrderChoices;
+  /** The lines of the lists that were made for the estimate. */
+  listed: readonly Pick<Line, 'sourceItemId' | 'unit' | 'quantity'>[];
+}
+
+/** One reason to buy a material: `quantity` of something that takes `perUnit` of it. */
+export interface Demand {
+  /** The material as it was asked for, before any swap. */
+  asked: Material;
+  /** Empty for what was added by hand. */
+  lines: readonly WorkLine[];
+  quantity: Quantity;
+  perUnit: Fraction;
+  origin: 'recipe' | 'sold' | 'hand';
+}
+
+export interface Tally {
+  material: Material;
+  demands: Demand[];
+  /** Each quantity that is on a list, in thousandths of the material's unit. */
+  listed: Fraction[];
+}
+
+const ONE = fraction(1);
+
+/** Gathers, by the key of the material that is bought, what asks for it and what is on a list. */
+export function tallyMaterials({ lines, recipes, catalogue, choices, listed }: OrderInput) {
+  const replacements = replacementsOf(choices.swaps);
+  const tallies = new Map<string, Tally>();
+  const withoutRecipe: WorkLine[] = [];
+
+  function ask(demand: Demand) {
+    const replacement = replacements.get(materialKey(demand.asked));
+    const material = replacement?.material ?? demand.asked;
+    const key = materialKey(material);
+    const tally = tallies.get(key) ?? { material, demands: [], listed: [] };
+    tallies.set(key, tally);
+    const perUnit = replacement ? multiply(demand.perUnit, replacement.ratio) : demand.perUnit;
+    tally.demands.push({ ...demand, perUnit });
+  }
+
+  const onLists = listed.flatMap(({ sourceItemId: itemId, unit, quantity }) =>
+    itemId === null ? [] : [{ key: materialKey({ itemId, unit }), quantity }],
+  );
+  const knownKeys = new Set([...onLists.map(({ key }) => key), ...replacements.keys()]);
+  /** A material that has left its list is still known to be one if it was ordered or swapped. */
+  function soldMaterial({ sourceItemId: itemId, code, description, unit }: WorkLine) {
+    if (itemId === null) return undefined;
+    const material = { itemId, code, description, unit };
+    const item = currentItem(material, catalogue);
+    const isMaterial = item ? item.kind !== 'service' : knownKeys.has(materialKey(material));
+    return isMaterial ? material : undefined;
+  }
+
+  // Lines that share a recipe are added up first, which leaves one fraction for each ingredient.
+  const byRecipe = new Map<Recipe, WorkLine[]>();
+  for (const line of workOf(lines)) {
+    const recipe = recipeFor(line, recipes);
+    if (recipe) {
+      addTo(byRecipe, recipe, line);
+      continue;
+    }
+    const asked = soldMaterial(line);
+    if (asked) ask({ asked, lines: [line], quantity: line.quantity, perUnit: ONE, origin: 'sold' });
+    else withoutRecipe.push(line);
+  }
+  for (const [{ ingredients }, sharing] of byRecipe) {
+    const quantity = sharing.reduce((sum, line) => sum + line.quantity, 0);
+    for (const asked of ingredients) {
+      ask({ asked, lines: sharing, quantity, perUnit: takenPerUnit(asked), origin: 'recipe' });
+    }
+  }
+  for (const asked of choices.added) {
+    ask({ asked, lines: [], quantity: asked.quantity, perUnit: ONE, origin: 'hand' });
+  }
+
+  for (const { key, quantity } of onLists) {
+    const replacement = replacements.get(key);
+    const tally = tallies.get(replacement ? materialKey(replacement.material) : key);
+    tally?.listed.push(multiply(fraction(quantity), replacement?.ratio ?? ONE));
+  }
+  return { tallies, withoutRecipe };
+}

@@ -1,0 +1,35 @@
+import type { DocumentKind } from '../document';
+import { type Line, lineFromItem, newLine } from '../line';
+import type { Need, OrderPlan, SupplierNeeds } from './plan';
+
+/** The suppliers that something is still to be ordered from, with only those needs. */
+export function ordersToMake({ suppliers }: OrderPlan): SupplierNeeds[] {
+  return suppliers
+    .map((group) => ({ ...group, needs: group.needs.filter(({ toOrder }) => toOrder > 0) }))
+    .filter(({ needs }) => needs.length > 0);
+}
+
+/** A product list has no total, so it serves only where there is no price to add up. */
+export function listKind(needs: readonly Need[]): DocumentKind {
+  const isUnpriced = ({ item }: Need) => item?.kind === 'product' && item.unitPrice === null;
+  return needs.every(isUnpriced) ? 'product' : 'material';
+}
+
+/** A list's lines with the needs added. A material that is on it already gets no second line. */
+export function withNeeds(lines: readonly Line[], needs: readonly Need[], newId: () => string) {
+  const merged = [...lines];
+  const positions = new Map(lines.map((line, position) => [line.sourceItemId, position]));
+  for (const { material, item, toOrder: quantity } of needs) {
+    const position = positions.get(material.itemId) ?? -1;
+    const line = merged[position];
+    if (line?.unit === material.unit) {
+      merged[position] = { ...line, quantity: line.quantity + quantity, measurements: null };
+    } else if (item) {
+      merged.push({ ...lineFromItem(newId(), item), quantity });
+    } else {
+      const { itemId: sourceItemId, code, description, unit } = material;
+      merged.push(newLine(newId(), { sourceItemId, code, description, unit, quantity }));
+    }
+  }
+  return merged;
+}

@@ -1,0 +1,132 @@
+import type { Cents, Quantity } from '../decimal';
+import { add, type Fraction, fraction, multiply, subtract } from '../fraction';
+import { amountOf, sumOf } from '../money';
+import { NUMBER_RULES } from '../number-rules';
+import { fold } from '../search-text';
+import { type Demand, type OrderInput, type Tally, tallyMaterials } from './demands';
+import { addTo } from './groups';
+import {
+  type Catalogue,
+  currentItem,
+  type ListedItem,
+  type Material,
+  materialOf,
+  type MaterialProblem,
+  materialProblem,
+} from './material';
+import { orderStep, roundUpToStep } from './packs';
+import type { WorkLine } from './work';
+
+export interface Need {
+  key: string;
+  material: Material;
+  /** Undefined when it can no longer be bought as the recipe has it. */
+  item: ListedItem | undefined;
+  problem: MaterialProblem | null;
+  demands: readonly Demand[];
+  isLeftOut: boolean;
+  /** Waste included. */
+  needed: Quantity;
+  /** Already on a list. */
+  listed: Quantity;
+  toOrder: Quantity;
+  /** How many packs that is, where the item has a pack size. */
+  packs: number | null;
+  leftOver: Quantity;
+  amount: Cents;
+}
+
+export interface SupplierNeeds {
+  /** Empty for materials that have left their list. */
+  supplier: string;
+  supplierEmail: string;
+  needs: Need[];
+  amount: Cents;
+}
+
+export interface OrderPlan {
+  suppliers: SupplierNeeds[];
+  withoutRecipe: WorkLine[];
+}
+
+/** What to order from whom. Needs are added up exactly and rounded up to whole packs once. */
+export function planOrder(input: OrderInput): OrderPlan {
+  const { tallies, withoutRecipe } = tallyMaterials(input);
+  const leftOut = new Set(input.choices.leftOut);
+  const bySupplier = new Map<string, Need[]>();
+  for (const [key, tally] of tallies) {
+    const supplier = input.catalogue.get(tally.material.itemId)?.supplier ?? '';
+    addTo(bySupplier, supplierKey(supplier), needOf(key, tally, input.catalogue, leftOut.has(key)));
+  }
+
+  const suppliers = [...bySupplier]
+    .sort(([a], [b]) => (a < b ? -1 : 1))
+    .map(([, needs]) => {
+      const items = needs.map(({ material }) => input.catalogue.get(material.itemId));
+      return {
+        supplier: items[0]?.supplier ?? '',
+        supplierEmail: items.find((item) => item?.supplierEmail)?.supplierEmail ?? '',
+        needs,
+        amount: sumOf(needs.map(({ amount }) => amount)),
+      };
+    });
+  return { suppliers, withoutRecipe };
+}
+
+/** Two lists that name the same supplier make one order, however the name was typed. */
+export function supplierKey(supplier: string): string {
+  return fold(supplier).trim();
+}
+
+function needOf(key: string, tally: Tally, catalogue: Catalogue, isLeftOut: boolean): Need {
+  const item = currentItem(tally.material, catalogue);
+  const material = item ? materialOf(item) : tally.material;
+  const packSize = item?.packSize ?? null;
+  const exact = total(tally.demands.map(({ quantity, perUnit }) => taken(quantity, perUnit)));
+  const needed = roundUp(exact);
+  const short = tally.listed.length === 0 ? needed : roundUp(subtract(exact, total(tally.listed)));
+  const toOrder = isLeftOut ? 0 : roundUpToStep(short, orderStep(material.unit, packSize));
+  return {
+    key,
+    material,
+    item,
+    problem: materialProblem(material, catalogue),
+    demands: tally.demands,
+    isLeftOut,
+    needed,
+    listed: needed - short,
+    toOrder,
+    packs: packSize === null ? null : toOrder / packSize,
+    leftOver: Math.max(0, toOrder - short),
+    amount: amountOf(toOrder, item?.unitPrice ?? 0),
+  };
+}
+
+/** Whether a list's line can hold the order. More than that is a slip in a recipe. */
+export function isTooLarge({ listed, toOrder }: Need): boolean {
+  return toOrder > 0 && listed + toOrder > NUMBER_RULES.quantity.max;
+}
+
+/** What each line takes of a material, for showing. The order is not added up from these. */
+export function sharesOf({ demands }: Need) {
+  return demands.flatMap((demand) => {
+    const share = (quantity: Quantity, line?: WorkLine) => ({
+      demand,
+      line,
+      quantity: roundUp(taken(quantity, demand.perUnit)),
+    });
+    if (demand.origin === 'hand') return [share(demand.quantity)];
+    return demand.lines.map((line) => share(line.quantity, line));
+  });
+}
+
+const taken = (quantity: Quantity, perUnit: Fraction) => multiply(fraction(quantity), perUnit);
+const total = (terms: readonly Fraction[]) => terms.reduce(add);
+
+/** Far past any order, and still exact as a number. */
+const MOST = 1e15;
+
+function roundUp({ numerator, denominator }: Fraction): Quantity {
+  const whole = (numerator > 0n ? numerator + denominator - 1n : numerator) / denominator;
+  return Math.min(Number(whole), MOST);
+}

@@ -1,0 +1,63 @@
+import { HUNDRED_PERCENT, ONE_UNIT, type Percent, type Price, type Quantity } from '../decimal';
+import { add, type Fraction, fraction, multiply } from '../fraction';
+import type { Line } from '../line';
+import { roundPrice } from '../money';
+import { NUMBER_RULES } from '../number-rules';
+import type { Unit } from '../units';
+import { type Catalogue, currentItem, type Material } from './material';
+
+/**
+ * `quantity` of the material covers `covers` of the work. Both are kept as typed, since one bag to
+ * 6 m² as 0.167 of a bag would make 18 m² take a fourth bag.
+ */
+export interface Ingredient extends Material {
+  quantity: Quantity;
+  covers: Quantity;
+  waste: Percent;
+  /** For a material sold by the bag but used by the kilo: what one holds. `quantity` is in this. */
+  contents: { quantity: Quantity; unit: string } | null;
+}
+
+/** What one unit of work takes. */
+export interface Recipe {
+  /** The service item that it belongs to, or the line that has one of its own. */
+  id: string;
+  /** The unit of work that it was written for. */
+  unit: Unit;
+  labourCost: Price | null;
+  ingredients: Ingredient[];
+}
+
+export type Recipes = ReadonlyMap<string, Recipe>;
+
+/** The line's own recipe, else its item's. One written for another unit says nothing about it. */
+export function recipeFor(line: Pick<Line, 'id' | 'unit' | 'sourceItemId'>, recipes: Recipes) {
+  const own = recipes.get(line.id);
+  const recipe = own?.unit === line.unit ? own : recipes.get(line.sourceItemId ?? '');
+  return recipe?.unit === line.unit ? recipe : undefined;
+}
+
+/** How many of the material's unit go into one unit of work, waste included. */
+export function takenPerUnit({ quantity, covers, waste, contents }: Ingredient): Fraction {
+  const withWaste = multiply(fraction(quantity, covers), plusPercent(waste));
+  return contents ? multiply(withWaste, fraction(ONE_UNIT, contents.quantity)) : withWaste;
+}
+
+/** What one unit costs, or null where a material's price is unknown and any figure would be low. */
+export function recipeCost(recipe: Recipe, catalogue: Catalogue, purchaseTax: Percent) {
+  let materials = fraction(0);
+  for (const ingredient of recipe.ingredients) {
+    const item = currentItem(ingredient, catalogue);
+    const price = item?.unitPrice ?? null;
+    if (price === null) return null;
+    materials = add(materials, multiply(takenPerUnit(ingredient), fraction(price)));
+  }
+  const taxed = multiply(materials, plusPercent(purchaseTax));
+  const { numerator, denominator } = add(taxed, fraction(recipe.labourCost ?? 0));
+  const cost = roundPrice(numerator, denominator);
+  return cost > NUMBER_RULES.price.max ? null : cost;
+}
+
+function plusPercent(percent: Percent): Fraction {
+  return fraction(HUNDRED_PERCENT + percent, HUNDRED_PERCENT);
+}

@@ -1,0 +1,32 @@
+import type { Quantity } from '../decimal';
+import { isPercentLine, type Line } from '../line';
+
+export type WorkLine = Pick<Line, 'id' | 'code' | 'description' | 'unit' | 'sourceItemId'> & {
+  quantity: Quantity;
+};
+
+/** The work that will be done: counted lines, less what the credits of extra work took back. */
+export function workOf(lines: readonly Line[]): WorkLine[] {
+  const credited = new Map<string, Quantity>();
+  for (const { creditedLineId, quantity, option } of lines) {
+    if (creditedLineId === null || option === 'open') continue;
+    credited.set(creditedLineId, (credited.get(creditedLineId) ?? 0) + quantity);
+  }
+
+  const work: WorkLine[] = [];
+  for (const line of lines) {
+    if (!isCountedWork(line)) continue;
+    const dropped = credited.get(line.id);
+    if (dropped === undefined) work.push(line);
+    else if (dropped < line.quantity) work.push({ ...line, quantity: line.quantity - dropped });
+  }
+  return work;
+}
+
+export function isWork(line: Line): boolean {
+  return !line.isHeading && !isPercentLine(line) && line.creditedLineId === null;
+}
+
+export function isCountedWork(line: Line): boolean {
+  return isWork(line) && line.option !== 'open';
+}
