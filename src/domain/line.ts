@@ -37,6 +37,8 @@ export interface Line {
   sourceItemId: string | null;
   /** The unit price when picked, which tells a negotiated price from a stale one. */
   sourcePrice: Price | null;
+  /** The cost when picked, which tells a typed cost from a stale one. */
+  sourceCost: Price | null;
   /** On extra work: the accepted line that this one takes back, and for how much (positive). */
   creditedLineId: string | null;
   creditAmount: Cents | null;
@@ -60,6 +62,7 @@ export function newLine(id: string, fields: Partial<Line> = {}): Line {
     measurements: null,
     sourceItemId: null,
     sourcePrice: null,
+    sourceCost: null,
     creditedLineId: null,
     creditAmount: null,
     packSize: null,
@@ -82,6 +85,7 @@ export function lineFromItem(id: string, item: Item): Line {
     packSize: item.packSize,
     sourceItemId: item.id,
     sourcePrice: unitPrice,
+    sourceCost: item.cost,
   });
 }
 

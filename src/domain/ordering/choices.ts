@@ -35,7 +35,10 @@ export function replacementsOf(swaps: readonly Swap[]): Map<string, Replacement>
   const replacements = new Map<string, Replacement>();
   for (const { from, to, quantity, replaces } of swaps) {
     const moveGroup = (member: Material, perMember: Fraction) => {
-      const head = replacements.get(materialKey(member)) ?? { material: member, ratio: fraction(1) };
+      const head = replacements.get(materialKey(member)) ?? {
+        material: member,
+        ratio: fraction(1),
+      };
       const headKey = materialKey(head.material);
       const perHead = divide(perMember, head.ratio);
       for (const [key, { material, ratio }] of replacements) {
@@ -45,8 +48,12 @@ export function replacementsOf(swaps: readonly Swap[]): Map<string, Replacement>
       replacements.set(headKey, { material: to, ratio: perHead });
     };
     moveGroup(to, fraction(1));
+    const ratio = fraction(quantity, replaces);
+    // Swapping back and forth links nothing new, but it does correct a mistyped ratio.
+    if (isBoughtAs(replacements, from, to))
+      replacements.set(materialKey(from), { material: to, ratio });
+    else moveGroup(from, ratio);
     replacements.delete(materialKey(to));
-    if (!isBoughtAs(replacements, from, to)) moveGroup(from, fraction(quantity, replaces));
   }
   return replacements;
 }

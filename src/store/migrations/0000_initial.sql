@@ -62,6 +62,7 @@ CREATE TABLE `lines` (
 	`measurements` text,
 	`source_item_id` text,
 	`source_price` integer,
+	`source_cost` integer,
 	`credited_line_id` text,
 	`credit_amount` text,
 	`pack_size` integer,
@@ -72,6 +73,22 @@ CREATE TABLE `lines` (
 CREATE INDEX `lines_by_document` ON `lines` (`document_id`,`position`);--> statement-breakpoint
 CREATE INDEX `lines_by_unit` ON `lines` (`unit`);--> statement-breakpoint
 CREATE INDEX `lines_by_item` ON `lines` (`source_item_id`) WHERE "lines"."source_item_id" is not null;--> statement-breakpoint
+CREATE TABLE `order_choices` (
+	`id` text PRIMARY KEY NOT NULL,
+	`choices` text NOT NULL,
+	FOREIGN KEY (`id`) REFERENCES `documents`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `recipes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`document_id` text,
+	`unit` text NOT NULL,
+	`labour_cost` integer,
+	`ingredients` text NOT NULL,
+	FOREIGN KEY (`document_id`) REFERENCES `documents`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `recipes_by_document` ON `recipes` (`document_id`);--> statement-breakpoint
 CREATE TABLE `item_grams` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`pricelist_id` text NOT NULL,

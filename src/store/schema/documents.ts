@@ -83,6 +83,7 @@ export const lines = sqliteTable(
     // No foreign key: deleting a pricelist must not so much as touch a line.
     sourceItemId: text(),
     sourcePrice: integer(),
+    sourceCost: integer(),
     creditedLineId: text(),
     creditAmount: cents(),
     packSize: integer(),

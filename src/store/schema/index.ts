@@ -1,5 +1,6 @@
 export * from './backup';
 export * from './documents';
+export * from './ordering';
 export * from './pricelists';
 export * from './projects';
 export * from './settings';
