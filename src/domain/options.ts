@@ -36,7 +36,7 @@ export function optionAdditions(
       additions.set(index, sign * (totalsOf(toggled, terms).total - total));
     }
     const base = sums.percentBases.get(index);
-    if (base !== undefined && line.option !== 'open' && line.creditAmount === null) {
+    if (base !== undefined && line.option !== 'open') {
       percentsBelow.push({ rate, percent: line.quantity, base, amount });
     }
   }

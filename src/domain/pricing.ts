@@ -53,15 +53,17 @@ export function sumLines(lines: readonly PricedLine[], terms: PricingTerms): Lin
   const percentBases = new Map<number, Cents>();
   const rateSums = new Map<Percent, Cents>();
   let workAbove = 0n;
-  let section = { index: -1, workAbove };
+  // Kept apart from the work, since a credit brings its own share of the percent lines with it.
+  let creditsAbove = 0n;
+  let section = { index: -1, start: 0n };
   const closeSection = () => {
-    if (section.index >= 0) amounts[section.index] = workAbove - section.workAbove;
+    if (section.index >= 0) amounts[section.index] = workAbove + creditsAbove - section.start;
   };
 
   lines.forEach((line, index) => {
     if (line.isHeading) {
       closeSection();
-      section = { index, workAbove };
+      section = { index, start: workAbove + creditsAbove };
       amounts.push(0n);
       return;
     }
@@ -71,7 +73,8 @@ export function sumLines(lines: readonly PricedLine[], terms: PricingTerms): Lin
     if (isPercent) percentBases.set(index, workAbove);
     if (line.option === 'open') return;
 
-    if (!isPercent) workAbove += amount;
+    if (line.creditAmount !== null) creditsAbove += amount;
+    else if (!isPercent) workAbove += amount;
     const rate = taxRateOf(line, terms);
     rateSums.set(rate, (rateSums.get(rate) ?? 0n) + amount);
   });
