@@ -25,6 +25,14 @@ export function changeLine(id: string, fields: Partial<Line>): Edit {
   };
 }
 
+/** Changes a line, or adds it on its first change, so that one left blank is never stored. */
+export function changeOrAddLine(blank: Line, fields: Partial<Line>, index?: number): Edit {
+  return (document) =>
+    document.lines.some((line) => line.id === blank.id)
+      ? changeLine(blank.id, fields)(document)
+      : addLines([{ ...blank, ...fields }], index)(document);
+}
+
 /** Adds at the end, or at `index`. */
 export function addLines(added: readonly Line[], index?: number): Edit {
   return ({ header, lines }) => ({ header, lines: inserted(lines, index ?? lines.length, added) });
@@ -41,6 +49,26 @@ export function moveLine(id: string, index: number): Edit {
     const others = document.lines.filter((line) => line.id !== id);
     return { ...document, lines: inserted(others, Math.max(0, index), moved) };
   };
+}
+
+/** Moves a line to the end of a heading's section. */
+export function moveToSection(id: string, headingId: string): Edit {
+  return (document) => {
+    const others = document.lines.filter((line) => line.id !== id);
+    return moveLine(id, sectionEnd(others, headingId))(document);
+  };
+}
+
+/** Where a line added to a heading's section goes: after its work, before any closing percentage. */
+export function sectionEnd(lines: readonly Line[], headingId: string): number {
+  const start = lines.findIndex((line) => line.id === headingId);
+  const next = lines.findIndex((line, index) => index > start && line.isHeading);
+  return Math.max(start, lastWorkIndex(next < 0 ? lines : lines.slice(0, next))) + 1;
+}
+
+/** A typed discount is the user's own, and no longer the result of an agreed total. */
+export function changeDiscount(discount: Pick<DocumentFields, 'discountRate' | 'discountAmount'>) {
+  return changeHeader({ ...discount, agreedTotal: null, agreedSubtotal: null });
 }
 
 /** The index of the last line of work. A percent line above it misses some of the work. */

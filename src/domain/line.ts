@@ -103,3 +103,8 @@ export function isPercentLine(line: Pick<Line, 'unit' | 'isHeading'>): boolean {
 export function quantityRule(unit: Unit): NumberRule {
   return unit === PERCENT_UNIT ? NUMBER_RULES.percentQuantity : NUMBER_RULES.quantity;
 }
+
+/** A measured quantity belongs to its rows, and a credited one to the work that was accepted. */
+export function hasTypedQuantity(line: Line): boolean {
+  return !line.isHeading && line.measurements === null && line.creditedLineId === null;
+}

@@ -1,9 +1,11 @@
+import { documentRoutes } from './documents/routes';
 import { homeRoutes } from './home/routes';
 import { pricelistRoutes } from './pricelists/routes';
 
 /** Each screen with its address. A screen's props are its params, which are all strings. */
 export const ROUTES = {
   ...homeRoutes,
+  ...documentRoutes,
   ...pricelistRoutes,
 };
 

@@ -61,7 +61,7 @@ export class OpenDocument {
     const ids = new Set([history.document.header, ...history.document.lines].map(({ id }) => id));
     this.change(
       history,
-      this.invalidTextWhere((key) => ids.has(key.slice(0, key.indexOf('/')))),
+      this.invalidTextWhere((key) => ids.has(ownerOf(key))),
     );
   }
 
@@ -82,7 +82,11 @@ export class OpenDocument {
     this.typing = null;
   };
 
-  discardInvalidText = (): void => this.travel(this.state);
+  discardInvalidText(lineId: string): void {
+    this.endTyping();
+    this.publish({ invalidText: this.invalidTextWhere((key) => ownerOf(key) !== lineId) });
+  }
+
   undo = (): void => this.travel(undo(this.state));
   redo = (): void => this.travel(redo(this.state));
 
@@ -154,4 +158,8 @@ export class OpenDocument {
   private invalidTextWhere(keep: (key: string) => boolean): DocumentState['invalidText'] {
     return Object.fromEntries(Object.entries(this.state.invalidText).filter(([key]) => keep(key)));
   }
+}
+
+function ownerOf(key: string): string {
+  return key.slice(0, key.indexOf('/'));
 }

@@ -89,6 +89,6 @@ export const useFieldStyles = makeStyles((colors) => ({
     paddingHorizontal: space.md,
   },
   input: { fontSize: 16, color: colors.text, outlineWidth: 0, outlineStyle: 'solid' },
-  multiline: { minHeight: 96, textAlignVertical: 'top' },
+  multiline: { minHeight: 76, textAlignVertical: 'top' },
   suffix: { paddingRight: space.md, paddingTop: LABEL_HEIGHT - 6 },
 }));

@@ -60,8 +60,11 @@ export function FormSwitch<V extends FieldValues>({
   return <SwitchField {...props} {...{ value, onChange }} />;
 }
 
-/** A date that may be left out. */
-export function FormDate<V extends FieldValues>({ control, name, ...props }: Bound<V, FieldProps>) {
+export function FormDate<V extends FieldValues>(
+  props: Bound<V, FieldProps & { required?: boolean }>,
+) {
+  const { control, name, required, ...field } = props;
   const { value, onChange, error } = useBinding(control, name);
-  return <DateField {...props} {...{ value, onChange, error }} onClear={() => onChange(null)} />;
+  const onClear = required ? undefined : () => onChange(null);
+  return <DateField {...field} {...{ value, onChange, onClear, error }} />;
 }

@@ -1,8 +1,13 @@
 export { default as backup } from './backup.json';
 export { default as common } from './common.json';
+export { default as details } from './details.json';
+export { default as editor } from './editor.json';
 export { default as errors } from './errors.json';
 export { default as import } from './import.json';
+export { default as line } from './line.json';
+export { default as picker } from './picker.json';
 export { default as pricelists } from './pricelists.json';
+export { default as reorder } from './reorder.json';
 export { default as sharing } from './sharing.json';
 export { default as statuses } from './statuses.json';
 export { default as totals } from './totals.json';

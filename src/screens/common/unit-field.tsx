@@ -1,0 +1,57 @@
+import { useState } from 'react';
+
+import { knownUnit } from '@/domain/unit-spellings';
+import { BUILT_IN_UNITS, OFFERED_UNITS, type Unit } from '@/domain/units';
+import { knownUnits } from '@/store/pricelists/known-units';
+import { ButtonField } from '@/ui/fields/button-field';
+import { TextField } from '@/ui/fields/text-field';
+import { useLocale } from '@/ui/locale';
+import { useDialogs } from '@/ui/overlays/dialogs';
+
+import { useStore } from './store';
+
+interface Props {
+  value: Unit;
+  onChange: (unit: Unit) => void;
+  grow?: boolean;
+}
+
+/** Picks a built-in unit or one that the user already has, or takes a new one by name. */
+export function UnitField({ value, onChange, grow }: Props) {
+  const { t, format } = useLocale();
+  const store = useStore();
+  const dialogs = useDialogs();
+  const [naming, setNaming] = useState<{ text: string; ownUnits: Unit[] } | null>(null);
+  const label = t('line.unit');
+
+  async function pick() {
+    const ownUnits = await store.read(knownUnits);
+    const named = [...BUILT_IN_UNITS, ...OFFERED_UNITS].map((unit) => ({
+      value: unit,
+      label: t(`units.names.${unit}`),
+    }));
+    const own = ownUnits
+      .filter((unit) => !named.some((option) => option.value === unit))
+      .map((unit) => ({ value: unit, label: unit }));
+    const options = [...named, ...own, { value: null, label: t('line.otherUnit') }];
+    const picked = await dialogs.choose<Unit | null>({ title: label, options, chosen: value });
+    if (picked === null) setNaming({ text: '', ownUnits });
+    else if (picked) onChange(picked);
+  }
+
+  if (!naming) return <ButtonField {...{ label, grow }} text={format.unit(value)} onPress={pick} />;
+  return (
+    <TextField
+      {...{ label, grow }}
+      autoFocus
+      autoCapitalize="none"
+      maxLength={20}
+      value={naming.text}
+      onBlur={() => setNaming(null)}
+      onChangeText={(text) => {
+        setNaming({ ...naming, text });
+        if (text.trim()) onChange(knownUnit(text, naming.ownUnits) ?? text.trim());
+      }}
+    />
+  );
+}

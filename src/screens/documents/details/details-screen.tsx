@@ -1,0 +1,110 @@
+import Check from 'lucide-react-native/icons/check';
+import { object } from 'yup';
+
+import { isExtraWork } from '@/domain/document';
+import { changeDiscount, changeHeader } from '@/domain/document-edits';
+import { NUMBER_RULES } from '@/domain/number-rules';
+import { isNumberTaken } from '@/store/documents/numbers';
+import { Button } from '@/ui/button';
+import { fieldRules } from '@/ui/form/field-rules';
+import { FormDate, FormNumber, FormSwitch, FormText } from '@/ui/form/form-fields';
+import { useScreenForm } from '@/ui/form/use-screen-form';
+import { useLocale } from '@/ui/locale';
+import { Screen } from '@/ui/screen';
+
+import { useNavigator } from '../../common/navigation';
+import { useStore } from '../../common/store';
+import { type DocumentProps, withDocument } from '../with-document';
+
+export const DetailsScreen = withDocument(function Details({ open, state }: DocumentProps) {
+  const { header } = state.document;
+  const { title, date, validUntil, depositRate, terms, supplier, supplierEmail, neededBy } = header;
+  const { t } = useLocale();
+  const store = useStore();
+  const navigation = useNavigator();
+  const isEstimate = header.kind === 'estimate';
+  const hasFixedDiscount = header.discountAmount !== null;
+
+  const rules = fieldRules(t);
+  const freeNumber = rules.requiredText.test(
+    'free',
+    t('errors.store.numberTaken'),
+    async (number) => number === header.number || !(await store.read(isNumberTaken, number)),
+  );
+  const { control, submit } = useScreenForm({
+    values: {
+      ...{ title, date, validUntil, terms, supplier, supplierEmail, neededBy, hasFixedDiscount },
+      number: header.number,
+      depositRate: depositRate || null,
+    },
+    schema: object({
+      title: rules.requiredText,
+      depositRate: rules.optionalNumber,
+      supplierEmail: rules.email,
+      ...(header.number !== null && { number: freeNumber }),
+    }),
+    async save({ hasFixedDiscount: isFixed, ...fields }) {
+      // A percentage carries over as the amount that it came to; an amount has no exact percentage.
+      const discount = { discountRate: 0, discountAmount: isFixed ? state.pricing.discount : null };
+      const change = changeHeader({ ...fields, depositRate: fields.depositRate ?? 0 });
+      open.edit((document) =>
+        change(isFixed === hasFixedDiscount ? document : changeDiscount(discount)(document)),
+      );
+    },
+    onSaved: () => navigation.goBack(),
+  });
+
+  return (
+    <Screen
+      title={t('details.title')}
+      subtitle={title}
+      exit="close"
+      layout="form"
+      footer={<Button variant="primary" icon={Check} label={t('common.save')} onPress={submit} />}
+    >
+      <FormText control={control} name="title" label={t('details.name')} />
+      {header.number !== null && (
+        <FormText
+          control={control}
+          name="number"
+          label={t('details.number')}
+          autoCapitalize="characters"
+        />
+      )}
+      <FormDate control={control} name="date" label={t('details.date')} required />
+      {isEstimate ? (
+        <>
+          <FormDate control={control} name="validUntil" label={t('details.validUntil')} />
+          <FormNumber
+            optional
+            control={control}
+            name="depositRate"
+            label={t('totals.deposit')}
+            suffix="%"
+            rule={NUMBER_RULES.share}
+          />
+          <FormText multiline control={control} name="terms" label={t('details.terms')} />
+          {!isExtraWork(header) && (
+            <FormSwitch
+              control={control}
+              name="hasFixedDiscount"
+              label={t('details.fixedDiscount')}
+            />
+          )}
+        </>
+      ) : (
+        <>
+          <FormText control={control} name="supplier" label={t('details.supplier')} />
+          <FormText
+            control={control}
+            name="supplierEmail"
+            label={t('details.supplierEmail')}
+            inputMode="email"
+            autoCapitalize="none"
+          />
+          <FormDate control={control} name="neededBy" label={t('details.neededBy')} />
+        </>
+      )}
+    </Screen>
+  );
+});

@@ -1,0 +1,43 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Redo from 'lucide-react-native/icons/redo-2';
+import Undo from 'lucide-react-native/icons/undo-2';
+
+import { isReadOnly } from '@/domain/document';
+import { useLeaveGuard } from '@/ui/form/use-leave-guard';
+import { useLocale } from '@/ui/locale';
+import { Screen } from '@/ui/screen';
+
+import { type DocumentProps, withDocument } from '../with-document';
+import { EditorFooter } from './editor-footer';
+import { LineList } from './line-list';
+import { useEditorMenu } from './use-editor-menu';
+
+export const EditorScreen = withDocument(function Editor(props: DocumentProps) {
+  const { open, state } = props;
+  const { header } = state.document;
+  const { t } = useLocale();
+  const hasUnsaved = state.saveError !== null || Object.keys(state.invalidText).length > 0;
+  const showMenu = useEditorMenu(props, useLeaveGuard(hasUnsaved));
+
+  const name = header.number ?? t(`common.kinds.${header.kind}`);
+  return (
+    <Screen
+      title={header.title}
+      subtitle={`${name} · ${t(`statuses.${header.status}`)}`}
+      layout="fill"
+      footer={<EditorFooter {...props} />}
+      actions={[
+        state.future.length > 0 && { label: t('editor.redo'), icon: Redo, onPress: open.redo },
+        !isReadOnly(header) && {
+          label: t('common.undo'),
+          icon: Undo,
+          onPress: open.undo,
+          disabled: state.past.length === 0,
+        },
+        { label: t('common.more'), icon: EllipsisVertical, onPress: showMenu },
+      ]}
+    >
+      <LineList {...props} />
+    </Screen>
+  );
+});

@@ -1,0 +1,46 @@
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+
+import { changeLine } from '@/domain/document-edits';
+import type { Line } from '@/domain/line';
+import type { OpenDocument } from '@/store/documents/open-document';
+import { Badge } from '@/ui/badge';
+import { Icon } from '@/ui/icon';
+import { Inline } from '@/ui/layout';
+import { useLocale } from '@/ui/locale';
+import { Touchable } from '@/ui/touchable';
+
+interface Props {
+  open: OpenDocument;
+  line: Line;
+  readOnly: boolean;
+}
+
+export function OptionToggle({ open, line, readOnly }: Props) {
+  const { t } = useLocale();
+  const isChosen = line.option === 'chosen';
+  const badge = (
+    <Badge
+      label={t(`editor.option.${isChosen ? 'chosen' : 'open'}`)}
+      tone={isChosen ? 'success' : 'neutral'}
+    />
+  );
+  if (readOnly) return badge;
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isChosen}
+      aria-label={t('editor.option.choose', { line: line.description })}
+      onPress={() => open.edit(changeLine(line.id, { option: isChosen ? 'open' : 'chosen' }))}
+    >
+      <Inline gap="xs">
+        {badge}
+        <Icon
+          glyph={isChosen ? SquareCheck : Square}
+          color={isChosen ? 'success' : 'muted'}
+          size={24}
+        />
+      </Inline>
+    </Touchable>
+  );
+}

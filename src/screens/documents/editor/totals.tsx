@@ -1,0 +1,56 @@
+import { type DocumentHeader, isExtraWork } from '@/domain/document';
+import type { Totals as Figures } from '@/domain/pricing';
+import { FigureLine } from '@/ui/figure-line';
+import { useIsKeyboardUp } from '@/ui/keyboard';
+import { Stack } from '@/ui/layout';
+import { useLocale } from '@/ui/locale';
+
+interface Props {
+  header: DocumentHeader;
+  totals: Figures;
+}
+
+export function Totals({ header, totals }: Props) {
+  const { t, format } = useLocale();
+  const hasRoom = !useIsKeyboardUp();
+  const total = format.money(totals.total, header.currency);
+  return (
+    <Stack gap="none">
+      {header.kind === 'estimate' && hasRoom && <Breakdown header={header} totals={totals} />}
+      <FigureLine variant="display" label={t('totals.total')} figure={total} />
+    </Stack>
+  );
+}
+
+function Breakdown({ header, totals }: Props) {
+  const { t, format } = useLocale();
+  const tax = format.taxName(header.taxName);
+  const rates =
+    totals.rates.length > 0 ? totals.rates : [{ rate: header.vatRate, net: 0n, vat: 0n }];
+  const isRate = header.discountAmount === null && header.discountRate > 0;
+  const discount = t('totals.discount') + (isRate ? ` ${format.percent(header.discountRate)}` : '');
+
+  return (
+    <>
+      <FigureLine label={t('totals.subtotal')} figure={format.money(totals.subtotal)} />
+      {!isExtraWork(header) && (
+        <FigureLine label={discount} figure={format.money(-totals.discount)} />
+      )}
+      {!isExtraWork(header) && header.chargesTax && (
+        <FigureLine label={t('totals.net')} figure={format.money(totals.net)} />
+      )}
+      {header.chargesTax &&
+        rates.map(({ rate, net, vat }) => (
+          <FigureLine
+            key={rate}
+            figure={format.money(vat)}
+            label={
+              rates.length > 1
+                ? t('totals.vatOn', { tax, rate: format.percent(rate), net: format.money(net) })
+                : `${tax} ${format.percent(rate)}`
+            }
+          />
+        ))}
+    </>
+  );
+}

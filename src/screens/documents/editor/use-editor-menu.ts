@@ -1,0 +1,76 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import Copy from 'lucide-react-native/icons/copy';
+import PackageCheck from 'lucide-react-native/icons/package-check';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Send from 'lucide-react-native/icons/send';
+import Trash from 'lucide-react-native/icons/trash';
+
+import { isReadOnly, nextStatuses } from '@/domain/document';
+import { duplicateDocument } from '@/store/documents/create';
+import { deleteDocument } from '@/store/documents/delete';
+import { useLocale } from '@/ui/locale';
+import { useDialogs } from '@/ui/overlays/dialogs';
+import { showToast } from '@/ui/overlays/toast';
+
+import { useNavigator } from '../../common/navigation';
+import { useStore } from '../../common/store';
+import type { DocumentProps } from '../with-document';
+import { useStatusChange } from './use-status-change';
+
+const STATUS_ICONS = {
+  draft: RotateCcw,
+  sent: Send,
+  accepted: CircleCheck,
+  rejected: CircleX,
+  ordered: PackageCheck,
+};
+
+export function useEditorMenu({ open, state }: DocumentProps, allowLeaving: () => void) {
+  const { header, lines } = state.document;
+  const { id, title, kind } = header;
+  const { t } = useLocale();
+  const store = useStore();
+  const dialogs = useDialogs();
+  const navigation = useNavigator();
+  const moveTo = useStatusChange(open);
+
+  async function duplicate() {
+    await open.settle();
+    navigation.replace('Editor', { id: await store.write(duplicateDocument, id) });
+    showToast({ message: t('editor.duplicated') });
+  }
+
+  async function remove() {
+    const question = {
+      title: t('editor.delete.title', { title }),
+      message: t('editor.delete.message'),
+    };
+    if (!(await dialogs.confirmDelete(question))) return;
+    await store.write(deleteDocument, id);
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  return () =>
+    dialogs.menu(title, [
+      ...nextStatuses(header).map((status) => ({
+        label: t(`editor.moveTo.${status}`),
+        icon: STATUS_ICONS[status],
+        onPress: () => moveTo(status),
+      })),
+      lines.length > 1 &&
+        !isReadOnly(header) && {
+          label: t('reorder.title'),
+          icon: ArrowUpDown,
+          onPress: () => navigation.push('Reorder', { id }),
+        },
+      {
+        label: t(kind === 'estimate' ? 'editor.duplicateEstimate' : 'editor.duplicateList'),
+        icon: Copy,
+        onPress: duplicate,
+      },
+      { label: t('common.delete'), icon: Trash, destructive: true, onPress: remove },
+    ]);
+}

@@ -1,0 +1,19 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { type RefObject, useEffect, useRef } from 'react';
+
+import type { Line } from '@/domain/line';
+
+/** Brings lines into view when they are added, since their quantities are what is typed next. */
+export function useScrollToAdded(
+  lines: readonly Line[],
+  list: RefObject<FlashListRef<Line> | null>,
+) {
+  const previous = useRef(lines);
+  useEffect(() => {
+    const before = previous.current;
+    previous.current = lines;
+    if (lines.length <= before.length || before.length === 0) return;
+    const index = lines.findIndex((line, at) => line.id !== before[at]?.id);
+    void list.current?.scrollToIndex({ index, viewPosition: 0.4 });
+  }, [lines, list]);
+}

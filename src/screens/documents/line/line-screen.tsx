@@ -1,0 +1,98 @@
+import Check from 'lucide-react-native/icons/check';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+
+import { KINDS } from '@/domain/document';
+import { sectionEnd } from '@/domain/document-edits';
+import { Button } from '@/ui/button';
+import { TextField } from '@/ui/fields/text-field';
+import { FigureLine } from '@/ui/figure-line';
+import { Pair } from '@/ui/layout';
+import { useLocale } from '@/ui/locale';
+import { Screen } from '@/ui/screen';
+
+import { useNavigator } from '../../common/navigation';
+import { bindText } from '../bind-field';
+import { SaveFailure } from '../save-failure';
+import { useAddLine } from '../use-add-line';
+import { type DocumentProps, withDocument } from '../with-document';
+import { MoreFields } from './more-fields';
+import { PriceFields } from './price-fields';
+import { useLineDraft } from './use-line-draft';
+import { useLineMenu } from './use-line-menu';
+
+interface Params {
+  lineId: string;
+  /** The heading that a new line goes under. */
+  sectionId?: string;
+}
+
+export const LineScreen = withDocument<Params>(function LineEditor(props: DocumentProps & Params) {
+  const { open, state, lineId, sectionId } = props;
+  const { header, lines } = state.document;
+  const { t, format } = useLocale();
+  const navigation = useNavigator();
+  const { blankLine } = useAddLine();
+  const index = sectionId ? sectionEnd(lines, sectionId) : undefined;
+  const draft = useLineDraft(props, { lineId, isHeading: false, index });
+  const { line, change, isStored } = draft;
+  const showMenu = useLineMenu(props, line);
+  const amount = state.pricing.amounts[lines.indexOf(line)] ?? 0n;
+  const addAnother = () => navigation.replace('Line', blankLine(header.id, sectionId));
+
+  return (
+    <Screen
+      title={t(draft.isNew ? 'line.new' : 'line.title')}
+      subtitle={header.title}
+      layout="form"
+      actions={[
+        isStored && {
+          label: t('line.delete'),
+          icon: Trash,
+          onPress: () =>
+            draft.remove({ title: t('line.deleteQuestion'), message: line.description }),
+        },
+        isStored && { label: t('common.more'), icon: EllipsisVertical, onPress: showMenu },
+      ]}
+      footer={
+        <>
+          <SaveFailure {...props} />
+          {KINDS[header.kind].hasTotals && (
+            <FigureLine
+              variant="display"
+              label={t('line.amount')}
+              figure={format.money(amount, header.currency)}
+            />
+          )}
+          <Pair>
+            {draft.isNew && (
+              <Button
+                grow
+                icon={Plus}
+                label={t('line.addAnother')}
+                onPress={() => draft.finish(addAnother)}
+              />
+            )}
+            <Button
+              grow
+              variant="primary"
+              icon={Check}
+              label={t('common.done')}
+              onPress={() => draft.finish(navigation.goBack)}
+            />
+          </Pair>
+        </>
+      }
+    >
+      <TextField multiline label={t('line.description')} {...draft.descriptionField} />
+      {line.creditedLineId === null && <PriceFields {...props} draft={draft} />}
+      <TextField
+        multiline
+        label={t(header.kind === 'estimate' ? 'line.clientNote' : 'line.note')}
+        {...bindText(open, `${lineId}/note`, line.note, (note) => change({ note }))}
+      />
+      {line.creditedLineId === null && <MoreFields {...props} draft={draft} />}
+    </Screen>
+  );
+});

@@ -1,0 +1,67 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState } from 'react';
+
+import { NUMBER_RULES } from '@/domain/number-rules';
+import { Button } from '@/ui/button';
+import { NumberField } from '@/ui/fields/number-field';
+import { SwitchField } from '@/ui/fields/switch-field';
+import { TextField } from '@/ui/fields/text-field';
+import { useLocale } from '@/ui/locale';
+
+import { bindNumber, bindText } from '../bind-field';
+import type { DocumentProps } from '../with-document';
+import type { LineDraft } from './use-line-draft';
+
+/** What a plain line does without, folded away until it is asked for or in use. */
+export function MoreFields({ open, state, draft }: DocumentProps & { draft: LineDraft }) {
+  const { line, change } = draft;
+  const { header } = state.document;
+  const { t, format } = useLocale();
+  const isEstimate = header.kind === 'estimate';
+  const [isOpen, setIsOpen] = useState(
+    !isEstimate || line.option !== null || line.vatRate !== null,
+  );
+  if (!isOpen) {
+    return (
+      <Button
+        variant="quiet"
+        icon={ChevronDown}
+        label={t('line.more')}
+        onPress={() => setIsOpen(true)}
+      />
+    );
+  }
+
+  return (
+    <>
+      {isEstimate && (
+        <SwitchField
+          label={t('line.option')}
+          hint={t('line.optionHint')}
+          value={line.option !== null}
+          onChange={(isOption) => open.edit(change({ option: isOption ? 'open' : null }))}
+        />
+      )}
+      {header.chargesTax && (
+        <NumberField
+          optional
+          label={t('line.ownRate', { tax: format.taxName(header.taxName) })}
+          hint={t('line.ownRateHint', { rate: format.percent(header.vatRate) })}
+          suffix="%"
+          rule={NUMBER_RULES.taxRate}
+          {...bindNumber(
+            { open, invalidText: state.invalidText },
+            `${line.id}/vatRate`,
+            line.vatRate,
+            (vatRate) => change({ vatRate }),
+          )}
+        />
+      )}
+      <TextField
+        label={t('line.code')}
+        autoCapitalize="characters"
+        {...bindText(open, `${line.id}/code`, line.code, (code) => change({ code }))}
+      />
+    </>
+  );
+}

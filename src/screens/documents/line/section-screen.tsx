@@ -1,0 +1,74 @@
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+
+import { Button } from '@/ui/button';
+import { TextField } from '@/ui/fields/text-field';
+import { Pair } from '@/ui/layout';
+import { useLocale } from '@/ui/locale';
+import { Screen } from '@/ui/screen';
+
+import { useNavigator } from '../../common/navigation';
+import { SaveFailure } from '../save-failure';
+import { useAddLine } from '../use-add-line';
+import { type DocumentProps, withDocument } from '../with-document';
+import { useLineDraft } from './use-line-draft';
+
+interface Params {
+  lineId: string;
+  /** The line that a new section starts with. */
+  aboveId?: string;
+}
+
+export const SectionScreen = withDocument<Params>(function Section(props: DocumentProps & Params) {
+  const { lineId, aboveId } = props;
+  const { header, lines } = props.state.document;
+  const { t } = useLocale();
+  const navigation = useNavigator();
+  const { routeToNewLine } = useAddLine();
+  const index = aboveId ? lines.findIndex((line) => line.id === aboveId) : undefined;
+  const draft = useLineDraft(props, { lineId, isHeading: true, index });
+  const done = () => draft.finish(navigation.goBack);
+
+  async function addLines() {
+    const route = await routeToNewLine(header.id, header.kind, lineId);
+    draft.finish(() => navigation.replace(...route));
+  }
+
+  return (
+    <Screen
+      title={t('line.section.title')}
+      subtitle={header.title}
+      layout="form"
+      actions={[
+        draft.isStored && {
+          label: t('line.section.delete'),
+          icon: Trash,
+          onPress: () => draft.remove(t('line.section.deleteQuestion', { returnObjects: true })),
+        },
+      ]}
+      footer={
+        <>
+          <SaveFailure {...props} />
+          <Pair>
+            <Button
+              grow
+              icon={Plus}
+              label={t('line.section.addLines')}
+              disabled={!draft.isStored}
+              onPress={addLines}
+            />
+            <Button grow variant="primary" icon={Check} label={t('common.done')} onPress={done} />
+          </Pair>
+        </>
+      }
+    >
+      <TextField
+        label={t('line.section.name')}
+        hint={t('line.section.hint')}
+        onSubmitEditing={done}
+        {...draft.descriptionField}
+      />
+    </Screen>
+  );
+});

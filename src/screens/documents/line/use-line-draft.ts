@@ -1,0 +1,76 @@
+import { useMemo, useState } from 'react';
+
+import { changeOrAddLine, removeLine } from '@/domain/document-edits';
+import { type Line, newLine } from '@/domain/line';
+import { useLeaveGuard } from '@/ui/form/use-leave-guard';
+import { useLocale } from '@/ui/locale';
+import { useDialogs } from '@/ui/overlays/dialogs';
+
+import { useNavigator } from '../../common/navigation';
+import type { DocumentProps } from '../with-document';
+
+interface Options {
+  lineId: string;
+  isHeading: boolean;
+  /** Where the line goes if it is new. */
+  index: number | undefined;
+}
+
+export type LineDraft = ReturnType<typeof useLineDraft>;
+
+/** A line on its own screen. It joins the document with its first keystroke, and saves with each. */
+export function useLineDraft(
+  { open, state }: DocumentProps,
+  { lineId, isHeading, index }: Options,
+) {
+  const { t } = useLocale();
+  const dialogs = useDialogs();
+  const navigation = useNavigator();
+  const blank = useMemo(() => newLine(lineId, { isHeading }), [lineId, isHeading]);
+  const stored = state.document.lines.find((line) => line.id === lineId);
+  const line = stored ?? blank;
+  const [isNew] = useState(!stored);
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+
+  const change = (fields: Partial<Line>) => changeOrAddLine(blank, fields, index);
+  const descriptionKey = `${lineId}/description` as const;
+  const description = state.invalidText[descriptionKey] ?? line.description;
+  const hasInvalid = Object.keys(state.invalidText).some((key) => key.startsWith(`${lineId}/`));
+  const isUnnamed = stored?.description === '';
+  const isUnfinished = isUnnamed || (hasInvalid && (stored !== undefined || description !== ''));
+
+  const allowLeaving = useLeaveGuard(isUnfinished, () => {
+    open.discardInvalidText(lineId);
+    if (isUnnamed) open.edit(removeLine(lineId));
+  });
+
+  return {
+    line,
+    isNew,
+    isStored: stored !== undefined,
+    change,
+    descriptionField: {
+      value: description,
+      autoFocus: isNew,
+      error: wasSubmitted && !description.trim() ? t('errors.field.required') : undefined,
+      onBlur: open.endTyping,
+      onChangeText(text: string) {
+        const isErased = !text.trim() && stored !== undefined;
+        open.type(descriptionKey, isErased ? text : change({ description: text }));
+      },
+    },
+    /** Goes on if the line is complete, or was never started; otherwise shows what is missing. */
+    finish(next: () => void) {
+      setWasSubmitted(true);
+      if (isUnfinished) return;
+      open.discardInvalidText(lineId);
+      next();
+    },
+    async remove(question: { title: string; message?: string }) {
+      if (!(await dialogs.confirmDelete(question))) return;
+      open.edit(removeLine(lineId));
+      allowLeaving();
+      navigation.goBack();
+    },
+  };
+}

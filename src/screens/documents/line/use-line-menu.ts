@@ -1,0 +1,47 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import Copy from 'lucide-react-native/icons/copy';
+import Rows from 'lucide-react-native/icons/rows-3';
+
+import { addLines } from '@/domain/document-edits';
+import type { Line } from '@/domain/line';
+import { useLocale } from '@/ui/locale';
+import { useDialogs } from '@/ui/overlays/dialogs';
+
+import { useNavigator } from '../../common/navigation';
+import { useStore } from '../../common/store';
+import { useAddLine } from '../use-add-line';
+import type { DocumentProps } from '../with-document';
+
+export function useLineMenu({ open, state }: DocumentProps, line: Line) {
+  const { header, lines } = state.document;
+  const { t } = useLocale();
+  const dialogs = useDialogs();
+  const navigation = useNavigator();
+  const { newId } = useStore().environment;
+  const { blankLine } = useAddLine();
+
+  function duplicate() {
+    const copy = { ...line, id: newId(), delivered: 0 };
+    open.edit(addLines([copy], lines.indexOf(line) + 1));
+    navigation.replace('Line', { id: header.id, lineId: copy.id });
+  }
+
+  return () =>
+    dialogs.menu(line.description, [
+      lines.length > 1 && {
+        label: t('line.move'),
+        icon: ArrowUpDown,
+        onPress: () => navigation.replace('Reorder', { id: header.id, lineId: line.id }),
+      },
+      {
+        label: t('line.startSection'),
+        icon: Rows,
+        onPress: () => navigation.replace('Section', { ...blankLine(header.id), aboveId: line.id }),
+      },
+      line.creditedLineId === null && {
+        label: t('line.duplicate'),
+        icon: Copy,
+        onPress: duplicate,
+      },
+    ]);
+}

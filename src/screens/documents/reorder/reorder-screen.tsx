@@ -1,0 +1,93 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import { useEffect, useRef, useState } from 'react';
+
+import { moveLine, moveToSection } from '@/domain/document-edits';
+import type { Line } from '@/domain/line';
+import { Badge } from '@/ui/badge';
+import { Button } from '@/ui/button';
+import { Pair } from '@/ui/layout';
+import { List } from '@/ui/list';
+import { useLocale } from '@/ui/locale';
+import { useDialogs } from '@/ui/overlays/dialogs';
+import { Row } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+
+import { useNavigator } from '../../common/navigation';
+import { SaveFailure } from '../save-failure';
+import { type DocumentProps, withDocument } from '../with-document';
+
+interface Params {
+  lineId?: string;
+}
+
+/** The buttons stay under the thumb while the line travels, which dragging cannot offer one hand. */
+export const ReorderScreen = withDocument<Params>(function Reorder(props: DocumentProps & Params) {
+  const { open } = props;
+  const { lines } = props.state.document;
+  const { t } = useLocale();
+  const dialogs = useDialogs();
+  const navigation = useNavigator();
+  const list = useRef<FlashListRef<Line>>(null);
+  const [movingId, setMovingId] = useState(props.lineId ?? lines[0]?.id ?? '');
+  const index = lines.findIndex((line) => line.id === movingId);
+  const headings = lines.filter((line) => line.isHeading);
+  useEffect(() => void list.current?.scrollToIndex({ index, viewPosition: 0.5 }), [index]);
+
+  async function pickSection() {
+    const options = headings.map(({ id, description }) => ({ value: id, label: description }));
+    const headingId = await dialogs.choose({ title: t('reorder.toSection'), options });
+    if (headingId) open.edit(moveToSection(movingId, headingId));
+  }
+
+  const step = (by: number) => ({
+    disabled: !lines[index + by],
+    onPress: () => open.edit(moveLine(movingId, index + by)),
+  });
+
+  return (
+    <Screen
+      title={t('reorder.title')}
+      subtitle={t('reorder.hint')}
+      layout="fill"
+      footer={
+        <>
+          <SaveFailure {...props} />
+          <Pair>
+            <Button grow icon={ArrowUp} label={t('reorder.up')} {...step(-1)} />
+            <Button grow icon={ArrowDown} label={t('reorder.down')} {...step(1)} />
+            {headings.length > 0 && (
+              <Button
+                grow
+                label={t('reorder.toSection')}
+                disabled={lines[index]?.isHeading}
+                onPress={pickSection}
+              />
+            )}
+            <Button grow variant="primary" label={t('common.done')} onPress={navigation.goBack} />
+          </Pair>
+        </>
+      }
+    >
+      <List
+        ref={list}
+        data={lines}
+        extraData={movingId}
+        keyExtractor={(line) => line.id}
+        renderItem={({ item: line }) => (
+          <Row
+            role="radio"
+            aria-checked={line.id === movingId}
+            icon={line.id === movingId ? CircleDot : Circle}
+            title={line.description}
+            aside={line.isHeading && <Badge tone="info" label={t('line.section.title')} />}
+            onPress={() => setMovingId(line.id)}
+          />
+        )}
+      />
+    </Screen>
+  );
+});

@@ -1,0 +1,15 @@
+import { DetailsScreen } from './details/details-screen';
+import { EditorScreen } from './editor/editor-screen';
+import { LineScreen } from './line/line-screen';
+import { SectionScreen } from './line/section-screen';
+import { PickerScreen } from './picker/picker-screen';
+import { ReorderScreen } from './reorder/reorder-screen';
+
+export const documentRoutes = {
+  Editor: { screen: EditorScreen, path: 'documents/:id' },
+  Details: { screen: DetailsScreen, path: 'documents/:id/details' },
+  Picker: { screen: PickerScreen, path: 'documents/:id/add' },
+  Line: { screen: LineScreen, path: 'documents/:id/lines/:lineId' },
+  Section: { screen: SectionScreen, path: 'documents/:id/sections/:lineId' },
+  Reorder: { screen: ReorderScreen, path: 'documents/:id/reorder' },
+};

@@ -1,0 +1,30 @@
+import { type DocumentKind, KINDS } from '@/domain/document';
+import { hasItems } from '@/store/pricelists/read';
+
+import { useNavigator } from '../common/navigation';
+import { useStore } from '../common/store';
+
+/** The ways to a new line. `sectionId` is the heading to add it under. */
+export function useAddLine() {
+  const store = useStore();
+  const navigation = useNavigator();
+
+  function blankLine(id: string, sectionId?: string) {
+    return { id, lineId: store.environment.newId(), ...(sectionId && { sectionId }) };
+  }
+
+  /** The picker, or a blank line when there is nothing to pick from. */
+  async function routeToNewLine(id: string, kind: DocumentKind, sectionId?: string) {
+    return (await store.read(hasItems, KINDS[kind].pricelistKind))
+      ? (['Picker', { id, ...(sectionId && { sectionId }) }] as const)
+      : (['Line', blankLine(id, sectionId)] as const);
+  }
+
+  return {
+    blankLine,
+    routeToNewLine,
+    async addLine(id: string, kind: DocumentKind, sectionId?: string) {
+      navigation.push(...(await routeToNewLine(id, kind, sectionId)));
+    },
+  };
+}

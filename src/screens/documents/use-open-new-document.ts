@@ -1,0 +1,16 @@
+import type { DocumentKind } from '@/domain/document';
+
+import { useNavigator } from '../common/navigation';
+import { useAddLine } from './use-add-line';
+
+/** Opens a document that has just been created at its first line, with the editor underneath. */
+export function useOpenNewDocument() {
+  const navigation = useNavigator();
+  const { routeToNewLine } = useAddLine();
+
+  return async (id: string, kind: DocumentKind, how: 'push' | 'replace' = 'push') => {
+    const firstLine = await routeToNewLine(id, kind);
+    navigation[how]('Editor', { id });
+    navigation.push(...firstLine);
+  };
+}
