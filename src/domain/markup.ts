@@ -28,7 +28,8 @@ export function lineFromSupply(id: string, item: Item, terms: MarkupTerms): Line
   const line = lineFromItem(id, item);
   if (isPercentLine(line) || item.unitPrice === null) return line;
   const unitPrice = sellingPrice(item.unitPrice, terms);
-  return { ...line, cost: purchaseCost(item.unitPrice, terms), unitPrice, sourcePrice: unitPrice };
+  const cost = purchaseCost(item.unitPrice, terms);
+  return { ...line, cost, sourceCost: cost, unitPrice, sourcePrice: unitPrice };
 }
 
 function raiseWithinLimit(price: Price, percent: number): Price {

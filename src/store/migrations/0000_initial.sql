@@ -172,6 +172,20 @@ CREATE TABLE `projects` (
 CREATE INDEX `projects_by_client` ON `projects` (`client_id`,`updated_at`);--> statement-breakpoint
 CREATE INDEX `projects_by_edit` ON `projects` (`updated_at`);--> statement-breakpoint
 CREATE INDEX `projects_by_status` ON `projects` (`status`,`updated_at`);--> statement-breakpoint
+CREATE TABLE `rooms` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`name` text NOT NULL,
+	`system` text NOT NULL,
+	`length` integer NOT NULL,
+	`width` integer NOT NULL,
+	`height` integer NOT NULL,
+	`openings` text NOT NULL,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `rooms_by_project` ON `rooms` (`project_id`,`created_at`);--> statement-breakpoint
 CREATE TABLE `settings` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`company_name` text DEFAULT '' NOT NULL,

@@ -3,4 +3,5 @@ export * from './documents';
 export * from './ordering';
 export * from './pricelists';
 export * from './projects';
+export * from './rooms';
 export * from './settings';
