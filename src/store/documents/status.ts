@@ -1,20 +1,84 @@
 import { and, eq } from 'drizzle-orm';
 
-import { type DocumentStatus, nextStatuses } from '@/domain/document';
+import {
+  type DocumentHeader,
+  type DocumentStatus,
+  nextStatuses,
+  type Signature,
+} from '@/domain/document';
+import { editionOf } from '@/domain/edition';
+import type { Printable } from '@/domain/printable';
 
 import { StoreError } from '../errors';
 import { projects } from '../schema';
 import type { Transaction } from '../store';
-import { getHeader } from './read';
+import { deleteCopy, keepCopy } from './copies';
+import { getDocument, getHeader } from './read';
 import { updateHeader } from './save';
 
-export async function changeStatus(tx: Transaction, id: string, status: DocumentStatus) {
+/** The move alone. Screens use `recordStatus`, which keeps what the client saw too. */
+export async function changeStatus(
+  tx: Transaction,
+  id: string,
+  status: DocumentStatus,
+  signature?: Signature,
+) {
   const header = await getHeader(tx.db, id);
-  if (!nextStatuses(header).includes(status)) throw new StoreError('statusChange');
+  const isAllowed = signature
+    ? status === 'accepted' && canBeSigned(header)
+    : nextStatuses(header).includes(status);
+  if (!isAllowed) throw new StoreError('statusChange');
 
   // A draft can change, and a signature must never stand under figures that were not signed.
-  await updateHeader(tx, header, status === 'draft' ? { status, signature: null } : { status });
+  await updateHeader(tx, header, { status, signature: signature ?? null });
   if (status === 'accepted') await activateProject(tx, header.projectId);
+}
+
+/** Changes the status and, if to sent or accepted, keeps the printable. A signed one signs the estimate. */
+export async function recordStatus(
+  tx: Transaction,
+  id: string,
+  status: DocumentStatus,
+  printable: Printable,
+) {
+  const isAcceptance = status === 'accepted';
+  if (isAcceptance && printable.edition !== editionOf(await getDocument(tx.db, id))) {
+    throw new StoreError('statusChange');
+  }
+  await changeStatus(tx, id, status, (isAcceptance && printable.signing?.signature) || undefined);
+  if (isAcceptance || status === 'sent')
+    await keepCopy(tx, { documentId: id, event: status, printable });
+}
+
+export interface Sending {
+  documentId: string;
+  copyId: string;
+  wasDraft: boolean;
+}
+
+/** A draft becomes sent. Any other status stays: sharing never moves one backwards. */
+export async function recordSending(
+  tx: Transaction,
+  documentId: string,
+  printable: Printable,
+): Promise<Sending> {
+  const wasDraft = (await getHeader(tx.db, documentId)).status === 'draft';
+  if (wasDraft) await changeStatus(tx, documentId, 'sent');
+  const copyId = await keepCopy(tx, { documentId, event: 'sent', printable });
+  return { documentId, copyId, wasDraft };
+}
+
+export async function undoSending(tx: Transaction, { documentId, copyId, wasDraft }: Sending) {
+  if (wasDraft) {
+    if ((await getHeader(tx.db, documentId)).status !== 'sent')
+      throw new StoreError('statusChange');
+    await changeStatus(tx, documentId, 'draft');
+  }
+  await deleteCopy(tx, copyId);
+}
+
+function canBeSigned({ kind, status }: DocumentHeader): boolean {
+  return kind === 'estimate' && (status === 'draft' || status === 'sent');
 }
 
 async function activateProject({ db }: Transaction, id: string) {

@@ -1,3 +1,28 @@
+CREATE TABLE `logos` (
+	`id` text PRIMARY KEY NOT NULL,
+	`is_current` integer DEFAULT false NOT NULL,
+	`format` text NOT NULL,
+	`width` integer NOT NULL,
+	`height` integer NOT NULL,
+	`base64` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `sent_copies` (
+	`id` text PRIMARY KEY NOT NULL,
+	`document_id` text NOT NULL,
+	`logo_id` text,
+	`event` text NOT NULL,
+	`created_at` integer NOT NULL,
+	`edition` text NOT NULL,
+	`total` text NOT NULL,
+	`signer` text NOT NULL,
+	`printable` text NOT NULL,
+	FOREIGN KEY (`document_id`) REFERENCES `documents`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`logo_id`) REFERENCES `logos`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `sent_copies_by_document` ON `sent_copies` (`document_id`,`created_at`);--> statement-breakpoint
+CREATE INDEX `sent_copies_by_logo` ON `sent_copies` (`logo_id`);--> statement-breakpoint
 CREATE TABLE `backup_state` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`changed_at` integer NOT NULL,

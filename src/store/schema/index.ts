@@ -1,3 +1,4 @@
+export * from './copies';
 export * from './backup';
 export * from './documents';
 export * from './ordering';

@@ -11,6 +11,7 @@ export { default as margin } from './margin.json';
 export { default as measure } from './measure.json';
 export { default as picker } from './picker.json';
 export { default as pricelists } from './pricelists.json';
+export { default as printed } from './printed.json';
 export { default as reorder } from './reorder.json';
 export { default as sharing } from './sharing.json';
 export { default as signing } from './signing.json';

@@ -1,0 +1,65 @@
+import { type DocumentHeader, isExtraWork } from '@/domain/document';
+import type { DocumentContext } from '@/domain/document-context';
+import type { Passage, Printable } from '@/domain/printable';
+
+import { linesOf, type Reader } from './reader';
+
+/** What a document is called, and whom it is for. */
+export type Addressing = Pick<Printable, 'heading' | 'title' | 'name' | 'parties'> & {
+  email: string;
+};
+
+/** An estimate for its client, or a list for the office. */
+export function addressedInFull(
+  header: DocumentHeader,
+  context: DocumentContext,
+  reader: Reader,
+): Addressing {
+  const { t } = reader;
+  const { client, project } = context;
+  const isEstimate = header.kind === 'estimate';
+  const heading = isExtraWork(header) ? t('printed.extraWork') : t(`common.kinds.${header.kind}`);
+  const title = header.title === heading ? '' : header.title;
+  const clientLines = linesOf(
+    client.name,
+    client.company !== client.name && client.company,
+    client.address,
+    taxNumberLine(client.taxNumber, reader),
+  );
+  const isDeliveredToSite = !header.willCollect && header.deliveryAddress === project.siteAddress;
+  return {
+    heading,
+    title,
+    name: `${header.number ?? heading} ${title || project.name}`,
+    email: isEstimate ? client.email : '',
+    parties: [
+      { label: t('printed.client'), lines: clientLines },
+      { label: t('printed.project'), lines: linesOf(project.name, project.siteAddress) },
+      ...(isEstimate ? [] : orderParties(header, reader).slice(0, isDeliveredToSite ? 1 : 2)),
+    ],
+  };
+}
+
+/** Nothing of the client but the delivery address. The title is left out, as it often names them. */
+export function addressedToSupplier(header: DocumentHeader, reader: Reader): Addressing {
+  const heading = reader.t('printed.purchaseOrder');
+  return {
+    heading,
+    title: '',
+    name: `${header.number ?? heading} ${header.supplier || heading}`,
+    email: header.supplierEmail,
+    parties: orderParties(header, reader),
+  };
+}
+
+function orderParties(header: DocumentHeader, { t }: Reader): Passage[] {
+  const delivery = header.willCollect ? t('printed.weCollect') : header.deliveryAddress;
+  return [
+    { label: t('printed.supplier'), lines: linesOf(header.supplier, header.supplierEmail) },
+    { label: t('printed.delivery'), lines: linesOf(delivery) },
+  ];
+}
+
+export function taxNumberLine(number: string, { t }: Reader): string {
+  return number && t('printed.taxNumber', { number });
+}

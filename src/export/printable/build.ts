@@ -1,0 +1,116 @@
+import { type Document, type DocumentHeader, isExtraWork, KINDS } from '@/domain/document';
+import type { DocumentContext } from '@/domain/document-context';
+import { editionOf } from '@/domain/edition';
+import { priceDocument } from '@/domain/pricing';
+import type { ColumnKey, Printable, PrintedRow } from '@/domain/printable';
+
+import { addressedInFull, addressedToSupplier, taxNumberLine } from './addressing';
+import { linesOf, type Reader } from './reader';
+import { printedRows } from './rows';
+import { printedTotals } from './totals';
+
+/** A list goes to a supplier as an order, or in full to the office, as an estimate does to its client. */
+export type Version = 'full' | 'order';
+
+const LETTER_REGIONS = [
+  'US',
+  'CA',
+  'MX',
+  'PR',
+  'BZ',
+  'CL',
+  'CO',
+  'CR',
+  'DO',
+  'GT',
+  'NI',
+  'PA',
+  'PH',
+  'SV',
+  'VE',
+];
+const COLUMNS: ColumnKey[] = [
+  'code',
+  'description',
+  'packs',
+  'quantity',
+  'unit',
+  'unitPrice',
+  'rate',
+  'amount',
+];
+
+export function buildPrintable(
+  document: Document,
+  context: DocumentContext,
+  reader: Reader,
+  version: Version = 'full',
+): Printable {
+  const { t } = reader;
+  const { header } = document;
+  const { companyName, headerLines, taxNumber } = context.company;
+  const isOrder = version === 'order';
+  const showsPrices = !isOrder || header.showsPricesToSupplier;
+  const pricing = priceDocument(document.lines, header);
+  const rows = printedRows(document, pricing, showsPrices, reader);
+  const { email, parties, ...naming } = isOrder
+    ? addressedToSupplier(header, reader)
+    : addressedInFull(header, context, reader);
+  const number = header.number ?? '';
+  const reference = `${naming.heading} ${number}`.trim();
+
+  return {
+    ...naming,
+    edition: editionOf(document),
+    language: reader.language,
+    paper: LETTER_REGIONS.includes(reader.region ?? '') ? 'letter' : 'a4',
+    number,
+    company: { name: companyName, lines: linesOf(headerLines, taxNumberLine(taxNumber, reader)) },
+    facts: factsOf(header, context, reader),
+    parties: parties.filter(({ lines }) => lines.length > 0),
+    columns: columnsOf(rows, header, reader),
+    rows,
+    optionsHeading: t('printed.options'),
+    totals:
+      showsPrices && KINDS[header.kind].hasTotals ? printedTotals(header, pricing, reader) : [],
+    notes: [
+      { label: '', lines: linesOf(!header.chargesTax && header.noTaxNote) },
+      { label: t('printed.terms'), lines: linesOf(header.terms) },
+    ].filter(({ lines }) => lines.length > 0),
+    signing: header.kind === 'estimate' ? signingOf(header, reader) : null,
+    mail: {
+      to: email,
+      subject: linesOf(reference, naming.title || companyName).join(' · '),
+      body: t('printed.mail', { document: reference, company: companyName }).trim(),
+    },
+  };
+}
+
+function factsOf(header: DocumentHeader, { parent }: DocumentContext, { t, format }: Reader) {
+  const { date, validUntil, neededBy } = header;
+  return [
+    { label: t('printed.date'), text: format.date(date) },
+    { label: t('printed.validUntil'), text: validUntil ? format.date(validUntil) : '' },
+    { label: t('printed.neededBy'), text: neededBy ? format.date(neededBy) : '' },
+    {
+      label: t('printed.addsTo'),
+      text: parent && isExtraWork(header) ? (parent.number ?? parent.title) : '',
+    },
+  ].filter(({ text }) => text);
+}
+
+function columnsOf(rows: PrintedRow[], { taxName }: DocumentHeader, { t, format }: Reader) {
+  return COLUMNS.filter((key) => key === 'description' || rows.some((row) => row[key])).map(
+    (key) => ({
+      key,
+      label: key === 'rate' ? format.taxName(taxName) : t(`printed.columns.${key}`),
+    }),
+  );
+}
+
+function signingOf({ signature }: DocumentHeader, { t, format }: Reader) {
+  const caption = signature
+    ? `${signature.name} · ${format.dateTime(signature.signedAt)}`
+    : t('printed.signHere');
+  return { label: t('printed.acceptance'), caption, signature };
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+
+import type { Logo } from '@/domain/logo';
+import type { Printable } from '@/domain/printable';
+import { List } from '@/ui/list';
+
+import { PrintableFoot, PrintableHead } from './printable-parts';
+import { PrintableRow, type ToggleOption } from './printable-row';
+
+interface Props {
+  printable: Printable;
+  logo?: Logo | null;
+  /** Lets the reader take or leave an option. */
+  onToggleOption?: ToggleOption;
+  /** Follows the terms. */
+  children?: ReactNode;
+}
+
+/** A printable on screen, large enough to read at arm's length. It fills a `Screen`. */
+export function PrintableView({ printable, logo, onToggleOption, children }: Props) {
+  return (
+    <List
+      data={printable.rows}
+      getItemType={(row) => row.kind}
+      renderItem={({ item }) => <PrintableRow row={item} onToggleOption={onToggleOption} />}
+      ListHeaderComponent={<PrintableHead printable={printable} logo={logo} />}
+      ListFooterComponent={
+        <>
+          <PrintableFoot printable={printable} />
+          {children}
+        </>
+      }
+    />
+  );
+}
