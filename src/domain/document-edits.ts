@@ -1,5 +1,6 @@
 import type { Document, DocumentFields } from './document';
 import { isPercentLine, type Line } from './line';
+import { geometryOf } from './measuring/geometry';
 
 /**
  * An edit makes a new document and shares every line that it leaves alone. Undo is then a list of
@@ -20,7 +21,7 @@ export function changeLine(id: string, fields: Partial<Line>): Edit {
     const line = document.lines[index];
     if (!line || changesNothing(line, fields)) return document;
     const lines = [...document.lines];
-    lines[index] = { ...line, ...fields };
+    lines[index] = withoutStaleRows(line, { ...line, ...fields });
     return { ...document, lines };
   };
 }
@@ -74,6 +75,15 @@ export function changeDiscount(discount: Pick<DocumentFields, 'discountRate' | '
 /** The index of the last line of work. A percent line above it misses some of the work. */
 export function lastWorkIndex(lines: readonly Line[]): number {
   return lines.findLastIndex((line) => !line.isHeading && !isPercentLine(line));
+}
+
+/** Rows explain one quantity in one kind of unit, so they go when either is changed without them. */
+function withoutStaleRows(before: Line, after: Line): Line {
+  if (!before.measurements || after.measurements !== before.measurements) return after;
+  const isSameKind = !isPercentLine(after) && geometryOf(after.unit) === geometryOf(before.unit);
+  return isSameKind && after.quantity === before.quantity
+    ? after
+    : { ...after, measurements: null };
 }
 
 function inserted(lines: readonly Line[], index: number, added: readonly Line[]): Line[] {

@@ -9,12 +9,17 @@ import {
 } from './decimal';
 
 /** Thousandths times ten-thousandths have five decimals more than cents. */
-const PRODUCT_PER_CENT = 100_000n;
+const PRODUCT_PER_CENT = 100_000;
 const PRICE_PER_CENT = 100n;
 const WHOLE = BigInt(HUNDRED_PERCENT);
 
 export function amountOf(quantity: Quantity, unitPrice: Price): Cents {
-  return divideRounded(BigInt(quantity) * BigInt(unitPrice), PRODUCT_PER_CENT);
+  // Below 2^53 whole numbers are exact, and far quicker than BigInts on Hermes.
+  const lifted = quantity * unitPrice + PRODUCT_PER_CENT / 2;
+  if (quantity >= 0 && lifted <= Number.MAX_SAFE_INTEGER) {
+    return BigInt((lifted - (lifted % PRODUCT_PER_CENT)) / PRODUCT_PER_CENT);
+  }
+  return divideRounded(BigInt(quantity) * BigInt(unitPrice), BigInt(PRODUCT_PER_CENT));
 }
 
 export function percentOf(amount: Cents, percent: Percent): Cents {

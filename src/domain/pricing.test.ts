@@ -5,7 +5,7 @@ import fc from 'fast-check';
 
 import { decimalText, parseDecimal } from './decimal';
 import { newLine } from './line';
-import { raisePrice, roundPrice, sumOf } from './money';
+import { amountOf, raisePrice, roundPrice, sumOf } from './money';
 import { priceDocument } from './pricing';
 
 const money = (cents) => decimalText(cents, 2, 2);
@@ -53,6 +53,15 @@ test('a unit price is rounded once, to two decimals or to four below 1.00', () =
   expect(roundPrice(100_495n, 10n)).toBe(10_000);
   expect(roundPrice(3_455n, 10n)).toBe(346);
   expect(raisePrice(103_500, 50_000)).toBe(155_300);
+});
+
+test('an amount is exact on both sides of 2^53', () => {
+  const quantities = fc.integer({ min: 1, max: 999_999_999 });
+  const property = fc.property(quantities, fc.integer({ min: -9, max: 9 }), (quantity, offset) => {
+    const price = Math.min(Math.floor(2 ** 53 / quantity) + offset, 99_999_999_900);
+    expect(amountOf(quantity, price)).toBe((BigInt(quantity) * BigInt(price) + 50_000n) / 100_000n);
+  });
+  fc.assert(property, { seed: 2027, numRuns: 1_000 });
 });
 
 describe('for any document', () => {

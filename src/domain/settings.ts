@@ -30,6 +30,8 @@ export interface Settings {
   markup: Percent | null;
   marginFloor: Percent | null;
   showMargin: boolean;
+  /** Set by client view: not even a supplier's price is shown until the user asks. */
+  costsHidden: boolean;
 }
 
 export function isBusinessSetUp({ companyName, chargesTax, vatRate }: Settings): boolean {

@@ -4,6 +4,8 @@ import fc from 'fast-check';
 import { createNumberFormat } from '@/i18n/number-format';
 
 import { decimalText } from '../decimal';
+import { changeLine } from '../document-edits';
+import { newLine } from '../line';
 import { geometryOf } from './geometry';
 import { FOOT, lengthText, readLength } from './length';
 import { readPitch } from './pitch';
@@ -127,4 +129,17 @@ test('rows are described in the numbers of the reader', () => {
   expect(describeRow(door, 'm2', german)).toBe('door: 1 × 0,80 × 2,05 = −1,64');
   expect(describeRow(roof, 'SF', german)).toBe(`1 × 10' 6" × 8' (9/12) = 105,00`);
   expect(describeRow(row([], { label: 'Hall', count: 4_000 }), 'u', german)).toBe('Hall: 4');
+});
+
+test.each([
+  ['SF', { unit: 'sq ft' }, true],
+  ['SF', { unitPrice: 1 }, true],
+  ['SF', { unit: 'SY' }, false],
+  ['SF', { unit: 'm2' }, false],
+  ['SF', { quantity: 2_000 }, false],
+  ['u', { unit: 'pct' }, false],
+])('rows in %s after a change of %o are kept: %s', (unit, fields, isKept) => {
+  const measurements = [row(Array(geometryOf(unit).dimensions).fill(FOOT))];
+  const { lines } = changeLine('id', fields)({ lines: [newLine('id', { unit, measurements })] });
+  expect(lines[0].measurements).toBe(isKept ? measurements : null);
 });

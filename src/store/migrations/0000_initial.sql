@@ -231,5 +231,6 @@ CREATE TABLE `settings` (
 	`terms` text DEFAULT '' NOT NULL,
 	`markup` integer,
 	`margin_floor` integer,
-	`show_margin` integer DEFAULT false NOT NULL
+	`show_margin` integer DEFAULT false NOT NULL,
+	`costs_hidden` integer DEFAULT false NOT NULL
 );

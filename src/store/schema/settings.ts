@@ -26,4 +26,5 @@ export const settings = sqliteTable('settings', {
   markup: integer(),
   marginFloor: integer(),
   showMargin: flag(),
+  costsHidden: flag(),
 });

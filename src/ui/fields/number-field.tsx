@@ -18,17 +18,27 @@ export interface NumberFieldProps
 }
 
 export function NumberField(props: NumberFieldProps) {
-  const { entry, rule, optional, onChange, onBlur, suffix, offersSums, ...field } = props;
+  const { entry, rule, notation, optional, onChange, onBlur, suffix, offersSums, ...field } = props;
   const { t } = useLocale();
   const styles = useFieldStyles();
-  const { input, error, readings } = useNumberEntry({ entry, rule, optional, onChange, onBlur });
+  const { input, error, readings } = useNumberEntry({
+    entry,
+    rule,
+    notation,
+    optional,
+    onChange,
+    onBlur,
+  });
   const [hasSumKeys, setHasSumKeys] = useState(false);
 
   return (
     <TextField
       {...field}
       {...input}
-      {...(hasSumKeys && { inputMode: undefined, keyboardType: 'numbers-and-punctuation' })}
+      {...((hasSumKeys || field.keyboardType) && {
+        inputMode: undefined,
+        keyboardType: 'numbers-and-punctuation',
+      })}
       error={error ?? field.error}
       hint={hasSumKeys ? t('common.sumHint') : field.hint}
       below={<Readings readings={readings} />}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { NumberProblem, NumberRule } from '@/domain/number-rules';
-import { readTypedNumber } from '@/domain/typed-number';
+import { readTypedNumber, type TypedNumber } from '@/domain/typed-number';
 import type { Locale } from '@/i18n/locale';
 
 import { useLocale } from '../locale';
@@ -9,9 +9,16 @@ import { useLocale } from '../locale';
 /** What a number field holds: a scaled integer, null when empty, or the text that is not valid. */
 export type NumberEntry = number | null | string;
 
+/** For what is not written as a plain number, such as feet and inches. */
+export interface Notation {
+  read: (text: string) => TypedNumber;
+  write: (value: number) => string;
+}
+
 export interface NumberEntryProps {
   entry: NumberEntry;
   rule: NumberRule;
+  notation?: Notation;
   /** Whether it may be left empty. */
   optional?: boolean;
   onChange: (entry: NumberEntry) => void;
@@ -19,17 +26,20 @@ export interface NumberEntryProps {
 }
 
 /** Turns keystrokes into entries, and an entry into what its input shows. */
-export function useNumberEntry({ entry, rule, optional, onChange, onBlur }: NumberEntryProps) {
+export function useNumberEntry(props: NumberEntryProps) {
+  const { entry, rule, optional, onChange, onBlur } = props;
   const locale = useLocale();
-  const { decimalMark, entry: asText } = locale.format;
+  const { read, write }: Notation = props.notation ?? {
+    read: (text) => readTypedNumber(text, rule, locale.format.decimalMark),
+    write: (value) => locale.format.entry(value, rule),
+  };
   // "12," must stay as it was typed, but only for as long as it still says what the entry is.
   const [typed, setTyped] = useState<{ text: string; entry: NumberEntry } | null>(null);
-  const shown = typeof entry === 'number' ? asText(entry, rule) : (entry ?? '');
-  const problem =
-    typeof entry === 'string' ? readTypedNumber(entry, rule, decimalMark).problem : null;
+  const shown = typeof entry === 'number' ? write(entry) : (entry ?? '');
+  const problem = typeof entry === 'string' ? read(entry).problem : null;
 
   function onChangeText(text: string) {
-    const reading = readTypedNumber(text, rule, decimalMark);
+    const reading = read(text);
     const whenUnread = optional && text.trim() === '' ? null : text;
     const next = reading.problem ? whenUnread : reading.value;
     setTyped({ text, entry: next });
@@ -40,7 +50,7 @@ export function useNumberEntry({ entry, rule, optional, onChange, onBlur }: Numb
   return {
     error: problem && !isUnfinished ? describeProblem(problem, rule, locale) : undefined,
     readings: (problem?.kind === 'ambiguous' ? problem.readings : []).map((value) => ({
-      label: asText(value, rule),
+      label: write(value),
       onPress: () => onChange(value),
     })),
     input: {

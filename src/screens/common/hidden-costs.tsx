@@ -1,0 +1,32 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+
+import { updateSettings } from '@/store/settings';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { useLocale } from '@/ui/locale';
+import { Screen } from '@/ui/screen';
+
+import { useSettings, useStore } from './store';
+
+/** Whether a client may be holding the phone: true from client view until costs are shown again. */
+export function useAreCostsHidden(): boolean {
+  const { costsHidden, showMargin } = useSettings();
+  return costsHidden && !showMargin;
+}
+
+export function ShowCostsButton({ variant }: { variant?: 'primary' }) {
+  const { t } = useLocale();
+  const store = useStore();
+  const show = () => store.write(updateSettings, { costsHidden: false });
+  return <Button variant={variant} label={t('margin.showCosts')} onPress={show} />;
+}
+
+/** Stands in for a screen that shows what the user pays. */
+export function HiddenCostsScreen({ title }: { title: string }) {
+  const { t } = useLocale();
+  return (
+    <Screen title={title} footer={<ShowCostsButton variant="primary" />}>
+      <EmptyState icon={EyeOff} title={t('margin.hidden')} hint={t('margin.hiddenHint')} />
+    </Screen>
+  );
+}
