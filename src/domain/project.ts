@@ -15,3 +15,21 @@ export interface ProjectFields {
 export interface Project extends ProjectFields {
   id: string;
 }
+
+export const BLANK_PROJECT: ProjectFields = {
+  clientId: '',
+  name: '',
+  siteAddress: '',
+  status: 'prospect',
+  startDate: null,
+  notes: '',
+};
+
+export function firstLineOf(address: string): string {
+  return address.trim().split('\n', 1).join('').trim();
+}
+
+/** Builders know a job by its street, or failing that by its client. */
+export function defaultProjectName(clientName: string, siteAddress: string): string {
+  return firstLineOf(siteAddress) || clientName.trim();
+}

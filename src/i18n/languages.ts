@@ -9,3 +9,5 @@ export const LANGUAGES = Object.keys(LANGUAGE_NAMES) as Language[];
 export function supportedLanguage(...wanted: (string | null | undefined)[]): Language {
   return wanted.find((code): code is Language => !!code && code in LANGUAGE_NAMES) ?? 'en';
 }
+
+export const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));

@@ -1,10 +1,16 @@
+import { clientRoutes } from './clients/routes';
 import { documentRoutes } from './documents/routes';
 import { homeRoutes } from './home/routes';
 import { pricelistRoutes } from './pricelists/routes';
+import { projectRoutes } from './projects/routes';
+import { settingsRoutes } from './settings/routes';
 
 /** Each screen with its address. A screen's props are its params, which are all strings. */
 export const ROUTES = {
   ...homeRoutes,
+  ...clientRoutes,
+  ...projectRoutes,
+  ...settingsRoutes,
   ...documentRoutes,
   ...pricelistRoutes,
 };

@@ -1,14 +1,45 @@
-import { eq } from 'drizzle-orm';
+import { eq, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Client, ClientFields } from '@/domain/client';
+import { digitsOf, searchedPhone } from '@/domain/phone';
 import { searchText } from '@/domain/search-text';
 
 import { found, StoreError } from './errors';
+import { staysSample } from './samples/stays-sample';
 import { clients, projects } from './schema';
+import { matchesSearch, type Page } from './search';
 import type { Database, Transaction } from './store';
 
 export async function getClient(db: Database, id: string): Promise<Client> {
   return found(await db.select().from(clients).where(eq(clients.id, id)).get());
+}
+
+/** In alphabetical order, matched on name or company. */
+export function listClients(db: Database, query: string, page: Page) {
+  return selectClients(db, matchesSearch(clients.nameSearch, query), page);
+}
+
+/** Matched on street and phone number too. */
+export function findClients(db: Database, query: string, limit: number) {
+  const phone = searchedPhone(query);
+  const matches = or(
+    matchesSearch(sql`${clients.nameSearch} || ' ' || ${clients.contactSearch}`, query),
+    matchesSearch(clients.contactSearch, phone ?? ''),
+  );
+  return selectClients(db, matches, { offset: 0, limit });
+}
+
+export type ClientSummary = Pick<Client, 'id' | 'name' | 'company' | 'phone' | 'address'>;
+
+function selectClients(db: Database, where: SQL | undefined, page: Page): Promise<ClientSummary[]> {
+  const { id, name, company, phone, address } = clients;
+  return db
+    .select({ id, name, company, phone, address })
+    .from(clients)
+    .where(where)
+    .orderBy(clients.nameSearch)
+    .limit(page.limit)
+    .offset(page.offset);
 }
 
 export async function createClient({ db, now, newId }: Transaction, fields: ClientFields) {
@@ -20,7 +51,7 @@ export async function createClient({ db, now, newId }: Transaction, fields: Clie
 export async function updateClient({ db, now }: Transaction, id: string, fields: ClientFields) {
   await db
     .update(clients)
-    .set({ ...searchable(fields), updatedAt: now })
+    .set({ ...searchable(fields), isSample: staysSample(clients, fields.name), updatedAt: now })
     .where(eq(clients.id, id));
 }
 
@@ -35,6 +66,6 @@ function searchable(fields: ClientFields) {
   return {
     ...fields,
     nameSearch: searchText(fields.name, fields.company),
-    contactSearch: searchText(fields.address, fields.phone, fields.phone.replace(/\D/g, '')),
+    contactSearch: searchText(fields.address, fields.phone, digitsOf(fields.phone)),
   };
 }

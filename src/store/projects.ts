@@ -1,14 +1,36 @@
-import { eq } from 'drizzle-orm';
+import { desc, eq } from 'drizzle-orm';
 
 import type { Project, ProjectFields } from '@/domain/project';
 import { searchText } from '@/domain/search-text';
 
+import { getClient } from './clients';
 import { found } from './errors';
+import { staysSample } from './samples/stays-sample';
 import { projects } from './schema';
 import type { Database, Transaction } from './store';
 
 export async function getProject(db: Database, id: string): Promise<Project> {
   return found(await db.select().from(projects).where(eq(projects.id, id)).get());
+}
+
+export async function getProjectWithClient(db: Database, id: string) {
+  const project = await getProject(db, id);
+  return { project, client: await getClient(db, project.clientId) };
+}
+
+/** What the project form starts from: a project or none, and its client or the one chosen since. */
+export async function getProjectDraft(db: Database, id?: string, chosenClientId?: string) {
+  const project = id ? await getProject(db, id) : null;
+  const clientId = chosenClientId ?? project?.clientId;
+  return { project, client: clientId ? await getClient(db, clientId) : null };
+}
+
+export function listProjectNames(db: Database, clientId: string) {
+  return db
+    .select({ id: projects.id, name: projects.name })
+    .from(projects)
+    .where(eq(projects.clientId, clientId))
+    .orderBy(desc(projects.updatedAt));
 }
 
 export async function createProject({ db, now, newId }: Transaction, fields: ProjectFields) {
@@ -20,7 +42,7 @@ export async function createProject({ db, now, newId }: Transaction, fields: Pro
 export async function updateProject({ db, now }: Transaction, id: string, fields: ProjectFields) {
   await db
     .update(projects)
-    .set({ ...searchable(fields), updatedAt: now })
+    .set({ ...searchable(fields), isSample: staysSample(projects, fields.name), updatedAt: now })
     .where(eq(projects.id, id));
 }
 

@@ -19,5 +19,5 @@ export async function getSettings(db: Database): Promise<Settings> {
 }
 
 export async function updateSettings({ db }: Transaction, changes: Partial<Settings>) {
-  await db.update(settings).set(changes);
+  if (Object.keys(changes).length > 0) await db.update(settings).set(changes);
 }

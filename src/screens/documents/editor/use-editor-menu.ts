@@ -2,6 +2,7 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Copy from 'lucide-react-native/icons/copy';
+import FolderInput from 'lucide-react-native/icons/folder-input';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Send from 'lucide-react-native/icons/send';
@@ -42,6 +43,11 @@ export function useEditorMenu({ open, state }: DocumentProps, allowLeaving: () =
     showToast({ message: t('editor.duplicated') });
   }
 
+  async function copyToProject() {
+    await open.settle();
+    navigation.push('CopyToProject', { id });
+  }
+
   async function remove() {
     const question = {
       title: t('editor.delete.title', { title }),
@@ -71,6 +77,7 @@ export function useEditorMenu({ open, state }: DocumentProps, allowLeaving: () =
         icon: Copy,
         onPress: duplicate,
       },
+      { label: t('projects.copyTo'), icon: FolderInput, onPress: copyToProject },
       { label: t('common.delete'), icon: Trash, destructive: true, onPress: remove },
     ]);
 }

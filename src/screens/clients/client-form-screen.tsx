@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { object } from 'yup';
+
+import { BLANK_CLIENT, type ClientFields } from '@/domain/client';
+import { LANGUAGE_OPTIONS } from '@/i18n/languages';
+import { createClient, getClient, updateClient } from '@/store/clients';
+import { fieldRules } from '@/ui/form/field-rules';
+import { FormSelect, FormText } from '@/ui/form/form-fields';
+import { useScreenForm } from '@/ui/form/use-screen-form';
+import { useLocale } from '@/ui/locale';
+import { Screen } from '@/ui/screen';
+
+import { LoadingScreen } from '../common/loading-screen';
+import { useNavigator } from '../common/navigation';
+import { SaveButton } from '../common/save-button';
+import { useRead, useStore } from '../common/store';
+import { KEYBOARDS } from './keyboards';
+
+interface Params {
+  id?: string;
+  /** What a new client's name starts as. */
+  name?: string;
+  returnTo?: 'ProjectForm';
+}
+
+export function ClientFormScreen({ id, name = '', returnTo }: Params): ReactNode {
+  if (id) return <StoredClientForm id={id} />;
+  return <ClientForm values={{ ...BLANK_CLIENT, name }} returnTo={returnTo} />;
+}
+
+function StoredClientForm({ id }: { id: string }) {
+  const client = useRead(getClient, id);
+  return client ? <ClientForm id={id} values={client} /> : <LoadingScreen />;
+}
+
+function ClientForm({ id, values, returnTo }: Params & { values: ClientFields }) {
+  const { t } = useLocale();
+  const store = useStore();
+  const navigator = useNavigator();
+  const { text, requiredText, email } = fieldRules(t);
+  const { control, submit } = useScreenForm({
+    values,
+    schema: object({
+      name: requiredText,
+      company: text,
+      email,
+      phone: text,
+      address: text,
+      taxNumber: text,
+      notes: text,
+    }),
+    save: (fields) =>
+      id ? store.write(updateClient, id, fields).then(() => id) : store.write(createClient, fields),
+    onSaved: (clientId) =>
+      returnTo ? navigator.popTo(returnTo, { clientId }, { merge: true }) : navigator.goBack(),
+  });
+  const field = (name: keyof ClientFields) => ({ control, name, label: t(`clients.${name}`) });
+  const languages = [{ value: null, label: t('clients.appLanguage') }, ...LANGUAGE_OPTIONS];
+
+  return (
+    <Screen
+      title={t(id ? 'clients.edit' : 'clients.new')}
+      exit="close"
+      layout="form"
+      footer={<SaveButton onPress={submit} />}
+    >
+      <FormText {...field('name')} {...KEYBOARDS.name} autoFocus={!id} />
+      <FormText {...field('company')} {...KEYBOARDS.name} />
+      <FormText {...field('phone')} {...KEYBOARDS.phone} />
+      <FormText {...field('email')} {...KEYBOARDS.email} />
+      <FormText {...field('address')} {...KEYBOARDS.name} multiline />
+      <FormText {...field('taxNumber')} {...KEYBOARDS.code} />
+      <FormSelect {...field('language')} options={languages} />
+      <FormText {...field('notes')} multiline />
+    </Screen>
+  );
+}

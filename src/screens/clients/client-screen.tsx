@@ -1,0 +1,99 @@
+import Hash from 'lucide-react-native/icons/hash';
+import Languages from 'lucide-react-native/icons/languages';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+
+import type { Client } from '@/domain/client';
+import { LANGUAGE_NAMES, supportedLanguage } from '@/i18n/languages';
+import { deleteClient, getClient } from '@/store/clients';
+import { listProjects } from '@/store/project-summaries';
+import { Button } from '@/ui/button';
+import { Pair } from '@/ui/layout';
+import { List } from '@/ui/list';
+import { useLocale } from '@/ui/locale';
+import { useDialogs } from '@/ui/overlays/dialogs';
+import { SectionHeading } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+
+import { FactRow } from '../common/fact-row';
+import { LoadingScreen } from '../common/loading-screen';
+import { useNavigator } from '../common/navigation';
+import { SectionHint } from '../common/section-hint';
+import { usePagedRead, useRead, useStore } from '../common/store';
+import { ProjectRow } from '../projects/project-row';
+import { ContactRow } from './contact-row';
+
+export function ClientScreen({ id }: { id: string }): ReactNode {
+  const { t } = useLocale();
+  const store = useStore();
+  const navigator = useNavigator();
+  const dialogs = useDialogs();
+  const client = useRead(getClient, id);
+  const { rows: projects, loadMore } = usePagedRead(listProjects, { clientId: id });
+  if (!client || !projects) return <LoadingScreen />;
+
+  const remove = async () => {
+    if (projects.length > 0) {
+      const message = t('errors.store.clientHasProjects');
+      await dialogs.notice({ title: t('clients.cannotDelete'), message });
+    } else if (
+      await dialogs.confirmDelete({ title: t('clients.deleteNamed', { name: client.name }) })
+    ) {
+      await store.write(deleteClient, id);
+      navigator.goBack();
+    }
+  };
+  const edit = () => navigator.navigate('ClientForm', { id });
+  const addProject = () => navigator.navigate('ProjectForm', { clientId: id });
+
+  return (
+    <Screen
+      title={client.name}
+      subtitle={client.company}
+      layout="fill"
+      actions={[{ icon: Trash, label: t('clients.delete'), onPress: remove }]}
+      footer={
+        <Pair>
+          <Button grow icon={Pencil} label={t('common.edit')} onPress={edit} />
+          <Button
+            grow
+            variant="primary"
+            icon={Plus}
+            label={t('projects.new')}
+            onPress={addProject}
+          />
+        </Pair>
+      }
+    >
+      <List
+        data={projects}
+        keyExtractor={(project) => project.id}
+        renderItem={({ item }) => (
+          <ProjectRow project={item} onPress={() => navigator.push('Project', { id: item.id })} />
+        )}
+        onEndReached={loadMore}
+        ListHeaderComponent={<ClientFacts client={client} />}
+        ListEmptyComponent={<SectionHint text={t('projects.emptyHint')} />}
+      />
+    </Screen>
+  );
+}
+
+function ClientFacts({ client }: { client: Client }) {
+  const { t } = useLocale();
+  const language = client.language && LANGUAGE_NAMES[supportedLanguage(client.language)];
+  return (
+    <>
+      <ContactRow kind="phone" value={client.phone} />
+      <ContactRow kind="email" value={client.email} />
+      <ContactRow kind="address" value={client.address} />
+      <FactRow icon={Hash} label={t('clients.taxNumber')} value={client.taxNumber} />
+      <FactRow icon={Languages} label={t('clients.language')} value={language} />
+      <FactRow icon={StickyNote} label={t('clients.notes')} value={client.notes} />
+      <SectionHeading title={t('projects.title')} />
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import Building from 'lucide-react-native/icons/building';
+import Tags from 'lucide-react-native/icons/tags';
+import User from 'lucide-react-native/icons/user';
+
+import type { Overview } from '@/store/home';
+import { Icon } from '@/ui/icon';
+import { Inline } from '@/ui/layout';
+import { useLocale } from '@/ui/locale';
+import { Text } from '@/ui/text';
+import { makeStyles, RADIUS, space } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+
+import { useNavigator } from '../common/navigation';
+
+const TILES = [
+  { name: 'clients', icon: User, route: 'Clients', label: 'clients.title' },
+  { name: 'projects', icon: Building, route: 'Projects', label: 'projects.title' },
+  { name: 'pricelists', icon: Tags, route: 'Pricelists', label: 'home.pricelists' },
+] as const;
+
+export function Counts({ counts }: Pick<Overview, 'counts'>) {
+  const { t, format } = useLocale();
+  const navigator = useNavigator();
+  const styles = useStyles();
+  return (
+    <Inline wrap>
+      {TILES.map(({ name, icon, route, label }) => (
+        <Touchable key={name} onPress={() => navigator.navigate(route)} style={styles.tile}>
+          <Icon glyph={icon} color="muted" />
+          <Text variant="display" style={styles.count}>
+            {format.count(counts[name])}
+          </Text>
+          <Text variant="detail">{t(label)}</Text>
+        </Touchable>
+      ))}
+    </Inline>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  tile: {
+    flexGrow: 1,
+    minWidth: '30%',
+    padding: space.md,
+    borderRadius: RADIUS,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  count: { marginTop: space.xs },
+}));

@@ -1,0 +1,32 @@
+import FileUp from 'lucide-react-native/icons/file-up';
+import HardHat from 'lucide-react-native/icons/hard-hat';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+
+import type { Overview } from '@/store/home';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { useLocale } from '@/ui/locale';
+
+import { useNavigator } from '../common/navigation';
+import { useImportPricelist } from '../pricelists/import/use-import-pricelist';
+
+/** Home until there is a project. Each step goes once it is done. */
+export function FirstSteps({ counts }: Pick<Overview, 'counts'>) {
+  const { t } = useLocale();
+  const navigator = useNavigator();
+  const importPricelist = useImportPricelist();
+  const createClient = () => navigator.navigate('ClientForm');
+  const hasPrices = counts.pricelists > 0;
+  return (
+    <EmptyState
+      icon={HardHat}
+      title={t('home.empty')}
+      hint={t(hasPrices ? 'home.readyHint' : 'home.emptyHint')}
+    >
+      {!hasPrices && <Button icon={FileUp} label={t('home.import')} onPress={importPricelist} />}
+      {counts.clients === 0 && (
+        <Button icon={UserPlus} label={t('home.createClient')} onPress={createClient} />
+      )}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,118 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import { type ReactNode, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { object } from 'yup';
+
+import { defaultProjectName } from '@/domain/project';
+import type { ClientSummary } from '@/store/clients';
+import { type EstimateStart, startEstimate } from '@/store/start-estimate';
+import { Button } from '@/ui/button';
+import { fieldRules } from '@/ui/form/field-rules';
+import { FormText } from '@/ui/form/form-fields';
+import { useScreenForm } from '@/ui/form/use-screen-form';
+import { useLocale } from '@/ui/locale';
+import { Screen } from '@/ui/screen';
+
+import { KEYBOARDS } from '../../clients/keyboards';
+import { useStore } from '../../common/store';
+import { useOpenNewDocument } from '../../documents/use-open-new-document';
+import { ChosenClient } from './chosen-client';
+import { ClientSuggestions } from './client-suggestions';
+
+const BLANK: EstimateStart = {
+  clientId: null,
+  clientName: '',
+  phone: '',
+  email: '',
+  projectId: null,
+  projectName: '',
+  siteAddress: '',
+};
+
+/** Only the client's name is needed: the rest has a default or can wait. */
+export function NewEstimateScreen(): ReactNode {
+  const { t } = useLocale();
+  const store = useStore();
+  const openNewDocument = useOpenNewDocument();
+  const [client, setClient] = useState<ClientSummary | null>(null);
+  const { text, requiredText, email } = fieldRules(t);
+  const { control, submit, setValue, getValues } = useScreenForm({
+    values: BLANK,
+    schema: object({
+      clientName: requiredText,
+      phone: text,
+      email: client ? text : email,
+      projectName: text,
+      siteAddress: text,
+    }),
+    save: (start) => store.write(startEstimate, { ...start, clientId: client?.id ?? null }),
+    onSaved: (id) => openNewDocument(id, 'estimate', 'replace'),
+  });
+  const [clientName, siteAddress, projectId] = useWatch({
+    control,
+    name: ['clientName', 'siteAddress', 'projectId'],
+  });
+
+  function choose(chosen: ClientSummary | null) {
+    const isAddressTyped = getValues('siteAddress') !== (client?.address ?? '');
+    if (!isAddressTyped) setValue('siteAddress', chosen?.address ?? '');
+    setValue('clientName', chosen?.name ?? '', { shouldValidate: chosen !== null });
+    setValue('projectId', null);
+    setClient(chosen);
+  }
+
+  return (
+    <Screen
+      title={t('home.newEstimate')}
+      exit="close"
+      layout="form"
+      footer={
+        <Button variant="primary" icon={ArrowRight} label={t('home.start')} onPress={submit} />
+      }
+    >
+      {client ? (
+        <ChosenClient client={client} control={control} onClear={() => choose(null)} />
+      ) : (
+        <>
+          <FormText
+            control={control}
+            name="clientName"
+            label={t('home.clientName')}
+            {...KEYBOARDS.name}
+            autoFocus
+          />
+          <ClientSuggestions typed={clientName} onChoose={choose} />
+          <FormText
+            control={control}
+            name="phone"
+            label={t('clients.phone')}
+            {...KEYBOARDS.phone}
+          />
+          <FormText
+            control={control}
+            name="email"
+            label={t('clients.email')}
+            {...KEYBOARDS.email}
+          />
+        </>
+      )}
+      {projectId === null && (
+        <>
+          <FormText
+            control={control}
+            name="siteAddress"
+            label={t('projects.siteAddress')}
+            {...KEYBOARDS.name}
+            multiline
+          />
+          <FormText
+            control={control}
+            name="projectName"
+            label={t('home.projectName')}
+            placeholder={defaultProjectName(clientName, siteAddress)}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+
+import { type CalendarDate, daysBetween } from '@/domain/calendar-date';
+import { type DocumentSummary, listWaitingEstimates } from '@/store/document-summaries';
+import { Badge, StatusBadge } from '@/ui/badge';
+import { Button } from '@/ui/button';
+import { List } from '@/ui/list';
+import { useLocale } from '@/ui/locale';
+import { SectionHeading } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+
+import { joinDetails } from '../common/details';
+import { useNavigator } from '../common/navigation';
+import { usePagedRead } from '../common/store';
+import { DocumentRow } from '../projects/document-row';
+import { useToday } from './use-today';
+
+const DAYS_OF_WARNING = 7;
+
+export function WaitingEstimates(props: { estimates: DocumentSummary[]; hasMore: boolean }) {
+  const { t } = useLocale();
+  const navigator = useNavigator();
+  const showAll = () => navigator.navigate('Waiting');
+  if (props.estimates.length === 0) return null;
+  return (
+    <>
+      <SectionHeading title={t('home.waiting')}>
+        {props.hasMore && <Button variant="quiet" label={t('home.showAll')} onPress={showAll} />}
+      </SectionHeading>
+      {props.estimates.map((estimate) => (
+        <WaitingRow key={estimate.id} estimate={estimate} />
+      ))}
+    </>
+  );
+}
+
+export function WaitingScreen(): ReactNode {
+  const { rows, loadMore } = usePagedRead(listWaitingEstimates, useToday());
+  return (
+    <Screen title={useLocale().t('home.waiting')} layout="fill">
+      <List
+        data={rows}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <WaitingRow estimate={item} />}
+        onEndReached={loadMore}
+      />
+    </Screen>
+  );
+}
+
+function WaitingRow({ estimate }: { estimate: DocumentSummary }) {
+  return (
+    <DocumentRow
+      document={estimate}
+      detail={joinDetails(estimate.clientName, estimate.number)}
+      aside={<ExpiryBadge validUntil={estimate.validUntil} />}
+    />
+  );
+}
+
+function ExpiryBadge({ validUntil }: { validUntil: CalendarDate | null }) {
+  const { t } = useLocale();
+  const today = useToday();
+  const count = validUntil === null ? Infinity : daysBetween(today, validUntil);
+  if (count > DAYS_OF_WARNING) return <StatusBadge status="sent" />;
+  if (count < 0) return <Badge tone="danger" label={t('home.expired')} />;
+  const label = count === 0 ? t('home.lastDay') : t('home.daysLeft', { count });
+  return <Badge tone="warning" label={label} />;
+}

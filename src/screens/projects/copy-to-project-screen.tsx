@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+
+import { duplicateDocument } from '@/store/documents/create';
+import { useLocale } from '@/ui/locale';
+
+import { useNavigator } from '../common/navigation';
+import { useStore } from '../common/store';
+import { ProjectChooser } from './project-chooser';
+
+export function CopyToProjectScreen({ id }: { id: string }): ReactNode {
+  const { t } = useLocale();
+  const store = useStore();
+  const navigator = useNavigator();
+
+  /** Back from the copy leads to its own project, not to a look-alike in another. */
+  async function copyTo(projectId: string) {
+    const copyId = await store.write(duplicateDocument, id, projectId);
+    navigator.reset({
+      routes: [
+        { name: 'Home' },
+        { name: 'Project', params: { id: projectId } },
+        { name: 'Editor', params: { id: copyId } },
+      ],
+    });
+  }
+  return <ProjectChooser title={t('projects.copyTo')} exit="close" onChoose={copyTo} />;
+}

@@ -1,0 +1,91 @@
+import { type ReactNode, useEffect } from 'react';
+import { object } from 'yup';
+
+import type { Client } from '@/domain/client';
+import { BLANK_PROJECT, PROJECT_STATUSES, type ProjectFields } from '@/domain/project';
+import { createProject, getProjectDraft, updateProject } from '@/store/projects';
+import { ButtonField } from '@/ui/fields/button-field';
+import { fieldRules } from '@/ui/form/field-rules';
+import { FormDate, FormSelect, FormText } from '@/ui/form/form-fields';
+import { useScreenForm } from '@/ui/form/use-screen-form';
+import { useLocale } from '@/ui/locale';
+import { Screen } from '@/ui/screen';
+
+import { KEYBOARDS } from '../clients/keyboards';
+import { LoadingScreen } from '../common/loading-screen';
+import { useNavigator } from '../common/navigation';
+import { SaveButton } from '../common/save-button';
+import { useRead, useStore } from '../common/store';
+
+/** `clientId` changes when the client chooser, or a new client's form, returns here. */
+export function ProjectFormScreen({ id, clientId }: { id?: string; clientId?: string }): ReactNode {
+  const draft = useRead(getProjectDraft, id, clientId);
+  if (!draft) return <LoadingScreen />;
+  const { project, client } = draft;
+  const blank = {
+    ...BLANK_PROJECT,
+    clientId: client?.id ?? '',
+    siteAddress: client?.address ?? '',
+  };
+  return <ProjectForm id={id} values={project ?? blank} client={client} />;
+}
+
+interface Props {
+  id: string | undefined;
+  values: ProjectFields;
+  client: Client | null;
+}
+
+function ProjectForm({ id, values, client }: Props) {
+  const { t } = useLocale();
+  const store = useStore();
+  const navigator = useNavigator();
+  const { text, requiredText } = fieldRules(t);
+  const { control, submit, setValue, getValues, getFieldState, formState } = useScreenForm({
+    values,
+    schema: object({
+      name: requiredText,
+      clientId: text.required(t('clients.choose')),
+      siteAddress: text,
+      notes: text,
+    }),
+    save: async (fields) => {
+      await (id ? store.write(updateProject, id, fields) : store.write(createProject, fields));
+    },
+    onSaved: () => navigator.goBack(),
+  });
+
+  useEffect(() => {
+    if (!client || client.id === getValues('clientId')) return;
+    setValue('clientId', client.id, { shouldDirty: true, shouldValidate: true });
+    if (!id && !getFieldState('siteAddress').isDirty) setValue('siteAddress', client.address);
+  }, [id, client, getValues, getFieldState, setValue]);
+
+  const field = (name: Exclude<keyof ProjectFields, 'clientId'>) => ({
+    control,
+    name,
+    label: t(`projects.${name}`),
+  });
+  const statuses = PROJECT_STATUSES.map((value) => ({ value, label: t(`statuses.${value}`) }));
+
+  return (
+    <Screen
+      title={t(id ? 'projects.edit' : 'projects.new')}
+      exit="close"
+      layout="form"
+      footer={<SaveButton onPress={submit} />}
+    >
+      <FormText {...field('name')} autoFocus={!id} />
+      <ButtonField
+        label={t('projects.client')}
+        text={client?.name}
+        error={formState.errors.clientId?.message}
+        onPress={() => navigator.navigate('ClientChooser')}
+      />
+      <FormText {...field('siteAddress')} {...KEYBOARDS.name} multiline />
+      <FormSelect {...field('status')} options={statuses} />
+      <FormDate {...field('startDate')} />
+      <FormText {...field('notes')} multiline />
+    </Screen>
+  );
+}

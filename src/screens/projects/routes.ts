@@ -1,0 +1,11 @@
+import { CopyToProjectScreen } from './copy-to-project-screen';
+import { ProjectFormScreen } from './project-form-screen';
+import { ProjectScreen } from './project-screen';
+import { ProjectsScreen } from './projects-screen';
+
+export const projectRoutes = {
+  Projects: { screen: ProjectsScreen, path: 'projects' },
+  Project: { screen: ProjectScreen, path: 'projects/:id' },
+  ProjectForm: { screen: ProjectFormScreen, path: 'project-form' },
+  CopyToProject: { screen: CopyToProjectScreen, path: 'copy/:id' },
+};

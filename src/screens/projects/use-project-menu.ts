@@ -1,0 +1,33 @@
+import Trash from 'lucide-react-native/icons/trash';
+
+import type { Project } from '@/domain/project';
+import { deleteProject } from '@/store/projects';
+import { useLocale } from '@/ui/locale';
+import { useDialogs } from '@/ui/overlays/dialogs';
+
+import { useNavigator } from '../common/navigation';
+import { useStore } from '../common/store';
+
+export function useProjectMenu() {
+  const { t } = useLocale();
+  const store = useStore();
+  const navigator = useNavigator();
+  const dialogs = useDialogs();
+
+  async function remove({ id, name }: Project) {
+    const title = t('clients.deleteNamed', { name });
+    if (!(await dialogs.confirmDelete({ title, message: t('projects.deleteHint') }))) return;
+    await store.write(deleteProject, id);
+    navigator.goBack();
+  }
+
+  return (project: Project) =>
+    dialogs.menu(project.name, [
+      {
+        icon: Trash,
+        label: t('projects.delete'),
+        destructive: true,
+        onPress: () => remove(project),
+      },
+    ]);
+}

@@ -1,0 +1,107 @@
+import Coins from 'lucide-react-native/icons/coins';
+import FileText from 'lucide-react-native/icons/file-text';
+import Hash from 'lucide-react-native/icons/hash';
+import Languages from 'lucide-react-native/icons/languages';
+import Percent from 'lucide-react-native/icons/percent';
+import Store from 'lucide-react-native/icons/store';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import type { ReactNode } from 'react';
+
+import { documentNumber } from '@/domain/numbering';
+import { LANGUAGE_NAMES, LANGUAGE_OPTIONS } from '@/i18n/languages';
+import { updateSettings } from '@/store/settings';
+import { useLocale } from '@/ui/locale';
+import { useDialogs } from '@/ui/overlays/dialogs';
+import { SectionHeading } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+
+import { useNavigator } from '../common/navigation';
+import { useSettings, useStore } from '../common/store';
+import { useToday } from '../home/use-today';
+import { SettingsRow } from './settings-row';
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useLocale();
+  return (
+    <Screen title={t('settings.title')}>
+      <BusinessRows />
+      <LanguageRow />
+      <SectionHeading title={t('projects.sections.estimate.title')} />
+      <EstimateRows />
+    </Screen>
+  );
+}
+
+function BusinessRows() {
+  const { t, format } = useLocale();
+  const navigator = useNavigator();
+  const { companyName, chargesTax, taxName, vatRate, currency } = useSettings();
+  const tax =
+    vatRate === null
+      ? t('settings.notSet')
+      : `${format.taxName(taxName)} ${format.percent(vatRate)}`;
+  return (
+    <>
+      <SettingsRow
+        icon={Store}
+        title={t('settings.business')}
+        detail={companyName || t('settings.notSet')}
+        onPress={() => navigator.navigate('BusinessSettings')}
+      />
+      <SettingsRow
+        icon={Percent}
+        title={t('settings.tax')}
+        detail={chargesTax ? tax : t('settings.noTax')}
+        onPress={() => navigator.navigate('TaxSettings')}
+      />
+      <SettingsRow
+        icon={Coins}
+        title={t('settings.currency')}
+        detail={currency}
+        onPress={() => navigator.navigate('CurrencySettings')}
+      />
+    </>
+  );
+}
+
+function LanguageRow() {
+  const { t, language: chosen } = useLocale();
+  const store = useStore();
+  const dialogs = useDialogs();
+  const title = t('settings.fields.language');
+  async function choose() {
+    const language = await dialogs.choose({ title, options: LANGUAGE_OPTIONS, chosen });
+    if (language) await store.write(updateSettings, { language });
+  }
+  return (
+    <SettingsRow icon={Languages} title={title} detail={LANGUAGE_NAMES[chosen]} onPress={choose} />
+  );
+}
+
+/** The markup's row shows no figure, since a client may be looking on. */
+function EstimateRows() {
+  const { t } = useLocale();
+  const navigator = useNavigator();
+  const { numberPrefix, nextEstimateNumber } = useSettings();
+  const nextNumber = documentNumber(numberPrefix, useToday(), nextEstimateNumber);
+  return (
+    <>
+      <SettingsRow
+        icon={Hash}
+        title={t('settings.numbering')}
+        detail={nextNumber}
+        onPress={() => navigator.navigate('NumberingSettings')}
+      />
+      <SettingsRow
+        icon={FileText}
+        title={t('settings.estimates')}
+        onPress={() => navigator.navigate('EstimateSettings')}
+      />
+      <SettingsRow
+        icon={TrendingUp}
+        title={t('settings.markup')}
+        onPress={() => navigator.navigate('MarkupSettings')}
+      />
+    </>
+  );
+}

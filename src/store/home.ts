@@ -1,0 +1,50 @@
+import { sql } from 'drizzle-orm';
+
+import type { CalendarDate } from '@/domain/calendar-date';
+
+import { findClients } from './clients';
+import { findDocumentsByNumber, listWaitingEstimates } from './document-summaries';
+import { found } from './errors';
+import { listProjects } from './project-summaries';
+import { clients, pricelists, projects, settings } from './schema';
+import type { Database } from './store';
+
+const RECENT_PROJECTS = 5;
+const WAITING_ESTIMATES = 3;
+const RESULTS_OF_A_KIND = 10;
+
+export type Overview = Awaited<ReturnType<typeof getOverview>>;
+
+export async function getOverview(db: Database, today: CalendarDate) {
+  const count = (table: unknown) => sql<number>`(SELECT count(*) FROM ${table})`;
+  const counts = await db
+    .select({ clients: count(clients), projects: count(projects), pricelists: count(pricelists) })
+    .from(settings)
+    .get();
+  const waiting = await listWaitingEstimates(db, today, firstOf(WAITING_ESTIMATES + 1));
+  return {
+    counts: found(counts),
+    recent: await listProjects(db, {}, firstOf(RECENT_PROJECTS)),
+    waiting: waiting.slice(0, WAITING_ESTIMATES),
+    hasMoreWaiting: waiting.length > WAITING_ESTIMATES,
+  };
+}
+
+/** Names, streets, phone numbers and document numbers. */
+export async function searchEverything(db: Database, query: string) {
+  const results = {
+    clients: await findClients(db, query, RESULTS_OF_A_KIND),
+    projects: await listProjects(db, { query }, firstOf(RESULTS_OF_A_KIND)),
+    documents: await findDocumentsByNumber(db, query, RESULTS_OF_A_KIND),
+  };
+  const lengths = Object.values(results).map(({ length }) => length);
+  return {
+    ...results,
+    isEmpty: Math.max(...lengths) === 0,
+    mayHaveMore: lengths.includes(RESULTS_OF_A_KIND),
+  };
+}
+
+function firstOf(limit: number) {
+  return { offset: 0, limit };
+}

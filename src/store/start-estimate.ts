@@ -1,0 +1,36 @@
+import { BLANK_CLIENT } from '@/domain/client';
+import { BLANK_PROJECT, defaultProjectName } from '@/domain/project';
+
+import { createClient } from './clients';
+import { createDocument } from './documents/create';
+import { createProject, getProject } from './projects';
+import type { Transaction } from './store';
+
+/** An id names a record that exists; with null, one is made from the fields that follow it. */
+export interface EstimateStart {
+  clientId: string | null;
+  clientName: string;
+  phone: string;
+  email: string;
+  projectId: string | null;
+  projectName: string;
+  siteAddress: string;
+}
+
+/** An estimate with whatever it lacks of a client and a project: all of them, or none. */
+export async function startEstimate(tx: Transaction, start: EstimateStart): Promise<string> {
+  const projectId = start.projectId ?? (await startProject(tx, start));
+  const { name } = await getProject(tx.db, projectId);
+  return createDocument(tx, { projectId, kind: 'estimate', title: name });
+}
+
+async function startProject(tx: Transaction, start: EstimateStart) {
+  const { clientName, phone, email, siteAddress } = start;
+  const newClient = { ...BLANK_CLIENT, name: clientName, phone, email, address: siteAddress };
+  return createProject(tx, {
+    ...BLANK_PROJECT,
+    clientId: start.clientId ?? (await createClient(tx, newClient)),
+    name: start.projectName || defaultProjectName(clientName, siteAddress),
+    siteAddress,
+  });
+}
