@@ -69,6 +69,14 @@ export function swapMaterial(swap: Swap): Choice {
   return (choices) => ({ ...choices, swaps: [...choices.swaps, swap] });
 }
 
+/** Takes back the last swap that led to the material. */
+export function undoSwap(key: string): Choice {
+  return (choices) => {
+    const last = choices.swaps.findLast(({ to }) => materialKey(to) === key);
+    return { ...choices, swaps: choices.swaps.filter((swap) => swap !== last) };
+  };
+}
+
 /** Sets how much of a material is wanted besides what the lines need. Null takes it off again. */
 export function addByHand(material: Material, quantity: Quantity | null): Choice {
   const key = materialKey(material);

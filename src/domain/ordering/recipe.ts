@@ -1,6 +1,7 @@
 import { HUNDRED_PERCENT, ONE_UNIT, type Percent, type Price, type Quantity } from '../decimal';
 import { add, type Fraction, fraction, multiply } from '../fraction';
 import type { Line } from '../line';
+import type { MarkupTerms } from '../markup';
 import { roundPrice } from '../money';
 import { NUMBER_RULES } from '../number-rules';
 import type { Unit } from '../units';
@@ -11,6 +12,8 @@ import { type Catalogue, currentItem, type Material } from './material';
  * 6 m² as 0.167 of a bag would make 18 m² take a fourth bag.
  */
 export interface Ingredient extends Material {
+  /** So that a re-import of that list finds the recipe, even when the material has gone from it. */
+  pricelistId: string;
   quantity: Quantity;
   covers: Quantity;
   waste: Percent;
@@ -44,7 +47,7 @@ export function takenPerUnit({ quantity, covers, waste, contents }: Ingredient):
 }
 
 /** What one unit costs, or null where a material's price is unknown and any figure would be low. */
-export function recipeCost(recipe: Recipe, catalogue: Catalogue, purchaseTax: Percent) {
+export function recipeCost(recipe: Recipe, catalogue: Catalogue, terms: MarkupTerms) {
   let materials = fraction(0);
   for (const ingredient of recipe.ingredients) {
     const item = currentItem(ingredient, catalogue);
@@ -52,10 +55,15 @@ export function recipeCost(recipe: Recipe, catalogue: Catalogue, purchaseTax: Pe
     if (price === null) return null;
     materials = add(materials, multiply(takenPerUnit(ingredient), fraction(price)));
   }
-  const taxed = multiply(materials, plusPercent(purchaseTax));
+  const taxed = multiply(materials, plusPercent(purchaseTaxRate(terms)));
   const { numerator, denominator } = add(taxed, fraction(recipe.labourCost ?? 0));
   const cost = roundPrice(numerator, denominator);
   return cost > NUMBER_RULES.price.max ? null : cost;
+}
+
+/** The tax that is part of what materials cost, because the user gets none of it back. */
+export function purchaseTaxRate(terms: MarkupTerms): Percent {
+  return terms.chargesTax ? 0 : (terms.purchaseTaxRate ?? 0);
 }
 
 function plusPercent(percent: Percent): Fraction {

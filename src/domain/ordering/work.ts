@@ -1,9 +1,10 @@
 import type { Quantity } from '../decimal';
 import { isPercentLine, type Line } from '../line';
 
-export type WorkLine = Pick<Line, 'id' | 'code' | 'description' | 'unit' | 'sourceItemId'> & {
-  quantity: Quantity;
-};
+export type WorkLine = Pick<
+  Line,
+  'id' | 'code' | 'description' | 'unit' | 'quantity' | 'sourceItemId'
+>;
 
 /** The work that will be done: counted lines, less what the credits of extra work took back. */
 export function workOf(lines: readonly Line[]): WorkLine[] {
@@ -23,10 +24,12 @@ export function workOf(lines: readonly Line[]): WorkLine[] {
   return work;
 }
 
-export function isWork(line: Line): boolean {
+type Kind = Pick<Line, 'isHeading' | 'unit' | 'creditedLineId' | 'option'>;
+
+export function isWork(line: Kind): boolean {
   return !line.isHeading && !isPercentLine(line) && line.creditedLineId === null;
 }
 
-export function isCountedWork(line: Line): boolean {
+export function isCountedWork(line: Kind): boolean {
   return isWork(line) && line.option !== 'open';
 }

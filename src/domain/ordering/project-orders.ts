@@ -1,0 +1,45 @@
+import type { CalendarDate } from '../calendar-date';
+import type { Cents } from '../decimal';
+import type { Document } from '../document';
+import type { MarkupTerms } from '../markup';
+import { percentOf, sumOf } from '../money';
+import { priceDocument } from '../pricing';
+import { deliveryState } from './deliveries';
+import { purchaseTaxRate } from './recipe';
+import { isCountedWork } from './work';
+
+/** Where a project's orders stand, from its ordered lists and its accepted estimates and extras. */
+export function summariseOrders(
+  documents: readonly Document[],
+  terms: MarkupTerms,
+  today: CalendarDate,
+) {
+  const orders = documents.filter(({ header }) => header.status === 'ordered');
+  const accepted = documents.filter(({ header }) => header.status === 'accepted');
+  const awaited = orders
+    .map((order) => ({ header: order.header, ...deliveryState(order, today) }))
+    .filter(({ outstanding }) => outstanding > 0)
+    .sort((a, b) => Number(b.isLate) - Number(a.isLate));
+
+  // Currencies are never converted, so each is compared by itself.
+  const costs = [...new Set(orders.map(({ header }) => header.currency))].map((currency) => {
+    const inCurrency = ({ header }: Document) => header.currency === currency;
+    const bought = orders.filter(inCurrency);
+    const listed = sumOf(bought.map((order) => totalsOf(order).net));
+    const sold = accepted.filter(inCurrency).map(totalsOf);
+    const sum = (figure: 'net' | 'total'): Cents | null =>
+      sold.length === 0 ? null : sumOf(sold.map((totals) => totals[figure]));
+    return {
+      currency,
+      ordered: listed + percentOf(listed, purchaseTaxRate(terms)),
+      unpriced: bought
+        .flatMap(({ lines }) => lines)
+        .filter((line) => isCountedWork(line) && line.unitPrice === null).length,
+      acceptedNet: sum('net'),
+      acceptedTotal: sum('total'),
+    };
+  });
+  return { awaited, costs };
+}
+
+const totalsOf = ({ header, lines }: Document) => priceDocument(lines, header);

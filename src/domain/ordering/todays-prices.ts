@@ -1,0 +1,66 @@
+import type { Price } from '../decimal';
+import type { DocumentKind } from '../document';
+import type { Line } from '../line';
+import { type MarkupTerms, purchaseCost, sellingPrice } from '../markup';
+import type { Catalogue, ListedItem } from './material';
+import { type Recipe, recipeCost, recipeFor, type Recipes } from './recipe';
+
+/** What lines are priced from. */
+export interface PriceSources {
+  recipes: Recipes;
+  catalogue: Catalogue;
+  terms: MarkupTerms;
+}
+
+export type SourcedLine = Pick<Line, 'id' | 'unit' | 'sourceItemId'>;
+
+export interface TodaysPrices {
+  /** Null where the pricelists do not say. */
+  price: Price | null;
+  cost: Price | null;
+  /** Its recipe has a material that is gone or has no price. */
+  isCostUnknown: boolean;
+}
+
+/** Tells what a line would get if it were picked today. Each recipe is costed once. */
+export function todaysPrices({ recipes, catalogue, terms }: PriceSources, kind: DocumentKind) {
+  const costs = new Map<Recipe, Price | null>();
+  function costOf(recipe: Recipe) {
+    if (!costs.has(recipe)) costs.set(recipe, recipeCost(recipe, catalogue, terms));
+    return costs.get(recipe) ?? null;
+  }
+
+  function fromItem(item: ListedItem) {
+    if (item.kind === 'service' || item.unitPrice === null) {
+      return { price: item.unitPrice, cost: item.cost };
+    }
+    const cost = purchaseCost(item.unitPrice, terms);
+    return { price: sellingPrice(item.unitPrice, terms), cost };
+  }
+
+  return (line: SourcedLine): TodaysPrices => {
+    const source = catalogue.get(line.sourceItemId ?? '');
+    const item = source?.unit === line.unit ? source : undefined;
+    if (kind !== 'estimate') {
+      return { price: item?.unitPrice ?? null, cost: null, isCostUnknown: false };
+    }
+    const listed = item ? fromItem(item) : { price: null, cost: null };
+    const recipe = recipeFor(line, recipes);
+    if (!recipe) return { ...listed, isCostUnknown: false };
+
+    const cost = costOf(recipe);
+    if (cost === null) return { price: listed.price, cost: null, isCostUnknown: true };
+    // A recipe that leaves out the labour must not undercut the item's own, whole cost.
+    const least = recipe.labourCost === null ? (listed.cost ?? 0) : 0;
+    return { price: listed.price, cost: Math.max(cost, least), isCostUnknown: false };
+  };
+}
+
+/** Gives lines of an estimate the cost of their recipes, where those have one. */
+export function withRecipeCosts(lines: readonly Line[], sources: PriceSources): Line[] {
+  const today = todaysPrices(sources, 'estimate');
+  return lines.map((line) => {
+    const cost = recipeFor(line, sources.recipes) ? today(line).cost : null;
+    return cost === null ? line : { ...line, cost, sourceCost: cost };
+  });
+}

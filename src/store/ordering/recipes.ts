@@ -1,0 +1,112 @@
+import { and, eq, isNull, notInArray, sql } from 'drizzle-orm';
+
+import { isReadOnly } from '@/domain/document';
+import type { Ingredient, Recipe } from '@/domain/ordering/recipe';
+import { recipeFor } from '@/domain/ordering/recipe';
+import { isWork } from '@/domain/ordering/work';
+
+import { getDocument, lineColumns } from '../documents/read';
+import { saveDocument } from '../documents/save';
+import { found, StoreError } from '../errors';
+import { getItem } from '../pricelists/read';
+import { items, lines, recipes } from '../schema';
+import type { Database, Transaction } from '../store';
+import { costPickedLines, getCatalogue, getRecipes } from './sources';
+
+/** Whose recipe is written: a service item's, or that of a line which came from none. */
+export interface RecipeSubject {
+  description: string;
+  /** As stored, or blank. */
+  recipe: Recipe;
+  isWritten: boolean;
+  /** The estimate that a line's own recipe goes with. */
+  documentId: string | null;
+}
+
+export async function getItemRecipe(db: Database, itemId: string): Promise<RecipeSubject> {
+  const { description, unit } = await getItem(db, itemId);
+  const stored = (await getRecipes(db, [itemId])).get(itemId);
+  const recipe = stored ?? blankRecipe(itemId, unit);
+  return { description, recipe, isWritten: !!stored, documentId: null };
+}
+
+/** The recipe that a line follows. A new one goes to its item, so that the next job has it too. */
+export async function getLineRecipe(db: Database, lineId: string): Promise<RecipeSubject> {
+  const columns = { ...lineColumns, documentId: lines.documentId };
+  const line = found(await db.select(columns).from(lines).where(eq(lines.id, lineId)).get());
+  const itemId = line.sourceItemId ?? '';
+  const stored = recipeFor(line, await getRecipes(db, [lineId, itemId]));
+  const item = (await getCatalogue(db, [itemId])).get(itemId);
+  const owner = item?.kind === 'service' && item.unit === line.unit ? itemId : lineId;
+  const recipe = stored ?? blankRecipe(owner, line.unit);
+  const documentId = recipe.id === lineId ? line.documentId : null;
+  return { description: line.description, recipe, isWritten: !!stored, documentId };
+}
+
+function blankRecipe(id: string, unit: string): Recipe {
+  return { id, unit, labourCost: null, ingredients: [] };
+}
+
+export async function saveRecipe(
+  { db }: Transaction,
+  recipe: Recipe,
+  documentId: string | null = null,
+) {
+  if (!recipe.ingredients.every(hasQuantities)) throw new StoreError('invalidField');
+  const row = { ...recipe, documentId };
+  await db.insert(recipes).values(row).onConflictDoUpdate({ target: recipes.id, set: row });
+}
+
+function hasQuantities({ quantity, covers, contents }: Ingredient): boolean {
+  return quantity > 0 && covers > 0 && (contents === null || contents.quantity > 0);
+}
+
+/** A recipe that is written from an estimate also gives a cost to its lines that have none. */
+export async function saveRecipeFor(
+  tx: Transaction,
+  estimateId: string,
+  recipe: Recipe,
+  documentId: string | null,
+) {
+  await saveRecipe(tx, recipe, documentId);
+  const estimate = await getDocument(tx.db, estimateId);
+  if (isReadOnly(estimate.header)) return;
+
+  const written = new Map([[recipe.id, recipe]]);
+  const waiting = estimate.lines.filter(
+    (line) => isWork(line) && line.cost === null && recipeFor(line, written),
+  );
+  const costed = new Map((await costPickedLines(tx.db, waiting)).map((line) => [line.id, line]));
+  const edited = estimate.lines.map((line) => costed.get(line.id) ?? line);
+  if (costed.size > 0) await saveDocument(tx, estimate, { ...estimate, lines: edited });
+}
+
+export async function deleteRecipe({ db }: Transaction, id: string) {
+  await db.delete(recipes).where(eq(recipes.id, id));
+}
+
+/** A duplicate's lines get the recipes that the originals have of their own. */
+export async function copyLineRecipes(
+  tx: Transaction,
+  copyIds: ReadonlyMap<string, string>,
+  documentId: string,
+) {
+  const originals = await getRecipes(tx.db, [...copyIds.keys()]);
+  for (const [originalId, id] of copyIds) {
+    const recipe = originals.get(originalId);
+    if (recipe) await saveRecipe(tx, { ...recipe, id }, documentId);
+  }
+}
+
+/** A deleted item's recipe is kept only for as long as a line still follows it. */
+export async function deleteUnusedRecipes({ db }: Transaction) {
+  await db
+    .delete(recipes)
+    .where(
+      and(
+        isNull(recipes.documentId),
+        notInArray(recipes.id, db.select({ id: items.id }).from(items)),
+        sql`NOT EXISTS (SELECT 1 FROM ${lines} WHERE ${lines.sourceItemId} = ${recipes.id})`,
+      ),
+    );
+}

@@ -1,0 +1,62 @@
+import { eq } from 'drizzle-orm';
+
+import type { Line } from '@/domain/line';
+import type { Catalogue } from '@/domain/ordering/material';
+import type { Recipes } from '@/domain/ordering/recipe';
+import {
+  type PriceSources,
+  type SourcedLine,
+  withRecipeCosts,
+} from '@/domain/ordering/todays-prices';
+
+import { isAmong } from '../bulk';
+import { ITEM_COLUMNS } from '../pricelists/read';
+import { items, pricelists, recipes } from '../schema';
+import { getSettings } from '../settings';
+import type { Database } from '../store';
+
+export async function getCatalogue(db: Database, itemIds: readonly string[]): Promise<Catalogue> {
+  const { kind, name, supplier, supplierEmail } = pricelists;
+  const rows = await db
+    .select({ ...ITEM_COLUMNS, kind, listName: name, supplier, supplierEmail })
+    .from(items)
+    .innerJoin(pricelists, eq(pricelists.id, items.pricelistId))
+    .where(isAmong(items.id, [...new Set(itemIds)]));
+  return new Map(
+    rows.map(({ listName, ...item }) => [
+      item.id,
+      { ...item, supplier: item.supplier || listName },
+    ]),
+  );
+}
+
+export async function getRecipes(db: Database, ids: readonly string[]): Promise<Recipes> {
+  const { id, unit, labourCost, ingredients } = recipes;
+  const rows = await db
+    .select({ id, unit, labourCost, ingredients })
+    .from(recipes)
+    .where(isAmong(id, [...new Set(ids)]));
+  return new Map(rows.map((recipe) => [recipe.id, recipe]));
+}
+
+/** The recipes and items that the lines come from, and any other items that are asked for. */
+export async function getPriceSources(
+  db: Database,
+  lines: readonly SourcedLine[],
+  otherItemIds: readonly string[] = [],
+): Promise<PriceSources> {
+  const sourceIds = lines.flatMap(({ sourceItemId }) => sourceItemId ?? []);
+  const found = await getRecipes(db, [...sourceIds, ...lines.map(({ id }) => id)]);
+  const ingredients = [...found.values()].flatMap((recipe) => recipe.ingredients);
+  const itemIds = [...sourceIds, ...ingredients.map(({ itemId }) => itemId), ...otherItemIds];
+  return {
+    recipes: found,
+    catalogue: await getCatalogue(db, itemIds),
+    terms: await getSettings(db),
+  };
+}
+
+/** Lines that were just picked for an estimate, with the cost that their recipes give them. */
+export async function costPickedLines(db: Database, lines: readonly Line[]): Promise<Line[]> {
+  return withRecipeCosts(lines, await getPriceSources(db, lines));
+}
