@@ -1,10 +1,14 @@
 import Lock from 'lucide-react-native/icons/lock';
+import Building from 'lucide-react-native/icons/store';
 
 import { isReadOnly } from '@/domain/document';
+import { isBusinessSetUp } from '@/domain/settings';
 import { Banner } from '@/ui/banner';
 import { Stack } from '@/ui/layout';
 import { useLocale } from '@/ui/locale';
 
+import { useNavigator } from '../../common/navigation';
+import { useSettings } from '../../common/store';
 import type { DocumentProps } from '../with-document';
 import { HeaderCard } from './header-card';
 import { useStatusChange } from './use-status-change';
@@ -13,10 +17,24 @@ import { useStatusChange } from './use-status-change';
 export function EditorHead(props: DocumentProps) {
   const { header } = props.state.document;
   const { t } = useLocale();
+  const navigation = useNavigator();
   const moveTo = useStatusChange(props.open);
+  const needsSetUp = !isBusinessSetUp(useSettings()) && !isReadOnly(header);
 
   return (
     <Stack padded>
+      {needsSetUp && (
+        <Banner
+          icon={Building}
+          title={t('editor.setUp.title')}
+          actions={[
+            {
+              label: t('editor.setUp.action'),
+              onPress: () => navigation.push('BusinessSetup', { documentId: header.id }),
+            },
+          ]}
+        />
+      )}
       {isReadOnly(header) && (
         <Banner
           tone="success"
