@@ -1,30 +1,44 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 
-import { supportedLanguage } from '@/i18n/languages';
-import { openDatabase } from '@/platform/database';
-import { deviceLocale, environment } from '@/platform/device';
 import { Navigator } from '@/screens/navigator';
 import { Providers } from '@/screens/providers';
-import { openStore } from '@/store/open-store';
-import type { Store } from '@/store/store';
+import { BeforeLaunch } from '@/screens/start/before-launch';
+import { FailedLaunchScreen } from '@/screens/start/failed-launch-screen';
+import { OpenElsewhereScreen } from '@/screens/start/open-elsewhere-screen';
+import { Safeguards } from '@/screens/start/safeguards';
+import { useLaunch } from '@/screens/start/use-launch';
 
 export default function App() {
-  const [store, setStore] = useState<Store>();
-  useEffect(() => {
-    const { languages, currency } = deviceLocale();
-    const language = supportedLanguage(...languages);
-    const opening = openDatabase().then((connection) =>
-      openStore(connection, environment, { language, currency }),
-    );
-    void opening.then(setStore);
-    return () => void opening.then((opened) => opened.close());
-  }, []);
-
-  if (!store) return null;
   return (
-    <Providers store={store}>
+    <>
       <StatusBar style="light" />
+      <ErrorBoundary
+        fallbackRender={(failure) => (
+          <BeforeLaunch>
+            <FailedLaunchScreen {...failure} />
+          </BeforeLaunch>
+        )}
+      >
+        <LaunchedApp />
+      </ErrorBoundary>
+    </>
+  );
+}
+
+function LaunchedApp() {
+  const launch = useLaunch();
+  if (launch === 'opening') return null;
+  if (launch === 'openElsewhere') {
+    return (
+      <BeforeLaunch>
+        <OpenElsewhereScreen />
+      </BeforeLaunch>
+    );
+  }
+  return (
+    <Providers store={launch}>
+      <Safeguards />
       <Navigator />
     </Providers>
   );

@@ -1,11 +1,16 @@
 import { randomUUID } from 'node:crypto';
+import { readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 
-import { DatabaseSync } from '@photostructure/sqlite';
+import { backup, DatabaseSync } from '@photostructure/sqlite';
 
 import { BLANK_CLIENT } from '@/domain/client';
 import { createClient } from '@/store/clients';
 import { openStore } from '@/store/open-store';
 import { createProject } from '@/store/projects';
+
+const ALL_PAGES = { rate: 2 ** 30 };
 
 /** A real SQLite database that starts as a phone's does, with foreign keys off. */
 export function openConnection(path = ':memory:') {
@@ -17,6 +22,18 @@ export function openConnection(path = ':memory:') {
       statement.setReturnArrays(true);
       return Array.from(statement.all(...params), (row) => [...row]);
     },
+    serialize: async () => {
+      const copy = join(tmpdir(), `estimates-${randomUUID()}`);
+      try {
+        await backup(database, copy, ALL_PAGES);
+        return new Uint8Array(readFileSync(copy));
+      } finally {
+        rmSync(copy, { force: true });
+      }
+    },
+    // This driver copies only to a path, so the destination must be a file.
+    copyFrom: (source) => source.copyTo(path),
+    copyTo: async (destination) => void (await backup(database, destination, ALL_PAGES)),
     close: async () => database.close(),
   };
 }

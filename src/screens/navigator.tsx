@@ -6,6 +6,7 @@ import { createLinking } from '@/platform/linking';
 import { useColors, useIsDark } from '@/ui/theme';
 
 import { ROUTES } from './routes';
+import { ScreenBoundary } from './start/screen-boundary';
 
 const Stack = createNativeStackNavigator();
 
@@ -13,7 +14,7 @@ const screens = Object.entries(ROUTES).map(([name, { screen }]) => {
   const Screen = screen as ComponentType<object>;
   return (
     <Stack.Screen key={name} name={name}>
-      {({ route }) => <Screen {...route.params} />}
+      {({ route }) => <ScreenBoundary><Screen {...route.params} /></ScreenBoundary>}
     </Stack.Screen>
   );
 });

@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { type PropsWithChildren, useCallback, useMemo } from 'react';
 
 import { supportedLanguage } from '@/i18n/languages';
-import { createLocale } from '@/i18n/locale';
+import { createLocale, type Locale } from '@/i18n/locale';
 import { deviceLocale } from '@/platform/device';
 import { getSettings } from '@/store/settings';
 import type { Store } from '@/store/store';
@@ -28,16 +28,23 @@ function SettingsProvider({ children }: PropsWithChildren) {
   const settings = useRead(getSettings);
   const language = supportedLanguage(settings?.language);
   const locale = useMemo(() => createLocale(language, deviceLocale().region), [language]);
+  if (!settings) return null;
+  return (
+    <SettingsContext value={settings}>
+      <LocaleProvider locale={locale}>{children}</LocaleProvider>
+    </SettingsContext>
+  );
+}
+
+/** All that a screen needs apart from the store. */
+export function LocaleProvider({ locale, children }: PropsWithChildren<{ locale: Locale }>) {
   const onFailure = useCallback(
     (error: unknown, retry: () => void) => showFailure(error, retry, locale.t),
     [locale],
   );
-  if (!settings) return null;
   return (
-    <SettingsContext value={settings}>
-      <FailureContext value={onFailure}>
-        <UiProvider locale={locale}>{children}</UiProvider>
-      </FailureContext>
-    </SettingsContext>
+    <FailureContext value={onFailure}>
+      <UiProvider locale={locale}>{children}</UiProvider>
+    </FailureContext>
   );
 }

@@ -1,3 +1,4 @@
+import { backupRoutes } from './backup/routes';
 import { clientRoutes } from './clients/routes';
 import { documentRoutes } from './documents/routes';
 import { homeRoutes } from './home/routes';
@@ -11,6 +12,7 @@ export const ROUTES = {
   ...clientRoutes,
   ...projectRoutes,
   ...settingsRoutes,
+  ...backupRoutes,
   ...documentRoutes,
   ...pricelistRoutes,
 };

@@ -6,6 +6,10 @@ export interface Connection {
   exec(sql: string): Promise<void>;
   /** Runs one statement, and gives each row as an array of its columns. */
   query(sql: string, params?: readonly SqlValue[]): Promise<SqlValue[][]>;
+  /** The whole database, as its file would hold it. */
+  serialize(): Promise<Uint8Array>;
+  /** Becomes a copy of another database, in one transaction. */
+  copyFrom(source: this): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -19,5 +23,23 @@ export async function inTransaction<T>(connection: Connection, work: () => Promi
     // After a full disk SQLite has rolled back already, and saying so would hide the real cause.
     await connection.exec('ROLLBACK').catch(() => undefined);
     throw error;
+  }
+}
+
+/** The first column of a statement's rows. */
+export async function queryColumn(connection: Connection, sql: string): Promise<unknown[]> {
+  return (await connection.query(sql)).map(([value]) => value);
+}
+
+/** Closes the connection once the work is over, however it ends. */
+export async function withConnection<T>(
+  opening: Promise<Connection>,
+  work: (connection: Connection) => Promise<T>,
+): Promise<T> {
+  const connection = await opening;
+  try {
+    return await work(connection);
+  } finally {
+    await connection.close();
   }
 }

@@ -24,7 +24,7 @@ export class StoreError extends Error {
 
 /** Native modules and workers pass on only a message, so these faults are known by their words. */
 const SYMPTOMS: [StoreErrorCode, RegExp][] = [
-  ['storageFull', /disk is full|ENOSPC|No space|out of space|enough space|QuotaExceeded/],
+  ['storageFull', /disk is full|ENOSPC|no space left|(out of|enough) space|Code=640|QuotaExceeded/i],
   ['damaged', /disk image is malformed|malformed database schema|file is not a database/],
 ];
 

@@ -1,15 +1,36 @@
+import { keepCopy, pruneCopies } from './backup/copies';
 import type { Connection } from './connection';
-import { migrate } from './migrate';
+import { asStoreError } from './errors';
+import type { Installation } from './installation';
+import { migrate, MIGRATIONS, schemaVersion } from './migrate';
 import { type DeviceDefaults, ensureSettings } from './settings';
-import { type Environment, Store } from './store';
+import { databaseOn, type Environment, Store } from './store';
 
 export async function openStore(
   connection: Connection,
   environment: Environment,
   defaults: DeviceDefaults,
+  migrations: readonly string[] = MIGRATIONS,
 ): Promise<Store> {
-  await migrate(connection);
-  const store = new Store(connection, environment);
-  await store.write(ensureSettings, defaults);
-  return store;
+  await migrate(connection, migrations);
+  // A backup is the database's pages, in which a deleted record would otherwise linger.
+  await connection.exec('PRAGMA secure_delete = ON');
+  await ensureSettings(databaseOn(connection), defaults);
+  return new Store(connection, environment);
+}
+
+/** Opens the device's database. One that cannot be opened is left exactly as it was found. */
+export async function launchStore(app: Installation, defaults: DeviceDefaults): Promise<Store> {
+  let connection: Connection | undefined;
+  try {
+    connection = await app.openDatabase();
+    const version = await schemaVersion(connection);
+    if (version > 0 && version < app.migrations.length) {
+      await pruneCopies(app, await keepCopy(app, 'upgrade', await connection.serialize()));
+    }
+    return await openStore(connection, app, defaults, app.migrations);
+  } catch (error) {
+    await connection?.close();
+    throw asStoreError(error);
+  }
 }

@@ -6,11 +6,9 @@ import type { Database, Transaction } from './store';
 
 export type DeviceDefaults = Pick<Settings, 'language' | 'currency'>;
 
-export async function ensureSettings({ db }: Transaction, defaults: DeviceDefaults) {
-  await db
-    .insert(settings)
-    .values({ id: 1, ...defaults })
-    .onConflictDoNothing();
+/** Writes only at the first launch, so that the app still opens on a full disk. */
+export async function ensureSettings(db: Database, defaults: DeviceDefaults) {
+  if ((await db.$count(settings)) === 0) await db.insert(settings).values({ id: 1, ...defaults });
 }
 
 export async function getSettings(db: Database): Promise<Settings> {

@@ -2,6 +2,7 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import type { Instant } from '@/domain/calendar-date';
 
+import { noteChange } from './backup/state';
 import { type Connection, inTransaction, type SqlValue } from './connection';
 import { asStoreError } from './errors';
 
@@ -49,16 +50,28 @@ export class Store {
   }
 
   /** Runs a write whole or not at all. */
-  async write<Args extends unknown[], Result>(
+  write<Args extends unknown[], Result>(
     write: Write<Args, Result>,
     ...args: Args
   ): Promise<Result> {
     const { now, newId } = this.environment;
-    const result = await this.enqueue(() =>
-      inTransaction(this.connection, () => write({ db: this.db, now: now(), newId }, ...args)),
+    return this.commit(write, () =>
+      inTransaction(this.connection, async () => {
+        const tx = { db: this.db, now: now(), newId };
+        await noteChange(tx);
+        return write(tx, ...args);
+      }),
     );
-    this.listeners.forEach((listener) => listener(write));
-    return result;
+  }
+
+  /** Lends the connection itself to a job that reads the database as a whole. */
+  borrow<Result>(job: (connection: Connection) => Promise<Result>): Promise<Result> {
+    return this.enqueue(() => job(this.connection));
+  }
+
+  /** As `borrow`, for a job that changes the database and sees to its own transaction. */
+  maintain<Result>(job: (connection: Connection) => Promise<Result>): Promise<Result> {
+    return this.commit(job, () => job(this.connection));
   }
 
   /** Calls the listener after each commit, until the returned function is called. */
@@ -71,6 +84,12 @@ export class Store {
     return this.enqueue(() => this.connection.close());
   }
 
+  private async commit<Result>(author: unknown, job: () => Promise<Result>): Promise<Result> {
+    const result = await this.enqueue(job);
+    this.listeners.forEach((listener) => listener(author));
+    return result;
+  }
+
   private enqueue<Result>(job: () => Promise<Result>): Promise<Result> {
     const result = this.queue.then(job).catch((error: unknown) => {
       throw asStoreError(error);
@@ -80,7 +99,7 @@ export class Store {
   }
 }
 
-function databaseOn(connection: Connection): Database {
+export function databaseOn(connection: Connection): Database {
   return drizzle(
     async (sql, params: SqlValue[], method) => {
       const rows = await connection.query(sql, params);

@@ -1,6 +1,5 @@
 import type { OutgoingFile, ShareOutcome } from '@/platform/outgoing';
 import { saveFile, shareFile } from '@/platform/share';
-import { StoreError } from '@/store/errors';
 import { useLocale } from '@/ui/locale';
 import { showToast } from '@/ui/overlays/toast';
 
@@ -13,26 +12,16 @@ export function useShareFile() {
 
   return async (file: OutgoingFile, onSaved?: () => unknown): Promise<ShareOutcome> => {
     async function save() {
-      if (!(await writingFile(saveFile(file)))) return;
+      if (!(await saveFile(file))) return;
       showToast({ message: t('sharing.saved', { name: file.name }) });
       await onSaved?.();
     }
 
-    const outcome = await writingFile(shareFile(file));
+    const outcome = await shareFile(file);
     if (outcome === 'unavailable') {
       const action = { label: t('sharing.saveToFiles'), onPress: save };
       showToast({ message: t('sharing.unavailable'), action });
     }
     return outcome;
   };
-}
-
-/** How Android and iOS word a full disk. */
-const DISK_FULL = /ENOSPC|no space left|out of space|enough space|Code=640/i;
-
-/** A file that does not fit is reported as a save that does not fit, with Retry. */
-export function writingFile<Result>(work: Promise<Result>): Promise<Result> {
-  return work.catch((error: unknown) => {
-    throw DISK_FULL.test(String(error)) ? new StoreError('storageFull', error) : error;
-  });
 }

@@ -41,6 +41,11 @@ export class OpenDocument {
 
   getState = (): DocumentState => this.state;
 
+  /** The document, while it has edits that are not stored yet. */
+  unsaved(): Document | null {
+    return this.state.document === this.saved ? null : this.state.document;
+  }
+
   subscribe = (listener: () => void): (() => void) => {
     this.listeners.add(listener);
     this.stopWatching ??= this.store.onCommit((write) => {

@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
+import { Platform } from 'react-native';
 
 import { useLocale } from '../locale';
 import { useDialogs } from '../overlays/dialogs';
@@ -10,6 +11,14 @@ export function useLeaveGuard(wouldLoseWork: boolean, onDiscard?: () => void): (
   const dialogs = useDialogs();
   const navigation = useNavigation();
   const isReleased = useRef(false);
+
+  // A browser's reload or close is no navigation, so the browser itself has to ask.
+  useEffect(() => {
+    if (!wouldLoseWork || Platform.OS !== 'web') return;
+    const ask = (event: Event) => event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+    return () => window.removeEventListener('beforeunload', ask);
+  }, [wouldLoseWork]);
 
   usePreventRemove(wouldLoseWork, async ({ data }) => {
     if (!isReleased.current) {

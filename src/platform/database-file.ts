@@ -1,0 +1,13 @@
+import { File } from 'expo-file-system';
+import { defaultDatabaseDirectory } from 'expo-sqlite';
+
+/** A phone runs the app only once, so the database is always free. */
+export async function claimDatabase(_onOpenElsewhere: () => void): Promise<void> {}
+
+export function openWhenFree<Database>(open: () => Promise<Database>): Promise<Database> {
+  return open();
+}
+
+export function readFileOf(databaseName: string): Promise<Uint8Array> {
+  return new File(`file://${defaultDatabaseDirectory}`, databaseName).bytes();
+}

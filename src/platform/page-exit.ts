@@ -1,0 +1,7 @@
+// A phone lets an app finish its saves when it leaves the screen, and never reloads it.
+
+export function leaveNoteOnExit(_compose: () => string | null): () => void {
+  return () => undefined;
+}
+
+export async function handleExitNote(_handle: (note: string) => Promise<void>): Promise<void> {}

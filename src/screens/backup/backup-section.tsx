@@ -1,0 +1,37 @@
+import History from 'lucide-react-native/icons/history';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+
+import { useLocale } from '@/ui/locale';
+import { Row, SectionHeading } from '@/ui/row';
+
+import { useNavigator } from '../common/navigation';
+import { BackupRows } from './backup-rows';
+import { useCopies } from './use-copies';
+import { useRestore } from './use-restore';
+
+/** The part of Settings that is about backups. */
+export function BackupSection() {
+  const { t, format } = useLocale();
+  const navigator = useNavigator();
+  const restore = useRestore();
+  const beforeRestore = useCopies()?.find(({ reason }) => reason === 'restore');
+  return (
+    <>
+      <SectionHeading title={t('backup.title')} />
+      <BackupRows />
+      {beforeRestore && (
+        <Row
+          icon={Undo2}
+          title={t('backup.undo')}
+          detail={format.dateTime(beforeRestore.madeAt)}
+          onPress={() => restore.fromCopy(beforeRestore)}
+        />
+      )}
+      <Row
+        icon={History}
+        title={t('backup.copies.title')}
+        onPress={() => navigator.navigate('Backup')}
+      />
+    </>
+  );
+}

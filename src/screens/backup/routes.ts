@@ -1,0 +1,5 @@
+import { BackupScreen } from './backup-screen';
+
+export const backupRoutes = {
+  Backup: { screen: BackupScreen, path: 'backup' },
+};

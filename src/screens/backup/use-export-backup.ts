@@ -1,0 +1,43 @@
+import { calendarDateOf, type Instant } from '@/domain/calendar-date';
+import { fileName } from '@/domain/file-name';
+import type { Translate } from '@/i18n/translator';
+import type { OutgoingFile } from '@/platform/outgoing';
+import { makeBackup } from '@/store/backup/backup';
+import { noteExport } from '@/store/backup/state';
+import { useLocale } from '@/ui/locale';
+import { useDialogs } from '@/ui/overlays/dialogs';
+import { showToast } from '@/ui/overlays/toast';
+
+import { useStore } from '../common/store';
+import { useShareFile } from '../common/use-share-file';
+import { installation } from '../start/installation';
+import { useFileWork } from './use-file-work';
+
+export const APP_FILE_TYPE = 'application/octet-stream';
+
+export function backupFile(bytes: Uint8Array, madeAt: Instant, t: Translate): OutgoingFile {
+  const title = `${t('common.appName')} ${calendarDateOf(madeAt)}`;
+  return { name: fileName(title, 'backup'), bytes, type: APP_FILE_TYPE };
+}
+
+export function useExportBackup() {
+  const { t } = useLocale();
+  const store = useStore();
+  const dialogs = useDialogs();
+  const share = useShareFile();
+  const work = useFileWork('backup');
+
+  return async () => {
+    const made = await work(t('backup.making'), (onProgress) =>
+      makeBackup(installation, store, onProgress),
+    );
+    if (!made) return;
+    const markExported = () => store.write(noteExport, made.madeAt);
+    const outcome = await share(backupFile(made.bytes, made.madeAt, t), markExported);
+    const question = t('backup.didYouSave', { returnObjects: true });
+    if (outcome === 'shared' || (outcome === 'unknown' && (await dialogs.confirm(question)))) {
+      await markExported();
+      showToast({ message: t('backup.exported') });
+    }
+  };
+}

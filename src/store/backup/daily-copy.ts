@@ -1,0 +1,70 @@
+import { calendarDateOf } from '@/domain/calendar-date';
+
+import { StoreError } from '../errors';
+import type { Installation } from '../installation';
+import type { Store } from '../store';
+import { keepCopy, listCopies, pruneCopies } from './copies';
+import { passes, tableNames } from './inspect';
+import { getBackupState } from './state';
+
+const QUIET_MS = 20_000;
+
+/**
+ * Makes the day's copy once the user has stopped for a while, so never during launch or typing.
+ * Returns a way to stop.
+ */
+export function scheduleDailyCopies(
+  app: Installation,
+  store: Store,
+  onFailure: (error: unknown) => void,
+): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let isCopying = false;
+  let failedOn: string | undefined;
+
+  async function attempt() {
+    const today = calendarDateOf(app.now());
+    if (isCopying || failedOn === today) return;
+    isCopying = true;
+    try {
+      await makeDailyCopy(app, store);
+    } catch (error) {
+      failedOn = today;
+      onFailure(error);
+    } finally {
+      isCopying = false;
+    }
+  }
+  function wait() {
+    clearTimeout(timer);
+    timer = setTimeout(() => void attempt(), QUIET_MS);
+  }
+
+  const stopWatching = store.onCommit(wait);
+  wait();
+  return () => {
+    stopWatching();
+    clearTimeout(timer);
+  };
+}
+
+/** Does nothing if today has its copy, or nothing has changed since the last one. */
+export async function makeDailyCopy(app: Installation, store: Store): Promise<void> {
+  const now = app.now();
+  const state = await store.read(getBackupState);
+  // A copy from the future was made while the clock was wrong, and must not hold up the others.
+  const last = (await listCopies(app)).find(
+    ({ reason, madeAt }) => reason === 'daily' && madeAt <= now,
+  );
+  if (!state) return;
+  if (last && state.changedAt < last.madeAt) return;
+  if (last && calendarDateOf(last.madeAt) === calendarDateOf(now)) return;
+
+  // A damaged copy must not push out a sound one. Edits are saved between one table and the next.
+  for (const table of await store.borrow(tableNames)) {
+    const isSound = await store.borrow((live) => passes(live, `quick_check("${table}")`));
+    if (!isSound) throw new StoreError('damaged');
+  }
+  const image = await store.borrow((live) => live.serialize());
+  await pruneCopies(app, await keepCopy(app, 'daily', image, now));
+}

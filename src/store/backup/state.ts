@@ -1,0 +1,58 @@
+import { and, eq, gt, isNotNull, sql } from 'drizzle-orm';
+
+import type { Instant } from '@/domain/calendar-date';
+
+import { backupState, clients, documents, pricelists } from '../schema';
+import type { Database, Transaction } from '../store';
+
+const WEEK_MS = 7 * 86_400_000;
+
+/** Part of every write. */
+export async function noteChange({ db, now }: Pick<Transaction, 'db' | 'now'>) {
+  await db
+    .insert(backupState)
+    .values({ id: 1, changedAt: now, unexportedSince: now })
+    .onConflictDoUpdate({
+      target: backupState.id,
+      set: {
+        changedAt: now,
+        unexportedSince: sql`coalesce(${backupState.unexportedSince}, ${now})`,
+      },
+    });
+}
+
+export async function noteExport({ db }: Pick<Transaction, 'db'>, exportedAt: Instant) {
+  await db.update(backupState).set({ exportedAt, unexportedSince: null });
+}
+
+/** Null until something has been written. */
+export async function getBackupState(db: Database) {
+  return (await db.select().from(backupState).get()) ?? null;
+}
+
+/** What a lost phone would take with it, if that is enough to suggest a backup. */
+export async function getBackupReminder(db: Database, now: Instant) {
+  const { exportedAt = null, unexportedSince = null } = (await getBackupState(db)) ?? {};
+  if (unexportedSince === null) return null;
+  if (await hasSignatureAfter(db, exportedAt ?? 0)) return 'signature';
+  return now - unexportedSince >= WEEK_MS && (await hasOwnRecords(db)) ? 'week' : null;
+}
+
+async function hasSignatureAfter(db: Database, moment: Instant): Promise<boolean> {
+  const isSignedSince = and(
+    eq(documents.kind, 'estimate'),
+    eq(documents.status, 'accepted'),
+    gt(documents.updatedAt, moment),
+    isNotNull(documents.signature),
+  );
+  const signed = await db.select({ id: documents.id }).from(documents).where(isSignedSince).limit(1);
+  return signed.length > 0;
+}
+
+async function hasOwnRecords(db: Database): Promise<boolean> {
+  for (const table of [clients, pricelists]) {
+    const own = await db.select({ id: table.id }).from(table).where(eq(table.isSample, false)).limit(1);
+    if (own.length > 0) return true;
+  }
+  return false;
+}
