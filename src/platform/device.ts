@@ -5,7 +5,8 @@ import type { Environment } from '@/store/store';
 
 export const environment: Environment = { now: () => Date.now(), newId: () => randomUUID() };
 
-export const sha256 = (bytes: Uint8Array<ArrayBuffer>) => digest(CryptoDigestAlgorithm.SHA256, bytes);
+export const sha256 = (bytes: Uint8Array<ArrayBuffer>) =>
+  digest(CryptoDigestAlgorithm.SHA256, bytes);
 
 export function deviceLocale() {
   const locales = getLocales();

@@ -14,7 +14,11 @@ const screens = Object.entries(ROUTES).map(([name, { screen }]) => {
   const Screen = screen as ComponentType<object>;
   return (
     <Stack.Screen key={name} name={name}>
-      {({ route }) => <ScreenBoundary><Screen {...route.params} /></ScreenBoundary>}
+      {({ route }) => (
+        <ScreenBoundary>
+          <Screen {...route.params} />
+        </ScreenBoundary>
+      )}
     </Stack.Screen>
   );
 });

@@ -24,7 +24,10 @@ export class StoreError extends Error {
 
 /** Native modules and workers pass on only a message, so these faults are known by their words. */
 const SYMPTOMS: [StoreErrorCode, RegExp][] = [
-  ['storageFull', /disk is full|ENOSPC|no space left|(out of|enough) space|Code=640|QuotaExceeded/i],
+  [
+    'storageFull',
+    /disk is full|ENOSPC|no space left|(out of|enough) space|Code=640|QuotaExceeded/i,
+  ],
   ['damaged', /disk image is malformed|malformed database schema|file is not a database/],
 ];
 

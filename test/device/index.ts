@@ -1,14 +1,25 @@
+import { readFileSync } from 'node:fs';
+
 import { act, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { Linking } from 'react-native';
 
-import { eraseDatabases } from './sqlite';
+import sqlite, { eraseDatabases } from './sqlite';
 import { device as state, factoryState } from './state';
 
 const { writeSync } = File.prototype;
 File.prototype.writeSync = function (...args) {
   if (state.diskFull) throw new Error('ENOSPC (No space left on device)');
   writeSync.apply(this, args);
+};
+
+// The databases are real files, outside Expo's in-memory file system.
+const { bytesSync } = File.prototype;
+File.prototype.bytesSync = function () {
+  const isDatabase = this.uri.startsWith(`file://${sqlite.defaultDatabaseDirectory}`);
+  return isDatabase
+    ? new Uint8Array(readFileSync(new URL(this.uri).pathname))
+    : bytesSync.call(this);
 };
 
 /** The phone around the app: set its fields (see state.ts) and read what the app handed it. */

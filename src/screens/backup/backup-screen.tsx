@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { Stack } from '@/ui/layout';
 import { useLocale } from '@/ui/locale';
 import { Screen } from '@/ui/screen';
@@ -8,7 +10,7 @@ import { CopyRows } from './copy-rows';
 import { useCopies } from './use-copies';
 import { useRestore } from './use-restore';
 
-export function BackupScreen() {
+export function BackupScreen(): ReactNode {
   const { t } = useLocale();
   return (
     <Screen title={t('backup.title')}>

@@ -5,6 +5,7 @@ import { useLocale } from '@/ui/locale';
 import { Row, SectionHeading } from '@/ui/row';
 
 import { useNavigator } from '../common/navigation';
+import { SettingsRow } from '../settings/settings-row';
 import { BackupRows } from './backup-rows';
 import { useCopies } from './use-copies';
 import { useRestore } from './use-restore';
@@ -27,7 +28,7 @@ export function BackupSection() {
           onPress={() => restore.fromCopy(beforeRestore)}
         />
       )}
-      <Row
+      <SettingsRow
         icon={History}
         title={t('backup.copies.title')}
         onPress={() => navigator.navigate('Backup')}

@@ -1,4 +1,4 @@
-import { type Ref, createRef, useImperativeHandle, useState } from 'react';
+import { createRef, type Ref, useImperativeHandle, useState } from 'react';
 
 import type { OnProgress } from '@/store/backup/inspect';
 import { FileRefusal } from '@/store/backup/refusal';

@@ -7,6 +7,7 @@ import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { useLocale } from '@/ui/locale';
 
+import { useRestore } from '../backup/use-restore';
 import { useNavigator } from '../common/navigation';
 import { useImportPricelist } from '../pricelists/import/use-import-pricelist';
 
@@ -15,6 +16,7 @@ export function FirstSteps({ counts }: Pick<Overview, 'counts'>) {
   const { t } = useLocale();
   const navigator = useNavigator();
   const importPricelist = useImportPricelist();
+  const restore = useRestore();
   const createClient = () => navigator.navigate('ClientForm');
   const hasPrices = counts.pricelists > 0;
   return (
@@ -27,6 +29,7 @@ export function FirstSteps({ counts }: Pick<Overview, 'counts'>) {
       {counts.clients === 0 && (
         <Button icon={UserPlus} label={t('home.createClient')} onPress={createClient} />
       )}
+      <Button variant="quiet" label={t('backup.restoreOne')} onPress={restore.fromFile} />
     </EmptyState>
   );
 }

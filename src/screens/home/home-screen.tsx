@@ -9,6 +9,7 @@ import { Stack } from '@/ui/layout';
 import { useLocale } from '@/ui/locale';
 import { Screen } from '@/ui/screen';
 
+import { BackupReminder } from '../backup/backup-reminder';
 import { useNavigator } from '../common/navigation';
 import { useRead } from '../common/store';
 import { Counts } from './counts';
@@ -68,6 +69,7 @@ function Sections({ overview }: { overview: Overview }) {
             <FirstSteps counts={counts} />
           )}
           <WaitingEstimates estimates={overview.waiting} hasMore={overview.hasMoreWaiting} />
+          <BackupReminder />
         </>
       )}
     </>

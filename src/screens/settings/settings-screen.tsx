@@ -15,6 +15,7 @@ import { useDialogs } from '@/ui/overlays/dialogs';
 import { SectionHeading } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 
+import { BackupSection } from '../backup/backup-section';
 import { useNavigator } from '../common/navigation';
 import { useSettings, useStore } from '../common/store';
 import { useToday } from '../home/use-today';
@@ -28,6 +29,7 @@ export function SettingsScreen(): ReactNode {
       <LanguageRow />
       <SectionHeading title={t('projects.sections.estimate.title')} />
       <EstimateRows />
+      <BackupSection />
     </Screen>
   );
 }

@@ -27,14 +27,14 @@ export async function makeBackup(
   return { bytes, madeAt };
 }
 
-/** Hands `use` a backup that has passed every check, or throws a `FileRefusal`. */
+/** Hands `handle` a backup that has passed every check, or throws a `FileRefusal`. */
 export function openBackup<T>(
   app: Installation,
   bytes: Uint8Array,
-  use: (backup: Backup) => Promise<T>,
+  handle: (backup: Backup) => Promise<T>,
   onProgress?: OnProgress,
 ): Promise<T> {
   const describe = async (file: InspectedFile) =>
-    use({ ...file, contents: await asDamage(getContents(databaseOn(file.connection))) });
+    handle({ ...file, contents: await asDamage(getContents(databaseOn(file.connection))) });
   return inspectFile(app, { kind: 'backup', bytes }, describe, onProgress);
 }

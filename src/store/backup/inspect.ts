@@ -15,11 +15,11 @@ export interface InspectedFile {
   madeAt: Instant;
 }
 
-/** Checks a file's type, seal, version, schema, integrity and references, then hands it to `use`. */
+/** Checks a file's type, seal, version, schema, integrity and references, then hands it to `handle`. */
 export async function inspectFile<T>(
   app: Installation,
   { kind, bytes }: { kind: FileKind; bytes: Uint8Array },
-  use: (file: InspectedFile) => Promise<T>,
+  handle: (file: InspectedFile) => Promise<T>,
   onProgress: OnProgress = () => undefined,
 ): Promise<T> {
   const { image, madeAt } = await unseal(app, kind, bytes);
@@ -35,7 +35,7 @@ export async function inspectFile<T>(
     if (await asDamage(hasBrokenReferences(connection))) throw new FileRefusal('damaged');
     await migrate(connection, app.migrations);
     onProgress(1);
-    return use({ connection, madeAt });
+    return handle({ connection, madeAt });
   });
 }
 

@@ -25,7 +25,8 @@ export function restore(
 /** Restores over a database that does not open, once its bytes are safe among the copies. */
 export async function recover(app: Installation, backup: Backup, source: Source): Promise<void> {
   const remains = await keepCopy(app, 'unreadable', await app.readDatabaseFile());
-  const swapIn = () => withConnection(app.openDatabase(), (live) => swap(app, live, backup, source));
+  const swapIn = () =>
+    withConnection(app.openDatabase(), (live) => swap(app, live, backup, source));
   try {
     await swapIn();
   } catch (error) {

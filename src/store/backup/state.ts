@@ -45,13 +45,21 @@ async function hasSignatureAfter(db: Database, moment: Instant): Promise<boolean
     gt(documents.updatedAt, moment),
     isNotNull(documents.signature),
   );
-  const signed = await db.select({ id: documents.id }).from(documents).where(isSignedSince).limit(1);
+  const signed = await db
+    .select({ id: documents.id })
+    .from(documents)
+    .where(isSignedSince)
+    .limit(1);
   return signed.length > 0;
 }
 
 async function hasOwnRecords(db: Database): Promise<boolean> {
   for (const table of [clients, pricelists]) {
-    const own = await db.select({ id: table.id }).from(table).where(eq(table.isSample, false)).limit(1);
+    const own = await db
+      .select({ id: table.id })
+      .from(table)
+      .where(eq(table.isSample, false))
+      .limit(1);
     if (own.length > 0) return true;
   }
   return false;
