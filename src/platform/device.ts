@@ -1,3 +1,4 @@
+import currencyOfCountry from 'country-to-currency';
 import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 
@@ -10,9 +11,12 @@ export const sha256 = (bytes: Uint8Array<ArrayBuffer>) =>
 
 export function deviceLocale() {
   const locales = getLocales();
+  const { regionCode, currencyCode } = locales[0];
+  // A browser names its country but no currency.
+  const currencies: Partial<Record<string, string>> = currencyOfCountry;
   return {
     languages: locales.map((locale) => locale.languageCode),
-    region: locales[0].regionCode,
-    currency: locales[0].currencyCode ?? 'EUR',
+    region: regionCode,
+    currency: currencyCode ?? currencies[regionCode ?? ''] ?? 'EUR',
   };
 }

@@ -62,7 +62,7 @@ export function Row(props: Props) {
   );
 
   return (
-    <Inline gap="none" style={styles.row}>
+    <Inline gap="none" style={[styles.row, tap['aria-checked'] === true && styles.checked]}>
       {tap.onPress ? (
         <Touchable {...tap} onPress={tap.onPress} style={styles.content}>
           {content}
@@ -95,6 +95,7 @@ export function SectionHeading({ title, children }: HeadingProps) {
 
 export const useRowStyles = makeStyles((colors) => ({
   row: { backgroundColor: colors.surface, borderBottomWidth: 1, borderColor: colors.divider },
+  checked: { backgroundColor: colors.infoFill },
   content: {
     flex: 1,
     flexDirection: 'row',
