@@ -25,7 +25,7 @@ function phone(platform, { watchPlugins, passWithNoTests, maxWorkers, ...preset 
     testMatch: ['**/*.test.tsx'],
     transform: { ...preset.transform, [source]: babelFor(platform) },
     transformIgnorePatterns: [
-      '/node_modules/(?!@?react-native|@?expo|@react-navigation|standard-navigation|@shopify/flash-list|saxen/)',
+      '/node_modules/(?!@?react-native|@?expo|@react-navigation|standard-navigation|country-to-currency|@shopify/flash-list|saxen/)',
     ],
     moduleNameMapper: {
       ...preset.moduleNameMapper,
