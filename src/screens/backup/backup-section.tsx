@@ -1,3 +1,4 @@
+import FolderInput from 'lucide-react-native/icons/folder-input';
 import History from 'lucide-react-native/icons/history';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 
@@ -8,6 +9,7 @@ import { useNavigator } from '../common/navigation';
 import { SettingsRow } from '../settings/settings-row';
 import { BackupRows } from './backup-rows';
 import { useCopies } from './use-copies';
+import { useOpenJob } from './use-open-job';
 import { useRestore } from './use-restore';
 
 /** The part of Settings that is about backups. */
@@ -32,6 +34,12 @@ export function BackupSection() {
         icon={History}
         title={t('backup.copies.title')}
         onPress={() => navigator.navigate('Backup')}
+      />
+      <Row
+        icon={FolderInput}
+        title={t('backup.job.open')}
+        detail={t('backup.job.openHint')}
+        onPress={useOpenJob()}
       />
     </>
   );

@@ -1,3 +1,4 @@
+import Send from 'lucide-react-native/icons/send';
 import Trash from 'lucide-react-native/icons/trash';
 
 import type { Project } from '@/domain/project';
@@ -5,6 +6,7 @@ import { deleteProject } from '@/store/projects';
 import { useLocale } from '@/ui/locale';
 import { useDialogs } from '@/ui/overlays/dialogs';
 
+import { useSendJob } from '../backup/use-send-job';
 import { useNavigator } from '../common/navigation';
 import { useStore } from '../common/store';
 
@@ -13,6 +15,7 @@ export function useProjectMenu() {
   const store = useStore();
   const navigator = useNavigator();
   const dialogs = useDialogs();
+  const sendJob = useSendJob();
 
   async function remove({ id, name }: Project) {
     const title = t('clients.deleteNamed', { name });
@@ -23,6 +26,7 @@ export function useProjectMenu() {
 
   return (project: Project) =>
     dialogs.menu(project.name, [
+      { icon: Send, label: t('backup.job.send'), onPress: () => sendJob(project) },
       {
         icon: Trash,
         label: t('projects.delete'),
