@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { duplicateDocument } from '@/store/documents/create';
+import { copyToProject } from '@/store/documents/copy-to-project';
 import { useLocale } from '@/ui/locale';
 
 import { useNavigator } from '../common/navigation';
@@ -14,7 +14,7 @@ export function CopyToProjectScreen({ id }: { id: string }): ReactNode {
 
   /** Back from the copy leads to its own project, not to a look-alike in another. */
   async function copyTo(projectId: string) {
-    const copyId = await store.write(duplicateDocument, id, projectId);
+    const copyId = await store.write(copyToProject, id, projectId);
     navigator.reset({
       routes: [
         { name: 'Home' },

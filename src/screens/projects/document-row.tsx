@@ -7,6 +7,7 @@ import { useLocale } from '@/ui/locale';
 import { Row } from '@/ui/row';
 
 import { joinDetails } from '../common/details';
+import { useAreCostsHidden } from '../common/hidden-costs';
 import { useNavigator } from '../common/navigation';
 
 type Look = Pick<ComponentProps<typeof Row>, 'icon' | 'detail' | 'aside'>;
@@ -15,11 +16,12 @@ export function DocumentRow({ document, ...look }: Look & { document: DocumentSu
   const { t, format } = useLocale();
   const navigator = useNavigator();
   const { id, kind, title, number, supplier, date, total, currency, status } = document;
+  const isHidden = useAreCostsHidden() && kind !== 'estimate';
   return (
     <Row
       title={title || t(`common.kinds.${kind}`)}
       detail={joinDetails(number, supplier, format.date(date))}
-      figure={KINDS[kind].hasTotals ? format.money(total, currency) : undefined}
+      figure={KINDS[kind].hasTotals && !isHidden ? format.money(total, currency) : undefined}
       aside={<StatusBadge status={status} />}
       onPress={() => navigator.navigate('Editor', { id })}
       {...look}

@@ -5,6 +5,7 @@ import { fieldRules } from '@/ui/form/field-rules';
 import { FormNumber } from '@/ui/form/form-fields';
 import { useLocale } from '@/ui/locale';
 
+import { HiddenCostsScreen, useAreCostsHidden } from '../common/hidden-costs';
 import { SettingsForm, useSettingsForm } from './settings-form';
 
 export function MarkupScreen(): ReactNode {
@@ -14,6 +15,7 @@ export function MarkupScreen(): ReactNode {
     markup: optionalNumber,
     marginFloor: optionalNumber,
   });
+  if (useAreCostsHidden()) return <HiddenCostsScreen title={t('settings.markup')} />;
   return (
     <SettingsForm title={t('settings.markup')} onSave={submit}>
       <FormNumber

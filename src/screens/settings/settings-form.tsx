@@ -2,6 +2,7 @@ import { type PropsWithChildren, useState } from 'react';
 import { mixed, object, type ObjectShape, type Schema } from 'yup';
 
 import type { Settings } from '@/domain/settings';
+import type labels from '@/i18n/locales/en/settings.json';
 import { updateSettings } from '@/store/settings';
 import type { Write } from '@/store/store';
 import { useScreenForm } from '@/ui/form/use-screen-form';
@@ -13,7 +14,7 @@ import { useNavigator } from '../common/navigation';
 import { SaveButton } from '../common/save-button';
 import { useSettings, useStore } from '../common/store';
 
-type FieldName = Exclude<keyof Settings, 'showMargin'>;
+type FieldName = keyof typeof labels.fields;
 
 /** Saves only what the user changed, so a counter that has moved on meanwhile is never set back. */
 export function useSettingsForm(

@@ -16,6 +16,7 @@ export { default as pricelists } from './pricelists.json';
 export { default as printed } from './printed.json';
 export { default as projects } from './projects.json';
 export { default as reorder } from './reorder.json';
+export { default as samples } from './samples.json';
 export { default as settings } from './settings.json';
 export { default as sharing } from './sharing.json';
 export { default as signing } from './signing.json';

@@ -1,0 +1,57 @@
+import { eq } from 'drizzle-orm';
+
+import { BLANK_CLIENT } from '@/domain/client';
+import { PRICELIST_KINDS } from '@/domain/pricelist';
+import { BLANK_PROJECT } from '@/domain/project';
+import { sampleItems, type SampleTexts } from '@/domain/samples/items';
+import { type SampleItems, sampleLines } from '@/domain/samples/job';
+
+import { createClient } from '../clients';
+import { createDocument } from '../documents/create';
+import { asImported, createPricelist } from '../pricelists/lists';
+import { writeItems } from '../pricelists/write-items';
+import { createProject } from '../projects';
+import { clients, documents, projects } from '../schema';
+import { getSettings, updateSettings } from '../settings';
+import type { Transaction } from '../store';
+
+export async function addSamples(tx: Transaction, texts: SampleTexts) {
+  const items = await addLists(tx, texts);
+  await addJob(tx, items, texts);
+}
+
+/** Sample items count as imported, which tells them from those that the user adds to the lists. */
+async function addLists(tx: Transaction, texts: SampleTexts) {
+  const stored = [];
+  for (const kind of PRICELIST_KINDS) {
+    const list = { kind, name: texts.lists[kind], supplier: texts.suppliers[kind], isSample: true };
+    const listId = await createPricelist(tx, list);
+    const samples = sampleItems(kind, texts);
+    const added = samples.map(({ fields }) => asImported(fields));
+    const ids = await writeItems(tx, listId, { added });
+    const place = { pricelistId: listId, repeatsDescription: false };
+    stored.push(
+      ...samples.map(({ name, fields }, at) => [name, { ...fields, ...place, id: ids[at] }]),
+    );
+  }
+  return Object.fromEntries(stored) as SampleItems;
+}
+
+async function addJob(tx: Transaction, items: SampleItems, texts: SampleTexts) {
+  const { db } = tx;
+  const { client, project: name, address, number } = texts.job;
+  const clientId = await createClient(tx, { ...BLANK_CLIENT, name: client, address });
+  const id = await createProject(tx, { ...BLANK_PROJECT, clientId, name, siteAddress: address });
+  await db.update(clients).set({ isSample: true }).where(eq(clients.id, clientId));
+  await db.update(projects).set({ isSample: true }).where(eq(projects.id, id));
+
+  // The sample estimate is known by having its project's id: a mark that no copy of it inherits.
+  const { nextEstimateNumber } = await getSettings(db);
+  await createDocument(
+    { ...tx, newId: () => id },
+    { projectId: id, kind: 'estimate', title: name },
+    sampleLines(items, texts, tx.newId),
+  );
+  await db.update(documents).set({ number }).where(eq(documents.id, id));
+  await updateSettings(tx, { nextEstimateNumber });
+}
