@@ -1,9 +1,12 @@
 import { DetailsScreen } from './details/details-screen';
 import { EditorScreen } from './editor/editor-screen';
+import { HistoryScreen } from './history/history-screen';
+import { KeptCopyScreen } from './history/kept-copy-screen';
 import { LineScreen } from './line/line-screen';
 import { SectionScreen } from './line/section-screen';
 import { PickerScreen } from './picker/picker-screen';
 import { ReorderScreen } from './reorder/reorder-screen';
+import { SendOrderScreen } from './sharing/send-order-screen';
 
 export const documentRoutes = {
   Editor: { screen: EditorScreen, path: 'documents/:id' },
@@ -12,4 +15,7 @@ export const documentRoutes = {
   Line: { screen: LineScreen, path: 'documents/:id/lines/:lineId' },
   Section: { screen: SectionScreen, path: 'documents/:id/sections/:lineId' },
   Reorder: { screen: ReorderScreen, path: 'documents/:id/reorder' },
+  SendOrder: { screen: SendOrderScreen, path: 'documents/:id/order' },
+  History: { screen: HistoryScreen, path: 'documents/:id/history' },
+  KeptCopy: { screen: KeptCopyScreen, path: 'history/:copyId' },
 };

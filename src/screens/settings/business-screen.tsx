@@ -5,6 +5,7 @@ import { FormText } from '@/ui/form/form-fields';
 import { useLocale } from '@/ui/locale';
 
 import { KEYBOARDS } from '../clients/keyboards';
+import { LogoField } from '../documents/sharing/logo-field';
 import { SettingsForm, useSettingsForm } from './settings-form';
 
 export function BusinessScreen(): ReactNode {
@@ -20,6 +21,7 @@ export function BusinessScreen(): ReactNode {
       <FormText {...field('companyName')} {...KEYBOARDS.name} />
       <FormText {...field('headerLines')} hint={t('settings.hints.headerLines')} multiline />
       <FormText {...field('taxNumber')} {...KEYBOARDS.code} />
+      <LogoField />
     </SettingsForm>
   );
 }

@@ -26,6 +26,8 @@ export interface Cell {
   style?: CellStyle;
   /** Merged over this many columns. The next cell starts after them. */
   span?: number;
+  /** Merged over this many rows, which must leave its place empty. */
+  rowSpan?: number;
 }
 
 export interface Row {
@@ -62,6 +64,8 @@ export interface Sheet {
   rows: readonly Row[];
   /** The index of the row that is frozen, and repeated on each page. */
   headerRow?: number;
+  /** For a header so far down that freezing it would leave no room to scroll. */
+  leavesHeaderUnfrozen?: boolean;
   hidesGrid?: boolean;
   paper?: 'a4' | 'letter';
   /** Printed at the foot of each page, beside its number. */

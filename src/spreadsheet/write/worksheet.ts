@@ -7,6 +7,7 @@ const PAPER_CODES = { letter: 1, a4: 9 };
 /** Excel offers to repair a file that passes these. */
 const MAX_CELL_CHARACTERS = 32_767;
 const MAX_FOOTER_CHARACTERS = 100;
+const MAX_PAGE_BREAKS = 1_023;
 /** In points, the same on every side. */
 export const PAGE_MARGIN = 43.2;
 
@@ -33,12 +34,15 @@ export function worksheetXml(sheet: Sheet, styles: Styles, strings: Table): stri
       const first = column++;
       if (!cell) continue;
       parts.push(cellXml(cell, `${letters[first]}${row}`));
-      if (!cell.span || cell.span < 2) continue;
+      const { span = 1, rowSpan = 1 } = cell;
+      if (span === 1 && rowSpan === 1) continue;
       // Lines are drawn from each cell of a merge, so they all take the style.
-      while (column < first + cell.span) {
+      while (column < first + span) {
         parts.push(cellXml({ style: cell.style }, `${letters[column++]}${row}`));
       }
-      merges.push(`<mergeCell ref="${letters[first]}${row}:${letters[column - 1]}${row}"/>`);
+      merges.push(
+        `<mergeCell ref="${letters[first]}${row}:${letters[column - 1]}${index + rowSpan}"/>`,
+      );
     }
     return `${parts.join('')}</row>`;
   });
@@ -61,9 +65,9 @@ export function worksheetXml(sheet: Sheet, styles: Styles, strings: Table): stri
   ].join('');
 }
 
-function viewXml({ headerRow, hidesGrid }: Sheet): string {
+function viewXml({ headerRow, leavesHeaderUnfrozen, hidesGrid }: Sheet): string {
   const pane =
-    headerRow === undefined
+    headerRow === undefined || leavesHeaderUnfrozen
       ? ''
       : `<pane ySplit="${headerRow + 1}" topLeftCell="A${headerRow + 2}" activePane="bottomLeft" state="frozen"/>`;
   return `<sheetViews><sheetView showGridLines="${hidesGrid ? 0 : 1}" workbookViewId="0">${pane}</sheetView></sheetViews>`;
@@ -75,7 +79,9 @@ function pageXml({ paper = 'a4', footer = '', pageStarts = [] }: Sheet): string 
   );
   // In a footer & starts a code: &L left, &8 the size, &P the page, &N how many.
   const label = footer.slice(0, MAX_FOOTER_CHARACTERS).replace(/&/g, '&&');
-  const breaks = pageStarts.map((row) => `<brk id="${row}" max="16383" man="1"/>`);
+  const breaks = pageStarts
+    .slice(0, MAX_PAGE_BREAKS)
+    .map((row) => `<brk id="${row}" max="16383" man="1"/>`);
   return [
     `<printOptions horizontalCentered="1"/><pageMargins ${margins.join(' ')} header="0.3" footer="0.3"/>`,
     `<pageSetup paperSize="${PAPER_CODES[paper]}" orientation="portrait" fitToHeight="0"/>`,

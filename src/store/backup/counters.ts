@@ -1,7 +1,7 @@
 import { isNotNull } from 'drizzle-orm';
 
 import { calendarDateOf, type Instant } from '@/domain/calendar-date';
-import { documentNumber } from '@/domain/numbering';
+import { documentNumber, orderPrefix } from '@/domain/numbering';
 
 import { documents, settings } from '../schema';
 import { getSettings } from '../settings';
@@ -38,6 +38,6 @@ export async function skipUsedNumbers(db: Database, used: UsedNumbers, now: Inst
   }
   await db.update(settings).set({
     nextEstimateNumber: next('nextEstimateNumber', restored.numberPrefix),
-    nextOrderNumber: next('nextOrderNumber', restored.numberPrefix),
+    nextOrderNumber: next('nextOrderNumber', orderPrefix(restored.numberPrefix)),
   });
 }

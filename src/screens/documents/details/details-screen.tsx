@@ -35,6 +35,8 @@ export const DetailsScreen = withDocument(function Details({ open, state }: Docu
     values: {
       ...{ title, date, validUntil, terms, supplier, supplierEmail, neededBy, hasFixedDiscount },
       number: header.number,
+      showMeasurements: header.showMeasurements,
+      sectionTotalsOnly: header.sectionTotalsOnly,
       depositRate: depositRate || null,
     },
     schema: object({
@@ -84,6 +86,17 @@ export const DetailsScreen = withDocument(function Details({ open, state }: Docu
             rule={NUMBER_RULES.share}
           />
           <FormText multiline control={control} name="terms" label={t('details.terms')} />
+          <FormSwitch
+            control={control}
+            name="showMeasurements"
+            label={t('sharing.showMeasurements')}
+          />
+          <FormSwitch
+            control={control}
+            name="sectionTotalsOnly"
+            label={t('sharing.sectionTotalsOnly')}
+            hint={t('sharing.sectionTotalsHint')}
+          />
           {!isExtraWork(header) && (
             <FormSwitch
               control={control}

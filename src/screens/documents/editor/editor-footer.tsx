@@ -1,4 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
+import Share from 'lucide-react-native/icons/share-2';
 
 import { isReadOnly, KINDS } from '@/domain/document';
 import { Button } from '@/ui/button';
@@ -6,6 +7,7 @@ import { Pair } from '@/ui/layout';
 import { useLocale } from '@/ui/locale';
 
 import { SaveFailure } from '../save-failure';
+import { useShareDocument } from '../sharing/use-share-document';
 import { useAddLine } from '../use-add-line';
 import type { DocumentProps } from '../with-document';
 import { Totals } from './totals';
@@ -14,6 +16,7 @@ export function EditorFooter(props: DocumentProps) {
   const { header } = props.state.document;
   const { t } = useLocale();
   const { addLine } = useAddLine();
+  const { offer } = useShareDocument(props.open);
   return (
     <>
       <SaveFailure {...props} />
@@ -27,6 +30,13 @@ export function EditorFooter(props: DocumentProps) {
             onPress={() => addLine(header.id, header.kind)}
           />
         )}
+        <Button
+          grow
+          variant="primary"
+          icon={Share}
+          label={t('sharing.share')}
+          onPress={() => offer()}
+        />
       </Pair>
     </>
   );

@@ -9,6 +9,7 @@ import { useLocale } from '@/ui/locale';
 
 import { useNavigator } from '../../common/navigation';
 import { useSettings } from '../../common/store';
+import { EditedBanner } from '../history/edited-banner';
 import type { DocumentProps } from '../with-document';
 import { HeaderCard } from './header-card';
 import { useStatusChange } from './use-status-change';
@@ -43,6 +44,7 @@ export function EditorHead(props: DocumentProps) {
           actions={[{ label: t('editor.moveTo.draft'), onPress: () => moveTo('draft') }]}
         />
       )}
+      <EditedBanner document={props.state.document} />
       <HeaderCard {...props} />
     </Stack>
   );

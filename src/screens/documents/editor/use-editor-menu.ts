@@ -17,6 +17,7 @@ import { showToast } from '@/ui/overlays/toast';
 
 import { useNavigator } from '../../common/navigation';
 import { useStore } from '../../common/store';
+import { useSharingActions } from '../sharing/use-sharing-actions';
 import type { DocumentProps } from '../with-document';
 import { useStatusChange } from './use-status-change';
 
@@ -36,6 +37,7 @@ export function useEditorMenu({ open, state }: DocumentProps, allowLeaving: () =
   const dialogs = useDialogs();
   const navigation = useNavigator();
   const moveTo = useStatusChange(open);
+  const sharingActions = useSharingActions(open, id);
 
   async function duplicate() {
     await open.settle();
@@ -66,6 +68,7 @@ export function useEditorMenu({ open, state }: DocumentProps, allowLeaving: () =
         icon: STATUS_ICONS[status],
         onPress: () => moveTo(status),
       })),
+      ...sharingActions,
       lines.length > 1 &&
         !isReadOnly(header) && {
           label: t('reorder.title'),

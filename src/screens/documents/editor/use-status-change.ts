@@ -1,14 +1,13 @@
 import type { DocumentStatus } from '@/domain/document';
 import type { OpenDocument } from '@/store/documents/open-document';
-import { changeStatus } from '@/store/documents/status';
 import { useLocale } from '@/ui/locale';
 import { useDialogs } from '@/ui/overlays/dialogs';
 
-import { useStore } from '../../common/store';
+import { useChangeStatus } from '../sharing/use-change-status';
 
 export function useStatusChange(open: OpenDocument) {
   const { t } = useLocale();
-  const store = useStore();
+  const changeStatus = useChangeStatus(open);
   const dialogs = useDialogs();
 
   return async (status: DocumentStatus) => {
@@ -17,6 +16,6 @@ export function useStatusChange(open: OpenDocument) {
       const question = t('editor.reopenSigned', { returnObjects: true });
       if (!(await dialogs.confirm({ ...question, confirm: t('editor.moveTo.draft') }))) return;
     }
-    await store.write(changeStatus, header.id, status);
+    await changeStatus(status);
   };
 }

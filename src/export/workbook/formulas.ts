@@ -1,0 +1,31 @@
+import type { Grid } from './grid';
+
+/**
+ * Spreadsheets multiply in floating point, where 1.5 × 10.35 is 15.524999…. The true product has
+ * seven decimals at most, so rounding to those first removes the noise and nothing else.
+ */
+export function toCents(expression: string, exactDecimals = 7): string {
+  return `ROUND(ROUND(${expression},${exactDecimals}),2)`;
+}
+
+/**
+ * Sums over the table's rows, from one row number to another. They tell rows apart by what is in
+ * them, so they stay short in a long estimate and right when a row is inserted: a section has no
+ * unit, a percent line's is %, and a credit has no unit price.
+ */
+export function sumsOver(grid: Grid, first: number, last: number) {
+  const range = (key: Parameters<Grid['letterOf']>[0]) => {
+    const letter = grid.letterOf(key);
+    return `${letter}${first}:${letter}${last}`;
+  };
+  const rounded = (sum: string) => (last < first ? '0' : `ROUND(${sum},2)`);
+  const amounts = range('amount');
+  return {
+    all: () => rounded(`SUM(${amounts})`),
+    lines: () => rounded(`SUMIF(${range('unit')},"<>",${amounts})`),
+    work: () => rounded(`SUMIF(${range('unit')},"<>%",${amounts})`),
+    chargedWork: () =>
+      rounded(`SUMIFS(${amounts},${range('unit')},"<>%",${range('unitPrice')},"<>")`),
+    atRate: (criterion: string) => rounded(`SUMIF(${range('rate')},${criterion},${amounts})`),
+  };
+}

@@ -1,0 +1,60 @@
+import type { ColumnKey, Figure } from '@/domain/printable';
+import type { CellStyle } from '@/spreadsheet/write/sheet';
+
+import { INK } from '../paper';
+
+const text: CellStyle = { color: INK.text, wrap: true, align: 'left' };
+const right: CellStyle = { color: INK.text, align: 'right' };
+
+const COLUMN_STYLES: Record<ColumnKey, CellStyle> = {
+  code: { ...text, color: INK.muted, format: '@' },
+  description: text,
+  packs: { ...text, align: 'right', bold: true },
+  quantity: { ...right, format: '#,##0.00#' },
+  unit: { ...text, color: INK.muted, indent: 1 },
+  unitPrice: { ...right, format: '#,##0.00##' },
+  rate: { ...right, color: INK.muted, format: 'General" %"' },
+  amount: { ...right, format: '#,##0.00' },
+};
+
+export type RowStyles = typeof COLUMN_STYLES;
+
+function rowStyles(shared: CellStyle): RowStyles {
+  const styles = Object.entries(COLUMN_STYLES).map(([key, style]) => [
+    key,
+    { ...style, vertical: 'center', ...shared },
+  ]);
+  return Object.fromEntries(styles) as RowStyles;
+}
+
+export const ROW_STYLES = {
+  header: rowStyles({ bold: true, size: 9, wrap: true, color: INK.onBar, fill: INK.bar }),
+  section: rowStyles({ bold: true, fill: INK.band }),
+  line: rowStyles({ lineBelow: INK.rule }),
+  /** A line whose details follow, and those details. */
+  opening: rowStyles({ vertical: 'bottom' }),
+  details: rowStyles({ vertical: 'top', size: 9, color: INK.muted, lineBelow: INK.rule }),
+  /** Text too tall for one row starts at the top, beside its figures. */
+  tall: rowStyles({ vertical: 'top', lineAbove: INK.rule }),
+  sum: rowStyles({}),
+  total: rowStyles({ bold: true, size: 12, fill: INK.accent, color: INK.text }),
+};
+
+export const STYLES = {
+  text,
+  strong: { ...text, bold: true },
+  small: { ...text, size: 9, color: INK.muted },
+  label: { ...text, size: 8, bold: true, color: INK.muted, vertical: 'bottom' },
+  company: { ...text, size: 14, bold: true, vertical: 'bottom' },
+  heading: { ...text, size: 18, bold: true, align: 'right', vertical: 'bottom' },
+  number: { ...text, bold: true, align: 'right' },
+  facts: { ...text, size: 9, color: INK.muted, align: 'right' },
+  title: { ...text, size: 13, bold: true, vertical: 'center' },
+  signingLine: { ...text, size: 9, color: INK.muted, lineAbove: INK.muted },
+} satisfies Record<string, CellStyle>;
+
+/** The number format that puts the currency's sign where this figure has it. */
+export function currencyFormat({ text: written }: Figure): string {
+  const [, before = '', after = ''] = /^−?(\D*)\d.*?(\D*)$/.exec(written) ?? [];
+  return `${before && `"${before}"`}#,##0.00${after && `"${after}"`}`;
+}

@@ -1,0 +1,96 @@
+import type { Printable, PrintedTotal } from '@/domain/printable';
+import { columnLetters } from '@/spreadsheet/read/column-letters';
+
+import { sumsOver, toCents } from './formulas';
+import type { Grid } from './grid';
+import { currencyFormat, ROW_STYLES } from './styles';
+import type { TableRange } from './table';
+
+/** A share of the discount is a quotient, which has no last decimal. */
+const SHARE_DECIMALS = 9;
+
+/** Each total is a label, its rate where it has one, and a formula. */
+export function addTotals(grid: Grid, { totals }: Printable, table: TableRange): void {
+  if (totals.length === 0) return;
+  grid.startBlock();
+  grid.skip(8);
+  const formulaOf = totalFormulas(grid, totals, table);
+  const last = grid.columns.length - 1;
+  // The label starts far enough to the left to have room.
+  const start = grid.right > 2 ? grid.left : grid.left - 1;
+
+  for (const total of totals) {
+    const { kind, label, rate, amount } = total;
+    const styles = kind === 'total' ? ROW_STYLES.total : ROW_STYLES.sum;
+    const hasSign = kind === 'total' || kind === 'deposit';
+    const labelStyle = {
+      ...styles.description,
+      align: start < grid.left ? 'right' : 'left',
+    } as const;
+    grid.add(
+      [
+        ...Array<null>(start).fill(null),
+        { text: label, style: labelStyle, span: last - 1 - start },
+        { number: rate?.value, style: styles.rate },
+        {
+          number: amount.value,
+          formula: formulaOf(total),
+          style: hasSign ? { ...styles.amount, format: currencyFormat(amount) } : styles.amount,
+        },
+      ],
+      kind === 'total' ? 11 : 5,
+    );
+  }
+}
+
+/** Gives the formula of the row that is about to be added. Call it in the totals' order. */
+function totalFormulas(grid: Grid, totals: PrintedTotal[], { first, last }: TableRange) {
+  const sums = sumsOver(grid, first, last);
+  const ofLines = grid.indexOf('unit') < 0 ? sums.all() : sums.lines();
+  const cells: Partial<Record<PrintedTotal['kind'], string>> = {};
+  const atRate = new Map<string | undefined, string>();
+  const taxes: string[] = [];
+  const hasRates = totals.some(({ kind }) => kind === 'netAtRate') && grid.indexOf('unit') >= 0;
+
+  function netAt(rate: string): string {
+    const { discount, subtotal } = cells;
+    const share = (below: string) =>
+      toCents(
+        `${discount}*${sums.atRate(`"${below}"&${rate}`)}/MAX(${subtotal},0.01)`,
+        SHARE_DECIMALS,
+      );
+    return discount
+      ? `ROUND(${sums.atRate(rate)}+${share('<=')}-${share('<')},2)`
+      : sums.atRate(rate);
+  }
+
+  return ({ kind, rate: percent, amount }: PrintedTotal): string | undefined => {
+    const cell = `${grid.letterOf('amount')}${grid.nextRow}`;
+    const rate = `${columnLetters(grid.columns.length - 2)}${grid.nextRow}`;
+    const { subtotal, discount, net = subtotal, total } = cells;
+    cells[kind] = cell;
+
+    switch (kind) {
+      case 'subtotal':
+        return ofLines;
+      case 'discount':
+        return percent
+          ? `-${toCents(`MAX(${subtotal},0)*${rate}/100`)}`
+          : `MAX(${amount.value},-MAX(${subtotal},0))`;
+      case 'net':
+        return `ROUND(${subtotal}+${discount},2)`;
+      case 'netAtRate':
+        atRate.set(percent?.value, cell);
+        return hasRates ? netAt(rate) : undefined;
+      case 'tax':
+        taxes.push(cell);
+        return toCents(`${atRate.get(percent?.value) ?? net}*${rate}/100`);
+      case 'total':
+        return subtotal
+          ? `ROUND(${[subtotal, discount, ...taxes].filter(Boolean).join('+')},2)`
+          : ofLines;
+      case 'deposit':
+        return toCents(`MAX(${total},0)*${rate}/100`);
+    }
+  };
+}

@@ -1,0 +1,43 @@
+import type { Logo } from '@/domain/logo';
+import type { Printable } from '@/domain/printable';
+import type { Sheet } from '@/spreadsheet/write/sheet';
+import { PAGE_MARGIN } from '@/spreadsheet/write/worksheet';
+import { writeXlsx } from '@/spreadsheet/write/xlsx';
+
+import { PAPER } from '../paper';
+import { Grid } from './grid';
+import { addClosing, addLetterhead } from './letterhead';
+import { addOptions, addTable } from './table';
+import { addTotals } from './totals';
+
+/** In points: about half of a laptop's window. */
+const TALLEST_FROZEN = 280;
+
+export function toWorkbook(printable: Printable, logo: Logo | null): Uint8Array {
+  return writeXlsx(toSheet(printable, logo));
+}
+
+export function toSheet(printable: Printable, logo: Logo | null): Sheet {
+  const grid = new Grid(printable);
+  const picture = addLetterhead(grid, printable, logo);
+  const headerRow = grid.rows.length;
+  const table = addTable(grid, printable);
+  addTotals(grid, printable, table);
+  addOptions(grid, printable.optionsHeading, table);
+  const sketch = addClosing(grid, printable);
+
+  const pageHeight = PAPER[printable.paper].height - 2 * PAGE_MARGIN;
+  return {
+    name: printable.name,
+    columns: grid.columns,
+    rows: grid.rows,
+    headerRow,
+    leavesHeaderUnfrozen: grid.heightBetween(0, headerRow) > TALLEST_FROZEN,
+    hidesGrid: true,
+    paper: printable.paper,
+    footer: `${printable.heading} ${printable.number}`,
+    pageStarts: grid.pageStarts(pageHeight, grid.heightBetween(headerRow, headerRow + 1)),
+    picture,
+    sketch,
+  };
+}

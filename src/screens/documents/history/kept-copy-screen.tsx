@@ -1,0 +1,38 @@
+import Share from 'lucide-react-native/icons/share-2';
+
+import { getCopy } from '@/store/documents/copies';
+import { Button } from '@/ui/button';
+import { useLocale } from '@/ui/locale';
+import { useDialogs } from '@/ui/overlays/dialogs';
+import { Screen } from '@/ui/screen';
+
+import { LoadingScreen } from '../../common/loading-screen';
+import { useRead } from '../../common/store';
+import { PrintableView } from '../sharing/printable-view';
+import { formatOptions, useSend } from '../sharing/use-send';
+
+export function KeptCopyScreen({ copyId }: { copyId: string }) {
+  const { t, format } = useLocale();
+  const dialogs = useDialogs();
+  const send = useSend();
+  const copy = useRead(getCopy, copyId);
+  if (!copy) return <LoadingScreen />;
+
+  const { printable, logo, event, createdAt } = copy;
+  const label = t('sharing.history.shareAgain');
+  async function shareAgain() {
+    const chosen = await dialogs.choose({ title: label, options: formatOptions(t) });
+    if (chosen) await send(chosen, printable, logo);
+  }
+
+  return (
+    <Screen
+      title={printable.number || printable.heading}
+      subtitle={`${t(`statuses.${event}`)} · ${format.dateTime(createdAt)}`}
+      layout="fill"
+      footer={<Button variant="primary" icon={Share} label={label} onPress={shareAgain} />}
+    >
+      <PrintableView printable={printable} logo={logo} />
+    </Screen>
+  );
+}

@@ -1,0 +1,94 @@
+import Share from 'lucide-react-native/icons/share-2';
+import { useWatch } from 'react-hook-form';
+import { object } from 'yup';
+
+import { changeHeader } from '@/domain/document-edits';
+import { Button } from '@/ui/button';
+import { fieldRules } from '@/ui/form/field-rules';
+import { FormDate, FormSwitch, FormText } from '@/ui/form/form-fields';
+import { useScreenForm } from '@/ui/form/use-screen-form';
+import { useLocale } from '@/ui/locale';
+import { useDialogs } from '@/ui/overlays/dialogs';
+import { Screen } from '@/ui/screen';
+
+import { useNavigator } from '../../common/navigation';
+import { type DocumentProps, withDocument } from '../with-document';
+import { formatOptions } from './use-send';
+import { useShareDocument } from './use-share-document';
+
+export const SendOrderScreen = withDocument(function SendOrder({ open, state }: DocumentProps) {
+  const { header } = state.document;
+  const { supplier, supplierEmail, neededBy, deliveryAddress, willCollect, showsPricesToSupplier } =
+    header;
+  const { t } = useLocale();
+  const dialogs = useDialogs();
+  const navigation = useNavigator();
+  const { shareAs } = useShareDocument(open);
+
+  const rules = fieldRules(t);
+  const { control, submit } = useScreenForm({
+    values: {
+      supplier,
+      supplierEmail,
+      neededBy,
+      deliveryAddress,
+      willCollect,
+      showsPricesToSupplier,
+    },
+    schema: object({
+      supplier: rules.requiredText,
+      supplierEmail: rules.email,
+      deliveryAddress: rules.text.when('willCollect', {
+        is: false,
+        then: () => rules.requiredText,
+      }),
+    }),
+    async save(fields) {
+      open.edit(changeHeader(fields));
+      await open.settle();
+      const format = await dialogs.choose({
+        title: t('sharing.order.title'),
+        options: formatOptions(t),
+      });
+      if (format) await shareAs(format, 'order');
+    },
+    onSaved: () => navigation.goBack(),
+  });
+  const isCollected = useWatch({ control, name: 'willCollect' });
+
+  return (
+    <Screen
+      title={t('sharing.order.title')}
+      subtitle={header.title}
+      exit="close"
+      layout="form"
+      footer={
+        <Button variant="primary" icon={Share} label={t('sharing.order.send')} onPress={submit} />
+      }
+    >
+      <FormText control={control} name="supplier" label={t('details.supplier')} />
+      <FormText
+        control={control}
+        name="supplierEmail"
+        label={t('details.supplierEmail')}
+        inputMode="email"
+        autoCapitalize="none"
+      />
+      <FormDate control={control} name="neededBy" label={t('details.neededBy')} />
+      <FormSwitch control={control} name="willCollect" label={t('printed.weCollect')} />
+      {!isCollected && (
+        <FormText
+          multiline
+          control={control}
+          name="deliveryAddress"
+          label={t('sharing.order.address')}
+        />
+      )}
+      <FormSwitch
+        control={control}
+        name="showsPricesToSupplier"
+        label={t('sharing.order.showPrices')}
+      />
+    </Screen>
+  );
+});

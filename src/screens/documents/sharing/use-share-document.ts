@@ -1,0 +1,89 @@
+import Truck from 'lucide-react-native/icons/truck';
+
+import { type Document, isPriceMissing } from '@/domain/document';
+import type { Printable } from '@/domain/printable';
+import type { Version } from '@/export/printable/build';
+import type { OpenDocument } from '@/store/documents/open-document';
+import { numberOrder } from '@/store/documents/order-number';
+import { recordSending, undoSending } from '@/store/documents/status';
+import { getLogo } from '@/store/logo';
+import { useLocale } from '@/ui/locale';
+import { type Option, useDialogs } from '@/ui/overlays/dialogs';
+import { showToast } from '@/ui/overlays/toast';
+
+import { showFailure } from '../../common/failure';
+import { useNavigator } from '../../common/navigation';
+import { useStore } from '../../common/store';
+import { useMakePrintable } from './use-printable';
+import { type Format, formatOptions, useSend } from './use-send';
+
+/** From the tap on Share to the status "sent". */
+export function useShareDocument(open: OpenDocument) {
+  const { t } = useLocale();
+  const store = useStore();
+  const dialogs = useDialogs();
+  const navigation = useNavigator();
+  const makePrintable = useMakePrintable();
+  const send = useSend();
+
+  /** Asks how, and then shares. A list can also go to a supplier, as an order. */
+  async function offer(title = t('sharing.share')) {
+    const { header } = await open.settle();
+    const options: Option<Format | 'order'>[] = formatOptions(t);
+    if (header.kind !== 'estimate') {
+      options.unshift({
+        value: 'order',
+        icon: Truck,
+        label: t('sharing.order.title'),
+        detail: t('sharing.order.hint'),
+      });
+    }
+    const choice = await dialogs.choose({ title, options });
+    if (choice === 'order') navigation.push('SendOrder', { id: header.id });
+    else if (choice) await shareAs(choice);
+  }
+
+  async function shareAs(format: Format, version: Version = 'full') {
+    const { header } = await open.settle();
+    const showsPrices = version === 'full' || header.showsPricesToSupplier;
+    if (showsPrices && !(await acceptsMissingPrices(await open.settle()))) return;
+    if (version === 'order') {
+      await store.write(numberOrder, header.id);
+      await open.refresh();
+    }
+
+    const printable = await makePrintable(await open.settle(), version);
+    const record = () => markSent(header.id, printable);
+    const outcome = await send(format, printable, await store.read(getLogo), record);
+    if (outcome === 'shared' || (outcome === 'unknown' && (await saysItWasSent()))) await record();
+  }
+
+  async function acceptsMissingPrices({ header, lines }: Document) {
+    const count = lines.filter((line) => isPriceMissing(line, header.kind)).length;
+    if (count === 0) return true;
+    return dialogs.confirm({
+      title: t('sharing.missing.title', { count }),
+      message: t('sharing.missing.message'),
+      confirm: t('sharing.missing.confirm'),
+    });
+  }
+
+  function saysItWasSent() {
+    return dialogs.confirm(t('sharing.didYouSend', { returnObjects: true }));
+  }
+
+  /** The file has gone by now, so Retry after a failure must record it and not send it again. */
+  async function markSent(id: string, printable: Printable) {
+    try {
+      const sending = await store.write(recordSending, id, printable);
+      showToast({
+        message: t(sending.wasDraft ? 'sharing.markedSent' : 'sharing.copyKept'),
+        action: { label: t('common.undo'), onPress: () => store.write(undoSending, sending) },
+      });
+    } catch (error) {
+      showFailure(error, () => void markSent(id, printable), t);
+    }
+  }
+
+  return { offer, shareAs };
+}

@@ -1,0 +1,27 @@
+import Clock from 'lucide-react-native/icons/clock';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+
+import { listCopies } from '@/store/documents/copies';
+import type { OpenDocument } from '@/store/documents/open-document';
+import { useLocale } from '@/ui/locale';
+import type { MenuAction } from '@/ui/overlays/dialogs';
+
+import { useNavigator } from '../../common/navigation';
+import { useRead } from '../../common/store';
+import { useShareDocument } from './use-share-document';
+
+/** For the editor's menu. */
+export function useSharingActions(open: OpenDocument, id: string): (MenuAction | false)[] {
+  const { t } = useLocale();
+  const navigation = useNavigator();
+  const { shareAs } = useShareDocument(open);
+  const copies = useRead(listCopies, id) ?? [];
+  return [
+    { label: t('sharing.asExcel'), icon: FileSpreadsheet, onPress: () => shareAs('excel') },
+    copies.length > 0 && {
+      label: t('sharing.history.title'),
+      icon: Clock,
+      onPress: () => navigation.push('History', { id }),
+    },
+  ];
+}
