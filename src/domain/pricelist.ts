@@ -55,3 +55,36 @@ export const BLANK_ITEM: ItemFields = {
 export function hasSupplier(kind: PricelistKind): boolean {
   return kind !== 'service';
 }
+
+/** An item with what a re-import needs to know of its past. */
+export interface ItemRecord extends ItemFields {
+  /** False for an item added in the app, which a re-import never removes. */
+  isImported: boolean;
+  /** The price in the file. A unit price that differs was edited in the app. */
+  importedPrice: Price | null;
+}
+
+export interface StoredItem extends ItemRecord {
+  id: string;
+  position: number;
+}
+
+export interface ItemChange {
+  before: StoredItem;
+  after: ItemRecord;
+}
+
+/** All that one write does to a list. */
+export interface ItemChanges {
+  added: readonly ItemRecord[];
+  changed: readonly ItemChange[];
+  removed: readonly StoredItem[];
+}
+
+export function asImported(item: ItemFields): ItemRecord {
+  return { ...item, isImported: true, importedPrice: item.unitPrice };
+}
+
+export function asTyped(item: ItemFields): ItemRecord {
+  return { ...item, isImported: false, importedPrice: null };
+}

@@ -1,8 +1,88 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Share2 from 'lucide-react-native/icons/share-2';
+import Tags from 'lucide-react-native/icons/tags';
+import Trash from 'lucide-react-native/icons/trash';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import Truck from 'lucide-react-native/icons/truck';
+
+import { hasSupplier, type Pricelist } from '@/domain/pricelist';
+import { deletePricelist } from '@/store/pricelists/lists';
 import { getPricelist } from '@/store/pricelists/read';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { Pair } from '@/ui/layout';
+import { useLocale } from '@/ui/locale';
+import { useDialogs } from '@/ui/overlays/dialogs';
 import { Screen } from '@/ui/screen';
 
-import { useRead } from '../common/store';
+import { LoadingScreen } from '../common/loading-screen';
+import { useNavigator } from '../common/navigation';
+import { useRead, useStore } from '../common/store';
+import { ItemBrowser } from './browser/item-browser';
+import { useImportPricelist } from './import/use-import-pricelist';
+import { usePricelistFiles } from './use-pricelist-files';
 
 export function PricelistScreen({ id }: { id: string }) {
-  return <Screen title={useRead(getPricelist, id)?.name ?? ''} />;
+  const list = useRead(getPricelist, id);
+  return list ? <PricelistDetail list={list} /> : <LoadingScreen />;
+}
+
+function PricelistDetail({ list }: { list: Pricelist }) {
+  const { t } = useLocale();
+  const navigator = useNavigator();
+  const { reimport, openMenu } = usePricelistActions(list);
+  const openItem = (id?: string) => navigator.navigate('ItemForm', { pricelistId: list.id, id });
+  const count = t('common.items', { count: list.itemCount });
+
+  return (
+    <Screen
+      layout="fill"
+      title={list.name}
+      subtitle={[t(`common.pricelistKinds.${list.kind}`), count, list.supplier].filter(Boolean).join(' · ')}
+      actions={[{ label: t('common.more'), icon: EllipsisVertical, onPress: openMenu }]}
+      footer={
+        <Pair>
+          {list.sourceFileName !== '' && <Button grow {...reimport} />}
+          <Button grow variant="primary" icon={Plus} label={t('pricelists.item.add')} onPress={() => openItem()} />
+        </Pair>
+      }
+    >
+      <ItemBrowser
+        kind={list.kind}
+        pricelistId={list.id}
+        onPressItem={({ id }) => openItem(id)}
+        empty={<EmptyState icon={Tags} title={t('pricelists.noItems')} hint={t('pricelists.noItemsHint')} />}
+      />
+    </Screen>
+  );
+}
+
+function usePricelistActions(list: Pricelist) {
+  const { id, name, kind, itemCount } = list;
+  const { t } = useLocale();
+  const [store, navigator, dialogs] = [useStore(), useNavigator(), useDialogs()];
+  const { shareList } = usePricelistFiles();
+  const reimport = { label: t('pricelists.reimport.action'), icon: RefreshCw, onPress: useImportPricelist({ id }) };
+  const edit = () => navigator.navigate('PricelistForm', { id });
+
+  async function remove() {
+    const question = { title: t('pricelists.deleteTitle', { name }), message: t('pricelists.documentsStay') };
+    if (!(await dialogs.confirmDelete(question))) return;
+    await store.write(deletePricelist, id);
+    navigator.goBack();
+  }
+
+  const openMenu = () =>
+    dialogs.menu(name, [
+      { label: t('pricelists.rename'), icon: Pencil, onPress: edit },
+      hasSupplier(kind) && { label: t('pricelists.supplier'), icon: Truck, onPress: edit },
+      reimport,
+      itemCount > 0 && { label: t('pricelists.raise.title'), icon: TrendingUp, onPress: () => navigator.navigate('RaisePrices', { id }) },
+      itemCount > 0 && { label: t('pricelists.export.action'), icon: Share2, onPress: () => shareList(list) },
+      { label: t('common.delete'), icon: Trash, destructive: true, onPress: remove },
+    ]);
+  return { reimport, openMenu };
 }

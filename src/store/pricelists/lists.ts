@@ -1,10 +1,10 @@
 import { eq } from 'drizzle-orm';
 
-import type { ItemFields, PricelistFields } from '@/domain/pricelist';
+import { asImported, asTyped, type ItemChanges, type ItemFields, type PricelistFields } from '@/domain/pricelist';
 
 import { pricelists } from '../schema';
 import type { Transaction } from '../store';
-import { type ItemRecord, type OnProgress, writeItems } from './write-items';
+import { type OnProgress, writeItems } from './write-items';
 
 /** Where a list's items came from. The choices are the import preview's, as JSON. */
 export interface ImportSource {
@@ -40,10 +40,17 @@ export async function deletePricelist({ db }: Transaction, id: string) {
   await db.delete(pricelists).where(eq(pricelists.id, id));
 }
 
-export function asImported(item: ItemFields): ItemRecord {
-  return { ...item, isImported: true, importedPrice: item.unitPrice };
-}
-
-export function asTyped(item: ItemFields): ItemRecord {
-  return { ...item, isImported: false, importedPrice: null };
+/** Writes the changes that `planReimport` found and the user has seen. */
+export async function reimportPricelist(
+  tx: Transaction,
+  id: string,
+  source: ImportSource,
+  changes: ItemChanges,
+  onProgress?: OnProgress,
+) {
+  await tx.db
+    .update(pricelists)
+    .set({ ...source, importedAt: tx.now, isSample: false })
+    .where(eq(pricelists.id, id));
+  await writeItems(tx, id, changes, onProgress);
 }

@@ -1,6 +1,6 @@
-import { and, asc, eq, gt, sql } from 'drizzle-orm';
+import { and, asc, eq, gt, type SQL, sql } from 'drizzle-orm';
 
-import type { Item, Pricelist, PricelistKind } from '@/domain/pricelist';
+import type { Item, Pricelist, PricelistKind, StoredItem } from '@/domain/pricelist';
 import { fold } from '@/domain/search-text';
 
 import { found } from '../errors';
@@ -89,3 +89,22 @@ export function listItems(db: Database, pricelistId: string): Promise<Item[]> {
     .where(eq(items.pricelistId, pricelistId))
     .orderBy(asc(items.position));
 }
+
+export function storedItems(db: Database, which: SQL | undefined): Promise<StoredItem[]> {
+  const { pricelistId: _list, repeatsDescription: _repeats, ...fields } = ITEM_COLUMNS;
+  const { position, isImported, importedPrice } = items;
+  return db
+    .select({ ...fields, position, isImported, importedPrice })
+    .from(items)
+    .where(which)
+    .orderBy(position);
+}
+
+/** What a re-import starts from. */
+export async function getImportHistory(db: Database, id: string) {
+  const [list] = await db.select().from(pricelists).where(eq(pricelists.id, id));
+  const { name, kind, importChoices } = found(list);
+  return { id, name, kind, importChoices, items: await storedItems(db, eq(items.pricelistId, id)) };
+}
+
+export type ImportHistory = Awaited<ReturnType<typeof getImportHistory>>;

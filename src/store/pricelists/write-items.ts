@@ -1,7 +1,7 @@
-// Every change to a list's items goes through here, which keeps its index and its summary true.
+// Items are added, reworded and removed only here, which keeps a list's index and summary true.
 import { eq, max, sql } from 'drizzle-orm';
 
-import type { ItemFields } from '@/domain/pricelist';
+import type { ItemChanges, ItemFields, ItemRecord, StoredItem } from '@/domain/pricelist';
 import { searchText } from '@/domain/search-text';
 
 import { isAmong, upsertRows } from '../bulk';
@@ -11,23 +11,6 @@ import { GramCollector } from './gram-index';
 
 const ROWS_PER_STEP = 1_000;
 
-export interface ItemRecord extends ItemFields {
-  isImported: boolean;
-  importedPrice: number | null;
-}
-
-export interface PlacedItem extends ItemRecord {
-  id: string;
-  position: number;
-}
-
-export interface ItemChanges {
-  added?: readonly ItemRecord[];
-  /** In rising position. */
-  changed?: readonly { before: PlacedItem; after: ItemRecord }[];
-  removedIds?: readonly string[];
-}
-
 /** Told how far a long write has come, from 0 to 1. Throwing takes the whole write back. */
 export type OnProgress = (fraction: number) => void;
 
@@ -35,7 +18,7 @@ export type OnProgress = (fraction: number) => void;
 export async function writeItems(
   { db, newId }: Transaction,
   pricelistId: string,
-  { added = [], changed = [], removedIds = [] }: ItemChanges,
+  { added = [], changed = [], removed = [] }: Partial<ItemChanges>,
   onProgress?: OnProgress,
 ): Promise<string[]> {
   const first = await nextPosition(db, pricelistId);
@@ -43,13 +26,14 @@ export async function writeItems(
   const batchId = newId();
   const newIds = added.map((_, index) => `${batchId}-${index}`);
   const writes = [
-    ...changed.map(({ before, after }) => ({ place: before, before, after })),
+    ...changed.map(({ before, after }) => ({ place: before, before, after })).sort((a, b) => a.place.position - b.place.position),
     ...added.map((after, index) => {
       const place = { id: newIds[index] as string, position: first + index };
       return { place, before: null, after };
     }),
   ];
 
+  const removedIds = removed.map(({ id }) => id);
   if (removedIds.length > 0) await db.delete(items).where(isAmong(items.id, removedIds));
   const grams = new GramCollector();
   for (let start = 0; start < writes.length; start += ROWS_PER_STEP) {
@@ -71,7 +55,7 @@ function textOf({ code, description, category }: ItemFields): string {
   return searchText(code, description, category);
 }
 
-function toRow(pricelistId: string, place: Pick<PlacedItem, 'id' | 'position'>, item: ItemRecord) {
+function toRow(pricelistId: string, place: Pick<StoredItem, 'id' | 'position'>, item: ItemRecord) {
   return {
     id: place.id,
     pricelistId,

@@ -1,11 +1,47 @@
+import { useQuery } from '@tanstack/react-query';
+import FileUp from 'lucide-react-native/icons/file-up';
+import { useState } from 'react';
+
+import { pickFile } from '@/platform/pick-file';
+import { knownUnits } from '@/store/pricelists/known-units';
+import { getImportHistory } from '@/store/pricelists/read';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
 import { useLocale } from '@/ui/locale';
 import { Screen } from '@/ui/screen';
 
+import { LoadingScreen } from '../../common/loading-screen';
+import { useStore } from '../../common/store';
+import { ImportFlow } from './import-flow';
 import { type ImportTarget, usePickedFile } from './use-import-pricelist';
 
-export function ImportScreen(_target: ImportTarget) {
+export function ImportScreen({ id, kind = 'service' }: ImportTarget) {
   const { t } = useLocale();
+  const store = useStore();
+  const [{ file, attempt }, setPick] = useState({ file: usePickedFile(), attempt: 0 });
+  // Read once: this screen's own save must not set off a second reading of the whole list.
+  const { data: stored } = useQuery({
+    queryKey: ['import-target', id],
+    queryFn: async () => ({
+      ownUnits: await store.read(knownUnits),
+      history: id ? await store.read(getImportHistory, id) : undefined,
+    }),
+  });
+
+  async function chooseFile() {
+    const picked = await pickFile();
+    if (picked) setPick({ file: picked, attempt: attempt + 1 });
+  }
+
+  if (!stored) return <LoadingScreen />;
+  if (file) return <ImportFlow key={attempt} {...stored} {...{ file, kind, chooseFile }} />;
   return (
-    <Screen exit="close" title={t('pricelists.preview.title')} subtitle={usePickedFile()?.name} />
+    <Screen
+      exit="close"
+      title={t('pricelists.preview.title')}
+      footer={<Button variant="primary" label={t('pricelists.preview.chooseFile')} onPress={chooseFile} />}
+    >
+      <EmptyState icon={FileUp} title={t('pricelists.import')} hint={t('pricelists.preview.fileHint')} />
+    </Screen>
   );
 }

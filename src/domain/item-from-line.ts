@@ -1,0 +1,13 @@
+import { ONE_PRICE, ONE_UNIT } from './decimal';
+import { isPercentLine, type Line } from './line';
+import { roundPrice } from './money';
+import type { ItemFields } from './pricelist';
+
+/** The item that would give this line when picked. A percent item's price is its percentage. */
+export function itemFromLine(line: Line): ItemFields {
+  const { code, description, unit, cost, packSize, quantity } = line;
+  const unitPrice = isPercentLine(line)
+    ? roundPrice(BigInt(quantity * (ONE_PRICE / ONE_UNIT)))
+    : line.unitPrice;
+  return { code, description, unit, unitPrice, cost, category: '', packSize };
+}

@@ -1,0 +1,85 @@
+import { COLUMN_ROLES, type ColumnRole, type PreviewColumn } from '@/import';
+import { Badge } from '@/ui/badge';
+import { Button } from '@/ui/button';
+import { ButtonField } from '@/ui/fields/button-field';
+import { Stack } from '@/ui/layout';
+import { useLocale } from '@/ui/locale';
+import { useDialogs } from '@/ui/overlays/dialogs';
+import { Row } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+
+import { type Draft, withRole } from './draft';
+import { useChoosers } from './use-choosers';
+
+const SAMPLE_LENGTH = 40;
+
+/** Every column of the sheet with some of its values, and what each is read as. */
+export function ColumnsStep({ draft, onDone }: { draft: Draft; onDone: () => void }) {
+  const { preview, choices, ownUnits, choose } = draft;
+  const { t, format } = useLocale();
+  const dialogs = useDialogs();
+  const { chooseEncoding, chooseDefaultUnit } = useChoosers(choose);
+  const roleName = (role: ColumnRole | null) => (role ? t(`import.role.${role}`) : t('pricelists.preview.notUsed'));
+
+  async function chooseRole(column: PreviewColumn) {
+    const role = await dialogs.choose({
+      title: titleOf(column),
+      message: samplesOf(column),
+      options: [...COLUMN_ROLES, null].map((value) => ({ value, label: roleName(value) })),
+      chosen: column.role,
+    });
+    if (role !== undefined) choose(withRole(preview, column, role));
+  }
+
+  return (
+    <Screen
+      title={t('pricelists.preview.columns')}
+      subtitle={preview.sheet}
+      onExit={onDone}
+      footer={<Button variant="primary" label={t('common.done')} onPress={onDone} />}
+    >
+      <Stack padded>
+        <Text variant="detail">{t('pricelists.preview.columnsHint')}</Text>
+      </Stack>
+      {preview.columns.map((column) => (
+        <Row
+          key={column.index}
+          title={titleOf(column)}
+          detail={samplesOf(column)}
+          aside={
+            <>
+              <Badge label={roleName(column.role)} tone={column.role ? 'info' : 'neutral'} />
+              {column.guessed && <Badge label={t('pricelists.preview.guess')} tone="warning" />}
+            </>
+          }
+          onPress={() => chooseRole(column)}
+        />
+      ))}
+      <Stack padded>
+        <ButtonField
+          label={t('pricelists.preview.defaultUnit')}
+          text={choices.defaultUnit ? format.unit(choices.defaultUnit) : t('pricelists.preview.none')}
+          onPress={() => chooseDefaultUnit(ownUnits, choices.defaultUnit)}
+        />
+        {preview.encoding !== null && (
+          <ButtonField
+            label={t('pricelists.preview.encoding')}
+            text={preview.encoding.toUpperCase()}
+            hint={t('pricelists.preview.encodingHint')}
+            onPress={() => chooseEncoding(choices.encoding)}
+          />
+        )}
+      </Stack>
+    </Screen>
+  );
+}
+
+function titleOf({ letter, header }: PreviewColumn): string {
+  return header ? `${letter} · ${header}` : letter;
+}
+
+function samplesOf({ samples }: PreviewColumn): string {
+  const shorten = (text: string) => (text.length > SAMPLE_LENGTH ? `${text.slice(0, SAMPLE_LENGTH)}…` : text);
+  return samples.slice(0, 3).map(shorten).join(' · ');
+}

@@ -1,0 +1,111 @@
+import { usePreventRemove } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import { useMemo, useState } from 'react';
+
+import type { PricelistKind } from '@/domain/pricelist';
+import { planReimport } from '@/domain/reimport';
+import type { Unit } from '@/domain/units';
+import type { ImportChoices } from '@/import';
+import type { PickedFile } from '@/platform/pick-file';
+import type { ImportHistory } from '@/store/pricelists/read';
+import { Button } from '@/ui/button';
+import { TextField } from '@/ui/fields/text-field';
+import { Pair, Stack } from '@/ui/layout';
+import { useLocale } from '@/ui/locale';
+import { Progress } from '@/ui/progress';
+import { Screen } from '@/ui/screen';
+import type { Action } from '@/ui/use-action';
+
+import { useNavigator } from '../../common/navigation';
+import { KindSegments } from '../kind-segments';
+import { ChoiceRows } from './choice-rows';
+import { ColumnsStep } from './columns-step';
+import type { Draft, Step } from './draft';
+import { nameFromFile } from './name-from-file';
+import { PreviewRows } from './preview-rows';
+import { EditedPrices, Questions } from './questions';
+import { Refused } from './refused';
+import { UnitsStep } from './units-step';
+import { usePreview } from './use-preview';
+import { useSaveImport } from './use-save-import';
+
+interface Props {
+  file: PickedFile;
+  kind: PricelistKind;
+  ownUnits: readonly Unit[];
+  /** Of the list that is re-imported. */
+  history: ImportHistory | undefined;
+  chooseFile: Action;
+}
+
+export function ImportFlow({ file, kind, ownUnits, history, chooseFile }: Props) {
+  const { t } = useLocale();
+  const navigator = useNavigator();
+  const [choices, setChoices] = useState<ImportChoices>(() => ({
+    ...JSON.parse(history?.importChoices ?? '{}'),
+    kind: history?.kind ?? kind,
+  }));
+  const [name, setName] = useState(history?.name ?? nameFromFile(file.name));
+  const [keepsEditedPrices, setKeepsEditedPrices] = useState(false);
+  const [step, openStep] = useState<Step | null>(null);
+  const { sheets, preview, isOutdated, error, progress } = usePreview(file, choices, ownUnits);
+  const { saving, saveNewList, saveReimport } = useSaveImport(file.name, choices);
+  const plan = useMemo(
+    () => history && preview && planReimport(history.items, preview.accepted, { keepsEditedPrices }),
+    [history, preview, keepsEditedPrices],
+  );
+  const closeStep = () => openStep(null);
+  usePreventRemove(step !== null && !error, closeStep);
+
+  const choose = (changes: Partial<ImportChoices>) => setChoices((last) => ({ ...last, ...changes }));
+  const bar = { exit: 'close', title: t('pricelists.preview.title'), subtitle: file.name } as const;
+  const leave = () => navigator.goBack();
+
+  if (error) return <Refused {...{ bar, error, sheets, choose, chooseFile }} />;
+  if (saving || !preview) {
+    const label = t(saving ? 'pricelists.preview.saving' : 'pricelists.preview.reading');
+    return (
+      <Screen {...bar} layout="form" footer={<Button label={t('common.cancel')} onPress={saving?.cancel ?? leave} />}>
+        <Progress label={label} done={saving?.progress ?? progress} />
+      </Screen>
+    );
+  }
+
+  const draft: Draft = { preview, choices, ownUnits, choose, openStep, isNewList: !history };
+  if (step === 'columns') return <ColumnsStep draft={draft} onDone={closeStep} />;
+  if (step === 'units') return <UnitsStep draft={draft} onDone={closeStep} />;
+
+  const hasName = name.trim() !== '';
+  const hasOpenQuestion = preview.decimalQuestion !== null && !choices.decimalMark;
+  const isReady = hasName && !isOutdated && !hasOpenQuestion && preview.accepted.length > 0;
+  const confirm = () =>
+    history && plan ? saveReimport(history.id, plan) : saveNewList(name.trim(), preview.accepted);
+
+  return (
+    <Screen
+      {...bar}
+      layout="fill"
+      footer={
+        <Pair>
+          <Button grow label={t('common.cancel')} onPress={leave} />
+          <Button grow variant="primary" icon={Check} label={t('pricelists.preview.confirm')} disabled={!isReady} onPress={confirm} />
+        </Pair>
+      }
+    >
+      <PreviewRows preview={preview} plan={plan}>
+        <Stack padded>
+          {!history && (
+            <>
+              <KindSegments value={choices.kind} onChange={(chosen) => choose({ kind: chosen })} />
+              <TextField label={t('pricelists.name')} value={name} onChangeText={setName} error={hasName ? undefined : t('errors.field.required')} />
+            </>
+          )}
+          {isOutdated && progress > 0 && progress < 1 && <Progress label={t('pricelists.preview.reading')} done={progress} />}
+          <Questions {...draft} />
+          {plan && <EditedPrices edited={plan.edited} areKept={keepsEditedPrices} onChange={setKeepsEditedPrices} />}
+        </Stack>
+        <ChoiceRows {...draft} />
+      </PreviewRows>
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import FileX from 'lucide-react-native/icons/file-x';
+
+import { type ImportPreview, Refusal } from '@/import';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { useLocale } from '@/ui/locale';
+import { Screen } from '@/ui/screen';
+import type { TopBarProps } from '@/ui/top-bar';
+import type { Action } from '@/ui/use-action';
+
+import type { Choose } from './draft';
+import { useChoosers } from './use-choosers';
+
+interface Props {
+  bar: TopBarProps;
+  error: Error;
+  sheets: ImportPreview['sheets'];
+  choose: Choose;
+  chooseFile: Action;
+}
+
+/** Why a file cannot be read, and each way on. */
+export function Refused({ bar, error, sheets, choose, chooseFile }: Props) {
+  const { t } = useLocale();
+  const { chooseSheet, chooseEncoding } = useChoosers(choose);
+  const code = error instanceof Refusal ? error.code : null;
+  return (
+    <Screen {...bar} footer={<Button variant="primary" label={t('pricelists.preview.chooseFile')} onPress={chooseFile} />}>
+      <EmptyState
+        icon={FileX}
+        title={t('pricelists.preview.refused')}
+        hint={code ? t(`import.refusal.${code}`) : t('pricelists.preview.unreadable')}
+      >
+        {sheets.length > 1 && <Button label={t('pricelists.preview.chooseSheet')} onPress={() => chooseSheet(sheets)} />}
+        {code === 'unknownEncoding' && <Button label={t('pricelists.preview.encoding')} onPress={() => chooseEncoding()} />}
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import { BUILT_IN_UNITS, OFFERED_UNITS, type Unit } from '@/domain/units';
+import { ENCODINGS, type ImportPreview } from '@/import';
+import { useLocale } from '@/ui/locale';
+import { type Option, useDialogs } from '@/ui/overlays/dialogs';
+
+import type { Choose } from './draft';
+
+/** The import's choices that are picked from a sheet of options. */
+export function useChoosers(choose: Choose) {
+  const { t, format } = useLocale();
+  const dialogs = useDialogs();
+
+  const unitOptions = (ownUnits: readonly Unit[]): Option<Unit>[] =>
+    [...new Set([...BUILT_IN_UNITS, ...OFFERED_UNITS, ...ownUnits])].map((value) => ({ value, label: format.unit(value) }));
+
+  return {
+    unitOptions,
+
+    async chooseSheet(sheets: ImportPreview['sheets'], chosen?: string) {
+      const options = sheets.map(({ name, hidden }) => ({
+        value: name,
+        label: name,
+        detail: hidden ? t('pricelists.preview.hiddenSheet') : undefined,
+      }));
+      const sheet = await dialogs.choose({ title: t('pricelists.preview.sheet'), options, chosen });
+      if (sheet !== undefined && sheet !== chosen) choose({ sheet, columns: undefined });
+    },
+
+    async chooseEncoding(chosen = '') {
+      const encoding = await dialogs.choose<string>({
+        title: t('pricelists.preview.encoding'),
+        message: t('pricelists.preview.encodingHint'),
+        options: [
+          { value: '', label: t('pricelists.preview.automatic') },
+          ...ENCODINGS.map((value) => ({ value, label: value.toUpperCase() })),
+        ],
+        chosen,
+      });
+      if (encoding !== undefined) choose({ encoding: encoding || undefined });
+    },
+
+    async chooseDefaultUnit(ownUnits: readonly Unit[], chosen = '') {
+      const unit = await dialogs.choose({
+        title: t('pricelists.preview.defaultUnit'),
+        options: [{ value: '', label: t('pricelists.preview.none') }, ...unitOptions(ownUnits)],
+        chosen,
+      });
+      if (unit !== undefined) choose({ defaultUnit: unit || undefined });
+    },
+  };
+}

@@ -1,0 +1,47 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useId, useState } from 'react';
+
+import type { Unit } from '@/domain/units';
+import { checkFileSize, type ImportChoices, openWorkbook, previewImport } from '@/import';
+import type { PickedFile } from '@/platform/pick-file';
+
+/** A refusal is an answer to show, and 20,000 rows are too many to compare with the last ones. */
+const READING = { throwOnError: false, structuralSharing: false } as const;
+
+/** Reads the file under the choices, again when they change. Leaving the screen stops the work. */
+export function usePreview(file: PickedFile, choices: ImportChoices, ownUnits: readonly Unit[]) {
+  const key = useId();
+  const [progress, onProgress] = useProgress();
+
+  const opened = useQuery({
+    ...READING,
+    queryKey: ['workbook', key],
+    async queryFn({ signal }) {
+      if (file.size !== undefined) checkFileSize(file.size);
+      return openWorkbook(await file.read(), { signal });
+    },
+  });
+  const workbook = opened.data;
+  const read = useQuery({
+    ...READING,
+    queryKey: ['import-preview', key, choices],
+    queryFn: ({ signal }) => workbook && previewImport(workbook, choices, { ownUnits, signal, onProgress }),
+    enabled: workbook !== undefined,
+    placeholderData: keepPreviousData,
+  });
+
+  return {
+    sheets: workbook?.sheets ?? [],
+    preview: read.data,
+    /** The preview is still that of earlier choices. */
+    isOutdated: read.isPlaceholderData,
+    error: opened.error ?? read.error,
+    progress,
+  };
+}
+
+/** Moves in tenths, since drawing each step would slow the work that it reports. */
+export function useProgress() {
+  const [progress, setProgress] = useState(0);
+  return [progress, (fraction: number) => setProgress(Math.round(fraction * 10) / 10)] as const;
+}

@@ -1,0 +1,55 @@
+import { useEffect, useState } from 'react';
+
+import type { ItemChanges, ItemFields } from '@/domain/pricelist';
+import type { ImportChoices } from '@/import';
+import { createPricelist, reimportPricelist } from '@/store/pricelists/lists';
+import type { OnProgress } from '@/store/pricelists/write-items';
+import { useLocale } from '@/ui/locale';
+import { showToast } from '@/ui/overlays/toast';
+
+import { useNavigator } from '../../common/navigation';
+import { useStore } from '../../common/store';
+import { useProgress } from './use-preview';
+
+/** Saves what the preview shows in one transaction, which Cancel or a failure takes back whole. */
+export function useSaveImport(sourceFileName: string, choices: ImportChoices) {
+  const { t } = useLocale();
+  const [store, navigator] = [useStore(), useNavigator()];
+  const [running, setRunning] = useState<AbortController | null>(null);
+  const [progress, showProgress] = useProgress();
+  const source = { sourceFileName, importChoices: JSON.stringify(choices) };
+  useEffect(() => () => running?.abort(), [running]);
+
+  /** Whether the write went through. */
+  async function run(write: (onProgress: OnProgress) => Promise<unknown>): Promise<boolean> {
+    const controller = new AbortController();
+    setRunning(controller);
+    showProgress(0);
+    try {
+      await write((fraction) => {
+        if (controller.signal.aborted) throw new Error('Cancelled');
+        showProgress(fraction);
+      });
+      return true;
+    } catch (error) {
+      setRunning(null);
+      if (controller.signal.aborted) return false;
+      throw error;
+    }
+  }
+
+  async function saveNewList(name: string, rows: readonly ItemFields[]) {
+    const fields = { name, kind: choices.kind, ...source };
+    if (!(await run((onProgress) => store.write(createPricelist, fields, rows, onProgress)))) return;
+    showToast({ message: t('pricelists.preview.done', { count: rows.length }) });
+    navigator.goBack();
+  }
+
+  async function saveReimport(id: string, changes: ItemChanges) {
+    if (!(await run((onProgress) => store.write(reimportPricelist, id, source, changes, onProgress)))) return;
+    showToast({ message: t('pricelists.reimport.done') });
+    navigator.goBack();
+  }
+
+  return { saving: running && { progress, cancel: () => running.abort() }, saveNewList, saveReimport };
+}

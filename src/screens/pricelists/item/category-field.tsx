@@ -1,0 +1,41 @@
+import { fold } from '@/domain/search-text';
+import { listCategories, type ListScope } from '@/store/pricelists/read';
+import { TextField } from '@/ui/fields/text-field';
+import { Inline } from '@/ui/layout';
+import { useLocale } from '@/ui/locale';
+import { Button } from '@/ui/button';
+
+import { useRead } from '../../common/store';
+
+const SUGGESTIONS = 3;
+
+interface Props {
+  scope: ListScope;
+  value: string;
+  onChange: (category: string) => void;
+}
+
+/** Free text that suggests the list's categories, so that one does not get two spellings. */
+export function CategoryField({ scope, value, onChange }: Props) {
+  const { t } = useLocale();
+  const categories = useRead(listCategories, scope) ?? [];
+  const typed = fold(value.trim());
+  const isOpen = typed !== '' && !categories.includes(value);
+  const suggestions = isOpen ? categories.filter((name) => fold(name).includes(typed)) : [];
+  return (
+    <TextField
+      label={t('import.role.category')}
+      value={value}
+      onChangeText={onChange}
+      below={
+        suggestions.length > 0 && (
+          <Inline wrap>
+            {suggestions.slice(0, SUGGESTIONS).map((name) => (
+              <Button key={name} variant="quiet" label={name} onPress={() => onChange(name)} />
+            ))}
+          </Inline>
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import Trash from 'lucide-react-native/icons/trash';
+
+import { BLANK_ITEM, type Item, type Pricelist } from '@/domain/pricelist';
+import { addItem, deleteItem, getItemInList, updateItem } from '@/store/pricelists/items';
+import { useLocale } from '@/ui/locale';
+import { useDialogs } from '@/ui/overlays/dialogs';
+
+import { HiddenCostsScreen, useAreCostsHidden } from '../../common/hidden-costs';
+import { LoadingScreen } from '../../common/loading-screen';
+import { useNavigator } from '../../common/navigation';
+import { useRead, useStore } from '../../common/store';
+import { ItemForm, useItemForm } from './item-form';
+
+export function ItemScreen({ pricelistId, id }: { pricelistId: string; id?: string }) {
+  const stored = useRead(getItemInList, pricelistId, id);
+  const areCostsHidden = useAreCostsHidden();
+  if (!stored) return <LoadingScreen />;
+  return areCostsHidden ? <HiddenCostsScreen title={stored.list.name} /> : <ItemEditor {...stored} />;
+}
+
+function ItemEditor({ list, item }: { list: Pricelist; item: Item | null }) {
+  const { t } = useLocale();
+  const [store, navigator, dialogs] = [useStore(), useNavigator(), useDialogs()];
+  const form = useItemForm({
+    kind: list.kind,
+    values: item ?? BLANK_ITEM,
+    save: (fields) => item ? store.write(updateItem, item.id, fields) : store.write(addItem, list.id, fields),
+  });
+
+  async function remove({ id, description }: Item) {
+    const title = t('pricelists.deleteTitle', { name: description });
+    if (!(await dialogs.confirmDelete({ title, message: t('pricelists.documentsStay') }))) return;
+    await store.write(deleteItem, id);
+    form.release();
+    navigator.goBack();
+  }
+
+  return (
+    <ItemForm
+      form={form}
+      pricelistId={list.id}
+      title={t(item ? 'pricelists.item.title' : 'pricelists.item.add')}
+      subtitle={list.name}
+      actions={[item !== null && { label: t('common.delete'), icon: Trash, onPress: () => remove(item) }]}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+
+import { KINDS } from '@/domain/document';
+import { changeLine } from '@/domain/document-edits';
+import { itemFromLine, linkToItem } from '@/domain/item-from-line';
+import type { Line } from '@/domain/line';
+import { addItem } from '@/store/pricelists/items';
+import { listPricelists } from '@/store/pricelists/read';
+import { SelectField } from '@/ui/fields/select-field';
+import { useLocale } from '@/ui/locale';
+import { showToast } from '@/ui/overlays/toast';
+
+import { HiddenCostsScreen, useAreCostsHidden } from '../../common/hidden-costs';
+import { LoadingScreen } from '../../common/loading-screen';
+import { useRead, useStore } from '../../common/store';
+import { type DocumentProps, withDocument } from '../../documents/with-document';
+import { ItemForm, useItemForm } from './item-form';
+
+/** Turns a custom line into an item, and links the line to it. */
+export const SaveLineScreen = withDocument<{ lineId: string }>(function SaveLine(props) {
+  const { t } = useLocale();
+  const line = props.state.document.lines.find(({ id }) => id === props.lineId);
+  if (useAreCostsHidden()) return <HiddenCostsScreen title={t('pricelists.item.saveLine')} />;
+  return line ? <SaveLineForm {...props} line={line} /> : <LoadingScreen />;
+});
+
+function SaveLineForm({ open, state, line }: DocumentProps & { line: Line }) {
+  const { t } = useLocale();
+  const store = useStore();
+  const kind = KINDS[state.document.header.kind].pricelistKind;
+  const lists = useRead(listPricelists, { kind })?.filter(({ isSample }) => !isSample) ?? [];
+  const [chosenId, setChosenId] = useState<string>();
+  const list = lists.find(({ id }) => id === chosenId) ?? lists.find(({ sourceFileName }) => !sourceFileName) ?? lists[0];
+  const name = list?.name ?? t('pricelists.item.myPrices');
+
+  const form = useItemForm({
+    kind,
+    values: itemFromLine(line),
+    async save(fields) {
+      const itemId = await store.write(addItem, list?.id ?? { name, kind }, fields);
+      open.edit(changeLine(line.id, linkToItem(itemId, fields)));
+      showToast({ message: t('pricelists.item.saved', { name }) });
+    },
+  });
+
+  return (
+    <ItemForm form={form} pricelistId={list?.id} title={t('pricelists.item.saveLine')} subtitle={name}>
+      {lists.length > 1 && (
+        <SelectField label={t('pricelists.item.list')} options={lists.map(({ id, name: label }) => ({ value: id, label }))} value={list?.id} onChange={setChosenId} />
+      )}
+    </ItemForm>
+  );
+}

@@ -1,0 +1,58 @@
+import { fileName } from '@/domain/file-name';
+import { BLANK_ITEM, type ItemFields, type Pricelist } from '@/domain/pricelist';
+import { pricelistSheet } from '@/export/pricelist-sheet';
+import { writeXlsx, XLSX_TYPE } from '@/spreadsheet/write/xlsx';
+import { listItems } from '@/store/pricelists/read';
+import { useLocale } from '@/ui/locale';
+import { useDialogs } from '@/ui/overlays/dialogs';
+
+import { useStore } from '../common/store';
+import { useShareFile } from '../common/use-share-file';
+
+const EXAMPLES = [
+  { key: 'tiling', code: '0010', unit: 'm2', unitPrice: 420_000, cost: 280_000 },
+  { key: 'skirting', code: '0020', unit: 'ml', unitPrice: 95_000 },
+] as const;
+
+/** Shares the import template, or a list, as a workbook in the user's language. */
+export function usePricelistFiles() {
+  const { t, format } = useLocale();
+  const store = useStore();
+  const dialogs = useDialogs();
+  const shareFile = useShareFile();
+
+  async function share(name: string, items: readonly ItemFields[], showsCosts: boolean) {
+    const sheet = pricelistSheet(
+      { name, items, showsCosts },
+      { header: (role) => t(`import.role.${role}`), unit: format.unit },
+    );
+    const bytes = await writeXlsx(sheet);
+    await shareFile({ name: fileName(name, 'xlsx'), bytes, type: XLSX_TYPE });
+  }
+
+  function shareTemplate() {
+    const category = t('pricelists.template.category');
+    const examples = EXAMPLES.map(({ key, ...fields }) => {
+      return { ...BLANK_ITEM, ...fields, category, description: t(`pricelists.template.${key}`) };
+    });
+    return share(t('pricelists.template.name'), examples, true);
+  }
+
+  const askAboutCosts = () =>
+    dialogs.choose({
+      title: t('pricelists.export.action'),
+      message: t('pricelists.export.costsArePrivate'),
+      options: [
+        { value: false, label: t('pricelists.export.withoutCosts') },
+        { value: true, label: t('pricelists.export.withCosts') },
+      ],
+    });
+
+  async function shareList({ id, name }: Pricelist) {
+    const items = await store.read(listItems, id);
+    const showsCosts = items.every(({ cost }) => cost === null) || (await askAboutCosts());
+    if (showsCosts !== undefined) await share(name, items, showsCosts);
+  }
+
+  return { shareTemplate, shareList };
+}
