@@ -1,5 +1,5 @@
 import { ONE_PRICE, ONE_UNIT } from './decimal';
-import { isPercentLine, type Line } from './line';
+import { isPercentLine, type Line, lineFromItem } from './line';
 import { roundPrice } from './money';
 import type { ItemFields } from './pricelist';
 
@@ -10,4 +10,10 @@ export function itemFromLine(line: Line): ItemFields {
     ? roundPrice(BigInt(quantity * (ONE_PRICE / ONE_UNIT)))
     : line.unitPrice;
   return { code, description, unit, unitPrice, cost, category: '', packSize };
+}
+
+/** What makes a line one that was picked from this item. Its own figures stay as they are. */
+export function linkToItem(id: string, item: ItemFields): Partial<Line> {
+  const picked = lineFromItem(id, { ...item, id, pricelistId: '', repeatsDescription: false });
+  return { sourceItemId: id, sourcePrice: picked.sourcePrice, sourceCost: picked.sourceCost };
 }

@@ -38,7 +38,8 @@ export function planReimport(
     if (before.unitPrice !== before.importedPrice && before.unitPrice !== row.unitPrice) {
       edited.push({ before, after });
       // A price is for one of a unit, so it stays or goes together with that unit.
-      if (keepsEditedPrices) after = { ...updated(before, { ...row, unit: before.unit }), unitPrice: before.unitPrice };
+      if (keepsEditedPrices)
+        after = { ...updated(before, { ...row, unit: before.unit }), unitPrice: before.unitPrice };
     }
     if (differs(before, after) || before.importedPrice !== after.importedPrice) {
       changed.push({ before, after });

@@ -1,4 +1,4 @@
-import { DECIMALS, decimalText } from '@/domain/decimal';
+import { DECIMALS, decimalText, type Quantity } from '@/domain/decimal';
 import type { ItemFields } from '@/domain/pricelist';
 import { knownUnit } from '@/domain/unit-spellings';
 import type { Unit } from '@/domain/units';
@@ -37,15 +37,17 @@ export function pricelistSheet(
     text: wording.header(role),
     style: style === TEXT ? HEADER : FIGURE_HEADER,
   }));
+  const packStyles = new Map<string, CellStyle>();
   const rows = list.items.map((item) => {
+    const unit = spellings.get(item.unit) ?? item.unit;
     const cells: Record<Role, Cell | null> = {
       code: text(item.code),
       description: text(item.description),
-      unit: text(spellings.get(item.unit) ?? item.unit),
+      unit: text(unit),
       price: figure(item.unitPrice, DECIMALS.price, PRICE),
       category: text(item.category),
       cost: figure(item.cost, DECIMALS.price, PRICE),
-      packSize: figure(item.packSize, DECIMALS.quantity),
+      packSize: item.packSize === null ? null : pack(item.packSize, unit, packStyles),
     };
     return { cells: columns.map(({ role }) => cells[role]) };
   });
@@ -64,6 +66,15 @@ function text(value: string): Cell | null {
   return value === '' ? null : { text: value, style: TEXT };
 }
 
-function figure(value: number | null, decimals: number, style?: CellStyle): Cell | null {
+function figure(value: number | null, decimals: number, style: CellStyle): Cell | null {
   return value === null ? null : { number: decimalText(value, decimals), style };
+}
+
+/** Shown with its unit, since a bare 40 beside "bag" is read as what one bag holds. */
+function pack(size: Quantity, unit: string, styles: Map<string, CellStyle>): Cell {
+  const number = decimalText(size, DECIMALS.quantity);
+  const format = `${number.includes('.') ? '0.###' : '0'}" ${unit.replace(/["\\]/g, '')}"`;
+  const style = styles.get(format) ?? { format };
+  styles.set(format, style);
+  return { number, style };
 }

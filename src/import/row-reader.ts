@@ -115,10 +115,15 @@ export class RowReader {
     });
   }
 
-  /** Beside the unit "box", a pack size of 100 counts what is in the box, and not boxes. */
+  /**
+   * Beside the unit "box", a pack size of 100 counts what is in the box, and not boxes,
+   * unless the cell's own format shows it as "100 box".
+   */
   private packSize({ cells, number }: Row, unit: Unit) {
-    const size = this.numbers.packSize.quantity(cells[this.at.packSize], unit, number);
-    return size !== null && isPackage(unit) ? null : size;
+    const cell = cells[this.at.packSize];
+    const size = this.numbers.packSize.quantity(cell, unit, number);
+    if (size === null || !isPackage(unit)) return size;
+    return typeof cell === 'object' && cellText(cell).endsWith(` ${unit}`) ? size : null;
   }
 
   /** Whether the row is no item at all. */

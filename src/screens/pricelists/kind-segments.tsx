@@ -2,8 +2,14 @@ import { PRICELIST_KINDS, type PricelistKind } from '@/domain/pricelist';
 import { Segments } from '@/ui/choices';
 import { useLocale } from '@/ui/locale';
 
-export function KindSegments(props: { value: PricelistKind; onChange: (kind: PricelistKind) => void }) {
+export function KindSegments(props: {
+  value: PricelistKind;
+  onChange: (kind: PricelistKind) => void;
+}) {
   const { t } = useLocale();
-  const options = PRICELIST_KINDS.map((value) => ({ value, label: t(`common.pricelistKinds.${value}`) }));
+  const options = PRICELIST_KINDS.map((value) => ({
+    value,
+    label: t(`common.pricelistKinds.${value}`),
+  }));
   return <Segments label={t('pricelists.kind')} options={options} {...props} />;
 }

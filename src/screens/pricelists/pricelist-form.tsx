@@ -4,15 +4,16 @@ import { object } from 'yup';
 import { hasSupplier, type Pricelist, type PricelistFields } from '@/domain/pricelist';
 import { createPricelist, updatePricelist } from '@/store/pricelists/lists';
 import { getPricelist } from '@/store/pricelists/read';
-import { Button } from '@/ui/button';
 import { fieldRules } from '@/ui/form/field-rules';
 import { FormText } from '@/ui/form/form-fields';
 import { useScreenForm } from '@/ui/form/use-screen-form';
 import { useLocale } from '@/ui/locale';
 import { Screen } from '@/ui/screen';
 
+import { KEYBOARDS } from '../clients/keyboards';
 import { LoadingScreen } from '../common/loading-screen';
 import { useNavigator } from '../common/navigation';
+import { SaveButton } from '../common/save-button';
 import { useRead, useStore } from '../common/store';
 import { KindSegments } from './kind-segments';
 
@@ -48,14 +49,24 @@ function PricelistForm({ list }: { list?: Pricelist }) {
       layout="form"
       exit="close"
       title={list?.name ?? t('pricelists.newList')}
-      footer={<Button variant="primary" label={t('common.save')} onPress={submit} />}
+      footer={<SaveButton onPress={submit} />}
     >
       {!list && <KindSegments value={chosenKind.value} onChange={chosenKind.onChange} />}
       <FormText control={control} name="name" label={t('pricelists.name')} autoFocus={!list} />
       {hasSupplier(chosenKind.value) && (
         <>
-          <FormText control={control} name="supplier" label={t('pricelists.supplier')} autoCapitalize="words" />
-          <FormText control={control} name="supplierEmail" label={t('pricelists.supplierEmail')} inputMode="email" autoCapitalize="none" autoCorrect={false} />
+          <FormText
+            control={control}
+            name="supplier"
+            label={t('pricelists.supplier')}
+            {...KEYBOARDS.name}
+          />
+          <FormText
+            control={control}
+            name="supplierEmail"
+            label={t('pricelists.supplierEmail')}
+            {...KEYBOARDS.email}
+          />
         </>
       )}
     </Screen>

@@ -18,6 +18,8 @@ import { useLocale } from '@/ui/locale';
 import { useDialogs } from '@/ui/overlays/dialogs';
 import { Screen } from '@/ui/screen';
 
+import { joinDetails } from '../common/details';
+import { HiddenCostsScreen, useAreCostsHidden } from '../common/hidden-costs';
 import { LoadingScreen } from '../common/loading-screen';
 import { useNavigator } from '../common/navigation';
 import { useRead, useStore } from '../common/store';
@@ -27,7 +29,10 @@ import { usePricelistFiles } from './use-pricelist-files';
 
 export function PricelistScreen({ id }: { id: string }) {
   const list = useRead(getPricelist, id);
-  return list ? <PricelistDetail list={list} /> : <LoadingScreen />;
+  const areCostsHidden = useAreCostsHidden();
+  if (!list) return <LoadingScreen />;
+  if (areCostsHidden && hasSupplier(list.kind)) return <HiddenCostsScreen title={list.name} />;
+  return <PricelistDetail list={list} />;
 }
 
 function PricelistDetail({ list }: { list: Pricelist }) {
@@ -41,12 +46,18 @@ function PricelistDetail({ list }: { list: Pricelist }) {
     <Screen
       layout="fill"
       title={list.name}
-      subtitle={[t(`common.pricelistKinds.${list.kind}`), count, list.supplier].filter(Boolean).join(' · ')}
+      subtitle={joinDetails(t(`common.pricelistKinds.${list.kind}`), count, list.supplier)}
       actions={[{ label: t('common.more'), icon: EllipsisVertical, onPress: openMenu }]}
       footer={
         <Pair>
           {list.sourceFileName !== '' && <Button grow {...reimport} />}
-          <Button grow variant="primary" icon={Plus} label={t('pricelists.item.add')} onPress={() => openItem()} />
+          <Button
+            grow
+            variant="primary"
+            icon={Plus}
+            label={t('pricelists.item.add')}
+            onPress={() => openItem()}
+          />
         </Pair>
       }
     >
@@ -54,7 +65,13 @@ function PricelistDetail({ list }: { list: Pricelist }) {
         kind={list.kind}
         pricelistId={list.id}
         onPressItem={({ id }) => openItem(id)}
-        empty={<EmptyState icon={Tags} title={t('pricelists.noItems')} hint={t('pricelists.noItemsHint')} />}
+        empty={
+          <EmptyState
+            icon={Tags}
+            title={t('pricelists.noItems')}
+            hint={t('pricelists.noItemsHint')}
+          />
+        }
       />
     </Screen>
   );
@@ -65,11 +82,18 @@ function usePricelistActions(list: Pricelist) {
   const { t } = useLocale();
   const [store, navigator, dialogs] = [useStore(), useNavigator(), useDialogs()];
   const { shareList } = usePricelistFiles();
-  const reimport = { label: t('pricelists.reimport.action'), icon: RefreshCw, onPress: useImportPricelist({ id }) };
+  const reimport = {
+    label: t('pricelists.reimport.action'),
+    icon: RefreshCw,
+    onPress: useImportPricelist({ id }),
+  };
   const edit = () => navigator.navigate('PricelistForm', { id });
 
   async function remove() {
-    const question = { title: t('pricelists.deleteTitle', { name }), message: t('pricelists.documentsStay') };
+    const question = {
+      title: t('pricelists.deleteTitle', { name }),
+      message: t('pricelists.documentsStay'),
+    };
     if (!(await dialogs.confirmDelete(question))) return;
     await store.write(deletePricelist, id);
     navigator.goBack();
@@ -80,8 +104,16 @@ function usePricelistActions(list: Pricelist) {
       { label: t('pricelists.rename'), icon: Pencil, onPress: edit },
       hasSupplier(kind) && { label: t('pricelists.supplier'), icon: Truck, onPress: edit },
       reimport,
-      itemCount > 0 && { label: t('pricelists.raise.title'), icon: TrendingUp, onPress: () => navigator.navigate('RaisePrices', { id }) },
-      itemCount > 0 && { label: t('pricelists.export.action'), icon: Share2, onPress: () => shareList(list) },
+      itemCount > 0 && {
+        label: t('pricelists.raise.title'),
+        icon: TrendingUp,
+        onPress: () => navigator.navigate('RaisePrices', { id }),
+      },
+      itemCount > 0 && {
+        label: t('pricelists.export.action'),
+        icon: Share2,
+        onPress: () => shareList(list),
+      },
       { label: t('common.delete'), icon: Trash, destructive: true, onPress: remove },
     ]);
   return { reimport, openMenu };

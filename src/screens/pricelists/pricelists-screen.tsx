@@ -14,6 +14,7 @@ import { useLocale } from '@/ui/locale';
 import { Row, SectionHeading } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 
+import { joinDetails } from '../common/details';
 import { useNavigator } from '../common/navigation';
 import { useRead } from '../common/store';
 import { useImportPricelist } from './import/use-import-pricelist';
@@ -33,7 +34,13 @@ export function PricelistsScreen() {
       footer={
         <Pair>
           <Button grow icon={Plus} label={t('pricelists.newList')} onPress={createList} />
-          <Button grow variant="primary" icon={FileUp} label={t('pricelists.importShort')} onPress={importList} />
+          <Button
+            grow
+            variant="primary"
+            icon={FileUp}
+            label={t('pricelists.importShort')}
+            onPress={importList}
+          />
         </Pair>
       }
     >
@@ -53,7 +60,12 @@ export function PricelistsScreen() {
       })}
       {lists && (
         <Stack padded>
-          <Button variant="quiet" icon={FileDown} label={t('pricelists.template.action')} onPress={shareTemplate} />
+          <Button
+            variant="quiet"
+            icon={FileDown}
+            label={t('pricelists.template.action')}
+            onPress={shareTemplate}
+          />
         </Stack>
       )}
     </Screen>
@@ -68,7 +80,7 @@ function PricelistRow({ list }: { list: Pricelist }) {
   return (
     <Row
       title={list.name}
-      detail={[list.supplier, origin].filter(Boolean).join(' · ')}
+      detail={joinDetails(list.supplier, origin)}
       figure={t('common.items', { count: list.itemCount })}
       onPress={() => navigator.navigate('Pricelist', { id: list.id })}
     />

@@ -72,18 +72,39 @@ function RaisePrices({ list }: { list: Pricelist }) {
 
   const example =
     typeof percent === 'number' && highest !== null
-      ? t('pricelists.raise.example', { before: format.price(highest), after: format.price(raisePrice(highest, percent)) })
+      ? t('pricelists.raise.example', {
+          before: format.price(highest),
+          after: format.price(raisePrice(highest, percent)),
+        })
       : undefined;
   return (
     <Screen
       {...bar}
       layout="form"
       exit="close"
-      footer={<Button variant="primary" label={t('pricelists.raise.confirm', { count })} disabled={count === 0} onPress={submit} />}
+      footer={
+        <Button
+          variant="primary"
+          label={t('pricelists.raise.confirm', { count })}
+          disabled={count === 0}
+          onPress={submit}
+        />
+      }
     >
-      <FormNumber control={control} name="percent" label={t('pricelists.raise.by')} rule={RISE} suffix={format.unit('pct')} hint={example} />
+      <FormNumber
+        control={control}
+        name="percent"
+        label={t('pricelists.raise.by')}
+        rule={RISE}
+        suffix={format.unit('pct')}
+        hint={example}
+      />
       {categories.length > 0 && (
-        <ButtonField label={t('import.role.category')} text={category ?? t('pricelists.allCategories')} onPress={() => setIsChoosing(true)} />
+        <ButtonField
+          label={t('import.role.category')}
+          text={category ?? t('pricelists.allCategories')}
+          onPress={() => setIsChoosing(true)}
+        />
       )}
       <Text variant="detail">{t('pricelists.documentsStay')}</Text>
     </Screen>

@@ -26,7 +26,7 @@ export function usePricelistFiles() {
       { name, items, showsCosts },
       { header: (role) => t(`import.role.${role}`), unit: format.unit },
     );
-    const bytes = await writeXlsx(sheet);
+    const bytes = writeXlsx(sheet);
     await shareFile({ name: fileName(name, 'xlsx'), bytes, type: XLSX_TYPE });
   }
 
@@ -50,7 +50,8 @@ export function usePricelistFiles() {
 
   async function shareList({ id, name }: Pricelist) {
     const items = await store.read(listItems, id);
-    const showsCosts = items.every(({ cost }) => cost === null) || (await askAboutCosts());
+    const hasCosts = items.some(({ cost }) => cost !== null);
+    const showsCosts = hasCosts ? await askAboutCosts() : true;
     if (showsCosts !== undefined) await share(name, items, showsCosts);
   }
 

@@ -6,8 +6,13 @@ import { found } from '../errors';
 import { items, pricelists } from '../schema';
 import type { Database, Transaction } from '../store';
 import { createPricelist, type NewPricelist } from './lists';
-import { getItem, storedItems } from './read';
+import { getItem, getPricelist, storedItems } from './read';
 import { writeItems } from './write-items';
+
+/** For the item form, which has no item yet while it adds one. */
+export async function getItemInList(db: Database, pricelistId: string, id: string | undefined) {
+  return { list: await getPricelist(db, pricelistId), item: id ? await getItem(db, id) : null };
+}
 
 /** Adds to the list with this id, or to a new one. */
 export async function addItem(tx: Transaction, list: string | NewPricelist, fields: ItemFields) {

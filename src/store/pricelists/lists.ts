@@ -1,6 +1,12 @@
 import { eq } from 'drizzle-orm';
 
-import { asImported, asTyped, type ItemChanges, type ItemFields, type PricelistFields } from '@/domain/pricelist';
+import {
+  asImported,
+  asTyped,
+  type ItemChanges,
+  type ItemFields,
+  type PricelistFields,
+} from '@/domain/pricelist';
 
 import { pricelists } from '../schema';
 import type { Transaction } from '../store';

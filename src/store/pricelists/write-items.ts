@@ -26,7 +26,9 @@ export async function writeItems(
   const batchId = newId();
   const newIds = added.map((_, index) => `${batchId}-${index}`);
   const writes = [
-    ...changed.map(({ before, after }) => ({ place: before, before, after })).sort((a, b) => a.place.position - b.place.position),
+    ...changed
+      .map(({ before, after }) => ({ place: before, before, after }))
+      .sort((a, b) => a.place.position - b.place.position),
     ...added.map((after, index) => {
       const place = { id: newIds[index] as string, position: first + index };
       return { place, before: null, after };

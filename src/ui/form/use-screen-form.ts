@@ -25,5 +25,5 @@ export function useScreenForm<Values extends FieldValues, Saved>(options: Option
     release();
     options.onSaved(saved);
   });
-  return { ...form, submit: () => submit() };
+  return { ...form, release, submit: () => submit() };
 }

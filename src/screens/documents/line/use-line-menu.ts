@@ -1,6 +1,7 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Copy from 'lucide-react-native/icons/copy';
 import Rows from 'lucide-react-native/icons/rows-3';
+import Tags from 'lucide-react-native/icons/tags';
 
 import { addLines } from '@/domain/document-edits';
 import type { Line } from '@/domain/line';
@@ -43,5 +44,11 @@ export function useLineMenu({ open, state }: DocumentProps, line: Line) {
         icon: Copy,
         onPress: duplicate,
       },
+      line.sourceItemId === null &&
+        line.creditedLineId === null && {
+          label: t('pricelists.item.saveLine'),
+          icon: Tags,
+          onPress: () => navigation.navigate('SaveLine', { id: header.id, lineId: line.id }),
+        },
     ]);
 }

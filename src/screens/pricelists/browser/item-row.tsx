@@ -8,6 +8,8 @@ import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
 import type { Action } from '@/ui/use-action';
 
+import { joinDetails } from '../../common/details';
+
 interface Props {
   item: ItemFields;
   /** Said after the code and the category. */
@@ -25,7 +27,7 @@ export function ItemRow({ item, note, isSelected, onPress }: Props) {
     <Row
       title={item.description}
       titleLines={3}
-      detail={[item.code, item.category, note].filter(Boolean).join(' · ')}
+      detail={joinDetails(item.code, item.category, note ?? '')}
       figure={item.unitPrice === null ? undefined : format.price(item.unitPrice)}
       aside={<Text variant="detail">{isPlain ? unit : t('pricelists.per', { unit })}</Text>}
       {...(onPress && { onPress })}

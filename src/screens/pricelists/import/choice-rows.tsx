@@ -21,16 +21,36 @@ export function ChoiceRows({ preview, choices, choose, openStep }: Draft) {
   const layout = [
     ...(sheets.length === 1 && sheet !== '' ? [t('pricelists.preview.onSheet', { sheet })] : []),
     ...columns,
-    ...(choices.defaultUnit ? [`${t('pricelists.preview.defaultUnit')}: ${format.unit(choices.defaultUnit)}`] : []),
+    ...(choices.defaultUnit
+      ? [`${t('pricelists.preview.defaultUnit')}: ${format.unit(choices.defaultUnit)}`]
+      : []),
   ];
-  const units = unknownUnits.map(({ spelling, unit }) => (unit === null || unit === spelling ? spelling : `${spelling} → ${format.unit(unit)}`));
+  const units = unknownUnits.map(({ spelling, unit }) =>
+    unit === null || unit === spelling ? spelling : `${spelling} → ${format.unit(unit)}`,
+  );
   const { decimalMark } = choices;
 
   return (
     <>
-      {sheets.length > 1 && <ChoiceRow title={t('pricelists.preview.sheet')} detail={sheet} onPress={() => chooseSheet(sheets, sheet)} />}
-      <ChoiceRow title={t('pricelists.preview.columns')} detail={layout.join(' · ')} onPress={() => openStep('columns')} />
-      {units.length > 0 && <ChoiceRow title={t('pricelists.preview.units')} detail={someOf(units)} onPress={() => openStep('units')} />}
+      {sheets.length > 1 && (
+        <ChoiceRow
+          title={t('pricelists.preview.sheet')}
+          detail={sheet}
+          onPress={() => chooseSheet(sheets, sheet)}
+        />
+      )}
+      <ChoiceRow
+        title={t('pricelists.preview.columns')}
+        detail={layout.join(' · ')}
+        onPress={() => openStep('columns')}
+      />
+      {units.length > 0 && (
+        <ChoiceRow
+          title={t('pricelists.preview.units')}
+          detail={someOf(units)}
+          onPress={() => openStep('units')}
+        />
+      )}
       {decimalQuestion && decimalMark && (
         <ChoiceRow
           title={t('pricelists.preview.decimalMark')}
@@ -44,7 +64,16 @@ export function ChoiceRows({ preview, choices, choose, openStep }: Draft) {
 
 function ChoiceRow(props: { title: string; detail: string; onPress: Action }) {
   const { t } = useLocale();
-  return <Row {...props} aside={<Text variant="label" style={link}>{t('pricelists.preview.change')}</Text>} />;
+  return (
+    <Row
+      {...props}
+      aside={
+        <Text variant="label" style={link}>
+          {t('pricelists.preview.change')}
+        </Text>
+      }
+    />
+  );
 }
 
 const link = { textDecorationLine: 'underline' } as const;

@@ -20,7 +20,8 @@ export function ColumnsStep({ draft, onDone }: { draft: Draft; onDone: () => voi
   const { t, format } = useLocale();
   const dialogs = useDialogs();
   const { chooseEncoding, chooseDefaultUnit } = useChoosers(choose);
-  const roleName = (role: ColumnRole | null) => (role ? t(`import.role.${role}`) : t('pricelists.preview.notUsed'));
+  const roleName = (role: ColumnRole | null) =>
+    role ? t(`import.role.${role}`) : t('pricelists.preview.notUsed');
 
   async function chooseRole(column: PreviewColumn) {
     const role = await dialogs.choose({
@@ -59,7 +60,9 @@ export function ColumnsStep({ draft, onDone }: { draft: Draft; onDone: () => voi
       <Stack padded>
         <ButtonField
           label={t('pricelists.preview.defaultUnit')}
-          text={choices.defaultUnit ? format.unit(choices.defaultUnit) : t('pricelists.preview.none')}
+          text={
+            choices.defaultUnit ? format.unit(choices.defaultUnit) : t('pricelists.preview.none')
+          }
           onPress={() => chooseDefaultUnit(ownUnits, choices.defaultUnit)}
         />
         {preview.encoding !== null && (
@@ -80,6 +83,7 @@ function titleOf({ letter, header }: PreviewColumn): string {
 }
 
 function samplesOf({ samples }: PreviewColumn): string {
-  const shorten = (text: string) => (text.length > SAMPLE_LENGTH ? `${text.slice(0, SAMPLE_LENGTH)}…` : text);
+  const shorten = (text: string) =>
+    text.length > SAMPLE_LENGTH ? `${text.slice(0, SAMPLE_LENGTH)}…` : text;
   return samples.slice(0, 3).map(shorten).join(' · ');
 }

@@ -1,5 +1,11 @@
 import type { Unit } from '@/domain/units';
-import { COLUMN_ROLES, type ColumnRole, type ImportChoices, type ImportPreview, type PreviewColumn } from '@/import';
+import {
+  COLUMN_ROLES,
+  type ColumnRole,
+  type ImportChoices,
+  type ImportPreview,
+  type PreviewColumn,
+} from '@/import';
 
 export type Step = 'columns' | 'units';
 export type Choose = (changes: Partial<ImportChoices>) => void;
@@ -21,7 +27,8 @@ export function withRole(
   role: ColumnRole | null,
 ): Partial<ImportChoices> {
   const entries = COLUMN_ROLES.map((each) => {
-    const column = each === role ? chosen : columns.find((other) => other !== chosen && other.role === each);
+    const column =
+      each === role ? chosen : columns.find((other) => other !== chosen && other.role === each);
     return [each, column ? { index: column.index, header: column.header } : null] as const;
   });
   return { sheet, columns: Object.fromEntries(entries) };

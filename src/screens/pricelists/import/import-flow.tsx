@@ -51,13 +51,15 @@ export function ImportFlow({ file, kind, ownUnits, history, chooseFile }: Props)
   const { sheets, preview, isOutdated, error, progress } = usePreview(file, choices, ownUnits);
   const { saving, saveNewList, saveReimport } = useSaveImport(file.name, choices);
   const plan = useMemo(
-    () => history && preview && planReimport(history.items, preview.accepted, { keepsEditedPrices }),
+    () =>
+      history && preview && planReimport(history.items, preview.accepted, { keepsEditedPrices }),
     [history, preview, keepsEditedPrices],
   );
   const closeStep = () => openStep(null);
   usePreventRemove(step !== null && !error, closeStep);
 
-  const choose = (changes: Partial<ImportChoices>) => setChoices((last) => ({ ...last, ...changes }));
+  const choose = (changes: Partial<ImportChoices>) =>
+    setChoices((last) => ({ ...last, ...changes }));
   const bar = { exit: 'close', title: t('pricelists.preview.title'), subtitle: file.name } as const;
   const leave = () => navigator.goBack();
 
@@ -65,7 +67,11 @@ export function ImportFlow({ file, kind, ownUnits, history, chooseFile }: Props)
   if (saving || !preview) {
     const label = t(saving ? 'pricelists.preview.saving' : 'pricelists.preview.reading');
     return (
-      <Screen {...bar} layout="form" footer={<Button label={t('common.cancel')} onPress={saving?.cancel ?? leave} />}>
+      <Screen
+        {...bar}
+        layout="form"
+        footer={<Button label={t('common.cancel')} onPress={saving?.cancel ?? leave} />}
+      >
         <Progress label={label} done={saving?.progress ?? progress} />
       </Screen>
     );
@@ -88,7 +94,14 @@ export function ImportFlow({ file, kind, ownUnits, history, chooseFile }: Props)
       footer={
         <Pair>
           <Button grow label={t('common.cancel')} onPress={leave} />
-          <Button grow variant="primary" icon={Check} label={t('pricelists.preview.confirm')} disabled={!isReady} onPress={confirm} />
+          <Button
+            grow
+            variant="primary"
+            icon={Check}
+            label={t('pricelists.preview.confirm')}
+            disabled={!isReady}
+            onPress={confirm}
+          />
         </Pair>
       }
     >
@@ -97,12 +110,25 @@ export function ImportFlow({ file, kind, ownUnits, history, chooseFile }: Props)
           {!history && (
             <>
               <KindSegments value={choices.kind} onChange={(chosen) => choose({ kind: chosen })} />
-              <TextField label={t('pricelists.name')} value={name} onChangeText={setName} error={hasName ? undefined : t('errors.field.required')} />
+              <TextField
+                label={t('pricelists.name')}
+                value={name}
+                onChangeText={setName}
+                error={hasName ? undefined : t('errors.field.required')}
+              />
             </>
           )}
-          {isOutdated && progress > 0 && progress < 1 && <Progress label={t('pricelists.preview.reading')} done={progress} />}
+          {isOutdated && progress > 0 && progress < 1 && (
+            <Progress label={t('pricelists.preview.reading')} done={progress} />
+          )}
           <Questions {...draft} />
-          {plan && <EditedPrices edited={plan.edited} areKept={keepsEditedPrices} onChange={setKeepsEditedPrices} />}
+          {plan && (
+            <EditedPrices
+              edited={plan.edited}
+              areKept={keepsEditedPrices}
+              onChange={setKeepsEditedPrices}
+            />
+          )}
         </Stack>
         <ChoiceRows {...draft} />
       </PreviewRows>

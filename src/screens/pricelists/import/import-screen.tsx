@@ -39,9 +39,15 @@ export function ImportScreen({ id, kind = 'service' }: ImportTarget) {
     <Screen
       exit="close"
       title={t('pricelists.preview.title')}
-      footer={<Button variant="primary" label={t('pricelists.preview.chooseFile')} onPress={chooseFile} />}
+      footer={
+        <Button variant="primary" label={t('pricelists.preview.chooseFile')} onPress={chooseFile} />
+      }
     >
-      <EmptyState icon={FileUp} title={t('pricelists.import')} hint={t('pricelists.preview.fileHint')} />
+      <EmptyState
+        icon={FileUp}
+        title={t('pricelists.import')}
+        hint={t('pricelists.preview.fileHint')}
+      />
     </Screen>
   );
 }

@@ -10,7 +10,6 @@ import { Text } from '@/ui/text';
 import { type Entry, EntryRow } from './entry-row';
 import { Tabs } from './tabs';
 
-
 const CHANGES = ['dearer', 'cheaper', 'added', 'removed', 'revised', 'edited'] as const;
 const ROWS = ['accepted', 'rejected', 'skipped'] as const;
 type Group = (typeof CHANGES)[number] | (typeof ROWS)[number];
@@ -25,8 +24,15 @@ export function PreviewRows({ preview, plan, children }: Props) {
   const { t, format } = useLocale();
   const [chosen, setChosen] = useState<Group>();
   const hasRows = preview.missing.length === 0;
-  const changes = plan && preview.accepted.length > 0 ? CHANGES.map((value) => ({ value, entries: plan[value] })).filter(({ entries }) => entries.length > 0) : [];
-  const rows = ROWS.map((value) => ({ value, entries: preview[value] })).filter(({ value, entries }) => value !== 'skipped' || entries.length > 0);
+  const changes =
+    plan && preview.accepted.length > 0
+      ? CHANGES.map((value) => ({ value, entries: plan[value] })).filter(
+          ({ entries }) => entries.length > 0,
+        )
+      : [];
+  const rows = ROWS.map((value) => ({ value, entries: preview[value] })).filter(
+    ({ value, entries }) => value !== 'skipped' || entries.length > 0,
+  );
   const groups: { value: Group; entries: readonly Entry[] }[] = [...changes, ...rows];
 
   const usual = changes[0]?.value ?? (preview.rejected.length > 0 ? 'rejected' : 'accepted');
@@ -55,4 +61,3 @@ export function PreviewRows({ preview, plan, children }: Props) {
     />
   );
 }
-

@@ -23,18 +23,31 @@ export function Questions(draft: Draft) {
   const { preview, choices, ownUnits, choose, openStep } = draft;
   const { missing, accepted, rejected, decimalQuestion, stoppedAtRow } = preview;
   const { chooseDefaultUnit } = useChoosers(choose);
-  const oneUnit = { label: t('pricelists.preview.oneUnit'), onPress: () => chooseDefaultUnit(ownUnits) };
+  const oneUnit = {
+    label: t('pricelists.preview.oneUnit'),
+    onPress: () => chooseDefaultUnit(ownUnits),
+  };
 
   if (missing.length > 0) {
     const headers = missing.map((role) => t(`import.role.${role}`)).join(', ');
-    const columns = { label: t('pricelists.preview.chooseColumns'), onPress: () => openStep('columns') };
-    const asProducts = { label: t('pricelists.preview.asProducts'), onPress: () => choose({ kind: 'product' }) };
+    const columns = {
+      label: t('pricelists.preview.chooseColumns'),
+      onPress: () => openStep('columns'),
+    };
+    const asProducts = {
+      label: t('pricelists.preview.asProducts'),
+      onPress: () => choose({ kind: 'product' }),
+    };
     return (
       <Banner
         tone="danger"
         icon={CircleAlert}
         title={t('import.missingColumns', { headers })}
-        actions={[columns, ...(missing.includes('unit') ? [oneUnit] : []), ...(missing.includes('price') && draft.isNewList ? [asProducts] : [])]}
+        actions={[
+          columns,
+          ...(missing.includes('unit') ? [oneUnit] : []),
+          ...(missing.includes('price') && draft.isNewList ? [asProducts] : []),
+        ]}
       />
     );
   }
@@ -42,8 +55,12 @@ export function Questions(draft: Draft) {
   const withoutUnit = rejected.filter(({ reason }) => reason === 'noUnit').length;
   return (
     <>
-      {accepted.length + rejected.length === 0 && <Banner tone="danger" icon={CircleAlert} title={t('import.noRows')} />}
-      {decimalQuestion && !choices.decimalMark && <DecimalBanner question={decimalQuestion} choose={choose} />}
+      {accepted.length + rejected.length === 0 && (
+        <Banner tone="danger" icon={CircleAlert} title={t('import.noRows')} />
+      )}
+      {decimalQuestion && !choices.decimalMark && (
+        <DecimalBanner question={decimalQuestion} choose={choose} />
+      )}
       <UnknownUnits {...draft} />
       {withoutUnit > 0 && (
         <Banner
@@ -52,12 +69,17 @@ export function Questions(draft: Draft) {
           actions={[{ ...oneUnit, label: t('common.choose') }]}
         />
       )}
-      {stoppedAtRow !== null && <Banner tone="info" title={t('import.stoppedAtRow', { row: format.count(stoppedAtRow) })} />}
+      {stoppedAtRow !== null && (
+        <Banner tone="info" title={t('import.stoppedAtRow', { row: format.count(stoppedAtRow) })} />
+      )}
     </>
   );
 }
 
-function DecimalBanner({ question, choose }: Pick<Draft, 'choose'> & { question: DecimalQuestion }) {
+function DecimalBanner({
+  question,
+  choose,
+}: Pick<Draft, 'choose'> & { question: DecimalQuestion }) {
   const { t, format } = useLocale();
   const { row, text, readings } = question;
   const reading = (mark: '.' | ',') => readings[mark].replace('.', format.decimalMark);
@@ -84,7 +106,9 @@ function UnknownUnits({ preview, choices, choose }: Draft) {
   return (
     <Banner
       icon={Scale}
-      title={t('pricelists.preview.otherUnits', { count: open.reduce((rows, { count }) => rows + count, 0) })}
+      title={t('pricelists.preview.otherUnits', {
+        count: open.reduce((rows, { count }) => rows + count, 0),
+      })}
       detail={someOf(open.map(({ spelling, count }) => `${spelling} (${format.count(count)})`))}
       actions={[{ label: t('pricelists.preview.keepUnits'), onPress: keep }]}
     />
@@ -107,7 +131,12 @@ export function EditedPrices({ edited, areKept, onChange }: EditedProps) {
       tone={areKept ? 'info' : 'warning'}
       title={t(`pricelists.reimport.${state}`, { count: edited.length })}
       detail={someOf(edited.map(({ before }) => before.description))}
-      actions={[{ label: t(areKept ? 'pricelists.reimport.overwrite' : 'pricelists.reimport.keep'), onPress: () => onChange(!areKept) }]}
+      actions={[
+        {
+          label: t(areKept ? 'pricelists.reimport.overwrite' : 'pricelists.reimport.keep'),
+          onPress: () => onChange(!areKept),
+        },
+      ]}
     />
   );
 }

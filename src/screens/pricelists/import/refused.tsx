@@ -25,14 +25,23 @@ export function Refused({ bar, error, sheets, choose, chooseFile }: Props) {
   const { chooseSheet, chooseEncoding } = useChoosers(choose);
   const code = error instanceof Refusal ? error.code : null;
   return (
-    <Screen {...bar} footer={<Button variant="primary" label={t('pricelists.preview.chooseFile')} onPress={chooseFile} />}>
+    <Screen
+      {...bar}
+      footer={
+        <Button variant="primary" label={t('pricelists.preview.chooseFile')} onPress={chooseFile} />
+      }
+    >
       <EmptyState
         icon={FileX}
         title={t('pricelists.preview.refused')}
         hint={code ? t(`import.refusal.${code}`) : t('pricelists.preview.unreadable')}
       >
-        {sheets.length > 1 && <Button label={t('pricelists.preview.chooseSheet')} onPress={() => chooseSheet(sheets)} />}
-        {code === 'unknownEncoding' && <Button label={t('pricelists.preview.encoding')} onPress={() => chooseEncoding()} />}
+        {sheets.length > 1 && (
+          <Button label={t('pricelists.preview.chooseSheet')} onPress={() => chooseSheet(sheets)} />
+        )}
+        {code === 'unknownEncoding' && (
+          <Button label={t('pricelists.preview.encoding')} onPress={() => chooseEncoding()} />
+        )}
       </EmptyState>
     </Screen>
   );

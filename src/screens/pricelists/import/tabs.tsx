@@ -18,7 +18,13 @@ export function Tabs<Value>({ options, value, onChange }: Props<Value>) {
       {options.map((option) => {
         const isChosen = option.value === value;
         return (
-          <Touchable key={option.label} role="tab" aria-selected={isChosen} onPress={() => onChange(option.value)} style={[styles.tab, isChosen && styles.chosen]}>
+          <Touchable
+            key={option.label}
+            role="tab"
+            aria-selected={isChosen}
+            onPress={() => onChange(option.value)}
+            style={[styles.tab, isChosen && styles.chosen]}
+          >
             <Text variant="label" color={isChosen ? 'text' : 'muted'} style={styles.label}>
               {option.label}
             </Text>
@@ -31,7 +37,13 @@ export function Tabs<Value>({ options, value, onChange }: Props<Value>) {
 
 const useStyles = makeStyles((colors) => ({
   tabs: { flexDirection: 'row', flexWrap: 'wrap' },
-  tab: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: space.sm, borderBottomWidth: 3, borderColor: colors.divider },
+  tab: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    paddingHorizontal: space.sm,
+    borderBottomWidth: 3,
+    borderColor: colors.divider,
+  },
   chosen: { borderColor: colors.selected },
   label: { textAlign: 'center' },
 }));

@@ -50,7 +50,12 @@ export function UnitsStep({ draft, onDone }: { draft: Draft; onDone: () => void 
         data={preview.unknownUnits}
         keyExtractor={({ key }) => key}
         renderItem={({ item }) => (
-          <Row title={item.spelling} detail={t('common.items', { count: item.count })} aside={verdict(item)} onPress={() => decide(item)} />
+          <Row
+            title={item.spelling}
+            detail={t('common.items', { count: item.count })}
+            aside={verdict(item)}
+            onPress={() => decide(item)}
+          />
         )}
       />
     </Screen>

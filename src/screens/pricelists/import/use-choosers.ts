@@ -11,7 +11,10 @@ export function useChoosers(choose: Choose) {
   const dialogs = useDialogs();
 
   const unitOptions = (ownUnits: readonly Unit[]): Option<Unit>[] =>
-    [...new Set([...BUILT_IN_UNITS, ...OFFERED_UNITS, ...ownUnits])].map((value) => ({ value, label: format.unit(value) }));
+    [...new Set([...BUILT_IN_UNITS, ...OFFERED_UNITS, ...ownUnits])].map((value) => ({
+      value,
+      label: format.unit(value),
+    }));
 
   return {
     unitOptions,

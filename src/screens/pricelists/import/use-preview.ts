@@ -25,7 +25,8 @@ export function usePreview(file: PickedFile, choices: ImportChoices, ownUnits: r
   const read = useQuery({
     ...READING,
     queryKey: ['import-preview', key, choices],
-    queryFn: ({ signal }) => workbook && previewImport(workbook, choices, { ownUnits, signal, onProgress }),
+    queryFn: ({ signal }) =>
+      workbook && previewImport(workbook, choices, { ownUnits, signal, onProgress }),
     enabled: workbook !== undefined,
     placeholderData: keepPreviousData,
   });

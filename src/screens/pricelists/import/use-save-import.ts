@@ -40,16 +40,24 @@ export function useSaveImport(sourceFileName: string, choices: ImportChoices) {
 
   async function saveNewList(name: string, rows: readonly ItemFields[]) {
     const fields = { name, kind: choices.kind, ...source };
-    if (!(await run((onProgress) => store.write(createPricelist, fields, rows, onProgress)))) return;
+    if (!(await run((onProgress) => store.write(createPricelist, fields, rows, onProgress))))
+      return;
     showToast({ message: t('pricelists.preview.done', { count: rows.length }) });
     navigator.goBack();
   }
 
   async function saveReimport(id: string, changes: ItemChanges) {
-    if (!(await run((onProgress) => store.write(reimportPricelist, id, source, changes, onProgress)))) return;
+    if (
+      !(await run((onProgress) => store.write(reimportPricelist, id, source, changes, onProgress)))
+    )
+      return;
     showToast({ message: t('pricelists.reimport.done') });
     navigator.goBack();
   }
 
-  return { saving: running && { progress, cancel: () => running.abort() }, saveNewList, saveReimport };
+  return {
+    saving: running && { progress, cancel: () => running.abort() },
+    saveNewList,
+    saveReimport,
+  };
 }

@@ -1,9 +1,9 @@
 import { fold } from '@/domain/search-text';
 import { listCategories, type ListScope } from '@/store/pricelists/read';
+import { Button } from '@/ui/button';
 import { TextField } from '@/ui/fields/text-field';
 import { Inline } from '@/ui/layout';
 import { useLocale } from '@/ui/locale';
-import { Button } from '@/ui/button';
 
 import { useRead } from '../../common/store';
 

@@ -57,22 +57,63 @@ export function ItemForm({ form, pricelistId, children, ...bar }: Props) {
   const { t, format } = useLocale();
   const unit = useController({ control, name: 'unit' }).field;
   const category = useController({ control, name: 'category' }).field;
-  const priceLabel = t(unit.value === PERCENT_UNIT ? 'pricelists.item.percentage' : 'import.role.price');
+  const priceLabel = t(
+    unit.value === PERCENT_UNIT ? 'pricelists.item.percentage' : 'import.role.price',
+  );
 
   return (
     <Screen {...bar} layout="form" exit="close" footer={<SaveButton onPress={submit} />}>
-      <FormText multiline control={control} name="description" label={t('import.role.description')} autoFocus={values.description === ''} />
+      <FormText
+        multiline
+        control={control}
+        name="description"
+        label={t('import.role.description')}
+        autoFocus={values.description === ''}
+      />
       <Pair>
-        <FormNumber grow optional control={control} name="unitPrice" label={priceLabel} rule={NUMBER_RULES.price} />
+        <FormNumber
+          grow
+          optional
+          control={control}
+          name="unitPrice"
+          label={priceLabel}
+          rule={NUMBER_RULES.price}
+        />
         <UnitField grow value={unit.value} onChange={unit.onChange} />
       </Pair>
       <Pair>
-        <FormNumber grow optional control={control} name="cost" label={t('import.role.cost')} hint={t('pricelists.item.costHint')} rule={NUMBER_RULES.price} />
-        <FormText grow control={control} name="code" label={t('import.role.code')} {...KEYBOARDS.code} />
+        <FormNumber
+          grow
+          optional
+          control={control}
+          name="cost"
+          label={t('import.role.cost')}
+          hint={t('pricelists.item.costHint')}
+          rule={NUMBER_RULES.price}
+        />
+        <FormText
+          grow
+          control={control}
+          name="code"
+          label={t('import.role.code')}
+          {...KEYBOARDS.code}
+        />
       </Pair>
-      <CategoryField scope={{ kind, pricelistId }} value={category.value} onChange={category.onChange} />
+      <CategoryField
+        scope={{ kind, pricelistId }}
+        value={category.value}
+        onChange={category.onChange}
+      />
       {(hasSupplier(kind) || values.packSize !== null) && (
-        <FormNumber optional control={control} name="packSize" label={t('import.role.packSize')} hint={t('pricelists.item.packHint')} suffix={format.unit(unit.value)} rule={NUMBER_RULES.quantity} />
+        <FormNumber
+          optional
+          control={control}
+          name="packSize"
+          label={t('import.role.packSize')}
+          hint={t('pricelists.item.packHint')}
+          suffix={format.unit(unit.value)}
+          rule={NUMBER_RULES.quantity}
+        />
       )}
       {children}
     </Screen>

@@ -15,7 +15,11 @@ export function ItemScreen({ pricelistId, id }: { pricelistId: string; id?: stri
   const stored = useRead(getItemInList, pricelistId, id);
   const areCostsHidden = useAreCostsHidden();
   if (!stored) return <LoadingScreen />;
-  return areCostsHidden ? <HiddenCostsScreen title={stored.list.name} /> : <ItemEditor {...stored} />;
+  return areCostsHidden ? (
+    <HiddenCostsScreen title={stored.list.name} />
+  ) : (
+    <ItemEditor {...stored} />
+  );
 }
 
 function ItemEditor({ list, item }: { list: Pricelist; item: Item | null }) {
@@ -24,7 +28,8 @@ function ItemEditor({ list, item }: { list: Pricelist; item: Item | null }) {
   const form = useItemForm({
     kind: list.kind,
     values: item ?? BLANK_ITEM,
-    save: (fields) => item ? store.write(updateItem, item.id, fields) : store.write(addItem, list.id, fields),
+    save: (fields) =>
+      item ? store.write(updateItem, item.id, fields) : store.write(addItem, list.id, fields),
   });
 
   async function remove({ id, description }: Item) {
@@ -41,7 +46,9 @@ function ItemEditor({ list, item }: { list: Pricelist; item: Item | null }) {
       pricelistId={list.id}
       title={t(item ? 'pricelists.item.title' : 'pricelists.item.add')}
       subtitle={list.name}
-      actions={[item !== null && { label: t('common.delete'), icon: Trash, onPress: () => remove(item) }]}
+      actions={[
+        item !== null && { label: t('common.delete'), icon: Trash, onPress: () => remove(item) },
+      ]}
     />
   );
 }

@@ -30,7 +30,10 @@ function SaveLineForm({ open, state, line }: DocumentProps & { line: Line }) {
   const kind = KINDS[state.document.header.kind].pricelistKind;
   const lists = useRead(listPricelists, { kind })?.filter(({ isSample }) => !isSample) ?? [];
   const [chosenId, setChosenId] = useState<string>();
-  const list = lists.find(({ id }) => id === chosenId) ?? lists.find(({ sourceFileName }) => !sourceFileName) ?? lists[0];
+  const list =
+    lists.find(({ id }) => id === chosenId) ??
+    lists.find(({ sourceFileName }) => !sourceFileName) ??
+    lists[0];
   const name = list?.name ?? t('pricelists.item.myPrices');
 
   const form = useItemForm({
@@ -44,9 +47,19 @@ function SaveLineForm({ open, state, line }: DocumentProps & { line: Line }) {
   });
 
   return (
-    <ItemForm form={form} pricelistId={list?.id} title={t('pricelists.item.saveLine')} subtitle={name}>
+    <ItemForm
+      form={form}
+      pricelistId={list?.id}
+      title={t('pricelists.item.saveLine')}
+      subtitle={name}
+    >
       {lists.length > 1 && (
-        <SelectField label={t('pricelists.item.list')} options={lists.map(({ id, name: label }) => ({ value: id, label }))} value={list?.id} onChange={setChosenId} />
+        <SelectField
+          label={t('pricelists.item.list')}
+          options={lists.map(({ id, name: label }) => ({ value: id, label }))}
+          value={list?.id}
+          onChange={setChosenId}
+        />
       )}
     </ItemForm>
   );
