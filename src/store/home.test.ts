@@ -1,0 +1,37 @@
+import { openTestStore } from '@test/sqlite';
+
+import { searchEverything } from './home';
+import { updateSettings } from './settings';
+import { startEstimate } from './start-estimate';
+
+let store;
+
+beforeAll(async () => {
+  store = await openTestStore({ now: () => new Date(2027, 0, 6).getTime() });
+  const start = (clientName, phone, siteAddress) =>
+    store.write(startEstimate, { clientName, phone, siteAddress, email: '', projectName: '' });
+  await start('José Müller', '+44 (0)7700 900-123', '12 Mill Lane\nLeeds');
+  await store.write(updateSettings, { numberPrefix: 'Ö' });
+  await start('Ann Lee', '06 12 34 56 78', '');
+});
+
+async function search(query) {
+  const { clients, projects, documents } = await store.read(searchEverything, query);
+  return [...clients, ...projects].map(({ name }) => name).concat(documents.map(({ number }) => number));
+}
+
+test.each([
+  ['muller jose', ['José Müller', '12 Mill Lane']],
+  ['leeds mill', ['José Müller', '12 Mill Lane']],
+  ['07700900123', ['José Müller']],
+  ['+447700900123', ['José Müller']],
+  ['900 123', ['José Müller']],
+  ['0612.345.678', ['Ann Lee']],
+  ['+33 6 12 34 56 78', ['Ann Lee']],
+  ['e-2027-0001', ['E-2027-0001']],
+  ['ö-2027', ['Ö-2027-0002']],
+  ['0002', ['Ö-2027-0002']],
+  ["_%'", []],
+])('searching for %s', async (query, found) => {
+  expect(await search(query)).toEqual(found);
+});

@@ -1,0 +1,89 @@
+import { addProject, openConnection, openTestStore } from '@test/sqlite';
+
+import { BLANK_ITEM } from '@/domain/pricelist';
+import { isBuiltInUnit } from '@/domain/units';
+import { LANGUAGES } from '@/i18n/languages';
+import { STRINGS } from '@/i18n/translator';
+
+import { updateClient } from '../clients';
+import { createDocument, duplicateDocument } from '../documents/create';
+import { getDocument } from '../documents/read';
+import { asTyped } from '../pricelists/lists';
+import { listPricelists } from '../pricelists/read';
+import { writeItems } from '../pricelists/write-items';
+import { getProjectWithClient, updateProject } from '../projects';
+import { getSettings } from '../settings';
+import { addSamples } from './add-samples';
+import { removeSamples } from './remove-samples';
+
+let connection, store;
+
+beforeEach(async () => {
+  connection = openConnection();
+  store = await openTestStore({ connection });
+});
+
+const column = async (query) => (await connection.query(query)).flat();
+
+async function loadSamples(language = 'en') {
+  await store.write(addSamples, STRINGS[language].samples);
+  const [id] = await column('SELECT id FROM projects');
+  return store.read(getProjectWithClient, id);
+}
+
+async function everything() {
+  const tables = await column("SELECT name FROM sqlite_schema WHERE type = 'table'");
+  return Promise.all(tables.map(async (name) => [name, await column(`SELECT * FROM ${name}`)]));
+}
+
+test.each(LANGUAGES)('samples in %s come and go without a trace', async (language) => {
+  const before = await everything();
+  await loadSamples(language);
+  expect(new Set(await column('SELECT description FROM items')).size).toBeGreaterThanOrEqual(60);
+  expect((await column('SELECT unit FROM items')).every(isBuiltInUnit)).toBe(true);
+  expect((await store.read(getSettings)).nextEstimateNumber).toBe(1);
+
+  await store.write(removeSamples);
+  expect(await everything()).toEqual(before);
+});
+
+test('a real project keeps the sample client', async () => {
+  const { client } = await loadSamples();
+  await addProject(store, { clientId: client.id, name: 'Real roof' });
+  await store.write(removeSamples);
+  expect(await column('SELECT name FROM projects')).toEqual(['Real roof']);
+  expect(await column('SELECT name FROM clients WHERE NOT is_sample')).toContain('Sample client');
+});
+
+test('an own estimate in the sample project stays whole, a copy of the sample too', async () => {
+  const { project } = await loadSamples();
+  const copy = await store.read(getDocument, await store.write(duplicateDocument, project.id));
+  await store.write(removeSamples);
+  expect(await column('SELECT id FROM documents')).toEqual([copy.header.id]);
+  expect(await store.read(getDocument, copy.header.id)).toEqual(copy);
+});
+
+test('extra work keeps the estimate that it adds to', async () => {
+  const { id } = (await loadSamples()).project;
+  await store.write(createDocument, { projectId: id, parentId: id, kind: 'estimate', title: '' });
+  await store.write(removeSamples);
+  expect(await column('SELECT parent_id FROM documents ORDER BY 1')).toEqual([null, id]);
+});
+
+test('an own item stays in its list', async () => {
+  await loadSamples();
+  const [list] = await store.read(listPricelists);
+  const added = [asTyped({ ...BLANK_ITEM, description: 'Call-out' })];
+  await store.write(writeItems, list.id, { added });
+  await store.write(removeSamples);
+  expect(await column('SELECT description FROM items')).toEqual(['Call-out']);
+  expect(await store.read(listPricelists)).toMatchObject([{ itemCount: 1, isSample: false }]);
+});
+
+test('a sample that was given another name is the user’s', async () => {
+  const { project, client } = await loadSamples();
+  await store.write(updateClient, client.id, { ...client, name: 'Ann Lee' });
+  await store.write(updateProject, project.id, { ...project, status: 'active' });
+  await store.write(removeSamples);
+  expect(await column('SELECT name FROM clients UNION SELECT name FROM projects')).toEqual(['Ann Lee']);
+});
