@@ -68,7 +68,11 @@ export async function listWaitingEstimates(db: Database, today: CalendarDate, pa
         or(isNull(validUntil), gte(validUntil, addDays(today, -DAYS_TO_CHASE))),
       ),
     )
-    .orderBy(sql`iif(${validUntil} >= ${today}, ${validUntil}, NULL) NULLS LAST`, sql`${validUntil} DESC NULLS FIRST`, desc(date))
+    .orderBy(
+      sql`iif(${validUntil} >= ${today}, ${validUntil}, NULL) NULLS LAST`,
+      sql`${validUntil} DESC NULLS FIRST`,
+      desc(date),
+    )
     .limit(page.limit)
     .offset(page.offset);
   return summariseInOrder(db, waiting);

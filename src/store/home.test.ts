@@ -17,7 +17,9 @@ beforeAll(async () => {
 
 async function search(query) {
   const { clients, projects, documents } = await store.read(searchEverything, query);
-  return [...clients, ...projects].map(({ name }) => name).concat(documents.map(({ number }) => number));
+  return [...clients, ...projects]
+    .map(({ name }) => name)
+    .concat(documents.map(({ number }) => number));
 }
 
 test.each([

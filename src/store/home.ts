@@ -6,24 +6,30 @@ import { findClients } from './clients';
 import { findDocumentsByNumber, listWaitingEstimates } from './document-summaries';
 import { found } from './errors';
 import { listProjects } from './project-summaries';
-import { clients, pricelists, projects, settings } from './schema';
+import { settings } from './schema';
 import type { Database } from './store';
 
 const RECENT_PROJECTS = 5;
 const WAITING_ESTIMATES = 3;
 const RESULTS_OF_A_KIND = 10;
 
+const COUNTS = {
+  clients: sql<number>`(SELECT count(*) FROM clients)`,
+  projects: sql<number>`(SELECT count(*) FROM projects)`,
+  pricelists: sql<number>`(SELECT count(*) FROM pricelists)`,
+  samples: sql<number>`
+    (SELECT count(*) FROM pricelists WHERE is_sample) +
+    (SELECT count(*) FROM projects WHERE is_sample)`,
+};
+
 export type Overview = Awaited<ReturnType<typeof getOverview>>;
 
 export async function getOverview(db: Database, today: CalendarDate) {
-  const count = (table: unknown) => sql<number>`(SELECT count(*) FROM ${table})`;
-  const counts = await db
-    .select({ clients: count(clients), projects: count(projects), pricelists: count(pricelists) })
-    .from(settings)
-    .get();
+  const { samples, ...counts } = found(await db.select(COUNTS).from(settings).get());
   const waiting = await listWaitingEstimates(db, today, firstOf(WAITING_ESTIMATES + 1));
   return {
-    counts: found(counts),
+    counts,
+    hasSamples: samples > 0,
     recent: await listProjects(db, {}, firstOf(RECENT_PROJECTS)),
     waiting: waiting.slice(0, WAITING_ESTIMATES),
     hasMoreWaiting: waiting.length > WAITING_ESTIMATES,

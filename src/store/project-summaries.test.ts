@@ -1,6 +1,6 @@
+import { anyLines, anyTerms } from '@test/any-document';
 import { addProject, openConnection, openTestStore } from '@test/sqlite';
 import fc from 'fast-check';
-import { anyLines, anyTerms } from '@test/any-document';
 
 import { newLine } from '@/domain/line';
 import { priceDocument } from '@/domain/pricing';
@@ -48,10 +48,14 @@ test('a project shows its latest estimate together with its accepted extra work'
 
 test('a row has the total that the editor has', async () => {
   await fc.assert(
-    fc.asyncProperty(anyLines, anyTerms, async (anonymous, terms) => {
+    fc.asyncProperty(anyLines(), anyTerms, async (anonymous, terms) => {
       const lines = anonymous.map((line) => newLine(store.environment.newId(), line));
       const id = await addProject(store);
-      await store.write(createDocument, { ...terms, projectId: id, kind: 'estimate', title: '' }, lines);
+      await store.write(
+        createDocument,
+        { ...terms, projectId: id, kind: 'estimate', title: '' },
+        lines,
+      );
       const [{ total }] = await store.read(listProjectDocuments, id);
       expect(total).toBe(priceDocument(lines, terms).total);
     }),
@@ -60,7 +64,11 @@ test('a row has the total that the editor has', async () => {
 });
 
 test('projects are filtered and paged, newest edit first, in two queries', async () => {
-  for (const [name, status] of [['Tejado Núñez', 'active'], ['Garage', 'active'], ['Loft', 'completed']]) {
+  for (const [name, status] of [
+    ['Tejado Núñez', 'active'],
+    ['Garage', 'active'],
+    ['Loft', 'completed'],
+  ]) {
     clock += 1;
     await addDocument(1, { projectId: await addProject(store, { name, status }) });
   }
@@ -86,7 +94,12 @@ test('waiting estimates come by urgency, and the long expired drop out', async (
   await addDocument(1, { kind: 'material' }, ['sent']);
 
   const waiting = await store.read(listWaitingEstimates, '2027-03-10', PAGE);
-  expect(waiting.map(({ validUntil }) => validUntil)).toEqual(['2027-03-10', '2027-04-01', null, '2027-03-09']);
+  expect(waiting.map(({ validUntil }) => validUntil)).toEqual([
+    '2027-03-10',
+    '2027-04-01',
+    null,
+    '2027-03-09',
+  ]);
 });
 
 test('a copy in another project does not name the first', async () => {

@@ -45,7 +45,10 @@ test('when the estimate cannot be made, neither are its client and project', asy
 });
 
 test('setting up the business gives its tax to a draft, never to a sent estimate', async () => {
-  const [draft, sent] = [await store.write(startEstimate, START), await store.write(startEstimate, START)];
+  const [draft, sent] = [
+    await store.write(startEstimate, START),
+    await store.write(startEstimate, START),
+  ];
   await store.write(changeStatus, sent, 'sent');
   await store.write(setUpBusiness, { vatRate: 21_000 }, sent);
   await store.write(setUpBusiness, { vatRate: 21_000 }, draft);

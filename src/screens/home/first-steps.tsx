@@ -5,14 +5,16 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { Overview } from '@/store/home';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
+import { Stack } from '@/ui/layout';
 import { useLocale } from '@/ui/locale';
 
 import { useRestore } from '../backup/use-restore';
 import { useNavigator } from '../common/navigation';
 import { useImportPricelist } from '../pricelists/import/use-import-pricelist';
+import { TrySamplesButton } from '../samples/sample-actions';
 
 /** Home until there is a project. Each step goes once it is done. */
-export function FirstSteps({ counts }: Pick<Overview, 'counts'>) {
+export function FirstSteps({ counts, hasSamples }: Overview) {
   const { t } = useLocale();
   const navigator = useNavigator();
   const importPricelist = useImportPricelist();
@@ -29,7 +31,10 @@ export function FirstSteps({ counts }: Pick<Overview, 'counts'>) {
       {counts.clients === 0 && (
         <Button icon={UserPlus} label={t('home.createClient')} onPress={createClient} />
       )}
-      <Button variant="quiet" label={t('backup.restoreOne')} onPress={restore.fromFile} />
+      <Stack gap="none">
+        <Button variant="quiet" label={t('backup.restoreOne')} onPress={restore.fromFile} />
+        {!hasSamples && <TrySamplesButton />}
+      </Stack>
     </EmptyState>
   );
 }

@@ -8,10 +8,12 @@ import { SearchField } from '@/ui/fields/search-field';
 import { Stack } from '@/ui/layout';
 import { useLocale } from '@/ui/locale';
 import { Screen } from '@/ui/screen';
+import { space } from '@/ui/theme';
 
 import { BackupReminder } from '../backup/backup-reminder';
 import { useNavigator } from '../common/navigation';
 import { useRead } from '../common/store';
+import { SamplesBanner } from '../samples/sample-actions';
 import { Counts } from './counts';
 import { FirstSteps } from './first-steps';
 import { RecentProjects } from './recent-projects';
@@ -43,37 +45,33 @@ export function HomeScreen(): ReactNode {
 function Sections({ overview }: { overview: Overview }) {
   const { t } = useLocale();
   const [query, setQuery] = useState('');
-  const { counts, recent } = overview;
-  const canSearch = counts.clients > 0;
-  const isSearching = canSearch && query.trim() !== '';
+  const canSearch = overview.counts.clients > 0;
 
   return (
     <>
-      <Stack padded style={flush}>
-        {canSearch && (
+      {canSearch && (
+        <Stack padded style={flush}>
           <SearchField label={t('home.search')} value={query} onChangeText={setQuery} />
-        )}
-        {!isSearching && (
-          <>
-            <Counts counts={counts} />
-          </>
-        )}
-      </Stack>
-      {isSearching ? (
-        <SearchResults query={query} />
-      ) : (
-        <>
-          {recent.length > 0 ? (
-            <RecentProjects projects={recent} />
-          ) : (
-            <FirstSteps counts={counts} />
-          )}
-          <WaitingEstimates estimates={overview.waiting} hasMore={overview.hasMoreWaiting} />
-          <BackupReminder />
-        </>
+        </Stack>
       )}
+      {canSearch && query.trim() ? <SearchResults query={query} /> : <Work overview={overview} />}
     </>
   );
 }
 
-const flush = { paddingBottom: 0 };
+function Work({ overview }: { overview: Overview }) {
+  const { counts, recent, waiting, hasMoreWaiting, hasSamples } = overview;
+  return (
+    <>
+      <Stack padded style={flush}>
+        <Counts counts={counts} />
+        {hasSamples && <SamplesBanner />}
+      </Stack>
+      {recent.length > 0 ? <RecentProjects projects={recent} /> : <FirstSteps {...overview} />}
+      <WaitingEstimates estimates={waiting} hasMore={hasMoreWaiting} />
+      <BackupReminder />
+    </>
+  );
+}
+
+const flush = { paddingTop: space.md, paddingBottom: 0 };

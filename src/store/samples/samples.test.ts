@@ -32,7 +32,9 @@ async function loadSamples(language = 'en') {
 }
 
 async function everything() {
-  const tables = await column("SELECT name FROM sqlite_schema WHERE type = 'table'");
+  const tables = await column(
+    "SELECT name FROM sqlite_schema WHERE type = 'table' AND name <> 'backup_state'",
+  );
   return Promise.all(tables.map(async (name) => [name, await column(`SELECT * FROM ${name}`)]));
 }
 
@@ -85,5 +87,7 @@ test('a sample that was given another name is the user’s', async () => {
   await store.write(updateClient, client.id, { ...client, name: 'Ann Lee' });
   await store.write(updateProject, project.id, { ...project, status: 'active' });
   await store.write(removeSamples);
-  expect(await column('SELECT name FROM clients UNION SELECT name FROM projects')).toEqual(['Ann Lee']);
+  expect(await column('SELECT name FROM clients UNION SELECT name FROM projects')).toEqual([
+    'Ann Lee',
+  ]);
 });
