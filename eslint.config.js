@@ -95,8 +95,12 @@ module.exports = defineConfig([
   },
   ...Object.entries(uses).map(layer),
   {
-    // Jest's mock factories cannot import, and Playwright's fixtures call a function named use.
+    // Jest's mock factories cannot import, and Playwright's fixtures look like hooks.
     files: tests,
-    rules: { '@typescript-eslint/no-require-imports': 'off', 'react-hooks/rules-of-hooks': 'off' },
+    rules: {
+      '@typescript-eslint/no-require-imports': 'off',
+      'react-hooks/rules-of-hooks': 'off',
+      'no-empty-pattern': 'off',
+    },
   },
 ]);

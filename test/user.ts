@@ -74,3 +74,13 @@ export const see = (text) => eventually(`to see ${text}`, () => screen.queryAllB
 /** Waits until the text is not on the screen in front. */
 export const seeNo = (text) =>
   eventually(`not to see ${text}`, () => screen.queryAllByText(text).length === 0);
+
+/** Waits for something with this accessible label, such as "Total $594.00". */
+export const seeLabelled = (label) =>
+  eventually(`something labelled ${label}`, () => screen.queryAllByLabelText(label).at(-1));
+
+/** Waits until the field holds this text. */
+export const seeValue = (label, text) =>
+  eventually(`${text} in the field ${label}`, () =>
+    screen.queryAllByLabelText(label).some(({ props }) => props.value === text),
+  );

@@ -1,6 +1,7 @@
 import { test as base } from '@playwright/test';
 
 import { serve } from '../../scripts/lib/serve';
+import { pages } from '../pages';
 import { browserUser } from './user';
 
 export { expect } from '@playwright/test';
@@ -9,7 +10,6 @@ export { catchDownload, pickFile } from './files';
 /** Each test starts with an empty browser, and fails on a page error or a call to another origin. */
 export const test = base.extend({
   host: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads this pattern
     async ({}, use) => {
       const host = await serve();
       await use(host);
@@ -21,6 +21,8 @@ export const test = base.extend({
   baseURL: ({ host }, use) => use(host.url),
 
   user: ({ page }, use) => use(browserUser(page)),
+
+  app: ({ user }, use) => use(pages(user)),
 
   context: async ({ context, baseURL }, use) => {
     const faults = [];

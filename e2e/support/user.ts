@@ -35,6 +35,24 @@ export function browserUser(page) {
 
     seeNo: (text) => expect(shown(text)).toHaveCount(0),
 
+    seeLabelled: (label) =>
+      expect(
+        page.getByLabel(label, { exact: true }).filter({ visible: true }).last(),
+      ).toBeVisible(),
+
+    seeValue: (label, text) => expect(user.field(label)).toHaveValue(text),
+
+    restart: () => page.reload(),
+
+    /** Needs `serviceWorkers: 'allow'`. */
+    async goOffline() {
+      await page.waitForFunction(() => navigator.serviceWorker.controller);
+      await page.context().setOffline(true);
+    },
+
+    /** A download counts as sent, so the app does not ask. */
+    confirmSending: () => user.seeNo('Did you send it?'),
+
     /** Taps a control that opens the file picker, and picks a path or a { name, content }. */
     tapAndPick: (name, file) => pickFile(page, file, () => user.tap(name)),
 

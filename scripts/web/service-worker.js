@@ -3,6 +3,8 @@ import { precacheAndRoute } from 'workbox-precaching';
 
 precacheAndRoute(APP_FILES, { ignoreURLParametersMatching: [/.*/] });
 
+self.addEventListener('activate', (event) => event.waitUntil(self.clients.claim()));
+
 self.addEventListener('message', ({ data }) => {
   if (data === 'take-over') self.skipWaiting();
 });

@@ -1,0 +1,81 @@
+import { execFileSync, spawn, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { pathToFileURL } from 'node:url';
+
+import { serve } from '../scripts/lib/serve';
+import { expect, test as base } from './support/test';
+
+// npm's own variables would point the commands below back at this checkout.
+const env = Object.fromEntries(
+  Object.entries(process.env).filter(([name]) => !/^npm_(?!config_(registry|cache)$)/.test(name)),
+);
+const npm = (cwd, ...args) =>
+  execFileSync('npm', args, { cwd, env, encoding: 'utf8', stdio: 'pipe' });
+const NPX = ['--no', '--', 'construction-estimates'];
+
+const SOURCES = {
+  "npm pack's file": (folder) =>
+    path.join(folder, npm('.', 'pack', '--pack-destination', folder).trim().split('\n').at(-1)),
+  'a local git URL': () => `git+${pathToFileURL('.').href}`,
+};
+
+const test = base.extend({
+  baseURL: async ({}, use) => {
+    const placeholder = await serve();
+    placeholder.close();
+    await use(placeholder.url);
+  },
+  folder: async ({}, use) => {
+    const folder = mkdtempSync(path.join(tmpdir(), 'estimates-package-'));
+    await use(folder);
+    rmSync(folder, { recursive: true, force: true });
+  },
+});
+
+for (const [source, prepare] of Object.entries(SOURCES)) {
+  test(`installed from ${source}, the command serves the app`, async ({
+    page,
+    app,
+    folder,
+    baseURL,
+  }) => {
+    const cwd = path.join(folder, 'office');
+    const { port } = new URL(baseURL);
+    const run = (...args) => spawnSync('npx', [...NPX, ...args], { cwd, env, encoding: 'utf8' });
+    mkdirSync(cwd);
+    writeFileSync(path.join(cwd, 'package.json'), '{}');
+    const specifier = prepare(folder);
+    npm(cwd, 'install', '--no-audit', '--no-fund', '--prefer-offline', specifier);
+    if (specifier.endsWith('.tgz')) {
+      expect(existsSync(path.join(cwd, 'node_modules/react-native'))).toBe(false);
+    }
+
+    expect(run('--help')).toMatchObject({ status: 0, stdout: expect.stringContaining('--port') });
+    expect(run('--port', 'http')).toMatchObject({
+      status: 1,
+      stderr: expect.stringContaining('65535'),
+    });
+
+    // In a group of its own, so that stopping it stops what npx started too.
+    const server = spawn('npx', [...NPX, '--port', port], { cwd, env, detached: true });
+    try {
+      expect(String(await once(server.stdout, 'data'))).toContain(baseURL);
+      expect(run('--port', port)).toMatchObject({
+        status: 1,
+        stderr: expect.stringContaining('in use'),
+      });
+
+      await page.goto('./');
+      await app.home.startEstimate({ client: 'Client A', project: 'Bathroom refit' });
+      await app.editor.writeLine({ description: 'Wall tiling', quantity: '12.5', price: '40' });
+      await app.editor.seeFigure('Total', '$500.00');
+      await page.reload();
+      await app.editor.seeFigure('Total', '$500.00');
+    } finally {
+      process.kill(-server.pid);
+    }
+  });
+}
