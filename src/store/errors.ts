@@ -28,6 +28,8 @@ const SYMPTOMS: [StoreErrorCode, RegExp][] = [
     'storageFull',
     /disk is full|ENOSPC|no space left|(out of|enough) space|Code=640|QuotaExceeded/i,
   ],
+  // This is how SQLite reports a browser's full quota.
+  ['storageFull', /disk I\/O error/],
   ['damaged', /disk image is malformed|malformed database schema|file is not a database/],
 ];
 
