@@ -2,6 +2,7 @@ import { backupRoutes } from './backup/routes';
 import { clientRoutes } from './clients/routes';
 import { documentRoutes } from './documents/routes';
 import { homeRoutes } from './home/routes';
+import { orderingRoutes } from './ordering/routes';
 import { pricelistRoutes } from './pricelists/routes';
 import { projectRoutes } from './projects/routes';
 import { settingsRoutes } from './settings/routes';
@@ -15,6 +16,7 @@ export const ROUTES = {
   ...backupRoutes,
   ...documentRoutes,
   ...pricelistRoutes,
+  ...orderingRoutes,
 };
 
 type ParamsOf<Screen> = Screen extends (params: infer Params) => unknown

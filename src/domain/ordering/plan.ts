@@ -107,6 +107,14 @@ export function isTooLarge({ listed, toOrder }: Need): boolean {
   return toOrder > 0 && listed + toOrder > NUMBER_RULES.quantity.max;
 }
 
+export function findNeed({ suppliers }: OrderPlan, key: string): Need | undefined {
+  return suppliers.flatMap(({ needs }) => needs).find((need) => need.key === key);
+}
+
+export function planTotal({ suppliers }: OrderPlan): Cents {
+  return sumOf(suppliers.map(({ amount }) => amount));
+}
+
 /** What each line takes of a material, for showing. The order is not added up from these. */
 export function sharesOf({ demands }: Need) {
   return demands.flatMap((demand) => {

@@ -8,6 +8,16 @@ import { deliveryState } from './deliveries';
 import { purchaseTaxRate } from './recipe';
 import { isCountedWork } from './work';
 
+export interface OrderedCost {
+  currency: string;
+  ordered: Cents;
+  /** How many ordered lines have no price, and so are not in that. */
+  unpriced: number;
+  /** Null while no estimate is accepted. */
+  acceptedNet: Cents | null;
+  acceptedTotal: Cents | null;
+}
+
 /** Where a project's orders stand, from its ordered lists and its accepted estimates and extras. */
 export function summariseOrders(
   documents: readonly Document[],
@@ -22,23 +32,25 @@ export function summariseOrders(
     .sort((a, b) => Number(b.isLate) - Number(a.isLate));
 
   // Currencies are never converted, so each is compared by itself.
-  const costs = [...new Set(orders.map(({ header }) => header.currency))].map((currency) => {
-    const inCurrency = ({ header }: Document) => header.currency === currency;
-    const bought = orders.filter(inCurrency);
-    const listed = sumOf(bought.map((order) => totalsOf(order).net));
-    const sold = accepted.filter(inCurrency).map(totalsOf);
-    const sum = (figure: 'net' | 'total'): Cents | null =>
-      sold.length === 0 ? null : sumOf(sold.map((totals) => totals[figure]));
-    return {
-      currency,
-      ordered: listed + percentOf(listed, purchaseTaxRate(terms)),
-      unpriced: bought
-        .flatMap(({ lines }) => lines)
-        .filter((line) => isCountedWork(line) && line.unitPrice === null).length,
-      acceptedNet: sum('net'),
-      acceptedTotal: sum('total'),
-    };
-  });
+  const costs = [...new Set(orders.map(({ header }) => header.currency))].map(
+    (currency): OrderedCost => {
+      const inCurrency = ({ header }: Document) => header.currency === currency;
+      const bought = orders.filter(inCurrency);
+      const listed = sumOf(bought.map((order) => totalsOf(order).net));
+      const sold = accepted.filter(inCurrency).map(totalsOf);
+      const sum = (figure: 'net' | 'total'): Cents | null =>
+        sold.length === 0 ? null : sumOf(sold.map((totals) => totals[figure]));
+      return {
+        currency,
+        ordered: listed + percentOf(listed, purchaseTaxRate(terms)),
+        unpriced: bought
+          .flatMap(({ lines }) => lines)
+          .filter((line) => isCountedWork(line) && line.unitPrice === null).length,
+        acceptedNet: sum('net'),
+        acceptedTotal: sum('total'),
+      };
+    },
+  );
   return { awaited, costs };
 }
 

@@ -1,4 +1,5 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import FileClock from 'lucide-react-native/icons/file-clock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -104,6 +105,11 @@ function usePricelistActions(list: Pricelist) {
       { label: t('pricelists.rename'), icon: Pencil, onPress: edit },
       hasSupplier(kind) && { label: t('pricelists.supplier'), icon: Truck, onPress: edit },
       reimport,
+      {
+        label: t('prices.affected'),
+        icon: FileClock,
+        onPress: () => navigator.navigate('PriceRises', { id }),
+      },
       itemCount > 0 && {
         label: t('pricelists.raise.title'),
         icon: TrendingUp,

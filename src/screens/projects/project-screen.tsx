@@ -15,6 +15,7 @@ import { LoadingScreen } from '../common/loading-screen';
 import { useNavigator } from '../common/navigation';
 import { useRead, useStore } from '../common/store';
 import { useOpenNewDocument } from '../documents/use-open-new-document';
+import { ProjectOrders } from '../ordering/deliveries/project-orders';
 import { DocumentSection } from './document-section';
 import { ProjectHeader } from './project-header';
 import { useProjectMenu } from './use-project-menu';
@@ -53,6 +54,7 @@ export function ProjectScreen({ id }: { id: string }): ReactNode {
       }
     >
       <ProjectHeader {...header} />
+      <ProjectOrders projectId={id} />
       {DOCUMENT_KINDS.map((kind) => (
         <DocumentSection key={kind} kind={kind} documents={documents} onAdd={() => add(kind)} />
       ))}

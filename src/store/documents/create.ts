@@ -4,6 +4,7 @@ import type { Line } from '@/domain/line';
 import type { Settings } from '@/domain/settings';
 
 import { upsertRows } from '../bulk';
+import { copyLineRecipes } from '../ordering/recipes';
 import { getProject, touchProject } from '../projects';
 import { documents, lines } from '../schema';
 import { getSettings } from '../settings';
@@ -58,10 +59,14 @@ export async function duplicateDocument(tx: Transaction, id: string, intoProject
     agreedTotal: null,
     agreedSubtotal: null,
   };
-  const copiedLines = originals
-    .filter((line) => line.creditedLineId === null)
-    .map((line) => ({ ...line, id: tx.newId(), delivered: 0 }));
-  return createDocument(tx, copy, copiedLines);
+  const copies = new Map(
+    originals
+      .filter((line) => line.creditedLineId === null)
+      .map((line) => [line.id, { ...line, id: tx.newId(), delivered: 0 }]),
+  );
+  const copyId = await createDocument(tx, copy, [...copies.values()]);
+  await copyLineRecipes(tx, copies, copyId);
+  return copyId;
 }
 
 function estimateDefaults(settings: Settings, date: string) {

@@ -1,10 +1,11 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 
 import { type Document, type DocumentHeader, isExtraWork } from '@/domain/document';
 import { type Choice, NO_CHOICES, type OrderChoices } from '@/domain/ordering/choices';
 import { listKind, ordersToMake, withNeeds } from '@/domain/ordering/lists';
 import { isTooLarge, type OrderPlan, planOrder, supplierKey } from '@/domain/ordering/plan';
 
+import { summariseDocuments } from '../document-summaries';
 import { createDocument } from '../documents/create';
 import { getHeader, getLines, headerColumns } from '../documents/read';
 import { saveDocument } from '../documents/save';
@@ -50,6 +51,13 @@ export async function getOrderReview(db: Database, id: string): Promise<OrderRev
   const listed = lists.flatMap((list) => list.lines);
   const plan = planOrder({ ...sources, lines, choices, listed });
   return { estimate, extraCount: extras.length, lists, choices, plan };
+}
+
+export function listOrderLists(db: Database, estimateId: string) {
+  return summariseDocuments(
+    db,
+    and(eq(documents.parentId, estimateId), ne(documents.kind, 'estimate')),
+  );
 }
 
 export async function chooseForOrder({ db }: Transaction, estimateId: string, choice: Choice) {

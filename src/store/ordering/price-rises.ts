@@ -10,7 +10,7 @@ import {
 
 import { isAmong } from '../bulk';
 import { getDocument } from '../documents/read';
-import { documents, items, lines, projects, recipes } from '../schema';
+import { clients, documents, items, lines, projects, recipes } from '../schema';
 import type { Database } from '../store';
 import { getPriceSources } from './sources';
 
@@ -35,9 +35,10 @@ export async function listAffectedEstimates(db: Database, pricelistId: string) {
 
   const { id, title, number, status, currency } = documents;
   const estimates = await db
-    .select({ id, title, number, status, currency, projectName: projects.name })
+    .select({ id, title, number, status, currency, clientName: clients.name })
     .from(documents)
     .innerJoin(projects, eq(projects.id, documents.projectId))
+    .innerJoin(clients, eq(clients.id, projects.clientId))
     .where(isAmong(id, [...byEstimate.keys()]))
     .orderBy(desc(documents.updatedAt));
   return estimates.map((estimate) => {

@@ -1,9 +1,11 @@
 import { and, eq, isNull, notInArray, sql } from 'drizzle-orm';
 
 import { isReadOnly } from '@/domain/document';
-import type { Ingredient, Recipe } from '@/domain/ordering/recipe';
-import { recipeFor } from '@/domain/ordering/recipe';
+import { finishedIngredient } from '@/domain/ordering/ingredient-draft';
+import { materialProblem } from '@/domain/ordering/material';
+import { type Recipe, recipeFor } from '@/domain/ordering/recipe';
 import { isWork } from '@/domain/ordering/work';
+import type { Unit } from '@/domain/units';
 
 import { getDocument, lineColumns } from '../documents/read';
 import { saveDocument } from '../documents/save';
@@ -16,6 +18,8 @@ import { costPickedLines, getCatalogue, getRecipes } from './sources';
 /** Whose recipe is written: a service item's, or that of a line which came from none. */
 export interface RecipeSubject {
   description: string;
+  /** The work's unit today. A re-import can make it differ from the recipe's. */
+  unit: Unit;
   /** As stored, or blank. */
   recipe: Recipe;
   isWritten: boolean;
@@ -27,7 +31,7 @@ export async function getItemRecipe(db: Database, itemId: string): Promise<Recip
   const { description, unit } = await getItem(db, itemId);
   const stored = (await getRecipes(db, [itemId])).get(itemId);
   const recipe = stored ?? blankRecipe(itemId, unit);
-  return { description, recipe, isWritten: !!stored, documentId: null };
+  return { description, unit, recipe, isWritten: !!stored, documentId: null };
 }
 
 /** The recipe that a line follows. A new one goes to its item, so that the next job has it too. */
@@ -40,10 +44,11 @@ export async function getLineRecipe(db: Database, lineId: string): Promise<Recip
   const owner = item?.kind === 'service' && item.unit === line.unit ? itemId : lineId;
   const recipe = stored ?? blankRecipe(owner, line.unit);
   const documentId = recipe.id === lineId ? line.documentId : null;
-  return { description: line.description, recipe, isWritten: !!stored, documentId };
+  const { description, unit } = line;
+  return { description, unit, recipe, isWritten: !!stored, documentId };
 }
 
-function blankRecipe(id: string, unit: string): Recipe {
+function blankRecipe(id: string, unit: Unit): Recipe {
   return { id, unit, labourCost: null, ingredients: [] };
 }
 
@@ -52,13 +57,9 @@ export async function saveRecipe(
   recipe: Recipe,
   documentId: string | null = null,
 ) {
-  if (!recipe.ingredients.every(hasQuantities)) throw new StoreError('invalidField');
+  if (!recipe.ingredients.every(finishedIngredient)) throw new StoreError('invalidField');
   const row = { ...recipe, documentId };
   await db.insert(recipes).values(row).onConflictDoUpdate({ target: recipes.id, set: row });
-}
-
-function hasQuantities({ quantity, covers, contents }: Ingredient): boolean {
-  return quantity > 0 && covers > 0 && (contents === null || contents.quantity > 0);
 }
 
 /** A recipe that is written from an estimate also gives a cost to its lines that have none. */
@@ -85,14 +86,14 @@ export async function deleteRecipe({ db }: Transaction, id: string) {
   await db.delete(recipes).where(eq(recipes.id, id));
 }
 
-/** A duplicate's lines get the recipes that the originals have of their own. */
+/** A duplicate's lines, by their originals' ids, get the recipes that those have of their own. */
 export async function copyLineRecipes(
   tx: Transaction,
-  copyIds: ReadonlyMap<string, string>,
+  copies: ReadonlyMap<string, { id: string }>,
   documentId: string,
 ) {
-  const originals = await getRecipes(tx.db, [...copyIds.keys()]);
-  for (const [originalId, id] of copyIds) {
+  const originals = await getRecipes(tx.db, [...copies.keys()]);
+  for (const [originalId, { id }] of copies) {
     const recipe = originals.get(originalId);
     if (recipe) await saveRecipe(tx, { ...recipe, id }, documentId);
   }
@@ -109,4 +110,18 @@ export async function deleteUnusedRecipes({ db }: Transaction) {
         sql`NOT EXISTS (SELECT 1 FROM ${lines} WHERE ${lines.sourceItemId} = ${recipes.id})`,
       ),
     );
+}
+
+/** Null for an item without a recipe. */
+export async function getRecipeSummary(db: Database, itemId: string) {
+  const recipe = (await getRecipes(db, [itemId])).get(itemId);
+  if (!recipe) return null;
+  const { ingredients } = recipe;
+  const catalogue = await getCatalogue(db, [itemId, ...ingredients.map((each) => each.itemId)]);
+  return {
+    materials: ingredients.map(({ description }) => description),
+    needsAttention:
+      catalogue.get(itemId)?.unit !== recipe.unit ||
+      ingredients.some((ingredient) => materialProblem(ingredient, catalogue)),
+  };
 }

@@ -8,6 +8,7 @@ import {
   type PricelistFields,
 } from '@/domain/pricelist';
 
+import { deleteUnusedRecipes } from '../ordering/recipes';
 import { pricelists } from '../schema';
 import type { Transaction } from '../store';
 import { type OnProgress, writeItems } from './write-items';
@@ -42,8 +43,9 @@ export async function updatePricelist(
   await db.update(pricelists).set(fields).where(eq(pricelists.id, id));
 }
 
-export async function deletePricelist({ db }: Transaction, id: string) {
-  await db.delete(pricelists).where(eq(pricelists.id, id));
+export async function deletePricelist(tx: Transaction, id: string) {
+  await tx.db.delete(pricelists).where(eq(pricelists.id, id));
+  await deleteUnusedRecipes(tx);
 }
 
 /** Writes the changes that `planReimport` found and the user has seen. */

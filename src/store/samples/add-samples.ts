@@ -5,9 +5,12 @@ import { PRICELIST_KINDS } from '@/domain/pricelist';
 import { BLANK_PROJECT } from '@/domain/project';
 import { sampleItems, type SampleTexts } from '@/domain/samples/items';
 import { type SampleItems, sampleLines } from '@/domain/samples/job';
+import { sampleRecipes } from '@/domain/samples/recipes';
 
 import { createClient } from '../clients';
 import { createDocument } from '../documents/create';
+import { saveRecipe } from '../ordering/recipes';
+import { costPickedLines } from '../ordering/sources';
 import { asImported, createPricelist } from '../pricelists/lists';
 import { writeItems } from '../pricelists/write-items';
 import { createProject } from '../projects';
@@ -17,6 +20,7 @@ import type { Transaction } from '../store';
 
 export async function addSamples(tx: Transaction, texts: SampleTexts) {
   const items = await addLists(tx, texts);
+  for (const recipe of sampleRecipes(items)) await saveRecipe(tx, recipe);
   await addJob(tx, items, texts);
 }
 
@@ -50,7 +54,7 @@ async function addJob(tx: Transaction, items: SampleItems, texts: SampleTexts) {
   await createDocument(
     { ...tx, newId: () => id },
     { projectId: id, kind: 'estimate', title: name },
-    sampleLines(items, texts, tx.newId),
+    await costPickedLines(db, sampleLines(items, texts, tx.newId)),
   );
   await db.update(documents).set({ number }).where(eq(documents.id, id));
   await updateSettings(tx, { nextEstimateNumber });

@@ -1,5 +1,6 @@
 import { and, eq, sql } from 'drizzle-orm';
 
+import { deleteUnusedRecipes } from '../ordering/recipes';
 import { deletePricelist } from '../pricelists/lists';
 import { writeItems } from '../pricelists/write-items';
 import { items, pricelists } from '../schema';
@@ -9,6 +10,7 @@ import type { Transaction } from '../store';
 export async function removeSamples(tx: Transaction) {
   await removeLists(tx);
   for (const statement of REMOVE_JOB) await tx.db.run(statement);
+  await deleteUnusedRecipes(tx);
 }
 
 const REMOVE_JOB = [

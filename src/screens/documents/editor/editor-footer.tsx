@@ -6,6 +6,7 @@ import { Button } from '@/ui/button';
 import { Pair } from '@/ui/layout';
 import { useLocale } from '@/ui/locale';
 
+import { useOrderingActions } from '../../ordering/use-ordering-actions';
 import { SaveFailure } from '../save-failure';
 import { useShareDocument } from '../sharing/use-share-document';
 import { useAddLine } from '../use-add-line';
@@ -17,11 +18,13 @@ export function EditorFooter(props: DocumentProps) {
   const { t } = useLocale();
   const { addLine } = useAddLine();
   const { offer } = useShareDocument(props.open);
+  const { order } = useOrderingActions(props);
   return (
     <>
       <SaveFailure {...props} />
       {KINDS[header.kind].hasTotals && <Totals header={header} totals={props.state.pricing} />}
       <Pair>
+        {header.status === 'accepted' && order && <Button grow {...order} />}
         {!isReadOnly(header) && (
           <Button
             grow

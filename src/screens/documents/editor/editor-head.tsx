@@ -9,6 +9,7 @@ import { useLocale } from '@/ui/locale';
 
 import { useNavigator } from '../../common/navigation';
 import { useSettings } from '../../common/store';
+import { DeliveryBanner } from '../../ordering/deliveries/delivery-banner';
 import { EditedBanner } from '../history/edited-banner';
 import type { DocumentProps } from '../with-document';
 import { HeaderCard } from './header-card';
@@ -44,6 +45,7 @@ export function EditorHead(props: DocumentProps) {
           actions={[{ label: t('editor.moveTo.draft'), onPress: () => moveTo('draft') }]}
         />
       )}
+      {header.status === 'ordered' && <DeliveryBanner opens order={props.state.document} />}
       <EditedBanner document={props.state.document} />
       <HeaderCard {...props} />
     </Stack>

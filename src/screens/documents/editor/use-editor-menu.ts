@@ -17,6 +17,7 @@ import { showToast } from '@/ui/overlays/toast';
 
 import { useNavigator } from '../../common/navigation';
 import { useStore } from '../../common/store';
+import { useOrderingActions } from '../../ordering/use-ordering-actions';
 import { useSharingActions } from '../sharing/use-sharing-actions';
 import type { DocumentProps } from '../with-document';
 import { useStatusChange } from './use-status-change';
@@ -38,6 +39,7 @@ export function useEditorMenu({ open, state }: DocumentProps, allowLeaving: () =
   const navigation = useNavigator();
   const moveTo = useStatusChange(open);
   const sharingActions = useSharingActions(open, id);
+  const { order, updatePrices } = useOrderingActions({ open, state });
 
   async function duplicate() {
     await open.settle();
@@ -69,6 +71,8 @@ export function useEditorMenu({ open, state }: DocumentProps, allowLeaving: () =
         onPress: () => moveTo(status),
       })),
       ...sharingActions,
+      order,
+      updatePrices,
       lines.length > 1 &&
         !isReadOnly(header) && {
           label: t('reorder.title'),

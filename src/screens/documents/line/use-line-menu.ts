@@ -1,10 +1,12 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Copy from 'lucide-react-native/icons/copy';
+import ListTree from 'lucide-react-native/icons/list-tree';
 import Rows from 'lucide-react-native/icons/rows-3';
 import Tags from 'lucide-react-native/icons/tags';
 
 import { addLines } from '@/domain/document-edits';
 import type { Line } from '@/domain/line';
+import { isWork } from '@/domain/ordering/work';
 import { useLocale } from '@/ui/locale';
 import { useDialogs } from '@/ui/overlays/dialogs';
 
@@ -25,6 +27,11 @@ export function useLineMenu({ open, state }: DocumentProps, line: Line) {
     const copy = { ...line, id: newId(), delivered: 0 };
     open.edit(addLines([copy], lines.indexOf(line) + 1));
     navigation.replace('Line', { id: header.id, lineId: copy.id });
+  }
+
+  async function openRecipe() {
+    await open.settle();
+    navigation.push('LineRecipe', { id: header.id, lineId: line.id });
   }
 
   return () =>
@@ -50,5 +57,7 @@ export function useLineMenu({ open, state }: DocumentProps, line: Line) {
           icon: Tags,
           onPress: () => navigation.navigate('SaveLine', { id: header.id, lineId: line.id }),
         },
+      header.kind === 'estimate' &&
+        isWork(line) && { label: t('recipes.title'), icon: ListTree, onPress: openRecipe },
     ]);
 }

@@ -6,6 +6,7 @@ import { KINDS } from '@/domain/document';
 import { addLines, sectionEnd } from '@/domain/document-edits';
 import { lineFromItem } from '@/domain/line';
 import type { Item } from '@/domain/pricelist';
+import { costPickedLines } from '@/store/ordering/sources';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Pair } from '@/ui/layout';
@@ -28,7 +29,8 @@ export const PickerScreen = withDocument<Params>(function Picker(props: Document
   const { header, lines } = props.state.document;
   const { t } = useLocale();
   const navigation = useNavigator();
-  const { newId } = useStore().environment;
+  const store = useStore();
+  const { newId } = store.environment;
   const { blankLine } = useAddLine();
   // Kept in the order of picking, and across searches.
   const [picked, setPicked] = useState<ReadonlyMap<string, Item>>(new Map());
@@ -39,8 +41,9 @@ export const PickerScreen = withDocument<Params>(function Picker(props: Document
     setPicked(next);
   }
 
-  function addPickedThen(leave: () => void) {
-    const added = [...picked.values()].map((item) => lineFromItem(newId(), item));
+  async function addPickedThen(leave: () => void) {
+    const copies = [...picked.values()].map((item) => lineFromItem(newId(), item));
+    const added = await store.read(costPickedLines, copies);
     if (added.length > 0)
       open.edit(addLines(added, sectionId ? sectionEnd(lines, sectionId) : undefined));
     leave();

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import type { ItemChanges, ItemFields } from '@/domain/pricelist';
 import type { ImportChoices } from '@/import';
+import { listAffectedEstimates } from '@/store/ordering/price-rises';
 import { createPricelist, reimportPricelist } from '@/store/pricelists/lists';
 import type { OnProgress } from '@/store/pricelists/write-items';
 import { useLocale } from '@/ui/locale';
@@ -51,6 +52,8 @@ export function useSaveImport(sourceFileName: string, choices: ImportChoices) {
       !(await run((onProgress) => store.write(reimportPricelist, id, source, changes, onProgress)))
     )
       return;
+    const affected = await store.read(listAffectedEstimates, id);
+    if (affected.length > 0) return navigator.replace('PriceRises', { id });
     showToast({ message: t('pricelists.reimport.done') });
     navigator.goBack();
   }

@@ -1,6 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 
 import { BLANK_ITEM, type Item, type Pricelist } from '@/domain/pricelist';
+import { PERCENT_UNIT } from '@/domain/units';
 import { addItem, deleteItem, getItemInList, updateItem } from '@/store/pricelists/items';
 import { useLocale } from '@/ui/locale';
 import { useDialogs } from '@/ui/overlays/dialogs';
@@ -9,6 +10,7 @@ import { HiddenCostsScreen, useAreCostsHidden } from '../../common/hidden-costs'
 import { LoadingScreen } from '../../common/loading-screen';
 import { useNavigator } from '../../common/navigation';
 import { useRead, useStore } from '../../common/store';
+import { RecipeField } from '../../ordering/recipe/recipe-field';
 import { ItemForm, useItemForm } from './item-form';
 
 export function ItemScreen({ pricelistId, id }: { pricelistId: string; id?: string }) {
@@ -49,6 +51,10 @@ function ItemEditor({ list, item }: { list: Pricelist; item: Item | null }) {
       actions={[
         item !== null && { label: t('common.delete'), icon: Trash, onPress: () => remove(item) },
       ]}
-    />
+    >
+      {item && list.kind === 'service' && item.unit !== PERCENT_UNIT && (
+        <RecipeField itemId={item.id} />
+      )}
+    </ItemForm>
   );
 }

@@ -1,0 +1,80 @@
+import Check from 'lucide-react-native/icons/check';
+import Undo from 'lucide-react-native/icons/undo-2';
+
+import { deliverAll, deliveryState } from '@/domain/ordering/deliveries';
+import { isCountedWork } from '@/domain/ordering/work';
+import { Button } from '@/ui/button';
+import { useLeaveGuard } from '@/ui/form/use-leave-guard';
+import { Pair, Stack } from '@/ui/layout';
+import { List } from '@/ui/list';
+import { useLocale } from '@/ui/locale';
+import { Screen } from '@/ui/screen';
+
+import { joinDetails } from '../../common/details';
+import { useNavigator } from '../../common/navigation';
+import { SaveFailure } from '../../documents/save-failure';
+import { type DocumentProps, withDocument } from '../../documents/with-document';
+import { useToday } from '../../home/use-today';
+import { DeliveryBanner } from './delivery-banner';
+import { DeliveryRow } from './delivery-row';
+
+export const DeliveriesScreen = withDocument(function Deliveries(props: DocumentProps) {
+  const { open, state } = props;
+  const { header, lines } = state.document;
+  const { t } = useLocale();
+  const navigator = useNavigator();
+  const { outstanding } = deliveryState(state.document, useToday());
+  const hasUnsaved = state.saveError !== null || Object.keys(state.invalidText).length > 0;
+  const discardInvalid = () =>
+    lines
+      .filter(({ id }) => state.invalidText[`${id}/delivered`] !== undefined)
+      .forEach(({ id }) => open.discardInvalidText(id));
+  useLeaveGuard(hasUnsaved, discardInvalid);
+
+  function receiveAll() {
+    discardInvalid();
+    open.edit(deliverAll);
+  }
+  async function finish() {
+    await open.settle();
+    navigator.goBack();
+  }
+
+  return (
+    <Screen
+      title={t('deliveries.title')}
+      subtitle={joinDetails(header.number, header.supplier || header.title)}
+      layout="fill"
+      actions={[
+        {
+          label: t('common.undo'),
+          icon: Undo,
+          onPress: open.undo,
+          disabled: state.past.length === 0,
+        },
+      ]}
+      footer={
+        <>
+          <SaveFailure {...props} />
+          <Pair>
+            {outstanding > 0 && <Button grow label={t('deliveries.all')} onPress={receiveAll} />}
+            <Button grow variant="primary" icon={Check} label={t('common.done')} onPress={finish} />
+          </Pair>
+        </>
+      }
+    >
+      <List
+        data={lines.filter(isCountedWork)}
+        keyExtractor={({ id }) => id}
+        ListHeaderComponent={
+          <Stack padded>
+            <DeliveryBanner order={state.document} />
+          </Stack>
+        }
+        renderItem={({ item }) => (
+          <DeliveryRow line={item} open={open} invalidText={state.invalidText} />
+        )}
+      />
+    </Screen>
+  );
+});

@@ -1,0 +1,72 @@
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check-big';
+import { StyleSheet, View } from 'react-native';
+
+import { changeLine } from '@/domain/document-edits';
+import type { Line } from '@/domain/line';
+import { deliveryCount, outstandingOf } from '@/domain/ordering/deliveries';
+import type { DocumentState, OpenDocument } from '@/store/documents/open-document';
+import { NumberField } from '@/ui/fields/number-field';
+import { useLocale } from '@/ui/locale';
+import { Row } from '@/ui/row';
+import { space } from '@/ui/theme';
+
+import { joinDetails } from '../../common/details';
+import { bindNumber } from '../../documents/bind-field';
+
+interface Props extends Pick<DocumentState, 'invalidText'> {
+  line: Line;
+  open: OpenDocument;
+}
+
+/** A tap ticks off the whole line; the field takes a part of it. */
+export function DeliveryRow({ line, open, invalidText }: Props) {
+  const { t, format } = useLocale();
+  const { inPacks, rule, arrived, toQuantity } = deliveryCount(line);
+  const outstanding = outstandingOf(line);
+  const isIn = outstanding === 0;
+  const label = inPacks ? t('deliveries.packsArrived') : t('deliveries.arrived');
+  const receive = (delivered: number) => changeLine(line.id, { delivered });
+
+  function toggle() {
+    open.discardInvalidText(line.id);
+    open.edit(receive(isIn ? 0 : line.quantity));
+  }
+
+  const ordered = joinDetails(
+    inPacks && t('ordering.packs', { count: rule.max }),
+    format.quantity(line.quantity, line.unit),
+  );
+  const toCome = t('deliveries.toCome', { quantity: format.quantity(outstanding, line.unit) });
+  return (
+    <Row
+      role="checkbox"
+      aria-checked={isIn}
+      icon={isIn ? SquareCheck : Square}
+      title={line.description}
+      detail={line.delivered > 0 && !isIn ? `${ordered}\n${toCome}` : ordered}
+      onPress={toggle}
+      control={
+        <View style={styles.field}>
+          <NumberField
+            key={line.id}
+            optional
+            label={label}
+            aria-label={`${label}, ${line.description}`}
+            rule={rule}
+            {...bindNumber(
+              { open, invalidText },
+              `${line.id}/delivered`,
+              arrived || null,
+              (count) => receive(toQuantity(count ?? 0)),
+            )}
+          />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { width: 112, paddingVertical: space.sm, paddingRight: space.sm },
+});

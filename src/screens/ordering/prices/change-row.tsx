@@ -1,0 +1,50 @@
+import { type FigureChange, isApplied, type PriceChange } from '@/domain/ordering/price-changes';
+import { FigureLine } from '@/ui/figure-line';
+import { Stack } from '@/ui/layout';
+import { useLocale } from '@/ui/locale';
+import { useRowStyles } from '@/ui/row';
+import { Text } from '@/ui/text';
+
+interface Props {
+  change: PriceChange;
+  replacesTyped: boolean;
+  showsCost: boolean;
+}
+
+export function ChangeRow({
+  change: { line, price, cost, isCostUnknown },
+  replacesTyped,
+  showsCost,
+}: Props) {
+  const { t, format } = useLocale();
+
+  function figureLine(label: string, change: FigureChange, isHidden = false) {
+    const isKept = !isApplied(change, replacesTyped);
+    const from = change.from === null ? '—' : format.price(change.from);
+    const to = format.price(change.to);
+    const figures = isKept ? t('prices.kept', { from, to }) : `${from} → ${to}`;
+    const hidden = t(isKept ? 'prices.stays' : 'prices.changes');
+    return (
+      <FigureLine
+        label={label}
+        figure={isHidden ? hidden : figures}
+        color={isKept ? 'muted' : 'text'}
+      />
+    );
+  }
+
+  return (
+    <Stack padded gap="xs" style={useRowStyles().row}>
+      <Text variant="strong" numberOfLines={2}>
+        {line.description}
+      </Text>
+      {price && figureLine(t(price.isTyped ? 'prices.negotiated' : 'prices.price'), price)}
+      {cost && figureLine(t('prices.cost'), cost, !showsCost)}
+      {isCostUnknown && (
+        <Text variant="detail" color="danger">
+          {t('prices.costUnknown')}
+        </Text>
+      )}
+    </Stack>
+  );
+}

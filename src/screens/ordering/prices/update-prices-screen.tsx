@@ -1,0 +1,122 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Eye from 'lucide-react-native/icons/eye';
+import { useState } from 'react';
+
+import { KINDS } from '@/domain/document';
+import { updatePrices } from '@/domain/ordering/price-changes';
+import { priceDocument } from '@/domain/pricing';
+import { getPriceChanges } from '@/store/ordering/price-rises';
+import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { SwitchField } from '@/ui/fields/switch-field';
+import { FigureLine } from '@/ui/figure-line';
+import { Stack } from '@/ui/layout';
+import { List } from '@/ui/list';
+import { useLocale } from '@/ui/locale';
+import { showToast } from '@/ui/overlays/toast';
+import { Screen } from '@/ui/screen';
+
+import { joinDetails } from '../../common/details';
+import { LoadingScreen } from '../../common/loading-screen';
+import { useNavigator } from '../../common/navigation';
+import { useRead } from '../../common/store';
+import { useStatusChange } from '../../documents/editor/use-status-change';
+import { type DocumentProps, withDocument } from '../../documents/with-document';
+import { useCostReveal } from '../use-cost-reveal';
+import { ChangeRow } from './change-row';
+
+/** Each change that today's prices would make, before any is made. */
+export const UpdatePricesScreen = withDocument(function UpdatePrices({
+  open,
+  state,
+}: DocumentProps) {
+  const { document, pricing } = state;
+  const { header } = document;
+  const { t, format } = useLocale();
+  const navigator = useNavigator();
+  const moveTo = useStatusChange(open);
+  const { isShown, reveal } = useCostReveal();
+  const [replacesTyped, setReplacesTyped] = useState(false);
+  const changes = useRead(getPriceChanges, header.id);
+  if (!changes) return <LoadingScreen />;
+
+  const isDraft = header.status === 'draft';
+  const edit = updatePrices(changes, replacesTyped);
+  const updated = edit(document);
+  const totals = [pricing, priceDocument(updated.lines, header)].map(({ total }) =>
+    format.money(total, header.currency),
+  );
+
+  function apply() {
+    open.edit(edit);
+    const applied = open.getState().document;
+    // After a further edit, the editor's own Undo is the way back.
+    const undo = () => open.getState().document === applied && open.undo();
+    showToast({ message: t('prices.updated'), action: { label: t('common.undo'), onPress: undo } });
+    navigator.popTo('Editor', { id: header.id });
+  }
+
+  const footer = (
+    <>
+      {KINDS[header.kind].hasTotals && (
+        <FigureLine
+          variant="strong"
+          label={t('totals.total')}
+          figure={[...new Set(totals)].join(' → ')}
+        />
+      )}
+      {isDraft ? (
+        <Button
+          variant="primary"
+          label={t('prices.update')}
+          disabled={updated === document}
+          onPress={apply}
+        />
+      ) : (
+        <Button label={t('editor.moveTo.draft')} onPress={() => moveTo('draft')} />
+      )}
+    </>
+  );
+  const head = (
+    <Stack padded>
+      {!isDraft && <Banner tone="info" title={t('prices.onlyDrafts')} />}
+      {changes.some(({ price, cost }) => price?.isTyped || cost?.isTyped) && (
+        <SwitchField
+          label={t('prices.replaceTyped')}
+          value={replacesTyped}
+          onChange={setReplacesTyped}
+        />
+      )}
+      {!isShown && changes.some(({ cost }) => cost) && (
+        <Button icon={Eye} label={t('margin.show')} onPress={reveal} />
+      )}
+    </Stack>
+  );
+
+  return (
+    <Screen
+      title={t('prices.update')}
+      subtitle={joinDetails(header.number, header.title)}
+      exit="close"
+      layout="fill"
+      footer={changes.length > 0 && footer}
+    >
+      <List
+        data={changes}
+        keyExtractor={({ line }) => line.id}
+        ListHeaderComponent={head}
+        ListEmptyComponent={
+          <EmptyState
+            icon={CircleCheck}
+            title={t('prices.current')}
+            hint={t('prices.currentHint')}
+          />
+        }
+        renderItem={({ item }) => (
+          <ChangeRow change={item} replacesTyped={replacesTyped} showsCost={isShown} />
+        )}
+      />
+    </Screen>
+  );
+});

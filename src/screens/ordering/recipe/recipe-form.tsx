@@ -1,0 +1,146 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useFieldArray, useWatch } from 'react-hook-form';
+
+import { ONE_UNIT } from '@/domain/decimal';
+import { NUMBER_RULES } from '@/domain/number-rules';
+import { draftIngredient } from '@/domain/ordering/ingredient-draft';
+import { type Recipe, recipeCost } from '@/domain/ordering/recipe';
+import type { Item } from '@/domain/pricelist';
+import { deleteRecipe, type RecipeSubject } from '@/store/ordering/recipes';
+import { getCatalogue } from '@/store/ordering/sources';
+import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { FigureLine } from '@/ui/figure-line';
+import { FormNumber } from '@/ui/form/form-fields';
+import { useScreenForm } from '@/ui/form/use-screen-form';
+import { useLocale } from '@/ui/locale';
+import { useDialogs } from '@/ui/overlays/dialogs';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+
+import { HiddenCostsScreen, useAreCostsHidden } from '../../common/hidden-costs';
+import { useNavigator } from '../../common/navigation';
+import { SaveButton } from '../../common/save-button';
+import { useRead, useSettings, useStore } from '../../common/store';
+import { MaterialPicker } from '../material-picker';
+import { IngredientFields } from './ingredient-fields';
+import { recipeOf, recipeSchema, type RecipeValues } from './recipe-values';
+
+interface Props {
+  subject: RecipeSubject;
+  save: (recipe: Recipe) => Promise<unknown>;
+}
+
+export function RecipeForm({ subject, save }: Props) {
+  const { t, format } = useLocale();
+  const store = useStore();
+  const settings = useSettings();
+  const dialogs = useDialogs();
+  const navigator = useNavigator();
+  const { control, submit, release } = useScreenForm<RecipeValues, unknown>({
+    values: { labourCost: subject.recipe.labourCost, ingredients: subject.recipe.ingredients },
+    schema: recipeSchema(t),
+    save: async (values) => {
+      const finished = recipeOf(subject, values);
+      if (finished) await save(finished);
+    },
+    onSaved: () => navigator.goBack(),
+  });
+  const rows = useFieldArray({ control, name: 'ingredients' });
+  const [labourCost, ingredients] = useWatch({ control, name: ['labourCost', 'ingredients'] });
+  const catalogue = useRead(
+    getCatalogue,
+    rows.fields.map(({ itemId }) => itemId),
+  );
+  /** The index of the ingredient that a material is being chosen for. */
+  const [picking, setPicking] = useState<number | null>(null);
+
+  if (useAreCostsHidden()) return <HiddenCostsScreen title={t('recipes.title')} />;
+  if (picking !== null) {
+    const pick = (item: Item) => {
+      const replaced = ingredients[picking];
+      if (replaced) rows.update(picking, draftIngredient(item, replaced));
+      else rows.append(draftIngredient(item), { shouldFocus: false });
+      setPicking(null);
+    };
+    return (
+      <MaterialPicker
+        subtitle={subject.description}
+        onPick={pick}
+        onExit={() => setPicking(null)}
+      />
+    );
+  }
+
+  async function remove() {
+    if (
+      !(await dialogs.confirmDelete({
+        title: t('recipes.deleteQuestion'),
+        message: subject.description,
+      }))
+    )
+      return;
+    await store.write(deleteRecipe, subject.recipe.id);
+    release();
+    navigator.goBack();
+  }
+
+  const unit = format.unit(subject.unit);
+  const per = format.quantity(ONE_UNIT, subject.unit);
+  const recipe = recipeOf(subject, { labourCost, ingredients });
+  const cost = recipe && catalogue ? recipeCost(recipe, catalogue, settings) : null;
+  return (
+    <Screen
+      title={t('recipes.title')}
+      subtitle={subject.description}
+      exit="close"
+      layout="form"
+      actions={[subject.isWritten && { label: t('recipes.delete'), icon: Trash, onPress: remove }]}
+      footer={
+        <>
+          <FigureLine
+            variant="strong"
+            label={t('recipes.cost', { per })}
+            figure={
+              cost === null ? t('recipes.costUnknown') : format.price(cost, settings.currency)
+            }
+          />
+          <SaveButton onPress={submit} />
+        </>
+      }
+    >
+      {subject.recipe.unit !== subject.unit && (
+        <Banner title={t('recipes.unitChanged', { old: format.unit(subject.recipe.unit), unit })} />
+      )}
+      <Text variant="detail">
+        {t(rows.fields.length > 0 ? 'recipes.ratioHint' : 'recipes.emptyHint')}
+      </Text>
+      {rows.fields.map((ingredient, index) => (
+        <IngredientFields
+          key={ingredient.id}
+          {...{ control, index, catalogue }}
+          ingredient={ingredients[index] ?? ingredient}
+          workUnit={unit}
+          onChange={(changed) => rows.update(index, changed)}
+          onReplace={() => setPicking(index)}
+          onRemove={() => rows.remove(index)}
+        />
+      ))}
+      <Button
+        icon={Plus}
+        label={t('ordering.add')}
+        onPress={() => setPicking(rows.fields.length)}
+      />
+      <FormNumber
+        optional
+        control={control}
+        name="labourCost"
+        label={t('recipes.labour', { per })}
+        hint={t('margin.private')}
+        rule={NUMBER_RULES.price}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,111 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+
+import { addByHand, leaveOut, undoSwap } from '@/domain/ordering/choices';
+import type { Demand } from '@/domain/ordering/demands';
+import { materialKey } from '@/domain/ordering/material';
+import { findNeed, type Need, sharesOf } from '@/domain/ordering/plan';
+import type { WorkLine } from '@/domain/ordering/work';
+import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { SwitchField } from '@/ui/fields/switch-field';
+import { Stack } from '@/ui/layout';
+import { List } from '@/ui/list';
+import { useLocale } from '@/ui/locale';
+import { useDialogs } from '@/ui/overlays/dialogs';
+import { Row, SectionHeading } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+
+import { useNavigator } from '../../common/navigation';
+import { describeSupply } from '../describe';
+import { NeedFigures } from './need-row';
+import { NoLongerNeeded } from './no-longer-needed';
+import { type ReviewProps, withReview } from './with-review';
+
+export interface MaterialParams {
+  /** The material's key. */
+  material: string;
+}
+
+/** One material of an order: where the need comes from, and what can be done about it. */
+export const OrderMaterialScreen = withReview<MaterialParams>(function Material(props) {
+  const { id, review, material, choose } = props;
+  const { t, format } = useLocale();
+  const dialogs = useDialogs();
+  const navigator = useNavigator();
+  const need = findNeed(review.plan, material);
+  if (!need) return <NoLongerNeeded />;
+
+  const open = async ({ asked }: Demand, line?: WorkLine) => {
+    if (line) return navigator.navigate('LineRecipe', { id, lineId: line.id });
+    const question = { title: t('ordering.removeByHand'), message: asked.description };
+    if (!(await dialogs.confirmDelete(question))) return;
+    await choose(addByHand(asked, null));
+    navigator.goBack();
+  };
+
+  return (
+    <Screen
+      title={t('ordering.material')}
+      subtitle={review.estimate.title}
+      layout="fill"
+      footer={
+        <Button
+          icon={ArrowLeftRight}
+          label={t('ordering.swap')}
+          onPress={() => navigator.navigate('OrderSwap', { id, material })}
+        />
+      }
+    >
+      <List
+        data={sharesOf(need)}
+        ListHeaderComponent={<Summary need={need} choose={choose} />}
+        renderItem={({ item: { demand, line, quantity } }) => (
+          <Row
+            title={line?.description ?? t('ordering.byHand')}
+            detail={line && format.quantity(line.quantity, line.unit)}
+            figure={format.quantity(quantity, need.material.unit)}
+            {...(demand.origin !== 'sold' && { onPress: () => open(demand, line) })}
+          />
+        )}
+      />
+    </Screen>
+  );
+});
+
+function Summary({ need, choose }: Pick<ReviewProps, 'choose'> & { need: Need }) {
+  const locale = useLocale();
+  const { t } = locale;
+  const navigator = useNavigator();
+  const replaced = need.demands.find(({ asked }) => materialKey(asked) !== need.key)?.asked;
+  const undo = async () => {
+    await choose(undoSwap(need.key));
+    navigator.goBack();
+  };
+  return (
+    <>
+      <Stack padded>
+        <Stack gap="none">
+          <Text variant="title">{need.material.description}</Text>
+          {need.item && <Text variant="detail">{describeSupply(need.item, locale)}</Text>}
+        </Stack>
+        <NeedFigures need={need} />
+        {replaced && (
+          <Banner
+            tone="info"
+            title={t('ordering.insteadOf', { material: replaced.description })}
+            // Once it is on a list, forgetting the swap would order the original as well.
+            actions={need.listed === 0 ? [{ label: t('common.undo'), onPress: undo }] : []}
+          />
+        )}
+        <SwitchField
+          label={t('ordering.leaveOut')}
+          hint={t('ordering.leaveOutHint')}
+          value={need.isLeftOut}
+          onChange={(isLeftOut) => choose(leaveOut(need.key, isLeftOut))}
+        />
+      </Stack>
+      <SectionHeading title={t('ordering.neededFor')} />
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import { StyleSheet } from 'react-native';
+
+import type { Quantity } from '@/domain/decimal';
+import { isTooLarge, type Need } from '@/domain/ordering/plan';
+import { Badge } from '@/ui/badge';
+import { Inline, Stack } from '@/ui/layout';
+import { useLocale } from '@/ui/locale';
+import { useRowStyles } from '@/ui/row';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+import type { Action } from '@/ui/use-action';
+
+import { describeSources } from '../describe';
+
+export function NeedRow({ need, onPress }: { need: Need; onPress: Action }) {
+  const locale = useLocale();
+  return (
+    <Touchable onPress={onPress} style={[useRowStyles().row, styles.row]}>
+      <Inline gap="md" style={styles.top}>
+        <Stack grow gap="none">
+          <Text variant="strong" numberOfLines={2}>
+            {need.material.description}
+          </Text>
+          <Text variant="detail" numberOfLines={2}>
+            {describeSources(need, locale)}
+          </Text>
+        </Stack>
+        {need.isLeftOut && <Badge label={locale.t('ordering.leftOut')} />}
+        {need.amount > 0n && (
+          <Text variant="strong" figure>
+            {locale.format.money(need.amount)}
+          </Text>
+        )}
+      </Inline>
+      <NeedFigures need={need} />
+    </Touchable>
+  );
+}
+
+/** Needed, ordered and left over, and whatever stands in the way. */
+export function NeedFigures({ need }: { need: Need }) {
+  const { t, format } = useLocale();
+  const problem = isTooLarge(need) ? 'tooLarge' : need.problem;
+  const inUnit = (quantity: Quantity) => format.quantity(quantity, need.material.unit);
+  const packs = need.packs ? t('ordering.packs', { count: need.packs }) : undefined;
+  return (
+    <>
+      <Inline wrap style={styles.top}>
+        <Figure label={t('ordering.needed')} figure={inUnit(need.needed)} />
+        {need.listed > 0 && <Figure label={t('ordering.listed')} figure={inUnit(need.listed)} />}
+        {(need.toOrder > 0 || need.listed === 0) && (
+          <Figure
+            isMain
+            label={t('ordering.toOrder')}
+            figure={inUnit(need.toOrder)}
+            packs={packs}
+          />
+        )}
+        <Figure label={t('ordering.leftOver')} figure={inUnit(need.leftOver)} />
+      </Inline>
+      {problem && (
+        <Text variant="detail" color="danger">
+          {t(`ordering.problems.${problem}`)}
+        </Text>
+      )}
+    </>
+  );
+}
+
+function Figure(props: { label: string; figure: string; packs?: string; isMain?: boolean }) {
+  const { label, figure, packs, isMain } = props;
+  return (
+    <Stack gap="none" role="group" aria-label={`${label} ${figure}`} style={styles.figure}>
+      <Text variant="caption">{label}</Text>
+      <Text variant={isMain ? 'label' : 'detail'} color="text">
+        {figure}
+      </Text>
+      {packs ? <Text variant="label">{packs}</Text> : null}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+  top: { alignItems: 'flex-start' },
+  figure: { flexGrow: 1, flexBasis: 72 },
+});

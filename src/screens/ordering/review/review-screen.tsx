@@ -1,0 +1,97 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+
+import { ordersToMake } from '@/domain/ordering/lists';
+import { isTooLarge, planTotal } from '@/domain/ordering/plan';
+import { makeOrderLists } from '@/store/ordering/order';
+import { Button } from '@/ui/button';
+import { Segments } from '@/ui/choices';
+import { FigureLine } from '@/ui/figure-line';
+import { Pair, Stack } from '@/ui/layout';
+import { useLocale } from '@/ui/locale';
+import { Screen } from '@/ui/screen';
+import { space } from '@/ui/theme';
+
+import { joinDetails } from '../../common/details';
+import { useNavigator } from '../../common/navigation';
+import { useSettings, useStore } from '../../common/store';
+import { LinesWithoutRecipe } from './lines-without-recipe';
+import { MaterialsList } from './materials-list';
+import { type ReviewProps, withReview } from './with-review';
+
+export const OrderReviewScreen = withReview(function Review({ id, review }: ReviewProps) {
+  const { estimate, extraCount, plan } = review;
+  const { t, format } = useLocale();
+  const store = useStore();
+  const { currency } = useSettings();
+  const navigator = useNavigator();
+  const [wantsLines, setWantsLines] = useState(plan.suppliers.length === 0);
+  // A new list is drawn from its top, which is where the orders that were just made are.
+  const [runs, setRuns] = useState(0);
+
+  const orders = ordersToMake(plan);
+  const missing = plan.withoutRecipe.length;
+  const showsLines = wantsLines && missing > 0;
+
+  async function makeLists() {
+    await store.write(makeOrderLists, id);
+    setWantsLines(false);
+    setRuns(runs + 1);
+  }
+  function addMaterial() {
+    setWantsLines(false);
+    navigator.navigate('OrderAdd', { id });
+  }
+
+  return (
+    <Screen
+      title={t('ordering.title')}
+      subtitle={joinDetails(estimate.title, extraCount > 0 && t('ordering.withExtras'))}
+      layout="fill"
+      footer={
+        <>
+          {orders.length > 0 && (
+            <FigureLine
+              variant="display"
+              label={t('ordering.toOrder')}
+              figure={format.money(planTotal(plan), currency)}
+            />
+          )}
+          <Pair>
+            <Button grow icon={Plus} label={t('ordering.add')} onPress={addMaterial} />
+            {orders.length > 0 && (
+              <Button
+                grow
+                variant="primary"
+                label={t('ordering.make', { count: orders.length })}
+                disabled={orders.some(({ needs }) => needs.some(isTooLarge))}
+                onPress={makeLists}
+              />
+            )}
+          </Pair>
+        </>
+      }
+    >
+      {missing > 0 && (
+        <Stack style={tabs}>
+          <Segments
+            label={t('ordering.title')}
+            value={showsLines}
+            onChange={setWantsLines}
+            options={[
+              { value: false, label: t('common.pricelistKinds.material') },
+              { value: true, label: t('ordering.noRecipe', { count: missing }) },
+            ]}
+          />
+        </Stack>
+      )}
+      {showsLines ? (
+        <LinesWithoutRecipe id={id} lines={plan.withoutRecipe} />
+      ) : (
+        <MaterialsList key={runs} id={id} review={review} isCovered={orders.length === 0} />
+      )}
+    </Screen>
+  );
+});
+
+const tabs = { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs };

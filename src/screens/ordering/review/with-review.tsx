@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+
+import type { Choice } from '@/domain/ordering/choices';
+import { chooseForOrder, getOrderReview, type OrderReview } from '@/store/ordering/order';
+import { useLocale } from '@/ui/locale';
+
+import { HiddenCostsScreen, useAreCostsHidden } from '../../common/hidden-costs';
+import { LoadingScreen } from '../../common/loading-screen';
+import { useRead, useStore } from '../../common/store';
+
+export interface ReviewProps {
+  /** The estimate, or extra work, that the review was opened from. */
+  id: string;
+  review: OrderReview;
+  choose: (choice: Choice) => Promise<void>;
+}
+
+/** Makes a screen of a component that works on an estimate's order. */
+export function withReview<Params extends object = object>(
+  Component: (props: ReviewProps & Params) => ReactNode,
+): (params: { id: string } & Params) => ReactNode {
+  return function ReviewScreen(params) {
+    const { t } = useLocale();
+    const store = useStore();
+    const review = useRead(getOrderReview, params.id);
+    if (useAreCostsHidden()) return <HiddenCostsScreen title={t('ordering.title')} />;
+    if (!review) return <LoadingScreen />;
+    const choose = (choice: Choice) => store.write(chooseForOrder, params.id, choice);
+    return <Component {...params} review={review} choose={choose} />;
+  };
+}

@@ -1,0 +1,35 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
+
+import { useLocale } from '@/ui/locale';
+
+import { useNavigator } from '../common/navigation';
+import type { DocumentProps } from '../documents/with-document';
+
+/** What the editor offers of ordering. Each is false where it does not apply. */
+export function useOrderingActions({ open, state }: DocumentProps) {
+  const { header, lines } = state.document;
+  const { t } = useLocale();
+  const navigator = useNavigator();
+  const opening = (route: 'OrderReview' | 'UpdatePrices') => async () => {
+    await open.settle();
+    navigator.push(route, { id: header.id });
+  };
+
+  const hasLines = lines.length > 0;
+  return {
+    order: hasLines &&
+      header.kind === 'estimate' &&
+      header.status !== 'rejected' && {
+        label: t('ordering.title'),
+        icon: ShoppingCart,
+        onPress: opening('OrderReview'),
+      },
+    updatePrices: hasLines &&
+      header.status === 'draft' && {
+        label: t('prices.update'),
+        icon: RefreshCw,
+        onPress: opening('UpdatePrices'),
+      },
+  };
+}
