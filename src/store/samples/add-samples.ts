@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 
 import { BLANK_CLIENT } from '@/domain/client';
-import { PRICELIST_KINDS } from '@/domain/pricelist';
+import { asImported, PRICELIST_KINDS } from '@/domain/pricelist';
 import { BLANK_PROJECT } from '@/domain/project';
 import { sampleItems, type SampleTexts } from '@/domain/samples/items';
 import { type SampleItems, sampleLines } from '@/domain/samples/job';
@@ -11,7 +11,7 @@ import { createClient } from '../clients';
 import { createDocument } from '../documents/create';
 import { saveRecipe } from '../ordering/recipes';
 import { costPickedLines } from '../ordering/sources';
-import { asImported, createPricelist } from '../pricelists/lists';
+import { createPricelist } from '../pricelists/lists';
 import { writeItems } from '../pricelists/write-items';
 import { createProject } from '../projects';
 import { clients, documents, projects } from '../schema';

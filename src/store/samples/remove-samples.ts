@@ -35,10 +35,10 @@ async function removeLists(tx: Transaction) {
 
   for (const { id, itemCount } of lists) {
     const samples = await tx.db
-      .select({ id: items.id })
+      .select()
       .from(items)
       .where(and(eq(items.pricelistId, id), eq(items.isImported, true)));
     if (samples.length === itemCount) await deletePricelist(tx, id);
-    else await writeItems(tx, id, { removedIds: samples.map((item) => item.id) });
+    else await writeItems(tx, id, { removed: samples });
   }
 }

@@ -1,6 +1,6 @@
 import { addProject, openConnection, openTestStore } from '@test/sqlite';
 
-import { BLANK_ITEM } from '@/domain/pricelist';
+import { asTyped, BLANK_ITEM } from '@/domain/pricelist';
 import { isBuiltInUnit } from '@/domain/units';
 import { LANGUAGES } from '@/i18n/languages';
 import { STRINGS } from '@/i18n/translator';
@@ -8,7 +8,6 @@ import { STRINGS } from '@/i18n/translator';
 import { updateClient } from '../clients';
 import { createDocument, duplicateDocument } from '../documents/create';
 import { getDocument } from '../documents/read';
-import { asTyped } from '../pricelists/lists';
 import { listPricelists } from '../pricelists/read';
 import { writeItems } from '../pricelists/write-items';
 import { getProjectWithClient, updateProject } from '../projects';
