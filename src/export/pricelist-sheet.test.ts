@@ -1,0 +1,55 @@
+import fc from 'fast-check';
+
+import { roundPrice } from '@/domain/money';
+import { NUMBER_RULES } from '@/domain/number-rules';
+import { BUILT_IN_UNITS, isBuiltInUnit, OFFERED_UNITS } from '@/domain/units';
+import { LANGUAGES } from '@/i18n/languages';
+import { createLocale } from '@/i18n/locale';
+import { openWorkbook, previewImport } from '@/import';
+import { writeXlsx } from '@/spreadsheet/write/xlsx';
+
+import { pricelistSheet } from './pricelist-sheet';
+
+const price = fc
+  .oneof(fc.nat(9_999), fc.nat(5_000_000), fc.nat(NUMBER_RULES.price.max))
+  .map((value) => roundPrice(BigInt(value)));
+const awkward = fc.constantFrom('0045', '3.10', '12E3', '4-12', '=1+1', '<b> & "c"', 'Total', 'Baño\n2', '_x000D_', '1.250');
+const text = fc.oneof(awkward, fc.string().map((each) => each.trim()));
+
+const anyItem = (kind) =>
+  fc.record(
+    {
+      code: text,
+      description: text.filter((each) => each !== ''),
+      unit: fc.constantFrom(...BUILT_IN_UNITS, ...OFFERED_UNITS, 'h', 'kg', 'bag', '100 m', 'SF'),
+      unitPrice: kind === 'product' ? fc.option(price, { freq: 2 }) : price,
+      cost: fc.option(price, { freq: 2 }),
+      category: text,
+      packSize: fc.option(fc.integer({ min: 1, max: 2_000_000 }), { freq: 2 }),
+    },
+    { noNullPrototype: true },
+  );
+
+async function importedBack(items, kind, { t, format }, showsCosts = true) {
+  const wording = { header: (role) => t(`import.role.${role}`), unit: format.unit };
+  const bytes = writeXlsx(pricelistSheet({ name: 'List', items, showsCosts }, wording));
+  const ownUnits = items.map(({ unit }) => unit).filter((unit) => !isBuiltInUnit(unit));
+  const { accepted } = await previewImport(await openWorkbook(bytes), { kind }, { ownUnits });
+  return accepted.map(({ row: _row, ...item }) => item);
+}
+
+describe.each(LANGUAGES)('in %s', (language) => {
+  test.each(['service', 'product'])('an exported %s list imports back unchanged', async (kind) => {
+    const locale = createLocale(language);
+    const property = fc.asyncProperty(fc.array(anyItem(kind), { minLength: 1 }), async (items) => {
+      expect(await importedBack(items, kind, locale)).toEqual(items);
+    });
+    await fc.assert(property, { seed: 11, numRuns: 60 });
+  });
+});
+
+test('costs can be left out', async () => {
+  const item = { code: '1', description: 'Wall tiling', unit: 'm2', unitPrice: 400_000, cost: 250_000, category: '', packSize: null };
+  const items = await importedBack([item], 'service', createLocale('en'), false);
+  expect(items).toEqual([{ ...item, cost: null }]);
+});

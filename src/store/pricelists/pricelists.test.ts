@@ -1,0 +1,133 @@
+import { addProject, openConnection, openTestStore } from '@test/sqlite';
+
+import { lineFromItem, newLine } from '@/domain/line';
+import { BLANK_ITEM } from '@/domain/pricelist';
+import { planReimport } from '@/domain/reimport';
+
+import { createDocument } from '../documents/create';
+import { getDocument } from '../documents/read';
+import { addItem, deleteItem, updateItem } from './items';
+import { knownUnits } from './known-units';
+import { createPricelist, deletePricelist, reimportPricelist } from './lists';
+import { raisePrices, setPrices } from './raise-prices';
+import { getImportHistory, getPricelist, listCategories, listItems, listPricelists } from './read';
+import { searchItems } from './search-items';
+
+const SOURCE = { sourceFileName: 'rates.csv', importChoices: '{}' };
+const LIST = { name: 'Rates', kind: 'service', ...SOURCE };
+const item = (code, description, unitPrice, fields = {}) => ({ ...BLANK_ITEM, code, description, unitPrice, ...fields });
+const many = (count) => Array.from({ length: count }, (_, n) => item(`C${n}`, `Item ${n}`, 10_000));
+
+async function reimport(store, id, rows, onProgress) {
+  const { items } = await store.read(getImportHistory, id);
+  await store.write(reimportPricelist, id, SOURCE, planReimport(items, rows), onProgress);
+}
+
+async function search(store, query) {
+  const rows = await store.read(searchItems, { kind: 'service', query }, { offset: 0, limit: 9 });
+  return rows.map(({ code }) => code);
+}
+
+test('a re-import keeps ids and added items, updates the search and leaves documents alone', async () => {
+  const store = await openTestStore();
+  const id = await store.write(createPricelist, LIST, [item('1', 'Sand', 100), item('2', 'Lime', 200)]);
+  const ownId = await store.write(addItem, id, item('', 'Call-out', 900));
+  const [sand, lime] = await store.read(listItems, id);
+  const estimate = { projectId: await addProject(store), kind: 'estimate', title: 'Wall' };
+  const documentId = await store.write(createDocument, estimate, [lineFromItem('a', sand), lineFromItem('b', lime)]);
+  const before = await store.read(getDocument, documentId);
+
+  await reimport(store, id, [item('3', 'Clay', 300), item('1', 'Sharp sand', 110)]);
+  expect(await store.read(listItems, id)).toMatchObject([
+    { id: sand.id, description: 'Sharp sand', unitPrice: 110 },
+    { id: ownId },
+    { code: '3' },
+  ]);
+  expect([await search(store, 'sharp sand'), await search(store, 'lime')]).toEqual([['1'], []]);
+  await store.write(deletePricelist, id);
+  expect(await store.read(getDocument, documentId)).toEqual(before);
+});
+
+test('a re-import writes only the items that changed', async () => {
+  const connection = openConnection();
+  const store = await openTestStore({ connection });
+  const id = await store.write(createPricelist, LIST, many(500));
+  const rowsWritten = async () => (await connection.query('SELECT total_changes()'))[0][0];
+  const before = await rowsWritten();
+
+  await reimport(store, id, many(500).with(7, item('C7', 'Item 7', 20_000)).reverse());
+  // The item, and the list's source and summary.
+  expect((await rowsWritten()) - before).toBe(3);
+});
+
+test('a cancelled import or re-import leaves nothing behind', async () => {
+  const store = await openTestStore();
+  const cancelLate = (fraction) => {
+    if (fraction > 0.5) throw new Error('Cancelled');
+  };
+  await expect(store.write(createPricelist, LIST, many(2_500), cancelLate)).rejects.toThrow();
+  expect(await store.read(listPricelists)).toEqual([]);
+
+  const id = await store.write(createPricelist, LIST, [item('1', 'Sand', 100)]);
+  const before = await store.read(getImportHistory, id);
+  await expect(reimport(store, id, many(2_500), cancelLate)).rejects.toThrow();
+  expect(await store.read(getImportHistory, id)).toEqual(before);
+});
+
+test('the count, the categories and repeated descriptions follow each change of an item', async () => {
+  const store = await openTestStore();
+  const id = await store.write(createPricelist, LIST, [item('1', 'Tiling', 100, { category: 'Wall' })]);
+  const state = async () => [
+    (await store.read(getPricelist, id)).itemCount,
+    await store.read(listCategories, { kind: 'service' }),
+    (await store.read(listItems, id)).map((each) => each.repeatsDescription),
+  ];
+  const added = await store.write(addItem, id, item('2', 'Tiling', 200, { category: 'Floor' }));
+  expect(await state()).toEqual([2, ['Floor', 'Wall'], [true, true]]);
+
+  await store.write(updateItem, added, item('2', 'Screed', 200, { category: 'Base' }));
+  expect(await state()).toEqual([2, ['Base', 'Wall'], [false, false]]);
+  expect([await search(store, 'tiling'), await search(store, 'scr')]).toEqual([['1'], ['2']]);
+
+  await store.write(deleteItem, added);
+  expect(await state()).toEqual([1, ['Wall'], [false]]);
+});
+
+test('a rise reaches one category, spares percent items and can be taken back', async () => {
+  const store = await openTestStore();
+  const id = await store.write(createPricelist, LIST, [
+    item('1', 'Tiling', 103_500, { category: 'A' }),
+    item('2', 'Screw', 345, { category: 'A' }),
+    item('3', 'Overheads', 100_000, { category: 'A', unit: 'pct' }),
+    item('4', 'Paint', 100_000, { category: 'B' }),
+  ]);
+  const prices = async () => (await store.read(listItems, id)).map(({ unitPrice }) => unitPrice);
+  const before = await store.write(raisePrices, { pricelistId: id, category: 'A' }, 10_000);
+  expect(await prices()).toEqual([113_900, 380, 100_000, 100_000]);
+  await store.write(setPrices, before);
+  expect(await prices()).toEqual([103_500, 345, 100_000, 100_000]);
+});
+
+test("a unit is known while one of the user's own items or lines uses it", async () => {
+  const store = await openTestStore();
+  const addLine = async (unit, isSample) => {
+    const estimate = { projectId: await addProject(store, { isSample }), kind: 'estimate', title: 'Wall' };
+    await store.write(createDocument, estimate, [newLine(unit, { unit })]);
+  };
+  await store.write(createPricelist, { ...LIST, isSample: true }, [item('1', 'Sand', 1, { unit: 'bag' })]);
+  await addLine('day', true);
+  expect(await store.read(knownUnits)).toEqual([]);
+
+  const id = await store.write(createPricelist, LIST, [item('1', 'Steel', 1, { unit: 'kg' }), item('2', 'Door', 1)]);
+  await addLine('SF', false);
+  expect(await store.read(knownUnits)).toEqual(['SF', 'kg']);
+  await store.write(deletePricelist, id);
+  expect(await store.read(knownUnits)).toEqual(['SF']);
+});
+
+test("a sample list that is given an item becomes the user's own", async () => {
+  const store = await openTestStore();
+  const id = await store.write(createPricelist, { ...LIST, isSample: true });
+  await store.write(addItem, id, item('', 'Call-out', 900));
+  expect((await store.read(getPricelist, id)).isSample).toBe(false);
+});
