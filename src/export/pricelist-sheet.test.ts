@@ -13,8 +13,22 @@ import { pricelistSheet } from './pricelist-sheet';
 const price = fc
   .oneof(fc.nat(9_999), fc.nat(5_000_000), fc.nat(NUMBER_RULES.price.max))
   .map((value) => roundPrice(BigInt(value)));
-const awkward = fc.constantFrom('0045', '3.10', '12E3', '4-12', '=1+1', '<b> & "c"', 'Total', 'Baño\n2', '_x000D_', '1.250');
-const text = fc.oneof(awkward, fc.string().map((each) => each.trim()));
+const awkward = fc.constantFrom(
+  '0045',
+  '3.10',
+  '12E3',
+  '4-12',
+  '=1+1',
+  '<b> & "c"',
+  'Total',
+  'Baño\n2',
+  '_x000D_',
+  '1.250',
+);
+const text = fc.oneof(
+  awkward,
+  fc.string().map((each) => each.trim()),
+);
 
 const anyItem = (kind) =>
   fc.record(
@@ -49,7 +63,15 @@ describe.each(LANGUAGES)('in %s', (language) => {
 });
 
 test('costs can be left out', async () => {
-  const item = { code: '1', description: 'Wall tiling', unit: 'm2', unitPrice: 400_000, cost: 250_000, category: '', packSize: null };
+  const item = {
+    code: '1',
+    description: 'Wall tiling',
+    unit: 'm2',
+    unitPrice: 400_000,
+    cost: 250_000,
+    category: '',
+    packSize: null,
+  };
   const items = await importedBack([item], 'service', createLocale('en'), false);
   expect(items).toEqual([{ ...item, cost: null }]);
 });

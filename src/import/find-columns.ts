@@ -24,6 +24,9 @@ export function findColumns(all: ColumnProfile[], choices: ImportChoices): Colum
     if (choice === null) settled.add(role);
     else if (choice) assign(role, () => sure(chosenColumn(all, choice)));
   }
+  for (const [index, role] of templateRoles(all).entries()) {
+    assign(role, () => sure(free.find((column) => column.index === index)));
+  }
   assign('unit', () => findUnit(free));
   assign('description', () => findDescription(free));
   assign('code', () => findCode(free, columns.description?.column));
@@ -48,6 +51,16 @@ export function findColumns(all: ColumnProfile[], choices: ImportChoices): Colum
 
 const sure = (column?: ColumnProfile) => column && { column, guessed: false };
 const guess = (column?: ColumnProfile) => column && { column, guessed: true };
+
+/**
+ * The app's own layout is taken at its word, so that an exported list comes back as it was: a
+ * catalogue that has costs and no prices yet must not get its costs as prices.
+ */
+function templateRoles(all: ColumnProfile[]): readonly ColumnRole[] {
+  const headers = all.map(({ meaning }) => meaning.main).join();
+  const layouts = [COLUMN_ROLES, COLUMN_ROLES.filter((role) => role !== 'cost')];
+  return layouts.find((roles) => roles.join() === headers) ?? [];
+}
 
 function chosenColumn(all: ColumnProfile[], { index, header }: ColumnChoice) {
   if (header === undefined) return all[index];

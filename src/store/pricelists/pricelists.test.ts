@@ -15,7 +15,13 @@ import { searchItems } from './search-items';
 
 const SOURCE = { sourceFileName: 'rates.csv', importChoices: '{}' };
 const LIST = { name: 'Rates', kind: 'service', ...SOURCE };
-const item = (code, description, unitPrice, fields = {}) => ({ ...BLANK_ITEM, code, description, unitPrice, ...fields });
+const item = (code, description, unitPrice, fields = {}) => ({
+  ...BLANK_ITEM,
+  code,
+  description,
+  unitPrice,
+  ...fields,
+});
 const many = (count) => Array.from({ length: count }, (_, n) => item(`C${n}`, `Item ${n}`, 10_000));
 
 async function reimport(store, id, rows, onProgress) {
@@ -30,11 +36,17 @@ async function search(store, query) {
 
 test('a re-import keeps ids and added items, updates the search and leaves documents alone', async () => {
   const store = await openTestStore();
-  const id = await store.write(createPricelist, LIST, [item('1', 'Sand', 100), item('2', 'Lime', 200)]);
+  const id = await store.write(createPricelist, LIST, [
+    item('1', 'Sand', 100),
+    item('2', 'Lime', 200),
+  ]);
   const ownId = await store.write(addItem, id, item('', 'Call-out', 900));
   const [sand, lime] = await store.read(listItems, id);
   const estimate = { projectId: await addProject(store), kind: 'estimate', title: 'Wall' };
-  const documentId = await store.write(createDocument, estimate, [lineFromItem('a', sand), lineFromItem('b', lime)]);
+  const documentId = await store.write(createDocument, estimate, [
+    lineFromItem('a', sand),
+    lineFromItem('b', lime),
+  ]);
   const before = await store.read(getDocument, documentId);
 
   await reimport(store, id, [item('3', 'Clay', 300), item('1', 'Sharp sand', 110)]);
@@ -52,12 +64,19 @@ test('a re-import writes only the items that changed', async () => {
   const connection = openConnection();
   const store = await openTestStore({ connection });
   const id = await store.write(createPricelist, LIST, many(500));
-  const rowsWritten = async () => (await connection.query('SELECT total_changes()'))[0][0];
-  const before = await rowsWritten();
+  await connection.exec(`
+    CREATE TEMP TABLE written (code);
+    CREATE TEMP TRIGGER added AFTER INSERT ON items BEGIN INSERT INTO written VALUES (new.code); END;
+    CREATE TEMP TRIGGER changed AFTER UPDATE ON items BEGIN INSERT INTO written VALUES (new.code); END`);
 
-  await reimport(store, id, many(500).with(7, item('C7', 'Item 7', 20_000)).reverse());
-  // The item, and the list's source and summary.
-  expect((await rowsWritten()) - before).toBe(3);
+  await reimport(
+    store,
+    id,
+    many(500)
+      .with(7, item('C7', 'Item 7', 20_000))
+      .reverse(),
+  );
+  expect(await connection.query('SELECT code FROM written')).toEqual([['C7']]);
 });
 
 test('a cancelled import or re-import leaves nothing behind', async () => {
@@ -76,7 +95,9 @@ test('a cancelled import or re-import leaves nothing behind', async () => {
 
 test('the count, the categories and repeated descriptions follow each change of an item', async () => {
   const store = await openTestStore();
-  const id = await store.write(createPricelist, LIST, [item('1', 'Tiling', 100, { category: 'Wall' })]);
+  const id = await store.write(createPricelist, LIST, [
+    item('1', 'Tiling', 100, { category: 'Wall' }),
+  ]);
   const state = async () => [
     (await store.read(getPricelist, id)).itemCount,
     await store.read(listCategories, { kind: 'service' }),
@@ -111,14 +132,23 @@ test('a rise reaches one category, spares percent items and can be taken back', 
 test("a unit is known while one of the user's own items or lines uses it", async () => {
   const store = await openTestStore();
   const addLine = async (unit, isSample) => {
-    const estimate = { projectId: await addProject(store, { isSample }), kind: 'estimate', title: 'Wall' };
+    const estimate = {
+      projectId: await addProject(store, { isSample }),
+      kind: 'estimate',
+      title: 'Wall',
+    };
     await store.write(createDocument, estimate, [newLine(unit, { unit })]);
   };
-  await store.write(createPricelist, { ...LIST, isSample: true }, [item('1', 'Sand', 1, { unit: 'bag' })]);
+  await store.write(createPricelist, { ...LIST, isSample: true }, [
+    item('1', 'Sand', 1, { unit: 'bag' }),
+  ]);
   await addLine('day', true);
   expect(await store.read(knownUnits)).toEqual([]);
 
-  const id = await store.write(createPricelist, LIST, [item('1', 'Steel', 1, { unit: 'kg' }), item('2', 'Door', 1)]);
+  const id = await store.write(createPricelist, LIST, [
+    item('1', 'Steel', 1, { unit: 'kg' }),
+    item('2', 'Door', 1),
+  ]);
   await addLine('SF', false);
   expect(await store.read(knownUnits)).toEqual(['SF', 'kg']);
   await store.write(deletePricelist, id);
