@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { asTyped, type ItemFields } from '@/domain/pricelist';
 
 import { found } from '../errors';
-import { items, pricelists } from '../schema';
+import { items } from '../schema';
 import type { Database, Transaction } from '../store';
 import { createPricelist, type NewPricelist } from './lists';
 import { getItem, getPricelist, storedItems } from './read';
@@ -17,8 +17,6 @@ export async function getItemInList(db: Database, pricelistId: string, id: strin
 /** Adds to the list with this id, or to a new one. */
 export async function addItem(tx: Transaction, list: string | NewPricelist, fields: ItemFields) {
   const pricelistId = typeof list === 'string' ? list : await createPricelist(tx, list);
-  // A sample list that holds the user's own work must outlive the samples.
-  await tx.db.update(pricelists).set({ isSample: false }).where(eq(pricelists.id, pricelistId));
   const [id] = await writeItems(tx, pricelistId, { added: [asTyped(fields)] });
   return found(id);
 }

@@ -27,11 +27,10 @@ const REMOVE_JOB = [
 ];
 
 async function removeLists(tx: Transaction) {
-  // Once a file has been imported into it, a list's imported items are the user's.
   const lists = await tx.db
     .select({ id: pricelists.id, itemCount: pricelists.itemCount })
     .from(pricelists)
-    .where(and(eq(pricelists.isSample, true), eq(pricelists.sourceFileName, '')));
+    .where(eq(pricelists.isSample, true));
 
   for (const { id, itemCount } of lists) {
     const samples = await tx.db

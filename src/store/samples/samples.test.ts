@@ -1,6 +1,6 @@
 import { addProject, openConnection, openTestStore } from '@test/sqlite';
 
-import { asTyped, BLANK_ITEM } from '@/domain/pricelist';
+import { BLANK_ITEM } from '@/domain/pricelist';
 import { isBuiltInUnit } from '@/domain/units';
 import { LANGUAGES } from '@/i18n/languages';
 import { STRINGS } from '@/i18n/translator';
@@ -8,8 +8,9 @@ import { STRINGS } from '@/i18n/translator';
 import { updateClient } from '../clients';
 import { createDocument, duplicateDocument } from '../documents/create';
 import { getDocument } from '../documents/read';
+import { addItem } from '../pricelists/items';
+import { knownUnits } from '../pricelists/known-units';
 import { listPricelists } from '../pricelists/read';
-import { writeItems } from '../pricelists/write-items';
 import { getProjectWithClient, updateProject } from '../projects';
 import { getSettings } from '../settings';
 import { addSamples } from './add-samples';
@@ -74,8 +75,8 @@ test('extra work keeps the estimate that it adds to', async () => {
 test('an own item stays in its list', async () => {
   await loadSamples();
   const [list] = await store.read(listPricelists);
-  const added = [asTyped({ ...BLANK_ITEM, description: 'Call-out' })];
-  await store.write(writeItems, list.id, { added });
+  await store.write(addItem, list.id, { ...BLANK_ITEM, description: 'Call-out', unit: 'visit' });
+  expect(await store.read(knownUnits)).toEqual(['visit']);
   await store.write(removeSamples);
   expect(await column('SELECT description FROM items')).toEqual(['Call-out']);
   expect(await store.read(listPricelists)).toMatchObject([{ itemCount: 1, isSample: false }]);
