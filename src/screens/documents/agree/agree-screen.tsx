@@ -1,0 +1,89 @@
+import Check from 'lucide-react-native/icons/check';
+import { useMemo, useState } from 'react';
+
+import { agreeOn, dropAgreement, totalsFor, undiscountedTotal } from '@/domain/agreement';
+import type { Edit } from '@/domain/document-edits';
+import { NUMBER_RULES } from '@/domain/number-rules';
+import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { NumberField } from '@/ui/fields/number-field';
+import type { NumberEntry } from '@/ui/fields/use-number-entry';
+import { useLocale } from '@/ui/locale';
+import { Screen } from '@/ui/screen';
+
+import { useNavigator } from '../../common/navigation';
+import { Totals } from '../editor/totals';
+import { MarginLine } from '../margin/margin-line';
+import { type DocumentProps, withDocument } from '../with-document';
+
+export const AgreeScreen = withDocument(function Agree({ open, state }: DocumentProps) {
+  const { document, pricing } = state;
+  const { header } = document;
+  const { t, format } = useLocale();
+  const navigation = useNavigator();
+  const money = (amount: bigint) => format.money(amount, header.currency);
+  const [entry, setEntry] = useState<NumberEntry>(
+    header.agreedTotal === null ? null : Number(header.agreedTotal),
+  );
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+
+  const wanted = typeof entry === 'number' ? BigInt(entry) : null;
+  const { reached, preview } = useMemo(() => {
+    const totals = wanted === null ? null : totalsFor(wanted, pricing, header);
+    return { reached: totals, preview: totals ? agreeOn(totals)(document) : document };
+  }, [wanted, pricing, header, document]);
+  const full = money(undiscountedTotal(pricing, header));
+
+  function finish(edit: Edit) {
+    open.discardInvalidText(header.id);
+    open.edit(edit);
+    navigation.goBack();
+  }
+  const submit = () => (reached ? finish(agreeOn(reached)) : setWasSubmitted(true));
+
+  function error() {
+    if (wanted !== null) return reached ? undefined : t('agree.tooHigh', { total: full });
+    return wasSubmitted ? t('errors.field.notANumber') : undefined;
+  }
+
+  return (
+    <Screen
+      title={t('agree.title')}
+      subtitle={header.title}
+      exit="close"
+      layout="form"
+      footer={
+        <>
+          <Totals header={preview.header} totals={reached ?? pricing} />
+          <Button variant="primary" icon={Check} label={t('agree.confirm')} onPress={submit} />
+        </>
+      }
+    >
+      <NumberField
+        autoFocus
+        optional
+        label={
+          header.chargesTax
+            ? t('agree.totalWithTax', { tax: format.taxName(header.taxName) })
+            : t('agree.total')
+        }
+        hint={t('agree.undiscounted', { total: full })}
+        error={error()}
+        suffix={header.currency}
+        rule={NUMBER_RULES.amount}
+        entry={entry}
+        onChange={setEntry}
+      />
+      {reached && wanted !== null && reached.total !== wanted && (
+        <Banner
+          tone="info"
+          title={t('agree.closest', { wanted: money(wanted), total: money(reached.total) })}
+        />
+      )}
+      <MarginLine document={preview} />
+      {header.agreedTotal !== null && (
+        <Button variant="quiet" label={t('agree.drop')} onPress={() => finish(dropAgreement)} />
+      )}
+    </Screen>
+  );
+});

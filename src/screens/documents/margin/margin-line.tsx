@@ -1,0 +1,66 @@
+import { useMemo } from 'react';
+
+import type { Document } from '@/domain/document';
+import { isMarginLow, marginOf } from '@/domain/margin';
+import { FigureLine } from '@/ui/figure-line';
+import { Stack } from '@/ui/layout';
+import { useLocale } from '@/ui/locale';
+import { Text } from '@/ui/text';
+import { makeStyles, RADIUS, space } from '@/ui/theme';
+
+import { useSettings } from '../../common/store';
+
+/** Draws nothing, and works nothing out, unless the user has asked to see the margin. */
+export function MarginLine({ document }: { document: Document }) {
+  const isShown = useSettings().showMargin && document.header.kind === 'estimate';
+  return isShown ? <Figures document={document} /> : null;
+}
+
+function Figures({ document }: { document: Document }) {
+  const { t, format } = useLocale();
+  const { marginFloor } = useSettings();
+  const styles = useStyles();
+  const margin = useMemo(() => marginOf(document), [document]);
+  const { amount, rate, linesWithCost, linesWithoutCost } = margin;
+  if (linesWithCost === 0) {
+    return (
+      <Text variant="detail" style={styles.box}>
+        {t('margin.noCosts')}
+      </Text>
+    );
+  }
+
+  const isLow = isMarginLow(margin, marginFloor);
+  const color = isLow ? 'danger' : 'text';
+  const warning =
+    amount < 0n ? t('margin.loss') : t('margin.belowFloor', { floor: format.percent(marginFloor ?? 0) });
+  const notes = [
+    isLow && warning,
+    linesWithoutCost > 0 && t('margin.withoutCost', { count: linesWithoutCost }),
+  ].filter(Boolean);
+  return (
+    <Stack gap="none" style={[styles.box, isLow && styles.low]}>
+      <FigureLine
+        variant="strong"
+        color={color}
+        label={t('margin.title') + (rate === null ? '' : ` ${format.percent(rate)}`)}
+        figure={format.money(amount)}
+      />
+      {notes.length > 0 && (
+        <Text variant="caption" color={color}>
+          {notes.join(' · ')}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  box: {
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: RADIUS,
+    backgroundColor: colors.neutralFill,
+  },
+  low: { backgroundColor: colors.dangerFill },
+}));

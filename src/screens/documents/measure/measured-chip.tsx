@@ -1,0 +1,31 @@
+import Ruler from 'lucide-react-native/icons/ruler';
+import { View } from 'react-native';
+
+import type { Line } from '@/domain/line';
+import { Icon } from '@/ui/icon';
+import { useLocale } from '@/ui/locale';
+import { Text } from '@/ui/text';
+import { Touchable } from '@/ui/touchable';
+
+import { useNavigator } from '../../common/navigation';
+import { useChipStyles } from '../editor/quantity-chip';
+
+/** A quantity that comes from rows, and so is changed there. */
+export function MeasuredChip({ documentId, line }: { documentId: string; line: Line }) {
+  const { t, format } = useLocale();
+  const navigation = useNavigator();
+  const styles = useChipStyles();
+  const quantity = format.quantity(line.quantity, line.unit);
+  return (
+    <Touchable
+      aria-label={t('measure.change', { line: line.description, quantity })}
+      onPress={() => navigation.push('Measure', { id: documentId, lineId: line.id })}
+      style={styles.target}
+    >
+      <View style={styles.chip}>
+        <Icon glyph={Ruler} size={16} />
+        <Text variant="strong">{quantity}</Text>
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,67 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { geometryOf } from '@/domain/measuring/geometry';
+import { rowQuantityText } from '@/domain/measuring/row';
+import type { Unit } from '@/domain/units';
+import { Badge } from '@/ui/badge';
+import { IconButton } from '@/ui/button';
+import { useFieldStyles } from '@/ui/fields/field-frame';
+import { Inline, Stack } from '@/ui/layout';
+import { useLocale } from '@/ui/locale';
+import { useRowStyles } from '@/ui/row';
+import { Text } from '@/ui/text';
+import { space, TARGET, useColors } from '@/ui/theme';
+
+import { completeRow } from './draft-row';
+import { RowFields } from './row-fields';
+import { type RowActions, useRowMenu } from './use-row-menu';
+
+interface Props extends RowActions {
+  number: number;
+  unit: Unit;
+  showsMissing: boolean;
+}
+
+export function RowCard(props: Props) {
+  const { row, number, unit, onChange } = props;
+  const { t, format } = useLocale();
+  const numbered = t('measure.row', { number });
+  const showMenu = useRowMenu(props, row.label || numbered);
+  const complete = completeRow(row);
+
+  return (
+    <View role="group" aria-label={row.label || numbered} style={useRowStyles().row}>
+      <Inline gap="xs" style={styles.head}>
+        <TextInput
+          aria-label={t('measure.rowName', { number })}
+          placeholder={t('measure.nameRow')}
+          placeholderTextColor={useColors().muted}
+          value={row.label}
+          onChangeText={(label) => onChange({ label })}
+          style={[useFieldStyles().input, styles.label]}
+        />
+        {row.deduct && <Badge label={t('measure.deduct')} tone="danger" />}
+        <Text variant="strong" figure style={styles.figure}>
+          {complete && rowQuantityText(complete, unit, format.number)}
+        </Text>
+        <IconButton
+          icon={EllipsisVertical}
+          color="muted"
+          label={t('measure.rowMenu', { number })}
+          onPress={showMenu}
+        />
+      </Inline>
+      <Stack gap="sm" style={styles.fields}>
+        <RowFields {...props} system={geometryOf(unit).system} />
+      </Stack>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { paddingLeft: space.lg },
+  label: { flex: 1, minWidth: 0, minHeight: TARGET, padding: 0, fontWeight: '500' },
+  figure: { paddingLeft: space.xs },
+  fields: { paddingHorizontal: space.lg, paddingBottom: space.md },
+});

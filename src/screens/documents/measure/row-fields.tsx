@@ -1,0 +1,88 @@
+import { Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { LengthSystem } from '@/domain/measuring/length';
+import { PITCH_RULES, readPitch } from '@/domain/measuring/pitch';
+import { NUMBER_RULES } from '@/domain/number-rules';
+import { NumberField } from '@/ui/fields/number-field';
+import type { NumberEntry } from '@/ui/fields/use-number-entry';
+import { Inline } from '@/ui/layout';
+import { useLocale } from '@/ui/locale';
+import { Text } from '@/ui/text';
+
+import { lengthInput } from '../../rooms/length-input';
+import type { RowActions } from './use-row-menu';
+
+interface Props extends RowActions {
+  system: LengthSystem;
+  /** Whether an empty field is an error yet. */
+  showsMissing: boolean;
+}
+
+const FLAT = ['length', 'width', 'height'] as const;
+const UPRIGHT = ['length', 'height'] as const;
+
+export function RowFields({ row, onChange, system, showsMissing }: Props) {
+  const locale = useLocale();
+  const { t, format } = locale;
+  const { pitch, dimensions } = row;
+  const names = (row.upright ? UPRIGHT : FLAT).slice(0, dimensions.length);
+  const field = (entry: NumberEntry) => ({
+    entry,
+    optional: true,
+    error: showsMissing && entry === null ? t('errors.field.required') : undefined,
+  });
+
+  return (
+    <>
+      <Inline wrap gap="xs" style={styles.fields}>
+        <View style={styles.count}>
+          <NumberField
+            {...field(row.count)}
+            label={t('measure.count')}
+            rule={NUMBER_RULES.quantity}
+            onChange={(count) => onChange({ count })}
+          />
+        </View>
+        {names.map((name, index) => (
+          <Fragment key={index}>
+            <Text aria-hidden color="muted" style={styles.times}>
+              ×
+            </Text>
+            <View style={styles[system]}>
+              <NumberField
+                {...field(dimensions[index] ?? null)}
+                {...lengthInput(system, locale)}
+                label={t(`measure.${name}`)}
+                onChange={(entry) =>
+                  onChange({ dimensions: dimensions.map((old, at) => (at === index ? entry : old)) })
+                }
+              />
+            </View>
+          </Fragment>
+        ))}
+      </Inline>
+      {pitch && (
+        <NumberField
+          {...field(pitch.value)}
+          label={t('measure.pitch')}
+          suffix={pitch.kind === 'rise' ? '/12' : '°'}
+          rule={PITCH_RULES[pitch.kind]}
+          notation={{
+            read: (text) => readPitch(text, pitch.kind, format.decimalMark),
+            write: (value) => format.entry(value, PITCH_RULES[pitch.kind]),
+          }}
+          onChange={(value) => onChange({ pitch: { ...pitch, value } })}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { alignItems: 'flex-start' },
+  count: { flexGrow: 1, flexBasis: 58 },
+  metric: { flexGrow: 2, flexBasis: 68 },
+  imperial: { flexGrow: 2, flexBasis: 108 },
+  times: { paddingTop: 16 },
+});

@@ -1,0 +1,45 @@
+import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
+import MoveVertical from 'lucide-react-native/icons/move-vertical';
+import Trash from 'lucide-react-native/icons/trash';
+import Slope from 'lucide-react-native/icons/triangle-right';
+
+import { useLocale } from '@/ui/locale';
+import { useDialogs } from '@/ui/overlays/dialogs';
+
+import type { DraftRow } from './draft-row';
+
+export interface RowActions {
+  row: DraftRow;
+  onChange: (fields: Partial<DraftRow>) => void;
+  onRemove: () => void;
+}
+
+export function useRowMenu({ row, onChange, onRemove }: RowActions, title: string) {
+  const { t } = useLocale();
+  const dialogs = useDialogs();
+  const isArea = row.dimensions.length === 2;
+
+  return () =>
+    dialogs.menu(title, [
+      isArea && {
+        label: t(row.upright ? 'measure.useWidth' : 'measure.useHeight'),
+        icon: row.upright ? MoveHorizontal : MoveVertical,
+        onPress: () => onChange({ upright: !row.upright }),
+      },
+      ...(['degrees', 'rise'] as const).map(
+        (kind) =>
+          isArea &&
+          row.pitch?.kind !== kind && {
+            label: t(`measure.pitchIn.${kind}`),
+            icon: Slope,
+            onPress: () => onChange({ pitch: { kind, value: null }, upright: false }),
+          },
+      ),
+      row.pitch !== null && {
+        label: t('measure.noPitch'),
+        icon: MoveHorizontal,
+        onPress: () => onChange({ pitch: null }),
+      },
+      { label: t('measure.removeRow'), icon: Trash, destructive: true, onPress: onRemove },
+    ]);
+}

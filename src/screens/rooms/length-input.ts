@@ -1,0 +1,29 @@
+import { decimalText } from '@/domain/decimal';
+import {
+  FEET,
+  type LengthSystem,
+  lengthText,
+  METRES,
+  readLength,
+  type WriteNumber,
+} from '@/domain/measuring/length';
+import type { Locale } from '@/i18n/locale';
+import type { NumberFieldProps } from '@/ui/fields/number-field';
+
+/** Without thousands marks, so that it reads back the same. */
+export function writeForField({ format }: Locale): WriteNumber {
+  return (...number) => decimalText(...number).replace('.', format.decimalMark);
+}
+
+/** The props that make a number field take metres, or feet and inches. */
+export function lengthInput(system: LengthSystem, locale: Locale) {
+  return {
+    rule: system === 'metric' ? METRES : FEET,
+    notation: {
+      read: (text) => readLength(text, system, locale.format.decimalMark),
+      write: (length) => lengthText(length, system, writeForField(locale)),
+    },
+    // The decimal keypad has no ' and no space.
+    ...(system === 'imperial' && { keyboardType: 'numbers-and-punctuation' }),
+  } satisfies Partial<NumberFieldProps>;
+}

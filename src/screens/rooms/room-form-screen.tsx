@@ -1,0 +1,127 @@
+import Check from 'lucide-react-native/icons/check';
+import Trash from 'lucide-react-native/icons/trash';
+import { useWatch } from 'react-hook-form';
+import { array, object } from 'yup';
+
+import { LENGTH_SYSTEMS, type LengthSystem } from '@/domain/measuring/length';
+import type { Room, RoomFields } from '@/domain/measuring/room';
+import { deleteRoom, listRooms, saveRoom } from '@/store/rooms';
+import { Button } from '@/ui/button';
+import { Segments } from '@/ui/choices';
+import type { NumberEntry } from '@/ui/fields/use-number-entry';
+import { fieldRules } from '@/ui/form/field-rules';
+import { FormNumber, FormText } from '@/ui/form/form-fields';
+import { useScreenForm } from '@/ui/form/use-screen-form';
+import { Pair } from '@/ui/layout';
+import { useLocale } from '@/ui/locale';
+import { useDialogs } from '@/ui/overlays/dialogs';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+
+import { LoadingScreen } from '../common/loading-screen';
+import { useNavigator } from '../common/navigation';
+import { useRead, useStore } from '../common/store';
+import { lengthInput } from './length-input';
+import { OpeningFields } from './opening-fields';
+
+const SIZES = ['length', 'width', 'height'] as const;
+
+interface Params {
+  projectId: string;
+  id?: string;
+  system?: LengthSystem;
+}
+
+export function RoomFormScreen({ projectId, id, system }: Params) {
+  const { region } = useLocale();
+  const rooms = useRead(listRooms, projectId);
+  if (!rooms) return <LoadingScreen />;
+
+  const room = rooms.find((other) => other.id === id);
+  const last = rooms.at(-1);
+  const usual = system ?? last?.system ?? (region === 'US' ? 'imperial' : 'metric');
+  // The rooms of one house mostly share a height.
+  const height = last?.system === usual ? last.height : undefined;
+  const blank = { name: '', system: usual, height, openings: [] };
+  return <RoomForm projectId={projectId} room={room} values={room ?? blank} />;
+}
+
+interface Props {
+  projectId: string;
+  room: Room | undefined;
+  values: Partial<RoomFields>;
+}
+
+function RoomForm({ projectId, room, values }: Props) {
+  const locale = useLocale();
+  const { t } = locale;
+  const store = useStore();
+  const dialogs = useDialogs();
+  const navigation = useNavigator();
+  const { number, requiredText } = fieldRules(t);
+  const { control, submit, getValues, setValue, release } = useScreenForm({
+    values: values as RoomFields,
+    schema: object({
+      ...{ name: requiredText, length: number, width: number, height: number },
+      openings: array(object({ count: number, width: number, height: number })),
+    }),
+    save: (fields) => store.write(saveRoom, projectId, fields, room?.id),
+    onSaved: () => navigation.goBack(),
+  });
+  const system = useWatch({ control, name: 'system' });
+
+  /** What was typed stays as it was typed, and is read again as feet or as metres. */
+  function changeSystem(next: LengthSystem) {
+    const [from, to] = [lengthInput(system, locale), lengthInput(next, locale)];
+    const openingSizes = getValues('openings').flatMap(
+      (_, index) => [`openings.${index}.width`, `openings.${index}.height`] as const,
+    );
+    for (const name of [...SIZES, ...openingSizes]) {
+      const entry = getValues(name) as NumberEntry | undefined;
+      const text = typeof entry === 'number' ? from.notation.write(entry) : entry;
+      if (!text) continue;
+      const reading = to.notation.read(text);
+      setValue(name, (reading.problem ? text : reading.value) as number, { shouldDirty: true });
+    }
+    setValue('system', next);
+  }
+
+  async function remove(stored: Room) {
+    if (!(await dialogs.confirmDelete(t('measure.deleteRoom', { returnObjects: true })))) return;
+    await store.write(deleteRoom, stored);
+    release();
+    navigation.goBack();
+  }
+
+  return (
+    <Screen
+      title={t(room ? 'measure.room' : 'measure.newRoom')}
+      exit="close"
+      layout="form"
+      actions={[!!room && { label: t('common.delete'), icon: Trash, onPress: () => remove(room) }]}
+      footer={<Button variant="primary" icon={Check} label={t('common.save')} onPress={submit} />}
+    >
+      <FormText control={control} name="name" label={t('measure.roomName')} autoFocus={!room} />
+      <Segments
+        label={t('measure.tape')}
+        options={LENGTH_SYSTEMS.map((value) => ({ value, label: t(`measure.systems.${value}`) }))}
+        value={system}
+        onChange={changeSystem}
+      />
+      <Pair>
+        {SIZES.map((size) => (
+          <FormNumber
+            grow
+            key={size}
+            control={control}
+            name={size}
+            label={t(`measure.${size}`)}
+            {...lengthInput(system, locale)}
+          />
+        ))}
+      </Pair>
+      {system === 'imperial' && <Text variant="detail">{t('measure.feetHint')}</Text>}
+      <OpeningFields control={control} system={system} />
+    </Screen>
+  );
+}

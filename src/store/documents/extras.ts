@@ -1,0 +1,54 @@
+import { and, eq, isNotNull, ne, or } from 'drizzle-orm';
+
+import { type CreditBasis, creditsFit } from '@/domain/credits';
+import { type DocumentHeader, isExtraWork } from '@/domain/document';
+
+import { StoreError } from '../errors';
+import { documents, lines } from '../schema';
+import type { Database } from '../store';
+import { getDocument, getHeader, lineColumns } from './read';
+
+/** A rejected extra is over: it credits nothing, and holds nothing in place. */
+const liveExtrasOf = (estimateId: string) =>
+  and(
+    eq(documents.parentId, estimateId),
+    eq(documents.kind, 'estimate'),
+    ne(documents.status, 'rejected'),
+  );
+
+/** What an estimate's extras may take back and have taken, leaving out the one named. */
+export async function getCreditBasis(
+  db: Database,
+  estimateId: string,
+  exceptId = '',
+): Promise<CreditBasis> {
+  const family = or(eq(documents.id, estimateId), liveExtrasOf(estimateId));
+  const acceptedIds = await db
+    .select({ id: documents.id })
+    .from(documents)
+    .where(and(family, eq(documents.status, 'accepted'), ne(documents.id, exceptId)))
+    .orderBy(documents.createdAt);
+  const accepted = [];
+  for (const { id } of acceptedIds) accepted.push(await getDocument(db, id));
+  return { accepted, credited: await listCredits(db, estimateId, exceptId) };
+}
+
+function listCredits(db: Database, estimateId: string, exceptId = '') {
+  return db
+    .select(lineColumns)
+    .from(documents)
+    .innerJoin(lines, eq(lines.documentId, documents.id))
+    .where(and(liveExtrasOf(estimateId), ne(documents.id, exceptId), isNotNull(lines.creditedLineId)));
+}
+
+/** Runs after a write that could break a rule of extra work, and undoes it by throwing. */
+export async function checkExtraWork(db: Database, written: DocumentHeader) {
+  if (written.kind !== 'estimate') return;
+  const estimateId = written.parentId ?? written.id;
+  if ((await db.$count(documents, liveExtrasOf(estimateId))) === 0) return;
+  if ((await getHeader(db, estimateId)).status !== 'accepted') {
+    throw new StoreError(isExtraWork(written) ? 'parentNotAccepted' : 'extrasBuildOnIt');
+  }
+  if ((await listCredits(db, estimateId)).length === 0) return;
+  if (!creditsFit(await getCreditBasis(db, estimateId))) throw new StoreError('creditTooLarge');
+}
