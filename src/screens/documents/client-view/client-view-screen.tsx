@@ -1,0 +1,101 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { Banner } from '@/ui/banner';
+import Send from 'lucide-react-native/icons/send';
+import Pen from 'lucide-react-native/icons/signature';
+import { useEffect, useState } from 'react';
+
+import { canBeSigned, type Signature } from '@/domain/document';
+import { changeLine } from '@/domain/document-edits';
+import { getDocumentContext } from '@/store/documents/context';
+import { getLogo } from '@/store/logo';
+import { hideCosts } from '@/store/settings';
+import { Button } from '@/ui/button';
+import { LocaleContext } from '@/ui/locale';
+import { Screen } from '@/ui/screen';
+
+import { LoadingScreen } from '../../common/loading-screen';
+import { useRead, useStore } from '../../common/store';
+import { useSettleAgreement } from '../agree/agreement-question';
+import { SaveFailure } from '../save-failure';
+import { PrintableView } from '../sharing/printable-view';
+import { useChangeStatus } from '../sharing/use-change-status';
+import { usePrintable } from '../sharing/use-printable';
+import { useShareDocument } from '../sharing/use-share-document';
+import { type DocumentProps, withDocument } from '../with-document';
+import { PrintedTotal } from './printed-total';
+import { Signing } from './signing';
+
+/** What the client may see, in their language. All of it comes from the printable. */
+export const ClientViewScreen = withDocument(function ClientView(props: DocumentProps) {
+  const { open, state } = props;
+  const { header } = state.document;
+  const store = useStore();
+  const printed = usePrintable(state.document);
+  const logo = useRead(getLogo);
+  const client = useRead(getDocumentContext, header.id)?.client;
+  const settleAgreement = useSettleAgreement(open);
+  const changeStatus = useChangeStatus(open);
+  const share = useShareDocument(open);
+  const [isSigning, setIsSigning] = useState(false);
+
+  // The editor has done this already, unless a browser's history or a link led here.
+  useEffect(() => void store.write(hideCosts).catch(() => undefined), [store]);
+
+  if (!printed || !client) return <LoadingScreen />;
+  const { printable, locale } = printed;
+  const { t } = locale;
+  const isOpen = canBeSigned(header);
+
+  async function sign(signature: Signature) {
+    await changeStatus('accepted', signature);
+    setIsSigning(false);
+  }
+
+  return (
+    <LocaleContext value={locale}>
+      {isSigning ? (
+        <Signing
+          printable={printable}
+          clientName={client.name}
+          onSign={sign}
+          onCancel={() => setIsSigning(false)}
+        />
+      ) : (
+        <Screen
+          title={printable.heading}
+          subtitle={printable.number}
+          exit="close"
+          layout="fill"
+          footer={
+            <>
+              <SaveFailure {...props} />
+              {header.signature && (
+                <Banner tone="success" icon={CircleCheck} title={t('signing.signed', { name: header.signature.name })} />
+              )}
+              <PrintedTotal printable={printable} />
+              {isOpen && (
+                <Button
+                  variant="primary"
+                  icon={Pen}
+                  label={t('signing.sign')}
+                  onPress={async () => setIsSigning(await settleAgreement())}
+                />
+              )}
+              {header.signature && (
+                <Button variant="primary" icon={Send} label={t('signing.send')} onPress={share.offer} />
+              )}
+            </>
+          }
+        >
+          <PrintableView
+            printable={printable}
+            logo={logo}
+            onToggleOption={
+              isOpen ? (lineId, option) => open.edit(changeLine(lineId, { option })) : undefined
+            }
+          />
+        </Screen>
+      )}
+    </LocaleContext>
+  );
+});

@@ -1,0 +1,86 @@
+import Check from 'lucide-react-native/icons/check';
+import Eraser from 'lucide-react-native/icons/eraser';
+import { useEffect, useState } from 'react';
+
+import type { Signature } from '@/domain/document';
+import type { Printable } from '@/domain/printable';
+import { drawingOf, type Stroke } from '@/domain/signature';
+import { Button } from '@/ui/button';
+import { FieldError } from '@/ui/fields/field-frame';
+import { TextField } from '@/ui/fields/text-field';
+import { useIsKeyboardUp } from '@/ui/keyboard';
+import { Pair } from '@/ui/layout';
+import { useLocale } from '@/ui/locale';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+
+import { useNavigator } from '../../common/navigation';
+import { useStore } from '../../common/store';
+import { PassageText } from '../sharing/printable-parts';
+import { PrintedTotal } from './printed-total';
+import { SignaturePad } from './signature-pad';
+
+interface Props {
+  printable: Printable;
+  clientName: string;
+  onSign: (signature: Signature) => Promise<void>;
+  onCancel: () => void;
+}
+
+export function Signing({ printable, clientName, onSign, onCancel }: Props) {
+  const { t } = useLocale();
+  const { now } = useStore().environment;
+  const navigation = useNavigator();
+  const isTyping = useIsKeyboardUp();
+  const [name, setName] = useState(clientName);
+  const [strokes, setStrokes] = useState<readonly Stroke[]>([]);
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+
+  // A stroke from left to right must not be taken for a swipe back.
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation]);
+
+  async function accept() {
+    setWasSubmitted(true);
+    const drawing = drawingOf(strokes);
+    if (drawing && name.trim()) await onSign({ ...drawing, name: name.trim(), signedAt: now() });
+  }
+
+  return (
+    <Screen
+      title={t('signing.title')}
+      subtitle={printable.title}
+      onExit={onCancel}
+      layout="form"
+      footer={
+        !isTyping && (
+          <>
+            <PrintedTotal printable={printable} />
+            {/* Above the pad, which would otherwise move under the finger as this goes. */}
+            {wasSubmitted && !drawingOf(strokes) && <FieldError message={t('signing.missing')} />}
+            <SignaturePad strokes={strokes} onChange={setStrokes} />
+            <Pair>
+              <Button grow icon={Eraser} label={t('signing.again')} onPress={() => setStrokes([])} />
+              <Button grow variant="primary" icon={Check} label={t('signing.accept')} onPress={accept} />
+            </Pair>
+          </>
+        )
+      }
+    >
+      <TextField
+        label={t('signing.name')}
+        autoCapitalize="words"
+        enterKeyHint="done"
+        value={name}
+        onChangeText={setName}
+        error={wasSubmitted && !name.trim() ? t('errors.field.required') : undefined}
+      />
+      <Text variant="strong">{t('signing.statement', { number: printable.number })}</Text>
+      {printable.notes.map((note) => (
+        <PassageText key={note.label} {...note} separator={'\n'} />
+      ))}
+    </Screen>
+  );
+}

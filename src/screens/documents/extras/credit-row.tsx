@@ -1,0 +1,57 @@
+import { StyleSheet } from 'react-native';
+
+import type { CreditableLine } from '@/domain/credits';
+import type { Cents } from '@/domain/decimal';
+import { NUMBER_RULES } from '@/domain/number-rules';
+import { Button } from '@/ui/button';
+import { NumberField } from '@/ui/fields/number-field';
+import type { NumberEntry } from '@/ui/fields/use-number-entry';
+import { Inline, Stack } from '@/ui/layout';
+import { useLocale } from '@/ui/locale';
+import { useRowStyles } from '@/ui/row';
+import { Text } from '@/ui/text';
+
+interface Props extends CreditableLine {
+  entry: NumberEntry;
+  credit: Cents | undefined;
+  onChange: (entry: NumberEntry) => void;
+}
+
+export function CreditRow({ line, remaining, entry, credit, onChange }: Props) {
+  const { t, format } = useLocale();
+  const available = `${format.quantity(remaining, line.unit)} × ${format.price(line.unitPrice ?? 0)}`;
+  return (
+    <Stack padded gap="sm" role="group" aria-label={line.description} style={useRowStyles().row}>
+      <Inline style={styles.top}>
+        <Stack grow gap="none">
+          <Text variant="strong" numberOfLines={3}>
+            {line.description}
+          </Text>
+          <Text variant="detail">{remaining > 0 ? available : t('extras.allCredited')}</Text>
+        </Stack>
+        <Text variant="strong" figure>
+          {credit !== undefined && format.money(-credit)}
+        </Text>
+      </Inline>
+      {remaining > 0 && (
+        <Inline style={styles.top}>
+          <NumberField
+            grow
+            optional
+            label={t('extras.dropped')}
+            aria-label={t('extras.droppedOf', { line: line.description })}
+            suffix={format.unit(line.unit)}
+            rule={{ ...NUMBER_RULES.quantity, max: remaining }}
+            entry={entry}
+            onChange={onChange}
+          />
+          <Button label={t('extras.dropAll')} onPress={() => onChange(remaining)} />
+        </Inline>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { alignItems: 'flex-start' },
+});

@@ -1,0 +1,105 @@
+import Minus from 'lucide-react-native/icons/minus';
+import { useMemo, useState } from 'react';
+
+import {
+  creditableLines,
+  type CreditBasis,
+  creditLines,
+  replaceCredits,
+  takenByLine,
+} from '@/domain/credits';
+import { priceDocument } from '@/domain/pricing';
+import { getCreditBasis } from '@/store/documents/extras';
+import { StoreError } from '@/store/errors';
+import { EmptyState } from '@/ui/empty-state';
+import type { NumberEntry } from '@/ui/fields/use-number-entry';
+import { FigureLine } from '@/ui/figure-line';
+import { useLeaveGuard } from '@/ui/form/use-leave-guard';
+import { Stack } from '@/ui/layout';
+import { List } from '@/ui/list';
+import { useLocale } from '@/ui/locale';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+
+import { LoadingScreen } from '../../common/loading-screen';
+import { useNavigator } from '../../common/navigation';
+import { SaveButton } from '../../common/save-button';
+import { useRead, useStore } from '../../common/store';
+import { type DocumentProps, withDocument } from '../with-document';
+import { CreditRow } from './credit-row';
+
+export const CreditScreen = withDocument(function Credit(props: DocumentProps) {
+  const { id, parentId } = props.state.document.header;
+  const basis = useRead(getCreditBasis, parentId ?? id, id);
+  return basis ? <Credits {...props} basis={basis} /> : <LoadingScreen />;
+});
+
+function Credits({ open, state, basis }: DocumentProps & { basis: CreditBasis }) {
+  const { header, lines } = state.document;
+  const { t, format } = useLocale();
+  const navigation = useNavigator();
+  const { newId } = useStore().environment;
+  const creditable = useMemo(() => creditableLines(basis), [basis]);
+  const stored = useMemo(() => takenByLine(lines), [lines]);
+  const [typed, setTyped] = useState<Record<string, NumberEntry>>({});
+  const allowLeaving = useLeaveGuard(Object.keys(typed).length > 0);
+
+  const rows = creditable.map((row) => {
+    const { id } = row.line;
+    // While this extra was rejected, another may have credited the same work.
+    const earlier = Math.min(stored.get(id)?.quantity ?? 0, row.remaining) || null;
+    return { ...row, entry: typed[id] === undefined ? earlier : typed[id] };
+  });
+  const dropped = new Map(
+    rows.flatMap(({ line, entry }) => (typeof entry === 'number' ? [[line.id, entry]] : [])),
+  );
+  const credits = creditLines(basis, dropped, newId);
+  const amounts = takenByLine(credits);
+
+  function save() {
+    if (rows.some(({ entry }) => typeof entry === 'string')) throw new StoreError('invalidField');
+    open.edit(replaceCredits(credits));
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  return (
+    <Screen
+      title={t('extras.creditWork')}
+      subtitle={header.title}
+      exit="close"
+      layout="fill"
+      footer={
+        <>
+          <FigureLine
+            variant="display"
+            label={t(header.chargesTax ? 'extras.creditBeforeTax' : 'extras.credit')}
+            figure={format.money(priceDocument(credits, header).subtotal, header.currency)}
+          />
+          <SaveButton onPress={save} />
+        </>
+      }
+    >
+      <List
+        data={rows}
+        keyExtractor={({ line }) => line.id}
+        renderItem={({ item }) => (
+          <CreditRow
+            key={item.line.id}
+            {...item}
+            credit={amounts.get(item.line.id)?.amount}
+            onChange={(entry) => setTyped((all) => ({ ...all, [item.line.id]: entry }))}
+          />
+        )}
+        ListHeaderComponent={
+          <Stack padded>
+            <Text variant="detail">{t('extras.creditHint')}</Text>
+          </Stack>
+        }
+        ListEmptyComponent={
+          <EmptyState icon={Minus} title={t('extras.nothing')} hint={t('extras.nothingHint')} />
+        }
+      />
+    </Screen>
+  );
+}

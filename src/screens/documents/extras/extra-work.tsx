@@ -1,0 +1,48 @@
+import Link from 'lucide-react-native/icons/link';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+
+import { type DocumentHeader, isExtraWork, isReadOnly } from '@/domain/document';
+import { createExtraWork } from '@/store/documents/create-extra';
+import { getHeader } from '@/store/documents/read';
+import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { useLocale } from '@/ui/locale';
+
+import { useNavigator } from '../../common/navigation';
+import { useRead, useStore } from '../../common/store';
+
+interface Props {
+  header: DocumentHeader;
+}
+
+export function AddExtraWorkButton({ header }: Props) {
+  const { t } = useLocale();
+  const store = useStore();
+  const navigation = useNavigator();
+  async function add() {
+    const title = isExtraWork(header) ? header.title : t('extras.titleFor', { title: header.title });
+    navigation.push('Editor', { id: await store.write(createExtraWork, header.id, title) });
+  }
+  return <Button grow icon={Plus} label={t('extras.add')} onPress={add} />;
+}
+
+/** Says which estimate the extra work belongs to, and leads to its credits. */
+export function ExtraWorkBanner({ header }: Props) {
+  const { t } = useLocale();
+  const navigation = useNavigator();
+  const parent = useRead(getHeader, header.parentId ?? header.id);
+  const credit = {
+    label: t('extras.creditWork'),
+    icon: Minus,
+    onPress: () => navigation.push('Credit', { id: header.id }),
+  };
+  return (
+    <Banner
+      tone="info"
+      icon={Link}
+      title={t('extras.linked', { number: parent?.number ?? '' })}
+      actions={isReadOnly(header) ? [] : [credit]}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import Handshake from 'lucide-react-native/icons/handshake';
+import Percent from 'lucide-react-native/icons/percent';
+
+import { type Document, isExtraWork, isReadOnly } from '@/domain/document';
+import { updateSettings } from '@/store/settings';
+import { useLocale } from '@/ui/locale';
+
+import { useNavigator } from '../../common/navigation';
+import { useSettings, useStore } from '../../common/store';
+
+/** The entries of an estimate's menu for negotiating. */
+export function useDealActions({ header, lines }: Document) {
+  const { t } = useLocale();
+  const store = useStore();
+  const navigation = useNavigator();
+  const { showMargin } = useSettings();
+  if (header.kind !== 'estimate') return [];
+
+  return [
+    lines.length > 0 &&
+      !isReadOnly(header) &&
+      !isExtraWork(header) && {
+        label: t('agree.title'),
+        icon: Handshake,
+        onPress: () => navigation.push('Agree', { id: header.id }),
+      },
+    {
+      label: t(showMargin ? 'margin.hide' : 'margin.show'),
+      icon: Percent,
+      onPress: () => store.write(updateSettings, { showMargin: !showMargin, costsHidden: false }),
+    },
+  ];
+}
