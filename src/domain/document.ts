@@ -102,6 +102,10 @@ export function isReadOnly({ status }: Pick<DocumentHeader, 'status'>): boolean 
   return status === 'accepted';
 }
 
+export function canBeSigned({ kind, status }: Pick<DocumentHeader, 'kind' | 'status'>): boolean {
+  return kind === 'estimate' && (status === 'draft' || status === 'sent');
+}
+
 export function isExtraWork({ kind, parentId }: Pick<DocumentHeader, 'kind' | 'parentId'>) {
   return kind === 'estimate' && parentId !== null;
 }

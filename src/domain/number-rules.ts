@@ -30,6 +30,7 @@ export const NUMBER_RULES = {
   taxRate: percent,
   /** Discounts, deposits and the like. */
   share: { ...percent, decimals: () => 2 },
+  markup: { ...percent, max: 10 * HUNDRED_PERCENT, decimals: () => 2 },
   counter: { scale: 0, min: 1, max: 999_999 },
 } satisfies Record<string, NumberRule>;
 

@@ -12,9 +12,7 @@ const LEAST_BOX = { width: 240, height: 100 };
 /** Only absolute M and L, which every format can draw. A lone point is a dot. */
 export function pathOf(strokes: readonly Stroke[], [left, top]: Point = [0, 0]): string {
   const at = ([x, y]: Point) => `${Math.round(x - left)} ${Math.round(y - top)}`;
-  return strokes
-    .map((points) => `M${[...points, ...points.slice(-1)].map(at).join('L')}`)
-    .join('');
+  return strokes.map((points) => `M${[...points, ...points.slice(-1)].map(at).join('L')}`).join('');
 }
 
 /** The strokes, cropped to their box. Null when too little was drawn. */

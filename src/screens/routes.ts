@@ -5,6 +5,7 @@ import { homeRoutes } from './home/routes';
 import { orderingRoutes } from './ordering/routes';
 import { pricelistRoutes } from './pricelists/routes';
 import { projectRoutes } from './projects/routes';
+import { roomRoutes } from './rooms/routes';
 import { settingsRoutes } from './settings/routes';
 
 /** Each screen with its address. A screen's props are its params, which are all strings. */
@@ -12,6 +13,7 @@ export const ROUTES = {
   ...homeRoutes,
   ...clientRoutes,
   ...projectRoutes,
+  ...roomRoutes,
   ...settingsRoutes,
   ...backupRoutes,
   ...documentRoutes,

@@ -19,3 +19,8 @@ export async function getSettings(db: Database): Promise<Settings> {
 export async function updateSettings({ db }: Transaction, changes: Partial<Settings>) {
   if (Object.keys(changes).length > 0) await db.update(settings).set(changes);
 }
+
+/** For client view: nothing that the user pays or earns is shown until they ask for it again. */
+export function hideCosts(tx: Transaction) {
+  return updateSettings(tx, { showMargin: false, costsHidden: true });
+}

@@ -31,6 +31,10 @@ export function measuredQuantity(rows: readonly MeasureRow[], unit: Unit): Quant
   return rows.reduce((sum, row) => sum + rowQuantity(row, unit), 0);
 }
 
+export function rowQuantityText(row: MeasureRow, unit: Unit, write: WriteNumber): string {
+  return write(rowQuantity(row, unit), DECIMALS.quantity, row.dimensions.length > 0 ? 2 : 0);
+}
+
 /** `Long walls: 2 × 3.20 × 2.50 = 16.00`, or `Door: 1 × 0.80 × 2.05 = −1.64` when deducted. */
 export function describeRow(row: MeasureRow, unit: Unit, write: WriteNumber): string {
   const { system, dimensions } = geometryOf(unit);
@@ -39,7 +43,7 @@ export function describeRow(row: MeasureRow, unit: Unit, write: WriteNumber): st
     ...row.dimensions.map((length) => lengthText(length, system, write)),
   ];
   const pitch = row.pitch ? ` (${pitchText(row.pitch, write)})` : '';
-  const result = write(rowQuantity(row, unit), DECIMALS.quantity, dimensions > 0 ? 2 : 0);
+  const result = rowQuantityText(row, unit, write);
   const working = dimensions > 0 ? `${factors.join(' × ')}${pitch} = ${result}` : result;
   return row.label ? `${row.label}: ${working}` : working;
 }

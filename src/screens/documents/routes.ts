@@ -1,9 +1,14 @@
+import { AgreeScreen } from './agree/agree-screen';
+import { ClientViewScreen } from './client-view/client-view-screen';
 import { DetailsScreen } from './details/details-screen';
 import { EditorScreen } from './editor/editor-screen';
+import { CreditScreen } from './extras/credit-screen';
 import { HistoryScreen } from './history/history-screen';
 import { KeptCopyScreen } from './history/kept-copy-screen';
 import { LineScreen } from './line/line-screen';
 import { SectionScreen } from './line/section-screen';
+import { MarkupScreen } from './margin/markup-screen';
+import { MeasureScreen } from './measure/measure-screen';
 import { PickerScreen } from './picker/picker-screen';
 import { ReorderScreen } from './reorder/reorder-screen';
 import { SendOrderScreen } from './sharing/send-order-screen';
@@ -15,6 +20,11 @@ export const documentRoutes = {
   Line: { screen: LineScreen, path: 'documents/:id/lines/:lineId' },
   Section: { screen: SectionScreen, path: 'documents/:id/sections/:lineId' },
   Reorder: { screen: ReorderScreen, path: 'documents/:id/reorder' },
+  Measure: { screen: MeasureScreen, path: 'documents/:id/lines/:lineId/measure' },
+  Agree: { screen: AgreeScreen, path: 'documents/:id/agree' },
+  Markup: { screen: MarkupScreen, path: 'markup' },
+  ClientView: { screen: ClientViewScreen, path: 'documents/:id/client' },
+  Credit: { screen: CreditScreen, path: 'documents/:id/credit' },
   SendOrder: { screen: SendOrderScreen, path: 'documents/:id/order' },
   History: { screen: HistoryScreen, path: 'documents/:id/history' },
   KeptCopy: { screen: KeptCopyScreen, path: 'history/:copyId' },

@@ -1,4 +1,5 @@
 import { type DocumentKind, KINDS } from '@/domain/document';
+import { PRICELIST_KINDS } from '@/domain/pricelist';
 import { hasItems } from '@/store/pricelists/read';
 
 import { useNavigator } from '../common/navigation';
@@ -15,7 +16,8 @@ export function useAddLine() {
 
   /** The picker, or a blank line when there is nothing to pick from. */
   async function routeToNewLine(id: string, kind: DocumentKind, sectionId?: string) {
-    return (await store.read(hasItems, KINDS[kind].pricelistKind))
+    const pickable = kind === 'estimate' ? PRICELIST_KINDS : KINDS[kind].pricelistKind;
+    return (await store.read(hasItems, pickable))
       ? (['Picker', { id, ...(sectionId && { sectionId }) }] as const)
       : (['Line', blankLine(id, sectionId)] as const);
   }

@@ -4,6 +4,7 @@ import { type ReactNode, useMemo, useState, useSyncExternalStore } from 'react';
 import { type DocumentState, OpenDocument } from '@/store/documents/open-document';
 import { getDocument } from '@/store/documents/read';
 
+import { HiddenCostsScreen, useAreCostsHidden } from '../common/hidden-costs';
 import { LoadingScreen } from '../common/loading-screen';
 import { useIsInFront, useStore } from '../common/store';
 
@@ -26,9 +27,17 @@ export function withDocument<Params extends object = object>(
     const [last, setLast] = useState(live);
     if (isInFront && last !== live) setLast(live);
     const state = isInFront ? live : last;
+    const { kind, title } = state.document.header;
+    // The prices of a list are what the user pays.
+    const isHidden = useAreCostsHidden() && kind !== 'estimate';
     return useMemo(
-      () => <Component {...params} open={open} state={state} />,
-      [params, open, state],
+      () =>
+        isHidden ? (
+          <HiddenCostsScreen title={title} />
+        ) : (
+          <Component {...params} open={open} state={state} />
+        ),
+      [params, open, state, isHidden, title],
     );
   }
 

@@ -1,3 +1,4 @@
+import DoorOpen from 'lucide-react-native/icons/door-open';
 import Send from 'lucide-react-native/icons/send';
 import Trash from 'lucide-react-native/icons/trash';
 
@@ -26,6 +27,11 @@ export function useProjectMenu() {
 
   return (project: Project) =>
     dialogs.menu(project.name, [
+      {
+        icon: DoorOpen,
+        label: t('measure.rooms'),
+        onPress: () => navigator.navigate('Rooms', { projectId: project.id }),
+      },
       { icon: Send, label: t('backup.job.send'), onPress: () => sendJob(project) },
       {
         icon: Trash,

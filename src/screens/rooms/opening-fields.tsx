@@ -24,7 +24,8 @@ export function OpeningFields({ control, system }: Props) {
   const { t } = locale;
   const { fields, append, remove } = useFieldArray({ control, name: 'openings' });
   // Its sizes start empty, and the form's rules keep it from being saved that way.
-  const add = (kind: Opening['kind']) => append({ kind, count: ONE_UNIT } as Opening, { shouldFocus: false });
+  const add = (kind: Opening['kind']) =>
+    append({ kind, count: ONE_UNIT } as Opening, { shouldFocus: false });
 
   return (
     <>

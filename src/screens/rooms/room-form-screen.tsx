@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import Trash from 'lucide-react-native/icons/trash';
 import { useWatch } from 'react-hook-form';
 import { array, object } from 'yup';
@@ -6,7 +5,6 @@ import { array, object } from 'yup';
 import { LENGTH_SYSTEMS, type LengthSystem } from '@/domain/measuring/length';
 import type { Room, RoomFields } from '@/domain/measuring/room';
 import { deleteRoom, listRooms, saveRoom } from '@/store/rooms';
-import { Button } from '@/ui/button';
 import { Segments } from '@/ui/choices';
 import type { NumberEntry } from '@/ui/fields/use-number-entry';
 import { fieldRules } from '@/ui/form/field-rules';
@@ -20,6 +18,7 @@ import { Text } from '@/ui/text';
 
 import { LoadingScreen } from '../common/loading-screen';
 import { useNavigator } from '../common/navigation';
+import { SaveButton } from '../common/save-button';
 import { useRead, useStore } from '../common/store';
 import { lengthInput } from './length-input';
 import { OpeningFields } from './opening-fields';
@@ -99,7 +98,7 @@ function RoomForm({ projectId, room, values }: Props) {
       exit="close"
       layout="form"
       actions={[!!room && { label: t('common.delete'), icon: Trash, onPress: () => remove(room) }]}
-      footer={<Button variant="primary" icon={Check} label={t('common.save')} onPress={submit} />}
+      footer={<SaveButton onPress={submit} />}
     >
       <FormText control={control} name="name" label={t('measure.roomName')} autoFocus={!room} />
       <Segments

@@ -20,7 +20,7 @@ export function MarkupScreen(): ReactNode {
     <SettingsForm title={t('settings.markup')} onSave={submit}>
       <FormNumber
         {...field('markup')}
-        rule={NUMBER_RULES.share}
+        rule={NUMBER_RULES.markup}
         suffix="%"
         optional
         hint={t('settings.hints.markup')}

@@ -4,13 +4,15 @@ import { StoreError } from '../errors';
 import { touchProject } from '../projects';
 import { documents } from '../schema';
 import type { Transaction } from '../store';
+import { checkExtraWork } from './extras';
 import { getHeader } from './read';
 
 export async function deleteDocument(tx: Transaction, id: string) {
-  const { projectId } = await getHeader(tx.db, id);
+  const header = await getHeader(tx.db, id);
   const isExtraWork = and(eq(documents.parentId, id), eq(documents.kind, 'estimate'));
   if ((await tx.db.$count(documents, isExtraWork)) > 0) throw new StoreError('hasExtraWork');
 
   await tx.db.delete(documents).where(eq(documents.id, id));
-  await touchProject(tx, projectId);
+  await checkExtraWork(tx.db, header);
+  await touchProject(tx, header.projectId);
 }

@@ -1,7 +1,7 @@
 import { and, eq, isNotNull, ne, or } from 'drizzle-orm';
 
-import { type CreditBasis, creditsFit } from '@/domain/credits';
-import { type DocumentHeader, isExtraWork } from '@/domain/document';
+import { type CreditBasis, creditsFit, isCredit } from '@/domain/credits';
+import { type Document, type DocumentHeader, isExtraWork } from '@/domain/document';
 
 import { StoreError } from '../errors';
 import { documents, lines } from '../schema';
@@ -38,7 +38,9 @@ function listCredits(db: Database, estimateId: string, exceptId = '') {
     .select(lineColumns)
     .from(documents)
     .innerJoin(lines, eq(lines.documentId, documents.id))
-    .where(and(liveExtrasOf(estimateId), ne(documents.id, exceptId), isNotNull(lines.creditedLineId)));
+    .where(
+      and(liveExtrasOf(estimateId), ne(documents.id, exceptId), isNotNull(lines.creditedLineId)),
+    );
 }
 
 /** Runs after a write that could break a rule of extra work, and undoes it by throwing. */
@@ -51,4 +53,14 @@ export async function checkExtraWork(db: Database, written: DocumentHeader) {
   }
   if ((await listCredits(db, estimateId)).length === 0) return;
   if (!creditsFit(await getCreditBasis(db, estimateId))) throw new StoreError('creditTooLarge');
+}
+
+/** The same for an edit, which reads the accepted work again only if a credit has changed. */
+export async function checkExtraEdit(db: Database, saved: Document, edited: Document) {
+  const { header } = edited;
+  if (!isExtraWork(header)) return;
+  if (header.discountRate > 0 || header.discountAmount) throw new StoreError('invalidField');
+  const before = new Set(saved.lines.filter(isCredit));
+  if (edited.lines.some((line) => isCredit(line) && !before.has(line)))
+    await checkExtraWork(db, header);
 }

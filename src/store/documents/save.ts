@@ -7,6 +7,7 @@ import { StoreError } from '../errors';
 import { touchProject } from '../projects';
 import { documents, items, lines } from '../schema';
 import type { Transaction } from '../store';
+import { checkExtraEdit } from './extras';
 import { isNumberTaken } from './numbers';
 import { getHeader } from './read';
 
@@ -21,6 +22,7 @@ export async function saveDocument(tx: Transaction, saved: Document, edited: Doc
   }
   await updateHeader(tx, stored, changes);
   if (edited.lines !== saved.lines) await saveLines(tx, saved, edited);
+  await checkExtraEdit(tx.db, saved, edited);
 }
 
 export async function updateHeader(

@@ -1,11 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 
-import {
-  type DocumentHeader,
-  type DocumentStatus,
-  nextStatuses,
-  type Signature,
-} from '@/domain/document';
+import { canBeSigned, type DocumentStatus, nextStatuses, type Signature } from '@/domain/document';
 import { editionOf } from '@/domain/edition';
 import type { Printable } from '@/domain/printable';
 
@@ -13,6 +8,7 @@ import { StoreError } from '../errors';
 import { projects } from '../schema';
 import type { Transaction } from '../store';
 import { deleteCopy, keepCopy } from './copies';
+import { checkExtraWork } from './extras';
 import { getDocument, getHeader } from './read';
 import { updateHeader } from './save';
 
@@ -31,6 +27,7 @@ export async function changeStatus(
 
   // A draft can change, and a signature must never stand under figures that were not signed.
   await updateHeader(tx, header, { status, signature: signature ?? null });
+  await checkExtraWork(tx.db, header);
   if (status === 'accepted') await activateProject(tx, header.projectId);
 }
 
@@ -75,10 +72,6 @@ export async function undoSending(tx: Transaction, { documentId, copyId, wasDraf
     await changeStatus(tx, documentId, 'draft');
   }
   await deleteCopy(tx, copyId);
-}
-
-function canBeSigned({ kind, status }: DocumentHeader): boolean {
-  return kind === 'estimate' && (status === 'draft' || status === 'sent');
 }
 
 async function activateProject({ db }: Transaction, id: string) {

@@ -49,7 +49,10 @@ export function useSettleAgreement(open: OpenDocument): () => Promise<boolean> {
     const { header } = await open.settle();
     const title = describeChange(open.getState(), locale);
     if (!title) return true;
-    const options = (['keep', 'again'] as const).map((value) => ({ value, label: t(`agree.${value}`) }));
+    const options = (['keep', 'again'] as const).map((value) => ({
+      value,
+      label: t(`agree.${value}`),
+    }));
     const answer = await dialogs.choose({ title, message: t('agree.question'), options });
     if (answer === 'again') navigation.push('Agree', { id: header.id });
     if (answer !== 'keep') return false;

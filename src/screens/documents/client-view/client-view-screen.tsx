@@ -1,5 +1,4 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { Banner } from '@/ui/banner';
 import Send from 'lucide-react-native/icons/send';
 import Pen from 'lucide-react-native/icons/signature';
 import { useEffect, useState } from 'react';
@@ -9,6 +8,7 @@ import { changeLine } from '@/domain/document-edits';
 import { getDocumentContext } from '@/store/documents/context';
 import { getLogo } from '@/store/logo';
 import { hideCosts } from '@/store/settings';
+import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { LocaleContext } from '@/ui/locale';
 import { Screen } from '@/ui/screen';
@@ -70,7 +70,11 @@ export const ClientViewScreen = withDocument(function ClientView(props: Document
             <>
               <SaveFailure {...props} />
               {header.signature && (
-                <Banner tone="success" icon={CircleCheck} title={t('signing.signed', { name: header.signature.name })} />
+                <Banner
+                  tone="success"
+                  icon={CircleCheck}
+                  title={t('signing.signed', { name: header.signature.name })}
+                />
               )}
               <PrintedTotal printable={printable} />
               {isOpen && (
@@ -82,7 +86,12 @@ export const ClientViewScreen = withDocument(function ClientView(props: Document
                 />
               )}
               {header.signature && (
-                <Button variant="primary" icon={Send} label={t('signing.send')} onPress={share.offer} />
+                <Button
+                  variant="primary"
+                  icon={Send}
+                  label={t('signing.send')}
+                  onPress={() => share.offer()}
+                />
               )}
             </>
           }

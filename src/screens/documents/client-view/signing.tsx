@@ -62,8 +62,19 @@ export function Signing({ printable, clientName, onSign, onCancel }: Props) {
             {wasSubmitted && !drawingOf(strokes) && <FieldError message={t('signing.missing')} />}
             <SignaturePad strokes={strokes} onChange={setStrokes} />
             <Pair>
-              <Button grow icon={Eraser} label={t('signing.again')} onPress={() => setStrokes([])} />
-              <Button grow variant="primary" icon={Check} label={t('signing.accept')} onPress={accept} />
+              <Button
+                grow
+                icon={Eraser}
+                label={t('signing.again')}
+                onPress={() => setStrokes([])}
+              />
+              <Button
+                grow
+                variant="primary"
+                icon={Check}
+                label={t('signing.accept')}
+                onPress={accept}
+              />
             </Pair>
           </>
         )

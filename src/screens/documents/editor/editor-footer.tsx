@@ -1,12 +1,16 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share-2';
 
+import { staleAgreedTotal } from '@/domain/agreement';
 import { isReadOnly, KINDS } from '@/domain/document';
 import { Button } from '@/ui/button';
+import { useIsKeyboardUp } from '@/ui/keyboard';
 import { Pair } from '@/ui/layout';
 import { useLocale } from '@/ui/locale';
 
 import { useOrderingActions } from '../../ordering/use-ordering-actions';
+import { AgreementQuestion } from '../agree/agreement-question';
+import { MarginLine } from '../margin/margin-line';
 import { SaveFailure } from '../save-failure';
 import { useShareDocument } from '../sharing/use-share-document';
 import { useAddLine } from '../use-add-line';
@@ -19,10 +23,17 @@ export function EditorFooter(props: DocumentProps) {
   const { addLine } = useAddLine();
   const { offer } = useShareDocument(props.open);
   const { order } = useOrderingActions(props);
+  const { document, pricing } = props.state;
+  const hasRoom = !useIsKeyboardUp();
+  const isAsking = staleAgreedTotal(header, pricing) !== null;
   return (
     <>
       <SaveFailure {...props} />
-      {KINDS[header.kind].hasTotals && <Totals header={header} totals={props.state.pricing} />}
+      {hasRoom && <AgreementQuestion {...props} />}
+      <MarginLine document={document} />
+      {KINDS[header.kind].hasTotals && (
+        <Totals header={header} totals={pricing} isFolded={isAsking} />
+      )}
       <Pair>
         {header.status === 'accepted' && order && <Button grow {...order} />}
         {!isReadOnly(header) && (

@@ -1,7 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import Building from 'lucide-react-native/icons/store';
 
-import { isReadOnly } from '@/domain/document';
+import { isExtraWork, isReadOnly } from '@/domain/document';
 import { isBusinessSetUp } from '@/domain/settings';
 import { Banner } from '@/ui/banner';
 import { Stack } from '@/ui/layout';
@@ -10,6 +10,7 @@ import { useLocale } from '@/ui/locale';
 import { useNavigator } from '../../common/navigation';
 import { useSettings } from '../../common/store';
 import { DeliveryBanner } from '../../ordering/deliveries/delivery-banner';
+import { AddExtraWorkButton, ExtraWorkBanner } from '../extras/extra-work';
 import { EditedBanner } from '../history/edited-banner';
 import type { DocumentProps } from '../with-document';
 import { HeaderCard } from './header-card';
@@ -47,7 +48,9 @@ export function EditorHead(props: DocumentProps) {
       )}
       {header.status === 'ordered' && <DeliveryBanner opens order={props.state.document} />}
       <EditedBanner document={props.state.document} />
+      {isExtraWork(header) && <ExtraWorkBanner header={header} />}
       <HeaderCard {...props} />
+      {isReadOnly(header) && <AddExtraWorkButton header={header} />}
     </Stack>
   );
 }

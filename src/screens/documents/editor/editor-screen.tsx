@@ -7,6 +7,7 @@ import { useLeaveGuard } from '@/ui/form/use-leave-guard';
 import { useLocale } from '@/ui/locale';
 import { Screen } from '@/ui/screen';
 
+import { useClientViewAction } from '../client-view/use-client-view-action';
 import { type DocumentProps, withDocument } from '../with-document';
 import { EditorFooter } from './editor-footer';
 import { LineList } from './line-list';
@@ -18,6 +19,7 @@ export const EditorScreen = withDocument(function Editor(props: DocumentProps) {
   const { t } = useLocale();
   const hasUnsaved = state.saveError !== null || Object.keys(state.invalidText).length > 0;
   const showMenu = useEditorMenu(props, useLeaveGuard(hasUnsaved));
+  const clientView = useClientViewAction(props);
 
   const name = header.number ?? t(`common.kinds.${header.kind}`);
   return (
@@ -34,6 +36,7 @@ export const EditorScreen = withDocument(function Editor(props: DocumentProps) {
           onPress: open.undo,
           disabled: state.past.length === 0,
         },
+        clientView,
         { label: t('common.more'), icon: EllipsisVertical, onPress: showMenu },
       ]}
     >

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { isCredit } from '@/domain/credits';
 import type { Cents } from '@/domain/decimal';
 import { KINDS } from '@/domain/document';
 import { changeLine, moveLine } from '@/domain/document-edits';
@@ -19,6 +20,7 @@ import { Touchable } from '@/ui/touchable';
 
 import { useNavigator } from '../../common/navigation';
 import { bindNumber } from '../bind-field';
+import { MeasuredChip } from '../measure/measured-chip';
 import type { RowProps } from './heading-row';
 import { LineRate } from './line-rate';
 import { OptionToggle } from './option-toggle';
@@ -56,6 +58,11 @@ function Content(props: LineRowProps) {
     ),
   });
 
+  const openLine = () =>
+    isCredit(line)
+      ? navigation.push('Credit', { id: documentId })
+      : navigation.push('Line', { id: documentId, lineId: line.id });
+
   const ink = line.option === 'open' ? 'muted' : 'text';
   const summary = (
     <Inline gap="md" style={styles.summary}>
@@ -75,19 +82,15 @@ function Content(props: LineRowProps) {
 
   return (
     <View style={useRowStyles().row}>
-      {readOnly ? (
-        summary
-      ) : (
-        <Touchable onPress={() => navigation.push('Line', { id: documentId, lineId: line.id })}>
-          {summary}
-        </Touchable>
-      )}
+      {readOnly ? summary : <Touchable onPress={openLine}>{summary}</Touchable>}
       <Inline wrap style={styles.controls}>
         {hasTypedQuantity(line) && !readOnly ? (
           <QuantityChip
             {...{ line, input, focus }}
             isInvalid={props.invalidQuantity !== undefined}
           />
+        ) : line.measurements && !readOnly ? (
+          <MeasuredChip documentId={documentId} line={line} />
         ) : (
           <QuantityLabel line={line} />
         )}

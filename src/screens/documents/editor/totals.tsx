@@ -10,9 +10,9 @@ interface Props {
   totals: Figures;
 }
 
-export function Totals({ header, totals }: Props) {
+export function Totals({ header, totals, isFolded }: Props & { isFolded?: boolean }) {
   const { t, format } = useLocale();
-  const hasRoom = !useIsKeyboardUp();
+  const hasRoom = !useIsKeyboardUp() && !isFolded;
   const total = format.money(totals.total, header.currency);
   return (
     <Stack gap="none">

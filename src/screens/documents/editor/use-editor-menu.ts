@@ -18,6 +18,7 @@ import { showToast } from '@/ui/overlays/toast';
 import { useNavigator } from '../../common/navigation';
 import { useStore } from '../../common/store';
 import { useOrderingActions } from '../../ordering/use-ordering-actions';
+import { useDealActions } from '../margin/use-deal-actions';
 import { useSharingActions } from '../sharing/use-sharing-actions';
 import type { DocumentProps } from '../with-document';
 import { useStatusChange } from './use-status-change';
@@ -38,6 +39,7 @@ export function useEditorMenu({ open, state }: DocumentProps, allowLeaving: () =
   const dialogs = useDialogs();
   const navigation = useNavigator();
   const moveTo = useStatusChange(open);
+  const dealActions = useDealActions(state.document);
   const sharingActions = useSharingActions(open, id);
   const { order, updatePrices } = useOrderingActions({ open, state });
 
@@ -65,6 +67,7 @@ export function useEditorMenu({ open, state }: DocumentProps, allowLeaving: () =
 
   return () =>
     dialogs.menu(title, [
+      ...dealActions,
       ...nextStatuses(header).map((status) => ({
         label: t(`editor.moveTo.${status}`),
         icon: STATUS_ICONS[status],

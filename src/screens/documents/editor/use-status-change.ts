@@ -3,11 +3,13 @@ import type { OpenDocument } from '@/store/documents/open-document';
 import { useLocale } from '@/ui/locale';
 import { useDialogs } from '@/ui/overlays/dialogs';
 
+import { useSettleAgreement } from '../agree/agreement-question';
 import { useChangeStatus } from '../sharing/use-change-status';
 
 export function useStatusChange(open: OpenDocument) {
   const { t } = useLocale();
   const changeStatus = useChangeStatus(open);
+  const settleAgreement = useSettleAgreement(open);
   const dialogs = useDialogs();
 
   return async (status: DocumentStatus) => {
@@ -16,6 +18,7 @@ export function useStatusChange(open: OpenDocument) {
       const question = t('editor.reopenSigned', { returnObjects: true });
       if (!(await dialogs.confirm({ ...question, confirm: t('editor.moveTo.draft') }))) return;
     }
+    if ((status === 'sent' || status === 'accepted') && !(await settleAgreement())) return;
     await changeStatus(status);
   };
 }

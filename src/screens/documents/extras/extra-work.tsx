@@ -21,10 +21,12 @@ export function AddExtraWorkButton({ header }: Props) {
   const store = useStore();
   const navigation = useNavigator();
   async function add() {
-    const title = isExtraWork(header) ? header.title : t('extras.titleFor', { title: header.title });
+    const title = isExtraWork(header)
+      ? header.title
+      : t('extras.titleFor', { title: header.title });
     navigation.push('Editor', { id: await store.write(createExtraWork, header.id, title) });
   }
-  return <Button grow icon={Plus} label={t('extras.add')} onPress={add} />;
+  return <Button icon={Plus} label={t('extras.add')} onPress={add} />;
 }
 
 /** Says which estimate the extra work belongs to, and leads to its credits. */

@@ -9,6 +9,8 @@ import { Text } from '@/ui/text';
 
 import { UnitField } from '../../common/unit-field';
 import { bindNumber } from '../bind-field';
+import { CostField } from '../margin/cost-field';
+import { MeasureButton } from '../measure/measure-button';
 import type { DocumentProps } from '../with-document';
 import type { LineDraft } from './use-line-draft';
 
@@ -37,9 +39,7 @@ export function PriceFields({ open, state, draft }: DocumentProps & { draft: Lin
           offersSums
           label={t('line.quantity')}
           rule={quantityRule(line.unit)}
-          {...bindNumber(typing, quantityKey, line.quantity, (quantity) =>
-            change({ quantity, measurements: null }),
-          )}
+          {...bindNumber(typing, quantityKey, line.quantity, (quantity) => change({ quantity }))}
         />
         <UnitField grow value={line.unit} onChange={changeUnit} />
       </Pair>
@@ -56,6 +56,12 @@ export function PriceFields({ open, state, draft }: DocumentProps & { draft: Lin
             change({ unitPrice }),
           )}
         />
+      )}
+      {!isPercentLine(line) && (
+        <>
+          <CostField {...{ open, state, draft }} />
+          <MeasureButton documentId={header.id} draft={draft} />
+        </>
       )}
     </>
   );

@@ -19,8 +19,11 @@ export function CostField({ open, state, draft }: DocumentProps & { draft: LineD
       hint={t('margin.private')}
       suffix={header.currency}
       rule={NUMBER_RULES.price}
-      {...bindNumber({ open, invalidText: state.invalidText }, `${line.id}/cost`, line.cost, (cost) =>
-        change({ cost }),
+      {...bindNumber(
+        { open, invalidText: state.invalidText },
+        `${line.id}/cost`,
+        line.cost,
+        (cost) => change({ cost }),
       )}
     />
   );

@@ -33,7 +33,9 @@ function Figures({ document }: { document: Document }) {
   const isLow = isMarginLow(margin, marginFloor);
   const color = isLow ? 'danger' : 'text';
   const warning =
-    amount < 0n ? t('margin.loss') : t('margin.belowFloor', { floor: format.percent(marginFloor ?? 0) });
+    amount < 0n
+      ? t('margin.loss')
+      : t('margin.belowFloor', { floor: format.percent(marginFloor ?? 0) });
   const notes = [
     isLow && warning,
     linesWithoutCost > 0 && t('margin.withoutCost', { count: linesWithoutCost }),

@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import { useWatch } from 'react-hook-form';
 import { object } from 'yup';
 
@@ -6,7 +5,6 @@ import { ONE_PRICE } from '@/domain/decimal';
 import { sellingPrice } from '@/domain/markup';
 import { NUMBER_RULES } from '@/domain/number-rules';
 import { updateSettings } from '@/store/settings';
-import { Button } from '@/ui/button';
 import { fieldRules } from '@/ui/form/field-rules';
 import { FormNumber } from '@/ui/form/form-fields';
 import { useScreenForm } from '@/ui/form/use-screen-form';
@@ -15,6 +13,7 @@ import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 
 import { useNavigator } from '../../common/navigation';
+import { SaveButton } from '../../common/save-button';
 import { useSettings, useStore } from '../../common/store';
 
 const EXAMPLE_PRICE = 100 * ONE_PRICE;
@@ -45,7 +44,7 @@ export function MarkupScreen() {
       title={t('margin.markupTitle')}
       exit="close"
       layout="form"
-      footer={<Button variant="primary" icon={Check} label={t('common.save')} onPress={submit} />}
+      footer={<SaveButton onPress={submit} />}
     >
       <Text>{t('margin.markupIntro')}</Text>
       <FormNumber

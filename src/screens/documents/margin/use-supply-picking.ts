@@ -9,18 +9,17 @@ import { listPricelists } from '@/store/pricelists/read';
 import { useNavigator } from '../../common/navigation';
 import { useRead, useSettings } from '../../common/store';
 
-const EVERY_LIST = {};
-
 /** An estimate also takes materials and products, but only ever at their price with the markup. */
 export function useSupplyPicking(documentKind: DocumentKind) {
   const settings = useSettings();
   const navigation = useNavigator();
-  const lists = useRead(listPricelists, EVERY_LIST);
+  const lists = useRead(listPricelists);
   const [chosenKind, chooseKind] = useState<PricelistKind>();
   if (!lists) return undefined;
 
   const own = KINDS[documentKind].pricelistKind;
-  const stocked = (kind: PricelistKind) => lists.some((list) => list.kind === kind && list.itemCount > 0);
+  const stocked = (kind: PricelistKind) =>
+    lists.some((list) => list.kind === kind && list.itemCount > 0);
   const kinds = documentKind === 'estimate' ? PRICELIST_KINDS.filter(stocked) : [own];
   const supplyListIds = new Set(lists.flatMap((list) => (list.kind === own ? [] : list.id)));
   const isSupply = (item: Item) => supplyListIds.has(item.pricelistId);

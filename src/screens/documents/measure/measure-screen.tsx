@@ -101,11 +101,25 @@ export const MeasureScreen = withDocument<Params>(function Measure(props: Docume
       ))}
       <Stack padded>
         <Pair>
-          <Button grow icon={Plus} label={t('measure.addRow')} onPress={() => measuring.addRow(false)} />
-          <Button grow icon={Minus} label={t('measure.deduct')} onPress={() => measuring.addRow(true)} />
+          <Button
+            grow
+            icon={Plus}
+            label={t('measure.addRow')}
+            onPress={() => measuring.addRow(false)}
+          />
+          <Button
+            grow
+            icon={Minus}
+            label={t('measure.deduct')}
+            onPress={() => measuring.addRow(true)}
+          />
         </Pair>
         {dimensions > 0 && (
-          <Button icon={DoorOpen} label={t('measure.fromRoom')} onPress={() => setIsPickingRoom(true)} />
+          <Button
+            icon={DoorOpen}
+            label={t('measure.fromRoom')}
+            onPress={() => setIsPickingRoom(true)}
+          />
         )}
         {system === 'imperial' && <Text variant="detail">{t('measure.feetHint')}</Text>}
       </Stack>

@@ -55,7 +55,9 @@ export function RowFields({ row, onChange, system, showsMissing }: Props) {
                 {...lengthInput(system, locale)}
                 label={t(`measure.${name}`)}
                 onChange={(entry) =>
-                  onChange({ dimensions: dimensions.map((old, at) => (at === index ? entry : old)) })
+                  onChange({
+                    dimensions: dimensions.map((old, at) => (at === index ? entry : old)),
+                  })
                 }
               />
             </View>

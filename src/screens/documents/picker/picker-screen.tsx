@@ -2,9 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Tags from 'lucide-react-native/icons/tags';
 import { useState } from 'react';
 
-import { KINDS } from '@/domain/document';
 import { addLines, sectionEnd } from '@/domain/document-edits';
-import { lineFromItem } from '@/domain/line';
 import type { Item } from '@/domain/pricelist';
 import { costPickedLines } from '@/store/ordering/sources';
 import { Button } from '@/ui/button';
@@ -13,9 +11,12 @@ import { Pair } from '@/ui/layout';
 import { useLocale } from '@/ui/locale';
 import { Screen } from '@/ui/screen';
 
+import { LoadingScreen } from '../../common/loading-screen';
 import { useNavigator } from '../../common/navigation';
 import { useStore } from '../../common/store';
 import { ItemBrowser } from '../../pricelists/browser/item-browser';
+import { KindChoice } from '../margin/kind-choice';
+import { useSupplyPicking } from '../margin/use-supply-picking';
 import { useAddLine } from '../use-add-line';
 import { type DocumentProps, withDocument } from '../with-document';
 
@@ -34,15 +35,20 @@ export const PickerScreen = withDocument<Params>(function Picker(props: Document
   const { blankLine } = useAddLine();
   // Kept in the order of picking, and across searches.
   const [picked, setPicked] = useState<ReadonlyMap<string, Item>>(new Map());
+  const picking = useSupplyPicking(header.kind);
+  if (!picking) return <LoadingScreen />;
+  const { kind, lineOf, asOffered, asksForMarkup } = picking;
 
   function toggle(item: Item) {
     const next = new Map(picked);
     if (!next.delete(item.id)) next.set(item.id, item);
     setPicked(next);
+    if (next.has(item.id)) asksForMarkup([item]);
   }
 
   async function addPickedThen(leave: () => void) {
-    const copies = [...picked.values()].map((item) => lineFromItem(newId(), item));
+    if (asksForMarkup([...picked.values()])) return;
+    const copies = [...picked.values()].map((item) => lineOf(newId(), item));
     const added = await store.read(costPickedLines, copies);
     if (added.length > 0)
       open.edit(addLines(added, sectionId ? sectionEnd(lines, sectionId) : undefined));
@@ -75,8 +81,10 @@ export const PickerScreen = withDocument<Params>(function Picker(props: Document
         </Pair>
       }
     >
+      <KindChoice {...picking} />
       <ItemBrowser
-        kind={KINDS[header.kind].pricelistKind}
+        kind={kind}
+        present={asOffered}
         selectedIds={picked}
         onPressItem={toggle}
         empty={<EmptyState icon={Tags} title={t('picker.empty')} hint={t('picker.emptyHint')} />}

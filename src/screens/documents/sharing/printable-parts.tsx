@@ -78,7 +78,7 @@ export function PrintableFoot({ printable: { totals, notes, signing } }: { print
   );
 }
 
-function PassageText({ label, lines, separator }: Passage & { separator: string }) {
+export function PassageText({ label, lines, separator }: Passage & { separator: string }) {
   return (
     <Stack gap="none">
       {label ? (

@@ -14,6 +14,7 @@ import { showToast } from '@/ui/overlays/toast';
 import { showFailure } from '../../common/failure';
 import { useNavigator } from '../../common/navigation';
 import { useStore } from '../../common/store';
+import { useSettleAgreement } from '../agree/agreement-question';
 import { useMakePrintable } from './use-printable';
 import { type Format, formatOptions, useSend } from './use-send';
 
@@ -25,6 +26,7 @@ export function useShareDocument(open: OpenDocument) {
   const navigation = useNavigator();
   const makePrintable = useMakePrintable();
   const send = useSend();
+  const settleAgreement = useSettleAgreement(open);
 
   /** Asks how, and then shares. A list can also go to a supplier, as an order. */
   async function offer(title = t('sharing.share')) {
@@ -44,6 +46,7 @@ export function useShareDocument(open: OpenDocument) {
   }
 
   async function shareAs(format: Format, version: Version = 'full') {
+    if (!(await settleAgreement())) return;
     const { header } = await open.settle();
     const showsPrices = version === 'full' || header.showsPricesToSupplier;
     if (showsPrices && !(await acceptsMissingPrices(await open.settle()))) return;

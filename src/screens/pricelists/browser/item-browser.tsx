@@ -22,12 +22,15 @@ interface Props extends ListScope {
   onPressItem: (item: Item) => unknown;
   /** Makes the rows checkboxes. The owner toggles them in `onPressItem`. */
   selectedIds?: Pick<ReadonlySet<string>, 'has'>;
+  /** Changes what a row shows of its item: the price for a client, say. */
+  present?: (item: Item) => Item;
   /** Shown instead when there are no items at all. */
   empty: ReactElement;
 }
 
 /** Search, filters and rows, for a `Screen` whose layout is `fill`. */
-export function ItemBrowser({ kind, pricelistId, onPressItem, selectedIds, empty }: Props) {
+export function ItemBrowser(props: Props) {
+  const { kind, pricelistId, onPressItem, selectedIds, present, empty } = props;
   const { t } = useLocale();
   const dialogs = useDialogs();
   const [query, setQuery] = useState('');
@@ -99,7 +102,7 @@ export function ItemBrowser({ kind, pricelistId, onPressItem, selectedIds, empty
         ListEmptyComponent={rows ? <NoMatches /> : null}
         renderItem={({ item }) => (
           <ItemRow
-            item={item}
+            item={present?.(item) ?? item}
             note={spansLists ? listName(item) : undefined}
             isSelected={selectedIds?.has(item.id)}
             onPress={() => onPressItem(item)}
