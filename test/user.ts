@@ -84,3 +84,12 @@ export const seeValue = (label, text) =>
   eventually(`${text} in the field ${label}`, () =>
     screen.queryAllByLabelText(label).some(({ props }) => props.value === text),
   );
+
+/** Drags a finger through points that are measured from the corner of the thing with this label. */
+export async function draw(label, points) {
+  const surface = await seeLabelled(label);
+  for (const [index, [x, y]] of points.entries()) {
+    const nativeEvent = { pageX: x, pageY: y, locationX: x, locationY: y };
+    await fireEvent(surface, index === 0 ? 'responderGrant' : 'responderMove', { nativeEvent });
+  }
+}

@@ -1,6 +1,7 @@
 import { clientsPage } from './clients';
 import { editorPage } from './editor';
 import { homePage } from './home';
+import { onSitePage } from './on-site';
 import { pricelistsPage } from './pricelists';
 import { projectsPage } from './projects';
 
@@ -10,5 +11,6 @@ export const pages = (user) => ({
   clients: clientsPage(user),
   projects: projectsPage(user),
   editor: editorPage(user),
+  onSite: onSitePage(user),
   pricelists: pricelistsPage(user),
 });

@@ -31,6 +31,15 @@ export function browserUser(page) {
       if (!stay) await user.field(label).blur();
     },
 
+    /** Drags through points that are measured from the corner of the thing with this label. */
+    async draw(label, [first, ...rest]) {
+      const { x, y } = await page.getByLabel(label, { exact: true }).boundingBox();
+      await page.mouse.move(x + first[0], y + first[1]);
+      await page.mouse.down();
+      for (const [across, down] of rest) await page.mouse.move(x + across, y + down);
+      await page.mouse.up();
+    },
+
     see: (text) => expect(shown(text).last()).toBeVisible(),
 
     seeNo: (text) => expect(shown(text)).toHaveCount(0),
