@@ -25,7 +25,7 @@ export const documentRoutes = {
   Markup: { screen: MarkupScreen, path: 'markup' },
   ClientView: { screen: ClientViewScreen, path: 'documents/:id/client' },
   Credit: { screen: CreditScreen, path: 'documents/:id/credit' },
-  SendOrder: { screen: SendOrderScreen, path: 'documents/:id/order' },
+  SendOrder: { screen: SendOrderScreen, path: 'documents/:id/send' },
   History: { screen: HistoryScreen, path: 'documents/:id/history' },
   KeptCopy: { screen: KeptCopyScreen, path: 'history/:copyId' },
 };
