@@ -3,14 +3,31 @@ import fc from 'fast-check';
 import { asImported, asTyped, BLANK_ITEM } from './pricelist';
 import { planReimport } from './reimport';
 
-const row = (code, description, unitPrice, fields = {}) => ({ ...BLANK_ITEM, code, description, unitPrice, ...fields });
-const store = (records) => records.map((item, position) => ({ ...item, id: `${position}`, position }));
+const row = (code, description, unitPrice, fields = {}) => ({
+  ...BLANK_ITEM,
+  code,
+  description,
+  unitPrice,
+  ...fields,
+});
+const store = (records) =>
+  records.map((item, position) => ({ ...item, id: `${position}`, position }));
 const imported = (...rows) => store(rows.map(asImported));
 const names = (items) => items.map((item) => (item.before ?? item).description);
 
 test('items match by code, and the plan says what is new, gone, dearer and cheaper', () => {
-  const stored = imported(row('1', 'Sand', 10), row('2', 'Lime', 20), row('3', 'Clay', 30), row('4', 'Grit', 40));
-  const plan = planReimport(stored, [row('5', 'Slate', 50), row('2', 'Lime', 19), row('1', 'Sharp sand', 11), row('4', 'Grit', 40)]);
+  const stored = imported(
+    row('1', 'Sand', 10),
+    row('2', 'Lime', 20),
+    row('3', 'Clay', 30),
+    row('4', 'Grit', 40),
+  );
+  const plan = planReimport(stored, [
+    row('5', 'Slate', 50),
+    row('2', 'Lime', 19),
+    row('1', 'Sharp sand', 11),
+    row('4', 'Grit', 40),
+  ]);
   expect(names(plan.added)).toEqual(['Slate']);
   expect(names(plan.removed)).toEqual(['Clay']);
   expect(names(plan.dearer)).toEqual(['Sand']);
@@ -19,9 +36,22 @@ test('items match by code, and the plan says what is new, gone, dearer and cheap
 });
 
 test('where codes are missing or repeated, description and unit decide', () => {
-  const stored = imported(row('', 'Sand', 10), row('', 'Sand', 90, { unit: 'm3' }), row('X', 'Lime', 20), row('X', 'Clay', 30));
-  const plan = planReimport(stored, [row('X', 'Clay', 31), row('', 'SAND', 91, { unit: 'm3' }), row('S1', 'Sand', 11)]);
-  expect(plan.changed.map(({ before, after }) => [before.unitPrice, after.unitPrice])).toEqual([[30, 31], [90, 91], [10, 11]]);
+  const stored = imported(
+    row('', 'Sand', 10),
+    row('', 'Sand', 90, { unit: 'm3' }),
+    row('X', 'Lime', 20),
+    row('X', 'Clay', 30),
+  );
+  const plan = planReimport(stored, [
+    row('X', 'Clay', 31),
+    row('', 'SAND', 91, { unit: 'm3' }),
+    row('S1', 'Sand', 11),
+  ]);
+  expect(plan.changed.map(({ before, after }) => [before.unitPrice, after.unitPrice])).toEqual([
+    [30, 31],
+    [90, 91],
+    [10, 11],
+  ]);
   expect(names(plan.removed)).toEqual(['Lime']);
 });
 
@@ -31,7 +61,10 @@ test('two codes of their own are two items, whatever the description', () => {
 });
 
 test('namesakes in different categories keep their identity when one goes', () => {
-  const [wall, floor] = [row('', 'Tiling', 10, { category: 'Wall' }), row('', 'Tiling', 20, { category: 'Floor' })];
+  const [wall, floor] = [
+    row('', 'Tiling', 10, { category: 'Wall' }),
+    row('', 'Tiling', 20, { category: 'Floor' }),
+  ];
   const plan = planReimport(imported(wall, floor), [{ ...floor, unitPrice: 22 }]);
   expect(plan.removed[0].category).toBe('Wall');
   expect(plan.dearer[0].before.category).toBe('Floor');
@@ -66,9 +99,15 @@ test('a blank cell erases no cost, category or pack size, but a new unit does no
 
 test('after a re-import the list holds the file, and the same file again changes nothing', () => {
   const anyRow = fc
-    .tuple(fc.constantFrom('', '1', '2', '3'), fc.constantFrom('a', 'b', 'c'), fc.nat(2), fc.constantFrom('u', 'm2'))
+    .tuple(
+      fc.constantFrom('', '1', '2', '3'),
+      fc.constantFrom('a', 'b', 'c'),
+      fc.nat(2),
+      fc.constantFrom('u', 'm2'),
+    )
     .map(([code, description, price, unit]) => row(code, description, price, { unit }));
-  const summary = (items) => items.map((item) => [item.code, item.description, item.unit, item.unitPrice].join()).sort();
+  const summary = (items) =>
+    items.map((item) => [item.code, item.description, item.unit, item.unitPrice].join()).sort();
   const property = fc.property(fc.array(anyRow), fc.array(anyRow), (first, second) => {
     const stored = imported(...first);
     const { added, changed, removed } = planReimport(stored, second);
