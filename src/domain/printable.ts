@@ -81,6 +81,11 @@ export function isOpenOption(row: PrintedRow): boolean {
   return row.option?.state === 'open';
 }
 
+/** Paper has nothing to tick, so an open option says in words what it adds. */
+export function detailsOnPaper({ details = [], option }: PrintedRow): string[] {
+  return option?.state === 'open' ? [...details, option.caption] : details;
+}
+
 /** "VAT 20 %". */
 export function totalLabel({ label, rate }: PrintedTotal): string {
   return rate ? `${label} ${rate.text}` : label;

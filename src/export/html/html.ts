@@ -2,6 +2,7 @@ import type { Signature } from '@/domain/document';
 import { type Logo, logoUri } from '@/domain/logo';
 import {
   type ColumnKey,
+  detailsOnPaper,
   isOpenOption,
   type Passage,
   type Printable,
@@ -14,6 +15,8 @@ import { markup } from './markup';
 import { styleSheet } from './style-sheet';
 
 const FIGURES: ColumnKey[] = ['quantity', 'unitPrice', 'rate', 'amount'];
+/** A row of more characters may not fit a page, and keeping it whole would only leave one blank. */
+const LONG_TEXT = 2_000;
 const PEN_POINTS = 1.25;
 
 /** A page that needs nothing from elsewhere, for a printer or a PDF. */
@@ -42,7 +45,7 @@ function letterhead({ company, heading, number, facts }: Printable, logo: Logo |
   const size = logo && fitted(logo, LOGO_BOX);
   return markup`<header><div class="company">
 ${logo && size && markup`<img alt="" src="${logoUri(logo)}" style="width:${size.width}pt;height:${size.height}pt">`}
-<b>${company.name}</b><p class="muted">${company.lines.join('\n')}</p></div>
+<div><b>${company.name}</b><p class="muted">${company.lines.join('\n')}</p></div></div>
 <div class="identity"><h1>${heading}</h1><b>${number}</b>
 ${facts.map(({ label, text }) => markup`<p><span class="muted">${label}</span>  ${text}</p>`)}</div></header>`;
 }
@@ -59,16 +62,13 @@ function table({ columns }: Printable, rows: PrintedRow[]) {
     if (typeof content === 'object') return content.text;
     if (key === 'code' || key === 'unit') return markup`<p class="short">${content}</p>`;
     if (key !== 'description') return content;
-    const details = [
-      ...(row.details ?? []),
-      ...(row.option && isOpenOption(row) ? [row.option.caption] : []),
-    ];
-    return markup`${content}${details.map((detail) => markup`<p class="muted">${detail}</p>`)}`;
+    return markup`${content}${detailsOnPaper(row).map((detail) => markup`<p class="muted">${detail}</p>`)}`;
   }
 
   function line(row: PrintedRow) {
     if (row.kind !== 'section') {
-      return markup`<tr>${columns.map(({ key }) => markup`<td class="${classOf(key)}">${cell(row, key)}</td>`)}</tr>`;
+      const isLong = [row.description, row.details].join().length > LONG_TEXT;
+      return markup`<tr class="${row.kind}${isLong && ' long'}">${columns.map(({ key }) => markup`<td class="${classOf(key)}">${cell(row, key)}</td>`)}</tr>`;
     }
     const { description, amount } = row;
     return markup`<tr class="section"><td colspan="${columns.length - (amount ? 1 : 0)}">${description}</td>${amount && markup`<td class="figure">${amount.text}</td>`}</tr>`;

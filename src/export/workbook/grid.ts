@@ -14,9 +14,9 @@ const WIDTHS: Record<Exclude<ColumnKey, 'description'>, [least: number, most: nu
   packs: [12, 24],
   quantity: [10, 16],
   unit: [8, 14],
-  unitPrice: [12, 30],
+  unitPrice: [11, 30],
   rate: [8, 11],
-  amount: [15, 40],
+  amount: [14, 40],
 };
 /** Excel allows 409 points. Taller text is merged over rows short enough to fill pages evenly. */
 export const TALLEST_ROW = 400;
@@ -138,7 +138,7 @@ function sizedColumns({ columns, rows, totals }: Printable) {
     if (key === 'amount')
       longest = Math.max(longest, ...totals.map(({ amount }) => amount.text.length * 1.25));
     const [least, most] = WIDTHS[key];
-    return { ...column, width: Math.min(most, Math.max(least, Math.ceil(longest * 1.1) + 3)) };
+    return { ...column, width: Math.min(most, Math.max(least, Math.ceil(longest * 1.1) + 2)) };
   });
 
   const widthOf = (some: typeof sized) => some.reduce((sum, { width }) => sum + width, 0);

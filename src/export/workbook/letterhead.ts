@@ -24,17 +24,18 @@ export function addLetterhead(
       padding,
       least,
     );
-  const contact = company.lines.join(' · ');
   const dates = facts.map(({ label, text }) => `${label}: ${text}`).join('\n');
   const size = logo && fitted(logo, { ...LOGO_BOX, height: LOGO_BOX.height - 8 });
 
   if (size) {
-    halves(['', STYLES.text], [heading, STYLES.heading], 1, size.height + 4);
+    halves(['', STYLES.company], [heading, STYLES.heading], 1, size.height + 4);
     halves([company.name, STYLES.strong], [number, STYLES.number], 1, 1);
-    halves([contact, STYLES.small], [dates, STYLES.facts]);
+    halves([contactText(company.lines), STYLES.small], [dates, STYLES.facts]);
   } else {
+    const [first = '', ...others] = company.lines;
     halves([company.name, STYLES.company], [heading, STYLES.heading]);
-    halves([contact, STYLES.small], [[number, dates].filter(Boolean).join('\n'), STYLES.facts]);
+    halves([first, STYLES.firstContact], [number, STYLES.number], 0, 1);
+    halves([contactText(others), STYLES.small], [dates, STYLES.facts]);
   }
   for (let at = 0; at < parties.length; at += 2) {
     const row = (textOf: (party: Passage) => string, style: CellStyle, padding?: number) => {
@@ -59,6 +60,10 @@ export function addLetterhead(
   };
 }
 
+function contactText(lines: string[]): string {
+  return lines.join(lines.length > 4 ? ' · ' : '\n');
+}
+
 /** The terms and the signature, or a place for one. */
 export function addClosing(grid: Grid, { notes, signing }: Printable): Sketch | undefined {
   const across = (text: string, style: CellStyle, padding: number) =>
@@ -70,12 +75,12 @@ export function addClosing(grid: Grid, { notes, signing }: Printable): Sketch | 
     else grid.skip(10);
     lines.forEach((line, index) => {
       if (index > 0) grid.startBlock();
-      across(line, STYLES.small, 2);
+      across(line, STYLES.terms, 2);
     });
   }
   if (!signing) return undefined;
 
-  grid.startBlock();
+  // It stays with what is above it: a signature alone on a page would sign nothing.
   across(signing.label, STYLES.label, 16);
   const row = grid.rows.length;
   grid.skip(signing.signature ? SIGNATURE_BOX.height + 2 : 40);

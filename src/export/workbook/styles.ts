@@ -7,14 +7,14 @@ const text: CellStyle = { color: INK.text, wrap: true, align: 'left' };
 const right: CellStyle = { color: INK.text, align: 'right' };
 
 const COLUMN_STYLES: Record<ColumnKey, CellStyle> = {
-  code: { ...text, color: INK.muted, format: '@' },
-  description: text,
+  code: { ...text, color: INK.muted, format: '@', indent: 1 },
+  description: { ...text, indent: 1 },
   packs: { ...text, align: 'right', bold: true },
   quantity: { ...right, format: '#,##0.00#' },
   unit: { ...text, color: INK.muted, indent: 1 },
   unitPrice: { ...right, format: '#,##0.00##' },
   rate: { ...right, color: INK.muted, format: 'General" %"' },
-  amount: { ...right, format: '#,##0.00' },
+  amount: { ...right, format: '#,##0.00_)' },
 };
 
 export type RowStyles = typeof COLUMN_STYLES;
@@ -36,14 +36,17 @@ export const ROW_STYLES = {
   details: rowStyles({ vertical: 'top', size: 9, color: INK.muted, lineBelow: INK.rule }),
   /** Text too tall for one row starts at the top, beside its figures. */
   tall: rowStyles({ vertical: 'top', lineAbove: INK.rule }),
+  /** The first percent line below a section, whose total leaves it out. */
+  apart: rowStyles({ lineAbove: INK.muted, lineBelow: INK.rule }),
   sum: rowStyles({}),
   total: rowStyles({ bold: true, size: 12, fill: INK.accent, color: INK.text }),
 };
 
 export const STYLES = {
-  text,
   strong: { ...text, bold: true },
   small: { ...text, size: 9, color: INK.muted },
+  firstContact: { ...text, size: 9, color: INK.muted, vertical: 'bottom' },
+  terms: { ...text, size: 9 },
   label: { ...text, size: 8, bold: true, color: INK.muted, vertical: 'bottom' },
   company: { ...text, size: 14, bold: true, vertical: 'bottom' },
   heading: { ...text, size: 18, bold: true, align: 'right', vertical: 'bottom' },
@@ -56,5 +59,5 @@ export const STYLES = {
 /** The number format that puts the currency's sign where this figure has it. */
 export function currencyFormat({ text: written }: Figure): string {
   const [, before = '', after = ''] = /^−?(\D*)\d.*?(\D*)$/.exec(written) ?? [];
-  return `${before && `"${before}"`}#,##0.00${after && `"${after}"`}`;
+  return `${before && `"${before}"`}#,##0.00${after && `"${after}"`}_)`;
 }

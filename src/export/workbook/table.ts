@@ -1,12 +1,14 @@
-import { isOpenOption, type Printable, type PrintedRow } from '@/domain/printable';
+import { detailsOnPaper, isOpenOption, type Printable, type PrintedRow } from '@/domain/printable';
 import type { Cell } from '@/spreadsheet/write/sheet';
 
 import { sumsOver, toCents } from './formulas';
 import { type Grid, TALLEST_ROW } from './grid';
 import { ROW_STYLES, type RowStyles } from './styles';
 
-const LINE_HEIGHT = 19;
-const PADDING = 6;
+const LINE_HEIGHT = 18;
+const PADDING = 5;
+/** Shorter text is not worth measuring twice. */
+const LONG_TEXT = 200;
 
 /** Where the counted rows are, by their numbers in the sheet. */
 export interface TableRange {
@@ -25,7 +27,7 @@ export function addTable(grid: Grid, { rows }: Printable): TableRange {
   const first = grid.nextRow;
   const options: TableRange['options'] = [];
   let sectionTotal: { cell: Cell | undefined; first: number } | undefined;
-  let isUnderHeading = false;
+  let above: PrintedRow['kind'] | undefined;
 
   function closeSection() {
     // With section totals only there is nothing to add up: the totals are the figures.
@@ -38,15 +40,21 @@ export function addTable(grid: Grid, { rows }: Printable): TableRange {
       options.push({ row, lastAbove: grid.nextRow - 1 });
       continue;
     }
-    if (!isUnderHeading) grid.startBlock();
-    isUnderHeading = row.kind === 'section';
-    if (isUnderHeading) {
+    if (above !== 'section') grid.startBlock();
+    if (row.kind === 'section') {
       closeSection();
       const cell = addSection(grid, row);
       sectionTotal = { cell, first: grid.nextRow };
     } else {
-      addLine(grid, row, row.details, first, grid.nextRow - 1);
+      const isApart = sectionTotal && above === 'work' && row.kind === 'percent';
+      addLine(
+        grid,
+        row,
+        { first, last: grid.nextRow - 1 },
+        isApart ? ROW_STYLES.apart : ROW_STYLES.line,
+      );
     }
+    above = row.kind;
   }
   closeSection();
   return { first, last: grid.nextRow - 1, options };
@@ -59,7 +67,7 @@ export function addOptions(grid: Grid, heading: string, { first, options }: Tabl
       grid.skip(14);
       addSection(grid, { kind: 'section', description: heading });
     }
-    addLine(grid, row, [...(row.details ?? []), row.option?.caption ?? ''], first, lastAbove);
+    addLine(grid, row, { first, last: lastAbove }, ROW_STYLES.line);
   });
 }
 
@@ -75,24 +83,24 @@ function addSection(grid: Grid, { description, amount }: PrintedRow): Cell | und
 function addLine(
   grid: Grid,
   row: PrintedRow,
-  details: string[] | undefined,
-  first: number,
-  lastAbove: number,
+  above: { first: number; last: number },
+  styles: RowStyles,
 ) {
-  let cells = lineCells(grid, row, details ? ROW_STYLES.opening : ROW_STYLES.line);
-  if (row.description.length > 200 && grid.heightOf(cells) + PADDING > TALLEST_ROW) {
+  const text = detailsOnPaper(row).join('\n');
+  let cells = lineCells(grid, row, text ? ROW_STYLES.opening : styles);
+  if (row.description.length > LONG_TEXT && grid.heightOf(cells) + PADDING > TALLEST_ROW) {
     cells = lineCells(grid, row, ROW_STYLES.tall);
   }
   const [price, amount] = [cells[grid.indexOf('unitPrice')], cells[grid.indexOf('amount')]];
   if (price && amount && row.quantity && !row.isCredit) {
     const product = `${grid.letterOf('quantity')}${grid.nextRow}*${grid.letterOf('unitPrice')}${grid.nextRow}`;
     amount.formula = toCents(row.kind === 'percent' ? `${product}/100` : product);
-    if (row.kind === 'percent') price.formula = sumsOver(grid, first, lastAbove).chargedWork();
+    if (row.kind === 'percent')
+      price.formula = sumsOver(grid, above.first, above.last).chargedWork();
   }
-  if (!details) return grid.add(cells, PADDING, LINE_HEIGHT);
+  if (!text) return grid.add(cells, PADDING, LINE_HEIGHT);
 
   grid.add(cells, PADDING / 2);
-  const text = details.join('\n');
   grid.add(
     grid.columns.map(({ key }) => ({
       text: key === 'description' ? text : '',

@@ -12,7 +12,7 @@ const SHARE_DECIMALS = 9;
 /** Each total is a label, its rate where it has one, and a formula. */
 export function addTotals(grid: Grid, { totals }: Printable, table: TableRange): void {
   if (totals.length === 0) return;
-  grid.startBlock();
+  // They continue the last line's block, so that they never start a page alone.
   grid.skip(8);
   const formulaOf = totalFormulas(grid, totals, table);
   const last = grid.columns.length - 1;

@@ -13,6 +13,8 @@ import { addTotals } from './totals';
 /** In points: about half of a laptop's window. */
 const TALLEST_FROZEN = 280;
 
+const POINTS_PER_DIGIT = 5.25;
+
 export function toWorkbook(printable: Printable, logo: Logo | null): Uint8Array {
   return writeXlsx(toSheet(printable, logo));
 }
@@ -26,7 +28,6 @@ export function toSheet(printable: Printable, logo: Logo | null): Sheet {
   addOptions(grid, printable.optionsHeading, table);
   const sketch = addClosing(grid, printable);
 
-  const pageHeight = PAPER[printable.paper].height - 2 * PAGE_MARGIN;
   return {
     name: printable.name,
     columns: grid.columns,
@@ -36,8 +37,18 @@ export function toSheet(printable: Printable, logo: Logo | null): Sheet {
     hidesGrid: true,
     paper: printable.paper,
     footer: `${printable.heading} ${printable.number}`,
-    pageStarts: grid.pageStarts(pageHeight, grid.heightBetween(headerRow, headerRow + 1)),
+    pageStarts: grid.pageStarts(
+      pageHeight(grid, printable),
+      grid.heightBetween(headerRow, headerRow + 1),
+    ),
     picture,
     sketch,
   };
+}
+
+/** How much of the sheet fits a page, once it is shrunk to one page wide. */
+function pageHeight({ columns }: Grid, { paper }: Printable): number {
+  const { width, height } = PAPER[paper];
+  const sheetWidth = columns.reduce((sum, column) => sum + column.width, 0) * POINTS_PER_DIGIT;
+  return (height - 2 * PAGE_MARGIN) * Math.max(1, sheetWidth / (width - 2 * PAGE_MARGIN));
 }

@@ -50,7 +50,7 @@ export function worksheetXml(sheet: Sheet, styles: Styles, strings: Table): stri
     ({ width, style }, index) =>
       `<col min="${index + 1}" max="${index + 1}" width="${width}" style="${styles.indexOf(style)}" customWidth="1"/>`,
   );
-  const extent = `A1:${letters.at(-1)}${Math.max(1, rows.length)}`;
+  const extent = `A1:${columnLetters(letters.length - 1)}${Math.max(1, rows.length)}`;
 
   return [
     `<worksheet xmlns="${MAIN}" xmlns:r="${RELATIONS}">`,

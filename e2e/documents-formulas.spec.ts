@@ -1,0 +1,87 @@
+// The workbook's formulas, worked out by LibreOffice with their stored results taken away.
+import { readFileSync } from 'node:fs';
+
+import { expect, test } from '@playwright/test';
+import { documentOfCase } from '@test/pricing-cases';
+import { readWorkbook } from '@test/workbook';
+import fc from 'fast-check';
+import { read } from 'xlsx';
+
+import { newLine } from '@/domain/line';
+import { buildPrintable } from '@/export/printable/build';
+import { toWorkbook } from '@/export/workbook/workbook';
+import { createLocale } from '@/i18n/locale';
+
+import { EXAMPLE_CONTEXT, exampleEstimate } from '../scripts/lib/example-estimate';
+import { throughLibreOffice, withoutResults } from './support/office';
+
+const english = createLocale('en', 'GB');
+const workbookOf = (document) =>
+  toWorkbook(buildPrintable(document, EXAMPLE_CONTEXT, english), null);
+
+/** The results of the formulas in `written`, as another copy of it has them. */
+function results(written, copy = written) {
+  const [own, other] = [written, copy].map((bytes) => Object.values(read(bytes).Sheets)[0]);
+  return Object.keys(own)
+    .filter((address) => own[address].f)
+    .map((address) => [address, other[address].v + 0]);
+}
+
+test.describe.configure({ timeout: 300_000 });
+
+test('every worked case recalculates to its cents', () => {
+  const cases = ['totals', 'totals-extended']
+    .flatMap((name) => JSON.parse(readFileSync(`test/cases/${name}.json`, 'utf8')))
+    // A spreadsheet holds fifteen digits.
+    .filter(({ name }) => name !== 'every limit at once');
+  const written = cases
+    .map(documentOfCase)
+    .map(({ lines, terms }) => workbookOf({ header: exampleEstimate(terms).header, lines }));
+
+  throughLibreOffice(written.map((bytes) => withoutResults(bytes))).forEach((bytes, index) => {
+    const { name, expected } = cases[index];
+    const { figureOf } = readWorkbook(bytes);
+    expect(figureOf('Total'), name).toBe(Number(expected.total));
+    expected.amounts.forEach((amount, line) => {
+      if (amount !== null) expect(figureOf(`Line ${line}`), name).toBe(Number(amount));
+    });
+    expect(results(written[index], bytes), name).toEqual(results(written[index]));
+  });
+});
+
+test('credits, options, hidden lines and half cents recalculate to what is stored', () => {
+  const figures = {
+    quantity: fc.oneof(fc.constantFrom(500, 1_500, 2_500), fc.integer({ min: 1, max: 99_999 })),
+    unitPrice: fc.option(fc.integer({ min: 0, max: 999_999 }).map((cents) => cents * 100)),
+    vatRate: fc.constantFrom(null, null, 0, 5_500, 8_875),
+    option: fc.constantFrom(null, null, null, 'open', 'chosen'),
+    note: fc.constantFrom('', 'A note'),
+  };
+  const line = fc.oneof(
+    { weight: 6, arbitrary: fc.record(figures) },
+    fc.record({ ...figures, unit: fc.constant('pct') }),
+    fc.record({ creditAmount: fc.bigInt(1n, 9_999_999n), vatRate: figures.vatRate }),
+    fc.constant({ isHeading: true }),
+  );
+  const header = fc.record({
+    discountRate: fc.constantFrom(0, 7_500),
+    discountAmount: fc.option(fc.bigInt(0n, 999_999n), { freq: 2 }),
+    chargesTax: fc.constantFrom(true, true, false),
+    sectionTotalsOnly: fc.constantFrom(false, false, true),
+  });
+  const written = fc
+    .sample(fc.tuple(header, fc.array(line, { maxLength: 25, size: 'max' })), {
+      seed: 5,
+      numRuns: 60,
+    })
+    .map(([fields, lines]) => ({
+      ...exampleEstimate(fields),
+      lines: lines.map((own, index) => newLine(`${index}`, { description: 'Line', ...own })),
+    }))
+    .concat(exampleEstimate({}, 182))
+    .map(workbookOf);
+
+  throughLibreOffice(written.map((bytes) => withoutResults(bytes))).forEach((bytes, index) => {
+    expect(results(written[index], bytes), `document ${index}`).toEqual(results(written[index]));
+  });
+});

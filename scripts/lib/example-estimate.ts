@@ -1,0 +1,119 @@
+// A made-up job that uses everything a document can show. For pictures, tests and benchmarks.
+import { BLANK_CLIENT } from '@/domain/client';
+import type { Document, DocumentHeader } from '@/domain/document';
+import type { DocumentContext } from '@/domain/document-context';
+import { type Line, newLine } from '@/domain/line';
+
+export const EXAMPLE_CONTEXT: DocumentContext = {
+  company: {
+    companyName: 'Example Builders Ltd',
+    headerLines: '12 Quarry Lane, Northfield\n01632 960123 · office@example.com',
+    taxNumber: 'GB 123 4567 89',
+  },
+  client: {
+    ...BLANK_CLIENT,
+    id: 'client',
+    name: 'Client A',
+    address: '4 Mill Road\nNorthfield',
+    email: 'client@example.com',
+  },
+  project: {
+    id: 'project',
+    clientId: 'client',
+    name: 'First-floor bathroom',
+    siteAddress: '4 Mill Road, Northfield',
+    status: 'prospect',
+    startDate: null,
+    notes: '',
+  },
+  parent: null,
+};
+
+const HEADER: DocumentHeader = {
+  id: 'estimate',
+  projectId: 'project',
+  parentId: null,
+  kind: 'estimate',
+  status: 'draft',
+  title: 'Bathroom refit',
+  number: 'E-2027-0007',
+  date: '2027-01-06',
+  currency: 'GBP',
+  discountRate: 5_000,
+  discountAmount: null,
+  agreedTotal: null,
+  agreedSubtotal: null,
+  chargesTax: true,
+  taxName: '',
+  noTaxNote: '',
+  vatRate: 20_000,
+  validUntil: '2027-02-05',
+  depositRate: 30_000,
+  terms:
+    'The deposit is due on acceptance and the balance within 14 days of completion. Work that is not listed is priced and agreed before it starts.',
+  showMeasurements: false,
+  sectionTotalsOnly: false,
+  signature: null,
+  supplier: '',
+  supplierEmail: '',
+  neededBy: null,
+  deliveryAddress: '',
+  willCollect: false,
+  showsPricesToSupplier: false,
+};
+
+const heading = (description: string) => ({ isHeading: true, description });
+
+function work(
+  code: string,
+  description: string,
+  quantity: number,
+  unit: string,
+  unitPrice: number,
+) {
+  return { code, description, quantity, unit, unitPrice };
+}
+
+const WORK: Partial<Line>[] = [
+  heading('Strip out'),
+  work('0110', 'Remove wall tiles', 25_160, 'm2', 90_000),
+  work('0125', 'Remove skirting', 10_400, 'ml', 40_000),
+  {
+    ...work('0140', 'Remove bath, basin and WC', 1_000, 'job', 1_850_000),
+    note: 'Includes carting away',
+  },
+  heading('Tiling'),
+  work(
+    '0310',
+    'Wall tiling, 30 × 60, on a waterproof membrane, grouted and sealed',
+    25_160,
+    'm2',
+    420_000,
+  ),
+  work('0320', 'Floor tiling, porcelain', 7_680, 'm2', 390_000),
+  { ...work('0350', 'Underfloor heating mat', 1_000, 'u', 3_900_000), option: 'open' },
+  heading('Plumbing'),
+  work('0510', 'Fit walk-in shower and screen', 1_000, 'u', 6_400_000),
+  work('0530', 'Fit basin and wall-hung WC', 6_500, 'hour', 480_000),
+];
+
+/** `rooms` repeats the work, eleven lines each time. A percent line ends it. */
+export function exampleEstimate(header: Partial<DocumentHeader> = {}, rooms = 1): Document {
+  const lines = Array.from({ length: rooms }, (_, room) =>
+    WORK.map((fields, index) => {
+      const line = newLine(`${room}-${index}`, fields);
+      if (room === 0) return line;
+      return {
+        ...line,
+        description: `${line.description}, flat ${room}`,
+        quantity: line.quantity + 250 * room,
+      };
+    }),
+  ).flat();
+  const overheads = newLine('overheads', {
+    description: 'Site overheads',
+    unit: 'pct',
+    quantity: 10_000,
+  });
+  return { header: { ...HEADER, ...header }, lines: [...lines, overheads] };
+}

@@ -1,0 +1,279 @@
+import plainCases from '@test/cases/totals.json';
+import extendedCases from '@test/cases/totals-extended.json';
+import { documentOfCase } from '@test/pricing-cases';
+import { readWorkbook, textOfParts } from '@test/workbook';
+
+import { newLine } from '@/domain/line';
+import { createLocale } from '@/i18n/locale';
+
+import { EXAMPLE_CONTEXT, exampleEstimate } from '../../scripts/lib/example-estimate';
+import { toHtml } from './html/html';
+import { buildPrintable } from './printable/build';
+import { toSheet, toWorkbook } from './workbook/workbook';
+
+const english = createLocale('en', 'GB');
+const estimate = (header, lines) => ({
+  ...exampleEstimate(header),
+  ...(lines && { lines: lines.map((line, i) => newLine(`${i}`, line)) }),
+});
+
+function made(document, { reader = english, context = EXAMPLE_CONTEXT, version = 'full' } = {}) {
+  const printable = buildPrintable(document, context, reader, version);
+  const bytes = toWorkbook(printable, null);
+  const html = toHtml(printable, null);
+  const everything = [
+    JSON.stringify({ ...printable, edition: '' }),
+    html,
+    textOfParts(bytes),
+  ].join();
+  return { printable, html, everything, workbook: readWorkbook(bytes) };
+}
+
+test.each([...plainCases, ...extendedCases])('the stored total is right: $name', (worked) => {
+  const { lines, terms } = documentOfCase(worked);
+  const { printable, workbook } = made({ header: exampleEstimate(terms).header, lines });
+  expect(printable.totals.find(({ kind }) => kind === 'total').amount.value).toBe(
+    worked.expected.total,
+  );
+  expect(workbook.figureOf('Total')).toBe(Number(worked.expected.total));
+});
+
+test('a printable comes back the same from JSON', () => {
+  const { printable } = made(exampleEstimate());
+  expect(JSON.parse(JSON.stringify(printable))).toStrictEqual(printable);
+});
+
+test('the rounded lines are what is added up', () => {
+  const line = { description: 'Concrete', unit: 'm3', quantity: 500, unitPrice: 200_100 };
+  const { workbook, html } = made(estimate({}, [line, line, line]));
+  expect([workbook.figureOf('Concrete'), workbook.figureOf('Subtotal')]).toEqual([10.01, 30.03]);
+  expect(html).toContain('30.03');
+});
+
+test('an open option stands apart, with what it adds after overheads, discount and tax', () => {
+  const { workbook } = made(exampleEstimate());
+  const order = [
+    'Total',
+    'Options, not included in the total',
+    'Underfloor heating mat',
+    'Option: adds £489.06 to the total',
+  ];
+  expect(workbook.texts.filter((text) => order.includes(text))).toEqual(order);
+});
+
+test('rows and columns with nothing to say are left out', () => {
+  const header = {
+    discountRate: 0,
+    depositRate: 0,
+    chargesTax: false,
+    noTaxNote: 'Not registered',
+    terms: '',
+  };
+  const { printable } = made(estimate(header, [{ description: 'Work', unitPrice: 10_000 }]));
+  expect(printable.columns.map(({ key }) => key)).toEqual([
+    'description',
+    'quantity',
+    'unit',
+    'unitPrice',
+    'amount',
+  ]);
+  expect(printable.totals.map(({ kind }) => kind)).toEqual(['total']);
+  expect(printable.notes).toEqual([{ label: '', lines: ['Not registered'] }]);
+});
+
+test('no cost, list price or private note is anywhere', () => {
+  const line = {
+    description: 'Work',
+    unitPrice: 990_000,
+    cost: 613_700,
+    sourceCost: 613_700,
+    sourcePrice: 872_900,
+  };
+  const { client, project } = EXAMPLE_CONTEXT;
+  const context = {
+    ...EXAMPLE_CONTEXT,
+    client: { ...client, notes: 'slow payer' },
+    project: { ...project, notes: 'slow payer' },
+  };
+  expect(made(estimate({}, [line]), { context }).everything).not.toMatch(
+    /61\.?37|87\.?29|37\.63|slow payer/,
+  );
+});
+
+describe('a measured line', () => {
+  const wall = {
+    label: 'Long walls',
+    deduct: false,
+    count: 2_000,
+    dimensions: [3_270, 2_500],
+    upright: true,
+    pitch: null,
+  };
+  const lines = [
+    {
+      description: 'Tiling',
+      unit: 'm2',
+      quantity: 16_350,
+      unitPrice: 427_300,
+      measurements: [wall],
+    },
+    { description: 'Sealing', unitPrice: 711_900 },
+    { isHeading: true, description: 'Plumbing' },
+    { description: 'Basin', unitPrice: 1_234_500 },
+    { description: 'Tap', unitPrice: 567_800, vatRate: 5_000 },
+  ];
+
+  test('shows its rows only when asked', () => {
+    expect(made(estimate({}, lines)).everything).not.toContain('Long walls');
+    expect(made(estimate({ showMeasurements: true }, lines)).workbook.texts).toContain(
+      'Long walls: 2 × 3.27 × 2.50 = 16.35',
+    );
+  });
+
+  test('leaves no figure of its own when only section totals are shown', () => {
+    const { everything, workbook } = made(
+      estimate({ showMeasurements: true, sectionTotalsOnly: true }, lines),
+    );
+    expect(everything).not.toMatch(/16\.35|42\.73|698\.64|71\.19|123\.45|3\.27/);
+    expect(['Work', 'Plumbing', 'Subtotal'].map(workbook.figureOf)).toEqual([
+      769.83, 180.23, 950.06,
+    ]);
+    expect(workbook.texts).toContain('Tiling');
+  });
+});
+
+test('extra work names its estimate, and a credit is a fixed amount', () => {
+  const credit = {
+    description: 'Skirting',
+    unitPrice: 400_000,
+    creditedLineId: 'x',
+    creditAmount: 3_800n,
+  };
+  const context = { ...EXAMPLE_CONTEXT, parent: { number: 'E-2027-0003', title: 'Bathroom' } };
+  const { printable, workbook } = made(estimate({ parentId: 'parent' }, [credit]), { context });
+  expect(printable.heading).toBe('Extra work');
+  expect(printable.facts).toContainEqual({ label: 'Adds to estimate', text: 'E-2027-0003' });
+  expect(workbook.cellOf('Skirting')).toMatchObject({ v: -38 });
+  expect(workbook.cellOf('Skirting').f).toBeUndefined();
+});
+
+describe('a list', () => {
+  const list = (header) =>
+    estimate(
+      {
+        kind: 'material',
+        title: 'For Client A',
+        number: 'PO-E-2027-0001',
+        supplier: 'Supplier A',
+        deliveryAddress: 'Rear gate',
+        discountRate: 0,
+        chargesTax: false,
+        ...header,
+      },
+      [
+        {
+          code: 'T1',
+          description: 'Tile',
+          unit: 'm2',
+          quantity: 21_600,
+          packSize: 1_440,
+          unitPrice: 219_000,
+        },
+      ],
+    );
+
+  test('tells a supplier nothing of the client, and no prices', () => {
+    const { everything, workbook } = made(list(), { version: 'order' });
+    expect(everything).not.toMatch(/Client A|Mill Road|First-floor|client@|21\.9|473\.04/);
+    expect(workbook.texts).toEqual(
+      expect.arrayContaining(['Purchase order', 'Rear gate', '15 × 1.44\u00a0m²']),
+    );
+  });
+
+  test('shows a supplier the prices on request, and no address when collected', () => {
+    const { everything, workbook } = made(
+      list({ showsPricesToSupplier: true, willCollect: true }),
+      { version: 'order' },
+    );
+    expect(workbook.figureOf('Total')).toBe(473.04);
+    expect(workbook.texts).toContain('We will collect');
+    expect(everything).not.toContain('Rear gate');
+  });
+
+  test('tells the office everything', () => {
+    expect(made(list()).workbook.texts).toEqual(
+      expect.arrayContaining(['Client A', 'First-floor bathroom', 'Supplier A', 'Total']),
+    );
+  });
+
+  test('of products has unit prices and no total', () => {
+    const { workbook } = made(list({ kind: 'product' }));
+    expect(workbook.figureOf('Tile')).toBe(21.9);
+    expect(workbook.texts).not.toContain('Total');
+  });
+});
+
+test.each([
+  ['US', 'letter'],
+  ['ES', 'a4'],
+  [null, 'a4'],
+])('the paper in %s is %s', (region, paper) => {
+  const { html, printable } = made(exampleEstimate(), { reader: createLocale('es', region) });
+  expect(html).toContain(`size: ${paper}`);
+  expect(toSheet(printable, null).paper).toBe(paper);
+  expect(printable.heading).toBe('Presupuesto');
+});
+
+describe('users’ text', () => {
+  const long = 'Lay, point and clean. '.repeat(230);
+
+  test.each([
+    '=1+1',
+    '@SUM(A1)',
+    '</style><script>alert(1)</script>',
+    'A & B "C"',
+    'a\u0001b',
+    '🧱',
+    long,
+  ])('stays text: %#', (text) => {
+    const context = {
+      ...EXAMPLE_CONTEXT,
+      company: { companyName: text, headerLines: text, taxNumber: '' },
+    };
+    const document = estimate({ title: text, number: text, terms: text, taxName: text }, [
+      { code: text, description: text, note: text, unit: text, unitPrice: 1 },
+    ]);
+    const { workbook, html } = made(document, { context });
+    expect(workbook.texts.filter((cell) => cell === text)).toHaveLength(10);
+    expect(html).not.toContain('<script');
+    expect(html.split('</style>')).toHaveLength(2);
+  });
+
+  test('gets rows tall enough, none taller than Excel allows', () => {
+    const heights = (description) =>
+      toSheet(made(estimate({}, [{ description, unitPrice: 1 }])).printable, null).rows.map(
+        ({ height }) => height,
+      );
+    const sum = (values) => values.reduce((a, b) => a + b);
+    expect(Math.max(...heights(long))).toBeLessThanOrEqual(409);
+    expect(sum(heights(long)) - sum(heights('Lay'))).toBeGreaterThan((long.length / 70) * 12);
+  });
+
+  test('keeps a code as it was written', () => {
+    const codes = ['0045', '045', '45', '3.10', '3.1', '12E3'];
+    const { workbook } = made(
+      estimate(
+        {},
+        codes.map((code) => ({ code, description: 'Item' })),
+      ),
+    );
+    expect(workbook.texts.filter((text) => codes.includes(text))).toEqual(codes);
+  });
+
+  test('makes a legal sheet name, and stays whole in a cell', () => {
+    const title = 'Flat 2/B: kitchen [option 1] & hallway repairs?';
+    const { workbook } = made(exampleEstimate({ title }));
+    expect(workbook.name).toBe('E-2027-0007 Flat 2 B kitchen op');
+    expect(workbook.texts).toContain(title);
+  });
+});
