@@ -7,6 +7,7 @@ import type { LengthSystem } from '@/domain/measuring/length';
 import type { Opening, RoomFields } from '@/domain/measuring/room';
 import { NUMBER_RULES } from '@/domain/number-rules';
 import { Button, IconButton } from '@/ui/button';
+import type { NumberEntry } from '@/ui/fields/use-number-entry';
 import { FormNumber } from '@/ui/form/form-fields';
 import { Inline, Pair, Stack } from '@/ui/layout';
 import { useLocale } from '@/ui/locale';
@@ -14,8 +15,15 @@ import { Text } from '@/ui/text';
 
 import { lengthInput } from './length-input';
 
+type Typed<Fields> = {
+  [Key in keyof Fields]: Fields[Key] extends number ? NumberEntry : Fields[Key];
+};
+
+/** A room while it is being typed. The form's rules make it whole before it is saved. */
+export type RoomDraft = Typed<Omit<RoomFields, 'openings'>> & { openings: Typed<Opening>[] };
+
 interface Props {
-  control: Control<RoomFields>;
+  control: Control<RoomDraft>;
   system: LengthSystem;
 }
 
@@ -23,9 +31,8 @@ export function OpeningFields({ control, system }: Props) {
   const locale = useLocale();
   const { t } = locale;
   const { fields, append, remove } = useFieldArray({ control, name: 'openings' });
-  // Its sizes start empty, and the form's rules keep it from being saved that way.
   const add = (kind: Opening['kind']) =>
-    append({ kind, count: ONE_UNIT } as Opening, { shouldFocus: false });
+    append({ kind, count: ONE_UNIT, width: null, height: null }, { shouldFocus: false });
 
   return (
     <>

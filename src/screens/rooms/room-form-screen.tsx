@@ -6,7 +6,6 @@ import { LENGTH_SYSTEMS, type LengthSystem } from '@/domain/measuring/length';
 import type { Room, RoomFields } from '@/domain/measuring/room';
 import { deleteRoom, listRooms, saveRoom } from '@/store/rooms';
 import { Segments } from '@/ui/choices';
-import type { NumberEntry } from '@/ui/fields/use-number-entry';
 import { fieldRules } from '@/ui/form/field-rules';
 import { FormNumber, FormText } from '@/ui/form/form-fields';
 import { useScreenForm } from '@/ui/form/use-screen-form';
@@ -21,7 +20,7 @@ import { useNavigator } from '../common/navigation';
 import { SaveButton } from '../common/save-button';
 import { useRead, useStore } from '../common/store';
 import { lengthInput } from './length-input';
-import { OpeningFields } from './opening-fields';
+import { OpeningFields, type RoomDraft } from './opening-fields';
 
 const SIZES = ['length', 'width', 'height'] as const;
 
@@ -40,15 +39,15 @@ export function RoomFormScreen({ projectId, id, system }: Params) {
   const last = rooms.at(-1);
   const usual = system ?? last?.system ?? (region === 'US' ? 'imperial' : 'metric');
   // The rooms of one house mostly share a height.
-  const height = last?.system === usual ? last.height : undefined;
-  const blank = { name: '', system: usual, height, openings: [] };
+  const height = last?.system === usual ? last.height : null;
+  const blank = { name: '', system: usual, length: null, width: null, height, openings: [] };
   return <RoomForm projectId={projectId} room={room} values={room ?? blank} />;
 }
 
 interface Props {
   projectId: string;
   room: Room | undefined;
-  values: Partial<RoomFields>;
+  values: RoomDraft;
 }
 
 function RoomForm({ projectId, room, values }: Props) {
@@ -59,12 +58,12 @@ function RoomForm({ projectId, room, values }: Props) {
   const navigation = useNavigator();
   const { number, requiredText } = fieldRules(t);
   const { control, submit, getValues, setValue, release } = useScreenForm({
-    values: values as RoomFields,
+    values,
     schema: object({
       ...{ name: requiredText, length: number, width: number, height: number },
       openings: array(object({ count: number, width: number, height: number })),
     }),
-    save: (fields) => store.write(saveRoom, projectId, fields, room?.id),
+    save: (fields) => store.write(saveRoom, projectId, fields as RoomFields, room?.id),
     onSaved: () => navigation.goBack(),
   });
   const system = useWatch({ control, name: 'system' });
@@ -76,11 +75,11 @@ function RoomForm({ projectId, room, values }: Props) {
       (_, index) => [`openings.${index}.width`, `openings.${index}.height`] as const,
     );
     for (const name of [...SIZES, ...openingSizes]) {
-      const entry = getValues(name) as NumberEntry | undefined;
+      const entry = getValues(name);
       const text = typeof entry === 'number' ? from.notation.write(entry) : entry;
       if (!text) continue;
       const reading = to.notation.read(text);
-      setValue(name, (reading.problem ? text : reading.value) as number, { shouldDirty: true });
+      setValue(name, reading.problem ? text : reading.value, { shouldDirty: true });
     }
     setValue('system', next);
   }
