@@ -30,6 +30,6 @@ export const editorPage = (user) => ({
   /** Returns the workbook's name and bytes. */
   async shareAsExcel() {
     await user.tap('Share');
-    return user.tapAndReceive('Share as Excel');
+    return user.tapAndReceive('Excel');
   },
 });
