@@ -7,11 +7,13 @@ import type { Transaction } from './store';
 
 /** The draft that led here was made before there was a tax setting, so it takes the new one. */
 export async function setUpBusiness(tx: Transaction, changes: Partial<Settings>, draftId?: string) {
+  const before = await getSettings(tx.db);
   await updateSettings(tx, changes);
-  const header = draftId === undefined ? null : await getHeader(tx.db, draftId);
-  const isAboutTax = 'chargesTax' in changes || 'vatRate' in changes;
-  if (!isAboutTax || header?.kind !== 'estimate' || header.status !== 'draft') return;
+  const draft = draftId === undefined ? null : await getHeader(tx.db, draftId);
+  if (draft?.kind !== 'estimate' || draft.status !== 'draft') return;
 
-  const { chargesTax, taxName, noTaxNote, vatRate } = await getSettings(tx.db);
-  await updateHeader(tx, header, { chargesTax, taxName, noTaxNote, vatRate: vatRate ?? 0 });
+  const { chargesTax, taxName, noTaxNote, vatRate } = { ...before, ...changes };
+  const hasOwnRate = draft.vatRate !== 0 && draft.vatRate !== before.vatRate;
+  const rate = hasOwnRate ? draft.vatRate : (vatRate ?? 0);
+  await updateHeader(tx, draft, { chargesTax, taxName, noTaxNote, vatRate: rate });
 }

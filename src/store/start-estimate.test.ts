@@ -1,6 +1,7 @@
 import { openConnection, openTestStore } from '@test/sqlite';
 
 import { getHeader } from './documents/read';
+import { updateHeader } from './documents/save';
 import { changeStatus } from './documents/status';
 import { getOverview } from './home';
 import { getProjectWithClient } from './projects';
@@ -51,8 +52,15 @@ test('setting up the business gives its tax to a draft, never to a sent estimate
   ];
   await store.write(changeStatus, sent, 'sent');
   await store.write(setUpBusiness, { vatRate: 21_000 }, sent);
-  await store.write(setUpBusiness, { vatRate: 21_000 }, draft);
+  await store.write(setUpBusiness, { companyName: 'Berg Building' }, draft);
 
   expect((await store.read(getHeader, draft)).vatRate).toBe(21_000);
   expect((await store.read(getHeader, sent)).vatRate).toBe(0);
+});
+
+test('a rate that was typed for the job outlasts the new default', async () => {
+  const id = await store.write(startEstimate, START);
+  await store.write(updateHeader, await store.read(getHeader, id), { vatRate: 10_000 });
+  await store.write(setUpBusiness, { vatRate: 21_000 }, id);
+  expect((await store.read(getHeader, id)).vatRate).toBe(10_000);
 });

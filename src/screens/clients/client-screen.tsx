@@ -47,6 +47,9 @@ export function ClientScreen({ id }: { id: string }): ReactNode {
     }
   };
   const edit = () => navigator.navigate('ClientForm', { id });
+  // Never a second project screen in the stack, which could go on showing a deleted project.
+  const openProject = (projectId: string) =>
+    navigator.navigate('Project', { id: projectId }, { pop: true });
   const addProject = () => navigator.navigate('ProjectForm', { clientId: id });
 
   return (
@@ -72,7 +75,7 @@ export function ClientScreen({ id }: { id: string }): ReactNode {
         data={projects}
         keyExtractor={(project) => project.id}
         renderItem={({ item }) => (
-          <ProjectRow project={item} onPress={() => navigator.push('Project', { id: item.id })} />
+          <ProjectRow project={item} onPress={() => openProject(item.id)} />
         )}
         onEndReached={loadMore}
         ListHeaderComponent={<ClientFacts client={client} />}

@@ -5,8 +5,9 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { Overview } from '@/store/home';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { Stack } from '@/ui/layout';
+import { Inline } from '@/ui/layout';
 import { useLocale } from '@/ui/locale';
+import { space } from '@/ui/theme';
 
 import { useRestore } from '../backup/use-restore';
 import { useNavigator } from '../common/navigation';
@@ -31,10 +32,12 @@ export function FirstSteps({ counts, hasSamples }: Overview) {
       {counts.clients === 0 && (
         <Button icon={UserPlus} label={t('home.createClient')} onPress={createClient} />
       )}
-      <Stack gap="none">
+      <Inline wrap gap="none" style={centred}>
         <Button variant="quiet" label={t('backup.restoreOne')} onPress={restore.fromFile} />
         {!hasSamples && <TrySamplesButton />}
-      </Stack>
+      </Inline>
     </EmptyState>
   );
 }
+
+const centred = { justifyContent: 'center', marginHorizontal: -space.lg } as const;

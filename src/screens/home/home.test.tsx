@@ -46,7 +46,7 @@ test('the samples price a job, and go without the user’s own work', async () =
   await see('Remove wall tiles');
 
   await restart();
-  await tap('Remove samples');
+  await tap('Remove');
   await tap('Delete');
   await seeNo('Sample bathroom refit');
   await seeNo('Includes sample data');

@@ -1,5 +1,6 @@
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import Plus from 'lucide-react-native/icons/plus';
+import { View } from 'react-native';
 
 import { type DocumentKind, isExtraWork } from '@/domain/document';
 import { extrasOf, jobTotal } from '@/domain/job-total';
@@ -7,6 +8,7 @@ import type { DocumentSummary } from '@/store/document-summaries';
 import { IconButton } from '@/ui/button';
 import { useLocale } from '@/ui/locale';
 import { Row, SectionHeading } from '@/ui/row';
+import { space } from '@/ui/theme';
 import type { Action } from '@/ui/use-action';
 
 import { SectionHint } from '../common/section-hint';
@@ -25,7 +27,9 @@ export function DocumentSection({ kind, documents, onAdd }: Props) {
   return (
     <>
       <SectionHeading title={t(`projects.sections.${kind}.title`)}>
-        <IconButton icon={Plus} label={t(`projects.sections.${kind}.add`)} onPress={onAdd} />
+        <View style={toTheEdge}>
+          <IconButton icon={Plus} label={t(`projects.sections.${kind}.add`)} onPress={onAdd} />
+        </View>
       </SectionHeading>
       {shown.length === 0 && <SectionHint text={t(`projects.sections.${kind}.hint`)} />}
       {shown.map((document) => (
@@ -58,3 +62,5 @@ function WithExtras({
     </>
   );
 }
+
+const toTheEdge = { marginRight: -space.md };

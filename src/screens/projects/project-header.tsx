@@ -4,7 +4,6 @@ import User from 'lucide-react-native/icons/user';
 
 import type { Client } from '@/domain/client';
 import type { Project } from '@/domain/project';
-import { StatusBadge } from '@/ui/badge';
 import { useLocale } from '@/ui/locale';
 import { Row } from '@/ui/row';
 
@@ -23,7 +22,6 @@ export function ProjectHeader({ project, client }: { project: Project; client: C
         icon={User}
         title={client.name}
         detail={joinDetails(client.company, client.phone)}
-        aside={<StatusBadge status={project.status} />}
         onPress={() => navigator.navigate('Client', { id: client.id }, { pop: true })}
       />
       <ContactRow kind="address" value={project.siteAddress} />

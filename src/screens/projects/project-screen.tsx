@@ -40,6 +40,7 @@ export function ProjectScreen({ id }: { id: string }): ReactNode {
   return (
     <Screen
       title={project.name}
+      subtitle={t(`statuses.${project.status}`)}
       actions={[
         { icon: Pencil, label: t('projects.edit'), onPress: edit },
         { icon: EllipsisVertical, label: t('common.more'), onPress: () => openMenu(project) },
