@@ -2,7 +2,7 @@ import type { Translate } from '@/i18n/translator';
 import { pickFile } from '@/platform/pick-file';
 import { checkSize } from '@/store/backup/sealed-file';
 import { openJobFile } from '@/store/jobs/job-file';
-import { type Arrival, planArrival, takeInJob } from '@/store/jobs/receive';
+import { type Arrival, previewArrival, takeInJob } from '@/store/jobs/receive';
 import { useLocale } from '@/ui/locale';
 import { useDialogs } from '@/ui/overlays/dialogs';
 import { showToast } from '@/ui/overlays/toast';
@@ -25,7 +25,7 @@ export function useOpenJob() {
     const opened = await work(t('backup.checking'), async (onProgress) => {
       checkSize('job', file.size);
       const job = await openJobFile(installation, await file.read(), onProgress);
-      return { job, arrival: await store.read(planArrival, job) };
+      return { job, arrival: await previewArrival(store, job) };
     });
     if (!opened) return;
 

@@ -17,10 +17,14 @@ const OWNED = ['rooms', 'documents', 'lines', 'sentCopies', 'recipes', 'orderCho
 export type Arrival = Awaited<ReturnType<typeof planArrival>>;
 
 /** What taking in the job would do, for the user to agree to. */
-export async function planArrival(db: Database, incoming: Job) {
+export async function previewArrival(store: Store, incoming: Job): Promise<Arrival> {
+  if (await store.read(hasForeignIds, incoming)) throw new FileRefusal('damaged');
+  return store.read(planArrival, incoming);
+}
+
+async function planArrival(db: Database, incoming: Job) {
   const project = found(incoming.projects[0]);
   const own = await readJob(db, project.id);
-  await refuseForeignIds(db, incoming, own);
   const { documents, clashes } = await resolveClashes(db, incoming, own);
   const job = own ? keepingOwn({ ...incoming, documents }, own) : { ...incoming, documents };
   const keptIds = new Set(documents.map(({ id }) => id));
@@ -66,13 +70,15 @@ export async function saveJob({ db }: Transaction, incoming: Job) {
 }
 
 /** A row with the id of another job's would overwrite it. */
-async function refuseForeignIds(db: Database, incoming: Job, own: Job | null) {
+async function hasForeignIds(db: Database, incoming: Job): Promise<boolean> {
+  const own = await readJob(db, found(incoming.projects[0]).id);
   for (const name of OWNED) {
     const ownIds = new Set(own?.[name].map(({ id }) => id));
     const newIds = incoming[name].flatMap(({ id }) => (ownIds.has(id) ? [] : id));
     const table = JOB_TABLES[name];
-    if ((await db.$count(table, isAmong(table.id, newIds))) > 0) throw new FileRefusal('damaged');
+    if ((await db.$count(table, isAmong(table.id, newIds))) > 0) return true;
   }
+  return false;
 }
 
 /** What the file says nothing about stays: costs, recipes, and what was sent or signed here. */
