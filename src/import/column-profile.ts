@@ -4,6 +4,7 @@ import type { Pace } from '@/spreadsheet/read/pace';
 
 import { hasLetter, roughNumber } from './cell-kind';
 import { type HeaderMeaning, headerMeaning } from './header-meaning';
+import type { Meaning } from './header-words';
 import { looksLikeUnit } from './trade-units';
 
 /** What a column is called, and what a sample of its cells looks like. */
@@ -26,6 +27,15 @@ export interface ColumnProfile {
   meanLength: number;
   /** 1, 2, 3…: the row's place in the list, which says nothing about its item. */
   counts: boolean;
+}
+
+export const headed = (columns: ColumnProfile[], ...meanings: (Meaning | null)[]) =>
+  columns.filter((column) => meanings.includes(column.meaning.main));
+
+/** The first of those that score highest. */
+export function best(columns: ColumnProfile[], score: (column: ColumnProfile) => number) {
+  const scores = columns.map(score);
+  return columns[scores.indexOf(Math.max(...scores))];
 }
 
 const SAMPLE = { first: 40, spread: 60, shown: 3 };
@@ -94,7 +104,7 @@ function profileColumn(sample: Row[], index: number, header: string): ColumnProf
     codes: share(tally.codes),
     distinct: share(distinct.length),
     meanLength: share(tally.length),
-    counts: countsRows(texts.slice(0, SAMPLE.first / 2)),
+    counts: countsRows(texts.slice(0, SAMPLE.first / 2).map((text) => text.replace(/[.)]$/, ''))),
   };
 }
 

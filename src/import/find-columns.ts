@@ -1,8 +1,8 @@
 import { fold } from '@/domain/search-text';
 
 import { COLUMN_ROLES, type ColumnChoice, type ColumnRole, type ImportChoices } from './choices';
-import type { ColumnProfile } from './column-profile';
-import { best, findPrice, type Found, headed, preference } from './find-price';
+import { best, type ColumnProfile, headed } from './column-profile';
+import { findPrice, type Found, preferred } from './find-price';
 
 export type Columns = Partial<Record<ColumnRole | 'priceBasis', Found>>;
 
@@ -34,14 +34,7 @@ export function findColumns(all: ColumnProfile[], choices: ImportChoices): Colum
   assign('category', () => sure(best(headed(free, 'category'), ({ words }) => Math.round(words))));
 
   const numeric = () => free.filter(({ numbers, filled }) => numbers > 0 || filled === 0);
-  // Beside another cost, such as labour beside material, a cost is only a part of the whole.
-  if (headed(all, 'cost').length === 1 || columns.price?.column.meaning.main === 'price') {
-    assign('cost', () => {
-      const costs = headed(numeric(), 'cost');
-      const column = best(costs, preference);
-      return column && { column, guessed: costs.length > 1 };
-    });
-  }
+  assign('cost', () => findCost(headed(numeric(), 'cost'), all));
   assign('packSize', () =>
     sure(headed(free, 'packSize').find(({ samples }) => samples.every((text) => /\d/.test(text)))),
   );
@@ -74,7 +67,11 @@ function findUnit(free: ColumnProfile[]): Found | undefined {
     headed(free, 'unit').filter(({ numbers }) => numbers < 0.5),
     score,
   );
-  if (named && named.units > 0) return sure(named);
+  // Beside the unit that an item is sold in, a list may name the one that its price is for.
+  const priced = headed(free, 'priceBasis').find(({ units, filled }) => units * filled > 0.5);
+  if (priced) return { column: priced, guessed: named !== undefined };
+  const rivals = headed(free, 'unit').filter(({ units }) => units > 0);
+  if (named && named.units > 0) return { column: named, guessed: rivals.length > 1 };
   const others = free.filter(
     ({ units, meaning }) => units > (meaning.main ? 0.7 : 0.3) && meaning.main !== 'detail',
   );
@@ -117,6 +114,13 @@ function findCode(free: ColumnProfile[], description?: ColumnProfile): Found | u
       headed(unique, null).find(({ numbers }) => numbers < 0.3) ??
       headed(unique, 'barcode')[0],
   );
+}
+
+/** Of several costs, such as labour and material, each is only a part. Net and gross are not. */
+function findCost(costs: ColumnProfile[], all: ColumnProfile[]): Found | undefined {
+  if (headed(all, 'cost').length === 1) return sure(costs[0]);
+  const column = preferred(costs);
+  return column?.meaning.all.includes('net') ? guess(column) : undefined;
 }
 
 function isPriceBasis({ meaning, header, values }: ColumnProfile): boolean {

@@ -33,11 +33,12 @@ export async function findHeader(rows: Row[], pace: Pace): Promise<Header> {
     else if (best.score > 2 && looksLikeItem(row) && ++itemsBelow === ITEMS_TO_CONFIRM) break;
     await pace(0);
   }
-  return best.index < 0 ? unrecognisedHeader(rows) : withSecondRow(rows, best.index);
+  const header = best.index < 0 ? unrecognisedHeader(rows) : withSecondRow(rows, best.index);
+ return numbersColumns(rows[header.end]) ? { ...header, end: header.end + 1 } : header;
 }
 
-/** How many kinds of column a row names. Numbers speak against it, years excepted. */
-export function headerScore({ cells }: Row): number {
+/** How many kinds of column a row names, minor ones by half. Numbers but years speak against it. */
+function headerScore({ cells }: Row): number {
   const meanings = new Set<Meaning>();
   let numbers = 0;
   for (const cell of cells) {
@@ -47,7 +48,14 @@ export function headerScore({ cells }: Row): number {
     if (roughNumber(cell) !== null) numbers++;
     else if (main && !/\d{3}\D*\d\d/.test(text)) meanings.add(main);
   }
-  return NAMING.some((meaning) => meanings.has(meaning)) ? meanings.size - 2 * numbers : 0;
+  const naming = NAMING.filter((meaning) => meanings.has(meaning)).length;
+ return naming === 0 ? 0 : naming + (meanings.size - naming) / 2 - 2 * numbers;
+}
+
+/** Official forms put 1, 2, 3… below their headers. */
+function numbersColumns(row: Row | undefined): boolean {
+  const texts = filledTexts(row?.cells ?? []);
+  return texts.length > 2 && texts.every((text, at) => text.replace(/[().]/g, '') === String(at + 1));
 }
 
 function hasNumber({ cells }: Row): boolean {
@@ -93,7 +101,7 @@ function withSecondRow(rows: Row[], index: number): Header {
     const labels = mergeLabels(main, below, (upper, lower) => {
       group = upper || (lower && group);
       const isPlain = /^(?:description|unit|code)$/.test(headerMeaning(lower).main ?? '');
-      return isPlain ? lower : `${group} ${lower}`;
+      return isPlain || lower === upper ? lower : `${group} ${lower}`;
     });
     return { ...header, rows: [main, below], labels, end: index + 2 };
   }

@@ -1,6 +1,7 @@
 import type { PricelistKind } from '@/domain/pricelist';
 
-import type { ColumnProfile } from './column-profile';
+import { best, type ColumnProfile, headed } from './column-profile';
+import { factorsOf, isSumOfParts, variesFromOne } from './column-sums';
 import type { Meaning } from './header-words';
 
 export interface Found {
@@ -8,68 +9,57 @@ export interface Found {
   guessed: boolean;
 }
 
-export const headed = (columns: ColumnProfile[], ...meanings: (Meaning | null)[]) =>
-  columns.filter((column) => meanings.includes(column.meaning.main));
-
-/** The first of those that score highest. */
-export function best(columns: ColumnProfile[], score: (column: ColumnProfile) => number) {
-  return columns.reduce<ColumnProfile | undefined>(
-    (winner, column) => (winner && score(winner) >= score(column) ? winner : column),
-    undefined,
-  );
-}
+/** Beyond this many columns of figures, a sheet is searched by its headers alone. */
+const MOST_COMPARED = 20;
 
 /** Chooses among the `free` columns. Nothing is better than a doubtful guess: the user is asked. */
-export function findPrice(
-  free: ColumnProfile[],
-  all: ColumnProfile[],
-  kind: PricelistKind,
-): Found | undefined {
-  const numeric = free.filter((column) => column.numbers > 0);
-  const perUnit = numeric.filter((column) => !isProduct(column, all));
-  const hasQuantity = headed(all, 'quantity').some((column) =>
-    column.values.some((value) => value && value !== 1),
-  );
-  const totals = hasQuantity ? [] : headed(perUnit, 'amount');
-
+export function findPrice(free: ColumnProfile[], all: ColumnProfile[], kind: PricelistKind): Found | undefined {
+  const numeric = headed(free, null, 'unit', 'price', 'cost', 'amount').filter(({ numbers }) => numbers > 0);
+  const compared = numeric.length > MOST_COMPARED ? [] : all;
+  const perUnit = numeric.filter((column) => !factorsOf(column, compared));
   const [prices, costs] = [headed(perUnit, 'price'), headed(perUnit, 'cost')];
-  const named = prices.length > 0 ? prices : costs;
-  // Labour, material and their total, with no quantity to multiply by: the total is the price.
-  const sum = free.find((column) => isSum(column, named));
-  if (sum) return { column: sum, guessed: true };
-  const column = best(named, preference);
-  if (column) return { column, guessed: named.length > 1 };
 
-  const [empty] = headed(free, 'price', 'cost').filter(
-    ({ units, numbers }) => units < 0.5 && numbers === 0,
+  const sum = headed(perUnit, 'price', 'amount').find(
+    (column) => !column.meaning.all.includes('gross') && isSumOfParts(column, compared),
   );
-  if (empty) return { column: empty, guessed: false };
+  const isOnlyPrice = prices.length === 1 && prices[0] === sum;
+  if (sum && !isOnlyPrice) return { column: sum, guessed: true };
 
-  const unnamed =
-    kind === 'product'
-      ? []
-      : headed(perUnit, null, 'unit').filter(({ numbers, counts }) => numbers > 0.6 && !counts);
-  const guess = unnamed.length === 0 ? only(totals) : guessPrice(unnamed, totals, all);
+  const [blank] = headed(free, 'price', 'cost').filter(({ units, numbers }) => units < 0.5 && numbers === 0);
+  // A catalogue may have costs and no prices; a cost is private and must not stand in for them.
+  const mayUseCost = kind !== 'product' || blank?.meaning.main !== 'price';
+  const named = prices.length === 0 && mayUseCost ? costs : prices;
+  const column = preferred(named);
+  if (column) return { column, guessed: named.length > 1 || (named === costs && blank !== undefined) };
+  if (blank) return { column: blank, guessed: false };
+
+  const totals = headed(all, 'quantity').some(variesFromOne) ? [] : headed(perUnit, 'amount');
+  const unnamed = headed(perUnit, null, 'unit').filter(({ numbers, counts }) => numbers > 0.6 && !counts);
+  const guess = kind === 'product' || unnamed.length === 0 ? only(totals) : guessPrice(unnamed, totals, compared);
   return guess && { column: guess, guessed: true };
 }
 
-/** The estimate adds the tax itself, so a net price beats a gross one. */
-export function preference({ meaning: { all }, filled, numbers }: ColumnProfile): number {
-  const has = (meaning: Meaning) => Number(all.includes(meaning));
-  const isSparse = Number(filled * numbers < 0.3);
-  return (
-    has('net') +
-    Math.max(has('single'), has('unit')) / 2 -
-    has('packSize') -
-    2 * has('gross') -
-    4 * has('former') -
-    3 * isSparse
-  );
+/** What each word in a header says for a price. An estimate adds the tax, so net beats gross. */
+const WEIGHTS: Partial<Record<Meaning, number>> = { net: 2, single: 1, unit: 1, packSize: -2, gross: -4, former: -8 };
+const WEIGHT_OF_GAPS = -7;
+const WEIGHT_OF_A_YEAR = 0.1;
+
+/** The best of several prices, or of several costs. */
+export function preferred(columns: ColumnProfile[]): ColumnProfile | undefined {
+  const coverage = ({ filled, numbers }: ColumnProfile) => filled * numbers;
+  const yearOf = ({ header }: ColumnProfile) => Number(/\b20\d\d\b/.exec(header)?.[0] ?? Infinity);
+  const fullest = Math.max(...columns.map(coverage));
+  const years = columns.map(yearOf).filter(Number.isFinite);
+  return best(columns, (column) => {
+    const words = [...new Set(column.meaning.all)].reduce((sum, word) => sum + (WEIGHTS[word] ?? 0), 0);
+    const age = Math.max(0, Math.max(...years) - yearOf(column));
+    return words + (coverage(column) < fullest * 0.6 ? WEIGHT_OF_GAPS : 0) - age * WEIGHT_OF_A_YEAR;
+  });
 }
 
 function guessPrice(unnamed: ColumnProfile[], totals: ColumnProfile[], all: ColumnProfile[]) {
   // Quantity, price, amount is the order in which bills are written.
-  const factors = all.flatMap((column) => factorsOf(column, all) ?? []);
+  const factors = all.slice(0, 2 * MOST_COMPARED).flatMap((column) => factorsOf(column, all) ?? []);
   const factor = unnamed.filter((column) => factors.includes(column)).pop();
   const candidates = [...unnamed, ...totals];
   return factor ?? only(candidates) ?? only(candidates.filter(({ money }) => money > 0.3));
@@ -77,47 +67,4 @@ function guessPrice(unnamed: ColumnProfile[], totals: ColumnProfile[], all: Colu
 
 function only(columns: ColumnProfile[]): ColumnProfile | undefined {
   return columns.length === 1 ? columns[0] : undefined;
-}
-
-function isProduct(column: ColumnProfile, all: ColumnProfile[]): boolean {
-  return factorsOf(column, all) !== undefined;
-}
-
-const MOST_FACTORS = 6;
-
-/** The quantity and price to its left that give this column's amounts. */
-function factorsOf(amount: ColumnProfile, all: ColumnProfile[]): ColumnProfile[] | undefined {
-  if (amount.numbers < 0.5) return undefined;
-  const left = headed(all.slice(0, amount.index), null, 'quantity', 'unit', 'price', 'cost')
-    .filter(({ numbers }) => numbers > 0.5)
-    .slice(-MOST_FACTORS);
-  for (const quantity of headed(left, null, 'quantity', 'unit')) {
-    if (quantity.values.every((value) => !value || value === 1)) continue;
-    const price = left.find(
-      (other) => other !== quantity && agrees(amount, quantity, other, (a, b) => a * b),
-    );
-    if (price) return [quantity, price];
-  }
-  return undefined;
-}
-
-function isSum(total: ColumnProfile, [first, second]: ColumnProfile[]): boolean {
-  if (!first || !second || total.meaning.main !== 'amount') return false;
-  return agrees(total, first, second, (a, b) => a + b);
-}
-
-function agrees(
-  result: ColumnProfile,
-  a: ColumnProfile,
-  b: ColumnProfile,
-  combine: (a: number, b: number) => number,
-): boolean {
-  let [tried, right] = [0, 0];
-  result.values.forEach((value, at) => {
-    const [x, y] = [a.values[at], b.values[at]];
-    if (!value || !x || !y) return;
-    tried++;
-    if (Math.abs(combine(x, y) - value) <= 0.011 + value / 1000) right++;
-  });
-  return right >= 2 && right >= tried * 0.7;
 }

@@ -6,6 +6,8 @@ const LONGEST_HEADER = 100;
 const LONGEST_PHRASE = 3;
 /** These say which price a column holds. Alone, as under a merged "Price", they are a price. */
 const QUALIFIERS: readonly Meaning[] = ['net', 'gross', 'single', 'former'];
+const CURRENCY_ALONE = /[€$£₽₺]|^\W*(?:eur|usd|gbp|chf|pln)\W*$/i;
+const IN_PERCENT = /(?:^|[^\d ]) ?%/;
 const MEANINGS = Object.keys(HEADER_WORDS) as Meaning[];
 
 /** Lower-case words without accents, digits or punctuation. "UnitCost" is two. */
@@ -16,12 +18,14 @@ export function wordsOf(text: string): string[] {
 }
 
 const PHRASES = new Map<string, Meaning[]>();
-const ENDINGS: [string, Meaning][] = [];
+const COMPOUNDS: [RegExp, Meaning][] = [];
 for (const meaning of MEANINGS) {
   for (const entry of HEADER_WORDS[meaning].split(',')) {
     const phrase = wordsOf(entry).join(' ');
     PHRASES.set(phrase, [...(PHRASES.get(phrase) ?? []), meaning]);
-    if (entry.includes('*')) ENDINGS.push([phrase, meaning]);
+    if (entry.includes('*')) {
+COMPOUNDS.push([new RegExp(entry.endsWith('*') ? `^${phrase}` : `${phrase}$`), meaning]);
+}
   }
 }
 
@@ -51,21 +55,17 @@ function longestPhrase(words: string[], at: number): { meanings: Meaning[]; leng
     const meanings = PHRASES.get(words.slice(at, at + length).join(' '));
     if (meanings) return { meanings, length };
   }
-  const ending = ENDINGS.find(([text]) => words[at]?.endsWith(text));
-  return { meanings: ending ? [ending[1]] : [], length: 1 };
+  const parts = COMPOUNDS.filter(([part]) => part.test(words[at] ?? ''));
+  return { meanings: parts.map(([, meaning]) => meaning), length: 1 };
 }
 
 function mainMeaning(all: Meaning[], header: string): Meaning | null {
-  const main = MEANINGS.find((meaning) => all.includes(meaning));
-  if (main === undefined)
-    return /[€$£₽₺]|^\W*(?:eur|usd|gbp|chf|pln)\W*$/i.test(header) ? 'price' : null;
-  if (
-    main === 'price' &&
-    header.includes('%') &&
-    !all.some((meaning) => QUALIFIERS.includes(meaning))
-  ) {
-    return 'detail';
-  }
+  const has = (...meanings: readonly Meaning[]) => meanings.some((each) => all.includes(each));
+  const main = MEANINGS.find((meaning) => has(meaning));
+  if (main === undefined) return CURRENCY_ALONE.test(header) ? 'price' : null;
   if (main === 'former') return null;
+  // "Total unit cost" is a total of parts, not of several units.
+  if (main === 'amount' && has('unit', 'single') && has('price', 'cost')) return 'price';
+  if (main === 'price' && IN_PERCENT.test(header) && !has(...QUALIFIERS)) return 'detail';
   return QUALIFIERS.includes(main) ? 'price' : main;
 }

@@ -1,15 +1,15 @@
 /**
  * What the trade calls its columns, in English, Spanish, French, German, Italian, Portuguese, Dutch,
- * Polish, Russian and Turkish, and a few neighbours. A star stands for the start of a compound word.
+ * Polish, Russian and Turkish, and a few neighbours. A star stands for the rest of a compound word.
  * When a header holds words of several meanings, the meaning listed first wins: "unit price" is a
  * price, "total price" an amount and "price date" neither.
  */
 export const HEADER_WORDS = {
   unrelated: `date, fecha, datum, data, дата, tarih, url, link, image, photo, foto, imagen, bild, currency,
-    moneda, devise, währung, valuta, moeda, waluta, валюта, para birimi, döviz, vat rate, tax rate,
+    moneda, devise, währung, valuta, moeda, waluta, валюта, para birimi, döviz, vat rate, stawka vat, ставка ндс, tax rate,
     discount rate, vat amount, tax amount, tax code, vat code, price group, preisgruppe, rabattgruppe,
     parent, hs code, change, increase, difference, variación, supplier name, brand name,
-    manufacturer name, coverage rate, weight unit`,
+    manufacturer name, coverage rate, weight unit, price list, cost centre, cost center, kostengruppe, price code`,
   /** The number of units that the price is for, as in "12.50 per 100". */
   priceBasis: `price unit, price basis, price quantity, preiseinheit, preisbasis, preismenge, pe,
     prijseenheid, unité de prix, unidad de precio`,
@@ -19,7 +19,7 @@ export const HEADER_WORDS = {
   cost: `cost, costs, unitcost, purchase, buy, buying, coste, costo, compra, coût, achat, revient,
     déboursé, ek, *kosten, einkauf, einkaufspreis, ekpreis, selbstkostenpreis, acquisto, custo, inkoop,
     inkoopprijs, kostprijs, koszt, zakupu, себестоимость, закупка, закупочная, maliyet, alış`,
-  price: `price, prices, nettopreis, bruttopreis, einzelpreis, einheitspreis, eenheidsprijs,
+  price: `price, prices, 
     unitprice, rate, rates, rrp, msrp, sell, selling, retail, charge, precio, precios,
     pvp, tarifa, venta, vr, vlr, valor, p u, pu, p unit, puht, pv, pvht, prix, tarif, vente, *preis, *preise,
     ep, vk, uvp, prezzo, prezzi, listino, preço, preços, venda, *prijs, tarief, cena, stawka, цена, цены,
@@ -62,24 +62,23 @@ export const HEADER_WORDS = {
     poz, sıra`,
   /** Heads a description in one list and a code in the next. */
   item: `item, items, product, article, material, materials, service, services, work, task, artículo,
-    producto, partida, servicio, actividad, produit, prestation, ouvrage, artikel, produkt, leistung,
+    producto, partida, labor, labour, equipment, servicio, actividad, produit, prestation, ouvrage, artikel, produkt, leistung,
     articolo, prodotto, voce, lavorazione, artigo, produto, serviço, insumo, towar, usługa, товар, материал,
     работа, работы, услуга, ürün, malzeme`,
-  net: `net, nett, ex, excl, excluding, exgst, without, before, neto, sin, s iva, ht, hors, netto, nettopreis,
+  net: `net, nett, ex, excl, excluding, exgst, without, before, neto, sin, s iva, ht, hors, netto*,
     ohne, zzgl, escl, esclusa, sem, líquido, без, hariç`,
-  gross: `gross, inc, incl, including, incgst, with, bruto, con, c iva, incluido, ttc, brut, brutto,
-    bruttopreis, inkl, mit, lordo, ivato, inclusa, com, с ндс, dahil`,
+  gross: `gross, inc, incl, including, incgst, with, bruto*, con, c iva, incluido, ttc, brut, brutto*, inkl, mit, lordo, ivato, inclusa, com, с ндс, dahil`,
   /** Marks the price of one unit, among several prices. */
   single:
-    'each, per, unitario, unitaire, unitário, einzelpreis, einheitspreis, eenheidsprijs, jednostkowa',
+    'each, per, unitario, unitaire, unitário, einzel*, einheits*, eenheids*, jednostkowa',
   /** Marks a price that no longer holds. */
   former: 'old, previous, was, anterior, ancien, alt, alter, vecchio, oude, stara, старая, eski',
 } as const;
 
 export type Meaning = keyof typeof HEADER_WORDS;
 
-/** How a row that adds up others begins. */
+/** How the label of a total, or of the tax on it, begins. */
 export const TOTAL_WORDS = `total, totals, subtotal, sub total, grand total, sum, carried forward,
   brought forward, suma, totales, sous total, montant total, summe, zwischensumme, gesamt, gesamtsumme,
   gesamtbetrag, nettosumme, übertrag, totale, subtotale, sommano, soma, totaal, subtotaal, razem, ogółem,
-  итого, всего, toplam, ara toplam, genel toplam`;
+  итого, всего, toplam, ara toplam, genel toplam, vat, tax, gst, iva, tva, mwst, ust, btw, ндс, kdv`;

@@ -1,4 +1,5 @@
 import type { DecimalMark } from '@/domain/typed-number';
+import { plainDigits } from '@/spreadsheet/read/cell-text';
 
 /** A number written as text, as far as its own shape tells. */
 export interface WrittenNumber {
@@ -14,7 +15,7 @@ export interface WrittenNumber {
 const CURRENCY_NAMES = `eur euro euros usd gbp chf cad aud nzd inr zar zmw mxn cop clp ars pen uyu brl
   pln czk huf ron bgn sek nok dkk isk rub uah kzt try aed sar egp mad dzd tnd xof xaf ngn kes ghs jpy
   cny rmb sgd myr php idr thb zł zl kr kč ft lei tl fr sfr rs rp rm ksh dh r k s/ руб р грн лв`;
-export const CURRENCY = `[a-z]{0,3}[$¢-¥\u20a0-\u20bf元円]|(?:${CURRENCY_NAMES.split(/\s+/).join('|')})\\.?`;
+const CURRENCY = `[a-z]{0,3}[$¢-¥\u20a0-\u20bf元円]|\\$ ?(?:us|ca|au)|(?:${CURRENCY_NAMES.split(/\s+/).join('|')})\\.?`;
 
 const DECORATED = new RegExp(
   `^([-+(]?) ?(?:${CURRENCY})? ?([-(]?)(\\d(?:[\\d.,' ]*\\d)?|[.,]\\d+)(?:[.,]-{0,2}|/-)? ?(?:${CURRENCY})? ?([-)]?)$`,
@@ -22,6 +23,7 @@ const DECORATED = new RegExp(
 const PLAIN = /^(\d*)(?:([.,])(\d+))?$/;
 /** Thousands, or the Indian lakh, set apart by one mark; then decimals after another. */
 const GROUPED = /^([1-9]\d{0,2}([.,' ])(?:(?:\d{2}\2)*|(?:\d{3}\2)*)\d{3})(?:(?!\2)([.,])(\d+))?$/;
+const SCIENTIFIC = /^\d[.,]\d+e[-+]\d\d?$/i;
 const LONGEST = 40;
 
 /** Null for words, dates and anything else that is not one number with at most a currency. */
@@ -29,6 +31,10 @@ export function readWrittenNumber(text: string): WrittenNumber | null {
   if (text === '' || text.length > LONGEST) return null;
   const plain = readPlain(text, false);
   if (plain || !/[\d０-９]/.test(text)) return plain;
+  if (SCIENTIFIC.test(text)) {
+    const digits = plainDigits(Number(text.replace(',', '.')));
+    return { digits, negative: false, mark: null, ambiguous: false };
+  }
 
   const tidy = text
     .normalize('NFKC')

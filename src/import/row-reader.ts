@@ -1,12 +1,12 @@
-import { fold } from '@/domain/search-text';
+
 import type { DecimalMark } from '@/domain/typed-number';
 import type { Unit } from '@/domain/units';
 import { cellText } from '@/spreadsheet/read/cell-text';
-import type { Cell, Row } from '@/spreadsheet/read/cells';
+import type { Row } from '@/spreadsheet/read/cells';
 
 import { filledTexts, hasLetter } from './cell-kind';
 import type { ImportChoices } from './choices';
-import type { Columns } from './find-columns';
+import { Layout, NO_COLUMN } from './layout';
 import { NumberColumn } from './number-column';
 import type {
   AcceptedRow,
@@ -16,7 +16,7 @@ import type {
   SkipReason,
 } from './preview-types';
 import type { Table } from './table';
-import { namesTotal } from './total-row';
+import { isTotalRow } from './total-row';
 import { isPackage } from './trade-units';
 import { UnitResolver } from './unit-resolver';
 
@@ -26,7 +26,7 @@ export type DecimalMarks = Partial<Record<NumberRole, DecimalMark>>;
 
 const ERROR_VALUE = /^#(?:N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|SPILL!)$/;
 const RULE = /^[-–—=_*.\s]*$/;
-const NO_COLUMN = 1_000;
+const NOT_MANY = /^(?:1(?:[.,]0{1,2})?$|[^1-9])/;
 
 /** Sorts the rows below a header into accepted, rejected and skipped. */
 export class RowReader {
@@ -35,40 +35,26 @@ export class RowReader {
   readonly skipped: SkippedRow[] = [];
   readonly units: UnitResolver;
   readonly numbers: Record<NumberRole, NumberColumn>;
-  private readonly at: Record<keyof Columns, number>;
-  private readonly descriptionHeaders: string[];
+  private readonly layout: Layout;
   private chapter = '';
 
   constructor(
-    private readonly table: Table,
+    table: Table,
     private readonly choices: ImportChoices,
     ownUnits: readonly Unit[],
     marks: DecimalMarks,
   ) {
-    const index = (role: keyof Columns) => table.columns[role]?.column.index ?? NO_COLUMN;
-    this.at = {
-      code: index('code'),
-      description: index('description'),
-      unit: index('unit'),
-      price: index('price'),
-      category: index('category'),
-      cost: index('cost'),
-      packSize: index('packSize'),
-      priceBasis: index('priceBasis'),
-    };
+    this.layout = new Layout(table);
     this.units = new UnitResolver(choices, ownUnits);
     this.numbers = {
       price: new NumberColumn(marks.price),
       cost: new NumberColumn(marks.cost),
       packSize: new NumberColumn(marks.packSize),
     };
-    this.descriptionHeaders = table.header.rows.map(({ cells }) =>
-      cellText(cells[this.at.description]),
-    );
   }
 
   read(row: Row): void {
-    const { at } = this;
+    const { at } = this.layout;
     const { cells, number } = row;
     const code = cellText(cells[at.code]);
     const description = cellText(cells[at.description]);
@@ -78,13 +64,10 @@ export class RowReader {
     const price = this.numbers.price.price(cells[at.price], unitText, number);
 
     const isPlainItem = hasUnit && description !== '' && typeof price === 'number';
-    if (!isPlainItem && this.skip(row, { code, description, hasUnit, isPriced: price !== null }))
-      return;
+    if (!isPlainItem && this.skip(row, description, hasUnit, price !== null)) return;
 
     if (description === '') return this.reject(row, 'noDescription');
-    if (cells.length > this.table.width && this.hasExtraCells(cells)) {
-      return this.reject(row, 'extraCells', cells.length - 1);
-    }
+    if (this.layout.isShifted(cells)) return this.reject(row, 'extraCells', cells.length - 1);
     if (typeof price === 'string') return this.reject(row, price, at.price);
     if (price === null && this.choices.kind !== 'product') return this.reject(row, 'noPrice');
     if (unitText === '') return this.reject(row, 'noUnit');
@@ -93,7 +76,7 @@ export class RowReader {
     if (isError(unitText)) return this.reject(row, 'errorCell', at.unit);
 
     const basis = at.priceBasis === NO_COLUMN ? '' : cellText(cells[at.priceBasis]);
-    const isPerMany = basis !== '' && /^(?!1(?:[.,]0{1,2})?$)[1-9]/.test(basis);
+    const isPerMany = basis !== '' && !NOT_MANY.test(basis);
     const spelling = isPerMany ? `${basis} ${unitText}` : unitText;
     const unit = this.units.resolve(spelling);
     if (unit === null) {
@@ -120,56 +103,21 @@ export class RowReader {
    * unless the cell's own format shows it as "100 box".
    */
   private packSize({ cells, number }: Row, unit: Unit) {
-    const cell = cells[this.at.packSize];
+    const cell = cells[this.layout.at.packSize];
     const size = this.numbers.packSize.quantity(cell, unit, number);
     if (size === null || !isPackage(unit)) return size;
     return typeof cell === 'object' && cellText(cell).endsWith(` ${unit}`) ? size : null;
   }
 
   /** Whether the row is no item at all. */
-  private skip(
-    row: Row,
-    seen: { code: string; description: string; hasUnit: boolean; isPriced: boolean },
-  ): boolean {
-    const { description, hasUnit, isPriced } = seen;
-    if (RULE.test(description) && filledTexts(row.cells).every((text) => RULE.test(text)))
-      return true;
-    if (this.repeatsHeader(row, description)) return this.note(row, 'repeatedHeader');
-    if (!hasUnit && this.isTotal(row, seen)) return this.note(row, 'total');
+  private skip(row: Row, description: string, hasUnit: boolean, isPriced: boolean): boolean {
+    const { cells } = row;
+    if (RULE.test(description) && filledTexts(cells).every((text) => RULE.test(text))) return true;
+    if (this.layout.takeHeader(cells)) return this.note(row, 'repeatedHeader');
+    if (!hasUnit && isTotalRow(cells, this.layout)) return this.note(row, 'total');
     if (hasUnit || isPriced || this.choices.defaultUnit) return false;
-    this.chapter = description || (filledTexts(row.cells).find(hasLetter) ?? this.chapter);
+    this.chapter = description || (filledTexts(cells).find(hasLetter) ?? this.chapter);
     return this.note(row, 'heading');
-  }
-
-  private repeatsHeader({ cells }: Row, description: string): boolean {
-    return this.table.header.rows.some((header, at) => {
-      if (this.descriptionHeaders[at]?.length !== description.length) return false;
-      const isSame = (cell: Cell, index: number) =>
-        fold(cellText(cell)) === fold(cellText(cells[index]));
-      return header.cells.filter((cell, index) => cell !== '' && isSame(cell, index)).length > 1;
-    });
-  }
-
-  private isTotal(
-    { cells }: Row,
-    { code, description }: { code: string; description: string },
-  ): boolean {
-    // An item has a code and a description; a total's label may stand in either column.
-    if (code !== '' && description !== '') return false;
-    const verdict = namesTotal(description || (filledTexts(cells).find(hasLetter) ?? ''));
-    if (verdict !== 'maybe') return verdict === 'surely';
-    const lacksWhatItemsHave = this.at.code !== NO_COLUMN || this.at.unit !== NO_COLUMN;
-    return lacksWhatItemsHave && filledTexts(cells).length > 1;
-  }
-
-  /** A separator in a cell without quotes shifts the rest of the row, as in 12,50 between commas. */
-  private hasExtraCells(cells: Cell[]): boolean {
-    if (filledTexts(cells.slice(this.table.width)).length === 0) return false;
-    const pair = `${cellText(cells[this.at.price])},${cellText(cells[this.at.price + 1])}`;
-    return (
-      !this.table.hasUnheadedColumns ||
-      (this.table.sheet.text?.separator === ',' && /\d,\d+(?:\.\d+)?\D{0,4}$/.test(pair))
-    );
   }
 
   private note({ cells, number }: Row, reason: SkipReason): true {
@@ -178,7 +126,7 @@ export class RowReader {
   }
 
   private reject({ cells, number }: Row, reason: RejectReason, column = NO_COLUMN): void {
-    const description = cellText(cells[this.at.description]);
+    const description = cellText(cells[this.layout.at.description]);
     this.rejected.push({ row: number, reason, description, value: cellText(cells[column]) });
   }
 }

@@ -16,9 +16,6 @@ export interface Table {
   profiles: ColumnProfile[];
   columns: Columns;
   missing: ColumnRole[];
-  /** How many cells a row of a text file should have at most. */
-  width: number;
-  hasUnheadedColumns: boolean;
 }
 
 /** The chosen sheet, else the first visible one that holds a table, else the nearest thing to it. */
@@ -58,7 +55,6 @@ async function layOut(
   if (!choices.defaultUnit) needed.push('unit');
   if (choices.kind !== 'product') needed.push('price');
 
-  const width = sheet.text && header.rows.length > 0 ? header.labels.length : Infinity;
   return {
     name,
     sheet,
@@ -67,8 +63,6 @@ async function layOut(
     profiles,
     columns,
     missing: needed.filter((role) => !columns[role]),
-    width,
-    hasUnheadedColumns: (profiles[width]?.filled ?? 0) > 0.5,
   };
 }
 

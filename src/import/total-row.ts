@@ -1,17 +1,33 @@
+import { cellText } from '@/spreadsheet/read/cell-text';
+import type { Cell } from '@/spreadsheet/read/cells';
+
+import { filledTexts, hasLetter } from './cell-kind';
 import { headerMeaning, wordsOf } from './header-meaning';
 import { TOTAL_WORDS } from './header-words';
+import { type Layout, NO_COLUMN } from './layout';
 
 const TOTALS = new Set(TOTAL_WORDS.split(',').map((entry) => wordsOf(entry).join(' ')));
 const LONGEST_LABEL = 80;
 
+/** Whether a row that names no unit adds up others. */
+export function isTotalRow(cells: Cell[], { at }: Layout): boolean {
+  const [code, description] = [cellText(cells[at.code]), cellText(cells[at.description])];
+  if (code !== '' && description !== '') return namesTotal(code) === 'surely' && !/\d/.test(code);
+  const texts = filledTexts(cells);
+  const verdict = namesTotal(description || (texts.find(hasLetter) ?? ''));
+  if (verdict !== 'maybe') return verdict === 'surely';
+  const lacksWhatItemsHave = at.code !== NO_COLUMN || at.unit !== NO_COLUMN;
+  return lacksWhatItemsHave && texts.length > 1;
+}
+
 /**
- * How far a text reads like the label of a total: `surely` for "Total excl. VAT", and `maybe` for
- * "Total masonry", which cannot be told from a "Total station" by its words.
+ * `surely` for "Total excl. VAT", and `maybe` for "Total masonry", which its words cannot tell
+ * from a "Total station".
  */
-export function namesTotal(text: string): 'surely' | 'maybe' | 'no' {
+function namesTotal(text: string): 'surely' | 'maybe' | 'no' {
   const words = text.length > LONGEST_LABEL ? [] : wordsOf(text);
   const length = [2, 1].find((count) => TOTALS.has(words.slice(0, count).join(' ')));
-  if (length === undefined) return TOTALS.has(words[words.length - 1] ?? '') ? 'maybe' : 'no';
+  if (length === undefined) return words[words.length - 1] === 'total' ? 'maybe' : 'no';
   const rest = words.slice(length).join(' ');
   return rest === '' || headerMeaning(rest).complete ? 'surely' : 'maybe';
 }

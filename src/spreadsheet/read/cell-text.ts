@@ -25,7 +25,8 @@ export function plainDigits(value: number): string {
 }
 
 function numberText(value: number, { kind, tokens }: NumberFormat): string {
-  const point = tokens.includes('.') ? tokens.indexOf('.') : tokens.length;
+  if (tokens[tokens.indexOf('/') - 1] === '?') return fractionText(value);
+ const point = tokens.includes('.') ? tokens.indexOf('.') : tokens.length;
   const [before, after] = [tokens.slice(0, point), tokens.slice(point + 1)];
   const decimals = after.filter(isDigitToken).length;
   const scaled = Math.abs(value) * 10 ** (decimals + (kind === 'percent' ? 2 : 0));
@@ -38,6 +39,17 @@ function numberText(value: number, { kind, tokens }: NumberFormat): string {
   const fraction = digits.slice(split).replace(/0+$/, '').padEnd(required, '0');
   const suffix = after.filter((token) => !isDigitToken(token)).map(literalText);
   return `${value < 0 ? '-' : ''}${whole}${fraction && '.'}${fraction}${suffix.join('')}`;
+}
+
+/** A size typed as 1/2 or 1 3/4, which the spreadsheet took for a fraction. */
+function fractionText(value: number): string {
+  const whole = Math.floor(value);
+  const part = value - whole;
+  for (let below = 2; value > 0 && part > 0 && below < 100; below++) {
+    const above = Math.round(part * below);
+    if (Math.abs(above / below - part) < 1e-9) return `${whole || ''} ${above}/${below}`;
+  }
+  return plainDigits(value);
 }
 
 /** Fills the placeholders from the right; the first one takes all the digits that are left. */

@@ -3,9 +3,9 @@ import { detect } from 'chardet';
 import type { Pace } from './pace';
 import { Refusal } from './refusal';
 
-const STEP = 131_072;
+const STEP = 65_536;
 /** The detector is slow, and only bytes above 127 tell encodings apart. */
-const SAMPLE = { size: 4096, lead: 256 };
+const SAMPLE = { size: 2048, lead: 128 };
 const CONTROL_CHARACTERS = /[\0-\x08\x0e-\x1f]/g;
 const MOST_CONTROL_CHARACTERS = 0.02;
 

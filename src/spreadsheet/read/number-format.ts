@@ -27,7 +27,7 @@ const DATE_IDS = [
 
 const TOKEN = /"[^"]*"|\[[^\]]*\]|[\\_*].|general|e[+-]|y+|m+|d+|h+|s+|./gi;
 const DATE_TOKEN = /^(?:[ymdhs]|\[[hms]+\]$)/i;
-const SHOWN_AS_STORED = /^(?:general|@|e[+-]|\/)$/i;
+const SHOWN_AS_STORED = /^(?:general|@|e[+-])$/i;
 const LONGEST_FORMAT = 255;
 
 /** Null for a format under which a number is best shown as it is stored. */

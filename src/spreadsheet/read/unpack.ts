@@ -1,5 +1,6 @@
-import { Inflate } from 'fflate';
+import { Z_NO_FLUSH, Z_OK, Z_STREAM_END, zlibInflate, zlibInflateInit2, ZStream } from 'pako';
 
+import { checksum } from './checksum';
 import type { Pace } from './pace';
 import { LIMITS, MEGABYTE, Refusal } from './refusal';
 import type { ZipEntry } from './zip';
@@ -10,41 +11,56 @@ export interface TextConsumer {
   done?: boolean;
 }
 
-const PACKED_STEP = 4096;
-const TEXT_STEP = 32_768;
+/** Fills the start of `piece` and answers how many bytes it holds, or null after the last. */
+type Source = (piece: Uint8Array<ArrayBuffer>) => number | null;
+
+const PIECE = 32_768;
+const RAW_DEFLATE = -15;
 /** A part past the limit may be ten rows and a million empty ones, so its start gets a chance. */
-const OVERSIZED_ALLOWANCE = 16 * MEGABYTE;
+const OVERSIZED_ALLOWANCE = 8 * MEGABYTE;
 
 /** Hands an entry's text to the consumer in pieces, and never holds it whole. */
 export async function unpackText(entry: ZipEntry, consumer: TextConsumer, pace: Pace) {
   const { data, size } = entry;
   const allowance = size > LIMITS.unpackedMegabytes * MEGABYTE ? OVERSIZED_ALLOWANCE : size;
-  const unpack = entry.deflated ? createInflater() : (stored: Uint8Array) => stored;
+  const fill = entry.deflated ? inflating(data) : copying(data);
+  const piece = new Uint8Array(PIECE);
   const decoder = new TextDecoder();
   let unpacked = 0;
+  let sum = 0;
 
-  for (let at = 0; at < data.length; at += PACKED_STEP) {
-    const bytes = unpack(data.subarray(at, at + PACKED_STEP), at + PACKED_STEP >= data.length);
-    unpacked += bytes.length;
+  for (let length = fill(piece); length !== null; length = fill(piece)) {
+    unpacked += length;
     if (unpacked > allowance) throw new Refusal(allowance < size ? 'unpacksTooLarge' : 'damaged');
-    for (let from = 0; from < bytes.length; from += TEXT_STEP) {
-      consumer.write(decoder.decode(bytes.subarray(from, from + TEXT_STEP), { stream: true }));
-      if (consumer.done) return;
-      await pace(at / data.length);
-    }
+    sum = checksum(piece.buffer, length, sum);
+    consumer.write(decoder.decode(piece.subarray(0, length), { stream: true }));
+    if (consumer.done) return;
+    await pace(unpacked / size);
   }
-  if (unpacked !== size) throw new Refusal('damaged');
+  if (sum !== entry.checksum) throw new Refusal('damaged');
 }
 
-function createInflater() {
-  let output: Uint8Array;
-  const inflate = new Inflate((bytes) => (output = bytes));
-  return (packed: Uint8Array, isLast: boolean) => {
-    try {
-      inflate.push(packed, isLast);
-    } catch {
-      throw new Refusal('damaged');
-    }
-    return output;
+function inflating(data: Uint8Array): Source {
+  const stream = new ZStream();
+  let status = zlibInflateInit2(stream, RAW_DEFLATE);
+  stream.input = data;
+  return (piece) => {
+    if (status === Z_STREAM_END) return null;
+    stream.avail_in = Math.min(PIECE, data.length - stream.next_in);
+    stream.output = piece;
+    stream.next_out = 0;
+    stream.avail_out = piece.length;
+    status = zlibInflate(stream, Z_NO_FLUSH);
+    if (status !== Z_OK && status !== Z_STREAM_END) throw new Refusal('damaged');
+    return stream.next_out;
+  };
+}
+
+function copying(data: Uint8Array): Source {
+  let at = 0;
+  return (piece) => {
+    const bytes = data.subarray(at, (at += piece.length));
+    piece.set(bytes);
+    return bytes.length || null;
   };
 }

@@ -78,7 +78,7 @@ async function visitElements(entry: ZipEntry | undefined, pace: Pace, visit: Vis
   const write = scanInPieces((xml) => {
     const end = xml.lastIndexOf('>') + 1;
     parser.write(xml.slice(0, end));
-    return end;
+    return xml.slice(end);
   });
   await unpackText(entry, { write }, pace);
   parser.end();

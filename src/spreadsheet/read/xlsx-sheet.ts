@@ -4,6 +4,7 @@ import type { NumberFormat } from './number-format';
 import type { Pace } from './pace';
 import { LIMITS, MEGABYTE, Refusal } from './refusal';
 import { type TextConsumer, unpackText } from './unpack';
+import { fillMerges } from './xlsx-merges';
 import { decodeXml, richText, scanInPieces } from './xml-text';
 import type { ZipEntry } from './zip';
 
@@ -14,11 +15,15 @@ export interface Lookups {
 }
 
 /**
- * A whole cell as Excel and most others write it, or else the opening tag of a row or of any other
- * cell. On Hermes one pattern per cell takes half the time of an XML parser.
+ * A cell as Excel and most others write it, with the start of its row if it is the first. It
+ * captures the row's number and the cell's column, style, type and value. On Hermes, splitting by
+ * this takes a fraction of the time of an XML parser.
  */
-const TOKEN =
-  /<c r="([A-Z]+)\d+"(?: s="(\d+)")?(?: t="(\w+)")?(?:><v>([^<]*)<\/v><\/c>|\/>)|<((?:[\w.-]+:)?)(row|c)(\s[^<>]*|\/)?>/g;
+const USUAL_CELL =
+  /<(?:\/row><row r="(\d+)"[^<>]*><)?c r="([A-Z]+)\d+"(?: s="(\d+)")?(?: t="(\w+)")?(?:><(?:f[^<]*<(?:\/f><)?)?(?:v|is><t(?: xml:space="preserve")?)>([^<]*)<\/(?:v|t><\/is)><\/c>|\/>)/;
+/** The text before a match, and its five captures. */
+const STRIDE = 6;
+const OPENING = /<((?:[\w.-]+:)?)(row|c)(\s[^<>]*|\/)?>/g;
 const REFERENCE = /\sr\s*=\s*["']([A-Za-z]*)(\d*)/;
 const STYLE = /\ss\s*=\s*["'](\d+)/;
 const TYPE = /\st\s*=\s*["'](\w+)/;
@@ -58,32 +63,39 @@ class SheetScanner implements TextConsumer {
       this.emptyCharacters > LONGEST_EMPTY_RUN.characters;
   }
 
-  private scan(xml: string): number {
-    if (this.complete) return xml.length;
-    let end = (TOKEN.lastIndex = 0);
-    for (let token = TOKEN.exec(xml); token; token = TOKEN.exec(xml)) {
-      const letters = token[1];
-      const attributes = token[7] ?? '';
-      if (letters) {
-        this.put(letters, this.cell(token[4], token[3], token[2]));
-      } else if (token[6] === 'row') {
-        this.startRow(attributes);
-      } else if (attributes.endsWith('/')) {
-        this.put(REFERENCE.exec(attributes)?.[1], '');
-      } else {
-        const close = xml.indexOf(`</${token[5]}c>`, TOKEN.lastIndex);
-        if (close < 0) return end;
-        this.putAnyCell(attributes, xml.slice(TOKEN.lastIndex, close));
-        TOKEN.lastIndex = close;
-      }
-      end = TOKEN.lastIndex;
+  private scan(xml: string): string {
+    if (this.complete) return fillMerges(xml, this.rows);
+    const parts = xml.split(USUAL_CELL);
+    const last = parts.length - 1;
+    for (let at = 0; at < last; at += STRIDE) {
+      if (parts[at]) this.scanOthers(parts[at]!);
+      if (parts[at + 1]) this.startRow(parts[at + 1]);
+      this.put(parts[at + 2], this.cell(parts[at + 5], parts[at + 4], parts[at + 3]));
     }
-    this.complete = SHEET_END.test(xml.slice(end));
-    return end;
+    const rest = this.scanOthers(parts[last]!);
+    this.complete = SHEET_END.test(rest);
+    return this.complete ? fillMerges(rest, this.rows) : rest;
   }
 
-  private startRow(attributes: string): void {
-    const number = Number(REFERENCE.exec(attributes)?.[2]) || this.row.number + 1;
+  /** Rows and cells in any other spelling. Returns what follows the last whole one. */
+  private scanOthers(xml: string): string {
+    let end = (OPENING.lastIndex = 0);
+    for (let tag = OPENING.exec(xml); tag; tag = OPENING.exec(xml)) {
+      const start = OPENING.lastIndex;
+      const attributes = tag[3] ?? '';
+      const isRow = tag[2] === 'row';
+      const close = isRow || attributes.endsWith('/') ? start : xml.indexOf(`</${tag[1]}c>`, start);
+      if (close < 0) break;
+      if (isRow) this.startRow(REFERENCE.exec(attributes)?.[2]);
+      else this.putAnyCell(attributes, xml.slice(start, close));
+      end = OPENING.lastIndex = close;
+    }
+    return xml.slice(end);
+  }
+
+  /** A row without a number follows the one before it. */
+  private startRow(digits: string | undefined): void {
+    const number = digits ? +digits : this.row.number + 1;
     this.row = { number, cells: [] };
     this.column = -1;
     this.emptyRows++;
@@ -97,7 +109,11 @@ class SheetScanner implements TextConsumer {
     this.put(REFERENCE.exec(attributes)?.[1], cell);
   }
 
-  private cell(stored: string | undefined, type = 'n', style = '0'): Cell {
+  private cell(
+    stored: string | undefined,
+    type: string | undefined,
+    style: string | undefined,
+  ): Cell {
     if (!stored) return '';
     if (type === 's') {
       const text = this.lookups.strings[+stored];
@@ -105,9 +121,9 @@ class SheetScanner implements TextConsumer {
       return text;
     }
     if (type === 'b') return stored === '1' ? 'TRUE' : 'FALSE';
-    const value = type === 'n' && stored.trim() ? +stored : NaN;
+    const value = (type === undefined || type === 'n') && stored.trim() ? +stored : NaN;
     if (!Number.isFinite(value)) return decodeXml(stored);
-    const format = this.lookups.formats[+style];
+    const format = this.lookups.formats[style ? +style : 0];
     return format ? { value, format } : value;
   }
 

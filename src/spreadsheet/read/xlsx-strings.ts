@@ -4,10 +4,10 @@ import { unpackText } from './unpack';
 import { decodeXml, richText, scanInPieces } from './xml-text';
 import type { ZipEntry } from './zip';
 
-/** A whole plain string, as nearly all are, or else only the opening tag of any other. */
-const STRING =
-  /<si><t(?: xml:space="preserve")?>([^<]*)<\/t><\/si>|<((?:[\w.-]+:)?si)(?:\s[^<>]*?)?(\/?)>/g;
-const MOST_STRINGS = 2_000_000;
+/** A string without runs, as nearly all are. */
+const PLAIN = /<si><t(?: xml:space="preserve")?>([^<]*)<\/t><\/si>/;
+const OPENING = /<((?:[\w.-]+:)?si)(?:\s[^<>]*|\/)?>/g;
+const MOST_STRINGS = 1_000_000;
 
 /** The texts that cells refer to by index. */
 export async function readSharedStrings(entry: ZipEntry | undefined, pace: Pace) {
@@ -16,20 +16,25 @@ export async function readSharedStrings(entry: ZipEntry | undefined, pace: Pace)
   return strings;
 }
 
-function scan(xml: string, strings: string[]): number {
-  let end = (STRING.lastIndex = 0);
-  for (let match = STRING.exec(xml); match; match = STRING.exec(xml)) {
-    const plain = match[1];
-    if (plain !== undefined || match[3]) {
-      strings.push(decodeXml(plain ?? ''));
-    } else {
-      const close = xml.indexOf(`</${match[2]}>`, STRING.lastIndex);
-      if (close < 0) break;
-      strings.push(richText(xml.slice(STRING.lastIndex, close)));
-      STRING.lastIndex = close;
-    }
-    end = STRING.lastIndex;
+function scan(xml: string, strings: string[]): string {
+  const parts = xml.split(PLAIN);
+  const last = parts.length - 1;
+  for (let at = 0; at < last; at += 2) {
+    if (parts[at]) scanOthers(parts[at]!, strings);
+    strings.push(decodeXml(parts[at + 1]!));
   }
   if (strings.length > MOST_STRINGS) throw new Refusal('unpacksTooLarge');
-  return end;
+  return scanOthers(parts[last]!, strings);
+}
+
+function scanOthers(xml: string, strings: string[]): string {
+  let end = (OPENING.lastIndex = 0);
+  for (let tag = OPENING.exec(xml); tag; tag = OPENING.exec(xml)) {
+    const start = OPENING.lastIndex;
+    const close = tag[0].endsWith('/>') ? start : xml.indexOf(`</${tag[1]}>`, start);
+    if (close < 0) break;
+    strings.push(richText(xml.slice(start, close)));
+    end = OPENING.lastIndex = close;
+  }
+  return xml.slice(end);
 }

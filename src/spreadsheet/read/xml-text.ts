@@ -22,7 +22,7 @@ function decodeEntity(entity: string, name?: string, decimal?: string, hex = '')
 }
 
 const RUN_PART =
-  /<(\/?)(?:[\w.-]+:)?(t|rPh)(?:\s[^<>]*)?>(?:<!\[CDATA\[(.{0,32767}?)\]\]>|([^<]*))/gs;
+  /<(\/?)(?:[\w.-]+:)?(t|rPh)(?:\s[^<>]*)?>(?:<!\[CDATA\[((?:(?!<!\[CDATA).)*?)\]\]>|([^<]*))/gs;
 
 /** The text of a string made of runs, without the phonetic guides that may follow them. */
 export function richText(xml: string): string {
@@ -38,17 +38,16 @@ export function richText(xml: string): string {
 }
 
 /** Far more than the 32,767 characters that a cell can hold. */
-const LONGEST_ELEMENT = MEGABYTE;
+const LONGEST_ELEMENT = MEGABYTE / 4;
 
 /**
- * Joins pieces of XML for `scan`, which reads the whole elements that it finds and answers how far
- * it came. The rest waits for the next piece.
+ * Joins pieces of XML for `scan`, which reads the whole elements that it finds and returns the
+ * rest, to wait for the next piece.
  */
-export function scanInPieces(scan: (xml: string) => number): (piece: string) => void {
+export function scanInPieces(scan: (xml: string) => string): (piece: string) => void {
   let rest = '';
   return (piece) => {
-    const xml = rest + piece;
-    rest = xml.slice(scan(xml));
+    rest = scan(rest + piece);
     if (rest.length > LONGEST_ELEMENT) throw new Refusal('unpacksTooLarge');
   };
 }

@@ -1,0 +1,70 @@
+import { pricelistFile } from '@test/importing';
+import fc from 'fast-check';
+import Papa from 'papaparse';
+
+import { createPace } from './pace';
+import { openWorkbook } from './workbook';
+
+async function read(file, encoding) {
+  const bytes = typeof file === 'string' ? new TextEncoder().encode(file) : file;
+  const { rows } = await (await openWorkbook(bytes)).readSheet(0, createPace(), encoding);
+  return rows.map(({ number, cells }) => [number, ...cells]);
+}
+
+test.each([
+  ['commas', 'a,b\n"x, y","1,5"'],
+  ['semicolons and a byte-order mark', '\ufeffa;b\r\nx, y;1,5\r\n'],
+  ['tabs and old Mac line ends', 'a\tb\rx, y\t1,5\r'],
+  ['bars', 'a|b\nx, y|1,5'],
+  ['a space after each comma', 'a, b\n"x, y", "1,5"'],
+  ['a line that names the separator', 'sep=;\na;b\nx, y;1,5'],
+])('a file with %s', async (_, text) => {
+  expect(await read(text)).toEqual([
+    [1, 'a', 'b'],
+    [2, 'x, y', '1,5'],
+  ]);
+});
+
+test('rows are numbered as a spreadsheet would', async () => {
+  expect(await read('a,b\n\n,\n"two\r\nlines",1\nc,2')).toEqual([
+    [1, 'a', 'b'],
+    [4, 'two\nlines', '1'],
+    [5, 'c', '2'],
+  ]);
+});
+
+test('a stray quote costs no other row', async () => {
+  expect(await read('a;b\n"Best" tile;1\nPipe 2";2\n"Open;3\nlast;4')).toEqual([
+    [1, 'a', 'b'],
+    [2, '"Best" tile', '1'],
+    [3, 'Pipe 2"', '2'],
+    [4, '"Open', '3'],
+    [5, 'last', '4'],
+  ]);
+});
+
+test('the encoding is detected, or named', async () => {
+  expect((await read(pricelistFile('unicode-text.csv')))[2][2]).toBe('Türzarge');
+  expect(await read(Uint8Array.of(0x50, 0xb3, 0x79, 0x74, 0x61), 'windows-1250')).toEqual([
+    [1, 'Płyta'],
+  ]);
+  await expect(read('a', 'klingon')).rejects.toMatchObject({ code: 'unknownEncoding' });
+});
+
+test('whatever is written reads back, however the windows fall', async () => {
+  const cell = fc.string({
+    unit: fc.constantFrom('a', 'é', '"', ';', ',', '\n', ' '),
+    maxLength: 60,
+  });
+  const property = fc.asyncProperty(
+    fc.array(fc.tuple(cell, cell), { minLength: 1 }),
+    async (some) => {
+      const rows = Array.from({ length: 3_000 }, (_, at) => [`r${at}`, ...some[at % some.length]]);
+      const text = `\ufeff${Papa.unparse(rows, { delimiter: ';' })}`;
+      expect(JSON.stringify((await read(text)).map((row) => row.slice(1)))).toBe(
+        JSON.stringify(rows),
+      );
+    },
+  );
+  await fc.assert(property, { seed: 5, numRuns: 20 });
+});
