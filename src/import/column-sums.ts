@@ -3,12 +3,16 @@ import { type ColumnProfile, headed } from './column-profile';
 const MOST_OPERANDS = 6;
 
 /** The quantity and the price, left of this column, that multiply to its amounts. */
-export function factorsOf(amount: ColumnProfile, all: ColumnProfile[]): ColumnProfile[] | undefined {
+export function factorsOf(
+  amount: ColumnProfile,
+  all: ColumnProfile[],
+): ColumnProfile[] | undefined {
   const left = headed(operandsOf(amount, all), null, 'quantity', 'unit', 'price', 'cost');
   for (const quantity of headed(left, null, 'quantity', 'unit')) {
     if (!variesFromOne(quantity)) continue;
     const price = left.find(
-      (other) => other !== quantity && holds(amount, (at) => valueOf(quantity, at) * valueOf(other, at)),
+      (other) =>
+        other !== quantity && holds(amount, (at) => valueOf(quantity, at) * valueOf(other, at)),
     );
     if (price) return [quantity, price];
   }

@@ -104,11 +104,12 @@ function findCode(free: ColumnProfile[], description?: ColumnProfile): Found | u
   const unique = free.filter(
     ({ codes, distinct, counts }) => codes > 0.6 && distinct > 0.7 && !counts,
   );
-  const likely = headed(unique, 'item')[0] ?? headed(unique, 'position')[0];
+  const isLeading = ({ index }: ColumnProfile) => index < (description?.index ?? 0);
+  // Further right, figures headed "Material" are money.
+  const possible = unique.filter((column) => isLeading(column) || column.money < 0.3);
+  const likely = headed(possible, 'item')[0] ?? headed(possible, 'position')[0];
   if (likely) return sure(likely);
-  const leading = headed(unique, null, 'description').find(
-    ({ index }) => index < (description?.index ?? 0),
-  );
+  const leading = headed(unique, null, 'description').find(isLeading);
   return guess(
     leading ??
       headed(unique, null).find(({ numbers }) => numbers < 0.3) ??

@@ -34,7 +34,7 @@ export async function findHeader(rows: Row[], pace: Pace): Promise<Header> {
     await pace(0);
   }
   const header = best.index < 0 ? unrecognisedHeader(rows) : withSecondRow(rows, best.index);
- return numbersColumns(rows[header.end]) ? { ...header, end: header.end + 1 } : header;
+  return numbersColumns(rows[header.end]) ? { ...header, end: header.end + 1 } : header;
 }
 
 /** How many kinds of column a row names, minor ones by half. Numbers but years speak against it. */
@@ -49,13 +49,15 @@ function headerScore({ cells }: Row): number {
     else if (main && !/\d{3}\D*\d\d/.test(text)) meanings.add(main);
   }
   const naming = NAMING.filter((meaning) => meanings.has(meaning)).length;
- return naming === 0 ? 0 : naming + (meanings.size - naming) / 2 - 2 * numbers;
+  return naming === 0 ? 0 : naming + (meanings.size - naming) / 2 - 2 * numbers;
 }
 
 /** Official forms put 1, 2, 3… below their headers. */
 function numbersColumns(row: Row | undefined): boolean {
   const texts = filledTexts(row?.cells ?? []);
-  return texts.length > 2 && texts.every((text, at) => text.replace(/[().]/g, '') === String(at + 1));
+  return (
+    texts.length > 2 && texts.every((text, at) => text.replace(/[().]/g, '') === String(at + 1))
+  );
 }
 
 function hasNumber({ cells }: Row): boolean {

@@ -13,8 +13,14 @@ export interface Found {
 const MOST_COMPARED = 20;
 
 /** Chooses among the `free` columns. Nothing is better than a doubtful guess: the user is asked. */
-export function findPrice(free: ColumnProfile[], all: ColumnProfile[], kind: PricelistKind): Found | undefined {
-  const numeric = headed(free, null, 'unit', 'price', 'cost', 'amount').filter(({ numbers }) => numbers > 0);
+export function findPrice(
+  free: ColumnProfile[],
+  all: ColumnProfile[],
+  kind: PricelistKind,
+): Found | undefined {
+  const numeric = headed(free, null, 'unit', 'price', 'cost', 'amount').filter(
+    ({ numbers }) => numbers > 0,
+  );
   const compared = numeric.length > MOST_COMPARED ? [] : all;
   const perUnit = numeric.filter((column) => !factorsOf(column, compared));
   const [prices, costs] = [headed(perUnit, 'price'), headed(perUnit, 'cost')];
@@ -25,22 +31,37 @@ export function findPrice(free: ColumnProfile[], all: ColumnProfile[], kind: Pri
   const isOnlyPrice = prices.length === 1 && prices[0] === sum;
   if (sum && !isOnlyPrice) return { column: sum, guessed: true };
 
-  const [blank] = headed(free, 'price', 'cost').filter(({ units, numbers }) => units < 0.5 && numbers === 0);
+  const [blank] = headed(free, 'price', 'cost').filter(
+    ({ units, numbers }) => units < 0.5 && numbers === 0,
+  );
   // A catalogue may have costs and no prices; a cost is private and must not stand in for them.
   const mayUseCost = kind !== 'product' || blank?.meaning.main !== 'price';
   const named = prices.length === 0 && mayUseCost ? costs : prices;
   const column = preferred(named);
-  if (column) return { column, guessed: named.length > 1 || (named === costs && blank !== undefined) };
+  if (column)
+    return { column, guessed: named.length > 1 || (named === costs && blank !== undefined) };
   if (blank) return { column: blank, guessed: false };
 
   const totals = headed(all, 'quantity').some(variesFromOne) ? [] : headed(perUnit, 'amount');
-  const unnamed = headed(perUnit, null, 'unit').filter(({ numbers, counts }) => numbers > 0.6 && !counts);
-  const guess = kind === 'product' || unnamed.length === 0 ? only(totals) : guessPrice(unnamed, totals, compared);
+  const unnamed = headed(perUnit, null, 'unit').filter(
+    ({ numbers, counts }) => numbers > 0.6 && !counts,
+  );
+  const guess =
+    kind === 'product' || unnamed.length === 0
+      ? only(totals)
+      : guessPrice(unnamed, totals, compared);
   return guess && { column: guess, guessed: true };
 }
 
 /** What each word in a header says for a price. An estimate adds the tax, so net beats gross. */
-const WEIGHTS: Partial<Record<Meaning, number>> = { net: 2, single: 1, unit: 1, packSize: -2, gross: -4, former: -8 };
+const WEIGHTS: Partial<Record<Meaning, number>> = {
+  net: 2,
+  single: 1,
+  unit: 1,
+  packSize: -2,
+  gross: -4,
+  former: -8,
+};
 const WEIGHT_OF_GAPS = -7;
 const WEIGHT_OF_A_YEAR = 0.1;
 
@@ -51,7 +72,10 @@ export function preferred(columns: ColumnProfile[]): ColumnProfile | undefined {
   const fullest = Math.max(...columns.map(coverage));
   const years = columns.map(yearOf).filter(Number.isFinite);
   return best(columns, (column) => {
-    const words = [...new Set(column.meaning.all)].reduce((sum, word) => sum + (WEIGHTS[word] ?? 0), 0);
+    const words = [...new Set(column.meaning.all)].reduce(
+      (sum, word) => sum + (WEIGHTS[word] ?? 0),
+      0,
+    );
     const age = Math.max(0, Math.max(...years) - yearOf(column));
     return words + (coverage(column) < fullest * 0.6 ? WEIGHT_OF_GAPS : 0) - age * WEIGHT_OF_A_YEAR;
   });

@@ -24,8 +24,8 @@ for (const meaning of MEANINGS) {
     const phrase = wordsOf(entry).join(' ');
     PHRASES.set(phrase, [...(PHRASES.get(phrase) ?? []), meaning]);
     if (entry.includes('*')) {
-COMPOUNDS.push([new RegExp(entry.endsWith('*') ? `^${phrase}` : `${phrase}$`), meaning]);
-}
+      COMPOUNDS.push([new RegExp(entry.endsWith('*') ? `^${phrase}` : `${phrase}$`), meaning]);
+    }
   }
 }
 

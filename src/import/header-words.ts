@@ -41,7 +41,7 @@ export const HEADER_WORDS = {
     capítulo, rubro, sección, catégorie, famille, groupe, chapitre, lot, rubrique, kategorie, *gruppe, gewerk,
     famiglia, gruppo, capitolo, categorie, *groep, hoofdstuk, kategoria, grupa, dział, категория, группа,
     раздел, kategori, grup, grubu`,
-  code: `code, codes, itemcode, cost code, sku, ref, reference, id, part, item no, item number, item nr,
+  code: `code, codes, itemcode, cost code, sku, ref, reference, id, part, item no, item #, product #, item number, item nr,
     product no, product number, article no, article number, stock code, stock no, cat no, código, cod,
     clave, referencia, n article, artikelnummer, artikelnr, artnr, art nr, artikel nr, bestellnummer,
     bestell nr, materialnummer, *code, codice, tariffa, kod, kodu, indeks, symbol, nr katalogowy, код,
@@ -69,8 +69,7 @@ export const HEADER_WORDS = {
     ohne, zzgl, escl, esclusa, sem, líquido, без, hariç`,
   gross: `gross, inc, incl, including, incgst, with, bruto*, con, c iva, incluido, ttc, brut, brutto*, inkl, mit, lordo, ivato, inclusa, com, с ндс, dahil`,
   /** Marks the price of one unit, among several prices. */
-  single:
-    'each, per, unitario, unitaire, unitário, einzel*, einheits*, eenheids*, jednostkowa',
+  single: 'each, per, unitario, unitaire, unitário, einzel*, einheits*, eenheids*, jednostkowa',
   /** Marks a price that no longer holds. */
   former: 'old, previous, was, anterior, ancien, alt, alter, vecchio, oude, stara, старая, eski',
 } as const;

@@ -50,7 +50,8 @@ export class Layout {
     const splitsPrice =
       sheet.text?.separator === ',' &&
       SPLIT_NUMBER.test(`${cellText(cells[price])},${cellText(cells[price + 1])}`);
-    if (filledTexts(cells.slice(this.width)).length === 0) return splitsPrice && category === price + 1;
+    if (filledTexts(cells.slice(this.width)).length === 0)
+      return splitsPrice && category === price + 1;
     const mostRowsAreWider = (profiles[this.width]?.filled ?? 0) > 0.5;
     return splitsPrice || !mostRowsAreWider;
   }

@@ -217,7 +217,9 @@ describe('columns', () => {
   });
 
   test("never show a catalogue's costs as its prices", async () => {
-    const { accepted } = await preview('item,unit,price,cost\nWall tile,m2,,9', { kind: 'product' });
+    const { accepted } = await preview('item,unit,price,cost\nWall tile,m2,,9', {
+      kind: 'product',
+    });
     expect(accepted).toMatchObject([{ unitPrice: null, cost: 90_000 }]);
   });
 

@@ -1,4 +1,3 @@
-
 import type { DecimalMark } from '@/domain/typed-number';
 import type { Unit } from '@/domain/units';
 import { cellText } from '@/spreadsheet/read/cell-text';

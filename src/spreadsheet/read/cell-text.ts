@@ -26,7 +26,7 @@ export function plainDigits(value: number): string {
 
 function numberText(value: number, { kind, tokens }: NumberFormat): string {
   if (tokens[tokens.indexOf('/') - 1] === '?') return fractionText(value);
- const point = tokens.includes('.') ? tokens.indexOf('.') : tokens.length;
+  const point = tokens.includes('.') ? tokens.indexOf('.') : tokens.length;
   const [before, after] = [tokens.slice(0, point), tokens.slice(point + 1)];
   const decimals = after.filter(isDigitToken).length;
   const scaled = Math.abs(value) * 10 ** (decimals + (kind === 'percent' ? 2 : 0));

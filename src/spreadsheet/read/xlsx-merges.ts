@@ -29,7 +29,7 @@ function fillDown(rows: Row[], column: number, top: number, bottom: number): voi
 
 function indexOfRow(rows: Row[], number: number): number {
   let low = 0;
-  for (let high = rows.length; low < high; ) {
+  for (let high = rows.length; low < high;) {
     const middle = (low + high) >> 1;
     if (rows[middle]!.number < number) low = middle + 1;
     else high = middle;
