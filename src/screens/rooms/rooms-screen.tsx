@@ -1,17 +1,27 @@
 import { getProject } from '@/store/projects';
 import { useLocale } from '@/ui/locale';
+import { Row } from '@/ui/row';
 
+import { useNavigator } from '../common/navigation';
 import { useRead } from '../common/store';
+import { describeSize } from './describe-size';
 import { RoomList } from './room-list';
-import { RoomRow } from './room-row';
 
 export function RoomsScreen({ projectId }: { projectId: string }) {
+  const { t, format } = useLocale();
+  const navigation = useNavigator();
   return (
     <RoomList
-      title={useLocale().t('measure.rooms')}
+      title={t('measure.rooms')}
       subtitle={useRead(getProject, projectId)?.name}
       projectId={projectId}
-      renderRoom={(room) => <RoomRow room={room} />}
+      renderRoom={(room) => (
+        <Row
+          title={room.name}
+          detail={describeSize(room, format)}
+          onPress={() => navigation.push('RoomForm', { projectId, id: room.id })}
+        />
+      )}
     />
   );
 }

@@ -10,7 +10,7 @@ import { getLogo } from '@/store/logo';
 import { hideCosts } from '@/store/settings';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
-import { LocaleContext } from '@/ui/locale';
+import { LocaleContext, useLocale } from '@/ui/locale';
 import { Screen } from '@/ui/screen';
 
 import { LoadingScreen } from '../../common/loading-screen';
@@ -19,6 +19,7 @@ import { useSettleAgreement } from '../agree/agreement-question';
 import { SaveFailure } from '../save-failure';
 import { PrintableView } from '../sharing/printable-view';
 import { useChangeStatus } from '../sharing/use-change-status';
+import { useAcceptsMissingPrices } from '../sharing/use-missing-prices';
 import { usePrintable } from '../sharing/use-printable';
 import { useShareDocument } from '../sharing/use-share-document';
 import { type DocumentProps, withDocument } from '../with-document';
@@ -34,6 +35,7 @@ export const ClientViewScreen = withDocument(function ClientView(props: Document
   const logo = useRead(getLogo);
   const client = useRead(getDocumentContext, header.id)?.client;
   const settleAgreement = useSettleAgreement(open);
+  const acceptsMissingPrices = useAcceptsMissingPrices(useLocale().t('signing.anyway'));
   const changeStatus = useChangeStatus(open);
   const share = useShareDocument(open);
   const [isSigning, setIsSigning] = useState(false);
@@ -45,6 +47,10 @@ export const ClientViewScreen = withDocument(function ClientView(props: Document
   const { printable, locale } = printed;
   const { t } = locale;
   const isOpen = canBeSigned(header);
+
+  async function startSigning() {
+    setIsSigning((await settleAgreement()) && (await acceptsMissingPrices(await open.settle())));
+  }
 
   async function sign(signature: Signature) {
     await changeStatus('accepted', signature);
@@ -82,7 +88,7 @@ export const ClientViewScreen = withDocument(function ClientView(props: Document
                   variant="primary"
                   icon={Pen}
                   label={t('signing.sign')}
-                  onPress={async () => setIsSigning(await settleAgreement())}
+                  onPress={startSigning}
                 />
               )}
               {header.signature && (

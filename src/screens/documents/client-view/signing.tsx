@@ -88,7 +88,11 @@ export function Signing({ printable, clientName, onSign, onCancel }: Props) {
         onChangeText={setName}
         error={wasSubmitted && !name.trim() ? t('errors.field.required') : undefined}
       />
-      <Text variant="strong">{t('signing.statement', { number: printable.number })}</Text>
+      <Text variant="strong">
+        {t(`signing.${printable.notes.length > 0 ? 'statementWithTerms' : 'statement'}`, {
+          number: printable.number,
+        })}
+      </Text>
       {printable.notes.map((note) => (
         <PassageText key={note.label} {...note} separator={'\n'} />
       ))}

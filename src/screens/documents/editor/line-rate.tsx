@@ -6,6 +6,8 @@ import type { Line } from '@/domain/line';
 import { useLocale } from '@/ui/locale';
 import { Text } from '@/ui/text';
 
+import { useSettings } from '../../common/store';
+
 interface Props {
   line: Line;
   kind: DocumentKind;
@@ -13,7 +15,7 @@ interface Props {
   taxName: string | null;
 }
 
-/** What the quantity is multiplied by, and the line's own tax rate if it has one. */
+/** What the quantity is multiplied by, the line's own tax rate, and its cost when shown. */
 export function LineRate({ line, kind, percentBase, taxName }: Props) {
   const { t, format } = useLocale();
   const isMissing = isPriceMissing(line, kind);
@@ -24,6 +26,13 @@ export function LineRate({ line, kind, percentBase, taxName }: Props) {
     if (line.unitPrice !== null) return `× ${format.price(line.unitPrice)}`;
     return isMissing && t('editor.priceMissing');
   }
+  const cost =
+    useSettings().showMargin &&
+    kind === 'estimate' &&
+    percentBase === undefined &&
+    (line.cost === null
+      ? t('margin.noCost')
+      : t('margin.lineCost', { cost: format.price(line.cost) }));
   const tax =
     taxName !== null &&
     line.vatRate !== null &&
@@ -32,7 +41,7 @@ export function LineRate({ line, kind, percentBase, taxName }: Props) {
   return (
     <View style={styles.rate}>
       <Text variant="detail" color={isMissing ? 'danger' : 'muted'}>
-        {[rate(), tax].filter(Boolean).join(' · ')}
+        {[rate(), tax, cost].filter(Boolean).join(' · ')}
       </Text>
     </View>
   );

@@ -55,6 +55,7 @@ function Credits({ open, state, basis }: DocumentProps & { basis: CreditBasis })
   );
   const credits = creditLines(basis, dropped, newId);
   const amounts = takenByLine(credits);
+  const percentShares = credits.filter((credit) => !dropped.has(credit.creditedLineId ?? ''));
 
   function save() {
     if (rows.some(({ entry }) => typeof entry === 'string')) throw new StoreError('invalidField');
@@ -71,6 +72,12 @@ function Credits({ open, state, basis }: DocumentProps & { basis: CreditBasis })
       layout="fill"
       footer={
         <>
+          {percentShares.length > 0 && (
+            <FigureLine
+              label={t('extras.percentShare')}
+              figure={format.money(priceDocument(percentShares, header).subtotal)}
+            />
+          )}
           <FigureLine
             variant="display"
             label={t(header.chargesTax ? 'extras.creditBeforeTax' : 'extras.credit')}

@@ -43,6 +43,7 @@ export function PriceFields({ open, state, draft }: DocumentProps & { draft: Lin
         />
         <UnitField grow value={line.unit} onChange={changeUnit} />
       </Pair>
+      {!isPercentLine(line) && <MeasureButton documentId={header.id} draft={draft} />}
       {isPercentLine(line) ? (
         <Text variant="detail">{t('line.percentHint', { sum: format.money(percentBase) })}</Text>
       ) : (
@@ -57,12 +58,7 @@ export function PriceFields({ open, state, draft }: DocumentProps & { draft: Lin
           )}
         />
       )}
-      {!isPercentLine(line) && (
-        <>
-          <CostField {...{ open, state, draft }} />
-          <MeasureButton documentId={header.id} draft={draft} />
-        </>
-      )}
+      {!isPercentLine(line) && <CostField {...{ open, state, draft }} />}
     </>
   );
 }

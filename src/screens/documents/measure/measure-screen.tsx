@@ -65,7 +65,7 @@ export const MeasureScreen = withDocument<Params>(function Measure(props: Docume
         {...{ unit, description }}
         projectId={header.projectId}
         onPick={(picked) => {
-          if (picked.length > 0) measuring.addRows(picked);
+          measuring.addRows(picked);
           setIsPickingRoom(false);
         }}
       />
@@ -94,6 +94,7 @@ export const MeasureScreen = withDocument<Params>(function Measure(props: Docume
           key={row.key}
           {...{ row, unit }}
           number={index + 1}
+          isJustAdded={row.key === measuring.addedKey}
           showsMissing={wasSubmitted && isStarted(row)}
           onChange={(fields) => measuring.change(row.key, fields)}
           onRemove={() => measuring.remove(row.key)}

@@ -1,17 +1,18 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { geometryOf } from '@/domain/measuring/geometry';
 import { type Room, roomParts, roomRows, type RowName } from '@/domain/measuring/room';
 import { measuredQuantity, type MeasureRow } from '@/domain/measuring/row';
 import type { Unit } from '@/domain/units';
-import { Stack } from '@/ui/layout';
+import { IconButton } from '@/ui/button';
 import { useLocale } from '@/ui/locale';
-import { Row } from '@/ui/row';
-import { space } from '@/ui/theme';
+import { Row, SectionHeading } from '@/ui/row';
 
+import { useNavigator } from '../../common/navigation';
+import { describeSize } from '../../rooms/describe-size';
 import { RoomList } from '../../rooms/room-list';
-import { RoomRow } from '../../rooms/room-row';
 
 interface Props {
   projectId: string;
@@ -24,26 +25,33 @@ interface Props {
 /** The project's rooms, each with what it can give a line of this unit. */
 export function RoomPicker({ projectId, description, unit, onPick }: Props) {
   const { t, format } = useLocale();
+  const navigation = useNavigator();
 
   function renderRoom(room: Room) {
     const labelOf = (name: RowName) => `${t(`measure.parts.${name}`)}, ${room.name}`;
     return (
-      <View role="group" aria-label={room.name} style={styles.room}>
-        <RoomRow room={room} />
-        <Stack gap="none">
-          {roomParts(unit).map((part) => {
-            const rows = roomRows(room, part, unit, labelOf);
-            return (
-              <Row
-                key={part}
-                icon={Plus}
-                title={t(`measure.parts.${part}`)}
-                figure={format.quantity(measuredQuantity(rows, unit), unit)}
-                onPress={() => onPick(rows)}
-              />
-            );
-          })}
-        </Stack>
+      <View role="group" aria-label={room.name}>
+        <SectionHeading title={`${room.name} · ${describeSize(room, format)}`}>
+          <IconButton
+            icon={Pencil}
+            color="muted"
+            label={t('measure.editRoom', { name: room.name })}
+            onPress={() => navigation.push('RoomForm', { projectId, id: room.id })}
+          />
+        </SectionHeading>
+
+        {roomParts(unit).map((part) => {
+          const rows = roomRows(room, part, unit, labelOf);
+          return (
+            <Row
+              key={part}
+              icon={Plus}
+              title={t(`measure.parts.${part}`)}
+              figure={format.quantity(measuredQuantity(rows, unit), unit)}
+              onPress={() => onPick(rows)}
+            />
+          );
+        })}
       </View>
     );
   }
@@ -59,7 +67,3 @@ export function RoomPicker({ projectId, description, unit, onPick }: Props) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  room: { paddingBottom: space.lg },
-});

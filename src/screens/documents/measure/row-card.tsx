@@ -21,6 +21,7 @@ interface Props extends RowActions {
   number: number;
   unit: Unit;
   showsMissing: boolean;
+  isJustAdded: boolean;
 }
 
 export function RowCard(props: Props) {
@@ -60,8 +61,8 @@ export function RowCard(props: Props) {
 }
 
 const styles = StyleSheet.create({
-  head: { paddingLeft: space.lg },
+  head: { paddingLeft: space.lg, marginBottom: -space.xs },
   label: { flex: 1, minWidth: 0, minHeight: TARGET, padding: 0, fontWeight: '500' },
   figure: { paddingLeft: space.xs },
-  fields: { paddingHorizontal: space.lg, paddingBottom: space.md },
+  fields: { paddingHorizontal: space.lg, paddingBottom: space.sm },
 });

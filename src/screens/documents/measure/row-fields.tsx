@@ -1,5 +1,5 @@
-import { Fragment } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Fragment, useRef } from 'react';
+import { StyleSheet, type TextInputInstance, View } from 'react-native';
 
 import type { LengthSystem } from '@/domain/measuring/length';
 import { PITCH_RULES, readPitch } from '@/domain/measuring/pitch';
@@ -17,16 +17,18 @@ interface Props extends RowActions {
   system: LengthSystem;
   /** Whether an empty field is an error yet. */
   showsMissing: boolean;
+  isJustAdded: boolean;
 }
 
 const FLAT = ['length', 'width', 'height'] as const;
 const UPRIGHT = ['length', 'height'] as const;
 
-export function RowFields({ row, onChange, system, showsMissing }: Props) {
+export function RowFields({ row, onChange, system, showsMissing, isJustAdded }: Props) {
   const locale = useLocale();
   const { t, format } = locale;
   const { pitch, dimensions } = row;
   const names = (row.upright ? UPRIGHT : FLAT).slice(0, dimensions.length);
+  const inputs = useRef<(TextInputInstance | null)[]>([]);
   const field = (entry: NumberEntry) => ({
     entry,
     optional: true,
@@ -40,6 +42,7 @@ export function RowFields({ row, onChange, system, showsMissing }: Props) {
           <NumberField
             {...field(row.count)}
             label={t('measure.count')}
+            autoFocus={isJustAdded && names.length === 0}
             rule={NUMBER_RULES.quantity}
             onChange={(count) => onChange({ count })}
           />
@@ -54,6 +57,15 @@ export function RowFields({ row, onChange, system, showsMissing }: Props) {
                 {...field(dimensions[index] ?? null)}
                 {...lengthInput(system, locale)}
                 label={t(`measure.${name}`)}
+                ref={(input) => {
+                  inputs.current[index] = input;
+                }}
+                autoFocus={isJustAdded && index === 0}
+                {...(index + 1 < names.length && {
+                  enterKeyHint: 'next',
+                  submitBehavior: 'submit',
+                })}
+                onSubmitEditing={() => inputs.current[index + 1]?.focus()}
                 onChange={(entry) =>
                   onChange({
                     dimensions: dimensions.map((old, at) => (at === index ? entry : old)),

@@ -16,20 +16,28 @@ export function useMeasuring({ measurements, unit }: Line) {
   const [initial] = useState(() => measurements?.map(drafted) ?? [blankRow(newId(), dimensions)]);
   const [drafts, setDrafts] = useState(initial);
 
+  const [addedKey, setAddedKey] = useState<string>();
+
   const started = drafts.filter(isStarted);
   const rows = started.flatMap((draft) => completeRow(draft) ?? []);
   const quantity = measuredQuantity(rows, unit);
   return {
     drafts,
+    addedKey,
     rows,
     quantity,
     isChanged: drafts !== initial && started.length > 0,
     isComplete: rows.length === started.length,
     problem: ruleProblem(quantity, quantityRule(unit)),
     addRow(deduct: boolean) {
-      setDrafts([...drafts, { ...blankRow(newId(), dimensions, drafts.at(-1)?.upright), deduct }]);
+      const row = { ...blankRow(newId(), dimensions, drafts.at(-1)?.upright), deduct };
+      setDrafts([...drafts, row]);
+      setAddedKey(row.key);
     },
-    addRows: (added: MeasureRow[]) => setDrafts([...started, ...added.map(drafted)]),
+    addRows(added: MeasureRow[]) {
+      if (added.length > 0) setDrafts([...started, ...added.map(drafted)]);
+      setAddedKey(undefined);
+    },
     change(key: string, fields: Partial<DraftRow>) {
       setDrafts((all) => all.map((row) => (row.key === key ? { ...row, ...fields } : row)));
     },

@@ -1,5 +1,7 @@
+import Minus from 'lucide-react-native/icons/minus';
 import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import MoveVertical from 'lucide-react-native/icons/move-vertical';
+import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import Slope from 'lucide-react-native/icons/triangle-right';
 
@@ -21,6 +23,11 @@ export function useRowMenu({ row, onChange, onRemove }: RowActions, title: strin
 
   return () =>
     dialogs.menu(title, [
+      {
+        label: t(row.deduct ? 'measure.makeAddition' : 'measure.makeDeduction'),
+        icon: row.deduct ? Plus : Minus,
+        onPress: () => onChange({ deduct: !row.deduct }),
+      },
       isArea && {
         label: t(row.upright ? 'measure.useWidth' : 'measure.useHeight'),
         icon: row.upright ? MoveHorizontal : MoveVertical,

@@ -1,6 +1,5 @@
 import Truck from 'lucide-react-native/icons/truck';
 
-import { type Document, isPriceMissing } from '@/domain/document';
 import type { Printable } from '@/domain/printable';
 import type { Version } from '@/export/printable/build';
 import type { OpenDocument } from '@/store/documents/open-document';
@@ -15,6 +14,7 @@ import { showFailure } from '../../common/failure';
 import { useNavigator } from '../../common/navigation';
 import { useStore } from '../../common/store';
 import { useSettleAgreement } from '../agree/agreement-question';
+import { useAcceptsMissingPrices } from './use-missing-prices';
 import { useMakePrintable } from './use-printable';
 import { type Format, formatOptions, useSend } from './use-send';
 
@@ -26,6 +26,7 @@ export function useShareDocument(open: OpenDocument) {
   const navigation = useNavigator();
   const makePrintable = useMakePrintable();
   const send = useSend();
+  const acceptsMissingPrices = useAcceptsMissingPrices(t('sharing.missing.confirm'));
   const settleAgreement = useSettleAgreement(open);
 
   /** Asks how, and then shares. A list can also go to a supplier, as an order. */
@@ -59,16 +60,6 @@ export function useShareDocument(open: OpenDocument) {
     const record = () => markSent(header.id, printable);
     const outcome = await send(format, printable, await store.read(getLogo), record);
     if (outcome === 'shared' || (outcome === 'unknown' && (await saysItWasSent()))) await record();
-  }
-
-  async function acceptsMissingPrices({ header, lines }: Document) {
-    const count = lines.filter((line) => isPriceMissing(line, header.kind)).length;
-    if (count === 0) return true;
-    return dialogs.confirm({
-      title: t('sharing.missing.title', { count }),
-      message: t('sharing.missing.message'),
-      confirm: t('sharing.missing.confirm'),
-    });
   }
 
   function saysItWasSent() {
