@@ -37,3 +37,7 @@ test.each([
 ])('searching for %s', async (query, found) => {
   expect(await search(query)).toEqual(found);
 });
+
+test('a pasted page of text is only a search that finds nothing', async () => {
+  expect(await search('word '.repeat(2_000))).toEqual([]);
+});

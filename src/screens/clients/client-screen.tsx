@@ -4,6 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Trash from 'lucide-react-native/icons/trash';
+import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 
 import type { Client } from '@/domain/client';
@@ -15,7 +16,7 @@ import { Pair } from '@/ui/layout';
 import { List } from '@/ui/list';
 import { useLocale } from '@/ui/locale';
 import { useDialogs } from '@/ui/overlays/dialogs';
-import { SectionHeading } from '@/ui/row';
+import { Row, SectionHeading } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 
 import { FactRow } from '../common/fact-row';
@@ -55,7 +56,6 @@ export function ClientScreen({ id }: { id: string }): ReactNode {
   return (
     <Screen
       title={client.name}
-      subtitle={client.company}
       layout="fill"
       actions={[{ icon: Trash, label: t('clients.delete'), onPress: remove }]}
       footer={
@@ -90,6 +90,7 @@ function ClientFacts({ client }: { client: Client }) {
   const language = client.language && LANGUAGE_NAMES[supportedLanguage(client.language)];
   return (
     <>
+      <Row icon={User} title={client.name} titleLines={6} detail={client.company} />
       <ContactRow kind="phone" value={client.phone} />
       <ContactRow kind="email" value={client.email} />
       <ContactRow kind="address" value={client.address} />

@@ -1,4 +1,4 @@
-import { field, launchApp, see, seeNo, tap, type } from '@test/app';
+import { field, launchApp, restart, see, seeNo, tap, type } from '@test/app';
 
 const valueOf = async (label) => (await field(label)).props.value;
 
@@ -69,4 +69,35 @@ test('an estimate is copied to a project that is made on the way', async () => {
   await see('Material lists');
   await see(/^E-\d{4}-0001 · /);
   await seeNo(/^SAMPLE/);
+});
+
+test('extra work joins its estimate’s total once it is accepted', async () => {
+  const fromMenu = async (action) => {
+    await tap('More actions');
+    await tap(action);
+  };
+  const accept = async () => {
+    await fromMenu('Mark as sent');
+    await see(/ · Sent$/);
+    await fromMenu('Mark accepted');
+    await see(/ · Accepted$/);
+  };
+  await launchApp();
+  await tap('Try with sample data');
+  await tap('Sample bathroom refit');
+  await tap(/^SAMPLE · /);
+  await see('Remove wall tiles');
+  await accept();
+  await tap('Add extra work');
+  await see(/ · Draft$/);
+  await tap('Add line');
+  await tap('Take out bath, basin and toilet');
+  await tap(/^Add 1/);
+  await see(/ · Draft$/);
+  await accept();
+
+  await restart();
+  await tap('$3,504.55');
+  await see('Total with accepted extras');
+  for (const total of ['$3,364.55', '$140.00', '$3,504.55']) await see(total);
 });
