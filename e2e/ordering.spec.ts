@@ -1,6 +1,5 @@
 import * as XLSX from 'xlsx';
 
-import { orderingPage } from './pages/ordering';
 import { expect, test } from './support/test';
 
 const csv = (name, ...rows) => ({
@@ -22,8 +21,7 @@ test('from two suppliers’ lists to two orders, a part delivery and a price ris
   app,
 }) => {
   test.slow();
-  const { home, pricelists, editor } = app;
-  const ordering = orderingPage(user);
+  const { home, pricelists, editor, ordering } = app;
   const back = async (times = 1) => {
     for (let done = 0; done < times; done++) await user.tap('Back');
   };
@@ -49,10 +47,10 @@ test('from two suppliers’ lists to two orders, a part delivery and a price ris
     await user.tap('Recipe: Write recipe');
     await ordering.addIngredient('White tile', { quantity: '1', takes: 'm²', waste: '10' });
     await ordering.addIngredient('Adhesive', { quantity: '4', takes: 'kg', waste: '5' });
-    await user.type('Labour cost of 1 m²', '18');
-    await user.seeLabelled('Cost of 1 m² $45.66');
+    await user.type('Labour cost per m²', '18');
+    await user.seeLabelled('Cost per m² $45.66');
     await user.tap('Save');
-    await user.see('White tile, Adhesive');
+    await user.see('White tile; Adhesive');
     await user.tap('Close');
     await back(2);
   });
@@ -68,9 +66,9 @@ test('from two suppliers’ lists to two orders, a part delivery and a price ris
     await user.tap('No recipe (1)');
     await user.tap('Floor tiling');
     await ordering.addIngredient('Adhesive', { quantity: '5', takes: 'kg', waste: '5' });
-    await user.type('Labour cost of 1 m²', '15');
+    await user.type('Labour cost per m²', '15');
     await user.tap('Save');
-    await user.see('Wall tiling, Floor tiling');
+    await user.see('For Wall tiling; Floor tiling');
     await back();
   });
 
@@ -93,7 +91,7 @@ test('from two suppliers’ lists to two orders, a part delivery and a price ris
     ['Supplier B', '$85.00', ['A1', 'Adhesive', 'kg', 100, 0.85, 85]],
   ]) {
     await test.step(`send the order to ${supplier}`, async () => {
-      await user.tap(`${supplier} – Bathroom`);
+      await user.tap(new RegExp(`^${supplier}.*Draft`));
       await editor.seeFigure('Total', total);
       await user.tap('Share');
       await user.tap('Send to supplier');
@@ -114,7 +112,7 @@ test('from two suppliers’ lists to two orders, a part delivery and a price ris
   }
 
   await test.step('take a part delivery', async () => {
-    await user.tap('Supplier A – Bathroom');
+    await user.tap(/^Supplier A.*Ordered/);
     await user.tap('Deliveries');
     await user.type('Packs in, White tile', '10');
     await user.see(/7\.2.m² to come/);
@@ -131,12 +129,12 @@ test('from two suppliers’ lists to two orders, a part delivery and a price ris
     await editor.seeFigure('Ordered cost', '$558.04');
     await editor.seeFigure('Accepted total', '$1,335.00');
 
-    await user.tap('Supplier B');
+    await user.tap(/^Supplier B.*outstanding/);
     await user.tap('All arrived');
     await user.see('Everything has arrived');
     await user.tap('Done');
-    await user.seeNo('Supplier B');
-    await user.tap('Supplier A');
+    await expect(page.getByText(/outstanding/).filter({ visible: true })).toHaveCount(1);
+    await user.tap(/^Supplier A.*outstanding/);
     await user.seeValue('Packs in, White tile', '10');
     await back(2);
   });
@@ -152,7 +150,6 @@ test('from two suppliers’ lists to two orders, a part delivery and a price ris
     await user.tap('Show cost and margin');
     await user.tap('Margin −$9.96');
 
-    await user.tap('Show cost and margin');
     await editor.seeFigure('Cost', '45.66 → 46.08');
     await editor.seeFigure('Cost', '19.46 → 19.99');
     await user.tap('Update prices');

@@ -2,6 +2,7 @@ import { clientsPage } from './clients';
 import { editorPage } from './editor';
 import { homePage } from './home';
 import { onSitePage } from './on-site';
+import { orderingPage } from './ordering';
 import { pricelistsPage } from './pricelists';
 import { projectsPage } from './projects';
 
@@ -12,5 +13,6 @@ export const pages = (user) => ({
   projects: projectsPage(user),
   editor: editorPage(user),
   onSite: onSitePage(user),
+  ordering: orderingPage(user),
   pricelists: pricelistsPage(user),
 });

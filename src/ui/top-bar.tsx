@@ -2,6 +2,7 @@ import { NavigationContext } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
 import { use, useEffect } from 'react';
+import { BackHandler, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type ButtonProps, IconButton } from './button';
@@ -30,6 +31,7 @@ export function TopBar({ title, subtitle, exit = 'back', onExit, actions = [] }:
   const { top } = useSafeAreaInsets();
   // The browser's tab and history take their names from this.
   useEffect(() => navigation?.setOptions({ title }), [navigation, title]);
+  useAndroidBack(onExit);
 
   return (
     <Inline
@@ -60,6 +62,20 @@ export function TopBar({ title, subtitle, exit = 'back', onExit, actions = [] }:
       )}
     </Inline>
   );
+}
+
+/** Android's back gesture leaves a step, as the bar's button does, and not its whole screen. */
+function useAndroidBack(onExit: (() => void) | undefined) {
+  const navigation = use(NavigationContext);
+  useEffect(() => {
+    if (!onExit || Platform.OS !== 'android') return;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      if (navigation?.isFocused() === false) return false;
+      onExit();
+      return true;
+    });
+    return () => listener.remove();
+  }, [navigation, onExit]);
 }
 
 const useStyles = makeStyles((colors) => ({

@@ -1,4 +1,13 @@
-import { ADHESIVE, byId, listedItem, TILE, tilingJob, wallRecipe, workLine } from '@test/ordering';
+import {
+  ADHESIVE,
+  byId,
+  listedItem,
+  recipe,
+  TILE,
+  tilingJob,
+  wallRecipe,
+  workLine,
+} from '@test/ordering';
 
 import { lineFromItem } from '../line';
 import { lineFromSupply } from '../markup';
@@ -26,6 +35,15 @@ describe("a recipe's cost", () => {
   test('includes the tax on materials for a user who charges none', () => {
     const terms = { chargesTax: false, purchaseTaxRate: 20_000 };
     expect(pick({ ...before, terms }).cost).toBe(511_900);
+  });
+
+  test('is not given until such a user has said what tax they pay', () => {
+    const terms = { chargesTax: false, purchaseTaxRate: null };
+    expect(pick({ ...before, terms }).cost).toBeNull();
+  });
+
+  test('is not zero for a recipe that only says there is nothing to order', () => {
+    expect(pick({ ...before, recipes: byId([recipe('wall', [])]) }).cost).toBeNull();
   });
 
   test.each([

@@ -46,8 +46,11 @@ export function takenPerUnit({ quantity, covers, waste, contents }: Ingredient):
   return contents ? multiply(withWaste, fraction(ONE_UNIT, contents.quantity)) : withWaste;
 }
 
-/** What one unit costs, or null where a material's price is unknown and any figure would be low. */
+/** What one unit costs, or null where something is unknown and any figure would be too low. */
 export function recipeCost(recipe: Recipe, catalogue: Catalogue, terms: MarkupTerms) {
+  if (recipe.ingredients.length === 0) return recipe.labourCost;
+  if (isPurchaseTaxUnknown(terms)) return null;
+
   let materials = fraction(0);
   for (const ingredient of recipe.ingredients) {
     const item = currentItem(ingredient, catalogue);
@@ -64,6 +67,10 @@ export function recipeCost(recipe: Recipe, catalogue: Catalogue, terms: MarkupTe
 /** The tax that is part of what materials cost, because the user gets none of it back. */
 export function purchaseTaxRate(terms: MarkupTerms): Percent {
   return terms.chargesTax ? 0 : (terms.purchaseTaxRate ?? 0);
+}
+
+export function isPurchaseTaxUnknown({ chargesTax, purchaseTaxRate }: MarkupTerms): boolean {
+  return !chargesTax && purchaseTaxRate === null;
 }
 
 function plusPercent(percent: Percent): Fraction {

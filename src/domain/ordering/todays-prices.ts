@@ -2,7 +2,7 @@ import type { Price } from '../decimal';
 import type { DocumentKind } from '../document';
 import type { Line } from '../line';
 import { type MarkupTerms, purchaseCost, sellingPrice } from '../markup';
-import type { Catalogue, ListedItem } from './material';
+import { type Catalogue, type ListedItem, materialProblem } from './material';
 import { type Recipe, recipeCost, recipeFor, type Recipes } from './recipe';
 
 /** What lines are priced from. */
@@ -46,15 +46,22 @@ export function todaysPrices({ recipes, catalogue, terms }: PriceSources, kind: 
     }
     const listed = item ? fromItem(item) : { price: null, cost: null };
     const recipe = recipeFor(line, recipes);
-    if (!recipe) return { ...listed, isCostUnknown: false };
+    if (!recipe || isBlank(recipe)) return { ...listed, isCostUnknown: false };
 
     const cost = costOf(recipe);
-    if (cost === null) return { price: listed.price, cost: null, isCostUnknown: true };
+    if (cost === null) {
+      const isCostUnknown = recipe.ingredients.some((each) => materialProblem(each, catalogue));
+      return { price: listed.price, cost: null, isCostUnknown };
+    }
     // A recipe that leaves out the labour must not undercut the item's own, whole cost.
     const least = recipe.labourCost === null ? (listed.cost ?? 0) : 0;
     return { price: listed.price, cost: Math.max(cost, least), isCostUnknown: false };
   };
 }
+
+/** It says that there is nothing to order, and nothing about the cost. */
+const isBlank = ({ ingredients, labourCost }: Recipe) =>
+  ingredients.length === 0 && labourCost === null;
 
 /** Gives lines of an estimate the cost of their recipes, where those have one. */
 export function withRecipeCosts(lines: readonly Line[], sources: PriceSources): Line[] {

@@ -22,14 +22,14 @@ const NAMED_LINES = 3;
 
 /** The first few of the lines that a material is for, and how many more there are. */
 export function describeSources({ demands }: Need, { t }: Locale): string {
-  const names = new Set(
-    demands.flatMap(({ origin, lines }) =>
-      origin === 'hand' ? [t('ordering.byHand')] : lines.map(({ description }) => description),
-    ),
-  );
-  const named = [...names].slice(0, NAMED_LINES).join(', ');
+  const names = new Set(demands.flatMap(({ lines }) => lines.map((line) => line.description)));
+  const named = [...names].slice(0, NAMED_LINES).join('; ');
   const more = names.size - NAMED_LINES;
-  return more > 0 ? t('ordering.andMore', { named, more }) : named;
+  const lines = more > 0 ? t('ordering.andMore', { named, more }) : named;
+  return joinDetails(
+    names.size > 0 && t('ordering.for', { lines }),
+    demands.some(({ origin }) => origin === 'hand') && t('ordering.byHand'),
+  );
 }
 
 /** How much of an order is outstanding, and by when it was wanted. */

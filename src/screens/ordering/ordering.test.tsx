@@ -1,12 +1,13 @@
 import * as user from '@test/app';
 import { openPricelists, previewFile } from '@test/pricelist-steps';
+import { act } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { pages } from '../../../e2e/pages';
-import { orderingPage } from '../../../e2e/pages/ordering';
 
 const { device, restart, see, seeNo, tap, type } = user;
-const { home, editor } = pages(user);
-const { addIngredient, seeNeed } = orderingPage(user);
+const { home, editor, ordering } = pages(user);
+const { addIngredient, seeNeed } = ordering;
 
 const csv = (...rows) => ['code,description,unit,price,pack size', ...rows].join('\n');
 const TILE = 'T1,White tile,m2,21.90,1.44';
@@ -42,7 +43,7 @@ async function openEstimate() {
   await addIngredient('White tile', { quantity: '1', takes: 'm²', waste: '10' });
   await addIngredient('Adhesive', { quantity: '4', takes: 'kg', waste: '5' });
   await tap('Save');
-  await see('White tile, Adhesive');
+  await see('White tile; Adhesive');
   await restart();
   await home.startEstimate({ client: 'Ann Lee', project: 'Bathroom' });
   await editor.pick('Wall tiling');
@@ -67,16 +68,26 @@ test('a recipe with a missing or zero quantity is not saved', async () => {
   await see('Must be more than 0');
 
   await type('Covers (m²), Rapid set', '6');
-  await editor.seeFigure('Cost of 1\u00a0m²', '$2.83');
+  await editor.seeFigure('Cost per m²', '$2.83');
   await tap('Count by what it holds (kg, l)');
   await type('Takes (kg), Rapid set', '24');
   await tap('Save');
   await see('Enter a number');
-  await type('1\u00a0bag holds, Rapid set', '20');
-  await editor.seeFigure('Cost of 1\u00a0m²', '$3.40');
+  await type('Each holds, Rapid set', '20');
+  await editor.seeFigure('Cost per m²', '$3.40');
   await tap('Save');
   await tap('Recipe: Rapid set');
-  await editor.seeFigure('Cost of 1\u00a0m²', '$3.40');
+  await editor.seeFigure('Cost per m²', '$3.40');
+});
+
+test('leaving the choice of a material keeps what was typed', async () => {
+  await openRecipe();
+  await addIngredient('White tile', { quantity: '1', takes: 'm²' });
+  await tap('Add material');
+  await see('Choose a material');
+  if (Platform.OS === 'android') await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  else await tap('Close');
+  await editor.seeFigure('Cost per m²', '$21.90');
 });
 
 test('a swapped and an added material are ordered once', async () => {
@@ -93,7 +104,7 @@ test('a swapped and an added material are ordered once', async () => {
   await tap('White tile');
   await type('Quantity', '2');
   await tap('Save');
-  await see('Wall tiling, Added by hand');
+  await see('For Wall tiling · Added by hand');
   await editor.seeFigure('To order', '$572.58');
   await tap('Make 1 order');
   await see('Nothing left to order');
@@ -126,7 +137,7 @@ test('a custom line gets a recipe from the review, and stock is left out', async
 test('a delivery is ticked off in part or whole, and never past the order', async () => {
   await openReview();
   await tap('Make 1 order');
-  await tap(/^Merchant – /);
+  await tap(/^Merchant.*Draft/);
   await editor.chooseFromMenu('Mark ordered');
   await tap('Deliveries');
   await type('Packs in, White tile', '16');
@@ -141,7 +152,7 @@ test('a delivery is ticked off in part or whole, and never past the order', asyn
   await seeNo('Ordered cost');
   await tap('Show ordered cost');
   await editor.seeFigure('Ordered cost', '$541.04');
-  await tap('Merchant');
+  await tap('1 line outstanding');
   await see(/7\.2.m² to come/);
   await tap('All arrived');
   await see('Everything has arrived');
@@ -179,11 +190,11 @@ test('a re-import shows the margin lost only when asked, and flags a material th
   await tap(/Pricelists/);
   await tap(/^Rates/);
   await tap('Wall tiling');
-  await tap('Recipe: White tile, Adhesive');
+  await tap('Recipe: White tile; Adhesive');
   await see('No longer in its pricelist. Choose another.');
-  await editor.seeFigure('Cost of 1\u00a0m²', 'not known');
+  await editor.seeFigure('Cost per m²', 'not known');
   await tap('Replace Adhesive');
   await tap('Rapid set');
   await type('Takes (bag), Rapid set', '0.2');
-  await editor.seeFigure('Cost of 1\u00a0m²', '$27.66');
+  await editor.seeFigure('Cost per m²', '$27.66');
 });

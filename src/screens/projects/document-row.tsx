@@ -20,7 +20,7 @@ export function DocumentRow({ document, ...look }: Look & { document: DocumentSu
   return (
     <Row
       title={title || t(`common.kinds.${kind}`)}
-      detail={joinDetails(number, supplier, format.date(date))}
+      detail={joinDetails(number, supplier !== title && supplier, format.date(date))}
       figure={KINDS[kind].hasTotals && !isHidden ? format.money(total, currency) : undefined}
       aside={<StatusBadge status={status} />}
       onPress={() => navigator.navigate('Editor', { id })}

@@ -91,7 +91,7 @@ export async function makeOrderLists(tx: Transaction, estimateId: string): Promi
       ids.push(draft.header.id);
     } else {
       const { projectId, id: parentId } = estimate;
-      const title = [supplier, estimate.title].filter(Boolean).join(' – ');
+      const title = supplier || estimate.title;
       const fields = { projectId, parentId, kind, title, supplier, supplierEmail };
       ids.push(await createDocument(tx, fields, lines));
     }

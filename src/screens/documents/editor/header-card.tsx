@@ -26,7 +26,7 @@ export function HeaderCard(props: DocumentProps) {
   const terms = [
     header.validUntil && t('editor.validUntil', { date: format.date(header.validUntil) }),
     header.depositRate > 0 && `${t('totals.deposit')} ${format.money(props.state.pricing.deposit)}`,
-    header.supplier,
+    header.supplier !== header.title && header.supplier,
     header.neededBy && t('editor.neededBy', { date: format.date(header.neededBy) }),
   ].filter(Boolean);
 

@@ -84,7 +84,12 @@ export function PriceRisesScreen({ id }: { id: string }): ReactNode {
                 <StatusBadge status={estimate.status} />
               </>
             }
-            onPress={() => navigator.navigate('UpdatePrices', { id: estimate.id })}
+            onPress={() =>
+              navigator.navigate('UpdatePrices', {
+                id: estimate.id,
+                ...(isShown && { costs: 'shown' }),
+              })
+            }
           />
         )}
       />

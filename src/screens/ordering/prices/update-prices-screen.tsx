@@ -16,27 +16,33 @@ import { List } from '@/ui/list';
 import { useLocale } from '@/ui/locale';
 import { showToast } from '@/ui/overlays/toast';
 import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
 
 import { joinDetails } from '../../common/details';
+import { useAreCostsHidden } from '../../common/hidden-costs';
 import { LoadingScreen } from '../../common/loading-screen';
 import { useNavigator } from '../../common/navigation';
 import { useRead } from '../../common/store';
 import { useStatusChange } from '../../documents/editor/use-status-change';
-import { type DocumentProps, withDocument } from '../../documents/with-document';
+import { withDocument } from '../../documents/with-document';
 import { useCostReveal } from '../use-cost-reveal';
 import { ChangeRow } from './change-row';
 
+interface Params {
+  /** Set when the user has just asked to see costs on the screen before. */
+  costs?: 'shown';
+}
+
 /** Each change that today's prices would make, before any is made. */
-export const UpdatePricesScreen = withDocument(function UpdatePrices({
-  open,
-  state,
-}: DocumentProps) {
+export const UpdatePricesScreen = withDocument<Params>(function UpdatePrices(props) {
+  const { open, state, costs } = props;
   const { document, pricing } = state;
   const { header } = document;
   const { t, format } = useLocale();
   const navigator = useNavigator();
   const moveTo = useStatusChange(open);
-  const { isShown, reveal } = useCostReveal();
+  const areCostsHidden = useAreCostsHidden();
+  const { isShown, reveal } = useCostReveal(costs === 'shown' && !areCostsHidden);
   const [replacesTyped, setReplacesTyped] = useState(false);
   const changes = useRead(getPriceChanges, header.id);
   if (!changes) return <LoadingScreen />;
@@ -80,6 +86,9 @@ export const UpdatePricesScreen = withDocument(function UpdatePrices({
   );
   const head = (
     <Stack padded>
+      <Text variant="detail">
+        {t(changes.some(({ price }) => price) ? 'prices.hint' : 'prices.onlyCosts')}
+      </Text>
       {!isDraft && <Banner tone="info" title={t('prices.onlyDrafts')} />}
       {changes.some(({ price, cost }) => price?.isTyped || cost?.isTyped) && (
         <SwitchField
@@ -105,7 +114,7 @@ export const UpdatePricesScreen = withDocument(function UpdatePrices({
       <List
         data={changes}
         keyExtractor={({ line }) => line.id}
-        ListHeaderComponent={head}
+        ListHeaderComponent={changes.length > 0 ? head : null}
         ListEmptyComponent={
           <EmptyState
             icon={CircleCheck}

@@ -2,7 +2,6 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Trash from 'lucide-react-native/icons/trash';
 import type { Control } from 'react-hook-form';
 
-import { ONE_UNIT } from '@/domain/decimal';
 import { NUMBER_RULES } from '@/domain/number-rules';
 import type { IngredientDraft } from '@/domain/ordering/ingredient-draft';
 import { type Catalogue, currentItem, materialProblem } from '@/domain/ordering/material';
@@ -103,7 +102,7 @@ export function IngredientFields(props: Props) {
       {contents && (
         <Pair>
           <FormNumber
-            {...named(t('recipes.holds', { one: format.quantity(ONE_UNIT, ingredient.unit) }))}
+            {...named(t('recipes.holds'))}
             name={`ingredients.${index}.contents.quantity`}
             rule={NUMBER_RULES.quantity}
           />

@@ -10,7 +10,7 @@ export function RecipeField({ itemId }: { itemId: string }) {
   const { t } = useLocale();
   const navigator = useNavigator();
   const summary = useRead(getRecipeSummary, itemId);
-  const written = summary?.materials.join(', ') || t('recipes.labourOnly');
+  const written = summary?.materials.join('; ') || t('recipes.labourOnly');
   return (
     <ButtonField
       label={t('recipes.title')}

@@ -3,10 +3,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 
-import { ONE_UNIT } from '@/domain/decimal';
 import { NUMBER_RULES } from '@/domain/number-rules';
 import { draftIngredient } from '@/domain/ordering/ingredient-draft';
-import { type Recipe, recipeCost } from '@/domain/ordering/recipe';
+import { isPurchaseTaxUnknown, type Recipe, recipeCost } from '@/domain/ordering/recipe';
 import type { Item } from '@/domain/pricelist';
 import { deleteRecipe, type RecipeSubject } from '@/store/ordering/recipes';
 import { getCatalogue } from '@/store/ordering/sources';
@@ -88,7 +87,7 @@ export function RecipeForm({ subject, save }: Props) {
   }
 
   const unit = format.unit(subject.unit);
-  const per = format.quantity(ONE_UNIT, subject.unit);
+  const per = subject.unit === 'u' ? t('recipes.piece') : unit;
   const recipe = recipeOf(subject, { labourCost, ingredients });
   const cost = recipe && catalogue ? recipeCost(recipe, catalogue, settings) : null;
   return (
@@ -114,6 +113,14 @@ export function RecipeForm({ subject, save }: Props) {
       {subject.recipe.unit !== subject.unit && (
         <Banner title={t('recipes.unitChanged', { old: format.unit(subject.recipe.unit), unit })} />
       )}
+      {rows.fields.length > 0 && isPurchaseTaxUnknown(settings) && (
+        <Banner
+          title={t('recipes.needsTax')}
+          actions={[
+            { label: t('editor.setUp.action'), onPress: () => navigator.navigate('TaxSettings') },
+          ]}
+        />
+      )}
       <Text variant="detail">
         {t(rows.fields.length > 0 ? 'recipes.ratioHint' : 'recipes.emptyHint')}
       </Text>
@@ -138,7 +145,7 @@ export function RecipeForm({ subject, save }: Props) {
         control={control}
         name="labourCost"
         label={t('recipes.labour', { per })}
-        hint={t('margin.private')}
+        hint={t('recipes.labourHint')}
         rule={NUMBER_RULES.price}
       />
     </Screen>
