@@ -24,6 +24,7 @@ const PLAIN = /^(\d*)(?:([.,])(\d+))?$/;
 /** Thousands, or the Indian lakh, set apart by one mark; then decimals after another. */
 const GROUPED = /^([1-9]\d{0,2}([.,' ])(?:(?:\d{2}\2)*|(?:\d{3}\2)*)\d{3})(?:(?!\2)([.,])(\d+))?$/;
 const SCIENTIFIC = /^\d[.,]\d+e[-+]\d\d?$/i;
+const UNTIDY = /[^ -~€£]| {2}/;
 const LONGEST = 40;
 
 /** Null for words, dates and anything else that is not one number with at most a currency. */
@@ -36,16 +37,21 @@ export function readWrittenNumber(text: string): WrittenNumber | null {
     return { digits, negative: false, mark: null, ambiguous: false };
   }
 
-  const tidy = text
+  const [, before = '', inside = '', number = '', after = ''] = DECORATED.exec(tidy(text)) ?? [];
+  if (!number) return null;
+  const negative = /[-()]/.test(before + inside + after);
+  return readPlain(number, negative) ?? readGrouped(number, negative);
+}
+
+/** Typographic spaces, dashes and apostrophes, and full-width digits, become plain ones. */
+function tidy(text: string): string {
+  if (!UNTIDY.test(text)) return text.toLowerCase();
+  return text
     .normalize('NFKC')
     .toLowerCase()
     .replace(/\s+/g, ' ')
     .replace(/[−–—]/g, '-')
     .replace(/’/g, "'");
-  const [, before = '', inside = '', number = '', after = ''] = DECORATED.exec(tidy) ?? [];
-  if (!number) return null;
-  const negative = /[-()]/.test(before + inside + after);
-  return readPlain(number, negative) ?? readGrouped(number, negative);
 }
 
 function readPlain(text: string, negative: boolean): WrittenNumber | null {

@@ -6,6 +6,7 @@ import { Refusal } from './refusal';
 const STEP = 65_536;
 /** The detector is slow, and only bytes above 127 tell encodings apart. */
 const SAMPLE = { size: 2048, lead: 128 };
+const SPACE = 0x20;
 const CONTROL_CHARACTERS = /[\0-\x08\x0e-\x1f]/g;
 const MOST_CONTROL_CHARACTERS = 0.02;
 
@@ -15,9 +16,28 @@ export async function detectEncoding(bytes: Uint8Array, pace: Pace): Promise<str
     first = firstHighByte(bytes, at, Math.min(at + STEP, bytes.length));
     await pace(0);
   }
-  if (first < 0) return 'utf-8';
+  return (first >= 0 && detect(sampleAround(bytes, first))) || 'utf-8';
+}
+
+/**
+ * The detector wants to meet four characters beyond ASCII before it is sure of UTF-8, and a list
+ * may have a single "m²". So the sample starts with three more copies of the first.
+ */
+function sampleAround(bytes: Uint8Array, first: number): Uint8Array {
   const start = Math.max(0, first - SAMPLE.lead);
-  return detect(bytes.subarray(start, start + SAMPLE.size)) ?? 'utf-8';
+  const around = bytes.subarray(start, start + SAMPLE.size);
+  const rest = around.subarray(first - start);
+  const copy = [
+    ...rest.subarray(
+      0,
+      rest.findIndex((byte) => byte < 128),
+    ),
+    SPACE,
+  ];
+  const sample = new Uint8Array(3 * copy.length + around.length);
+  sample.set([...copy, ...copy, ...copy]);
+  sample.set(around, 3 * copy.length);
+  return sample;
 }
 
 function firstHighByte(bytes: Uint8Array, from: number, to: number): number {

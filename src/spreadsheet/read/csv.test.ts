@@ -51,6 +51,10 @@ test('the encoding is detected, or named', async () => {
   await expect(read('a', 'klingon')).rejects.toMatchObject({ code: 'unknownEncoding' });
 });
 
+test('one sign is enough to tell UTF-8', async () => {
+  expect((await read('Code;Description;Unit;Price\nA0;Wall tile;m²;1,50'))[1][3]).toBe('m²');
+});
+
 test('whatever is written reads back, however the windows fall', async () => {
   const cell = fc.string({
     unit: fc.constantFrom('a', 'é', '"', ';', ',', '\n', ' '),

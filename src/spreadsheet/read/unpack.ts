@@ -16,13 +16,15 @@ type Source = (piece: Uint8Array<ArrayBuffer>) => number | null;
 
 const PIECE = 32_768;
 const RAW_DEFLATE = -15;
+/** Real sheets pack to a tenth or a twentieth. */
+const HIGHEST_RATIO = 200;
 /** A part past the limit may be ten rows and a million empty ones, so its start gets a chance. */
 const OVERSIZED_ALLOWANCE = 8 * MEGABYTE;
 
 /** Hands an entry's text to the consumer in pieces, and never holds it whole. */
 export async function unpackText(entry: ZipEntry, consumer: TextConsumer, pace: Pace) {
   const { data, size } = entry;
-  const allowance = size > LIMITS.unpackedMegabytes * MEGABYTE ? OVERSIZED_ALLOWANCE : size;
+  const allowance = allowanceOf(entry);
   const fill = entry.deflated ? inflating(data) : copying(data);
   const piece = new Uint8Array(PIECE);
   const decoder = new TextDecoder();
@@ -38,6 +40,13 @@ export async function unpackText(entry: ZipEntry, consumer: TextConsumer, pace: 
     await pace(unpacked / size);
   }
   if (sum !== entry.checksum) throw new Refusal('damaged');
+}
+
+/** The most that will be unpacked of an entry. */
+export function allowanceOf({ data, size }: ZipEntry): number {
+  const isOversized =
+    size > LIMITS.unpackedMegabytes * MEGABYTE || size > data.length * HIGHEST_RATIO;
+  return isOversized ? Math.min(size, OVERSIZED_ALLOWANCE) : size;
 }
 
 function inflating(data: Uint8Array): Source {

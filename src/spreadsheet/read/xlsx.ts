@@ -1,6 +1,7 @@
 import type { Workbook } from './cells';
 import { type Pace, stage } from './pace';
-import { Refusal } from './refusal';
+import { LIMITS, MEGABYTE, Refusal } from './refusal';
+import { allowanceOf } from './unpack';
 import { readFormats, readRelationships, readWorkbookPart } from './xlsx-parts';
 import { type Lookups, readXlsxSheet } from './xlsx-sheet';
 import { readSharedStrings } from './xlsx-strings';
@@ -30,11 +31,19 @@ export async function openXlsx(bytes: Uint8Array, pace: Pace): Promise<Workbook>
   if (sheets.length === 0) throw new Refusal('damaged');
 
   let lookups: Lookups | undefined;
+  const unpacked = new Map<number, number>();
   return {
     sheets: sheets.map(({ name, hidden }) => ({ name, hidden })),
     async readSheet(index, sheetPace) {
       const sheet = zip.get(partsById.get(sheets[index]?.id)?.path ?? '');
       if (!sheet) throw new Refusal('damaged');
+      unpacked.set(index, allowanceOf(sheet));
+      if (
+        [...unpacked.values()].reduce((sum, size) => sum + size) >
+        LIMITS.unpackedMegabytes * MEGABYTE
+      ) {
+        throw new Refusal('unpacksTooLarge');
+      }
       const strings = partOfType('sharedStrings');
       const share = lookups || !strings ? 0 : strings.size / (strings.size + sheet.size + 1);
       lookups ??= {

@@ -1,0 +1,38 @@
+import { spawnSync } from 'node:child_process';
+import { join } from 'node:path';
+
+function run(file, ...options) {
+  const script = [require.resolve('tsx/cli'), join(__dirname, 'pricelist.ts')];
+  const path = join(__dirname, '../test/pricelists', file);
+  return spawnSync(process.execPath, [...script, path, ...options], { encoding: 'utf8' });
+}
+
+test('prints the accepted and the rejected rows', () => {
+  const { accepted, rejected } = JSON.parse(run('three-and-a-kg.xlsx').stdout);
+  expect(accepted[0]).toEqual({
+    row: 2,
+    code: 'S1',
+    description: 'Wall tiling',
+    unit: 'm2',
+    price: '40.00',
+    category: null,
+  });
+  expect(rejected).toMatchObject([{ row: 5, reason: 'unknown unit', value: 'kg' }]);
+});
+
+test("takes the preview's choices as options", () => {
+  const options = '--sheet 2 --keep-units --columns price=F,code=- --kind material'.split(' ');
+  const { accepted } = JSON.parse(run('cover-sheet-and-feet.xlsx', ...options).stdout);
+  expect(accepted[0]).toMatchObject({ code: null, unit: 'LF', price: '650.00' });
+});
+
+test.each([
+  [['either-reading.csv'], 'Row 2 has 1.250, which could mean 1.25 or 1250.'],
+  [['no-price-column.csv'], 'These headers are missing: price.'],
+  [['codes.csv', '--columns', 'price=Z'], 'Column Z, given for price, is empty.'],
+  [['nowhere.csv'], 'Cannot read'],
+])('stops with a message for %j', (args, message) => {
+  const { status, stdout, stderr } = run(...args);
+  expect({ status, stdout }).toEqual({ status: 1, stdout: '' });
+  expect(stderr).toContain(message);
+});
