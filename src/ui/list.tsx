@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { Ref } from 'react';
 
+import { ListCell } from './list-cell';
 import { ScreenScroll } from './screen';
 
 /** Draws only the rows in view. It goes in a `Screen` whose layout is `fill`. */
@@ -8,6 +9,7 @@ export function List<Row>(props: FlashListProps<Row> & { ref?: Ref<FlashListRef<
   return (
     <FlashList
       renderScrollComponent={ScreenScroll}
+      CellRendererComponent={ListCell}
       onEndReachedThreshold={1}
       // Otherwise a new first row, such as a better search result, would arrive out of view.
       maintainVisibleContentPosition={{ disabled: true }}

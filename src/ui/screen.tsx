@@ -15,12 +15,14 @@ interface Props extends TopBarProps {
   layout?: 'form' | 'scroll' | 'fill';
   /** Uses the whole width of a tablet or desktop. */
   wide?: boolean;
+  /** A pane at the side of a wide screen. */
+  aside?: ReactNode;
 }
 
 const FooterHeight = createContext(0);
 
 /** The frame of every screen, and the one owner of insets and the keyboard. */
-export function Screen({ children, footer, layout = 'scroll', wide, ...bar }: Props) {
+export function Screen({ children, footer, layout = 'scroll', wide, aside, ...bar }: Props) {
   const styles = useStyles();
   const { bottom, left, right } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -29,32 +31,39 @@ export function Screen({ children, footer, layout = 'scroll', wide, ...bar }: Pr
   return (
     <View style={[styles.screen, { paddingLeft: left, paddingRight: right }]}>
       <TopBar {...bar} />
-      <View role="main" style={styles.fill}>
-        <FooterHeight value={footerHeight}>
-          <View
-            style={[styles.fill, layout === 'fill' && column, !footer && { marginBottom: bottom }]}
-          >
-            {layout === 'fill' ? (
-              children
-            ) : (
-              <ScreenScroll contentContainerStyle={[column, styles[layout]]}>
-                {children}
-              </ScreenScroll>
-            )}
-          </View>
-        </FooterHeight>
-        {footer ? (
-          <KeyboardStickyView offset={{ opened: bottom }}>
+      <View role="main" style={styles.panes}>
+        <View style={styles.fill}>
+          <FooterHeight value={footerHeight}>
             <View
-              style={[styles.footer, { paddingBottom: bottom }]}
-              onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+              style={[
+                styles.fill,
+                layout === 'fill' && column,
+                !footer && { marginBottom: bottom },
+              ]}
             >
-              <Stack gap="sm" style={[column, styles.footerContent]}>
-                {footer}
-              </Stack>
+              {layout === 'fill' ? (
+                children
+              ) : (
+                <ScreenScroll contentContainerStyle={[column, styles[layout]]}>
+                  {children}
+                </ScreenScroll>
+              )}
             </View>
-          </KeyboardStickyView>
-        ) : null}
+          </FooterHeight>
+          {footer ? (
+            <KeyboardStickyView offset={{ opened: bottom }}>
+              <View
+                style={[styles.footer, { paddingBottom: bottom }]}
+                onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+              >
+                <Stack gap="sm" style={[column, styles.footerContent]}>
+                  {footer}
+                </Stack>
+              </View>
+            </KeyboardStickyView>
+          ) : null}
+        </View>
+        {aside ? <View style={styles.aside}>{aside}</View> : null}
       </View>
     </View>
   );
@@ -75,6 +84,8 @@ export function ScreenScroll(props: ScrollViewProps & { ref?: Ref<never> }) {
 const useStyles = makeStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.ground },
   fill: { flex: 1 },
+  panes: { flex: 1, flexDirection: 'row' },
+  aside: { width: '34%', maxWidth: 420, borderLeftWidth: 1, borderColor: colors.divider },
   column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
   scroll: { flexGrow: 1, paddingBottom: space.xl },
   form: { flexGrow: 1, padding: space.lg, gap: space.md },

@@ -1,4 +1,5 @@
 import type { DocumentKind } from '@/domain/document';
+import { useIsDesk } from '@/ui/use-is-desk';
 
 import { useNavigator } from '../common/navigation';
 import { useAddLine } from './use-add-line';
@@ -6,11 +7,13 @@ import { useAddLine } from './use-add-line';
 /** Opens a document that has just been created at its first line, with the editor underneath. */
 export function useOpenNewDocument() {
   const navigation = useNavigator();
+  const isDesk = useIsDesk();
   const { routeToNewLine } = useAddLine();
 
   return async (id: string, kind: DocumentKind, how: 'push' | 'replace' = 'push') => {
     const firstLine = await routeToNewLine(id, kind);
     navigation[how]('Editor', { id });
-    navigation.push(...firstLine);
+    // On a wide screen the picker is beside the editor already.
+    if (!isDesk || firstLine[0] !== 'Picker') navigation.push(...firstLine);
   };
 }

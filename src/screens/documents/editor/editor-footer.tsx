@@ -1,12 +1,14 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share-2';
+import { StyleSheet } from 'react-native';
 
 import { staleAgreedTotal } from '@/domain/agreement';
 import { isReadOnly, KINDS } from '@/domain/document';
 import { Button } from '@/ui/button';
 import { useIsKeyboardUp } from '@/ui/keyboard';
-import { Pair } from '@/ui/layout';
+import { Inline, Pair, Stack } from '@/ui/layout';
 import { useLocale } from '@/ui/locale';
+import { useIsDesk } from '@/ui/use-is-desk';
 
 import { useOrderingActions } from '../../ordering/use-ordering-actions';
 import { AgreementQuestion } from '../agree/agreement-question';
@@ -15,6 +17,7 @@ import { SaveFailure } from '../save-failure';
 import { useShareDocument } from '../sharing/use-share-document';
 import { useAddLine } from '../use-add-line';
 import type { DocumentProps } from '../with-document';
+import { AddByHand } from './add-by-hand';
 import { Totals } from './totals';
 
 export function EditorFooter(props: DocumentProps) {
@@ -26,32 +29,62 @@ export function EditorFooter(props: DocumentProps) {
   const { document, pricing } = props.state;
   const hasRoom = !useIsKeyboardUp();
   const isAsking = staleAgreedTotal(header, pricing) !== null;
-  return (
+  const isDesk = useIsDesk();
+
+  const notices = (
     <>
       <SaveFailure {...props} />
       {hasRoom && <AgreementQuestion {...props} />}
       <MarginLine document={document} />
-      {KINDS[header.kind].hasTotals && (
-        <Totals header={header} totals={pricing} isFolded={isAsking} />
-      )}
-      <Pair>
-        {header.status === 'accepted' && order && <Button grow {...order} />}
-        {!isReadOnly(header) && (
-          <Button
-            grow
-            icon={Plus}
-            label={t('editor.addLine')}
-            onPress={() => addLine(header.id, header.kind)}
-          />
-        )}
-        <Button
-          grow
-          variant="primary"
-          icon={Share}
-          label={t('sharing.share')}
-          onPress={() => offer()}
-        />
-      </Pair>
     </>
   );
+  const totals = KINDS[header.kind].hasTotals && (
+    <Totals header={header} totals={pricing} isFolded={isAsking && !isDesk} />
+  );
+  const buttons = (
+    <Pair>
+      {header.status === 'accepted' && order && <Button grow {...order} />}
+      {!isReadOnly(header) && !isDesk && (
+        <Button
+          grow
+          icon={Plus}
+          label={t('editor.addLine')}
+          onPress={() => addLine(header.id, header.kind)}
+        />
+      )}
+      <Button
+        grow
+        variant="primary"
+        icon={Share}
+        label={t('sharing.share')}
+        onPress={() => offer()}
+      />
+    </Pair>
+  );
+
+  if (!isDesk)
+    return (
+      <>
+        {notices}
+        {totals}
+        {buttons}
+      </>
+    );
+  return (
+    <Inline gap="xl" style={styles.desk}>
+      <Stack grow gap="sm">
+        {notices}
+        {!isReadOnly(header) && <AddByHand documentId={header.id} />}
+      </Stack>
+      <Stack gap="sm" style={styles.totals}>
+        {totals}
+        {buttons}
+      </Stack>
+    </Inline>
+  );
 }
+
+const styles = StyleSheet.create({
+  desk: { alignItems: 'flex-end' },
+  totals: { width: '50%', maxWidth: 360 },
+});

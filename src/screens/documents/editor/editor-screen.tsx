@@ -6,8 +6,10 @@ import { isReadOnly } from '@/domain/document';
 import { useLeaveGuard } from '@/ui/form/use-leave-guard';
 import { useLocale } from '@/ui/locale';
 import { Screen } from '@/ui/screen';
+import { useIsDesk } from '@/ui/use-is-desk';
 
 import { useClientViewAction } from '../client-view/use-client-view-action';
+import { PickerPane } from '../picker/picker-pane';
 import { type DocumentProps, withDocument } from '../with-document';
 import { EditorFooter } from './editor-footer';
 import { LineList } from './line-list';
@@ -17,6 +19,7 @@ export const EditorScreen = withDocument(function Editor(props: DocumentProps) {
   const { open, state } = props;
   const { header } = state.document;
   const { t } = useLocale();
+  const isDesk = useIsDesk();
   const hasUnsaved = state.saveError !== null || Object.keys(state.invalidText).length > 0;
   const showMenu = useEditorMenu(props, useLeaveGuard(hasUnsaved));
   const clientView = useClientViewAction(props);
@@ -27,6 +30,8 @@ export const EditorScreen = withDocument(function Editor(props: DocumentProps) {
       title={header.title}
       subtitle={`${name} · ${t(`statuses.${header.status}`)}`}
       layout="fill"
+      wide={isDesk}
+      aside={isDesk && !isReadOnly(header) && <PickerPane open={open} kind={header.kind} />}
       footer={<EditorFooter {...props} />}
       actions={[
         state.future.length > 0 && { label: t('editor.redo'), icon: Redo, onPress: open.redo },

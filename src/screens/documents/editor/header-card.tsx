@@ -12,6 +12,7 @@ import { useLocale } from '@/ui/locale';
 import { Text } from '@/ui/text';
 import { makeStyles, RADIUS, space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
+import { useIsDesk } from '@/ui/use-is-desk';
 
 import { useNavigator } from '../../common/navigation';
 import { bindNumber } from '../bind-field';
@@ -22,6 +23,7 @@ export function HeaderCard(props: DocumentProps) {
   const { t, format } = useLocale();
   const navigation = useNavigator();
   const styles = useStyles();
+  const isDesk = useIsDesk();
   const facts = [header.number, format.date(header.date)];
   const terms = [
     header.validUntil && t('editor.validUntil', { date: format.date(header.validUntil) }),
@@ -46,14 +48,19 @@ export function HeaderCard(props: DocumentProps) {
   if (isReadOnly(header)) return <View style={styles.card}>{summary}</View>;
 
   return (
-    <Stack style={styles.card}>
+    <Stack style={[styles.card, isDesk && styles.wideCard]}>
       <Touchable
         aria-label={t('details.edit')}
+        style={isDesk && styles.summary}
         onPress={() => navigation.push('Details', { id: header.id })}
       >
         {summary}
       </Touchable>
-      {header.kind === 'estimate' && <RateFields {...props} />}
+      {header.kind === 'estimate' && (
+        <View style={isDesk && styles.rates}>
+          <RateFields {...props} />
+        </View>
+      )}
     </Stack>
   );
 }
@@ -107,6 +114,9 @@ function RateFields({ open, state }: DocumentProps) {
 }
 
 const useStyles = makeStyles((colors) => ({
+  wideCard: { flexDirection: 'row', alignItems: 'center', gap: space.xl },
+  summary: { flex: 1 },
+  rates: { width: '45%', maxWidth: 320 },
   card: {
     padding: space.md,
     borderWidth: 1,

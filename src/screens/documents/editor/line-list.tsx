@@ -1,25 +1,34 @@
 import type { FlashListRef } from '@shopify/flash-list';
+import ListPlus from 'lucide-react-native/icons/list-plus';
 import { useRef } from 'react';
 
 import { isReadOnly } from '@/domain/document';
 import { lastWorkIndex } from '@/domain/document-edits';
 import type { Line } from '@/domain/line';
+import { EmptyState } from '@/ui/empty-state';
 import { List } from '@/ui/list';
+import { useLocale } from '@/ui/locale';
+import { useIsDesk } from '@/ui/use-is-desk';
 
 import type { DocumentProps } from '../with-document';
+import { AddByHand } from './add-by-hand';
 import { EditorHead } from './editor-head';
 import { HeadingRow } from './heading-row';
 import { LineRow } from './line-row';
-import { ListEnd } from './list-end';
+import { Table, TableHeading } from './table';
+import { TableRow } from './table-row';
 import { useQuantityFocus } from './use-quantity-focus';
 import { useScrollToAdded } from './use-scroll-to-added';
 
 export function LineList(props: DocumentProps) {
   const { open, state } = props;
   const { header, lines } = state.document;
+  const { t } = useLocale();
   const list = useRef<FlashListRef<Line>>(null);
   const focus = useQuantityFocus(open, list);
   useScrollToAdded(lines, list);
+  const isDesk = useIsDesk();
+  const Row = isDesk ? TableRow : LineRow;
   const lastWork = lastWorkIndex(lines);
 
   // Rows get only their own plain values, so an edit redraws just the rows whose figures it changed.
@@ -31,30 +40,51 @@ export function LineList(props: DocumentProps) {
       amount: state.pricing.amounts[index] ?? 0n,
       readOnly: isReadOnly(header),
     };
-    if (line.isHeading) return <HeadingRow {...row} />;
+    if (line.isHeading) return isDesk ? <TableHeading {...row} /> : <HeadingRow {...row} />;
     const percentBase = state.pricing.percentBases.get(index);
     return (
-      <LineRow
+      <Row
+        // The list reuses a row for other lines, which must not inherit what was being typed.
+        key={line.id}
         {...row}
         {...{ open, focus, percentBase }}
         hasWorkBelow={percentBase !== undefined && index < lastWork}
         invalidQuantity={state.invalidText[`${line.id}/quantity`]}
+        invalidPrice={state.invalidText[`${line.id}/unitPrice`]}
         taxName={header.chargesTax ? header.taxName : null}
       />
     );
   }
 
+  const rows = {
+    ref: list,
+    data: lines,
+    extraData: state,
+    renderItem,
+    keyExtractor: (line: Line) => line.id,
+    getItemType: (line: Line) => String(line.isHeading),
+  };
+  const empty = lines.length === 0 && (
+    <EmptyState icon={ListPlus} title={t('editor.empty')} hint={t('editor.emptyHint')} />
+  );
+
+  if (isDesk) {
+    return (
+      <>
+        <EditorHead {...props} />
+        <Table header={header}>{empty || <List {...rows} />}</Table>
+      </>
+    );
+  }
   return (
     <List
-      ref={list}
-      data={lines}
-      extraData={state}
-      renderItem={renderItem}
-      keyExtractor={(line) => line.id}
-      getItemType={(line) => String(line.isHeading)}
+      {...rows}
       ListHeaderComponent={<EditorHead {...props} />}
       ListFooterComponent={
-        isReadOnly(header) ? null : <ListEnd header={header} isEmpty={lines.length === 0} />
+        <>
+          {empty}
+          {!isReadOnly(header) && <AddByHand documentId={header.id} />}
+        </>
       }
     />
   );

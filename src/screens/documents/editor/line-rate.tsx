@@ -1,50 +1,49 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { Cents } from '@/domain/decimal';
-import { type DocumentKind, isPriceMissing } from '@/domain/document';
-import type { Line } from '@/domain/line';
+import { isCredit } from '@/domain/credits';
+import { isPriceMissing } from '@/domain/document';
+import { isPercentLine } from '@/domain/line';
+import type { Locale } from '@/i18n/locale';
 import { useLocale } from '@/ui/locale';
 import { Text } from '@/ui/text';
 
+import { joinDetails } from '../../common/details';
 import { useSettings } from '../../common/store';
+import type { LineRowProps } from './use-line-row';
 
-interface Props {
-  line: Line;
-  kind: DocumentKind;
-  percentBase: Cents | undefined;
-  taxName: string | null;
+export function LineRate(props: LineRowProps) {
+  const locale = useLocale();
+  const facts = useLineFacts(props);
+  return (
+    <View style={styles.rate}>
+      <Text variant="detail" color={isPriceMissing(props.line, props.kind) ? 'danger' : 'muted'}>
+        {joinDetails(rateText(props, locale), facts)}
+      </Text>
+    </View>
+  );
 }
 
-/** What the quantity is multiplied by, the line's own tax rate, and its cost when shown. */
-export function LineRate({ line, kind, percentBase, taxName }: Props) {
-  const { t, format } = useLocale();
-  const isMissing = isPriceMissing(line, kind);
+/** What the quantity is multiplied by. */
+export function rateText({ line, kind, percentBase }: LineRowProps, { t, format }: Locale): string {
+  if (isCredit(line)) return t('editor.credit');
+  if (percentBase !== undefined) return t('editor.ofAbove', { sum: format.money(percentBase) });
+  if (line.unitPrice !== null) return `× ${format.price(line.unitPrice)}`;
+  return isPriceMissing(line, kind) ? t('editor.priceMissing') : '';
+}
 
-  function rate() {
-    if (line.creditAmount !== null) return t('editor.credit');
-    if (percentBase !== undefined) return t('editor.ofAbove', { sum: format.money(percentBase) });
-    if (line.unitPrice !== null) return `× ${format.price(line.unitPrice)}`;
-    return isMissing && t('editor.priceMissing');
-  }
+/** The line's own tax rate, and its cost while costs are shown. */
+export function useLineFacts({ line, kind, taxName }: LineRowProps): string {
+  const { t, format } = useLocale();
+  const showsCost = useSettings().showMargin && kind === 'estimate' && !isPercentLine(line);
   const cost =
-    useSettings().showMargin &&
-    kind === 'estimate' &&
-    percentBase === undefined &&
-    (line.cost === null
+    line.cost === null
       ? t('margin.noCost')
-      : t('margin.lineCost', { cost: format.price(line.cost) }));
+      : t('margin.lineCost', { cost: format.price(line.cost) });
   const tax =
     taxName !== null &&
     line.vatRate !== null &&
     `${format.taxName(taxName)}\u00a0${format.percent(line.vatRate)}`;
-
-  return (
-    <View style={styles.rate}>
-      <Text variant="detail" color={isMissing ? 'danger' : 'muted'}>
-        {[rate(), tax, cost].filter(Boolean).join(' · ')}
-      </Text>
-    </View>
-  );
+  return joinDetails(tax, showsCost && cost);
 }
 
 const styles = StyleSheet.create({

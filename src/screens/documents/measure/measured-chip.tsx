@@ -8,7 +8,7 @@ import { Text } from '@/ui/text';
 import { Touchable } from '@/ui/touchable';
 
 import { useNavigator } from '../../common/navigation';
-import { useChipStyles } from '../editor/quantity-chip';
+import { useChipStyles } from '../editor/number-chip';
 
 /** A quantity that comes from rows, and so is changed there. */
 export function MeasuredChip({ documentId, line }: { documentId: string; line: Line }) {

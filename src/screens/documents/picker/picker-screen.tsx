@@ -1,24 +1,18 @@
 import Plus from 'lucide-react-native/icons/plus';
-import Tags from 'lucide-react-native/icons/tags';
 import { useState } from 'react';
 
-import { addLines, sectionEnd } from '@/domain/document-edits';
 import type { Item } from '@/domain/pricelist';
-import { costPickedLines } from '@/store/ordering/sources';
 import { Button } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
 import { Pair } from '@/ui/layout';
 import { useLocale } from '@/ui/locale';
 import { Screen } from '@/ui/screen';
 
 import { LoadingScreen } from '../../common/loading-screen';
 import { useNavigator } from '../../common/navigation';
-import { useStore } from '../../common/store';
-import { ItemBrowser } from '../../pricelists/browser/item-browser';
-import { KindChoice } from '../margin/kind-choice';
-import { useSupplyPicking } from '../margin/use-supply-picking';
 import { useAddLine } from '../use-add-line';
 import { type DocumentProps, withDocument } from '../with-document';
+import { PickableItems } from './pickable-items';
+import { usePicking } from './use-picking';
 
 interface Params {
   /** The heading that the lines go under. */
@@ -27,17 +21,15 @@ interface Params {
 
 export const PickerScreen = withDocument<Params>(function Picker(props: DocumentProps & Params) {
   const { open, sectionId } = props;
-  const { header, lines } = props.state.document;
+  const { header } = props.state.document;
   const { t } = useLocale();
   const navigation = useNavigator();
-  const store = useStore();
-  const { newId } = store.environment;
   const { blankLine } = useAddLine();
   // Kept in the order of picking, and across searches.
   const [picked, setPicked] = useState<ReadonlyMap<string, Item>>(new Map());
-  const picking = useSupplyPicking(header.kind);
+  const picking = usePicking(open, header.kind, sectionId);
   if (!picking) return <LoadingScreen />;
-  const { kind, lineOf, asOffered, asksForMarkup } = picking;
+  const { add, asksForMarkup } = picking;
 
   function toggle(item: Item) {
     const next = new Map(picked);
@@ -47,12 +39,7 @@ export const PickerScreen = withDocument<Params>(function Picker(props: Document
   }
 
   async function addPickedThen(leave: () => void) {
-    if (asksForMarkup([...picked.values()])) return;
-    const copies = [...picked.values()].map((item) => lineOf(newId(), item));
-    const added = await store.read(costPickedLines, copies);
-    if (added.length > 0)
-      open.edit(addLines(added, sectionId ? sectionEnd(lines, sectionId) : undefined));
-    leave();
+    if (await add([...picked.values()])) leave();
   }
 
   return (
@@ -81,14 +68,7 @@ export const PickerScreen = withDocument<Params>(function Picker(props: Document
         </Pair>
       }
     >
-      <KindChoice {...picking} />
-      <ItemBrowser
-        kind={kind}
-        present={asOffered}
-        selectedIds={picked}
-        onPressItem={toggle}
-        empty={<EmptyState icon={Tags} title={t('picker.empty')} hint={t('picker.emptyHint')} />}
-      />
+      <PickableItems picking={picking} selectedIds={picked} onPressItem={toggle} />
     </Screen>
   );
 });

@@ -1,25 +1,22 @@
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { TextInput, type TextInputInstance, View } from 'react-native';
 
-import type { Line } from '@/domain/line';
 import { useFieldStyles } from '@/ui/fields/field-frame';
 import type { useNumberEntry } from '@/ui/fields/use-number-entry';
-import { useLocale } from '@/ui/locale';
 import { Text } from '@/ui/text';
 import { makeStyles, TARGET } from '@/ui/theme';
 
-import type { QuantityFocus } from './use-quantity-focus';
-
 interface Props {
-  line: Line;
+  label: string;
   input: ReturnType<typeof useNumberEntry>['input'];
   isInvalid: boolean;
-  focus: QuantityFocus;
+  unit?: string;
+  inputRef?: (input: TextInputInstance | null) => void;
+  onNext?: () => void;
 }
 
-/** A quantity edited in place. The input lies over its unit, so the whole chip takes the tap. */
-export function QuantityChip({ line, input, isInvalid, focus }: Props) {
-  const { t, format } = useLocale();
+/** A number edited in place. The input lies over its unit, so the whole chip takes the tap. */
+export function NumberChip({ label, input, isInvalid, unit, inputRef, onNext }: Props) {
   const [field, styles] = [useFieldStyles(), useChipStyles()];
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -29,18 +26,20 @@ export function QuantityChip({ line, input, isInvalid, focus }: Props) {
         style={[styles.chip, isFocused && field.focused, isInvalid && field.invalid]}
       >
         <Text variant="strong" style={styles.spacer}>
-          {input.value}
+          {input.value || ' '}
         </Text>
-        <Text variant="strong">{format.unit(line.unit)}</Text>
+        {unit ? <Text variant="strong">{unit}</Text> : null}
       </View>
       <TextInput
         {...input}
-        ref={(instance) => focus.register(line.id, instance)}
-        aria-label={t('editor.quantityOf', { line: line.description })}
+        ref={inputRef}
+        aria-label={label}
         aria-invalid={isInvalid}
         enterKeyHint="next"
         submitBehavior="submit"
-        onSubmitEditing={() => void focus.moveBelow(line.id)}
+        // The browser's input knows only this older name for the line above.
+        blurOnSubmit={false}
+        onSubmitEditing={onNext}
         onFocus={() => setIsFocused(true)}
         onBlur={() => {
           setIsFocused(false);
@@ -50,10 +49,6 @@ export function QuantityChip({ line, input, isInvalid, focus }: Props) {
       />
     </View>
   );
-}
-
-export function QuantityLabel({ line }: { line: Line }) {
-  return <Text variant="strong">{useLocale().format.quantity(line.quantity, line.unit)}</Text>;
 }
 
 const CHIP_PADDING = 10;

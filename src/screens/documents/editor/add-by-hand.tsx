@@ -1,0 +1,42 @@
+import Pencil from 'lucide-react-native/icons/pencil-line';
+import Rows from 'lucide-react-native/icons/rows-3';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/ui/button';
+import { Inline } from '@/ui/layout';
+import { useLocale } from '@/ui/locale';
+import { space } from '@/ui/theme';
+import { useIsDesk } from '@/ui/use-is-desk';
+
+import { useNavigator } from '../../common/navigation';
+import { useAddLine } from '../use-add-line';
+
+/** The ways to add to a document without a pricelist. */
+export const AddByHand = memo(function AddByHand({ documentId }: { documentId: string }) {
+  const { t } = useLocale();
+  const navigation = useNavigator();
+  const { blankLine } = useAddLine();
+  const isDesk = useIsDesk();
+  const variant = isDesk ? 'outlined' : 'quiet';
+  return (
+    <Inline wrap style={!isDesk && styles.underLines}>
+      <Button
+        variant={variant}
+        icon={Pencil}
+        label={t('editor.addCustomLine')}
+        onPress={() => navigation.push('Line', blankLine(documentId))}
+      />
+      <Button
+        variant={variant}
+        icon={Rows}
+        label={t('editor.addSection')}
+        onPress={() => navigation.push('Section', blankLine(documentId))}
+      />
+    </Inline>
+  );
+});
+
+const styles = StyleSheet.create({
+  underLines: { justifyContent: 'center', padding: space.sm, rowGap: 0 },
+});

@@ -1,0 +1,113 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { isCredit } from '@/domain/credits';
+import { isPriceMissing, KINDS } from '@/domain/document';
+import { changeLine } from '@/domain/document-edits';
+import { isPercentLine } from '@/domain/line';
+import { NUMBER_RULES } from '@/domain/number-rules';
+import { useNumberEntry } from '@/ui/fields/use-number-entry';
+import { Inline } from '@/ui/layout';
+import { useLocale } from '@/ui/locale';
+import { useRowStyles } from '@/ui/row';
+import { Text } from '@/ui/text';
+import { space, TARGET } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+
+import { joinDetails } from '../../common/details';
+import { bindNumber } from '../bind-field';
+import { rateText, useLineFacts } from './line-rate';
+import { NumberChip } from './number-chip';
+import { OptionToggle } from './option-toggle';
+import { useTableStyles, WideRow } from './table';
+import { EntryProblem, type LineRowProps, useLineRow } from './use-line-row';
+
+/** A line on a tablet or desktop, where there is room to type its price in place too. */
+export const TableRow = memo(function TableRow(props: LineRowProps) {
+  const { open, kind, line, amount, readOnly, invalidQuantity, invalidPrice } = props;
+  const locale = useLocale();
+  const { t, format } = locale;
+  const table = useTableStyles();
+  const { ink, quantity, notices, openLine } = useLineRow(props);
+  const key = `${line.id}/unitPrice` as const;
+  const price = useNumberEntry({
+    rule: NUMBER_RULES.price,
+    optional: true,
+    ...bindNumber(
+      { open, invalidText: { [key]: invalidPrice } },
+      key,
+      line.unitPrice,
+      (unitPrice) => changeLine(line.id, { unitPrice }),
+    ),
+  });
+
+  const hasTypedPrice = !readOnly && !isPercentLine(line) && !isCredit(line);
+  const hasNotices = props.hasWorkBelow || (invalidQuantity ?? invalidPrice) !== undefined;
+  const detail = joinDetails(line.code, useLineFacts(props), line.note);
+  const summary = (
+    <View style={styles.summary}>
+      <Text variant="strong" color={ink} numberOfLines={3}>
+        {line.description}
+      </Text>
+      {detail ? (
+        <Text variant="detail" numberOfLines={1}>
+          {detail}
+        </Text>
+      ) : null}
+    </View>
+  );
+
+  return (
+    <View style={useRowStyles().row}>
+      <Inline role="row" gap="md" style={table.cells}>
+        <Inline role="cell" wrap style={[table.description, styles.description]}>
+          <View style={styles.text}>
+            {readOnly ? summary : <Touchable onPress={openLine}>{summary}</Touchable>}
+          </View>
+          {line.option && <OptionToggle {...props} />}
+        </Inline>
+        <View role="cell" style={table.quantity}>
+          {quantity}
+        </View>
+        <View role="cell" style={table.unitPrice}>
+          {hasTypedPrice ? (
+            <NumberChip
+              label={t('editor.priceOf', { line: line.description })}
+              input={price.input}
+              isInvalid={invalidPrice !== undefined}
+              onNext={() => void props.focus.moveBelow(line.id)}
+            />
+          ) : (
+            <Text variant="detail" figure>
+              {rateText(props, locale)}
+            </Text>
+          )}
+        </View>
+        {KINDS[kind].hasTotals && (
+          <View role="cell" style={table.amount}>
+            <Text variant="strong" color={ink} figure>
+              {format.money(amount)}
+            </Text>
+            {hasTypedPrice && isPriceMissing(line, kind) && (
+              <Text variant="caption" color="danger" figure>
+                {t('editor.priceMissing')}
+              </Text>
+            )}
+          </View>
+        )}
+      </Inline>
+      {hasNotices && (
+        <WideRow>
+          <EntryProblem {...price} />
+          {notices}
+        </WideRow>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  description: { rowGap: 0 },
+  text: { flexGrow: 1, flexBasis: 110 },
+  summary: { minHeight: TARGET, justifyContent: 'center', paddingVertical: space.xs },
+});

@@ -1,0 +1,60 @@
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+
+import { type DocumentHeader, KINDS } from '@/domain/document';
+import { Inline } from '@/ui/layout';
+import { useLocale } from '@/ui/locale';
+import { Text } from '@/ui/text';
+import { makeStyles, space } from '@/ui/theme';
+
+import { HeadingRow, type RowProps } from './heading-row';
+
+export function Table({ header, children }: PropsWithChildren<{ header: DocumentHeader }>) {
+  const { t } = useLocale();
+  const styles = useTableStyles();
+  const columns = ['description', 'quantity', 'unitPrice', 'amount'] as const;
+  return (
+    <View role="table" aria-label={header.title} style={styles.table}>
+      <Inline role="row" gap="md" style={[styles.cells, styles.head]}>
+        {columns.slice(0, KINDS[header.kind].hasTotals ? undefined : -1).map((column) => (
+          <View key={column} role="columnheader" style={styles[column]}>
+            <Text variant="label" color="muted">
+              {t(`line.${column}`)}
+            </Text>
+          </View>
+        ))}
+      </Inline>
+      {children}
+    </View>
+  );
+}
+
+/** A row with one cell across the table. */
+export function WideRow({ children }: PropsWithChildren) {
+  return (
+    <View role="row">
+      <View role="cell">{children}</View>
+    </View>
+  );
+}
+
+export function TableHeading(props: RowProps) {
+  return (
+    <WideRow>
+      <HeadingRow {...props} />
+    </WideRow>
+  );
+}
+
+export const useTableStyles = makeStyles((colors) => {
+  const figures = { width: '19%', maxWidth: 150, alignItems: 'flex-end' } as const;
+  return {
+    table: { flex: 1 },
+    cells: { paddingHorizontal: space.lg },
+    head: { paddingBottom: space.sm, borderBottomWidth: 1, borderColor: colors.outline },
+    description: { flex: 1, minWidth: 0 },
+    quantity: { ...figures, width: '24%' },
+    unitPrice: figures,
+    amount: figures,
+  };
+});

@@ -1,0 +1,110 @@
+import { StyleSheet } from 'react-native';
+
+import { isCredit } from '@/domain/credits';
+import type { Cents } from '@/domain/decimal';
+import { changeLine, moveLine } from '@/domain/document-edits';
+import { hasTypedQuantity, quantityRule } from '@/domain/line';
+import type { OpenDocument } from '@/store/documents/open-document';
+import { Button } from '@/ui/button';
+import { FieldError } from '@/ui/fields/field-frame';
+import { Readings } from '@/ui/fields/number-field';
+import { useNumberEntry } from '@/ui/fields/use-number-entry';
+import { Inline, Stack } from '@/ui/layout';
+import { useLocale } from '@/ui/locale';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/theme';
+
+import { useNavigator } from '../../common/navigation';
+import { bindNumber } from '../bind-field';
+import { MeasuredChip } from '../measure/measured-chip';
+import type { RowProps } from './heading-row';
+import { NumberChip } from './number-chip';
+import type { QuantityFocus } from './use-quantity-focus';
+
+export interface LineRowProps extends RowProps {
+  open: OpenDocument;
+  focus: QuantityFocus;
+  invalidQuantity: string | undefined;
+  invalidPrice: string | undefined;
+  /** For a percent line: the sum that it is taken from, and whether it misses some work. */
+  percentBase: Cents | undefined;
+  hasWorkBelow: boolean;
+  /** Null where no tax is charged. */
+  taxName: string | null;
+}
+
+/** The parts of a line that a phone's row and a table's row both have, and lay out differently. */
+export function useLineRow(props: LineRowProps) {
+  const { open, focus, documentId, line, readOnly, invalidQuantity } = props;
+  const { t, format } = useLocale();
+  const navigation = useNavigator();
+  const key = `${line.id}/quantity` as const;
+  const entry = useNumberEntry({
+    rule: quantityRule(line.unit),
+    ...bindNumber(
+      { open, invalidText: { [key]: invalidQuantity } },
+      key,
+      line.quantity,
+      (quantity) => changeLine(line.id, { quantity }),
+    ),
+  });
+
+  function quantity() {
+    if (!readOnly && line.measurements) return <MeasuredChip documentId={documentId} line={line} />;
+    if (readOnly || !hasTypedQuantity(line)) {
+      return <Text variant="strong">{format.quantity(line.quantity, line.unit)}</Text>;
+    }
+    return (
+      <NumberChip
+        label={t('editor.quantityOf', { line: line.description })}
+        unit={format.unit(line.unit)}
+        input={entry.input}
+        isInvalid={invalidQuantity !== undefined}
+        inputRef={(input) => focus.register(line.id, input)}
+        onNext={() => void focus.moveBelow(line.id)}
+      />
+    );
+  }
+
+  return {
+    ink: line.option === 'open' ? ('muted' as const) : ('text' as const),
+    quantity: quantity(),
+    notices: (
+      <>
+        <EntryProblem {...entry} />
+        {props.hasWorkBelow && !readOnly && (
+          <Inline style={styles.advice}>
+            <Text variant="detail" color="warning" style={styles.adviceText}>
+              {t('editor.missesWork')}
+            </Text>
+            <Button
+              variant="quiet"
+              label={t('editor.moveToEnd')}
+              onPress={() => open.edit(moveLine(line.id, Infinity))}
+            />
+          </Inline>
+        )}
+      </>
+    ),
+    openLine: () =>
+      isCredit(line)
+        ? navigation.push('Credit', { id: documentId })
+        : navigation.push('Line', { id: documentId, lineId: line.id }),
+  };
+}
+
+export function EntryProblem({ error, readings }: ReturnType<typeof useNumberEntry>) {
+  if (!error) return null;
+  return (
+    <Stack gap="sm" style={styles.problem}>
+      <FieldError message={error} />
+      <Readings readings={readings} />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  problem: { paddingHorizontal: space.lg, paddingBottom: space.md },
+  advice: { paddingLeft: space.lg, paddingRight: space.sm },
+  adviceText: { flex: 1 },
+});

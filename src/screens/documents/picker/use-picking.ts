@@ -1,0 +1,31 @@
+import type { DocumentKind } from '@/domain/document';
+import { addLines, sectionEnd } from '@/domain/document-edits';
+import type { Item } from '@/domain/pricelist';
+import type { OpenDocument } from '@/store/documents/open-document';
+import { costPickedLines } from '@/store/ordering/sources';
+
+import { useStore } from '../../common/store';
+import { useSupplyPicking } from '../margin/use-supply-picking';
+
+export type Picking = NonNullable<ReturnType<typeof usePicking>>;
+
+/** Turns items into lines: at the end of the document, or of the section with that heading. */
+export function usePicking(open: OpenDocument, kind: DocumentKind, sectionId?: string) {
+  const store = useStore();
+  const supplies = useSupplyPicking(kind);
+  if (!supplies) return undefined;
+
+  return {
+    ...supplies,
+    /** False when the markup had to be asked for first. */
+    async add(items: readonly Item[]): Promise<boolean> {
+      if (items.length === 0) return true;
+      if (supplies.asksForMarkup(items)) return false;
+      const copies = items.map((item) => supplies.lineOf(store.environment.newId(), item));
+      const added = await store.read(costPickedLines, copies);
+      const { lines } = open.getState().document;
+      open.edit(addLines(added, sectionId ? sectionEnd(lines, sectionId) : undefined));
+      return true;
+    },
+  };
+}

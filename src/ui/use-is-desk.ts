@@ -1,0 +1,7 @@
+import { useWindowDimensions } from 'react-native';
+
+/** A tablet or a desktop. A phone on its side is as wide, but has no height for a table. */
+export function useIsDesk(): boolean {
+  const { width, height } = useWindowDimensions();
+  return width >= 760 && height >= 560;
+}
