@@ -6,12 +6,22 @@ import { migrate, MIGRATIONS, schemaVersion } from './migrate';
 import { type DeviceDefaults, ensureSettings } from './settings';
 import { databaseOn, type Environment, Store } from './store';
 
+/**
+ * In a browser each page read or written is a slow call to the file system. So pages are large (a
+ * new database takes that up), and the cache holds a whole pricelist: 32 MB, used only as needed.
+ */
+const FEWER_FILE_CALLS = `
+  PRAGMA page_size = 16384;
+  PRAGMA cache_size = -32768;
+  PRAGMA temp_store = MEMORY`;
+
 export async function openStore(
   connection: Connection,
   environment: Environment,
   defaults: DeviceDefaults,
   migrations: readonly string[] = MIGRATIONS,
 ): Promise<Store> {
+  await connection.exec(FEWER_FILE_CALLS);
   await migrate(connection, migrations);
   // A backup is the database's pages, in which a deleted record would otherwise linger.
   await connection.exec('PRAGMA secure_delete = ON');

@@ -1,7 +1,13 @@
 // Items are added, reworded and removed only here, which keeps a list's index and summary true.
 import { eq, max, sql } from 'drizzle-orm';
 
-import type { ItemChanges, ItemFields, ItemRecord, StoredItem } from '@/domain/pricelist';
+import type {
+  ItemChange,
+  ItemChanges,
+  ItemFields,
+  ItemRecord,
+  StoredItem,
+} from '@/domain/pricelist';
 import { searchText } from '@/domain/search-text';
 
 import { isAmong, upsertRows } from '../bulk';
@@ -48,7 +54,9 @@ export async function writeItems(
     await upsertRows(db, items, rows);
   }
   await grams.save(db, pricelistId);
-  await summarise(db, pricelistId);
+  if (added.length + removed.length > 0 || changed.some(changesSummary)) {
+    await summarise(db, pricelistId);
+  }
   onProgress?.(1);
   return newIds;
 }
@@ -81,6 +89,11 @@ async function nextPosition(db: Database, pricelistId: string): Promise<number> 
     .from(items)
     .where(eq(items.pricelistId, pricelistId));
   return (row?.last ?? -1) + 1;
+}
+
+/** Most changes are of prices, and those need no pass over the whole list. */
+function changesSummary({ before, after }: ItemChange): boolean {
+  return (['description', 'category', 'unit'] as const).some((key) => before[key] !== after[key]);
 }
 
 async function summarise(db: Database, pricelistId: string) {
