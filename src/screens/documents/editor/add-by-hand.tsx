@@ -23,12 +23,14 @@ export const AddByHand = memo(function AddByHand({ documentId }: { documentId: s
     <Inline wrap style={!isDesk && styles.underLines}>
       <Button
         variant={variant}
+        grow={isDesk}
         icon={Pencil}
         label={t('editor.addCustomLine')}
         onPress={() => navigation.push('Line', blankLine(documentId))}
       />
       <Button
         variant={variant}
+        grow={isDesk}
         icon={Rows}
         label={t('editor.addSection')}
         onPress={() => navigation.push('Section', blankLine(documentId))}

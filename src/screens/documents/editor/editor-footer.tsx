@@ -72,19 +72,20 @@ export function EditorFooter(props: DocumentProps) {
     );
   return (
     <Inline gap="xl" style={styles.desk}>
-      <Stack grow gap="sm">
+      <Stack grow gap="sm" style={styles.actions}>
         {notices}
         {!isReadOnly(header) && <AddByHand documentId={header.id} />}
+        {buttons}
       </Stack>
       <Stack gap="sm" style={styles.totals}>
         {totals}
-        {buttons}
       </Stack>
     </Inline>
   );
 }
 
 const styles = StyleSheet.create({
-  desk: { alignItems: 'flex-end' },
-  totals: { width: '50%', maxWidth: 360 },
+  desk: { alignItems: 'flex-end', justifyContent: 'space-between' },
+  actions: { maxWidth: 400 },
+  totals: { width: '45%', maxWidth: 360 },
 });
