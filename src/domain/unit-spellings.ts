@@ -5,7 +5,7 @@ const BUILT_IN_SPELLINGS: Record<BuiltInUnit, string> = {
   u: `u, un, und, unid, unit, units, ud, uds, unidad, unidades, unidade, unité, unités, unità, ea, each,
     no, nos, nr, n, n°, number, item, pc, pcs, pce, pces, piece, pieces, pza, pzas, pieza, piezas, pz,
     pezzo, pezzi, cad, cadauno, cadauna, c/u, pç, peça, peças, st, stk, stck, stück, stueck, stuk, stuks,
-    szt, sztuka, sztuk, ad, adet, ks, kos, kom, buc, db, шт, штука, штуку, штук, ед, единица, τεμ`,
+    szt, sztuka, sztuk, ad, adet, ks, kus, kos, kom, buc, db, шт, штука, штуку, штук, ед, единица, τεμ`,
   ml: `ml, m, m1, m', lm, lfm, lfdm, lin m, m lin, rm, rmt, mtr, mtrs, mts, meter, meters, metre, metres,
     metro, metros, metri, linear metre, linear meter, linear metres, linear meters, running metre,
     running meter, mètre linéaire, mètres linéaires, metro lineal, metros lineales, metro lineare,

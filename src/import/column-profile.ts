@@ -40,7 +40,7 @@ export function best(columns: ColumnProfile[], score: (column: ColumnProfile) =>
 
 const SAMPLE = { first: 40, spread: 60, shown: 3 };
 const LONGEST_UNIT = 25;
-const CODE = /^(?=.*\d)\S{1,24}$|^[\d. ]+$|^[A-Z]{1,5}[ .-][\dA-Z.-]+$/;
+const CODE = /^(?=.*\d)[!-~\u00c0-\u04ff]{1,24}$|^[\d. ]+$|^[A-Z]{1,5}[ .-][\dA-Z.-]+$/;
 const MONEY = /[.,]\d\d\D*$|[€$£]/;
 const LINK = /^(?:https?:|www\.)/;
 

@@ -10,7 +10,9 @@ export function factorsOf(
   const left = headed(operandsOf(amount, all), null, 'quantity', 'unit', 'price', 'cost');
   for (const quantity of headed(left, null, 'quantity', 'unit')) {
     if (!variesFromOne(quantity)) continue;
-    const price = left.find(
+    // An unknown figure may be a markup, which makes a price of a cost and not an amount of a price.
+    const isDoubtful = quantity.meaning.main === null && amount.meaning.main === 'price';
+    const price = (isDoubtful ? headed(left, 'price') : left).find(
       (other) =>
         other !== quantity && holds(amount, (at) => valueOf(quantity, at) * valueOf(other, at)),
     );
@@ -21,7 +23,7 @@ export function factorsOf(
 
 /** Whether a column adds up those before it, as a price does labour and material. Tax is no part. */
 export function isSumOfParts(total: ColumnProfile, all: ColumnProfile[]): boolean {
-  const left = headed(operandsOf(total, all), null, 'item', 'price', 'cost').filter(
+  const left = headed(operandsOf(total, all), 'item', 'price', 'cost').filter(
     ({ meaning }) => !meaning.all.includes('net'),
   );
   return left.slice(0, -1).some((_, first) => {

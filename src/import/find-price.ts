@@ -58,10 +58,13 @@ const WEIGHTS: Partial<Record<Meaning, number>> = {
   net: 2,
   single: 1,
   unit: 1,
+  nominal: -2,
   packSize: -2,
   gross: -4,
   former: -8,
 };
+/** "Price per m²" or "price without overheads" is a special case of the plain price beside it. */
+const WEIGHT_OF_OTHER_WORDS = -1.25;
 const WEIGHT_OF_GAPS = -7;
 const WEIGHT_OF_A_YEAR = 0.1;
 
@@ -77,7 +80,9 @@ export function preferred(columns: ColumnProfile[]): ColumnProfile | undefined {
       0,
     );
     const age = Math.max(0, Math.max(...years) - yearOf(column));
-    return words + (coverage(column) < fullest * 0.6 ? WEIGHT_OF_GAPS : 0) - age * WEIGHT_OF_A_YEAR;
+    const special = column.meaning.complete ? 0 : WEIGHT_OF_OTHER_WORDS;
+    const gaps = coverage(column) < fullest * 0.6 ? WEIGHT_OF_GAPS : 0;
+    return words + special + gaps - age * WEIGHT_OF_A_YEAR;
   });
 }
 

@@ -62,8 +62,10 @@ function longestPhrase(words: string[], at: number): { meanings: Meaning[]; leng
 function mainMeaning(all: Meaning[], header: string): Meaning | null {
   const has = (...meanings: readonly Meaning[]) => meanings.some((each) => all.includes(each));
   const main = MEANINGS.find((meaning) => has(meaning));
-  if (main === undefined) return CURRENCY_ALONE.test(header) ? 'price' : null;
-  if (main === 'former') return null;
+  if (main === undefined || main === 'filler') return CURRENCY_ALONE.test(header) ? 'price' : null;
+  if (main === 'former' || main === 'nominal') return null;
+  if (/^per$/i.test(header)) return 'unit';
+  if (main === 'amount' && has('quantity')) return 'quantity';
   // "Total unit cost" is a total of parts, not of several units.
   if (main === 'amount' && has('unit', 'single') && has('price', 'cost')) return 'price';
   if (main === 'price' && IN_PERCENT.test(header) && !has(...QUALIFIERS)) return 'detail';

@@ -50,28 +50,33 @@ export const HEADER_WORDS = {
     'barcode, bar code, ean, ean code, code ean, gtin, upc, código de barras, code barre, штрихкод',
   unit: `unit, units, uom, u m, um, u o m, measure, unidad, unidades, ud, uds, und, unid, un, u, medida, unité,
     *einheit, einheiten, einh, me, eh, unità, misura, udm, unidade, eenheid, eenh, jednostka, jedn, jm, j m,
-    mj, ед, изм, единица, birim, birimi, enhet, enhed, jednotka`,
+    mj, ед, изм, единица, birim, birimi, enhet, enhed, jednotka, satuan`,
   description: `description, descriptions, desc, descr, name, designation, particulars, details, text,
     specification, descripción, concepto, denominación, nombre, detalle, resumen, libellé, intitulé, nom,
     descriptif, *bezeichnung, *beschreibung, *text, benennung, descrizione, denominazione, nome,
     descrição, designação, discriminação, *omschrijving, naam, opis, nazwa, wyszczególnienie,
     наименование, название, описание, номенклатура, найменування, açıklama, tanım, tanımı, adı, cinsi,
-    název, popis, benämning, beskrivelse, denumire, megnevezés`,
+    název, popis, benämning, beskrivelse, denumire, uraian, megnevezés`,
   /** Often no more than the row's number. */
   position: `no, nr, n, num, number, #, pos, position, sl, sr, oz, número, nro, nummer, lp, l p, п п, номер,
     poz, sıra`,
   /** Heads a description in one list and a code in the next. */
   item: `item, items, product, article, material, materials, service, services, work, task, artículo,
-    producto, partida, labor, labour, equipment, servicio, actividad, produit, prestation, ouvrage, artikel, produkt, leistung,
+    producto, partida, labor, labour, equipment, mano de obra, materiales, equipo, main d oeuvre, matériaux, lohn, manodopera, materiali, mão de obra, servicio, actividad, produit, prestation, ouvrage, artikel, produkt, leistung,
     articolo, prodotto, voce, lavorazione, artigo, produto, serviço, insumo, towar, usługa, товар, материал,
     работа, работы, услуга, ürün, malzeme`,
-  net: `net, nett, ex, excl, excluding, exgst, without, before, neto, sin, s iva, ht, hors, netto*,
+  net: `net, nett, your, ihr, votre, ex, excl, excluding, exgst, without, before, neto, sin, s iva, ht, hors, netto*,
     ohne, zzgl, escl, esclusa, sem, líquido, без, hariç`,
   gross: `gross, inc, incl, including, incgst, with, bruto*, con, c iva, incluido, ttc, brut, brutto*, inkl, mit, lordo, ivato, inclusa, com, с ндс, dahil`,
   /** Marks the price of one unit, among several prices. */
   single: 'each, per, unitario, unitaire, unitário, einzel*, einheits*, eenheids*, jednostkowa',
   /** Marks a price that no longer holds. */
   former: 'old, previous, was, anterior, ancien, alt, alter, vecchio, oude, stara, старая, eski',
+  /** Marks a price that is seldom the one paid. */
+  nominal: 'list, listen*, rrp, msrp, uvp, min, minimum, max, maximum, low, high, mínimo, máximo',
+  /** Words that change nothing. */
+  filler:
+    'of, the, in, de, del, por, par, pro, je, di, da, do, za, за, eur, euro, usd, gbp, chf, pln, руб',
 } as const;
 
 export type Meaning = keyof typeof HEADER_WORDS;

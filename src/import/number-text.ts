@@ -14,7 +14,7 @@ export interface WrittenNumber {
 
 const CURRENCY_NAMES = `eur euro euros usd gbp chf cad aud nzd inr zar zmw mxn cop clp ars pen uyu brl
   pln czk huf ron bgn sek nok dkk isk rub uah kzt try aed sar egp mad dzd tnd xof xaf ngn kes ghs jpy
-  cny rmb sgd myr php idr thb zł zl kr kč ft lei tl fr sfr rs rp rm ksh dh r k s/ руб р грн лв`;
+  cny rmb sgd myr php idr thb zł zl kr kč ft lei tl fr sfr rs rp rm ksh dh da fcfa cfa r k n s/ руб р грн лв`;
 const CURRENCY = `[a-z]{0,3}[$¢-¥\u20a0-\u20bf元円]|\\$ ?(?:us|ca|au)|(?:${CURRENCY_NAMES.split(/\s+/).join('|')})\\.?`;
 
 const DECORATED = new RegExp(

@@ -113,6 +113,33 @@ const LISTS = {
     T-2;Jalkalista;m;20;2,10;42,00`,
     ['T-1|Kipsilevy|m2|4.50', 'T-2|Jalkalista|ml|2.10'],
   ],
+  'with a price per box and another per square metre': [
+    `Material,Per,Price per m2,Price
+    Oak laminate,box,22.50,45.00`,
+    ['|Oak laminate|box|45.00'],
+  ],
+  "with the list price before the customer's": [
+    `Artikel;Bezeichnung;Einheit;Listenpreis;Rabatt;Ihr Preis
+    1001;Kupferrohr;m;10,00;30;7,00`,
+    ['1001|Kupferrohr|ml|7.00'],
+  ],
+  'of average bids': [
+    `ITEM NO,DESCRIPTION,UNIT,TOTAL QUANTITY,TOTAL AMOUNT,WEIGHTED AVERAGE
+    202-001,Removal of pipe,LF,200,"$3,100.00",$15.50`,
+    ['202-001|Removal of pipe|LF|15.50'],
+  ],
+  'with a markup between cost and price': [
+    `Description;Unit;Cost;Uplift;Price
+    Wall tiling;m2;10;1,5;15
+    Skirting;m;20;1,5;30`,
+    ['|Wall tiling|m2|15.00', '|Skirting|ml|30.00'],
+  ],
+  'with a tax that we do not know, and a total': [
+    `Description;Unit;Price;Moms;Total
+    Wall tiling;m2;10;2,5;12,5
+    Skirting;m;20;5;25`,
+    ['|Wall tiling|m2|10.00', '|Skirting|ml|20.00'],
+  ],
   'without a header': [
     `1001,Material for patching,unit,12.50
     1005,Floor levelling,m2,9.00

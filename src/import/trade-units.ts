@@ -9,7 +9,7 @@ const PACKAGES =
   sc, zak, doos, rol, worek, op, opak, rolka, torba, kutu, rulo, мешок, уп, упак, упаковка, рулон`);
 
 const OTHERS =
-  keys(`kg, g, t, to, ton, tonne, tn, l, lt, ltr, litre, liter, litro, km, cm, h, hr, hrs,
+  keys(`kg, g, t, to, ton, tonne, tn, mt, l, lt, ltr, litre, liter, litro, km, cm, h, hr, hrs,
   hour, hora, heure, std, ora, uur, godz, saat, day, día, jour, tag, week, month, mes, job, set, kit,
   lot, pair, sheet, sf, sq ft, lf, sy, cy, cf, ft, lb, gal, ls, pa, gl, glb, ens, ff, forfait, psch,
   a corpo, vb, vg, post, kpl, takım, кг, т, л, ч, час, компл, комплект`);
