@@ -97,3 +97,9 @@ export function convertLength(length: Length, from: LengthSystem, to: LengthSyst
       : divideRounded(BigInt(length) * 160n, 254n) * BigInt(SIXTEENTH);
   return Math.max(1, Number(converted));
 }
+
+/** The same figure on the other tape, for a size typed before the tape was chosen: 4 ft is 4 m. */
+export function relabelLength(length: Length, from: LengthSystem, to: LengthSystem): Length {
+  const one = { metric: METRE, imperial: FOOT };
+  return Math.max(1, Math.round((length * one[to]) / one[from]));
+}

@@ -11,7 +11,7 @@ import type { Locale } from '@/i18n/locale';
 import type { NumberFieldProps } from '@/ui/fields/number-field';
 
 /** Without thousands marks, so that it reads back the same. */
-export function writeForField({ format }: Locale): WriteNumber {
+function writeForField({ format }: Locale): WriteNumber {
   return (...number) => decimalText(...number).replace('.', format.decimalMark);
 }
 

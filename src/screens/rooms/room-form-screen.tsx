@@ -2,10 +2,16 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useWatch } from 'react-hook-form';
 import { array, object } from 'yup';
 
-import { LENGTH_SYSTEMS, type LengthSystem } from '@/domain/measuring/length';
+import {
+  LENGTH_SYSTEMS,
+  type LengthSystem,
+  readLength,
+  relabelLength,
+} from '@/domain/measuring/length';
 import type { Room, RoomFields } from '@/domain/measuring/room';
 import { deleteRoom, listRooms, saveRoom } from '@/store/rooms';
 import { Segments } from '@/ui/choices';
+import type { NumberEntry } from '@/ui/fields/use-number-entry';
 import { fieldRules } from '@/ui/form/field-rules';
 import { FormNumber, FormText } from '@/ui/form/form-fields';
 import { useScreenForm } from '@/ui/form/use-screen-form';
@@ -68,20 +74,20 @@ function RoomForm({ projectId, room, values }: Props) {
   });
   const system = useWatch({ control, name: 'system' });
 
-  /** What was typed stays as it was typed, and is read again as feet or as metres. */
+  /** The figures stay as they were typed, and are read again as feet or as metres. */
   function changeSystem(next: LengthSystem) {
-    const [from, to] = [lengthInput(system, locale), lengthInput(next, locale)];
+    function reread(entry: NumberEntry): NumberEntry {
+      if (typeof entry !== 'string') return entry && relabelLength(entry, system, next);
+      const reading = readLength(entry, next, locale.format.decimalMark);
+      return reading.problem ? entry : reading.value;
+    }
     const openingSizes = getValues('openings').flatMap(
       (_, index) => [`openings.${index}.width`, `openings.${index}.height`] as const,
     );
     for (const name of [...SIZES, ...openingSizes]) {
-      const entry = getValues(name);
-      const text = typeof entry === 'number' ? from.notation.write(entry) : entry;
-      if (!text) continue;
-      const reading = to.notation.read(text);
-      setValue(name, reading.problem ? text : reading.value, { shouldDirty: true });
+      setValue(name, reread(getValues(name)));
     }
-    setValue('system', next);
+    setValue('system', next, { shouldDirty: true });
   }
 
   async function remove(stored: Room) {

@@ -1,0 +1,63 @@
+import { device, draw, see, seeNo, tap, type } from '@test/app';
+import { app, openEstimate } from '@test/on-site';
+
+const TILING = { description: 'Tiling', quantity: '1', price: '100' };
+
+test('the client chooses an option, signs for it, and the signed copy is offered', async () => {
+  await openEstimate(TILING, { description: 'Heating', quantity: '1', price: '50' });
+  await type('VAT', '20');
+  await tap(/^Heating/);
+  await tap('Option, tax rate and code');
+  await tap('Offer as an option');
+  await tap('Done');
+  await app.editor.chooseFromMenu('Agree a total');
+  await app.onSite.agree('108');
+
+  await tap('Client view');
+  await tap('Option: adds $60.00 to the total');
+  await tap('Accept and sign');
+  await see('Agreed 108.00, now 168.00');
+  await tap('Keep the discount');
+  await app.editor.seeFigure('Total', '$168.00');
+  await tap('Back');
+  await app.onSite.sign('Client B');
+
+  await tap(/^Chosen option/);
+  await app.editor.seeFigure('Total', '$168.00');
+  await tap('Send signed copy');
+  await tap('Excel');
+  expect((await device.takeSharedFile()).name).toMatch(/Job\.xlsx$/);
+});
+
+test('a tap is no signature, and a failed save keeps the one that was drawn', async () => {
+  await openEstimate(TILING);
+  await tap('Client view');
+  await tap('Accept and sign');
+  await draw('Sign here', [[50, 50]]);
+  await type('Your name', ' ');
+  await tap('Accept');
+  await see('Sign in the box first');
+  await see('Fill this in');
+
+  await type('Your name', 'Client A');
+  await draw('Sign here', [
+    [20, 20],
+    [200, 90],
+  ]);
+  device.diskFull = true;
+  await tap('Accept');
+  await see(/the storage is full/);
+  await seeNo('Signed by Client A');
+  device.diskFull = false;
+  await tap('Accept');
+  await see('Signed by Client A');
+});
+
+test('signing with a missing price asks first', async () => {
+  await openEstimate(TILING, { description: 'Heating', quantity: '1' });
+  await tap('Client view');
+  await tap('Accept and sign');
+  await see('1 line has no price');
+  await tap('Cancel');
+  await seeNo('Sign here');
+});

@@ -1,0 +1,113 @@
+import { addProject, openTestStore } from '@test/sqlite';
+
+import { creditLines, replaceCredits } from '@/domain/credits';
+import { addLines, changeHeader } from '@/domain/document-edits';
+import { newLine } from '@/domain/line';
+
+import { deleteProject } from '../projects';
+import { updateSettings } from '../settings';
+import { createDocument } from './create';
+import { createExtraWork } from './create-extra';
+import { deleteDocument } from './delete';
+import { getCreditBasis } from './extras';
+import { getDocument, getHeader, getLines } from './read';
+import { saveDocument } from './save';
+import { changeStatus } from './status';
+
+let store, projectId, estimateId;
+
+async function moveTo(id, ...statuses) {
+  for (const status of statuses) await store.write(changeStatus, id, status);
+}
+
+async function save(id, edit) {
+  const saved = await store.read(getDocument, id);
+  await store.write(saveDocument, saved, edit(saved));
+}
+
+async function creditsFor(extraId, lineId, quantity) {
+  const basis = await store.read(getCreditBasis, estimateId, extraId);
+  return creditLines(basis, new Map([[lineId, quantity]]), store.environment.newId);
+}
+
+const addExtra = (id = estimateId) => store.write(createExtraWork, id, 'Extra');
+const credit = async (id, lineId, quantity) =>
+  save(id, replaceCredits(await creditsFor(id, lineId, quantity)));
+
+beforeEach(async () => {
+  store = await openTestStore();
+  projectId = await addProject(store);
+  const fields = {
+    projectId,
+    kind: 'estimate',
+    title: 'Job',
+    vatRate: 10_000,
+    discountRate: 5_000,
+  };
+  const tiling = newLine('tiling', { quantity: 10_000, unitPrice: 400_000 });
+  estimateId = await store.write(createDocument, fields, [tiling]);
+  await moveTo(estimateId, 'sent', 'accepted');
+});
+
+test('extra work has the currency and tax of its estimate, and no discount', async () => {
+  await store.write(updateSettings, { currency: 'CHF', chargesTax: false });
+  const id = await addExtra();
+  expect(await store.read(getHeader, id)).toMatchObject({
+    parentId: estimateId,
+    currency: 'EUR',
+    chargesTax: true,
+    vatRate: 10_000,
+    discountRate: 0,
+  });
+  await expect(save(id, changeHeader({ discountRate: 1_000 }))).rejects.toThrow('invalidField');
+  await expect(addExtra(id)).rejects.toThrow('parentNotAccepted');
+});
+
+test('two extras cannot credit the same work, even if both were worked out first', async () => {
+  const [first, second] = [await addExtra(), await addExtra()];
+  const late = await creditsFor(second, 'tiling', 6_000);
+  await credit(first, 'tiling', 6_000);
+  await expect(save(second, replaceCredits(late))).rejects.toThrow('creditTooLarge');
+  expect(await store.read(getLines, second)).toEqual([]);
+  await credit(second, 'tiling', 4_000);
+  expect(await store.read(getLines, second)).toMatchObject([{ creditAmount: 15_200n }]);
+});
+
+test('a credit above the agreed price is refused', async () => {
+  const id = await addExtra();
+  const [line] = await creditsFor(id, 'tiling', 10_000);
+  const undiscounted = { ...line, creditAmount: 40_000n };
+  await expect(save(id, addLines([undiscounted]))).rejects.toThrow('creditTooLarge');
+});
+
+test('a rejected extra frees its credit, and cannot be reopened over another', async () => {
+  const [first, second] = [await addExtra(), await addExtra()];
+  await credit(first, 'tiling', 10_000);
+  await moveTo(first, 'sent', 'rejected');
+  await credit(second, 'tiling', 10_000);
+  await expect(moveTo(first, 'draft')).rejects.toThrow('creditTooLarge');
+  await save(first, replaceCredits([]));
+  await moveTo(first, 'draft');
+});
+
+test('an estimate stays accepted while extra work builds on it', async () => {
+  const id = await addExtra();
+  await expect(moveTo(estimateId, 'draft')).rejects.toThrow('extrasBuildOnIt');
+  await moveTo(id, 'sent', 'rejected');
+  await moveTo(estimateId, 'draft');
+  await expect(moveTo(id, 'draft')).rejects.toThrow('parentNotAccepted');
+});
+
+test('the work of an accepted extra can be credited, and then stays as accepted', async () => {
+  const first = await addExtra();
+  await save(first, addLines([newLine('rail', { unitPrice: 1_800_000 })]));
+  await moveTo(first, 'sent', 'accepted');
+  const second = await addExtra(first);
+  await credit(second, 'rail', 1_000);
+  expect(await store.read(getLines, second)).toMatchObject([{ creditAmount: 18_000n }]);
+
+  await expect(moveTo(first, 'draft')).rejects.toThrow('creditTooLarge');
+  await expect(store.write(deleteDocument, first)).rejects.toThrow('creditTooLarge');
+  await store.write(deleteProject, projectId);
+  await expect(store.read(getHeader, second)).rejects.toThrow('notFound');
+});
