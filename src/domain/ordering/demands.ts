@@ -14,7 +14,7 @@ export interface OrderInput {
   catalogue: Catalogue;
   choices: OrderChoices;
   /** The lines of the lists that were made for the estimate. */
-  listed: readonly Pick<Line, 'sourceItemId' | 'unit' | 'quantity'>[];
+  listed: readonly WorkLine[];
 }
 
 /** One reason to buy a material: `quantity` of something that takes `perUnit` of it. */
@@ -43,20 +43,27 @@ export function tallyMaterials({ lines, recipes, catalogue, choices, listed }: O
   const tallies = new Map<string, Tally>();
   const withoutRecipe: WorkLine[] = [];
 
-  function ask(demand: Demand) {
-    const replacement = replacements.get(materialKey(demand.asked));
-    const material = replacement?.material ?? demand.asked;
+  /** The tally of what the material is bought as, and how many of that stand for one of it. */
+  function tallyOf(asked: Material) {
+    const { material, ratio } = replacements.get(materialKey(asked)) ?? { material: asked };
     const key = materialKey(material);
     const tally = tallies.get(key) ?? { material, demands: [], listed: [] };
     tallies.set(key, tally);
-    const perUnit = replacement ? multiply(demand.perUnit, replacement.ratio) : demand.perUnit;
-    tally.demands.push({ ...demand, perUnit });
+    return { tally, ratio };
   }
 
-  const onLists = listed.flatMap(({ sourceItemId: itemId, unit, quantity }) =>
-    itemId === null ? [] : [{ key: materialKey({ itemId, unit }), quantity }],
+  function ask(demand: Demand) {
+    const { tally, ratio } = tallyOf(demand.asked);
+    tally.demands.push(ratio ? { ...demand, perUnit: multiply(demand.perUnit, ratio) } : demand);
+  }
+
+  const onLists = listed.flatMap(({ sourceItemId: itemId, code, description, unit, quantity }) =>
+    itemId === null ? [] : [{ material: { itemId, code, description, unit }, quantity }],
   );
-  const knownKeys = new Set([...onLists.map(({ key }) => key), ...replacements.keys()]);
+  const knownKeys = new Set([
+    ...onLists.map(({ material }) => materialKey(material)),
+    ...replacements.keys(),
+  ]);
   /** A material that has left its list is still known to be one if it was ordered or swapped. */
   function soldMaterial({ sourceItemId: itemId, code, description, unit }: WorkLine) {
     if (itemId === null) return undefined;
@@ -88,10 +95,10 @@ export function tallyMaterials({ lines, recipes, catalogue, choices, listed }: O
     ask({ asked, lines: [], quantity: asked.quantity, perUnit: ONE, origin: 'hand' });
   }
 
-  for (const { key, quantity } of onLists) {
-    const replacement = replacements.get(key);
-    const tally = tallies.get(replacement ? materialKey(replacement.material) : key);
-    tally?.listed.push(multiply(fraction(quantity), replacement?.ratio ?? ONE));
+  // What no line needs any more is tallied too, so that the review shows it as left over.
+  for (const { material, quantity } of onLists) {
+    const { tally, ratio = ONE } = tallyOf(material);
+    tally.listed.push(multiply(fraction(quantity), ratio));
   }
   return { tallies, withoutRecipe };
 }

@@ -166,6 +166,17 @@ describe('swaps', () => {
     expect(need(more, 'Bag')).toMatchObject({ listed: 4_000, toOrder: 1_000 });
   });
 
+  test('what a changed recipe no longer needs shows as left over, and can stand in', () => {
+    const changed = {
+      ...ordered(job),
+      lines: [workLine('Floor', 'floor', 18_000)],
+      recipes: byId([recipe('floor', [ingredient(BAG, 1_000, { covers: 6_000 })])]),
+    };
+    expect(need(changed, 'Adhesive')).toMatchObject({ needed: 0, leftOver: 100_000, toOrder: 0 });
+    expect(need(changed, 'Bag').toOrder).toBe(3_000);
+    expect(ordersToMake(planOrder(choose(changed, toBags)))).toEqual([]);
+  });
+
   test('a swap can be undone', () => {
     const undone = choose(choose(job, toBags), undoSwap(materialKey(materialOf(BAG))));
     expect(undone.choices).toEqual(NO_CHOICES);

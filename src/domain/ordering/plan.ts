@@ -129,7 +129,8 @@ export function sharesOf({ demands }: Need) {
 }
 
 const taken = (quantity: Quantity, perUnit: Fraction) => multiply(fraction(quantity), perUnit);
-const total = (terms: readonly Fraction[]) => terms.reduce(add);
+const total = (terms: readonly Fraction[]) =>
+  terms.length === 0 ? fraction(0) : terms.reduce(add);
 
 /** Far past any order, and still exact as a number. */
 const MOST = 1e15;

@@ -22,6 +22,7 @@ const NAMED_LINES = 3;
 
 /** The first few of the lines that a material is for, and how many more there are. */
 export function describeSources({ demands }: Need, { t }: Locale): string {
+  if (demands.length === 0) return t('ordering.notNeeded');
   const names = new Set(demands.flatMap(({ lines }) => lines.map((line) => line.description)));
   const named = [...names].slice(0, NAMED_LINES).join('; ');
   const more = names.size - NAMED_LINES;

@@ -105,7 +105,9 @@ function Summary({ need, choose }: Pick<ReviewProps, 'choose'> & { need: Need })
           onChange={(isLeftOut) => choose(leaveOut(need.key, isLeftOut))}
         />
       </Stack>
-      <SectionHeading title={t('ordering.neededFor')} />
+      <SectionHeading
+        title={t(need.demands.length > 0 ? 'ordering.neededFor' : 'ordering.notNeeded')}
+      />
     </>
   );
 }
