@@ -12,10 +12,12 @@ export function browserUser(page) {
     CONTROLS.map((role) => page.getByRole(role, { name, exact: true })).reduce((a, b) => a.or(b));
 
   const user = {
-    async tap(name) {
+    async control(name) {
       await named(name).or(shown(name)).first().waitFor();
-      await ((await named(name).count()) ? named(name) : shown(name)).last().click();
+      return ((await named(name).count()) ? named(name) : shown(name)).last();
     },
+
+    tap: async (name) => (await user.control(name)).click(),
 
     field: (label) =>
       page
