@@ -36,7 +36,7 @@ export const onSitePage = (user) => ({
 
   /** From the rooms back to the editor. */
   async takeFromRoom(part) {
-    await user.tap(new RegExp(`^${part}`));
+    await user.tap(new RegExp(`^${part} \\d`));
     await user.tap('Use this quantity');
     await user.tap('Done');
   },

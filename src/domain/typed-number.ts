@@ -7,7 +7,7 @@ export type DecimalMark = '.' | ',';
 
 export type TypedNumber = { value: number; problem?: never } | { problem: NumberProblem };
 
-const LONGEST_ENTRY = 200;
+export const LONGEST_ENTRY = 200;
 const PLAIN = /^(\d*)(?:([.,])(\d*))?$/;
 /** Thousands, or the Indian lakh, set apart by one mark; then decimals after the other. */
 const GROUPED = /^([1-9]\d{0,2}([.,'’\s])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d*))?$/;

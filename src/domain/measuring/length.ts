@@ -1,7 +1,12 @@
 import { divideRounded } from '../decimal';
 import { add, divide, type Fraction, fraction, multiply, roundTo } from '../fraction';
 import type { NumberRule } from '../number-rules';
-import { type DecimalMark, readTypedNumber, type TypedNumber } from '../typed-number';
+import {
+  type DecimalMark,
+  LONGEST_ENTRY,
+  readTypedNumber,
+  type TypedNumber,
+} from '../typed-number';
 
 export const LENGTH_SYSTEMS = ['metric', 'imperial'] as const;
 export type LengthSystem = (typeof LENGTH_SYSTEMS)[number];
@@ -28,15 +33,23 @@ const INCHES = String.raw`(?:(${NUMBER})(?![\d/]))?[ -]?(?:(\d+)/([1-9]\d*))?`;
 const FEET_AND_INCHES = new RegExp(`^(${NUMBER})(?: ?' ?-? ?| ?- ?| )${INCHES} ?"?$`);
 const ONLY_INCHES = new RegExp(`^()${INCHES} ?"$`);
 /** `10 1/2` may be ten and a half feet, or ten feet and half an inch. */
-const UNMARKED_FRACTION = /^\d+[ -]+\d+\/\d+ ?"?$/;
+const UNMARKED_FRACTION = /^(\d+)[ -]+(\d+\/[1-9]\d*)$/;
 
 /** Metres; or feet and inches as builders write them: `10' 6"`, `10 6`, `10-6 1/2`, `30"`, `10.5`. */
 export function readLength(text: string, system: LengthSystem, mark: DecimalMark): TypedNumber {
   if (system === 'metric') return readTypedNumber(text, METRES, mark);
 
   const entry = withPlainMarks(text);
-  const parts =
-    ONLY_INCHES.exec(entry) ?? (UNMARKED_FRACTION.test(entry) ? null : FEET_AND_INCHES.exec(entry));
+  if (entry.length > LONGEST_ENTRY) return { problem: { kind: 'notANumber' } };
+  if (UNMARKED_FRACTION.test(entry)) {
+    const readings = ['$1+$2', `$1' $2"`]
+      .map((form) => readLength(entry.replace(UNMARKED_FRACTION, form), system, mark))
+      .flatMap((reading) => (reading.problem ? [] : reading.value));
+    return {
+      problem: readings.length > 0 ? { kind: 'ambiguous', readings } : { kind: 'tooLarge' },
+    };
+  }
+  const parts = ONLY_INCHES.exec(entry) ?? FEET_AND_INCHES.exec(entry);
   return parts ? readFeetAndInches(parts, mark) : readFeet(entry, mark);
 }
 
@@ -50,7 +63,6 @@ function withPlainMarks(text: string): string {
 }
 
 function readFeet(entry: string, mark: DecimalMark): TypedNumber {
-  if (UNMARKED_FRACTION.test(entry)) return { problem: { kind: 'notANumber' } };
   const typed = readTypedNumber(entry, FEET, mark);
   const asLength = (feet: number) => feet * (FOOT / 10 ** FEET.scale);
   if (!typed.problem) return { value: asLength(typed.value) };

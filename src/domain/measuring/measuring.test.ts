@@ -68,13 +68,19 @@ test.each([
   [`10 1/2"`, 10.5],
   [`3/4"`, 0.75],
   [`10+2`, 144],
-  [`10 1/2`, 'notANumber'],
+  [`10 1/2`, 'ambiguous'],
   [`10' 1/0"`, 'notANumber'],
   [`ten`, 'notANumber'],
   [`0' 0"`, 'tooSmall'],
   [`1,250`, 'ambiguous'],
 ])('%s is read in inches as %s', (text, expected) => {
   expect(inches(text)).toBe(expected);
+});
+
+test('a fraction without a mark is offered as feet and as inches', () => {
+  const { readings } = readLength('10 1/2', 'imperial', '.').problem;
+  const texts = readings.map((length) => lengthText(length, 'imperial', decimalText));
+  expect(texts).toEqual([`10' 6"`, `10' 1/2"`]);
 });
 
 test('any length reads back from its text', () => {

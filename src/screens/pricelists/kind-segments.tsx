@@ -2,12 +2,16 @@ import { PRICELIST_KINDS, type PricelistKind } from '@/domain/pricelist';
 import { Segments } from '@/ui/choices';
 import { useLocale } from '@/ui/locale';
 
-export function KindSegments(props: {
+export function KindSegments({
+  kinds = PRICELIST_KINDS,
+  ...props
+}: {
+  kinds?: readonly PricelistKind[];
   value: PricelistKind;
   onChange: (kind: PricelistKind) => void;
 }) {
   const { t } = useLocale();
-  const options = PRICELIST_KINDS.map((value) => ({
+  const options = kinds.map((value) => ({
     value,
     label: t(`common.pricelistKinds.${value}`),
   }));

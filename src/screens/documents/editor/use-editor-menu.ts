@@ -18,7 +18,7 @@ import { showToast } from '@/ui/overlays/toast';
 import { useNavigator } from '../../common/navigation';
 import { useStore } from '../../common/store';
 import { useOrderingActions } from '../../ordering/use-ordering-actions';
-import { useDealActions } from '../margin/use-deal-actions';
+import { useDealActions } from '../agree/use-deal-actions';
 import { useSharingActions } from '../sharing/use-sharing-actions';
 import type { DocumentProps } from '../with-document';
 import { useStatusChange } from './use-status-change';

@@ -1,4 +1,4 @@
-import { Fragment, useRef } from 'react';
+import { useRef } from 'react';
 import { StyleSheet, type TextInputInstance, View } from 'react-native';
 
 import type { LengthSystem } from '@/domain/measuring/length';
@@ -6,7 +6,7 @@ import { PITCH_RULES, readPitch } from '@/domain/measuring/pitch';
 import { NUMBER_RULES } from '@/domain/number-rules';
 import { NumberField } from '@/ui/fields/number-field';
 import type { NumberEntry } from '@/ui/fields/use-number-entry';
-import { Inline } from '@/ui/layout';
+import { Inline, Stack } from '@/ui/layout';
 import { useLocale } from '@/ui/locale';
 import { Text } from '@/ui/text';
 
@@ -28,6 +28,7 @@ export function RowFields({ row, onChange, system, showsMissing, isJustAdded }: 
   const { t, format } = locale;
   const { pitch, dimensions } = row;
   const names = (row.upright ? UPRIGHT : FLAT).slice(0, dimensions.length);
+  const isVolume = dimensions.length === 3;
   const inputs = useRef<(TextInputInstance | null)[]>([]);
   const field = (entry: NumberEntry) => ({
     entry,
@@ -38,7 +39,7 @@ export function RowFields({ row, onChange, system, showsMissing, isJustAdded }: 
   return (
     <>
       <Inline wrap gap="xs" style={styles.fields}>
-        <View style={styles.count}>
+        <View style={isVolume ? styles.half : styles.count}>
           <NumberField
             {...field(row.count)}
             label={t('measure.count')}
@@ -48,11 +49,15 @@ export function RowFields({ row, onChange, system, showsMissing, isJustAdded }: 
           />
         </View>
         {names.map((name, index) => (
-          <Fragment key={index}>
+          <Inline
+            key={index}
+            gap="xs"
+            style={[styles.fields, isVolume ? styles.half : styles[system]]}
+          >
             <Text aria-hidden color="muted" style={styles.times}>
               ×
             </Text>
-            <View style={styles[system]}>
+            <Stack grow>
               <NumberField
                 {...field(dimensions[index] ?? null)}
                 {...lengthInput(system, locale)}
@@ -72,8 +77,8 @@ export function RowFields({ row, onChange, system, showsMissing, isJustAdded }: 
                   })
                 }
               />
-            </View>
-          </Fragment>
+            </Stack>
+          </Inline>
         ))}
       </Inline>
       {pitch && (
@@ -96,7 +101,9 @@ export function RowFields({ row, onChange, system, showsMissing, isJustAdded }: 
 const styles = StyleSheet.create({
   fields: { alignItems: 'flex-start' },
   count: { flexGrow: 1, flexBasis: 58 },
-  metric: { flexGrow: 2, flexBasis: 68 },
-  imperial: { flexGrow: 2, flexBasis: 108 },
+  metric: { flexGrow: 2, flexBasis: 82 },
+  imperial: { flexGrow: 2, flexBasis: 122 },
+  // Four in a row would cut off the digits on a small phone.
+  half: { flexGrow: 1, flexBasis: '45%' },
   times: { paddingTop: 16 },
 });

@@ -7,7 +7,7 @@ import { useLocale } from '@/ui/locale';
 
 import { ItemBrowser } from '../../pricelists/browser/item-browser';
 import { useImportPricelist } from '../../pricelists/import/use-import-pricelist';
-import { KindChoice } from '../margin/kind-choice';
+import { KindChoice } from './kind-choice';
 import type { Picking } from './use-picking';
 
 interface Props {

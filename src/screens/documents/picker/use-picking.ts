@@ -5,7 +5,7 @@ import type { OpenDocument } from '@/store/documents/open-document';
 import { costPickedLines } from '@/store/ordering/sources';
 
 import { useStore } from '../../common/store';
-import { useSupplyPicking } from '../margin/use-supply-picking';
+import { useSupplyPicking } from './use-supply-picking';
 
 export type Picking = NonNullable<ReturnType<typeof usePicking>>;
 
