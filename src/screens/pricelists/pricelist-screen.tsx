@@ -51,7 +51,9 @@ function PricelistDetail({ list }: { list: Pricelist }) {
       actions={[{ label: t('common.more'), icon: EllipsisVertical, onPress: openMenu }]}
       footer={
         <Pair>
-          {list.sourceFileName !== '' && <Button grow {...reimport} />}
+          {list.sourceFileName !== '' && (
+            <Button grow label={reimport.label} onPress={reimport.onPress} />
+          )}
           <Button
             grow
             variant="primary"

@@ -11,7 +11,7 @@ import { useChoosers } from './use-choosers';
 export function ChoiceRows({ preview, choices, choose, openStep }: Draft) {
   const { t, format } = useLocale();
   const { chooseSheet } = useChoosers(choose);
-  const { sheets, sheet, unknownUnits, decimalQuestion } = preview;
+  const { sheets, sheet, encoding, unknownUnits, decimalQuestion } = preview;
 
   const columns = preview.columns.flatMap(({ role, letter, guessed }) => {
     if (!role) return [];
@@ -21,6 +21,7 @@ export function ChoiceRows({ preview, choices, choose, openStep }: Draft) {
   const layout = [
     ...(sheets.length === 1 && sheet !== '' ? [t('pricelists.preview.onSheet', { sheet })] : []),
     ...columns,
+    ...(encoding !== null && encoding !== 'utf-8' ? [encoding.toUpperCase()] : []),
     ...(choices.defaultUnit
       ? [`${t('pricelists.preview.defaultUnit')}: ${format.unit(choices.defaultUnit)}`]
       : []),

@@ -12,7 +12,7 @@ import { Text } from '@/ui/text';
 import { type Draft, withRole } from './draft';
 import { useChoosers } from './use-choosers';
 
-const SAMPLE_LENGTH = 40;
+const SAMPLE_LENGTH = 28;
 
 /** Every column of the sheet with some of its values, and what each is read as. */
 export function ColumnsStep({ draft, onDone }: { draft: Draft; onDone: () => void }) {

@@ -28,6 +28,7 @@ import { Refused } from './refused';
 import { UnitsStep } from './units-step';
 import { usePreview } from './use-preview';
 import { useSaveImport } from './use-save-import';
+import { Working } from './working';
 
 interface Props {
   file: PickedFile;
@@ -64,18 +65,21 @@ export function ImportFlow({ file, kind, ownUnits, history, chooseFile }: Props)
   const leave = () => navigator.goBack();
 
   if (error) return <Refused {...{ bar, error, sheets, choose, chooseFile }} />;
-  if (saving || !preview) {
-    const label = t(saving ? 'pricelists.preview.saving' : 'pricelists.preview.reading');
+  if (saving) {
+    // Once every row is written, the commit cannot be called back.
+    const onCancel = saving.progress < 1 ? saving.cancel : undefined;
     return (
-      <Screen
-        {...bar}
-        layout="form"
-        footer={<Button label={t('common.cancel')} onPress={saving?.cancel ?? leave} />}
-      >
-        <Progress label={label} done={saving?.progress ?? progress} />
-      </Screen>
+      <Working
+        {...{ bar, onCancel }}
+        label={t('pricelists.preview.saving')}
+        done={saving.progress}
+      />
     );
   }
+  if (!preview)
+    return (
+      <Working bar={bar} label={t('pricelists.preview.reading')} done={progress} onCancel={leave} />
+    );
 
   const draft: Draft = { preview, choices, ownUnits, choose, openStep, isNewList: !history };
   if (step === 'columns') return <ColumnsStep draft={draft} onDone={closeStep} />;

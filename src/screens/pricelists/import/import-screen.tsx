@@ -10,6 +10,7 @@ import { EmptyState } from '@/ui/empty-state';
 import { useLocale } from '@/ui/locale';
 import { Screen } from '@/ui/screen';
 
+import { HiddenCostsScreen, useAreCostsHidden } from '../../common/hidden-costs';
 import { LoadingScreen } from '../../common/loading-screen';
 import { useStore } from '../../common/store';
 import { ImportFlow } from './import-flow';
@@ -18,6 +19,7 @@ import { type ImportTarget, usePickedFile } from './use-import-pricelist';
 export function ImportScreen({ id, kind = 'service' }: ImportTarget) {
   const { t } = useLocale();
   const store = useStore();
+  const areCostsHidden = useAreCostsHidden();
   const [{ file, attempt }, setPick] = useState({ file: usePickedFile(), attempt: 0 });
   // Read once: this screen's own save must not set off a second reading of the whole list.
   const { data: stored } = useQuery({
@@ -34,6 +36,7 @@ export function ImportScreen({ id, kind = 'service' }: ImportTarget) {
   }
 
   if (!stored) return <LoadingScreen />;
+  if (stored.history && areCostsHidden) return <HiddenCostsScreen title={stored.history.name} />;
   if (file) return <ImportFlow key={attempt} {...stored} {...{ file, kind, chooseFile }} />;
   return (
     <Screen

@@ -44,5 +44,5 @@ export function usePreview(file: PickedFile, choices: ImportChoices, ownUnits: r
 /** Moves in tenths, since drawing each step would slow the work that it reports. */
 export function useProgress() {
   const [progress, setProgress] = useState(0);
-  return [progress, (fraction: number) => setProgress(Math.round(fraction * 10) / 10)] as const;
+  return [progress, (fraction: number) => setProgress(Math.floor(fraction * 10) / 10)] as const;
 }

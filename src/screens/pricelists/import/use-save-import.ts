@@ -21,7 +21,7 @@ export function useSaveImport(sourceFileName: string, choices: ImportChoices) {
   const source = { sourceFileName, importChoices: JSON.stringify(choices) };
   useEffect(() => () => running?.abort(), [running]);
 
-  /** Whether the write went through. */
+  /** Whether the write went through with the user still here to be led on. */
   async function run(write: (onProgress: OnProgress) => Promise<unknown>): Promise<boolean> {
     const controller = new AbortController();
     setRunning(controller);
@@ -31,7 +31,7 @@ export function useSaveImport(sourceFileName: string, choices: ImportChoices) {
         if (controller.signal.aborted) throw new Error('Cancelled');
         showProgress(fraction);
       });
-      return true;
+      return navigator.isFocused();
     } catch (error) {
       setRunning(null);
       if (controller.signal.aborted) return false;
@@ -41,17 +41,17 @@ export function useSaveImport(sourceFileName: string, choices: ImportChoices) {
 
   async function saveNewList(name: string, rows: readonly ItemFields[]) {
     const fields = { name, kind: choices.kind, ...source };
-    if (!(await run((onProgress) => store.write(createPricelist, fields, rows, onProgress))))
-      return;
+    const isSaved = await run((report) => store.write(createPricelist, fields, rows, report));
+    if (!isSaved) return;
     showToast({ message: t('pricelists.preview.done', { count: rows.length }) });
     navigator.goBack();
   }
 
   async function saveReimport(id: string, changes: ItemChanges) {
-    if (
-      !(await run((onProgress) => store.write(reimportPricelist, id, source, changes, onProgress)))
-    )
-      return;
+    const isSaved = await run((report) =>
+      store.write(reimportPricelist, id, source, changes, report),
+    );
+    if (!isSaved) return;
     const affected = await store.read(listAffectedEstimates, id);
     if (affected.length > 0) return navigator.replace('PriceRises', { id });
     showToast({ message: t('pricelists.reimport.done') });
