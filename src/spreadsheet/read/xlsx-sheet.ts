@@ -74,7 +74,9 @@ class SheetScanner implements TextConsumer {
     }
     const rest = this.scanOthers(parts[last]!);
     this.complete = SHEET_END.test(rest);
-    return this.complete ? fillMerges(rest, this.rows) : rest;
+    if (this.complete) return fillMerges(rest, this.rows);
+    // Before the first row there may be a megabyte of column widths, none of which need be kept.
+    return this.row.number === 0 ? rest.slice(rest.lastIndexOf('>') + 1) : rest;
   }
 
   /** Rows and cells in any other spelling. Returns what follows the last whole one. */

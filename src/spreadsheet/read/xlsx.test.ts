@@ -121,6 +121,17 @@ describe('the same cells come from a workbook', () => {
         ]),
     ],
     ['with indented XML', () => rewrite(([name, xml]) => [name, xml.replaceAll('><', '>\r\n  <')])],
+    [
+      'with a width for every column',
+      () =>
+        rewrite(([name, xml]) => [
+          name,
+          xml.replace(
+            '<sheetData>',
+            `<cols>${'<col width="9" style="1"/>'.repeat(16_384)}</cols>$&`,
+          ),
+        ]),
+    ],
     ['that is not compressed', () => zip(parts, { level: 0 })],
     ['in zip64', () => asZip64(zip(parts))],
   ])('%s', async (_, build) => expect(await shown(build())).toEqual([[1, 'Tile', '4.5']]));
