@@ -1,0 +1,142 @@
+import fc from 'fast-check';
+
+import { newLine } from '@/domain/line';
+import { BLANK_ITEM } from '@/domain/pricelist';
+import { priceDocument } from '@/domain/pricing';
+import { makeBackup } from '@/store/backup/backup';
+import { listCopies } from '@/store/backup/copies';
+import { createDocument } from '@/store/documents/create';
+import { getDocument, getHeader } from '@/store/documents/read';
+import { createPricelist, deletePricelist } from '@/store/pricelists/lists';
+import { listItems } from '@/store/pricelists/read';
+import { deleteProject } from '@/store/projects';
+import { getSettings, updateSettings } from '@/store/settings';
+
+import { addProject } from '../sqlite';
+import { newDevice, removeDevices } from './support/device';
+import { dump, expectSame, report } from './support/dump';
+import { backupOf, restoreFrom } from './support/files';
+import { fullBusiness, growBusiness } from './support/operations';
+
+afterAll(removeDevices);
+
+const newEstimate = async ({ store }, projectId, lines) =>
+  store.write(createDocument, { projectId, kind: 'estimate', title: 'Hall' }, lines);
+const nextNumber = async (device) =>
+  (await device.store.read(getHeader, await newEstimate(device, await addProject(device.store))))
+    .number;
+
+test('the generated business has a value of its own in every column of every table', async () => {
+  const device = await fullBusiness(await newDevice().launch());
+  const unused = [];
+  for (const [table, rows] of Object.entries(await dump(device))) {
+    const sql = `SELECT name, dflt_value FROM pragma_table_info('${table}')`;
+    for (const [column, preset] of await device.store.borrow((live) => live.query(sql))) {
+      const blanks = [null, '', 0, '[]', preset];
+      // The one row of settings cannot have each switch both ways.
+      const isSwitch = table === 'settings' && /true|false/.test(preset);
+      if (!isSwitch && rows.every((row) => blanks.includes(row[column]))) {
+        unused.push(`${table}.${column}`);
+      }
+    }
+  }
+  // A new column needs a value in support/records.ts, and a new table an operation that fills it.
+  expect(unused).toEqual([]);
+
+  const fresh = await newDevice({ name: 'b' }).launch();
+  await restoreFrom(fresh, await backupOf(device));
+  expectSame(await dump(fresh), await dump(device));
+});
+
+test('any business comes back identical', async () => {
+  const anyWords = fc.array(fc.string({ unit: 'grapheme', maxLength: 30 }), { minLength: 1 });
+  const property = fc.asyncProperty(fc.nat(), anyWords, async (seed, words) => {
+    const device = await growBusiness(await newDevice().launch(), { seed, words, rounds: 2 });
+    const fresh = await newDevice({ name: 'b' }).launch();
+    await restoreFrom(fresh, await backupOf(device));
+    expectSame(await dump(fresh), await dump(device));
+  });
+  await fc.assert(property, { seed: 2027, numRuns: 15 });
+  report(15, 'round trips of generated businesses');
+});
+
+test('lines of a deleted pricelist, codes, the currency and the counter all come back', async () => {
+  const device = await newDevice().launch();
+  const { store } = device;
+  const codes = ['0045', '045', '45', '3.10', '3.1', '12E3'];
+  const rows = codes.map((code) => ({ ...BLANK_ITEM, code, description: 'Tile' }));
+  const kept = await store.write(createPricelist, { name: 'Kept', kind: 'product' }, rows);
+  const gone = await store.write(createPricelist, { name: 'Gone', kind: 'service' }, rows);
+  const [{ id: sourceItemId }] = await store.read(listItems, gone);
+  await store.write(updateSettings, { currency: 'CHF', nextEstimateNumber: 57 });
+  const line = newLine('line', { unit: 'm2', quantity: 6_000, unitPrice: 210_000, sourceItemId });
+  const id = await newEstimate(device, await addProject(store), [line]);
+  await store.write(deletePricelist, gone);
+
+  const fresh = await newDevice({ name: 'b' }).launch();
+  await restoreFrom(fresh, await backupOf(device));
+  const { header, lines } = await fresh.store.read(getDocument, id);
+  expect(priceDocument(lines, header).subtotal).toBe(126_00n);
+  expect(await fresh.store.read(getSettings)).toMatchObject({
+    currency: 'CHF',
+    nextEstimateNumber: 58,
+  });
+  expect((await fresh.store.read(listItems, kept)).map(({ code }) => code)).toEqual(codes);
+});
+
+test('a restore can be undone from its safety copy', async () => {
+  const other = await growBusiness(await newDevice({ name: 'b' }).launch(), { rounds: 1 });
+  const device = await growBusiness(await newDevice().launch(), { seed: 2, rounds: 4 });
+  const before = await dump(device);
+
+  const copy = await restoreFrom(device, await backupOf(other));
+  expect((await dump(device)).clients).toEqual((await dump(other)).clients);
+  expect(await listCopies(device)).toEqual([copy]);
+  await restoreFrom(device, await device.copies.read(copy.name), 'copy');
+  expect(await dump(device)).toEqual(before);
+});
+
+test('a restore never winds a counter back to a number that was used here', async () => {
+  const device = await newDevice().launch();
+  const early = await backupOf(device);
+  expect([await nextNumber(device), await nextNumber(device)]).toEqual([
+    'E-2027-0001',
+    'E-2027-0002',
+  ]);
+  await device.store.write(updateSettings, { nextOrderNumber: 9 });
+  await restoreFrom(device, early);
+  expect(await nextNumber(device)).toBe('E-2027-0003');
+  expect((await device.store.read(getSettings)).nextOrderNumber).toBe(9);
+
+  // The user set the counter back themselves, and the estimate that held it up is about to go.
+  await device.store.write(updateSettings, { nextEstimateNumber: 1 });
+  await restoreFrom(device, early);
+  expect(await nextNumber(device)).toBe('E-2027-0004');
+});
+
+test('references are enforced after a restore as before it', async () => {
+  const device = await growBusiness(await newDevice().launch());
+  await restoreFrom(device, await backupOf(device));
+  for (const { id } of (await dump(device)).projects) await device.store.write(deleteProject, id);
+  expect(await dump(device)).toMatchObject({ documents: [], lines: [], rooms: [] });
+});
+
+test('a backup holds nothing of a deleted record', async () => {
+  const device = await newDevice().launch();
+  const notes = 'The key is under the mat. '.repeat(500);
+  await device.store.write(deleteProject, await addProject(device.store, { notes }));
+  expect(Buffer.from(await backupOf(device)).includes('under the mat')).toBe(false);
+});
+
+test('a backup reports its progress, and stops when told to', async () => {
+  const device = await newDevice().launch();
+  const steps = [];
+  await makeBackup(device, device.store, (done) => steps.push(done));
+  expect(steps).toEqual([...steps].sort());
+  expect([steps.length > 5, steps.at(-1)]).toEqual([true, 1]);
+
+  const cancel = () => {
+    throw new Error('Cancelled');
+  };
+  await expect(makeBackup(device, device.store, cancel)).rejects.toThrow('Cancelled');
+});

@@ -1,0 +1,112 @@
+import { spawn } from 'node:child_process';
+import { cpSync, existsSync, rmSync, writeFileSync } from 'node:fs';
+import { join, resolve } from 'node:path';
+
+import { buildSync } from 'esbuild';
+
+import { openBackup } from '@/store/backup/backup';
+import { listCopies } from '@/store/backup/copies';
+import { withConnection } from '@/store/connection';
+import { createPricelist } from '@/store/pricelists/lists';
+
+import { runWork, WORK } from './support/crash-work';
+import { newDevice, removeDevices } from './support/device';
+import { dumpFile, dumpOf, report } from './support/dump';
+import { backupOf } from './support/files';
+import { growBusiness } from './support/operations';
+import { randomFrom } from './support/random';
+import { anyItem } from './support/records';
+
+const KILLS_EACH = 50;
+const AT_ONCE = 2;
+let template, childScript;
+
+beforeAll(async () => {
+  const [device, other] = [await newDevice().launch(), await newDevice({ name: 'b' }).launch()];
+  for (const { store } of [await growBusiness(device), await growBusiness(other, { seed: 2 })]) {
+    const r = randomFrom(1);
+    const rows = r.some(1_000, 1_000, (index) => anyItem(r, index));
+    await store.write(createPricelist, { name: 'Merchant', kind: 'material' }, rows);
+  }
+  await device.store.close();
+  template = device.folder;
+  writeFileSync(join(template, 'other.backup'), await backupOf(other));
+
+  childScript = join(other.folder, 'child.js');
+  buildSync({
+    entryPoints: [join(__dirname, 'support/crash-child.ts')],
+    outfile: childScript,
+    bundle: true,
+    platform: 'node',
+    external: ['@photostructure/sqlite'],
+  });
+});
+
+afterAll(removeDevices);
+
+function copyOfTemplate() {
+  const device = newDevice();
+  cpSync(template, device.folder, { recursive: true });
+  return device;
+}
+
+/** Runs the work in a process of its own, and kills that so many milliseconds into it. */
+function runChild(name, { folder }, killAfter) {
+  const child = spawn(process.execPath, [childScript, name, folder], {
+    env: { ...process.env, NODE_PATH: resolve('node_modules') },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  let [marks, startedAt, lastAt, timer] = [0];
+  child.stdout.on('data', (dots) => {
+    marks += dots.length;
+    lastAt = performance.now();
+    startedAt ??= lastAt;
+    if (killAfter !== undefined) timer ??= setTimeout(() => child.kill('SIGKILL'), killAfter);
+  });
+  return new Promise((done) => {
+    child.on('close', (exitCode) => {
+      clearTimeout(timer);
+      done({ exitCode, acknowledged: marks - 1, took: lastAt - startedAt });
+    });
+  });
+}
+
+test.each(Object.keys(WORK))('a process that is killed while %s loses nothing', async (name) => {
+  const states = [];
+  await runWork(name, copyOfTemplate().folder, async (device) => {
+    states.push(JSON.stringify(await dumpFile(device)));
+  });
+  expect(new Set(states).size).toBe(states.length);
+  const undisturbed = await runChild(name, copyOfTemplate());
+  expect(undisturbed).toMatchObject({ exitCode: 0, acknowledged: states.length - 1 });
+
+  const r = randomFrom(1);
+  let [span, kills, midWrite] = [undisturbed.took, 0, 0];
+  async function killOnce() {
+    const device = copyOfTemplate();
+    const { exitCode, acknowledged, took } = await runChild(name, device, r.fraction() * span);
+    expect(exitCode ?? 0).toBe(0);
+    // A kill that came after the last write proves little, and is not counted.
+    if (acknowledged === states.length - 1) span = took;
+    else kills++;
+    if (existsSync(`${device.file}-journal`)) midWrite++;
+
+    const state = await withConnection(device.openDatabase(), async (connection) => {
+      expect(await connection.query('PRAGMA integrity_check')).toEqual([['ok']]);
+      return JSON.stringify(await dumpOf(connection));
+    });
+    // The write that was under way may have committed just before it could be acknowledged.
+    expect([acknowledged, acknowledged + 1]).toContain(states.indexOf(state));
+    const copies = await listCopies(device);
+    if (/restoring|migrating/.test(name) && state !== states[0]) expect(copies).toHaveLength(1);
+    for (const copy of copies)
+      await openBackup(device, await device.copies.read(copy.name), jest.fn());
+    rmSync(device.folder, { recursive: true });
+  }
+  await Promise.all(
+    Array.from({ length: AT_ONCE }, async () => {
+      while (kills < KILLS_EACH) await killOnce();
+    }),
+  );
+  report(kills, `kills while ${name}, ${midWrite} of them in the middle of a transaction`);
+});

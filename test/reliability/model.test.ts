@@ -1,0 +1,92 @@
+import { newDevice, removeDevices } from './support/device';
+import { ANY_NEW_NUMBER } from './support/document-operations';
+import { expectSame, report, survey } from './support/dump';
+import { modelOf } from './support/model';
+import { growBusiness, OPERATIONS, perform, plan } from './support/operations';
+import { randomFrom } from './support/random';
+
+const SESSIONS = 20;
+const STEPS = 150;
+
+afterAll(removeDevices);
+
+test('random operations agree with a simple model and keep every invariant', async () => {
+  const succeeded = new Set();
+  for (let seed = 1; seed <= SESSIONS; seed++) {
+    const device = await growBusiness(await newDevice().launch(), { seed, rounds: 1 });
+    const r = randomFrom(seed);
+    let before = await survey(device);
+    const issued = new Set(before.documents.map(({ number }) => number));
+
+    for (let done = 0; done < STEPS;) {
+      const name = r.pick(Object.keys(OPERATIONS));
+      // The samples are many rows, and every step reads them all.
+      if (name === 'add the samples' && seed > 2) continue;
+      const step = await plan(name, device, r, before);
+      if (!step) continue;
+      try {
+        const outcome = await perform(device, step);
+        const after = await survey(device);
+        checkOutcome(step, outcome, before, after, issued);
+        await checkInvariants(device, name, step, before, after);
+        if (!outcome.refusal) succeeded.add(name);
+        before = after;
+      } catch (error) {
+        throw new Error(`Seed ${seed}, step ${done}: ${name}\n${error.message}`);
+      }
+      done++;
+    }
+    await device.store.close();
+  }
+  expect([...succeeded].sort()).toEqual(Object.keys(OPERATIONS).sort());
+  report(SESSIONS * STEPS, `random operations of ${succeeded.size} kinds`);
+});
+
+function checkOutcome(step, { result, refusal }, before, after, issued) {
+  if (step.refusal || !step.mayRefuse) expect(refusal).toBe(step.refusal || undefined);
+  if (refusal) return expectSame(after, before);
+
+  const [expected, actual] = [modelOf(before), modelOf(after)];
+  if (step.effect === 'adds') return expect(actual).toMatchObject(expected);
+  if (step.effect === 'removes')
+    return expect(Object.keys(expected.documents)).toEqual(
+      expect.arrayContaining(Object.keys(actual.documents)),
+    );
+  if (step.effect === 'changesLists') {
+    for (const id of result) expected.documents[id] = { ...actual.documents[id], status: 'draft' };
+  } else {
+    step.effect?.(expected, result);
+  }
+  for (const [id, document] of Object.entries(expected.documents)) {
+    if (document.number === ANY_NEW_NUMBER) {
+      document.number = actual.documents[id].number;
+      expect(issued).not.toContain(document.number);
+      expect(document.number).toMatch(/-2027-\d{4}$/);
+    }
+    issued.add(document.number);
+  }
+  expectSame(actual, expected);
+}
+
+async function checkInvariants({ store }, name, step, before, after) {
+  const numbers = after.documents.flatMap(({ number }) => number ?? []);
+  expect(new Set(numbers).size).toBe(numbers.length);
+  expect(await store.borrow((live) => live.query('PRAGMA foreign_key_check'))).toEqual([]);
+  for (const list of after.pricelists) {
+    expect(after.items.filter((item) => item.pricelist_id === list.id)).toHaveLength(
+      list.item_count,
+    );
+  }
+  if (step.sparesLines)
+    expectSame([after.documents, after.lines], [before.documents, before.lines]);
+
+  for (const { id } of before.documents.filter(({ status }) => status === 'accepted')) {
+    const [was, is] = [before, after].map(({ documents, lines }) => ({
+      header: documents.find((document) => document.id === id),
+      lines: lines.filter((line) => line.document_id === id),
+    }));
+    if (!is.header) expect(name).toMatch(/^delete a (project|document)|remove the samples/);
+    else if (is.header.status === 'accepted') expectSame(is, was);
+    else expect([name, is.header.signature]).toEqual(['change a status', null]);
+  }
+}

@@ -1,0 +1,201 @@
+import { creditableLines, creditLines } from '@/domain/credits';
+import { addLines, changeHeader, changeLine, moveLine, removeLine } from '@/domain/document-edits';
+import { lineFromItem } from '@/domain/line';
+import { addByHand } from '@/domain/ordering/choices';
+import { materialOf } from '@/domain/ordering/material';
+import { buildPrintable } from '@/export/printable/build';
+import { createLocale } from '@/i18n/locale';
+import { getDocumentContext } from '@/store/documents/context';
+import { createDocument, duplicateDocument } from '@/store/documents/create';
+import { createExtraWork } from '@/store/documents/create-extra';
+import { deleteDocument } from '@/store/documents/delete';
+import { getCreditBasis } from '@/store/documents/extras';
+import { numberOrder } from '@/store/documents/order-number';
+import { getDocument } from '@/store/documents/read';
+import { saveDocument } from '@/store/documents/save';
+import { changeStatus, recordSending, recordStatus } from '@/store/documents/status';
+import { chooseForOrder, makeOrderLists } from '@/store/ordering/order';
+import { saveRecipe } from '@/store/ordering/recipes';
+
+import { pickItem } from './directory-operations';
+import { anyId, modelLines } from './model';
+import * as any from './records';
+
+/** The specification's moves, written apart from the app's own table. */
+const MOVES = {
+  estimate: ['draft>sent', 'sent>accepted', 'sent>rejected'],
+  list: ['draft>sent', 'draft>ordered', 'sent>ordered'],
+};
+const STATUSES = ['draft', 'sent', 'accepted', 'rejected', 'ordered'];
+export const ANY_NEW_NUMBER = 'any new number';
+const english = createLocale('en');
+
+const isEstimate = ({ kind }) => kind === 'estimate';
+const isExtra = (document) => isEstimate(document) && document.parentId !== null;
+const isOpenEstimate = (document) =>
+  isEstimate(document) && ['draft', 'sent'].includes(document.status);
+const hasLines = ({ lines }) => lines.length > 0;
+const extrasOf = (model, id) =>
+  Object.values(model.documents).filter((other) => isExtra(other) && other.parentId === id);
+/** Extra work has rules of its own, with tests of their own. The model only checks the aftermath. */
+const involvesExtras = (model, id) =>
+  isExtra(model.documents[id]) || extrasOf(model, id).length > 0;
+
+const draft = (projectId, kind, more) => ({
+  projectId,
+  parentId: null,
+  kind,
+  status: 'draft',
+  number: kind === 'estimate' ? ANY_NEW_NUMBER : null,
+  lines: [],
+  ...more,
+});
+
+/** An edit in the editor. `choose` gives it, or nothing if the document has no place for it. */
+const editing = (choose, test) => async (user) => {
+  const { r, model, store } = user;
+  const id = anyId(r, model.documents, test);
+  const saved = id && (await store.read(getDocument, id));
+  const edit = saved && (await choose(user, saved, r.pick(saved.lines)));
+  if (!edit) return undefined;
+  const edited = edit(saved);
+  const { number, status } = edited.header;
+  const isTaken = Object.entries(model.documents).some(
+    ([other, document]) => other !== id && number !== null && document.number === number,
+  );
+  return {
+    run: [saveDocument, saved, edited],
+    refusal: status === 'accepted' ? 'estimateAccepted' : isTaken && 'numberTaken',
+    mayRefuse: involvesExtras(model, id),
+    effect: (next) =>
+      Object.assign(next.documents[id], { number, lines: modelLines(edited.lines) }),
+  };
+};
+
+async function printableOf(store, id, changes) {
+  const { header, lines } = await store.read(getDocument, id);
+  const context = await store.read(getDocumentContext, id);
+  return buildPrintable({ header: { ...header, ...changes }, lines }, context, english);
+}
+
+export const DOCUMENT_OPERATIONS = {
+  'create a document'({ r, model }) {
+    const projectId = anyId(r, model.projects);
+    const kind = r.pick(['estimate', 'estimate', 'estimate', 'material', 'product']);
+    const effect = (next, id) => (next.documents[id] = draft(projectId, kind));
+    return projectId && { run: [createDocument, { projectId, kind, title: r.text() }], effect };
+  },
+  'duplicate a document'({ r, model }) {
+    const id = anyId(r, model.documents, (document) => !isExtra(document));
+    const { projectId, kind, lines } = model.documents[id] ?? {};
+    const effect = (next, copyId) => (next.documents[copyId] = draft(projectId, kind, { lines }));
+    return id && { run: [duplicateDocument, id], effect };
+  },
+  'delete a document'({ r, model }) {
+    const id = anyId(r, model.documents);
+    function effect({ documents }) {
+      delete documents[id];
+      for (const list of Object.values(documents)) if (list.parentId === id) list.parentId = null;
+    }
+    const refusal = extrasOf(model, id).length > 0 && 'hasExtraWork';
+    return (
+      id && { run: [deleteDocument, id], refusal, mayRefuse: involvesExtras(model, id), effect }
+    );
+  },
+
+  'write lines': editing(({ r, newId }) => addLines(r.some(1, 4, () => any.anyLine(r, newId())))),
+  'pick an item': editing(async (user) => {
+    const item = await pickItem(user);
+    return item && addLines([lineFromItem(user.newId(), item)]);
+  }),
+  'change a line': editing(
+    ({ r }, _, line) => changeLine(line.id, { quantity: r.quantity() }),
+    (document) => hasLines(document) && !isExtra(document),
+  ),
+  'move a line': editing(({ r }, _, line) => moveLine(line.id, r.int(0, 5)), hasLines),
+  'remove a line': editing((_user, _, line) => removeLine(line.id), hasLines),
+  'change the terms': editing(
+    ({ r }, { header }) =>
+      changeHeader((isEstimate(header) ? any.anyEstimateTerms : any.anyListTerms)(r)),
+    (document) => !isExtra(document),
+  ),
+  'type a number': editing(({ r, model }) => {
+    const inUse = model.documents[anyId(r, model.documents, isEstimate)].number;
+    return changeHeader({ number: r.pick([inUse, `X-${r.int(1, 1e9)}`]) });
+  }, isEstimate),
+  'credit dropped work': editing(async ({ r, store, newId }, { header }) => {
+    const basis = await store.read(getCreditBasis, header.parentId);
+    const dropped = r.pick(creditableLines(basis).filter(({ remaining }) => remaining > 0));
+    const quantities = dropped && new Map([[dropped.line.id, r.int(1, dropped.remaining)]]);
+    return quantities && addLines(creditLines(basis, quantities, newId));
+  }, isExtra),
+
+  'change a status'({ r, model }) {
+    const [id, to] = [anyId(r, model.documents), r.pick(STATUSES)];
+    if (!id) return undefined;
+    const { status, kind } = model.documents[id];
+    const moves = MOVES[kind === 'estimate' ? kind : 'list'];
+    const isAllowed = to === 'draft' ? status !== 'draft' : moves.includes(`${status}>${to}`);
+    return {
+      run: [changeStatus, id, to],
+      refusal: !isAllowed && 'statusChange',
+      mayRefuse: involvesExtras(model, id),
+      effect: (next) => (next.documents[id].status = to),
+    };
+  },
+  async 'send a document'({ r, model, store }) {
+    const id = anyId(r, model.documents);
+    const effect = ({ documents }) => (documents[id].status = sent(documents[id].status));
+    return (
+      id && {
+        run: [recordSending, id, await printableOf(store, id)],
+        mayRefuse: involvesExtras(model, id),
+        effect,
+      }
+    );
+  },
+  async 'sign an estimate'({ r, model, store }) {
+    const id = anyId(
+      r,
+      model.documents,
+      (document) => isOpenEstimate(document) && hasLines(document),
+    );
+    if (!id) return undefined;
+    const printable = await printableOf(store, id, { signature: any.anySignature(r) });
+    return {
+      run: [recordStatus, id, 'accepted', printable],
+      mayRefuse: involvesExtras(model, id),
+      effect: (next) => (next.documents[id].status = 'accepted'),
+    };
+  },
+  'add extra work'({ r, model }) {
+    const id = anyId(r, model.documents, ({ status }) => status === 'accepted');
+    const { projectId, parentId } = model.documents[id] ?? {};
+    const extra = draft(projectId, 'estimate', { parentId: parentId ?? id });
+    const effect = (next, extraId) => (next.documents[extraId] = extra);
+    return id && { run: [createExtraWork, id, r.text()], effect };
+  },
+
+  async "write a line's recipe"(user) {
+    const line = user.r.pick(user.tables.lines);
+    const material = await pickItem(user, 'material');
+    const recipe = line && material && any.anyRecipe(user.r, line, material);
+    return recipe && { run: [saveRecipe, recipe, line.document_id] };
+  },
+  async 'add a material to an order'(user) {
+    const id = anyId(user.r, user.model.documents, isEstimate);
+    const material = await pickItem(user, 'material');
+    return id && material && { run: [chooseForOrder, id, addByHand(materialOf(material), 5_000)] };
+  },
+  'order materials'({ r, tables }) {
+    const estimate = r.pick(tables.order_choices);
+    return estimate && { run: [makeOrderLists, estimate.id], effect: 'changesLists' };
+  },
+  'number an order'({ r, model }) {
+    const id = anyId(r, model.documents, ({ number }) => number === null);
+    const effect = (next) => (next.documents[id].number = ANY_NEW_NUMBER);
+    return id && { run: [numberOrder, id], effect };
+  },
+};
+
+const sent = (status) => (status === 'draft' ? 'sent' : status);

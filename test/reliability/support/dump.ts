@@ -1,0 +1,34 @@
+import { tableNames } from '@/store/backup/inspect';
+import { queryColumn, withConnection } from '@/store/connection';
+
+/** Every row of every table, whatever the schema, apart from the record of backups itself. */
+export async function dumpOf(connection, leftOut = []) {
+  const tables = (await tableNames(connection))
+    .filter((name) => !['backup_state', ...leftOut].includes(name))
+    .sort();
+  const rows = {};
+  for (const table of tables) {
+    const columns = await queryColumn(connection, `SELECT name FROM pragma_table_info('${table}')`);
+    const pairs = columns.map((column) => `'${column}', "${column}"`);
+    const sql = `SELECT json_group_array(json_object(${pairs}) ORDER BY id) FROM "${table}"`;
+    rows[table] = JSON.parse((await queryColumn(connection, sql))[0]);
+  }
+  return rows;
+}
+
+export const dump = ({ store }) => store.borrow(dumpOf);
+
+/** Without the bulkiest tables, for what looks at the business after every step. */
+export const survey = ({ store }) =>
+  store.borrow((live) => dumpOf(live, ['item_grams', 'sent_copies', 'logos']));
+
+export const dumpFile = (device) => withConnection(device.openDatabase(), dumpOf);
+
+/** The same as `toEqual` for plain data, which takes too long to run thousands of times. */
+export function expectSame(actual, expected) {
+  if (JSON.stringify(actual) !== JSON.stringify(expected)) expect(actual).toEqual(expected);
+}
+
+export function report(count, faults) {
+  process.stdout.write(`  survived ${String(count).padStart(5)} ${faults}\n`);
+}
