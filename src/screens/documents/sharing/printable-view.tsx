@@ -20,6 +20,8 @@ interface Props {
 export function PrintableView({ printable, logo, onToggleOption, children }: Props) {
   return (
     <List
+      // It may hold nothing to tab to, and must still scroll from a keyboard.
+      tabIndex={0}
       data={printable.rows}
       getItemType={(row) => row.kind}
       renderItem={({ item }) => <PrintableRow row={item} onToggleOption={onToggleOption} />}
