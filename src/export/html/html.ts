@@ -83,14 +83,17 @@ function totals(printable: Printable) {
     (total) =>
       markup`<tr class="${total.kind}"><th>${totalLabel(total)}</th><td>${total.amount.text}</td></tr>`,
   );
-  return rows.length > 0 && markup`<table class="totals together">${rows}</table>`;
+  return (
+    rows.length > 0 &&
+    markup`<div class="follows right"><table class="totals">${rows}</table></div>`
+  );
 }
 
 function signing({ signing: place }: Printable) {
   return (
     place &&
-    markup`<section class="signing together"><h3>${place.label}</h3>
-<div class="pad">${place.signature && strokes(place.signature)}</div><p class="muted">${place.caption}</p></section>`
+    markup`<div class="follows"><section class="signing"><h3>${place.label}</h3>
+<div class="pad">${place.signature && strokes(place.signature)}</div><p class="muted">${place.caption}</p></section></div>`
   );
 }
 

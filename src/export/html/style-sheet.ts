@@ -34,7 +34,11 @@ header { display: flex; gap: 24pt; padding-bottom: 9pt; border-bottom: 2.5pt sol
 .parties section { width: 50%; padding: 8pt 12pt 0 0; }
 .parties p:first-of-type { font-weight: 700; }
 table { border-collapse: collapse; font-variant-numeric: tabular-nums; }
-tr:not(.long), .together { break-inside: avoid; }
+tr:not(.long) { break-inside: avoid; }
+/* No printer splits an inline box, while break-inside gives way to break-before. */
+.follows { break-before: avoid; }
+.follows > * { display: inline-table; vertical-align: top; }
+.right { text-align: right; }
 .lines { width: 100%; margin-top: 6pt; }
 .lines th, .lines td { padding: 3.5pt 6pt; text-align: left; vertical-align: top; }
 .lines td { border-bottom: .5pt solid #${INK.rule}; }
@@ -47,13 +51,13 @@ thead th { background: #${INK.bar}; color: #${INK.onBar}; font-size: 8.5pt; whit
 .lines .figure, .totals td { text-align: right; white-space: nowrap; }
 .lines .packs { font-weight: 700; white-space: nowrap; }
 .short { width: max-content; max-width: 90pt; color: #${INK.muted}; }
-.totals { min-width: 46%; margin: 8pt 0 0 auto; break-before: avoid; }
+.totals { min-width: 46%; margin-top: 8pt; }
 .totals th, .totals td { padding: 2pt 6pt; }
 .totals th { text-align: left; font-weight: 400; }
 .totals .total * { background: #${INK.accent}; font-size: 12pt; font-weight: 700; padding: 5pt 6pt; }
 .note, .signing { margin-top: 12pt; }
 .note > p { font-size: 8.5pt; margin-bottom: 1pt; }
-.signing { width: 50%; break-before: avoid; }
+.signing { width: 50%; }
 .pad { min-height: 32pt; border-bottom: .5pt solid #${INK.muted}; margin-bottom: 2pt; }
 .pad svg { display: block; fill: none; stroke: #${INK.text}; stroke-linecap: round; stroke-linejoin: round; }
 `);
