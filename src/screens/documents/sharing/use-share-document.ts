@@ -34,6 +34,7 @@ export function useShareDocument(open: OpenDocument) {
     const { header } = await open.settle();
     const options: Option<Format | 'order'>[] = formatOptions(t);
     if (header.kind !== 'estimate') {
+      for (const option of options) option.detail = t('sharing.forOffice');
       options.unshift({
         value: 'order',
         icon: Truck,
