@@ -1,5 +1,12 @@
 /** Each by its own name for itself, which is how people look for theirs. */
-export const LANGUAGE_NAMES = { en: 'English', es: 'Español' } as const;
+export const LANGUAGE_NAMES = {
+  en: 'English',
+  es: 'Español',
+  fr: 'Français',
+  de: 'Deutsch',
+  it: 'Italiano',
+  pt: 'Português',
+} as const;
 
 export type Language = keyof typeof LANGUAGE_NAMES;
 

@@ -15,8 +15,8 @@ export interface Locale {
 
 export function createLocale(language: Language, region: string | null = null): Locale {
   const tag = region ? `${language}-${region}` : language;
-  const i18n = createI18n(language);
-  const t = i18n.getFixedT(language);
+  const i18n = createI18n(language, tag);
+  const t = i18n.getFixedT(tag);
   const format = createFormats(tag, t);
   // `{{count, number}}` in a string is then written like every other figure.
   i18n.services.formatter?.add('number', format.count);

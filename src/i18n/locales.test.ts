@@ -10,7 +10,7 @@ const flatten = (strings, prefix = '') =>
 /** Each key with the placeholders of its text. */
 const shapeOf = (language) =>
   Object.fromEntries(
-    flatten(STRINGS[language]).map(([key, text]) => [
+    flatten(STRINGS[language]()).map(([key, text]) => [
       key,
       text.trim() && [...new Set(text.match(/(?<={{)\w+/g))].sort(),
     ]),

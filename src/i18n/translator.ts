@@ -4,24 +4,47 @@ import 'intl-pluralrules';
 import { createInstance, type i18n, type TFunction } from 'i18next';
 
 import type { Language } from './languages';
-import * as en from './locales/en';
-import * as es from './locales/es';
+import type * as english from './locales/en';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: { translation: typeof english };
   }
 }
 
 export type Translate = TFunction;
 
-export const STRINGS: Record<Language, object> = { en, es };
+interface Strings {
+  [key: string]: string | Strings;
+}
 
-export function createI18n(language: Language): i18n {
+/* eslint-disable @typescript-eslint/no-require-imports -- a language is loaded when first spoken */
+export const STRINGS: Record<Language, () => Strings> = {
+  en: () => require('./locales/en'),
+  es: () => require('./locales/es'),
+  fr: () => require('./locales/fr'),
+  de: () => require('./locales/de'),
+  it: () => require('./locales/it'),
+  pt: () => require('./locales/pt'),
+};
+/* eslint-enable @typescript-eslint/no-require-imports */
+
+/** Romance languages have a plural of their own for millions, for which the usual one serves. */
+function withMillions(strings: Strings): Strings {
+  const all: Strings = {};
+  for (const [key, value] of Object.entries(strings)) {
+    all[key] = typeof value === 'string' ? value : withMillions(value);
+    if (key.endsWith('_other')) all[key.replace(/other$/, 'many')] = value;
+  }
+  return all;
+}
+
+/** The tag's region matters to plurals: none is singular in Brazil, and plural in Portugal. */
+export function createI18n(language: Language, tag: string): i18n {
   const instance = createInstance();
   void instance.init({
-    lng: language,
-    resources: { [language]: { translation: { ...STRINGS[language] } } },
+    lng: tag,
+    resources: { [tag]: { translation: withMillions(STRINGS[language]()) } },
     initAsync: false,
     // React and the exporters escape text where they place it.
     interpolation: { escapeValue: false },

@@ -26,7 +26,7 @@ beforeEach(async () => {
 const column = async (query) => (await connection.query(query)).flat();
 
 async function loadSamples(language = 'en') {
-  await store.write(addSamples, STRINGS[language].samples);
+  await store.write(addSamples, STRINGS[language]().samples);
   const [id] = await column('SELECT id FROM projects');
   return store.read(getProjectWithClient, id);
 }
