@@ -9,6 +9,7 @@ import {
 import type { Connection, SqlValue } from '@/store/connection';
 
 import { openWhenFree, readFileOf } from './database-file';
+import { Statements } from './statements';
 
 const NAME = 'estimates.db';
 
@@ -29,23 +30,21 @@ export const readDatabaseFile = () => readFileOf(NAME);
 export const deleteDatabaseFile = () => deleteDatabaseAsync(NAME);
 
 class ExpoConnection implements Connection {
-  constructor(private readonly database: SQLiteDatabase) {}
+  private readonly statements: Statements;
+
+  constructor(private readonly database: SQLiteDatabase) {
+    this.statements = new Statements(database);
+  }
 
   exec(sql: string) {
     return this.database.execAsync(sql);
   }
 
-  async query(sql: string, params: readonly SqlValue[] = []) {
-    const statement = await this.database.prepareAsync(sql);
-    try {
-      const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>([
-        ...params,
-      ]);
-      return await result.getAllAsync();
-    } finally {
-      // Finalizing a statement that failed throws again, and would hide the first cause.
-      await statement.finalizeAsync().catch(() => undefined);
-    }
+  query(sql: string, params: readonly SqlValue[] = []) {
+    return this.statements.use(sql, async (statement) => {
+      const rows = await statement.executeForRawResultAsync<Record<string, SqlValue>>([...params]);
+      return rows.getAllAsync();
+    });
   }
 
   serialize() {
@@ -56,7 +55,8 @@ class ExpoConnection implements Connection {
     return backupDatabaseAsync({ sourceDatabase: source.database, destDatabase: this.database });
   }
 
-  close() {
-    return this.database.closeAsync();
+  async close() {
+    await this.statements.release();
+    await this.database.closeAsync();
   }
 }
