@@ -1,4 +1,11 @@
-import { type Column, getTableColumns, type InferInsertModel, type SQL, sql } from 'drizzle-orm';
+import {
+  type Column,
+  getTableColumns,
+  type InferInsertModel,
+  type SQL,
+  sql,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
@@ -32,6 +39,45 @@ export async function upsertRows<Table extends SQLiteTable>(
       SELECT ${values} FROM json_each(${json}) WHERE true
       ON CONFLICT (id) DO UPDATE SET ${sql.raw(updates.join())}`);
   }
+}
+
+/** A drizzle select of plain columns. */
+interface Select<Row> extends SQLWrapper {
+  _: { selectedFields: Record<string, Column>; result: Row[] };
+}
+
+/** The rows of a long select, which travel as JSON: drivers and drizzle both charge for each cell. */
+export async function readRows<Row>(db: Database, select: Select<Row>): Promise<Row[]> {
+  const [json] = await db.get<[string]>(sql`SELECT ${packRows(select)}`);
+  return unpackRows(select, json);
+}
+
+/** The same as a column of another select. */
+export function nestedRows<Row>(select: Select<Row>): SQL<Row[]> {
+  return packRows(select).mapWith((json: string) => unpackRows(select, json));
+}
+
+function packRows(select: Select<unknown>): SQL {
+  const names = sql.raw(
+    Object.keys(select._.selectedFields)
+      .map((_, at) => `c${at}`)
+      .join(),
+  );
+  return sql`(
+    WITH selected(${names}) AS ${select}
+    SELECT json_group_array(json_array(${names})) FROM selected)`;
+}
+
+function unpackRows<Row>(select: Select<Row>, json: string): Row[] {
+  const fields = select._.selectedFields;
+  const [keys, columns] = [Object.keys(fields), Object.values(fields)];
+  return (JSON.parse(json) as unknown[][]).map((cells) => {
+    const row: Record<string, unknown> = {};
+    keys.forEach((key, at) => {
+      row[key] = cells[at] === null ? null : columns[at]?.mapFromDriverValue(cells[at]);
+    });
+    return row as Row;
+  });
 }
 
 /** `IN` for any number of values, as a single parameter. */

@@ -1,11 +1,10 @@
 import { and, desc, eq, gte, isNull, or, type SQL, sql } from 'drizzle-orm';
 
 import { addDays, type CalendarDate } from '@/domain/calendar-date';
-import type { OptionState } from '@/domain/line';
-import { type PricedLine, priceDocument } from '@/domain/pricing';
+import { priceDocument } from '@/domain/pricing';
 
-import { isAmong } from './bulk';
-import { clients, documents, projects } from './schema';
+import { isAmong, nestedRows } from './bulk';
+import { clients, documents, lines, projects } from './schema';
 import { matchesSearch, type Page } from './search';
 import type { Database } from './store';
 
@@ -14,19 +13,16 @@ const DAYS_TO_CHASE = 30;
 
 export type DocumentSummary = Awaited<ReturnType<typeof summariseDocuments>>[number];
 
-type PackedLine = [0 | 1, string, number, number | null, number | null, OptionState, string | null];
-
-/** Only what prices a line, and all lines as one value: a driver charges for each cell it returns. */
-const pricedLines = sql`(
-  SELECT json_group_array(
-    json_array(is_heading, unit, quantity, unit_price, vat_rate, option, credit_amount))
-  FROM (SELECT * FROM lines WHERE document_id = documents.id ORDER BY position)
-)`.mapWith((json: string) => (JSON.parse(json) as PackedLine[]).map(unpackLine));
-
-function unpackLine(packed: PackedLine): PricedLine {
-  const [heading, unit, quantity, unitPrice, vatRate, option, credit] = packed;
-  const creditAmount = credit === null ? null : BigInt(credit);
-  return { isHeading: heading === 1, unit, quantity, unitPrice, vatRate, option, creditAmount };
+/** Only what prices a line. */
+function pricedLines(db: Database) {
+  const { isHeading, unit, quantity, unitPrice, vatRate, option, creditAmount } = lines;
+  return nestedRows(
+    db
+      .select({ isHeading, unit, quantity, unitPrice, vatRate, option, creditAmount })
+      .from(lines)
+      .where(eq(lines.documentId, documents.id))
+      .orderBy(lines.position),
+  );
 }
 
 /** What a row in a list says about each of these documents, newest first, in one query. */
@@ -38,16 +34,16 @@ export async function summariseDocuments(db: Database, where: SQL | undefined) {
       ...{ id, projectId, parentId, kind, status, title, number, date, currency },
       ...{ validUntil, supplier, clientName: clients.name },
       terms: { discountRate, discountAmount, chargesTax, vatRate },
-      lines: pricedLines,
+      priced: pricedLines(db),
     })
     .from(documents)
     .innerJoin(projects, eq(projects.id, projectId))
     .innerJoin(clients, eq(clients.id, projects.clientId))
     .where(where)
     .orderBy(desc(documents.createdAt), sql`documents.rowid DESC`);
-  return rows.map(({ terms, lines, ...summary }) => ({
+  return rows.map(({ terms, priced, ...summary }) => ({
     ...summary,
-    total: priceDocument(lines, { ...terms, depositRate: 0 }).total,
+    total: priceDocument(priced, { ...terms, depositRate: 0 }).total,
   }));
 }
 

@@ -3,6 +3,7 @@ import { eq, getTableColumns } from 'drizzle-orm';
 import type { Document, DocumentHeader } from '@/domain/document';
 import type { Line } from '@/domain/line';
 
+import { readRows } from '../bulk';
 import { found } from '../errors';
 import { documents, lines } from '../schema';
 import type { Database } from '../store';
@@ -16,11 +17,10 @@ export async function getHeader(db: Database, id: string): Promise<DocumentHeade
 }
 
 export function getLines(db: Database, documentId: string): Promise<Line[]> {
-  return db
-    .select(line)
-    .from(lines)
-    .where(eq(lines.documentId, documentId))
-    .orderBy(lines.position);
+  return readRows(
+    db,
+    db.select(line).from(lines).where(eq(lines.documentId, documentId)).orderBy(lines.position),
+  );
 }
 
 export async function getDocument(db: Database, id: string): Promise<Document> {

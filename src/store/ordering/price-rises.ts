@@ -8,7 +8,7 @@ import {
   priceChanges,
 } from '@/domain/ordering/price-changes';
 
-import { isAmong } from '../bulk';
+import { isAmong, readRows } from '../bulk';
 import { getDocument } from '../documents/read';
 import { clients, documents, items, lines, projects, recipes } from '../schema';
 import type { Database } from '../store';
@@ -60,22 +60,25 @@ async function getLinesFromList(db: Database, pricelistId: string) {
 
   const { id, documentId, isHeading, creditedLineId, option, quantity, unit } = lines;
   const { unitPrice, cost, sourceItemId, sourcePrice, sourceCost } = lines;
-  return db
-    .select({
-      ...{ id, documentId, isHeading, creditedLineId, option, quantity, unit },
-      ...{ unitPrice, cost, sourceItemId, sourcePrice, sourceCost },
-    })
-    .from(documents)
-    .innerJoin(lines, eq(documentId, documents.id))
-    .where(
-      and(
-        eq(documents.kind, 'estimate'),
-        inArray(documents.status, ['draft', 'sent']),
-        or(
-          inArray(sourceItemId, itemIds),
-          isAmong(sourceItemId, recipeIds),
-          isAmong(id, recipeIds),
+  return readRows(
+    db,
+    db
+      .select({
+        ...{ id, documentId, isHeading, creditedLineId, option, quantity, unit },
+        ...{ unitPrice, cost, sourceItemId, sourcePrice, sourceCost },
+      })
+      .from(documents)
+      .innerJoin(lines, eq(documentId, documents.id))
+      .where(
+        and(
+          eq(documents.kind, 'estimate'),
+          inArray(documents.status, ['draft', 'sent']),
+          or(
+            inArray(sourceItemId, itemIds),
+            isAmong(sourceItemId, recipeIds),
+            isAmong(id, recipeIds),
+          ),
         ),
       ),
-    );
+  );
 }

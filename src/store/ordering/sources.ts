@@ -9,7 +9,7 @@ import {
   withRecipeCosts,
 } from '@/domain/ordering/todays-prices';
 
-import { isAmong } from '../bulk';
+import { isAmong, readRows } from '../bulk';
 import { ITEM_COLUMNS } from '../pricelists/read';
 import { items, pricelists, recipes } from '../schema';
 import { getSettings } from '../settings';
@@ -17,11 +17,14 @@ import type { Database } from '../store';
 
 export async function getCatalogue(db: Database, itemIds: readonly string[]): Promise<Catalogue> {
   const { kind, name, supplier, supplierEmail } = pricelists;
-  const rows = await db
-    .select({ ...ITEM_COLUMNS, kind, listName: name, supplier, supplierEmail })
-    .from(items)
-    .innerJoin(pricelists, eq(pricelists.id, items.pricelistId))
-    .where(isAmong(items.id, [...new Set(itemIds)]));
+  const rows = await readRows(
+    db,
+    db
+      .select({ ...ITEM_COLUMNS, kind, listName: name, supplier, supplierEmail })
+      .from(items)
+      .innerJoin(pricelists, eq(pricelists.id, items.pricelistId))
+      .where(isAmong(items.id, [...new Set(itemIds)])),
+  );
   return new Map(
     rows.map(({ listName, ...item }) => [
       item.id,
@@ -32,10 +35,13 @@ export async function getCatalogue(db: Database, itemIds: readonly string[]): Pr
 
 export async function getRecipes(db: Database, ids: readonly string[]): Promise<Recipes> {
   const { id, unit, labourCost, ingredients } = recipes;
-  const rows = await db
-    .select({ id, unit, labourCost, ingredients })
-    .from(recipes)
-    .where(isAmong(id, [...new Set(ids)]));
+  const rows = await readRows(
+    db,
+    db
+      .select({ id, unit, labourCost, ingredients })
+      .from(recipes)
+      .where(isAmong(id, [...new Set(ids)])),
+  );
   return new Map(rows.map((recipe) => [recipe.id, recipe]));
 }
 

@@ -3,6 +3,7 @@ import { and, asc, eq, gt, type SQL, sql } from 'drizzle-orm';
 import type { Item, Pricelist, PricelistKind, StoredItem } from '@/domain/pricelist';
 import { fold } from '@/domain/search-text';
 
+import { readRows } from '../bulk';
 import { found } from '../errors';
 import { items, pricelists } from '../schema';
 import type { Database } from '../store';
@@ -83,21 +84,27 @@ export async function getItem(db: Database, id: string): Promise<Item> {
 
 /** A whole list, in its order. */
 export function listItems(db: Database, pricelistId: string): Promise<Item[]> {
-  return db
-    .select(ITEM_COLUMNS)
-    .from(items)
-    .where(eq(items.pricelistId, pricelistId))
-    .orderBy(asc(items.position));
+  return readRows(
+    db,
+    db
+      .select(ITEM_COLUMNS)
+      .from(items)
+      .where(eq(items.pricelistId, pricelistId))
+      .orderBy(asc(items.position)),
+  );
 }
 
 export function storedItems(db: Database, which: SQL | undefined): Promise<StoredItem[]> {
   const { pricelistId: _list, repeatsDescription: _repeats, ...fields } = ITEM_COLUMNS;
   const { position, isImported, importedPrice } = items;
-  return db
-    .select({ ...fields, position, isImported, importedPrice })
-    .from(items)
-    .where(which)
-    .orderBy(position);
+  return readRows(
+    db,
+    db
+      .select({ ...fields, position, isImported, importedPrice })
+      .from(items)
+      .where(which)
+      .orderBy(position),
+  );
 }
 
 /** What a re-import starts from. */
