@@ -25,6 +25,11 @@
       #root {
         display: flex;
       }
+      /* A covered screen keeps its size. A list whose rows measure nothing would draw them all. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       #root:empty {
         background: #1e293b url('./icon-192.png') center no-repeat;
       }

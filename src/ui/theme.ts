@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
 
 const light = {
   ground: '#f6f7f9',
@@ -62,8 +63,11 @@ export const TARGET = 48;
 /** On a wide screen, content keeps to a column that the eye can cross. */
 export const COLUMN_WIDTH = 720;
 
+/** The device is asked once, at the root: every text would otherwise listen to it for itself. */
+export const IsDarkContext = createContext(false);
+
 export function useIsDark(): boolean {
-  return useColorScheme() === 'dark';
+  return use(IsDarkContext);
 }
 
 export function useColors(): Colors {

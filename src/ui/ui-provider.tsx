@@ -1,4 +1,5 @@
 import { type PropsWithChildren, useMemo } from 'react';
+import { useColorScheme } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -8,27 +9,29 @@ import { KeyboardProvider } from './keyboard';
 import { LocaleContext } from './locale';
 import { DialogProvider } from './overlays/dialogs';
 import { ToastHost } from './overlays/toast';
-import { useColors, useIsDark } from './theme';
+import { IsDarkContext, useColors, useIsDark } from './theme';
 
 export function UiProvider({ locale, children }: PropsWithChildren<{ locale: Locale }>) {
   return (
     <LocaleContext value={locale}>
-      <SafeAreaProvider>
-        <KeyboardProvider>
-          <PaperProvider theme={usePaperTheme()}>
-            <DialogProvider>{children}</DialogProvider>
-          </PaperProvider>
-          <ToastHost />
-        </KeyboardProvider>
-      </SafeAreaProvider>
+      <IsDarkContext value={useColorScheme() === 'dark'}>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <ThemedPaper>
+              <DialogProvider>{children}</DialogProvider>
+            </ThemedPaper>
+            <ToastHost />
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </IsDarkContext>
     </LocaleContext>
   );
 }
 
-function usePaperTheme() {
+function ThemedPaper({ children }: PropsWithChildren) {
   const colors = useColors();
   const base = useIsDark() ? MD3DarkTheme : MD3LightTheme;
-  return useMemo(
+  const theme = useMemo(
     () => ({
       ...base,
       colors: {
@@ -44,4 +47,5 @@ function usePaperTheme() {
     }),
     [base, colors],
   );
+  return <PaperProvider theme={theme}>{children}</PaperProvider>;
 }

@@ -1,6 +1,13 @@
 import { NavigationContext } from '@react-navigation/native';
-import { keepPreviousData, QueryClient, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { createContext, use, useCallback, useMemo, useSyncExternalStore } from 'react';
+import {
+  keepPreviousData,
+  notifyManager,
+  QueryClient,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { createContext, use, useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
 
 import type { Settings } from '@/domain/settings';
 import type { Page } from '@/store/search';
@@ -19,6 +26,8 @@ export function useSettings(): Settings {
 }
 
 export function createQueryClient(store: Store): QueryClient {
+  // By default each result waits for a timer before it is drawn.
+  notifyManager.setScheduler(queueMicrotask);
   const client = new QueryClient({
     defaultOptions: {
       queries: {
@@ -42,7 +51,7 @@ export function useRead<Args extends unknown[], Result>(read: Read<Args, Result>
   return useQuery({
     queryKey: ['read', idOf(read), args],
     queryFn: () => store.read(read, ...args),
-    enabled: useIsInFront(),
+    enabled: useWhileInFront(),
     placeholderData: keepPreviousData,
   }).data;
 }
@@ -57,14 +66,32 @@ export function usePagedRead<Filter, Row>(read: Read<[Filter, Page], Row[]>, fil
     queryFn: ({ pageParam }) => store.read(read, filter, { offset: pageParam, limit: PAGE_SIZE }),
     initialPageParam: 0,
     getNextPageParam: (last, pages) => (last.length < PAGE_SIZE ? null : pages.length * PAGE_SIZE),
-    enabled: useIsInFront(),
+    enabled: useWhileInFront(),
     placeholderData: keepPreviousData,
   });
   const rows = useMemo(() => data?.pages.flat(), [data]);
   return { rows, loadMore: () => void fetchNextPage({ cancelRefetch: false }) };
 }
 
-/** Screens further down the stack wait, or each keystroke in an editor would re-read them all. */
+/**
+ * Screens further down the stack wait, or each keystroke in an editor would re-read them all. A read
+ * asks when it needs to know, so that leaving a screen does not redraw it.
+ */
+function useWhileInFront(): () => boolean {
+  const screen = use(NavigationContext);
+  const client = useQueryClient();
+  useEffect(() => screen?.addListener('focus', () => catchUp(client)), [screen, client]);
+  return () => screen?.isFocused() ?? true;
+}
+
+/** Makes the reads that the screen in front has missed. */
+function catchUp(client: QueryClient) {
+  void client.refetchQueries(
+    { queryKey: ['read'], type: 'active', predicate: (query) => query.isStaleByTime(Infinity) },
+    { cancelRefetch: false },
+  );
+}
+
 export function useIsInFront(): boolean {
   const screen = use(NavigationContext);
   const subscribe = useCallback(

@@ -14,6 +14,7 @@ export function useScrollToAdded(
     previous.current = lines;
     if (lines.length <= before.length || before.length === 0) return;
     const index = lines.findIndex((line, at) => line.id !== before[at]?.id);
-    void list.current?.scrollToIndex({ index, viewPosition: 0.4 });
+    // Gliding there would draw every row on the way.
+    void list.current?.scrollToIndex({ index, viewPosition: 0.4, animated: false });
   }, [lines, list]);
 }
