@@ -1,3 +1,4 @@
+import { workbookRows } from '../test/acceptance/files';
 import { expect, test } from './support/test';
 
 test.describe('in Sydney on New Year’s morning, while UTC is still in the old year', () => {
@@ -37,6 +38,24 @@ for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
         await user.tap('Edit project');
         await expect(startDate).toHaveValue('2026-03-01');
       }
+    });
+
+    test('so does the date of an estimate, in its export too', async ({ page, user, app }) => {
+      const date = page.getByLabel('Date', { exact: true });
+      await page.goto('./');
+      await app.home.startEstimate({ client: 'Ann Lee', project: 'Hall' });
+      await app.editor.writeLine({ description: 'Tiling', quantity: '2', price: '40' });
+      await user.tap('Edit details');
+      await date.fill('2026-03-01');
+
+      for (let saves = 0; saves < 3; saves++) {
+        await user.tap('Save');
+        await user.tap('Edit details');
+        await expect(date).toHaveValue('2026-03-01');
+      }
+      await user.tap('Save');
+      const { bytes } = await app.editor.shareAsExcel();
+      expect(workbookRows(bytes).flat().join()).toContain('Mar 1, 2026');
     });
   });
 }

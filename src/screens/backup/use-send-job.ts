@@ -1,3 +1,6 @@
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+
 import { fileName } from '@/domain/file-name';
 import type { Project } from '@/domain/project';
 import { makeJobFile } from '@/store/jobs/job-file';
@@ -22,8 +25,13 @@ export function useSendJob() {
       title: t('backup.job.send'),
       message: t('backup.job.sendHint'),
       options: [
-        { value: false, label: t('backup.job.withoutCosts') },
-        { value: true, label: t('backup.job.withCosts'), detail: t('backup.job.withCostsHint') },
+        { value: false, icon: EyeOff, label: t('backup.job.withoutCosts') },
+        {
+          value: true,
+          icon: Eye,
+          label: t('backup.job.withCosts'),
+          detail: t('backup.job.withCostsHint'),
+        },
       ],
     });
     if (withCosts === undefined) return;

@@ -31,6 +31,16 @@ test('a comma is a decimal mark in any language, and the last keystroke is kept'
   await see('$79.40');
 });
 
+test('an English app on a German phone takes its keypad’s comma', async () => {
+  device.locale = 'en-DE';
+  await launchApp();
+  await tap('New estimate');
+  await type('Client name', 'Client A');
+  await tap('Start estimate');
+  await writeLine('Tiling', '3,5', '18,40');
+  await see(/64,40/);
+});
+
 test('an invalid quantity names its cause and leaves the total as it was', async () => {
   await openEstimate();
   await type('Quantity of Tiling', '1.2345');
