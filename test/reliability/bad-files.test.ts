@@ -9,7 +9,8 @@ import { MIGRATIONS } from '@/store/migrate';
 import { newDevice, removeDevices } from './support/device';
 import { dump, report } from './support/dump';
 import { backupOf, receiveJob, resealed, restoreFrom, withPageDestroyed } from './support/files';
-import { fullBusiness, growBusiness } from './support/operations';
+import { deviceWithBusiness } from './support/fixtures';
+import { growBusiness } from './support/operations';
 import { randomFrom } from './support/random';
 
 const OPEN = { backup: restoreFrom, job: receiveJob };
@@ -19,7 +20,7 @@ let sender, device, liveBytes;
 let refused = 0;
 
 beforeAll(async () => {
-  sender = await fullBusiness(await newDevice().launch());
+  sender = await deviceWithBusiness();
   const { documents, sent_copies } = await dump(sender);
   const signed = sent_copies.find(({ signer, logo_id }) => signer && logo_id);
   const { project_id } = documents.find(({ id }) => id === signed.document_id);
@@ -88,7 +89,7 @@ describe.each(KINDS)('a %s', (kind) => {
       Buffer.from('code;description;unit;price\n'.repeat(9)),
       readFileSync('test/pricelists/chapters.xlsx'),
       readFileSync('assets/icon.png'),
-      readFileSync(sender.file),
+      readFileSync(device.file),
     ];
     for (const bytes of foreign) await expectRefusal(kind, bytes, 'foreign');
     if (kind === 'backup') await expectRefusal(kind, files.job, 'isJob');

@@ -16,7 +16,8 @@ import { addProject } from '../sqlite';
 import { newDevice, removeDevices, START } from './support/device';
 import { dump, expectSame } from './support/dump';
 import { receiveJob, restoreFrom } from './support/files';
-import { fullBusiness, growBusiness } from './support/operations';
+import { deviceWithBusiness } from './support/fixtures';
+import { growBusiness } from './support/operations';
 
 afterAll(removeDevices);
 
@@ -69,7 +70,7 @@ test('every table and column is accounted for', async () => {
 });
 
 test('every job of a business arrives whole, once, and touches nothing else', async () => {
-  const site = await fullBusiness(await newDevice().launch());
+  const site = await deviceWithBusiness();
   const office = await growBusiness(await newDevice({ name: 'b' }).launch());
   const [before, ownLogo] = [await dump(office), await office.store.read(getLogo)];
   const comparable = (job) => ({
@@ -101,7 +102,7 @@ test('every job of a business arrives whole, once, and touches nothing else', as
 });
 
 test('without costs, no byte of the file depends on a cost', async () => {
-  const site = await fullBusiness(await newDevice().launch());
+  const site = await deviceWithBusiness();
   const { projects } = await dump(site);
   async function sendAll(withCosts) {
     site.time = START;
