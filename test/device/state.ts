@@ -1,5 +1,7 @@
 export const factoryState = () => ({
   locale: 'en-US',
+  /** Set apart from the locale, as some phones allow. */
+  region: null,
   currency: 'USD',
   canShare: true,
   canMail: true,

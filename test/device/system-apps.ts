@@ -14,6 +14,9 @@ async function cacheFile(name, content) {
   return file;
 }
 
+/** In Expo Go on Android, what the picker and the printer write is outside the app's folders. */
+const inModuleCache = (uri) => (Platform.OS === 'android' ? 'file:///expo-go/unreadable' : uri);
+
 async function readFile(uri) {
   const file = new File(uri);
   return { name: file.name, bytes: await file.bytes() };
@@ -23,14 +26,15 @@ const accepts = (pattern, mimeType) =>
   pattern === '*/*' || pattern === mimeType || pattern === mimeType.replace(/\/.*/, '/*');
 
 export const documentPicker = {
-  async getDocumentAsync({ type = '*/*' } = {}) {
+  async getDocumentAsync({ type = '*/*', copyToCacheDirectory = true } = {}) {
     const offered = device.offeredFiles.shift();
     if (!offered || ![type].flat().some((pattern) => accepts(pattern, offered.mimeType))) {
       return { canceled: true, assets: null };
     }
     const { name, content, mimeType } = offered;
-    const { uri, size } = await cacheFile(name, content);
-    return { canceled: false, assets: [{ name, uri, size, mimeType }] };
+    const file = await cacheFile(name, content);
+    const uri = copyToCacheDirectory ? inModuleCache(file.uri) : file.uri;
+    return { canceled: false, assets: [{ name, uri, size: file.size, mimeType }] };
   },
 };
 
@@ -61,8 +65,10 @@ export const print = {
   },
   async printToFileAsync(options) {
     device.printed.push(options);
-    const { uri } = await cacheFile(`${randomUUID()}.pdf`, `%PDF-1.4\n${options.html}`);
-    return { uri, numberOfPages: 1 };
+    const pdf = `%PDF-1.4\n${options.html}`;
+    const { uri } = await cacheFile(`${randomUUID()}.pdf`, pdf);
+    const base64 = options.base64 ? Buffer.from(pdf).toString('base64') : undefined;
+    return { uri: inModuleCache(uri), base64, numberOfPages: 1 };
   },
 };
 
@@ -72,7 +78,7 @@ function getLocales() {
     {
       languageTag: device.locale,
       languageCode: language,
-      regionCode: region,
+      regionCode: device.region ?? region,
       currencyCode: device.currency,
       decimalSeparator: (1.5).toLocaleString(device.locale)[1],
       measurementSystem: region === 'US' ? 'us' : 'metric',

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
 import { useLocale } from '../locale';
@@ -12,6 +12,8 @@ export interface OverlayProps {
 
 /** Not a native modal: iOS would refuse to open the share sheet while that was still closing. */
 export function Overlay({ onDismiss, children }: OverlayProps) {
+  // Not a percentage: on iOS, Paper wraps the content in a view that is only as high as the content.
+  const maxHeight = Math.round(useWindowDimensions().height * 0.85);
   return (
     <Portal>
       <Modal
@@ -19,7 +21,7 @@ export function Overlay({ onDismiss, children }: OverlayProps) {
         onDismiss={onDismiss}
         overlayAccessibilityLabel={useLocale().t('common.close')}
         style={styles.wrapper}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={{ maxHeight }}
       >
         {children}
       </Modal>
@@ -29,5 +31,4 @@ export function Overlay({ onDismiss, children }: OverlayProps) {
 
 const styles = StyleSheet.create({
   wrapper: { justifyContent: 'flex-end', marginBottom: 0 },
-  content: { maxHeight: '90%' },
 });
