@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
 
 import { version } from './package.json';
 
@@ -43,6 +44,8 @@ const config: ExpoConfig = {
     infoPlist: { CFBundleAllowMixedLocalizations: true },
   },
   plugins: [
+    // Every language of the app reads from left to right, whatever the phone's own.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-splash-screen',
       { image: './assets/splash.png', imageWidth: 180, backgroundColor: SLATE },
@@ -50,4 +53,9 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// A backup passes through Android's Java heap whole, and twice over when it is read.
+export default withAndroidManifest(config, (project) => {
+  const application = AndroidConfig.Manifest.getMainApplicationOrThrow(project.modResults);
+  application.$['android:largeHeap'] = 'true';
+  return project;
+});

@@ -93,6 +93,17 @@ module.exports = defineConfig([
       'no-restricted-syntax': ['error', ...untranslated],
     },
   },
+  {
+    files: ['src/**'],
+    ignores: [...tests, '**/*.web.*'],
+    rules: {
+      // tsconfig's `lib` keeps out the rest, but this one comes with `findLast`.
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Not every Hermes has it: sort a copy.' },
+      ],
+    },
+  },
   ...Object.entries(uses).map(layer),
   {
     // Jest's mock factories cannot import, and Playwright's fixtures look like hooks.

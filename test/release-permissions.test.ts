@@ -54,6 +54,11 @@ test("Android's cloud backup is off", () => {
   expect(manifest).toContain('android:allowBackup="false"');
 });
 
+test('Android gives the app room for a large backup, and never mirrors its screens', () => {
+  expect(manifest).toContain('android:largeHeap="true"');
+  expect(manifest).toContain('android:supportsRtl="false"');
+});
+
 // Expo writes no iOS project on Windows.
 (process.platform === 'win32' ? test.skip : test)('the iOS release asks for no permission', () => {
   expect(read('ios/Estimates/Info.plist').match(/\w+UsageDescription/g)).toBeNull();
