@@ -63,6 +63,7 @@ export function moveToSection(id: string, headingId: string): Edit {
 /** Where a line added to a heading's section goes: after its work, before any closing percentage. */
 export function sectionEnd(lines: readonly Line[], headingId: string): number {
   const start = lines.findIndex((line) => line.id === headingId);
+  if (start < 0) return lines.length;
   const next = lines.findIndex((line, index) => index > start && line.isHeading);
   return Math.max(start, lastWorkIndex(next < 0 ? lines : lines.slice(0, next))) + 1;
 }
@@ -74,7 +75,9 @@ export function changeDiscount(discount: Pick<DocumentFields, 'discountRate' | '
 
 /** The index of the last line of work. A percent line above it misses some of the work. */
 export function lastWorkIndex(lines: readonly Line[]): number {
-  return lines.findLastIndex((line) => !line.isHeading && !isPercentLine(line));
+  return lines.findLastIndex(
+    (line) => !line.isHeading && !isPercentLine(line) && line.creditAmount === null,
+  );
 }
 
 /** Rows explain one quantity in one kind of unit, so they go when either is changed without them. */

@@ -115,3 +115,8 @@ export function isPriceMissing(line: Line, kind: DocumentKind): boolean {
     KINDS[kind].hasTotals && !line.isHeading && !isPercentLine(line) && line.unitPrice === null
   );
 }
+
+/** Extra work has none of its own, and a list none at all. */
+export function takesDiscount(header: Pick<DocumentHeader, 'kind' | 'parentId'>): boolean {
+  return header.kind === 'estimate' && !isExtraWork(header);
+}

@@ -1,3 +1,4 @@
+import { isExtraWork } from '@/domain/document';
 import type { Settings } from '@/domain/settings';
 
 import { getHeader } from './documents/read';
@@ -10,7 +11,8 @@ export async function setUpBusiness(tx: Transaction, changes: Partial<Settings>,
   const before = await getSettings(tx.db);
   await updateSettings(tx, changes);
   const draft = draftId === undefined ? null : await getHeader(tx.db, draftId);
-  if (draft?.kind !== 'estimate' || draft.status !== 'draft') return;
+  // Extra work is taxed as its estimate was.
+  if (draft?.kind !== 'estimate' || draft.status !== 'draft' || isExtraWork(draft)) return;
 
   const { chargesTax, taxName, noTaxNote, vatRate } = { ...before, ...changes };
   const hasOwnRate = draft.vatRate !== 0 && draft.vatRate !== before.vatRate;

@@ -21,7 +21,9 @@ export function UnitField({ value, onChange, grow }: Props) {
   const { t, format } = useLocale();
   const store = useStore();
   const dialogs = useDialogs();
-  const [naming, setNaming] = useState<{ text: string; ownUnits: Unit[] } | null>(null);
+  const [naming, setNaming] = useState<{ text: string; before: Unit; ownUnits: Unit[] } | null>(
+    null,
+  );
   const label = t('line.unit');
 
   async function pick() {
@@ -35,7 +37,7 @@ export function UnitField({ value, onChange, grow }: Props) {
       .map((unit) => ({ value: unit, label: unit }));
     const options = [...named, ...own, { value: null, label: t('line.otherUnit') }];
     const picked = await dialogs.choose<Unit | null>({ title: label, options, chosen: value });
-    if (picked === null) setNaming({ text: '', ownUnits });
+    if (picked === null) setNaming({ text: '', before: value, ownUnits });
     else if (picked) onChange(picked);
   }
 
@@ -50,7 +52,8 @@ export function UnitField({ value, onChange, grow }: Props) {
       onBlur={() => setNaming(null)}
       onChangeText={(text) => {
         setNaming({ ...naming, text });
-        if (text.trim()) onChange(knownUnit(text, naming.ownUnits) ?? text.trim());
+        const name = text.trim();
+        onChange(name ? (knownUnit(name, naming.ownUnits) ?? name) : naming.before);
       }}
     />
   );

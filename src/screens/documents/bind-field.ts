@@ -1,5 +1,6 @@
 import type { Edit } from '@/domain/document-edits';
-import type { FieldKey, OpenDocument } from '@/store/documents/open-document';
+import type { FieldKey } from '@/store/documents/invalid-text';
+import type { OpenDocument } from '@/store/documents/open-document';
 import type { NumberEntry } from '@/ui/fields/use-number-entry';
 
 /** The props that make a number field save as it is typed in. */

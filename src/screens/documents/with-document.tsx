@@ -1,8 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
+import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useMemo, useState, useSyncExternalStore } from 'react';
 
+import { isReadOnly } from '@/domain/document';
 import { type DocumentState, OpenDocument } from '@/store/documents/open-document';
 import { getDocument } from '@/store/documents/read';
+import { EmptyState } from '@/ui/empty-state';
+import { useLocale } from '@/ui/locale';
+import { Screen } from '@/ui/screen';
 
 import { HiddenCostsScreen, useAreCostsHidden } from '../common/hidden-costs';
 import { LoadingScreen } from '../common/loading-screen';
@@ -49,4 +54,24 @@ export function withDocument<Params extends object = object>(
     });
     return open ? <Loaded open={open} params={params} /> : <LoadingScreen />;
   };
+}
+
+/** The same for a screen that only edits, which a browser's history can reach after acceptance. */
+export function withEditableDocument<Params extends object = object>(
+  Component: (props: DocumentProps & Params) => ReactNode,
+): (params: { id: string } & Params) => ReactNode {
+  return withDocument<Params>(function Editable(props) {
+    const { t } = useLocale();
+    const { header } = props.state.document;
+    if (!isReadOnly(header)) return <Component {...props} />;
+    return (
+      <Screen title={header.title}>
+        <EmptyState
+          icon={Lock}
+          title={t('editor.locked')}
+          hint={t('errors.store.estimateAccepted')}
+        />
+      </Screen>
+    );
+  });
 }

@@ -10,7 +10,7 @@ import { documents, lines } from '../schema';
 import { getSettings } from '../settings';
 import type { Transaction } from '../store';
 import { takeNumber } from './numbers';
-import { getDocument } from './read';
+import { getDocument, getHeader } from './read';
 
 export type NewDocument = Pick<DocumentHeader, 'projectId' | 'kind' | 'title'> &
   Partial<Omit<DocumentHeader, 'id' | 'status' | 'number' | 'date' | 'signature'>>;
@@ -48,11 +48,13 @@ export async function createDocument(
 /** A new draft with the same lines and terms, and nothing that was agreed, signed or delivered. */
 export async function duplicateDocument(tx: Transaction, id: string, intoProjectId?: string) {
   const { header, lines: originals } = await getDocument(tx.db, id);
+  const projectId = intoProjectId ?? header.projectId;
+  const isSameJob = projectId === header.projectId;
   const { validUntil: _validUntil, deliveryAddress: _deliveryAddress, ...kept } = header;
   const copy = {
     ...kept,
-    projectId: intoProjectId ?? header.projectId,
-    parentId: null,
+    projectId,
+    parentId: isSameJob ? await acceptedParentId(tx, header) : null,
     signature: null,
     neededBy: null,
     discountAmount: header.agreedTotal === null ? header.discountAmount : null,
@@ -62,11 +64,21 @@ export async function duplicateDocument(tx: Transaction, id: string, intoProject
   const copies = new Map(
     originals
       .filter((line) => line.creditedLineId === null)
-      .map((line) => [line.id, { ...line, id: tx.newId(), delivered: 0 }]),
+      .map((line) => {
+        // What one client chose is only an offer to the next.
+        const option = isSameJob ? line.option : line.option && 'open';
+        return [line.id, { ...line, id: tx.newId(), option, delivered: 0 }];
+      }),
   );
   const copyId = await createDocument(tx, copy, [...copies.values()]);
   await copyLineRecipes(tx, copies, copyId);
   return copyId;
+}
+
+/** A copy of extra work is extra work too: as an estimate it would replace the project's total. */
+async function acceptedParentId({ db }: Transaction, { kind, parentId }: DocumentHeader) {
+  if (kind !== 'estimate' || parentId === null) return null;
+  return (await getHeader(db, parentId)).status === 'accepted' ? parentId : null;
 }
 
 function estimateDefaults(settings: Settings, date: string) {

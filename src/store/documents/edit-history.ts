@@ -1,4 +1,5 @@
-import type { Document } from '@/domain/document';
+import { changedFields } from '@/domain/changed-fields';
+import { type Document, isReadOnly } from '@/domain/document';
 
 const STEPS_KEPT = 100;
 
@@ -27,4 +28,15 @@ export function undo(history: EditHistory): EditHistory {
 export function redo(history: EditHistory): EditHistory {
   const [next, ...future] = history.future;
   return next ? { past: [...history.past, history.document], document: next, future } : history;
+}
+
+/**
+ * Takes up a change that was no edit, such as being sent. A changed header is carried into every
+ * step, so that undo goes on working and never takes that change back.
+ */
+export function rebase({ past, document, future }: EditHistory, stored: Document): EditHistory {
+  if (stored.lines !== document.lines || isReadOnly(stored.header)) return startHistory(stored);
+  const changes = changedFields(document.header, stored.header);
+  const carry = ({ header, lines }: Document) => ({ header: { ...header, ...changes }, lines });
+  return { past: past.map(carry), document: stored, future: future.map(carry) };
 }

@@ -5,8 +5,9 @@ import { addLines, changeHeader } from '@/domain/document-edits';
 import { newLine } from '@/domain/line';
 
 import { deleteProject } from '../projects';
+import { setUpBusiness } from '../set-up-business';
 import { updateSettings } from '../settings';
-import { createDocument } from './create';
+import { createDocument, duplicateDocument } from './create';
 import { createExtraWork } from './create-extra';
 import { deleteDocument } from './delete';
 import { getCreditBasis } from './extras';
@@ -110,4 +111,27 @@ test('the work of an accepted extra can be credited, and then stays as accepted'
   await expect(store.write(deleteDocument, first)).rejects.toThrow('creditTooLarge');
   await store.write(deleteProject, projectId);
   await expect(store.read(getHeader, second)).rejects.toThrow('notFound');
+});
+
+test('a copy of extra work is extra work without its credits, but not in another project', async () => {
+  const extraId = await addExtra();
+  await save(extraId, addLines([newLine('mat', { unitPrice: 10_000, option: 'chosen' })]));
+  await credit(extraId, 'tiling', 1_000);
+  const copyTo = async (id) =>
+    store.read(getDocument, await store.write(duplicateDocument, extraId, id));
+
+  expect(await copyTo(projectId)).toMatchObject({
+    header: { parentId: estimateId },
+    lines: [{ option: 'chosen' }],
+  });
+  expect(await copyTo(await addProject(store))).toMatchObject({
+    header: { parentId: null },
+    lines: [{ option: 'open' }],
+  });
+});
+
+test('setting up the business leaves extra work taxed as its estimate was', async () => {
+  const extraId = await addExtra();
+  await store.write(setUpBusiness, { chargesTax: false }, extraId);
+  expect(await store.read(getHeader, extraId)).toMatchObject({ chargesTax: true, vatRate: 10_000 });
 });

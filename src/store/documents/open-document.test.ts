@@ -3,6 +3,7 @@ import { addProject, openConnection, openTestStore } from '@test/sqlite';
 import { addLines, changeLine, removeLine } from '@/domain/document-edits';
 import { newLine } from '@/domain/line';
 
+import { setUpBusiness } from '../set-up-business';
 import { createDocument } from './create';
 import { OpenDocument } from './open-document';
 import { getDocument } from './read';
@@ -70,4 +71,34 @@ test('a change made elsewhere shows up without losing an edit made meanwhile', a
   const { header, lines } = open.getState().document;
   expect([header.status, lines[0].quantity]).toEqual(['sent', 3_000]);
   expect(await store.read(getDocument, id)).toEqual({ header, lines });
+});
+
+test('undo takes back an invalid entry, and not the edit before it too', async () => {
+  typeQuantity(2_000);
+  open.endTyping();
+  open.type('a/quantity', '2..');
+  open.undo();
+  expect(open.getState().invalidText).toEqual({});
+  expect(await storedQuantities()).toEqual([2_000]);
+});
+
+test('edits can still be undone after sending, which stays as it is', async () => {
+  typeQuantity(2_000);
+  await open.save();
+  await store.write(changeStatus, id, 'sent');
+  await open.refresh();
+  open.undo();
+  expect(await storedQuantities()).toEqual([1_000]);
+  expect(open.getState().document.header.status).toBe('sent');
+});
+
+test('an invalid entry holds nothing up once its field is gone', async () => {
+  open.type(`${id}/vatRate`, '200');
+  open.type('a/unitPrice', '1.2345');
+  open.edit(changeLine('a', { unit: 'pct' }));
+  expect(Object.values(open.getState().invalidText)).toEqual(['200']);
+
+  await store.write(setUpBusiness, { chargesTax: false }, id);
+  await open.refresh();
+  expect((await open.settle()).header.chargesTax).toBe(false);
 });

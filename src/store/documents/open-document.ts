@@ -6,17 +6,21 @@ import { priceDocument, type Pricing } from '@/domain/pricing';
 
 import { asStoreError, StoreError } from '../errors';
 import type { Store, Transaction } from '../store';
-import { type EditHistory, record, redo, startHistory, undo } from './edit-history';
+import { type EditHistory, rebase, record, redo, startHistory, undo } from './edit-history';
+import {
+  type FieldKey,
+  hasInvalidText,
+  type InvalidText,
+  withoutHiddenFields,
+  withoutRemovedLines,
+  withoutText,
+} from './invalid-text';
 import { getDocument } from './read';
 import { saveDocument } from './save';
 
-/** A field of the document or of one of its lines: `<id>/quantity`. */
-export type FieldKey = `${string}/${string}`;
-
 export interface DocumentState extends EditHistory {
   pricing: Pricing;
-  /** What was typed into fields and is not valid. The document keeps their earlier values. */
-  invalidText: Readonly<Partial<Record<FieldKey, string>>>;
+  invalidText: InvalidText;
   /** Why the last save failed, while the edits exist only on screen. */
   saveError: StoreError | null;
 }
@@ -63,11 +67,7 @@ export class OpenDocument {
   edit(edit: Edit): void {
     this.endTyping();
     const history = record(this.state, edit(this.state.document));
-    const ids = new Set([history.document.header, ...history.document.lines].map(({ id }) => id));
-    this.change(
-      history,
-      this.invalidTextWhere((key) => ids.has(ownerOf(key))),
-    );
+    this.change(history, withoutRemovedLines(this.state.invalidText, history.document));
   }
 
   /**
@@ -78,7 +78,7 @@ export class OpenDocument {
   type(key: FieldKey, typed: Edit | string): void {
     if (this.typing?.key !== key) this.typing = { key, before: this.state };
     const { before } = this.typing;
-    const others = this.invalidTextWhere((other) => other !== key);
+    const others = withoutText(this.state.invalidText, key);
     if (typeof typed === 'string') this.change(before, { ...others, [key]: typed });
     else this.change(record(before, typed(before.document)), others);
   }
@@ -87,12 +87,14 @@ export class OpenDocument {
     this.typing = null;
   };
 
-  discardInvalidText(lineId: string): void {
+  discardInvalidText(keyOrLineId: string): void {
     this.endTyping();
-    this.publish({ invalidText: this.invalidTextWhere((key) => ownerOf(key) !== lineId) });
+    this.publish({ invalidText: withoutText(this.state.invalidText, keyOrLineId) });
   }
 
-  undo = (): void => this.travel(undo(this.state));
+  /** An entry that is not valid is the last thing done, so it alone is taken back. */
+  undo = (): void =>
+    this.travel(hasInvalidText(this.state.invalidText) ? this.state : undo(this.state));
   redo = (): void => this.travel(redo(this.state));
 
   /** Saves what is unsaved, which is also how a failed save is retried. Never rejects. */
@@ -115,7 +117,7 @@ export class OpenDocument {
     await this.save();
     const { saveError, invalidText, document } = this.state;
     if (saveError) throw saveError;
-    if (Object.keys(invalidText).length > 0) throw new StoreError('invalidField');
+    if (hasInvalidText(invalidText)) throw new StoreError('invalidField');
     return document;
   }
 
@@ -128,7 +130,8 @@ export class OpenDocument {
     if (this.state.document !== saved) return this.refresh();
     this.saved = stored;
     this.endTyping();
-    this.publish(startHistory(stored));
+    const invalidText = withoutHiddenFields(this.state.invalidText, stored);
+    this.publish({ ...rebase(this.state, stored), invalidText });
   }
 
   private readonly saveChanges = (tx: Transaction, saved: Document, edited: Document) =>
@@ -139,14 +142,16 @@ export class OpenDocument {
     this.change(history, {});
   }
 
-  private change(
-    { past, document, future }: EditHistory,
-    invalidText: DocumentState['invalidText'],
-  ) {
+  private change({ past, document, future }: EditHistory, invalidText: InvalidText) {
     if (document !== this.state.document && isReadOnly(this.saved.header)) {
       throw new StoreError('estimateAccepted');
     }
-    this.publish({ past, document, future, invalidText });
+    this.publish({
+      past,
+      document,
+      future,
+      invalidText: withoutHiddenFields(invalidText, document),
+    });
     void this.save();
   }
 
@@ -159,12 +164,4 @@ export class OpenDocument {
     this.state = { ...this.state, ...changes, pricing };
     this.listeners.forEach((listener) => listener());
   }
-
-  private invalidTextWhere(keep: (key: string) => boolean): DocumentState['invalidText'] {
-    return Object.fromEntries(Object.entries(this.state.invalidText).filter(([key]) => keep(key)));
-  }
-}
-
-function ownerOf(key: string): string {
-  return key.slice(0, key.indexOf('/'));
 }

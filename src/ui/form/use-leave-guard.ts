@@ -3,10 +3,16 @@ import { useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 
 import { useLocale } from '../locale';
-import { useDialogs } from '../overlays/dialogs';
+import { type Confirmation, useDialogs } from '../overlays/dialogs';
+
+interface Options {
+  onDiscard?: () => void;
+  /** For work that was not typed. */
+  question?: Confirmation;
+}
 
 /** Asks before the screen is left with work that would be lost. Returns a way to let it go. */
-export function useLeaveGuard(wouldLoseWork: boolean, onDiscard?: () => void): () => void {
+export function useLeaveGuard(wouldLoseWork: boolean, options: Options = {}): () => void {
   const { t } = useLocale();
   const dialogs = useDialogs();
   const navigation = useNavigation();
@@ -22,9 +28,9 @@ export function useLeaveGuard(wouldLoseWork: boolean, onDiscard?: () => void): (
 
   usePreventRemove(wouldLoseWork, async ({ data }) => {
     if (!isReleased.current) {
-      const question = t('common.discard', { returnObjects: true });
+      const question = options.question ?? t('common.discard', { returnObjects: true });
       if (!(await dialogs.confirm({ ...question, destructive: true }))) return;
-      onDiscard?.();
+      options.onDiscard?.();
     }
     navigation.dispatch(data.action);
   });

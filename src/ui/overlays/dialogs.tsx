@@ -8,6 +8,7 @@ import { Pair } from '../layout';
 import { useLocale } from '../locale';
 import type { Action } from '../use-action';
 import { useProvided } from '../use-provided';
+import { DangerButton } from './danger-button';
 import { type OptionLook, OptionRow } from './option-row';
 import { Sheet } from './sheet';
 
@@ -16,7 +17,7 @@ interface Question {
   message?: string;
 }
 
-interface Confirmation extends Question {
+export interface Confirmation extends Question {
   confirm: string;
   /** Null for a notice that has only the one button. */
   cancel?: string | null;
@@ -70,11 +71,14 @@ function createDialogs(setSheet: (sheet: ReactNode) => void, t: Translate) {
   }
 
   async function confirm({ cancel = t('common.cancel'), ...question }: Confirmation) {
-    const variant = question.destructive ? 'danger' : 'primary';
     const isConfirmed = await ask<boolean>(question, (answer) => (
       <Pair padded>
         {cancel !== null && <Button grow label={cancel} onPress={() => answer(false)} />}
-        <Button grow variant={variant} label={question.confirm} onPress={() => answer(true)} />
+        {question.destructive ? (
+          <DangerButton label={question.confirm} onPress={() => answer(true)} />
+        ) : (
+          <Button grow variant="primary" label={question.confirm} onPress={() => answer(true)} />
+        )}
       </Pair>
     ));
     return isConfirmed === true;

@@ -2,8 +2,10 @@ import Check from 'lucide-react-native/icons/check';
 import { useMemo, useState } from 'react';
 
 import { agreeOn, dropAgreement, totalsFor, undiscountedTotal } from '@/domain/agreement';
+import { takesDiscount } from '@/domain/document';
 import type { Edit } from '@/domain/document-edits';
 import { NUMBER_RULES } from '@/domain/number-rules';
+import { StoreError } from '@/store/errors';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { NumberField } from '@/ui/fields/number-field';
@@ -14,9 +16,9 @@ import { Screen } from '@/ui/screen';
 import { useNavigator } from '../../common/navigation';
 import { Totals } from '../editor/totals';
 import { MarginLine } from '../margin/margin-line';
-import { type DocumentProps, withDocument } from '../with-document';
+import { withEditableDocument } from '../with-document';
 
-export const AgreeScreen = withDocument(function Agree({ open, state }: DocumentProps) {
+export const AgreeScreen = withEditableDocument(function Agree({ open, state }) {
   const { document, pricing } = state;
   const { header } = document;
   const { t, format } = useLocale();
@@ -34,8 +36,10 @@ export const AgreeScreen = withDocument(function Agree({ open, state }: Document
   }, [wanted, pricing, header, document]);
   const full = money(undiscountedTotal(pricing, header));
 
+  if (!takesDiscount(header)) throw new StoreError('notFound');
+
   function finish(edit: Edit) {
-    open.discardInvalidText(header.id);
+    open.discardInvalidText(`${header.id}/discount`);
     open.edit(edit);
     navigation.goBack();
   }

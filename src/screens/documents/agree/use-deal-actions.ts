@@ -1,7 +1,7 @@
 import Handshake from 'lucide-react-native/icons/handshake';
 import Percent from 'lucide-react-native/icons/percent';
 
-import { type Document, isExtraWork, isReadOnly } from '@/domain/document';
+import { type Document, isReadOnly, takesDiscount } from '@/domain/document';
 import { updateSettings } from '@/store/settings';
 import { useLocale } from '@/ui/locale';
 
@@ -19,7 +19,7 @@ export function useDealActions({ header, lines }: Document) {
   return [
     lines.length > 0 &&
       !isReadOnly(header) &&
-      !isExtraWork(header) && {
+      takesDiscount(header) && {
         label: t('agree.title'),
         icon: Handshake,
         onPress: () => navigation.push('Agree', { id: header.id }),

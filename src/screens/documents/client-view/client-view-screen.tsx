@@ -61,6 +61,8 @@ export const ClientViewScreen = withDocument(function ClientView(props: Document
     <LocaleContext value={locale}>
       {isSigning ? (
         <Signing
+          // Strokes never outlast the figures that they were drawn under.
+          key={printable.edition}
           printable={printable}
           clientName={client.name}
           onSign={sign}

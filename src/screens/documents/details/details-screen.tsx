@@ -1,11 +1,9 @@
-import Check from 'lucide-react-native/icons/check';
 import { object } from 'yup';
 
-import { isExtraWork } from '@/domain/document';
+import { takesDiscount } from '@/domain/document';
 import { changeDiscount, changeHeader } from '@/domain/document-edits';
 import { NUMBER_RULES } from '@/domain/number-rules';
 import { isNumberTaken } from '@/store/documents/numbers';
-import { Button } from '@/ui/button';
 import { fieldRules } from '@/ui/form/field-rules';
 import { FormDate, FormNumber, FormSwitch, FormText } from '@/ui/form/form-fields';
 import { useScreenForm } from '@/ui/form/use-screen-form';
@@ -13,10 +11,11 @@ import { useLocale } from '@/ui/locale';
 import { Screen } from '@/ui/screen';
 
 import { useNavigator } from '../../common/navigation';
+import { SaveButton } from '../../common/save-button';
 import { useStore } from '../../common/store';
-import { type DocumentProps, withDocument } from '../with-document';
+import { withEditableDocument } from '../with-document';
 
-export const DetailsScreen = withDocument(function Details({ open, state }: DocumentProps) {
+export const DetailsScreen = withEditableDocument(function Details({ open, state }) {
   const { header } = state.document;
   const { title, date, validUntil, depositRate, terms, supplier, supplierEmail, neededBy } = header;
   const { t } = useLocale();
@@ -48,6 +47,7 @@ export const DetailsScreen = withDocument(function Details({ open, state }: Docu
     async save({ hasFixedDiscount: isFixed, ...fields }) {
       // A percentage carries over as the amount that it came to; an amount has no exact percentage.
       const discount = { discountRate: 0, discountAmount: isFixed ? state.pricing.discount : null };
+      if (isFixed !== hasFixedDiscount) open.discardInvalidText(`${header.id}/discount`);
       const change = changeHeader({ ...fields, depositRate: fields.depositRate ?? 0 });
       open.edit((document) =>
         change(isFixed === hasFixedDiscount ? document : changeDiscount(discount)(document)),
@@ -62,7 +62,7 @@ export const DetailsScreen = withDocument(function Details({ open, state }: Docu
       subtitle={title}
       exit="close"
       layout="form"
-      footer={<Button variant="primary" icon={Check} label={t('common.save')} onPress={submit} />}
+      footer={<SaveButton onPress={submit} />}
     >
       <FormText control={control} name="title" label={t('details.name')} />
       {header.number !== null && (
@@ -97,7 +97,7 @@ export const DetailsScreen = withDocument(function Details({ open, state }: Docu
             label={t('sharing.sectionTotalsOnly')}
             hint={t('sharing.sectionTotalsHint')}
           />
-          {!isExtraWork(header) && (
+          {takesDiscount(header) && (
             <FormSwitch
               control={control}
               name="hasFixedDiscount"

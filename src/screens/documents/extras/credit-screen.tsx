@@ -8,6 +8,7 @@ import {
   replaceCredits,
   takenByLine,
 } from '@/domain/credits';
+import { isExtraWork } from '@/domain/document';
 import { priceDocument } from '@/domain/pricing';
 import { getCreditBasis } from '@/store/documents/extras';
 import { StoreError } from '@/store/errors';
@@ -25,12 +26,13 @@ import { LoadingScreen } from '../../common/loading-screen';
 import { useNavigator } from '../../common/navigation';
 import { SaveButton } from '../../common/save-button';
 import { useRead, useStore } from '../../common/store';
-import { type DocumentProps, withDocument } from '../with-document';
+import { type DocumentProps, withEditableDocument } from '../with-document';
 import { CreditRow } from './credit-row';
 
-export const CreditScreen = withDocument(function Credit(props: DocumentProps) {
-  const { id, parentId } = props.state.document.header;
-  const basis = useRead(getCreditBasis, parentId ?? id, id);
+export const CreditScreen = withEditableDocument(function Credit(props) {
+  const { header } = props.state.document;
+  const basis = useRead(getCreditBasis, header.parentId ?? header.id, header.id);
+  if (!isExtraWork(header)) throw new StoreError('notFound');
   return basis ? <Credits {...props} basis={basis} /> : <LoadingScreen />;
 });
 

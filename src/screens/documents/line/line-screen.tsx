@@ -16,7 +16,7 @@ import { useNavigator } from '../../common/navigation';
 import { bindText } from '../bind-field';
 import { SaveFailure } from '../save-failure';
 import { useAddLine } from '../use-add-line';
-import { type DocumentProps, withDocument } from '../with-document';
+import { withEditableDocument } from '../with-document';
 import { MoreFields } from './more-fields';
 import { PriceFields } from './price-fields';
 import { useLineDraft } from './use-line-draft';
@@ -28,7 +28,7 @@ interface Params {
   sectionId?: string;
 }
 
-export const LineScreen = withDocument<Params>(function LineEditor(props: DocumentProps & Params) {
+export const LineScreen = withEditableDocument<Params>(function LineEditor(props) {
   const { open, state, lineId, sectionId } = props;
   const { header, lines } = state.document;
   const { t, format } = useLocale();
@@ -53,7 +53,11 @@ export const LineScreen = withDocument<Params>(function LineEditor(props: Docume
           onPress: () =>
             draft.remove({ title: t('line.deleteQuestion'), message: line.description }),
         },
-        isStored && { label: t('common.more'), icon: EllipsisVertical, onPress: showMenu },
+        isStored && {
+          label: t('common.more'),
+          icon: EllipsisVertical,
+          onPress: () => draft.finish(showMenu),
+        },
       ]}
       footer={
         <>

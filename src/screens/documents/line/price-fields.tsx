@@ -1,6 +1,7 @@
 import { ONE_UNIT } from '@/domain/decimal';
 import { isPercentLine, quantityRule } from '@/domain/line';
 import { NUMBER_RULES, ruleProblem } from '@/domain/number-rules';
+import { readTypedNumber } from '@/domain/typed-number';
 import type { Unit } from '@/domain/units';
 import { NumberField } from '@/ui/fields/number-field';
 import { Pair } from '@/ui/layout';
@@ -22,13 +23,16 @@ export function PriceFields({ open, state, draft }: DocumentProps & { draft: Lin
   const quantityKey = `${line.id}/quantity` as const;
   const percentBase = state.pricing.percentBases.get(lines.indexOf(line)) ?? 0n;
 
+  /** The quantity is read again: 250 m² cannot become 250 %, but stays on screen to be corrected. */
   function changeUnit(unit: Unit) {
-    const typed = state.invalidText[quantityKey];
-    const fits = !ruleProblem(line.quantity, quantityRule(unit));
-    open.discardInvalidText(line.id);
-    open.edit(change(fits ? { unit } : { unit, quantity: ONE_UNIT }));
-    // 250 m² cannot become 250 %, but the figure stays on screen to be corrected.
-    if (!fits) open.type(quantityKey, typed ?? format.entry(line.quantity, NUMBER_RULES.quantity));
+    const rule = quantityRule(unit);
+    const fits = !ruleProblem(line.quantity, rule);
+    const unfit = fits ? undefined : format.entry(line.quantity, NUMBER_RULES.quantity);
+    const text = state.invalidText[quantityKey] ?? unfit;
+    open.type(`${line.id}/unit`, change(fits ? { unit } : { unit, quantity: ONE_UNIT }));
+    if (text === undefined) return;
+    const reading = readTypedNumber(text, rule, format.decimalMark);
+    open.type(quantityKey, reading.problem ? text : change({ quantity: reading.value }));
   }
 
   return (

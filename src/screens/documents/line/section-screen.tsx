@@ -11,7 +11,7 @@ import { Screen } from '@/ui/screen';
 import { useNavigator } from '../../common/navigation';
 import { SaveFailure } from '../save-failure';
 import { useAddLine } from '../use-add-line';
-import { type DocumentProps, withDocument } from '../with-document';
+import { withEditableDocument } from '../with-document';
 import { useLineDraft } from './use-line-draft';
 
 interface Params {
@@ -20,13 +20,14 @@ interface Params {
   aboveId?: string;
 }
 
-export const SectionScreen = withDocument<Params>(function Section(props: DocumentProps & Params) {
+export const SectionScreen = withEditableDocument<Params>(function Section(props) {
   const { lineId, aboveId } = props;
   const { header, lines } = props.state.document;
   const { t } = useLocale();
   const navigation = useNavigator();
   const { routeToNewLine } = useAddLine();
-  const index = aboveId ? lines.findIndex((line) => line.id === aboveId) : undefined;
+  const above = lines.findIndex((line) => line.id === aboveId);
+  const index = above < 0 ? undefined : above;
   const draft = useLineDraft(props, { lineId, isHeading: true, index });
   const done = () => draft.finish(navigation.goBack);
 

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { changeOrAddLine, removeLine } from '@/domain/document-edits';
 import { type Line, newLine } from '@/domain/line';
@@ -36,12 +36,23 @@ export function useLineDraft(
   const descriptionKey = `${lineId}/description` as const;
   const description = state.invalidText[descriptionKey] ?? line.description;
   const hasInvalid = Object.keys(state.invalidText).some((key) => key.startsWith(`${lineId}/`));
-  const isUnnamed = stored?.description === '';
-  const isUnfinished = isUnnamed || (hasInvalid && (stored !== undefined || description !== ''));
+  const isUnnamed = stored?.description.trim() === '';
+  const isUnfinished = isUnnamed || (hasInvalid && stored !== undefined);
 
-  const allowLeaving = useLeaveGuard(isUnfinished, () => {
-    open.discardInvalidText(lineId);
-    if (isUnnamed) open.edit(removeLine(lineId));
+  // What was typed for a line that never joined the document has no field anywhere else.
+  useEffect(
+    () => () => {
+      const { lines } = open.getState().document;
+      if (!lines.some(({ id }) => id === lineId)) open.discardInvalidText(lineId);
+    },
+    [open, lineId],
+  );
+
+  const allowLeaving = useLeaveGuard(isUnfinished, {
+    onDiscard() {
+      open.discardInvalidText(lineId);
+      if (isUnnamed) open.edit(removeLine(lineId));
+    },
   });
 
   return {
@@ -60,11 +71,9 @@ export function useLineDraft(
       },
     },
     /** Goes on if the line is complete, or was never started; otherwise shows what is missing. */
-    finish(next: () => void) {
+    finish(next: () => unknown) {
       setWasSubmitted(true);
-      if (isUnfinished) return;
-      open.discardInvalidText(lineId);
-      next();
+      return !isUnfinished && next();
     },
     async remove(question: { title: string; message?: string }) {
       if (!(await dialogs.confirmDelete(question))) return;

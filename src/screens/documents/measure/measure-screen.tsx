@@ -18,7 +18,7 @@ import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 
 import { useNavigator } from '../../common/navigation';
-import { type DocumentProps, withDocument } from '../with-document';
+import { withEditableDocument } from '../with-document';
 import { isStarted } from './draft-row';
 import { RoomPicker } from './room-picker';
 import { RowCard } from './row-card';
@@ -28,7 +28,7 @@ interface Params {
   lineId: string;
 }
 
-export const MeasureScreen = withDocument<Params>(function Measure(props: DocumentProps & Params) {
+export const MeasureScreen = withEditableDocument<Params>(function Measure(props) {
   const { open, state, lineId } = props;
   const { header, lines } = state.document;
   const line = found(lines.find(({ id }) => id === lineId));
@@ -45,7 +45,7 @@ export const MeasureScreen = withDocument<Params>(function Measure(props: Docume
   function submit() {
     setWasSubmitted(true);
     if (!isComplete || problem) return;
-    open.discardInvalidText(lineId);
+    open.discardInvalidText(`${lineId}/quantity`);
     open.edit(changeLine(lineId, { quantity, measurements: rows }));
     allowLeaving();
     navigation.goBack();

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import type { Item } from '@/domain/pricelist';
 import { Button } from '@/ui/button';
+import { useLeaveGuard } from '@/ui/form/use-leave-guard';
 import { Pair } from '@/ui/layout';
 import { useLocale } from '@/ui/locale';
 import { Screen } from '@/ui/screen';
@@ -10,7 +11,7 @@ import { Screen } from '@/ui/screen';
 import { LoadingScreen } from '../../common/loading-screen';
 import { useNavigator } from '../../common/navigation';
 import { useAddLine } from '../use-add-line';
-import { type DocumentProps, withDocument } from '../with-document';
+import { withEditableDocument } from '../with-document';
 import { PickableItems } from './pickable-items';
 import { usePicking } from './use-picking';
 
@@ -19,7 +20,7 @@ interface Params {
   sectionId?: string;
 }
 
-export const PickerScreen = withDocument<Params>(function Picker(props: DocumentProps & Params) {
+export const PickerScreen = withEditableDocument<Params>(function Picker(props) {
   const { open, sectionId } = props;
   const { header } = props.state.document;
   const { t } = useLocale();
@@ -28,6 +29,9 @@ export const PickerScreen = withDocument<Params>(function Picker(props: Document
   // Kept in the order of picking, and across searches.
   const [picked, setPicked] = useState<ReadonlyMap<string, Item>>(new Map());
   const picking = usePicking(open, header.kind, sectionId);
+  const allowLeaving = useLeaveGuard(picked.size > 0, {
+    question: t('picker.discard', { returnObjects: true }),
+  });
   if (!picking) return <LoadingScreen />;
   const { add, asksForMarkup } = picking;
 
@@ -39,7 +43,9 @@ export const PickerScreen = withDocument<Params>(function Picker(props: Document
   }
 
   async function addPickedThen(leave: () => void) {
-    if (await add([...picked.values()])) leave();
+    if (!(await add([...picked.values()]))) return;
+    allowLeaving();
+    leave();
   }
 
   return (

@@ -18,21 +18,22 @@ import { Screen } from '@/ui/screen';
 
 import { useNavigator } from '../../common/navigation';
 import { SaveFailure } from '../save-failure';
-import { type DocumentProps, withDocument } from '../with-document';
+import { withEditableDocument } from '../with-document';
 
 interface Params {
   lineId?: string;
 }
 
 /** The buttons stay under the thumb while the line travels, which dragging cannot offer one hand. */
-export const ReorderScreen = withDocument<Params>(function Reorder(props: DocumentProps & Params) {
+export const ReorderScreen = withEditableDocument<Params>(function Reorder(props) {
   const { open } = props;
   const { lines } = props.state.document;
   const { t } = useLocale();
   const dialogs = useDialogs();
   const navigation = useNavigator();
   const list = useRef<FlashListRef<Line>>(null);
-  const [movingId, setMovingId] = useState(props.lineId ?? lines[0]?.id ?? '');
+  const first = lines.find((line) => line.id === props.lineId) ?? lines[0];
+  const [movingId, setMovingId] = useState(first?.id ?? '');
   const index = lines.findIndex((line) => line.id === movingId);
   const headings = lines.filter((line) => line.isHeading);
   useEffect(() => void list.current?.scrollToIndex({ index, viewPosition: 0.5 }), [index]);

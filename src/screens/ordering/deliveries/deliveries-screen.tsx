@@ -29,7 +29,7 @@ export const DeliveriesScreen = withDocument(function Deliveries(props: Document
     lines
       .filter(({ id }) => state.invalidText[`${id}/delivered`] !== undefined)
       .forEach(({ id }) => open.discardInvalidText(id));
-  useLeaveGuard(hasUnsaved, discardInvalid);
+  useLeaveGuard(hasUnsaved, { onDiscard: discardInvalid });
 
   function receiveAll() {
     discardInvalid();
