@@ -1,6 +1,6 @@
 import { type PropsWithChildren, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { Locale } from '@/i18n/locale';
@@ -28,14 +28,14 @@ export function UiProvider({ locale, children }: PropsWithChildren<{ locale: Loc
   );
 }
 
+/** Names every colour that Paper's parts use here: importing its own themes would ship all of Paper. */
 function ThemedPaper({ children }: PropsWithChildren) {
   const colors = useColors();
-  const base = useIsDark() ? MD3DarkTheme : MD3LightTheme;
+  const dark = useIsDark();
   const theme = useMemo(
     () => ({
-      ...base,
+      dark,
       colors: {
-        ...base.colors,
         primary: colors.selected,
         onPrimary: colors.onSelected,
         background: colors.ground,
@@ -45,7 +45,7 @@ function ThemedPaper({ children }: PropsWithChildren) {
         backdrop: colors.scrim,
       },
     }),
-    [base, colors],
+    [dark, colors],
   );
   return <PaperProvider theme={theme}>{children}</PaperProvider>;
 }
