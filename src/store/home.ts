@@ -19,7 +19,7 @@ const COUNTS = {
   pricelists: sql<number>`(SELECT count(*) FROM pricelists)`,
   samples: sql<number>`
     (SELECT count(*) FROM pricelists WHERE is_sample) +
-    (SELECT count(*) FROM projects WHERE is_sample)`,
+    (SELECT count(*) FROM projects WHERE is_sample = 1)`,
 };
 
 export type Overview = Awaited<ReturnType<typeof getOverview>>;

@@ -196,6 +196,7 @@ CREATE TABLE `projects` (
 --> statement-breakpoint
 CREATE INDEX `projects_by_client` ON `projects` (`client_id`,`updated_at`);--> statement-breakpoint
 CREATE INDEX `projects_by_edit` ON `projects` (`updated_at`);--> statement-breakpoint
+CREATE INDEX `projects_by_sample` ON `projects` (`is_sample`);--> statement-breakpoint
 CREATE INDEX `projects_by_status` ON `projects` (`status`,`updated_at`);--> statement-breakpoint
 CREATE TABLE `rooms` (
 	`id` text PRIMARY KEY NOT NULL,

@@ -45,6 +45,7 @@ export const projects = sqliteTable(
   (table) => [
     index('projects_by_client').on(table.clientId, table.updatedAt),
     index('projects_by_edit').on(table.updatedAt),
+    index('projects_by_sample').on(table.isSample),
     index('projects_by_status').on(table.status, table.updatedAt),
   ],
 );
