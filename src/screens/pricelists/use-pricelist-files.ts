@@ -1,12 +1,13 @@
 import { fileName } from '@/domain/file-name';
 import { BLANK_ITEM, type ItemFields, type Pricelist } from '@/domain/pricelist';
 import { pricelistSheet } from '@/export/pricelist-sheet';
-import { writeXlsx, XLSX_TYPE } from '@/spreadsheet/write/xlsx';
+import { writeXlsxInSlices, XLSX_TYPE } from '@/spreadsheet/write/xlsx';
 import { listItems } from '@/store/pricelists/read';
 import { useLocale } from '@/ui/locale';
 import { useDialogs } from '@/ui/overlays/dialogs';
 
 import { useStore } from '../common/store';
+import { useLongWork } from '../common/use-long-work';
 import { useShareFile } from '../common/use-share-file';
 
 const EXAMPLES = [
@@ -20,14 +21,15 @@ export function usePricelistFiles() {
   const store = useStore();
   const dialogs = useDialogs();
   const shareFile = useShareFile();
+  const work = useLongWork();
 
   async function share(name: string, items: readonly ItemFields[], showsCosts: boolean) {
     const sheet = pricelistSheet(
       { name, items, showsCosts },
       { header: (role) => t(`import.role.${role}`), unit: format.unit },
     );
-    const bytes = writeXlsx(sheet);
-    await shareFile({ name: fileName(name, 'xlsx'), bytes, type: XLSX_TYPE });
+    const bytes = await work(name, (onProgress) => writeXlsxInSlices(sheet, { onProgress }));
+    if (bytes) await shareFile({ name: fileName(name, 'xlsx'), bytes, type: XLSX_TYPE });
   }
 
   function shareTemplate() {

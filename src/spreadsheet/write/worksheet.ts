@@ -2,6 +2,7 @@ import { columnLetters } from '../read/column-letters';
 import type { Cell, Sheet } from './sheet';
 import type { Styles } from './styles';
 import { escapeXml, MAIN, RELATIONS, type Table } from './xml';
+import type { Steps } from './zip';
 
 const PAPER_CODES = { letter: 1, a4: 9 };
 /** Excel offers to repair a file that passes these. */
@@ -11,7 +12,15 @@ const MAX_PAGE_BREAKS = 1_023;
 /** In points, the same on every side. */
 export const PAGE_MARGIN = 43.2;
 
-export function worksheetXml(sheet: Sheet, styles: Styles, strings: Table): string {
+const ROWS_IN_A_STEP = 200;
+
+/** `share` is how much of the whole work this is. */
+export function* worksheetXml(
+  sheet: Sheet,
+  styles: Styles,
+  strings: Table,
+  share: number,
+): Steps<string> {
   const letters = sheet.columns.map((_, index) => columnLetters(index));
   const merges: string[] = [];
 
@@ -24,7 +33,7 @@ export function worksheetXml(sheet: Sheet, styles: Styles, strings: Table): stri
     return `${start}>${formula ? `<f>${escapeXml(formula)}</f>` : ''}<v>${number}</v></c>`;
   }
 
-  const rows = sheet.rows.map(({ cells, height }, index) => {
+  function rowXml({ cells, height }: Sheet['rows'][number], index: number): string {
     const row = index + 1;
     const parts = [
       height ? `<row r="${row}" ht="${height}" customHeight="1">` : `<row r="${row}">`,
@@ -45,7 +54,13 @@ export function worksheetXml(sheet: Sheet, styles: Styles, strings: Table): stri
       );
     }
     return `${parts.join('')}</row>`;
-  });
+  }
+
+  const rows: string[] = [];
+  for (const row of sheet.rows) {
+    rows.push(rowXml(row, rows.length));
+    if (rows.length % ROWS_IN_A_STEP === 0) yield (share * rows.length) / sheet.rows.length;
+  }
   const columns = sheet.columns.map(
     ({ width, style }, index) =>
       `<col min="${index + 1}" max="${index + 1}" width="${width}" style="${styles.indexOf(style)}" customWidth="1"/>`,

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { read } from 'xlsx';
 
-import { writeXlsx } from './xlsx';
+import { writeXlsx, writeXlsxInSlices } from './xlsx';
 
 const readBack = (sheet) => read(writeXlsx({ name: 'Sheet', columns: [{ width: 9 }], ...sheet }));
 const column = (cells) => readBack({ rows: cells.map((cell) => ({ cells: [cell] })) }).Sheets.Sheet;
@@ -27,4 +27,31 @@ test('any name gives a legal sheet name', () => {
     }),
     { seed: 16 },
   );
+});
+
+describe('a long sheet', () => {
+  const texts = Array.from({ length: 10_000 }, (_, row) => `Façade ${(row * 7_919) % 10_007} mm`);
+  const rows = texts.map((text) => ({ cells: [{ text }] }));
+  const sheet = { name: 'Sheet', columns: [{ width: 9 }], rows };
+
+  // Every step then uses up its slice of time, however quick the machine.
+  beforeEach(() => {
+    let now = Date.now();
+    jest.spyOn(Date, 'now').mockImplementation(() => (now += 100));
+  });
+  afterEach(() => jest.restoreAllMocks());
+
+  test('reports its progress up to the end, and arrives whole', async () => {
+    const progress = [];
+    const bytes = await writeXlsxInSlices(sheet, { onProgress: (done) => progress.push(done) });
+    expect(progress[0]).toBeLessThan(0.05);
+    expect(progress.at(-1)).toBeCloseTo(1);
+    expect(read(bytes, { dense: true }).Sheets.Sheet.map(([cell]) => cell.v)).toEqual(texts);
+  });
+
+  test('can be cancelled', async () => {
+    const controller = new AbortController();
+    const task = { signal: controller.signal, onProgress: () => controller.abort() };
+    await expect(writeXlsxInSlices(sheet, task)).rejects.toMatchObject({ name: 'AbortError' });
+  });
 });

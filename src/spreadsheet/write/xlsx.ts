@@ -1,18 +1,38 @@
-import { strToU8, type Zippable, zipSync } from 'fflate';
+import { strToU8 } from 'fflate';
 
+import { createPace, type Task } from '../read/pace';
 import { drawingXml } from './drawing';
 import type { Sheet } from './sheet';
 import { Styles } from './styles';
 import { worksheetXml } from './worksheet';
 import { escapeXml, MAIN, RELATIONS, relationsXml, SCHEMAS, Table } from './xml';
+import { type Steps, zipFiles } from './zip';
 
 const OFFICE = 'application/vnd.openxmlformats-officedocument';
 export const XLSX_TYPE = `${OFFICE}.spreadsheetml.sheet`;
 
+/** How much of the work is writing the rows. The rest is packing them. */
+const ROWS_SHARE = 0.4;
+
 /** A workbook of one sheet. */
 export function writeXlsx(sheet: Sheet): Uint8Array {
+  const steps = workbookSteps(sheet);
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
+}
+
+/** The same for a long sheet, which lets the screen draw its progress. */
+export async function writeXlsxInSlices(sheet: Sheet, task: Task): Promise<Uint8Array> {
+  const [steps, pace] = [workbookSteps(sheet), createPace(task)];
+  let step = steps.next();
+  for (; !step.done; step = steps.next()) await pace(step.value);
+  return step.value;
+}
+
+function* workbookSteps(sheet: Sheet): Steps<Uint8Array> {
   const [styles, strings] = [new Styles(), new Table()];
-  const files: Zippable = {};
+  const files: Record<string, Uint8Array> = {};
   const types: string[] = [];
 
   function add(path: string, xml: string, type?: string) {
@@ -30,7 +50,8 @@ export function writeXlsx(sheet: Sheet): Uint8Array {
       ['sharedStrings', 'sharedStrings.xml'],
     ]),
   );
-  add('xl/worksheets/sheet1.xml', worksheetXml(sheet, styles, strings), 'spreadsheetml.worksheet');
+  const worksheet = yield* worksheetXml(sheet, styles, strings, ROWS_SHARE);
+  add('xl/worksheets/sheet1.xml', worksheet, 'spreadsheetml.worksheet');
   add('xl/styles.xml', styles.toXml(), 'spreadsheetml.styles');
   add('xl/sharedStrings.xml', stringsXml(strings), 'spreadsheetml.sharedStrings');
 
@@ -45,13 +66,13 @@ export function writeXlsx(sheet: Sheet): Uint8Array {
     const { bytes, format } = sheet.picture;
     const path = `media/image1.${format}`;
     add('xl/drawings/_rels/drawing1.xml.rels', relationsXml([['image', `../${path}`]]));
-    files[`xl/${path}`] = [bytes, { level: 0 }];
+    files[`xl/${path}`] = bytes;
     types.unshift(`<Default Extension="${format}" ContentType="image/${format}"/>`);
   }
 
   // The list of types goes first, where programs that identify files by content look for it.
   const listed = { '[Content_Types].xml': strToU8(typesXml(types)), ...files };
-  return zipSync(listed, { level: 1 });
+  return yield* zipFiles(listed, ROWS_SHARE);
 }
 
 /** At most 31 characters, none of `\ / ? * : [ ]`, and no apostrophe at either end. */

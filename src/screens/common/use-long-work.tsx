@@ -1,8 +1,6 @@
 import { createRef, type Ref, useImperativeHandle, useState } from 'react';
 
 import type { OnProgress } from '@/store/backup/inspect';
-import { FileRefusal } from '@/store/backup/refusal';
-import { FILE_KINDS, type FileKind } from '@/store/backup/sealed-file';
 import { Button } from '@/ui/button';
 import { Stack } from '@/ui/layout';
 import { useLocale } from '@/ui/locale';
@@ -11,12 +9,8 @@ import { Progress } from '@/ui/progress';
 
 class Cancelled extends Error {}
 
-/**
- * Does long work on a backup or a job under a sheet that shows how far it is. The result is
- * undefined if the user cancels, or if the file is refused, in which case they are told why.
- */
-export function useFileWork(kind: FileKind) {
-  const { t } = useLocale();
+/** Does work under a sheet that shows how far it is. The result is undefined if the user cancels. */
+export function useLongWork() {
   const dialogs = useDialogs();
 
   return async <Result,>(title: string, work: (onProgress: OnProgress) => Promise<Result>) => {
@@ -35,12 +29,8 @@ export function useFileWork(kind: FileKind) {
     try {
       return await work(onProgress).finally(() => close?.());
     } catch (error) {
-      if (error instanceof FileRefusal) {
-        const limit = FILE_KINDS[kind].maxMegabytes;
-        const message = t(`backup.refusal.${error.code}`, { limit });
-        await dialogs.notice({ title: t('backup.refusal.title'), message });
-      } else if (!(error instanceof Cancelled)) throw error;
-      return undefined;
+      if (error instanceof Cancelled) return undefined;
+      throw error;
     }
   };
 }
