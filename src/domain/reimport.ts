@@ -8,11 +8,15 @@ import {
   type ItemRecord,
   type StoredItem,
 } from './pricelist';
+import { forEachInSteps, type Pause } from './steps';
 
 const FIELDS = Object.keys(BLANK_ITEM) as (keyof ItemFields)[];
 
 /** What a re-import would write, and the same changes as the user is shown them. */
 export interface ReimportPlan extends ItemChanges {
+  added: ItemRecord[];
+  changed: ItemChange[];
+  removed: StoredItem[];
   dearer: ItemChange[];
   cheaper: ItemChange[];
   /** Changed in some other way: reworded, say, or sold by another unit. */
@@ -21,41 +25,48 @@ export interface ReimportPlan extends ItemChanges {
   edited: ItemChange[];
 }
 
-export function planReimport(
+interface Options {
+  keepsEditedPrices?: boolean;
+  pause?: Pause;
+}
+
+export async function planReimport(
   stored: readonly StoredItem[],
   rows: readonly ItemFields[],
-  { keepsEditedPrices = false } = {},
-): ReimportPlan {
-  const matches = matchItems(stored, rows);
-  const added: ItemRecord[] = [];
-  const changed: ItemChange[] = [];
-  const edited: ItemChange[] = [];
+  { keepsEditedPrices = false, pause = () => undefined }: Options = {},
+): Promise<ReimportPlan> {
+  const matches = await matchItems(stored, rows, pause);
+  const kept = new Set<StoredItem>();
+  const plan: ReimportPlan = {
+    added: [],
+    changed: [],
+    removed: [],
+    dearer: [],
+    cheaper: [],
+    revised: [],
+    edited: [],
+  };
 
-  rows.forEach((row, index) => {
+  await forEachInSteps(rows, pause, (row, index) => {
     const before = matches[index];
-    if (!before) return void added.push(asImported(row));
+    if (!before) return void plan.added.push(asImported(row));
+    kept.add(before);
     let after = updated(before, row);
     if (before.unitPrice !== before.importedPrice && before.unitPrice !== row.unitPrice) {
-      edited.push({ before, after });
+      plan.edited.push({ before, after });
       // A price is for one of a unit, so it stays or goes together with that unit.
       if (keepsEditedPrices)
         after = { ...updated(before, { ...row, unit: before.unit }), unitPrice: before.unitPrice };
     }
-    if (differs(before, after) || before.importedPrice !== after.importedPrice) {
-      changed.push({ before, after });
-    }
+    const change = { before, after };
+    const group = groupOf(change);
+    if (group) plan[group].push(change);
+    if (group || before.importedPrice !== after.importedPrice) plan.changed.push(change);
   });
-
-  const kept = new Set(matches);
-  return {
-    added,
-    changed,
-    removed: stored.filter((item) => item.isImported && !kept.has(item)),
-    dearer: changed.filter((change) => priceMove(change) > 0),
-    cheaper: changed.filter((change) => priceMove(change) < 0),
-    revised: changed.filter((change) => !priceMove(change) && differs(change.before, change.after)),
-    edited,
-  };
+  await forEachInSteps(stored, pause, (item) => {
+    if (item.isImported && !kept.has(item)) plan.removed.push(item);
+  });
+  return plan;
 }
 
 /** A supplier's file seldom has the user's cost, category or pack size. A blank erases none of them. */
@@ -74,12 +85,11 @@ function updated(before: StoredItem, row: ItemFields): ItemRecord {
   };
 }
 
-function differs(before: ItemFields, after: ItemFields): boolean {
-  return FIELDS.some((field) => before[field] !== after[field]);
-}
-
-/** Prices for different units cannot be compared. */
-function priceMove({ before, after }: ItemChange): number {
-  if (before.unit !== after.unit || before.unitPrice === null || after.unitPrice === null) return 0;
-  return after.unitPrice - before.unitPrice;
+function groupOf({ before, after }: ItemChange) {
+  const [was, is] = [before.unitPrice, after.unitPrice];
+  // Prices for different units cannot be compared.
+  if (before.unit === after.unit && was !== null && is !== null && was !== is) {
+    return is > was ? 'dearer' : 'cheaper';
+  }
+  return FIELDS.some((field) => before[field] !== after[field]) ? 'revised' : null;
 }

@@ -1,6 +1,6 @@
 // A trigram index, because the browser's SQLite has no full-text search. It only narrows a search
-// down to candidates, so entries are added and never removed: a stale one costs a wasted look.
-import { and, type SQL, sql } from 'drizzle-orm';
+// down to candidates, so a stale entry costs only a wasted look, and stays until a rebuild.
+import { and, eq, gt, type SQL, sql } from 'drizzle-orm';
 
 import { upsertRows } from '../bulk';
 import { itemGrams, items } from '../schema';
@@ -9,6 +9,7 @@ import type { Database } from '../store';
 const GRAM_LENGTH = 3;
 /** Beyond the rarest few grams of a query, another one rules out little. */
 const GRAMS_USED = 4;
+const ITEMS_PER_STEP = 1_000;
 const LAST_CHARACTER = sql.raw('char(1114111)');
 
 /** One from each letter on, so the last two are short and any short word starts some gram. */
@@ -53,6 +54,23 @@ export class GramCollector {
     this.byWord.set(word, entries);
     return entries;
   }
+}
+
+/** Indexes a list afresh, which drops the entries of its removed and reworded items. */
+export async function rebuildIndex(db: Database, pricelistId: string) {
+  await db.delete(itemGrams).where(eq(itemGrams.pricelistId, pricelistId));
+  const grams = new GramCollector();
+  for (let last: number | undefined = -1; last !== undefined;) {
+    const page: { position: number; search: string }[] = await db
+      .select({ position: items.position, search: items.search })
+      .from(items)
+      .where(and(eq(items.pricelistId, pricelistId), gt(items.position, last)))
+      .orderBy(items.position)
+      .limit(ITEMS_PER_STEP);
+    for (const { position, search } of page) grams.add(position, search);
+    last = page[page.length - 1]?.position;
+  }
+  await grams.save(db, pricelistId);
 }
 
 /** The start of a gram that every match holds, and about how many items of a list hold it. */

@@ -6,6 +6,7 @@ import { planReimport } from '@/domain/reimport';
 
 import { createDocument } from '../documents/create';
 import { getDocument } from '../documents/read';
+import { itemGrams } from '../schema';
 import { addItem, deleteItem, updateItem } from './items';
 import { knownUnits } from './known-units';
 import { createPricelist, deletePricelist, reimportPricelist } from './lists';
@@ -26,7 +27,7 @@ const many = (count) => Array.from({ length: count }, (_, n) => item(`C${n}`, `I
 
 async function reimport(store, id, rows, onProgress) {
   const { items } = await store.read(getImportHistory, id);
-  await store.write(reimportPricelist, id, SOURCE, planReimport(items, rows), onProgress);
+  await store.write(reimportPricelist, id, SOURCE, await planReimport(items, rows), onProgress);
 }
 
 async function search(store, query) {
@@ -149,4 +150,17 @@ test("a unit is known while one of the user's own items or lines uses it", async
   expect(await store.read(knownUnits)).toEqual(['SF', 'kg']);
   await store.write(deletePricelist, id);
   expect(await store.read(knownUnits)).toEqual(['SF']);
+});
+
+test('a re-import that rewords a list leaves none of its old words in the search index', async () => {
+  const store = await openTestStore();
+  const id = await store.write(createPricelist, LIST, many(1_200));
+  await reimport(
+    store,
+    id,
+    many(1_200).map((row, n) => ({ ...row, description: `Panel ${n}` })),
+  );
+  const grams = await store.read((db) => db.select().from(itemGrams));
+  expect(grams.filter(({ gram }) => gram === 'ite')).toEqual([]);
+  expect(await search(store, 'panel 1199')).toEqual(['C1199']);
 });

@@ -13,9 +13,11 @@ import { searchText } from '@/domain/search-text';
 import { isAmong, upsertRows } from '../bulk';
 import { items, pricelists } from '../schema';
 import type { Database, Transaction } from '../store';
-import { GramCollector } from './gram-index';
+import { GramCollector, rebuildIndex } from './gram-index';
 
 const ROWS_PER_STEP = 1_000;
+/** A write that leaves more items than this in the search index under old words rebuilds it. */
+const MOST_STALE_ITEMS = 100;
 
 /** Told how far a long write has come, from 0 to 1. Throwing takes the whole write back. */
 export type OnProgress = (fraction: number) => void;
@@ -44,16 +46,20 @@ export async function writeItems(
   const removedIds = removed.map(({ id }) => id);
   if (removedIds.length > 0) await db.delete(items).where(isAmong(items.id, removedIds));
   const grams = new GramCollector();
+  let staleItems = removed.length;
   for (let start = 0; start < writes.length; start += ROWS_PER_STEP) {
     onProgress?.(start / writes.length);
     const rows = writes.slice(start, start + ROWS_PER_STEP).map(({ place, before, after }) => {
       const row = toRow(pricelistId, place, after);
-      if (!before || textOf(before) !== row.search) grams.add(row.position, row.search);
+      const isReworded = before !== null && textOf(before) !== row.search;
+      if (isReworded) staleItems++;
+      if (!before || isReworded) grams.add(row.position, row.search);
       return row;
     });
     await upsertRows(db, items, rows);
   }
-  await grams.save(db, pricelistId);
+  if (staleItems > MOST_STALE_ITEMS) await rebuildIndex(db, pricelistId);
+  else await grams.save(db, pricelistId);
   if (added.length + removed.length > 0 || changed.some(changesSummary)) {
     await summarise(db, pricelistId);
   }

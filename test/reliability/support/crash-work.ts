@@ -52,7 +52,7 @@ export const WORK = {
     );
     await mark();
     const stored = await store.read(storedItems, eq(items.pricelistId, id));
-    await store.write(reimportPricelist, id, SOURCE, planReimport(stored, rows()));
+    await store.write(reimportPricelist, id, SOURCE, await planReimport(stored, rows()));
     await mark();
   },
 

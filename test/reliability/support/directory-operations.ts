@@ -80,7 +80,7 @@ export const DIRECTORY_OPERATIONS = {
     if (!id) return undefined;
     const stored = await store.read(storedItems, eq(items.pricelistId, id));
     const rows = r.some(3, 8, (index) => any.anyItem(r, index));
-    const plan = planReimport(stored, rows);
+    const plan = await planReimport(stored, rows);
     const effect = (next) => (next.pricelists[id] += plan.added.length - plan.removed.length);
     return { run: [reimportPricelist, id, SOURCE, plan], effect, sparesLines: true };
   },

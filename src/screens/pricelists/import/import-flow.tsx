@@ -1,9 +1,8 @@
 import { usePreventRemove } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import type { PricelistKind } from '@/domain/pricelist';
-import { planReimport } from '@/domain/reimport';
 import type { Unit } from '@/domain/units';
 import type { ImportChoices } from '@/import';
 import type { PickedFile } from '@/platform/pick-file';
@@ -49,13 +48,13 @@ export function ImportFlow({ file, kind, ownUnits, history, chooseFile }: Props)
   const [name, setName] = useState(history?.name ?? nameFromFile(file.name));
   const [keepsEditedPrices, setKeepsEditedPrices] = useState(false);
   const [step, openStep] = useState<Step | null>(null);
-  const { sheets, preview, isOutdated, error, progress } = usePreview(file, choices, ownUnits);
-  const { saving, saveNewList, saveReimport } = useSaveImport(file.name, choices);
-  const plan = useMemo(
-    () =>
-      history && preview && planReimport(history.items, preview.accepted, { keepsEditedPrices }),
-    [history, preview, keepsEditedPrices],
+  const { sheets, preview, plan, isOutdated, error, progress } = usePreview(
+    file,
+    choices,
+    ownUnits,
+    history && { items: history.items, keepsEditedPrices },
   );
+  const { saving, saveNewList, saveReimport } = useSaveImport(file.name, choices);
   const closeStep = () => openStep(null);
   usePreventRemove(step !== null && !error, closeStep);
 

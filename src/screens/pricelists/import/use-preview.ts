@@ -1,15 +1,28 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useId, useState } from 'react';
 
+import type { StoredItem } from '@/domain/pricelist';
+import { planReimport } from '@/domain/reimport';
 import type { Unit } from '@/domain/units';
-import { checkFileSize, type ImportChoices, openWorkbook, previewImport } from '@/import';
+import {
+  checkFileSize,
+  createPace,
+  type ImportChoices,
+  openWorkbook,
+  previewImport,
+} from '@/import';
 import type { PickedFile } from '@/platform/pick-file';
 
 /** A refusal is an answer to show, and 20,000 rows are too many to compare with the last ones. */
 const READING = { throwOnError: false, structuralSharing: false } as const;
 
 /** Reads the file under the choices, again when they change. Leaving the screen stops the work. */
-export function usePreview(file: PickedFile, choices: ImportChoices, ownUnits: readonly Unit[]) {
+export function usePreview(
+  file: PickedFile,
+  choices: ImportChoices,
+  ownUnits: readonly Unit[],
+  reimport: { items: readonly StoredItem[]; keepsEditedPrices: boolean } | undefined,
+) {
   const key = useId();
   const [progress, onProgress] = useProgress();
 
@@ -24,16 +37,27 @@ export function usePreview(file: PickedFile, choices: ImportChoices, ownUnits: r
   const workbook = opened.data;
   const read = useQuery({
     ...READING,
-    queryKey: ['import-preview', key, choices],
-    queryFn: ({ signal }) =>
-      workbook && previewImport(workbook, choices, { ownUnits, signal, onProgress }),
-    enabled: workbook !== undefined,
+    queryKey: ['import-preview', key, choices, reimport?.keepsEditedPrices],
+    queryFn: !workbook
+      ? skipToken
+      : async ({ signal }) => {
+          const preview = await previewImport(workbook, choices, { ownUnits, signal, onProgress });
+          if (!reimport) return { preview };
+          const { items, keepsEditedPrices } = reimport;
+          const pace = createPace({ signal });
+          const pause = () => pace(1);
+          return {
+            preview,
+            plan: await planReimport(items, preview.accepted, { keepsEditedPrices, pause }),
+          };
+        },
     placeholderData: keepPreviousData,
   });
 
   return {
     sheets: workbook?.sheets ?? [],
-    preview: read.data,
+    preview: read.data?.preview,
+    plan: read.data?.plan,
     /** The preview is still that of earlier choices. */
     isOutdated: read.isPlaceholderData,
     error: opened.error ?? read.error,
