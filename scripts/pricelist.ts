@@ -28,6 +28,8 @@ async function main() {
   });
   stopWhereTheAppAsks(preview, choices);
   if (preview.stoppedAtRow) console.error(t('import.stoppedAtRow', { row: preview.stoppedAtRow }));
+  const guessed = preview.columns.find(({ role, guessed }) => role === 'price' && guessed);
+  if (guessed) console.error(t('import.priceGuessed', { column: guessed.letter }));
   console.log(toJson(report(preview)));
 }
 

@@ -15,10 +15,11 @@ const BUILT_IN_SPELLINGS: Record<BuiltInUnit, string> = {
   m2: `m2, sqm, sq mt, sq mtr, qm, mq, mt2, mts2, square metre, square meter, square metres,
     square meters, mètre carré, mètres carrés, metro cuadrado, metros cuadrados, metro quadro,
     metro quadrato, metri quadri, metri quadrati, metro quadrado, metros quadrados, quadratmeter,
-    vierkante meter, mkw, metr kwadratowy, metrekare, м2, кв м, м кв, квадратный метр, метр квадратный`,
+    vierkante meter, mkw, metr kwadratowy, metrekare, м2, кв м, м кв, квадратный метр, метр квадратный,
+    م2, 平方米`,
   m3: `m3, cum, cu mtr, cbm, mc, mt3, mts3, cubic metre, cubic meter, cubic metres, cubic meters,
     mètre cube, mètres cubes, metro cúbico, metros cúbicos, metro cubo, metri cubi, kubikmeter,
-    kubieke meter, kuub, metr sześcienny, metreküp, м3, куб м, м куб, кубический метр, метр кубический`,
+    kubieke meter, kuub, metr sześcienny, metreküp, м3, куб м, м куб, кубический метр, метр кубический, م3, 立方米`,
   pct: `pct, %, percent, per cent, percentage, por ciento, porcentaje, pour cent, pourcentage, prozent,
     percento, percentuale, por cento, percentagem, procent, yüzde, процент`,
 };

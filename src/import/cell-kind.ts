@@ -17,6 +17,10 @@ export function roughNumber(cell: Cell | undefined): number | null {
   return written && Number(written.digits);
 }
 
+export function hasNumber(cells: readonly Cell[]): boolean {
+  return cells.some((cell) => roughNumber(cell) !== null);
+}
+
 /** The texts of the cells that hold any. */
 export function filledTexts(cells: readonly Cell[]): string[] {
   return cells.map(cellText).filter(Boolean);

@@ -2,7 +2,8 @@ import type { PricelistKind } from '@/domain/pricelist';
 import type { DecimalMark } from '@/domain/typed-number';
 import type { Unit } from '@/domain/units';
 
-export const COLUMN_ROLES = [
+/** The columns that each fill one field of an item, in the template's order. */
+export const FIELD_ROLES = [
   'code',
   'description',
   'unit',
@@ -11,6 +12,10 @@ export const COLUMN_ROLES = [
   'cost',
   'packSize',
 ] as const;
+export type FieldRole = (typeof FIELD_ROLES)[number];
+
+/** `moreText` continues the description, and `priceBasis` is the 100 of "12.50 per 100". */
+export const COLUMN_ROLES = [...FIELD_ROLES, 'moreText', 'priceBasis'] as const;
 export type ColumnRole = (typeof COLUMN_ROLES)[number];
 
 /** With its header, the choice follows the column when a later file has moved it. */

@@ -29,8 +29,19 @@ export interface ColumnProfile {
   counts: boolean;
 }
 
+export interface Found {
+  column: ColumnProfile;
+  guessed: boolean;
+}
+
+export const sure = (column?: ColumnProfile) => column && { column, guessed: false };
+export const guess = (column?: ColumnProfile) => column && { column, guessed: true };
+
 export const headed = (columns: ColumnProfile[], ...meanings: (Meaning | null)[]) =>
   columns.filter((column) => meanings.includes(column.meaning.main));
+
+export const mentions = ({ meaning }: ColumnProfile, ...meanings: Meaning[]) =>
+  meanings.some((each) => meaning.all.includes(each));
 
 /** The first of those that score highest. */
 export function best(columns: ColumnProfile[], score: (column: ColumnProfile) => number) {
@@ -109,6 +120,6 @@ function profileColumn(sample: Row[], index: number, header: string): ColumnProf
 }
 
 function countsRows(texts: string[]): boolean {
-  const inStep = texts.filter((text, at) => text === String(Number(texts[at - 1] ?? 0) + 1));
-  return /^[12]$/.test(texts[0] ?? '') && inStep.length >= texts.length * 0.7;
+  const inStep = texts.filter((text, at) => at === 0 || text === String(Number(texts[at - 1]) + 1));
+  return /^[012]$/.test(texts[0] ?? '') && inStep.length >= texts.length * 0.7;
 }

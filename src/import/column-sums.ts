@@ -1,4 +1,4 @@
-import { type ColumnProfile, headed } from './column-profile';
+import { type ColumnProfile, headed, mentions } from './column-profile';
 
 const MOST_OPERANDS = 6;
 
@@ -24,7 +24,7 @@ export function factorsOf(
 /** Whether a column adds up those before it, as a price does labour and material. Tax is no part. */
 export function isSumOfParts(total: ColumnProfile, all: ColumnProfile[]): boolean {
   const left = headed(operandsOf(total, all), 'item', 'price', 'cost').filter(
-    ({ meaning }) => !meaning.all.includes('net'),
+    (column) => !mentions(column, 'net'),
   );
   return left.slice(0, -1).some((_, first) => {
     const parts = left.slice(first);
@@ -57,5 +57,5 @@ function holds({ values }: ColumnProfile, expected: (at: number) => number): boo
     tried++;
     if (Math.abs(wanted - value) <= 0.011 + value / 1000) right++;
   }
-  return right >= 2 && right >= tried * 0.7;
+  return right >= Math.min(2, values.length) && right >= tried * 0.7;
 }

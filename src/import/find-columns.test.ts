@@ -29,6 +29,9 @@ describe('columns', () => {
       'description,unit,foo,bar\nTile,m2,3.20,12.50\nTrim,m,2.10,9.75',
       'service',
     ],
+    ['a part of it', 'description,unit,material cost,labour cost\nTile,m2,12.50,30', 'service'],
+    ['its whole part', 'description,unit,rate,\n,,Rs.,Ps.\nTile,m2,12,50', 'service'],
+    ['a figure in cents', 'description,unit,price_cents\nTile,m2,1250', 'service'],
     ["a catalogue's unknown figure", 'description,unit,foo\nTile,m2,1.05\nTrim,m,1.04', 'product'],
   ])('never take %s for the price', async (_, file, kind) => {
     expect(rolesOf(await preview(file, { kind }))).toEqual(['A description', 'B unit']);
@@ -65,6 +68,14 @@ describe('columns', () => {
     const result = await preview(`${header}\n1;Tile;m2;9;;;`);
     expect(rolesOf(result).join()).toBe(
       'A code,B description,C unit,D price,E category,F cost,G packSize',
+    );
+  });
+
+  test("take no line's amount for a cost, and doubt a lone one as the price", async () => {
+    const both = await preview('item,unit,qty,rate,cost\nWall tiling,m2,10,45,450');
+    expect(both.accepted).toMatchObject([{ unitPrice: 450_000, cost: null }]);
+    expect(rolesOf(await preview('item,unit,qty,cost\nWall tiling,m2,10,450'))).toContain(
+      'D price?',
     );
   });
 

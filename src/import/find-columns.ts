@@ -1,17 +1,33 @@
 import { fold } from '@/domain/search-text';
 
-import { COLUMN_ROLES, type ColumnChoice, type ColumnRole, type ImportChoices } from './choices';
-import { best, type ColumnProfile, headed } from './column-profile';
-import { findPrice, type Found, preferred } from './find-price';
+import {
+  COLUMN_ROLES,
+  type ColumnChoice,
+  type ColumnRole,
+  FIELD_ROLES,
+  type ImportChoices,
+} from './choices';
+import {
+  best,
+  type ColumnProfile,
+  type Found,
+  guess,
+  headed,
+  mentions,
+  sure,
+} from './column-profile';
+import { findCost, findPrice } from './find-price';
+import { wordsOf } from './header-meaning';
+import { findPriceBasis, namesPricedUnit } from './price-basis';
 
-export type Columns = Partial<Record<ColumnRole | 'priceBasis', Found>>;
+export type Columns = Partial<Record<ColumnRole, Found>>;
 
 /** The user's choices first; then each role takes the best of the columns still free. */
 export function findColumns(all: ColumnProfile[], choices: ImportChoices): Columns {
   const columns: Columns = {};
-  const settled = new Set<keyof Columns>();
+  const settled = new Set<ColumnRole>();
   let free = all;
-  const assign = (role: keyof Columns, find: () => Found | undefined) => {
+  const assign = (role: ColumnRole, find: () => Found | undefined) => {
     const found = settled.has(role) ? undefined : find();
     if (!found) return;
     columns[role] = found;
@@ -29,21 +45,17 @@ export function findColumns(all: ColumnProfile[], choices: ImportChoices): Colum
   }
   assign('unit', () => findUnit(free));
   assign('description', () => findDescription(free));
+  assign('moreText', () => sure(findMoreText(free, columns.description?.column)));
   assign('code', () => findCode(free, columns.description?.column));
+  assign('priceBasis', () => sure(findPriceBasis(free)));
   assign('price', () => findPrice(free, all, choices.kind));
   assign('category', () => sure(best(headed(free, 'category'), ({ words }) => Math.round(words))));
-
-  const numeric = () => free.filter(({ numbers, filled }) => numbers > 0 || filled === 0);
-  assign('cost', () => findCost(headed(numeric(), 'cost'), all));
+  assign('cost', () => findCost(free, all, columns.price?.column));
   assign('packSize', () =>
     sure(headed(free, 'packSize').find(({ samples }) => samples.every((text) => /\d/.test(text)))),
   );
-  assign('priceBasis', () => sure(numeric().find(isPriceBasis)));
   return columns;
 }
-
-const sure = (column?: ColumnProfile) => column && { column, guessed: false };
-const guess = (column?: ColumnProfile) => column && { column, guessed: true };
 
 /**
  * The app's own layout is taken at its word, so that an exported list comes back as it was: a
@@ -51,7 +63,7 @@ const guess = (column?: ColumnProfile) => column && { column, guessed: true };
  */
 function templateRoles(all: ColumnProfile[]): readonly ColumnRole[] {
   const headers = all.map(({ meaning }) => meaning.main).join();
-  const layouts = [COLUMN_ROLES, COLUMN_ROLES.filter((role) => role !== 'cost')];
+  const layouts = [FIELD_ROLES, FIELD_ROLES.filter((role) => role !== 'cost')];
   return layouts.find((roles) => roles.join() === headers) ?? [];
 }
 
@@ -67,13 +79,13 @@ function findUnit(free: ColumnProfile[]): Found | undefined {
     headed(free, 'unit').filter(({ numbers }) => numbers < 0.5),
     score,
   );
-  // Beside the unit that an item is sold in, a list may name the one that its price is for.
-  const priced = headed(free, 'priceBasis').find(({ units, filled }) => units * filled > 0.5);
-  if (priced) return { column: priced, guessed: named !== undefined };
-  const rivals = headed(free, 'unit').filter(({ units }) => units > 0);
+  const priced = free.find(namesPricedUnit);
+  const rivals = headed(free, 'unit').filter((column) => column.units > 0 || column === priced);
+  if (priced) return { column: priced, guessed: rivals.some((column) => column !== priced) };
   if (named && named.units > 0) return { column: named, guessed: rivals.length > 1 };
   const others = free.filter(
-    ({ units, meaning }) => units > (meaning.main ? 0.7 : 0.3) && meaning.main !== 'detail',
+    ({ units, meaning }) =>
+      units > (meaning.main ? 0.7 : 0.3) && meaning.main !== 'detail' && meaning.main !== 'remark',
   );
   return guess(best(others, score)) ?? sure(named);
 }
@@ -81,7 +93,14 @@ function findUnit(free: ColumnProfile[]): Found | undefined {
 function findDescription(free: ColumnProfile[]): Found | undefined {
   const fullest = ({ filled }: ColumnProfile) => Math.round(filled * 2);
   const wordy = free.filter(({ words }) => words >= 0.3);
-  const named = best(headed(wordy, 'description'), fullest);
+  const mostDistinct = Math.max(...wordy.map(({ distinct }) => distinct));
+  // "Name of the class" is no item's name: it has a word that we don't know, and it repeats.
+  const namesGroups = ({ meaning, distinct }: ColumnProfile) =>
+    !meaning.complete && distinct <= mostDistinct / 2;
+  const named = best(
+    headed(wordy, 'description'),
+    (column) => fullest(column) - Number(namesGroups(column)),
+  );
   const item = best(headed(wordy, 'item'), ({ meanLength }) => meanLength);
   // Beside a full "Product", a "Description" that few rows have holds remarks.
   if (named && !(item && item.distinct > 0.8 && named.filled < item.filled / 2)) return sure(named);
@@ -95,18 +114,32 @@ function findDescription(free: ColumnProfile[]): Found | undefined {
   );
 }
 
+/** "Description 2" after "Description" or "Description 1". */
+function findMoreText(free: ColumnProfile[], description?: ColumnProfile) {
+  const words = wordsOf(description?.header ?? '').join();
+  return free.find(({ header }) => /\D2$/.test(header) && wordsOf(header).join() === words);
+}
+
 function findCode(free: ColumnProfile[], description?: ColumnProfile): Found | undefined {
-  const named = best(headed(free, 'code'), ({ filled, distinct }) =>
-    Math.round(filled * distinct * 2),
+  const rivals = headed(free, 'code');
+  // Beside a code, an "ID" is the key of somebody's database.
+  const named = best(
+    rivals,
+    ({ filled, distinct, header }) =>
+      Math.round(filled * distinct * 2) - (wordsOf(header).includes('id') ? 0.5 : 0),
   );
-  if (named) return sure(named);
+  if (named) return { column: named, guessed: rivals.length > 1 };
 
   const unique = free.filter(
     ({ codes, distinct, counts }) => codes > 0.6 && distinct > 0.7 && !counts,
   );
   const isLeading = ({ index }: ColumnProfile) => index < (description?.index ?? 0);
+  const isPartOfPrice = (column: ColumnProfile) =>
+    column.numbers > 0.5 && mentions(column, 'supply', 'labour');
   // Further right, figures headed "Material" are money.
-  const possible = unique.filter((column) => isLeading(column) || column.money < 0.3);
+  const possible = unique.filter(
+    (column) => isLeading(column) || (column.money < 0.3 && !isPartOfPrice(column)),
+  );
   const likely = headed(possible, 'item')[0] ?? headed(possible, 'position')[0];
   if (likely) return sure(likely);
   const leading = headed(unique, null, 'description').find(isLeading);
@@ -115,16 +148,4 @@ function findCode(free: ColumnProfile[], description?: ColumnProfile): Found | u
       headed(unique, null).find(({ numbers }) => numbers < 0.3) ??
       headed(unique, 'barcode')[0],
   );
-}
-
-/** Of several costs, such as labour and material, each is only a part. Net and gross are not. */
-function findCost(costs: ColumnProfile[], all: ColumnProfile[]): Found | undefined {
-  if (headed(all, 'cost').length === 1) return sure(costs[0]);
-  const column = preferred(costs);
-  return column?.meaning.all.includes('net') ? guess(column) : undefined;
-}
-
-function isPriceBasis({ meaning, header, values }: ColumnProfile): boolean {
-  const isNamed = meaning.main === 'priceBasis' || /^(?:per|pro|je|par|por)$/i.test(header);
-  return isNamed && values.every((value) => value === null || value >= 1);
 }

@@ -2,7 +2,7 @@ import { cellText } from '@/spreadsheet/read/cell-text';
 import type { Row } from '@/spreadsheet/read/cells';
 import type { Pace } from '@/spreadsheet/read/pace';
 
-import { filledTexts, roughNumber } from './cell-kind';
+import { filledTexts, hasNumber, roughNumber } from './cell-kind';
 import { headerMeaning } from './header-meaning';
 import type { Meaning } from './header-words';
 import { looksLikeUnit } from './trade-units';
@@ -60,13 +60,9 @@ function numbersColumns(row: Row | undefined): boolean {
   );
 }
 
-function hasNumber({ cells }: Row): boolean {
-  return cells.some((cell) => roughNumber(cell) !== null);
-}
-
 function looksLikeItem(row: Row): boolean {
   const texts = filledTexts(row.cells);
-  return texts.length > 1 && (hasNumber(row) || texts.some(looksLikeUnit));
+  return texts.length > 1 && (hasNumber(row.cells) || texts.some(looksLikeUnit));
 }
 
 /** The fullest row of plain words above the first item, if there is one. */
@@ -76,7 +72,9 @@ function unrecognisedHeader(rows: Row[]): Header {
   const itemWidth = Math.min(3, Math.max(0, ...top.map(width)));
   const firstItem = top.findIndex(
     (row) =>
-      width(row) >= itemWidth && looksLikeItem(row) && (hasNumber(row) || headerScore(row) < 1),
+      width(row) >= itemWidth &&
+      looksLikeItem(row) &&
+      (hasNumber(row.cells) || headerScore(row) < 1),
   );
   const above = top.slice(0, Math.max(0, firstItem));
   const widest = Math.max(2, itemWidth, ...above.map(width));
@@ -109,7 +107,7 @@ function withSecondRow(rows: Row[], index: number): Header {
   }
   if (
     above?.number === main.number - 1 &&
-    !hasNumber(above) &&
+    !hasNumber(above.cells) &&
     headsColumns(above, header.labels)
   ) {
     const labels = mergeLabels(above, main, (upper, lower) =>
@@ -124,7 +122,7 @@ function withSecondRow(rows: Row[], index: number): Header {
 function continuesHeader(row: Row, labels: string[]): boolean {
   const texts = row.cells.map(label);
   const filled = texts.filter(Boolean);
-  if (filled.length === 0 || hasNumber(row)) return false;
+  if (filled.length === 0 || hasNumber(row.cells)) return false;
   const described = labels.findIndex((text) => headerMeaning(text).main === 'description');
   if (filled.length === 1 && texts.findIndex(Boolean) <= Math.max(0, described)) return false;
   return filled.every((text) => {

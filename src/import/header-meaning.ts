@@ -6,15 +6,16 @@ const LONGEST_HEADER = 100;
 const LONGEST_PHRASE = 3;
 /** These say which price a column holds. Alone, as under a merged "Price", they are a price. */
 const QUALIFIERS: readonly Meaning[] = ['net', 'gross', 'single', 'former'];
-const CURRENCY_ALONE = /[€$£₽₺]|^\W*(?:eur|usd|gbp|chf|pln)\W*$/i;
+/** Alone, these say nothing of what a column holds. */
+const MARKS: readonly Meaning[] = ['former', 'nominal', 'supply', 'labour'];
+const WORD = /[a-z\u0370-\u052f\u0620-\u064a\u0e00-\u0e7f\u1100-\u11ff\u3040-\u9fff]+|#/g;
+const CURRENCY_ALONE = /[€$£₽₺]|^\W*(?:eur|euros?|usd|gbp|chf|pln)\W*$/i;
 const IN_PERCENT = /(?:^|[^\d ]) ?%/;
 const MEANINGS = Object.keys(HEADER_WORDS) as Meaning[];
 
 /** Lower-case words without accents, digits or punctuation. "UnitCost" is two. */
 export function wordsOf(text: string): string[] {
-  return (
-    fold(text.replace(/([a-z]{2})([A-Z][a-z])/g, '$1 $2')).match(/[a-z\u0370-\u052f]+|#/g) ?? []
-  );
+  return fold(text.replace(/([a-z]{2})([A-Z][a-z])/g, '$1 $2')).match(WORD) ?? [];
 }
 
 const PHRASES = new Map<string, Meaning[]>();
@@ -63,7 +64,7 @@ function mainMeaning(all: Meaning[], header: string): Meaning | null {
   const has = (...meanings: readonly Meaning[]) => meanings.some((each) => all.includes(each));
   const main = MEANINGS.find((meaning) => has(meaning));
   if (main === undefined || main === 'filler') return CURRENCY_ALONE.test(header) ? 'price' : null;
-  if (main === 'former' || main === 'nominal') return null;
+  if (MARKS.includes(main)) return null;
   if (/^per$/i.test(header)) return 'unit';
   if (main === 'amount' && has('quantity')) return 'quantity';
   // "Total unit cost" is a total of parts, not of several units.

@@ -1,6 +1,6 @@
 /**
  * What the trade calls its columns, in English, Spanish, French, German, Italian, Portuguese, Dutch,
- * Polish, Russian and Turkish, and a few neighbours. A star stands for the rest of a compound word.
+ * Polish, Russian and Turkish, and the main ones of some others. A star stands for the rest of a compound word.
  * When a header holds words of several meanings, the meaning listed first wins: "unit price" is a
  * price, "total price" an amount and "price date" neither.
  */
@@ -9,26 +9,33 @@ export const HEADER_WORDS = {
     moneda, devise, währung, valuta, moeda, waluta, валюта, para birimi, döviz, vat rate, stawka vat, ставка ндс, tax rate,
     discount rate, vat amount, tax amount, tax code, vat code, price group, preisgruppe, rabattgruppe,
     parent, hs code, change, increase, difference, variación, supplier name, brand name,
-    manufacturer name, coverage rate, weight unit, price list, cost centre, cost center, kostengruppe, price code`,
+    manufacturer name, coverage rate, weight unit, price list, cost centre, cost center, kostengruppe, price code,
+    gst rate, waste rate, wastage rate, exchange rate, production rate, productivity rate, output rate,
+    consumption rate, markup rate, margin rate, overhead rate, valor iva, valor del iva, hsn, hsn code,
+    sac code, supplier id, vendor id, project id, project code, project name, vendor name,
+    origem, en lettres, en letra, in words, in lettere, por extenso`,
+  cents: 'cents, cts, pence, paise, ps, centavos, centimes',
   /** The number of units that the price is for, as in "12.50 per 100". */
-  priceBasis: `price unit, price basis, price quantity, preiseinheit, preisbasis, preismenge, pe,
+  priceBasis: `price basis, price quantity, preiseinheit, preisbasis, preismenge, pe,
     prijseenheid, unité de prix, unidad de precio`,
   amount: `total, totals, totale, totaal, subtotal, amount, extended, extension, ext, sum, importe, parcial,
     monto, montant, gesamt, *gesamtpreis, gesamtbetrag, betrag, summe, gp, importo, bedrag, totaalprijs,
-    wartość, razem, сумма, всего, итого, tutar, tutarı, toplam`,
+    wartość, razem, сумма, всего, итого, tutar, tutarı, toplam, celkem, összesen, valoare, jumlah harga,
+    thành tiền, *合价, *金额, *金額, الإجمالي`,
   cost: `cost, costs, unitcost, purchase, buy, buying, coste, costo, compra, coût, achat, revient,
     déboursé, ek, *kosten, einkauf, einkaufspreis, ekpreis, selbstkostenpreis, acquisto, custo, inkoop,
     inkoopprijs, kostprijs, koszt, zakupu, себестоимость, закупка, закупочная, maliyet, alış`,
-  price: `price, prices, 
-    unitprice, rate, rates, rrp, msrp, sell, selling, retail, charge, precio, precios,
+  price: `price, prices, unitprice, rate, rates, rrp, msrp, sell, selling, retail, charge, precio, precios,
     pvp, tarifa, venta, vr, vlr, valor, p u, pu, p unit, puht, pv, pvht, prix, tarif, vente, *preis, *preise,
     ep, vk, uvp, prezzo, prezzi, listino, preço, preços, venda, *prijs, tarief, cena, stawka, цена, цены,
-    стоимость, расценка, тариф, ціна, fiyat, fiyatı, *pris, hinta, preț, ár, egységár, τιμή, harga`,
+    стоимость, расценка, тариф, ціна, fiyat, fiyatı, *pris, hinta, preț, ár, egységár, τιμή, harga,
+    díj, đơn giá, *单价, *単価, *價格, *价格, *価格, *단가, سعر, السعر, ราคา*`,
   detail: `vat, tax, gst, iva, tva, mwst, ust, btw, ндс, kdv, discount, descuento, dto, remise, rabatt,
     sconto, desconto, korting, rabat, скидка, iskonto, margin, markup, margen, marge, weight, peso, poids,
     gewicht, waga, вес, ağırlık, length, width, height, thickness, size, colour, color, stock, bestand,
-    остаток, note, notes, remarks, comment, comments, notas, observaciones, bemerkung, uwagi,
-    примечание, brand, marca, marque, hersteller, factor, faktor, consumption, rendimiento, year, page`,
+    остаток, brand, marca, marque, hersteller, factor, faktor, consumption, rendimiento, year, page`,
+  remark:
+    'note, notes, remarks, comment, comments, notas, observaciones, bemerkung, uwagi, примечание',
   packSize: `pack, packsize, pack size, package size, pack qty, pack quantity, qty per pack, units per pack,
     box qty, envase, tamaño del envase, tamaño de envase, tamaño del paquete, unidades por envase,
     conditionnement, colisage, ve, vpe, gebinde, gebindegröße, packungsgröße, packungsinhalt,
@@ -36,7 +43,9 @@ export const HEADER_WORDS = {
     quantidade por embalagem, verpakking, opakowanie, упаковка, фасовка, ambalaj`,
   quantity: `qty, quantity, quantities, count, cant, cantidad, medición, metrado, qté, qte, quantité, *menge,
     massen, anzahl, quantità, qtà, q tà, quantidade, qtd, qtde, quant, aantal, hoeveelheid, ilość,
-    obmiar, количество, кол во, кол, объем, miktar, miktarı`,
+    obmiar, количество, кол во, кол, объем, miktar, miktarı, volume, volumen, množství,
+    menny, mennyiség, cantitate, količina, ποσότητα, antal, määrä, khối lượng, số lượng, *数量, 工程量,
+    수량, الكمية`,
   category: `category, group, section, chapter, family, trade, class, division, categoría, familia, grupo,
     capítulo, rubro, sección, catégorie, famille, groupe, chapitre, lot, rubrique, kategorie, *gruppe, gewerk,
     famiglia, gruppo, capitolo, categorie, *groep, hoofdstuk, kategoria, grupa, dział, категория, группа,
@@ -45,21 +54,24 @@ export const HEADER_WORDS = {
     product no, product number, article no, article number, stock code, stock no, cat no, código, cod,
     clave, referencia, n article, artikelnummer, artikelnr, artnr, art nr, artikel nr, bestellnummer,
     bestell nr, materialnummer, *code, codice, tariffa, kod, kodu, indeks, symbol, nr katalogowy, код,
-    артикул, шифр, poz no, varenr, varenummer`,
+    артикул, шифр, poz no, varenr, varenummer, n prix, n de prix, n des prix, n du prix, numéro de prix,
+    code prix, podstawa, обоснование, simbol, kode, tételszám, κωδικός, mã, *编码, *コード`,
   barcode:
     'barcode, bar code, ean, ean code, code ean, gtin, upc, código de barras, code barre, штрихкод',
   unit: `unit, units, uom, u m, um, u o m, measure, unidad, unidades, ud, uds, und, unid, un, u, medida, unité,
     *einheit, einheiten, einh, me, eh, unità, misura, udm, unidade, eenheid, eenh, jednostka, jedn, jm, j m,
-    mj, ед, изм, единица, birim, birimi, enhet, enhed, jednotka, satuan`,
+    mj, ед, изм, единица, birim, birimi, enhet, enhed, jednotka, satuan,
+    egység, μονάδα, đơn vị, đvt, *单位, 単位, 단위, الوحدة, หน่วย`,
   description: `description, descriptions, desc, descr, name, designation, particulars, details, text,
     specification, descripción, concepto, denominación, nombre, detalle, resumen, libellé, intitulé, nom,
     descriptif, *bezeichnung, *beschreibung, *text, benennung, descrizione, denominazione, nome,
     descrição, designação, discriminação, *omschrijving, naam, opis, nazwa, wyszczególnienie,
     наименование, название, описание, номенклатура, найменування, açıklama, tanım, tanımı, adı, cinsi,
-    název, popis, benämning, beskrivelse, denumire, uraian, megnevezés`,
+    název, popis, benämning, beskrivelse, denumire, uraian, megnevezés, nama, περιγραφή, tên,
+    tên vật liệu, tên vật tư, *名称, 品名, 품명, الوصف, البيان, รายการ`,
   /** Often no more than the row's number. */
   position: `no, nr, n, num, number, #, pos, position, sl, sr, oz, número, nro, nummer, lp, l p, п п, номер,
-    poz, sıra`,
+    poz, sıra, stt, 序号`,
   /** Heads a description in one list and a code in the next. */
   item: `item, items, product, article, material, materials, service, services, work, task, artículo,
     producto, partida, labor, labour, equipment, mano de obra, materiales, equipo, main d oeuvre, matériaux, lohn, manodopera, materiali, mão de obra, servicio, actividad, produit, prestation, ouvrage, artikel, produkt, leistung,
@@ -74,9 +86,14 @@ export const HEADER_WORDS = {
   former: 'old, previous, was, anterior, ancien, alt, alter, vecchio, oude, stara, старая, eski',
   /** Marks a price that is seldom the one paid. */
   nominal: 'list, listen*, rrp, msrp, uvp, min, minimum, max, maximum, low, high, mínimo, máximo',
+  /** These two mark the parts of a price. */
+  supply: `material, materials, supply, materiales, suministro, matériaux, fourniture, materiali,
+    fornitura, materiaal, materiał, материал, материалы, malzeme, anyag`,
+  labour: `labor, labour, install, installation, fixing, mano de obra, main d oeuvre, pose, lohn*, montage,
+    manodopera, posa, mão de obra, arbeid, robocizna, работа, работы, монтаж, işçilik, montaj, díj`,
   /** Words that change nothing. */
   filler:
-    'of, the, in, de, del, por, par, pro, je, di, da, do, za, за, eur, euro, usd, gbp, chf, pln, руб',
+    'of, the, in, de, del, por, par, pro, je, di, da, do, za, за, eur, euro, usd, gbp, chf, pln, руб, rs, shs',
 } as const;
 
 export type Meaning = keyof typeof HEADER_WORDS;

@@ -1,59 +1,67 @@
-import { cellText } from '@/spreadsheet/read/cell-text';
 import type { Cell } from '@/spreadsheet/read/cells';
 
-import { filledTexts } from './cell-kind';
-import { COLUMN_ROLES } from './choices';
-import type { Columns } from './find-columns';
+import { hasNumber } from './cell-kind';
+import { COLUMN_ROLES, type ColumnRole } from './choices';
+import { headerMeaning } from './header-meaning';
 import type { Table } from './table';
 
 /** Past the end of every row, so that a column that a list lacks reads as empty. */
 export const NO_COLUMN = 1_000;
 
-type Role = keyof Columns;
-const ROLES: readonly Role[] = [...COLUMN_ROLES, 'priceBasis'];
 const LONGEST_LABEL = 100;
-const SPLIT_NUMBER = /\d,\d+(?:\.\d+)?\D{0,4}$/;
 
 /** Where the cells of each role are, in the part of the sheet that is being read. */
 export class Layout {
-  readonly at: Record<Role, number>;
+  readonly at: Record<ColumnRole, number>;
   private readonly labels: Set<string>;
-  /** How many cells a row of a text file should have at most. */
-  private readonly width: number;
+  /** How many cells a row of a text file should have. */
+  width: number | undefined;
+  private readonly notHeaders = new Set<string>();
 
   constructor(private readonly table: Table) {
     const { columns, header, sheet } = table;
-    const indexes = ROLES.map((role) => [role, columns[role]?.column.index ?? NO_COLUMN]);
-    this.at = Object.fromEntries(indexes) as Record<Role, number>;
+    const indexes = COLUMN_ROLES.map((role) => [role, columns[role]?.column.index ?? NO_COLUMN]);
+    this.at = Object.fromEntries(indexes) as Record<ColumnRole, number>;
     this.labels = new Set(header.rows.flatMap(({ cells }) => cells.map(labelOf)).filter(Boolean));
-    this.width = sheet.text && header.rows.length > 0 ? header.labels.length : Infinity;
+    if (sheet.text && header.rows.length > 0) this.width = header.labels.length;
   }
 
-  /** Whether the row repeats the header. If it has the columns in another order, that now holds. */
+  /** Whether the row repeats the header, or heads a further table. Its order then holds. */
   takeHeader(cells: Cell[]): boolean {
     const labels = cells.map(labelOf);
     const repeated = labels.filter((label) => this.labels.has(label));
-    if (repeated.length < 2 || new Set(repeated).size < 2) return false;
-    for (const role of ROLES) {
-      const label = labelOf(this.table.columns[role]?.column.header);
-      const index = label && labels[this.at[role]] !== label ? labels.indexOf(label) : -1;
-      if (index >= 0) this.at[role] = index;
-    }
+    const isRepeat = repeated.length > 1 && new Set(repeated).size > 1;
+    if (!isRepeat && !this.headsTable(cells, labels)) return false;
+    // One row of a split header tells too little of where the columns are.
+    if (isRepeat && this.table.header.rows.length > 1) return true;
+    for (const role of COLUMN_ROLES) this.at[role] = this.placeOf(role, labels);
+    this.width &&= cells.length;
     return true;
   }
 
-  /** A separator in a cell without quotes shifts the rest of the row, as in 12,50 between commas. */
-  isShifted(cells: Cell[]): boolean {
-    if (cells.length <= this.width) return false;
-    const { price, category } = this.at;
-    const { sheet, profiles } = this.table;
-    const splitsPrice =
-      sheet.text?.separator === ',' &&
-      SPLIT_NUMBER.test(`${cellText(cells[price])},${cellText(cells[price + 1])}`);
-    if (filledTexts(cells.slice(this.width)).length === 0)
-      return splitsPrice && category === price + 1;
-    const mostRowsAreWider = (profiles[this.width]?.filled ?? 0) > 0.5;
-    return splitsPrice || !mostRowsAreWider;
+  private headsTable(cells: Cell[], labels: string[]): boolean {
+    const abovePrices = labels[this.at.price];
+    // "Price on request" may stand in thousands of rows, and a header's words are slow to look up.
+    if (!abovePrices || this.notHeaders.has(abovePrices) || hasNumber(cells)) return false;
+    const meanings = labels
+      .map(headerMeaning)
+      .flatMap(({ main, complete }) => (complete ? main : []));
+    const isHeader = meanings.includes('price') && new Set(meanings).size > 2;
+    if (!isHeader) this.notHeaders.add(abovePrices);
+    return isHeader;
+  }
+
+  private placeOf(role: ColumnRole, labels: string[]): number {
+    const column = this.table.columns[role]?.column;
+    if (!column) return NO_COLUMN;
+    const label = labelOf(column.header);
+    if (labels[column.index] === label || label === '') return column.index;
+    if (labels.includes(label)) return labels.indexOf(label);
+    const meanings = labels.map((each) => headerMeaning(each).main);
+    const { main } = column.meaning;
+    if (main && meanings.includes(main)) return meanings.indexOf(main);
+    // The first column of a further table is often headed by the table's own name.
+    return role === 'description' || role === 'code' ? column.index : NO_COLUMN;
   }
 }
 

@@ -14,11 +14,14 @@ export interface WrittenNumber {
 
 const CURRENCY_NAMES = `eur euro euros usd gbp chf cad aud nzd inr zar zmw mxn cop clp ars pen uyu brl
   pln czk huf ron bgn sek nok dkk isk rub uah kzt try aed sar egp mad dzd tnd xof xaf ngn kes ghs jpy
-  cny rmb sgd myr php idr thb zł zl kr kč ft lei tl fr sfr rs rp rm ksh dh da fcfa cfa r k n s/ руб р грн лв`;
+  cny rmb sgd myr php idr thb zł zl kr kč ft lei tl fr sfr rs rp rm ksh dh da fcfa cfa s/ руб р грн лв`;
 const CURRENCY = `[a-z]{0,3}[$¢-¥\u20a0-\u20bf元円]|\\$ ?(?:us|ca|au)|(?:${CURRENCY_NAMES.split(/\s+/).join('|')})\\.?`;
 
+/** The rand, kwacha and naira stand in front. Behind a number, k is a thousand. */
+const LEADING_CURRENCY = `${CURRENCY}|[rkn]\\.?`;
+
 const DECORATED = new RegExp(
-  `^([-+(]?) ?(?:${CURRENCY})? ?([-(]?)(\\d(?:[\\d.,' ]*\\d)?|[.,]\\d+)(?:[.,]-{0,2}|/-)? ?(?:${CURRENCY})? ?([-)]?)$`,
+  `^([-+(]?) ?(?:${LEADING_CURRENCY})? ?([-(]?)(\\d(?:[\\d.,' ]*\\d)?|[.,]\\d+)(?:[.,]-{0,2}|[/:]-)? ?(?:${CURRENCY})? ?([-)]?)$`,
 );
 const PLAIN = /^(\d*)(?:([.,])(\d+))?$/;
 /** Thousands, or the Indian lakh, set apart by one mark; then decimals after another. */

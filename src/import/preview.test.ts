@@ -86,6 +86,19 @@ describe('rows', () => {
     expect(reasonsOf(skipped)).toEqual(['1 title', '11 total']);
   });
 
+  test('a comma without quotes gives no wrong price, even in a row of the usual length', async () => {
+    const result = await preview(
+      `description,unit,stock,price,notes
+      Tile,m2,3,12,50
+      Tile, white,m2,3,12.50
+      Trim,m,2,4,oak
+      Door,u,1,80,pine`,
+      { keepUnits: true },
+    );
+    expect(itemsOf(result)).toEqual(['|Trim|ml|4.00', '|Door|u|80.00']);
+    expect(reasonsOf(result.rejected)).toEqual(['2 extraCells', '3 extraCells']);
+  });
+
   test('an item that begins like a total is an item', async () => {
     const result = await preview('description,price\nTotal station hire,90\nTotal net,90', {
       defaultUnit: 'u',

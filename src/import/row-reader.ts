@@ -1,10 +1,11 @@
 import type { DecimalMark } from '@/domain/typed-number';
 import type { Unit } from '@/domain/units';
 import { cellText } from '@/spreadsheet/read/cell-text';
-import type { Row } from '@/spreadsheet/read/cells';
+import type { Cell, Row } from '@/spreadsheet/read/cells';
 
 import { filledTexts, hasLetter } from './cell-kind';
 import type { ImportChoices } from './choices';
+import { mentions } from './column-profile';
 import { Layout, NO_COLUMN } from './layout';
 import { NumberColumn } from './number-column';
 import type {
@@ -14,6 +15,8 @@ import type {
   SkippedRow,
   SkipReason,
 } from './preview-types';
+import { basisInHeader } from './price-basis';
+import { hasUnitAside, isShifted } from './shifted-row';
 import type { Table } from './table';
 import { isTotalRow } from './total-row';
 import { isPackage } from './trade-units';
@@ -35,15 +38,20 @@ export class RowReader {
   readonly units: UnitResolver;
   readonly numbers: Record<NumberRole, NumberColumn>;
   private readonly layout: Layout;
+  private readonly basisOfAll: string;
+  private readonly isPricedByPack: boolean;
   private chapter = '';
 
   constructor(
-    table: Table,
+    private readonly table: Table,
     private readonly choices: ImportChoices,
     ownUnits: readonly Unit[],
     marks: DecimalMarks,
   ) {
     this.layout = new Layout(table);
+    const price = table.columns.price?.column;
+    this.basisOfAll = basisInHeader(price?.header ?? '');
+    this.isPricedByPack = price !== undefined && mentions(price, 'packSize');
     this.units = new UnitResolver(choices, ownUnits);
     this.numbers = {
       price: new NumberColumn(marks.price),
@@ -56,7 +64,7 @@ export class RowReader {
     const { at } = this.layout;
     const { cells, number } = row;
     const code = cellText(cells[at.code]);
-    const description = cellText(cells[at.description]);
+    const description = this.descriptionIn(cells);
     const ownUnit = cellText(cells[at.unit]);
     const hasUnit = ownUnit !== '' && ownUnit !== '-';
     const unitText = hasUnit ? ownUnit : (this.choices.defaultUnit ?? '');
@@ -66,7 +74,7 @@ export class RowReader {
     if (!isPlainItem && this.skip(row, description, hasUnit, price !== null)) return;
 
     if (description === '') return this.reject(row, 'noDescription');
-    if (this.layout.isShifted(cells)) return this.reject(row, 'extraCells', cells.length - 1);
+    if (this.isOutOfLine(cells, unitText)) return this.reject(row, 'extraCells');
     if (typeof price === 'string') return this.reject(row, price, at.price);
     if (price === null && this.choices.kind !== 'product') return this.reject(row, 'noPrice');
     if (unitText === '') return this.reject(row, 'noUnit');
@@ -74,9 +82,8 @@ export class RowReader {
     if (isError(description)) return this.reject(row, 'errorCell', at.description);
     if (isError(unitText)) return this.reject(row, 'errorCell', at.unit);
 
-    const basis = at.priceBasis === NO_COLUMN ? '' : cellText(cells[at.priceBasis]);
-    const isPerMany = basis !== '' && !NOT_MANY.test(basis);
-    const spelling = isPerMany ? `${basis} ${unitText}` : unitText;
+    const spelling = this.pricedUnit(cells, unitText);
+    const isPerMany = spelling !== unitText;
     const unit = this.units.resolve(spelling);
     if (unit === null) {
       this.rejected.push({ row: number, reason: 'unknownUnit', description, value: spelling });
@@ -95,6 +102,30 @@ export class RowReader {
       category: at.category === NO_COLUMN ? this.chapter : cellText(cells[at.category]),
       packSize: at.packSize === NO_COLUMN || isPerMany ? null : this.packSize(row, unit),
     });
+  }
+
+  private descriptionIn(cells: Cell[]): string {
+    const { description, moreText } = this.layout.at;
+    const text = cellText(cells[description]);
+    return moreText === NO_COLUMN ? text : `${text} ${cellText(cells[moreText])}`.trim();
+  }
+
+  private isOutOfLine(cells: Cell[], unit: string): boolean {
+    const { layout, table } = this;
+    return (
+      isShifted(cells, layout, table) ||
+      (!this.units.hasMet(unit) && hasUnitAside(cells, layout, table))
+    );
+  }
+
+  /** A price for 100 pieces is never divided: its unit becomes "100 pcs". */
+  private pricedUnit(cells: Cell[], unit: string): string {
+    const { priceBasis, packSize } = this.layout.at;
+    let basis = this.basisOfAll;
+    if (priceBasis !== NO_COLUMN) basis = cellText(cells[priceBasis]);
+    else if (this.isPricedByPack && !isPackage(unit)) basis = cellText(cells[packSize]);
+    if (basis === '' || NOT_MANY.test(basis) || unit.startsWith(basis)) return unit;
+    return hasLetter(basis) ? basis : `${basis} ${unit}`;
   }
 
   /**
@@ -125,7 +156,7 @@ export class RowReader {
   }
 
   private reject({ cells, number }: Row, reason: RejectReason, column = NO_COLUMN): void {
-    const description = cellText(cells[this.layout.at.description]);
+    const description = this.descriptionIn(cells);
     this.rejected.push({ row: number, reason, description, value: cellText(cells[column]) });
   }
 }

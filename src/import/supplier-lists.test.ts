@@ -87,6 +87,12 @@ const LISTS = {
     320,Backfill,CY,12.00,4.00,2.00,18.00`,
     ['310|Trench|LF|4.75', '320|Backfill|CY|18.00'],
   ],
+  'American, with whole dollars under "Material"': [
+    `Line Number,Description,Unit,Material,Labor,Total
+    3305,Footings,CY,345,610,955
+    3310,Beams,CY,360,515,875`,
+    ['3305|Footings|CY|955.00', '3310|Beams|CY|875.00'],
+  ],
   'British, with last year beside this year': [
     `Product Code,Product,Per,Price 2026,Price 2027,% Change
     BR1,Facing brick,each,£0.82,£0.88,7.3%
@@ -139,6 +145,73 @@ const LISTS = {
     Wall tiling;m2;10;2,5;12,5
     Skirting;m;20;5;25`,
     ['|Wall tiling|m2|10.00', '|Skirting|ml|20.00'],
+  ],
+  'Brazilian, that names the class of each item and the origin of its price': [
+    `Descrição da classe;Código;Descrição da composição;Unidade;Origem de preço;Custo total
+    Pinturas;5001;Selador em parede;M2;Coletado;3,15
+    Pinturas;5002;Látex em teto;M2;Atribuído;14,80`,
+    ['5001|Selador em parede|m2|3.15', '5002|Látex em teto|m2|14.80'],
+  ],
+  'French, that numbers its prices and spells them out': [
+    `N° de prix;Libellé;Unité;Prix en lettres;PU HT
+    101;Déblais;m3;Douze euros;12,00
+    102;Remblais;m3;Neuf euros;9,00`,
+    ['101|Déblais|m3|12.00', '102|Remblais|m3|9.00'],
+  ],
+  'Indian, with a tax code and rate, and prices for many': [
+    `Particulars,HSN Code,Unit,GST Rate,Basic Rate,Per
+    Fly ash brick,6815,Nos,12,7000,1000 Nos
+    River sand,2505,Cum,5,1200,Cum
+    Wall plaster,9954,Sqm,18,1500,10 Sqm`,
+    ['|Fly ash brick|1000 Nos|7000.00', '|River sand|m3|1200.00', '|Wall plaster|10 Sqm|1500.00'],
+  ],
+  Chinese: [
+    `序号,项目编码,项目名称,计量单位,工程量,综合单价
+    1,0101,平整场地,平方米,120.5,3
+    2,0102,挖沟槽土方,m3,20.25,25`,
+    ['0101|平整场地|m2|3.00', '0102|挖沟槽土方|m3|25.00'],
+  ],
+  'from a database': [
+    `id,supplier_id,project_name,sku,name,unit,waste_rate,unit_cost
+    7,S1,Tower,="0045",Wall tile,m2,0.05,12.50
+    9,S2,Tower,"=""0046""",Tile trim,m,0.10,4.20`,
+    ['0045|Wall tile|m2|12.50', '0046|Tile trim|ml|4.20'],
+  ],
+  'with a description in two columns, and all prices per 100': [
+    `Artikel;Kurztext 1;Kurztext 2;ME;Preis/100
+    D6;Dübel;6 mm;Stk;2,50
+    D8;Dübel 8 mm;;Stk;3,10`,
+    ['D6|Dübel 6 mm|100 Stk|2.50', 'D8|Dübel 8 mm|100 Stk|3.10'],
+  ],
+  'with "Price per" as the number of units': [
+    `Omschrijving;Eenheid;Prijs per;Prijs
+    Schroef;stuk;100;4,50
+    Balk;m1;1;3,20`,
+    ['|Schroef|100 stuk|4.50', '|Balk|ml|3.20'],
+  ],
+  'with "Price/Unit" as the price': [
+    'Item,Unit,Price/Unit\nWall tile,m2,10',
+    ['|Wall tile|m2|10.00'],
+  ],
+  'priced by the pack': [
+    `Description,Unit,Pack Qty,Pack Price
+    Screw,each,200,4.50
+    Nails,box,500,9.00`,
+    ['|Screw|200 each|4.50', '|Nails|box|9.00'],
+  ],
+  'in two tables side by side': [
+    `Description,Unit,Price,,Description,Unit,Price
+    Wall tile,m2,12.50,,Primer,m2,3.00
+    Tile trim,m,4.20,,,,`,
+    ['|Wall tile|m2|12.50', '|Tile trim|ml|4.20', '|Primer|m2|3.00'],
+  ],
+  'with a second table under other headers': [
+    `Code,Description,Unit,Price,
+    A1,Wall tile,m2,12.50,
+    A2,Tile trim,m,4.20,
+    Ref,Task,Per,Hours,Rate
+    L1,Tiler,day,8,240.00`,
+    ['A1|Wall tile|m2|12.50', 'A2|Tile trim|ml|4.20', 'L1|Tiler|day|240.00'],
   ],
   'without a header': [
     `1001,Material for patching,unit,12.50

@@ -6,6 +6,7 @@ import type { ColumnRole, ImportChoices } from './choices';
 import { type ColumnProfile, profileColumns } from './column-profile';
 import { type Columns, findColumns } from './find-columns';
 import { findHeader, type Header } from './find-header';
+import { stackTables } from './side-by-side';
 
 /** A sheet with its header and columns found. */
 export interface Table {
@@ -47,9 +48,10 @@ async function layOut(
   choices: ImportChoices,
   pace: Pace,
 ): Promise<Table> {
-  const header = await findHeader(sheet.rows, pace);
-  const body = sheet.rows.slice(header.end);
-  const profiles = await profileColumns(body, header.labels, pace);
+  const found = await findHeader(sheet.rows, pace);
+  const { labels, body } = await stackTables(found.labels, sheet.rows.slice(found.end), pace);
+  const header = { ...found, labels };
+  const profiles = await profileColumns(body, labels, pace);
   const columns = findColumns(profiles, choices);
   const needed: ColumnRole[] = ['description'];
   if (!choices.defaultUnit) needed.push('unit');

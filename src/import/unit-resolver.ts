@@ -28,6 +28,11 @@ export class UnitResolver {
     return found.unit;
   }
 
+  /** Whether an earlier row has had this spelling of a built-in or own unit. */
+  hasMet(spelling: string): boolean {
+    return typeof this.bySpelling.get(spelling) === 'string';
+  }
+
   unknownUnits(): UnknownUnit[] {
     return [...this.unknown.values()].sort((a, b) => b.count - a.count);
   }

@@ -53,6 +53,8 @@ test('the encoding is detected, or named', async () => {
 
 test('one sign is enough to tell UTF-8', async () => {
   expect((await read('Code;Description;Unit;Price\nA0;Wall tile;m²;1,50'))[1][3]).toBe('m²');
+  const prose = 'Demolizione della muratura con trasporto e conferimento del materiale';
+  expect((await read(`${prose};m³\n${prose};mq`))[0][2]).toBe('m³');
 });
 
 test('whatever is written reads back, however the windows fall', async () => {

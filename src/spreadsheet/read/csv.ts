@@ -10,6 +10,8 @@ import { LIMITS, Refusal } from './refusal';
 const SEPARATOR_LINE = /^"?sep=(.)"?\n/i;
 /** Web pages and XML, which some suppliers' systems save under a spreadsheet's name. */
 const MARKUP = /^\s*(?:<(?:\?xml|!doctype|html|table|meta|head)|\{\\rtf)/i;
+/** How exporters keep Excel from dropping the zeros of a code. Excel shows what is in the quotes. */
+const AS_TEXT = /^="([^"]*)"$/;
 const WINDOW = { least: 256, most: 32_768, longestRow: 262_144 };
 
 export function openCsv(bytes: Uint8Array): Workbook {
@@ -34,6 +36,7 @@ export function openCsv(bytes: Uint8Array): Workbook {
 
 class RowReader {
   readonly rows: Row[] = [];
+  private readonly hasFormulas: boolean;
   private number = 0;
   private window = WINDOW.most;
 
@@ -41,7 +44,9 @@ class RowReader {
     private readonly text: string,
     private readonly separator: string,
     public position: number,
-  ) {}
+  ) {
+    this.hasFormulas = text.includes('="');
+  }
 
   readSome(): void {
     const { data, errors, meta } = this.parse();
@@ -81,6 +86,7 @@ class RowReader {
     records.forEach((cells) => {
       this.number++;
       if (cells.length > LIMITS.columns) cells.length = LIMITS.columns;
+      if (this.hasFormulas) cells.forEach((cell, at) => (cells[at] = cell.replace(AS_TEXT, '$1')));
       if (cells[0] || cells.some(Boolean)) addRow(this.rows, { number: this.number, cells });
     });
   }

@@ -9,7 +9,7 @@ import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 
-import { type Draft, withRole } from './draft';
+import { columnTitle, type Draft, withRole } from './draft';
 import { useChoosers } from './use-choosers';
 
 const SAMPLE_LENGTH = 28;
@@ -25,7 +25,7 @@ export function ColumnsStep({ draft, onDone }: { draft: Draft; onDone: () => voi
 
   async function chooseRole(column: PreviewColumn) {
     const role = await dialogs.choose({
-      title: titleOf(column),
+      title: columnTitle(column),
       message: samplesOf(column),
       options: [...COLUMN_ROLES, null].map((value) => ({ value, label: roleName(value) })),
       chosen: column.role,
@@ -46,7 +46,7 @@ export function ColumnsStep({ draft, onDone }: { draft: Draft; onDone: () => voi
       {preview.columns.map((column) => (
         <Row
           key={column.index}
-          title={titleOf(column)}
+          title={columnTitle(column)}
           detail={samplesOf(column)}
           aside={
             <>
@@ -78,12 +78,8 @@ export function ColumnsStep({ draft, onDone }: { draft: Draft; onDone: () => voi
   );
 }
 
-function titleOf({ letter, header }: PreviewColumn): string {
-  return header ? `${letter} · ${header}` : letter;
-}
-
 function samplesOf({ samples }: PreviewColumn): string {
   const shorten = (text: string) =>
     text.length > SAMPLE_LENGTH ? `${text.slice(0, SAMPLE_LENGTH)}…` : text;
-  return samples.slice(0, 3).map(shorten).join(' · ');
+  return samples.map(shorten).join(' · ');
 }

@@ -20,6 +20,10 @@ export interface Draft {
   openStep: (step: Step) => void;
 }
 
+export function columnTitle({ letter, header }: PreviewColumn): string {
+  return header ? `${letter} · ${header}` : letter;
+}
+
 /** Gives a column a role, or none, and pins the other columns so that only this one changes. */
 export function withRole(
   { columns, sheet }: ImportPreview,

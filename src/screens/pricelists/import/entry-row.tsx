@@ -1,6 +1,6 @@
 import type { ItemChange, ItemFields } from '@/domain/pricelist';
 import type { Locale } from '@/i18n/locale';
-import { COLUMN_ROLES, type ColumnRole, type RejectedRow, type SkippedRow } from '@/import';
+import { FIELD_ROLES, type FieldRole, type RejectedRow, type SkippedRow } from '@/import';
 import { useLocale } from '@/ui/locale';
 import { Row } from '@/ui/row';
 
@@ -26,7 +26,7 @@ export function EntryRow({ entry }: { entry: Entry }) {
   return <Row title={entry.description || row} detail={detail} detailColor="danger" />;
 }
 
-function asText(item: ItemFields, { format }: Locale): Record<ColumnRole, string> {
+function asText(item: ItemFields, { format }: Locale): Record<FieldRole, string> {
   const { code, description, category, unit, unitPrice, cost, packSize } = item;
   return {
     code,
@@ -50,7 +50,7 @@ function extras(item: ItemFields, locale: Locale): string {
 
 function differences({ before, after }: ItemChange, locale: Locale): string {
   const [was, is] = [asText(before, locale), asText(after, locale)];
-  return COLUMN_ROLES.filter((role) => was[role] !== is[role])
+  return FIELD_ROLES.filter((role) => was[role] !== is[role])
     .map((role) => `${locale.t(`import.role.${role}`)} ${was[role] || '–'} → ${is[role] || '–'}`)
     .join(' · ');
 }

@@ -7,7 +7,7 @@ import type { DecimalQuestion } from '@/import';
 import { Banner } from '@/ui/banner';
 import { useLocale } from '@/ui/locale';
 
-import type { Draft } from './draft';
+import { columnTitle, type Draft } from './draft';
 import { useChoosers } from './use-choosers';
 
 const NAMED = 3;
@@ -27,13 +27,13 @@ export function Questions(draft: Draft) {
     label: t('pricelists.preview.oneUnit'),
     onPress: () => chooseDefaultUnit(ownUnits),
   };
+  const columns = {
+    label: t('pricelists.preview.chooseColumns'),
+    onPress: () => openStep('columns'),
+  };
 
   if (missing.length > 0) {
     const headers = missing.map((role) => t(`import.role.${role}`)).join(', ');
-    const columns = {
-      label: t('pricelists.preview.chooseColumns'),
-      onPress: () => openStep('columns'),
-    };
     const asProducts = {
       label: t('pricelists.preview.asProducts'),
       onPress: () => choose({ kind: 'product' }),
@@ -52,6 +52,7 @@ export function Questions(draft: Draft) {
     );
   }
 
+  const guessedPrice = preview.columns.find(({ role, guessed }) => role === 'price' && guessed);
   const withoutUnit = rejected.filter(({ reason }) => reason === 'noUnit').length;
   return (
     <>
@@ -60,6 +61,13 @@ export function Questions(draft: Draft) {
       )}
       {decimalQuestion && !choices.decimalMark && (
         <DecimalBanner question={decimalQuestion} choose={choose} />
+      )}
+      {guessedPrice && (
+        <Banner
+          icon={CircleAlert}
+          title={t('import.priceGuessed', { column: columnTitle(guessedPrice) })}
+          actions={[columns]}
+        />
       )}
       <UnknownUnits {...draft} />
       {withoutUnit > 0 && (
