@@ -277,3 +277,13 @@ describe('users’ text', () => {
     expect(workbook.texts).toContain(title);
   });
 });
+
+test('a project that is named after its street has it printed once', () => {
+  const project = {
+    ...EXAMPLE_CONTEXT.project,
+    name: '1 Mill Lane',
+    siteAddress: '1 Mill Lane\nLeeds',
+  };
+  const { printable } = made(exampleEstimate(), { context: { ...EXAMPLE_CONTEXT, project } });
+  expect(printable.parties).toContainEqual({ label: 'Project', lines: ['1 Mill Lane', 'Leeds'] });
+});

@@ -2,7 +2,7 @@ import { eq, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Client, ClientFields } from '@/domain/client';
 import { digitsOf, searchedPhone } from '@/domain/phone';
-import { searchText } from '@/domain/search-text';
+import { searchText, searchWords } from '@/domain/search-text';
 
 import { found, StoreError } from './errors';
 import { staysSample } from './samples/stays-sample';
@@ -15,31 +15,38 @@ export async function getClient(db: Database, id: string): Promise<Client> {
 }
 
 /** In alphabetical order, matched on name or company. */
-export function listClients(db: Database, query: string, page: Page) {
-  return selectClients(db, matchesSearch(clients.nameSearch, query), page);
+export async function listClients(db: Database, query: string, page: Page) {
+  return selectClients(db, matchesSearch(clients.nameSearch, query))
+    .limit(page.limit)
+    .offset(page.offset);
+}
+
+/** The clients who have this very name, whatever its case, accents and spacing. */
+export async function listNamesakes(db: Database, name: string) {
+  const wordsOf = (text: string) => searchWords(text).join(' ');
+  const similar = await selectClients(db, matchesSearch(clients.nameSearch, name));
+  return similar.filter((client) => wordsOf(client.name) === wordsOf(name));
 }
 
 /** Matched on street and phone number too. */
-export function findClients(db: Database, query: string, limit: number) {
+export async function findClients(db: Database, query: string, limit: number) {
   const phone = searchedPhone(query);
   const matches = or(
     matchesSearch(sql`${clients.nameSearch} || ' ' || ${clients.contactSearch}`, query),
     matchesSearch(clients.contactSearch, phone ?? ''),
   );
-  return selectClients(db, matches, { offset: 0, limit });
+  return selectClients(db, matches).limit(limit);
 }
 
 export type ClientSummary = Pick<Client, 'id' | 'name' | 'company' | 'phone' | 'address'>;
 
-function selectClients(db: Database, where: SQL | undefined, page: Page): Promise<ClientSummary[]> {
+function selectClients(db: Database, where: SQL | undefined) {
   const { id, name, company, phone, address } = clients;
   return db
     .select({ id, name, company, phone, address })
     .from(clients)
     .where(where)
-    .orderBy(clients.nameSearch)
-    .limit(page.limit)
-    .offset(page.offset);
+    .orderBy(clients.nameSearch);
 }
 
 export async function createClient({ db, now, newId }: Transaction, fields: ClientFields) {

@@ -1,7 +1,7 @@
 import { BLANK_CLIENT } from '@/domain/client';
 import { BLANK_PROJECT, defaultProjectName } from '@/domain/project';
 
-import { createClient } from './clients';
+import { createClient, getClient, updateClient } from './clients';
 import { createDocument } from './documents/create';
 import { createProject, getProject } from './projects';
 import type { Transaction } from './store';
@@ -19,9 +19,21 @@ export interface EstimateStart {
 
 /** An estimate with whatever it lacks of a client and a project: all of them, or none. */
 export async function startEstimate(tx: Transaction, start: EstimateStart): Promise<string> {
+  if (start.clientId) await completeClient(tx, start.clientId, start);
   const projectId = start.projectId ?? (await startProject(tx, start));
   const { name } = await getProject(tx.db, projectId);
   return createDocument(tx, { projectId, kind: 'estimate', title: name });
+}
+
+/** What was typed before the client was recognised fills the gaps in their record. */
+async function completeClient(tx: Transaction, id: string, { phone, email }: EstimateStart) {
+  if (!phone && !email) return;
+  const client = await getClient(tx.db, id);
+  await updateClient(tx, id, {
+    ...client,
+    phone: client.phone || phone,
+    email: client.email || email,
+  });
 }
 
 async function startProject(tx: Transaction, start: EstimateStart) {

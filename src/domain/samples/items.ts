@@ -1,4 +1,5 @@
 import { DECIMALS, parseDecimal } from '../decimal';
+import type { RowName } from '../measuring/room';
 import type { ItemFields, PricelistKind } from '../pricelist';
 import { SAMPLE_CATALOGUE } from './catalogue';
 
@@ -15,7 +16,8 @@ export interface SampleTexts {
   suppliers: Partial<Record<PricelistKind, string>>;
   categories: Record<SampleCategory, string>;
   items: Record<SampleItemName, string>;
-  job: { client: string; project: string; address: string; number: string };
+  job: { client: string; project: string; address: string; room: string; number: string };
+  rows: Record<RowName, string>;
 }
 
 interface Entry {

@@ -1,13 +1,25 @@
+import { ONE_UNIT } from '../decimal';
 import { type Line, lineFromItem, newLine } from '../line';
+import { type RoomFields, type RoomPart, roomRows } from '../measuring/room';
+import { measuredQuantity } from '../measuring/row';
 import type { Item } from '../pricelist';
 import type { SampleCategory, SampleItemName, SampleTexts } from './items';
 
 export type SampleItems = Record<SampleItemName, Item>;
 
-/** A bathroom of 3.20 × 2.40 × 2.50 with a door and a window. */
-const WALLS = { quantity: 25_160 };
-const FLOOR = { quantity: 7_680 };
-const SKIRTING = { quantity: 10_400 };
+export function sampleRoom(texts: SampleTexts): RoomFields {
+  return {
+    name: texts.job.room,
+    system: 'metric',
+    length: 3_200,
+    width: 2_400,
+    height: 2_500,
+    openings: [
+      { kind: 'door', count: ONE_UNIT, width: 800, height: 2_050 },
+      { kind: 'window', count: ONE_UNIT, width: 1_200, height: 1_000 },
+    ],
+  };
+}
 
 export function sampleLines(items: SampleItems, texts: SampleTexts, newId: () => string): Line[] {
   const section = (name: SampleCategory) =>
@@ -16,21 +28,27 @@ export function sampleLines(items: SampleItems, texts: SampleTexts, newId: () =>
     ...lineFromItem(newId(), items[name]),
     ...fields,
   });
+  function measured(name: SampleItemName, part: RoomPart) {
+    const { unit } = items[name];
+    const measurements = roomRows(sampleRoom(texts), part, unit, (row) => texts.rows[row]);
+    return work(name, { measurements, quantity: measuredQuantity(measurements, unit) });
+  }
+
   return [
     section('stripOut'),
+    measured('removeWallTiles', 'walls'),
+    work('removeSkirting', { quantity: 10_400 }),
     work('removeSuite'),
-    work('removeWallTiles', WALLS),
-    work('removeSkirting', SKIRTING),
     section('tiling'),
-    work('wallTiling', WALLS),
-    work('floorTiling', FLOOR),
+    measured('wallTiling', 'walls'),
+    measured('floorTiling', 'floor'),
     work('heatingMat', { option: 'open' }),
     section('plumbing'),
     work('fitShower'),
     work('fitBasin'),
     work('fitToilet'),
     section('painting'),
-    work('paintCeiling', FLOOR),
+    measured('paintCeiling', 'ceiling'),
     work('overheads'),
   ];
 }

@@ -1,6 +1,7 @@
 import { type DocumentHeader, isExtraWork } from '@/domain/document';
 import type { DocumentContext } from '@/domain/document-context';
 import type { Passage, Printable } from '@/domain/printable';
+import { firstLineOf, type Project } from '@/domain/project';
 
 import { linesOf, type Reader } from './reader';
 
@@ -34,7 +35,7 @@ export function addressedInFull(
     email: isEstimate ? client.email : '',
     parties: [
       { label: t('printed.client'), lines: clientLines },
-      { label: t('printed.project'), lines: linesOf(project.name, project.siteAddress) },
+      { label: t('printed.project'), lines: projectLines(project) },
       ...(isEstimate ? [] : orderParties(header, reader).slice(0, isDeliveredToSite ? 1 : 2)),
     ],
   };
@@ -50,6 +51,11 @@ export function addressedToSupplier(header: DocumentHeader, reader: Reader): Add
     email: header.supplierEmail,
     parties: orderParties(header, reader),
   };
+}
+
+/** A project is often named after its street, which is then written once. */
+function projectLines({ name, siteAddress }: Project): string[] {
+  return linesOf(name !== firstLineOf(siteAddress) && name, siteAddress);
 }
 
 function orderParties(header: DocumentHeader, { t }: Reader): Passage[] {

@@ -6,6 +6,9 @@ import type { Action } from '@/ui/use-action';
 import { joinDetails } from '../common/details';
 
 export function ClientRow({ client, onPress }: { client: ClientSummary; onPress: Action }) {
-  const detail = joinDetails(client.company, firstLineOf(client.address), client.phone);
-  return <Row title={client.name} detail={detail} onPress={onPress} />;
+  return <Row title={client.name} detail={describeClient(client)} onPress={onPress} />;
+}
+
+export function describeClient({ company, address, phone }: ClientSummary): string {
+  return joinDetails(company, firstLineOf(address), phone);
 }

@@ -27,10 +27,11 @@ export function Counts({ counts }: Pick<Overview, 'counts'>) {
       {TILES.map(({ name, icon, route, label }) => (
         <Touchable key={name} onPress={() => navigator.navigate(route)} style={styles.tile}>
           <Icon glyph={icon} color="muted" />
-          <Text variant="display" style={styles.count}>
-            {format.count(counts[name])}
+          {/* The name comes first, so that it reads as a heading and needs no singular. */}
+          <Text variant="detail" style={styles.name}>
+            {t(label)}
           </Text>
-          <Text variant="detail">{t(label)}</Text>
+          <Text variant="display">{format.count(counts[name])}</Text>
         </Touchable>
       ))}
     </Inline>
@@ -47,5 +48,5 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
-  count: { marginTop: space.xs },
+  name: { marginTop: space.xs },
 }));

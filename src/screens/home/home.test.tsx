@@ -1,4 +1,4 @@
-import { field, launchApp, restart, see, seeNo, tap, type } from '@test/app';
+import { field, launchApp, restart, see, seeNo, tap, texts, type } from '@test/app';
 
 const SEARCH = 'Name, street, phone or number';
 
@@ -42,6 +42,11 @@ test('the samples price a job, and go without the user’s own work', async () =
   await launchApp();
   await tap('Try with sample data');
   await see('$3,364.55');
+  await tap('Sample bathroom refit');
+  await tap(/^SAMPLE · /);
+  await tap(/Wall tiling.*25.16/);
+  await see('−1.64');
+  await restart();
   await startEstimate({ 'Client name': 'Ann Lee' });
   await see('Remove wall tiles');
 
@@ -90,4 +95,26 @@ test('the draft that leads to setting up the business takes its tax rate', async
   await type('Tax rate', '20');
   await tap('Save');
   await see('$4,037.46');
+});
+
+test('a name that is already a client’s is asked about, and what was typed is kept', async () => {
+  await launchApp();
+  await startEstimate({ 'Client name': 'José Lee' });
+  await field('Description');
+
+  await restart();
+  await startEstimate({ 'Client name': 'jose  lee', Phone: '07700 900 123' });
+  await see('New client');
+  await tap('José Lee');
+  await field('Description');
+
+  await restart();
+  await startEstimate({ 'Client name': 'José Lee' });
+  await tap('New client');
+  await field('Description');
+
+  await restart();
+  await tap('Clients');
+  await see('07700 900 123');
+  expect(texts().filter((text) => /lee/i.test(text))).toEqual(['José Lee', 'José Lee']);
 });

@@ -12,7 +12,8 @@ import { useStore } from '../common/store';
 export function TrySamplesButton() {
   const { t } = useLocale();
   const store = useStore();
-  const add = () => store.write(addSamples, t('samples', { returnObjects: true }));
+  const rows = t('measure.parts', { returnObjects: true });
+  const add = () => store.write(addSamples, { ...t('samples', { returnObjects: true }), rows });
   return <Button variant="quiet" label={t('samples.try')} onPress={add} />;
 }
 

@@ -4,7 +4,7 @@ import { BLANK_CLIENT } from '@/domain/client';
 import { asImported, PRICELIST_KINDS } from '@/domain/pricelist';
 import { BLANK_PROJECT } from '@/domain/project';
 import { sampleItems, type SampleTexts } from '@/domain/samples/items';
-import { type SampleItems, sampleLines } from '@/domain/samples/job';
+import { type SampleItems, sampleLines, sampleRoom } from '@/domain/samples/job';
 import { sampleRecipes } from '@/domain/samples/recipes';
 
 import { createClient } from '../clients';
@@ -14,6 +14,7 @@ import { costPickedLines } from '../ordering/sources';
 import { createPricelist } from '../pricelists/lists';
 import { writeItems } from '../pricelists/write-items';
 import { createProject } from '../projects';
+import { saveRoom } from '../rooms';
 import { clients, documents, projects } from '../schema';
 import { getSettings, updateSettings } from '../settings';
 import type { Transaction } from '../store';
@@ -49,10 +50,12 @@ async function addJob(tx: Transaction, items: SampleItems, texts: SampleTexts) {
   await db.update(clients).set({ isSample: true }).where(eq(clients.id, clientId));
   await db.update(projects).set({ isSample: true }).where(eq(projects.id, id));
 
-  // The sample estimate is known by having its project's id: a mark that no copy of it inherits.
+  // The sample room and estimate are known by having their project's id, which no copy inherits.
+  const asSample = { ...tx, newId: () => id };
+  await saveRoom(asSample, id, sampleRoom(texts));
   const { nextEstimateNumber } = await getSettings(db);
   await createDocument(
-    { ...tx, newId: () => id },
+    asSample,
     { projectId: id, kind: 'estimate', title: name },
     await costPickedLines(db, sampleLines(items, texts, tx.newId)),
   );

@@ -16,6 +16,7 @@ export async function removeSamples(tx: Transaction) {
 const REMOVE_JOB = [
   sql`DELETE FROM documents WHERE id IN (SELECT id FROM projects WHERE is_sample) AND NOT EXISTS
     (SELECT 1 FROM documents AS extra WHERE extra.parent_id = documents.id AND extra.kind = 'estimate')`,
+  sql`DELETE FROM rooms WHERE id IN (SELECT id FROM projects WHERE is_sample)`,
   sql`DELETE FROM projects WHERE is_sample
     AND NOT EXISTS (SELECT 1 FROM documents WHERE project_id = projects.id)
     AND NOT EXISTS (SELECT 1 FROM rooms WHERE project_id = projects.id)`,

@@ -26,7 +26,8 @@ beforeEach(async () => {
 const column = async (query) => (await connection.query(query)).flat();
 
 async function loadSamples(language = 'en') {
-  await store.write(addSamples, STRINGS[language]().samples);
+  const { samples, measure } = STRINGS[language]();
+  await store.write(addSamples, { ...samples, rows: measure.parts });
   const [id] = await column('SELECT id FROM projects');
   return store.read(getProjectWithClient, id);
 }

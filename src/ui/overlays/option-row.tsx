@@ -14,11 +14,17 @@ export interface OptionLook {
   destructive?: boolean;
 }
 
-export function OptionRow(props: OptionLook & { isChosen: boolean; onPress: () => void }) {
-  const { label, detail, icon, destructive, isChosen, onPress } = props;
+interface Props extends OptionLook {
+  isChosen?: boolean;
+  isNarrow?: boolean;
+  onPress: () => void;
+}
+
+export function OptionRow(props: Props) {
+  const { label, detail, icon, destructive, isChosen, isNarrow, onPress } = props;
   const color = destructive ? 'danger' : 'text';
   return (
-    <Touchable onPress={onPress} style={styles.option}>
+    <Touchable onPress={onPress} style={[styles.option, isNarrow && styles.narrow]}>
       {icon && <Icon glyph={icon} color={color} size={22} />}
       <Stack grow gap="none">
         <Text variant={isChosen ? 'strong' : 'body'} color={color}>
@@ -39,4 +45,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
+  narrow: { gap: space.sm, paddingRight: 0, paddingVertical: space.xs },
 });

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 
 import { planReimport } from '@/domain/reimport';
+import measure from '@/i18n/locales/en/measure.json';
 import samples from '@/i18n/locales/en/samples.json';
 import { createClient, deleteClient, updateClient } from '@/store/clients';
 import { setLogo } from '@/store/logo';
@@ -116,7 +117,7 @@ export const DIRECTORY_OPERATIONS = {
   'add the samples': ({ tables }) =>
     !hasSamples(tables) &&
     !tables.documents.some(({ number }) => number === samples.job.number) && {
-      run: [addSamples, samples],
+      run: [addSamples, { ...samples, rows: measure.parts }],
       effect: 'adds',
     },
   'remove the samples': ({ tables }) =>

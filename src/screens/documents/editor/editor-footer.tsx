@@ -31,6 +31,9 @@ export function EditorFooter(props: DocumentProps) {
   const isAsking = staleAgreedTotal(header, pricing) !== null;
   const isDesk = useIsDesk();
 
+  // Until there is something to share, adding a line is the thing to do.
+  const isEmpty = document.lines.length === 0;
+
   const notices = (
     <>
       <SaveFailure {...props} />
@@ -47,6 +50,7 @@ export function EditorFooter(props: DocumentProps) {
       {!isReadOnly(header) && !isDesk && (
         <Button
           grow
+          variant={isEmpty ? 'primary' : 'outlined'}
           icon={Plus}
           label={t('editor.addLine')}
           onPress={() => addLine(header.id, header.kind)}
@@ -54,7 +58,8 @@ export function EditorFooter(props: DocumentProps) {
       )}
       <Button
         grow
-        variant="primary"
+        variant={isEmpty ? 'outlined' : 'primary'}
+        disabled={isEmpty}
         icon={Share}
         label={t('sharing.share')}
         onPress={() => offer()}

@@ -3,6 +3,7 @@ import Redo from 'lucide-react-native/icons/redo-2';
 import Undo from 'lucide-react-native/icons/undo-2';
 
 import { isReadOnly } from '@/domain/document';
+import { hasInvalidText } from '@/store/documents/invalid-text';
 import { useLeaveGuard } from '@/ui/form/use-leave-guard';
 import { useLocale } from '@/ui/locale';
 import { Screen } from '@/ui/screen';
@@ -20,7 +21,8 @@ export const EditorScreen = withDocument(function Editor(props: DocumentProps) {
   const { header } = state.document;
   const { t } = useLocale();
   const isDesk = useIsDesk();
-  const hasUnsaved = state.saveError !== null || Object.keys(state.invalidText).length > 0;
+  const isInvalid = hasInvalidText(state.invalidText);
+  const hasUnsaved = state.saveError !== null || isInvalid;
   const showMenu = useEditorMenu(props, useLeaveGuard(hasUnsaved));
   const clientView = useClientViewAction(props);
 
@@ -39,7 +41,7 @@ export const EditorScreen = withDocument(function Editor(props: DocumentProps) {
           label: t('common.undo'),
           icon: Undo,
           onPress: open.undo,
-          disabled: state.past.length === 0,
+          disabled: state.past.length === 0 && !isInvalid,
         },
         clientView,
         { label: t('common.more'), icon: EllipsisVertical, onPress: showMenu },

@@ -65,29 +65,28 @@ export function useEditorMenu({ open, state }: DocumentProps, allowLeaving: () =
     navigation.goBack();
   }
 
+  const moves = nextStatuses(header).map((status) => ({
+    label: t(`editor.moveTo.${status}`),
+    icon: STATUS_ICONS[status],
+    onPress: () => moveTo(status),
+  }));
+  const reorder = lines.length > 1 &&
+    !isReadOnly(header) && {
+      label: t('reorder.title'),
+      icon: ArrowUpDown,
+      onPress: () => navigation.push('Reorder', { id }),
+    };
+  const copyLabel = t(kind === 'estimate' ? 'editor.duplicateEstimate' : 'editor.duplicateList');
+
   return () =>
-    dialogs.menu(title, [
-      ...dealActions,
-      ...nextStatuses(header).map((status) => ({
-        label: t(`editor.moveTo.${status}`),
-        icon: STATUS_ICONS[status],
-        onPress: () => moveTo(status),
-      })),
-      ...sharingActions,
-      order,
-      updatePrices,
-      lines.length > 1 &&
-        !isReadOnly(header) && {
-          label: t('reorder.title'),
-          icon: ArrowUpDown,
-          onPress: () => navigation.push('Reorder', { id }),
-        },
-      {
-        label: t(kind === 'estimate' ? 'editor.duplicateEstimate' : 'editor.duplicateList'),
-        icon: Copy,
-        onPress: duplicate,
-      },
-      { label: t('projects.copyTo'), icon: FolderInput, onPress: copyToProject },
-      { label: t('common.delete'), icon: Trash, destructive: true, onPress: remove },
+    dialogs.groupedMenu(title, [
+      [...moves, ...sharingActions],
+      [...dealActions, reorder, updatePrices],
+      [
+        { label: copyLabel, icon: Copy, onPress: duplicate },
+        { label: t('projects.copyTo'), icon: FolderInput, onPress: copyToProject },
+        order,
+        { label: t('common.delete'), icon: Trash, destructive: true, onPress: remove },
+      ],
     ]);
 }

@@ -18,6 +18,7 @@ import { useStore } from '../../common/store';
 import { useOpenNewDocument } from '../../documents/use-open-new-document';
 import { ChosenClient } from './chosen-client';
 import { ClientSuggestions } from './client-suggestions';
+import { useNamesakeQuestion } from './use-namesake-question';
 
 const BLANK: EstimateStart = {
   clientId: null,
@@ -34,6 +35,7 @@ export function NewEstimateScreen(): ReactNode {
   const { t } = useLocale();
   const store = useStore();
   const openNewDocument = useOpenNewDocument();
+  const askAboutNamesakes = useNamesakeQuestion();
   const [client, setClient] = useState<ClientSummary | null>(null);
   const { text, requiredText, email } = fieldRules(t);
   const { control, submit, setValue, getValues } = useScreenForm({
@@ -41,11 +43,11 @@ export function NewEstimateScreen(): ReactNode {
     schema: object({
       clientName: requiredText,
       phone: text,
-      email: client ? text : email,
+      email,
       projectName: text,
       siteAddress: text,
     }),
-    save: (start) => store.write(startEstimate, { ...start, clientId: client?.id ?? null }),
+    save: (start) => store.write(startEstimate, start),
     onSaved: (id) => openNewDocument(id, 'estimate', 'replace'),
   });
   const [clientName, siteAddress, projectId] = useWatch({
@@ -57,8 +59,18 @@ export function NewEstimateScreen(): ReactNode {
     const isAddressTyped = getValues('siteAddress') !== (client?.address ?? '');
     if (!isAddressTyped) setValue('siteAddress', chosen?.address ?? '');
     setValue('clientName', chosen?.name ?? '', { shouldValidate: chosen !== null });
+    setValue('clientId', chosen?.id ?? null);
     setValue('projectId', null);
+    // The field goes with the choice, so it could not be corrected.
+    if (!email.isValidSync(getValues('email'))) setValue('email', '');
     setClient(chosen);
+  }
+
+  async function start() {
+    const namesake = client ? null : await askAboutNamesakes(getValues('clientName'));
+    if (namesake === undefined) return;
+    if (namesake) choose(namesake);
+    await submit();
   }
 
   return (
@@ -67,7 +79,7 @@ export function NewEstimateScreen(): ReactNode {
       exit="close"
       layout="form"
       footer={
-        <Button variant="primary" icon={ArrowRight} label={t('home.start')} onPress={submit} />
+        <Button variant="primary" icon={ArrowRight} label={t('home.start')} onPress={start} />
       }
     >
       {client ? (

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { makeStyles, space } from '../theme';
+
+/** What an icon and the longest words of a label need. */
+const LEAST_COLUMN = 176;
+
+/** A long menu in two columns, with a rule above each group. Large text gets one column. */
+export function OptionGroups({ groups }: { groups: readonly ReactNode[][] }) {
+  const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const cell = width / 2 >= LEAST_COLUMN * fontScale ? styles.half : styles.whole;
+  return groups.map((rows, group) => (
+    <View key={group} style={styles.group}>
+      {rows.map((row, index) => (
+        <View key={index} style={cell}>
+          {row}
+        </View>
+      ))}
+    </View>
+  ));
+}
+
+const useStyles = makeStyles((colors) => ({
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingVertical: space.xs,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+  },
+  half: { width: '50%' },
+  whole: { width: '100%' },
+}));
