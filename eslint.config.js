@@ -17,19 +17,28 @@ const uses = {
 const pure = ['domain', 'spreadsheet', 'import', 'export', 'store'];
 const tests = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
 
-const labelProp =
-  '/^(?!enterKeyHint)(.*(label|title|hint)|placeholder|message|description|detail|text|error|alt)$/i';
-const label = `JSXAttribute[name.name=${labelProp}]`;
-const shown = `:matches(JSXElement, JSXFragment, ${label}) > JSXExpressionContainer`;
+const textName =
+  '/^(?!enterKeyHint)(.*(label|title|hint|message)|placeholder|description|detail|text|error|alt|confirm|cancel|suffix|heading)$/i';
+const textProp = `JSXAttribute[name.name=${textName}]`;
+/** Where text reaches a user: children, props, the parts of a toast, dialog or menu, and defaults. */
+const shown = `:matches(${[
+  textProp,
+  `:matches(JSXElement, JSXFragment, ${textProp}) > JSXExpressionContainer`,
+  `Property[key.name=${textName}]`,
+  `VariableDeclarator[id.name=${textName}]`,
+  `AssignmentPattern[left.name=${textName}]`,
+].join(', ')})`;
+const joined = ":matches(ConditionalExpression, LogicalExpression, BinaryExpression[operator='+'])";
 const words =
   ':matches(Literal[value=/[a-z]/i][raw=/^["\']/], TemplateLiteral:has(> TemplateElement[value.cooked=/[a-z]/i]))';
+const colourOrKey = 'Property > Literal[value=/^(#?[0-9A-Fa-f]{6}|[a-z]+([.][a-zA-Z]+)+)$/]';
 const untranslated = [
   'JSXText[value=/[a-z]/i]',
-  `${label} > ${words}`,
-  `${shown} > ${words}`,
-  `${shown} > :matches(ConditionalExpression, LogicalExpression) > ${words}`,
-  `JSXAttribute[name.name='options'] Property[key.name=${labelProp}] > ${words}`,
-].map((selector) => ({ selector, message: 'Text that a user reads comes from t().' }));
+  ...[0, 1, 2].map((depth) => [shown, ...Array(depth).fill(joined), words].join(' > ')),
+].map((selector) => ({
+  selector: `${selector}:not(${colourOrKey})`,
+  message: 'Text that a user reads comes from t().',
+}));
 
 const wholeIconSet = {
   name: 'lucide-react-native',
@@ -90,7 +99,6 @@ module.exports = defineConfig([
     ignores: tests,
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
-      'no-restricted-syntax': ['error', ...untranslated],
     },
   },
   {
@@ -103,6 +111,11 @@ module.exports = defineConfig([
         { property: 'toSorted', message: 'Not every Hermes has it: sort a copy.' },
       ],
     },
+  },
+  {
+    files: ['src/*.tsx', 'src/{screens,ui,export,platform}/**'],
+    ignores: tests,
+    rules: { 'no-restricted-syntax': ['error', ...untranslated] },
   },
   ...Object.entries(uses).map(layer),
   {

@@ -140,7 +140,7 @@ async function seeTheAgreedFigures(user, editor) {
   await editor.seeFigure('Subtotal', '2,215.71');
   await editor.seeFigure('Discount', '−108.21');
   await editor.seeFigure('Net', '2,107.50');
-  await user.seeLabelled(/^VAT 10\s% on 1,290\.00 129\.00$/);
-  await user.seeLabelled(/^VAT 20\s% on 817\.50 163\.50$/);
+  await user.seeLabelled(/^VAT 10% on 1,290\.00 129\.00$/);
+  await user.seeLabelled(/^VAT 20% on 817\.50 163\.50$/);
   await editor.seeFigure('Total', '$2,400.00');
 }

@@ -19,6 +19,8 @@ export type Formats = ReturnType<typeof createFormats>;
 export function createFormats(locale: string, t: Translate) {
   const number = createNumberFormat(locale);
   const decimalMark: DecimalMark = number(15, 1).includes(',') ? ',' : '.';
+  const isSpaced = /\s/.test(new Intl.NumberFormat(locale, { style: 'percent' }).format(1));
+  const percentSign = isSpaced ? '\u00a0%' : '%';
   const currencyFormats: Record<string, NumberFormat> = {};
   const inCurrency = (currency?: string) =>
     currency
@@ -43,7 +45,7 @@ export function createFormats(locale: string, t: Translate) {
       inCurrency(currency)(price, DECIMALS.price, DECIMALS.cents),
     quantity: (quantity: Quantity, of?: Unit) =>
       number(quantity, DECIMALS.quantity) + (of ? `\u00a0${unit(of)}` : ''),
-    percent: (percent: Percent) => `${number(percent, DECIMALS.percent)}\u00a0%`,
+    percent: (percent: Percent) => number(percent, DECIMALS.percent) + percentSign,
     /** For a field: no thousands marks, so that it can be edited and reads back the same. */
     entry: (value: number, { scale, minDecimals }: NumberRule) =>
       decimalText(value, scale, minDecimals).replace('.', decimalMark),

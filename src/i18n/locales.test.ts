@@ -21,6 +21,21 @@ test.each(LANGUAGES)('%s has every key, with the same placeholders', (language) 
   expect(Object.values(shapeOf(language))).not.toContain('');
 });
 
+test.each(LANGUAGES)('no count shows a raw key in %s', (language) => {
+  const { t } = createLocale(language);
+  const plurals = Object.keys(shapeOf(language)).filter((key) => key.endsWith('_other'));
+  expect(plurals).not.toEqual([]);
+  for (const key of plurals.map((plural) => plural.replace('_other', ''))) {
+    for (const count of [0, 1, 2, 1_000_000]) expect(t(key, { count })).not.toContain(key);
+  }
+});
+
+test.each(LANGUAGES)('a message in %s quotes a button by its label', (language) => {
+  const { t } = createLocale(language);
+  expect(t('backup.refusal.isBackup')).toContain(t('backup.restore'));
+  expect(t('backup.refusal.isJob')).toContain(t('backup.job.open'));
+});
+
 test('figures follow the region and stay exact past 2^53', () => {
   const british = createLocale('en', 'GB').format;
   expect(british.money(123456789012345678901n, 'GBP')).toBe('£1,234,567,890,123,456,789.01');

@@ -18,11 +18,14 @@ export function printedTotals(header: DocumentHeader, totals: Totals, reader: Re
 
   const isDiscounted = totals.discount > 0n;
   const taxed = totals.rates.some(({ rate }) => rate > 0) ? totals.rates : [];
-  if (isDiscounted || taxed.length > 0) add('subtotal', t('totals.subtotal'), totals.subtotal);
+  const isTaxed = taxed.length > 0;
+  // French and German documents say of each sum whether it holds the tax.
+  if (isTaxed) add('subtotal', t('printed.subtotalBeforeTax'), totals.subtotal);
+  else if (isDiscounted) add('subtotal', t('totals.subtotal'), totals.subtotal);
   if (isDiscounted) {
     const rate = header.discountAmount === null ? header.discountRate : undefined;
     add('discount', t('totals.discount'), -totals.discount, rate);
-    if (taxed.length > 0) add('net', t('totals.net'), totals.net);
+    if (isTaxed) add('net', t('totals.net'), totals.net);
   }
   if (taxed.length > 1) {
     for (const { rate, net } of taxed) add('netAtRate', t('printed.netAt'), net, rate);
@@ -30,7 +33,7 @@ export function printedTotals(header: DocumentHeader, totals: Totals, reader: Re
   for (const { rate, vat } of taxed) {
     if (rate > 0) add('tax', format.taxName(header.taxName), vat, rate);
   }
-  add('total', t('totals.total'), totals.total);
+  add('total', t(isTaxed ? 'printed.totalWithTax' : 'totals.total'), totals.total);
   if (totals.deposit > 0n) add('deposit', t('totals.deposit'), totals.deposit, header.depositRate);
   return printed;
 }

@@ -13,7 +13,7 @@ const COLUMN_STYLES: Record<ColumnKey, CellStyle> = {
   quantity: { ...right, format: '#,##0.00#' },
   unit: { ...text, color: INK.muted, indent: 1 },
   unitPrice: { ...right, format: '#,##0.00##' },
-  rate: { ...right, color: INK.muted, format: 'General" %"' },
+  rate: { ...right, color: INK.muted },
   amount: { ...right, format: '#,##0.00_)' },
 };
 
@@ -60,4 +60,9 @@ export const STYLES = {
 export function currencyFormat({ text: written }: Figure): string {
   const [, before = '', after = ''] = /^−?(\D*)\d.*?(\D*)$/.exec(written) ?? [];
   return `${before && `"${before}"`}#,##0.00${after && `"${after}"`}_)`;
+}
+
+/** The number format that spaces the percent sign as this figure does. */
+export function percentFormat({ text: written }: Figure): string {
+  return /\s%/.test(written) ? 'General" %"' : 'General"%"';
 }

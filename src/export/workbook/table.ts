@@ -3,7 +3,7 @@ import type { Cell } from '@/spreadsheet/write/sheet';
 
 import { sumsOver, toCents } from './formulas';
 import { type Grid, TALLEST_ROW } from './grid';
-import { ROW_STYLES, type RowStyles } from './styles';
+import { percentFormat, ROW_STYLES, type RowStyles } from './styles';
 
 const LINE_HEIGHT = 18;
 const PADDING = 5;
@@ -114,8 +114,10 @@ function lineCells(grid: Grid, row: PrintedRow, styles: RowStyles): Cell[] {
   return grid.columns.map(({ key }) => {
     const content = row[key];
     const style = styles[key];
-    return typeof content === 'object'
-      ? { number: content.value, style }
-      : { text: content, style };
+    if (typeof content !== 'object') return { text: content, style };
+    return {
+      number: content.value,
+      style: key === 'rate' ? { ...style, format: percentFormat(content) } : style,
+    };
   });
 }

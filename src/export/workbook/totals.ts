@@ -3,7 +3,7 @@ import { columnLetters } from '@/spreadsheet/read/column-letters';
 
 import { sumsOver, toCents } from './formulas';
 import type { Grid } from './grid';
-import { currencyFormat, ROW_STYLES } from './styles';
+import { currencyFormat, percentFormat, ROW_STYLES } from './styles';
 import type { TableRange } from './table';
 
 /** A share of the discount is a quotient, which has no last decimal. */
@@ -31,7 +31,10 @@ export function addTotals(grid: Grid, { totals }: Printable, table: TableRange):
       [
         ...Array<null>(start).fill(null),
         { text: label, style: labelStyle, span: last - 1 - start },
-        { number: rate?.value, style: styles.rate },
+        {
+          number: rate?.value,
+          style: rate ? { ...styles.rate, format: percentFormat(rate) } : styles.rate,
+        },
         {
           number: amount.value,
           formula: formulaOf(total),

@@ -11,10 +11,10 @@ test('a list is made, filled, renamed and deleted without a file', async () => {
   await tap('New list');
   await tap('Materials');
   await type('Name', 'Yard');
-  await type("Supplier's email", 'yard');
+  await type('Supplier’s email', 'yard');
   await tap('Save');
   await see('Enter an address like name@example.com');
-  await type("Supplier's email", 'yard@example.com');
+  await type('Supplier’s email', 'yard@example.com');
   await tap('Save');
 
   await tap('Add item');

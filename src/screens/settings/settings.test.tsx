@@ -28,7 +28,7 @@ test('a bad rate blocks saving only while it is in view', async () => {
   await type('Tax rate', '8,875');
   await type('Name of the tax', 'Sales tax');
   await tap('Save');
-  await tap(/^Sales tax 8.875\s%$/);
+  await tap(/^Sales tax 8.875%$/);
 
   await type('Tax rate', '120');
   await tap('Save');

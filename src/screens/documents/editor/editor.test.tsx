@@ -135,7 +135,7 @@ test('an option counts once it is chosen, at its own tax rate', async () => {
   await tap('Done');
   await see('$96.00');
   await tap('Choose option Skirting');
-  await see('VAT 10 % on 15.00');
+  await see('VAT 10% on 15.00');
   await see('$112.50');
 });
 

@@ -86,7 +86,7 @@ test('a typed cost gives a margin, which warns of a loss and below the floor', a
   await tap(/^Tiling/);
   await type('Your cost per unit', '45');
   await tap('Done');
-  await see(/^Margin 10\s%$/);
+  await see(/^Margin 10%$/);
   await type('Discount', '20');
   await see('Below cost');
   await type('Discount', '');
@@ -99,5 +99,5 @@ test('a typed cost gives a margin, which warns of a loss and below the floor', a
   await tap('Back');
   await tap(/^Job/);
   await tap(/^Job.*100\.00/);
-  await see(/^Below your floor of 15\s%$/);
+  await see(/^Below your floor of 15%$/);
 });
