@@ -1,3 +1,6 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+
 import type { ExpoConfig } from 'expo/config';
 import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
 
@@ -5,6 +8,9 @@ import { version } from './package.json';
 
 const ID = 'app.constructionestimates';
 const SLATE = '#1e293b';
+const LANGUAGES = readdirSync(join(__dirname, 'src/i18n/locales')).filter(
+  (name) => !name.includes('.'),
+);
 
 // A development build loads its code from the computer, so it alone keeps the network.
 const isDevelopment = process.env.APP_VARIANT === 'development';
@@ -45,7 +51,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     // Every language of the app reads from left to right, whatever the phone's own.
-    ['expo-localization', { supportsRTL: false }],
+    ['expo-localization', { supportsRTL: false, supportedLocales: LANGUAGES }],
     [
       'expo-splash-screen',
       { image: './assets/splash.png', imageWidth: 180, backgroundColor: SLATE },

@@ -28,7 +28,9 @@ export function FirstSteps({ counts, hasSamples }: Overview) {
       title={t('home.empty')}
       hint={t(hasPrices ? 'home.readyHint' : 'home.emptyHint')}
     >
-      {!hasPrices && <Button icon={FileUp} label={t('home.import')} onPress={importPricelist} />}
+      {!hasPrices && (
+        <Button icon={FileUp} label={t('pricelists.import')} onPress={importPricelist} />
+      )}
       {counts.clients === 0 && (
         <Button icon={UserPlus} label={t('home.createClient')} onPress={createClient} />
       )}

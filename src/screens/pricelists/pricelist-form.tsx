@@ -64,7 +64,7 @@ function PricelistForm({ list }: { list?: Pricelist }) {
           <FormText
             control={control}
             name="supplierEmail"
-            label={t('pricelists.supplierEmail')}
+            label={t('details.supplierEmail')}
             {...KEYBOARDS.email}
           />
         </>

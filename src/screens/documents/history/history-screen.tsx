@@ -31,7 +31,7 @@ export function HistoryScreen({ id }: { id: string }) {
             icon={event === 'sent' ? Send : CircleCheck}
             title={
               signer && event === 'accepted'
-                ? t('sharing.history.signedBy', { name: signer })
+                ? t('signing.signed', { name: signer })
                 : t(`statuses.${event}`)
             }
             detail={format.dateTime(createdAt)}

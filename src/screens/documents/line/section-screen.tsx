@@ -55,7 +55,7 @@ export const SectionScreen = withEditableDocument<Params>(function Section(props
             <Button
               grow
               icon={Plus}
-              label={t('line.section.addLines')}
+              label={t('picker.title')}
               disabled={!draft.isStored}
               onPress={addLines}
             />

@@ -28,7 +28,7 @@ export function PickableItems({ picking, ...selection }: Props) {
         present={picking.asOffered}
         empty={
           <EmptyState icon={Tags} title={t('picker.empty')} hint={t('picker.emptyHint')}>
-            <Button label={t('home.import')} onPress={importPricelist} />
+            <Button label={t('pricelists.import')} onPress={importPricelist} />
           </EmptyState>
         }
       />

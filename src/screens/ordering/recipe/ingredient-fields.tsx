@@ -107,7 +107,7 @@ export function IngredientFields(props: Props) {
             rule={NUMBER_RULES.quantity}
           />
           <FormText
-            {...named(t('recipes.contentsUnit'))}
+            {...named(t('line.unit'))}
             name={`ingredients.${index}.contents.unit`}
             autoCapitalize="none"
             maxLength={12}

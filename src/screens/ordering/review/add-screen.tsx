@@ -50,7 +50,7 @@ function QuantityForm({ review, choose, material }: ReviewProps & { material: Ma
         offersSums
         control={control}
         name="quantity"
-        label={t('ordering.extraQuantity')}
+        label={t('line.quantity')}
         hint={t('ordering.extraQuantityHint')}
         suffix={format.unit(material.unit)}
         rule={NUMBER_RULES.quantity}
