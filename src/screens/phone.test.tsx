@@ -1,7 +1,7 @@
 // What a phone does differently from a browser.
-import { device, screen, see, tap } from '@test/app';
+import { device, field, screen, see, tap } from '@test/app';
 import { openEstimate } from '@test/on-site';
-import { Dimensions, StyleSheet } from 'react-native';
+import { Dimensions, Platform, StyleSheet } from 'react-native';
 
 const TILING = { description: 'Tiling', unit: 'Square metre', quantity: '1', price: '10' };
 
@@ -24,4 +24,30 @@ test("the phone's text size does not change the PDF", async () => {
   await tap(/^PDF/);
   await device.takeSharedFile();
   expect(device.printed).toMatchObject([{ textZoom: 100 }]);
+});
+
+test('a quantity has a Next button for the keypad that lacks the key', async () => {
+  await openEstimate(TILING);
+  expect((await field('Quantity of Tiling')).props.inputAccessoryViewButtonLabel).toBe('Next');
+});
+
+test('a sum is typed on keys that have digits and signs', async () => {
+  await openEstimate(TILING);
+  await tap(/^Tiling/);
+  await tap('Type a sum');
+  const { keyboardType } = (await field('Quantity')).props;
+  expect(keyboardType).toBe(Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'phone-pad');
+});
+
+test('a swipe cannot leave the screen from a step within it', async () => {
+  const swipes = () =>
+    screen.container.queryAll(({ type }) => type === 'RNSScreen').at(-1).props.gestureEnabled;
+  await openEstimate(TILING);
+  await tap('Client view');
+  await tap('Accept and sign');
+  await field('Your name');
+  expect(swipes()).toBe(false);
+  await tap('Back');
+  // Android's gesture is the back key, and never the stack's own.
+  expect(swipes()).toBe(Platform.OS === 'ios');
 });

@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, type Ref, use, useState } from 'react';
-import { type ScrollViewProps, View } from 'react-native';
+import { type ScrollViewProps, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
@@ -20,12 +20,15 @@ interface Props extends TopBarProps {
 }
 
 const FooterHeight = createContext(0);
+/** In a lower window, a footer on top of the keyboard would hide the field being typed in. */
+const HEIGHT_FOR_RIDING_FOOTER = 500;
 
 /** The frame of every screen, and the one owner of insets and the keyboard. */
 export function Screen({ children, footer, layout = 'scroll', wide, aside, ...bar }: Props) {
   const styles = useStyles();
   const { bottom, left, right } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const footerRides = useWindowDimensions().height >= HEIGHT_FOR_RIDING_FOOTER;
   const column = !wide && styles.column;
 
   return (
@@ -33,7 +36,7 @@ export function Screen({ children, footer, layout = 'scroll', wide, aside, ...ba
       <TopBar {...bar} />
       <View role="main" style={styles.panes}>
         <View style={styles.fill}>
-          <FooterHeight value={footerHeight}>
+          <FooterHeight value={footer && footerRides ? footerHeight : 0}>
             <View
               style={[
                 styles.fill,
@@ -51,7 +54,7 @@ export function Screen({ children, footer, layout = 'scroll', wide, aside, ...ba
             </View>
           </FooterHeight>
           {footer ? (
-            <KeyboardStickyView offset={{ opened: bottom }}>
+            <KeyboardStickyView enabled={footerRides} offset={{ opened: bottom }}>
               <View
                 style={[styles.footer, { paddingBottom: bottom }]}
                 onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}

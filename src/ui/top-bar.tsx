@@ -1,7 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
-import { use, useEffect } from 'react';
+import { use, useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -31,7 +31,7 @@ export function TopBar({ title, subtitle, exit = 'back', onExit, actions = [] }:
   const { top } = useSafeAreaInsets();
   // The browser's tab and history take their names from this.
   useEffect(() => navigation?.setOptions({ title }), [navigation, title]);
-  useAndroidBack(onExit);
+  useBackGesture(onExit);
 
   return (
     <Inline
@@ -64,18 +64,26 @@ export function TopBar({ title, subtitle, exit = 'back', onExit, actions = [] }:
   );
 }
 
-/** Android's back gesture leaves a step, as the bar's button does, and not its whole screen. */
-function useAndroidBack(onExit: (() => void) | undefined) {
+/**
+ * In a step, no gesture leaves the whole screen. Android's leaves the step, as the bar's button
+ * does. The swipe of iOS cannot, so it is off, and a signature's stroke is never taken for it.
+ */
+function useBackGesture(onExit: (() => void) | undefined) {
   const navigation = use(NavigationContext);
+  const isStep = onExit !== undefined;
+  useEffect(() => navigation?.setOptions({ gestureEnabled: !isStep }), [navigation, isStep]);
+
+  const goBack = useEffectEvent(() => {
+    if (navigation?.isFocused() === false) return false;
+    onExit?.();
+    return true;
+  });
+  // Listens once: the latest listener is asked first, and that must be a sheet over the step.
   useEffect(() => {
-    if (!onExit || Platform.OS !== 'android') return;
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      if (navigation?.isFocused() === false) return false;
-      onExit();
-      return true;
-    });
+    if (!isStep || Platform.OS !== 'android') return;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => goBack());
     return () => listener.remove();
-  }, [navigation, onExit]);
+  }, [isStep]);
 }
 
 const useStyles = makeStyles((colors) => ({

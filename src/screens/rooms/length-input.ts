@@ -23,7 +23,7 @@ export function lengthInput(system: LengthSystem, locale: Locale) {
       read: (text) => readLength(text, system, locale.format.decimalMark),
       write: (length) => lengthText(length, system, writeForField(locale)),
     },
-    // The decimal keypad has no ' and no space.
-    ...(system === 'imperial' && { keyboardType: 'numbers-and-punctuation' }),
+    // The decimal keypad has no space and no /.
+    needsSigns: system === 'imperial',
   } satisfies Partial<NumberFieldProps>;
 }

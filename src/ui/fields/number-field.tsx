@@ -1,5 +1,6 @@
 import Calculator from 'lucide-react-native/icons/calculator';
 import { useState } from 'react';
+import { Platform } from 'react-native';
 
 import { Button, type ButtonProps, IconButton } from '../button';
 import { Pair } from '../layout';
@@ -15,9 +16,18 @@ export interface NumberFieldProps
   suffix?: string;
   /** Adds a button that brings up the keys for a sum, which the decimal keypad lacks. */
   offersSums?: boolean;
+  /** Has those keys from the start. */
+  needsSigns?: boolean;
 }
 
-export function NumberField(props: NumberFieldProps) {
+/** Android has no keyboard of numbers and punctuation, but its dialler has the same signs. */
+const KEYS_WITH_SIGNS = {
+  inputMode: undefined,
+  keyboardType: Platform.OS === 'android' ? 'phone-pad' : 'numbers-and-punctuation',
+  autoCorrect: false,
+} as const;
+
+export function NumberField({ needsSigns, ...props }: NumberFieldProps) {
   const { entry, rule, notation, optional, onChange, onBlur, suffix, offersSums, ...field } = props;
   const { t } = useLocale();
   const styles = useFieldStyles();
@@ -35,10 +45,8 @@ export function NumberField(props: NumberFieldProps) {
     <TextField
       {...field}
       {...input}
-      {...((hasSumKeys || field.keyboardType) && {
-        inputMode: undefined,
-        keyboardType: 'numbers-and-punctuation',
-      })}
+      {...((hasSumKeys || needsSigns) && KEYS_WITH_SIGNS)}
+      inputAccessoryViewButtonLabel={field.enterKeyHint === 'next' ? t('common.next') : undefined}
       error={error ?? field.error}
       hint={hasSumKeys ? t('common.sumHint') : field.hint}
       below={<Readings readings={readings} />}

@@ -9,10 +9,11 @@ import { Overlay, type OverlayProps } from './overlay';
 /** Questions and menus rise from the bottom, where the thumb is. */
 export function Sheet({ message, children, ...overlay }: OverlayProps & { message?: string }) {
   const styles = useStyles();
-  const paddingBottom = useSafeAreaInsets().bottom + space.sm;
+  const { bottom, left, right } = useSafeAreaInsets();
+  const padding = { paddingBottom: bottom + space.sm, paddingLeft: left, paddingRight: right };
   return (
     <Overlay {...overlay}>
-      <ScrollView style={styles.sheet} contentContainerStyle={{ paddingBottom }}>
+      <ScrollView style={styles.sheet} contentContainerStyle={padding}>
         <Stack gap="xs" style={styles.heading}>
           <Text role="heading" variant="title" numberOfLines={3}>
             {overlay.label}

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import Eraser from 'lucide-react-native/icons/eraser';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import type { Signature } from '@/domain/document';
 import type { Printable } from '@/domain/printable';
@@ -14,7 +14,6 @@ import { useLocale } from '@/ui/locale';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 
-import { useNavigator } from '../../common/navigation';
 import { useStore } from '../../common/store';
 import { PassageText } from '../sharing/printable-parts';
 import { PrintedTotal } from './printed-total';
@@ -30,17 +29,10 @@ interface Props {
 export function Signing({ printable, clientName, onSign, onCancel }: Props) {
   const { t } = useLocale();
   const { now } = useStore().environment;
-  const navigation = useNavigator();
   const isTyping = useIsKeyboardUp();
   const [name, setName] = useState(clientName);
   const [strokes, setStrokes] = useState<readonly Stroke[]>([]);
   const [wasSubmitted, setWasSubmitted] = useState(false);
-
-  // A stroke from left to right must not be taken for a swipe back.
-  useEffect(() => {
-    navigation.setOptions({ gestureEnabled: false });
-    return () => navigation.setOptions({ gestureEnabled: true });
-  }, [navigation]);
 
   async function accept() {
     setWasSubmitted(true);

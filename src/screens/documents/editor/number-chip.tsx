@@ -3,6 +3,7 @@ import { TextInput, type TextInputInstance, View } from 'react-native';
 
 import { useFieldStyles } from '@/ui/fields/field-frame';
 import type { useNumberEntry } from '@/ui/fields/use-number-entry';
+import { useLocale } from '@/ui/locale';
 import { Text } from '@/ui/text';
 import { makeStyles, TARGET } from '@/ui/theme';
 
@@ -17,6 +18,7 @@ interface Props {
 
 /** A number edited in place. The input lies over its unit, so the whole chip takes the tap. */
 export function NumberChip({ label, input, isInvalid, unit, inputRef, onNext }: Props) {
+  const { t } = useLocale();
   const [field, styles] = [useFieldStyles(), useChipStyles()];
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -36,6 +38,8 @@ export function NumberChip({ label, input, isInvalid, unit, inputRef, onNext }: 
         aria-label={label}
         aria-invalid={isInvalid}
         enterKeyHint="next"
+        // The keypad of iOS has no such key, so it gets a button, which would always be in English.
+        inputAccessoryViewButtonLabel={t('common.next')}
         submitBehavior="submit"
         // The browser's input knows only this older name for the line above.
         blurOnSubmit={false}
