@@ -30,6 +30,33 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* Hover and focus are drawn over a control, in colours that show on every ground. */
+      [role][tabindex='0']:not([role='rowgroup'])::after {
+        content: '';
+        position: absolute;
+        inset: 0;
+        border-radius: inherit;
+        pointer-events: none;
+        display: none;
+      }
+      @media (hover: hover) {
+        [role][tabindex='0']:not([role='rowgroup']):hover::after {
+          display: block;
+          background: #7c8ba126;
+        }
+      }
+      [role][tabindex='0']:not([role='rowgroup']):focus-visible::after {
+        display: block;
+        box-shadow:
+          inset 0 0 0 3px #2563eb,
+          inset 0 0 0 5px #fff;
+      }
+      /* A high-contrast mode drops the shadow and colours this. */
+      [role][tabindex='0']:not([role='rowgroup']):focus-visible,
+      h1:focus-visible {
+        outline: 2px solid transparent;
+        outline-offset: -2px;
+      }
       #root:empty {
         background: #1e293b url('./icon-192.png') center no-repeat;
       }

@@ -3,7 +3,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
 import { createLinking } from '@/platform/linking';
+import { useDialogs } from '@/ui/overlays/dialogs';
 import { useColors, useIsDark } from '@/ui/theme';
+import { useReducedMotion } from '@/ui/use-reduced-motion';
 
 import { ROUTES } from './routes';
 import { ScreenBoundary } from './start/screen-boundary';
@@ -31,9 +33,12 @@ const linking = createLinking({
 export function Navigator() {
   const base = useIsDark() ? DarkTheme : DefaultTheme;
   const theme = { ...base, colors: { ...base.colors, background: useColors().ground } };
+  const animation = useReducedMotion() ? 'fade' : 'default';
+  // A browser's Back can change the screen under an open sheet.
+  const { dismiss } = useDialogs();
   return (
-    <NavigationContainer theme={theme} linking={linking}>
-      <Stack.Navigator initialRouteName="Home" screenOptions={{ headerShown: false }}>
+    <NavigationContainer theme={theme} linking={linking} onStateChange={dismiss}>
+      <Stack.Navigator initialRouteName="Home" screenOptions={{ headerShown: false, animation }}>
         {screens}
       </Stack.Navigator>
     </NavigationContainer>

@@ -4,6 +4,7 @@ import { Button, type ButtonProps } from './button';
 import { type Glyph, Icon } from './icon';
 import { Inline, Stack } from './layout';
 import { Text } from './text';
+import { useTextSize } from './text-size';
 import { RADIUS, space, TARGET, type Tone, useColors } from './theme';
 
 interface Props {
@@ -14,13 +15,16 @@ interface Props {
   actions?: readonly ButtonProps[];
 }
 
+const MESSAGE_WIDTH = 190;
+
 /** Something to know or to decide, which stays until it is dealt with. */
 export function Banner({ title, detail, icon, tone = 'warning', actions = [] }: Props) {
   const fill = { backgroundColor: useColors()[`${tone}Fill`] };
+  const { scale, isCramped } = useTextSize();
   return (
     <Inline wrap role={tone === 'danger' ? 'alert' : undefined} style={[styles.banner, fill]}>
-      <Inline gap="md" style={styles.message}>
-        {icon && <Icon glyph={icon} />}
+      <Inline gap="md" style={[styles.message, { flexBasis: MESSAGE_WIDTH * scale }]}>
+        {icon && !isCramped && <Icon glyph={icon} />}
         <Stack grow gap="none">
           <Text variant="label">{title}</Text>
           {detail ? (
@@ -48,6 +52,12 @@ const styles = StyleSheet.create({
     columnGap: 0,
     rowGap: 0,
   },
-  message: { flexGrow: 1, flexBasis: 190, minHeight: TARGET, paddingVertical: space.sm },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: TARGET,
+    paddingVertical: space.sm,
+    paddingRight: space.xs,
+  },
   actions: { justifyContent: 'flex-end', maxWidth: '100%' },
 });

@@ -1,8 +1,12 @@
+import { use, useImperativeHandle } from 'react';
+
+import { MainAction } from './form/main-action';
 import { type Glyph, Icon } from './icon';
 import { Text } from './text';
+import { useTextSize } from './text-size';
 import { type Color, makeStyles, RADIUS, space } from './theme';
 import { Touchable } from './touchable';
-import type { Action } from './use-action';
+import { type Action, useAction } from './use-action';
 
 export interface ButtonProps {
   label: string;
@@ -28,9 +32,17 @@ interface Props extends ButtonProps {
 export function Button({ label, icon, variant = 'outlined', grow, ...props }: Props) {
   const styles = useStyles();
   const isQuiet = variant === 'quiet';
+  const { isCramped } = useTextSize();
+  const press = useAction(props.onPress);
+  const mainAction = use(MainAction);
+  useImperativeHandle(variant === 'primary' && !props.disabled ? mainAction : null, () => press);
   return (
-    <Touchable {...props} style={[styles.button, styles[variant], grow && styles.grow]}>
-      {icon && <Icon glyph={icon} color={INK[variant]} />}
+    <Touchable
+      {...props}
+      onPress={press}
+      style={[styles.button, styles[variant], grow && styles.grow]}
+    >
+      {icon && !isCramped && <Icon glyph={icon} color={INK[variant]} />}
       <Text
         variant={isQuiet ? 'label' : 'strong'}
         color={INK[variant]}
@@ -73,5 +85,5 @@ const useStyles = makeStyles((colors) => ({
   grow: { flexGrow: 1, minWidth: '40%' },
   label: { flexShrink: 1, textAlign: 'center', fontWeight: '700' },
   link: { textDecorationLine: 'underline' },
-  iconButton: { alignItems: 'center' },
+  iconButton: { alignItems: 'center', borderRadius: RADIUS },
 }));

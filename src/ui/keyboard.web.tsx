@@ -2,7 +2,8 @@
 import { useWindowDimensions } from 'react-native';
 
 export { Fragment as KeyboardProvider } from 'react';
-export { ScrollView as KeyboardAwareScrollView, View as KeyboardStickyView } from 'react-native';
+export { View as KeyboardStickyView } from 'react-native';
+export { ReachableScrollView as KeyboardAwareScrollView } from './reachable-scroll.web';
 
 const HEIGHT_LEFT_BY_A_KEYBOARD = 520;
 

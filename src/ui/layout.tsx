@@ -1,5 +1,7 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
+import { useTextSize } from './text-size';
 import { space } from './theme';
 
 interface Props extends ViewProps {
@@ -19,6 +21,21 @@ export function Inline({ gap = 'sm', wrap, style, ...props }: Props & { wrap?: b
   return <Stack {...props} gap={gap} style={[styles.inline, wrap && styles.wrap, style]} />;
 }
 
+/** Text, with its figure or badge at the right; or below, when large text needs the width. */
+export function Spread({ aside, children, style, ...props }: Props & { aside?: ReactNode }) {
+  const { isCramped } = useTextSize();
+  return (
+    <Stack
+      {...props}
+      gap={isCramped ? 'xs' : 'md'}
+      style={[!isCramped && styles.inline, style, isCramped && styles.stacked]}
+    >
+      <View style={!isCramped && styles.grow}>{children}</View>
+      {aside}
+    </Stack>
+  );
+}
+
 /** Fields or buttons side by side, which share the width and wrap when large text needs it. */
 export function Pair({ style, ...props }: Props) {
   return <Inline {...props} wrap style={[styles.pair, style]} />;
@@ -28,6 +45,7 @@ const styles = StyleSheet.create({
   padded: { padding: space.lg },
   grow: { flex: 1, minWidth: 0 },
   inline: { flexDirection: 'row', alignItems: 'center' },
+  stacked: { alignItems: 'stretch' },
   wrap: { flexWrap: 'wrap' },
   pair: { alignItems: 'flex-start', gap: space.md },
 });

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { type Glyph, Icon } from './icon';
-import { Inline, Stack } from './layout';
+import { Inline, Spread } from './layout';
 import { Text } from './text';
+import { useTextSize } from './text-size';
 import { type Color, makeStyles, space, TARGET } from './theme';
 import { Touchable, type TouchableProps } from './touchable';
 
@@ -35,10 +36,21 @@ export function Row(props: Props) {
     ...tap
   } = props;
   const styles = useRowStyles();
+  const { isCramped } = useTextSize();
+  const figures = !!(figure || aside) && (
+    <View style={isCramped ? styles.below : styles.aside}>
+      {figure ? (
+        <Text variant="strong" figure>
+          {figure}
+        </Text>
+      ) : null}
+      {aside}
+    </View>
+  );
   const content = (
     <>
       {icon && <Icon glyph={icon} color="muted" size={22} />}
-      <Stack grow gap="none">
+      <Spread grow aside={figures}>
         <Text variant="strong" numberOfLines={titleLines}>
           {title}
         </Text>
@@ -47,17 +59,7 @@ export function Row(props: Props) {
             {detail}
           </Text>
         ) : null}
-      </Stack>
-      {figure || aside ? (
-        <View style={styles.aside}>
-          {figure ? (
-            <Text variant="strong" figure>
-              {figure}
-            </Text>
-          ) : null}
-          {aside}
-        </View>
-      ) : null}
+      </Spread>
     </>
   );
 
@@ -82,10 +84,17 @@ interface HeadingProps {
 }
 
 export function SectionHeading({ title, children }: HeadingProps) {
+  const { isCramped } = useTextSize();
   const styles = useRowStyles();
   return (
-    <Inline style={styles.heading}>
-      <Text role="heading" aria-level={2} variant="label" color="neutral" style={styles.grow}>
+    <Inline wrap={isCramped} style={styles.heading}>
+      <Text
+        role="heading"
+        aria-level={2}
+        variant="label"
+        color="neutral"
+        style={isCramped ? styles.wholeTitle : styles.grow}
+      >
         {title}
       </Text>
       {children}
@@ -106,7 +115,9 @@ export const useRowStyles = makeStyles((colors) => ({
     paddingVertical: space.md,
   },
   aside: { alignItems: 'flex-end', gap: 2, maxWidth: '55%' },
+  below: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
   control: { paddingRight: space.sm },
-  heading: { minHeight: TARGET, paddingHorizontal: space.lg, paddingTop: space.xs },
+  heading: { minHeight: TARGET, paddingHorizontal: space.lg, paddingTop: space.xs, rowGap: 0 },
   grow: { flex: 1 },
+  wholeTitle: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -62,6 +62,8 @@ export const RADIUS = 10;
 export const TARGET = 48;
 /** On a wide screen, content keeps to a column that the eye can cross. */
 export const COLUMN_WIDTH = 720;
+export const FORM_WIDTH = 560;
+export const TWO_COLUMN_WIDTH = 1080;
 
 /** The device is asked once, at the root: every text would otherwise listen to it for itself. */
 export const IsDarkContext = createContext(false);

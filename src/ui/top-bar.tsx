@@ -2,7 +2,7 @@ import { NavigationContext } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
 import { use, useEffect, useEffectEvent } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type ButtonProps, IconButton } from './button';
@@ -10,9 +10,12 @@ import type { Glyph } from './icon';
 import { Inline, Stack } from './layout';
 import { useLocale } from './locale';
 import { Text } from './text';
-import { makeStyles, space } from './theme';
+import { useTextSize } from './text-size';
+import { makeStyles, space, TARGET } from './theme';
 
 export const TOP_BAR_HEIGHT = 60;
+/** On average, in a title at its full size. */
+const LETTER_WIDTH = 9.5;
 
 export interface TopBarProps {
   title: string;
@@ -24,7 +27,9 @@ export interface TopBarProps {
   actions?: readonly (false | (ButtonProps & { icon: Glyph }))[];
 }
 
-export function TopBar({ title, subtitle, exit = 'back', onExit, actions = [] }: TopBarProps) {
+/** Its content keeps to `maxWidth`, in line with the screen's column. */
+export function TopBar(props: TopBarProps & { maxWidth: number | undefined }) {
+  const { title, subtitle, exit = 'back', onExit, actions = [], maxWidth } = props;
   const { t } = useLocale();
   const styles = useStyles();
   const navigation = use(NavigationContext);
@@ -32,35 +37,41 @@ export function TopBar({ title, subtitle, exit = 'back', onExit, actions = [] }:
   // The browser's tab and history take their names from this.
   useEffect(() => navigation?.setOptions({ title }), [navigation, title]);
   useBackGesture(onExit);
+  const buttons = actions.filter(Boolean).length + Number(exit !== 'none');
+  const room = useWindowDimensions().width - buttons * TARGET - 2 * space.md;
+  const isLong = title.length * LETTER_WIDTH * useTextSize().scale > room;
 
   return (
-    <Inline
-      role="banner"
-      gap="none"
-      style={[styles.bar, { paddingTop: top, minHeight: top + TOP_BAR_HEIGHT }]}
-    >
-      {exit !== 'none' && (
-        <IconButton
-          label={t(`common.${exit}`)}
-          icon={exit === 'back' ? ArrowLeft : X}
-          color="onBar"
-          onPress={onExit ?? (() => navigation?.goBack())}
-        />
-      )}
-      <Stack grow gap="none" style={exit === 'none' ? styles.firstTitle : styles.title}>
-        <Text role="heading" variant="title" color="onBar" numberOfLines={1}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color="onBarMuted" numberOfLines={1}>
-            {subtitle}
+    <View role="banner" style={[styles.bar, { paddingTop: top }]}>
+      <Inline gap="none" style={[styles.content, { maxWidth }]}>
+        {exit !== 'none' && (
+          <IconButton
+            label={t(`common.${exit}`)}
+            icon={exit === 'back' ? ArrowLeft : X}
+            color="onBar"
+            onPress={onExit ?? (() => navigation?.goBack())}
+          />
+        )}
+        <Stack grow gap="none" style={exit === 'none' ? styles.firstTitle : styles.title}>
+          <Text
+            role="heading"
+            variant={isLong ? 'barLongTitle' : 'barTitle'}
+            color="onBar"
+            numberOfLines={2}
+          >
+            {title}
           </Text>
-        ) : null}
-      </Stack>
-      {actions.map(
-        (action) => action && <IconButton key={action.label} color="onBar" {...action} />,
-      )}
-    </Inline>
+          {subtitle ? (
+            <Text variant="barDetail" color="onBarMuted" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </Stack>
+        {actions.map(
+          (action) => action && <IconButton key={action.label} color="onBar" {...action} />,
+        )}
+      </Inline>
+    </View>
   );
 }
 
@@ -87,7 +98,13 @@ function useBackGesture(onExit: (() => void) | undefined) {
 }
 
 const useStyles = makeStyles((colors) => ({
-  bar: { backgroundColor: colors.bar, paddingHorizontal: space.xs },
-  title: { padding: space.xs },
+  bar: { backgroundColor: colors.bar },
+  content: {
+    width: '100%',
+    minHeight: TOP_BAR_HEIGHT,
+    alignSelf: 'center',
+    paddingHorizontal: space.xs,
+  },
+  title: { paddingHorizontal: space.xs, paddingVertical: 2 },
   firstTitle: { paddingHorizontal: space.md },
 }));

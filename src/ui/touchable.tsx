@@ -1,5 +1,6 @@
 import { Pressable, type PressableProps, StyleSheet, type ViewProps } from 'react-native';
 
+import { pressKeys } from './access';
 import { TARGET } from './theme';
 import { type Action, useAction } from './use-action';
 
@@ -9,12 +10,14 @@ export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style'
 }
 
 /** Anything that can be tapped: large enough for a thumb, and visibly pressed. */
-export function Touchable({ onPress, style, ...props }: TouchableProps) {
+export function Touchable({ onPress, role = 'button', style, ...props }: TouchableProps) {
+  const press = useAction(onPress);
   return (
     <Pressable
-      role="button"
       {...props}
-      onPress={useAction(onPress)}
+      {...(!props.disabled && pressKeys(role, press))}
+      role={role}
+      onPress={press}
       style={({ pressed }) => [
         styles.target,
         style,

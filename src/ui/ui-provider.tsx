@@ -1,28 +1,34 @@
-import { type PropsWithChildren, useMemo } from 'react';
+import { type PropsWithChildren, useEffect, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { Locale } from '@/i18n/locale';
 
+import { declareLanguage } from './access';
 import { KeyboardProvider } from './keyboard';
 import { LocaleContext } from './locale';
 import { DialogProvider } from './overlays/dialogs';
 import { ToastHost } from './overlays/toast';
+import { TextSizeProvider } from './text-size';
 import { IsDarkContext, useColors, useIsDark } from './theme';
+import { useReducedMotion } from './use-reduced-motion';
 
 export function UiProvider({ locale, children }: PropsWithChildren<{ locale: Locale }>) {
+  useEffect(() => declareLanguage(locale.tag), [locale]);
   return (
     <LocaleContext value={locale}>
       <IsDarkContext value={useColorScheme() === 'dark'}>
-        <SafeAreaProvider>
-          <KeyboardProvider>
-            <ThemedPaper>
-              <DialogProvider>{children}</DialogProvider>
-            </ThemedPaper>
-            <ToastHost />
-          </KeyboardProvider>
-        </SafeAreaProvider>
+        <TextSizeProvider>
+          <SafeAreaProvider>
+            <KeyboardProvider>
+              <ThemedPaper>
+                <DialogProvider>{children}</DialogProvider>
+              </ThemedPaper>
+              <ToastHost />
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </TextSizeProvider>
       </IsDarkContext>
     </LocaleContext>
   );
@@ -32,9 +38,11 @@ export function UiProvider({ locale, children }: PropsWithChildren<{ locale: Loc
 function ThemedPaper({ children }: PropsWithChildren) {
   const colors = useColors();
   const dark = useIsDark();
+  const isStill = useReducedMotion();
   const theme = useMemo(
     () => ({
       dark,
+      animation: { scale: isStill ? 0 : 1 },
       colors: {
         primary: colors.selected,
         onPrimary: colors.onSelected,
@@ -45,7 +53,7 @@ function ThemedPaper({ children }: PropsWithChildren) {
         backdrop: colors.scrim,
       },
     }),
-    [dark, colors],
+    [dark, colors, isStill],
   );
   return <PaperProvider theme={theme}>{children}</PaperProvider>;
 }

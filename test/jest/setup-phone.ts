@@ -2,6 +2,7 @@
 import '@shopify/flash-list/jestSetup';
 
 import { cleanup, configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { resetDevice } from '../device';
 
@@ -31,6 +32,10 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// React Native's mock has its text at twice the size.
+const size = { ...Dimensions.get('window'), fontScale: 1 };
+Dimensions.set({ window: size, screen: size });
 
 configure({ asyncUtilTimeout: 10_000 });
 

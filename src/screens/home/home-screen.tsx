@@ -4,11 +4,13 @@ import { type ReactNode, useState } from 'react';
 
 import { getOverview, type Overview } from '@/store/home';
 import { Button } from '@/ui/button';
+import { Columns } from '@/ui/columns';
 import { SearchField } from '@/ui/fields/search-field';
 import { Stack } from '@/ui/layout';
 import { useLocale } from '@/ui/locale';
 import { Screen } from '@/ui/screen';
 import { space } from '@/ui/theme';
+import { useIsDesk } from '@/ui/use-is-desk';
 
 import { BackupReminder } from '../backup/backup-reminder';
 import { useNavigator } from '../common/navigation';
@@ -32,6 +34,7 @@ export function HomeScreen(): ReactNode {
     <Screen
       title={t('common.appName')}
       exit="none"
+      roomy
       actions={[{ icon: Settings, label: t('settings.title'), onPress: openSettings }]}
       footer={
         <Button variant="primary" icon={Plus} label={t('home.newEstimate')} onPress={start} />
@@ -46,27 +49,31 @@ function Sections({ overview }: { overview: Overview }) {
   const { t } = useLocale();
   const [query, setQuery] = useState('');
   const canSearch = overview.counts.clients > 0;
+  const isSearching = canSearch && query.trim() !== '';
+  // On a phone the results need the room.
+  const showsCounts = useIsDesk() || !isSearching;
 
   return (
-    <>
-      {canSearch && (
+    <Columns
+      side={
         <Stack padded style={flush}>
-          <SearchField label={t('home.search')} value={query} onChangeText={setQuery} />
+          {canSearch && (
+            <SearchField label={t('home.search')} value={query} onChangeText={setQuery} />
+          )}
+          {showsCounts && <Counts counts={overview.counts} />}
+          {showsCounts && overview.hasSamples && <SamplesBanner />}
         </Stack>
-      )}
-      {canSearch && query.trim() ? <SearchResults query={query} /> : <Work overview={overview} />}
-    </>
+      }
+    >
+      {isSearching ? <SearchResults query={query} /> : <Work overview={overview} />}
+    </Columns>
   );
 }
 
 function Work({ overview }: { overview: Overview }) {
-  const { counts, recent, waiting, hasMoreWaiting, hasSamples } = overview;
+  const { recent, waiting, hasMoreWaiting } = overview;
   return (
     <>
-      <Stack padded style={flush}>
-        <Counts counts={counts} />
-        {hasSamples && <SamplesBanner />}
-      </Stack>
       {recent.length > 0 ? <RecentProjects projects={recent} /> : <FirstSteps {...overview} />}
       <WaitingEstimates estimates={waiting} hasMore={hasMoreWaiting} />
       <BackupReminder />

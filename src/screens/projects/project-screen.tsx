@@ -8,6 +8,7 @@ import { listProjectDocuments } from '@/store/document-summaries';
 import { createDocument } from '@/store/documents/create';
 import { getProjectWithClient } from '@/store/projects';
 import { Button } from '@/ui/button';
+import { Columns } from '@/ui/columns';
 import { useLocale } from '@/ui/locale';
 import { Screen } from '@/ui/screen';
 
@@ -41,6 +42,7 @@ export function ProjectScreen({ id }: { id: string }): ReactNode {
     <Screen
       title={project.name}
       subtitle={t(`statuses.${project.status}`)}
+      roomy
       actions={[
         { icon: Pencil, label: t('projects.edit'), onPress: edit },
         { icon: EllipsisVertical, label: t('common.more'), onPress: () => openMenu(project) },
@@ -54,11 +56,18 @@ export function ProjectScreen({ id }: { id: string }): ReactNode {
         />
       }
     >
-      <ProjectHeader {...header} />
-      <ProjectOrders projectId={id} />
-      {DOCUMENT_KINDS.map((kind) => (
-        <DocumentSection key={kind} kind={kind} documents={documents} onAdd={() => add(kind)} />
-      ))}
+      <Columns
+        side={
+          <>
+            <ProjectHeader {...header} />
+            <ProjectOrders projectId={id} />
+          </>
+        }
+      >
+        {DOCUMENT_KINDS.map((kind) => (
+          <DocumentSection key={kind} kind={kind} documents={documents} onAdd={() => add(kind)} />
+        ))}
+      </Columns>
     </Screen>
   );
 }

@@ -1,5 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useId } from 'react';
 
+import { describedBy } from '../access';
 import { Icon } from '../icon';
 import { Inline } from '../layout';
 import { useLocale } from '../locale';
@@ -20,10 +22,12 @@ export function ButtonField({ text, onPress, disabled, ...field }: Props) {
   const { t } = useLocale();
   const styles = useFieldStyles();
   const shown = text ?? t('common.choose');
+  const noteId = useId();
   return (
-    <FieldFrame {...field}>
+    <FieldFrame {...field} noteId={noteId}>
       <Touchable
         aria-label={`${field.label}: ${shown}`}
+        {...describedBy(noteId, field.error ?? field.hint)}
         {...{ onPress, disabled }}
         style={styles.value}
       >

@@ -1,8 +1,11 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 
+import { announce } from '../access';
+import { fontLength } from '../font';
 import { Inline, Stack } from '../layout';
 import { Text } from '../text';
+import { useTextSize } from '../text-size';
 import { makeStyles, RADIUS, space } from '../theme';
 
 export interface FieldProps {
@@ -17,6 +20,8 @@ export interface FieldProps {
 
 interface Props extends FieldProps {
   isFocused?: boolean;
+  /** Of the error or hint, for the input to refer to. */
+  noteId?: string;
   /** Fills the outline, under the label, so that a tap anywhere in the field reaches it. */
   children: ReactNode;
   below?: ReactNode;
@@ -29,12 +34,14 @@ export function FieldFrame({
   grow,
   trailing,
   isFocused,
+  noteId,
   children,
   below,
 }: Props) {
   const styles = useFieldStyles();
+  const { scale } = useTextSize();
   return (
-    <Stack gap="xs" style={grow && styles.grow}>
+    <Stack gap="xs" style={grow && [styles.grow, { flexBasis: LEAST_WIDTH * scale }]}>
       <Inline
         gap="none"
         style={[styles.outline, isFocused && styles.focused, !!error && styles.invalid]}
@@ -52,25 +59,31 @@ export function FieldFrame({
         </View>
         {trailing}
       </Inline>
-      {error ? <FieldError message={error} /> : null}
-      {hint && !error ? <Text variant="caption">{hint}</Text> : null}
+      {error ? <FieldError id={noteId} message={error} /> : null}
+      {hint && !error ? (
+        <Text id={noteId} variant="caption">
+          {hint}
+        </Text>
+      ) : null}
       {below}
     </Stack>
   );
 }
 
-export function FieldError({ message }: { message: string }) {
+export function FieldError({ id, message }: { id?: string; message: string }) {
+  useEffect(() => announce(message), [message]);
   return (
-    <Text role="alert" variant="detail" color="danger">
+    <Text id={id} role="alert" variant="detail" color="danger">
       {message}
     </Text>
   );
 }
 
 const LABEL_HEIGHT = 22;
+const LEAST_WIDTH = 80;
 
 export const useFieldStyles = makeStyles((colors) => ({
-  grow: { flexGrow: 1, flexBasis: 80 },
+  grow: { flexGrow: 1, flexShrink: 1 },
   outline: {
     borderWidth: 1,
     borderColor: colors.outline,
@@ -87,8 +100,9 @@ export const useFieldStyles = makeStyles((colors) => ({
     paddingTop: LABEL_HEIGHT + 1,
     paddingBottom: 7,
     paddingHorizontal: space.md,
+    borderRadius: RADIUS,
   },
-  input: { fontSize: 16, color: colors.text, outlineWidth: 0, outlineStyle: 'solid' },
+  input: { fontSize: fontLength(16), color: colors.text, outlineWidth: 0, outlineStyle: 'solid' },
   multiline: { minHeight: 76, textAlignVertical: 'top' },
   suffix: { paddingRight: space.md, paddingTop: LABEL_HEIGHT - 6 },
 }));

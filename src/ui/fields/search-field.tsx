@@ -1,12 +1,14 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { TextInput, type TextInputProps } from 'react-native';
+import { useState } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { IconButton } from '../button';
 import { Icon } from '../icon';
 import { Inline } from '../layout';
 import { useLocale } from '../locale';
-import { makeStyles, space, TARGET, useColors } from '../theme';
+import { Text } from '../text';
+import { makeStyles, space, TARGET } from '../theme';
 import { useFieldStyles } from './field-frame';
 
 interface Props extends Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing'> {
@@ -18,19 +20,26 @@ interface Props extends Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing'> {
 export function SearchField({ label, ...input }: Props) {
   const { t } = useLocale();
   const [field, styles] = [useFieldStyles(), useStyles()];
+  const [isFocused, setIsFocused] = useState(false);
   return (
-    <Inline style={[field.outline, styles.search]}>
+    <Inline style={[field.outline, isFocused && field.focused, styles.search]}>
       <Icon glyph={Search} color="muted" />
-      <TextInput
-        {...input}
-        aria-label={label}
-        placeholder={label}
-        placeholderTextColor={useColors().muted}
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="search"
-        style={[field.input, styles.input]}
-      />
+      <View style={styles.body}>
+        {/* Not a placeholder, which cannot wrap and so would be cut off. */}
+        <Text aria-hidden color="muted" style={styles.prompt}>
+          {input.value === '' && label}
+        </Text>
+        <TextInput
+          {...input}
+          aria-label={label}
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="search"
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={[field.input, styles.input]}
+        />
+      </View>
       {input.value !== '' && (
         <IconButton
           label={t('common.clearSearch')}
@@ -44,5 +53,7 @@ export function SearchField({ label, ...input }: Props) {
 
 const useStyles = makeStyles(() => ({
   search: { paddingLeft: space.md },
-  input: { flex: 1, minWidth: 0, minHeight: TARGET },
+  body: { flex: 1, minHeight: TARGET, justifyContent: 'center' },
+  prompt: { padding: space.xs, paddingLeft: 0 },
+  input: { position: 'absolute', width: '100%', height: '100%', padding: 0 },
 }));

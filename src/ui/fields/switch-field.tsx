@@ -19,7 +19,7 @@ export function SwitchField({ label, hint, value, onChange, disabled }: SwitchFi
   return (
     <Touchable
       role="switch"
-      aria-label={label}
+      aria-label={hint ? `${label}. ${hint}` : label}
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}

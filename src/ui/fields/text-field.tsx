@@ -1,6 +1,8 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, use, useId, useState } from 'react';
 import { TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
 
+import { describedBy, ENTER_SUBMITS } from '../access';
+import { MainAction } from '../form/main-action';
 import { useColors } from '../theme';
 import { FieldFrame, type FieldProps, useFieldStyles } from './field-frame';
 
@@ -15,13 +17,18 @@ export function TextField(props: TextFieldProps) {
   const styles = useFieldStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+  const noteId = useId();
+  const mainAction = use(MainAction);
+  const submits = ENTER_SUBMITS && mainAction && !input.multiline && !input.onSubmitEditing;
   return (
-    <FieldFrame {...{ label, error, hint, grow, trailing, below, isFocused }}>
+    <FieldFrame {...{ label, error, hint, grow, trailing, below, isFocused, noteId }}>
       <TextInput
         aria-label={label}
         aria-invalid={!!error}
         placeholderTextColor={colors.muted}
+        {...describedBy(noteId, error ?? hint)}
         {...input}
+        {...(submits && { blurOnSubmit: false, onSubmitEditing: () => mainAction.current?.() })}
         onFocus={() => setIsFocused(true)}
         onBlur={() => {
           setIsFocused(false);

@@ -1,5 +1,5 @@
 import { createContext, type PropsWithChildren, type ReactNode, useMemo, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 
 import type { Translate } from '@/i18n/translator';
 
@@ -41,14 +41,20 @@ export function DialogProvider({ children }: PropsWithChildren) {
   const dialogs = useMemo(() => createDialogs(setSheet, t), [t]);
   return (
     <DialogContext value={dialogs}>
-      {children}
+      {/* TalkBack would otherwise wander into the screen behind the sheet. */}
+      <View style={fill} aria-hidden={Platform.OS === 'android' && sheet !== null}>
+        {children}
+      </View>
       {sheet}
     </DialogContext>
   );
 }
 
+const fill = { flex: 1 };
+
 function createDialogs(setSheet: (sheet: ReactNode) => void, t: Translate) {
   let dismissOpenSheet: (() => void) | undefined;
+  let opened = 0;
 
   /** Shows any content under a question. Gives undefined when the user dismisses it. */
   function ask<Answer>(
@@ -64,7 +70,12 @@ function createDialogs(setSheet: (sheet: ReactNode) => void, t: Translate) {
       };
       dismissOpenSheet = answer;
       setSheet(
-        <Sheet label={question.title} message={question.message} onDismiss={() => answer()}>
+        <Sheet
+          key={++opened}
+          label={question.title}
+          message={question.message}
+          onDismiss={() => answer()}
+        >
           {content(answer)}
         </Sheet>,
       );
@@ -102,6 +113,7 @@ function createDialogs(setSheet: (sheet: ReactNode) => void, t: Translate) {
 
   return {
     ask,
+    dismiss: () => dismissOpenSheet?.(),
     confirm,
     choose,
     notice: (question: Question) => confirm({ ...question, confirm: t('common.ok'), cancel: null }),

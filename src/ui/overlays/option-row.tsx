@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { type Glyph, Icon } from '../icon';
 import { Stack } from '../layout';
@@ -20,11 +20,14 @@ interface Props extends OptionLook {
   onPress: () => void;
 }
 
+// A browser knows no selected button, and a phone no current one.
+const CHOSEN = Platform.OS === 'web' ? { 'aria-current': true } : { 'aria-selected': true };
+
 export function OptionRow(props: Props) {
   const { label, detail, icon, destructive, isChosen, isNarrow, onPress } = props;
   const color = destructive ? 'danger' : 'text';
   return (
-    <Touchable onPress={onPress} style={[styles.option, isNarrow && styles.narrow]}>
+    <Touchable onPress={onPress} {...(isChosen && CHOSEN)} style={[styles.option, isNarrow && styles.narrow]}>
       {icon && <Icon glyph={icon} color={color} size={22} />}
       <Stack grow gap="none">
         <Text variant={isChosen ? 'strong' : 'body'} color={color}>

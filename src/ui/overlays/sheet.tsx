@@ -1,13 +1,17 @@
-import { ScrollView } from 'react-native';
+import X from 'lucide-react-native/icons/x';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { IconButton } from '../button';
 import { Stack } from '../layout';
+import { useLocale } from '../locale';
 import { Text } from '../text';
-import { makeStyles, space } from '../theme';
+import { makeStyles, space, TARGET } from '../theme';
 import { Overlay, type OverlayProps } from './overlay';
 
 /** Questions and menus rise from the bottom, where the thumb is. */
 export function Sheet({ message, children, ...overlay }: OverlayProps & { message?: string }) {
+  const { t } = useLocale();
   const styles = useStyles();
   const { bottom, left, right } = useSafeAreaInsets();
   const padding = { paddingBottom: bottom + space.sm, paddingLeft: left, paddingRight: right };
@@ -15,12 +19,21 @@ export function Sheet({ message, children, ...overlay }: OverlayProps & { messag
     <Overlay {...overlay}>
       <ScrollView style={styles.sheet} contentContainerStyle={padding}>
         <Stack gap="xs" style={styles.heading}>
-          <Text role="heading" variant="title" numberOfLines={3}>
+          <Text role="heading" variant="title" numberOfLines={3} style={styles.title}>
             {overlay.label}
           </Text>
           {message ? <Text color="muted">{message}</Text> : null}
         </Stack>
         {children}
+        {/* Last, so that focus starts on the first answer. */}
+        <View style={styles.close}>
+          <IconButton
+            label={t('common.close')}
+            icon={X}
+            color="muted"
+            onPress={overlay.onDismiss}
+          />
+        </View>
       </ScrollView>
     </Overlay>
   );
@@ -33,5 +46,7 @@ const useStyles = makeStyles((colors) => ({
     borderTopLeftRadius: 16,
     borderTopRightRadius: 16,
   },
+  title: { marginRight: TARGET - space.sm },
+  close: { position: 'absolute', top: space.xs, right: space.xs },
   heading: { padding: space.lg, paddingBottom: space.sm },
 }));

@@ -1,12 +1,15 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
+import { announce } from '../access';
 import { Inline } from '../layout';
 import { Text } from '../text';
+import { useTextSize } from '../text-size';
 import { COLUMN_WIDTH, makeStyles, RADIUS, space, TARGET } from '../theme';
 import { TOP_BAR_HEIGHT } from '../top-bar';
 import { Touchable } from '../touchable';
 import type { Action } from '../use-action';
+import { useReducedMotion } from '../use-reduced-motion';
 
 interface Notice {
   message: string;
@@ -16,14 +19,18 @@ interface Notice {
 
 export function showToast(notice: Notice) {
   const visibilityTime = notice.action || notice.isError ? 7_000 : 3_000;
+  announce(notice.message);
   Toast.show({ type: 'notice', props: notice, visibilityTime });
 }
 
 /** At the top, since the total and the main action at the bottom must never be covered. */
 export function ToastHost() {
   const topOffset = useSafeAreaInsets().top + TOP_BAR_HEIGHT + space.sm;
-  return <Toast config={config} topOffset={topOffset} />;
+  const animationConfig = useReducedMotion() ? AT_ONCE : undefined;
+  return <Toast {...{ config, topOffset, animationConfig }} />;
 }
+
+const AT_ONCE = { type: 'timing', duration: 0 } as const;
 
 const config = {
   notice: ({ isVisible, props }: ToastConfigParams<Notice>) =>
@@ -34,7 +41,11 @@ function NoticeBar({ message, action, isError }: Notice) {
   const styles = useStyles();
   const color = isError ? 'danger' : 'onSelected';
   return (
-    <Inline role="alert" style={[styles.toast, isError && styles.error]}>
+    <Inline
+      wrap={useTextSize().isCramped}
+      role="alert"
+      style={[styles.toast, isError && styles.error]}
+    >
       <Text variant="detail" color={color} style={styles.message}>
         {message}
       </Text>
@@ -56,6 +67,8 @@ function NoticeBar({ message, action, isError }: Notice) {
 
 const useStyles = makeStyles((colors) => ({
   toast: {
+    justifyContent: 'flex-end',
+    rowGap: 0,
     width: '92%',
     maxWidth: COLUMN_WIDTH,
     minHeight: TARGET,
@@ -65,6 +78,6 @@ const useStyles = makeStyles((colors) => ({
     boxShadow: `0 2px 10px ${colors.scrim}`,
   },
   error: { backgroundColor: colors.dangerFill },
-  message: { flex: 1, paddingVertical: space.md, fontWeight: '500' },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: space.md, fontWeight: '500' },
   action: { textAlign: 'right', textDecorationLine: 'underline' },
 }));

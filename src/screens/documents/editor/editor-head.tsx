@@ -14,6 +14,7 @@ import { AddExtraWorkButton, ExtraWorkBanner } from '../extras/extra-work';
 import { EditedBanner } from '../history/edited-banner';
 import type { DocumentProps } from '../with-document';
 import { HeaderCard } from './header-card';
+import { HeadBreakdown } from './totals';
 import { useStatusChange } from './use-status-change';
 
 /** What scrolls away above the lines: anything that needs attention, then the header. */
@@ -50,6 +51,7 @@ export function EditorHead(props: DocumentProps) {
       <EditedBanner document={props.state.document} />
       {isExtraWork(header) && <ExtraWorkBanner header={header} />}
       <HeaderCard {...props} />
+      <HeadBreakdown header={header} totals={props.state.pricing} />
       {isReadOnly(header) && <AddExtraWorkButton header={header} />}
     </Stack>
   );

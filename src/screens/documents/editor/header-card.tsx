@@ -7,7 +7,7 @@ import { NUMBER_RULES } from '@/domain/number-rules';
 import { StatusBadge } from '@/ui/badge';
 import { NumberField } from '@/ui/fields/number-field';
 import { Icon } from '@/ui/icon';
-import { Inline, Pair, Stack } from '@/ui/layout';
+import { Inline, Pair, Spread, Stack } from '@/ui/layout';
 import { useLocale } from '@/ui/locale';
 import { Text } from '@/ui/text';
 import { makeStyles, RADIUS, space } from '@/ui/theme';
@@ -33,24 +33,30 @@ export function HeaderCard(props: DocumentProps) {
   ].filter(Boolean);
 
   const summary = (
-    <Inline>
-      <Stack grow gap="none">
-        <Text variant="strong" numberOfLines={2}>
-          {header.title}
-        </Text>
-        <Text variant="detail">{facts.filter(Boolean).join(' · ')}</Text>
-        {terms.length > 0 && <Text variant="detail">{terms.join(' · ')}</Text>}
-      </Stack>
-      <StatusBadge status={header.status} />
-      {!isReadOnly(header) && <Icon glyph={Pencil} color="muted" size={18} />}
-    </Inline>
+    <Spread
+      aside={
+        <Inline>
+          <StatusBadge status={header.status} />
+          {!isReadOnly(header) && (
+            <View role="img" aria-label={t('details.edit')}>
+              <Icon glyph={Pencil} color="muted" size={18} />
+            </View>
+          )}
+        </Inline>
+      }
+    >
+      <Text variant="strong" numberOfLines={2}>
+        {header.title}
+      </Text>
+      <Text variant="detail">{facts.filter(Boolean).join(' · ')}</Text>
+      {terms.length > 0 && <Text variant="detail">{terms.join(' · ')}</Text>}
+    </Spread>
   );
   if (isReadOnly(header)) return <View style={styles.card}>{summary}</View>;
 
   return (
     <Stack style={[styles.card, isDesk && styles.wideCard]}>
       <Touchable
-        aria-label={t('details.edit')}
         style={isDesk && styles.summary}
         onPress={() => navigation.push('Details', { id: header.id })}
       >
@@ -114,9 +120,9 @@ function RateFields({ open, state }: DocumentProps) {
 }
 
 const useStyles = makeStyles((colors) => ({
-  wideCard: { flexDirection: 'row', alignItems: 'center', gap: space.xl },
-  summary: { flex: 1 },
-  rates: { width: '45%', maxWidth: 320 },
+  wideCard: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xl },
+  summary: { flexGrow: 100, flexBasis: 280 },
+  rates: { flexGrow: 1, flexBasis: 320 },
   card: {
     padding: space.md,
     borderWidth: 1,

@@ -72,7 +72,7 @@ export function LineList(props: DocumentProps) {
     return (
       <>
         <EditorHead {...props} />
-        <Table header={header}>{empty || <List {...rows} />}</Table>
+        <Table header={header}>{empty || <List {...rows} role="rowgroup" />}</Table>
       </>
     );
   }

@@ -6,6 +6,7 @@ import { isPercentLine } from '@/domain/line';
 import type { Locale } from '@/i18n/locale';
 import { useLocale } from '@/ui/locale';
 import { Text } from '@/ui/text';
+import { useTextSize } from '@/ui/text-size';
 
 import { joinDetails } from '../../common/details';
 import { useSettings } from '../../common/store';
@@ -13,9 +14,10 @@ import type { LineRowProps } from './use-line-row';
 
 export function LineRate(props: LineRowProps) {
   const locale = useLocale();
+  const { scale } = useTextSize();
   const facts = useLineFacts(props);
   return (
-    <View style={styles.rate}>
+    <View style={[styles.rate, { flexBasis: 70 * scale }]}>
       <Text variant="detail" color={isPriceMissing(props.line, props.kind) ? 'danger' : 'muted'}>
         {joinDetails(rateText(props, locale), facts)}
       </Text>
@@ -47,5 +49,5 @@ export function useLineFacts({ line, kind, taxName }: LineRowProps): string {
 }
 
 const styles = StyleSheet.create({
-  rate: { flexGrow: 1, flexBasis: 70, pointerEvents: 'none' },
+  rate: { flexGrow: 1, pointerEvents: 'none' },
 });

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { KINDS } from '@/domain/document';
-import { Inline, Stack } from '@/ui/layout';
+import { Inline, Spread } from '@/ui/layout';
 import { useLocale } from '@/ui/locale';
 import { useRowStyles } from '@/ui/row';
 import { Text } from '@/ui/text';
@@ -19,19 +19,21 @@ export const LineRow = memo(function LineRow(props: LineRowProps) {
   const { ink, quantity, notices, openLine } = useLineRow(props);
 
   const summary = (
-    <Inline gap="md" style={styles.summary}>
-      <Stack grow gap="none">
-        {kind === 'product' && line.code ? <Text variant="detail">{line.code}</Text> : null}
-        <Text variant="strong" color={ink} numberOfLines={3}>
-          {line.description}
-        </Text>
-      </Stack>
-      {KINDS[kind].hasTotals && (
-        <Text variant="strong" color={ink} figure>
-          {format.money(amount)}
-        </Text>
-      )}
-    </Inline>
+    <Spread
+      style={styles.summary}
+      aside={
+        KINDS[kind].hasTotals && (
+          <Text variant="strong" color={ink} figure>
+            {format.money(amount)}
+          </Text>
+        )
+      }
+    >
+      {kind === 'product' && line.code ? <Text variant="detail">{line.code}</Text> : null}
+      <Text variant="strong" color={ink} numberOfLines={3}>
+        {line.description}
+      </Text>
+    </Spread>
   );
 
   return (

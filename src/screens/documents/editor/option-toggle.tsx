@@ -19,18 +19,15 @@ interface Props {
 export function OptionToggle({ open, line, readOnly }: Props) {
   const { t } = useLocale();
   const isChosen = line.option === 'chosen';
-  const badge = (
-    <Badge
-      label={t(`editor.option.${isChosen ? 'chosen' : 'open'}`)}
-      tone={isChosen ? 'success' : 'neutral'}
-    />
-  );
+  const state = t(`editor.option.${isChosen ? 'chosen' : 'open'}`);
+  const name = t('editor.option.choose', { line: line.description });
+  const badge = <Badge label={state} tone={isChosen ? 'success' : 'neutral'} />;
   if (readOnly) return badge;
   return (
     <Touchable
       role="checkbox"
       aria-checked={isChosen}
-      aria-label={t('editor.option.choose', { line: line.description })}
+      aria-label={isChosen ? `${name}: ${state}` : name}
       onPress={() => open.edit(changeLine(line.id, { option: isChosen ? 'open' : 'chosen' }))}
     >
       <Inline gap="xs">

@@ -4,6 +4,7 @@ import { FigureLine } from '@/ui/figure-line';
 import { useIsKeyboardUp } from '@/ui/keyboard';
 import { Stack } from '@/ui/layout';
 import { useLocale } from '@/ui/locale';
+import { useTextSize } from '@/ui/text-size';
 
 interface Props {
   header: DocumentHeader;
@@ -12,12 +13,24 @@ interface Props {
 
 export function Totals({ header, totals, isFolded }: Props & { isFolded?: boolean }) {
   const { t, format } = useLocale();
-  const hasRoom = !useIsKeyboardUp() && !isFolded;
+  const { isCramped } = useTextSize();
+  const hasRoom = !useIsKeyboardUp() && !isFolded && !isCramped;
   const total = format.money(totals.total, header.currency);
   return (
     <Stack gap="none">
       {header.kind === 'estimate' && hasRoom && <Breakdown header={header} totals={totals} />}
       <FigureLine variant="display" label={t('totals.total')} figure={total} />
+    </Stack>
+  );
+}
+
+/** Large text leaves the footer no room for the breakdown, so it scrolls with the header. */
+export function HeadBreakdown(props: Props) {
+  const { isCramped } = useTextSize();
+  if (!isCramped || props.header.kind !== 'estimate') return null;
+  return (
+    <Stack gap="none">
+      <Breakdown {...props} />
     </Stack>
   );
 }

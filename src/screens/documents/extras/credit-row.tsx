@@ -6,7 +6,7 @@ import { NUMBER_RULES } from '@/domain/number-rules';
 import { Button } from '@/ui/button';
 import { NumberField } from '@/ui/fields/number-field';
 import type { NumberEntry } from '@/ui/fields/use-number-entry';
-import { Inline, Stack } from '@/ui/layout';
+import { Inline, Spread, Stack } from '@/ui/layout';
 import { useLocale } from '@/ui/locale';
 import { useRowStyles } from '@/ui/row';
 import { Text } from '@/ui/text';
@@ -22,19 +22,23 @@ export function CreditRow({ line, remaining, entry, credit, onChange }: Props) {
   const available = `${format.quantity(remaining, line.unit)} × ${format.price(line.unitPrice ?? 0)}`;
   return (
     <Stack padded gap="sm" role="group" aria-label={line.description} style={useRowStyles().row}>
-      <Inline style={styles.top}>
-        <Stack grow gap="none">
-          <Text variant="strong" numberOfLines={3}>
-            {line.description}
-          </Text>
-          <Text variant="detail">{remaining > 0 ? available : t('extras.allCredited')}</Text>
-        </Stack>
-        <Text variant="strong" figure>
-          {credit !== undefined && format.money(-credit)}
+      <Spread
+        style={styles.top}
+        aside={
+          credit !== undefined && (
+            <Text variant="strong" figure>
+              {format.money(-credit)}
+            </Text>
+          )
+        }
+      >
+        <Text variant="strong" numberOfLines={3}>
+          {line.description}
         </Text>
-      </Inline>
+        <Text variant="detail">{remaining > 0 ? available : t('extras.allCredited')}</Text>
+      </Spread>
       {remaining > 0 && (
-        <Inline style={styles.top}>
+        <Inline wrap style={styles.top}>
           <NumberField
             grow
             optional

@@ -7,7 +7,9 @@ import { createExtraWork } from '@/store/documents/create-extra';
 import { getHeader } from '@/store/documents/read';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
+import { Inline } from '@/ui/layout';
 import { useLocale } from '@/ui/locale';
+import { useIsDesk } from '@/ui/use-is-desk';
 
 import { useNavigator } from '../../common/navigation';
 import { useRead, useStore } from '../../common/store';
@@ -20,13 +22,18 @@ export function AddExtraWorkButton({ header }: Props) {
   const { t } = useLocale();
   const store = useStore();
   const navigation = useNavigator();
+  const isDesk = useIsDesk();
   async function add() {
     const title = isExtraWork(header)
       ? header.title
       : t('extras.titleFor', { title: header.title });
     navigation.push('Editor', { id: await store.write(createExtraWork, header.id, title) });
   }
-  return <Button icon={Plus} label={t('extras.add')} onPress={add} />;
+  return (
+    <Inline>
+      <Button grow={!isDesk} icon={Plus} label={t('extras.add')} onPress={add} />
+    </Inline>
+  );
 }
 
 /** Says which estimate the extra work belongs to, and leads to its credits. */

@@ -11,6 +11,7 @@ import { Inline, Stack } from '@/ui/layout';
 import { useLocale } from '@/ui/locale';
 import { useRowStyles } from '@/ui/row';
 import { Text } from '@/ui/text';
+import { useTextSize } from '@/ui/text-size';
 import { space, TARGET, useColors } from '@/ui/theme';
 
 import { completeRow } from './draft-row';
@@ -29,18 +30,19 @@ export function RowCard(props: Props) {
   const { t, format } = useLocale();
   const numbered = t('measure.row', { number });
   const showMenu = useRowMenu(props, row.label || numbered);
+  const { isCramped } = useTextSize();
   const complete = completeRow(row);
 
   return (
     <View role="group" aria-label={row.label || numbered} style={useRowStyles().row}>
-      <Inline gap="xs" style={styles.head}>
+      <Inline wrap={isCramped} gap="xs" style={styles.head}>
         <TextInput
           aria-label={t('measure.rowName', { number })}
           placeholder={t('measure.nameRow')}
           placeholderTextColor={useColors().muted}
           value={row.label}
           onChangeText={(label) => onChange({ label })}
-          style={[useFieldStyles().input, styles.label]}
+          style={[useFieldStyles().input, styles.label, isCramped && styles.ownLine]}
         />
         {row.deduct && <Badge label={t('measure.deduct')} tone="danger" />}
         <Text variant="strong" figure style={styles.figure}>
@@ -61,8 +63,9 @@ export function RowCard(props: Props) {
 }
 
 const styles = StyleSheet.create({
-  head: { paddingLeft: space.lg, marginBottom: -space.xs },
+  head: { paddingLeft: space.lg, marginBottom: -space.xs, justifyContent: 'flex-end' },
   label: { flex: 1, minWidth: 0, minHeight: TARGET, padding: 0, fontWeight: '500' },
+  ownLine: { flexBasis: '100%' },
   figure: { paddingLeft: space.xs },
   fields: { paddingHorizontal: space.lg, paddingBottom: space.sm },
 });

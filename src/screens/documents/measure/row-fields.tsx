@@ -9,6 +9,7 @@ import type { NumberEntry } from '@/ui/fields/use-number-entry';
 import { Inline, Stack } from '@/ui/layout';
 import { useLocale } from '@/ui/locale';
 import { Text } from '@/ui/text';
+import { useTextSize } from '@/ui/text-size';
 
 import { lengthInput } from '../../rooms/length-input';
 import type { RowActions } from './use-row-menu';
@@ -22,6 +23,11 @@ interface Props extends RowActions {
 
 const FLAT = ['length', 'width', 'height'] as const;
 const UPRIGHT = ['length', 'height'] as const;
+const SHARES = {
+  count: { grow: 1, width: 58 },
+  metric: { grow: 2, width: 82 },
+  imperial: { grow: 2, width: 122 },
+};
 
 export function RowFields({ row, onChange, system, showsMissing, isJustAdded }: Props) {
   const locale = useLocale();
@@ -29,6 +35,11 @@ export function RowFields({ row, onChange, system, showsMissing, isJustAdded }: 
   const { pitch, dimensions } = row;
   const names = (row.upright ? UPRIGHT : FLAT).slice(0, dimensions.length);
   const isVolume = dimensions.length === 3;
+  const { scale } = useTextSize();
+  const share = (kind: keyof typeof SHARES) =>
+    isVolume && scale <= 1
+      ? styles.half
+      : { flexGrow: SHARES[kind].grow, flexBasis: SHARES[kind].width * scale };
   const inputs = useRef<(TextInputInstance | null)[]>([]);
   const field = (entry: NumberEntry) => ({
     entry,
@@ -39,7 +50,7 @@ export function RowFields({ row, onChange, system, showsMissing, isJustAdded }: 
   return (
     <>
       <Inline wrap gap="xs" style={styles.fields}>
-        <View style={isVolume ? styles.half : styles.count}>
+        <View style={share('count')}>
           <NumberField
             {...field(row.count)}
             label={t('measure.count')}
@@ -49,11 +60,7 @@ export function RowFields({ row, onChange, system, showsMissing, isJustAdded }: 
           />
         </View>
         {names.map((name, index) => (
-          <Inline
-            key={index}
-            gap="xs"
-            style={[styles.fields, isVolume ? styles.half : styles[system]]}
-          >
+          <Inline key={index} gap="xs" style={[styles.fields, share(system)]}>
             <Text aria-hidden color="muted" style={styles.times}>
               ×
             </Text>
@@ -100,9 +107,6 @@ export function RowFields({ row, onChange, system, showsMissing, isJustAdded }: 
 
 const styles = StyleSheet.create({
   fields: { alignItems: 'flex-start' },
-  count: { flexGrow: 1, flexBasis: 58 },
-  metric: { flexGrow: 2, flexBasis: 82 },
-  imperial: { flexGrow: 2, flexBasis: 122 },
   // Four in a row would cut off the digits on a small phone.
   half: { flexGrow: 1, flexBasis: '45%' },
   times: { paddingTop: 16 },

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { OptionState } from '@/domain/line';
 import { isOpenOption, type PrintedRow } from '@/domain/printable';
 import { Icon } from '@/ui/icon';
-import { Inline, Stack } from '@/ui/layout';
+import { Inline, Spread, Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { makeStyles, space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
@@ -24,23 +24,28 @@ export function PrintableRow({
   const { description, amount, details = [], option } = row;
   const isSection = row.kind === 'section';
   const isOpen = isOpenOption(row);
-  const size = [styles.large, isSection && styles.bold];
+  const weight = isSection && styles.bold;
   const content = (
     <>
-      <Inline gap="md" style={styles.top}>
+      <Spread
+        style={styles.top}
+        aside={
+          amount && (
+            <Text variant="large" figure color={isOpen ? 'muted' : 'text'} style={weight}>
+              {amount.text}
+            </Text>
+          )
+        }
+      >
         <Text
           role={isSection ? 'heading' : undefined}
           aria-level={isSection ? 2 : undefined}
-          style={[size, styles.description]}
+          variant="large"
+          style={weight}
         >
           {description}
         </Text>
-        {amount && (
-          <Text figure color={isOpen ? 'muted' : 'text'} style={[size, styles.amount]}>
-            {amount.text}
-          </Text>
-        )}
-      </Inline>
+      </Spread>
       {[workingOf(row), ...details].filter(Boolean).map((detail, index) => (
         <Text key={index} color="muted">
           {detail}
@@ -89,10 +94,7 @@ const useStyles = makeStyles((colors) => ({
   },
   section: { padding: space.lg, paddingBottom: space.sm },
   top: { alignItems: 'flex-start' },
-  large: { fontSize: 18, lineHeight: 25, fontWeight: '500' },
   bold: { fontWeight: '700' },
-  description: { flex: 1 },
-  amount: { maxWidth: '60%' },
   option: {
     marginTop: space.sm,
     padding: space.md,

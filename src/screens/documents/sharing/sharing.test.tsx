@@ -100,6 +100,7 @@ test('a cancelled email changes nothing, and without a mail app the share sheet 
   device.canMail = false;
   await share('Email');
   expect((await device.takeSharedFile()).mimeType).toBe('application/pdf');
+  await tap('Not yet');
   await see(/ · Draft$/);
 });
 

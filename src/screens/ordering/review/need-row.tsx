@@ -3,10 +3,11 @@ import { StyleSheet } from 'react-native';
 import type { Quantity } from '@/domain/decimal';
 import { isTooLarge, type Need } from '@/domain/ordering/plan';
 import { Badge } from '@/ui/badge';
-import { Inline, Stack } from '@/ui/layout';
+import { Inline, Spread, Stack } from '@/ui/layout';
 import { useLocale } from '@/ui/locale';
 import { useRowStyles } from '@/ui/row';
 import { Text } from '@/ui/text';
+import { useTextSize } from '@/ui/text-size';
 import { space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import type { Action } from '@/ui/use-action';
@@ -17,22 +18,26 @@ export function NeedRow({ need, onPress }: { need: Need; onPress: Action }) {
   const locale = useLocale();
   return (
     <Touchable onPress={onPress} style={[useRowStyles().row, styles.row]}>
-      <Inline gap="md" style={styles.top}>
-        <Stack grow gap="none">
-          <Text variant="strong" numberOfLines={2}>
-            {need.material.description}
-          </Text>
-          <Text variant="detail" numberOfLines={2}>
-            {describeSources(need, locale)}
-          </Text>
-        </Stack>
-        {need.isLeftOut && <Badge label={locale.t('ordering.leftOut')} />}
-        {need.amount > 0n && (
-          <Text variant="strong" figure>
-            {locale.format.money(need.amount)}
-          </Text>
-        )}
-      </Inline>
+      <Spread
+        style={styles.top}
+        aside={
+          <>
+            {need.isLeftOut && <Badge label={locale.t('ordering.leftOut')} />}
+            {need.amount > 0n && (
+              <Text variant="strong" figure>
+                {locale.format.money(need.amount)}
+              </Text>
+            )}
+          </>
+        }
+      >
+        <Text variant="strong" numberOfLines={2}>
+          {need.material.description}
+        </Text>
+        <Text variant="detail" numberOfLines={2}>
+          {describeSources(need, locale)}
+        </Text>
+      </Spread>
       <NeedFigures need={need} />
     </Touchable>
   );
@@ -70,8 +75,9 @@ export function NeedFigures({ need }: { need: Need }) {
 
 function Figure(props: { label: string; figure: string; packs?: string; isMain?: boolean }) {
   const { label, figure, packs, isMain } = props;
+  const share = { flexGrow: 1, flexBasis: 72 * useTextSize().scale };
   return (
-    <Stack gap="none" role="group" aria-label={`${label} ${figure}`} style={styles.figure}>
+    <Stack gap="none" role="group" aria-label={`${label} ${figure}`} style={share}>
       <Text variant="caption">{label}</Text>
       <Text variant={isMain ? 'label' : 'detail'} color="text">
         {figure}
@@ -84,5 +90,4 @@ function Figure(props: { label: string; figure: string; packs?: string; isMain?:
 const styles = StyleSheet.create({
   row: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
   top: { alignItems: 'flex-start' },
-  figure: { flexGrow: 1, flexBasis: 72 },
 });
