@@ -15,15 +15,15 @@ interface Props {
   actions?: readonly ButtonProps[];
 }
 
-const MESSAGE_WIDTH = 190;
-
 /** Something to know or to decide, which stays until it is dealt with. */
 export function Banner({ title, detail, icon, tone = 'warning', actions = [] }: Props) {
   const fill = { backgroundColor: useColors()[`${tone}Fill`] };
   const { scale, isCramped } = useTextSize();
+  // The least width that the message keeps before its actions go below it.
+  const flexBasis = (actions.length > 1 || detail ? 190 : 140) * scale;
   return (
     <Inline wrap role={tone === 'danger' ? 'alert' : undefined} style={[styles.banner, fill]}>
-      <Inline gap="md" style={[styles.message, { flexBasis: MESSAGE_WIDTH * scale }]}>
+      <Inline gap="md" style={[styles.message, { flexBasis }]}>
         {icon && !isCramped && <Icon glyph={icon} />}
         <Stack grow gap="none">
           <Text variant="label">{title}</Text>

@@ -32,7 +32,8 @@ interface Props extends ButtonProps {
 export function Button({ label, icon, variant = 'outlined', grow, ...props }: Props) {
   const styles = useStyles();
   const isQuiet = variant === 'quiet';
-  const { isCramped } = useTextSize();
+  // The amber button says it all in words, and gives up its icon so that two buttons share a row.
+  const showsIcon = !useTextSize().isCramped || variant !== 'primary';
   const press = useAction(props.onPress);
   const mainAction = use(MainAction);
   useImperativeHandle(variant === 'primary' && !props.disabled ? mainAction : null, () => press);
@@ -42,7 +43,7 @@ export function Button({ label, icon, variant = 'outlined', grow, ...props }: Pr
       onPress={press}
       style={[styles.button, styles[variant], grow && styles.grow]}
     >
-      {icon && !isCramped && <Icon glyph={icon} color={INK[variant]} />}
+      {icon && showsIcon && <Icon glyph={icon} color={INK[variant]} />}
       <Text
         variant={isQuiet ? 'label' : 'strong'}
         color={INK[variant]}

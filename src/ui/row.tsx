@@ -47,6 +47,7 @@ export function Row(props: Props) {
       {aside}
     </View>
   );
+  const layout = [styles.content, !!control && (isCramped ? styles.ownLine : styles.besideControl)];
   const content = (
     <>
       {icon && <Icon glyph={icon} color="muted" size={22} />}
@@ -64,13 +65,13 @@ export function Row(props: Props) {
   );
 
   return (
-    <Inline gap="none" style={[styles.row, tap['aria-checked'] === true && styles.checked]}>
+    <Inline gap="none" wrap={isCramped} style={[styles.row, tap['aria-checked'] === true && styles.checked]}>
       {tap.onPress ? (
-        <Touchable {...tap} onPress={tap.onPress} style={styles.content}>
+        <Touchable {...tap} onPress={tap.onPress} style={layout}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={layout}>{content}</View>
       )}
       {control ? <View style={styles.control}>{control}</View> : null}
     </Inline>
@@ -116,7 +117,9 @@ export const useRowStyles = makeStyles((colors) => ({
   },
   aside: { alignItems: 'flex-end', gap: 2, maxWidth: '55%' },
   below: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
-  control: { paddingRight: space.sm },
+  ownLine: { flexBasis: '100%' },
+  besideControl: { paddingRight: space.xs },
+  control: { marginLeft: 'auto', paddingRight: space.sm },
   heading: { minHeight: TARGET, paddingHorizontal: space.lg, paddingTop: space.xs, rowGap: 0 },
   grow: { flex: 1 },
   wholeTitle: { flexGrow: 1, flexShrink: 1 },
