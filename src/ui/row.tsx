@@ -65,7 +65,11 @@ export function Row(props: Props) {
   );
 
   return (
-    <Inline gap="none" wrap={isCramped} style={[styles.row, tap['aria-checked'] === true && styles.checked]}>
+    <Inline
+      gap="none"
+      wrap={isCramped}
+      style={[styles.row, tap['aria-checked'] === true && styles.checked]}
+    >
       {tap.onPress ? (
         <Touchable {...tap} onPress={tap.onPress} style={layout}>
           {content}

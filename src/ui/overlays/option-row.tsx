@@ -27,7 +27,11 @@ export function OptionRow(props: Props) {
   const { label, detail, icon, destructive, isChosen, isNarrow, onPress } = props;
   const color = destructive ? 'danger' : 'text';
   return (
-    <Touchable onPress={onPress} {...(isChosen && CHOSEN)} style={[styles.option, isNarrow && styles.narrow]}>
+    <Touchable
+      onPress={onPress}
+      {...(isChosen && CHOSEN)}
+      style={[styles.option, isNarrow && styles.narrow]}
+    >
       {icon && <Icon glyph={icon} color={color} size={22} />}
       <Stack grow gap="none">
         <Text variant={isChosen ? 'strong' : 'body'} color={color}>
