@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 
 import { type Color, useColors } from './theme';
 
@@ -11,8 +12,8 @@ interface Props {
   size?: number;
 }
 
-export function Icon({ glyph: Drawing, color = 'text', size = 20 }: Props) {
+export const Icon = memo(function Icon({ glyph: Drawing, color = 'text', size = 20 }: Props) {
   return <Drawing aria-hidden color={useColors()[color]} size={size} style={keepsItsSize} />;
-}
+});
 
 const keepsItsSize = { flexShrink: 0 };

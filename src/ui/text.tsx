@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 
 import { fontLength } from './font';
@@ -11,7 +12,14 @@ interface Props extends TextProps {
   figure?: boolean;
 }
 
-export function Text({ variant = 'body', color, figure, numberOfLines, style, ...props }: Props) {
+export const Text = memo(function Text({
+  variant = 'body',
+  color,
+  figure,
+  numberOfLines,
+  style,
+  ...props
+}: Props) {
   const isQuiet = variant === 'detail' || variant === 'caption';
   const ink = useColors()[color ?? (isQuiet ? 'muted' : 'text')];
   const { scale } = useTextSize();
@@ -24,7 +32,7 @@ export function Text({ variant = 'body', color, figure, numberOfLines, style, ..
       style={[variants[variant], figure && styles.figure, { color: ink }, style]}
     />
   );
-}
+});
 
 /** What is large already grows less, as in the phones' own apps, and so does the top bar. */
 const MAX_SCALES: Partial<Record<string, number>> = {
