@@ -23,3 +23,7 @@ test('an offered unit is known by its label once it is in use', () => {
     knownUnit('día', []),
   ]).toEqual(['day', 'Día', undefined]);
 });
+
+test("the user's own spelling of an offered unit takes its place", () => {
+  expect(unitsToOffer(['Std.', 'day', 'kg']).join(' ')).toBe('u ml m2 m3 pct job Std. day kg');
+});

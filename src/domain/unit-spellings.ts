@@ -1,5 +1,5 @@
 import { fold } from './search-text';
-import type { BuiltInUnit, OFFERED_UNITS, Unit } from './units';
+import { BUILT_IN_UNITS, type BuiltInUnit, OFFERED_UNITS, type Unit } from './units';
 
 const BUILT_IN_SPELLINGS: Record<BuiltInUnit, string> = {
   u: `u, un, und, unid, unit, units, ud, uds, unidad, unidades, unidade, unité, unités, unità, ea, each,
@@ -66,4 +66,11 @@ export function knownUnit(spelling: string, ownUnits: readonly Unit[]): Unit | u
     ownUnits.find((unit) => unitKey(unit) === key) ??
     ownUnits.find((unit) => unit === OFFERED.get(key))
   );
+}
+
+/** What a chooser lists. The hour is left out for a user who already has their own "h". */
+export function unitsToOffer(ownUnits: readonly Unit[]): Unit[] {
+  const owned = ownUnits.map((unit) => OFFERED.get(unitKey(unit)));
+  const offered = OFFERED_UNITS.filter((unit) => !owned.includes(unit));
+  return [...new Set([...BUILT_IN_UNITS, ...offered, ...ownUnits])];
 }

@@ -1,6 +1,10 @@
 import { type ColumnProfile, headed, mentions } from './column-profile';
 
 const MOST_OPERANDS = 6;
+/** From this quantity on, an amount cannot be mistaken for a price with a markup. */
+const MANY = 5;
+/** How far a figure may be off, as a share of it. */
+const [EXACTLY, ROUGHLY] = [0.001, 0.35];
 
 /** The quantity and the price, left of this column, that multiply to its amounts. */
 export function factorsOf(
@@ -19,6 +23,25 @@ export function factorsOf(
     if (price) return [quantity, price];
   }
   return undefined;
+}
+
+/** Whether a column is some quantity times some price, give or take a markup or a discount. */
+export function isAmount(column: ColumnProfile, all: ColumnProfile[]): boolean {
+  const prices = headed(all, 'price', 'cost').filter((other) => other !== column);
+  const isRoughly = (quantity: ColumnProfile, price: ColumnProfile) =>
+    holds(
+      column,
+      (at) => (valueOf(quantity, at) < MANY ? 0 : valueOf(quantity, at) * valueOf(price, at)),
+      ROUGHLY,
+    );
+  return (
+    factorsOf(column, all) !== undefined ||
+    headed(all, 'quantity')
+      .slice(0, MOST_OPERANDS)
+      .some((quantity) =>
+        prices.slice(0, MOST_OPERANDS).some((price) => isRoughly(quantity, price)),
+      )
+  );
 }
 
 /** Whether a column adds up those before it, as a price does labour and material. Tax is no part. */
@@ -46,8 +69,12 @@ const valueOf = ({ values }: ColumnProfile, at: number) => values[at] ?? 0;
 
 const ROWS_TRIED = 12;
 
-/** Whether most of a column's first figures are what `expected` gives, to the cent or so. */
-function holds({ values }: ColumnProfile, expected: (at: number) => number): boolean {
+/** Whether most of a column's first figures are what `expected` gives. */
+function holds(
+  { values }: ColumnProfile,
+  expected: (at: number) => number,
+  tolerance = EXACTLY,
+): boolean {
   let tried = 0;
   let right = 0;
   for (let at = 0; at < values.length && tried < ROWS_TRIED; at++) {
@@ -55,7 +82,7 @@ function holds({ values }: ColumnProfile, expected: (at: number) => number): boo
     const wanted = value && expected(at);
     if (!value || !wanted) continue;
     tried++;
-    if (Math.abs(wanted - value) <= 0.011 + value / 1000) right++;
+    if (Math.abs(wanted - value) <= 0.011 + value * tolerance) right++;
   }
   return right >= Math.min(2, values.length) && right >= tried * 0.7;
 }

@@ -94,9 +94,9 @@ function findDescription(free: ColumnProfile[]): Found | undefined {
   const fullest = ({ filled }: ColumnProfile) => Math.round(filled * 2);
   const wordy = free.filter(({ words }) => words >= 0.3);
   const mostDistinct = Math.max(...wordy.map(({ distinct }) => distinct));
-  // "Name of the class" is no item's name: it has a word that we don't know, and it repeats.
-  const namesGroups = ({ meaning, distinct }: ColumnProfile) =>
-    !meaning.complete && distinct <= mostDistinct / 2;
+  // "Name of the class" is no item's name: its header says more than "name", and it repeats.
+  const namesGroups = (column: ColumnProfile) =>
+    (!column.meaning.complete || mentions(column, 'about')) && column.distinct <= mostDistinct / 2;
   const named = best(
     headed(wordy, 'description'),
     (column) => fullest(column) - Number(namesGroups(column)),
@@ -110,7 +110,8 @@ function findDescription(free: ColumnProfile[]): Found | undefined {
   if (plain && plain.filled > 0 && plain.numbers < 0.5 && plain.meanLength > 8) return sure(plain);
   const score = ({ meanLength, filled, distinct }: ColumnProfile) => meanLength * filled * distinct;
   return (
-    guess(best(headed(wordy, null, 'code', 'position', 'unit', 'price'), score)) ?? sure(plain)
+    guess(best(headed(wordy, null, 'code', 'position', 'unit', 'price', 'cost'), score)) ??
+    sure(plain)
   );
 }
 

@@ -9,7 +9,7 @@ import {
   mentions,
   sure,
 } from './column-profile';
-import { factorsOf, isSumOfParts, variesFromOne } from './column-sums';
+import { factorsOf, isAmount, isSumOfParts, variesFromOne } from './column-sums';
 import type { Meaning } from './header-words';
 
 /** Beyond this many columns of figures, a sheet is searched by its headers alone. */
@@ -25,7 +25,7 @@ export function findPrice(
     ({ numbers }) => numbers > 0,
   );
   const compared = numeric.length > MOST_COMPARED ? [] : all;
-  const perUnit = numeric.filter((column) => !factorsOf(column, compared));
+  const perUnit = numeric.filter((column) => !isAmount(column, compared));
   const [prices, costs] = [headed(perUnit, 'price'), headed(perUnit, 'cost')];
 
   const sum = headed(perUnit, 'price', 'amount').find(
@@ -72,7 +72,8 @@ export function findCost(free: ColumnProfile[], all: ColumnProfile[], price?: Co
     (column) =>
       (column.numbers > 0 || column.filled === 0) &&
       (column.meaning.complete || isCheaper(column)) &&
-      !factorsOf(column, all),
+      partOf(column) !== 'labour' &&
+      !isAmount(column, all),
   );
   if (headed(all, 'cost').length === 1) return sure(costs[0]);
   // Of several costs, such as labour and material, each is only a part. Net and gross are not.

@@ -7,9 +7,10 @@ const LONGEST_PHRASE = 3;
 /** These say which price a column holds. Alone, as under a merged "Price", they are a price. */
 const QUALIFIERS: readonly Meaning[] = ['net', 'gross', 'single', 'former'];
 /** Alone, these say nothing of what a column holds. */
-const MARKS: readonly Meaning[] = ['former', 'nominal', 'supply', 'labour'];
+const MARKS: readonly Meaning[] = ['former', 'nominal', 'about', 'supply', 'labour'];
 const WORD = /[a-z\u0370-\u052f\u0620-\u064a\u0e00-\u0e7f\u1100-\u11ff\u3040-\u9fff]+|#/g;
 const CURRENCY_ALONE = /[€$£₽₺]|^\W*(?:eur|euros?|usd|gbp|chf|pln)\W*$/i;
+const NUMBERS_IT = /^(?:n|no|numero|code|codigo|id) | (?:no|nr|number|code|id)$/;
 const IN_PERCENT = /(?:^|[^\d ]) ?%/;
 const MEANINGS = Object.keys(HEADER_WORDS) as Meaning[];
 
@@ -48,7 +49,18 @@ export function headerMeaning(header: string): HeaderMeaning {
     complete &&= meanings.length > 0;
     at += length;
   }
-  return { main: mainMeaning(all, header), all, complete };
+  const main = mainMeaning(all, header);
+  const isMoney = main === 'price' || main === 'cost';
+  return { main: (isMoney && complete && besidePrice(header, all)) || main, all, complete };
+}
+
+/** "Rate no." and "price index" hold no price, though "price no. 2" and "rate per year" do. */
+function besidePrice(header: string, all: Meaning[]): Meaning | null {
+  const isPlain =
+    !/[\d/]/.test(header) && !all.some((each) => QUALIFIERS.includes(each) || each === 'unit');
+  if (!isPlain) return null;
+  if (all.includes('about')) return 'detail';
+  return NUMBERS_IT.test(wordsOf(header).join(' ')) ? 'code' : null;
 }
 
 function longestPhrase(words: string[], at: number): { meanings: Meaning[]; length: number } {

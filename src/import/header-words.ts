@@ -13,7 +13,8 @@ export const HEADER_WORDS = {
     gst rate, waste rate, wastage rate, exchange rate, production rate, productivity rate, output rate,
     consumption rate, markup rate, margin rate, overhead rate, valor iva, valor del iva, hsn, hsn code,
     sac code, supplier id, vendor id, project id, project code, project name, vendor name,
-    origem, en lettres, en letra, in words, in lettere, por extenso`,
+    origem, en lettres, zip code, postal code, region code, country code, delivery charge, delivery cost,
+    shipping cost, freight cost, transport cost, thousands, ribu, тыс, en letra, in words, in lettere, por extenso`,
   cents: 'cents, cts, pence, paise, ps, centavos, centimes',
   /** The number of units that the price is for, as in "12.50 per 100". */
   priceBasis: `price basis, price quantity, preiseinheit, preisbasis, preismenge, pe,
@@ -54,15 +55,15 @@ export const HEADER_WORDS = {
     product no, product number, article no, article number, stock code, stock no, cat no, código, cod,
     clave, referencia, n article, artikelnummer, artikelnr, artnr, art nr, artikel nr, bestellnummer,
     bestell nr, materialnummer, *code, codice, tariffa, kod, kodu, indeks, symbol, nr katalogowy, код,
-    артикул, шифр, poz no, varenr, varenummer, n prix, n de prix, n des prix, n du prix, numéro de prix,
-    code prix, podstawa, обоснование, simbol, kode, tételszám, κωδικός, mã, *编码, *コード`,
+    артикул, шифр, poz no, varenr, varenummer,
+    podstawa, обоснование, simbol, kode, tételszám, κωδικός, mã, *编码, *コード`,
   barcode:
     'barcode, bar code, ean, ean code, code ean, gtin, upc, código de barras, code barre, штрихкод',
   unit: `unit, units, uom, u m, um, u o m, measure, unidad, unidades, ud, uds, und, unid, un, u, medida, unité,
     *einheit, einheiten, einh, me, eh, unità, misura, udm, unidade, eenheid, eenh, jednostka, jedn, jm, j m,
     mj, ед, изм, единица, birim, birimi, enhet, enhed, jednotka, satuan,
     egység, μονάδα, đơn vị, đvt, *单位, 単位, 단위, الوحدة, หน่วย`,
-  description: `description, descriptions, desc, descr, name, designation, particulars, details, text,
+  description: `description, descriptions, title, desc, descr, name, designation, particulars, details, text,
     specification, descripción, concepto, denominación, nombre, detalle, resumen, libellé, intitulé, nom,
     descriptif, *bezeichnung, *beschreibung, *text, benennung, descrizione, denominazione, nome,
     descrição, designação, discriminação, *omschrijving, naam, opis, nazwa, wyszczególnienie,
@@ -86,14 +87,16 @@ export const HEADER_WORDS = {
   former: 'old, previous, was, anterior, ancien, alt, alter, vecchio, oude, stara, старая, eski',
   /** Marks a price that is seldom the one paid. */
   nominal: 'list, listen*, rrp, msrp, uvp, min, minimum, max, maximum, low, high, mínimo, máximo',
+  /** Beside the word for a price, these head something said about it. */
+  about: 'year, index, factor, level, type, source, status, trend, tipo, fuente, índice, faktor',
   /** These two mark the parts of a price. */
   supply: `material, materials, supply, materiales, suministro, matériaux, fourniture, materiali,
-    fornitura, materiaal, materiał, материал, материалы, malzeme, anyag`,
+    fornitura, materiaal, materiał, материал, материалы, материалов, malzeme, anyag`,
   labour: `labor, labour, install, installation, fixing, mano de obra, main d oeuvre, pose, lohn*, montage,
-    manodopera, posa, mão de obra, arbeid, robocizna, работа, работы, монтаж, işçilik, montaj, díj`,
+    manodopera, posa, mão de obra, arbeid, robocizna, работ, работа, работы, монтаж, işçilik, montaj, díj`,
   /** Words that change nothing. */
   filler:
-    'of, the, in, de, del, por, par, pro, je, di, da, do, za, за, eur, euro, usd, gbp, chf, pln, руб, rs, shs',
+    'of, the, in, de, des, du, del, por, par, pro, je, di, da, do, za, за, eur, euro, usd, gbp, chf, pln, руб, rs, shs',
 } as const;
 
 export type Meaning = keyof typeof HEADER_WORDS;

@@ -3,6 +3,7 @@ import type { Cell } from '@/spreadsheet/read/cells';
 import { hasNumber } from './cell-kind';
 import { COLUMN_ROLES, type ColumnRole } from './choices';
 import { headerMeaning } from './header-meaning';
+import { basisInHeader } from './price-basis';
 import type { Table } from './table';
 
 /** Past the end of every row, so that a column that a list lacks reads as empty. */
@@ -16,6 +17,8 @@ export class Layout {
   private readonly labels: Set<string>;
   /** How many cells a row of a text file should have. */
   width: number | undefined;
+  /** The 100 of "Price per 100", or the empty string. */
+  basis: string;
   private readonly notHeaders = new Set<string>();
 
   constructor(private readonly table: Table) {
@@ -23,6 +26,7 @@ export class Layout {
     const indexes = COLUMN_ROLES.map((role) => [role, columns[role]?.column.index ?? NO_COLUMN]);
     this.at = Object.fromEntries(indexes) as Record<ColumnRole, number>;
     this.labels = new Set(header.rows.flatMap(({ cells }) => cells.map(labelOf)).filter(Boolean));
+    this.basis = basisInHeader(columns.price?.column.header ?? '');
     if (sheet.text && header.rows.length > 0) this.width = header.labels.length;
   }
 
@@ -35,6 +39,7 @@ export class Layout {
     // One row of a split header tells too little of where the columns are.
     if (isRepeat && this.table.header.rows.length > 1) return true;
     for (const role of COLUMN_ROLES) this.at[role] = this.placeOf(role, labels);
+    this.basis = basisInHeader(labels[this.at.price] ?? '');
     this.width &&= cells.length;
     return true;
   }
@@ -46,7 +51,7 @@ export class Layout {
     const meanings = labels
       .map(headerMeaning)
       .flatMap(({ main, complete }) => (complete ? main : []));
-    const isHeader = meanings.includes('price') && new Set(meanings).size > 2;
+    const isHeader = meanings.includes('price') && new Set(meanings).size > 1;
     if (!isHeader) this.notHeaders.add(abovePrices);
     return isHeader;
   }

@@ -1,7 +1,7 @@
 import { type ColumnProfile, headed, mentions } from './column-profile';
 
 /** "Per", "Price per" or "Price unit". Its contents tell whether it is itself the price. */
-const ENDS_IN_PER = /(?:^|[^a-z])(?:per|pro|je|par|por)\W*$|^price.?(?:unit|uom)$/i;
+const ENDS_IN_PER = /(?:^|[^a-z])(?:per|pro|je|par|por)\W*$|^(?:price|rate|cost).?(?:unit|uom)$/i;
 const PER_MANY = /(?:(?:^|\D)\/|\b(?:per|pro|je|par|por|les|x)|за) ?(1[., ]?000|100|10)(?!\d)/i;
 
 function saysPer({ meaning, header }: ColumnProfile): boolean {

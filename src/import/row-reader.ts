@@ -15,7 +15,6 @@ import type {
   SkippedRow,
   SkipReason,
 } from './preview-types';
-import { basisInHeader } from './price-basis';
 import { hasUnitAside, isShifted } from './shifted-row';
 import type { Table } from './table';
 import { isTotalRow } from './total-row';
@@ -38,7 +37,6 @@ export class RowReader {
   readonly units: UnitResolver;
   readonly numbers: Record<NumberRole, NumberColumn>;
   private readonly layout: Layout;
-  private readonly basisOfAll: string;
   private readonly isPricedByPack: boolean;
   private chapter = '';
 
@@ -50,7 +48,6 @@ export class RowReader {
   ) {
     this.layout = new Layout(table);
     const price = table.columns.price?.column;
-    this.basisOfAll = basisInHeader(price?.header ?? '');
     this.isPricedByPack = price !== undefined && mentions(price, 'packSize');
     this.units = new UnitResolver(choices, ownUnits);
     this.numbers = {
@@ -121,7 +118,7 @@ export class RowReader {
   /** A price for 100 pieces is never divided: its unit becomes "100 pcs". */
   private pricedUnit(cells: Cell[], unit: string): string {
     const { priceBasis, packSize } = this.layout.at;
-    let basis = this.basisOfAll;
+    let { basis } = this.layout;
     if (priceBasis !== NO_COLUMN) basis = cellText(cells[priceBasis]);
     else if (this.isPricedByPack && !isPackage(unit)) basis = cellText(cells[packSize]);
     if (basis === '' || NOT_MANY.test(basis) || unit.startsWith(basis)) return unit;

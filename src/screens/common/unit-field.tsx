@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { knownUnit } from '@/domain/unit-spellings';
+import { knownUnit, unitsToOffer } from '@/domain/unit-spellings';
 import { BUILT_IN_UNITS, OFFERED_UNITS, type Unit } from '@/domain/units';
 import { knownUnits } from '@/store/pricelists/known-units';
 import { ButtonField } from '@/ui/fields/button-field';
@@ -28,14 +28,11 @@ export function UnitField({ value, onChange, grow }: Props) {
 
   async function pick() {
     const ownUnits = await store.read(knownUnits);
-    const named = [...BUILT_IN_UNITS, ...OFFERED_UNITS].map((unit) => ({
-      value: unit,
-      label: t(`units.names.${unit}`),
-    }));
-    const own = ownUnits
-      .filter((unit) => !named.some((option) => option.value === unit))
-      .map((unit) => ({ value: unit, label: unit }));
-    const options = [...named, ...own, { value: null, label: t('line.otherUnit') }];
+    const units = unitsToOffer(ownUnits).map((unit) => {
+      const named = [...BUILT_IN_UNITS, ...OFFERED_UNITS].find((each) => each === unit);
+      return { value: unit, label: named ? t(`units.names.${named}`) : unit };
+    });
+    const options = [...units, { value: null, label: t('line.otherUnit') }];
     const picked = await dialogs.choose<Unit | null>({ title: label, options, chosen: value });
     if (picked === null) setNaming({ text: '', before: value, ownUnits });
     else if (picked) onChange(picked);

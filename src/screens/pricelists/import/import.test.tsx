@@ -22,6 +22,18 @@ test('an unknown unit is rejected until it is kept, and is known from then on', 
   await seeNo('Steel');
 });
 
+test('a guessed price is pointed out, and a second column can continue the description', async () => {
+  await openPricelists();
+  await previewFile('pipes.csv', 'Product,Bore,Unit,Account\nCopper pipe,15 mm,m,6.50');
+  await see('Check the prices: column D · Account is a guess.');
+  await tap('Choose columns');
+  await tap(/^B · Bore/);
+  await tap('Description, continued');
+  await tap('Done');
+  await see('Copper pipe 15 mm');
+  await seeNo(/^Check the prices/);
+});
+
 test.each(['text/csv', 'text/comma-separated-values', 'application/octet-stream'])(
   'a semicolon file offered as %s is saved as it was shown',
   async (mimeType) => {

@@ -1,4 +1,5 @@
-import { BUILT_IN_UNITS, OFFERED_UNITS, type Unit } from '@/domain/units';
+import { unitsToOffer } from '@/domain/unit-spellings';
+import type { Unit } from '@/domain/units';
 import { ENCODINGS, type ImportPreview } from '@/import';
 import { useLocale } from '@/ui/locale';
 import { type Option, useDialogs } from '@/ui/overlays/dialogs';
@@ -11,7 +12,7 @@ export function useChoosers(choose: Choose) {
   const dialogs = useDialogs();
 
   const unitOptions = (ownUnits: readonly Unit[]): Option<Unit>[] =>
-    [...new Set([...BUILT_IN_UNITS, ...OFFERED_UNITS, ...ownUnits])].map((value) => ({
+    unitsToOffer(ownUnits).map((value) => ({
       value,
       label: format.unit(value),
     }));
