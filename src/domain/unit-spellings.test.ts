@@ -1,4 +1,4 @@
-import { builtInUnit, knownUnit, unitKey } from './unit-spellings';
+import { builtInUnit, knownUnit, unitKey, unitsToOffer } from './unit-spellings';
 
 test.each([
   ['u', ['ud', 'pce', 'Each', 'Stk.', 'ШТ.', 'Цена за штуку']],

@@ -51,7 +51,11 @@ export function findPrice(
     const mayBeAmount = isCounted && numeric.length === 1 && !mentions(column, 'unit', 'single');
     return hasRival || mayBeAmount ? guess(column) : sure(column);
   }
-  if (blank) return sure(blank);
+  if (blank) {
+    // A header merged over a column of currency signs and one of figures stands above the first.
+    const figures = perUnit.find(({ index, header }) => index === blank.index + 1 && !header);
+    return figures && blank.filled > 0 ? guess(figures) : sure(blank);
+  }
 
   const totals = isCounted ? [] : headed(perUnit, 'amount');
   const unnamed = headed(perUnit, null, 'unit').filter(

@@ -138,6 +138,12 @@ const LISTS = {
     Wall plaster,9954,Sqm,18,1500,10 Sqm`,
     ['|Fly ash brick|1000 Nos|7000.00', '|River sand|m3|1200.00', '|Wall plaster|10 Sqm|1500.00'],
   ],
+  'Indonesian, with the currency in a column of its own': [
+    `No;Uraian;Satuan;Harga Satuan;
+    1;Galian tanah;m3;Rp;85.000,00
+    2;Plesteran;m2;Rp;62.500,00`,
+    ['|Galian tanah|m3|85000.00', '|Plesteran|m2|62500.00'],
+  ],
   Chinese: [
     `序号,项目编码,项目名称,计量单位,工程量,综合单价
     1,0101,平整场地,平方米,120.5,3
