@@ -8,16 +8,18 @@ import fc from 'fast-check';
 import { read } from 'xlsx';
 
 import { newLine } from '@/domain/line';
+import { priceDocument } from '@/domain/pricing';
 import { buildPrintable } from '@/export/printable/build';
-import { toWorkbook } from '@/export/workbook/workbook';
+import { toSheet } from '@/export/workbook/workbook';
 import { createLocale } from '@/i18n/locale';
+import { writeXlsx } from '@/spreadsheet/write/xlsx';
 
 import { EXAMPLE_CONTEXT, exampleEstimate } from '../scripts/lib/example-estimate';
 import { throughLibreOffice, withoutResults } from './support/office';
 
 const english = createLocale('en', 'GB');
 const workbookOf = (document) =>
-  toWorkbook(buildPrintable(document, EXAMPLE_CONTEXT, english), null);
+  writeXlsx(toSheet(buildPrintable(document, EXAMPLE_CONTEXT, english), null));
 
 /** The results of the formulas in `written`, as another copy of it has them. */
 function results(written, copy = written) {
@@ -29,14 +31,16 @@ function results(written, copy = written) {
 
 test.describe.configure({ timeout: 300_000 });
 
-test('every worked case recalculates to its cents', () => {
+test('every worked case recalculates to its cents', async () => {
   const cases = ['totals', 'totals-extended']
     .flatMap((name) => JSON.parse(readFileSync(`test/cases/${name}.json`, 'utf8')))
     // A spreadsheet holds fifteen digits.
     .filter(({ name }) => name !== 'every limit at once');
-  const written = cases
-    .map(documentOfCase)
-    .map(({ lines, terms }) => workbookOf({ header: exampleEstimate(terms).header, lines }));
+  const written = await Promise.all(
+    cases
+      .map(documentOfCase)
+      .map(({ lines, terms }) => workbookOf({ header: exampleEstimate(terms).header, lines })),
+  );
 
   throughLibreOffice(written.map((bytes) => withoutResults(bytes))).forEach((bytes, index) => {
     const { name, expected } = cases[index];
@@ -49,39 +53,67 @@ test('every worked case recalculates to its cents', () => {
   });
 });
 
-test('credits, options, hidden lines and half cents recalculate to what is stored', () => {
-  const figures = {
-    quantity: fc.oneof(fc.constantFrom(500, 1_500, 2_500), fc.integer({ min: 1, max: 99_999 })),
-    unitPrice: fc.option(fc.integer({ min: 0, max: 999_999 }).map((cents) => cents * 100)),
-    vatRate: fc.constantFrom(null, null, 0, 5_500, 8_875),
-    option: fc.constantFrom(null, null, null, 'open', 'chosen'),
-    note: fc.constantFrom('', 'A note'),
-  };
-  const line = fc.oneof(
-    { weight: 6, arbitrary: fc.record(figures) },
-    fc.record({ ...figures, unit: fc.constant('pct') }),
-    fc.record({ creditAmount: fc.bigInt(1n, 9_999_999n), vatRate: figures.vatRate }),
-    fc.constant({ isHeading: true }),
-  );
+const figures = {
+  quantity: fc.oneof(fc.constantFrom(500, 1_500, 2_500), fc.integer({ min: 1, max: 99_999 })),
+  unitPrice: fc.option(fc.integer({ min: 0, max: 999_999 }).map((cents) => cents * 100)),
+  vatRate: fc.constantFrom(null, null, 0, 5_500, 8_875),
+  option: fc.constantFrom(null, null, null, 'open', 'chosen'),
+  note: fc.constantFrom('', 'A note'),
+};
+const anyLine = fc.oneof(
+  { weight: 6, arbitrary: fc.record(figures) },
+  fc.record({ ...figures, unit: fc.constant('pct') }),
+  fc.record({ creditAmount: fc.bigInt(1n, 9_999_999n), vatRate: figures.vatRate }),
+  fc.constant({ isHeading: true }),
+);
+
+function someEstimates(sectionTotalsOnly) {
   const header = fc.record({
     discountRate: fc.constantFrom(0, 7_500),
     discountAmount: fc.option(fc.bigInt(0n, 999_999n), { freq: 2 }),
     chargesTax: fc.constantFrom(true, true, false),
-    sectionTotalsOnly: fc.constantFrom(false, false, true),
+    sectionTotalsOnly,
   });
-  const written = fc
-    .sample(fc.tuple(header, fc.array(line, { maxLength: 25, size: 'max' })), {
-      seed: 5,
-      numRuns: 60,
-    })
-    .map(([fields, lines]) => ({
-      ...exampleEstimate(fields),
-      lines: lines.map((own, index) => newLine(`${index}`, { description: 'Line', ...own })),
-    }))
-    .concat(exampleEstimate({}, 182))
-    .map(workbookOf);
+  const parts = fc.tuple(header, fc.array(anyLine, { maxLength: 25, size: 'max' }));
+  return fc.sample(parts, { seed: 5, numRuns: 60 }).map(([fields, lines]) => ({
+    ...exampleEstimate(fields),
+    lines: lines.map((own, index) => newLine(`${index}`, { description: 'Line', ...own })),
+  }));
+}
+
+test('credits, options, hidden lines and half cents recalculate to what is stored', async () => {
+  const estimates = [
+    ...someEstimates(fc.constantFrom(false, false, true)),
+    exampleEstimate({}, 182),
+  ];
+  const written = await Promise.all(estimates.map(workbookOf));
 
   throughLibreOffice(written.map((bytes) => withoutResults(bytes))).forEach((bytes, index) => {
     expect(results(written[index], bytes), `document ${index}`).toEqual(results(written[index]));
+  });
+});
+
+test('a quantity changed in the workbook gives the total that the app would', async () => {
+  const work = (quantity) =>
+    newLine('changed', { description: 'Work', quantity, unitPrice: 9_103_500 });
+  const withWork = ({ header, lines }, quantity) => ({ header, lines: [work(quantity), ...lines] });
+  const estimates = someEstimates(fc.constant(false));
+  // One way credits outweigh the work until it grows, and the other way once it has shrunk.
+  const changes = estimates.flatMap((estimate) => [
+    { estimate, from: 1, to: 777_125 },
+    { estimate, from: 777_125, to: 1 },
+  ]);
+  const edited = await Promise.all(
+    changes.map(async ({ estimate, from, to }) =>
+      withoutResults(await workbookOf(withWork(estimate, from)), (xml) =>
+        xml.replace(`<v>${from / 1_000}</v>`, `<v>${to / 1_000}</v>`),
+      ),
+    ),
+  );
+
+  throughLibreOffice(edited).forEach((bytes, index) => {
+    const { header, lines } = withWork(changes[index].estimate, changes[index].to);
+    const { total } = priceDocument(lines, header);
+    expect.soft(readWorkbook(bytes).figureOf('Total'), `change ${index}`).toBe(Number(total) / 100);
   });
 });

@@ -3,8 +3,9 @@ import { expect, test } from '@playwright/test';
 
 import { toHtml } from '@/export/html/html';
 import { buildPrintable } from '@/export/printable/build';
-import { toWorkbook } from '@/export/workbook/workbook';
+import { toSheet } from '@/export/workbook/workbook';
 import { createLocale } from '@/i18n/locale';
+import { writeXlsx } from '@/spreadsheet/write/xlsx';
 
 import { EXAMPLE_CONTEXT, exampleEstimate } from '../scripts/lib/example-estimate';
 import { pagesOf, throughLibreOffice } from './support/office';
@@ -35,7 +36,7 @@ test('a PDF repeats the header, and keeps each line and the totals whole', async
   }
 });
 
-test('so does a printed workbook', () => {
-  const workbooks = printables.map((printable) => toWorkbook(printable, null));
+test('so does a printed workbook', async () => {
+  const workbooks = await Promise.all(printables.map((each) => writeXlsx(toSheet(each, null))));
   throughLibreOffice(workbooks, 'pdf').map(pagesOf).forEach(expectGoodPages);
 });

@@ -5,11 +5,12 @@ import { readWorkbook, textOfParts } from '@test/workbook';
 
 import { newLine } from '@/domain/line';
 import { createLocale } from '@/i18n/locale';
+import { writeXlsx } from '@/spreadsheet/write/xlsx';
 
 import { EXAMPLE_CONTEXT, exampleEstimate } from '../../scripts/lib/example-estimate';
 import { toHtml } from './html/html';
 import { buildPrintable } from './printable/build';
-import { toSheet, toWorkbook } from './workbook/workbook';
+import { toSheet } from './workbook/workbook';
 
 const english = createLocale('en', 'GB');
 const estimate = (header, lines) => ({
@@ -17,9 +18,12 @@ const estimate = (header, lines) => ({
   ...(lines && { lines: lines.map((line, i) => newLine(`${i}`, line)) }),
 });
 
-function made(document, { reader = english, context = EXAMPLE_CONTEXT, version = 'full' } = {}) {
+async function made(
+  document,
+  { reader = english, context = EXAMPLE_CONTEXT, version = 'full' } = {},
+) {
   const printable = buildPrintable(document, context, reader, version);
-  const bytes = toWorkbook(printable, null);
+  const bytes = await writeXlsx(toSheet(printable, null));
   const html = toHtml(printable, null);
   const everything = [
     JSON.stringify({ ...printable, edition: '' }),
@@ -29,29 +33,29 @@ function made(document, { reader = english, context = EXAMPLE_CONTEXT, version =
   return { printable, html, everything, workbook: readWorkbook(bytes) };
 }
 
-test.each([...plainCases, ...extendedCases])('the stored total is right: $name', (worked) => {
+test.each([...plainCases, ...extendedCases])('the stored total is right: $name', async (worked) => {
   const { lines, terms } = documentOfCase(worked);
-  const { printable, workbook } = made({ header: exampleEstimate(terms).header, lines });
+  const { printable, workbook } = await made({ header: exampleEstimate(terms).header, lines });
   expect(printable.totals.find(({ kind }) => kind === 'total').amount.value).toBe(
     worked.expected.total,
   );
   expect(workbook.figureOf('Total')).toBe(Number(worked.expected.total));
 });
 
-test('a printable comes back the same from JSON', () => {
-  const { printable } = made(exampleEstimate());
+test('a printable comes back the same from JSON', async () => {
+  const { printable } = await made(exampleEstimate());
   expect(JSON.parse(JSON.stringify(printable))).toStrictEqual(printable);
 });
 
-test('the rounded lines are what is added up', () => {
+test('the rounded lines are what is added up', async () => {
   const line = { description: 'Concrete', unit: 'm3', quantity: 500, unitPrice: 200_100 };
-  const { workbook, html } = made(estimate({}, [line, line, line]));
+  const { workbook, html } = await made(estimate({}, [line, line, line]));
   expect([workbook.figureOf('Concrete'), workbook.figureOf('Subtotal')]).toEqual([10.01, 30.03]);
   expect(html).toContain('30.03');
 });
 
-test('an open option stands apart, with what it adds after overheads, discount and tax', () => {
-  const { workbook } = made(exampleEstimate());
+test('an open option stands apart, with what it adds after overheads, discount and tax', async () => {
+  const { workbook } = await made(exampleEstimate());
   const order = [
     'Total',
     'Options, not included in the total',
@@ -61,7 +65,7 @@ test('an open option stands apart, with what it adds after overheads, discount a
   expect(workbook.texts.filter((text) => order.includes(text))).toEqual(order);
 });
 
-test('rows and columns with nothing to say are left out', () => {
+test('rows and columns with nothing to say are left out', async () => {
   const header = {
     discountRate: 0,
     depositRate: 0,
@@ -69,7 +73,7 @@ test('rows and columns with nothing to say are left out', () => {
     noTaxNote: 'Not registered',
     terms: '',
   };
-  const { printable } = made(estimate(header, [{ description: 'Work', unitPrice: 10_000 }]));
+  const { printable } = await made(estimate(header, [{ description: 'Work', unitPrice: 10_000 }]));
   expect(printable.columns.map(({ key }) => key)).toEqual([
     'description',
     'quantity',
@@ -81,7 +85,7 @@ test('rows and columns with nothing to say are left out', () => {
   expect(printable.notes).toEqual([{ label: '', lines: ['Not registered'] }]);
 });
 
-test('no cost, list price or private note is anywhere', () => {
+test('no cost, list price or private note is anywhere', async () => {
   const line = {
     description: 'Work',
     unitPrice: 990_000,
@@ -95,7 +99,7 @@ test('no cost, list price or private note is anywhere', () => {
     client: { ...client, notes: 'slow payer' },
     project: { ...project, notes: 'slow payer' },
   };
-  expect(made(estimate({}, [line]), { context }).everything).not.toMatch(
+  expect((await made(estimate({}, [line]), { context })).everything).not.toMatch(
     /61\.?37|87\.?29|37\.63|slow payer/,
   );
 });
@@ -123,15 +127,15 @@ describe('a measured line', () => {
     { description: 'Tap', unitPrice: 567_800, vatRate: 5_000 },
   ];
 
-  test('shows its rows only when asked', () => {
-    expect(made(estimate({}, lines)).everything).not.toContain('Long walls');
-    expect(made(estimate({ showMeasurements: true }, lines)).workbook.texts).toContain(
+  test('shows its rows only when asked', async () => {
+    expect((await made(estimate({}, lines))).everything).not.toContain('Long walls');
+    expect((await made(estimate({ showMeasurements: true }, lines))).workbook.texts).toContain(
       'Long walls: 2 × 3.27 × 2.50 = 16.35',
     );
   });
 
-  test('leaves no figure of its own when only section totals are shown', () => {
-    const { everything, workbook } = made(
+  test('leaves no figure of its own when only section totals are shown', async () => {
+    const { everything, workbook } = await made(
       estimate({ showMeasurements: true, sectionTotalsOnly: true }, lines),
     );
     expect(everything).not.toMatch(/16\.35|42\.73|698\.64|71\.19|123\.45|3\.27/);
@@ -142,7 +146,7 @@ describe('a measured line', () => {
   });
 });
 
-test('extra work names its estimate, and a credit is a fixed amount', () => {
+test('extra work names its estimate, and a credit is a fixed amount', async () => {
   const credit = {
     description: 'Skirting',
     unitPrice: 400_000,
@@ -150,7 +154,9 @@ test('extra work names its estimate, and a credit is a fixed amount', () => {
     creditAmount: 3_800n,
   };
   const context = { ...EXAMPLE_CONTEXT, parent: { number: 'E-2027-0003', title: 'Bathroom' } };
-  const { printable, workbook } = made(estimate({ parentId: 'parent' }, [credit]), { context });
+  const { printable, workbook } = await made(estimate({ parentId: 'parent' }, [credit]), {
+    context,
+  });
   expect(printable.heading).toBe('Extra work');
   expect(printable.facts).toContainEqual({ label: 'Adds to estimate', text: 'E-2027-0003' });
   expect(workbook.cellOf('Skirting')).toMatchObject({ v: -38 });
@@ -182,16 +188,16 @@ describe('a list', () => {
       ],
     );
 
-  test('tells a supplier nothing of the client, and no prices', () => {
-    const { everything, workbook } = made(list(), { version: 'order' });
+  test('tells a supplier nothing of the client, and no prices', async () => {
+    const { everything, workbook } = await made(list(), { version: 'order' });
     expect(everything).not.toMatch(/Client A|Mill Road|First-floor|client@|21\.9|473\.04/);
     expect(workbook.texts).toEqual(
       expect.arrayContaining(['Purchase order', 'Rear gate', '15 × 1.44\u00a0m²']),
     );
   });
 
-  test('shows a supplier the prices on request, and no address when collected', () => {
-    const { everything, workbook } = made(
+  test('shows a supplier the prices on request, and no address when collected', async () => {
+    const { everything, workbook } = await made(
       list({ showsPricesToSupplier: true, willCollect: true }),
       { version: 'order' },
     );
@@ -200,14 +206,14 @@ describe('a list', () => {
     expect(everything).not.toContain('Rear gate');
   });
 
-  test('tells the office everything', () => {
-    expect(made(list()).workbook.texts).toEqual(
+  test('tells the office everything', async () => {
+    expect((await made(list())).workbook.texts).toEqual(
       expect.arrayContaining(['Client A', 'First-floor bathroom', 'Supplier A', 'Total']),
     );
   });
 
-  test('of products has unit prices and no total', () => {
-    const { workbook } = made(list({ kind: 'product' }));
+  test('of products has unit prices and no total', async () => {
+    const { workbook } = await made(list({ kind: 'product' }));
     expect(workbook.figureOf('Tile')).toBe(21.9);
     expect(workbook.texts).not.toContain('Total');
   });
@@ -217,8 +223,8 @@ test.each([
   ['US', 'letter'],
   ['ES', 'a4'],
   [null, 'a4'],
-])('the paper in %s is %s', (region, paper) => {
-  const { html, printable } = made(exampleEstimate(), { reader: createLocale('es', region) });
+])('the paper in %s is %s', async (region, paper) => {
+  const { html, printable } = await made(exampleEstimate(), { reader: createLocale('es', region) });
   expect(html).toContain(`size: ${paper}`);
   expect(toSheet(printable, null).paper).toBe(paper);
   expect(printable.heading).toBe('Presupuesto');
@@ -235,7 +241,7 @@ describe('users’ text', () => {
     'a\u0001b',
     '🧱',
     long,
-  ])('stays text: %#', (text) => {
+  ])('stays text: %#', async (text) => {
     const context = {
       ...EXAMPLE_CONTEXT,
       company: { companyName: text, headerLines: text, taxNumber: '' },
@@ -243,7 +249,7 @@ describe('users’ text', () => {
     const document = estimate({ title: text, number: text, terms: text, taxName: text }, [
       { code: text, description: text, note: text, unit: text, unitPrice: 1 },
     ]);
-    const { workbook, html } = made(document, { context });
+    const { workbook, html } = await made(document, { context });
     expect(workbook.texts.filter((cell) => cell === text)).toHaveLength(10);
     expect(html).not.toContain('<script');
     expect(html.split('</style>')).toHaveLength(2);
@@ -251,17 +257,18 @@ describe('users’ text', () => {
 
   test('gets rows tall enough, none taller than Excel allows', () => {
     const heights = (description) =>
-      toSheet(made(estimate({}, [{ description, unitPrice: 1 }])).printable, null).rows.map(
-        ({ height }) => height,
-      );
+      toSheet(
+        buildPrintable(estimate({}, [{ description, unitPrice: 1 }]), EXAMPLE_CONTEXT, english),
+        null,
+      ).rows.map(({ height }) => height);
     const sum = (values) => values.reduce((a, b) => a + b);
     expect(Math.max(...heights(long))).toBeLessThanOrEqual(409);
     expect(sum(heights(long)) - sum(heights('Lay'))).toBeGreaterThan((long.length / 70) * 12);
   });
 
-  test('keeps a code as it was written', () => {
+  test('keeps a code as it was written', async () => {
     const codes = ['0045', '045', '45', '3.10', '3.1', '12E3'];
-    const { workbook } = made(
+    const { workbook } = await made(
       estimate(
         {},
         codes.map((code) => ({ code, description: 'Item' })),
@@ -270,20 +277,20 @@ describe('users’ text', () => {
     expect(workbook.texts.filter((text) => codes.includes(text))).toEqual(codes);
   });
 
-  test('makes a legal sheet name, and stays whole in a cell', () => {
+  test('makes a legal sheet name, and stays whole in a cell', async () => {
     const title = 'Flat 2/B: kitchen [option 1] & hallway repairs?';
-    const { workbook } = made(exampleEstimate({ title }));
+    const { workbook } = await made(exampleEstimate({ title }));
     expect(workbook.name).toBe('E-2027-0007 Flat 2 B kitchen op');
     expect(workbook.texts).toContain(title);
   });
 });
 
-test('a project that is named after its street has it printed once', () => {
+test('a project that is named after its street has it printed once', async () => {
   const project = {
     ...EXAMPLE_CONTEXT.project,
     name: '1 Mill Lane',
     siteAddress: '1 Mill Lane\nLeeds',
   };
-  const { printable } = made(exampleEstimate(), { context: { ...EXAMPLE_CONTEXT, project } });
+  const { printable } = await made(exampleEstimate(), { context: { ...EXAMPLE_CONTEXT, project } });
   expect(printable.parties).toContainEqual({ label: 'Project', lines: ['1 Mill Lane', 'Leeds'] });
 });

@@ -46,7 +46,7 @@ const anyItem = (kind) =>
 
 async function importedBack(items, kind, { t, format }, showsCosts = true) {
   const wording = { header: (role) => t(`import.role.${role}`), unit: format.unit };
-  const bytes = writeXlsx(pricelistSheet({ name: 'List', items, showsCosts }, wording));
+  const bytes = await writeXlsx(pricelistSheet({ name: 'List', items, showsCosts }, wording));
   const ownUnits = items.map(({ unit }) => unit).filter((unit) => !isBuiltInUnit(unit));
   const { accepted } = await previewImport(await openWorkbook(bytes), { kind }, { ownUnits });
   return accepted.map(({ row: _row, ...item }) => item);

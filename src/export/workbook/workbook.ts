@@ -2,7 +2,6 @@ import type { Logo } from '@/domain/logo';
 import type { Printable } from '@/domain/printable';
 import type { Sheet } from '@/spreadsheet/write/sheet';
 import { PAGE_MARGIN } from '@/spreadsheet/write/worksheet';
-import { writeXlsx } from '@/spreadsheet/write/xlsx';
 
 import { PAPER } from '../paper';
 import { Grid } from './grid';
@@ -14,10 +13,6 @@ import { addTotals } from './totals';
 const TALLEST_FROZEN = 280;
 
 const POINTS_PER_DIGIT = 5.25;
-
-export function toWorkbook(printable: Printable, logo: Logo | null): Uint8Array {
-  return writeXlsx(toSheet(printable, logo));
-}
 
 export function toSheet(printable: Printable, logo: Logo | null): Sheet {
   const grid = new Grid(printable);

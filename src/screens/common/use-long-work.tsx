@@ -1,36 +1,46 @@
 import { createRef, type Ref, useImperativeHandle, useState } from 'react';
 
-import type { OnProgress } from '@/store/backup/inspect';
 import { Button } from '@/ui/button';
 import { Stack } from '@/ui/layout';
 import { useLocale } from '@/ui/locale';
 import { useDialogs } from '@/ui/overlays/dialogs';
 import { Progress } from '@/ui/progress';
 
+type OnProgress = (done: number) => void;
+
 class Cancelled extends Error {}
 
-/** Does work under a sheet that shows how far it is. The result is undefined if the user cancels. */
-export function useLongWork() {
+/**
+ * Does work under a sheet that shows how far it is. The result is undefined if the user cancels.
+ * Work that is usually quick gets the sheet only once it has taken `quietMs`.
+ */
+export function useLongWork({ quietMs = 0 } = {}) {
   const dialogs = useDialogs();
 
   return async <Result,>(title: string, work: (onProgress: OnProgress) => Promise<Result>) => {
     const bar = createRef<OnProgress>();
     let close: (() => void) | undefined;
-    const sheet = dialogs.ask<void>({ title }, (answer) => {
-      close = answer;
-      return <WorkProgress ref={bar} onCancel={() => answer()} />;
-    });
-    void sheet.then(() => (close = undefined));
-    const onProgress = (done: number) => {
-      if (!close) throw new Cancelled();
-      bar.current?.(done);
-    };
+    let isClosed = false;
+    async function show() {
+      await dialogs.ask<void>({ title }, (answer) => {
+        close = answer;
+        return <WorkProgress ref={bar} onCancel={() => answer()} />;
+      });
+      isClosed = true;
+    }
+    const timer = quietMs > 0 ? setTimeout(show, quietMs) : void show();
 
     try {
-      return await work(onProgress).finally(() => close?.());
+      return await work((done) => {
+        if (isClosed) throw new Cancelled();
+        bar.current?.(done);
+      });
     } catch (error) {
       if (error instanceof Cancelled) return undefined;
       throw error;
+    } finally {
+      clearTimeout(timer);
+      if (!isClosed) close?.();
     }
   };
 }

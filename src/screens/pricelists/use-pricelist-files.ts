@@ -1,14 +1,12 @@
-import { fileName } from '@/domain/file-name';
 import { BLANK_ITEM, type ItemFields, type Pricelist } from '@/domain/pricelist';
 import { pricelistSheet } from '@/export/pricelist-sheet';
-import { writeXlsxInSlices, XLSX_TYPE } from '@/spreadsheet/write/xlsx';
 import { listItems } from '@/store/pricelists/read';
 import { useLocale } from '@/ui/locale';
 import { useDialogs } from '@/ui/overlays/dialogs';
 
 import { useStore } from '../common/store';
-import { useLongWork } from '../common/use-long-work';
 import { useShareFile } from '../common/use-share-file';
+import { useWorkbookFile } from '../common/use-workbook-file';
 
 const EXAMPLES = [
   { key: 'tiling', code: '0010', unit: 'm2', unitPrice: 420_000, cost: 280_000 },
@@ -21,15 +19,15 @@ export function usePricelistFiles() {
   const store = useStore();
   const dialogs = useDialogs();
   const shareFile = useShareFile();
-  const work = useLongWork();
+  const workbookFile = useWorkbookFile();
 
   async function share(name: string, items: readonly ItemFields[], showsCosts: boolean) {
     const sheet = pricelistSheet(
       { name, items, showsCosts },
       { header: (role) => t(`import.role.${role}`), unit: format.unit },
     );
-    const bytes = await work(name, (onProgress) => writeXlsxInSlices(sheet, { onProgress }));
-    if (bytes) await shareFile({ name: fileName(name, 'xlsx'), bytes, type: XLSX_TYPE });
+    const file = await workbookFile(sheet);
+    if (file) await shareFile(file);
   }
 
   function shareTemplate() {

@@ -1,9 +1,12 @@
 import type { CellStyle } from './sheet';
-import { escapeXml, MAIN, Table } from './xml';
+import { escapeXml, listXml, MAIN, Table } from './xml';
 
 export const DEFAULT_FONT_SIZE = 10;
 /** Lower ids belong to the built-in formats. */
 const FIRST_FORMAT_ID = 164;
+/** Excel offers to repair a file that passes these. */
+const MAX_FORMATS = 200;
+const MAX_FORMAT_CHARACTERS = 255;
 
 export class Styles {
   private readonly known = new Map<CellStyle, number>();
@@ -28,6 +31,7 @@ export class Styles {
   toXml(): string {
     const formats = this.formats
       .values()
+      .slice(0, MAX_FORMATS)
       .map(
         (code, index) =>
           `<numFmt numFmtId="${FIRST_FORMAT_ID + index}" formatCode="${escapeXml(code)}"/>`,
@@ -45,20 +49,23 @@ export class Styles {
     ].join('');
   }
 
+  /** A format that Excel has no room for is left out: the number stays as it is. */
+  private formatId(format: string | undefined): number {
+    if (!format || format.length > MAX_FORMAT_CHARACTERS) return 0;
+    const index = this.formats.indexOf(format);
+    return index < MAX_FORMATS ? FIRST_FORMAT_ID + index : 0;
+  }
+
   private styleXml(style: CellStyle): string {
     const { format, align = 'general', vertical = 'top', wrap, indent = 0 } = style;
     return (
-      `<xf numFmtId="${format ? FIRST_FORMAT_ID + this.formats.indexOf(format) : 0}"` +
+      `<xf numFmtId="${this.formatId(format)}"` +
       ` fontId="${this.fonts.indexOf(fontXml(style))}" fillId="${this.fills.indexOf(fillXml(style))}"` +
       ` borderId="${this.borders.indexOf(borderXml(style))}" xfId="0"` +
       ' applyNumberFormat="1" applyFont="1" applyFill="1" applyBorder="1" applyAlignment="1">' +
       `<alignment horizontal="${align}" vertical="${vertical}" wrapText="${wrap ? 1 : 0}" indent="${indent}"/></xf>`
     );
   }
-}
-
-function listXml(tag: string, entries: string[]): string {
-  return entries.length > 0 ? `<${tag} count="${entries.length}">${entries.join('')}</${tag}>` : '';
 }
 
 function fontXml({ bold, italic, size = DEFAULT_FONT_SIZE, color = '000000' }: CellStyle): string {

@@ -1,8 +1,7 @@
 import { columnLetters } from '../read/column-letters';
-import type { Cell, Sheet } from './sheet';
+import type { Cell, Row, Sheet } from './sheet';
 import type { Styles } from './styles';
-import { escapeXml, MAIN, RELATIONS, type Table } from './xml';
-import type { Steps } from './zip';
+import { escapeXml, listXml, type LongXml, MAIN, RELATIONS, type Table } from './xml';
 
 const PAPER_CODES = { letter: 1, a4: 9 };
 /** Excel offers to repair a file that passes these. */
@@ -12,15 +11,7 @@ const MAX_PAGE_BREAKS = 1_023;
 /** In points, the same on every side. */
 export const PAGE_MARGIN = 43.2;
 
-const ROWS_IN_A_STEP = 200;
-
-/** `share` is how much of the whole work this is. */
-export function* worksheetXml(
-  sheet: Sheet,
-  styles: Styles,
-  strings: Table,
-  share: number,
-): Steps<string> {
+export function worksheetXml(sheet: Sheet, styles: Styles, strings: Table): LongXml<Row> {
   const letters = sheet.columns.map((_, index) => columnLetters(index));
   const merges: string[] = [];
 
@@ -33,7 +24,7 @@ export function* worksheetXml(
     return `${start}>${formula ? `<f>${escapeXml(formula)}</f>` : ''}<v>${number}</v></c>`;
   }
 
-  function rowXml({ cells, height }: Sheet['rows'][number], index: number): string {
+  function rowXml({ cells, height }: Row, index: number): string {
     const row = index + 1;
     const parts = [
       height ? `<row r="${row}" ht="${height}" customHeight="1">` : `<row r="${row}">`,
@@ -45,9 +36,12 @@ export function* worksheetXml(
       parts.push(cellXml(cell, `${letters[first]}${row}`));
       const { span = 1, rowSpan = 1 } = cell;
       if (span === 1 && rowSpan === 1) continue;
-      // Lines are drawn from each cell of a merge, so they all take the style.
-      while (column < first + span) {
-        parts.push(cellXml({ style: cell.style }, `${letters[column++]}${row}`));
+      column = first + span;
+      // A merge takes its look from its first cell, but its lines from each.
+      if (cell.style?.lineAbove || cell.style?.lineBelow) {
+        for (const letter of letters.slice(first + 1, column)) {
+          parts.push(cellXml({ style: cell.style }, `${letter}${row}`));
+        }
       }
       merges.push(
         `<mergeCell ref="${letters[first]}${row}:${letters[column - 1]}${index + rowSpan}"/>`,
@@ -56,28 +50,28 @@ export function* worksheetXml(
     return `${parts.join('')}</row>`;
   }
 
-  const rows: string[] = [];
-  for (const row of sheet.rows) {
-    rows.push(rowXml(row, rows.length));
-    if (rows.length % ROWS_IN_A_STEP === 0) yield (share * rows.length) / sheet.rows.length;
-  }
   const columns = sheet.columns.map(
     ({ width, style }, index) =>
       `<col min="${index + 1}" max="${index + 1}" width="${width}" style="${styles.indexOf(style)}" customWidth="1"/>`,
   );
-  const extent = `A1:${columnLetters(letters.length - 1)}${Math.max(1, rows.length)}`;
+  const extent = `A1:${columnLetters(letters.length - 1)}${Math.max(1, sheet.rows.length)}`;
 
-  return [
+  const start = [
     `<worksheet xmlns="${MAIN}" xmlns:r="${RELATIONS}">`,
     `<sheetPr><pageSetUpPr fitToPage="1"/></sheetPr><dimension ref="${extent}"/>`,
     viewXml(sheet),
-    `<cols>${columns.join('')}</cols><sheetData>${rows.join('')}</sheetData>`,
-    merges.length > 0 ? `<mergeCells count="${merges.length}">${merges.join('')}</mergeCells>` : '',
-    pageXml(sheet),
-    `<ignoredErrors><ignoredError sqref="${extent}" numberStoredAsText="1" formula="1" formulaRange="1"/></ignoredErrors>`,
-    sheet.picture || sheet.sketch ? '<drawing r:id="rId1"/>' : '',
-    '</worksheet>',
+    `<cols>${columns.join('')}</cols><sheetData>`,
   ].join('');
+  const end = () =>
+    [
+      '</sheetData>',
+      listXml('mergeCells', merges),
+      pageXml(sheet),
+      `<ignoredErrors><ignoredError sqref="${extent}" numberStoredAsText="1" formula="1" formulaRange="1"/></ignoredErrors>`,
+      sheet.picture || sheet.sketch ? '<drawing r:id="rId1"/>' : '',
+      '</worksheet>',
+    ].join('');
+  return { start, entries: sheet.rows, entryXml: rowXml, end };
 }
 
 function viewXml({ headerRow, leavesHeaderUnfrozen, hidesGrid }: Sheet): string {

@@ -1,47 +1,43 @@
-import { strToU8 } from 'fflate';
-
-import { createPace, type Task } from '../read/pace';
+import { createPace, type Pace, stage, type Task } from '../read/pace';
+import { Archive } from './archive';
 import { drawingXml } from './drawing';
 import type { Sheet } from './sheet';
 import { Styles } from './styles';
 import { worksheetXml } from './worksheet';
-import { escapeXml, MAIN, RELATIONS, relationsXml, SCHEMAS, Table } from './xml';
-import { type Steps, zipFiles } from './zip';
+import { escapeXml, type LongXml, MAIN, RELATIONS, relationsXml, SCHEMAS, Table } from './xml';
 
 const OFFICE = 'application/vnd.openxmlformats-officedocument';
 export const XLSX_TYPE = `${OFFICE}.spreadsheetml.sheet`;
 
-/** How much of the work is writing the rows. The rest is packing them. */
-const ROWS_SHARE = 0.4;
+const PROLOGUE = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
+const ENTRIES_PER_STEP = 40;
+/** How much of the time goes on the rows, and not on their texts. */
+const ROWS_SHARE = 0.8;
+const UNPACKED = 0;
 
-/** A workbook of one sheet. */
-export function writeXlsx(sheet: Sheet): Uint8Array {
-  const steps = workbookSteps(sheet);
-  let step = steps.next();
-  while (!step.done) step = steps.next();
-  return step.value;
-}
+/** A workbook of one sheet. It is written in slices, between which the screen can draw. */
+export async function writeXlsx(sheet: Sheet, task?: Task): Promise<Uint8Array> {
+  const pace = createPace(task);
+  const [archive, styles, strings] = [new Archive(), new Styles(), new Table()];
+  const add = (path: string, xml: string) => archive.add(path, PROLOGUE + xml);
 
-/** The same for a long sheet, which lets the screen draw its progress. */
-export async function writeXlsxInSlices(sheet: Sheet, task: Task): Promise<Uint8Array> {
-  const [steps, pace] = [workbookSteps(sheet), createPace(task)];
-  let step = steps.next();
-  for (; !step.done; step = steps.next()) await pace(step.value);
-  return step.value;
-}
-
-function* workbookSteps(sheet: Sheet): Steps<Uint8Array> {
-  const [styles, strings] = [new Styles(), new Table()];
-  const files: Record<string, Uint8Array> = {};
-  const types: string[] = [];
-
-  function add(path: string, xml: string, type?: string) {
-    files[path] = strToU8(`<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n${xml}`);
-    if (type) types.push(`<Override PartName="/${path}" ContentType="${OFFICE}.${type}+xml"/>`);
+  async function addLong<Entry>(path: string, xml: LongXml<Entry>, own: Pace) {
+    const { entries, entryXml } = xml;
+    const part = archive.open(path);
+    part.write(PROLOGUE + xml.start);
+    for (let first = 0; first < entries.length; first += ENTRIES_PER_STEP) {
+      const step = entries.slice(first, first + ENTRIES_PER_STEP);
+      part.write(step.map((entry, index) => entryXml(entry, first + index)).join(''));
+      await own(first / entries.length);
+    }
+    part.write(xml.end());
+    part.close();
   }
 
+  // The list of types goes first, where programs that identify files by content look for it.
+  add('[Content_Types].xml', typesXml(sheet));
   add('_rels/.rels', relationsXml([['officeDocument', 'xl/workbook.xml']]));
-  add('xl/workbook.xml', workbookXml(sheet), 'spreadsheetml.sheet.main');
+  add('xl/workbook.xml', workbookXml(sheet));
   add(
     'xl/_rels/workbook.xml.rels',
     relationsXml([
@@ -50,29 +46,22 @@ function* workbookSteps(sheet: Sheet): Steps<Uint8Array> {
       ['sharedStrings', 'sharedStrings.xml'],
     ]),
   );
-  const worksheet = yield* worksheetXml(sheet, styles, strings, ROWS_SHARE);
-  add('xl/worksheets/sheet1.xml', worksheet, 'spreadsheetml.worksheet');
-  add('xl/styles.xml', styles.toXml(), 'spreadsheetml.styles');
-  add('xl/sharedStrings.xml', stringsXml(strings), 'spreadsheetml.sharedStrings');
+  const rows = worksheetXml(sheet, styles, strings);
+  await addLong('xl/worksheets/sheet1.xml', rows, stage(pace, 0, ROWS_SHARE));
+  await addLong('xl/sharedStrings.xml', stringsXml(strings), stage(pace, ROWS_SHARE, 1));
+  add('xl/styles.xml', styles.toXml());
 
   if (sheet.picture || sheet.sketch) {
-    add(
-      'xl/worksheets/_rels/sheet1.xml.rels',
-      relationsXml([['drawing', '../drawings/drawing1.xml']]),
-    );
-    add('xl/drawings/drawing1.xml', drawingXml(sheet), 'drawing');
+    const relations = relationsXml([['drawing', '../drawings/drawing1.xml']]);
+    add('xl/worksheets/_rels/sheet1.xml.rels', relations);
+    add('xl/drawings/drawing1.xml', drawingXml(sheet));
   }
   if (sheet.picture) {
-    const { bytes, format } = sheet.picture;
-    const path = `media/image1.${format}`;
+    const path = `media/image1.${sheet.picture.format}`;
     add('xl/drawings/_rels/drawing1.xml.rels', relationsXml([['image', `../${path}`]]));
-    files[`xl/${path}`] = bytes;
-    types.unshift(`<Default Extension="${format}" ContentType="image/${format}"/>`);
+    archive.add(`xl/${path}`, sheet.picture.bytes, UNPACKED);
   }
-
-  // The list of types goes first, where programs that identify files by content look for it.
-  const listed = { '[Content_Types].xml': strToU8(typesXml(types)), ...files };
-  return yield* zipFiles(listed, ROWS_SHARE);
+  return archive.finish();
 }
 
 /** At most 31 characters, none of `\ / ? * : [ ]`, and no apostrophe at either end. */
@@ -96,17 +85,31 @@ function workbookXml({ name, headerRow }: Sheet): string {
   );
 }
 
-function stringsXml(strings: Table): string {
-  const entries = strings
-    .values()
-    .map((text) => `<si><t xml:space="preserve">${escapeXml(text)}</t></si>`);
-  return `<sst xmlns="${MAIN}" uniqueCount="${entries.length}">${entries.join('')}</sst>`;
+function stringsXml(strings: Table): LongXml<string> {
+  const entries = strings.values();
+  return {
+    start: `<sst xmlns="${MAIN}" uniqueCount="${entries.length}">`,
+    entries,
+    entryXml: (text) => `<si><t xml:space="preserve">${escapeXml(text)}</t></si>`,
+    end: () => '</sst>',
+  };
 }
 
-function typesXml(types: string[]): string {
-  return (
-    `<Types xmlns="${SCHEMAS}/package/2006/content-types">` +
-    '<Default Extension="rels" ContentType="application/vnd.openxmlformats-package.relationships+xml"/>' +
-    `<Default Extension="xml" ContentType="application/xml"/>${types.join('')}</Types>`
-  );
+function typesXml({ picture, sketch }: Sheet): string {
+  const ending = (extension: string, type: string) =>
+    `<Default Extension="${extension}" ContentType="${type}"/>`;
+  const part = (name: string, type: string) =>
+    `<Override PartName="/xl/${name}.xml" ContentType="${OFFICE}.${type}+xml"/>`;
+  return [
+    `<Types xmlns="${SCHEMAS}/package/2006/content-types">`,
+    ending('rels', 'application/vnd.openxmlformats-package.relationships+xml'),
+    ending('xml', 'application/xml'),
+    picture ? ending(picture.format, `image/${picture.format}`) : '',
+    part('workbook', 'spreadsheetml.sheet.main'),
+    part('worksheets/sheet1', 'spreadsheetml.worksheet'),
+    part('sharedStrings', 'spreadsheetml.sharedStrings'),
+    part('styles', 'spreadsheetml.styles'),
+    picture || sketch ? part('drawings/drawing1', 'drawing') : '',
+    '</Types>',
+  ].join('');
 }

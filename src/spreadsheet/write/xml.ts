@@ -5,7 +5,7 @@ export const RELATIONS = `${SCHEMAS}/officeDocument/2006/relationships`;
 const ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' };
 /** Markup, what XML cannot hold, and text that looks like Excel's own escape for that. */
 const SPECIAL =
-  /[&<>"\u0000-\u0008\u000b-\u001f\ufffe\uffff]|_(?=x[\da-fA-F]{4}_)|[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
+  /[&<>"\u0000-\u0008\u000b-\u001f\ufffe\uffff]|_(?=x[\da-fA-F]{4})|[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
 
 export function escapeXml(text: string): string {
   return text.replace(SPECIAL, (found) =>
@@ -14,6 +14,19 @@ export function escapeXml(text: string): string {
       : (ENTITIES[found] ??
         `_x${found.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`),
   );
+}
+
+export function listXml(tag: string, entries: readonly string[]): string {
+  return entries.length > 0 ? `<${tag} count="${entries.length}">${entries.join('')}</${tag}>` : '';
+}
+
+/** A part with a long list in it, so that it can be made a few entries at a time. */
+export interface LongXml<Entry> {
+  start: string;
+  entries: readonly Entry[];
+  entryXml: (entry: Entry, index: number) => string;
+  /** Called after the last entry. */
+  end: () => string;
 }
 
 /** Each is [type, target]. They are known as rId1, rId2 and so on. */

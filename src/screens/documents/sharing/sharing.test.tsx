@@ -200,6 +200,33 @@ test('an order needs a supplier and a place, and takes a number of its own', asy
   await see(/^PO-E-\d{4}-0001 · Sent$/);
 });
 
+test('an order that never left the app gives its number back', async () => {
+  await openEstimate();
+  await tap('Back');
+  await tap(/^Flat 2/);
+  await tap('Add material list');
+  await writeLine('Cement', '4', '12.34');
+  await share('Send to supplier');
+  await type('Supplier', 'Supplier A');
+  await tap('We will collect');
+  await tap('Send order');
+  device.mailStatus = 'cancelled';
+  await tap('Email');
+  if (Platform.OS === 'android') {
+    // Its mail app does not tell, so the order may be out with that number.
+    await tap('Not yet');
+    await see(/^PO-E-\d{4}-0001 · Draft$/);
+  } else {
+    await see('Share');
+    await seeNo(/^PO-/);
+  }
+
+  await share('Send to supplier');
+  await tap('Send order');
+  await tap('Excel');
+  expect((await device.takeSharedFile()).name).toMatch(/^PO-E-\d{4}-0001 /);
+});
+
 test('a logo that is too large or no picture is refused, and a good one heads the PDF', async () => {
   const logo = readFileSync('test/logo.jpg');
   async function offer(content) {

@@ -7,16 +7,16 @@ import type { Logo } from '@/domain/logo';
 import type { Printable } from '@/domain/printable';
 import { toHtml } from '@/export/html/html';
 import { PAPER } from '@/export/paper';
-import { toWorkbook } from '@/export/workbook/workbook';
+import { toSheet } from '@/export/workbook/workbook';
 import type { Translate } from '@/i18n/translator';
 import { ATTACHES_TO_MAIL, mailFile } from '@/platform/mail';
 import type { Deliver, ShareOutcome } from '@/platform/outgoing';
 import { printPdf } from '@/platform/print';
 import { PAGE_MARGIN } from '@/spreadsheet/write/worksheet';
-import { XLSX_TYPE } from '@/spreadsheet/write/xlsx';
 import type { Option } from '@/ui/overlays/dialogs';
 
 import { useShareFile } from '../../common/use-share-file';
+import { useWorkbookFile } from '../../common/use-workbook-file';
 
 export type Format = 'excel' | 'pdf' | 'email';
 
@@ -35,8 +35,9 @@ export function formatOptions(t: Translate): Option<Format>[] {
 /** Makes the file and hands it over. It changes nothing that is stored. */
 export function useSend() {
   const shareFile = useShareFile();
+  const workbookFile = useWorkbookFile();
 
-  return (
+  return async (
     format: Format,
     printable: Printable,
     logo: Logo | null,
@@ -44,11 +45,8 @@ export function useSend() {
   ): Promise<ShareOutcome> => {
     const share: Deliver = (file) => shareFile(file, onSaved);
     if (format === 'excel') {
-      return share({
-        name: fileName(printable.name, 'xlsx'),
-        bytes: toWorkbook(printable, logo),
-        type: XLSX_TYPE,
-      });
+      const file = await workbookFile(toSheet(printable, logo));
+      return file ? share(file) : 'cancelled';
     }
 
     // An iPhone whose owner uses another mail app has no composer, but its share sheet has that app.

@@ -2,8 +2,9 @@ import Truck from 'lucide-react-native/icons/truck';
 
 import type { Printable } from '@/domain/printable';
 import type { Version } from '@/export/printable/build';
+import type { ShareOutcome } from '@/platform/outgoing';
 import type { OpenDocument } from '@/store/documents/open-document';
-import { numberOrder } from '@/store/documents/order-number';
+import { numberOrder, returnOrderNumber } from '@/store/documents/order-number';
 import { recordSending, undoSending } from '@/store/documents/status';
 import { getLogo } from '@/store/logo';
 import { useLocale } from '@/ui/locale';
@@ -49,17 +50,22 @@ export function useShareDocument(open: OpenDocument) {
 
   async function shareAs(format: Format, version: Version = 'full') {
     if (!(await settleAgreement())) return;
-    const { header } = await open.settle();
-    const showsPrices = version === 'full' || header.showsPricesToSupplier;
-    if (showsPrices && !(await acceptsMissingPrices(await open.settle()))) return;
-    if (version === 'order') {
-      await store.write(numberOrder, header.id);
-      await open.refresh();
-    }
+    const document = await open.settle();
+    const { id, showsPricesToSupplier } = document.header;
+    const showsPrices = version === 'full' || showsPricesToSupplier;
+    if (showsPrices && !(await acceptsMissingPrices(document))) return;
 
+    // The number is stored before the file leaves, since a phone may close the app meanwhile.
+    const taken = version === 'order' ? await store.write(numberOrder, id) : null;
+    if (taken) await open.refresh();
     const printable = await makePrintable(await open.settle(), version);
-    const record = () => markSent(header.id, printable);
-    const outcome = await send(format, printable, await store.read(getLogo), record);
+    const record = () => markSent(id, printable);
+    let outcome: ShareOutcome = 'cancelled';
+    try {
+      outcome = await send(format, printable, await store.read(getLogo), record);
+    } finally {
+      if (taken && outcome === 'cancelled') await store.write(returnOrderNumber, taken);
+    }
     if (outcome === 'shared' || (outcome === 'unknown' && (await saysItWasSent()))) await record();
   }
 
