@@ -11,6 +11,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   projects: [
     { name: 'app', testIgnore: 'package.spec.ts' },
+    { name: 'screenshots', testMatch: 'screenshots.ts' },
     // Installing from a git URL downloads the dependencies and builds the app.
     { name: 'package', testMatch: 'package.spec.ts', timeout: 20 * 60_000, workers: 1 },
   ],
