@@ -76,21 +76,23 @@ export function EditorFooter(props: DocumentProps) {
       </>
     );
   return (
-    <Inline gap="xl" style={styles.desk}>
-      <Stack grow gap="sm" style={styles.actions}>
-        {notices}
-        {!isReadOnly(header) && <AddByHand documentId={header.id} />}
-        {buttons}
-      </Stack>
-      <Stack gap="sm" style={styles.totals}>
-        {totals}
-      </Stack>
-    </Inline>
+    <>
+      {notices}{' '}
+      <Inline gap="xl" style={styles.desk}>
+        <Stack grow gap="sm" style={styles.actions}>
+          {!isReadOnly(header) && <AddByHand documentId={header.id} />}
+          {buttons}
+        </Stack>
+        <Stack gap="sm" style={styles.totals}>
+          {totals}
+        </Stack>
+      </Inline>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   desk: { alignItems: 'flex-end', justifyContent: 'space-between' },
-  actions: { maxWidth: 400 },
+  actions: { maxWidth: 440 },
   totals: { width: '45%', maxWidth: 360 },
 });

@@ -15,7 +15,7 @@ export function Table({ header, children }: PropsWithChildren<{ header: Document
   const columns = ['description', 'quantity', 'unitPrice', 'amount'] as const;
   return (
     <View role="table" aria-label={header.title} style={styles.table}>
-      <Inline role="row" gap="md" style={[styles.cells, styles.head]}>
+      <Inline role="row" style={[styles.cells, styles.head]}>
         {columns.slice(0, KINDS[header.kind].hasTotals ? undefined : -1).map((column) => (
           <View key={column} role="columnheader" style={styles[column]}>
             <Text variant="label" color="muted">
@@ -47,13 +47,13 @@ export function TableHeading(props: RowProps) {
 }
 
 export const useTableStyles = makeStyles((colors) => {
-  const figures = { width: '19%', maxWidth: 150, alignItems: 'flex-end' } as const;
+  const figures = { width: '18%', maxWidth: 150, alignItems: 'flex-end' } as const;
   return {
     table: { flex: 1 },
-    cells: { paddingHorizontal: space.lg },
+    cells: { gap: space.sm, paddingHorizontal: space.lg },
     head: { paddingBottom: space.sm, borderBottomWidth: 1, borderColor: colors.outline },
     description: { flex: 1, minWidth: 0 },
-    quantity: { ...figures, width: '24%' },
+    quantity: { ...figures, width: '22%' },
     unitPrice: figures,
     amount: figures,
   };

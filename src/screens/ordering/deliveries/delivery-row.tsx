@@ -9,6 +9,7 @@ import type { DocumentState, OpenDocument } from '@/store/documents/open-documen
 import { NumberField } from '@/ui/fields/number-field';
 import { useLocale } from '@/ui/locale';
 import { Row } from '@/ui/row';
+import { useTextSize } from '@/ui/text-size';
 import { space } from '@/ui/theme';
 
 import { joinDetails } from '../../common/details';
@@ -23,6 +24,7 @@ interface Props extends Pick<DocumentState, 'invalidText'> {
 export function DeliveryRow({ line, open, invalidText }: Props) {
   const { t, format } = useLocale();
   const { inPacks, rule, arrived, toQuantity } = deliveryCount(line);
+  const { scale } = useTextSize();
   const outstanding = outstandingOf(line);
   const isIn = outstanding === 0;
   const label = inPacks ? t('deliveries.packsArrived') : t('deliveries.arrived');
@@ -47,7 +49,7 @@ export function DeliveryRow({ line, open, invalidText }: Props) {
       detail={line.delivered > 0 && !isIn ? `${ordered}\n${toCome}` : ordered}
       onPress={toggle}
       control={
-        <View style={styles.field}>
+        <View style={[styles.field, { width: 104 * scale }]}>
           <NumberField
             key={line.id}
             optional
@@ -68,5 +70,5 @@ export function DeliveryRow({ line, open, invalidText }: Props) {
 }
 
 const styles = StyleSheet.create({
-  field: { width: 112, paddingVertical: space.sm, paddingRight: space.sm },
+  field: { paddingVertical: space.sm, paddingRight: space.sm },
 });

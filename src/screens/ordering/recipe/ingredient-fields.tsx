@@ -12,6 +12,7 @@ import { FormNumber, FormText } from '@/ui/form/form-fields';
 import { Inline, Pair, Stack } from '@/ui/layout';
 import { useLocale } from '@/ui/locale';
 import { Text } from '@/ui/text';
+import { useTextSize } from '@/ui/text-size';
 import { makeStyles, space } from '@/ui/theme';
 
 import { describeSupply } from '../describe';
@@ -51,10 +52,11 @@ export function IngredientFields(props: Props) {
       contents: isOn ? { quantity: null, unit: 'kg' } : null,
     });
 
+  const { isCramped } = useTextSize();
   return (
     <Stack gap="sm" style={useStyles().ingredient}>
-      <Inline gap="none">
-        <Stack grow gap="none">
+      <Inline gap="none" wrap={isCramped}>
+        <Stack grow gap="none" style={isCramped && ownLine}>
           <Text variant="strong">{material}</Text>
           {item && <Text variant="detail">{describeSupply(item, locale)}</Text>}
           {problem && (
@@ -117,6 +119,8 @@ export function IngredientFields(props: Props) {
     </Stack>
   );
 }
+
+const ownLine = { flexBasis: '100%' } as const;
 
 const useStyles = makeStyles((colors) => ({
   ingredient: { borderBottomWidth: 1, borderColor: colors.divider, paddingBottom: space.lg },
