@@ -16,7 +16,8 @@ import {
   mentions,
   sure,
 } from './column-profile';
-import { findCost, findPrice } from './find-price';
+import { findCost } from './find-cost';
+import { findPrice } from './find-price';
 import { wordsOf } from './header-meaning';
 import { findPriceBasis, namesPricedUnit } from './price-basis';
 

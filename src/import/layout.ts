@@ -48,25 +48,25 @@ export class Layout {
     const abovePrices = labels[this.at.price];
     // "Price on request" may stand in thousands of rows, and a header's words are slow to look up.
     if (!abovePrices || this.notHeaders.has(abovePrices) || hasNumber(cells)) return false;
-    const meanings = labels
-      .map(headerMeaning)
-      .flatMap(({ main, complete }) => (complete ? main : []));
-    const isHeader = meanings.includes('price') && new Set(meanings).size > 1;
+    const meanings = labels.map(headerMeaning).filter(({ complete }) => complete);
+    const isHeader = ['price', 'unit'].every((role) => meanings.some(({ main }) => main === role));
     if (!isHeader) this.notHeaders.add(abovePrices);
     return isHeader;
   }
 
+  /** By the first header's own words, else by words that mean the same. */
   private placeOf(role: ColumnRole, labels: string[]): number {
     const column = this.table.columns[role]?.column;
     if (!column) return NO_COLUMN;
-    const label = labelOf(column.header);
-    if (labels[column.index] === label || label === '') return column.index;
+    const { index, header, meaning } = column;
+    const [label, labelThere = ''] = [labelOf(header), labels[index]];
+    if (label === '' || labelThere === label) return index;
     if (labels.includes(label)) return labels.indexOf(label);
-    const meanings = labels.map((each) => headerMeaning(each).main);
-    const { main } = column.meaning;
-    if (main && meanings.includes(main)) return meanings.indexOf(main);
-    // The first column of a further table is often headed by the table's own name.
-    return role === 'description' || role === 'code' ? column.index : NO_COLUMN;
+    const meansSame = (other: string) => headerMeaning(other).main === meaning.main;
+    if (labelThere === '' || meansSame(labelThere)) return index;
+    if (meaning.main && labels.some(meansSame)) return labels.findIndex(meansSame);
+    // The description of a further table is often headed by that table's name.
+    return role === 'description' || role === 'code' ? index : NO_COLUMN;
   }
 }
 

@@ -69,6 +69,25 @@ const LISTS = {
     Wood screw,each,3.50`,
     ['|Facing brick|u|0.80', '|Wood screw|100 each|3.50'],
   ],
+  'whose header is repeated in part, or in other words': [
+    `Code,Description,Unit,Price 2026,Price 2027
+    A1,Wall tile,m2,10,11
+    Code,Description,,,
+    A2,Tile trim,m,3,4
+    Code,Description,Unit,Price 2026,Price 2027 (cont.)
+    A3,Door,each,20,22`,
+    ['A1|Wall tile|m2|11.00', 'A2|Tile trim|ml|4.00', 'A3|Door|u|22.00'],
+  ],
+  'with other things per something': [
+    `Description,Unit,Note,Coverage per,Price
+    Paint,5 l,tub,12,20
+    Glue,each,white,5,8`,
+    ['|Paint|5 l|20.00', '|Glue|u|8.00'],
+  ],
+  'beside the list that it replaces': [
+    'Description,Unit,Price,Old description,Old unit,Old price\nWall tile,m2,12,Tile,m2,11',
+    ['|Wall tile|m2|12.00'],
+  ],
   'priced by the pack': [
     `Description,Unit,Pack Qty,Pack Price
     Screw,each,200,4.50
@@ -76,7 +95,7 @@ const LISTS = {
     ['|Screw|200 each|4.50', '|Nails|box|9.00'],
   ],
   'in two tables side by side': [
-    `Description,Unit,Price,,Description,Unit,Price
+    `Material,Unit,Price,,Labour,Unit,Rate
     Wall tile,m2,12.50,,Primer,m2,3.00
     Tile trim,m,4.20,,,,`,
     ['|Wall tile|m2|12.50', '|Tile trim|ml|4.20', '|Primer|m2|3.00'],

@@ -1,11 +1,16 @@
 import { type ColumnProfile, headed, mentions } from './column-profile';
+import { wordsOf } from './header-meaning';
 
 /** "Per", "Price per" or "Price unit". Its contents tell whether it is itself the price. */
 const ENDS_IN_PER = /(?:^|[^a-z])(?:per|pro|je|par|por)\W*$|^(?:price|rate|cost).?(?:unit|uom)$/i;
 const PER_MANY = /(?:(?:^|\D)\/|\b(?:per|pro|je|par|por|les|x)|за) ?(1[., ]?000|100|10)(?!\d)/i;
 
-function saysPer({ meaning, header }: ColumnProfile): boolean {
-  return meaning.main === 'priceBasis' || ENDS_IN_PER.test(header);
+function saysPer(column: ColumnProfile): boolean {
+  const { meaning, header } = column;
+  if (meaning.main === 'priceBasis') return true;
+  return (
+    ENDS_IN_PER.test(header) && (wordsOf(header).length === 1 || mentions(column, 'price', 'cost'))
+  );
 }
 
 /** Beside the unit that an item is sold in, a list may name the one that its price is for. */

@@ -34,11 +34,11 @@ export function isShifted(cells: Cell[], { at, width }: Layout, table: Table): b
   );
 }
 
-/** Whether text that is no unit we know is there because the row's real unit has slipped aside. */
+/** Whether the row's real unit has slipped into the column beside it, where it cannot belong. */
 export function hasUnitAside(cells: Cell[], { at, width }: Layout, { profiles }: Table): boolean {
+  const isUnitAt = (index: number) => looksLikeUnit(cellText(cells[index]));
   if (width === undefined) return false;
-  const isStray = (index: number) =>
-    (profiles[index]?.units ?? 1) <= 0.5 && looksLikeUnit(cellText(cells[index]));
-  const side = roughNumber(cells[at.unit]) === null ? 1 : -1;
-  return isStray(at.unit + side) && !looksLikeUnit(cellText(cells[at.unit]));
+  if (roughNumber(cells[at.unit]) !== null) return cells.length < width && isUnitAt(at.unit - 1);
+  const isAmongFigures = (profiles[at.unit + 1]?.numbers ?? 0) > 0.5;
+  return isAmongFigures && isUnitAt(at.unit + 1) && !isUnitAt(at.unit);
 }

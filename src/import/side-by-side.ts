@@ -22,18 +22,22 @@ export async function stackTables(labels: string[], body: Row[], pace: Pace) {
   return { labels: labels.slice(0, starts[1]), body: stacked };
 }
 
-/** Where each run of the same headers begins, if those are all the headers and name an item. */
+/** Where each table begins, if the headers name the same columns several times over. */
 function tableStarts(labels: string[]): number[] {
-  const first = labels.find(Boolean);
-  const starts = labels.flatMap((label, index) => (label === first ? index : []));
+  const kinds = labels.map((label) => {
+    const { main, all, complete } = headerMeaning(label);
+    if (main === 'description' || main === 'item') return 'description';
+    // "Rate" is "Price", but "Old price" is not.
+    return complete ? all.join() : label;
+  });
+  const first = kinds.find(Boolean);
+  const starts = kinds.flatMap((kind, index) => (kind === first ? index : []));
   const runs = starts.map((start, at) =>
-    labels
+    kinds
       .slice(start, starts[at + 1])
-      .join('\n')
+      .join(' ')
       .trim(),
   );
-  const namesItems = labels.some((label) =>
-    /^(?:description|item)$/.test(headerMeaning(label).main ?? ''),
-  );
-  return new Set(runs).size === 1 && runs[0] !== first && namesItems ? starts : [];
+  const isTable = kinds.includes('description') && kinds.some((kind) => /price|cost/.test(kind));
+  return isTable && new Set(runs).size === 1 ? starts : [];
 }
