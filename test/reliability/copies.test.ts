@@ -1,8 +1,9 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 
+import { markExported } from '@/store/backup/backup';
 import { listCopies } from '@/store/backup/copies';
 import { makeDailyCopy, scheduleDailyCopies } from '@/store/backup/daily-copy';
-import { getBackupReminder, noteExport } from '@/store/backup/state';
+import { getBackupReminder } from '@/store/backup/state';
 import { createDocument } from '@/store/documents/create';
 import { changeStatus } from '@/store/documents/status';
 
@@ -56,6 +57,46 @@ test('copies go on after the clock has been put right', async () => {
     await copiesAfterCheck(device);
   }
   expect(device.time - (await listCopies(device)).at(-1).madeAt).toBeLessThan(DAY);
+
+  for (let day = 0; day < 2; day++) {
+    device.time += DAY;
+    await addProject(device.store);
+    await copiesAfterCheck(device);
+  }
+  const ages = (await listCopies(device)).map(({ madeAt }) => (device.time - madeAt) / DAY);
+  expect(ages.map(Math.round)).toEqual([0, 1, 2]);
+});
+
+test('trying one backup after another never pushes out the work from before the first', async () => {
+  const device = await newDevice().launch();
+  const early = await backupOf(device);
+  await addProject(device.store);
+  const work = await dump(device);
+
+  const first = await restoreFrom(device, early);
+  for (let tries = 0; tries < 4; tries++) await restoreFrom(device, early, 'copy');
+  expect(await listCopies(device)).toMatchObject([{ reason: 'retry' }, first]);
+  await restoreFrom(device, await device.copies.read(first.name), 'copy');
+  expect(await dump(device)).toEqual(work);
+
+  await addProject(device.store);
+  expect((await restoreFrom(device, early)).reason).toBe('restore');
+});
+
+test('data that a restore would refuse is not copied, though its pages are whole', async () => {
+  const device = await newDevice().launch();
+  await addProject(device.store);
+  await device.store.borrow((live) => live.exec('PRAGMA foreign_keys = OFF; DELETE FROM clients'));
+  await expect(copiesAfterCheck(device)).rejects.toMatchObject({ code: 'damaged' });
+  await expect(backupOf(device)).rejects.toMatchObject({ code: 'damaged' });
+});
+
+test('work done between making a backup and saving it still counts as not exported', async () => {
+  const device = await newDevice().launch();
+  const madeAt = device.now();
+  await addProject(device.store);
+  await markExported(device.store, madeAt);
+  expect(await device.store.read(getBackupReminder, madeAt + 7 * DAY)).toBe('week');
 });
 
 test('the copy waits until the user has stopped', async () => {
@@ -102,7 +143,7 @@ test("a backup is suggested for a signature or a week's work, until one is expor
   expect(await reminderAfter(6)).toBeNull();
   const id = await store.write(createDocument, { projectId, kind: 'estimate', title: 'Hall' });
   expect(await reminderAfter(1)).toBe('week');
-  await store.write(noteExport, device.now());
+  await markExported(store, device.now());
   expect(await reminderAfter(30)).toBeNull();
 
   await store.write(changeStatus, id, 'accepted', anySignature(randomFrom(1)));

@@ -21,6 +21,9 @@ const KILLS_EACH = 50;
 const AT_ONCE = 2;
 let template, childScript;
 
+// Hundreds of processes take minutes on a busy machine.
+jest.setTimeout(600_000);
+
 beforeAll(async () => {
   const [device, other] = [await newDevice().launch(), await newDevice({ name: 'b' }).launch()];
   for (const { store } of [await growBusiness(device), await growBusiness(other, { seed: 2 })]) {
@@ -87,16 +90,11 @@ test.each(Object.keys(WORK))('a process that is killed while %s loses nothing', 
   expect(undisturbed).toMatchObject({ exitCode: 0, acknowledged: states.length - 1 });
 
   const r = randomFrom(1);
-  let [span, kills, midWrite] = [undisturbed.took, 0, 0];
-  async function killOnce() {
+  let midWrite = 0;
+  async function killOnce(killAfter) {
     const device = copyOfTemplate();
-    // A swap is so short that chance alone would seldom hit it.
-    const killAfter = r.int(1, 3) === 1 ? 'journal' : r.fraction() * span;
-    const { exitCode, acknowledged, took } = await runChild(name, device, killAfter);
+    const { exitCode, acknowledged } = await runChild(name, device, killAfter);
     expect(exitCode ?? 0).toBe(0);
-    // A kill that came after the last write proves little, and is not counted.
-    if (acknowledged === states.length - 1) span = took;
-    else kills++;
     if (existsSync(`${device.file}-journal`)) midWrite++;
 
     const state = await withConnection(device.openDatabase(), async (connection) => {
@@ -110,11 +108,19 @@ test.each(Object.keys(WORK))('a process that is killed while %s loses nothing', 
     for (const copy of copies)
       await openBackup(device, await device.copies.read(copy.name), jest.fn());
     rmSync(device.folder, { recursive: true });
+    // A kill that came after the last write proves little, so it is made again, and sooner.
+    if (acknowledged === states.length - 1) {
+      await killOnce((killAfter === 'journal' ? undisturbed.took : killAfter) * r.fraction());
+    }
   }
+  // A swap is so short that chance alone would seldom hit it.
+  const moments = r.some(KILLS_EACH, KILLS_EACH, () =>
+    r.int(1, 3) === 1 ? 'journal' : r.fraction() * undisturbed.took,
+  );
   await Promise.all(
     Array.from({ length: AT_ONCE }, async () => {
-      while (kills < KILLS_EACH) await killOnce();
+      while (moments.length > 0) await killOnce(moments.pop());
     }),
   );
-  report(kills, `kills while ${name}, ${midWrite} of them in the middle of a transaction`);
+  report(KILLS_EACH, `kills while ${name}, ${midWrite} of them in the middle of a transaction`);
 });

@@ -3,6 +3,7 @@ import { getTableColumns, getTableName } from 'drizzle-orm';
 import { changeLine } from '@/domain/document-edits';
 import { newLine } from '@/domain/line';
 import { listCopies } from '@/store/backup/copies';
+import { updateClient } from '@/store/clients';
 import { createDocument } from '@/store/documents/create';
 import { getDocument, getHeader } from '@/store/documents/read';
 import { saveDocument } from '@/store/documents/save';
@@ -11,6 +12,7 @@ import { FIELD_SHAPES } from '@/store/jobs/field-shapes';
 import { JOB_TABLES, readJob } from '@/store/jobs/job';
 import { makeJobFile } from '@/store/jobs/job-file';
 import { getLogo } from '@/store/logo';
+import { getProjectWithClient, updateProject } from '@/store/projects';
 
 import { addProject } from '../sqlite';
 import { newDevice, removeDevices, START } from './support/device';
@@ -18,6 +20,8 @@ import { dump, expectSame } from './support/dump';
 import { receiveJob, restoreFrom } from './support/files';
 import { deviceWithBusiness } from './support/fixtures';
 import { growBusiness } from './support/operations';
+import { randomFrom } from './support/random';
+import { anySignature } from './support/records';
 
 afterAll(removeDevices);
 
@@ -101,7 +105,7 @@ test('every job of a business arrives whole, once, and touches nothing else', as
   expect(await office.store.read(getLogo)).toEqual(ownLogo);
 });
 
-test('without costs, no byte of the file depends on a cost', async () => {
+test('without costs, no byte of the file depends on a cost or a private note', async () => {
   const site = await deviceWithBusiness();
   const { projects } = await dump(site);
   async function sendAll(withCosts) {
@@ -118,6 +122,8 @@ test('without costs, no byte of the file depends on a cost', async () => {
       UPDATE lines SET cost = 100, source_cost = 100, source_price = 100;
       UPDATE lines SET unit_price = 100 WHERE document_id IN (${lists});
       UPDATE sent_copies SET total = '', printable = '{}' WHERE document_id IN (${lists});
+      UPDATE clients SET notes = 'Pays late';
+      UPDATE projects SET notes = 'Add 20%';
       UPDATE recipes SET labour_cost = 100;
       UPDATE items SET unit_price = 100, cost = 100;
       UPDATE settings SET markup = 1000, margin_floor = 1000`),
@@ -166,4 +172,52 @@ test("a clash of numbers is shown, and the sender's number stays theirs", async 
   await edit(office, estimateId, changeLine('work', { quantity: 3_000 }));
   expect((await receiveJob(site, await send(office, projectId))).age).toBe('newer');
   expect(await numberOf(site, estimateId)).toBe('E-2027-0001');
+});
+
+test("a job that comes back leaves the owner's notes, and a client who has other jobs", async () => {
+  const { site, office, projectId } = await siteAndOffice();
+  const read = ({ store }) => store.read(getProjectWithClient, projectId);
+  async function changeClient(device, changes) {
+    const { client } = await read(device);
+    await device.store.write(updateClient, client.id, { ...client, ...changes });
+  }
+  const { project } = await read(site);
+  await site.store.write(updateProject, projectId, { ...project, notes: 'Add 20%' });
+  await changeClient(site, { notes: 'Pays late' });
+  await receiveJob(office, await send(site, projectId));
+
+  await changeClient(office, { phone: '111' });
+  await receiveJob(site, await send(office, projectId));
+  expect(await read(site)).toMatchObject({
+    project: { notes: 'Add 20%' },
+    client: { phone: '111', notes: 'Pays late' },
+  });
+
+  await addProject(site.store, { clientId: project.clientId });
+  await changeClient(office, { phone: '222' });
+  expect((await receiveJob(site, await send(office, projectId))).age).toBe('same');
+  expect((await read(site)).client.phone).toBe('111');
+});
+
+test('a copy that lacks a signature given here says so before it replaces the job', async () => {
+  const { site, office, projectId, estimateId } = await siteAndOffice();
+  await receiveJob(office, await send(site, projectId));
+  await site.store.write(changeStatus, estimateId, 'accepted', anySignature(randomFrom(1)));
+  await edit(office, estimateId, changeLine('work', { quantity: 3_000 }));
+  const [signed, edited] = [await send(site, projectId), await send(office, projectId)];
+
+  expect((await receiveJob(office, signed)).unsigned).toEqual([]);
+  expect(await receiveJob(site, edited)).toMatchObject({
+    age: 'newer',
+    unsigned: [{ id: estimateId }],
+  });
+});
+
+test("a number of the user's own that ends like a suffix arrives as it was changed", async () => {
+  const { site, office, projectId, estimateId } = await siteAndOffice();
+  for (const number of ['2027/12', '2027/13']) {
+    await edit(site, estimateId, (saved) => ({ ...saved, header: { ...saved.header, number } }));
+    await receiveJob(office, await send(site, projectId));
+    expect((await office.store.read(getHeader, estimateId)).number).toBe(number);
+  }
 });

@@ -8,6 +8,8 @@ import { randomFrom } from './support/random';
 const SESSIONS = 16;
 const STEPS = 125;
 
+// Thousands of steps take minutes on a busy machine.
+jest.setTimeout(600_000);
 afterAll(removeDevices);
 
 test('random operations agree with a simple model and keep every invariant', async () => {

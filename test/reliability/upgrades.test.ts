@@ -4,7 +4,6 @@ import { newLine } from '@/domain/line';
 import { openBackup } from '@/store/backup/backup';
 import { listCopies } from '@/store/backup/copies';
 import { recover } from '@/store/backup/restore';
-import { unseal } from '@/store/backup/sealed-file';
 import { createDocument } from '@/store/documents/create';
 import { makeJobFile } from '@/store/jobs/job-file';
 import { MIGRATIONS } from '@/store/migrate';
@@ -29,7 +28,7 @@ test.each(MIGRATIONS.map((_, index) => index + 1))(
   'a database of version %i upgrades to the schema of a fresh install, with every row',
   async (version) => {
     const device = newDevice();
-    writeFileSync(device.file, (await unseal(device, 'backup', readFixture(version))).image);
+    writeFileSync(device.file, readFixture(version));
     const before = await dumpFile(device);
     expect(Object.keys(before).filter((table) => before[table].length === 0)).toEqual([]);
 

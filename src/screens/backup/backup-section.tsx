@@ -2,6 +2,7 @@ import FolderInput from 'lucide-react-native/icons/folder-input';
 import History from 'lucide-react-native/icons/history';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 
+import { isBeforeRestore } from '@/store/backup/copies';
 import { useLocale } from '@/ui/locale';
 import { Row, SectionHeading } from '@/ui/row';
 
@@ -17,7 +18,7 @@ export function BackupSection() {
   const { t, format } = useLocale();
   const navigator = useNavigator();
   const restore = useRestore();
-  const beforeRestore = useCopies()?.find(({ reason }) => reason === 'restore');
+  const beforeRestore = useCopies()?.find(isBeforeRestore);
   return (
     <>
       <SectionHeading title={t('backup.title')} />

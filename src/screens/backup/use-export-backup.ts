@@ -2,8 +2,7 @@ import { calendarDateOf, type Instant } from '@/domain/calendar-date';
 import { fileName } from '@/domain/file-name';
 import type { Translate } from '@/i18n/translator';
 import type { OutgoingFile } from '@/platform/outgoing';
-import { makeBackup } from '@/store/backup/backup';
-import { noteExport } from '@/store/backup/state';
+import { makeBackup, markExported } from '@/store/backup/backup';
 import { useLocale } from '@/ui/locale';
 import { useDialogs } from '@/ui/overlays/dialogs';
 import { showToast } from '@/ui/overlays/toast';
@@ -32,11 +31,11 @@ export function useExportBackup() {
       makeBackup(installation, store, onProgress),
     );
     if (!made) return;
-    const markExported = () => store.write(noteExport, made.madeAt);
-    const outcome = await share(backupFile(made.bytes, made.madeAt, t), markExported);
+    const onSaved = () => markExported(store, made.madeAt);
+    const outcome = await share(backupFile(made.bytes, made.madeAt, t), onSaved);
     const question = t('backup.didYouSave', { returnObjects: true });
     if (outcome === 'shared' || (outcome === 'unknown' && (await dialogs.confirm(question)))) {
-      await markExported();
+      await onSaved();
       showToast({ message: t('backup.exported') });
     }
   };

@@ -34,18 +34,21 @@ export function useOpenJob() {
       showToast({ message: t('backup.job.alreadyHere') });
     } else {
       if (!(await dialogs.confirm(question(arrival, t)))) return;
-      await work(arrival.project.name, () => takeInJob(installation, store, job, arrival));
+      await work(arrival.project.name, () => takeInJob(installation, store, job));
     }
     navigator.navigate('Project', { id: arrival.project.id });
   };
 }
 
-function question({ age, project, clientName, clashes, dropped }: Arrival, t: Translate) {
+function question({ age, project, clientName, clashes, dropped, unsigned }: Arrival, t: Translate) {
   const isNew = age === 'new';
-  const titles = dropped.map(({ number, title }) => number ?? title).join(', ');
+  const titlesOf = (documents: Arrival['dropped']) => ({
+    titles: documents.map(({ number, title }) => number ?? title).join(', '),
+  });
   const paragraphs = [
     isNew ? clientName : t(age === 'older' ? 'backup.job.older' : 'backup.job.newer'),
-    titles && t('backup.job.dropped', { titles }),
+    dropped.length > 0 && t('backup.job.dropped', titlesOf(dropped)),
+    unsigned.length > 0 && t('backup.job.unsigned', titlesOf(unsigned)),
     ...clashes.map((clash) => t('backup.job.clash', { ...clash })),
     clashes.length > 0 && t('backup.job.clashHint'),
   ];

@@ -31,6 +31,6 @@ async function open(onOpenElsewhere: () => void): Promise<Store> {
   const language = supportedLanguage(...languages);
   const store = await launchStore(installation, { language, currency });
   // On a full disk the edits wait for a later launch, and the app opens so that room can be made.
-  await handleExitNote((note) => store.write(saveRescuedEdits, note)).catch(console.error);
+  await handleExitNote((note) => saveRescuedEdits(installation, store, note)).catch(console.error);
   return store;
 }

@@ -1,30 +1,27 @@
 import type { Instant } from '@/domain/calendar-date';
 
-import { StoreError } from '../errors';
 import type { Installation } from '../installation';
 import { databaseOn, type Store } from '../store';
 import { type Contents, getContents } from './contents';
-import { asDamage, type InspectedFile, inspectFile, type OnProgress } from './inspect';
-import { FileRefusal } from './refusal';
-import { seal } from './sealed-file';
+import { asDamage, type InspectedFile, inspectFile } from './inspect';
+import { checkSize, seal } from './sealed-file';
+import { type OnProgress, soundImage } from './soundness';
+import { noteExport } from './state';
 
 export interface Backup extends InspectedFile {
   contents: Contents;
 }
 
-/** Everything in one file, which has passed the checks that a restore will make. */
-export async function makeBackup(
-  app: Installation,
-  store: Store,
-  onProgress?: OnProgress,
-): Promise<{ bytes: Uint8Array; madeAt: Instant }> {
-  const madeAt = app.now();
-  const bytes = await seal(app, 'backup', await store.borrow((live) => live.serialize()), madeAt);
-  await openBackup(app, bytes, async () => undefined, onProgress).catch((error: unknown) => {
-    const isDamage = error instanceof FileRefusal && error.code === 'damaged';
-    throw isDamage ? new StoreError('damaged', error) : error;
-  });
-  return { bytes, madeAt };
+/** Everything in one file. */
+export async function makeBackup(app: Installation, store: Store, onProgress?: OnProgress) {
+  const { image, madeAt } = await soundImage(app, store, onProgress);
+  checkSize('backup', image.length);
+  return { bytes: await seal(app, 'backup', image, madeAt), madeAt };
+}
+
+/** This is no change to the business, so it calls for no new copy. */
+export function markExported(store: Store, madeAt: Instant): Promise<void> {
+  return store.maintain((live) => noteExport(databaseOn(live), madeAt));
 }
 
 /** Hands `handle` a backup that has passed every check, or throws a `FileRefusal`. */
@@ -36,5 +33,5 @@ export function openBackup<T>(
 ): Promise<T> {
   const describe = async (file: InspectedFile) =>
     handle({ ...file, contents: await asDamage(getContents(databaseOn(file.connection))) });
-  return inspectFile(app, { kind: 'backup', bytes }, describe, onProgress);
+  return inspectFile(app, 'backup', bytes, describe, onProgress);
 }

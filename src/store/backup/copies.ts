@@ -4,7 +4,7 @@ import type { Installation } from '../installation';
 import { seal } from './sealed-file';
 
 /** How many copies are kept for each reason, so that one kind never pushes out another. */
-const KEPT = { daily: 3, upgrade: 1, restore: 2, job: 1, unreadable: 2 };
+const KEPT = { daily: 3, upgrade: 1, restore: 2, retry: 1, job: 2, unreadable: 2 };
 export type CopyReason = keyof typeof KEPT;
 
 /** A backup that the app keeps on the device. */
@@ -34,28 +34,30 @@ export async function keepCopy(
   return { name, reason, madeAt };
 }
 
-/** Drops the oldest copies of its kind, but never the new one, whatever the clock says. */
+/** Drops the oldest copies of its kind. One dated after the new one is from a clock that was wrong. */
 export async function pruneCopies(app: Installation, newest: Copy): Promise<void> {
-  const others = (await listCopies(app)).filter(
-    ({ name, reason }) => reason === newest.reason && name !== newest.name,
-  );
+  const isMisdated = ({ madeAt }: Copy) => Number(madeAt > newest.madeAt);
+  const others = (await listCopies(app))
+    .filter(({ name, reason }) => reason === newest.reason && name !== newest.name)
+    .sort((a, b) => isMisdated(a) - isMisdated(b) || b.madeAt - a.madeAt);
   for (const { name } of others.slice(KEPT[newest.reason] - 1)) await app.copies.remove(name);
 }
 
-/** Keeps a copy of the data as it is, for a change that is about to replace some of it. */
+/** Makes a change that replaces data, of which this copy has been kept. */
 export async function withSafetyCopy(
   app: Installation,
-  reason: CopyReason,
-  image: Uint8Array,
+  copy: Copy,
   change: () => Promise<unknown>,
 ): Promise<Copy> {
-  const copy = await keepCopy(app, reason, image);
   try {
     await change();
   } catch (error) {
     await app.copies.remove(copy.name);
     throw error;
   }
-  await pruneCopies(app, copy);
+  // The change is made, and must not be reported as failed for the sake of a copy too many.
+  await pruneCopies(app, copy).catch(() => undefined);
   return copy;
 }
+
+export const isBeforeRestore = ({ reason }: Copy) => reason === 'restore' || reason === 'retry';

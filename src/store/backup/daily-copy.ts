@@ -1,10 +1,9 @@
 import { calendarDateOf } from '@/domain/calendar-date';
 
-import { StoreError } from '../errors';
 import type { Installation } from '../installation';
 import type { Store } from '../store';
 import { keepCopy, listCopies, pruneCopies } from './copies';
-import { passes, tableNames } from './inspect';
+import { soundImage } from './soundness';
 import { getBackupState } from './state';
 
 const QUIET_MS = 20_000;
@@ -60,11 +59,7 @@ export async function makeDailyCopy(app: Installation, store: Store): Promise<vo
   if (last && state.changedAt < last.madeAt) return;
   if (last && calendarDateOf(last.madeAt) === calendarDateOf(now)) return;
 
-  // A damaged copy must not push out a sound one. Edits are saved between one table and the next.
-  for (const table of await store.borrow(tableNames)) {
-    const isSound = await store.borrow((live) => passes(live, `quick_check("${table}")`));
-    if (!isSound) throw new StoreError('damaged');
-  }
-  const image = await store.borrow((live) => live.serialize());
-  await pruneCopies(app, await keepCopy(app, 'daily', image, now));
+  // A copy that would not restore must not push out one that would.
+  const { image, madeAt } = await soundImage(app, store);
+  await pruneCopies(app, await keepCopy(app, 'daily', image, madeAt));
 }

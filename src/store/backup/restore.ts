@@ -1,11 +1,20 @@
+import type { Instant } from '@/domain/calendar-date';
+
 import { type Connection, withConnection } from '../connection';
 import { asStoreError } from '../errors';
 import type { Installation } from '../installation';
 import { databaseOn, type Store } from '../store';
 import type { Backup } from './backup';
-import { type Copy, keepCopy, pruneCopies, withSafetyCopy } from './copies';
+import {
+  type Copy,
+  isBeforeRestore,
+  keepCopy,
+  listCopies,
+  pruneCopies,
+  withSafetyCopy,
+} from './copies';
 import { getUsedNumbers, skipUsedNumbers } from './counters';
-import { noteChange, noteExport } from './state';
+import { getBackupState, noteChange, noteExport } from './state';
 
 /** A picked file shows that its data exists outside the device. One of the device's copies does not. */
 export type Source = 'file' | 'copy';
@@ -17,16 +26,25 @@ export function restore(
   backup: Backup,
   source: Source,
 ): Promise<Copy> {
-  return store.maintain(async (live) =>
-    withSafetyCopy(app, 'restore', await live.serialize(), () => swap(app, live, backup, source)),
-  );
+  return store.maintain(async (live) => {
+    const reason = (await isFreshlyRestored(app, live)) ? 'retry' : 'restore';
+    const copy = await keepCopy(app, reason, await live.serialize());
+    return withSafetyCopy(app, copy, () => swap(live, backup, source, copy.madeAt));
+  });
+}
+
+/** Trying one backup after another must not push out the copy of the work from before the first. */
+async function isFreshlyRestored(app: Installation, live: Connection): Promise<boolean> {
+  const state = await getBackupState(databaseOn(live)).catch(() => null);
+  const copies = await listCopies(app);
+  return copies.some((copy) => isBeforeRestore(copy) && copy.madeAt === state?.changedAt);
 }
 
 /** Restores over a database that does not open, once its bytes are safe among the copies. */
 export async function recover(app: Installation, backup: Backup, source: Source): Promise<void> {
   const remains = await keepCopy(app, 'unreadable', await app.readDatabaseFile());
   const swapIn = () =>
-    withConnection(app.openDatabase(), (live) => swap(app, live, backup, source));
+    withConnection(app.openDatabase(), (live) => swap(live, backup, source, remains.madeAt));
   try {
     await swapIn();
   } catch (error) {
@@ -38,12 +56,12 @@ export async function recover(app: Installation, backup: Backup, source: Source)
   await pruneCopies(app, remains);
 }
 
-async function swap(app: Installation, live: Connection, backup: Backup, source: Source) {
-  const restored = { db: databaseOn(backup.connection), now: app.now() };
+async function swap(live: Connection, backup: Backup, source: Source, now: Instant) {
+  const db = databaseOn(backup.connection);
   // Damaged data may be unable to say what it has used, and is when a restore is needed most.
   const used = await getUsedNumbers(databaseOn(live)).catch(() => null);
-  if (used) await skipUsedNumbers(restored.db, used, restored.now);
-  await noteChange(restored);
-  if (source === 'file') await noteExport(restored, backup.madeAt);
+  if (used) await skipUsedNumbers(db, used, now);
+  await noteChange({ db, now });
+  if (source === 'file') await noteExport(db, backup.madeAt, now);
   await live.copyFrom(backup.connection);
 }

@@ -21,8 +21,10 @@ export async function noteChange({ db, now }: Pick<Transaction, 'db' | 'now'>) {
     });
 }
 
-export async function noteExport({ db }: Pick<Transaction, 'db'>, exportedAt: Instant) {
-  await db.update(backupState).set({ exportedAt, unexportedSince: null });
+/** A backup of that moment exists outside the device. Changes after `holdsUpTo` are not in it. */
+export async function noteExport(db: Database, exportedAt: Instant, holdsUpTo = exportedAt) {
+  const unexportedSince = sql`iif(${backupState.changedAt} > ${holdsUpTo}, ${exportedAt}, NULL)`;
+  await db.update(backupState).set({ exportedAt, unexportedSince });
 }
 
 /** Null until something has been written. */

@@ -1,10 +1,13 @@
-import { and, eq, lte, ne } from 'drizzle-orm';
+import { and, eq, lte } from 'drizzle-orm';
 
 import type { Instant } from '@/domain/calendar-date';
 import type { Document } from '@/domain/document';
 
+import { listCopies } from '../backup/copies';
+import { asStoreError } from '../errors';
+import type { Installation } from '../installation';
 import { documents } from '../schema';
-import type { Transaction } from '../store';
+import type { Store, Transaction } from '../store';
 import { getDocument } from './read';
 import { saveDocument } from './save';
 
@@ -21,19 +24,29 @@ export function rescueEdits(edits: RescuedEdits): string {
   );
 }
 
-export async function saveRescuedEdits(tx: Transaction, text: string) {
+/** Rejects on a full disk, when the text is worth keeping for a later launch. */
+export async function saveRescuedEdits(app: Installation, store: Store, text: string) {
   const { at, edited }: RescuedEdits = JSON.parse(text, (_key, value) =>
     value?.bigint ? BigInt(value.bigint) : value,
   );
+  // A restore or a job file since then has put other data in the place of what was edited.
+  const isReplaced = (await listCopies(app)).some(
+    ({ reason, madeAt }) =>
+      at < madeAt && madeAt <= app.now() && !['daily', 'upgrade'].includes(reason),
+  );
+  if (isReplaced) return;
   for (const document of edited) {
-    const { id } = document.header;
-    const isUntouchedSince = and(
-      eq(documents.id, id),
-      lte(documents.updatedAt, at),
-      ne(documents.status, 'accepted'),
-    );
-    if ((await tx.db.$count(documents, isUntouchedSince)) > 0) {
-      await saveDocument(tx, await getDocument(tx.db, id), document);
-    }
+    await store.write(saveIfUntouched, document, at).catch((error: unknown) => {
+      // An edit that a rule refuses would be refused at every launch, and hold up the others.
+      if (asStoreError(error).code === 'storageFull') throw error;
+    });
+  }
+}
+
+async function saveIfUntouched(tx: Transaction, document: Document, since: Instant) {
+  const { id } = document.header;
+  const isUntouched = and(eq(documents.id, id), lte(documents.updatedAt, since));
+  if ((await tx.db.$count(documents, isUntouched)) > 0) {
+    await saveDocument(tx, await getDocument(tx.db, id), document);
   }
 }

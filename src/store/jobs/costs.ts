@@ -5,13 +5,15 @@ type JobLine = Job['lines'][number];
 /** The price that a line was picked at goes too, as it shows what was given away in negotiating. */
 const NO_COSTS = { cost: null, sourceCost: null, sourcePrice: null };
 
-/** Leaves out all that tells what the work costs. The prices of a list are a supplier's. */
+/** Leaves out all that tells what the work costs, as private notes may. A list's prices are costs. */
 export function withoutCosts(job: Job): Job {
   const listIds = listIdsOf(job);
   const sentCopies = job.sentCopies.filter(({ documentId }) => !listIds.has(documentId));
   const logoIds = new Set(sentCopies.map(({ logoId }) => logoId));
   return {
     ...job,
+    clients: job.clients.map((client) => ({ ...client, notes: '' })),
+    projects: job.projects.map((project) => ({ ...project, notes: '' })),
     lines: job.lines.map((line) => ({
       ...line,
       ...NO_COSTS,

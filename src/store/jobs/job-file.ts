@@ -1,6 +1,7 @@
-import { asDamage, inspectFile, type OnProgress } from '../backup/inspect';
+import { asDamage, inspectFile } from '../backup/inspect';
 import { FileRefusal } from '../backup/refusal';
 import { checkSize, seal } from '../backup/sealed-file';
+import type { OnProgress } from '../backup/soundness';
 import { withConnection } from '../connection';
 import { found } from '../errors';
 import type { Installation } from '../installation';
@@ -36,7 +37,8 @@ export async function makeJobFile(
 export function openJobFile(app: Installation, bytes: Uint8Array, onProgress?: OnProgress) {
   return inspectFile(
     app,
-    { kind: 'job', bytes },
+    'job',
+    bytes,
     ({ connection }) => asDamage(readOnlyJob(databaseOn(connection))),
     onProgress,
   );

@@ -1,10 +1,11 @@
 import { eq } from 'drizzle-orm';
 
-import { type Copy, withSafetyCopy } from '../backup/copies';
+import { keepCopy, withSafetyCopy } from '../backup/copies';
 import { FileRefusal } from '../backup/refusal';
 import { isAmong } from '../bulk';
 import { found } from '../errors';
 import type { Installation } from '../installation';
+import { listProjectNames } from '../projects';
 import { clients, logos, projects } from '../schema';
 import type { Database, Store, Transaction } from '../store';
 import { withOwnCosts } from './costs';
@@ -23,50 +24,62 @@ export async function previewArrival(store: Store, incoming: Job): Promise<Arriv
 }
 
 async function planArrival(db: Database, incoming: Job) {
-  const project = found(incoming.projects[0]);
-  const own = await readJob(db, project.id);
+  const { id } = found(incoming.projects[0]);
+  const own = await readJob(db, id);
   const { documents, clashes } = await resolveClashes(db, incoming, own);
-  const job = own ? keepingOwn({ ...incoming, documents }, own) : { ...incoming, documents };
-  const keptIds = new Set(documents.map(({ id }) => id));
+  const client = await clientToKeep(db, incoming);
+  const arriving = { ...incoming, documents, clients: [client] };
+  const job = own ? keepingOwn(arriving, own) : arriving;
+  const signatures = new Map(documents.map(({ id, signature }) => [id, signature?.signedAt]));
+  const ownDocuments = own?.documents ?? [];
   return {
     job,
-    project,
-    clientName: found(incoming.clients[0]).name,
+    project: found(job.projects[0]),
+    clientName: client.name,
     /** How the file compares with the job as it is here. */
     age: own ? compare(job, own) : ('new' as const),
     clashes,
     /** Documents that are here and not in the file, which replacing removes. */
-    dropped: own?.documents.filter(({ id }) => !keptIds.has(id)) ?? [],
+    dropped: ownDocuments.filter(({ id }) => !signatures.has(id)),
+    /** Estimates whose signature is here and not in the file. It then stays only in the history. */
+    unsigned: ownDocuments.filter(
+      ({ id, signature }) =>
+        signature && signatures.has(id) && signatures.get(id) !== signature.signedAt,
+    ),
   };
 }
 
 /** Adds the job, or replaces it after keeping a copy from which that can be undone. */
-export async function takeInJob(
-  app: Installation,
-  store: Store,
-  incoming: Job,
-  { age }: Pick<Arrival, 'age'>,
-): Promise<Copy | null> {
+export async function takeInJob(app: Installation, store: Store, incoming: Job): Promise<void> {
   const save = () => store.write(saveJob, incoming);
-  if (age === 'new') return save().then(() => null);
-  return withSafetyCopy(app, 'job', await store.borrow((live) => live.serialize()), save);
+  if (!(await store.read(readJob, found(incoming.projects[0]).id))) return save();
+  const copy = await keepCopy(app, 'job', await store.borrow((live) => live.serialize()));
+  await withSafetyCopy(app, copy, save);
 }
 
 export async function saveJob({ db }: Transaction, incoming: Job) {
-  const { job, project, age } = await planArrival(db, incoming);
-  const client = found(job.clients[0]);
-  const known = await db.select().from(clients).where(eq(clients.id, client.id)).get();
-  const takesClient = !known || (age !== 'new' && client.updatedAt > known.updatedAt);
+  const { job, project } = await planArrival(db, incoming);
   const knownLogos = await db.select({ id: logos.id }).from(logos);
 
   await db.delete(projects).where(eq(projects.id, project.id));
   await writeJob(db, {
     ...job,
     // Removing the sample data must not remove what a colleague sent.
-    clients: takesClient ? [{ ...client, isSample: false }] : [],
     projects: [{ ...project, isSample: false }],
     logos: job.logos.filter(({ id }) => !knownLogos.some((logo) => logo.id === id)),
   });
+}
+
+/** A known client takes the file's later details only if this job is all that they have here. */
+async function clientToKeep(db: Database, incoming: Job) {
+  const theirs = { ...found(incoming.clients[0]), isSample: false };
+  const known = await db.select().from(clients).where(eq(clients.id, theirs.id)).get();
+  if (!known) return theirs;
+  const jobs = await listProjectNames(db, known.id);
+  const isOfThisJob = jobs.length === 1 && jobs[0]?.id === incoming.projects[0]?.id;
+  return isOfThisJob && theirs.updatedAt > known.updatedAt
+    ? { ...theirs, notes: theirs.notes || known.notes }
+    : known;
 }
 
 /** A row with the id of another job's would overwrite it. */
@@ -81,12 +94,16 @@ async function hasForeignIds(db: Database, incoming: Job): Promise<boolean> {
   return false;
 }
 
-/** What the file says nothing about stays: costs, recipes, and what was sent or signed here. */
+/** What the file says nothing about stays: costs, notes, recipes, and what was sent or signed here. */
 function keepingOwn(incoming: Job, own: Job): Job {
   const documentIds = new Set<string | null>(incoming.documents.map(({ id }) => id));
   const stays = ({ documentId }: { documentId: string | null }) => documentIds.has(documentId);
   return {
     ...incoming,
+    projects: incoming.projects.map((project) => ({
+      ...project,
+      notes: project.notes || found(own.projects[0]).notes,
+    })),
     lines: withOwnCosts(incoming, own),
     sentCopies: union(incoming.sentCopies, own.sentCopies.filter(stays)),
     recipes: union(own.recipes.filter(stays), incoming.recipes),
@@ -106,8 +123,8 @@ function compare(job: Job, own: Job) {
   const [theirs, ours] = [found(job.projects[0]), found(own.projects[0])];
   const isSame =
     textOf([{ ...theirs, isSample: ours.isSample }]) === textOf([ours]) &&
-    OWNED.every((name) => textOf(job[name]) === textOf(own[name]));
-  if (isSame && found(job.clients[0]).updatedAt <= found(own.clients[0]).updatedAt) return 'same';
+    [...OWNED, 'clients' as const].every((name) => textOf(job[name]) === textOf(own[name]));
+  if (isSame) return 'same';
   return theirs.updatedAt < ours.updatedAt ? 'older' : 'newer';
 }
 

@@ -28,7 +28,7 @@ export async function resolveClashes(db: Database, incoming: Job, own: Job | nul
     const ownNumber = ownNumbers.get(document.id);
 
     // A suffix belongs to the device that needed it, so it neither travels back nor is asked twice.
-    if (number && ownNumber && stemOf(number) === stemOf(ownNumber) && !numbers.has(ownNumber)) {
+    if (number && ownNumber && differBySuffix(number, ownNumber) && !numbers.has(ownNumber)) {
       number = ownNumber;
     } else if (number && (await isTaken(number))) {
       let suffix = 2;
@@ -43,4 +43,8 @@ export async function resolveClashes(db: Database, incoming: Job, own: Job | nul
   return { documents: renumbered, clashes };
 }
 
-const stemOf = (number: string) => number.replace(/(\/\d{1,2})+$/, '');
+/** True of `E-7` and `E-7/2`, but not of `2027/12` and `2027/13`, which are a user's own numbers. */
+function differBySuffix(a: string, b: string): boolean {
+  const [shorter, longer] = a.length < b.length ? [a, b] : [b, a];
+  return longer.startsWith(shorter) && /^(\/\d{1,2})+$/.test(longer.slice(shorter.length));
+}

@@ -1,4 +1,4 @@
-import { tableNames } from '@/store/backup/inspect';
+import { tableNames } from '@/store/backup/soundness';
 import { queryColumn, withConnection } from '@/store/connection';
 
 /** Every row of every table, whatever the schema, apart from the record of backups itself. */

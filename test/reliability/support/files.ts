@@ -1,6 +1,6 @@
 import { makeBackup, openBackup } from '@/store/backup/backup';
 import { restore } from '@/store/backup/restore';
-import { seal, unseal } from '@/store/backup/sealed-file';
+import { seal } from '@/store/backup/sealed-file';
 import { withConnection } from '@/store/connection';
 import { openJobFile } from '@/store/jobs/job-file';
 import { previewArrival, takeInJob } from '@/store/jobs/receive';
@@ -9,23 +9,25 @@ const PAGE_SIZE_AT = 16;
 
 export const backupOf = async (device) => (await makeBackup(device, device.store)).bytes;
 
+/** Opening a file uses up its bytes, and a test may need them again. */
+const copyOf = (bytes) => new Uint8Array(bytes);
+
 export const restoreFrom = (device, bytes, source = 'file') =>
-  openBackup(device, bytes, (backup) => restore(device, device.store, backup, source));
+  openBackup(device, copyOf(bytes), (backup) => restore(device, device.store, backup, source));
 
 /** Opens a job file and agrees to whatever is asked. Gives what was asked. */
 export async function receiveJob(device, bytes) {
-  const job = await openJobFile(device, bytes);
+  const job = await openJobFile(device, copyOf(bytes));
   const arrival = await previewArrival(device.store, job);
-  if (arrival.age !== 'same') await takeInJob(device, device.store, job, arrival);
+  if (arrival.age !== 'same') await takeInJob(device, device.store, job);
   return arrival;
 }
 
 /** The file with its database changed by some SQL, under a seal that is valid again. */
 export async function resealed(device, kind, bytes, sql) {
-  const { image, madeAt } = await unseal(device, kind, bytes);
-  return withConnection(device.openScratch(image), async (connection) => {
+  return withConnection(device.openScratch(bytes), async (connection) => {
     await connection.exec(sql);
-    return seal(device, kind, await connection.serialize(), madeAt);
+    return seal(device, kind, await connection.serialize(), device.now());
   });
 }
 
