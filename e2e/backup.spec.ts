@@ -31,7 +31,11 @@ test('a business moves to a fresh profile', async ({ page, user, browser, baseUR
   await writeEstimate(user, 'Hall');
   await page.goto('./');
   await user.tap('Settings');
+  await user.tapAndReceive(/^Export backup/);
+  await user.tap('Not yet');
+  await user.see('Not exported yet');
   const file = await user.tapAndReceive(/^Export backup/);
+  await user.tap('Yes');
   await user.see('Last exported: today');
 
   await inFreshProfile({ browser, baseURL }, async (other) => {

@@ -33,8 +33,9 @@ export function useExportBackup() {
     if (!made) return;
     const onSaved = () => markExported(store, made.madeAt);
     const outcome = await share(backupFile(made.bytes, made.madeAt, t), onSaved);
-    const question = t('backup.didYouSave', { returnObjects: true });
-    if (outcome === 'shared' || (outcome === 'unknown' && (await dialogs.confirm(question)))) {
+    if (outcome === 'cancelled' || outcome === 'unavailable') return;
+    // Neither a phone's share sheet nor a browser's download says whether the file was kept.
+    if (await dialogs.confirm(t('backup.didYouSave', { returnObjects: true }))) {
       await onSaved();
       showToast({ message: t('backup.exported') });
     }

@@ -1,6 +1,6 @@
-import type { OnProgress } from '@/store/backup/inspect';
 import { FileRefusal } from '@/store/backup/refusal';
 import { FILE_KINDS, type FileKind } from '@/store/backup/sealed-file';
+import type { OnProgress } from '@/store/backup/soundness';
 import { useLocale } from '@/ui/locale';
 import { useDialogs } from '@/ui/overlays/dialogs';
 

@@ -7,8 +7,6 @@ import { FileRefusal } from './refusal';
 import { type FileKind, unseal } from './sealed-file';
 import { isSound, type OnProgress } from './soundness';
 
-export type { OnProgress };
-
 export interface InspectedFile {
   /** In memory, apart from the live data, and upgraded to this version's schema. */
   connection: Connection;
