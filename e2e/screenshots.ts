@@ -7,13 +7,13 @@ const JOBS = [
     client: 'Client C',
     project: 'Shop front',
     work: ['Concrete block wall, 100 mm', '46'],
-    steps: ['Mark as sent', 'Mark accepted'],
+    steps: { 'Mark as sent': /· Sent$/, 'Mark accepted': /· Accepted$/ },
   },
   {
     client: 'Client B',
     project: 'Loft partition',
     work: ['Plasterboard partition, both sides', '18.5'],
-    steps: ['Mark as sent'],
+    steps: { 'Mark as sent': /· Sent$/ },
   },
 ];
 
@@ -49,8 +49,10 @@ test('screenshots', async ({ page, context, app, user }) => {
     await user.type('Search items', item);
     await app.editor.pick(item);
     await app.editor.setQuantity(item, quantity);
-    for (const step of steps) await app.editor.chooseFromMenu(step);
-    await user.see(/ · (Sent|Accepted)$/);
+    for (const [step, status] of Object.entries(steps)) {
+      await app.editor.chooseFromMenu(step);
+      await user.see(status);
+    }
   }
 
   await page.goto(estimate);
