@@ -1,4 +1,4 @@
-import type { Row } from '@/spreadsheet/read/cells';
+import { addRow, type Row } from '@/spreadsheet/read/cells';
 import type { Pace } from '@/spreadsheet/read/pace';
 
 import { filledTexts } from './cell-kind';
@@ -15,7 +15,7 @@ export async function stackTables(labels: string[], body: Row[], pace: Pace) {
     for (const { number, cells } of body) {
       const own = cells.slice(start, starts[at + 1]);
       if (filledTexts(own).length > 0)
-        stacked.push({ number, cells: [...Array<string>(starts[0] ?? 0).fill(''), ...own] });
+        addRow(stacked, { number, cells: [...Array<string>(starts[0] ?? 0).fill(''), ...own] });
       if (number % ROWS_PER_STEP === 0) await pace(0);
     }
   }
