@@ -67,6 +67,8 @@ export interface PrintedRow extends Partial<Record<FigureKey, Figure>> {
     adds: Figure;
     /** That, in a sentence. */
     caption: string;
+    /** The heading that it stands under, if any. */
+    section: string;
   };
 }
 
@@ -75,15 +77,33 @@ export interface PrintedTotal {
   label: string;
   rate?: Figure;
   amount: Figure;
+  /** A fixed discount in full. Its amount is less while the subtotal is. */
+  fixed?: string;
 }
 
 export function isOpenOption(row: PrintedRow): boolean {
   return row.option?.state === 'open';
 }
 
-/** Paper has nothing to tick, so an open option says in words what it adds. */
+/** Open options move to the end on paper, so a section that holds no other work is left out. */
+export function rowsOnPaper({ rows }: Printable): PrintedRow[] {
+  const emptied = new Set<PrintedRow>();
+  let withoutWork: PrintedRow | undefined;
+  for (const row of rows) {
+    if (row.kind === 'section') withoutWork = row;
+    else if (withoutWork && isOpenOption(row)) emptied.add(withoutWork);
+    else if (withoutWork && row.kind === 'work') {
+      emptied.delete(withoutWork);
+      withoutWork = undefined;
+    }
+  }
+  return rows.filter((row) => !emptied.has(row));
+}
+
+/** Paper has nothing to tick, so an open option says in words where it belongs and what it adds. */
 export function detailsOnPaper({ details = [], option }: PrintedRow): string[] {
-  return option?.state === 'open' ? [...details, option.caption] : details;
+  if (option?.state !== 'open') return details;
+  return [...details, [option.section, option.caption].filter(Boolean).join(' · ')];
 }
 
 /** "VAT 20 %". */

@@ -60,9 +60,33 @@ test('an open option stands apart, with what it adds after overheads, discount a
     'Total',
     'Options, not included in the total',
     'Underfloor heating mat',
-    'Option: adds £489.06 to the total',
+    'Tiling · Option: adds £489.06 to the total',
   ];
   expect(workbook.texts.filter((text) => order.includes(text))).toEqual(order);
+});
+
+test('a section of open options alone is not printed empty', async () => {
+  const { workbook, html } = await made(
+    estimate({}, [
+      { isHeading: true, description: 'Loft' },
+      { description: 'Skylight', unitPrice: 10_000, option: 'open' },
+      { isHeading: true, description: 'Hall' },
+      { description: 'Mirror', unitPrice: 10_000, option: 'open' },
+      { description: 'Paint', unitPrice: 20_000 },
+    ]),
+  );
+  expect(workbook.texts).not.toContain('Loft');
+  expect(workbook.figureOf('Hall')).toBe(2);
+  expect(html).not.toContain('>Loft<');
+  expect(html).toContain('Loft · Option');
+});
+
+test('a discount that credits outweigh stays in the workbook, for when the work grows', async () => {
+  const credit = { description: 'Bath', creditedLineId: 'x', creditAmount: 90_00n };
+  const lines = [{ description: 'Work', unitPrice: 10_000 }, credit];
+  const { workbook } = await made(estimate({ discountAmount: 25_00n }, lines));
+  expect(workbook.cellOf('Discount')).toMatchObject({ v: 0, f: expect.stringContaining('25.00') });
+  expect((await made(estimate({}, [credit]))).workbook.texts).not.toContain('Discount');
 });
 
 test('rows and columns with nothing to say are left out', async () => {

@@ -15,14 +15,14 @@ export function listKind(needs: readonly Need[]): DocumentKind {
   return needs.every(isUnpriced) ? 'product' : 'material';
 }
 
-/** A list's lines with the needs added. A material that is on it already gets no second line. */
+/** A list's lines with the needs added. A material gets a second line only if its packs changed. */
 export function withNeeds(lines: readonly Line[], needs: readonly Need[], newId: () => string) {
   const merged = [...lines];
   const positions = new Map(lines.map((line, position) => [line.sourceItemId, position]));
   for (const { material, item, toOrder: quantity } of needs) {
     const position = positions.get(material.itemId) ?? -1;
     const line = merged[position];
-    if (line?.unit === material.unit) {
+    if (line?.unit === material.unit && line.packSize === (item?.packSize ?? null)) {
       merged[position] = { ...line, quantity: line.quantity + quantity, measurements: null };
     } else if (item) {
       merged.push({ ...lineFromItem(newId(), item), quantity });

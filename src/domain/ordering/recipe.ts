@@ -4,8 +4,9 @@ import type { Line } from '../line';
 import type { MarkupTerms } from '../markup';
 import { roundPrice } from '../money';
 import { NUMBER_RULES } from '../number-rules';
+import type { Item } from '../pricelist';
 import type { Unit } from '../units';
-import { type Catalogue, currentItem, type Material } from './material';
+import { type Catalogue, currentItem, type Material, materialOf } from './material';
 
 /**
  * `quantity` of the material covers `covers` of the work. Both are kept as typed, since one bag to
@@ -23,7 +24,7 @@ export interface Ingredient extends Material {
 
 /** What one unit of work takes. */
 export interface Recipe {
-  /** The service item that it belongs to, or the line that has one of its own. */
+  /** The item that it belongs to, or the line that has one of its own. */
   id: string;
   /** The unit of work that it was written for. */
   unit: Unit;
@@ -38,6 +39,18 @@ export function recipeFor(line: Pick<Line, 'id' | 'unit' | 'sourceItemId'>, reci
   const own = recipes.get(line.id);
   const recipe = own?.unit === line.unit ? own : recipes.get(line.sourceItemId ?? '');
   return recipe?.unit === line.unit ? recipe : undefined;
+}
+
+/** One unit of a material takes one unit of it. */
+export function recipeOfItself(item: Item): Recipe {
+  const { id, unit, pricelistId } = item;
+  const amounts = { quantity: ONE_UNIT, covers: ONE_UNIT, waste: 0, contents: null };
+  return {
+    id,
+    unit,
+    labourCost: null,
+    ingredients: [{ ...materialOf(item), pricelistId, ...amounts }],
+  };
 }
 
 /** How many of the material's unit go into one unit of work, waste included. */

@@ -7,6 +7,7 @@ import {
   type Passage,
   type Printable,
   type PrintedRow,
+  rowsOnPaper,
   totalLabel,
 } from '@/domain/printable';
 
@@ -21,7 +22,8 @@ const PEN_POINTS = 1.25;
 
 /** A page that needs nothing from elsewhere, for a printer or a PDF. */
 export function toHtml(printable: Printable, logo: Logo | null): string {
-  const { language, name, title, parties, rows, notes, optionsHeading } = printable;
+  const { language, name, title, parties, notes, optionsHeading } = printable;
+  const rows = rowsOnPaper(printable);
   const options = rows.filter(isOpenOption);
   return markup`<!DOCTYPE html><html lang="${language}"><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data:; style-src 'unsafe-inline'">

@@ -12,23 +12,7 @@ import { printedTotals } from './totals';
 /** A list goes to a supplier as an order, or in full to the office, as an estimate does to its client. */
 export type Version = 'full' | 'order';
 
-const LETTER_REGIONS = [
-  'US',
-  'CA',
-  'MX',
-  'PR',
-  'BZ',
-  'CL',
-  'CO',
-  'CR',
-  'DO',
-  'GT',
-  'NI',
-  'PA',
-  'PH',
-  'SV',
-  'VE',
-];
+const LETTER_REGIONS = 'BZ CA CL CO CR DO GT MX NI PA PH PR SV US VE'.split(' ');
 const COLUMNS: ColumnKey[] = [
   'code',
   'description',
@@ -72,7 +56,7 @@ export function buildPrintable(
     rows,
     optionsHeading: t('printed.options'),
     totals:
-      showsPrices && KINDS[header.kind].hasTotals ? printedTotals(header, pricing, reader) : [],
+      showsPrices && KINDS[header.kind].hasTotals ? printedTotals(document, pricing, reader) : [],
     notes: [
       { label: '', lines: linesOf(!header.chargesTax && header.noTaxNote) },
       { label: t('printed.terms'), lines: linesOf(header.terms) },

@@ -55,9 +55,13 @@ export function printedRows(
     );
   }
 
+  let heading = '';
   function rowOf(line: Line, index: number): PrintedRow {
     const amount = pricing.amounts[index] ?? 0n;
-    if (line.isHeading) return section(line.description, amount);
+    if (line.isHeading) {
+      heading = line.description;
+      return section(heading, amount);
+    }
 
     const row: PrintedRow = {
       kind: isPercentLine(line) ? 'percent' : 'work',
@@ -72,7 +76,7 @@ export function printedRows(
     if (line.option) {
       const adds = figure.money(additions.get(index) ?? 0n, header.currency);
       const caption = t(`printed.option.${line.option}`, { amount: adds.text });
-      row.option = { lineId: line.id, state: line.option, adds, caption };
+      row.option = { lineId: line.id, state: line.option, adds, caption, section: heading };
     }
     return row;
   }

@@ -1,11 +1,12 @@
 import type { Cents, Percent } from '@/domain/decimal';
-import type { DocumentHeader } from '@/domain/document';
+import type { Document } from '@/domain/document';
+import { isCountedWork } from '@/domain/ordering/work';
 import type { Totals } from '@/domain/pricing';
 import type { PrintedTotal } from '@/domain/printable';
 
 import { figuresFor, type Reader } from './reader';
 
-export function printedTotals(header: DocumentHeader, totals: Totals, reader: Reader) {
+export function printedTotals({ header, lines }: Document, totals: Totals, reader: Reader) {
   const { t, format } = reader;
   const figure = figuresFor(reader);
   const printed: PrintedTotal[] = [];
@@ -16,15 +17,23 @@ export function printedTotals(header: DocumentHeader, totals: Totals, reader: Re
     printed.push(rate === undefined ? total : { ...total, rate: figure.percent(rate) });
   }
 
-  const isDiscounted = totals.discount > 0n;
+  const { discountAmount, discountRate } = header;
+  // While credits outweigh the work it comes to nothing, but a changed quantity can bring it back.
+  const isDiscounted = (discountAmount ?? discountRate) > 0 && lines.some(isCountedWork);
   const taxed = totals.rates.some(({ rate }) => rate > 0) ? totals.rates : [];
   const isTaxed = taxed.length > 0;
   // French and German documents say of each sum whether it holds the tax.
   if (isTaxed) add('subtotal', t('printed.subtotalBeforeTax'), totals.subtotal);
   else if (isDiscounted) add('subtotal', t('totals.subtotal'), totals.subtotal);
   if (isDiscounted) {
-    const rate = header.discountAmount === null ? header.discountRate : undefined;
-    add('discount', t('totals.discount'), -totals.discount, rate);
+    printed.push({
+      kind: 'discount',
+      label: t('totals.discount'),
+      amount: figure.money(-totals.discount),
+      ...(discountAmount === null
+        ? { rate: figure.percent(discountRate) }
+        : { fixed: figure.money(discountAmount).value }),
+    });
     if (isTaxed) add('net', t('totals.net'), totals.net);
   }
   if (taxed.length > 1) {

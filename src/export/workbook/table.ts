@@ -1,4 +1,10 @@
-import { detailsOnPaper, isOpenOption, type Printable, type PrintedRow } from '@/domain/printable';
+import {
+  detailsOnPaper,
+  isOpenOption,
+  type Printable,
+  type PrintedRow,
+  rowsOnPaper,
+} from '@/domain/printable';
 import type { Cell } from '@/spreadsheet/write/sheet';
 
 import { sumsOver, toCents } from './formulas';
@@ -18,7 +24,7 @@ export interface TableRange {
   options: { row: PrintedRow; lastAbove: number }[];
 }
 
-export function addTable(grid: Grid, { rows }: Printable): TableRange {
+export function addTable(grid: Grid, printable: Printable): TableRange {
   grid.add(
     grid.columns.map(({ key, label }) => ({ text: label, style: ROW_STYLES.header[key] })),
     PADDING,
@@ -35,7 +41,7 @@ export function addTable(grid: Grid, { rows }: Printable): TableRange {
     sectionTotal.cell.formula = sumsOver(grid, sectionTotal.first, grid.nextRow - 1).work();
   }
 
-  for (const row of rows) {
+  for (const row of rowsOnPaper(printable)) {
     if (isOpenOption(row)) {
       options.push({ row, lastAbove: grid.nextRow - 1 });
       continue;

@@ -67,7 +67,7 @@ function totalFormulas(grid: Grid, totals: PrintedTotal[], { first, last }: Tabl
       : sums.atRate(rate);
   }
 
-  return ({ kind, rate: percent, amount }: PrintedTotal): string | undefined => {
+  return ({ kind, rate: percent, fixed }: PrintedTotal): string | undefined => {
     const cell = `${grid.letterOf('amount')}${grid.nextRow}`;
     const rate = `${columnLetters(grid.columns.length - 2)}${grid.nextRow}`;
     const { subtotal, discount, net = subtotal, total } = cells;
@@ -77,9 +77,9 @@ function totalFormulas(grid: Grid, totals: PrintedTotal[], { first, last }: Tabl
       case 'subtotal':
         return ofLines;
       case 'discount':
-        return percent
-          ? `-${toCents(`MAX(${subtotal},0)*${rate}/100`)}`
-          : `MAX(${amount.value},-MAX(${subtotal},0))`;
+        return fixed
+          ? `-MIN(${fixed},MAX(${subtotal},0))`
+          : `-${toCents(`MAX(${subtotal},0)*${rate}/100`)}`;
       case 'net':
         return `ROUND(${subtotal}+${discount},2)`;
       case 'netAtRate':

@@ -101,6 +101,31 @@ describe('ordering', () => {
     expect(await quantities([...again, adhesives])).toEqual([[24_480], [20_000], [100_000]]);
   });
 
+  test('keeps packs of two sizes on separate lines', async () => {
+    const [tiles] = await order();
+    await store.write(updateItem, tile.id, { ...tile, packSize: 1_500 });
+    await edit(id, changeLine('wall', { quantity: 22_000 }));
+    await order();
+    expect(await linesOf(tiles)).toMatchObject([
+      { quantity: 21_600, packSize: 1_440 },
+      { quantity: 3_000, packSize: 1_500 },
+    ]);
+  });
+
+  test.each([
+    ['item', () => store.write(deleteItem, tile.id)],
+    ['list', () => store.write(deletePricelist, tile.pricelistId)],
+  ])('flags and still orders a material sold directly whose %s was deleted', async (_, remove) => {
+    const sale = await createEstimate([{ ...lineFromItem('sold', tile), quantity: 3_000 }]);
+    await remove();
+    expect((await store.read(getOrderReview, sale)).plan).toMatchObject({
+      withoutRecipe: [],
+      suppliers: [
+        { needs: [{ problem: 'gone', material: { description: 'Tile' }, toOrder: 3_000 }] },
+      ],
+    });
+  });
+
   test('a deleted list frees its quantities', async () => {
     const [tiles] = await order();
     await store.write(deleteDocument, tiles);
@@ -177,6 +202,17 @@ describe('recipes', () => {
     const copy = await store.write(duplicateDocument, id);
     await store.write(deleteDocument, id);
     expect(await quantities(await order(copy))).toEqual([[23_040], [100_000]]);
+  });
+
+  test('one changed from an estimate corrects the costs it gave, and no typed one', async () => {
+    await edit(id, addLines([{ ...lineFromItem('typed', floor), cost: 77_700 }]));
+    await store.write(
+      saveRecipeFor,
+      id,
+      { ...floorRecipe(floor.id, adhesive), labourCost: 200_000 },
+      null,
+    );
+    expect((await linesOf(id)).slice(1).map(({ cost }) => cost)).toEqual([244_600, 77_700]);
   });
 
   test('one written from an accepted estimate leaves its lines as they are', async () => {

@@ -1,4 +1,4 @@
-import { and, eq, isNull, notInArray, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import { isReadOnly } from '@/domain/document';
 import { finishedIngredient } from '@/domain/ordering/ingredient-draft';
@@ -11,7 +11,7 @@ import { getDocument, lineColumns } from '../documents/read';
 import { saveDocument } from '../documents/save';
 import { found, StoreError } from '../errors';
 import { getItem } from '../pricelists/read';
-import { items, lines, recipes } from '../schema';
+import { lines, recipes } from '../schema';
 import type { Database, Transaction } from '../store';
 import { costPickedLines, getCatalogue, getRecipes } from './sources';
 
@@ -62,7 +62,7 @@ export async function saveRecipe(
   await db.insert(recipes).values(row).onConflictDoUpdate({ target: recipes.id, set: row });
 }
 
-/** A recipe that is written from an estimate also gives a cost to its lines that have none. */
+/** A recipe that is written from an estimate gives its lines their cost, unless that was typed. */
 export async function saveRecipeFor(
   tx: Transaction,
   estimateId: string,
@@ -75,7 +75,10 @@ export async function saveRecipeFor(
 
   const written = new Map([[recipe.id, recipe]]);
   const waiting = estimate.lines.filter(
-    (line) => isWork(line) && line.cost === null && recipeFor(line, written),
+    (line) =>
+      isWork(line) &&
+      (line.cost === null || line.cost === line.sourceCost) &&
+      recipeFor(line, written),
   );
   const costed = new Map((await costPickedLines(tx.db, waiting)).map((line) => [line.id, line]));
   const edited = estimate.lines.map((line) => costed.get(line.id) ?? line);
@@ -86,7 +89,7 @@ export async function deleteRecipe({ db }: Transaction, id: string) {
   await db.delete(recipes).where(eq(recipes.id, id));
 }
 
-/** A duplicate's lines, by their originals' ids, get the recipes that those have of their own. */
+/** Duplicated lines, by their originals' ids, get the recipes that those have of their own. */
 export async function copyLineRecipes(
   tx: Transaction,
   copies: ReadonlyMap<string, { id: string }>,
@@ -97,19 +100,6 @@ export async function copyLineRecipes(
     const recipe = originals.get(originalId);
     if (recipe) await saveRecipe(tx, { ...recipe, id }, documentId);
   }
-}
-
-/** A deleted item's recipe is kept only for as long as a line still follows it. */
-export async function deleteUnusedRecipes({ db }: Transaction) {
-  await db
-    .delete(recipes)
-    .where(
-      and(
-        isNull(recipes.documentId),
-        notInArray(recipes.id, db.select({ id: items.id }).from(items)),
-        sql`NOT EXISTS (SELECT 1 FROM ${lines} WHERE ${lines.sourceItemId} = ${recipes.id})`,
-      ),
-    );
 }
 
 /** Null for an item without a recipe. */

@@ -8,7 +8,7 @@ import {
   type PricelistFields,
 } from '@/domain/pricelist';
 
-import { deleteUnusedRecipes } from '../ordering/recipes';
+import { deleteUnusedRecipes, keepSoldMaterials } from '../ordering/deleted-items';
 import { pricelists } from '../schema';
 import type { Transaction } from '../store';
 import { type OnProgress, writeItems } from './write-items';
@@ -44,6 +44,7 @@ export async function updatePricelist(
 }
 
 export async function deletePricelist(tx: Transaction, id: string) {
+  await keepSoldMaterials(tx.db, eq(pricelists.id, id));
   await tx.db.delete(pricelists).where(eq(pricelists.id, id));
   await deleteUnusedRecipes(tx);
 }

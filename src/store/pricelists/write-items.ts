@@ -11,6 +11,7 @@ import type {
 import { searchText } from '@/domain/search-text';
 
 import { isAmong, upsertRows } from '../bulk';
+import { keepSoldMaterials } from '../ordering/deleted-items';
 import { items, pricelists } from '../schema';
 import type { Database, Transaction } from '../store';
 import { GramCollector, rebuildIndex } from './gram-index';
@@ -44,7 +45,11 @@ export async function writeItems(
   ];
 
   const removedIds = removed.map(({ id }) => id);
-  if (removedIds.length > 0) await db.delete(items).where(isAmong(items.id, removedIds));
+  if (removedIds.length > 0) {
+    const isRemoved = isAmong(items.id, removedIds);
+    await keepSoldMaterials(db, isRemoved);
+    await db.delete(items).where(isRemoved);
+  }
   const grams = new GramCollector();
   let staleItems = removed.length;
   for (let start = 0; start < writes.length; start += ROWS_PER_STEP) {

@@ -1,6 +1,6 @@
 import { and, eq, sql } from 'drizzle-orm';
 
-import { deleteUnusedRecipes } from '../ordering/recipes';
+import { deleteUnusedRecipes } from '../ordering/deleted-items';
 import { deletePricelist } from '../pricelists/lists';
 import { writeItems } from '../pricelists/write-items';
 import { items, pricelists } from '../schema';

@@ -1,0 +1,43 @@
+import { and, eq, exists, isNull, ne, notExists, notInArray, type SQL } from 'drizzle-orm';
+
+import { recipeOfItself } from '@/domain/ordering/recipe';
+
+import { upsertRows } from '../bulk';
+import { ITEM_COLUMNS } from '../pricelists/read';
+import { documents, items, lines, pricelists, recipes } from '../schema';
+import type { Database, Transaction } from '../store';
+
+/**
+ * Call it before items are deleted. Only its item says that a line sells a material, so such an
+ * item leaves a recipe behind, and the line is still ordered and flagged like any that has gone.
+ */
+export async function keepSoldMaterials(db: Database, deleted: SQL) {
+  const selling = db
+    .select({ id: lines.id })
+    .from(lines)
+    .innerJoin(documents, eq(documents.id, lines.documentId))
+    .where(and(eq(lines.sourceItemId, items.id), eq(documents.kind, 'estimate')));
+  const sold = await db
+    .select(ITEM_COLUMNS)
+    .from(items)
+    .innerJoin(pricelists, eq(pricelists.id, items.pricelistId))
+    .where(and(deleted, ne(pricelists.kind, 'service'), exists(selling)));
+  await upsertRows(db, recipes, sold.map(recipeOfItself));
+}
+
+/** A deleted item's recipe is kept only for as long as a line still follows it. */
+export async function deleteUnusedRecipes({ db }: Transaction) {
+  const following = db
+    .select({ id: lines.id })
+    .from(lines)
+    .where(eq(lines.sourceItemId, recipes.id));
+  await db
+    .delete(recipes)
+    .where(
+      and(
+        isNull(recipes.documentId),
+        notInArray(recipes.id, db.select({ id: items.id }).from(items)),
+        notExists(following),
+      ),
+    );
+}
