@@ -1,7 +1,7 @@
 import { type Cents, divideRounded, ONE_UNIT, type Quantity } from './decimal';
 import type { Document } from './document';
 import type { Edit } from './document-edits';
-import { isPercentLine, type Line, newLine } from './line';
+import { isCredit, isPercentLine, type Line, newLine } from './line';
 import { amountOf, percentOf, roundPrice } from './money';
 import { priceDocument, taxRateOf } from './pricing';
 
@@ -17,10 +17,6 @@ export interface CreditableLine {
   line: Line;
   /** How much of its quantity no other extra has credited. */
   remaining: Quantity;
-}
-
-export function isCredit(line: Pick<Line, 'creditAmount'>): boolean {
-  return line.creditAmount !== null;
 }
 
 export function creditableLines({ accepted, credited }: CreditBasis): CreditableLine[] {

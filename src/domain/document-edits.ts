@@ -1,5 +1,5 @@
 import type { Document, DocumentFields } from './document';
-import { isPercentLine, type Line } from './line';
+import { isCredit, isPercentLine, type Line } from './line';
 import { geometryOf } from './measuring/geometry';
 
 /**
@@ -75,9 +75,7 @@ export function changeDiscount(discount: Pick<DocumentFields, 'discountRate' | '
 
 /** The index of the last line of work. A percent line above it misses some of the work. */
 export function lastWorkIndex(lines: readonly Line[]): number {
-  return lines.findLastIndex(
-    (line) => !line.isHeading && !isPercentLine(line) && line.creditAmount === null,
-  );
+  return lines.findLastIndex((line) => !line.isHeading && !isPercentLine(line) && !isCredit(line));
 }
 
 /** Rows explain one quantity in one kind of unit, so they go when either is changed without them. */

@@ -7,6 +7,7 @@ import {
   type Price,
   type Quantity,
 } from './decimal';
+import { geometryOf } from './measuring/geometry';
 import type { MeasureRow } from './measuring/row';
 import { NUMBER_RULES, type NumberRule } from './number-rules';
 import type { Item } from './pricelist';
@@ -100,11 +101,22 @@ export function isPercentLine(line: Pick<Line, 'unit' | 'isHeading'>): boolean {
   return !line.isHeading && line.unit === PERCENT_UNIT;
 }
 
+export function isCredit(line: Pick<Line, 'creditAmount'>): boolean {
+  return line.creditAmount !== null;
+}
+
 export function quantityRule(unit: Unit): NumberRule {
   return unit === PERCENT_UNIT ? NUMBER_RULES.percentQuantity : NUMBER_RULES.quantity;
 }
 
 /** A measured quantity belongs to its rows, and a credited one to the work that was accepted. */
 export function hasTypedQuantity(line: Line): boolean {
-  return !line.isHeading && line.measurements === null && line.creditedLineId === null;
+  return !line.isHeading && line.measurements === null && !isCredit(line);
+}
+
+/** A length, an area or a volume that still has the quantity that it was picked with. */
+export function awaitsMeasuring(line: Line): boolean {
+  return (
+    hasTypedQuantity(line) && line.quantity === ONE_UNIT && geometryOf(line.unit).dimensions > 0
+  );
 }

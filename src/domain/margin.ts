@@ -1,5 +1,5 @@
 import { type Cents, divideRounded, HUNDRED_PERCENT, type Percent } from './decimal';
-import { isPercentLine, type Line } from './line';
+import { isCredit, isPercentLine, type Line } from './line';
 import { amountOf, sumOf } from './money';
 import { priceDocument, type PricingTerms, sumLines } from './pricing';
 
@@ -46,8 +46,8 @@ export function isMarginLow({ amount, rate }: Margin, floor: Percent | null): bo
 }
 
 /** Work that is credited is not done, so its cost is saved. */
-function costOf({ quantity, cost, creditAmount }: Line): Cents {
-  return (creditAmount === null ? 1n : -1n) * amountOf(quantity, cost ?? 0);
+function costOf(line: Line): Cents {
+  return (isCredit(line) ? -1n : 1n) * amountOf(line.quantity, line.cost ?? 0);
 }
 
 function shareRoundedDown(part: Cents, whole: Cents): Percent {

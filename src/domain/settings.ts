@@ -37,3 +37,8 @@ export interface Settings {
 export function isBusinessSetUp({ companyName, chargesTax, vatRate }: Settings): boolean {
   return companyName !== '' && (!chargesTax || vatRate !== null);
 }
+
+/** The tax that a new estimate starts with. */
+export function taxOf({ chargesTax, taxName, noTaxNote, vatRate }: Settings) {
+  return { chargesTax, taxName, noTaxNote, vatRate: vatRate ?? 0 };
+}

@@ -1,5 +1,5 @@
 import { isExtraWork } from '@/domain/document';
-import type { Settings } from '@/domain/settings';
+import { type Settings, taxOf } from '@/domain/settings';
 
 import { getHeader } from './documents/read';
 import { updateHeader } from './documents/save';
@@ -14,8 +14,8 @@ export async function setUpBusiness(tx: Transaction, changes: Partial<Settings>,
   // Extra work is taxed as its estimate was.
   if (draft?.kind !== 'estimate' || draft.status !== 'draft' || isExtraWork(draft)) return;
 
-  const { chargesTax, taxName, noTaxNote, vatRate } = { ...before, ...changes };
+  const tax = taxOf({ ...before, ...changes });
   const hasOwnRate = draft.vatRate !== 0 && draft.vatRate !== before.vatRate;
-  const rate = hasOwnRate ? draft.vatRate : (vatRate ?? 0);
-  await updateHeader(tx, draft, { chargesTax, taxName, noTaxNote, vatRate: rate });
+
+  await updateHeader(tx, draft, hasOwnRate ? { ...tax, vatRate: draft.vatRate } : tax);
 }

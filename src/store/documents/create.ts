@@ -1,7 +1,7 @@
 import { addDays, calendarDateOf } from '@/domain/calendar-date';
 import type { DocumentHeader } from '@/domain/document';
-import type { Line } from '@/domain/line';
-import type { Settings } from '@/domain/settings';
+import { isCredit, type Line } from '@/domain/line';
+import { type Settings, taxOf } from '@/domain/settings';
 
 import { upsertRows } from '../bulk';
 import { copyLineRecipes } from '../ordering/recipes';
@@ -51,10 +51,12 @@ export async function duplicateDocument(tx: Transaction, id: string, intoProject
   const projectId = intoProjectId ?? header.projectId;
   const isSameJob = projectId === header.projectId;
   const { validUntil: _validUntil, deliveryAddress: _deliveryAddress, ...kept } = header;
+  const parentId = isSameJob ? await acceptedParentId(tx, header) : null;
   const copy = {
     ...kept,
+    ...(parentId === null && changeOfTax(header, await getSettings(tx.db))),
     projectId,
-    parentId: isSameJob ? await acceptedParentId(tx, header) : null,
+    parentId,
     signature: null,
     neededBy: null,
     discountAmount: header.agreedTotal === null ? header.discountAmount : null,
@@ -63,7 +65,7 @@ export async function duplicateDocument(tx: Transaction, id: string, intoProject
   };
   const copies = new Map(
     originals
-      .filter((line) => line.creditedLineId === null)
+      .filter((line) => !isCredit(line))
       .map((line) => {
         // What one client chose is only an offer to the next.
         const option = isSameJob ? line.option : line.option && 'open';
@@ -81,8 +83,13 @@ async function acceptedParentId({ db }: Transaction, { kind, parentId }: Documen
   return (await getHeader(db, parentId)).status === 'accepted' ? parentId : null;
 }
 
+/** Someone who has started or stopped charging tax since must not price a new job the old way. */
+function changeOfTax({ kind, chargesTax }: DocumentHeader, settings: Settings) {
+  return kind === 'estimate' && chargesTax !== settings.chargesTax && taxOf(settings);
+}
+
 function estimateDefaults(settings: Settings, date: string) {
-  const { chargesTax, taxName, noTaxNote, vatRate, depositRate, terms, validDays } = settings;
+  const { depositRate, terms, validDays } = settings;
   const validUntil = validDays === null ? null : addDays(date, validDays);
-  return { chargesTax, taxName, noTaxNote, vatRate: vatRate ?? 0, depositRate, terms, validUntil };
+  return { ...taxOf(settings), depositRate, terms, validUntil };
 }

@@ -1,7 +1,8 @@
 import { and, eq, isNotNull, ne, or } from 'drizzle-orm';
 
-import { type CreditBasis, creditsFit, isCredit } from '@/domain/credits';
+import { type CreditBasis, creditsFit } from '@/domain/credits';
 import { type Document, type DocumentHeader, isExtraWork } from '@/domain/document';
+import { isCredit } from '@/domain/line';
 
 import { StoreError } from '../errors';
 import { documents, lines } from '../schema';

@@ -11,6 +11,10 @@ export function hasInvalidText(texts: InvalidText): boolean {
   return Object.keys(texts).length > 0;
 }
 
+export function hasInvalidField(texts: InvalidText, id: string): boolean {
+  return Object.keys(texts).some((key) => key.startsWith(`${id}/`));
+}
+
 /** Without the text of one field, or of every field that belongs to an id. */
 export function withoutText(texts: InvalidText, keyOrId: string): InvalidText {
   return textsWhere(texts, (id, field) => id !== keyOrId && `${id}/${field}` !== keyOrId);

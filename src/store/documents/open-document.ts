@@ -21,6 +21,8 @@ import { saveDocument } from './save';
 export interface DocumentState extends EditHistory {
   pricing: Pricing;
   invalidText: InvalidText;
+  /** How often that text has stopped an action, so that a screen can point it out each time. */
+  refusals: number;
   /** Why the last save failed, while the edits exist only on screen. */
   saveError: StoreError | null;
 }
@@ -40,7 +42,13 @@ export class OpenDocument {
   ) {
     this.saved = document;
     const pricing = priceDocument(document.lines, document.header);
-    this.state = { ...startHistory(document), pricing, invalidText: {}, saveError: null };
+    this.state = {
+      ...startHistory(document),
+      pricing,
+      invalidText: {},
+      refusals: 0,
+      saveError: null,
+    };
   }
 
   getState = (): DocumentState => this.state;
@@ -117,7 +125,10 @@ export class OpenDocument {
     await this.save();
     const { saveError, invalidText, document } = this.state;
     if (saveError) throw saveError;
-    if (hasInvalidText(invalidText)) throw new StoreError('invalidField');
+    if (hasInvalidText(invalidText)) {
+      this.publish({ refusals: this.state.refusals + 1 });
+      throw new StoreError('invalidField');
+    }
     return document;
   }
 

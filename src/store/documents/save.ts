@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 
+import { changedFields } from '@/domain/changed-fields';
 import { type Document, type DocumentHeader, isReadOnly } from '@/domain/document';
 
 import { isAmong, upsertRows } from '../bulk';
@@ -16,7 +17,7 @@ export async function saveDocument(tx: Transaction, saved: Document, edited: Doc
   const stored = await getHeader(tx.db, saved.header.id);
   if (isReadOnly(stored)) throw new StoreError('estimateAccepted');
 
-  const changes = changedFields(saved.header, edited.header);
+  const changes = editedFields(saved.header, edited.header);
   if (changes.number && (await isNumberTaken(tx.db, changes.number))) {
     throw new StoreError('numberTaken');
   }
@@ -38,11 +39,9 @@ export async function updateHeader(
 }
 
 /** An edit cannot reach the status or the signature: those have writes, and rules, of their own. */
-function changedFields(saved: DocumentHeader, edited: DocumentHeader): Partial<DocumentHeader> {
-  const { status: _status, signature: _signature, ...fields } = edited;
-  return Object.fromEntries(
-    Object.entries(fields).filter(([key, value]) => value !== saved[key as keyof DocumentHeader]),
-  );
+function editedFields(saved: DocumentHeader, edited: DocumentHeader): Partial<DocumentHeader> {
+  const { status: _status, signature: _signature, ...fields } = changedFields(saved, edited);
+  return fields;
 }
 
 async function saveLines({ db, now }: Transaction, saved: Document, edited: Document) {

@@ -98,7 +98,7 @@ export const ClientViewScreen = withDocument(function ClientView(props: Document
                   variant="primary"
                   icon={Send}
                   label={t('signing.send')}
-                  onPress={() => share.offer()}
+                  onPress={share.offer}
                 />
               )}
             </>

@@ -10,6 +10,7 @@ import { useScreenForm } from '@/ui/form/use-screen-form';
 import { useLocale } from '@/ui/locale';
 import { Screen } from '@/ui/screen';
 
+import { KEYBOARDS } from '../../clients/keyboards';
 import { useNavigator } from '../../common/navigation';
 import { SaveButton } from '../../common/save-button';
 import { useStore } from '../../common/store';
@@ -17,7 +18,7 @@ import { withEditableDocument } from '../with-document';
 
 export const DetailsScreen = withEditableDocument(function Details({ open, state }) {
   const { header } = state.document;
-  const { title, date, validUntil, depositRate, terms, supplier, supplierEmail, neededBy } = header;
+  const { title, date, validUntil, depositRate, terms, supplierEmail } = header;
   const { t } = useLocale();
   const store = useStore();
   const navigation = useNavigator();
@@ -32,7 +33,7 @@ export const DetailsScreen = withEditableDocument(function Details({ open, state
   );
   const { control, submit } = useScreenForm({
     values: {
-      ...{ title, date, validUntil, terms, supplier, supplierEmail, neededBy, hasFixedDiscount },
+      ...{ title, date, validUntil, terms, supplierEmail, hasFixedDiscount },
       number: header.number,
       showMeasurements: header.showMeasurements,
       sectionTotalsOnly: header.sectionTotalsOnly,
@@ -106,17 +107,12 @@ export const DetailsScreen = withEditableDocument(function Details({ open, state
           )}
         </>
       ) : (
-        <>
-          <FormText control={control} name="supplier" label={t('details.supplier')} />
-          <FormText
-            control={control}
-            name="supplierEmail"
-            label={t('details.supplierEmail')}
-            inputMode="email"
-            autoCapitalize="none"
-          />
-          <FormDate control={control} name="neededBy" label={t('details.neededBy')} />
-        </>
+        <FormText
+          control={control}
+          name="supplierEmail"
+          label={t('details.supplierEmail')}
+          {...KEYBOARDS.email}
+        />
       )}
     </Screen>
   );

@@ -4,7 +4,7 @@ import { useRef } from 'react';
 
 import { isReadOnly } from '@/domain/document';
 import { lastWorkIndex } from '@/domain/document-edits';
-import type { Line } from '@/domain/line';
+import { awaitsMeasuring, type Line } from '@/domain/line';
 import { EmptyState } from '@/ui/empty-state';
 import { List } from '@/ui/list';
 import { useLocale } from '@/ui/locale';
@@ -19,6 +19,7 @@ import { Table, TableHeading } from './table';
 import { TableRow } from './table-row';
 import { useQuantityFocus } from './use-quantity-focus';
 import { useScrollToAdded } from './use-scroll-to-added';
+import { useScrollToInvalid } from './use-scroll-to-invalid';
 
 export function LineList(props: DocumentProps) {
   const { open, state } = props;
@@ -27,9 +28,12 @@ export function LineList(props: DocumentProps) {
   const list = useRef<FlashListRef<Line>>(null);
   const focus = useQuantityFocus(open, list);
   useScrollToAdded(lines, list);
+  useScrollToInvalid(props, list);
   const isDesk = useIsDesk();
   const Row = isDesk ? TableRow : LineRow;
   const lastWork = lastWorkIndex(lines);
+  const hasSections = lines.some((line) => line.isHeading);
+  const isMeasuring = !isReadOnly(header) && lines.some((line) => line.measurements);
 
   // Rows get only their own plain values, so an edit redraws just the rows whose figures it changed.
   function renderItem({ item: line, index }: { item: Line; index: number }) {
@@ -49,6 +53,8 @@ export function LineList(props: DocumentProps) {
         {...row}
         {...{ open, focus, percentBase }}
         hasWorkBelow={percentBase !== undefined && index < lastWork}
+        isOutsideSections={percentBase !== undefined && hasSections}
+        offersMeasuring={isMeasuring && awaitsMeasuring(line)}
         invalidQuantity={state.invalidText[`${line.id}/quantity`]}
         invalidPrice={state.invalidText[`${line.id}/unitPrice`]}
         taxName={header.chargesTax ? header.taxName : null}

@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { isCredit } from '@/domain/credits';
 import { isPriceMissing } from '@/domain/document';
-import { isPercentLine } from '@/domain/line';
+import { isCredit, isPercentLine } from '@/domain/line';
 import type { Locale } from '@/i18n/locale';
 import { useLocale } from '@/ui/locale';
 import { Text } from '@/ui/text';

@@ -9,6 +9,7 @@ import { Text } from '@/ui/text';
 import { space, TARGET } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
+import { MeasureShortcut } from '../measure/measure-shortcut';
 import { LineRate } from './line-rate';
 import { OptionToggle } from './option-toggle';
 import { type LineRowProps, useLineRow } from './use-line-row';
@@ -37,11 +38,12 @@ export const LineRow = memo(function LineRow(props: LineRowProps) {
   );
 
   return (
-    <View style={useRowStyles().row}>
+    <View style={[useRowStyles().row, props.isOutsideSections && styles.apart]}>
       {readOnly ? summary : <Touchable onPress={openLine}>{summary}</Touchable>}
       <Inline wrap style={styles.controls}>
         {quantity}
         <LineRate {...props} />
+        {props.offersMeasuring && <MeasureShortcut documentId={props.documentId} line={line} />}
         {line.option && <OptionToggle {...props} />}
       </Inline>
       {notices}
@@ -50,6 +52,7 @@ export const LineRow = memo(function LineRow(props: LineRowProps) {
 });
 
 const styles = StyleSheet.create({
+  apart: { marginTop: space.sm },
   // The controls lie over the summary's foot, so that all of the row around them opens the line.
   summary: {
     alignItems: 'flex-start',
@@ -62,6 +65,7 @@ const styles = StyleSheet.create({
     minHeight: TARGET + 2,
     paddingHorizontal: space.lg,
     rowGap: 0,
+    alignContent: 'center',
     pointerEvents: 'box-none',
   },
 });

@@ -1,10 +1,9 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { isCredit } from '@/domain/credits';
 import { isPriceMissing, KINDS } from '@/domain/document';
 import { changeLine } from '@/domain/document-edits';
-import { isPercentLine } from '@/domain/line';
+import { isCredit, isPercentLine } from '@/domain/line';
 import { NUMBER_RULES } from '@/domain/number-rules';
 import { useNumberEntry } from '@/ui/fields/use-number-entry';
 import { Inline } from '@/ui/layout';

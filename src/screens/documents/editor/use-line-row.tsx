@@ -1,9 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { isCredit } from '@/domain/credits';
 import type { Cents } from '@/domain/decimal';
 import { changeLine, moveLine } from '@/domain/document-edits';
-import { hasTypedQuantity, quantityRule } from '@/domain/line';
+import { hasTypedQuantity, isCredit, quantityRule } from '@/domain/line';
 import type { OpenDocument } from '@/store/documents/open-document';
 import { Button } from '@/ui/button';
 import { FieldError } from '@/ui/fields/field-frame';
@@ -29,6 +28,10 @@ export interface LineRowProps extends RowProps {
   /** For a percent line: the sum that it is taken from, and whether it misses some work. */
   percentBase: Cents | undefined;
   hasWorkBelow: boolean;
+  /** No section's sum holds a percent line, so it is set apart from them. */
+  isOutsideSections: boolean;
+  /** Once one line is measured, the others are a tap from it. */
+  offersMeasuring: boolean;
   /** Null where no tax is charged. */
   taxName: string | null;
 }

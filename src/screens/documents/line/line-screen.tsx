@@ -5,6 +5,8 @@ import Trash from 'lucide-react-native/icons/trash';
 
 import { KINDS } from '@/domain/document';
 import { sectionEnd } from '@/domain/document-edits';
+import { isCredit } from '@/domain/line';
+import { StoreError } from '@/store/errors';
 import { Button } from '@/ui/button';
 import { TextField } from '@/ui/fields/text-field';
 import { FigureLine } from '@/ui/figure-line';
@@ -38,6 +40,8 @@ export const LineScreen = withEditableDocument<Params>(function LineEditor(props
   const draft = useLineDraft(props, { lineId, isHeading: false, index });
   const { line, change, isStored } = draft;
   const showMenu = useLineMenu(props, line);
+  // Headings and credits have screens of their own.
+  if (line.isHeading || isCredit(line)) throw new StoreError('notFound');
   const amount = state.pricing.amounts[lines.indexOf(line)] ?? 0n;
   const addAnother = () => navigation.replace('Line', blankLine(header.id, sectionId));
 
@@ -90,13 +94,13 @@ export const LineScreen = withEditableDocument<Params>(function LineEditor(props
       }
     >
       <TextField multiline label={t('line.description')} {...draft.descriptionField} />
-      {line.creditedLineId === null && <PriceFields {...props} draft={draft} />}
+      <PriceFields {...props} draft={draft} />
       <TextField
         multiline
         label={t(header.kind === 'estimate' ? 'line.clientNote' : 'line.note')}
         {...bindText(open, `${lineId}/note`, line.note, (note) => change({ note }))}
       />
-      {line.creditedLineId === null && <MoreFields {...props} draft={draft} />}
+      <MoreFields {...props} draft={draft} />
     </Screen>
   );
 });

@@ -2,6 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { changeOrAddLine, removeLine } from '@/domain/document-edits';
 import { type Line, newLine } from '@/domain/line';
+import { hasInvalidField } from '@/store/documents/invalid-text';
 import { useLeaveGuard } from '@/ui/form/use-leave-guard';
 import { useLocale } from '@/ui/locale';
 import { useDialogs } from '@/ui/overlays/dialogs';
@@ -35,7 +36,7 @@ export function useLineDraft(
   const change = (fields: Partial<Line>) => changeOrAddLine(blank, fields, index);
   const descriptionKey = `${lineId}/description` as const;
   const description = state.invalidText[descriptionKey] ?? line.description;
-  const hasInvalid = Object.keys(state.invalidText).some((key) => key.startsWith(`${lineId}/`));
+  const hasInvalid = hasInvalidField(state.invalidText, lineId);
   const isUnnamed = stored?.description.trim() === '';
   const isUnfinished = isUnnamed || (hasInvalid && stored !== undefined);
 

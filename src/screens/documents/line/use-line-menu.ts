@@ -46,17 +46,12 @@ export function useLineMenu({ open, state }: DocumentProps, line: Line) {
         icon: Rows,
         onPress: () => navigation.replace('Section', { ...blankLine(header.id), aboveId: line.id }),
       },
-      line.creditedLineId === null && {
-        label: t('line.duplicate'),
-        icon: Copy,
-        onPress: duplicate,
+      { label: t('line.duplicate'), icon: Copy, onPress: duplicate },
+      line.sourceItemId === null && {
+        label: t('pricelists.item.saveLine'),
+        icon: Tags,
+        onPress: () => navigation.navigate('SaveLine', { id: header.id, lineId: line.id }),
       },
-      line.sourceItemId === null &&
-        line.creditedLineId === null && {
-          label: t('pricelists.item.saveLine'),
-          icon: Tags,
-          onPress: () => navigation.navigate('SaveLine', { id: header.id, lineId: line.id }),
-        },
       header.kind === 'estimate' &&
         isWork(line) && { label: t('recipes.title'), icon: ListTree, onPress: openRecipe },
     ]);

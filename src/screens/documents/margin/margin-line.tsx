@@ -8,6 +8,7 @@ import { useLocale } from '@/ui/locale';
 import { Text } from '@/ui/text';
 import { makeStyles, RADIUS, space } from '@/ui/theme';
 
+import { joinDetails } from '../../common/details';
 import { useSettings } from '../../common/store';
 
 /** Draws nothing, and works nothing out, unless the user has asked to see the margin. */
@@ -36,10 +37,10 @@ function Figures({ document }: { document: Document }) {
     amount < 0n
       ? t('margin.loss')
       : t('margin.belowFloor', { floor: format.percent(marginFloor ?? 0) });
-  const notes = [
+  const notes = joinDetails(
     isLow && warning,
     linesWithoutCost > 0 && t('margin.withoutCost', { count: linesWithoutCost }),
-  ].filter(Boolean);
+  );
   return (
     <Stack gap="none" style={[styles.box, isLow && styles.low]}>
       <FigureLine
@@ -48,9 +49,9 @@ function Figures({ document }: { document: Document }) {
         label={t('margin.title') + (rate === null ? '' : ` ${format.percent(rate)}`)}
         figure={format.money(amount)}
       />
-      {notes.length > 0 && (
+      {notes !== '' && (
         <Text variant="caption" color={color}>
-          {notes.join(' · ')}
+          {notes}
         </Text>
       )}
     </Stack>

@@ -111,3 +111,22 @@ test("a project's rooms are checked, edited and deleted", async () => {
   await tap('Delete');
   await see('No rooms yet');
 });
+
+test('once one line is measured, the next is a tap from the editor', async () => {
+  const area = { unit: 'Square metre', quantity: '1', price: '10' };
+  await openEstimate({ ...area, description: 'Screed' }, { ...area, description: 'Paint' });
+  await seeNo('Measure');
+  await tap(/^Screed/);
+  await tap('Measure');
+  await type('Length', '3');
+  await type('Width', '2');
+  await tap('Use this quantity');
+  await tap('Done');
+
+  await tap('Measure: Paint');
+  await type('Length', '4');
+  await type('Width', '2');
+  await tap('Use this quantity');
+  await see('$140.00');
+  await seeNo('Measure');
+});

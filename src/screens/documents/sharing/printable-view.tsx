@@ -1,5 +1,3 @@
-import type { ReactNode } from 'react';
-
 import type { Logo } from '@/domain/logo';
 import type { Printable } from '@/domain/printable';
 import { List } from '@/ui/list';
@@ -12,12 +10,10 @@ interface Props {
   logo?: Logo | null;
   /** Lets the reader take or leave an option. */
   onToggleOption?: ToggleOption;
-  /** Follows the terms. */
-  children?: ReactNode;
 }
 
 /** A printable on screen, large enough to read at arm's length. It fills a `Screen`. */
-export function PrintableView({ printable, logo, onToggleOption, children }: Props) {
+export function PrintableView({ printable, logo, onToggleOption }: Props) {
   return (
     <List
       // It may hold nothing to tab to, and must still scroll from a keyboard.
@@ -26,12 +22,7 @@ export function PrintableView({ printable, logo, onToggleOption, children }: Pro
       getItemType={(row) => row.kind}
       renderItem={({ item }) => <PrintableRow row={item} onToggleOption={onToggleOption} />}
       ListHeaderComponent={<PrintableHead printable={printable} logo={logo} />}
-      ListFooterComponent={
-        <>
-          <PrintableFoot printable={printable} />
-          {children}
-        </>
-      }
+      ListFooterComponent={<PrintableFoot printable={printable} />}
     />
   );
 }

@@ -31,7 +31,7 @@ export function useShareDocument(open: OpenDocument) {
   const settleAgreement = useSettleAgreement(open);
 
   /** Asks how, and then shares. A list can also go to a supplier, as an order. */
-  async function offer(title = t('sharing.share')) {
+  async function offer() {
     const { header } = await open.settle();
     const options: Option<Format | 'order'>[] = formatOptions(t);
     if (header.kind !== 'estimate') {
@@ -43,7 +43,7 @@ export function useShareDocument(open: OpenDocument) {
         detail: t('sharing.order.hint'),
       });
     }
-    const choice = await dialogs.choose({ title, options });
+    const choice = await dialogs.choose({ title: t('sharing.share'), options });
     if (choice === 'order') navigation.push('SendOrder', { id: header.id });
     else if (choice) await shareAs(choice);
   }

@@ -1,0 +1,71 @@
+import { takesDiscount } from '@/domain/document';
+import { changeDiscount, changeHeader } from '@/domain/document-edits';
+import { NUMBER_RULES } from '@/domain/number-rules';
+import { DateField } from '@/ui/fields/date-field';
+import { NumberField } from '@/ui/fields/number-field';
+import { TextField } from '@/ui/fields/text-field';
+import { Pair, Stack } from '@/ui/layout';
+import { useLocale } from '@/ui/locale';
+
+import { bindNumber, bindText } from '../bind-field';
+import type { DocumentProps } from '../with-document';
+
+export function RateFields({ open, state }: DocumentProps) {
+  const { header } = state.document;
+  const { t, format } = useLocale();
+  const typing = { open, invalidText: state.invalidText };
+  const field = { grow: true, optional: true, placeholder: format.count(0) };
+  const isRate = header.discountAmount === null;
+  const discount = Number(header.discountAmount ?? header.discountRate);
+  const toDiscount = (value: number | null) =>
+    changeDiscount(
+      isRate
+        ? { discountRate: value ?? 0, discountAmount: null }
+        : { discountRate: 0, discountAmount: BigInt(value ?? 0) },
+    );
+
+  return (
+    <Pair>
+      {takesDiscount(header) && (
+        <NumberField
+          {...field}
+          label={t('totals.discount')}
+          suffix={isRate ? '%' : header.currency}
+          rule={isRate ? NUMBER_RULES.share : NUMBER_RULES.amount}
+          {...bindNumber(typing, `${header.id}/discount`, discount || null, toDiscount)}
+        />
+      )}
+      {header.chargesTax && (
+        <NumberField
+          {...field}
+          label={format.taxName(header.taxName)}
+          suffix="%"
+          rule={NUMBER_RULES.taxRate}
+          {...bindNumber(typing, `${header.id}/vatRate`, header.vatRate || null, (rate) =>
+            changeHeader({ vatRate: rate ?? 0 }),
+          )}
+        />
+      )}
+    </Pair>
+  );
+}
+
+export function OrderFields({ open, state }: DocumentProps) {
+  const { id, supplier, neededBy } = state.document.header;
+  const { t } = useLocale();
+  return (
+    <Stack gap="sm">
+      <TextField
+        label={t('details.supplier')}
+        autoCapitalize="words"
+        {...bindText(open, `${id}/supplier`, supplier, (text) => changeHeader({ supplier: text }))}
+      />
+      <DateField
+        label={t('details.neededBy')}
+        value={neededBy}
+        onChange={(date) => open.edit(changeHeader({ neededBy: date }))}
+        onClear={() => open.edit(changeHeader({ neededBy: null }))}
+      />
+    </Stack>
+  );
+}
