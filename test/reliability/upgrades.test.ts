@@ -132,4 +132,28 @@ test.each(UNOPENABLE)(
   },
 );
 
+test('restoring over a damaged database on a full disk, however often, keeps its remains', async () => {
+  const backup = await backupOf(await growBusiness(await newDevice().launch(), { rounds: 1 }));
+  const device = newDevice();
+  const remains = Buffer.alloc(4_096, 'Only here');
+  writeFileSync(device.file, remains);
+  const attempt = () =>
+    openBackup(device, backup.slice(), (opened) => recover(device, opened, 'file'));
+
+  const { openDatabase } = device;
+  device.openDatabase = async () => {
+    const connection = await openDatabase();
+    const isEmpty = readFileSync(device.file).length === 0;
+    return isEmpty
+      ? { ...connection, copyFrom: () => Promise.reject(new Error('ENOSPC')) }
+      : connection;
+  };
+  for (let tries = 0; tries < 3; tries++) await expect(attempt()).rejects.toThrow('ENOSPC');
+  device.openDatabase = openDatabase;
+  await attempt();
+
+  const oldest = await device.copies.read((await listCopies(device)).at(-1).name);
+  expect(remains.subarray(100).equals(oldest.subarray(100))).toBe(true);
+});
+
 afterAll(() => report(UNOPENABLE.length, 'databases that would not open'));

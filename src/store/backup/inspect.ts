@@ -21,7 +21,7 @@ export function inspectFile<T>(
   handle: (file: InspectedFile) => Promise<T>,
   onProgress?: OnProgress,
 ): Promise<T> {
-  // An async function would keep the bytes in memory for as long as `handle` works.
+  // An async function may keep the bytes in memory for as long as `handle` works.
   return load(app, kind, bytes).then(({ opening, madeAt }) =>
     withConnection(opening, async (connection) => {
       const version = await asDamage(schemaVersion(connection));

@@ -48,8 +48,12 @@ export async function recover(app: Installation, backup: Backup, source: Source)
   try {
     await swapIn();
   } catch (error) {
+    if (asStoreError(error).code !== 'damaged') {
+      // The file is as it was, and a copy for each attempt would push out those that matter.
+      await app.copies.remove(remains.name);
+      throw error;
+    }
     // SQLite will not write to a file whose header it cannot read.
-    if (asStoreError(error).code !== 'damaged') throw error;
     await app.deleteDatabaseFile();
     await swapIn();
   }
