@@ -10,7 +10,7 @@ export function decodeXml(xml: string): string {
   let text = xml;
   if (text.includes('&')) text = text.replace(ENTITY, decodeEntity);
   if (text.includes('_x')) {
-    text = text.replace(ESCAPE, (_, hex: string) => String.fromCharCode(parseInt(hex, 16)));
+    text = text.replace(ESCAPE, (_, hex: string) => characterOf(parseInt(hex, 16)));
   }
   return text.includes('\r') ? text.replace(/\r\r?\n?/g, '\n') : text;
 }
@@ -18,7 +18,12 @@ export function decodeXml(xml: string): string {
 function decodeEntity(entity: string, name?: string, decimal?: string, hex = ''): string {
   if (name) return ENTITIES[name] ?? entity;
   const code = decimal ? Number(decimal) : parseInt(hex, 16);
-  return code > LAST_CODE_POINT ? entity : String.fromCodePoint(code);
+  return code > LAST_CODE_POINT ? entity : characterOf(code);
+}
+
+/** NUL is dropped, since a phone's SQLite driver would cut the text off there. */
+function characterOf(code: number): string {
+  return code === 0 ? '' : String.fromCodePoint(code);
 }
 
 const RUN_PART =
