@@ -24,7 +24,7 @@ let manifest;
 
 // Writes the native projects as a release build does, in a copy that leaves the checkout alone.
 beforeAll(() => {
-  for (const entry of ['app.config.ts', 'assets', 'package.json']) {
+  for (const entry of ['app.config.ts', 'assets', 'package.json', 'src/i18n/locales']) {
     cpSync(path.join(root, entry), path.join(project, entry), { recursive: true });
   }
   symlinkSync(modules, path.join(project, 'node_modules'), 'junction');
