@@ -10,7 +10,7 @@ for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
       await page.goto('./');
       await app.home.startEstimate({ client: 'Client A', project: 'Bathroom refit' });
       await app.editor.writeLine({ description: 'Tiling', quantity: '1', price: '40' });
-      await user.tap(/^Edit details/);
+      await user.tap(/Edit details$/);
       await page.getByLabel('Date', { exact: true }).fill('2026-03-01');
       await user.tap('Save');
 

@@ -126,7 +126,7 @@ function sizedColumns({ columns, rows, totals }: Printable) {
   const sized = shown.map((column) => {
     const { key } = column;
     if (key === 'description') return { ...column, width: 0 };
-    let longest = 0;
+    let longest = column.label.length;
     for (const row of rows) {
       const content = row[key];
       longest = Math.max(

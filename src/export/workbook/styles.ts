@@ -10,11 +10,12 @@ const COLUMN_STYLES: Record<ColumnKey, CellStyle> = {
   code: { ...text, color: INK.muted, format: '@', indent: 1 },
   description: { ...text, indent: 1 },
   packs: { ...text, align: 'right', bold: true },
-  quantity: { ...right, format: '#,##0.00#' },
+  quantity: right,
   unit: { ...text, color: INK.muted, indent: 1 },
   unitPrice: { ...right, format: '#,##0.00##' },
   rate: { ...right, color: INK.muted },
-  amount: { ...right, format: '#,##0.00_)' },
+  // `_)` leaves a little room at the edge. The last part does so for the column's header.
+  amount: { ...right, format: '#,##0.00_);-#,##0.00_);0.00_);@_)' },
 };
 
 export type RowStyles = typeof COLUMN_STYLES;
