@@ -134,6 +134,21 @@ test('a custom line gets a recipe from the review, and stock is left out', async
   await editor.seeFigure('To order', '$473.04');
 });
 
+test('a duplicate of a custom line keeps its recipe', async () => {
+  await openEstimate();
+  await tap('Add custom line');
+  await editor.writeLine({ description: 'Niche', quantity: '2', price: '80' });
+  await tap(/^Niche/);
+  await editor.chooseFromMenu('Recipe');
+  await addIngredient('Adhesive', { quantity: '3', takes: 'kg' });
+  await tap('Save');
+  await editor.chooseFromMenu('Duplicate line');
+  await type('Quantity', '1');
+  await tap('Done');
+  await editor.chooseFromMenu('Order materials');
+  await seeNeed({ Needed: '86.28 kg' });
+});
+
 test('a delivery is ticked off in part or whole, and never past the order', async () => {
   await openReview();
   await tap('Make 1 order');

@@ -7,6 +7,7 @@ import Tags from 'lucide-react-native/icons/tags';
 import { addLines } from '@/domain/document-edits';
 import type { Line } from '@/domain/line';
 import { isWork } from '@/domain/ordering/work';
+import { copyLineRecipes } from '@/store/ordering/recipes';
 import { useLocale } from '@/ui/locale';
 import { useDialogs } from '@/ui/overlays/dialogs';
 
@@ -20,11 +21,12 @@ export function useLineMenu({ open, state }: DocumentProps, line: Line) {
   const { t } = useLocale();
   const dialogs = useDialogs();
   const navigation = useNavigator();
-  const { newId } = useStore().environment;
+  const store = useStore();
   const { blankLine } = useAddLine();
 
-  function duplicate() {
-    const copy = { ...line, id: newId(), delivered: 0 };
+  async function duplicate() {
+    const copy = { ...line, id: store.environment.newId(), delivered: 0 };
+    await store.write(copyLineRecipes, new Map([[line.id, copy]]), header.id);
     open.edit(addLines([copy], lines.indexOf(line) + 1));
     navigation.replace('Line', { id: header.id, lineId: copy.id });
   }
