@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
 /** A length that follows the user's text size. A phone scales fonts and line heights by itself. */
-export function fontLength(size: number, _maxScale?: number): number {
+export function fontLength(size: number): number {
   return size;
 }
 

@@ -3,9 +3,8 @@ import { useLayoutEffect, useState } from 'react';
 const USUAL_REM = 16;
 
 /** A browser applies its text size setting only to lengths in rem. */
-export function fontLength(size: number, maxScale?: number): string {
-  const length = `${size / USUAL_REM}rem`;
-  return maxScale ? `min(${length}, ${size * maxScale}px)` : length;
+export function fontLength(size: number): string {
+  return `${size / USUAL_REM}rem`;
 }
 
 const currentScale = () =>

@@ -46,9 +46,10 @@ export function Screen(props: Props) {
   const oneColumn = layout === 'form' ? FORM_WIDTH : COLUMN_WIDTH;
   const maxWidth = wide ? undefined : (roomy && isDesk ? TWO_COLUMN_WIDTH : oneColumn) * scale;
   const column = [styles.column, { maxWidth }];
-  // A button as wide as a desktop's column would not look like one.
+  // A button as wide as a desktop's list would not look like one.
   const footerWidth = isDesk &&
-    !wide && [styles.deskFooter, { maxWidth: DESK_FOOTER_WIDTH * scale }];
+    !wide &&
+    layout !== 'form' && [styles.deskFooter, { maxWidth: DESK_FOOTER_WIDTH * scale }];
 
   return (
     <View ref={frame} style={[styles.screen, { paddingLeft: left, paddingRight: right }]}>

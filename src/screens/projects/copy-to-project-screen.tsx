@@ -1,16 +1,19 @@
 import type { ReactNode } from 'react';
 
 import { copyToProject } from '@/store/documents/copy-to-project';
+import { getHeader } from '@/store/documents/read';
 import { useLocale } from '@/ui/locale';
 
+import { LoadingScreen } from '../common/loading-screen';
 import { useNavigator } from '../common/navigation';
-import { useStore } from '../common/store';
+import { useRead, useStore } from '../common/store';
 import { ProjectChooser } from './project-chooser';
 
 export function CopyToProjectScreen({ id }: { id: string }): ReactNode {
   const { t } = useLocale();
   const store = useStore();
   const navigator = useNavigator();
+  if (!useRead(getHeader, id)) return <LoadingScreen />;
 
   /** Back from the copy leads to its own project, not to a look-alike in another. */
   async function copyTo(projectId: string) {
