@@ -40,8 +40,9 @@ export const firstLaunch = [
   ['ImportPreview', 'no file yet', by(open('import'), see('pricelists.preview.fileHint'))],
 ];
 
-async function restoreOwnBackup({ user, t, pick }) {
+async function restoreOwnBackup({ user, t, pick, answer }) {
   const { name, bytes } = await user.tapAndReceive(t('backup.export'));
+  await answer('backup.didYouSave.confirm');
   await pick('backup.restore', name, bytes);
 }
 

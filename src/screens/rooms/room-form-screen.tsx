@@ -9,6 +9,7 @@ import {
   relabelLength,
 } from '@/domain/measuring/length';
 import type { Room, RoomFields } from '@/domain/measuring/room';
+import { getProject } from '@/store/projects';
 import { deleteRoom, listRooms, saveRoom } from '@/store/rooms';
 import { Segments } from '@/ui/choices';
 import type { NumberEntry } from '@/ui/fields/use-number-entry';
@@ -39,7 +40,8 @@ interface Params {
 export function RoomFormScreen({ projectId, id, system }: Params) {
   const { region } = useLocale();
   const rooms = useRead(listRooms, projectId);
-  if (!rooms) return <LoadingScreen />;
+  const project = useRead(getProject, projectId);
+  if (!rooms || !project) return <LoadingScreen />;
 
   const room = rooms.find((other) => other.id === id);
   const last = rooms.at(-1);

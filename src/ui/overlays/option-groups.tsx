@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { useTextSize } from '../text-size';
 import { makeStyles, space } from '../theme';
 
 /** What an icon and the longest words of a label need. */
@@ -9,8 +10,9 @@ const LEAST_COLUMN = 176;
 /** A long menu in two columns, with a rule above each group. Large text gets one column. */
 export function OptionGroups({ groups }: { groups: readonly ReactNode[][] }) {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const cell = width / 2 >= LEAST_COLUMN * fontScale ? styles.half : styles.whole;
+  const { width } = useWindowDimensions();
+  const { scale } = useTextSize();
+  const cell = width / 2 >= LEAST_COLUMN * scale ? styles.half : styles.whole;
   return groups.map((rows, group) => (
     <View key={group} style={styles.group}>
       {rows.map((row, index) => (
