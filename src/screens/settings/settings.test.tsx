@@ -56,19 +56,19 @@ test('defaults may be emptied, and a form saved untouched', async () => {
 
 test('a counter that is set back skips the numbers in use', async () => {
   await launchApp();
-  for (const expected of [/^Q-\d{4}-0011/, /^Q-\d{4}-0012/]) {
+  for (const counter of ['0011', '0012']) {
     await openSettings('Numbering');
     await type('Prefix', 'Q');
     await type('Next estimate number', '11');
     await tap('Save');
     await tap('Back');
     await tap('New estimate');
-    await type('Client name', 'Ann Lee');
+    await type('Client name', `Client ${counter}`);
     await tap('Start estimate');
     await field('Description');
     await restart();
     await type('Name, street, phone or number', 'q-');
-    await see(expected);
+    await see(new RegExp(`^Q-\\d{4}-${counter}`));
     await tap('Clear search');
   }
 });
