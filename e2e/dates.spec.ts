@@ -45,12 +45,12 @@ for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
       await page.goto('./');
       await app.home.startEstimate({ client: 'Ann Lee', project: 'Hall' });
       await app.editor.writeLine({ description: 'Tiling', quantity: '2', price: '40' });
-      await user.tap('Edit details');
+      await user.tap(/Edit details$/);
       await date.fill('2026-03-01');
 
       for (let saves = 0; saves < 3; saves++) {
         await user.tap('Save');
-        await user.tap('Edit details');
+        await user.tap(/Edit details$/);
         await expect(date).toHaveValue('2026-03-01');
       }
       await user.tap('Save');
