@@ -55,6 +55,7 @@ export function TopBar(props: TopBarProps & { maxWidth: number | undefined }) {
         <Stack grow gap="none" style={exit === 'none' ? styles.firstTitle : styles.title}>
           <Text
             role="heading"
+            aria-level={1}
             variant={isLong ? 'barLongTitle' : 'barTitle'}
             color="onBar"
             numberOfLines={2}
