@@ -1,10 +1,9 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { type PropsWithChildren, useCallback, useEffect, useMemo } from 'react';
+import { type PropsWithChildren, useCallback, useMemo } from 'react';
 
 import { supportedLanguage } from '@/i18n/languages';
 import { createLocale, type Locale } from '@/i18n/locale';
 import { deviceLocale } from '@/platform/device';
-import { declareLanguage } from '@/platform/page-language';
 import { getSettings } from '@/store/settings';
 import type { Store } from '@/store/store';
 import { UiProvider } from '@/ui/ui-provider';
@@ -39,7 +38,6 @@ function SettingsProvider({ children }: PropsWithChildren) {
 
 /** All that a screen needs apart from the store. */
 export function LocaleProvider({ locale, children }: PropsWithChildren<{ locale: Locale }>) {
-  useEffect(() => declareLanguage(locale.language), [locale]);
   const onFailure = useCallback(
     (error: unknown, retry: () => void) => showFailure(error, retry, locale.t),
     [locale],

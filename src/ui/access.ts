@@ -23,4 +23,4 @@ export function pressKeys(_role: Role, _press: () => void): object | undefined {
 /** The native stack moves a screen reader to each new screen. */
 export function useScreenFocus(_screen: RefObject<ViewInstance | null>, _title: string) {}
 
-export function declareLanguage(_tag: string) {}
+export function declareLanguage(_language: string) {}

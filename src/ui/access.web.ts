@@ -59,6 +59,6 @@ export function useScreenFocus(ref: RefObject<HTMLElement | null>, title: string
 const isField = (element: HTMLElement) => element.matches('input, textarea');
 
 /** A screen reader takes its voice from this. */
-export function declareLanguage(tag: string) {
-  document.documentElement.lang = tag;
+export function declareLanguage(language: string) {
+  document.documentElement.lang = language;
 }

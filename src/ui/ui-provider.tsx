@@ -15,7 +15,7 @@ import { IsDarkContext, useColors, useIsDark } from './theme';
 import { useReducedMotion } from './use-reduced-motion';
 
 export function UiProvider({ locale, children }: PropsWithChildren<{ locale: Locale }>) {
-  useEffect(() => declareLanguage(locale.tag), [locale]);
+  useEffect(() => declareLanguage(locale.language), [locale]);
   return (
     <LocaleContext value={locale}>
       <IsDarkContext value={useColorScheme() === 'dark'}>
