@@ -41,6 +41,13 @@ export const DetailsScreen = withEditableDocument(function Details({ open, state
     },
     schema: object({
       title: rules.requiredText,
+      validUntil: rules.text
+        .nullable()
+        .test(
+          'notBefore',
+          t('details.expiresTooEarly'),
+          (until, { parent }) => !until || until >= parent.date,
+        ),
       depositRate: rules.optionalNumber,
       supplierEmail: rules.email,
       ...(header.number !== null && { number: freeNumber }),

@@ -155,6 +155,16 @@ test('a number that another estimate has is refused at the field', async () => {
   await see('Q-7 · Draft');
 });
 
+test('an estimate cannot expire before its date', async () => {
+  await openEstimate();
+  await tap(/Edit details/);
+  await tap(/^Valid until: /);
+  await device.pickDate('2001-01-01');
+  if (screen.queryByText('Done')) await tap('Done');
+  await tap('Save');
+  await see('Choose a day on or after the estimate’s date');
+});
+
 test('an accepted estimate is read-only until it is reopened', async () => {
   await openEstimate();
   for (const action of ['Mark as sent', 'Mark accepted']) {
