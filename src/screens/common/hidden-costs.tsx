@@ -1,5 +1,6 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 
+import type { DocumentKind } from '@/domain/document';
 import { updateSettings } from '@/store/settings';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
@@ -12,6 +13,11 @@ import { useSettings, useStore } from './store';
 export function useAreCostsHidden(): boolean {
   const { costsHidden, showMargin } = useSettings();
   return costsHidden && !showMargin;
+}
+
+/** The prices of a material or product list are what the user pays. */
+export function useHidesPricesOf(kind: DocumentKind | undefined): boolean {
+  return useAreCostsHidden() && kind !== 'estimate';
 }
 
 export function ShowCostsButton({ variant }: { variant?: 'primary' }) {

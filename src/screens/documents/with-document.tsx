@@ -9,7 +9,7 @@ import { EmptyState } from '@/ui/empty-state';
 import { useLocale } from '@/ui/locale';
 import { Screen } from '@/ui/screen';
 
-import { HiddenCostsScreen, useAreCostsHidden } from '../common/hidden-costs';
+import { HiddenCostsScreen, useHidesPricesOf } from '../common/hidden-costs';
 import { LoadingScreen } from '../common/loading-screen';
 import { useIsInFront, useStore } from '../common/store';
 
@@ -33,8 +33,7 @@ export function withDocument<Params extends object = object>(
     if (isInFront && last !== live) setLast(live);
     const state = isInFront ? live : last;
     const { kind, title } = state.document.header;
-    // The prices of a list are what the user pays.
-    const isHidden = useAreCostsHidden() && kind !== 'estimate';
+    const isHidden = useHidesPricesOf(kind);
     return useMemo(
       () =>
         isHidden ? (

@@ -7,7 +7,7 @@ import { useLocale } from '@/ui/locale';
 import { Row } from '@/ui/row';
 
 import { joinDetails } from '../common/details';
-import { useAreCostsHidden } from '../common/hidden-costs';
+import { useHidesPricesOf } from '../common/hidden-costs';
 import { useNavigator } from '../common/navigation';
 
 type Look = Pick<ComponentProps<typeof Row>, 'icon' | 'detail' | 'aside'>;
@@ -16,7 +16,7 @@ export function DocumentRow({ document, ...look }: Look & { document: DocumentSu
   const { t, format } = useLocale();
   const navigator = useNavigator();
   const { id, kind, title, number, supplier, date, total, currency, status } = document;
-  const isHidden = useAreCostsHidden() && kind !== 'estimate';
+  const isHidden = useHidesPricesOf(kind);
   return (
     <Row
       title={title || t(`common.kinds.${kind}`)}

@@ -4,7 +4,7 @@ import type { Printable } from '@/domain/printable';
 
 import { found } from '../errors';
 import { isCurrentLogo, logoColumns } from '../logo';
-import { logos, sentCopies } from '../schema';
+import { documents, logos, sentCopies } from '../schema';
 import type { Database, Transaction } from '../store';
 
 const { id, event, createdAt, edition, total, signer, printable } = sentCopies;
@@ -23,8 +23,9 @@ export function listCopies(db: Database, documentId: string) {
 export async function getCopy(db: Database, copyId: string) {
   return found(
     await db
-      .select({ event, createdAt, printable, logo: logoColumns })
+      .select({ event, createdAt, printable, logo: logoColumns, kind: documents.kind })
       .from(sentCopies)
+      .innerJoin(documents, eq(documents.id, sentCopies.documentId))
       .leftJoin(logos, eq(logos.id, sentCopies.logoId))
       .where(eq(id, copyId))
       .get(),

@@ -10,6 +10,7 @@ import { useLocale } from '@/ui/locale';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 
+import { HiddenCostsScreen, useHidesPricesOf } from '../../common/hidden-costs';
 import { LoadingScreen } from '../../common/loading-screen';
 import { useNavigator } from '../../common/navigation';
 import { useRead } from '../../common/store';
@@ -19,7 +20,9 @@ export function HistoryScreen({ id }: { id: string }) {
   const navigation = useNavigator();
   const header = useRead(getHeader, id);
   const copies = useRead(listCopies, id);
+  const isHidden = useHidesPricesOf(header?.kind);
   if (!header || !copies) return <LoadingScreen />;
+  if (isHidden) return <HiddenCostsScreen title={header.title} />;
 
   return (
     <Screen title={t('sharing.history.title')} subtitle={header.title} layout="fill">

@@ -6,6 +6,7 @@ import { useLocale } from '@/ui/locale';
 import { useDialogs } from '@/ui/overlays/dialogs';
 import { Screen } from '@/ui/screen';
 
+import { HiddenCostsScreen, useHidesPricesOf } from '../../common/hidden-costs';
 import { LoadingScreen } from '../../common/loading-screen';
 import { useRead } from '../../common/store';
 import { PrintableView } from '../sharing/printable-view';
@@ -16,7 +17,9 @@ export function KeptCopyScreen({ copyId }: { copyId: string }) {
   const dialogs = useDialogs();
   const send = useSend();
   const copy = useRead(getCopy, copyId);
+  const isHidden = useHidesPricesOf(copy?.kind);
   if (!copy) return <LoadingScreen />;
+  if (isHidden) return <HiddenCostsScreen title={copy.printable.heading} />;
 
   const { printable, logo, event, createdAt } = copy;
   const label = t('sharing.history.shareAgain');

@@ -11,6 +11,7 @@ import { useLocale } from '@/ui/locale';
 import { useDialogs } from '@/ui/overlays/dialogs';
 import { Screen } from '@/ui/screen';
 
+import { KEYBOARDS } from '../../clients/keyboards';
 import { useNavigator } from '../../common/navigation';
 import { type DocumentProps, withDocument } from '../with-document';
 import { formatOptions } from './use-send';
@@ -71,8 +72,7 @@ export const SendOrderScreen = withDocument(function SendOrder({ open, state }: 
         control={control}
         name="supplierEmail"
         label={t('details.supplierEmail')}
-        inputMode="email"
-        autoCapitalize="none"
+        {...KEYBOARDS.email}
       />
       <FormDate control={control} name="neededBy" label={t('details.neededBy')} />
       <FormSwitch control={control} name="willCollect" label={t('printed.weCollect')} />
