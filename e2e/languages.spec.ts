@@ -14,8 +14,8 @@ for (const language of LANGUAGES) {
       await expect(page.locator('html')).toHaveAttribute('lang', language);
 
       await page.goto('./?/pricelists');
-      const template = await user.tapAndReceive(t('pricelists.template.action'));
-      await user.tapAndPick(t('pricelists.importShort'), template);
+      const { name, bytes } = await user.tapAndReceive(t('pricelists.template.action'));
+      await user.tapAndPick(t('pricelists.importShort'), { name, content: bytes });
       await user.see(t('pricelists.template.tiling'));
       await user.tap(t('pricelists.preview.confirm'));
       await user.see(t('pricelists.preview.done', { count: 2 }));
