@@ -1,4 +1,5 @@
 import { field, launchApp, restart, see, seeNo, tap, texts, type } from '@test/app';
+import { openSampleEstimate } from '@test/samples';
 
 const SEARCH = 'Name, street, phone or number';
 
@@ -59,11 +60,7 @@ test('the samples price a job, and go without the user’s own work', async () =
 });
 
 test('a sent estimate waits on Home, with a warning as it runs out', async () => {
-  await launchApp();
-  await tap('Try with sample data');
-  await tap('Sample bathroom refit');
-  await tap(/^SAMPLE · /);
-  await see('Remove wall tiles');
+  await openSampleEstimate();
   await tap('More actions');
   await tap('Mark as sent');
   await see(/Sent/);

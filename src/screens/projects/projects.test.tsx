@@ -1,4 +1,5 @@
 import { field, launchApp, restart, see, seeNo, tap, type } from '@test/app';
+import { openSampleEstimate } from '@test/samples';
 
 const valueOf = async (label) => (await field(label)).props.value;
 
@@ -49,11 +50,7 @@ test('a project is edited, and deleted only after a question', async () => {
 });
 
 test('an estimate is copied to a project that is made on the way', async () => {
-  await launchApp();
-  await tap('Try with sample data');
-  await tap('Sample bathroom refit');
-  await tap(/^SAMPLE · /);
-  await see('Remove wall tiles');
+  await openSampleEstimate();
   await tap('More actions');
   await tap('Copy to another project');
   await tap('New project');
@@ -82,11 +79,7 @@ test('extra work joins its estimate’s total once it is accepted', async () => 
     await fromMenu('Mark accepted');
     await see(/ · Accepted$/);
   };
-  await launchApp();
-  await tap('Try with sample data');
-  await tap('Sample bathroom refit');
-  await tap(/^SAMPLE · /);
-  await see('Remove wall tiles');
+  await openSampleEstimate();
   await accept();
   await tap('Add extra work');
   await see(/ · Draft$/);
