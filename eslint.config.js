@@ -1,8 +1,10 @@
+const { readdirSync } = require('node:fs');
+
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const importSort = require('eslint-plugin-simple-import-sort');
 
-/** The folders of src/ that each one may import. Screens may import them all. */
+/** The folders of src/ that each one may import. `app` may import them all. */
 const uses = {
   domain: [],
   spreadsheet: [],
@@ -12,7 +14,11 @@ const uses = {
   platform: [],
   i18n: ['domain'],
   ui: ['domain', 'i18n'],
+  data: ['domain', 'store', 'platform', 'i18n', 'ui'],
 };
+uses.parts = Object.keys(uses);
+uses.screens = Object.keys(uses);
+const features = readdirSync(`${__dirname}/src/screens`);
 /** These run under Node and bare Hermes too. */
 const pure = ['domain', 'spreadsheet', 'import', 'export', 'store'];
 const tests = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
@@ -47,7 +53,7 @@ const wholeIconSet = {
 };
 
 function layer([folder, allowed]) {
-  const others = [...Object.keys(uses), 'screens', 'App'].filter(
+  const others = [...Object.keys(uses), 'app'].filter(
     (other) => other !== folder && !allowed.includes(other),
   );
   const patterns = [
@@ -113,11 +119,28 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/*.tsx', 'src/{screens,ui,export,platform}/**'],
+    files: ['src/{app,screens,parts,data,ui,export,platform}/**'],
     ignores: tests,
     rules: { 'no-restricted-syntax': ['error', ...untranslated] },
   },
   ...Object.entries(uses).map(layer),
+  {
+    files: ['src/screens/**'],
+    ignores: tests,
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: features.map((feature) => ({
+            target: `src/screens/${feature}`,
+            from: 'src/screens',
+            except: [feature],
+            message: 'Features share code through parts/, data/ and ui/.',
+          })),
+        },
+      ],
+    },
+  },
   {
     // Jest's mock factories cannot import, and Playwright's fixtures look like hooks.
     files: tests,

@@ -7,8 +7,8 @@ import { readWorkbook } from '@test/workbook';
 import fc from 'fast-check';
 import { read } from 'xlsx';
 
-import { newLine } from '@/domain/line';
-import { priceDocument } from '@/domain/pricing';
+import { newLine } from '@/domain/documents/line';
+import { priceDocument } from '@/domain/pricing/pricing';
 import { buildPrintable } from '@/export/printable/build';
 import { toSheet } from '@/export/workbook/workbook';
 import { createLocale } from '@/i18n/locale';

@@ -4,7 +4,7 @@ import { readFileSync } from 'node:fs';
 
 import { chromium } from '@playwright/test';
 
-import { imageShape } from '@/domain/logo';
+import { imageShape } from '@/domain/directory/logo';
 import { toHtml } from '@/export/html/html';
 import { buildPrintable } from '@/export/printable/build';
 import { createLocale } from '@/i18n/locale';

@@ -1,7 +1,7 @@
 import { readFileSync, statSync } from 'node:fs';
 import { resolve } from 'node:path';
 
-import { DECIMALS, decimalText, type Price } from '@/domain/decimal';
+import { DECIMALS, decimalText, type Price } from '@/domain/numbers/decimal';
 import { createLocale } from '@/i18n/locale';
 import {
   checkFileSize,

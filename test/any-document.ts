@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { newLine } from '@/domain/line';
+import { newLine } from '@/domain/documents/line';
 
 export const SEEDED = { seed: 2027, numRuns: 300 };
 

@@ -1,7 +1,7 @@
 // The whole app on a stand-in phone. Each test starts on a phone where it has never run.
 import { render, screen, waitFor } from '@testing-library/react-native';
 
-import App from '@/App';
+import App from '@/app/app';
 
 import { stopDatabases } from './device/sqlite';
 import { settle, texts } from './user';

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { decimalText } from '@/domain/decimal';
+import { decimalText } from '@/domain/numbers/decimal';
 import { openWorkbook, previewImport } from '@/import';
 
 /** Lines of a text file, without the indentation that they have in a test. */

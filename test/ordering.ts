@@ -1,8 +1,8 @@
 // The tiling job that the ordering tests share: two services, and a supplier for each material.
-import { newLine } from '@/domain/line';
+import { BLANK_ITEM } from '@/domain/catalogue/pricelist';
+import { newLine } from '@/domain/documents/line';
 import { NO_CHOICES } from '@/domain/ordering/choices';
 import { materialOf } from '@/domain/ordering/material';
-import { BLANK_ITEM } from '@/domain/pricelist';
 
 export const listedItem = (id, fields = {}) => ({
   ...BLANK_ITEM,

@@ -1,5 +1,5 @@
-import { parseDecimal } from '@/domain/decimal';
-import { newLine } from '@/domain/line';
+import { newLine } from '@/domain/documents/line';
+import { parseDecimal } from '@/domain/numbers/decimal';
 
 const scaled = (text, decimals) => (text == null ? null : Number(parseDecimal(text, decimals)));
 

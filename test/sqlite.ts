@@ -5,10 +5,10 @@ import { join } from 'node:path';
 
 import { backup, DatabaseSync } from '@photostructure/sqlite';
 
-import { BLANK_CLIENT } from '@/domain/client';
-import { createClient } from '@/store/clients';
-import { openStore } from '@/store/open-store';
-import { createProject } from '@/store/projects';
+import { BLANK_CLIENT } from '@/domain/directory/client';
+import { openStore } from '@/store/db/open-store';
+import { createClient } from '@/store/directory/clients';
+import { createProject } from '@/store/directory/projects';
 
 const ALL_PAGES = { rate: 2 ** 30 };
 

@@ -11,7 +11,7 @@ export async function readPaths() {
     },
   };
   const { outputFiles } = await build({
-    entryPoints: ['src/screens/routes.ts'],
+    entryPoints: ['src/app/routes.ts'],
     bundle: true,
     write: false,
     globalName: 'app',

@@ -1,8 +1,8 @@
 // A made-up job that uses everything a document can show. For pictures, tests and benchmarks.
-import { BLANK_CLIENT } from '@/domain/client';
-import type { Document, DocumentHeader } from '@/domain/document';
-import type { DocumentContext } from '@/domain/document-context';
-import { type Line, newLine } from '@/domain/line';
+import { BLANK_CLIENT } from '@/domain/directory/client';
+import type { DocumentContext } from '@/domain/documents/context';
+import type { Document, DocumentHeader } from '@/domain/documents/document';
+import { type Line, newLine } from '@/domain/documents/line';
 
 export const EXAMPLE_CONTEXT: DocumentContext = {
   company: {

@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 
-import { PRICELIST_KINDS } from '@/domain/pricelist';
+import { PRICELIST_KINDS } from '@/domain/catalogue/pricelist';
 import { COLUMN_ROLES, type ImportChoices } from '@/import';
 import { columnIndex } from '@/spreadsheet/read/column-letters';
 

@@ -3,7 +3,7 @@ import extendedCases from '@test/cases/totals-extended.json';
 import { documentOfCase } from '@test/pricing-cases';
 import { readWorkbook, textOfParts } from '@test/workbook';
 
-import { newLine } from '@/domain/line';
+import { newLine } from '@/domain/documents/line';
 import { createLocale } from '@/i18n/locale';
 import { writeXlsx } from '@/spreadsheet/write/xlsx';
 

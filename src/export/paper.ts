@@ -1,4 +1,4 @@
-import type { Printable } from '@/domain/printable';
+import type { Printable } from '@/domain/documents/printable';
 
 /** In points. */
 export const PAPER: Record<Printable['paper'], { width: number; height: number }> = {

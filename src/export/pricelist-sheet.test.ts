@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { roundPrice } from '@/domain/money';
-import { NUMBER_RULES } from '@/domain/number-rules';
-import { BUILT_IN_UNITS, isBuiltInUnit, OFFERED_UNITS } from '@/domain/units';
+import { BUILT_IN_UNITS, isBuiltInUnit, OFFERED_UNITS } from '@/domain/catalogue/units';
+import { roundPrice } from '@/domain/numbers/money';
+import { NUMBER_RULES } from '@/domain/numbers/number-rules';
 import { LANGUAGES } from '@/i18n/languages';
 import { createLocale } from '@/i18n/locale';
 import { openWorkbook, previewImport } from '@/import';

@@ -1,7 +1,7 @@
-import { DECIMALS, decimalText, type Quantity } from '@/domain/decimal';
-import type { ItemFields } from '@/domain/pricelist';
-import { knownUnit } from '@/domain/unit-spellings';
-import type { Unit } from '@/domain/units';
+import type { ItemFields } from '@/domain/catalogue/pricelist';
+import { knownUnit } from '@/domain/catalogue/unit-spellings';
+import type { Unit } from '@/domain/catalogue/units';
+import { DECIMALS, decimalText, type Quantity } from '@/domain/numbers/decimal';
 import type { Cell, CellStyle, Sheet } from '@/spreadsheet/write/sheet';
 
 const TEXT: CellStyle = { format: '@' };

@@ -4,7 +4,7 @@ import {
   daysBetween,
   type Instant,
   localNoonOf,
-} from '@/domain/calendar-date';
+} from '@/domain/numbers/calendar-date';
 
 import type { Translate } from './translator';
 

@@ -1,3 +1,4 @@
+import { isBuiltInUnit, OFFERED_UNITS, type Unit } from '@/domain/catalogue/units';
 import {
   type Cents,
   DECIMALS,
@@ -5,10 +6,9 @@ import {
   type Percent,
   type Price,
   type Quantity,
-} from '@/domain/decimal';
-import type { NumberRule } from '@/domain/number-rules';
-import type { DecimalMark } from '@/domain/typed-number';
-import { isBuiltInUnit, OFFERED_UNITS, type Unit } from '@/domain/units';
+} from '@/domain/numbers/decimal';
+import type { NumberRule } from '@/domain/numbers/number-rules';
+import type { DecimalMark } from '@/domain/numbers/typed-number';
 
 import { createDateFormats } from './date-format';
 import { createNumberFormat, type NumberFormat } from './number-format';

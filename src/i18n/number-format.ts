@@ -1,4 +1,4 @@
-import { decimalText } from '@/domain/decimal';
+import { decimalText } from '@/domain/numbers/decimal';
 
 /** Formats a scaled integer with at least `minDecimals`, and more only where they are not zeros. */
 export type NumberFormat = (value: number | bigint, scale: number, minDecimals?: number) => string;

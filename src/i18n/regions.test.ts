@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { NUMBER_RULES } from '@/domain/number-rules';
-import { readTypedNumber } from '@/domain/typed-number';
+import { NUMBER_RULES } from '@/domain/numbers/number-rules';
+import { readTypedNumber } from '@/domain/numbers/typed-number';
 
 import { createLocale } from './locale';
 

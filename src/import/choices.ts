@@ -1,6 +1,6 @@
-import type { PricelistKind } from '@/domain/pricelist';
-import type { DecimalMark } from '@/domain/typed-number';
-import type { Unit } from '@/domain/units';
+import type { PricelistKind } from '@/domain/catalogue/pricelist';
+import type { Unit } from '@/domain/catalogue/units';
+import type { DecimalMark } from '@/domain/numbers/typed-number';
 
 /** The columns that each fill one field of an item, in the template's order. */
 export const FIELD_ROLES = [

@@ -1,4 +1,4 @@
-import { fold } from '@/domain/search-text';
+import { fold } from '@/domain/directory/search-text';
 
 import {
   COLUMN_ROLES,

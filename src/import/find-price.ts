@@ -1,4 +1,4 @@
-import type { PricelistKind } from '@/domain/pricelist';
+import type { PricelistKind } from '@/domain/catalogue/pricelist';
 
 import { type ColumnProfile, guess, headed, mentions, sure } from './column-profile';
 import { factorsOf, isAmount, isSumOfParts, variesFromOne } from './column-sums';

@@ -1,4 +1,4 @@
-import { fold } from '@/domain/search-text';
+import { fold } from '@/domain/directory/search-text';
 
 import { HEADER_WORDS, type Meaning } from './header-words';
 

@@ -1,9 +1,15 @@
-import { DECIMALS, parseDecimal, powerOfTen, type Price, type Quantity } from '@/domain/decimal';
-import { roundPrice } from '@/domain/money';
-import { NUMBER_RULES, ruleProblem } from '@/domain/number-rules';
-import type { DecimalMark } from '@/domain/typed-number';
-import { knownUnit, unitKey } from '@/domain/unit-spellings';
-import { PERCENT_UNIT } from '@/domain/units';
+import { knownUnit, unitKey } from '@/domain/catalogue/unit-spellings';
+import { PERCENT_UNIT } from '@/domain/catalogue/units';
+import {
+  DECIMALS,
+  parseDecimal,
+  powerOfTen,
+  type Price,
+  type Quantity,
+} from '@/domain/numbers/decimal';
+import { roundPrice } from '@/domain/numbers/money';
+import { NUMBER_RULES, ruleProblem } from '@/domain/numbers/number-rules';
+import type { DecimalMark } from '@/domain/numbers/typed-number';
 import { plainDigits } from '@/spreadsheet/read/cell-text';
 import type { Cell } from '@/spreadsheet/read/cells';
 

@@ -1,4 +1,4 @@
-import type { DecimalMark } from '@/domain/typed-number';
+import type { DecimalMark } from '@/domain/numbers/typed-number';
 import { plainDigits } from '@/spreadsheet/read/cell-text';
 
 /** A number written as text, as far as its own shape tells. */

@@ -1,5 +1,5 @@
-import type { ItemFields } from '@/domain/pricelist';
-import type { Unit } from '@/domain/units';
+import type { ItemFields } from '@/domain/catalogue/pricelist';
+import type { Unit } from '@/domain/catalogue/units';
 
 import type { ColumnRole } from './choices';
 

@@ -1,4 +1,4 @@
-import type { Unit } from '@/domain/units';
+import type { Unit } from '@/domain/catalogue/units';
 import type { Workbook } from '@/spreadsheet/read/cells';
 import { columnLetters } from '@/spreadsheet/read/column-letters';
 import { createPace, stage, type Task } from '@/spreadsheet/read/pace';

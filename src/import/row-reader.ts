@@ -1,5 +1,5 @@
-import type { DecimalMark } from '@/domain/typed-number';
-import type { Unit } from '@/domain/units';
+import type { Unit } from '@/domain/catalogue/units';
+import type { DecimalMark } from '@/domain/numbers/typed-number';
 import { cellText } from '@/spreadsheet/read/cell-text';
 import type { Cell, Row } from '@/spreadsheet/read/cells';
 

@@ -1,4 +1,4 @@
-import { builtInUnit, unitKey } from '@/domain/unit-spellings';
+import { builtInUnit, unitKey } from '@/domain/catalogue/unit-spellings';
 
 const keys = (spellings: string) => new Set(spellings.split(',').map(unitKey));
 

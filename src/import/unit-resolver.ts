@@ -1,5 +1,5 @@
-import { knownUnit, unitKey } from '@/domain/unit-spellings';
-import type { Unit } from '@/domain/units';
+import { knownUnit, unitKey } from '@/domain/catalogue/unit-spellings';
+import type { Unit } from '@/domain/catalogue/units';
 
 import type { ImportChoices } from './choices';
 import type { UnknownUnit } from './preview-types';

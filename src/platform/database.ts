@@ -6,7 +6,7 @@ import {
   type SQLiteDatabase,
 } from 'expo-sqlite';
 
-import type { Connection, SqlValue } from '@/store/connection';
+import type { Connection, SqlValue } from '@/store/db/connection';
 
 import { openWhenFree, readFileOf } from './database-file';
 import { Statements } from './statements';

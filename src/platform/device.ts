@@ -2,7 +2,7 @@ import currencyOfCountry from 'country-to-currency';
 import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 
-import type { Environment } from '@/store/store';
+import type { Environment } from '@/store/db/store';
 
 export const environment: Environment = { now: () => Date.now(), newId: () => randomUUID() };
 

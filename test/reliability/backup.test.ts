@@ -1,16 +1,16 @@
 import fc from 'fast-check';
 
-import { newLine } from '@/domain/line';
-import { BLANK_ITEM } from '@/domain/pricelist';
-import { priceDocument } from '@/domain/pricing';
+import { BLANK_ITEM } from '@/domain/catalogue/pricelist';
+import { newLine } from '@/domain/documents/line';
+import { priceDocument } from '@/domain/pricing/pricing';
 import { makeBackup } from '@/store/backup/backup';
-import { listCopies } from '@/store/backup/copies';
+import { listCopies } from '@/store/backup/snapshots';
+import { deleteProject } from '@/store/directory/projects';
+import { getSettings, updateSettings } from '@/store/directory/settings';
 import { createDocument } from '@/store/documents/create';
 import { getDocument, getHeader } from '@/store/documents/read';
 import { createPricelist, deletePricelist } from '@/store/pricelists/lists';
 import { listItems } from '@/store/pricelists/read';
-import { deleteProject } from '@/store/projects';
-import { getSettings, updateSettings } from '@/store/settings';
 
 import { addProject } from '../sqlite';
 import { newDevice, removeDevices } from './support/device';

@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 
-import { listCopies } from '@/store/backup/copies';
 import { FileRefusal } from '@/store/backup/refusal';
 import { checkSize, seal } from '@/store/backup/sealed-file';
+import { listCopies } from '@/store/backup/snapshots';
+import { MIGRATIONS } from '@/store/db/migrate';
 import { makeJobFile } from '@/store/jobs/job-file';
-import { MIGRATIONS } from '@/store/migrate';
 
 import { newDevice, removeDevices } from './support/device';
 import { dump, report } from './support/dump';

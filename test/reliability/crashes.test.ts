@@ -5,8 +5,8 @@ import { join, resolve } from 'node:path';
 import { buildSync } from 'esbuild';
 
 import { openBackup } from '@/store/backup/backup';
-import { listCopies } from '@/store/backup/copies';
-import { withConnection } from '@/store/connection';
+import { listCopies } from '@/store/backup/snapshots';
+import { withConnection } from '@/store/db/connection';
 import { createPricelist } from '@/store/pricelists/lists';
 
 import { runWork, WORK } from './support/crash-work';

@@ -1,7 +1,7 @@
-import { listCopies } from '@/store/backup/copies';
+import { listCopies } from '@/store/backup/snapshots';
+import { MIGRATIONS } from '@/store/db/migrate';
 import { readJob } from '@/store/jobs/job';
 import { saveJob } from '@/store/jobs/receive';
-import { MIGRATIONS } from '@/store/migrate';
 
 import { newDevice, removeDevices } from './support/device';
 import { dump, dumpFile, expectSame, report, survey } from './support/dump';

@@ -1,9 +1,11 @@
 import { getTableColumns, getTableName } from 'drizzle-orm';
 
-import { changeLine } from '@/domain/document-edits';
-import { newLine } from '@/domain/line';
-import { listCopies } from '@/store/backup/copies';
-import { updateClient } from '@/store/clients';
+import { changeLine } from '@/domain/documents/edits';
+import { newLine } from '@/domain/documents/line';
+import { listCopies } from '@/store/backup/snapshots';
+import { updateClient } from '@/store/directory/clients';
+import { getLogo } from '@/store/directory/logo';
+import { getProjectWithClient, updateProject } from '@/store/directory/projects';
 import { createDocument } from '@/store/documents/create';
 import { getDocument, getHeader } from '@/store/documents/read';
 import { saveDocument } from '@/store/documents/save';
@@ -11,8 +13,6 @@ import { changeStatus } from '@/store/documents/status';
 import { FIELD_SHAPES } from '@/store/jobs/field-shapes';
 import { JOB_TABLES, readJob } from '@/store/jobs/job';
 import { makeJobFile } from '@/store/jobs/job-file';
-import { getLogo } from '@/store/logo';
-import { getProjectWithClient, updateProject } from '@/store/projects';
 
 import { addProject } from '../sqlite';
 import { newDevice, removeDevices, START } from './support/device';

@@ -2,7 +2,7 @@
 import { writeFileSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
 
-import { MIGRATIONS } from '@/store/migrate';
+import { MIGRATIONS } from '@/store/db/migrate';
 
 import { newDevice, removeDevices } from './support/device';
 import { backupOf } from './support/files';

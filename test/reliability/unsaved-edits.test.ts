@@ -1,7 +1,7 @@
-import { changeLine } from '@/domain/document-edits';
-import { newLine } from '@/domain/line';
+import { OpenDocument } from '@/data/document/open-document';
+import { changeLine } from '@/domain/documents/edits';
+import { newLine } from '@/domain/documents/line';
 import { createDocument } from '@/store/documents/create';
-import { OpenDocument } from '@/store/documents/open-document';
 import { getDocument } from '@/store/documents/read';
 import { rescueEdits, saveRescuedEdits } from '@/store/documents/rescued-edits';
 import { saveDocument } from '@/store/documents/save';

@@ -1,13 +1,13 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 
-import { newLine } from '@/domain/line';
+import { newLine } from '@/domain/documents/line';
 import { openBackup } from '@/store/backup/backup';
-import { listCopies } from '@/store/backup/copies';
 import { recover } from '@/store/backup/restore';
+import { listCopies } from '@/store/backup/snapshots';
+import { MIGRATIONS } from '@/store/db/migrate';
+import { getSettings, updateSettings } from '@/store/directory/settings';
 import { createDocument } from '@/store/documents/create';
 import { makeJobFile } from '@/store/jobs/job-file';
-import { MIGRATIONS } from '@/store/migrate';
-import { getSettings, updateSettings } from '@/store/settings';
 
 import { addProject } from '../sqlite';
 import { newDevice, removeDevices } from './support/device';

@@ -1,5 +1,5 @@
-import { unitKey } from '../unit-spellings';
-import type { Unit } from '../units';
+import { unitKey } from '../catalogue/unit-spellings';
+import type { Unit } from '../catalogue/units';
 import { FOOT, type Length, type LengthSystem, METRE, YARD } from './length';
 
 /** How a unit is measured. */

@@ -1,12 +1,12 @@
-import { divideRounded } from '../decimal';
-import { add, divide, type Fraction, fraction, multiply, roundTo } from '../fraction';
-import type { NumberRule } from '../number-rules';
+import { divideRounded } from '../numbers/decimal';
+import { add, divide, type Fraction, fraction, multiply, roundTo } from '../numbers/fraction';
+import type { NumberRule } from '../numbers/number-rules';
 import {
   type DecimalMark,
   LONGEST_ENTRY,
   readTypedNumber,
   type TypedNumber,
-} from '../typed-number';
+} from '../numbers/typed-number';
 
 export const LENGTH_SYSTEMS = ['metric', 'imperial'] as const;
 export type LengthSystem = (typeof LENGTH_SYSTEMS)[number];

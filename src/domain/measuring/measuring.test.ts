@@ -3,9 +3,9 @@ import fc from 'fast-check';
 
 import { createNumberFormat } from '@/i18n/number-format';
 
-import { decimalText } from '../decimal';
-import { changeLine } from '../document-edits';
-import { newLine } from '../line';
+import { changeLine } from '../documents/edits';
+import { newLine } from '../documents/line';
+import { decimalText } from '../numbers/decimal';
 import { geometryOf } from './geometry';
 import { FOOT, lengthText, readLength } from './length';
 import { readPitch } from './pitch';

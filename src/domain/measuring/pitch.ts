@@ -1,6 +1,6 @@
-import { type Fraction, fraction } from '../fraction';
-import type { NumberRule } from '../number-rules';
-import { type DecimalMark, readTypedNumber, type TypedNumber } from '../typed-number';
+import { type Fraction, fraction } from '../numbers/fraction';
+import type { NumberRule } from '../numbers/number-rules';
+import { type DecimalMark, readTypedNumber, type TypedNumber } from '../numbers/typed-number';
 import type { WriteNumber } from './length';
 
 /** A roof's slope in thousandths: of a degree, or of the rise over a run of twelve. */

@@ -1,5 +1,5 @@
-import { ONE_UNIT, type Quantity } from '../decimal';
-import type { Unit } from '../units';
+import type { Unit } from '../catalogue/units';
+import { ONE_UNIT, type Quantity } from '../numbers/decimal';
 import { geometryOf } from './geometry';
 import { convertLength, type Length, type LengthSystem } from './length';
 import type { MeasureRow } from './row';

@@ -1,6 +1,6 @@
-import { DECIMALS, ONE_UNIT, type Quantity } from '../decimal';
-import { fraction, multiply, roundTo } from '../fraction';
-import type { Unit } from '../units';
+import type { Unit } from '../catalogue/units';
+import { DECIMALS, ONE_UNIT, type Quantity } from '../numbers/decimal';
+import { fraction, multiply, roundTo } from '../numbers/fraction';
 import { geometryOf } from './geometry';
 import { type Length, lengthText, type WriteNumber } from './length';
 import { type Pitch, pitchText, slopeFactor } from './pitch';

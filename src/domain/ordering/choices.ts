@@ -1,5 +1,5 @@
-import type { Quantity } from '../decimal';
-import { divide, type Fraction, fraction, multiply } from '../fraction';
+import type { Quantity } from '../numbers/decimal';
+import { divide, type Fraction, fraction, multiply } from '../numbers/fraction';
 import { type Material, materialKey } from './material';
 
 /** `quantity` of `to` does the work of `replaces` of `from`. */

@@ -1,9 +1,9 @@
-import type { CalendarDate } from '../calendar-date';
-import { DECIMALS, type Quantity } from '../decimal';
-import type { Document } from '../document';
-import type { Edit } from '../document-edits';
-import type { Line } from '../line';
-import type { NumberRule } from '../number-rules';
+import type { Document } from '../documents/document';
+import type { Edit } from '../documents/edits';
+import type { Line } from '../documents/line';
+import type { CalendarDate } from '../numbers/calendar-date';
+import { DECIMALS, type Quantity } from '../numbers/decimal';
+import type { NumberRule } from '../numbers/number-rules';
 import { isCountedWork } from './work';
 
 export interface DeliveryState {

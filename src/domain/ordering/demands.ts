@@ -1,6 +1,6 @@
-import type { Quantity } from '../decimal';
-import { type Fraction, fraction, multiply } from '../fraction';
-import type { Line } from '../line';
+import type { Line } from '../documents/line';
+import type { Quantity } from '../numbers/decimal';
+import { type Fraction, fraction, multiply } from '../numbers/fraction';
 import { type OrderChoices, replacementsOf } from './choices';
 import { addTo } from './groups';
 import { type Catalogue, currentItem, type Material, materialKey } from './material';

@@ -1,5 +1,5 @@
-import { ONE_UNIT } from '../decimal';
-import type { Item } from '../pricelist';
+import type { Item } from '../catalogue/pricelist';
+import { ONE_UNIT } from '../numbers/decimal';
 import { materialOf } from './material';
 import type { Ingredient } from './recipe';
 

@@ -1,5 +1,5 @@
-import type { DocumentKind } from '../document';
-import { type Line, lineFromItem, newLine } from '../line';
+import type { DocumentKind } from '../documents/document';
+import { type Line, lineFromItem, newLine } from '../documents/line';
 import type { Need, OrderPlan, SupplierNeeds } from './plan';
 
 /** The suppliers that something is still to be ordered from, with only those needs. */

@@ -1,5 +1,5 @@
-import type { Item, PricelistKind } from '../pricelist';
-import type { Unit } from '../units';
+import type { Item, PricelistKind } from '../catalogue/pricelist';
+import type { Unit } from '../catalogue/units';
 
 /** An item with what its list says about it. */
 export interface ListedItem extends Item {

@@ -1,6 +1,6 @@
-import { ONE_UNIT, type Quantity } from '../decimal';
-import { unitKey } from '../unit-spellings';
-import type { Unit } from '../units';
+import { unitKey } from '../catalogue/unit-spellings';
+import type { Unit } from '../catalogue/units';
+import { ONE_UNIT, type Quantity } from '../numbers/decimal';
 
 const MEASURES = new Set(
   `ml, m2, m3, cm, km, kg, kgs, kilo, kilos, g, t, to, tn, ton, tons, tonne, tonnes, l, lt, ltr, litre,

@@ -10,7 +10,7 @@ import {
 } from '@test/ordering';
 import fc from 'fast-check';
 
-import { newLine } from '../line';
+import { newLine } from '../documents/line';
 import { addByHand, leaveOut, NO_CHOICES, swapMaterial, undoSwap } from './choices';
 import { ordersToMake, withNeeds } from './lists';
 import { materialKey, materialOf } from './material';

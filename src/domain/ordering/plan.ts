@@ -1,8 +1,8 @@
-import type { Cents, Quantity } from '../decimal';
-import { add, type Fraction, fraction, multiply, subtract } from '../fraction';
-import { amountOf, sumOf } from '../money';
-import { NUMBER_RULES } from '../number-rules';
-import { fold } from '../search-text';
+import { fold } from '../directory/search-text';
+import type { Cents, Quantity } from '../numbers/decimal';
+import { add, type Fraction, fraction, multiply, subtract } from '../numbers/fraction';
+import { amountOf, sumOf } from '../numbers/money';
+import { NUMBER_RULES } from '../numbers/number-rules';
 import { type Demand, type OrderInput, type Tally, tallyMaterials } from './demands';
 import { addTo } from './groups';
 import {

@@ -9,8 +9,8 @@ import {
   workLine,
 } from '@test/ordering';
 
-import { lineFromItem } from '../line';
-import { lineFromSupply } from '../markup';
+import { lineFromItem } from '../documents/line';
+import { lineFromSupply } from '../pricing/markup';
 import { marginLost, priceChanges, updatePrices } from './price-changes';
 import { withRecipeCosts } from './todays-prices';
 

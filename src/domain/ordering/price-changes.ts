@@ -1,8 +1,8 @@
-import type { Cents, Price } from '../decimal';
-import type { DocumentKind } from '../document';
-import type { Edit } from '../document-edits';
-import type { Line } from '../line';
-import { amountOf, sumOf } from '../money';
+import type { DocumentKind } from '../documents/document';
+import type { Edit } from '../documents/edits';
+import type { Line } from '../documents/line';
+import type { Cents, Price } from '../numbers/decimal';
+import { amountOf, sumOf } from '../numbers/money';
 import { type PriceSources, type SourcedLine, todaysPrices } from './todays-prices';
 import { isCountedWork, isWork } from './work';
 

@@ -1,9 +1,9 @@
-import type { CalendarDate } from '../calendar-date';
-import type { Cents } from '../decimal';
-import type { Document } from '../document';
-import type { MarkupTerms } from '../markup';
-import { percentOf, sumOf } from '../money';
-import { priceDocument } from '../pricing';
+import type { Document } from '../documents/document';
+import type { CalendarDate } from '../numbers/calendar-date';
+import type { Cents } from '../numbers/decimal';
+import { percentOf, sumOf } from '../numbers/money';
+import type { MarkupTerms } from '../pricing/markup';
+import { priceDocument } from '../pricing/pricing';
 import { deliveryState } from './deliveries';
 import { purchaseTaxRate } from './recipe';
 import { isCountedWork } from './work';

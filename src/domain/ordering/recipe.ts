@@ -1,11 +1,17 @@
-import { HUNDRED_PERCENT, ONE_UNIT, type Percent, type Price, type Quantity } from '../decimal';
-import { add, type Fraction, fraction, multiply } from '../fraction';
-import type { Line } from '../line';
-import type { MarkupTerms } from '../markup';
-import { roundPrice } from '../money';
-import { NUMBER_RULES } from '../number-rules';
-import type { Item } from '../pricelist';
-import type { Unit } from '../units';
+import type { Item } from '../catalogue/pricelist';
+import type { Unit } from '../catalogue/units';
+import type { Line } from '../documents/line';
+import {
+  HUNDRED_PERCENT,
+  ONE_UNIT,
+  type Percent,
+  type Price,
+  type Quantity,
+} from '../numbers/decimal';
+import { add, type Fraction, fraction, multiply } from '../numbers/fraction';
+import { roundPrice } from '../numbers/money';
+import { NUMBER_RULES } from '../numbers/number-rules';
+import type { MarkupTerms } from '../pricing/markup';
 import { type Catalogue, currentItem, type Material, materialOf } from './material';
 
 /**

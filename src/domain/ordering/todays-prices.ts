@@ -1,7 +1,7 @@
-import type { Price } from '../decimal';
-import type { DocumentKind } from '../document';
-import type { Line } from '../line';
-import { type MarkupTerms, purchaseCost, sellingPrice } from '../markup';
+import type { DocumentKind } from '../documents/document';
+import type { Line } from '../documents/line';
+import type { Price } from '../numbers/decimal';
+import { type MarkupTerms, purchaseCost, sellingPrice } from '../pricing/markup';
 import { type Catalogue, type ListedItem, materialProblem } from './material';
 import { type Recipe, recipeCost, recipeFor, type Recipes } from './recipe';
 

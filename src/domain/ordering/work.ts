@@ -1,5 +1,5 @@
-import type { Quantity } from '../decimal';
-import { isPercentLine, type Line } from '../line';
+import { isPercentLine, type Line } from '../documents/line';
+import type { Quantity } from '../numbers/decimal';
 
 export type WorkLine = Pick<
   Line,

@@ -1,6 +1,6 @@
-import { DECIMALS, parseDecimal } from '../decimal';
+import type { ItemFields, PricelistKind } from '../catalogue/pricelist';
 import type { RowName } from '../measuring/room';
-import type { ItemFields, PricelistKind } from '../pricelist';
+import { DECIMALS, parseDecimal } from '../numbers/decimal';
 import { SAMPLE_CATALOGUE } from './catalogue';
 
 type KeysOf<Union> = Union extends unknown ? keyof Union : never;

@@ -1,8 +1,8 @@
-import { ONE_UNIT } from '../decimal';
-import { type Line, lineFromItem, newLine } from '../line';
+import type { Item } from '../catalogue/pricelist';
+import { type Line, lineFromItem, newLine } from '../documents/line';
 import { type RoomFields, type RoomPart, roomRows } from '../measuring/room';
 import { measuredQuantity } from '../measuring/row';
-import type { Item } from '../pricelist';
+import { ONE_UNIT } from '../numbers/decimal';
 import type { SampleCategory, SampleItemName, SampleTexts } from './items';
 
 export type SampleItems = Record<SampleItemName, Item>;

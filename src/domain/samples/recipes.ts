@@ -1,4 +1,4 @@
-import { DECIMALS, parseDecimal } from '../decimal';
+import { DECIMALS, parseDecimal } from '../numbers/decimal';
 import { materialOf } from '../ordering/material';
 import type { Recipe } from '../ordering/recipe';
 import type { SampleItemName } from './items';

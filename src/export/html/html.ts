@@ -1,5 +1,5 @@
-import type { Signature } from '@/domain/document';
-import { type Logo, logoUri } from '@/domain/logo';
+import { type Logo, logoUri } from '@/domain/directory/logo';
+import type { Signature } from '@/domain/documents/document';
 import {
   type ColumnKey,
   detailsOnPaper,
@@ -9,10 +9,10 @@ import {
   type PrintedRow,
   rowsOnPaper,
   totalLabel,
-} from '@/domain/printable';
+} from '@/domain/documents/printable';
 
 import { fitted, LOGO_BOX, SIGNATURE_BOX } from '../paper';
-import { markup } from './markup';
+import { markup } from './safe-html';
 import { styleSheet } from './style-sheet';
 
 const FIGURES: ColumnKey[] = ['quantity', 'unitPrice', 'rate', 'amount'];

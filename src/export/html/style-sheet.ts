@@ -1,8 +1,8 @@
-import type { Printable } from '@/domain/printable';
+import type { Printable } from '@/domain/documents/printable';
 import { PAGE_MARGIN } from '@/spreadsheet/write/worksheet';
 
 import { INK } from '../paper';
-import { cssString, Markup } from './markup';
+import { cssString, Markup } from './safe-html';
 
 const FACE = `-apple-system, Roboto, 'Segoe UI', Helvetica, Arial, sans-serif`;
 

@@ -1,7 +1,7 @@
-import { type DocumentHeader, isExtraWork } from '@/domain/document';
-import type { DocumentContext } from '@/domain/document-context';
-import type { Passage, Printable } from '@/domain/printable';
-import { firstLineOf, type Project } from '@/domain/project';
+import { firstLineOf, type Project } from '@/domain/directory/project';
+import type { DocumentContext } from '@/domain/documents/context';
+import { type DocumentHeader, isExtraWork } from '@/domain/documents/document';
+import type { Passage, Printable } from '@/domain/documents/printable';
 
 import { linesOf, type Reader } from './reader';
 

@@ -1,8 +1,13 @@
-import { type Document, type DocumentHeader, isExtraWork, KINDS } from '@/domain/document';
-import type { DocumentContext } from '@/domain/document-context';
-import { editionOf } from '@/domain/edition';
-import { priceDocument } from '@/domain/pricing';
-import type { ColumnKey, Printable, PrintedRow } from '@/domain/printable';
+import type { DocumentContext } from '@/domain/documents/context';
+import {
+  type Document,
+  type DocumentHeader,
+  isExtraWork,
+  KINDS,
+} from '@/domain/documents/document';
+import { editionOf } from '@/domain/documents/fingerprint';
+import type { ColumnKey, Printable, PrintedRow } from '@/domain/documents/printable';
+import { priceDocument } from '@/domain/pricing/pricing';
 
 import { addressedInFull, addressedToSupplier, taxNumberLine } from './addressing';
 import { linesOf, type Reader } from './reader';

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import type { Figure } from '@/domain/documents/printable';
 import {
   type Cents,
   DECIMALS,
@@ -7,8 +8,7 @@ import {
   type Percent,
   type Price,
   type Quantity,
-} from '@/domain/decimal';
-import type { Figure } from '@/domain/printable';
+} from '@/domain/numbers/decimal';
 
 /** How to write for whoever reads the document. The app's `Locale` is one. */
 export interface Reader {

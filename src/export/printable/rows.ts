@@ -1,11 +1,11 @@
-import type { Cents } from '@/domain/decimal';
-import { type Document, isPriceMissing, KINDS } from '@/domain/document';
-import { isPercentLine, type Line } from '@/domain/line';
+import { type Document, isPriceMissing, KINDS } from '@/domain/documents/document';
+import { isPercentLine, type Line } from '@/domain/documents/line';
+import { isOpenOption, type PrintedRow } from '@/domain/documents/printable';
 import { describeRow } from '@/domain/measuring/row';
-import { sumOf } from '@/domain/money';
-import { optionAdditions } from '@/domain/options';
-import { type Pricing, taxRateOf } from '@/domain/pricing';
-import { isOpenOption, type PrintedRow } from '@/domain/printable';
+import type { Cents } from '@/domain/numbers/decimal';
+import { sumOf } from '@/domain/numbers/money';
+import { optionAdditions } from '@/domain/pricing/options';
+import { type Pricing, taxRateOf } from '@/domain/pricing/pricing';
 
 import { figuresFor, linesOf, type Reader } from './reader';
 

@@ -1,8 +1,8 @@
-import type { Cents, Percent } from '@/domain/decimal';
-import type { Document } from '@/domain/document';
+import type { Document } from '@/domain/documents/document';
+import type { PrintedTotal } from '@/domain/documents/printable';
+import type { Cents, Percent } from '@/domain/numbers/decimal';
 import { isCountedWork } from '@/domain/ordering/work';
-import type { Totals } from '@/domain/pricing';
-import type { PrintedTotal } from '@/domain/printable';
+import type { Totals } from '@/domain/pricing/pricing';
 
 import { figuresFor, type Reader } from './reader';
 

@@ -1,4 +1,4 @@
-import type { ColumnKey, Printable } from '@/domain/printable';
+import type { ColumnKey, Printable } from '@/domain/documents/printable';
 import { columnLetters } from '@/spreadsheet/read/column-letters';
 import type { Cell, Row } from '@/spreadsheet/write/sheet';
 

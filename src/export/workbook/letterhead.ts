@@ -1,7 +1,7 @@
 import { toByteArray } from 'base64-js';
 
-import type { Logo } from '@/domain/logo';
-import type { Passage, Printable } from '@/domain/printable';
+import type { Logo } from '@/domain/directory/logo';
+import type { Passage, Printable } from '@/domain/documents/printable';
 import type { CellStyle, Picture, Sketch } from '@/spreadsheet/write/sheet';
 
 import { fitted, LOGO_BOX, SIGNATURE_BOX } from '../paper';

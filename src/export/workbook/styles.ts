@@ -1,4 +1,4 @@
-import type { ColumnKey, Figure } from '@/domain/printable';
+import type { ColumnKey, Figure } from '@/domain/documents/printable';
 import type { CellStyle } from '@/spreadsheet/write/sheet';
 
 import { INK } from '../paper';

@@ -4,7 +4,7 @@ import {
   type Printable,
   type PrintedRow,
   rowsOnPaper,
-} from '@/domain/printable';
+} from '@/domain/documents/printable';
 import type { Cell } from '@/spreadsheet/write/sheet';
 
 import { sumsOver, toCents } from './formulas';

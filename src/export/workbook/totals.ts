@@ -1,4 +1,4 @@
-import type { Printable, PrintedTotal } from '@/domain/printable';
+import type { Printable, PrintedTotal } from '@/domain/documents/printable';
 import { columnLetters } from '@/spreadsheet/read/column-letters';
 
 import { sumsOver, toCents } from './formulas';

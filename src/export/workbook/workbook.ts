@@ -1,5 +1,5 @@
-import type { Logo } from '@/domain/logo';
-import type { Printable } from '@/domain/printable';
+import type { Logo } from '@/domain/directory/logo';
+import type { Printable } from '@/domain/documents/printable';
 import type { Sheet } from '@/spreadsheet/write/sheet';
 import { PAGE_MARGIN } from '@/spreadsheet/write/worksheet';
 

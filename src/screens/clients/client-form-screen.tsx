@@ -1,20 +1,19 @@
 import type { ReactNode } from 'react';
 import { object } from 'yup';
 
-import { BLANK_CLIENT, type ClientFields } from '@/domain/client';
+import { useNavigator } from '@/data/navigation';
+import { useRead, useStore } from '@/data/reads';
+import { BLANK_CLIENT, type ClientFields } from '@/domain/directory/client';
 import { LANGUAGE_OPTIONS } from '@/i18n/languages';
-import { createClient, getClient, updateClient } from '@/store/clients';
-import { fieldRules } from '@/ui/form/field-rules';
-import { FormSelect, FormText } from '@/ui/form/form-fields';
-import { useScreenForm } from '@/ui/form/use-screen-form';
-import { useLocale } from '@/ui/locale';
-import { Screen } from '@/ui/screen';
-
-import { LoadingScreen } from '../common/loading-screen';
-import { useNavigator } from '../common/navigation';
-import { SaveButton } from '../common/save-button';
-import { useRead, useStore } from '../common/store';
-import { KEYBOARDS } from './keyboards';
+import { createClient, getClient, updateClient } from '@/store/directory/clients';
+import { SaveButton } from '@/ui/controls/save-button';
+import { fieldRules } from '@/ui/forms/field-rules';
+import { FormSelect, FormText } from '@/ui/forms/form-fields';
+import { KEYBOARDS } from '@/ui/forms/keyboards';
+import { useScreenForm } from '@/ui/forms/use-screen-form';
+import { LoadingScreen } from '@/ui/layout/loading-screen';
+import { Screen } from '@/ui/layout/screen';
+import { useLocale } from '@/ui/theme/locale';
 
 interface Params {
   id?: string;

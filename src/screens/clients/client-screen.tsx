@@ -7,25 +7,24 @@ import Trash from 'lucide-react-native/icons/trash';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 
-import type { Client } from '@/domain/client';
+import { useNavigator } from '@/data/navigation';
+import { usePagedRead, useRead, useStore } from '@/data/reads';
+import type { Client } from '@/domain/directory/client';
 import { LANGUAGE_NAMES, supportedLanguage } from '@/i18n/languages';
-import { deleteClient, getClient } from '@/store/clients';
-import { listProjects } from '@/store/project-summaries';
-import { Button } from '@/ui/button';
-import { Pair } from '@/ui/layout';
-import { List } from '@/ui/list';
-import { useLocale } from '@/ui/locale';
+import { ContactRow } from '@/parts/directory/contact-row';
+import { ProjectRow } from '@/parts/directory/project-row';
+import { deleteClient, getClient } from '@/store/directory/clients';
+import { listProjects } from '@/store/directory/project-summaries';
+import { Button } from '@/ui/controls/button';
+import { Pair } from '@/ui/layout/layout';
+import { LoadingScreen } from '@/ui/layout/loading-screen';
+import { Screen } from '@/ui/layout/screen';
+import { SectionHint } from '@/ui/layout/section-hint';
+import { FactRow } from '@/ui/lists/fact-row';
+import { List } from '@/ui/lists/list';
+import { Row, SectionHeading } from '@/ui/lists/row';
 import { useDialogs } from '@/ui/overlays/dialogs';
-import { Row, SectionHeading } from '@/ui/row';
-import { Screen } from '@/ui/screen';
-
-import { FactRow } from '../common/fact-row';
-import { LoadingScreen } from '../common/loading-screen';
-import { useNavigator } from '../common/navigation';
-import { SectionHint } from '../common/section-hint';
-import { usePagedRead, useRead, useStore } from '../common/store';
-import { ProjectRow } from '../projects/project-row';
-import { ContactRow } from './contact-row';
+import { useLocale } from '@/ui/theme/locale';
 
 export function ClientScreen({ id }: { id: string }): ReactNode {
   const { t } = useLocale();

@@ -2,18 +2,17 @@ import Plus from 'lucide-react-native/icons/plus';
 import User from 'lucide-react-native/icons/user';
 import { type ReactNode, useState } from 'react';
 
-import { listClients } from '@/store/clients';
-import { Button } from '@/ui/button';
-import { EmptyState, NoMatches } from '@/ui/empty-state';
-import { SearchField } from '@/ui/fields/search-field';
-import { Stack } from '@/ui/layout';
-import { List } from '@/ui/list';
-import { useLocale } from '@/ui/locale';
-import { Screen } from '@/ui/screen';
-
-import { useNavigator } from '../common/navigation';
-import { usePagedRead } from '../common/store';
-import { ClientRow } from './client-row';
+import { useNavigator } from '@/data/navigation';
+import { usePagedRead } from '@/data/reads';
+import { ClientRow } from '@/parts/directory/client-row';
+import { listClients } from '@/store/directory/clients';
+import { Button } from '@/ui/controls/button';
+import { SearchField } from '@/ui/forms/fields/search-field';
+import { EmptyState, NoMatches } from '@/ui/layout/empty-state';
+import { Stack } from '@/ui/layout/layout';
+import { Screen } from '@/ui/layout/screen';
+import { List } from '@/ui/lists/list';
+import { useLocale } from '@/ui/theme/locale';
 
 export function ClientsScreen(): ReactNode {
   const navigator = useNavigator();

@@ -8,7 +8,6 @@ import { KeptCopyScreen } from './history/kept-copy-screen';
 import { LineScreen } from './line/line-screen';
 import { SectionScreen } from './line/section-screen';
 import { MarkupScreen } from './margin/markup-screen';
-import { MeasureScreen } from './measure/measure-screen';
 import { PickerScreen } from './picker/picker-screen';
 import { ReorderScreen } from './reorder/reorder-screen';
 import { SendOrderScreen } from './sharing/send-order-screen';
@@ -20,7 +19,6 @@ export const documentRoutes = {
   Line: { screen: LineScreen, path: 'documents/:id/lines/:lineId' },
   Section: { screen: SectionScreen, path: 'documents/:id/sections/:lineId' },
   Reorder: { screen: ReorderScreen, path: 'documents/:id/reorder' },
-  Measure: { screen: MeasureScreen, path: 'documents/:id/lines/:lineId/measure' },
   Agree: { screen: AgreeScreen, path: 'documents/:id/agree' },
   Markup: { screen: MarkupScreen, path: 'markup' },
   ClientView: { screen: ClientViewScreen, path: 'documents/:id/client' },

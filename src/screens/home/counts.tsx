@@ -2,15 +2,14 @@ import Building from 'lucide-react-native/icons/building';
 import Tags from 'lucide-react-native/icons/tags';
 import User from 'lucide-react-native/icons/user';
 
-import type { Overview } from '@/store/home';
-import { Icon } from '@/ui/icon';
-import { Inline } from '@/ui/layout';
-import { useLocale } from '@/ui/locale';
-import { Text } from '@/ui/text';
-import { makeStyles, RADIUS, space } from '@/ui/theme';
-import { Touchable } from '@/ui/touchable';
-
-import { useNavigator } from '../common/navigation';
+import { useNavigator } from '@/data/navigation';
+import type { Overview } from '@/store/directory/home';
+import { Touchable } from '@/ui/controls/touchable';
+import { Inline } from '@/ui/layout/layout';
+import { Icon } from '@/ui/theme/icon';
+import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
+import { makeStyles, RADIUS, space } from '@/ui/theme/theme';
 
 const TILES = [
   { name: 'clients', icon: User, route: 'Clients', label: 'clients.title' },

@@ -2,17 +2,17 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 
-import type { Overview } from '@/store/home';
-import { Button } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
-import { Inline } from '@/ui/layout';
-import { useLocale } from '@/ui/locale';
-import { space } from '@/ui/theme';
+import { useNavigator } from '@/data/navigation';
+import { useImportPricelist } from '@/parts/catalogue/use-import-pricelist';
+import { useRestore } from '@/parts/files/use-restore';
+import type { Overview } from '@/store/directory/home';
+import { Button } from '@/ui/controls/button';
+import { EmptyState } from '@/ui/layout/empty-state';
+import { Inline } from '@/ui/layout/layout';
+import { useLocale } from '@/ui/theme/locale';
+import { space } from '@/ui/theme/theme';
 
-import { useRestore } from '../backup/use-restore';
-import { useNavigator } from '../common/navigation';
-import { useImportPricelist } from '../pricelists/import/use-import-pricelist';
-import { TrySamplesButton } from '../samples/sample-actions';
+import { TrySamplesButton } from './sample-actions';
 
 /** Home until there is a project. Each step goes once it is done. */
 export function FirstSteps({ counts, hasSamples }: Overview) {

@@ -2,25 +2,25 @@ import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import { type ReactNode, useState } from 'react';
 
-import { getOverview, type Overview } from '@/store/home';
-import { Button } from '@/ui/button';
-import { Columns } from '@/ui/columns';
-import { SearchField } from '@/ui/fields/search-field';
-import { Stack } from '@/ui/layout';
-import { useLocale } from '@/ui/locale';
-import { Screen } from '@/ui/screen';
-import { space } from '@/ui/theme';
-import { useIsDesk } from '@/ui/use-is-desk';
+import { useNavigator } from '@/data/navigation';
+import { useRead } from '@/data/reads';
+import { useToday } from '@/data/use-today';
+import { getOverview, type Overview } from '@/store/directory/home';
+import { Button } from '@/ui/controls/button';
+import { SearchField } from '@/ui/forms/fields/search-field';
+import { Columns } from '@/ui/layout/columns';
+import { Stack } from '@/ui/layout/layout';
+import { Screen } from '@/ui/layout/screen';
+import { useLocale } from '@/ui/theme/locale';
+import { space } from '@/ui/theme/theme';
+import { useIsDesk } from '@/ui/theme/use-is-desk';
 
-import { BackupReminder } from '../backup/backup-reminder';
-import { useNavigator } from '../common/navigation';
-import { useRead } from '../common/store';
-import { SamplesBanner } from '../samples/sample-actions';
+import { BackupReminder } from './backup-reminder';
 import { Counts } from './counts';
 import { FirstSteps } from './first-steps';
 import { RecentProjects } from './recent-projects';
+import { SamplesBanner } from './sample-actions';
 import { SearchResults } from './search-results';
-import { useToday } from './use-today';
 import { WaitingEstimates } from './waiting-estimates';
 
 export function HomeScreen(): ReactNode {

@@ -1,9 +1,8 @@
-import type { ProjectSummary } from '@/store/project-summaries';
-import { useLocale } from '@/ui/locale';
-import { SectionHeading } from '@/ui/row';
-
-import { useNavigator } from '../common/navigation';
-import { ProjectRow } from '../projects/project-row';
+import { useNavigator } from '@/data/navigation';
+import { ProjectRow } from '@/parts/directory/project-row';
+import type { ProjectSummary } from '@/store/directory/project-summaries';
+import { SectionHeading } from '@/ui/lists/row';
+import { useLocale } from '@/ui/theme/locale';
 
 export function RecentProjects({ projects }: { projects: readonly ProjectSummary[] }) {
   const navigator = useNavigator();

@@ -1,16 +1,15 @@
-import { searchEverything } from '@/store/home';
-import { NoMatches } from '@/ui/empty-state';
-import { Stack } from '@/ui/layout';
-import { useLocale } from '@/ui/locale';
-import { SectionHeading } from '@/ui/row';
-import { Text } from '@/ui/text';
-
-import { ClientRow } from '../clients/client-row';
-import { joinDetails } from '../common/details';
-import { useNavigator } from '../common/navigation';
-import { useRead } from '../common/store';
-import { DocumentRow } from '../projects/document-row';
-import { ProjectRow } from '../projects/project-row';
+import { useNavigator } from '@/data/navigation';
+import { useRead } from '@/data/reads';
+import { ClientRow } from '@/parts/directory/client-row';
+import { DocumentRow } from '@/parts/directory/document-row';
+import { ProjectRow } from '@/parts/directory/project-row';
+import { searchEverything } from '@/store/directory/home';
+import { NoMatches } from '@/ui/layout/empty-state';
+import { Stack } from '@/ui/layout/layout';
+import { joinDetails } from '@/ui/lists/details';
+import { SectionHeading } from '@/ui/lists/row';
+import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
 
 export function SearchResults({ query }: { query: string }) {
   const { t } = useLocale();

@@ -1,19 +1,18 @@
 import type { ReactNode } from 'react';
 
-import { type CalendarDate, daysBetween } from '@/domain/calendar-date';
-import { type DocumentSummary, listWaitingEstimates } from '@/store/document-summaries';
-import { Badge, StatusBadge } from '@/ui/badge';
-import { Button } from '@/ui/button';
-import { List } from '@/ui/list';
-import { useLocale } from '@/ui/locale';
-import { SectionHeading } from '@/ui/row';
-import { Screen } from '@/ui/screen';
-
-import { joinDetails } from '../common/details';
-import { useNavigator } from '../common/navigation';
-import { usePagedRead } from '../common/store';
-import { DocumentRow } from '../projects/document-row';
-import { useToday } from './use-today';
+import { useNavigator } from '@/data/navigation';
+import { usePagedRead } from '@/data/reads';
+import { useToday } from '@/data/use-today';
+import { type CalendarDate, daysBetween } from '@/domain/numbers/calendar-date';
+import { DocumentRow } from '@/parts/directory/document-row';
+import { type DocumentSummary, listWaitingEstimates } from '@/store/documents/summaries';
+import { Button } from '@/ui/controls/button';
+import { Badge, StatusBadge } from '@/ui/layout/badge';
+import { Screen } from '@/ui/layout/screen';
+import { joinDetails } from '@/ui/lists/details';
+import { List } from '@/ui/lists/list';
+import { SectionHeading } from '@/ui/lists/row';
+import { useLocale } from '@/ui/theme/locale';
 
 const DAYS_OF_WARNING = 7;
 

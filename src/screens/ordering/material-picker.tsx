@@ -1,14 +1,13 @@
 import Tags from 'lucide-react-native/icons/tags';
 
-import type { Item } from '@/domain/pricelist';
-import { Button } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
-import { useLocale } from '@/ui/locale';
-import { Screen } from '@/ui/screen';
-import type { TopBarProps } from '@/ui/top-bar';
-
-import { ItemBrowser } from '../pricelists/browser/item-browser';
-import { useImportPricelist } from '../pricelists/import/use-import-pricelist';
+import type { Item } from '@/domain/catalogue/pricelist';
+import { ItemBrowser } from '@/parts/catalogue/item-browser';
+import { useImportPricelist } from '@/parts/catalogue/use-import-pricelist';
+import { Button } from '@/ui/controls/button';
+import { EmptyState } from '@/ui/layout/empty-state';
+import { Screen } from '@/ui/layout/screen';
+import type { TopBarProps } from '@/ui/layout/top-bar';
+import { useLocale } from '@/ui/theme/locale';
 
 const SUPPLY_KINDS = ['material', 'product'] as const;
 

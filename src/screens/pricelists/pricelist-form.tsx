@@ -1,21 +1,20 @@
 import { useController } from 'react-hook-form';
 import { object } from 'yup';
 
-import { hasSupplier, type Pricelist, type PricelistFields } from '@/domain/pricelist';
+import { useNavigator } from '@/data/navigation';
+import { useRead, useStore } from '@/data/reads';
+import { hasSupplier, type Pricelist, type PricelistFields } from '@/domain/catalogue/pricelist';
+import { KindSegments } from '@/parts/catalogue/kind-segments';
 import { createPricelist, updatePricelist } from '@/store/pricelists/lists';
 import { getPricelist } from '@/store/pricelists/read';
-import { fieldRules } from '@/ui/form/field-rules';
-import { FormText } from '@/ui/form/form-fields';
-import { useScreenForm } from '@/ui/form/use-screen-form';
-import { useLocale } from '@/ui/locale';
-import { Screen } from '@/ui/screen';
-
-import { KEYBOARDS } from '../clients/keyboards';
-import { LoadingScreen } from '../common/loading-screen';
-import { useNavigator } from '../common/navigation';
-import { SaveButton } from '../common/save-button';
-import { useRead, useStore } from '../common/store';
-import { KindSegments } from './kind-segments';
+import { SaveButton } from '@/ui/controls/save-button';
+import { fieldRules } from '@/ui/forms/field-rules';
+import { FormText } from '@/ui/forms/form-fields';
+import { KEYBOARDS } from '@/ui/forms/keyboards';
+import { useScreenForm } from '@/ui/forms/use-screen-form';
+import { LoadingScreen } from '@/ui/layout/loading-screen';
+import { Screen } from '@/ui/layout/screen';
+import { useLocale } from '@/ui/theme/locale';
 
 export function PricelistFormScreen({ id }: { id?: string }) {
   return id ? <StoredListForm id={id} /> : <PricelistForm />;

@@ -9,23 +9,23 @@ import Trash from 'lucide-react-native/icons/trash';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Truck from 'lucide-react-native/icons/truck';
 
-import { hasSupplier, type Pricelist } from '@/domain/pricelist';
+import { useNavigator } from '@/data/navigation';
+import { useRead, useStore } from '@/data/reads';
+import { hasSupplier, type Pricelist } from '@/domain/catalogue/pricelist';
+import { ItemBrowser } from '@/parts/catalogue/item-browser';
+import { useImportPricelist } from '@/parts/catalogue/use-import-pricelist';
+import { HiddenCostsScreen, useAreCostsHidden } from '@/parts/common/hidden-costs';
 import { deletePricelist } from '@/store/pricelists/lists';
 import { getPricelist } from '@/store/pricelists/read';
-import { Button } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
-import { Pair } from '@/ui/layout';
-import { useLocale } from '@/ui/locale';
+import { Button } from '@/ui/controls/button';
+import { EmptyState } from '@/ui/layout/empty-state';
+import { Pair } from '@/ui/layout/layout';
+import { LoadingScreen } from '@/ui/layout/loading-screen';
+import { Screen } from '@/ui/layout/screen';
+import { joinDetails } from '@/ui/lists/details';
 import { useDialogs } from '@/ui/overlays/dialogs';
-import { Screen } from '@/ui/screen';
+import { useLocale } from '@/ui/theme/locale';
 
-import { joinDetails } from '../common/details';
-import { HiddenCostsScreen, useAreCostsHidden } from '../common/hidden-costs';
-import { LoadingScreen } from '../common/loading-screen';
-import { useNavigator } from '../common/navigation';
-import { useRead, useStore } from '../common/store';
-import { ItemBrowser } from './browser/item-browser';
-import { useImportPricelist } from './import/use-import-pricelist';
 import { usePricelistFiles } from './use-pricelist-files';
 
 export function PricelistScreen({ id }: { id: string }) {

@@ -4,20 +4,20 @@ import Plus from 'lucide-react-native/icons/plus';
 import Tags from 'lucide-react-native/icons/tags';
 import { Fragment } from 'react';
 
-import { calendarDateOf } from '@/domain/calendar-date';
-import { type Pricelist, PRICELIST_KINDS } from '@/domain/pricelist';
+import { useNavigator } from '@/data/navigation';
+import { useRead } from '@/data/reads';
+import { type Pricelist, PRICELIST_KINDS } from '@/domain/catalogue/pricelist';
+import { calendarDateOf } from '@/domain/numbers/calendar-date';
+import { useImportPricelist } from '@/parts/catalogue/use-import-pricelist';
 import { listPricelists } from '@/store/pricelists/read';
-import { Button } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
-import { Pair, Stack } from '@/ui/layout';
-import { useLocale } from '@/ui/locale';
-import { Row, SectionHeading } from '@/ui/row';
-import { Screen } from '@/ui/screen';
+import { Button } from '@/ui/controls/button';
+import { EmptyState } from '@/ui/layout/empty-state';
+import { Pair, Stack } from '@/ui/layout/layout';
+import { Screen } from '@/ui/layout/screen';
+import { joinDetails } from '@/ui/lists/details';
+import { Row, SectionHeading } from '@/ui/lists/row';
+import { useLocale } from '@/ui/theme/locale';
 
-import { joinDetails } from '../common/details';
-import { useNavigator } from '../common/navigation';
-import { useRead } from '../common/store';
-import { useImportPricelist } from './import/use-import-pricelist';
 import { usePricelistFiles } from './use-pricelist-files';
 
 export function PricelistsScreen() {

@@ -2,25 +2,24 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { object } from 'yup';
 
-import { raisePrice } from '@/domain/money';
-import { NUMBER_RULES } from '@/domain/number-rules';
-import type { Pricelist } from '@/domain/pricelist';
+import { useNavigator } from '@/data/navigation';
+import { useRead, useStore } from '@/data/reads';
+import type { Pricelist } from '@/domain/catalogue/pricelist';
+import { raisePrice } from '@/domain/numbers/money';
+import { NUMBER_RULES } from '@/domain/numbers/number-rules';
+import { CategoryList } from '@/parts/catalogue/category-list';
 import { pricesToRaise, raisePrices, setPrices } from '@/store/pricelists/raise-prices';
 import { getPricelist, listCategories } from '@/store/pricelists/read';
-import { Button } from '@/ui/button';
-import { ButtonField } from '@/ui/fields/button-field';
-import { fieldRules } from '@/ui/form/field-rules';
-import { FormNumber } from '@/ui/form/form-fields';
-import { useScreenForm } from '@/ui/form/use-screen-form';
-import { useLocale } from '@/ui/locale';
+import { Button } from '@/ui/controls/button';
+import { fieldRules } from '@/ui/forms/field-rules';
+import { ButtonField } from '@/ui/forms/fields/button-field';
+import { FormNumber } from '@/ui/forms/form-fields';
+import { useScreenForm } from '@/ui/forms/use-screen-form';
+import { LoadingScreen } from '@/ui/layout/loading-screen';
+import { Screen } from '@/ui/layout/screen';
 import { showToast } from '@/ui/overlays/toast';
-import { Screen } from '@/ui/screen';
-import { Text } from '@/ui/text';
-
-import { LoadingScreen } from '../common/loading-screen';
-import { useNavigator } from '../common/navigation';
-import { useRead, useStore } from '../common/store';
-import { CategoryList } from './browser/category-list';
+import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
 
 const RISE = { ...NUMBER_RULES.share, min: 10 };
 

@@ -1,12 +1,11 @@
-import { BLANK_ITEM, type ItemFields, type Pricelist } from '@/domain/pricelist';
+import { useStore } from '@/data/reads';
+import { BLANK_ITEM, type ItemFields, type Pricelist } from '@/domain/catalogue/pricelist';
 import { pricelistSheet } from '@/export/pricelist-sheet';
+import { useShareFile } from '@/parts/files/use-share-file';
+import { useWorkbookFile } from '@/parts/files/use-workbook-file';
 import { listItems } from '@/store/pricelists/read';
-import { useLocale } from '@/ui/locale';
 import { useDialogs } from '@/ui/overlays/dialogs';
-
-import { useStore } from '../common/store';
-import { useShareFile } from '../common/use-share-file';
-import { useWorkbookFile } from '../common/use-workbook-file';
+import { useLocale } from '@/ui/theme/locale';
 
 const EXAMPLES = [
   { key: 'tiling', code: '0010', unit: 'm2', unitPrice: 420_000, cost: 280_000 },

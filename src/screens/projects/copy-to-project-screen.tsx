@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
+import { useNavigator } from '@/data/navigation';
+import { useRead, useStore } from '@/data/reads';
 import { copyToProject } from '@/store/documents/copy-to-project';
 import { getHeader } from '@/store/documents/read';
-import { useLocale } from '@/ui/locale';
+import { LoadingScreen } from '@/ui/layout/loading-screen';
+import { useLocale } from '@/ui/theme/locale';
 
-import { LoadingScreen } from '../common/loading-screen';
-import { useNavigator } from '../common/navigation';
-import { useRead, useStore } from '../common/store';
 import { ProjectChooser } from './project-chooser';
 
 export function CopyToProjectScreen({ id }: { id: string }): ReactNode {

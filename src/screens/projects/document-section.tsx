@@ -2,17 +2,16 @@ import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 
-import { type DocumentKind, isExtraWork } from '@/domain/document';
-import { extrasOf, jobTotal } from '@/domain/job-total';
-import type { DocumentSummary } from '@/store/document-summaries';
-import { IconButton } from '@/ui/button';
-import { useLocale } from '@/ui/locale';
-import { Row, SectionHeading } from '@/ui/row';
-import { space } from '@/ui/theme';
-import type { Action } from '@/ui/use-action';
-
-import { SectionHint } from '../common/section-hint';
-import { DocumentRow } from './document-row';
+import { type DocumentKind, isExtraWork } from '@/domain/documents/document';
+import { extrasOf, jobTotal } from '@/domain/pricing/job-total';
+import { DocumentRow } from '@/parts/directory/document-row';
+import type { DocumentSummary } from '@/store/documents/summaries';
+import { IconButton } from '@/ui/controls/button';
+import type { Action } from '@/ui/controls/use-action';
+import { SectionHint } from '@/ui/layout/section-hint';
+import { Row, SectionHeading } from '@/ui/lists/row';
+import { useLocale } from '@/ui/theme/locale';
+import { space } from '@/ui/theme/theme';
 
 interface Props {
   kind: DocumentKind;

@@ -2,22 +2,21 @@ import Building from 'lucide-react-native/icons/building';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
-import { PROJECT_STATUSES, type ProjectStatus } from '@/domain/project';
-import { listProjects } from '@/store/project-summaries';
-import { Button } from '@/ui/button';
-import { Chips } from '@/ui/choices';
-import { EmptyState, NoMatches } from '@/ui/empty-state';
-import { SearchField } from '@/ui/fields/search-field';
-import { Stack } from '@/ui/layout';
-import { List } from '@/ui/list';
-import { useLocale } from '@/ui/locale';
-import { Screen } from '@/ui/screen';
-import { space } from '@/ui/theme';
-import type { TopBarProps } from '@/ui/top-bar';
-
-import { useNavigator } from '../common/navigation';
-import { usePagedRead } from '../common/store';
-import { ProjectRow } from './project-row';
+import { useNavigator } from '@/data/navigation';
+import { usePagedRead } from '@/data/reads';
+import { PROJECT_STATUSES, type ProjectStatus } from '@/domain/directory/project';
+import { ProjectRow } from '@/parts/directory/project-row';
+import { listProjects } from '@/store/directory/project-summaries';
+import { Button } from '@/ui/controls/button';
+import { Chips } from '@/ui/controls/choices';
+import { SearchField } from '@/ui/forms/fields/search-field';
+import { EmptyState, NoMatches } from '@/ui/layout/empty-state';
+import { Stack } from '@/ui/layout/layout';
+import { Screen } from '@/ui/layout/screen';
+import type { TopBarProps } from '@/ui/layout/top-bar';
+import { List } from '@/ui/lists/list';
+import { useLocale } from '@/ui/theme/locale';
+import { space } from '@/ui/theme/theme';
 
 interface Props extends TopBarProps {
   onChoose: (projectId: string) => unknown;

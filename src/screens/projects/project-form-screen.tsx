@@ -1,21 +1,20 @@
 import { type ReactNode, useEffect } from 'react';
 import { object } from 'yup';
 
-import type { Client } from '@/domain/client';
-import { BLANK_PROJECT, PROJECT_STATUSES, type ProjectFields } from '@/domain/project';
-import { createProject, getProjectDraft, updateProject } from '@/store/projects';
-import { ButtonField } from '@/ui/fields/button-field';
-import { fieldRules } from '@/ui/form/field-rules';
-import { FormDate, FormSelect, FormText } from '@/ui/form/form-fields';
-import { useScreenForm } from '@/ui/form/use-screen-form';
-import { useLocale } from '@/ui/locale';
-import { Screen } from '@/ui/screen';
-
-import { KEYBOARDS } from '../clients/keyboards';
-import { LoadingScreen } from '../common/loading-screen';
-import { useNavigator } from '../common/navigation';
-import { SaveButton } from '../common/save-button';
-import { useRead, useStore } from '../common/store';
+import { useNavigator } from '@/data/navigation';
+import { useRead, useStore } from '@/data/reads';
+import type { Client } from '@/domain/directory/client';
+import { BLANK_PROJECT, PROJECT_STATUSES, type ProjectFields } from '@/domain/directory/project';
+import { createProject, getProjectDraft, updateProject } from '@/store/directory/projects';
+import { SaveButton } from '@/ui/controls/save-button';
+import { fieldRules } from '@/ui/forms/field-rules';
+import { ButtonField } from '@/ui/forms/fields/button-field';
+import { FormDate, FormSelect, FormText } from '@/ui/forms/form-fields';
+import { KEYBOARDS } from '@/ui/forms/keyboards';
+import { useScreenForm } from '@/ui/forms/use-screen-form';
+import { LoadingScreen } from '@/ui/layout/loading-screen';
+import { Screen } from '@/ui/layout/screen';
+import { useLocale } from '@/ui/theme/locale';
 
 /** `clientId` changes when the client chooser, or a new client's form, returns here. */
 export function ProjectFormScreen({ id, clientId }: { id?: string; clientId?: string }): ReactNode {

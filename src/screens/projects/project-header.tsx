@@ -2,15 +2,14 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import User from 'lucide-react-native/icons/user';
 
-import type { Client } from '@/domain/client';
-import type { Project } from '@/domain/project';
-import { useLocale } from '@/ui/locale';
-import { Row } from '@/ui/row';
-
-import { ContactRow } from '../clients/contact-row';
-import { joinDetails } from '../common/details';
-import { FactRow } from '../common/fact-row';
-import { useNavigator } from '../common/navigation';
+import { useNavigator } from '@/data/navigation';
+import type { Client } from '@/domain/directory/client';
+import type { Project } from '@/domain/directory/project';
+import { ContactRow } from '@/parts/directory/contact-row';
+import { joinDetails } from '@/ui/lists/details';
+import { FactRow } from '@/ui/lists/fact-row';
+import { Row } from '@/ui/lists/row';
+import { useLocale } from '@/ui/theme/locale';
 
 export function ProjectHeader({ project, client }: { project: Project; client: Client }) {
   const { t, format } = useLocale();

@@ -3,22 +3,22 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
-import { DOCUMENT_KINDS, type DocumentKind } from '@/domain/document';
-import { listProjectDocuments } from '@/store/document-summaries';
+import { useNavigator } from '@/data/navigation';
+import { useRead, useStore } from '@/data/reads';
+import { DOCUMENT_KINDS, type DocumentKind } from '@/domain/documents/document';
+import { useOpenNewDocument } from '@/parts/document/use-open-new-document';
+import { getProjectWithClient } from '@/store/directory/projects';
 import { createDocument } from '@/store/documents/create';
-import { getProjectWithClient } from '@/store/projects';
-import { Button } from '@/ui/button';
-import { Columns } from '@/ui/columns';
-import { useLocale } from '@/ui/locale';
-import { Screen } from '@/ui/screen';
+import { listProjectDocuments } from '@/store/documents/summaries';
+import { Button } from '@/ui/controls/button';
+import { Columns } from '@/ui/layout/columns';
+import { LoadingScreen } from '@/ui/layout/loading-screen';
+import { Screen } from '@/ui/layout/screen';
+import { useLocale } from '@/ui/theme/locale';
 
-import { LoadingScreen } from '../common/loading-screen';
-import { useNavigator } from '../common/navigation';
-import { useRead, useStore } from '../common/store';
-import { useOpenNewDocument } from '../documents/use-open-new-document';
-import { ProjectOrders } from '../ordering/deliveries/project-orders';
 import { DocumentSection } from './document-section';
 import { ProjectHeader } from './project-header';
+import { ProjectOrders } from './project-orders';
 import { useProjectMenu } from './use-project-menu';
 
 export function ProjectScreen({ id }: { id: string }): ReactNode {

@@ -2,11 +2,11 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import type { ReactNode } from 'react';
 
-import { useLocale } from '@/ui/locale';
+import { useNavigator } from '@/data/navigation';
+import { useOpenJob } from '@/parts/files/use-open-job';
 import { useDialogs } from '@/ui/overlays/dialogs';
+import { useLocale } from '@/ui/theme/locale';
 
-import { useOpenJob } from '../backup/use-open-job';
-import { useNavigator } from '../common/navigation';
 import { ProjectChooser } from './project-chooser';
 
 export function ProjectsScreen(): ReactNode {

@@ -2,14 +2,14 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import Send from 'lucide-react-native/icons/send';
 import Trash from 'lucide-react-native/icons/trash';
 
-import type { Project } from '@/domain/project';
-import { deleteProject } from '@/store/projects';
-import { useLocale } from '@/ui/locale';
+import { useNavigator } from '@/data/navigation';
+import { useStore } from '@/data/reads';
+import type { Project } from '@/domain/directory/project';
+import { deleteProject } from '@/store/directory/projects';
 import { useDialogs } from '@/ui/overlays/dialogs';
+import { useLocale } from '@/ui/theme/locale';
 
-import { useSendJob } from '../backup/use-send-job';
-import { useNavigator } from '../common/navigation';
-import { useStore } from '../common/store';
+import { useSendJob } from './use-send-job';
 
 export function useProjectMenu() {
   const { t } = useLocale();

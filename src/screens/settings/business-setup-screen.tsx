@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { NUMBER_RULES } from '@/domain/number-rules';
-import { setUpBusiness } from '@/store/set-up-business';
-import { SwitchField } from '@/ui/fields/switch-field';
-import { fieldRules } from '@/ui/form/field-rules';
-import { FormNumber, FormText } from '@/ui/form/form-fields';
-import { useLocale } from '@/ui/locale';
-import { Text } from '@/ui/text';
+import { NUMBER_RULES } from '@/domain/numbers/number-rules';
+import { setUpBusiness } from '@/store/directory/set-up-business';
+import { fieldRules } from '@/ui/forms/field-rules';
+import { SwitchField } from '@/ui/forms/fields/switch-field';
+import { FormNumber, FormText } from '@/ui/forms/form-fields';
+import { KEYBOARDS } from '@/ui/forms/keyboards';
+import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
 
-import { KEYBOARDS } from '../clients/keyboards';
 import { SettingsForm, useSettingsForm, whileChargingTax } from './settings-form';
 
 /** The least that an estimate needs before it is sent. */

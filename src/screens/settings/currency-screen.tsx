@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { CURRENCY_CODES } from '@/domain/currency';
-import { fieldRules } from '@/ui/form/field-rules';
-import { FormText } from '@/ui/form/form-fields';
-import { useLocale } from '@/ui/locale';
+import { CURRENCY_CODES } from '@/domain/numbers/currency';
+import { fieldRules } from '@/ui/forms/field-rules';
+import { FormText } from '@/ui/forms/form-fields';
+import { KEYBOARDS } from '@/ui/forms/keyboards';
+import { useLocale } from '@/ui/theme/locale';
 
-import { KEYBOARDS } from '../clients/keyboards';
 import { SettingsForm, useSettingsForm } from './settings-form';
 
 export function CurrencyScreen(): ReactNode {

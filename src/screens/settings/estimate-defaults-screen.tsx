@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { NUMBER_RULES } from '@/domain/number-rules';
-import { fieldRules } from '@/ui/form/field-rules';
-import { FormNumber, FormText } from '@/ui/form/form-fields';
-import { useLocale } from '@/ui/locale';
-import { Text } from '@/ui/text';
+import { NUMBER_RULES } from '@/domain/numbers/number-rules';
+import { fieldRules } from '@/ui/forms/field-rules';
+import { FormNumber, FormText } from '@/ui/forms/form-fields';
+import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
 
 import { SettingsForm, useSettingsForm } from './settings-form';
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { NUMBER_RULES } from '@/domain/number-rules';
-import { fieldRules } from '@/ui/form/field-rules';
-import { FormNumber } from '@/ui/form/form-fields';
-import { useLocale } from '@/ui/locale';
+import { NUMBER_RULES } from '@/domain/numbers/number-rules';
+import { HiddenCostsScreen, useAreCostsHidden } from '@/parts/common/hidden-costs';
+import { fieldRules } from '@/ui/forms/field-rules';
+import { FormNumber } from '@/ui/forms/form-fields';
+import { useLocale } from '@/ui/theme/locale';
 
-import { HiddenCostsScreen, useAreCostsHidden } from '../common/hidden-costs';
 import { SettingsForm, useSettingsForm } from './settings-form';
 
 export function MarkupScreen(): ReactNode {

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { NUMBER_RULES } from '@/domain/number-rules';
-import { documentNumber } from '@/domain/numbering';
-import { fieldRules } from '@/ui/form/field-rules';
-import { FormNumber, FormText } from '@/ui/form/form-fields';
-import { useLocale } from '@/ui/locale';
+import { useToday } from '@/data/use-today';
+import { documentNumber } from '@/domain/documents/numbering';
+import { NUMBER_RULES } from '@/domain/numbers/number-rules';
+import { fieldRules } from '@/ui/forms/field-rules';
+import { FormNumber, FormText } from '@/ui/forms/form-fields';
+import { KEYBOARDS } from '@/ui/forms/keyboards';
+import { useLocale } from '@/ui/theme/locale';
 
-import { KEYBOARDS } from '../clients/keyboards';
-import { useToday } from '../home/use-today';
 import { SettingsForm, useSettingsForm } from './settings-form';
 
 const LONGEST_PREFIX = 12;

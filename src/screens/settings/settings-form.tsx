@@ -1,18 +1,17 @@
 import { type PropsWithChildren, useState } from 'react';
 import { mixed, object, type ObjectShape, type Schema } from 'yup';
 
-import type { Settings } from '@/domain/settings';
+import { useNavigator } from '@/data/navigation';
+import { useSettings, useStore } from '@/data/reads';
+import type { Settings } from '@/domain/directory/settings';
 import type labels from '@/i18n/locales/en/settings.json';
-import { updateSettings } from '@/store/settings';
-import type { Write } from '@/store/store';
-import { useScreenForm } from '@/ui/form/use-screen-form';
-import { useLocale } from '@/ui/locale';
-import { Screen } from '@/ui/screen';
-import type { Action } from '@/ui/use-action';
-
-import { useNavigator } from '../common/navigation';
-import { SaveButton } from '../common/save-button';
-import { useSettings, useStore } from '../common/store';
+import type { Write } from '@/store/db/store';
+import { updateSettings } from '@/store/directory/settings';
+import { SaveButton } from '@/ui/controls/save-button';
+import type { Action } from '@/ui/controls/use-action';
+import { useScreenForm } from '@/ui/forms/use-screen-form';
+import { Screen } from '@/ui/layout/screen';
+import { useLocale } from '@/ui/theme/locale';
 
 type FieldName = keyof typeof labels.fields;
 

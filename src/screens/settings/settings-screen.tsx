@@ -7,19 +7,19 @@ import Store from 'lucide-react-native/icons/store';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactNode } from 'react';
 
-import { documentNumber } from '@/domain/numbering';
+import { useNavigator } from '@/data/navigation';
+import { useSettings, useStore } from '@/data/reads';
+import { useToday } from '@/data/use-today';
+import { documentNumber } from '@/domain/documents/numbering';
 import { LANGUAGE_NAMES, LANGUAGE_OPTIONS } from '@/i18n/languages';
-import { updateSettings } from '@/store/settings';
-import { useLocale } from '@/ui/locale';
+import { SettingsRow } from '@/parts/common/settings-row';
+import { updateSettings } from '@/store/directory/settings';
+import { Screen } from '@/ui/layout/screen';
+import { SectionHeading } from '@/ui/lists/row';
 import { useDialogs } from '@/ui/overlays/dialogs';
-import { SectionHeading } from '@/ui/row';
-import { Screen } from '@/ui/screen';
+import { useLocale } from '@/ui/theme/locale';
 
-import { BackupSection } from '../backup/backup-section';
-import { useNavigator } from '../common/navigation';
-import { useSettings, useStore } from '../common/store';
-import { useToday } from '../home/use-today';
-import { SettingsRow } from './settings-row';
+import { BackupSection } from './backup/backup-section';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useLocale();

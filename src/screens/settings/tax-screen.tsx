@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { NUMBER_RULES } from '@/domain/number-rules';
-import { fieldRules } from '@/ui/form/field-rules';
-import { FormNumber, FormSwitch, FormText } from '@/ui/form/form-fields';
-import { useLocale } from '@/ui/locale';
-import { Text } from '@/ui/text';
+import { NUMBER_RULES } from '@/domain/numbers/number-rules';
+import { fieldRules } from '@/ui/forms/field-rules';
+import { FormNumber, FormSwitch, FormText } from '@/ui/forms/form-fields';
+import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
 
 import { SettingsForm, useSettingsForm, whileChargingTax } from './settings-form';
 

@@ -1,7 +1,7 @@
-import type { Instant } from '@/domain/calendar-date';
+import type { Instant } from '@/domain/numbers/calendar-date';
 
-import type { Installation } from '../installation';
-import { databaseOn, type Store } from '../store';
+import type { Installation } from '../db/installation';
+import { databaseOn, type Store } from '../db/store';
 import { type Contents, getContents } from './contents';
 import { asDamage, type InspectedFile, inspectFile } from './inspect';
 import { checkSize, seal } from './sealed-file';

@@ -1,8 +1,8 @@
 import { eq, ne } from 'drizzle-orm';
 
+import type { Database } from '../db/store';
+import { getSettings } from '../directory/settings';
 import { clients, documents, pricelists, projects } from '../schema';
-import { getSettings } from '../settings';
-import type { Database } from '../store';
 
 export type Contents = Awaited<ReturnType<typeof getContents>>;
 

@@ -1,11 +1,11 @@
 import { isNotNull } from 'drizzle-orm';
 
-import { calendarDateOf, type Instant } from '@/domain/calendar-date';
-import { documentNumber, orderPrefix } from '@/domain/numbering';
+import { documentNumber, orderPrefix } from '@/domain/documents/numbering';
+import { calendarDateOf, type Instant } from '@/domain/numbers/calendar-date';
 
+import type { Database } from '../db/store';
+import { getSettings } from '../directory/settings';
 import { documents, settings } from '../schema';
-import { getSettings } from '../settings';
-import type { Database } from '../store';
 
 export type UsedNumbers = Awaited<ReturnType<typeof getUsedNumbers>>;
 

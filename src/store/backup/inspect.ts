@@ -1,8 +1,8 @@
-import type { Instant } from '@/domain/calendar-date';
+import type { Instant } from '@/domain/numbers/calendar-date';
 
-import { type Connection, withConnection } from '../connection';
-import type { Installation } from '../installation';
-import { migrate, schemaVersion } from '../migrate';
+import { type Connection, withConnection } from '../db/connection';
+import type { Installation } from '../db/installation';
+import { migrate, schemaVersion } from '../db/migrate';
 import { FileRefusal } from './refusal';
 import { type FileKind, unseal } from './sealed-file';
 import { isSound, type OnProgress } from './soundness';

@@ -1,10 +1,11 @@
-import type { Instant } from '@/domain/calendar-date';
+import type { Instant } from '@/domain/numbers/calendar-date';
 
-import { type Connection, withConnection } from '../connection';
-import { asStoreError } from '../errors';
-import type { Installation } from '../installation';
-import { databaseOn, type Store } from '../store';
+import { type Connection, withConnection } from '../db/connection';
+import { asStoreError } from '../db/errors';
+import type { Installation } from '../db/installation';
+import { databaseOn, type Store } from '../db/store';
 import type { Backup } from './backup';
+import { getUsedNumbers, skipUsedNumbers } from './counters';
 import {
   type Copy,
   isBeforeRestore,
@@ -12,8 +13,7 @@ import {
   listCopies,
   pruneCopies,
   withSafetyCopy,
-} from './copies';
-import { getUsedNumbers, skipUsedNumbers } from './counters';
+} from './snapshots';
 import { getBackupState, noteChange, noteExport } from './state';
 
 /** A picked file shows that its data exists outside the device. One of the device's copies does not. */

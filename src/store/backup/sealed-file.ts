@@ -1,6 +1,6 @@
-import type { Instant } from '@/domain/calendar-date';
+import type { Instant } from '@/domain/numbers/calendar-date';
 
-import type { Installation } from '../installation';
+import type { Installation } from '../db/installation';
 import { FileRefusal } from './refusal';
 
 // A backup or a job is a SQLite database with a seal in its header: its kind, the time at which it

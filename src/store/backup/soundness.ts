@@ -1,8 +1,8 @@
-import { type Connection, queryColumn, withConnection } from '../connection';
-import { StoreError } from '../errors';
-import type { Installation } from '../installation';
-import { hasBrokenReferences, migrate, schemaVersion } from '../migrate';
-import type { Store } from '../store';
+import { type Connection, queryColumn, withConnection } from '../db/connection';
+import { StoreError } from '../db/errors';
+import type { Installation } from '../db/installation';
+import { hasBrokenReferences, migrate, schemaVersion } from '../db/migrate';
+import type { Store } from '../db/store';
 
 /** Told how far the work is, from 0 to 1. It cancels the work by throwing. */
 export type OnProgress = (done: number) => void;

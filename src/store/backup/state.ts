@@ -1,9 +1,9 @@
 import { and, eq, gt, isNotNull, sql } from 'drizzle-orm';
 
-import type { Instant } from '@/domain/calendar-date';
+import type { Instant } from '@/domain/numbers/calendar-date';
 
+import type { Database, Transaction } from '../db/store';
 import { backupState, clients, documents, pricelists } from '../schema';
-import type { Database, Transaction } from '../store';
 
 const WEEK_MS = 7 * 86_400_000;
 

@@ -1,9 +1,9 @@
-import type { DocumentContext } from '@/domain/document-context';
+import type { DocumentContext } from '@/domain/documents/context';
 
-import { getClient } from '../clients';
-import { getProject } from '../projects';
-import { getSettings } from '../settings';
-import type { Database } from '../store';
+import type { Database } from '../db/store';
+import { getClient } from '../directory/clients';
+import { getProject } from '../directory/projects';
+import { getSettings } from '../directory/settings';
 import { getHeader } from './read';
 
 export async function getDocumentContext(db: Database, id: string): Promise<DocumentContext> {

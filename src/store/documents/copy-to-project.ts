@@ -1,5 +1,5 @@
-import { getProject } from '../projects';
-import type { Transaction } from '../store';
+import type { Transaction } from '../db/store';
+import { getProject } from '../directory/projects';
 import { duplicateDocument } from './create';
 import { getHeader } from './read';
 import { updateHeader } from './save';

@@ -1,5 +1,5 @@
-import { StoreError } from '../errors';
-import type { Transaction } from '../store';
+import { StoreError } from '../db/errors';
+import type { Transaction } from '../db/store';
 import { createDocument } from './create';
 import { getHeader } from './read';
 

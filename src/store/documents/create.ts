@@ -1,14 +1,14 @@
-import { addDays, calendarDateOf } from '@/domain/calendar-date';
-import type { DocumentHeader } from '@/domain/document';
-import { isCredit, type Line } from '@/domain/line';
-import { type Settings, taxOf } from '@/domain/settings';
+import { type Settings, taxOf } from '@/domain/directory/settings';
+import type { DocumentHeader } from '@/domain/documents/document';
+import { isCredit, type Line } from '@/domain/documents/line';
+import { addDays, calendarDateOf } from '@/domain/numbers/calendar-date';
 
-import { upsertRows } from '../bulk';
+import { upsertRows } from '../db/bulk';
+import type { Transaction } from '../db/store';
+import { getProject, touchProject } from '../directory/projects';
+import { getSettings } from '../directory/settings';
 import { copyLineRecipes } from '../ordering/recipes';
-import { getProject, touchProject } from '../projects';
 import { documents, lines } from '../schema';
-import { getSettings } from '../settings';
-import type { Transaction } from '../store';
 import { takeNumber } from './numbers';
 import { getDocument, getHeader } from './read';
 

@@ -1,9 +1,9 @@
 import { and, eq } from 'drizzle-orm';
 
-import { StoreError } from '../errors';
-import { touchProject } from '../projects';
+import { StoreError } from '../db/errors';
+import type { Transaction } from '../db/store';
+import { touchProject } from '../directory/projects';
 import { documents } from '../schema';
-import type { Transaction } from '../store';
 import { checkExtraWork } from './extras';
 import { getHeader } from './read';
 

@@ -1,12 +1,12 @@
 import { addProject, openConnection, openTestStore } from '@test/sqlite';
 import fc from 'fast-check';
 
-import { addLines, changeHeader, changeLine, moveLine, removeLine } from '@/domain/document-edits';
-import { newLine } from '@/domain/line';
+import { addLines, changeHeader, changeLine, moveLine, removeLine } from '@/domain/documents/edits';
+import { newLine } from '@/domain/documents/line';
 
-import { deleteClient } from '../clients';
-import { deleteProject, getProject } from '../projects';
-import { updateSettings } from '../settings';
+import { deleteClient } from '../directory/clients';
+import { deleteProject, getProject } from '../directory/projects';
+import { updateSettings } from '../directory/settings';
 import { createDocument, duplicateDocument } from './create';
 import { deleteDocument } from './delete';
 import { getDocument, getHeader } from './read';

@@ -1,12 +1,12 @@
 import { addProject, openTestStore } from '@test/sqlite';
 
-import { creditLines, replaceCredits } from '@/domain/credits';
-import { addLines, changeHeader } from '@/domain/document-edits';
-import { newLine } from '@/domain/line';
+import { addLines, changeHeader } from '@/domain/documents/edits';
+import { newLine } from '@/domain/documents/line';
+import { creditLines, replaceCredits } from '@/domain/pricing/credits';
 
-import { deleteProject } from '../projects';
-import { setUpBusiness } from '../set-up-business';
-import { updateSettings } from '../settings';
+import { deleteProject } from '../directory/projects';
+import { setUpBusiness } from '../directory/set-up-business';
+import { updateSettings } from '../directory/settings';
 import { createDocument, duplicateDocument } from './create';
 import { createExtraWork } from './create-extra';
 import { deleteDocument } from './delete';

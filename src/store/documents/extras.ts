@@ -1,12 +1,12 @@
 import { and, eq, isNotNull, ne, or } from 'drizzle-orm';
 
-import { type CreditBasis, creditsFit } from '@/domain/credits';
-import { type Document, type DocumentHeader, isExtraWork } from '@/domain/document';
-import { isCredit } from '@/domain/line';
+import { type Document, type DocumentHeader, isExtraWork } from '@/domain/documents/document';
+import { isCredit } from '@/domain/documents/line';
+import { type CreditBasis, creditsFit } from '@/domain/pricing/credits';
 
-import { StoreError } from '../errors';
+import { StoreError } from '../db/errors';
+import type { Database } from '../db/store';
 import { documents, lines } from '../schema';
-import type { Database } from '../store';
 import { getDocument, getHeader, lineColumns } from './read';
 
 /** A rejected extra is over: it credits nothing, and holds nothing in place. */

@@ -1,11 +1,11 @@
 import { eq } from 'drizzle-orm';
 
-import { calendarDateOf } from '@/domain/calendar-date';
-import { documentNumber } from '@/domain/numbering';
+import { documentNumber } from '@/domain/documents/numbering';
+import { calendarDateOf } from '@/domain/numbers/calendar-date';
 
+import type { Database, Transaction } from '../db/store';
+import { getSettings, updateSettings } from '../directory/settings';
 import { documents } from '../schema';
-import { getSettings, updateSettings } from '../settings';
-import type { Database, Transaction } from '../store';
 
 export async function isNumberTaken(db: Database, number: string): Promise<boolean> {
   return (await db.$count(documents, eq(documents.number, number))) > 0;

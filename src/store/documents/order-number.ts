@@ -1,7 +1,7 @@
-import { orderPrefix } from '@/domain/numbering';
+import { orderPrefix } from '@/domain/documents/numbering';
 
-import { getSettings, updateSettings } from '../settings';
-import type { Transaction } from '../store';
+import type { Transaction } from '../db/store';
+import { getSettings, updateSettings } from '../directory/settings';
 import { takeNumber } from './numbers';
 import { getHeader } from './read';
 import { updateHeader } from './save';

@@ -1,12 +1,12 @@
 import { eq, getTableColumns } from 'drizzle-orm';
 
-import type { Document, DocumentHeader } from '@/domain/document';
-import type { Line } from '@/domain/line';
+import type { Document, DocumentHeader } from '@/domain/documents/document';
+import type { Line } from '@/domain/documents/line';
 
-import { readRows } from '../bulk';
-import { found } from '../errors';
+import { readRows } from '../db/bulk';
+import { found } from '../db/errors';
+import type { Database } from '../db/store';
 import { documents, lines } from '../schema';
-import type { Database } from '../store';
 
 const { createdAt: _createdAt, updatedAt: _updatedAt, ...header } = getTableColumns(documents);
 const { documentId: _documentId, position: _position, ...line } = getTableColumns(lines);

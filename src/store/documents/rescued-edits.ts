@@ -1,13 +1,13 @@
 import { and, eq, lte } from 'drizzle-orm';
 
-import type { Instant } from '@/domain/calendar-date';
-import type { Document } from '@/domain/document';
+import type { Document } from '@/domain/documents/document';
+import type { Instant } from '@/domain/numbers/calendar-date';
 
-import { listCopies } from '../backup/copies';
-import { asStoreError } from '../errors';
-import type { Installation } from '../installation';
+import { listCopies } from '../backup/snapshots';
+import { asStoreError } from '../db/errors';
+import type { Installation } from '../db/installation';
+import type { Store, Transaction } from '../db/store';
 import { documents } from '../schema';
-import type { Store, Transaction } from '../store';
 import { getDocument } from './read';
 import { saveDocument } from './save';
 

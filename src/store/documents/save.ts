@@ -1,13 +1,13 @@
 import { eq } from 'drizzle-orm';
 
-import { changedFields } from '@/domain/changed-fields';
-import { type Document, type DocumentHeader, isReadOnly } from '@/domain/document';
+import { changedFields } from '@/domain/documents/changed-fields';
+import { type Document, type DocumentHeader, isReadOnly } from '@/domain/documents/document';
 
-import { isAmong, upsertRows } from '../bulk';
-import { StoreError } from '../errors';
-import { touchProject } from '../projects';
+import { isAmong, upsertRows } from '../db/bulk';
+import { StoreError } from '../db/errors';
+import type { Transaction } from '../db/store';
+import { touchProject } from '../directory/projects';
 import { documents, items, lines } from '../schema';
-import type { Transaction } from '../store';
 import { checkExtraEdit } from './extras';
 import { isNumberTaken } from './numbers';
 import { getHeader } from './read';

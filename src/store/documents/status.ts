@@ -1,14 +1,19 @@
 import { and, eq } from 'drizzle-orm';
 
-import { canBeSigned, type DocumentStatus, nextStatuses, type Signature } from '@/domain/document';
-import { editionOf } from '@/domain/edition';
-import type { Printable } from '@/domain/printable';
+import {
+  canBeSigned,
+  type DocumentStatus,
+  nextStatuses,
+  type Signature,
+} from '@/domain/documents/document';
+import { editionOf } from '@/domain/documents/fingerprint';
+import type { Printable } from '@/domain/documents/printable';
 
-import { StoreError } from '../errors';
+import { StoreError } from '../db/errors';
+import type { Transaction } from '../db/store';
 import { projects } from '../schema';
-import type { Transaction } from '../store';
-import { deleteCopy, keepCopy } from './copies';
 import { checkExtraWork } from './extras';
+import { deleteCopy, keepCopy } from './history';
 import { getDocument, getHeader } from './read';
 import { updateHeader } from './save';
 

@@ -1,8 +1,8 @@
 import { array, boolean, number, object, type Schema, string } from 'yup';
 
-import { addDays } from '@/domain/calendar-date';
 import { PITCH_RULES } from '@/domain/measuring/pitch';
-import { NUMBER_RULES } from '@/domain/number-rules';
+import { addDays } from '@/domain/numbers/calendar-date';
+import { NUMBER_RULES } from '@/domain/numbers/number-rules';
 
 // What a column may hold, where its type does not say enough.
 

@@ -1,9 +1,9 @@
 import { type Column, eq, type InferSelectModel, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
-import { isAmong, upsertRows } from '../bulk';
+import { isAmong, upsertRows } from '../db/bulk';
+import type { Database } from '../db/store';
 import * as schema from '../schema';
-import type { Database } from '../store';
 
 const { clients, projects, rooms, documents, lines, logos, sentCopies, recipes, orderChoices } =
   schema;

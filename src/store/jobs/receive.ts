@@ -1,13 +1,13 @@
 import { eq } from 'drizzle-orm';
 
-import { keepCopy, withSafetyCopy } from '../backup/copies';
 import { FileRefusal } from '../backup/refusal';
-import { isAmong } from '../bulk';
-import { found } from '../errors';
-import type { Installation } from '../installation';
-import { listProjectNames } from '../projects';
+import { keepCopy, withSafetyCopy } from '../backup/snapshots';
+import { isAmong } from '../db/bulk';
+import { found } from '../db/errors';
+import type { Installation } from '../db/installation';
+import type { Database, Store, Transaction } from '../db/store';
+import { listProjectNames } from '../directory/projects';
 import { clients, logos, projects } from '../schema';
-import type { Database, Store, Transaction } from '../store';
 import { withOwnCosts } from './costs';
 import { type Job, JOB_TABLES, readJob, writeJob } from './job';
 import { resolveClashes } from './renumber';

@@ -1,7 +1,7 @@
 import { and, eq, ne } from 'drizzle-orm';
 
+import type { Database } from '../db/store';
 import { documents } from '../schema';
-import type { Database } from '../store';
 import type { Job } from './job';
 
 /** A document whose number another project uses here, and the number that it would get instead. */

@@ -1,7 +1,7 @@
 import { type Column, getTableColumns } from 'drizzle-orm';
 import { boolean, mixed, number, type Schema, string } from 'yup';
 
-import { KINDS } from '@/domain/document';
+import { KINDS } from '@/domain/documents/document';
 
 import { FIELD_SHAPES } from './field-shapes';
 import { type Job, JOB_TABLE_NAMES, JOB_TABLES } from './job';

@@ -2,10 +2,10 @@ import { and, eq, exists, isNull, ne, notExists, notInArray, type SQL } from 'dr
 
 import { recipeOfItself } from '@/domain/ordering/recipe';
 
-import { upsertRows } from '../bulk';
+import { upsertRows } from '../db/bulk';
+import type { Database, Transaction } from '../db/store';
 import { ITEM_COLUMNS } from '../pricelists/read';
 import { documents, items, lines, pricelists, recipes } from '../schema';
-import type { Database, Transaction } from '../store';
 
 /**
  * Call it before items are deleted. Only its item says that a line sells a material, so such an

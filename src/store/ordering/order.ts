@@ -1,17 +1,17 @@
 import { and, eq, ne } from 'drizzle-orm';
 
-import { type Document, type DocumentHeader, isExtraWork } from '@/domain/document';
+import { type Document, type DocumentHeader, isExtraWork } from '@/domain/documents/document';
 import { type Choice, NO_CHOICES, type OrderChoices } from '@/domain/ordering/choices';
 import { listKind, ordersToMake, withNeeds } from '@/domain/ordering/lists';
 import { isTooLarge, type OrderPlan, planOrder, supplierKey } from '@/domain/ordering/plan';
 
-import { summariseDocuments } from '../document-summaries';
+import { StoreError } from '../db/errors';
+import type { Database, Transaction } from '../db/store';
 import { createDocument } from '../documents/create';
 import { getHeader, getLines, headerColumns } from '../documents/read';
 import { saveDocument } from '../documents/save';
-import { StoreError } from '../errors';
+import { summariseDocuments } from '../documents/summaries';
 import { documents, orderChoices } from '../schema';
-import type { Database, Transaction } from '../store';
 import { getPriceSources } from './sources';
 
 export interface OrderReview {

@@ -9,13 +9,14 @@ import {
 } from '@test/ordering';
 import { addProject, openConnection, openTestStore } from '@test/sqlite';
 
-import { addLines, changeHeader, changeLine } from '@/domain/document-edits';
-import { lineFromItem } from '@/domain/line';
+import { BLANK_ITEM } from '@/domain/catalogue/pricelist';
+import { addLines, changeHeader, changeLine } from '@/domain/documents/edits';
+import { lineFromItem } from '@/domain/documents/line';
 import { swapMaterial } from '@/domain/ordering/choices';
 import { deliverAll } from '@/domain/ordering/deliveries';
 import { materialOf } from '@/domain/ordering/material';
-import { BLANK_ITEM } from '@/domain/pricelist';
 
+import { updateSettings } from '../directory/settings';
 import { createDocument, duplicateDocument } from '../documents/create';
 import { deleteDocument } from '../documents/delete';
 import { getDocument } from '../documents/read';
@@ -24,7 +25,6 @@ import { changeStatus } from '../documents/status';
 import { deleteItem, updateItem } from '../pricelists/items';
 import { createPricelist, deletePricelist } from '../pricelists/lists';
 import { listItems } from '../pricelists/read';
-import { updateSettings } from '../settings';
 import { chooseForOrder, getOrderReview, makeOrderLists } from './order';
 import { listAffectedEstimates } from './price-rises';
 import { getProjectOrders } from './project-orders';

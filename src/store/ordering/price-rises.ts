@@ -8,10 +8,10 @@ import {
   priceChanges,
 } from '@/domain/ordering/price-changes';
 
-import { isAmong, readRows } from '../bulk';
+import { isAmong, readRows } from '../db/bulk';
+import type { Database } from '../db/store';
 import { getDocument } from '../documents/read';
 import { clients, documents, items, lines, projects, recipes } from '../schema';
-import type { Database } from '../store';
 import { getPriceSources } from './sources';
 
 export async function getPriceChanges(db: Database, id: string): Promise<PriceChange[]> {

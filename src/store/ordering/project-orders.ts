@@ -1,12 +1,12 @@
 import { and, eq, inArray } from 'drizzle-orm';
 
-import type { CalendarDate } from '@/domain/calendar-date';
+import type { CalendarDate } from '@/domain/numbers/calendar-date';
 import { summariseOrders } from '@/domain/ordering/project-orders';
 
+import type { Database } from '../db/store';
+import { getSettings } from '../directory/settings';
 import { headerColumns } from '../documents/read';
 import { documents } from '../schema';
-import { getSettings } from '../settings';
-import type { Database } from '../store';
 import { withLines } from './order';
 
 /** Null until something has been ordered. */

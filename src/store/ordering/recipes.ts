@@ -1,18 +1,18 @@
 import { eq } from 'drizzle-orm';
 
-import { isReadOnly } from '@/domain/document';
+import type { Unit } from '@/domain/catalogue/units';
+import { isReadOnly } from '@/domain/documents/document';
 import { finishedIngredient } from '@/domain/ordering/ingredient-draft';
 import { materialProblem } from '@/domain/ordering/material';
 import { type Recipe, recipeFor } from '@/domain/ordering/recipe';
 import { isWork } from '@/domain/ordering/work';
-import type { Unit } from '@/domain/units';
 
+import { found, StoreError } from '../db/errors';
+import type { Database, Transaction } from '../db/store';
 import { getDocument, lineColumns } from '../documents/read';
 import { saveDocument } from '../documents/save';
-import { found, StoreError } from '../errors';
 import { getItem } from '../pricelists/read';
 import { lines, recipes } from '../schema';
-import type { Database, Transaction } from '../store';
 import { costPickedLines, getCatalogue, getRecipes } from './sources';
 
 /** Whose recipe is written: a service item's, or that of a line which came from none. */

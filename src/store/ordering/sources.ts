@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 
-import type { Line } from '@/domain/line';
+import type { Line } from '@/domain/documents/line';
 import type { Catalogue } from '@/domain/ordering/material';
 import type { Recipes } from '@/domain/ordering/recipe';
 import {
@@ -9,11 +9,11 @@ import {
   withRecipeCosts,
 } from '@/domain/ordering/todays-prices';
 
-import { isAmong, readRows } from '../bulk';
+import { isAmong, readRows } from '../db/bulk';
+import type { Database } from '../db/store';
+import { getSettings } from '../directory/settings';
 import { ITEM_COLUMNS } from '../pricelists/read';
 import { items, pricelists, recipes } from '../schema';
-import { getSettings } from '../settings';
-import type { Database } from '../store';
 
 export async function getCatalogue(db: Database, itemIds: readonly string[]): Promise<Catalogue> {
   const { kind, name, supplier, supplierEmail } = pricelists;

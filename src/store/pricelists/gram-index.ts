@@ -2,9 +2,9 @@
 // down to candidates, so a stale entry costs only a wasted look, and stays until a rebuild.
 import { and, eq, gt, type SQL, sql } from 'drizzle-orm';
 
-import { upsertRows } from '../bulk';
+import { upsertRows } from '../db/bulk';
+import type { Database } from '../db/store';
 import { itemGrams, items } from '../schema';
-import type { Database } from '../store';
 
 const GRAM_LENGTH = 3;
 /** Beyond the rarest few grams of a query, another one rules out little. */

@@ -1,10 +1,10 @@
 import { eq } from 'drizzle-orm';
 
-import { asTyped, type ItemFields } from '@/domain/pricelist';
+import { asTyped, type ItemFields } from '@/domain/catalogue/pricelist';
 
-import { found } from '../errors';
+import { found } from '../db/errors';
+import type { Database, Transaction } from '../db/store';
 import { items } from '../schema';
-import type { Database, Transaction } from '../store';
 import { createPricelist, type NewPricelist } from './lists';
 import { getItem, getPricelist, storedItems } from './read';
 import { writeItems } from './write-items';

@@ -1,9 +1,9 @@
 import { sql } from 'drizzle-orm';
 
-import { isBuiltInUnit, type Unit } from '@/domain/units';
+import { isBuiltInUnit, type Unit } from '@/domain/catalogue/units';
 
+import type { Database } from '../db/store';
 import { pricelists } from '../schema';
-import type { Database } from '../store';
 
 /** The units beyond the built-in ones that items and lines use. The samples use none. */
 export async function knownUnits(db: Database): Promise<Unit[]> {

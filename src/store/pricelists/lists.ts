@@ -6,11 +6,11 @@ import {
   type ItemChanges,
   type ItemFields,
   type PricelistFields,
-} from '@/domain/pricelist';
+} from '@/domain/catalogue/pricelist';
 
+import type { Transaction } from '../db/store';
 import { deleteUnusedRecipes, keepSoldMaterials } from '../ordering/deleted-items';
 import { pricelists } from '../schema';
-import type { Transaction } from '../store';
 import { type OnProgress, writeItems } from './write-items';
 
 /** Where a list's items came from. The choices are the import preview's, as JSON. */

@@ -1,8 +1,8 @@
 import { addProject, openConnection, openTestStore } from '@test/sqlite';
 
-import { lineFromItem, newLine } from '@/domain/line';
-import { BLANK_ITEM } from '@/domain/pricelist';
-import { planReimport } from '@/domain/reimport';
+import { BLANK_ITEM } from '@/domain/catalogue/pricelist';
+import { planReimport } from '@/domain/catalogue/reimport';
+import { lineFromItem, newLine } from '@/domain/documents/line';
 
 import { createDocument } from '../documents/create';
 import { getDocument } from '../documents/read';

@@ -1,12 +1,12 @@
 import { and, count, eq, isNotNull, max, ne, sql } from 'drizzle-orm';
 
-import type { Percent, Price } from '@/domain/decimal';
-import { raisePrice } from '@/domain/money';
-import { PERCENT_UNIT } from '@/domain/units';
+import { PERCENT_UNIT } from '@/domain/catalogue/units';
+import type { Percent, Price } from '@/domain/numbers/decimal';
+import { raisePrice } from '@/domain/numbers/money';
 
-import { found } from '../errors';
+import { found } from '../db/errors';
+import type { Database, Transaction } from '../db/store';
 import { items } from '../schema';
-import type { Database, Transaction } from '../store';
 
 export interface RaiseScope {
   pricelistId: string;

@@ -1,12 +1,12 @@
 import { and, asc, eq, gt, type SQL, sql } from 'drizzle-orm';
 
-import type { Item, Pricelist, PricelistKind, StoredItem } from '@/domain/pricelist';
-import { fold } from '@/domain/search-text';
+import type { Item, Pricelist, PricelistKind, StoredItem } from '@/domain/catalogue/pricelist';
+import { fold } from '@/domain/directory/search-text';
 
-import { readRows } from '../bulk';
-import { found } from '../errors';
+import { readRows } from '../db/bulk';
+import { found } from '../db/errors';
+import type { Database } from '../db/store';
 import { items, pricelists } from '../schema';
-import type { Database } from '../store';
 
 const PRICELIST_COLUMNS = {
   id: pricelists.id,

@@ -1,9 +1,9 @@
 import { addProject, openTestStore } from '@test/sqlite';
 import fc from 'fast-check';
 
-import { lineFromItem } from '@/domain/line';
-import { BLANK_ITEM } from '@/domain/pricelist';
-import { searchText, searchWords } from '@/domain/search-text';
+import { BLANK_ITEM } from '@/domain/catalogue/pricelist';
+import { searchText, searchWords } from '@/domain/directory/search-text';
+import { lineFromItem } from '@/domain/documents/line';
 
 import { createDocument } from '../documents/create';
 import { getDocument } from '../documents/read';

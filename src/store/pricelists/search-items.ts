@@ -1,12 +1,12 @@
 import { and, desc, eq, isNotNull, not, sql } from 'drizzle-orm';
 
-import type { Item, Pricelist } from '@/domain/pricelist';
-import { searchWords } from '@/domain/search-text';
+import type { Item, Pricelist } from '@/domain/catalogue/pricelist';
+import { searchWords } from '@/domain/directory/search-text';
 
-import { isAmong } from '../bulk';
+import { isAmong } from '../db/bulk';
+import { matchesSearch, type Page } from '../db/search';
+import type { Database } from '../db/store';
 import { items } from '../schema';
-import { matchesSearch, type Page } from '../search';
-import type { Database } from '../store';
 import { candidates, findClues } from './gram-index';
 import { ITEM_COLUMNS, listPricelists, type ListScope } from './read';
 

@@ -7,13 +7,13 @@ import type {
   ItemFields,
   ItemRecord,
   StoredItem,
-} from '@/domain/pricelist';
-import { searchText } from '@/domain/search-text';
+} from '@/domain/catalogue/pricelist';
+import { searchText } from '@/domain/directory/search-text';
 
-import { isAmong, upsertRows } from '../bulk';
+import { isAmong, upsertRows } from '../db/bulk';
+import type { Database, Transaction } from '../db/store';
 import { keepSoldMaterials } from '../ordering/deleted-items';
 import { items, pricelists } from '../schema';
-import type { Database, Transaction } from '../store';
 import { GramCollector, rebuildIndex } from './gram-index';
 
 const ROWS_PER_STEP = 1_000;

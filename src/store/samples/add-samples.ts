@@ -1,23 +1,23 @@
 import { eq } from 'drizzle-orm';
 
-import { BLANK_CLIENT } from '@/domain/client';
-import { asImported, PRICELIST_KINDS } from '@/domain/pricelist';
-import { BLANK_PROJECT } from '@/domain/project';
+import { asImported, PRICELIST_KINDS } from '@/domain/catalogue/pricelist';
+import { BLANK_CLIENT } from '@/domain/directory/client';
+import { BLANK_PROJECT } from '@/domain/directory/project';
 import { sampleItems, type SampleTexts } from '@/domain/samples/items';
 import { type SampleItems, sampleLines, sampleRoom } from '@/domain/samples/job';
 import { sampleRecipes } from '@/domain/samples/recipes';
 
-import { createClient } from '../clients';
+import type { Transaction } from '../db/store';
+import { createClient } from '../directory/clients';
+import { createProject } from '../directory/projects';
+import { saveRoom } from '../directory/rooms';
+import { getSettings, updateSettings } from '../directory/settings';
 import { createDocument } from '../documents/create';
 import { saveRecipe } from '../ordering/recipes';
 import { costPickedLines } from '../ordering/sources';
 import { createPricelist } from '../pricelists/lists';
 import { writeItems } from '../pricelists/write-items';
-import { createProject } from '../projects';
-import { saveRoom } from '../rooms';
 import { clients, documents, projects } from '../schema';
-import { getSettings, updateSettings } from '../settings';
-import type { Transaction } from '../store';
 
 export async function addSamples(tx: Transaction, texts: SampleTexts) {
   const items = await addLists(tx, texts);

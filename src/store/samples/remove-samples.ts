@@ -1,10 +1,10 @@
 import { and, eq, sql } from 'drizzle-orm';
 
+import type { Transaction } from '../db/store';
 import { deleteUnusedRecipes } from '../ordering/deleted-items';
 import { deletePricelist } from '../pricelists/lists';
 import { writeItems } from '../pricelists/write-items';
 import { items, pricelists } from '../schema';
-import type { Transaction } from '../store';
 
 /** A sample that holds anything of the user's stays, and is theirs from then on. */
 export async function removeSamples(tx: Transaction) {

@@ -1,18 +1,18 @@
 import { addProject, openConnection, openTestStore } from '@test/sqlite';
 
-import { BLANK_ITEM } from '@/domain/pricelist';
-import { isBuiltInUnit } from '@/domain/units';
+import { BLANK_ITEM } from '@/domain/catalogue/pricelist';
+import { isBuiltInUnit } from '@/domain/catalogue/units';
 import { LANGUAGES } from '@/i18n/languages';
 import { STRINGS } from '@/i18n/translator';
 
-import { updateClient } from '../clients';
+import { updateClient } from '../directory/clients';
+import { getProjectWithClient, updateProject } from '../directory/projects';
+import { getSettings } from '../directory/settings';
 import { createDocument, duplicateDocument } from '../documents/create';
 import { getDocument } from '../documents/read';
 import { addItem } from '../pricelists/items';
 import { knownUnits } from '../pricelists/known-units';
 import { listPricelists } from '../pricelists/read';
-import { getProjectWithClient, updateProject } from '../projects';
-import { getSettings } from '../settings';
 import { addSamples } from './add-samples';
 import { removeSamples } from './remove-samples';
 

@@ -1,6 +1,6 @@
 import { customType, integer, text } from 'drizzle-orm/sqlite-core';
 
-import type { Cents } from '@/domain/decimal';
+import type { Cents } from '@/domain/numbers/decimal';
 
 export const id = () => text().primaryKey();
 

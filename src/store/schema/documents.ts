@@ -8,8 +8,8 @@ import {
   uniqueIndex,
 } from 'drizzle-orm/sqlite-core';
 
-import { DOCUMENT_KINDS, DOCUMENT_STATUSES, type Signature } from '@/domain/document';
-import type { OptionState } from '@/domain/line';
+import { DOCUMENT_KINDS, DOCUMENT_STATUSES, type Signature } from '@/domain/documents/document';
+import type { OptionState } from '@/domain/documents/line';
 import type { MeasureRow } from '@/domain/measuring/row';
 
 import { cents, flag, id, optionalText, timestamps } from './columns';

@@ -1,4 +1,4 @@
-export * from './copies';
+export * from './history';
 export * from './backup';
 export * from './documents';
 export * from './ordering';

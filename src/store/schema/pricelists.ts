@@ -1,8 +1,8 @@
 import { isNotNull } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { PRICELIST_KINDS } from '@/domain/pricelist';
-import type { Unit } from '@/domain/units';
+import { PRICELIST_KINDS } from '@/domain/catalogue/pricelist';
+import type { Unit } from '@/domain/catalogue/units';
 
 import { flag, id, optionalText } from './columns';
 

@@ -1,6 +1,6 @@
 import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { PROJECT_STATUSES } from '@/domain/project';
+import { PROJECT_STATUSES } from '@/domain/directory/project';
 
 import { flag, id, optionalText, timestamps } from './columns';
 

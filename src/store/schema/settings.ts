@@ -1,6 +1,6 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { DEFAULT_NUMBER_PREFIX } from '@/domain/numbering';
+import { DEFAULT_NUMBER_PREFIX } from '@/domain/documents/numbering';
 
 import { flag, optionalText } from './columns';
 

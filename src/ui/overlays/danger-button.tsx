@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { Button, type ButtonProps } from '../button';
+import { Button, type ButtonProps } from '../controls/button';
 
 const DOUBLE_TAP_MS = 350;
 

@@ -3,11 +3,11 @@ import { Keyboard, Platform, View } from 'react-native';
 
 import type { Translate } from '@/i18n/translator';
 
-import { Button } from '../button';
-import { Pair } from '../layout';
-import { useLocale } from '../locale';
-import type { Action } from '../use-action';
-import { useProvided } from '../use-provided';
+import { Button } from '../controls/button';
+import type { Action } from '../controls/use-action';
+import { Pair } from '../layout/layout';
+import { useLocale } from '../theme/locale';
+import { useProvided } from '../theme/use-provided';
 import { DangerButton } from './danger-button';
 import { OptionGroups } from './option-groups';
 import { type OptionLook, OptionRow } from './option-row';

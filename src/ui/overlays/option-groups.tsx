@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { useTextSize } from '../text-size';
-import { makeStyles, space } from '../theme';
+import { useTextSize } from '../theme/text-size';
+import { makeStyles, space } from '../theme/theme';
 
 /** What an icon and the longest words of a label need. */
 const LEAST_COLUMN = 176;

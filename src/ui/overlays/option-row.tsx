@@ -1,11 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import { Platform, StyleSheet } from 'react-native';
 
-import { type Glyph, Icon } from '../icon';
-import { Stack } from '../layout';
-import { Text } from '../text';
-import { space } from '../theme';
-import { Touchable } from '../touchable';
+import { Touchable } from '../controls/touchable';
+import { Stack } from '../layout/layout';
+import { type Glyph, Icon } from '../theme/icon';
+import { Text } from '../theme/text';
+import { space } from '../theme/theme';
 
 export interface OptionLook {
   label: string;

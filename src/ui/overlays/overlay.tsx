@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
-import { useLocale } from '../locale';
+import { useLocale } from '../theme/locale';
 
 export interface OverlayProps {
   label: string;

@@ -1,6 +1,6 @@
 import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { COLUMN_WIDTH, useColors } from '../theme';
+import { COLUMN_WIDTH, useColors } from '../theme/theme';
 import type { OverlayProps } from './overlay';
 
 /** The browser's modal holds the keyboard's focus, and closes on Escape. */

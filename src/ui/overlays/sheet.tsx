@@ -2,11 +2,11 @@ import X from 'lucide-react-native/icons/x';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from '../button';
-import { Stack } from '../layout';
-import { useLocale } from '../locale';
-import { Text } from '../text';
-import { makeStyles, space, TARGET } from '../theme';
+import { IconButton } from '../controls/button';
+import { Stack } from '../layout/layout';
+import { useLocale } from '../theme/locale';
+import { Text } from '../theme/text';
+import { makeStyles, space, TARGET } from '../theme/theme';
 import { Overlay, type OverlayProps } from './overlay';
 
 /** Questions and menus rise from the bottom, where the thumb is. */

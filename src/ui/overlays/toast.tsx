@@ -1,15 +1,15 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
-import { announce } from '../access';
-import { Inline } from '../layout';
-import { Text } from '../text';
-import { useTextSize } from '../text-size';
-import { COLUMN_WIDTH, makeStyles, RADIUS, space, TARGET } from '../theme';
-import { TOP_BAR_HEIGHT } from '../top-bar';
-import { Touchable } from '../touchable';
-import type { Action } from '../use-action';
-import { useReducedMotion } from '../use-reduced-motion';
+import { announce } from '../controls/access';
+import { Touchable } from '../controls/touchable';
+import type { Action } from '../controls/use-action';
+import { Inline } from '../layout/layout';
+import { TOP_BAR_HEIGHT } from '../layout/top-bar';
+import { Text } from '../theme/text';
+import { useTextSize } from '../theme/text-size';
+import { COLUMN_WIDTH, makeStyles, RADIUS, space, TARGET } from '../theme/theme';
+import { useReducedMotion } from '../theme/use-reduced-motion';
 
 interface Notice {
   message: string;

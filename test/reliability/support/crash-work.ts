@@ -4,14 +4,14 @@ import { join } from 'node:path';
 
 import { eq } from 'drizzle-orm';
 
-import { addLines, moveLine } from '@/domain/document-edits';
-import { planReimport } from '@/domain/reimport';
+import { planReimport } from '@/domain/catalogue/reimport';
+import { addLines, moveLine } from '@/domain/documents/edits';
 import { openBackup } from '@/store/backup/backup';
 import { restore } from '@/store/backup/restore';
+import { MIGRATIONS } from '@/store/db/migrate';
 import { createDocument } from '@/store/documents/create';
 import { getDocument } from '@/store/documents/read';
 import { saveDocument } from '@/store/documents/save';
-import { MIGRATIONS } from '@/store/migrate';
 import { createPricelist, reimportPricelist } from '@/store/pricelists/lists';
 import { storedItems } from '@/store/pricelists/read';
 import { items, projects } from '@/store/schema';

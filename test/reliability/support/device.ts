@@ -4,8 +4,8 @@ import * as fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { MIGRATIONS } from '@/store/migrate';
-import { launchStore } from '@/store/open-store';
+import { MIGRATIONS } from '@/store/db/migrate';
+import { launchStore } from '@/store/db/open-store';
 
 import { openConnection } from '../../sqlite';
 

@@ -1,21 +1,21 @@
 import { eq } from 'drizzle-orm';
 
-import { planReimport } from '@/domain/reimport';
+import { planReimport } from '@/domain/catalogue/reimport';
 import measure from '@/i18n/locales/en/measure.json';
 import samples from '@/i18n/locales/en/samples.json';
-import { createClient, deleteClient, updateClient } from '@/store/clients';
-import { setLogo } from '@/store/logo';
+import { createClient, deleteClient, updateClient } from '@/store/directory/clients';
+import { setLogo } from '@/store/directory/logo';
+import { createProject, deleteProject, updateProject } from '@/store/directory/projects';
+import { saveRoom } from '@/store/directory/rooms';
+import { updateSettings } from '@/store/directory/settings';
 import { saveRecipe } from '@/store/ordering/recipes';
 import { addItem, deleteItem, updateItem } from '@/store/pricelists/items';
 import { createPricelist, deletePricelist, reimportPricelist } from '@/store/pricelists/lists';
 import { raisePrices } from '@/store/pricelists/raise-prices';
 import { storedItems } from '@/store/pricelists/read';
-import { createProject, deleteProject, updateProject } from '@/store/projects';
-import { saveRoom } from '@/store/rooms';
 import { addSamples } from '@/store/samples/add-samples';
 import { removeSamples } from '@/store/samples/remove-samples';
 import { items } from '@/store/schema';
-import { updateSettings } from '@/store/settings';
 
 import { anyId } from './model';
 import * as any from './records';

@@ -1,8 +1,8 @@
-import { creditableLines, creditLines } from '@/domain/credits';
-import { addLines, changeHeader, changeLine, moveLine, removeLine } from '@/domain/document-edits';
-import { lineFromItem } from '@/domain/line';
+import { addLines, changeHeader, changeLine, moveLine, removeLine } from '@/domain/documents/edits';
+import { lineFromItem } from '@/domain/documents/line';
 import { addByHand } from '@/domain/ordering/choices';
 import { materialOf } from '@/domain/ordering/material';
+import { creditableLines, creditLines } from '@/domain/pricing/credits';
 import { buildPrintable } from '@/export/printable/build';
 import { createLocale } from '@/i18n/locale';
 import { getDocumentContext } from '@/store/documents/context';

@@ -1,5 +1,5 @@
 import { tableNames } from '@/store/backup/soundness';
-import { queryColumn, withConnection } from '@/store/connection';
+import { queryColumn, withConnection } from '@/store/db/connection';
 
 /** Every row of every table, whatever the schema, apart from the record of backups itself. */
 export async function dumpOf(connection, leftOut = []) {

@@ -1,7 +1,7 @@
 import { makeBackup, openBackup } from '@/store/backup/backup';
 import { restore } from '@/store/backup/restore';
 import { seal } from '@/store/backup/sealed-file';
-import { withConnection } from '@/store/connection';
+import { withConnection } from '@/store/db/connection';
 import { openJobFile } from '@/store/jobs/job-file';
 import { previewArrival, takeInJob } from '@/store/jobs/receive';
 

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 
-import { MIGRATIONS } from '@/store/migrate';
+import { MIGRATIONS } from '@/store/db/migrate';
 
 import { DAY, newDevice } from './device';
 import { restoreFrom } from './files';

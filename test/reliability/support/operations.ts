@@ -1,4 +1,4 @@
-import { StoreError } from '@/store/errors';
+import { StoreError } from '@/store/db/errors';
 
 import { DIRECTORY_OPERATIONS } from './directory-operations';
 import { DOCUMENT_OPERATIONS } from './document-operations';

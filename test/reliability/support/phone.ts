@@ -6,7 +6,7 @@ import { resetDevice } from '@test/device';
 import sqlite, { stopDatabases } from '@test/device/sqlite';
 import { openConnection } from '@test/sqlite';
 
-import { withConnection } from '@/store/connection';
+import { withConnection } from '@/store/db/connection';
 
 export const DATABASE = join(sqlite.defaultDatabaseDirectory, 'estimates.db');
 

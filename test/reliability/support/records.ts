@@ -1,5 +1,5 @@
 // Records with a value in every field, as a user might have typed them.
-import { newLine } from '@/domain/line';
+import { newLine } from '@/domain/documents/line';
 
 export const anyClient = (r) => ({
   ...texts(r, 'name', 'company', 'email', 'phone', 'address', 'taxNumber', 'notes'),

@@ -1,4 +1,4 @@
-import { MIGRATIONS } from '@/store/migrate';
+import { MIGRATIONS } from '@/store/db/migrate';
 
 const statements = MIGRATIONS[0].split('--> statement-breakpoint').map((sql) => sql.trim());
 

@@ -1,22 +1,22 @@
 import Check from 'lucide-react-native/icons/check';
 import { useMemo, useState } from 'react';
 
-import { agreeOn, dropAgreement, totalsFor, undiscountedTotal } from '@/domain/agreement';
-import { takesDiscount } from '@/domain/document';
-import type { Edit } from '@/domain/document-edits';
-import { NUMBER_RULES } from '@/domain/number-rules';
-import { StoreError } from '@/store/errors';
-import { Banner } from '@/ui/banner';
-import { Button } from '@/ui/button';
-import { NumberField } from '@/ui/fields/number-field';
-import type { NumberEntry } from '@/ui/fields/use-number-entry';
-import { useLocale } from '@/ui/locale';
-import { Screen } from '@/ui/screen';
+import { useNavigator } from '@/data/navigation';
+import { takesDiscount } from '@/domain/documents/document';
+import type { Edit } from '@/domain/documents/edits';
+import { NUMBER_RULES } from '@/domain/numbers/number-rules';
+import { agreeOn, dropAgreement, totalsFor, undiscountedTotal } from '@/domain/pricing/agreement';
+import { withEditableDocument } from '@/parts/document/with-document';
+import { StoreError } from '@/store/db/errors';
+import { Button } from '@/ui/controls/button';
+import { NumberField } from '@/ui/forms/fields/number-field';
+import type { NumberEntry } from '@/ui/forms/fields/use-number-entry';
+import { Banner } from '@/ui/layout/banner';
+import { Screen } from '@/ui/layout/screen';
+import { useLocale } from '@/ui/theme/locale';
 
-import { useNavigator } from '../../common/navigation';
 import { Totals } from '../editor/totals';
 import { MarginLine } from '../margin/margin-line';
-import { withEditableDocument } from '../with-document';
 
 export const AgreeScreen = withEditableDocument(function Agree({ open, state }) {
   const { document, pricing } = state;

@@ -1,12 +1,11 @@
 import Handshake from 'lucide-react-native/icons/handshake';
 import Percent from 'lucide-react-native/icons/percent';
 
-import { type Document, isReadOnly, takesDiscount } from '@/domain/document';
-import { updateSettings } from '@/store/settings';
-import { useLocale } from '@/ui/locale';
-
-import { useNavigator } from '../../common/navigation';
-import { useSettings, useStore } from '../../common/store';
+import { useNavigator } from '@/data/navigation';
+import { useSettings, useStore } from '@/data/reads';
+import { type Document, isReadOnly, takesDiscount } from '@/domain/documents/document';
+import { updateSettings } from '@/store/directory/settings';
+import { useLocale } from '@/ui/theme/locale';
 
 /** The entries of an estimate's menu for negotiating. */
 export function useDealActions({ header, lines }: Document) {

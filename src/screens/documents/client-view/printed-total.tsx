@@ -1,5 +1,5 @@
-import type { Printable } from '@/domain/printable';
-import { FigureLine } from '@/ui/figure-line';
+import type { Printable } from '@/domain/documents/printable';
+import { FigureLine } from '@/ui/layout/figure-line';
 
 export function PrintedTotal({ printable }: { printable: Printable }) {
   const total = printable.totals.find(({ kind }) => kind === 'total');

@@ -2,10 +2,10 @@ import { useRef } from 'react';
 import { type GestureResponderEvent, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { pathOf, type Point, type Stroke } from '@/domain/signature';
-import { useLocale } from '@/ui/locale';
-import { Text } from '@/ui/text';
-import { makeStyles, RADIUS, space, useColors } from '@/ui/theme';
+import { pathOf, type Point, type Stroke } from '@/domain/documents/signature';
+import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
+import { makeStyles, RADIUS, space, useColors } from '@/ui/theme/theme';
 
 interface Props {
   strokes: readonly Stroke[];

@@ -1,12 +1,11 @@
 import Eye from 'lucide-react-native/icons/eye';
 
-import { hideCosts } from '@/store/settings';
-import { useLocale } from '@/ui/locale';
-
-import { useNavigator } from '../../common/navigation';
-import { useStore } from '../../common/store';
-import { useSettleAgreement } from '../agree/agreement-question';
-import type { DocumentProps } from '../with-document';
+import { useNavigator } from '@/data/navigation';
+import { useStore } from '@/data/reads';
+import { useSettleAgreement } from '@/parts/document/agreement-question';
+import type { DocumentProps } from '@/parts/document/with-document';
+import { hideCosts } from '@/store/directory/settings';
+import { useLocale } from '@/ui/theme/locale';
 
 /** The editor's eye. Costs are hidden before the phone changes hands, or it does not open. */
 export function useClientViewAction({ open, state }: DocumentProps) {

@@ -1,20 +1,19 @@
 import { object } from 'yup';
 
-import { takesDiscount } from '@/domain/document';
-import { changeDiscount, changeHeader } from '@/domain/document-edits';
-import { NUMBER_RULES } from '@/domain/number-rules';
+import { useNavigator } from '@/data/navigation';
+import { useStore } from '@/data/reads';
+import { takesDiscount } from '@/domain/documents/document';
+import { changeDiscount, changeHeader } from '@/domain/documents/edits';
+import { NUMBER_RULES } from '@/domain/numbers/number-rules';
+import { withEditableDocument } from '@/parts/document/with-document';
 import { isNumberTaken } from '@/store/documents/numbers';
-import { fieldRules } from '@/ui/form/field-rules';
-import { FormDate, FormNumber, FormSwitch, FormText } from '@/ui/form/form-fields';
-import { useScreenForm } from '@/ui/form/use-screen-form';
-import { useLocale } from '@/ui/locale';
-import { Screen } from '@/ui/screen';
-
-import { KEYBOARDS } from '../../clients/keyboards';
-import { useNavigator } from '../../common/navigation';
-import { SaveButton } from '../../common/save-button';
-import { useStore } from '../../common/store';
-import { withEditableDocument } from '../with-document';
+import { SaveButton } from '@/ui/controls/save-button';
+import { fieldRules } from '@/ui/forms/field-rules';
+import { FormDate, FormNumber, FormSwitch, FormText } from '@/ui/forms/form-fields';
+import { KEYBOARDS } from '@/ui/forms/keyboards';
+import { useScreenForm } from '@/ui/forms/use-screen-form';
+import { Screen } from '@/ui/layout/screen';
+import { useLocale } from '@/ui/theme/locale';
 
 export const DetailsScreen = withEditableDocument(function Details({ open, state }) {
   const { header } = state.document;

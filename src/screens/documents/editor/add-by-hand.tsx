@@ -3,14 +3,13 @@ import Rows from 'lucide-react-native/icons/rows-3';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/ui/button';
-import { Inline } from '@/ui/layout';
-import { useLocale } from '@/ui/locale';
-import { space } from '@/ui/theme';
-import { useIsDesk } from '@/ui/use-is-desk';
-
-import { useNavigator } from '../../common/navigation';
-import { useAddLine } from '../use-add-line';
+import { useNavigator } from '@/data/navigation';
+import { useAddLine } from '@/parts/document/use-add-line';
+import { Button } from '@/ui/controls/button';
+import { Inline } from '@/ui/layout/layout';
+import { useLocale } from '@/ui/theme/locale';
+import { space } from '@/ui/theme/theme';
+import { useIsDesk } from '@/ui/theme/use-is-desk';
 
 /** The ways to add to a document without a pricelist. */
 export const AddByHand = memo(function AddByHand({ documentId }: { documentId: string }) {

@@ -2,23 +2,23 @@ import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share-2';
 import { StyleSheet } from 'react-native';
 
-import { staleAgreedTotal } from '@/domain/agreement';
-import { isReadOnly, KINDS } from '@/domain/document';
-import { Button } from '@/ui/button';
-import { useIsKeyboardUp } from '@/ui/keyboard';
-import { Inline, Pair, Stack } from '@/ui/layout';
-import { useLocale } from '@/ui/locale';
-import { useIsDesk } from '@/ui/use-is-desk';
+import { isReadOnly, KINDS } from '@/domain/documents/document';
+import { staleAgreedTotal } from '@/domain/pricing/agreement';
+import { AgreementQuestion } from '@/parts/document/agreement-question';
+import { SaveFailure } from '@/parts/document/save-failure';
+import { useAddLine } from '@/parts/document/use-add-line';
+import type { DocumentProps } from '@/parts/document/with-document';
+import { Button } from '@/ui/controls/button';
+import { useIsKeyboardUp } from '@/ui/layout/keyboard';
+import { Inline, Pair, Stack } from '@/ui/layout/layout';
+import { useLocale } from '@/ui/theme/locale';
+import { useIsDesk } from '@/ui/theme/use-is-desk';
 
-import { useOrderingActions } from '../../ordering/use-ordering-actions';
-import { AgreementQuestion } from '../agree/agreement-question';
 import { MarginLine } from '../margin/margin-line';
-import { SaveFailure } from '../save-failure';
 import { useShareDocument } from '../sharing/use-share-document';
-import { useAddLine } from '../use-add-line';
-import type { DocumentProps } from '../with-document';
 import { AddByHand } from './add-by-hand';
 import { Totals } from './totals';
+import { useOrderingActions } from './use-ordering-actions';
 
 export function EditorFooter(props: DocumentProps) {
   const { header } = props.state.document;

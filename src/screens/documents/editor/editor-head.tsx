@@ -1,21 +1,21 @@
 import Lock from 'lucide-react-native/icons/lock';
 import Building from 'lucide-react-native/icons/store';
 
-import { isExtraWork, isReadOnly } from '@/domain/document';
-import { isBusinessSetUp } from '@/domain/settings';
-import { Banner } from '@/ui/banner';
-import { Stack } from '@/ui/layout';
-import { useLocale } from '@/ui/locale';
+import { useNavigator } from '@/data/navigation';
+import { useSettings } from '@/data/reads';
+import { isBusinessSetUp } from '@/domain/directory/settings';
+import { isExtraWork, isReadOnly } from '@/domain/documents/document';
+import { useStatusChange } from '@/parts/document/use-status-change';
+import type { DocumentProps } from '@/parts/document/with-document';
+import { DeliveryBanner } from '@/parts/ordering/delivery-banner';
+import { Banner } from '@/ui/layout/banner';
+import { Stack } from '@/ui/layout/layout';
+import { useLocale } from '@/ui/theme/locale';
 
-import { useNavigator } from '../../common/navigation';
-import { useSettings } from '../../common/store';
-import { DeliveryBanner } from '../../ordering/deliveries/delivery-banner';
 import { AddExtraWorkButton, ExtraWorkBanner } from '../extras/extra-work';
 import { EditedBanner } from '../history/edited-banner';
-import type { DocumentProps } from '../with-document';
 import { HeaderCard } from './header-card';
 import { HeadBreakdown } from './totals';
-import { useStatusChange } from './use-status-change';
 
 /** What scrolls away above the lines: anything that needs attention, then the header. */
 export function EditorHead(props: DocumentProps) {

@@ -2,16 +2,16 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Redo from 'lucide-react-native/icons/redo-2';
 import Undo from 'lucide-react-native/icons/undo-2';
 
-import { isReadOnly } from '@/domain/document';
-import { hasInvalidText } from '@/store/documents/invalid-text';
-import { useLeaveGuard } from '@/ui/form/use-leave-guard';
-import { useLocale } from '@/ui/locale';
-import { Screen } from '@/ui/screen';
-import { useIsDesk } from '@/ui/use-is-desk';
+import { hasInvalidText } from '@/data/document/invalid-text';
+import { isReadOnly } from '@/domain/documents/document';
+import { type DocumentProps, withDocument } from '@/parts/document/with-document';
+import { useLeaveGuard } from '@/ui/forms/use-leave-guard';
+import { Screen } from '@/ui/layout/screen';
+import { useLocale } from '@/ui/theme/locale';
+import { useIsDesk } from '@/ui/theme/use-is-desk';
 
 import { useClientViewAction } from '../client-view/use-client-view-action';
 import { PickerPane } from '../picker/picker-pane';
-import { type DocumentProps, withDocument } from '../with-document';
 import { EditorFooter } from './editor-footer';
 import { LineList } from './line-list';
 import { useEditorMenu } from './use-editor-menu';

@@ -1,19 +1,19 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { View } from 'react-native';
 
-import { isReadOnly } from '@/domain/document';
-import { StatusBadge } from '@/ui/badge';
-import { Icon } from '@/ui/icon';
-import { Inline, Spread, Stack } from '@/ui/layout';
-import { useLocale } from '@/ui/locale';
-import { Text } from '@/ui/text';
-import { makeStyles, RADIUS, space } from '@/ui/theme';
-import { Touchable } from '@/ui/touchable';
-import { useIsDesk } from '@/ui/use-is-desk';
+import { useNavigator } from '@/data/navigation';
+import { isReadOnly } from '@/domain/documents/document';
+import type { DocumentProps } from '@/parts/document/with-document';
+import { Touchable } from '@/ui/controls/touchable';
+import { StatusBadge } from '@/ui/layout/badge';
+import { Inline, Spread, Stack } from '@/ui/layout/layout';
+import { joinDetails } from '@/ui/lists/details';
+import { Icon } from '@/ui/theme/icon';
+import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
+import { makeStyles, RADIUS, space } from '@/ui/theme/theme';
+import { useIsDesk } from '@/ui/theme/use-is-desk';
 
-import { joinDetails } from '../../common/details';
-import { useNavigator } from '../../common/navigation';
-import type { DocumentProps } from '../with-document';
 import { OrderFields, RateFields } from './header-fields';
 
 export function HeaderCard(props: DocumentProps) {

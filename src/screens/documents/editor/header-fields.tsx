@@ -1,14 +1,13 @@
-import { takesDiscount } from '@/domain/document';
-import { changeDiscount, changeHeader } from '@/domain/document-edits';
-import { NUMBER_RULES } from '@/domain/number-rules';
-import { DateField } from '@/ui/fields/date-field';
-import { NumberField } from '@/ui/fields/number-field';
-import { TextField } from '@/ui/fields/text-field';
-import { Pair, Stack } from '@/ui/layout';
-import { useLocale } from '@/ui/locale';
-
-import { bindNumber, bindText } from '../bind-field';
-import type { DocumentProps } from '../with-document';
+import { takesDiscount } from '@/domain/documents/document';
+import { changeDiscount, changeHeader } from '@/domain/documents/edits';
+import { NUMBER_RULES } from '@/domain/numbers/number-rules';
+import { bindNumber, bindText } from '@/parts/document/bind-field';
+import type { DocumentProps } from '@/parts/document/with-document';
+import { DateField } from '@/ui/forms/fields/date-field';
+import { NumberField } from '@/ui/forms/fields/number-field';
+import { TextField } from '@/ui/forms/fields/text-field';
+import { Pair, Stack } from '@/ui/layout/layout';
+import { useLocale } from '@/ui/theme/locale';
 
 export function RateFields({ open, state }: DocumentProps) {
   const { header } = state.document;

@@ -1,14 +1,13 @@
 import { memo } from 'react';
 
-import type { Cents } from '@/domain/decimal';
-import { type DocumentKind, KINDS } from '@/domain/document';
-import type { Line } from '@/domain/line';
-import { useLocale } from '@/ui/locale';
-import { SectionHeading } from '@/ui/row';
-import { Text } from '@/ui/text';
-import { Touchable } from '@/ui/touchable';
-
-import { useNavigator } from '../../common/navigation';
+import { useNavigator } from '@/data/navigation';
+import { type DocumentKind, KINDS } from '@/domain/documents/document';
+import type { Line } from '@/domain/documents/line';
+import type { Cents } from '@/domain/numbers/decimal';
+import { Touchable } from '@/ui/controls/touchable';
+import { SectionHeading } from '@/ui/lists/row';
+import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
 
 export interface RowProps {
   documentId: string;

@@ -2,15 +2,15 @@ import type { FlashListRef } from '@shopify/flash-list';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import { useRef } from 'react';
 
-import { isReadOnly } from '@/domain/document';
-import { lastWorkIndex } from '@/domain/document-edits';
-import { awaitsMeasuring, type Line } from '@/domain/line';
-import { EmptyState } from '@/ui/empty-state';
-import { List } from '@/ui/list';
-import { useLocale } from '@/ui/locale';
-import { useIsDesk } from '@/ui/use-is-desk';
+import { isReadOnly } from '@/domain/documents/document';
+import { lastWorkIndex } from '@/domain/documents/edits';
+import { awaitsMeasuring, type Line } from '@/domain/documents/line';
+import type { DocumentProps } from '@/parts/document/with-document';
+import { EmptyState } from '@/ui/layout/empty-state';
+import { List } from '@/ui/lists/list';
+import { useLocale } from '@/ui/theme/locale';
+import { useIsDesk } from '@/ui/theme/use-is-desk';
 
-import type { DocumentProps } from '../with-document';
 import { AddByHand } from './add-by-hand';
 import { EditorHead } from './editor-head';
 import { HeadingRow } from './heading-row';

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
-import { isPriceMissing } from '@/domain/document';
-import { isCredit, isPercentLine } from '@/domain/line';
+import { useSettings } from '@/data/reads';
+import { isPriceMissing } from '@/domain/documents/document';
+import { isCredit, isPercentLine } from '@/domain/documents/line';
 import type { Locale } from '@/i18n/locale';
-import { useLocale } from '@/ui/locale';
-import { Text } from '@/ui/text';
-import { useTextSize } from '@/ui/text-size';
+import { joinDetails } from '@/ui/lists/details';
+import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
+import { useTextSize } from '@/ui/theme/text-size';
 
-import { joinDetails } from '../../common/details';
-import { useSettings } from '../../common/store';
 import type { LineRowProps } from './use-line-row';
 
 export function LineRate(props: LineRowProps) {

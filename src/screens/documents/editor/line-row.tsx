@@ -1,13 +1,13 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { KINDS } from '@/domain/document';
-import { Inline, Spread } from '@/ui/layout';
-import { useLocale } from '@/ui/locale';
-import { useRowStyles } from '@/ui/row';
-import { Text } from '@/ui/text';
-import { space, TARGET } from '@/ui/theme';
-import { Touchable } from '@/ui/touchable';
+import { KINDS } from '@/domain/documents/document';
+import { Touchable } from '@/ui/controls/touchable';
+import { Inline, Spread } from '@/ui/layout/layout';
+import { useRowStyles } from '@/ui/lists/row';
+import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
+import { space, TARGET } from '@/ui/theme/theme';
 
 import { MeasureShortcut } from '../measure/measure-shortcut';
 import { LineRate } from './line-rate';

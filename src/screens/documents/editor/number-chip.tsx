@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { TextInput, type TextInputInstance, View } from 'react-native';
 
-import { useFieldStyles } from '@/ui/fields/field-frame';
-import type { useNumberEntry } from '@/ui/fields/use-number-entry';
-import { useLocale } from '@/ui/locale';
-import { Text } from '@/ui/text';
-import { makeStyles, TARGET } from '@/ui/theme';
+import { useFieldStyles } from '@/ui/forms/fields/field-frame';
+import type { useNumberEntry } from '@/ui/forms/fields/use-number-entry';
+import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
+import { makeStyles, TARGET } from '@/ui/theme/theme';
 
 interface Props {
   label: string;

@@ -1,14 +1,14 @@
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 
-import { changeLine } from '@/domain/document-edits';
-import type { Line } from '@/domain/line';
-import type { OpenDocument } from '@/store/documents/open-document';
-import { Badge } from '@/ui/badge';
-import { Icon } from '@/ui/icon';
-import { Inline } from '@/ui/layout';
-import { useLocale } from '@/ui/locale';
-import { Touchable } from '@/ui/touchable';
+import type { OpenDocument } from '@/data/document/open-document';
+import { changeLine } from '@/domain/documents/edits';
+import type { Line } from '@/domain/documents/line';
+import { Touchable } from '@/ui/controls/touchable';
+import { Badge } from '@/ui/layout/badge';
+import { Inline } from '@/ui/layout/layout';
+import { Icon } from '@/ui/theme/icon';
+import { useLocale } from '@/ui/theme/locale';
 
 interface Props {
   open: OpenDocument;

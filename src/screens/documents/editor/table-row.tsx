@@ -1,20 +1,20 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { isPriceMissing, KINDS } from '@/domain/document';
-import { changeLine } from '@/domain/document-edits';
-import { isCredit, isPercentLine } from '@/domain/line';
-import { NUMBER_RULES } from '@/domain/number-rules';
-import { useNumberEntry } from '@/ui/fields/use-number-entry';
-import { Inline } from '@/ui/layout';
-import { useLocale } from '@/ui/locale';
-import { useRowStyles } from '@/ui/row';
-import { Text } from '@/ui/text';
-import { space, TARGET } from '@/ui/theme';
-import { Touchable } from '@/ui/touchable';
+import { isPriceMissing, KINDS } from '@/domain/documents/document';
+import { changeLine } from '@/domain/documents/edits';
+import { isCredit, isPercentLine } from '@/domain/documents/line';
+import { NUMBER_RULES } from '@/domain/numbers/number-rules';
+import { bindNumber } from '@/parts/document/bind-field';
+import { Touchable } from '@/ui/controls/touchable';
+import { useNumberEntry } from '@/ui/forms/fields/use-number-entry';
+import { Inline } from '@/ui/layout/layout';
+import { joinDetails } from '@/ui/lists/details';
+import { useRowStyles } from '@/ui/lists/row';
+import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
+import { space, TARGET } from '@/ui/theme/theme';
 
-import { joinDetails } from '../../common/details';
-import { bindNumber } from '../bind-field';
 import { rateText, useLineFacts } from './line-rate';
 import { NumberChip } from './number-chip';
 import { OptionToggle } from './option-toggle';

@@ -1,11 +1,11 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
-import { type DocumentHeader, KINDS } from '@/domain/document';
-import { Inline } from '@/ui/layout';
-import { useLocale } from '@/ui/locale';
-import { Text } from '@/ui/text';
-import { makeStyles, space } from '@/ui/theme';
+import { type DocumentHeader, KINDS } from '@/domain/documents/document';
+import { Inline } from '@/ui/layout/layout';
+import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
+import { makeStyles, space } from '@/ui/theme/theme';
 
 import { HeadingRow, type RowProps } from './heading-row';
 

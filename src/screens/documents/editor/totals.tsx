@@ -1,10 +1,10 @@
-import { type DocumentHeader, isExtraWork } from '@/domain/document';
-import type { Totals as Figures } from '@/domain/pricing';
-import { FigureLine } from '@/ui/figure-line';
-import { useIsKeyboardUp } from '@/ui/keyboard';
-import { Stack } from '@/ui/layout';
-import { useLocale } from '@/ui/locale';
-import { useTextSize } from '@/ui/text-size';
+import { type DocumentHeader, isExtraWork } from '@/domain/documents/document';
+import type { Totals as Figures } from '@/domain/pricing/pricing';
+import { FigureLine } from '@/ui/layout/figure-line';
+import { useIsKeyboardUp } from '@/ui/layout/keyboard';
+import { Stack } from '@/ui/layout/layout';
+import { useLocale } from '@/ui/theme/locale';
+import { useTextSize } from '@/ui/theme/text-size';
 
 interface Props {
   header: DocumentHeader;

@@ -8,20 +8,20 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Send from 'lucide-react-native/icons/send';
 import Trash from 'lucide-react-native/icons/trash';
 
-import { isReadOnly, nextStatuses } from '@/domain/document';
+import { useNavigator } from '@/data/navigation';
+import { useStore } from '@/data/reads';
+import { isReadOnly, nextStatuses } from '@/domain/documents/document';
+import { useStatusChange } from '@/parts/document/use-status-change';
+import type { DocumentProps } from '@/parts/document/with-document';
 import { duplicateDocument } from '@/store/documents/create';
 import { deleteDocument } from '@/store/documents/delete';
-import { useLocale } from '@/ui/locale';
 import { useDialogs } from '@/ui/overlays/dialogs';
 import { showToast } from '@/ui/overlays/toast';
+import { useLocale } from '@/ui/theme/locale';
 
-import { useNavigator } from '../../common/navigation';
-import { useStore } from '../../common/store';
-import { useOrderingActions } from '../../ordering/use-ordering-actions';
 import { useDealActions } from '../agree/use-deal-actions';
 import { useSharingActions } from '../sharing/use-sharing-actions';
-import type { DocumentProps } from '../with-document';
-import { useStatusChange } from './use-status-change';
+import { useOrderingActions } from './use-ordering-actions';
 
 const STATUS_ICONS = {
   draft: RotateCcw,

@@ -1,20 +1,20 @@
 import { StyleSheet } from 'react-native';
 
-import type { Cents } from '@/domain/decimal';
-import { changeLine, moveLine } from '@/domain/document-edits';
-import { hasTypedQuantity, isCredit, quantityRule } from '@/domain/line';
-import type { OpenDocument } from '@/store/documents/open-document';
-import { Button } from '@/ui/button';
-import { FieldError } from '@/ui/fields/field-frame';
-import { Readings } from '@/ui/fields/number-field';
-import { useNumberEntry } from '@/ui/fields/use-number-entry';
-import { Inline, Stack } from '@/ui/layout';
-import { useLocale } from '@/ui/locale';
-import { Text } from '@/ui/text';
-import { space } from '@/ui/theme';
+import type { OpenDocument } from '@/data/document/open-document';
+import { useNavigator } from '@/data/navigation';
+import { changeLine, moveLine } from '@/domain/documents/edits';
+import { hasTypedQuantity, isCredit, quantityRule } from '@/domain/documents/line';
+import type { Cents } from '@/domain/numbers/decimal';
+import { bindNumber } from '@/parts/document/bind-field';
+import { Button } from '@/ui/controls/button';
+import { FieldError } from '@/ui/forms/fields/field-frame';
+import { Readings } from '@/ui/forms/fields/number-field';
+import { useNumberEntry } from '@/ui/forms/fields/use-number-entry';
+import { Inline, Stack } from '@/ui/layout/layout';
+import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
+import { space } from '@/ui/theme/theme';
 
-import { useNavigator } from '../../common/navigation';
-import { bindNumber } from '../bind-field';
 import { MeasuredChip } from '../measure/measured-chip';
 import type { RowProps } from './heading-row';
 import { NumberChip } from './number-chip';

@@ -2,8 +2,8 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { type RefObject, useMemo } from 'react';
 import { Keyboard, type TextInputInstance } from 'react-native';
 
-import { hasTypedQuantity, type Line } from '@/domain/line';
-import type { OpenDocument } from '@/store/documents/open-document';
+import type { OpenDocument } from '@/data/document/open-document';
+import { hasTypedQuantity, type Line } from '@/domain/documents/line';
 
 export interface QuantityFocus {
   register: (lineId: string, input: TextInputInstance | null) => void;

@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type RefObject, useEffect, useRef } from 'react';
 
-import type { Line } from '@/domain/line';
+import type { Line } from '@/domain/documents/line';
 
 /** Brings lines into view when they are added, since their quantities are what is typed next. */
 export function useScrollToAdded(

@@ -1,10 +1,9 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type RefObject, useEffect } from 'react';
 
-import type { Line } from '@/domain/line';
-import { hasInvalidField, hasInvalidText } from '@/store/documents/invalid-text';
-
-import type { DocumentProps } from '../with-document';
+import { hasInvalidField, hasInvalidText } from '@/data/document/invalid-text';
+import type { Line } from '@/domain/documents/line';
+import type { DocumentProps } from '@/parts/document/with-document';
 
 /** "Correct the field marked in red" is no help while that field is far out of sight. */
 export function useScrollToInvalid(

@@ -1,15 +1,15 @@
 import { StyleSheet } from 'react-native';
 
-import type { CreditableLine } from '@/domain/credits';
-import type { Cents } from '@/domain/decimal';
-import { NUMBER_RULES } from '@/domain/number-rules';
-import { Button } from '@/ui/button';
-import { NumberField } from '@/ui/fields/number-field';
-import type { NumberEntry } from '@/ui/fields/use-number-entry';
-import { Inline, Spread, Stack } from '@/ui/layout';
-import { useLocale } from '@/ui/locale';
-import { useRowStyles } from '@/ui/row';
-import { Text } from '@/ui/text';
+import type { Cents } from '@/domain/numbers/decimal';
+import { NUMBER_RULES } from '@/domain/numbers/number-rules';
+import type { CreditableLine } from '@/domain/pricing/credits';
+import { Button } from '@/ui/controls/button';
+import { NumberField } from '@/ui/forms/fields/number-field';
+import type { NumberEntry } from '@/ui/forms/fields/use-number-entry';
+import { Inline, Spread, Stack } from '@/ui/layout/layout';
+import { useRowStyles } from '@/ui/lists/row';
+import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
 
 interface Props extends CreditableLine {
   entry: NumberEntry;

@@ -1,32 +1,32 @@
 import Minus from 'lucide-react-native/icons/minus';
 import { useMemo, useState } from 'react';
 
+import { useNavigator } from '@/data/navigation';
+import { useRead, useStore } from '@/data/reads';
+import { isExtraWork } from '@/domain/documents/document';
 import {
   creditableLines,
   type CreditBasis,
   creditLines,
   replaceCredits,
   takenByLine,
-} from '@/domain/credits';
-import { isExtraWork } from '@/domain/document';
-import { priceDocument } from '@/domain/pricing';
+} from '@/domain/pricing/credits';
+import { priceDocument } from '@/domain/pricing/pricing';
+import { type DocumentProps, withEditableDocument } from '@/parts/document/with-document';
+import { StoreError } from '@/store/db/errors';
 import { getCreditBasis } from '@/store/documents/extras';
-import { StoreError } from '@/store/errors';
-import { EmptyState } from '@/ui/empty-state';
-import type { NumberEntry } from '@/ui/fields/use-number-entry';
-import { FigureLine } from '@/ui/figure-line';
-import { useLeaveGuard } from '@/ui/form/use-leave-guard';
-import { Stack } from '@/ui/layout';
-import { List } from '@/ui/list';
-import { useLocale } from '@/ui/locale';
-import { Screen } from '@/ui/screen';
-import { Text } from '@/ui/text';
+import { SaveButton } from '@/ui/controls/save-button';
+import type { NumberEntry } from '@/ui/forms/fields/use-number-entry';
+import { useLeaveGuard } from '@/ui/forms/use-leave-guard';
+import { EmptyState } from '@/ui/layout/empty-state';
+import { FigureLine } from '@/ui/layout/figure-line';
+import { Stack } from '@/ui/layout/layout';
+import { LoadingScreen } from '@/ui/layout/loading-screen';
+import { Screen } from '@/ui/layout/screen';
+import { List } from '@/ui/lists/list';
+import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
 
-import { LoadingScreen } from '../../common/loading-screen';
-import { useNavigator } from '../../common/navigation';
-import { SaveButton } from '../../common/save-button';
-import { useRead, useStore } from '../../common/store';
-import { type DocumentProps, withEditableDocument } from '../with-document';
 import { CreditRow } from './credit-row';
 
 export const CreditScreen = withEditableDocument(function Credit(props) {

@@ -2,17 +2,16 @@ import Link from 'lucide-react-native/icons/link';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 
-import { type DocumentHeader, isExtraWork, isReadOnly } from '@/domain/document';
+import { useNavigator } from '@/data/navigation';
+import { useRead, useStore } from '@/data/reads';
+import { type DocumentHeader, isExtraWork, isReadOnly } from '@/domain/documents/document';
 import { createExtraWork } from '@/store/documents/create-extra';
 import { getHeader } from '@/store/documents/read';
-import { Banner } from '@/ui/banner';
-import { Button } from '@/ui/button';
-import { Inline } from '@/ui/layout';
-import { useLocale } from '@/ui/locale';
-import { useIsDesk } from '@/ui/use-is-desk';
-
-import { useNavigator } from '../../common/navigation';
-import { useRead, useStore } from '../../common/store';
+import { Button } from '@/ui/controls/button';
+import { Banner } from '@/ui/layout/banner';
+import { Inline } from '@/ui/layout/layout';
+import { useLocale } from '@/ui/theme/locale';
+import { useIsDesk } from '@/ui/theme/use-is-desk';
 
 interface Props {
   header: DocumentHeader;

@@ -1,13 +1,12 @@
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 
-import type { Document } from '@/domain/document';
-import { editionOf } from '@/domain/edition';
-import { listCopies } from '@/store/documents/copies';
-import { Banner } from '@/ui/banner';
-import { useLocale } from '@/ui/locale';
-
-import { useNavigator } from '../../common/navigation';
-import { useRead } from '../../common/store';
+import { useNavigator } from '@/data/navigation';
+import { useRead } from '@/data/reads';
+import type { Document } from '@/domain/documents/document';
+import { editionOf } from '@/domain/documents/fingerprint';
+import { listCopies } from '@/store/documents/history';
+import { Banner } from '@/ui/layout/banner';
+import { useLocale } from '@/ui/theme/locale';
 
 /** Says when the reader's last copy is no longer what is on screen. */
 export function EditedBanner({ document }: { document: Document }) {

@@ -2,18 +2,17 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import Send from 'lucide-react-native/icons/send';
 
-import { listCopies } from '@/store/documents/copies';
+import { useNavigator } from '@/data/navigation';
+import { useRead } from '@/data/reads';
+import { HiddenCostsScreen, useHidesPricesOf } from '@/parts/common/hidden-costs';
+import { listCopies } from '@/store/documents/history';
 import { getHeader } from '@/store/documents/read';
-import { EmptyState } from '@/ui/empty-state';
-import { List } from '@/ui/list';
-import { useLocale } from '@/ui/locale';
-import { Row } from '@/ui/row';
-import { Screen } from '@/ui/screen';
-
-import { HiddenCostsScreen, useHidesPricesOf } from '../../common/hidden-costs';
-import { LoadingScreen } from '../../common/loading-screen';
-import { useNavigator } from '../../common/navigation';
-import { useRead } from '../../common/store';
+import { EmptyState } from '@/ui/layout/empty-state';
+import { LoadingScreen } from '@/ui/layout/loading-screen';
+import { Screen } from '@/ui/layout/screen';
+import { List } from '@/ui/lists/list';
+import { Row } from '@/ui/lists/row';
+import { useLocale } from '@/ui/theme/locale';
 
 export function HistoryScreen({ id }: { id: string }) {
   const { t, format } = useLocale();

@@ -1,14 +1,14 @@
 import Share from 'lucide-react-native/icons/share-2';
 
-import { getCopy } from '@/store/documents/copies';
-import { Button } from '@/ui/button';
-import { useLocale } from '@/ui/locale';
+import { useRead } from '@/data/reads';
+import { HiddenCostsScreen, useHidesPricesOf } from '@/parts/common/hidden-costs';
+import { getCopy } from '@/store/documents/history';
+import { Button } from '@/ui/controls/button';
+import { LoadingScreen } from '@/ui/layout/loading-screen';
+import { Screen } from '@/ui/layout/screen';
 import { useDialogs } from '@/ui/overlays/dialogs';
-import { Screen } from '@/ui/screen';
+import { useLocale } from '@/ui/theme/locale';
 
-import { HiddenCostsScreen, useHidesPricesOf } from '../../common/hidden-costs';
-import { LoadingScreen } from '../../common/loading-screen';
-import { useRead } from '../../common/store';
 import { PrintableView } from '../sharing/printable-view';
 import { formatOptions, useSend } from '../sharing/use-send';
 

@@ -1,15 +1,15 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 
-import { NUMBER_RULES } from '@/domain/number-rules';
-import { Button } from '@/ui/button';
-import { NumberField } from '@/ui/fields/number-field';
-import { SwitchField } from '@/ui/fields/switch-field';
-import { TextField } from '@/ui/fields/text-field';
-import { useLocale } from '@/ui/locale';
+import { NUMBER_RULES } from '@/domain/numbers/number-rules';
+import { bindNumber, bindText } from '@/parts/document/bind-field';
+import type { DocumentProps } from '@/parts/document/with-document';
+import { Button } from '@/ui/controls/button';
+import { NumberField } from '@/ui/forms/fields/number-field';
+import { SwitchField } from '@/ui/forms/fields/switch-field';
+import { TextField } from '@/ui/forms/fields/text-field';
+import { useLocale } from '@/ui/theme/locale';
 
-import { bindNumber, bindText } from '../bind-field';
-import type { DocumentProps } from '../with-document';
 import type { LineDraft } from './use-line-draft';
 
 /** What a plain line does without, folded away until it is asked for or in use. */

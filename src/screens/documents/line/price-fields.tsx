@@ -1,18 +1,18 @@
-import { ONE_UNIT } from '@/domain/decimal';
-import { isPercentLine, quantityRule } from '@/domain/line';
-import { NUMBER_RULES, ruleProblem } from '@/domain/number-rules';
-import { readTypedNumber } from '@/domain/typed-number';
-import type { Unit } from '@/domain/units';
-import { NumberField } from '@/ui/fields/number-field';
-import { Pair } from '@/ui/layout';
-import { useLocale } from '@/ui/locale';
-import { Text } from '@/ui/text';
+import type { Unit } from '@/domain/catalogue/units';
+import { isPercentLine, quantityRule } from '@/domain/documents/line';
+import { ONE_UNIT } from '@/domain/numbers/decimal';
+import { NUMBER_RULES, ruleProblem } from '@/domain/numbers/number-rules';
+import { readTypedNumber } from '@/domain/numbers/typed-number';
+import { UnitField } from '@/parts/common/unit-field';
+import { bindNumber } from '@/parts/document/bind-field';
+import type { DocumentProps } from '@/parts/document/with-document';
+import { NumberField } from '@/ui/forms/fields/number-field';
+import { Pair } from '@/ui/layout/layout';
+import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
 
-import { UnitField } from '../../common/unit-field';
-import { bindNumber } from '../bind-field';
 import { CostField } from '../margin/cost-field';
 import { MeasureButton } from '../measure/measure-button';
-import type { DocumentProps } from '../with-document';
 import type { LineDraft } from './use-line-draft';
 
 export function PriceFields({ open, state, draft }: DocumentProps & { draft: LineDraft }) {

@@ -2,16 +2,16 @@ import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 
-import { Button } from '@/ui/button';
-import { TextField } from '@/ui/fields/text-field';
-import { Pair } from '@/ui/layout';
-import { useLocale } from '@/ui/locale';
-import { Screen } from '@/ui/screen';
+import { useNavigator } from '@/data/navigation';
+import { SaveFailure } from '@/parts/document/save-failure';
+import { useAddLine } from '@/parts/document/use-add-line';
+import { withEditableDocument } from '@/parts/document/with-document';
+import { Button } from '@/ui/controls/button';
+import { TextField } from '@/ui/forms/fields/text-field';
+import { Pair } from '@/ui/layout/layout';
+import { Screen } from '@/ui/layout/screen';
+import { useLocale } from '@/ui/theme/locale';
 
-import { useNavigator } from '../../common/navigation';
-import { SaveFailure } from '../save-failure';
-import { useAddLine } from '../use-add-line';
-import { withEditableDocument } from '../with-document';
 import { useLineDraft } from './use-line-draft';
 
 interface Params {

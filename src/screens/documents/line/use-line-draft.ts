@@ -1,14 +1,13 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import { changeOrAddLine, removeLine } from '@/domain/document-edits';
-import { type Line, newLine } from '@/domain/line';
-import { hasInvalidField } from '@/store/documents/invalid-text';
-import { useLeaveGuard } from '@/ui/form/use-leave-guard';
-import { useLocale } from '@/ui/locale';
+import { hasInvalidField } from '@/data/document/invalid-text';
+import { useNavigator } from '@/data/navigation';
+import { changeOrAddLine, removeLine } from '@/domain/documents/edits';
+import { type Line, newLine } from '@/domain/documents/line';
+import type { DocumentProps } from '@/parts/document/with-document';
+import { useLeaveGuard } from '@/ui/forms/use-leave-guard';
 import { useDialogs } from '@/ui/overlays/dialogs';
-
-import { useNavigator } from '../../common/navigation';
-import type { DocumentProps } from '../with-document';
+import { useLocale } from '@/ui/theme/locale';
 
 interface Options {
   lineId: string;

@@ -4,17 +4,16 @@ import ListTree from 'lucide-react-native/icons/list-tree';
 import Rows from 'lucide-react-native/icons/rows-3';
 import Tags from 'lucide-react-native/icons/tags';
 
-import { addLines } from '@/domain/document-edits';
-import type { Line } from '@/domain/line';
+import { useNavigator } from '@/data/navigation';
+import { useStore } from '@/data/reads';
+import { addLines } from '@/domain/documents/edits';
+import type { Line } from '@/domain/documents/line';
 import { isWork } from '@/domain/ordering/work';
+import { useAddLine } from '@/parts/document/use-add-line';
+import type { DocumentProps } from '@/parts/document/with-document';
 import { copyLineRecipes } from '@/store/ordering/recipes';
-import { useLocale } from '@/ui/locale';
 import { useDialogs } from '@/ui/overlays/dialogs';
-
-import { useNavigator } from '../../common/navigation';
-import { useStore } from '../../common/store';
-import { useAddLine } from '../use-add-line';
-import type { DocumentProps } from '../with-document';
+import { useLocale } from '@/ui/theme/locale';
 
 export function useLineMenu({ open, state }: DocumentProps, line: Line) {
   const { header, lines } = state.document;

@@ -1,11 +1,11 @@
-import { NUMBER_RULES } from '@/domain/number-rules';
-import { NumberField } from '@/ui/fields/number-field';
-import { useLocale } from '@/ui/locale';
+import { useSettings } from '@/data/reads';
+import { NUMBER_RULES } from '@/domain/numbers/number-rules';
+import { bindNumber } from '@/parts/document/bind-field';
+import type { DocumentProps } from '@/parts/document/with-document';
+import { NumberField } from '@/ui/forms/fields/number-field';
+import { useLocale } from '@/ui/theme/locale';
 
-import { useSettings } from '../../common/store';
-import { bindNumber } from '../bind-field';
 import type { LineDraft } from '../line/use-line-draft';
-import type { DocumentProps } from '../with-document';
 
 export function CostField({ open, state, draft }: DocumentProps & { draft: LineDraft }) {
   const { line, change } = draft;

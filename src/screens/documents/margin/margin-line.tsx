@@ -1,15 +1,14 @@
 import { useMemo } from 'react';
 
-import type { Document } from '@/domain/document';
-import { isMarginLow, marginOf } from '@/domain/margin';
-import { FigureLine } from '@/ui/figure-line';
-import { Stack } from '@/ui/layout';
-import { useLocale } from '@/ui/locale';
-import { Text } from '@/ui/text';
-import { makeStyles, RADIUS, space } from '@/ui/theme';
-
-import { joinDetails } from '../../common/details';
-import { useSettings } from '../../common/store';
+import { useSettings } from '@/data/reads';
+import type { Document } from '@/domain/documents/document';
+import { isMarginLow, marginOf } from '@/domain/pricing/margin';
+import { FigureLine } from '@/ui/layout/figure-line';
+import { Stack } from '@/ui/layout/layout';
+import { joinDetails } from '@/ui/lists/details';
+import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
+import { makeStyles, RADIUS, space } from '@/ui/theme/theme';
 
 /** Draws nothing, and works nothing out, unless the user has asked to see the margin. */
 export function MarginLine({ document }: { document: Document }) {

@@ -1,20 +1,19 @@
 import { useWatch } from 'react-hook-form';
 import { object } from 'yup';
 
-import { ONE_PRICE } from '@/domain/decimal';
-import { sellingPrice } from '@/domain/markup';
-import { NUMBER_RULES } from '@/domain/number-rules';
-import { updateSettings } from '@/store/settings';
-import { fieldRules } from '@/ui/form/field-rules';
-import { FormNumber } from '@/ui/form/form-fields';
-import { useScreenForm } from '@/ui/form/use-screen-form';
-import { useLocale } from '@/ui/locale';
-import { Screen } from '@/ui/screen';
-import { Text } from '@/ui/text';
-
-import { useNavigator } from '../../common/navigation';
-import { SaveButton } from '../../common/save-button';
-import { useSettings, useStore } from '../../common/store';
+import { useNavigator } from '@/data/navigation';
+import { useSettings, useStore } from '@/data/reads';
+import { ONE_PRICE } from '@/domain/numbers/decimal';
+import { NUMBER_RULES } from '@/domain/numbers/number-rules';
+import { sellingPrice } from '@/domain/pricing/markup';
+import { updateSettings } from '@/store/directory/settings';
+import { SaveButton } from '@/ui/controls/save-button';
+import { fieldRules } from '@/ui/forms/field-rules';
+import { FormNumber } from '@/ui/forms/form-fields';
+import { useScreenForm } from '@/ui/forms/use-screen-form';
+import { Screen } from '@/ui/layout/screen';
+import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
 
 const EXAMPLE_PRICE = 100 * ONE_PRICE;
 

@@ -1,11 +1,11 @@
 import Ruler from 'lucide-react-native/icons/ruler';
 
-import { Button } from '@/ui/button';
-import { Stack } from '@/ui/layout';
-import { useLocale } from '@/ui/locale';
-import { Text } from '@/ui/text';
+import { useNavigator } from '@/data/navigation';
+import { Button } from '@/ui/controls/button';
+import { Stack } from '@/ui/layout/layout';
+import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
 
-import { useNavigator } from '../../common/navigation';
 import type { LineDraft } from '../line/use-line-draft';
 
 export function MeasureButton({ documentId, draft }: { documentId: string; draft: LineDraft }) {

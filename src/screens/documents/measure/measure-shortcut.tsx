@@ -1,13 +1,12 @@
 import Ruler from 'lucide-react-native/icons/ruler';
 
-import type { Line } from '@/domain/line';
-import { Icon } from '@/ui/icon';
-import { Inline } from '@/ui/layout';
-import { useLocale } from '@/ui/locale';
-import { Text } from '@/ui/text';
-import { Touchable } from '@/ui/touchable';
-
-import { useNavigator } from '../../common/navigation';
+import { useNavigator } from '@/data/navigation';
+import type { Line } from '@/domain/documents/line';
+import { Touchable } from '@/ui/controls/touchable';
+import { Inline } from '@/ui/layout/layout';
+import { Icon } from '@/ui/theme/icon';
+import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
 
 export function MeasureShortcut({ documentId, line }: { documentId: string; line: Line }) {
   const label = useLocale().t('measure.title');

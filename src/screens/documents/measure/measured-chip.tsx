@@ -1,13 +1,13 @@
 import Ruler from 'lucide-react-native/icons/ruler';
 import { View } from 'react-native';
 
-import type { Line } from '@/domain/line';
-import { Icon } from '@/ui/icon';
-import { useLocale } from '@/ui/locale';
-import { Text } from '@/ui/text';
-import { Touchable } from '@/ui/touchable';
+import { useNavigator } from '@/data/navigation';
+import type { Line } from '@/domain/documents/line';
+import { Touchable } from '@/ui/controls/touchable';
+import { Icon } from '@/ui/theme/icon';
+import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
 
-import { useNavigator } from '../../common/navigation';
 import { useChipStyles } from '../editor/number-chip';
 
 /** A quantity that comes from rows, and so is changed there. */

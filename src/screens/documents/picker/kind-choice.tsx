@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { PricelistKind } from '@/domain/pricelist';
-import { space } from '@/ui/theme';
-
-import { KindSegments } from '../../pricelists/kind-segments';
+import type { PricelistKind } from '@/domain/catalogue/pricelist';
+import { KindSegments } from '@/parts/catalogue/kind-segments';
+import { space } from '@/ui/theme/theme';
 
 interface Props {
   kinds: readonly PricelistKind[];

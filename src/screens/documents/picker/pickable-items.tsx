@@ -1,12 +1,12 @@
 import Tags from 'lucide-react-native/icons/tags';
 
-import type { Item } from '@/domain/pricelist';
-import { Button } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
-import { useLocale } from '@/ui/locale';
+import type { Item } from '@/domain/catalogue/pricelist';
+import { ItemBrowser } from '@/parts/catalogue/item-browser';
+import { useImportPricelist } from '@/parts/catalogue/use-import-pricelist';
+import { Button } from '@/ui/controls/button';
+import { EmptyState } from '@/ui/layout/empty-state';
+import { useLocale } from '@/ui/theme/locale';
 
-import { ItemBrowser } from '../../pricelists/browser/item-browser';
-import { useImportPricelist } from '../../pricelists/import/use-import-pricelist';
 import { KindChoice } from './kind-choice';
 import type { Picking } from './use-picking';
 

@@ -1,9 +1,9 @@
 import { memo } from 'react';
 
-import type { DocumentKind } from '@/domain/document';
-import type { OpenDocument } from '@/store/documents/open-document';
-import { useLocale } from '@/ui/locale';
-import { SectionHeading } from '@/ui/row';
+import type { OpenDocument } from '@/data/document/open-document';
+import type { DocumentKind } from '@/domain/documents/document';
+import { SectionHeading } from '@/ui/lists/row';
+import { useLocale } from '@/ui/theme/locale';
 
 import { PickableItems } from './pickable-items';
 import { usePicking } from './use-picking';

@@ -1,17 +1,17 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
-import type { Item } from '@/domain/pricelist';
-import { Button } from '@/ui/button';
-import { useLeaveGuard } from '@/ui/form/use-leave-guard';
-import { Pair } from '@/ui/layout';
-import { useLocale } from '@/ui/locale';
-import { Screen } from '@/ui/screen';
+import { useNavigator } from '@/data/navigation';
+import type { Item } from '@/domain/catalogue/pricelist';
+import { useAddLine } from '@/parts/document/use-add-line';
+import { withEditableDocument } from '@/parts/document/with-document';
+import { Button } from '@/ui/controls/button';
+import { useLeaveGuard } from '@/ui/forms/use-leave-guard';
+import { Pair } from '@/ui/layout/layout';
+import { LoadingScreen } from '@/ui/layout/loading-screen';
+import { Screen } from '@/ui/layout/screen';
+import { useLocale } from '@/ui/theme/locale';
 
-import { LoadingScreen } from '../../common/loading-screen';
-import { useNavigator } from '../../common/navigation';
-import { useAddLine } from '../use-add-line';
-import { withEditableDocument } from '../with-document';
 import { PickableItems } from './pickable-items';
 import { usePicking } from './use-picking';
 

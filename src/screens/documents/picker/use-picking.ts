@@ -1,10 +1,10 @@
-import type { DocumentKind } from '@/domain/document';
-import { addLines, sectionEnd } from '@/domain/document-edits';
-import type { Item } from '@/domain/pricelist';
-import type { OpenDocument } from '@/store/documents/open-document';
+import type { OpenDocument } from '@/data/document/open-document';
+import { useStore } from '@/data/reads';
+import type { Item } from '@/domain/catalogue/pricelist';
+import type { DocumentKind } from '@/domain/documents/document';
+import { addLines, sectionEnd } from '@/domain/documents/edits';
 import { costPickedLines } from '@/store/ordering/sources';
 
-import { useStore } from '../../common/store';
 import { useSupplyPicking } from './use-supply-picking';
 
 export type Picking = NonNullable<ReturnType<typeof usePicking>>;

@@ -1,13 +1,12 @@
 import { useState } from 'react';
 
-import { type DocumentKind, KINDS } from '@/domain/document';
-import { isPercentLine, lineFromItem } from '@/domain/line';
-import { isMarkupKnown, lineFromSupply } from '@/domain/markup';
-import { type Item, PRICELIST_KINDS, type PricelistKind } from '@/domain/pricelist';
+import { useNavigator } from '@/data/navigation';
+import { useRead, useSettings } from '@/data/reads';
+import { type Item, PRICELIST_KINDS, type PricelistKind } from '@/domain/catalogue/pricelist';
+import { type DocumentKind, KINDS } from '@/domain/documents/document';
+import { isPercentLine, lineFromItem } from '@/domain/documents/line';
+import { isMarkupKnown, lineFromSupply } from '@/domain/pricing/markup';
 import { listPricelists } from '@/store/pricelists/read';
-
-import { useNavigator } from '../../common/navigation';
-import { useRead, useSettings } from '../../common/store';
 
 /** An estimate also takes materials and products, but only ever at their price with the markup. */
 export function useSupplyPicking(documentKind: DocumentKind) {

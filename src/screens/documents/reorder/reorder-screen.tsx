@@ -5,20 +5,19 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import { useEffect, useRef, useState } from 'react';
 
-import { moveLine, moveToSection } from '@/domain/document-edits';
-import type { Line } from '@/domain/line';
-import { Badge } from '@/ui/badge';
-import { Button } from '@/ui/button';
-import { Pair } from '@/ui/layout';
-import { List } from '@/ui/list';
-import { useLocale } from '@/ui/locale';
+import { useNavigator } from '@/data/navigation';
+import { moveLine, moveToSection } from '@/domain/documents/edits';
+import type { Line } from '@/domain/documents/line';
+import { SaveFailure } from '@/parts/document/save-failure';
+import { withEditableDocument } from '@/parts/document/with-document';
+import { Button } from '@/ui/controls/button';
+import { Badge } from '@/ui/layout/badge';
+import { Pair } from '@/ui/layout/layout';
+import { Screen } from '@/ui/layout/screen';
+import { List } from '@/ui/lists/list';
+import { Row } from '@/ui/lists/row';
 import { useDialogs } from '@/ui/overlays/dialogs';
-import { Row } from '@/ui/row';
-import { Screen } from '@/ui/screen';
-
-import { useNavigator } from '../../common/navigation';
-import { SaveFailure } from '../save-failure';
-import { withEditableDocument } from '../with-document';
+import { useLocale } from '@/ui/theme/locale';
 
 interface Params {
   lineId?: string;

@@ -1,14 +1,13 @@
 import Svg, { Path } from 'react-native-svg';
 
-import type { Logo } from '@/domain/logo';
-import { type Passage, type Printable, totalLabel } from '@/domain/printable';
-import { FigureLine } from '@/ui/figure-line';
-import { Stack } from '@/ui/layout';
-import { useRowStyles } from '@/ui/row';
-import { Text } from '@/ui/text';
-import { useColors } from '@/ui/theme';
-
-import { LogoImage } from './logo-image';
+import type { Logo } from '@/domain/directory/logo';
+import { type Passage, type Printable, totalLabel } from '@/domain/documents/printable';
+import { LogoImage } from '@/parts/document/logo-image';
+import { FigureLine } from '@/ui/layout/figure-line';
+import { Stack } from '@/ui/layout/layout';
+import { useRowStyles } from '@/ui/lists/row';
+import { Text } from '@/ui/theme/text';
+import { useColors } from '@/ui/theme/theme';
 
 const SIGNATURE_HEIGHT = 110;
 

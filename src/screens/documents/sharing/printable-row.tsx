@@ -2,13 +2,13 @@ import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { View } from 'react-native';
 
-import type { OptionState } from '@/domain/line';
-import { isOpenOption, type PrintedRow } from '@/domain/printable';
-import { Icon } from '@/ui/icon';
-import { Inline, Spread, Stack } from '@/ui/layout';
-import { Text } from '@/ui/text';
-import { makeStyles, space } from '@/ui/theme';
-import { Touchable } from '@/ui/touchable';
+import type { OptionState } from '@/domain/documents/line';
+import { isOpenOption, type PrintedRow } from '@/domain/documents/printable';
+import { Touchable } from '@/ui/controls/touchable';
+import { Inline, Spread, Stack } from '@/ui/layout/layout';
+import { Icon } from '@/ui/theme/icon';
+import { Text } from '@/ui/theme/text';
+import { makeStyles, space } from '@/ui/theme/theme';
 
 /** Told the state that the reader wants. */
 export type ToggleOption = (lineId: string, state: OptionState) => unknown;

@@ -1,6 +1,6 @@
-import type { Logo } from '@/domain/logo';
-import type { Printable } from '@/domain/printable';
-import { List } from '@/ui/list';
+import type { Logo } from '@/domain/directory/logo';
+import type { Printable } from '@/domain/documents/printable';
+import { List } from '@/ui/lists/list';
 
 import { PrintableFoot, PrintableHead } from './printable-parts';
 import { PrintableRow, type ToggleOption } from './printable-row';

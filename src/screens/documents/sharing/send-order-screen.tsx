@@ -2,18 +2,18 @@ import Share from 'lucide-react-native/icons/share-2';
 import { useWatch } from 'react-hook-form';
 import { object } from 'yup';
 
-import { changeHeader } from '@/domain/document-edits';
-import { Button } from '@/ui/button';
-import { fieldRules } from '@/ui/form/field-rules';
-import { FormDate, FormSwitch, FormText } from '@/ui/form/form-fields';
-import { useScreenForm } from '@/ui/form/use-screen-form';
-import { useLocale } from '@/ui/locale';
+import { useNavigator } from '@/data/navigation';
+import { changeHeader } from '@/domain/documents/edits';
+import { type DocumentProps, withDocument } from '@/parts/document/with-document';
+import { Button } from '@/ui/controls/button';
+import { fieldRules } from '@/ui/forms/field-rules';
+import { FormDate, FormSwitch, FormText } from '@/ui/forms/form-fields';
+import { KEYBOARDS } from '@/ui/forms/keyboards';
+import { useScreenForm } from '@/ui/forms/use-screen-form';
+import { Screen } from '@/ui/layout/screen';
 import { useDialogs } from '@/ui/overlays/dialogs';
-import { Screen } from '@/ui/screen';
+import { useLocale } from '@/ui/theme/locale';
 
-import { KEYBOARDS } from '../../clients/keyboards';
-import { useNavigator } from '../../common/navigation';
-import { type DocumentProps, withDocument } from '../with-document';
 import { formatOptions } from './use-send';
 import { useShareDocument } from './use-share-document';
 

@@ -1,6 +1,6 @@
-import { type Document, isPriceMissing } from '@/domain/document';
-import { useLocale } from '@/ui/locale';
+import { type Document, isPriceMissing } from '@/domain/documents/document';
 import { useDialogs } from '@/ui/overlays/dialogs';
+import { useLocale } from '@/ui/theme/locale';
 
 /** Asks before a total that counts missing prices as 0 is shared or signed. */
 export function useAcceptsMissingPrices(confirm: string) {

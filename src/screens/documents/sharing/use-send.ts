@@ -2,21 +2,20 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
 import Mail from 'lucide-react-native/icons/mail';
 
-import { fileName } from '@/domain/file-name';
-import type { Logo } from '@/domain/logo';
-import type { Printable } from '@/domain/printable';
+import type { Logo } from '@/domain/directory/logo';
+import { fileName } from '@/domain/documents/file-name';
+import type { Printable } from '@/domain/documents/printable';
 import { toHtml } from '@/export/html/html';
 import { PAPER } from '@/export/paper';
 import { toSheet } from '@/export/workbook/workbook';
 import type { Translate } from '@/i18n/translator';
+import { useShareFile } from '@/parts/files/use-share-file';
+import { useWorkbookFile } from '@/parts/files/use-workbook-file';
 import { ATTACHES_TO_MAIL, mailFile } from '@/platform/mail';
 import type { Deliver, ShareOutcome } from '@/platform/outgoing';
 import { printPdf } from '@/platform/print';
 import { PAGE_MARGIN } from '@/spreadsheet/write/worksheet';
 import type { Option } from '@/ui/overlays/dialogs';
-
-import { useShareFile } from '../../common/use-share-file';
-import { useWorkbookFile } from '../../common/use-workbook-file';
 
 export type Format = 'excel' | 'pdf' | 'email';
 

@@ -1,22 +1,22 @@
 import Truck from 'lucide-react-native/icons/truck';
 
-import type { Printable } from '@/domain/printable';
+import type { OpenDocument } from '@/data/document/open-document';
+import { useNavigator } from '@/data/navigation';
+import { useStore } from '@/data/reads';
+import type { Printable } from '@/domain/documents/printable';
 import type { Version } from '@/export/printable/build';
+import { showFailure } from '@/parts/common/failure';
+import { useSettleAgreement } from '@/parts/document/agreement-question';
+import { useMakePrintable } from '@/parts/document/use-printable';
 import type { ShareOutcome } from '@/platform/outgoing';
-import type { OpenDocument } from '@/store/documents/open-document';
+import { getLogo } from '@/store/directory/logo';
 import { numberOrder, returnOrderNumber } from '@/store/documents/order-number';
 import { recordSending, undoSending } from '@/store/documents/status';
-import { getLogo } from '@/store/logo';
-import { useLocale } from '@/ui/locale';
 import { type Option, useDialogs } from '@/ui/overlays/dialogs';
 import { showToast } from '@/ui/overlays/toast';
+import { useLocale } from '@/ui/theme/locale';
 
-import { showFailure } from '../../common/failure';
-import { useNavigator } from '../../common/navigation';
-import { useStore } from '../../common/store';
-import { useSettleAgreement } from '../agree/agreement-question';
 import { useAcceptsMissingPrices } from './use-missing-prices';
-import { useMakePrintable } from './use-printable';
 import { type Format, formatOptions, useSend } from './use-send';
 
 /** From the tap on Share to the status "sent". */

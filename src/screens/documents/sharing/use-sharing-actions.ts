@@ -1,13 +1,13 @@
 import Clock from 'lucide-react-native/icons/clock';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 
-import { listCopies } from '@/store/documents/copies';
-import type { OpenDocument } from '@/store/documents/open-document';
-import { useLocale } from '@/ui/locale';
+import type { OpenDocument } from '@/data/document/open-document';
+import { useNavigator } from '@/data/navigation';
+import { useRead } from '@/data/reads';
+import { listCopies } from '@/store/documents/history';
 import type { MenuAction } from '@/ui/overlays/dialogs';
+import { useLocale } from '@/ui/theme/locale';
 
-import { useNavigator } from '../../common/navigation';
-import { useRead } from '../../common/store';
 import { useShareDocument } from './use-share-document';
 
 /** For the editor's menu. */

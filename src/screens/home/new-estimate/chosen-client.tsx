@@ -1,15 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import type { Control } from 'react-hook-form';
 
-import type { ClientSummary } from '@/store/clients';
-import { listProjectNames } from '@/store/projects';
-import type { EstimateStart } from '@/store/start-estimate';
-import { IconButton } from '@/ui/button';
-import { ButtonField } from '@/ui/fields/button-field';
-import { FormSelect } from '@/ui/form/form-fields';
-import { useLocale } from '@/ui/locale';
-
-import { useRead } from '../../common/store';
+import { useRead } from '@/data/reads';
+import type { ClientSummary } from '@/store/directory/clients';
+import { listProjectNames } from '@/store/directory/projects';
+import type { EstimateStart } from '@/store/directory/start-estimate';
+import { IconButton } from '@/ui/controls/button';
+import { ButtonField } from '@/ui/forms/fields/button-field';
+import { FormSelect } from '@/ui/forms/form-fields';
+import { useLocale } from '@/ui/theme/locale';
 
 interface Props {
   client: ClientSummary;

@@ -1,13 +1,12 @@
 import { View } from 'react-native';
 
-import { type ClientSummary, listClients } from '@/store/clients';
-import { useFieldStyles } from '@/ui/fields/field-frame';
-import { Stack } from '@/ui/layout';
-import { useLocale } from '@/ui/locale';
-import { Text } from '@/ui/text';
-
-import { ClientRow } from '../../clients/client-row';
-import { useRead } from '../../common/store';
+import { useRead } from '@/data/reads';
+import { ClientRow } from '@/parts/directory/client-row';
+import { type ClientSummary, listClients } from '@/store/directory/clients';
+import { useFieldStyles } from '@/ui/forms/fields/field-frame';
+import { Stack } from '@/ui/layout/layout';
+import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
 
 const FIRST_FEW = { offset: 0, limit: 4 };
 

@@ -1,12 +1,11 @@
 import User from 'lucide-react-native/icons/user';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 
-import { type ClientSummary, listNamesakes } from '@/store/clients';
-import { useLocale } from '@/ui/locale';
+import { useStore } from '@/data/reads';
+import { describeClient } from '@/parts/directory/client-row';
+import { type ClientSummary, listNamesakes } from '@/store/directory/clients';
 import { useDialogs } from '@/ui/overlays/dialogs';
-
-import { describeClient } from '../../clients/client-row';
-import { useStore } from '../../common/store';
+import { useLocale } from '@/ui/theme/locale';
 
 /**
  * Two people can share a name, so a known one is neither taken nor doubled unasked. The answer is

@@ -1,21 +1,21 @@
 import Check from 'lucide-react-native/icons/check';
 import Undo from 'lucide-react-native/icons/undo-2';
 
+import { useNavigator } from '@/data/navigation';
+import { useToday } from '@/data/use-today';
 import { deliverAll, deliveryState } from '@/domain/ordering/deliveries';
 import { isCountedWork } from '@/domain/ordering/work';
-import { Button } from '@/ui/button';
-import { useLeaveGuard } from '@/ui/form/use-leave-guard';
-import { Pair, Stack } from '@/ui/layout';
-import { List } from '@/ui/list';
-import { useLocale } from '@/ui/locale';
-import { Screen } from '@/ui/screen';
+import { SaveFailure } from '@/parts/document/save-failure';
+import { type DocumentProps, withDocument } from '@/parts/document/with-document';
+import { DeliveryBanner } from '@/parts/ordering/delivery-banner';
+import { Button } from '@/ui/controls/button';
+import { useLeaveGuard } from '@/ui/forms/use-leave-guard';
+import { Pair, Stack } from '@/ui/layout/layout';
+import { Screen } from '@/ui/layout/screen';
+import { joinDetails } from '@/ui/lists/details';
+import { List } from '@/ui/lists/list';
+import { useLocale } from '@/ui/theme/locale';
 
-import { joinDetails } from '../../common/details';
-import { useNavigator } from '../../common/navigation';
-import { SaveFailure } from '../../documents/save-failure';
-import { type DocumentProps, withDocument } from '../../documents/with-document';
-import { useToday } from '../../home/use-today';
-import { DeliveryBanner } from './delivery-banner';
 import { DeliveryRow } from './delivery-row';
 
 export const DeliveriesScreen = withDocument(function Deliveries(props: DocumentProps) {

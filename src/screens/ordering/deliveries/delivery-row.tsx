@@ -2,18 +2,17 @@ import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check-big';
 import { StyleSheet, View } from 'react-native';
 
-import { changeLine } from '@/domain/document-edits';
-import type { Line } from '@/domain/line';
+import type { DocumentState, OpenDocument } from '@/data/document/open-document';
+import { changeLine } from '@/domain/documents/edits';
+import type { Line } from '@/domain/documents/line';
 import { deliveryCount, outstandingOf } from '@/domain/ordering/deliveries';
-import type { DocumentState, OpenDocument } from '@/store/documents/open-document';
-import { NumberField } from '@/ui/fields/number-field';
-import { useLocale } from '@/ui/locale';
-import { Row } from '@/ui/row';
-import { useTextSize } from '@/ui/text-size';
-import { space } from '@/ui/theme';
-
-import { joinDetails } from '../../common/details';
-import { bindNumber } from '../../documents/bind-field';
+import { bindNumber } from '@/parts/document/bind-field';
+import { NumberField } from '@/ui/forms/fields/number-field';
+import { joinDetails } from '@/ui/lists/details';
+import { Row } from '@/ui/lists/row';
+import { useLocale } from '@/ui/theme/locale';
+import { useTextSize } from '@/ui/theme/text-size';
+import { space } from '@/ui/theme/theme';
 
 interface Props extends Pick<DocumentState, 'invalidText'> {
   line: Line;

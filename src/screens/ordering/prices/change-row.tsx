@@ -1,9 +1,9 @@
 import { type FigureChange, isApplied, type PriceChange } from '@/domain/ordering/price-changes';
-import { FigureLine } from '@/ui/figure-line';
-import { Stack } from '@/ui/layout';
-import { useLocale } from '@/ui/locale';
-import { useRowStyles } from '@/ui/row';
-import { Text } from '@/ui/text';
+import { FigureLine } from '@/ui/layout/figure-line';
+import { Stack } from '@/ui/layout/layout';
+import { useRowStyles } from '@/ui/lists/row';
+import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
 
 interface Props {
   change: PriceChange;

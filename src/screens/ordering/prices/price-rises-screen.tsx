@@ -2,23 +2,22 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Eye from 'lucide-react-native/icons/eye';
 import type { ReactNode } from 'react';
 
+import { useNavigator } from '@/data/navigation';
+import { useRead } from '@/data/reads';
+import { useCostReveal } from '@/parts/ordering/use-cost-reveal';
 import { listAffectedEstimates } from '@/store/ordering/price-rises';
 import { getPricelist } from '@/store/pricelists/read';
-import { StatusBadge } from '@/ui/badge';
-import { Button } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
-import { Stack } from '@/ui/layout';
-import { List } from '@/ui/list';
-import { useLocale } from '@/ui/locale';
-import { Row } from '@/ui/row';
-import { Screen } from '@/ui/screen';
-import { Text } from '@/ui/text';
-
-import { joinDetails } from '../../common/details';
-import { LoadingScreen } from '../../common/loading-screen';
-import { useNavigator } from '../../common/navigation';
-import { useRead } from '../../common/store';
-import { useCostReveal } from '../use-cost-reveal';
+import { Button } from '@/ui/controls/button';
+import { StatusBadge } from '@/ui/layout/badge';
+import { EmptyState } from '@/ui/layout/empty-state';
+import { Stack } from '@/ui/layout/layout';
+import { LoadingScreen } from '@/ui/layout/loading-screen';
+import { Screen } from '@/ui/layout/screen';
+import { joinDetails } from '@/ui/lists/details';
+import { List } from '@/ui/lists/list';
+import { Row } from '@/ui/lists/row';
+import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
 
 /** The open estimates that were priced before a list's prices changed. */
 export function PriceRisesScreen({ id }: { id: string }): ReactNode {

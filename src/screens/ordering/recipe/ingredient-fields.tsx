@@ -2,20 +2,20 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Trash from 'lucide-react-native/icons/trash';
 import type { Control } from 'react-hook-form';
 
-import { NUMBER_RULES } from '@/domain/number-rules';
+import { NUMBER_RULES } from '@/domain/numbers/number-rules';
 import type { IngredientDraft } from '@/domain/ordering/ingredient-draft';
 import { type Catalogue, currentItem, materialProblem } from '@/domain/ordering/material';
 import { isMeasure } from '@/domain/ordering/packs';
-import { IconButton } from '@/ui/button';
-import { SwitchField } from '@/ui/fields/switch-field';
-import { FormNumber, FormText } from '@/ui/form/form-fields';
-import { Inline, Pair, Stack } from '@/ui/layout';
-import { useLocale } from '@/ui/locale';
-import { Text } from '@/ui/text';
-import { useTextSize } from '@/ui/text-size';
-import { makeStyles, space } from '@/ui/theme';
+import { describeSupply } from '@/parts/ordering/describe';
+import { IconButton } from '@/ui/controls/button';
+import { SwitchField } from '@/ui/forms/fields/switch-field';
+import { FormNumber, FormText } from '@/ui/forms/form-fields';
+import { Inline, Pair, Stack } from '@/ui/layout/layout';
+import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
+import { useTextSize } from '@/ui/theme/text-size';
+import { makeStyles, space } from '@/ui/theme/theme';
 
-import { describeSupply } from '../describe';
 import type { RecipeValues } from './recipe-values';
 
 interface Props {

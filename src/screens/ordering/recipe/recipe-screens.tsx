@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { useRead, useStore } from '@/data/reads';
 import { getItemRecipe, getLineRecipe, saveRecipe, saveRecipeFor } from '@/store/ordering/recipes';
+import { LoadingScreen } from '@/ui/layout/loading-screen';
 
-import { LoadingScreen } from '../../common/loading-screen';
-import { useRead, useStore } from '../../common/store';
 import { RecipeForm } from './recipe-form';
 
 export function ItemRecipeScreen({ itemId }: { itemId: string }): ReactNode {

@@ -4,8 +4,8 @@ import { finishedIngredient, type IngredientDraft } from '@/domain/ordering/ingr
 import type { Recipe } from '@/domain/ordering/recipe';
 import type { Translate } from '@/i18n/translator';
 import type { RecipeSubject } from '@/store/ordering/recipes';
-import type { NumberEntry } from '@/ui/fields/use-number-entry';
-import { fieldRules } from '@/ui/form/field-rules';
+import { fieldRules } from '@/ui/forms/field-rules';
+import type { NumberEntry } from '@/ui/forms/fields/use-number-entry';
 
 export interface RecipeValues {
   labourCost: NumberEntry;

@@ -1,18 +1,18 @@
 import { useState } from 'react';
 import { object } from 'yup';
 
-import { NUMBER_RULES } from '@/domain/number-rules';
+import { useNavigator } from '@/data/navigation';
+import { NUMBER_RULES } from '@/domain/numbers/number-rules';
 import { addByHand } from '@/domain/ordering/choices';
 import { type Material, materialKey, materialOf } from '@/domain/ordering/material';
-import { fieldRules } from '@/ui/form/field-rules';
-import { FormNumber } from '@/ui/form/form-fields';
-import { useScreenForm } from '@/ui/form/use-screen-form';
-import { useLocale } from '@/ui/locale';
-import { Screen } from '@/ui/screen';
-import { Text } from '@/ui/text';
+import { SaveButton } from '@/ui/controls/save-button';
+import { fieldRules } from '@/ui/forms/field-rules';
+import { FormNumber } from '@/ui/forms/form-fields';
+import { useScreenForm } from '@/ui/forms/use-screen-form';
+import { Screen } from '@/ui/layout/screen';
+import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
 
-import { useNavigator } from '../../common/navigation';
-import { SaveButton } from '../../common/save-button';
 import { MaterialPicker } from '../material-picker';
 import { type ReviewProps, withReview } from './with-review';
 

@@ -1,11 +1,10 @@
+import { useNavigator } from '@/data/navigation';
 import type { WorkLine } from '@/domain/ordering/work';
-import { Stack } from '@/ui/layout';
-import { List } from '@/ui/list';
-import { useLocale } from '@/ui/locale';
-import { Row } from '@/ui/row';
-import { Text } from '@/ui/text';
-
-import { useNavigator } from '../../common/navigation';
+import { Stack } from '@/ui/layout/layout';
+import { List } from '@/ui/lists/list';
+import { Row } from '@/ui/lists/row';
+import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
 
 export function LinesWithoutRecipe({ id, lines }: { id: string; lines: readonly WorkLine[] }) {
   const { t, format } = useLocale();

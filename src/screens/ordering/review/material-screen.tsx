@@ -1,23 +1,23 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 
+import { useNavigator } from '@/data/navigation';
 import { addByHand, leaveOut, undoSwap } from '@/domain/ordering/choices';
 import type { Demand } from '@/domain/ordering/demands';
 import { materialKey } from '@/domain/ordering/material';
 import { findNeed, type Need, sharesOf } from '@/domain/ordering/plan';
 import type { WorkLine } from '@/domain/ordering/work';
-import { Banner } from '@/ui/banner';
-import { Button } from '@/ui/button';
-import { SwitchField } from '@/ui/fields/switch-field';
-import { Stack } from '@/ui/layout';
-import { List } from '@/ui/list';
-import { useLocale } from '@/ui/locale';
+import { describeSupply } from '@/parts/ordering/describe';
+import { Button } from '@/ui/controls/button';
+import { SwitchField } from '@/ui/forms/fields/switch-field';
+import { Banner } from '@/ui/layout/banner';
+import { Stack } from '@/ui/layout/layout';
+import { Screen } from '@/ui/layout/screen';
+import { List } from '@/ui/lists/list';
+import { Row, SectionHeading } from '@/ui/lists/row';
 import { useDialogs } from '@/ui/overlays/dialogs';
-import { Row, SectionHeading } from '@/ui/row';
-import { Screen } from '@/ui/screen';
-import { Text } from '@/ui/text';
+import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
 
-import { useNavigator } from '../../common/navigation';
-import { describeSupply } from '../describe';
 import { NeedFigures } from './need-row';
 import { NoLongerNeeded } from './no-longer-needed';
 import { type ReviewProps, withReview } from './with-review';

@@ -1,20 +1,20 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Package from 'lucide-react-native/icons/package';
 
+import { useNavigator } from '@/data/navigation';
+import { useRead } from '@/data/reads';
 import type { Need, SupplierNeeds } from '@/domain/ordering/plan';
-import type { DocumentSummary } from '@/store/document-summaries';
+import { DocumentRow } from '@/parts/directory/document-row';
+import type { DocumentSummary } from '@/store/documents/summaries';
 import { listOrderLists } from '@/store/ordering/order';
-import { Banner } from '@/ui/banner';
-import { EmptyState } from '@/ui/empty-state';
-import { Stack } from '@/ui/layout';
-import { List } from '@/ui/list';
-import { useLocale } from '@/ui/locale';
-import { SectionHeading } from '@/ui/row';
-import { Text } from '@/ui/text';
+import { Banner } from '@/ui/layout/banner';
+import { EmptyState } from '@/ui/layout/empty-state';
+import { Stack } from '@/ui/layout/layout';
+import { List } from '@/ui/lists/list';
+import { SectionHeading } from '@/ui/lists/row';
+import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
 
-import { useNavigator } from '../../common/navigation';
-import { useRead } from '../../common/store';
-import { DocumentRow } from '../../projects/document-row';
 import { NeedRow } from './need-row';
 import type { ReviewProps } from './with-review';
 

@@ -1,18 +1,17 @@
 import { StyleSheet } from 'react-native';
 
-import type { Quantity } from '@/domain/decimal';
+import type { Quantity } from '@/domain/numbers/decimal';
 import { isTooLarge, type Need } from '@/domain/ordering/plan';
-import { Badge } from '@/ui/badge';
-import { Inline, Spread, Stack } from '@/ui/layout';
-import { useLocale } from '@/ui/locale';
-import { useRowStyles } from '@/ui/row';
-import { Text } from '@/ui/text';
-import { useTextSize } from '@/ui/text-size';
-import { space } from '@/ui/theme';
-import { Touchable } from '@/ui/touchable';
-import type { Action } from '@/ui/use-action';
-
-import { describeSources } from '../describe';
+import { describeSources } from '@/parts/ordering/describe';
+import { Touchable } from '@/ui/controls/touchable';
+import type { Action } from '@/ui/controls/use-action';
+import { Badge } from '@/ui/layout/badge';
+import { Inline, Spread, Stack } from '@/ui/layout/layout';
+import { useRowStyles } from '@/ui/lists/row';
+import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
+import { useTextSize } from '@/ui/theme/text-size';
+import { space } from '@/ui/theme/theme';
 
 export function NeedRow({ need, onPress }: { need: Need; onPress: Action }) {
   const locale = useLocale();

@@ -1,8 +1,8 @@
 import Package from 'lucide-react-native/icons/package';
 
-import { EmptyState } from '@/ui/empty-state';
-import { useLocale } from '@/ui/locale';
-import { Screen } from '@/ui/screen';
+import { EmptyState } from '@/ui/layout/empty-state';
+import { Screen } from '@/ui/layout/screen';
+import { useLocale } from '@/ui/theme/locale';
 
 /** For a material's screen, once a change of recipe or a swap has taken it off the order. */
 export function NoLongerNeeded() {

@@ -1,20 +1,20 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
+import { useNavigator } from '@/data/navigation';
+import { useSettings, useStore } from '@/data/reads';
 import { ordersToMake } from '@/domain/ordering/lists';
 import { isTooLarge, planTotal } from '@/domain/ordering/plan';
 import { makeOrderLists } from '@/store/ordering/order';
-import { Button } from '@/ui/button';
-import { Segments } from '@/ui/choices';
-import { FigureLine } from '@/ui/figure-line';
-import { Pair, Stack } from '@/ui/layout';
-import { useLocale } from '@/ui/locale';
-import { Screen } from '@/ui/screen';
-import { space } from '@/ui/theme';
+import { Button } from '@/ui/controls/button';
+import { Segments } from '@/ui/controls/choices';
+import { FigureLine } from '@/ui/layout/figure-line';
+import { Pair, Stack } from '@/ui/layout/layout';
+import { Screen } from '@/ui/layout/screen';
+import { joinDetails } from '@/ui/lists/details';
+import { useLocale } from '@/ui/theme/locale';
+import { space } from '@/ui/theme/theme';
 
-import { joinDetails } from '../../common/details';
-import { useNavigator } from '../../common/navigation';
-import { useSettings, useStore } from '../../common/store';
 import { LinesWithoutRecipe } from './lines-without-recipe';
 import { MaterialsList } from './materials-list';
 import { type ReviewProps, withReview } from './with-review';

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 
+import { useRead, useStore } from '@/data/reads';
 import type { Choice } from '@/domain/ordering/choices';
+import { HiddenCostsScreen, useAreCostsHidden } from '@/parts/common/hidden-costs';
 import { chooseForOrder, getOrderReview, type OrderReview } from '@/store/ordering/order';
-import { useLocale } from '@/ui/locale';
-
-import { HiddenCostsScreen, useAreCostsHidden } from '../../common/hidden-costs';
-import { LoadingScreen } from '../../common/loading-screen';
-import { useRead, useStore } from '../../common/store';
+import { LoadingScreen } from '@/ui/layout/loading-screen';
+import { useLocale } from '@/ui/theme/locale';
 
 export interface ReviewProps {
   /** The estimate, or extra work, that the review was opened from. */

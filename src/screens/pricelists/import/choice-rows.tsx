@@ -1,7 +1,7 @@
-import { useLocale } from '@/ui/locale';
-import { Row } from '@/ui/row';
-import { Text } from '@/ui/text';
-import type { Action } from '@/ui/use-action';
+import type { Action } from '@/ui/controls/use-action';
+import { Row } from '@/ui/lists/row';
+import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
 
 import type { Draft } from './draft';
 import { someOf } from './questions';

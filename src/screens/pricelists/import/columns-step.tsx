@@ -1,13 +1,13 @@
 import { COLUMN_ROLES, type ColumnRole, type PreviewColumn } from '@/import';
-import { Badge } from '@/ui/badge';
-import { Button } from '@/ui/button';
-import { ButtonField } from '@/ui/fields/button-field';
-import { Stack } from '@/ui/layout';
-import { useLocale } from '@/ui/locale';
+import { Button } from '@/ui/controls/button';
+import { ButtonField } from '@/ui/forms/fields/button-field';
+import { Badge } from '@/ui/layout/badge';
+import { Stack } from '@/ui/layout/layout';
+import { Screen } from '@/ui/layout/screen';
+import { Row } from '@/ui/lists/row';
 import { useDialogs } from '@/ui/overlays/dialogs';
-import { Row } from '@/ui/row';
-import { Screen } from '@/ui/screen';
-import { Text } from '@/ui/text';
+import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
 
 import { columnTitle, type Draft, withRole } from './draft';
 import { useChoosers } from './use-choosers';

@@ -1,4 +1,4 @@
-import type { Unit } from '@/domain/units';
+import type { Unit } from '@/domain/catalogue/units';
 import {
   COLUMN_ROLES,
   type ColumnRole,

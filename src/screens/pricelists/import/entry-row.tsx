@@ -1,10 +1,9 @@
-import type { ItemChange, ItemFields } from '@/domain/pricelist';
+import type { ItemChange, ItemFields } from '@/domain/catalogue/pricelist';
 import type { Locale } from '@/i18n/locale';
 import { FIELD_ROLES, type FieldRole, type RejectedRow, type SkippedRow } from '@/import';
-import { useLocale } from '@/ui/locale';
-import { Row } from '@/ui/row';
-
-import { ItemRow } from '../browser/item-row';
+import { ItemRow } from '@/parts/catalogue/item-row';
+import { Row } from '@/ui/lists/row';
+import { useLocale } from '@/ui/theme/locale';
 
 export type Entry = ItemFields | ItemChange | RejectedRow | SkippedRow;
 

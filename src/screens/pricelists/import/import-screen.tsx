@@ -2,19 +2,19 @@ import { useQuery } from '@tanstack/react-query';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useState } from 'react';
 
+import { useStore } from '@/data/reads';
+import { type ImportTarget, usePickedFile } from '@/parts/catalogue/use-import-pricelist';
+import { HiddenCostsScreen, useAreCostsHidden } from '@/parts/common/hidden-costs';
 import { pickFile } from '@/platform/pick-file';
 import { knownUnits } from '@/store/pricelists/known-units';
 import { getImportHistory } from '@/store/pricelists/read';
-import { Button } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
-import { useLocale } from '@/ui/locale';
-import { Screen } from '@/ui/screen';
+import { Button } from '@/ui/controls/button';
+import { EmptyState } from '@/ui/layout/empty-state';
+import { LoadingScreen } from '@/ui/layout/loading-screen';
+import { Screen } from '@/ui/layout/screen';
+import { useLocale } from '@/ui/theme/locale';
 
-import { HiddenCostsScreen, useAreCostsHidden } from '../../common/hidden-costs';
-import { LoadingScreen } from '../../common/loading-screen';
-import { useStore } from '../../common/store';
 import { ImportFlow } from './import-flow';
-import { type ImportTarget, usePickedFile } from './use-import-pricelist';
 
 export function ImportScreen({ id, kind = 'service' }: ImportTarget) {
   const { t } = useLocale();

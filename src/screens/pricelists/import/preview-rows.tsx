@@ -1,11 +1,11 @@
 import { type PropsWithChildren, useState } from 'react';
 
-import type { ReimportPlan } from '@/domain/reimport';
+import type { ReimportPlan } from '@/domain/catalogue/reimport';
 import type { ImportPreview } from '@/import';
-import { Stack } from '@/ui/layout';
-import { List } from '@/ui/list';
-import { useLocale } from '@/ui/locale';
-import { Text } from '@/ui/text';
+import { Stack } from '@/ui/layout/layout';
+import { List } from '@/ui/lists/list';
+import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
 
 import { type Entry, EntryRow } from './entry-row';
 import { Tabs } from './tabs';

@@ -2,10 +2,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Scale from 'lucide-react-native/icons/scale';
 
-import type { ItemChange } from '@/domain/pricelist';
+import type { ItemChange } from '@/domain/catalogue/pricelist';
 import type { DecimalQuestion } from '@/import';
-import { Banner } from '@/ui/banner';
-import { useLocale } from '@/ui/locale';
+import { Banner } from '@/ui/layout/banner';
+import { useLocale } from '@/ui/theme/locale';
 
 import { columnTitle, type Draft } from './draft';
 import { useChoosers } from './use-choosers';

@@ -1,12 +1,12 @@
 import FileX from 'lucide-react-native/icons/file-x';
 
 import { type ImportPreview, Refusal } from '@/import';
-import { Button } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
-import { useLocale } from '@/ui/locale';
-import { Screen } from '@/ui/screen';
-import type { TopBarProps } from '@/ui/top-bar';
-import type { Action } from '@/ui/use-action';
+import { Button } from '@/ui/controls/button';
+import type { Action } from '@/ui/controls/use-action';
+import { EmptyState } from '@/ui/layout/empty-state';
+import { Screen } from '@/ui/layout/screen';
+import type { TopBarProps } from '@/ui/layout/top-bar';
+import { useLocale } from '@/ui/theme/locale';
 
 import type { Choose } from './draft';
 import { useChoosers } from './use-choosers';

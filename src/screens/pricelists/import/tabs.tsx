@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import { Text } from '@/ui/text';
-import { makeStyles, space } from '@/ui/theme';
-import { Touchable } from '@/ui/touchable';
+import { Touchable } from '@/ui/controls/touchable';
+import { Text } from '@/ui/theme/text';
+import { makeStyles, space } from '@/ui/theme/theme';
 
 interface Props<Value> {
   options: readonly { value: Value; label: string }[];

@@ -1,12 +1,12 @@
-import type { Unit } from '@/domain/units';
+import type { Unit } from '@/domain/catalogue/units';
 import type { UnknownUnit } from '@/import';
-import { Badge } from '@/ui/badge';
-import { Button } from '@/ui/button';
-import { List } from '@/ui/list';
-import { useLocale } from '@/ui/locale';
+import { Button } from '@/ui/controls/button';
+import { Badge } from '@/ui/layout/badge';
+import { Screen } from '@/ui/layout/screen';
+import { List } from '@/ui/lists/list';
+import { Row } from '@/ui/lists/row';
 import { useDialogs } from '@/ui/overlays/dialogs';
-import { Row } from '@/ui/row';
-import { Screen } from '@/ui/screen';
+import { useLocale } from '@/ui/theme/locale';
 
 import type { Draft } from './draft';
 import { useChoosers } from './use-choosers';

@@ -1,8 +1,8 @@
-import { unitsToOffer } from '@/domain/unit-spellings';
-import type { Unit } from '@/domain/units';
+import { unitsToOffer } from '@/domain/catalogue/unit-spellings';
+import type { Unit } from '@/domain/catalogue/units';
 import { ENCODINGS, type ImportPreview } from '@/import';
-import { useLocale } from '@/ui/locale';
 import { type Option, useDialogs } from '@/ui/overlays/dialogs';
+import { useLocale } from '@/ui/theme/locale';
 
 import type { Choose } from './draft';
 

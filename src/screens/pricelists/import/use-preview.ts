@@ -1,9 +1,9 @@
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useId, useState } from 'react';
 
-import type { StoredItem } from '@/domain/pricelist';
-import { planReimport } from '@/domain/reimport';
-import type { Unit } from '@/domain/units';
+import type { StoredItem } from '@/domain/catalogue/pricelist';
+import { planReimport } from '@/domain/catalogue/reimport';
+import type { Unit } from '@/domain/catalogue/units';
 import {
   checkFileSize,
   createPace,

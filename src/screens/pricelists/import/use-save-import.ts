@@ -1,15 +1,15 @@
 import { useEffect, useState } from 'react';
 
-import type { ItemChanges, ItemFields } from '@/domain/pricelist';
+import { useNavigator } from '@/data/navigation';
+import { useStore } from '@/data/reads';
+import type { ItemChanges, ItemFields } from '@/domain/catalogue/pricelist';
 import type { ImportChoices } from '@/import';
 import { listAffectedEstimates } from '@/store/ordering/price-rises';
 import { createPricelist, reimportPricelist } from '@/store/pricelists/lists';
 import type { OnProgress } from '@/store/pricelists/write-items';
-import { useLocale } from '@/ui/locale';
 import { showToast } from '@/ui/overlays/toast';
+import { useLocale } from '@/ui/theme/locale';
 
-import { useNavigator } from '../../common/navigation';
-import { useStore } from '../../common/store';
 import { useProgress } from './use-preview';
 
 /** Saves what the preview shows in one transaction, which Cancel or a failure takes back whole. */

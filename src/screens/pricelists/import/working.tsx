@@ -1,8 +1,8 @@
-import { Button } from '@/ui/button';
-import { useLocale } from '@/ui/locale';
-import { Progress } from '@/ui/progress';
-import { Screen } from '@/ui/screen';
-import type { TopBarProps } from '@/ui/top-bar';
+import { Button } from '@/ui/controls/button';
+import { Progress } from '@/ui/layout/progress';
+import { Screen } from '@/ui/layout/screen';
+import type { TopBarProps } from '@/ui/layout/top-bar';
+import { useLocale } from '@/ui/theme/locale';
 
 interface Props {
   bar: TopBarProps;

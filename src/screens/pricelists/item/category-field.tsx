@@ -1,11 +1,10 @@
-import { fold } from '@/domain/search-text';
+import { useRead } from '@/data/reads';
+import { fold } from '@/domain/directory/search-text';
 import { listCategories, type ListScope } from '@/store/pricelists/read';
-import { Button } from '@/ui/button';
-import { TextField } from '@/ui/fields/text-field';
-import { Inline } from '@/ui/layout';
-import { useLocale } from '@/ui/locale';
-
-import { useRead } from '../../common/store';
+import { Button } from '@/ui/controls/button';
+import { TextField } from '@/ui/forms/fields/text-field';
+import { Inline } from '@/ui/layout/layout';
+import { useLocale } from '@/ui/theme/locale';
 
 const SUGGESTIONS = 3;
 

@@ -2,21 +2,21 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { object } from 'yup';
 
-import { NUMBER_RULES } from '@/domain/number-rules';
-import { hasSupplier, type ItemFields, type PricelistKind } from '@/domain/pricelist';
-import { PERCENT_UNIT } from '@/domain/units';
-import { fieldRules } from '@/ui/form/field-rules';
-import { FormNumber, FormText } from '@/ui/form/form-fields';
-import { useScreenForm } from '@/ui/form/use-screen-form';
-import { Pair } from '@/ui/layout';
-import { useLocale } from '@/ui/locale';
-import { Screen } from '@/ui/screen';
-import type { TopBarProps } from '@/ui/top-bar';
+import { useNavigator } from '@/data/navigation';
+import { hasSupplier, type ItemFields, type PricelistKind } from '@/domain/catalogue/pricelist';
+import { PERCENT_UNIT } from '@/domain/catalogue/units';
+import { NUMBER_RULES } from '@/domain/numbers/number-rules';
+import { UnitField } from '@/parts/common/unit-field';
+import { SaveButton } from '@/ui/controls/save-button';
+import { fieldRules } from '@/ui/forms/field-rules';
+import { FormNumber, FormText } from '@/ui/forms/form-fields';
+import { KEYBOARDS } from '@/ui/forms/keyboards';
+import { useScreenForm } from '@/ui/forms/use-screen-form';
+import { Pair } from '@/ui/layout/layout';
+import { Screen } from '@/ui/layout/screen';
+import type { TopBarProps } from '@/ui/layout/top-bar';
+import { useLocale } from '@/ui/theme/locale';
 
-import { KEYBOARDS } from '../../clients/keyboards';
-import { useNavigator } from '../../common/navigation';
-import { SaveButton } from '../../common/save-button';
-import { UnitField } from '../../common/unit-field';
 import { CategoryField } from './category-field';
 
 interface Options {

@@ -1,17 +1,17 @@
 import Trash from 'lucide-react-native/icons/trash';
 
-import { BLANK_ITEM, type Item, type Pricelist } from '@/domain/pricelist';
-import { PERCENT_UNIT } from '@/domain/units';
+import { useNavigator } from '@/data/navigation';
+import { useRead, useStore } from '@/data/reads';
+import { BLANK_ITEM, type Item, type Pricelist } from '@/domain/catalogue/pricelist';
+import { PERCENT_UNIT } from '@/domain/catalogue/units';
+import { HiddenCostsScreen, useAreCostsHidden } from '@/parts/common/hidden-costs';
 import { addItem, deleteItem, getItemInList, updateItem } from '@/store/pricelists/items';
-import { useLocale } from '@/ui/locale';
+import { LoadingScreen } from '@/ui/layout/loading-screen';
 import { useDialogs } from '@/ui/overlays/dialogs';
+import { useLocale } from '@/ui/theme/locale';
 
-import { HiddenCostsScreen, useAreCostsHidden } from '../../common/hidden-costs';
-import { LoadingScreen } from '../../common/loading-screen';
-import { useNavigator } from '../../common/navigation';
-import { useRead, useStore } from '../../common/store';
-import { RecipeField } from '../../ordering/recipe/recipe-field';
 import { ItemForm, useItemForm } from './item-form';
+import { RecipeField } from './recipe-field';
 
 export function ItemScreen({ pricelistId, id }: { pricelistId: string; id?: string }) {
   const stored = useRead(getItemInList, pricelistId, id);

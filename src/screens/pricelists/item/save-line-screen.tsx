@@ -1,19 +1,19 @@
 import { useState } from 'react';
 
-import { KINDS } from '@/domain/document';
-import { changeLine } from '@/domain/document-edits';
-import { itemFromLine, linkToItem } from '@/domain/item-from-line';
-import type { Line } from '@/domain/line';
+import { useRead, useStore } from '@/data/reads';
+import { itemFromLine, linkToItem } from '@/domain/catalogue/item-from-line';
+import { KINDS } from '@/domain/documents/document';
+import { changeLine } from '@/domain/documents/edits';
+import type { Line } from '@/domain/documents/line';
+import { HiddenCostsScreen, useAreCostsHidden } from '@/parts/common/hidden-costs';
+import { type DocumentProps, withDocument } from '@/parts/document/with-document';
 import { addItem } from '@/store/pricelists/items';
 import { listPricelists } from '@/store/pricelists/read';
-import { SelectField } from '@/ui/fields/select-field';
-import { useLocale } from '@/ui/locale';
+import { SelectField } from '@/ui/forms/fields/select-field';
+import { LoadingScreen } from '@/ui/layout/loading-screen';
 import { showToast } from '@/ui/overlays/toast';
+import { useLocale } from '@/ui/theme/locale';
 
-import { HiddenCostsScreen, useAreCostsHidden } from '../../common/hidden-costs';
-import { LoadingScreen } from '../../common/loading-screen';
-import { useRead, useStore } from '../../common/store';
-import { type DocumentProps, withDocument } from '../../documents/with-document';
 import { ItemForm, useItemForm } from './item-form';
 
 /** Turns a custom line into an item, and links the line to it. */

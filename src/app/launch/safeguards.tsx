@@ -1,0 +1,42 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import type { OpenDocument } from '@/data/document/open-document';
+import { installation } from '@/data/installation';
+import { useStore } from '@/data/reads';
+import { leaveNoteOnExit } from '@/platform/page-exit';
+import { scheduleDailyCopies } from '@/store/backup/daily-snapshot';
+import { asStoreError } from '@/store/db/errors';
+import { rescueEdits } from '@/store/documents/rescued-edits';
+import { showToast } from '@/ui/overlays/toast';
+import { useLocale } from '@/ui/theme/locale';
+
+/** What looks after the user's work unasked: the daily copy, and edits that a reload would cut off. */
+export function Safeguards() {
+  const { t } = useLocale();
+  const store = useStore();
+  const queries = useQueryClient();
+
+  useEffect(
+    () =>
+      scheduleDailyCopies(installation, store, (error) => {
+        const isDamaged = asStoreError(error).code === 'damaged';
+        const message = t(isDamaged ? 'errors.store.damaged' : 'backup.copies.failed');
+        showToast({ message, isError: true });
+      }),
+    [store, t],
+  );
+
+  useEffect(
+    () =>
+      leaveNoteOnExit(() => {
+        const edited = queries
+          .getQueriesData<OpenDocument>({ queryKey: ['open-document'] })
+          .flatMap(([, open]) => open?.unsaved() ?? []);
+        return edited.length > 0 ? rescueEdits({ at: store.environment.now(), edited }) : null;
+      }),
+    [queries, store],
+  );
+
+  return null;
+}

@@ -1,0 +1,46 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+
+import { createLinking } from '@/platform/linking';
+import { useDialogs } from '@/ui/overlays/dialogs';
+import { useColors, useIsDark } from '@/ui/theme/theme';
+import { useReducedMotion } from '@/ui/theme/use-reduced-motion';
+
+import { ScreenBoundary } from './launch/screen-boundary';
+import { ROUTES } from './routes';
+
+const Stack = createNativeStackNavigator();
+
+const screens = Object.entries(ROUTES).map(([name, { screen }]) => {
+  const Screen = screen as ComponentType<object>;
+  return (
+    <Stack.Screen key={name} name={name}>
+      {({ route }) => (
+        <ScreenBoundary>
+          <Screen {...route.params} />
+        </ScreenBoundary>
+      )}
+    </Stack.Screen>
+  );
+});
+
+const linking = createLinking({
+  initialRouteName: 'Home',
+  screens: Object.fromEntries(Object.entries(ROUTES).map(([name, { path }]) => [name, path])),
+});
+
+export function Navigator() {
+  const base = useIsDark() ? DarkTheme : DefaultTheme;
+  const theme = { ...base, colors: { ...base.colors, background: useColors().ground } };
+  const animation = useReducedMotion() ? 'fade' : 'default';
+  // A browser's Back can change the screen under an open sheet.
+  const { dismiss } = useDialogs();
+  return (
+    <NavigationContainer theme={theme} linking={linking} onStateChange={dismiss}>
+      <Stack.Navigator initialRouteName="Home" screenOptions={{ headerShown: false, animation }}>
+        {screens}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,49 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { type PropsWithChildren, useCallback, useMemo } from 'react';
+
+import { createQueryClient, SettingsContext, StoreContext, useRead } from '@/data/reads';
+import { supportedLanguage } from '@/i18n/languages';
+import { createLocale, type Locale } from '@/i18n/locale';
+import { showFailure } from '@/parts/common/failure';
+import { deviceLocale } from '@/platform/device';
+import type { Store } from '@/store/db/store';
+import { getSettings } from '@/store/directory/settings';
+import { FailureContext } from '@/ui/controls/use-action';
+import { UiProvider } from '@/ui/theme/ui-provider';
+
+/** Gives the screens the store, the settings and the user's language. */
+export function Providers({ store, children }: PropsWithChildren<{ store: Store }>) {
+  const queryClient = useMemo(() => createQueryClient(store), [store]);
+  return (
+    <StoreContext value={store}>
+      <QueryClientProvider client={queryClient}>
+        <SettingsProvider>{children}</SettingsProvider>
+      </QueryClientProvider>
+    </StoreContext>
+  );
+}
+
+function SettingsProvider({ children }: PropsWithChildren) {
+  const settings = useRead(getSettings);
+  const language = supportedLanguage(settings?.language);
+  const locale = useMemo(() => createLocale(language, deviceLocale().region), [language]);
+  if (!settings) return null;
+  return (
+    <SettingsContext value={settings}>
+      <LocaleProvider locale={locale}>{children}</LocaleProvider>
+    </SettingsContext>
+  );
+}
+
+/** All that a screen needs apart from the store. */
+export function LocaleProvider({ locale, children }: PropsWithChildren<{ locale: Locale }>) {
+  const onFailure = useCallback(
+    (error: unknown, retry: () => void) => showFailure(error, retry, locale.t),
+    [locale],
+  );
+  return (
+    <FailureContext value={onFailure}>
+      <UiProvider locale={locale}>{children}</UiProvider>
+    </FailureContext>
+  );
+}

@@ -1,0 +1,37 @@
+import { clientRoutes } from '@/screens/clients/routes';
+import { documentRoutes } from '@/screens/documents/routes';
+import { homeRoutes } from '@/screens/home/routes';
+import { measuringRoutes } from '@/screens/measuring/routes';
+import { orderingRoutes } from '@/screens/ordering/routes';
+import { pricelistRoutes } from '@/screens/pricelists/routes';
+import { projectRoutes } from '@/screens/projects/routes';
+import { backupRoutes } from '@/screens/settings/backup/routes';
+import { settingsRoutes } from '@/screens/settings/routes';
+
+/** Each screen with its address. A screen's props are its params, which are all strings. */
+export const ROUTES = {
+  ...homeRoutes,
+  ...clientRoutes,
+  ...projectRoutes,
+  ...measuringRoutes,
+  ...settingsRoutes,
+  ...backupRoutes,
+  ...documentRoutes,
+  ...pricelistRoutes,
+  ...orderingRoutes,
+};
+
+type ParamsOf<Screen> = Screen extends (params: infer Params) => unknown
+  ? object extends Params
+    ? (Params & object) | undefined
+    : Params
+  : never;
+
+type ParamsByRoute = {
+  [Name in keyof typeof ROUTES]: ParamsOf<(typeof ROUTES)[Name]['screen']>;
+};
+
+declare module '@/data/navigation' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+  interface RouteParams extends ParamsByRoute {}
+}

@@ -1,0 +1,42 @@
+import { changedFields } from '@/domain/documents/changed-fields';
+import { type Document, isReadOnly } from '@/domain/documents/document';
+
+const STEPS_KEPT = 100;
+
+export interface EditHistory {
+  past: readonly Document[];
+  document: Document;
+  future: readonly Document[];
+}
+
+export function startHistory(document: Document): EditHistory {
+  return { past: [], document, future: [] };
+}
+
+export function record(history: EditHistory, document: Document): EditHistory {
+  if (document === history.document) return history;
+  return { past: [...history.past, history.document].slice(-STEPS_KEPT), document, future: [] };
+}
+
+export function undo(history: EditHistory): EditHistory {
+  const { past, document, future } = history;
+  const previous = past.at(-1);
+  if (!previous) return history;
+  return { past: past.slice(0, -1), document: previous, future: [document, ...future] };
+}
+
+export function redo(history: EditHistory): EditHistory {
+  const [next, ...future] = history.future;
+  return next ? { past: [...history.past, history.document], document: next, future } : history;
+}
+
+/**
+ * Takes up a change that was no edit, such as being sent. A changed header is carried into every
+ * step, so that undo goes on working and never takes that change back.
+ */
+export function rebase({ past, document, future }: EditHistory, stored: Document): EditHistory {
+  if (stored.lines !== document.lines || isReadOnly(stored.header)) return startHistory(stored);
+  const changes = changedFields(document.header, stored.header);
+  const carry = ({ header, lines }: Document) => ({ header: { ...header, ...changes }, lines });
+  return { past: past.map(carry), document: stored, future: future.map(carry) };
+}

@@ -1,0 +1,44 @@
+import type { Percent } from '../numbers/decimal';
+
+export interface Settings {
+  companyName: string;
+  /** Contact lines for the head of a document. */
+  headerLines: string;
+  taxNumber: string;
+  language: string;
+  currency: string;
+
+  chargesTax: boolean;
+  /** Empty means the usual name in the reader's language (VAT, IVA). */
+  taxName: string;
+  /** Null until the user has said, so that an untouched 0 % is not mistaken for a choice. */
+  vatRate: Percent | null;
+  /** Printed instead of the tax rows by those who charge none. */
+  noTaxNote: string;
+  /** The tax that those who charge none pay their suppliers, which is part of their cost. */
+  purchaseTaxRate: Percent | null;
+
+  numberPrefix: string;
+  nextEstimateNumber: number;
+  nextOrderNumber: number;
+
+  validDays: number | null;
+  depositRate: Percent;
+  terms: string;
+
+  /** Null until the first material is picked into an estimate, which asks for it. */
+  markup: Percent | null;
+  marginFloor: Percent | null;
+  showMargin: boolean;
+  /** Set by client view: not even a supplier's price is shown until the user asks. */
+  costsHidden: boolean;
+}
+
+export function isBusinessSetUp({ companyName, chargesTax, vatRate }: Settings): boolean {
+  return companyName !== '' && (!chargesTax || vatRate !== null);
+}
+
+/** The tax that a new estimate starts with. */
+export function taxOf({ chargesTax, taxName, noTaxNote, vatRate }: Settings) {
+  return { chargesTax, taxName, noTaxNote, vatRate: vatRate ?? 0 };
+}

@@ -1,0 +1,58 @@
+import type { DocumentFields } from '../documents/document';
+import { changeHeader, type Edit } from '../documents/edits';
+import type { Cents } from '../numbers/decimal';
+import { type LineSums, priceDocument, type PricingTerms, type Totals, totalsOf } from './pricing';
+
+export function undiscountedTotal(sums: LineSums, terms: PricingTerms): Cents {
+  return totalsOf(sums, { ...terms, discountAmount: 0n }).total;
+}
+
+/**
+ * The totals under the least discount that gives the wanted total or, where no whole-cent discount
+ * does, the closest below it. Null when the wanted total is above the undiscounted one.
+ */
+export function totalsFor(wanted: Cents, sums: LineSums, terms: PricingTerms): Totals | null {
+  const withDiscount = (discountAmount: Cents) => totalsOf(sums, { ...terms, discountAmount });
+  const full = withDiscount(0n);
+  if (wanted > full.total) return null;
+  if (wanted === full.total) return full;
+
+  // With several rates a cent more discount can raise the total, so halving the range would miss.
+  // But each rate's rounding keeps the total within a cent or so of a straight line.
+  const onTheLine = (sums.subtotal * (full.total - wanted)) / full.total;
+  const reach = BigInt(2 * sums.byRate.length + 4);
+  const first = onTheLine > reach ? onTheLine - reach : 0n;
+  let best = withDiscount(sums.subtotal);
+  for (let discount = onTheLine + reach; discount >= first; discount--) {
+    const totals = withDiscount(discount);
+    if (totals.total <= wanted && totals.total >= best.total) best = totals;
+  }
+  return best;
+}
+
+export function agreeOn({ discount, total, subtotal }: Totals): Edit {
+  return changeHeader({
+    discountRate: 0,
+    discountAmount: discount,
+    agreedTotal: total,
+    agreedSubtotal: subtotal,
+  });
+}
+
+/** The total that the discount gives now becomes the agreed one. */
+export const keepDiscount: Edit = (document) =>
+  agreeOn(priceDocument(document.lines, document.header))(document);
+
+export const dropAgreement: Edit = changeHeader({
+  discountAmount: null,
+  agreedTotal: null,
+  agreedSubtotal: null,
+});
+
+/** The total that was agreed, if the work or a tax rate has changed since. */
+export function staleAgreedTotal(
+  { agreedTotal, agreedSubtotal }: Pick<DocumentFields, 'agreedTotal' | 'agreedSubtotal'>,
+  { total, subtotal }: Totals,
+): Cents | null {
+  return agreedTotal === total && agreedSubtotal === subtotal ? null : agreedTotal;
+}

@@ -1,0 +1,56 @@
+import { isCredit, isPercentLine, type Line } from '../documents/line';
+import { type Cents, divideRounded, HUNDRED_PERCENT, type Percent } from '../numbers/decimal';
+import { amountOf, sumOf } from '../numbers/money';
+import { priceDocument, type PricingTerms, sumLines } from './pricing';
+
+export interface Margin {
+  amount: Cents;
+  /** Of what those lines sell for before tax, cut to a tenth. Null when they sell for nothing. */
+  rate: Percent | null;
+  linesWithCost: number;
+  linesWithoutCost: number;
+}
+
+const TENTH = 100n;
+
+/**
+ * What is left of the lines that have a cost, with their share of the percent lines and of the
+ * discount. The others are counted and left out: taking them as free would overstate it.
+ */
+export function marginOf({
+  header,
+  lines,
+}: {
+  header: PricingTerms;
+  lines: readonly Line[];
+}): Margin {
+  const { subtotal, discount } = priceDocument(lines, header);
+  const counted = lines.filter((line) => !line.isHeading && line.option !== 'open');
+  const known = counted.filter((line) => isPercentLine(line) || line.cost !== null);
+  const costs = known.filter((line) => !isPercentLine(line)).map(costOf);
+
+  const sold = sumLines(known, header).subtotal;
+  const net = discount === 0n ? sold : sold - divideRounded(discount * sold, subtotal);
+  const amount = net - sumOf(costs);
+  return {
+    amount,
+    rate: net > 0n ? shareRoundedDown(amount, net) : null,
+    linesWithCost: costs.length,
+    linesWithoutCost: counted.length - known.length,
+  };
+}
+
+/** Without a floor, only a loss is too low. */
+export function isMarginLow({ amount, rate }: Margin, floor: Percent | null): boolean {
+  return rate === null ? amount < 0n : rate < (floor ?? 0);
+}
+
+/** Work that is credited is not done, so its cost is saved. */
+function costOf(line: Line): Cents {
+  return (isCredit(line) ? -1n : 1n) * amountOf(line.quantity, line.cost ?? 0);
+}
+
+function shareRoundedDown(part: Cents, whole: Cents): Percent {
+  const scaled = (part * BigInt(HUNDRED_PERCENT)) / TENTH;
+  return Number((scaled / whole - (scaled % whole < 0n ? 1n : 0n)) * TENTH);
+}

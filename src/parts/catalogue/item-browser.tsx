@@ -1,0 +1,119 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { usePagedRead, useRead } from '@/data/reads';
+import type { Item } from '@/domain/catalogue/pricelist';
+import { listCategories, listPricelists, type ListScope } from '@/store/pricelists/read';
+import { searchItems } from '@/store/pricelists/search-items';
+import { SearchField } from '@/ui/forms/fields/search-field';
+import { NoMatches } from '@/ui/layout/empty-state';
+import { Inline, Stack } from '@/ui/layout/layout';
+import { List } from '@/ui/lists/list';
+import { useDialogs } from '@/ui/overlays/dialogs';
+import { useLocale } from '@/ui/theme/locale';
+import { space } from '@/ui/theme/theme';
+
+import { CategoryList } from './category-list';
+import { FilterButton } from './filter-button';
+import { ItemRow } from './item-row';
+
+interface Props extends ListScope {
+  onPressItem: (item: Item) => unknown;
+  /** Makes the rows checkboxes. The owner toggles them in `onPressItem`. */
+  selectedIds?: Pick<ReadonlySet<string>, 'has'>;
+  /** Changes what a row shows of its item: the price for a client, say. */
+  present?: (item: Item) => Item;
+  /** Shown instead when there are no items at all. */
+  empty: ReactElement;
+}
+
+/** Search, filters and rows, for a `Screen` whose layout is `fill`. */
+export function ItemBrowser(props: Props) {
+  const { kind, pricelistId, onPressItem, selectedIds, present, empty } = props;
+  const { t } = useLocale();
+  const dialogs = useDialogs();
+  const [query, setQuery] = useState('');
+  const [chosenListId, setChosenListId] = useState<string>();
+  const [chosenCategory, setChosenCategory] = useState<string>();
+  const [isChoosingCategory, setIsChoosingCategory] = useState(false);
+
+  const lists = useRead(listPricelists, { kind, pricelistId });
+  const chosenList = lists?.find(({ id }) => id === chosenListId);
+  const scope = { kind, pricelistId: pricelistId ?? chosenList?.id };
+  const categories = useRead(listCategories, scope) ?? [];
+  const category = categories.find((name) => name === chosenCategory);
+  const inListOrder = pricelistId !== undefined;
+  const { rows, loadMore } = usePagedRead(searchItems, { ...scope, category, query, inListOrder });
+
+  const list = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query, category, chosenListId]);
+
+  if (!lists) return null;
+  if (lists.every(({ itemCount }) => itemCount === 0)) return empty;
+  if (isChoosingCategory) {
+    const choose = (name: string | undefined) => {
+      setChosenCategory(name);
+      setIsChoosingCategory(false);
+    };
+    return <CategoryList categories={categories} chosen={category} onChoose={choose} />;
+  }
+
+  const chooseList = async () => {
+    const options = [
+      { value: '', label: t('pricelists.allLists') },
+      ...lists.map(({ id, name }) => ({ value: id, label: name })),
+    ];
+    const title = t('pricelists.title');
+    const id = await dialogs.choose({ title, options, chosen: chosenList?.id ?? '' });
+    if (id !== undefined) setChosenListId(id);
+  };
+  const spansLists = lists.length > 1 && !chosenList;
+  const listName = (item: Item) => lists.find(({ id }) => id === item.pricelistId)?.name;
+
+  return (
+    <>
+      <Stack gap="xs" style={styles.filters}>
+        <SearchField label={t('pricelists.searchItems')} value={query} onChangeText={setQuery} />
+        <Inline style={styles.chips}>
+          {lists.length > 1 && (
+            <FilterButton
+              label={chosenList?.name ?? t('pricelists.allLists')}
+              isActive={!!chosenList}
+              onPress={chooseList}
+            />
+          )}
+          {categories.length > 0 && (
+            <FilterButton
+              label={category ?? t('pricelists.allCategories')}
+              isActive={!!category}
+              onPress={() => setIsChoosingCategory(true)}
+            />
+          )}
+        </Inline>
+      </Stack>
+      <List
+        ref={list}
+        data={rows}
+        keyExtractor={({ id }) => id}
+        onEndReached={loadMore}
+        ListEmptyComponent={rows ? <NoMatches /> : null}
+        renderItem={({ item }) => (
+          <ItemRow
+            item={present?.(item) ?? item}
+            note={spansLists ? listName(item) : undefined}
+            isSelected={selectedIds?.has(item.id)}
+            onPress={() => onPressItem(item)}
+          />
+        )}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
+  chips: { minHeight: space.xs },
+});

@@ -1,0 +1,37 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+
+import { useSettings, useStore } from '@/data/reads';
+import type { DocumentKind } from '@/domain/documents/document';
+import { updateSettings } from '@/store/directory/settings';
+import { Button } from '@/ui/controls/button';
+import { EmptyState } from '@/ui/layout/empty-state';
+import { Screen } from '@/ui/layout/screen';
+import { useLocale } from '@/ui/theme/locale';
+
+/** Whether a client may be holding the phone: true from client view until costs are shown again. */
+export function useAreCostsHidden(): boolean {
+  const { costsHidden, showMargin } = useSettings();
+  return costsHidden && !showMargin;
+}
+
+/** The prices of a material or product list are what the user pays. */
+export function useHidesPricesOf(kind: DocumentKind | undefined): boolean {
+  return useAreCostsHidden() && kind !== 'estimate';
+}
+
+export function ShowCostsButton({ variant }: { variant?: 'primary' }) {
+  const { t } = useLocale();
+  const store = useStore();
+  const show = () => store.write(updateSettings, { costsHidden: false });
+  return <Button variant={variant} label={t('margin.showCosts')} onPress={show} />;
+}
+
+/** Stands in for a screen that shows what the user pays. */
+export function HiddenCostsScreen({ title }: { title: string }) {
+  const { t } = useLocale();
+  return (
+    <Screen title={title} footer={<ShowCostsButton variant="primary" />}>
+      <EmptyState icon={EyeOff} title={t('margin.hidden')} hint={t('margin.hiddenHint')} />
+    </Screen>
+  );
+}

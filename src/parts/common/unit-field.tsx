@@ -1,0 +1,56 @@
+import { useState } from 'react';
+
+import { useStore } from '@/data/reads';
+import { knownUnit, unitsToOffer } from '@/domain/catalogue/unit-spellings';
+import { BUILT_IN_UNITS, OFFERED_UNITS, type Unit } from '@/domain/catalogue/units';
+import { knownUnits } from '@/store/pricelists/known-units';
+import { ButtonField } from '@/ui/forms/fields/button-field';
+import { TextField } from '@/ui/forms/fields/text-field';
+import { useDialogs } from '@/ui/overlays/dialogs';
+import { useLocale } from '@/ui/theme/locale';
+
+interface Props {
+  value: Unit;
+  onChange: (unit: Unit) => void;
+  grow?: boolean;
+}
+
+/** Picks a built-in unit or one that the user already has, or takes a new one by name. */
+export function UnitField({ value, onChange, grow }: Props) {
+  const { t, format } = useLocale();
+  const store = useStore();
+  const dialogs = useDialogs();
+  const [naming, setNaming] = useState<{ text: string; before: Unit; ownUnits: Unit[] } | null>(
+    null,
+  );
+  const label = t('line.unit');
+
+  async function pick() {
+    const ownUnits = await store.read(knownUnits);
+    const units = unitsToOffer(ownUnits).map((unit) => {
+      const named = [...BUILT_IN_UNITS, ...OFFERED_UNITS].find((each) => each === unit);
+      return { value: unit, label: named ? t(`units.names.${named}`) : unit };
+    });
+    const options = [...units, { value: null, label: t('line.otherUnit') }];
+    const picked = await dialogs.choose<Unit | null>({ title: label, options, chosen: value });
+    if (picked === null) setNaming({ text: '', before: value, ownUnits });
+    else if (picked) onChange(picked);
+  }
+
+  if (!naming) return <ButtonField {...{ label, grow }} text={format.unit(value)} onPress={pick} />;
+  return (
+    <TextField
+      {...{ label, grow }}
+      autoFocus
+      autoCapitalize="none"
+      maxLength={20}
+      value={naming.text}
+      onBlur={() => setNaming(null)}
+      onChangeText={(text) => {
+        setNaming({ ...naming, text });
+        const name = text.trim();
+        onChange(name ? (knownUnit(name, naming.ownUnits) ?? name) : naming.before);
+      }}
+    />
+  );
+}

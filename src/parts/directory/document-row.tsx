@@ -1,0 +1,30 @@
+import type { ComponentProps } from 'react';
+
+import { useNavigator } from '@/data/navigation';
+import { KINDS } from '@/domain/documents/document';
+import type { DocumentSummary } from '@/store/documents/summaries';
+import { StatusBadge } from '@/ui/layout/badge';
+import { joinDetails } from '@/ui/lists/details';
+import { Row } from '@/ui/lists/row';
+import { useLocale } from '@/ui/theme/locale';
+
+import { useHidesPricesOf } from '../common/hidden-costs';
+
+type Look = Pick<ComponentProps<typeof Row>, 'icon' | 'detail' | 'aside'>;
+
+export function DocumentRow({ document, ...look }: Look & { document: DocumentSummary }) {
+  const { t, format } = useLocale();
+  const navigator = useNavigator();
+  const { id, kind, title, number, supplier, date, total, currency, status } = document;
+  const isHidden = useHidesPricesOf(kind);
+  return (
+    <Row
+      title={title || t(`common.kinds.${kind}`)}
+      detail={joinDetails(number, supplier !== title && supplier, format.date(date))}
+      figure={KINDS[kind].hasTotals && !isHidden ? format.money(total, currency) : undefined}
+      aside={<StatusBadge status={status} />}
+      onPress={() => navigator.navigate('Editor', { id })}
+      {...look}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import { useNavigator } from '@/data/navigation';
+import { useStore } from '@/data/reads';
+import { PRICELIST_KINDS } from '@/domain/catalogue/pricelist';
+import { type DocumentKind, KINDS } from '@/domain/documents/document';
+import { hasItems } from '@/store/pricelists/read';
+
+/** The ways to a new line. `sectionId` is the heading to add it under. */
+export function useAddLine() {
+  const store = useStore();
+  const navigation = useNavigator();
+
+  function blankLine(id: string, sectionId?: string) {
+    return { id, lineId: store.environment.newId(), ...(sectionId && { sectionId }) };
+  }
+
+  /** The picker, or a blank line when there is nothing to pick from. */
+  async function routeToNewLine(id: string, kind: DocumentKind, sectionId?: string) {
+    const pickable = kind === 'estimate' ? PRICELIST_KINDS : KINDS[kind].pricelistKind;
+    return (await store.read(hasItems, pickable))
+      ? (['Picker', { id, ...(sectionId && { sectionId }) }] as const)
+      : (['Line', blankLine(id, sectionId)] as const);
+  }
+
+  return {
+    blankLine,
+    routeToNewLine,
+    async addLine(id: string, kind: DocumentKind, sectionId?: string) {
+      navigation.push(...(await routeToNewLine(id, kind, sectionId)));
+    },
+  };
+}

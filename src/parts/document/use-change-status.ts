@@ -1,0 +1,19 @@
+import type { OpenDocument } from '@/data/document/open-document';
+import { useStore } from '@/data/reads';
+import type { DocumentStatus, Signature } from '@/domain/documents/document';
+import { recordStatus } from '@/store/documents/status';
+
+import { useMakePrintable } from './use-printable';
+
+/** Moves the document on, keeping what the client saw. A signature accepts a draft too. */
+export function useChangeStatus(open: OpenDocument) {
+  const store = useStore();
+  const makePrintable = useMakePrintable();
+
+  return async (status: DocumentStatus, signature: Signature | null = null) => {
+    const { header, lines } = await open.settle();
+    const printable = await makePrintable({ header: { ...header, signature }, lines });
+    await store.write(recordStatus, header.id, status, printable);
+    await open.refresh();
+  };
+}

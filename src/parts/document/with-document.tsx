@@ -1,0 +1,76 @@
+import { useQuery } from '@tanstack/react-query';
+import Lock from 'lucide-react-native/icons/lock';
+import { type ReactNode, useMemo, useState, useSyncExternalStore } from 'react';
+
+import { type DocumentState, OpenDocument } from '@/data/document/open-document';
+import { useIsInFront, useStore } from '@/data/reads';
+import { isReadOnly } from '@/domain/documents/document';
+import { getDocument } from '@/store/documents/read';
+import { EmptyState } from '@/ui/layout/empty-state';
+import { LoadingScreen } from '@/ui/layout/loading-screen';
+import { Screen } from '@/ui/layout/screen';
+import { useLocale } from '@/ui/theme/locale';
+
+import { HiddenCostsScreen, useHidesPricesOf } from '../common/hidden-costs';
+
+export interface DocumentProps {
+  open: OpenDocument;
+  state: DocumentState;
+}
+
+/**
+ * Makes a screen of a component that works on a document. Screens with the same `id` share one open
+ * document, and so its edits and its undo.
+ */
+export function withDocument<Params extends object = object>(
+  Component: (props: DocumentProps & Params) => ReactNode,
+): (params: { id: string } & Params) => ReactNode {
+  function Loaded({ open, params }: { open: OpenDocument; params: Params }) {
+    const live = useSyncExternalStore(open.subscribe, open.getState);
+    const isInFront = useIsInFront();
+    // A screen further down the stack keeps its last drawing, so typing redraws only the top one.
+    const [last, setLast] = useState(live);
+    if (isInFront && last !== live) setLast(live);
+    const state = isInFront ? live : last;
+    const { kind, title } = state.document.header;
+    const isHidden = useHidesPricesOf(kind);
+    return useMemo(
+      () =>
+        isHidden ? (
+          <HiddenCostsScreen title={title} />
+        ) : (
+          <Component {...params} open={open} state={state} />
+        ),
+      [params, open, state, isHidden, title],
+    );
+  }
+
+  return function DocumentScreen(params) {
+    const store = useStore();
+    const { data: open } = useQuery({
+      queryKey: ['open-document', params.id],
+      queryFn: async () => new OpenDocument(store, await store.read(getDocument, params.id)),
+    });
+    return open ? <Loaded open={open} params={params} /> : <LoadingScreen />;
+  };
+}
+
+/** The same for a screen that only edits, which a browser's history can reach after acceptance. */
+export function withEditableDocument<Params extends object = object>(
+  Component: (props: DocumentProps & Params) => ReactNode,
+): (params: { id: string } & Params) => ReactNode {
+  return withDocument<Params>(function Editable(props) {
+    const { t } = useLocale();
+    const { header } = props.state.document;
+    if (!isReadOnly(header)) return <Component {...props} />;
+    return (
+      <Screen title={header.title}>
+        <EmptyState
+          icon={Lock}
+          title={t('editor.locked')}
+          hint={t('errors.store.estimateAccepted')}
+        />
+      </Screen>
+    );
+  });
+}

@@ -1,0 +1,51 @@
+import type { DocumentHeader } from '@/domain/documents/document';
+import type { DeliveryState } from '@/domain/ordering/deliveries';
+import type { ListedItem } from '@/domain/ordering/material';
+import type { Need } from '@/domain/ordering/plan';
+import type { Locale } from '@/i18n/locale';
+import { joinDetails } from '@/ui/lists/details';
+
+/** "Supplier A · 21.90 / m² · packs of 1.44 m²". */
+export function describeSupply(
+  { supplier, unit, unitPrice, packSize }: ListedItem,
+  { t, format }: Locale,
+) {
+  return joinDetails(
+    supplier,
+    unitPrice !== null && `${format.price(unitPrice)}\u00a0/\u00a0${format.unit(unit)}`,
+    packSize !== null && t('ordering.packsOf', { size: format.quantity(packSize, unit) }),
+  );
+}
+
+const NAMED_LINES = 3;
+
+/** The first few of the lines that a material is for, and how many more there are. */
+export function describeSources({ demands }: Need, { t }: Locale): string {
+  if (demands.length === 0) return t('ordering.notNeeded');
+  const names = new Set(demands.flatMap(({ lines }) => lines.map((line) => line.description)));
+  const named = [...names].slice(0, NAMED_LINES).join('; ');
+  const more = names.size - NAMED_LINES;
+  const lines = more > 0 ? t('ordering.andMore', { named, more }) : named;
+  return joinDetails(
+    names.size > 0 && t('ordering.for', { lines }),
+    demands.some(({ origin }) => origin === 'hand') && t('ordering.byHand'),
+  );
+}
+
+/** How much of an order is outstanding, and by when it was wanted. */
+export function describeDelivery(
+  state: DeliveryState,
+  { neededBy }: DocumentHeader,
+  { t, format }: Locale,
+) {
+  if (state.outstanding === 0) return { title: t('deliveries.complete'), detail: '' };
+  return {
+    title: t('deliveries.outstanding', { count: state.outstanding }),
+    detail:
+      neededBy === null
+        ? ''
+        : t(state.isLate ? 'deliveries.lateSince' : 'editor.neededBy', {
+            date: format.date(neededBy),
+          }),
+  };
+}

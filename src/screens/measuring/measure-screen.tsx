@@ -1,0 +1,129 @@
+import Check from 'lucide-react-native/icons/check';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+
+import { useNavigator } from '@/data/navigation';
+import { changeLine } from '@/domain/documents/edits';
+import { quantityRule } from '@/domain/documents/line';
+import { geometryOf } from '@/domain/measuring/geometry';
+import { withEditableDocument } from '@/parts/document/with-document';
+import { found } from '@/store/db/errors';
+import { Button } from '@/ui/controls/button';
+import { FieldError } from '@/ui/forms/fields/field-frame';
+import { useLeaveGuard } from '@/ui/forms/use-leave-guard';
+import { FigureLine } from '@/ui/layout/figure-line';
+import { Pair, Stack } from '@/ui/layout/layout';
+import { Screen } from '@/ui/layout/screen';
+import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
+
+import { isStarted } from './draft-row';
+import { RoomPicker } from './room-picker';
+import { RowCard } from './row-card';
+import { useMeasuring } from './use-measuring';
+
+interface Params {
+  lineId: string;
+}
+
+export const MeasureScreen = withEditableDocument<Params>(function Measure(props) {
+  const { open, state, lineId } = props;
+  const { header, lines } = state.document;
+  const line = found(lines.find(({ id }) => id === lineId));
+  const { unit, description } = line;
+  const { t, format } = useLocale();
+  const navigation = useNavigator();
+  const measuring = useMeasuring(line);
+  const { rows, quantity, problem, isComplete } = measuring;
+  const [isPickingRoom, setIsPickingRoom] = useState(false);
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const allowLeaving = useLeaveGuard(measuring.isChanged);
+  const { dimensions, system } = geometryOf(unit);
+
+  function submit() {
+    setWasSubmitted(true);
+    if (!isComplete || problem) return;
+    open.discardInvalidText(`${lineId}/quantity`);
+    open.edit(changeLine(lineId, { quantity, measurements: rows }));
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  function error() {
+    if (!isComplete) return wasSubmitted ? t('errors.store.invalidField') : '';
+    if (!problem || (rows.length === 0 && !wasSubmitted)) return '';
+    return problem.kind === 'tooLarge'
+      ? t('errors.field.tooLarge', { max: format.quantity(quantityRule(unit).max) })
+      : t('measure.notPositive');
+  }
+
+  if (isPickingRoom) {
+    return (
+      <RoomPicker
+        {...{ unit, description }}
+        projectId={header.projectId}
+        onPick={(picked) => {
+          measuring.addRows(picked);
+          setIsPickingRoom(false);
+        }}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={t('measure.title')}
+      subtitle={description}
+      exit="close"
+      footer={
+        <>
+          <FigureLine
+            variant="display"
+            label={t('line.quantity')}
+            figure={format.quantity(quantity, unit)}
+          />
+          {error() ? <FieldError message={error()} /> : null}
+          <Button variant="primary" icon={Check} label={t('measure.use')} onPress={submit} />
+        </>
+      }
+    >
+      {measuring.drafts.map((row, index) => (
+        <RowCard
+          key={row.key}
+          {...{ row, unit }}
+          number={index + 1}
+          isJustAdded={row.key === measuring.addedKey}
+          showsMissing={wasSubmitted && isStarted(row)}
+          onChange={(fields) => measuring.change(row.key, fields)}
+          onRemove={() => measuring.remove(row.key)}
+        />
+      ))}
+      <Stack padded>
+        <Pair>
+          <Button
+            grow
+            icon={Plus}
+            label={t('measure.addRow')}
+            onPress={() => measuring.addRow(false)}
+          />
+          <Button
+            grow
+            icon={Minus}
+            label={t('measure.deduct')}
+            onPress={() => measuring.addRow(true)}
+          />
+        </Pair>
+        {dimensions > 0 && (
+          <Button
+            icon={DoorOpen}
+            label={t('measure.fromRoom')}
+            onPress={() => setIsPickingRoom(true)}
+          />
+        )}
+        {system === 'imperial' && <Text variant="detail">{t('measure.feetHint')}</Text>}
+      </Stack>
+    </Screen>
+  );
+});

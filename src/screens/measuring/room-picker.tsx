@@ -1,0 +1,69 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import { View } from 'react-native';
+
+import { useNavigator } from '@/data/navigation';
+import type { Unit } from '@/domain/catalogue/units';
+import { geometryOf } from '@/domain/measuring/geometry';
+import { type Room, roomParts, roomRows, type RowName } from '@/domain/measuring/room';
+import { measuredQuantity, type MeasureRow } from '@/domain/measuring/row';
+import { IconButton } from '@/ui/controls/button';
+import { Row, SectionHeading } from '@/ui/lists/row';
+import { useLocale } from '@/ui/theme/locale';
+
+import { describeSize } from './rooms/describe-size';
+import { RoomList } from './rooms/room-list';
+
+interface Props {
+  projectId: string;
+  description: string;
+  unit: Unit;
+  /** With no rows when the user goes back. */
+  onPick: (rows: MeasureRow[]) => void;
+}
+
+/** The project's rooms, each with what it can give a line of this unit. */
+export function RoomPicker({ projectId, description, unit, onPick }: Props) {
+  const { t, format } = useLocale();
+  const navigation = useNavigator();
+
+  function renderRoom(room: Room) {
+    const labelOf = (name: RowName) => `${t(`measure.parts.${name}`)}, ${room.name}`;
+    return (
+      <View role="group" aria-label={room.name}>
+        <SectionHeading title={`${room.name} · ${describeSize(room, format)}`}>
+          <IconButton
+            icon={Pencil}
+            color="muted"
+            label={t('measure.editRoom', { name: room.name })}
+            onPress={() => navigation.push('RoomForm', { projectId, id: room.id })}
+          />
+        </SectionHeading>
+
+        {roomParts(unit).map((part) => {
+          const rows = roomRows(room, part, unit, labelOf);
+          return (
+            <Row
+              key={part}
+              icon={Plus}
+              title={t(`measure.parts.${part}`)}
+              figure={format.quantity(measuredQuantity(rows, unit), unit)}
+              onPress={() => onPick(rows)}
+            />
+          );
+        })}
+      </View>
+    );
+  }
+
+  return (
+    <RoomList
+      title={t('measure.fromRoom')}
+      subtitle={description}
+      onExit={() => onPick([])}
+      projectId={projectId}
+      system={geometryOf(unit).system}
+      renderRoom={renderRoom}
+    />
+  );
+}

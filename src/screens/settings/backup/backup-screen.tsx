@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+
+import { useRestore } from '@/parts/files/use-restore';
+import { useCopies } from '@/parts/files/use-snapshots';
+import { Stack } from '@/ui/layout/layout';
+import { Screen } from '@/ui/layout/screen';
+import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
+
+import { BackupRows } from './backup-rows';
+import { CopyRows } from './snapshot-rows';
+
+export function BackupScreen(): ReactNode {
+  const { t } = useLocale();
+  return (
+    <Screen title={t('backup.title')}>
+      <BackupRows />
+      <CopyRows copies={useCopies() ?? []} onRestore={useRestore().fromCopy} />
+      <Stack padded>
+        <Text variant="detail">{t('backup.copies.hint')}</Text>
+      </Stack>
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import { keepCopy, pruneCopies } from '../backup/snapshots';
+import { type DeviceDefaults, ensureSettings } from '../directory/settings';
+import type { Connection } from './connection';
+import { asStoreError } from './errors';
+import type { Installation } from './installation';
+import { migrate, MIGRATIONS, schemaVersion } from './migrate';
+import { databaseOn, type Environment, Store } from './store';
+
+/**
+ * In a browser each page read or written is a slow call to the file system. So pages are large (a
+ * new database takes that up), and the cache holds a whole pricelist: 32 MB, used only as needed.
+ */
+const FEWER_FILE_CALLS = `
+  PRAGMA page_size = 16384;
+  PRAGMA cache_size = -32768;
+  PRAGMA temp_store = MEMORY`;
+
+export async function openStore(
+  connection: Connection,
+  environment: Environment,
+  defaults: DeviceDefaults,
+  migrations: readonly string[] = MIGRATIONS,
+): Promise<Store> {
+  await connection.exec(FEWER_FILE_CALLS);
+  await migrate(connection, migrations);
+  // A backup is the database's pages, in which a deleted record would otherwise linger.
+  await connection.exec('PRAGMA secure_delete = ON');
+  await ensureSettings(databaseOn(connection), defaults);
+  return new Store(connection, environment);
+}
+
+/** Opens the device's database. One that cannot be opened is left exactly as it was found. */
+export async function launchStore(app: Installation, defaults: DeviceDefaults): Promise<Store> {
+  let connection: Connection | undefined;
+  try {
+    connection = await app.openDatabase();
+    const version = await schemaVersion(connection);
+    if (version > 0 && version < app.migrations.length) {
+      await pruneCopies(app, await keepCopy(app, 'upgrade', await connection.serialize()));
+    }
+    return await openStore(connection, app, defaults, app.migrations);
+  } catch (error) {
+    await connection?.close();
+    throw asStoreError(error);
+  }
+}

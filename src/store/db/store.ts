@@ -1,0 +1,112 @@
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+
+import type { Instant } from '@/domain/numbers/calendar-date';
+
+import { noteChange } from '../backup/state';
+import { type Connection, inTransaction, type SqlValue } from './connection';
+import { asStoreError } from './errors';
+
+export type Database = SqliteRemoteDatabase;
+
+export interface Environment {
+  now: () => Instant;
+  newId: () => string;
+}
+
+/** What a write works with. Everything in one transaction happens at the same instant. */
+export interface Transaction {
+  db: Database;
+  now: Instant;
+  newId: () => string;
+}
+
+export type Read<Args extends unknown[], Result> = (db: Database, ...args: Args) => Promise<Result>;
+export type Write<Args extends unknown[], Result> = (
+  tx: Transaction,
+  ...args: Args
+) => Promise<Result>;
+
+/** Told which write was committed, so that its author can tell its own from others. */
+type CommitListener = (write: unknown) => void;
+
+/**
+ * The one gate to the database. There is a single connection, so a statement that skipped the queue
+ * would join someone else's transaction and be lost with it.
+ */
+export class Store {
+  private readonly db: Database;
+  private readonly listeners = new Set<CommitListener>();
+  private queue: Promise<unknown> = Promise.resolve();
+
+  constructor(
+    private readonly connection: Connection,
+    readonly environment: Environment,
+  ) {
+    this.db = databaseOn(connection);
+  }
+
+  read<Args extends unknown[], Result>(read: Read<Args, Result>, ...args: Args): Promise<Result> {
+    return this.enqueue(() => read(this.db, ...args));
+  }
+
+  /** Runs a write whole or not at all. */
+  write<Args extends unknown[], Result>(
+    write: Write<Args, Result>,
+    ...args: Args
+  ): Promise<Result> {
+    const { now, newId } = this.environment;
+    return this.commit(write, () =>
+      inTransaction(this.connection, async () => {
+        const tx = { db: this.db, now: now(), newId };
+        await noteChange(tx);
+        return write(tx, ...args);
+      }),
+    );
+  }
+
+  /** Lends the connection itself to a job that reads the database as a whole. */
+  borrow<Result>(job: (connection: Connection) => Promise<Result>): Promise<Result> {
+    return this.enqueue(() => job(this.connection));
+  }
+
+  /** As `borrow`, for a job that changes the database and sees to its own transaction. */
+  maintain<Result>(job: (connection: Connection) => Promise<Result>): Promise<Result> {
+    return this.commit(job, () => job(this.connection));
+  }
+
+  /** Calls the listener after each commit, until the returned function is called. */
+  onCommit(listener: CommitListener): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  close(): Promise<void> {
+    return this.enqueue(() => this.connection.close());
+  }
+
+  private async commit<Result>(author: unknown, job: () => Promise<Result>): Promise<Result> {
+    const result = await this.enqueue(job);
+    this.listeners.forEach((listener) => listener(author));
+    return result;
+  }
+
+  private enqueue<Result>(job: () => Promise<Result>): Promise<Result> {
+    const result = this.queue.then(job).catch((error: unknown) => {
+      throw asStoreError(error);
+    });
+    this.queue = result.catch(() => undefined);
+    return result;
+  }
+}
+
+export function databaseOn(connection: Connection): Database {
+  return drizzle(
+    async (sql, params: SqlValue[], method) => {
+      const rows = await connection.query(sql, params);
+      // Drizzle wants undefined when `get` finds nothing, though its type does not allow it.
+      return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
+    },
+    undefined,
+    { casing: 'snake_case' },
+  );
+}

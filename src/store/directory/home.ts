@@ -1,0 +1,56 @@
+import { sql } from 'drizzle-orm';
+
+import type { CalendarDate } from '@/domain/numbers/calendar-date';
+
+import { found } from '../db/errors';
+import type { Database } from '../db/store';
+import { findDocumentsByNumber, listWaitingEstimates } from '../documents/summaries';
+import { settings } from '../schema';
+import { findClients } from './clients';
+import { listProjects } from './project-summaries';
+
+const RECENT_PROJECTS = 5;
+const WAITING_ESTIMATES = 3;
+const RESULTS_OF_A_KIND = 10;
+
+const COUNTS = {
+  clients: sql<number>`(SELECT count(*) FROM clients)`,
+  projects: sql<number>`(SELECT count(*) FROM projects)`,
+  pricelists: sql<number>`(SELECT count(*) FROM pricelists)`,
+  samples: sql<number>`
+    (SELECT count(*) FROM pricelists WHERE is_sample) +
+    (SELECT count(*) FROM projects WHERE is_sample = 1)`,
+};
+
+export type Overview = Awaited<ReturnType<typeof getOverview>>;
+
+export async function getOverview(db: Database, today: CalendarDate) {
+  const { samples, ...counts } = found(await db.select(COUNTS).from(settings).get());
+  const waiting = await listWaitingEstimates(db, today, firstOf(WAITING_ESTIMATES + 1));
+  return {
+    counts,
+    hasSamples: samples > 0,
+    recent: await listProjects(db, {}, firstOf(RECENT_PROJECTS)),
+    waiting: waiting.slice(0, WAITING_ESTIMATES),
+    hasMoreWaiting: waiting.length > WAITING_ESTIMATES,
+  };
+}
+
+/** Names, streets, phone numbers and document numbers. */
+export async function searchEverything(db: Database, query: string) {
+  const results = {
+    clients: await findClients(db, query, RESULTS_OF_A_KIND),
+    projects: await listProjects(db, { query }, firstOf(RESULTS_OF_A_KIND)),
+    documents: await findDocumentsByNumber(db, query, RESULTS_OF_A_KIND),
+  };
+  const lengths = Object.values(results).map(({ length }) => length);
+  return {
+    ...results,
+    isEmpty: Math.max(...lengths) === 0,
+    mayHaveMore: lengths.includes(RESULTS_OF_A_KIND),
+  };
+}
+
+function firstOf(limit: number) {
+  return { offset: 0, limit };
+}

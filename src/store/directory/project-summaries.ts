@@ -1,0 +1,67 @@
+import { and, desc, eq, or, sql } from 'drizzle-orm';
+
+import type { ProjectStatus } from '@/domain/directory/project';
+import { jobTotal } from '@/domain/pricing/job-total';
+
+import { isAmong } from '../db/bulk';
+import { matchesSearch, type Page } from '../db/search';
+import type { Database } from '../db/store';
+import { summariseDocuments } from '../documents/summaries';
+import { clients, documents, projects } from '../schema';
+
+export interface ProjectFilter {
+  query?: string;
+  status?: ProjectStatus;
+  clientId?: string;
+}
+
+export type ProjectSummary = Awaited<ReturnType<typeof listProjects>>[number];
+
+/** Extra work belongs to an estimate, and is never itself the latest. */
+const latestEstimateId = sql<string | null>`(
+  SELECT id FROM documents INDEXED BY documents_by_project
+  WHERE project_id = projects.id AND kind = 'estimate' AND parent_id IS NULL
+  ORDER BY created_at DESC, rowid DESC LIMIT 1
+)`;
+
+/** The most recently edited first, each with its latest estimate. Two queries, whatever the page. */
+export async function listProjects(db: Database, filter: ProjectFilter, page: Page) {
+  const { id, name, status, updatedAt } = projects;
+  const rows = await db
+    .select({ id, name, status, updatedAt, clientName: clients.name, latestEstimateId })
+    .from(projects)
+    .innerJoin(clients, eq(clients.id, projects.clientId))
+    .where(
+      and(
+        filter.status && eq(status, filter.status),
+        filter.clientId ? eq(projects.clientId, filter.clientId) : undefined,
+        matchesSearch(sql`${projects.search} || ' ' || ${clients.nameSearch}`, filter.query ?? ''),
+      ),
+    )
+    .orderBy(desc(updatedAt), sql`projects.rowid DESC`)
+    .limit(page.limit)
+    .offset(page.offset);
+
+  const estimates = await withAcceptedExtras(
+    db,
+    rows.flatMap((row) => row.latestEstimateId ?? []),
+  );
+  return rows.map(({ latestEstimateId: latestId, ...project }) => {
+    const latest = estimates.find((estimate) => estimate.id === latestId);
+    return {
+      ...project,
+      latest: latest
+        ? { status: latest.status, currency: latest.currency, total: jobTotal(latest, estimates) }
+        : null,
+    };
+  });
+}
+
+async function withAcceptedExtras(db: Database, estimateIds: string[]) {
+  if (estimateIds.length === 0) return [];
+  const isAcceptedExtra = and(
+    isAmong(documents.parentId, estimateIds),
+    eq(documents.status, 'accepted'),
+  );
+  return summariseDocuments(db, or(isAmong(documents.id, estimateIds), isAcceptedExtra));
+}

@@ -1,0 +1,66 @@
+import { openConnection, openTestStore } from '@test/sqlite';
+
+import { getHeader } from '../documents/read';
+import { updateHeader } from '../documents/save';
+import { changeStatus } from '../documents/status';
+import { getOverview } from './home';
+import { getProjectWithClient } from './projects';
+import { setUpBusiness } from './set-up-business';
+import { startEstimate } from './start-estimate';
+
+const START = {
+  clientId: null,
+  clientName: 'Ann Lee',
+  phone: '',
+  email: '',
+  projectId: null,
+  projectName: '',
+  siteAddress: '12 Mill Lane\nLeeds',
+};
+let connection, store;
+
+beforeEach(async () => {
+  connection = openConnection();
+  store = await openTestStore({ connection });
+});
+
+const counts = async () => (await store.read(getOverview, '2027-01-06')).counts;
+
+test('only what is missing is created', async () => {
+  const { projectId, title } = await store.read(getHeader, await store.write(startEstimate, START));
+  const { client } = await store.read(getProjectWithClient, projectId);
+  expect([title, client.address]).toEqual(['12 Mill Lane', START.siteAddress]);
+
+  await store.write(startEstimate, { ...START, clientId: client.id, projectId });
+  expect(await counts()).toMatchObject({ clients: 1, projects: 1 });
+  await store.write(startEstimate, { ...START, clientId: client.id });
+  expect(await counts()).toMatchObject({ clients: 1, projects: 2 });
+});
+
+test('when the estimate cannot be made, neither are its client and project', async () => {
+  await connection.exec(
+    "CREATE TRIGGER refuse BEFORE INSERT ON documents BEGIN SELECT raise(ABORT, 'no'); END",
+  );
+  await expect(store.write(startEstimate, START)).rejects.toThrow('unexpected');
+  expect(await counts()).toMatchObject({ clients: 0, projects: 0 });
+});
+
+test('setting up the business gives its tax to a draft, never to a sent estimate', async () => {
+  const [draft, sent] = [
+    await store.write(startEstimate, START),
+    await store.write(startEstimate, START),
+  ];
+  await store.write(changeStatus, sent, 'sent');
+  await store.write(setUpBusiness, { vatRate: 21_000 }, sent);
+  await store.write(setUpBusiness, { companyName: 'Berg Building' }, draft);
+
+  expect((await store.read(getHeader, draft)).vatRate).toBe(21_000);
+  expect((await store.read(getHeader, sent)).vatRate).toBe(0);
+});
+
+test('a rate that was typed for the job outlasts the new default', async () => {
+  const id = await store.write(startEstimate, START);
+  await store.write(updateHeader, await store.read(getHeader, id), { vatRate: 10_000 });
+  await store.write(setUpBusiness, { vatRate: 21_000 }, id);
+  expect((await store.read(getHeader, id)).vatRate).toBe(10_000);
+});

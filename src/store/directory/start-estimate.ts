@@ -1,0 +1,48 @@
+import { BLANK_CLIENT } from '@/domain/directory/client';
+import { BLANK_PROJECT, defaultProjectName } from '@/domain/directory/project';
+
+import type { Transaction } from '../db/store';
+import { createDocument } from '../documents/create';
+import { createClient, getClient, updateClient } from './clients';
+import { createProject, getProject } from './projects';
+
+/** An id names a record that exists; with null, one is made from the fields that follow it. */
+export interface EstimateStart {
+  clientId: string | null;
+  clientName: string;
+  phone: string;
+  email: string;
+  projectId: string | null;
+  projectName: string;
+  siteAddress: string;
+}
+
+/** An estimate with whatever it lacks of a client and a project: all of them, or none. */
+export async function startEstimate(tx: Transaction, start: EstimateStart): Promise<string> {
+  if (start.clientId) await completeClient(tx, start.clientId, start);
+  const projectId = start.projectId ?? (await startProject(tx, start));
+  const { name } = await getProject(tx.db, projectId);
+  return createDocument(tx, { projectId, kind: 'estimate', title: name });
+}
+
+/** What was typed before the client was recognised fills the gaps in their record. */
+async function completeClient(tx: Transaction, id: string, { phone, email }: EstimateStart) {
+  if (!phone && !email) return;
+  const client = await getClient(tx.db, id);
+  await updateClient(tx, id, {
+    ...client,
+    phone: client.phone || phone,
+    email: client.email || email,
+  });
+}
+
+async function startProject(tx: Transaction, start: EstimateStart) {
+  const { clientName, phone, email, siteAddress } = start;
+  const newClient = { ...BLANK_CLIENT, name: clientName, phone, email, address: siteAddress };
+  return createProject(tx, {
+    ...BLANK_PROJECT,
+    clientId: start.clientId ?? (await createClient(tx, newClient)),
+    name: start.projectName || defaultProjectName(clientName, siteAddress),
+    siteAddress,
+  });
+}

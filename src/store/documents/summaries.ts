@@ -1,0 +1,100 @@
+import { and, desc, eq, gte, isNull, or, type SQL, sql } from 'drizzle-orm';
+
+import { addDays, type CalendarDate } from '@/domain/numbers/calendar-date';
+import { priceDocument } from '@/domain/pricing/pricing';
+
+import { isAmong, nestedRows } from '../db/bulk';
+import { matchesSearch, type Page } from '../db/search';
+import type { Database } from '../db/store';
+import { clients, documents, lines, projects } from '../schema';
+
+/** How long an estimate that expired unanswered is still worth a call. */
+const DAYS_TO_CHASE = 30;
+
+export type DocumentSummary = Awaited<ReturnType<typeof summariseDocuments>>[number];
+
+/** Only what prices a line. */
+function pricedLines(db: Database) {
+  const { isHeading, unit, quantity, unitPrice, vatRate, option, creditAmount } = lines;
+  return nestedRows(
+    db
+      .select({ isHeading, unit, quantity, unitPrice, vatRate, option, creditAmount })
+      .from(lines)
+      .where(eq(lines.documentId, documents.id))
+      .orderBy(lines.position),
+  );
+}
+
+/** What a row in a list says about each of these documents, newest first, in one query. */
+export async function summariseDocuments(db: Database, where: SQL | undefined) {
+  const { id, projectId, parentId, kind, status, title, number, date, currency } = documents;
+  const { discountRate, discountAmount, chargesTax, vatRate, validUntil, supplier } = documents;
+  const rows = await db
+    .select({
+      ...{ id, projectId, parentId, kind, status, title, number, date, currency },
+      ...{ validUntil, supplier, clientName: clients.name },
+      terms: { discountRate, discountAmount, chargesTax, vatRate },
+      priced: pricedLines(db),
+    })
+    .from(documents)
+    .innerJoin(projects, eq(projects.id, projectId))
+    .innerJoin(clients, eq(clients.id, projects.clientId))
+    .where(where)
+    .orderBy(desc(documents.createdAt), sql`documents.rowid DESC`);
+  return rows.map(({ terms, priced, ...summary }) => ({
+    ...summary,
+    total: priceDocument(priced, { ...terms, depositRate: 0 }).total,
+  }));
+}
+
+export function listProjectDocuments(db: Database, projectId: string) {
+  return summariseDocuments(db, eq(documents.projectId, projectId));
+}
+
+/** Sent estimates: the soonest to expire first, then those with no limit, then the just expired. */
+export async function listWaitingEstimates(db: Database, today: CalendarDate, page: Page) {
+  const { kind, status, validUntil, date } = documents;
+  const waiting = await db
+    .select({ id: documents.id })
+    .from(documents)
+    .where(
+      and(
+        eq(kind, 'estimate'),
+        eq(status, 'sent'),
+        or(isNull(validUntil), gte(validUntil, addDays(today, -DAYS_TO_CHASE))),
+      ),
+    )
+    .orderBy(
+      sql`iif(${validUntil} >= ${today}, ${validUntil}, NULL) NULLS LAST`,
+      sql`${validUntil} DESC NULLS FIRST`,
+      desc(date),
+    )
+    .limit(page.limit)
+    .offset(page.offset);
+  return summariseInOrder(db, waiting);
+}
+
+export async function findDocumentsByNumber(db: Database, query: string, limit: number) {
+  const { number } = documents;
+  const found = await db
+    .select({ id: documents.id })
+    .from(documents)
+    // SQLite lowers only ASCII, so a prefix in other letters is found in capitals.
+    .where(
+      or(
+        matchesSearch(sql`lower(${number})`, query),
+        sql`instr(${number}, ${query.trim().toUpperCase()}) > 0`,
+      ),
+    )
+    .orderBy(desc(number))
+    .limit(limit);
+  return summariseInOrder(db, found);
+}
+
+/** A page is chosen first and priced afterwards, so that no line outside it is read. */
+async function summariseInOrder(db: Database, page: readonly { id: string }[]) {
+  if (page.length === 0) return [];
+  const ids = page.map(({ id }) => id);
+  const summaries = await summariseDocuments(db, isAmong(documents.id, ids));
+  return summaries.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+}

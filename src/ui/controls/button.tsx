@@ -1,0 +1,90 @@
+import { use, useImperativeHandle } from 'react';
+
+import { MainAction } from '../forms/main-action';
+import { type Glyph, Icon } from '../theme/icon';
+import { Text } from '../theme/text';
+import { useTextSize } from '../theme/text-size';
+import { type Color, makeStyles, RADIUS, space } from '../theme/theme';
+import { Touchable } from './touchable';
+import { type Action, useAction } from './use-action';
+
+export interface ButtonProps {
+  label: string;
+  onPress: Action;
+  icon?: Glyph;
+  disabled?: boolean;
+}
+
+const INK = {
+  primary: 'onAccent',
+  outlined: 'text',
+  danger: 'danger',
+  quiet: 'text',
+} as const satisfies Record<string, Color>;
+
+interface Props extends ButtonProps {
+  /** A screen has one `primary`, the amber one. */
+  variant?: keyof typeof INK;
+  /** Shares a row's width with its neighbours. */
+  grow?: boolean;
+}
+
+export function Button({ label, icon, variant = 'outlined', grow, ...props }: Props) {
+  const styles = useStyles();
+  const isQuiet = variant === 'quiet';
+  // The amber button says it all in words, and gives up its icon so that two buttons share a row.
+  const showsIcon = !useTextSize().isCramped || variant !== 'primary';
+  const press = useAction(props.onPress);
+  const mainAction = use(MainAction);
+  useImperativeHandle(variant === 'primary' && !props.disabled ? mainAction : null, () => press);
+  return (
+    <Touchable
+      {...props}
+      onPress={press}
+      style={[styles.button, styles[variant], grow && styles.grow]}
+    >
+      {icon && showsIcon && <Icon glyph={icon} color={INK[variant]} />}
+      <Text
+        variant={isQuiet ? 'label' : 'strong'}
+        color={INK[variant]}
+        style={[styles.label, isQuiet && styles.link]}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function IconButton({
+  label,
+  icon,
+  color,
+  ...props
+}: ButtonProps & { icon: Glyph; color?: Color }) {
+  return (
+    <Touchable {...props} aria-label={label} style={useStyles().iconButton}>
+      <Icon glyph={icon} color={color} size={22} />
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: 52,
+    maxWidth: '100%',
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: RADIUS,
+  },
+  primary: { backgroundColor: colors.accent },
+  outlined: { borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.surface },
+  danger: { borderWidth: 1, borderColor: colors.danger, backgroundColor: colors.surface },
+  quiet: { minHeight: 48, paddingHorizontal: space.sm },
+  grow: { flexGrow: 1, minWidth: '40%' },
+  label: { flexShrink: 1, textAlign: 'center', fontWeight: '700' },
+  link: { textDecorationLine: 'underline' },
+  iconButton: { alignItems: 'center', borderRadius: RADIUS },
+}));

@@ -1,0 +1,59 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+
+import { IconButton } from '../../controls/button';
+import { Inline } from '../../layout/layout';
+import { Icon } from '../../theme/icon';
+import { useLocale } from '../../theme/locale';
+import { Text } from '../../theme/text';
+import { makeStyles, space, TARGET } from '../../theme/theme';
+import { useFieldStyles } from './field-frame';
+
+interface Props extends Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing'> {
+  label: string;
+  value: string;
+  onChangeText: (query: string) => void;
+}
+
+export function SearchField({ label, ...input }: Props) {
+  const { t } = useLocale();
+  const [field, styles] = [useFieldStyles(), useStyles()];
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <Inline style={[field.outline, isFocused && field.focused, styles.search]}>
+      <Icon glyph={Search} color="muted" />
+      <View style={styles.body}>
+        {/* Not a placeholder, which cannot wrap and so would be cut off. */}
+        <Text aria-hidden color="muted" style={styles.prompt}>
+          {input.value === '' && label}
+        </Text>
+        <TextInput
+          {...input}
+          aria-label={label}
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="search"
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={[field.input, styles.input]}
+        />
+      </View>
+      {input.value !== '' && (
+        <IconButton
+          label={t('common.clearSearch')}
+          icon={X}
+          onPress={() => input.onChangeText('')}
+        />
+      )}
+    </Inline>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  search: { paddingLeft: space.md },
+  body: { flex: 1, minHeight: TARGET, justifyContent: 'center' },
+  prompt: { padding: space.xs, paddingLeft: 0 },
+  input: { position: 'absolute', width: '100%', height: '100%', padding: 0 },
+}));
