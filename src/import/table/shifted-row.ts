@@ -1,10 +1,10 @@
 import { cellText } from '@/spreadsheet/read/cell-text';
 import type { Cell } from '@/spreadsheet/read/cells';
 
+import type { Table } from '../pricelist/table';
 import { filledTexts, roughNumber } from './cell-kind';
 import { mentions } from './column-profile';
 import type { Layout } from './layout';
-import type { Table } from './table';
 import { looksLikeUnit } from './trade-units';
 
 /** The two halves of 12,50 or 1,200.00 or 1.200,50. */

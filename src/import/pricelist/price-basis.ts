@@ -1,5 +1,5 @@
-import { type ColumnProfile, headed, mentions } from './column-profile';
-import { wordsOf } from './header-meaning';
+import { type ColumnProfile, headed, mentions } from '../table/column-profile';
+import { wordsOf } from '../table/header-meaning';
 
 /** "Per", "Price per" or "Price unit". Its contents tell whether it is itself the price. */
 const ENDS_IN_PER = /(?:^|[^a-z])(?:per|pro|je|par|por)\W*$|^(?:price|rate|cost).?(?:unit|uom)$/i;

@@ -1,10 +1,10 @@
 import type { Cell } from '@/spreadsheet/read/cells';
 
+import { COLUMN_ROLES, type ColumnRole } from '../pricelist/choices';
+import { basisInHeader } from '../pricelist/price-basis';
+import type { Table } from '../pricelist/table';
 import { hasNumber } from './cell-kind';
-import { COLUMN_ROLES, type ColumnRole } from './choices';
 import { headerMeaning } from './header-meaning';
-import { basisInHeader } from './price-basis';
-import type { Table } from './table';
 
 /** Past the end of every row, so that a column that a list lacks reads as empty. */
 export const NO_COLUMN = 1_000;

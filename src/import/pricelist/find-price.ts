@@ -1,7 +1,7 @@
 import type { PricelistKind } from '@/domain/catalogue/pricelist';
 
-import { type ColumnProfile, guess, headed, mentions, sure } from './column-profile';
-import { factorsOf, isAmount, isSumOfParts, variesFromOne } from './column-sums';
+import { type ColumnProfile, guess, headed, mentions, sure } from '../table/column-profile';
+import { factorsOf, isAmount, isSumOfParts, variesFromOne } from '../table/column-sums';
 import { partOf, preferred } from './preferred-price';
 
 /** Beyond this many columns of figures, a sheet is searched by its headers alone. */

@@ -13,8 +13,8 @@ import type { DecimalMark } from '@/domain/numbers/typed-number';
 import { plainDigits } from '@/spreadsheet/read/cell-text';
 import type { Cell } from '@/spreadsheet/read/cells';
 
+import type { DecimalQuestion } from '../pricelist/preview-types';
 import { digitsWithMark, readWrittenNumber } from './number-text';
-import type { DecimalQuestion } from './preview-types';
 
 type NumberFault = 'priceNotANumber' | 'priceNegative' | 'priceTooLarge' | 'ambiguousNumber';
 type Reading = { digits: string } | NumberFault | null;

@@ -3,11 +3,14 @@ import type { DecimalMark } from '@/domain/numbers/typed-number';
 import { cellText } from '@/spreadsheet/read/cell-text';
 import type { Cell, Row } from '@/spreadsheet/read/cells';
 
-import { filledTexts, hasLetter } from './cell-kind';
+import { filledTexts, hasLetter } from '../table/cell-kind';
+import { mentions } from '../table/column-profile';
+import { Layout, NO_COLUMN } from '../table/layout';
+import { NumberColumn } from '../table/number-column';
+import { hasUnitAside, isShifted } from '../table/shifted-row';
+import { isTotalRow } from '../table/total-row';
+import { isPackage } from '../table/trade-units';
 import type { ImportChoices } from './choices';
-import { mentions } from './column-profile';
-import { Layout, NO_COLUMN } from './layout';
-import { NumberColumn } from './number-column';
 import type {
   AcceptedRow,
   RejectedRow,
@@ -15,10 +18,7 @@ import type {
   SkippedRow,
   SkipReason,
 } from './preview-types';
-import { hasUnitAside, isShifted } from './shifted-row';
 import type { Table } from './table';
-import { isTotalRow } from './total-row';
-import { isPackage } from './trade-units';
 import { UnitResolver } from './unit-resolver';
 
 export const NUMBER_ROLES = ['price', 'cost', 'packSize'] as const;

@@ -1,7 +1,7 @@
 import { itemsOf, preview, pricelistFile, priceText, reasonsOf, textFile } from '@test/importing';
 import { rowsXml, workbook } from '@test/workbooks';
 
-import { openWorkbook, previewImport } from '.';
+import { openWorkbook, previewImport } from '..';
 
 const HEADER = ['code', 'description', 'unit', 'price'];
 

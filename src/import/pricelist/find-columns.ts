@@ -1,13 +1,6 @@
 import { fold } from '@/domain/directory/search-text';
 
 import {
-  COLUMN_ROLES,
-  type ColumnChoice,
-  type ColumnRole,
-  FIELD_ROLES,
-  type ImportChoices,
-} from './choices';
-import {
   best,
   type ColumnProfile,
   type Found,
@@ -15,10 +8,17 @@ import {
   headed,
   mentions,
   sure,
-} from './column-profile';
+} from '../table/column-profile';
+import { wordsOf } from '../table/header-meaning';
+import {
+  COLUMN_ROLES,
+  type ColumnChoice,
+  type ColumnRole,
+  FIELD_ROLES,
+  type ImportChoices,
+} from './choices';
 import { findCost } from './find-cost';
 import { findPrice } from './find-price';
-import { wordsOf } from './header-meaning';
 import { findPriceBasis, namesPricedUnit } from './price-basis';
 
 export type Columns = Partial<Record<ColumnRole, Found>>;

@@ -1,5 +1,5 @@
-import { type ColumnProfile, guess, headed, mentions, sure } from './column-profile';
-import { isAmount } from './column-sums';
+import { type ColumnProfile, guess, headed, mentions, sure } from '../table/column-profile';
+import { isAmount } from '../table/column-sums';
 import { partOf, preferred } from './preferred-price';
 
 /** The cost of one unit, beside its price. */

@@ -3,7 +3,7 @@ import type { DecimalMark } from '@/domain/numbers/typed-number';
 import type { Pace } from '@/spreadsheet/read/pace';
 import { Refusal } from '@/spreadsheet/read/refusal';
 
-import { filledTexts } from './cell-kind';
+import { filledTexts } from '../table/cell-kind';
 import type { ImportChoices } from './choices';
 import type { RowsRead, SkippedRow } from './preview-types';
 import { type DecimalMarks, NUMBER_ROLES, type NumberRole, RowReader } from './row-reader';

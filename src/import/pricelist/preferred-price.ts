@@ -1,5 +1,5 @@
-import { best, type ColumnProfile, mentions } from './column-profile';
-import type { Meaning } from './header-words';
+import { best, type ColumnProfile, mentions } from '../table/column-profile';
+import type { Meaning } from '../table/header-words';
 
 /** What each word in a header says for a price. An estimate adds the tax, so net beats gross. */
 const WEIGHTS: Partial<Record<Meaning, number>> = {

@@ -2,11 +2,11 @@ import type { Row, Sheet, Workbook } from '@/spreadsheet/read/cells';
 import { type Pace, stage } from '@/spreadsheet/read/pace';
 import { Refusal } from '@/spreadsheet/read/refusal';
 
+import { type ColumnProfile, profileColumns } from '../table/column-profile';
+import { findHeader, type Header } from '../table/find-header';
+import { stackTables } from '../table/side-by-side';
 import type { ColumnRole, ImportChoices } from './choices';
-import { type ColumnProfile, profileColumns } from './column-profile';
 import { type Columns, findColumns } from './find-columns';
-import { findHeader, type Header } from './find-header';
-import { stackTables } from './side-by-side';
 
 /** A sheet with its header and columns found. */
 export interface Table {
