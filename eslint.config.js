@@ -6,6 +6,7 @@ const importSort = require('eslint-plugin-simple-import-sort');
 
 /** The folders of src/ that each one may import. `app` may import them all. */
 const uses = {
+  pacing: [],
   domain: [],
   spreadsheet: [],
   import: ['domain', 'spreadsheet'],
@@ -16,11 +17,13 @@ const uses = {
   ui: ['domain', 'i18n'],
   data: ['domain', 'store', 'platform', 'i18n', 'ui'],
 };
+// Any folder may have long work to do.
+for (const folder of Object.keys(uses)) if (folder !== 'pacing') uses[folder].push('pacing');
 uses.parts = Object.keys(uses);
 uses.screens = Object.keys(uses);
 const features = readdirSync(`${__dirname}/src/screens`);
 /** These run under Node and bare Hermes too. */
-const pure = ['domain', 'spreadsheet', 'import', 'export', 'store'];
+const pure = ['pacing', 'domain', 'spreadsheet', 'import', 'export', 'store'];
 const tests = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
 
 const textName =

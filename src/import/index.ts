@@ -1,5 +1,4 @@
 export type { Workbook } from '@/spreadsheet/read/cells';
-export { createPace } from '@/spreadsheet/read/pace';
 export { LIMITS, Refusal, type RefusalCode } from '@/spreadsheet/read/refusal';
 export { checkFileSize, openWorkbook } from '@/spreadsheet/read/workbook';
 

@@ -1,6 +1,7 @@
+import { forEachInSteps, type Pace } from '@/pacing/pace';
+
 import { fold } from '../directory/search-text';
 import type { ItemFields, ItemRecord } from './pricelist';
-import { forEachInSteps, type Pause } from './steps';
 
 interface Entry {
   item: ItemFields;
@@ -29,24 +30,24 @@ const byPrice: KeyOf = (entry) => `${byPlace(entry)}\0${entry.item.unitPrice}`;
 export async function matchItems<Stored extends ItemRecord>(
   stored: readonly Stored[],
   rows: readonly ItemFields[],
-  pause: Pause,
+  pace: Pace,
 ): Promise<(Stored | undefined)[]> {
   const matches = rows.map((): Stored | undefined => undefined);
   // A supplier knows nothing of the codes that the user made up, so those are no proof.
-  let freeItems = await entriesOf(stored, (item) => (item.isImported ? item.code : ''), pause);
-  let freeRows = await entriesOf(rows, (row) => row.code, pause);
+  let freeItems = await entriesOf(stored, (item) => (item.isImported ? item.code : ''), pace);
+  let freeRows = await entriesOf(rows, (row) => row.code, pace);
   freeItems.reverse();
 
   async function pair(keyOfItem: KeyOf, keyOfRow: KeyOf) {
     if (freeItems.length === 0 || freeRows.length === 0) return;
     const waiting = new Map<string | null, Entry[]>();
-    await forEachInSteps(freeItems, pause, (entry) => {
+    await forEachInSteps(freeItems, pace, (entry) => {
       const key = keyOfItem(entry);
       const others = waiting.get(key);
       if (others) others.push(entry);
       else if (key !== null) waiting.set(key, [entry]);
     });
-    await forEachInSteps(freeRows, pause, (row) => {
+    await forEachInSteps(freeRows, pace, (row) => {
       const match = waiting.get(keyOfRow(row))?.pop();
       if (!match) return;
       match.isTaken = row.isTaken = true;
@@ -69,11 +70,11 @@ export async function matchItems<Stored extends ItemRecord>(
 async function entriesOf<Item extends ItemFields>(
   items: readonly Item[],
   codeOf: (item: Item) => string,
-  pause: Pause,
+  pace: Pace,
 ): Promise<Entry[]> {
   const entries: Entry[] = [];
   const firstByCode = new Map<string, Entry>();
-  await forEachInSteps(items, pause, (item, index) => {
+  await forEachInSteps(items, pace, (item, index) => {
     const code = codeOf(item);
     const first = firstByCode.get(code);
     const entry = { item, index, ownCode: (!first && code) || null, name: null, isTaken: false };

@@ -1,3 +1,5 @@
+import { forEachInSteps, type Pace } from '@/pacing/pace';
+
 import { matchItems } from './item-matching';
 import {
   asImported,
@@ -8,7 +10,6 @@ import {
   type ItemRecord,
   type StoredItem,
 } from './pricelist';
-import { forEachInSteps, type Pause } from './steps';
 
 const FIELDS = Object.keys(BLANK_ITEM) as (keyof ItemFields)[];
 
@@ -27,15 +28,15 @@ export interface ReimportPlan extends ItemChanges {
 
 interface Options {
   keepsEditedPrices?: boolean;
-  pause?: Pause;
+  pace?: Pace;
 }
 
 export async function planReimport(
   stored: readonly StoredItem[],
   rows: readonly ItemFields[],
-  { keepsEditedPrices = false, pause = () => undefined }: Options = {},
+  { keepsEditedPrices = false, pace = () => undefined }: Options = {},
 ): Promise<ReimportPlan> {
-  const matches = await matchItems(stored, rows, pause);
+  const matches = await matchItems(stored, rows, pace);
   const kept = new Set<StoredItem>();
   const plan: ReimportPlan = {
     added: [],
@@ -47,7 +48,7 @@ export async function planReimport(
     edited: [],
   };
 
-  await forEachInSteps(rows, pause, (row, index) => {
+  await forEachInSteps(rows, pace, (row, index) => {
     const before = matches[index];
     if (!before) return void plan.added.push(asImported(row));
     kept.add(before);
@@ -63,7 +64,7 @@ export async function planReimport(
     if (group) plan[group].push(change);
     if (group || before.importedPrice !== after.importedPrice) plan.changed.push(change);
   });
-  await forEachInSteps(stored, pause, (item) => {
+  await forEachInSteps(stored, pace, (item) => {
     if (item.isImported && !kept.has(item)) plan.removed.push(item);
   });
   return plan;

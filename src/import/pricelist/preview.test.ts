@@ -1,6 +1,8 @@
 import { itemsOf, preview, pricelistFile, priceText, reasonsOf, textFile } from '@test/importing';
 import { rowsXml, workbook } from '@test/workbooks';
 
+import { createPace } from '@/pacing/pace';
+
 import { openWorkbook, previewImport } from '..';
 
 const HEADER = ['code', 'description', 'unit', 'price'];
@@ -227,7 +229,7 @@ describe('a long list', () => {
     const reading = previewImport(
       opened,
       { kind: 'service' },
-      { signal: controller.signal, onProgress },
+      { pace: createPace({ signal: controller.signal, onProgress }) },
     );
     await expect(reading).rejects.toMatchObject({ name: 'AbortError' });
     clock.mockRestore();

@@ -1,14 +1,15 @@
 import type { Unit } from '@/domain/catalogue/units';
+import { createPace, type Pace, stage } from '@/pacing/pace';
 import type { Workbook } from '@/spreadsheet/read/cells';
 import { columnLetters } from '@/spreadsheet/read/column-letters';
-import { createPace, stage, type Task } from '@/spreadsheet/read/pace';
 
 import { COLUMN_ROLES, type ImportChoices } from './choices';
 import type { ImportPreview, PreviewColumn, RowsRead } from './preview-types';
 import { readRows } from './read-rows';
 import { findTable, type Table } from './table';
 
-export interface PreviewOptions extends Task {
+export interface PreviewOptions {
+  pace?: Pace;
   /** The units that the user's items and lines already use. They need no keeping. */
   ownUnits?: readonly Unit[];
 }
@@ -31,9 +32,8 @@ const NO_ROWS: RowsRead = {
 export async function previewImport(
   workbook: Workbook,
   choices: ImportChoices,
-  { ownUnits = [], ...task }: PreviewOptions = {},
+  { ownUnits = [], pace = createPace() }: PreviewOptions = {},
 ): Promise<ImportPreview> {
-  const pace = createPace(task);
   const table = await findTable(workbook, choices, stage(pace, 0, READING));
   const { sheet, header, missing } = table;
   const rows =

@@ -1,6 +1,6 @@
 import type { Unit } from '@/domain/catalogue/units';
 import type { DecimalMark } from '@/domain/numbers/typed-number';
-import type { Pace } from '@/spreadsheet/read/pace';
+import type { Pace } from '@/pacing/pace';
 import { Refusal } from '@/spreadsheet/read/refusal';
 
 import { filledTexts } from '../table/cell-kind';

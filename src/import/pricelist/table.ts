@@ -1,5 +1,5 @@
+import { type Pace, stage } from '@/pacing/pace';
 import type { Row, Sheet, Workbook } from '@/spreadsheet/read/cells';
-import { type Pace, stage } from '@/spreadsheet/read/pace';
 import { Refusal } from '@/spreadsheet/read/refusal';
 
 import { type ColumnProfile, profileColumns } from '../table/column-profile';

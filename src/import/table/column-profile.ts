@@ -1,6 +1,6 @@
+import type { Pace } from '@/pacing/pace';
 import { cellText } from '@/spreadsheet/read/cell-text';
 import type { Row } from '@/spreadsheet/read/cells';
-import type { Pace } from '@/spreadsheet/read/pace';
 
 import { hasLetter, roughNumber } from './cell-kind';
 import { type HeaderMeaning, headerMeaning } from './header-meaning';

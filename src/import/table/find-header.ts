@@ -1,6 +1,6 @@
+import type { Pace } from '@/pacing/pace';
 import { cellText } from '@/spreadsheet/read/cell-text';
 import type { Row } from '@/spreadsheet/read/cells';
-import type { Pace } from '@/spreadsheet/read/pace';
 
 import { filledTexts, hasNumber, roughNumber } from './cell-kind';
 import { headerMeaning } from './header-meaning';

@@ -1,5 +1,5 @@
+import type { Pace } from '@/pacing/pace';
 import { addRow, type Row } from '@/spreadsheet/read/cells';
-import type { Pace } from '@/spreadsheet/read/pace';
 
 import { filledTexts } from './cell-kind';
 import { headerMeaning } from './header-meaning';

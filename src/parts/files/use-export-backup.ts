@@ -27,9 +27,7 @@ export function useExportBackup() {
   const work = useFileWork('backup');
 
   return async () => {
-    const made = await work(t('backup.making'), (onProgress) =>
-      makeBackup(installation, store, onProgress),
-    );
+    const made = await work(t('backup.making'), (pace) => makeBackup(installation, store, pace));
     if (!made) return;
     const onSaved = () => markExported(store, made.madeAt);
     const outcome = await share(backupFile(made.bytes, made.madeAt, t), onSaved);

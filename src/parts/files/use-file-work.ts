@@ -1,6 +1,6 @@
+import type { Pace } from '@/pacing/pace';
 import { FileRefusal } from '@/store/backup/refusal';
 import { FILE_KINDS, type FileKind } from '@/store/backup/sealed-file';
-import type { OnProgress } from '@/store/backup/soundness';
 import { useDialogs } from '@/ui/overlays/dialogs';
 import { useLongWork } from '@/ui/overlays/use-long-work';
 import { useLocale } from '@/ui/theme/locale';
@@ -14,7 +14,7 @@ export function useFileWork(kind: FileKind) {
   const dialogs = useDialogs();
   const longWork = useLongWork();
 
-  return async <Result>(title: string, work: (onProgress: OnProgress) => Promise<Result>) => {
+  return async <Result>(title: string, work: (pace: Pace) => Promise<Result>) => {
     try {
       return await longWork(title, work);
     } catch (error) {

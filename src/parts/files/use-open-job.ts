@@ -22,9 +22,9 @@ export function useOpenJob() {
   return async () => {
     const file = await pickFile();
     if (!file) return;
-    const opened = await work(t('backup.checking'), async (onProgress) => {
+    const opened = await work(t('backup.checking'), async (pace) => {
       checkSize('job', file.size);
-      const job = await openJobFile(installation, await file.read(), onProgress);
+      const job = await openJobFile(installation, await file.read(), pace);
       return { job, arrival: await previewArrival(store, job) };
     });
     if (!opened) return;

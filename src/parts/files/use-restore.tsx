@@ -60,8 +60,8 @@ export function useRestoreInto(target: Target) {
       ));
       if (isConfirmed) await work(t('backup.restoring'), () => target.replace(backup, source));
     }
-    await work(t('backup.checking'), async (onProgress) =>
-      openBackup(installation, await read(), decide, onProgress),
+    await work(t('backup.checking'), async (pace) =>
+      openBackup(installation, await read(), decide, pace),
     );
   }
 

@@ -9,7 +9,7 @@ export function useWorkbookFile() {
   const withProgress = useLongWork({ quietMs: 300 });
   return async (sheet: Sheet): Promise<OutgoingFile | undefined> => {
     const name = fileName(sheet.name, 'xlsx');
-    const bytes = await withProgress(name, (onProgress) => writeXlsx(sheet, { onProgress }));
+    const bytes = await withProgress(name, (pace) => writeXlsx(sheet, pace));
     return bytes && { name, bytes, type: XLSX_TYPE };
   };
 }

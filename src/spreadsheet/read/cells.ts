@@ -1,5 +1,6 @@
+import type { Pace } from '@/pacing/pace';
+
 import type { NumberFormat } from './number-format';
-import type { Pace } from './pace';
 import { LIMITS, Refusal } from './refusal';
 
 /** A stored number that the sheet shows in a format: 00045, 3.10, 8 % or a date. */

@@ -1,6 +1,7 @@
 import { detect } from 'chardet';
 
-import type { Pace } from './pace';
+import type { Pace } from '@/pacing/pace';
+
 import { Refusal } from './refusal';
 
 const STEP = 65_536;

@@ -2,7 +2,8 @@ import { pricelistFile } from '@test/importing';
 import fc from 'fast-check';
 import Papa from 'papaparse';
 
-import { createPace } from './pace';
+import { createPace } from '@/pacing/pace';
+
 import { openWorkbook } from './workbook';
 
 async function read(file, encoding) {

@@ -1,9 +1,10 @@
 import Papa, { type ParseResult } from 'papaparse';
 
+import { stage } from '@/pacing/pace';
+
 import { addRow, type Row, type Workbook } from './cells';
 import { findSeparator } from './csv-separator';
 import { decodeText, detectEncoding } from './csv-text';
-import { stage } from './pace';
 import { LIMITS, Refusal } from './refusal';
 
 /** Excel's way to name the separator. It shows no such line and gives it no row number. */

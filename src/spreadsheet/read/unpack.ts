@@ -1,7 +1,8 @@
 import { Z_NO_FLUSH, Z_OK, Z_STREAM_END, zlibInflate, zlibInflateInit2, ZStream } from 'pako';
 
+import type { Pace } from '@/pacing/pace';
+
 import { checksum } from './checksum';
-import type { Pace } from './pace';
 import { LIMITS, MEGABYTE, Refusal } from './refusal';
 import type { ZipEntry } from './zip';
 

@@ -1,8 +1,9 @@
 import { strFromU8 } from 'fflate';
 
+import { createPace } from '@/pacing/pace';
+
 import type { Sheet, Workbook } from './cells';
 import { openCsv } from './csv';
-import { createPace, type Task } from './pace';
 import { LIMITS, MEGABYTE, Refusal } from './refusal';
 import { openXlsx } from './xlsx';
 
@@ -12,16 +13,14 @@ const COMPOUND_FILE = '\xd0\xcf\x11\xe0';
 const ENCRYPTED_STREAM = 'Encrypt'.split('').join('\0');
 
 /** Opens an .xlsx or a text file, as its bytes decide. Each sheet is read once, when asked for. */
-export async function openWorkbook(bytes: Uint8Array, task?: Task): Promise<Workbook> {
+export async function openWorkbook(bytes: Uint8Array, pace = createPace()): Promise<Workbook> {
   checkFileSize(bytes.length);
   const start = strFromU8(bytes.subarray(0, 8), true);
   if (start.startsWith('%PDF')) throw new Refusal('pdf');
   if (start.startsWith(COMPOUND_FILE)) {
     throw new Refusal(isEncrypted(bytes) ? 'passwordProtected' : 'oldExcel');
   }
-  return keepingSheets(
-    start.startsWith(ZIP) ? await openXlsx(bytes, createPace(task)) : openCsv(bytes),
-  );
+  return keepingSheets(start.startsWith(ZIP) ? await openXlsx(bytes, pace) : openCsv(bytes));
 }
 
 /** For refusing a file by its size, before it is loaded. */

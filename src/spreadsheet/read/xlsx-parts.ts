@@ -1,7 +1,8 @@
 import { Parser } from 'saxen';
 
+import type { Pace } from '@/pacing/pace';
+
 import { type NumberFormat, numberFormat } from './number-format';
-import type { Pace } from './pace';
 import { Refusal } from './refusal';
 import { unpackText } from './unpack';
 import { decodeXml, scanInPieces } from './xml-text';

@@ -1,7 +1,8 @@
+import type { Pace } from '@/pacing/pace';
+
 import { addRow, type Cell, type Row, type Sheet } from './cells';
 import { columnIndex } from './column-letters';
 import type { NumberFormat } from './number-format';
-import type { Pace } from './pace';
 import { LIMITS, MEGABYTE, Refusal } from './refusal';
 import { type TextConsumer, unpackText } from './unpack';
 import { fillMerges } from './xlsx-merges';

@@ -1,4 +1,5 @@
-import type { Pace } from './pace';
+import type { Pace } from '@/pacing/pace';
+
 import { Refusal } from './refusal';
 import { unpackText } from './unpack';
 import { decodeXml, richText, scanInPieces } from './xml-text';

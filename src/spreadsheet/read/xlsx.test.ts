@@ -1,7 +1,8 @@
 import { rowsXml, workbook, workbookParts, zip } from '@test/workbooks';
 
+import { createPace } from '@/pacing/pace';
+
 import { cellText } from './cell-text';
-import { createPace } from './pace';
 import { openWorkbook } from './workbook';
 
 const readSheet = async (bytes, index = 0) =>

@@ -1,5 +1,6 @@
+import { type Pace, stage } from '@/pacing/pace';
+
 import type { Workbook } from './cells';
-import { type Pace, stage } from './pace';
 import { LIMITS, MEGABYTE, Refusal } from './refusal';
 import { allowanceOf } from './unpack';
 import { readFormats, readRelationships, readWorkbookPart } from './xlsx-parts';

@@ -2,10 +2,12 @@ import { textOfParts } from '@test/workbook';
 import fc from 'fast-check';
 import { read } from 'xlsx';
 
+import { createPace } from '@/pacing/pace';
+
 import { writeXlsx } from './xlsx';
 
 const write = (sheet, task) =>
-  writeXlsx({ name: 'Sheet', columns: [{ width: 9 }], ...sheet }, task);
+  writeXlsx({ name: 'Sheet', columns: [{ width: 9 }], ...sheet }, createPace(task));
 const down = (cells) => ({ rows: cells.map((cell) => ({ cells: [cell] })) });
 const column = async (cells) => read(await write(down(cells))).Sheets.Sheet;
 

@@ -1,4 +1,5 @@
-import { createPace, type Pace, stage, type Task } from '../read/pace';
+import { createPace, type Pace, stage } from '@/pacing/pace';
+
 import { Archive } from './archive';
 import { drawingXml } from './drawing';
 import type { Sheet } from './sheet';
@@ -16,8 +17,7 @@ const ROWS_SHARE = 0.8;
 const UNPACKED = 0;
 
 /** A workbook of one sheet. It is written in slices, between which the screen can draw. */
-export async function writeXlsx(sheet: Sheet, task?: Task): Promise<Uint8Array> {
-  const pace = createPace(task);
+export async function writeXlsx(sheet: Sheet, pace = createPace()): Promise<Uint8Array> {
   const [archive, styles, strings] = [new Archive(), new Styles(), new Table()];
   const add = (path: string, xml: string) => archive.add(path, PROLOGUE + xml);
 

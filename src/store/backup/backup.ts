@@ -1,11 +1,12 @@
 import type { Instant } from '@/domain/numbers/calendar-date';
+import type { Pace } from '@/pacing/pace';
 
 import type { Installation } from '../db/installation';
 import { databaseOn, type Store } from '../db/store';
 import { type Contents, getContents } from './contents';
 import { asDamage, type InspectedFile, inspectFile } from './inspect';
 import { checkSize, seal } from './sealed-file';
-import { type OnProgress, soundImage } from './soundness';
+import { soundImage } from './soundness';
 import { noteExport } from './state';
 
 export interface Backup extends InspectedFile {
@@ -13,8 +14,8 @@ export interface Backup extends InspectedFile {
 }
 
 /** Everything in one file. */
-export async function makeBackup(app: Installation, store: Store, onProgress?: OnProgress) {
-  const { image, madeAt } = await soundImage(app, store, onProgress);
+export async function makeBackup(app: Installation, store: Store, pace?: Pace) {
+  const { image, madeAt } = await soundImage(app, store, pace);
   checkSize('backup', image.length);
   return { bytes: await seal(app, 'backup', image, madeAt), madeAt };
 }
@@ -29,9 +30,9 @@ export function openBackup<T>(
   app: Installation,
   bytes: Uint8Array,
   handle: (backup: Backup) => Promise<T>,
-  onProgress?: OnProgress,
+  pace?: Pace,
 ): Promise<T> {
   const describe = async (file: InspectedFile) =>
     handle({ ...file, contents: await asDamage(getContents(databaseOn(file.connection))) });
-  return inspectFile(app, 'backup', bytes, describe, onProgress);
+  return inspectFile(app, 'backup', bytes, describe, pace);
 }

@@ -1,11 +1,12 @@
 import type { Instant } from '@/domain/numbers/calendar-date';
+import type { Pace } from '@/pacing/pace';
 
 import { type Connection, withConnection } from '../db/connection';
 import type { Installation } from '../db/installation';
 import { migrate, schemaVersion } from '../db/migrate';
 import { FileRefusal } from './refusal';
 import { type FileKind, unseal } from './sealed-file';
-import { isSound, type OnProgress } from './soundness';
+import { isSound } from './soundness';
 
 export interface InspectedFile {
   /** In memory, apart from the live data, and upgraded to this version's schema. */
@@ -19,14 +20,14 @@ export function inspectFile<T>(
   kind: FileKind,
   bytes: Uint8Array,
   handle: (file: InspectedFile) => Promise<T>,
-  onProgress?: OnProgress,
+  pace?: Pace,
 ): Promise<T> {
   // An async function may keep the bytes in memory for as long as `handle` works.
   return load(app, kind, bytes).then(({ opening, madeAt }) =>
     withConnection(opening, async (connection) => {
       const version = await asDamage(schemaVersion(connection));
       if (version > app.migrations.length) throw new FileRefusal('newer');
-      if (!(await isSound(app, { borrow: (check) => asDamage(check(connection)) }, onProgress))) {
+      if (!(await isSound(app, { borrow: (check) => asDamage(check(connection)) }, pace))) {
         throw new FileRefusal('damaged');
       }
       await migrate(connection, app.migrations);

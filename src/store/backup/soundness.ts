@@ -1,11 +1,10 @@
+import type { Pace } from '@/pacing/pace';
+
 import { type Connection, queryColumn, withConnection } from '../db/connection';
 import { StoreError } from '../db/errors';
 import type { Installation } from '../db/installation';
 import { hasBrokenReferences, migrate, schemaVersion } from '../db/migrate';
 import type { Store } from '../db/store';
-
-/** Told how far the work is, from 0 to 1. It cancels the work by throwing. */
-export type OnProgress = (done: number) => void;
 
 /**
  * Checks a database's schema, pages and references. It goes table by table, so that there is
@@ -14,7 +13,7 @@ export type OnProgress = (done: number) => void;
 export async function isSound(
   app: Installation,
   database: Pick<Store, 'borrow'>,
-  onProgress?: OnProgress,
+  pace?: Pace,
 ): Promise<boolean> {
   const tables = await database.borrow(tableNames);
   const checks = [
@@ -25,14 +24,14 @@ export async function isSound(
   ];
   for (const [index, check] of checks.entries()) {
     if (!(await database.borrow(check))) return false;
-    onProgress?.((index + 1) / checks.length);
+    await pace?.((index + 1) / checks.length);
   }
   return true;
 }
 
 /** The live database's bytes, once it has passed the checks that a restore will make of them. */
-export async function soundImage(app: Installation, store: Store, onProgress?: OnProgress) {
-  if (!(await isSound(app, store, onProgress))) throw new StoreError('damaged');
+export async function soundImage(app: Installation, store: Store, pace?: Pace) {
+  if (!(await isSound(app, store, pace))) throw new StoreError('damaged');
   return store.borrow(async (live) => ({ madeAt: app.now(), image: await live.serialize() }));
 }
 

@@ -1,7 +1,8 @@
+import type { Pace } from '@/pacing/pace';
+
 import { asDamage, inspectFile } from '../backup/inspect';
 import { FileRefusal } from '../backup/refusal';
 import { checkSize, seal } from '../backup/sealed-file';
-import type { OnProgress } from '../backup/soundness';
 import { withConnection } from '../db/connection';
 import { found } from '../db/errors';
 import type { Installation } from '../db/installation';
@@ -34,13 +35,13 @@ export async function makeJobFile(
 }
 
 /** Gives a job that has passed every check, or throws a `FileRefusal`. */
-export function openJobFile(app: Installation, bytes: Uint8Array, onProgress?: OnProgress) {
+export function openJobFile(app: Installation, bytes: Uint8Array, pace?: Pace) {
   return inspectFile(
     app,
     'job',
     bytes,
     ({ connection }) => asDamage(readOnlyJob(databaseOn(connection))),
-    onProgress,
+    pace,
   );
 }
 

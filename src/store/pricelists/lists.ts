@@ -7,11 +7,12 @@ import {
   type ItemFields,
   type PricelistFields,
 } from '@/domain/catalogue/pricelist';
+import type { Pace } from '@/pacing/pace';
 
 import type { Transaction } from '../db/store';
 import { deleteUnusedRecipes, keepSoldMaterials } from '../ordering/deleted-items';
 import { pricelists } from '../schema';
-import { type OnProgress, writeItems } from './write-items';
+import { writeItems } from './write-items';
 
 /** Where a list's items came from. The choices are the import preview's, as JSON. */
 export interface ImportSource {
@@ -26,12 +27,12 @@ export async function createPricelist(
   tx: Transaction,
   fields: NewPricelist,
   startingItems: readonly ItemFields[] = [],
-  onProgress?: OnProgress,
+  pace?: Pace,
 ): Promise<string> {
   const id = tx.newId();
   await tx.db.insert(pricelists).values({ ...fields, id, importedAt: tx.now });
   const added = startingItems.map(fields.sourceFileName ? asImported : asTyped);
-  await writeItems(tx, id, { added }, onProgress);
+  await writeItems(tx, id, { added }, pace);
   return id;
 }
 
@@ -55,11 +56,11 @@ export async function reimportPricelist(
   id: string,
   source: ImportSource,
   changes: ItemChanges,
-  onProgress?: OnProgress,
+  pace?: Pace,
 ) {
   await tx.db
     .update(pricelists)
     .set({ ...source, importedAt: tx.now, isSample: false })
     .where(eq(pricelists.id, id));
-  await writeItems(tx, id, changes, onProgress);
+  await writeItems(tx, id, changes, pace);
 }

@@ -9,6 +9,7 @@ import type {
   StoredItem,
 } from '@/domain/catalogue/pricelist';
 import { searchText } from '@/domain/directory/search-text';
+import type { Pace } from '@/pacing/pace';
 
 import { isAmong, upsertRows } from '../db/bulk';
 import type { Database, Transaction } from '../db/store';
@@ -20,15 +21,12 @@ const ROWS_PER_STEP = 1_000;
 /** A write that leaves more items than this in the search index under old words rebuilds it. */
 const MOST_STALE_ITEMS = 100;
 
-/** Told how far a long write has come, from 0 to 1. Throwing takes the whole write back. */
-export type OnProgress = (fraction: number) => void;
-
 /** New items go to the end of the list. Gives their ids. */
 export async function writeItems(
   { db, newId }: Transaction,
   pricelistId: string,
   { added = [], changed = [], removed = [] }: Partial<ItemChanges>,
-  onProgress?: OnProgress,
+  pace?: Pace,
 ): Promise<string[]> {
   const first = await nextPosition(db, pricelistId);
   // Ids that share a start sit together in their index, where random ones would touch every page.
@@ -53,7 +51,7 @@ export async function writeItems(
   const grams = new GramCollector();
   let staleItems = removed.length;
   for (let start = 0; start < writes.length; start += ROWS_PER_STEP) {
-    onProgress?.(start / writes.length);
+    await pace?.(start / writes.length);
     const rows = writes.slice(start, start + ROWS_PER_STEP).map(({ place, before, after }) => {
       const row = toRow(pricelistId, place, after);
       const isReworded = before !== null && textOf(before) !== row.search;
@@ -68,7 +66,7 @@ export async function writeItems(
   if (added.length + removed.length > 0 || changed.some(changesSummary)) {
     await summarise(db, pricelistId);
   }
-  onProgress?.(1);
+  await pace?.(1);
   return newIds;
 }
 

@@ -1,12 +1,12 @@
-import { createRef, type Ref, useImperativeHandle, useState } from 'react';
+import { createRef, type Dispatch, type Ref, useImperativeHandle, useState } from 'react';
+
+import { createPace, type Pace } from '@/pacing/pace';
 
 import { Button } from '../controls/button';
 import { Stack } from '../layout/layout';
 import { Progress } from '../layout/progress';
 import { useLocale } from '../theme/locale';
 import { useDialogs } from './dialogs';
-
-type OnProgress = (done: number) => void;
 
 class Cancelled extends Error {}
 
@@ -17,8 +17,8 @@ class Cancelled extends Error {}
 export function useLongWork({ quietMs = 0 } = {}) {
   const dialogs = useDialogs();
 
-  return async <Result,>(title: string, work: (onProgress: OnProgress) => Promise<Result>) => {
-    const bar = createRef<OnProgress>();
+  return async <Result,>(title: string, work: (pace: Pace) => Promise<Result>) => {
+    const bar = createRef<Dispatch<number>>();
     let close: (() => void) | undefined;
     let isClosed = false;
     async function show() {
@@ -31,9 +31,10 @@ export function useLongWork({ quietMs = 0 } = {}) {
     const timer = quietMs > 0 ? setTimeout(show, quietMs) : void show();
 
     try {
+      const letDraw = createPace({ onProgress: (done) => bar.current?.(done) });
       return await work((done) => {
         if (isClosed) throw new Cancelled();
-        bar.current?.(done);
+        return letDraw(done);
       });
     } catch (error) {
       if (error instanceof Cancelled) return undefined;
@@ -46,7 +47,7 @@ export function useLongWork({ quietMs = 0 } = {}) {
 }
 
 /** Work that reports no progress is a single step, which cannot be cancelled. */
-function WorkProgress({ ref, onCancel }: { ref: Ref<OnProgress>; onCancel: () => void }) {
+function WorkProgress({ ref, onCancel }: { ref: Ref<Dispatch<number>>; onCancel: () => void }) {
   const { t } = useLocale();
   const [done, setDone] = useState<number>();
   useImperativeHandle(ref, () => setDone);

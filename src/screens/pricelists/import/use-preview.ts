@@ -4,13 +4,8 @@ import { useId, useState } from 'react';
 import type { StoredItem } from '@/domain/catalogue/pricelist';
 import { planReimport } from '@/domain/catalogue/reimport';
 import type { Unit } from '@/domain/catalogue/units';
-import {
-  checkFileSize,
-  createPace,
-  type ImportChoices,
-  openWorkbook,
-  previewImport,
-} from '@/import';
+import { checkFileSize, type ImportChoices, openWorkbook, previewImport } from '@/import';
+import { createPace } from '@/pacing/pace';
 import type { PickedFile } from '@/platform/pick-file';
 
 /** A refusal is an answer to show, and 20,000 rows are too many to compare with the last ones. */
@@ -31,7 +26,7 @@ export function usePreview(
     queryKey: ['workbook', key],
     async queryFn({ signal }) {
       if (file.size !== undefined) checkFileSize(file.size);
-      return openWorkbook(await file.read(), { signal });
+      return openWorkbook(await file.read(), createPace({ signal }));
     },
   });
   const workbook = opened.data;
@@ -41,14 +36,13 @@ export function usePreview(
     queryFn: !workbook
       ? skipToken
       : async ({ signal }) => {
-          const preview = await previewImport(workbook, choices, { ownUnits, signal, onProgress });
+          const pace = createPace({ signal, onProgress });
+          const preview = await previewImport(workbook, choices, { ownUnits, pace });
           if (!reimport) return { preview };
           const { items, keepsEditedPrices } = reimport;
-          const pace = createPace({ signal });
-          const pause = () => pace(1);
           return {
             preview,
-            plan: await planReimport(items, preview.accepted, { keepsEditedPrices, pause }),
+            plan: await planReimport(items, preview.accepted, { keepsEditedPrices, pace }),
           };
         },
     placeholderData: keepPreviousData,

@@ -4,9 +4,9 @@ import { useNavigator } from '@/data/navigation';
 import { useStore } from '@/data/reads';
 import type { ItemChanges, ItemFields } from '@/domain/catalogue/pricelist';
 import type { ImportChoices } from '@/import';
+import type { Pace } from '@/pacing/pace';
 import { listAffectedEstimates } from '@/store/ordering/price-rises';
 import { createPricelist, reimportPricelist } from '@/store/pricelists/lists';
-import type { OnProgress } from '@/store/pricelists/write-items';
 import { showToast } from '@/ui/overlays/toast';
 import { useLocale } from '@/ui/theme/locale';
 
@@ -22,12 +22,12 @@ export function useSaveImport(sourceFileName: string, choices: ImportChoices) {
   useEffect(() => () => running?.abort(), [running]);
 
   /** Whether the write went through with the user still here to be led on. */
-  async function run(write: (onProgress: OnProgress) => Promise<unknown>): Promise<boolean> {
+  async function run(write: (pace: Pace) => Promise<unknown>): Promise<boolean> {
     const controller = new AbortController();
     setRunning(controller);
     showProgress(0);
     try {
-      await write((fraction) => {
+      await write((fraction = 0) => {
         if (controller.signal.aborted) throw new Error('Cancelled');
         showProgress(fraction);
       });
