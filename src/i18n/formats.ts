@@ -1,4 +1,5 @@
 import { isBuiltInUnit, OFFERED_UNITS, type Unit } from '@/domain/catalogue/units';
+import { decimalsOf } from '@/domain/numbers/currency';
 import {
   type Cents,
   DECIMALS,
@@ -41,8 +42,11 @@ export function createFormats(locale: string, t: Translate) {
     /** With the currency's sign when one is given. */
     money: (amount: Cents, currency?: string) =>
       inCurrency(currency)(amount, DECIMALS.cents, DECIMALS.cents),
-    price: (price: Price, currency?: string) =>
-      inCurrency(currency)(price, DECIMALS.price, DECIMALS.cents),
+    /** With at least its currency's decimals. */
+    price: (price: Price, decimals: number = DECIMALS.cents) =>
+      number(price, DECIMALS.price, decimals),
+    priceWithSign: (price: Price, currency: string) =>
+      inCurrency(currency)(price, DECIMALS.price, decimalsOf(currency)),
     quantity: (quantity: Quantity, of?: Unit) =>
       number(quantity, DECIMALS.quantity) + (of ? `\u00a0${unit(of)}` : ''),
     percent: (percent: Percent) => number(percent, DECIMALS.percent) + percentSign,

@@ -9,3 +9,24 @@ export const CURRENCY_CODES = `
   VES VND VUV WST XAF XCD XCG XOF XPF YER ZAR ZMW ZWG`
   .trim()
   .split(/\s+/);
+
+const WITHOUT_DECIMALS = 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(
+  ' ',
+);
+const WITH_THREE_DECIMALS = 'BHD IQD JOD KWD LYD OMR TND'.split(' ');
+
+/** What a document's amounts are counted in. One that was sent keeps the decimals that it had. */
+export interface Denomination {
+  currency: string;
+  decimals: number;
+}
+
+/** How many decimals ISO 4217 gives the currency's amounts. */
+export function decimalsOf(currency: string): number {
+  if (WITHOUT_DECIMALS.includes(currency)) return 0;
+  return WITH_THREE_DECIMALS.includes(currency) ? 3 : 2;
+}
+
+export function denominationOf(currency: string): Denomination {
+  return { currency, decimals: decimalsOf(currency) };
+}

@@ -1,10 +1,19 @@
+/**
+ * A scaled integer that the compiler tells apart from those of other measures. Plain numbers pass
+ * for any of them, so literals and arithmetic need no casts, but a price is never taken for a quantity.
+ */
+type Scaled<Measure extends string> = number & { readonly measure?: Measure };
+
 /** Thousandths of a unit: 12.5 m² is 12_500. */
-export type Quantity = number;
+export type Quantity = Scaled<'quantity'>;
 /** Ten-thousandths of the currency: 40.00 is 400_000, and a screw at 0.0345 is 345. */
-export type Price = number;
+export type Price = Scaled<'price'>;
 /** Thousandths of a percent: 8.875 % is 8_875. */
-export type Percent = number;
-/** A BigInt, because one line at the limits already passes 2^53 before rounding. */
+export type Percent = Scaled<'percent'>;
+/**
+ * An amount in the currency's smallest unit: cents, yen or fils. It is a BigInt, because one line at
+ * the limits already passes 2^53 before rounding.
+ */
 export type Cents = bigint;
 
 export const DECIMALS = { quantity: 3, price: 4, percent: 3, cents: 2 } as const;
@@ -12,6 +21,11 @@ export const DECIMALS = { quantity: 3, price: 4, percent: 3, cents: 2 } as const
 export const ONE_UNIT: Quantity = 1_000;
 export const ONE_PRICE: Price = 10_000;
 export const HUNDRED_PERCENT: Percent = 100_000;
+
+/** A unit price has two decimals, three where its currency has, and four below 1. */
+export function priceDecimals(price: number | bigint, currencyDecimals: number): number {
+  return price < ONE_PRICE ? DECIMALS.price : Math.max(DECIMALS.cents, currencyDecimals);
+}
 
 /** Half-up. A negative amount rounds as its positive twin does, so a credit mirrors its charge. */
 export function divideRounded(dividend: bigint, divisor: bigint): bigint {

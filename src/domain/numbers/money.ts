@@ -1,16 +1,16 @@
 import {
   type Cents,
+  DECIMALS,
   divideRounded,
   HUNDRED_PERCENT,
-  ONE_PRICE,
   type Percent,
   type Price,
+  priceDecimals,
   type Quantity,
 } from './decimal';
 
 /** Thousandths times ten-thousandths have five decimals more than cents. */
 const PRODUCT_PER_CENT = 100_000;
-const PRICE_PER_CENT = 100n;
 const WHOLE = BigInt(HUNDRED_PERCENT);
 
 export function amountOf(quantity: Quantity, unitPrice: Price): Cents {
@@ -31,14 +31,22 @@ export function sumOf(amounts: readonly Cents[]): Cents {
 }
 
 /**
- * The unit price nearest to a fraction of ten-thousandths: two decimals, or four below 1.00.
+ * The unit price nearest to a fraction of ten-thousandths, in a currency with that many decimals.
  * It rounds once, since rounding to four decimals first would lift 1.00495 to 1.01.
  */
-export function roundPrice(dividend: bigint, divisor = 1n): Price {
-  const step = dividend < BigInt(ONE_PRICE) * divisor ? 1n : PRICE_PER_CENT;
+export function roundPrice(
+  dividend: bigint,
+  divisor = 1n,
+  decimals: number = DECIMALS.cents,
+): Price {
+  const step = BigInt(10 ** (DECIMALS.price - priceDecimals(dividend / divisor, decimals)));
   return Number(divideRounded(dividend, divisor * step) * step);
 }
 
-export function raisePrice(price: Price, percent: Percent): Price {
-  return roundPrice(BigInt(price) * (WHOLE + BigInt(percent)), WHOLE);
+export function raisePrice(
+  price: Price,
+  percent: Percent,
+  decimals: number = DECIMALS.cents,
+): Price {
+  return roundPrice(BigInt(price) * (WHOLE + BigInt(percent)), WHOLE, decimals);
 }

@@ -1,4 +1,4 @@
-import { DECIMALS, HUNDRED_PERCENT, ONE_PRICE } from './decimal';
+import { DECIMALS, HUNDRED_PERCENT, priceDecimals } from './decimal';
 
 /** What a number field accepts. Limits are scaled like the value. */
 export interface NumberRule {
@@ -16,16 +16,21 @@ export interface NumberRule {
 
 const percent = { scale: DECIMALS.percent, min: 0, max: HUNDRED_PERCENT };
 
-export const NUMBER_RULES = {
-  quantity: { scale: DECIMALS.quantity, min: 1, max: 999_999_999, sums: true },
-  percentQuantity: { ...percent, min: 1, sums: true },
-  price: {
+/** A unit price in a currency with that many decimals. */
+export function priceRule(currencyDecimals: number): NumberRule {
+  return {
     scale: DECIMALS.price,
     min: 0,
     max: 99_999_999_900,
-    decimals: (value) => (value < ONE_PRICE ? DECIMALS.price : DECIMALS.cents),
-    minDecimals: DECIMALS.cents,
-  },
+    decimals: (value) => priceDecimals(value, currencyDecimals),
+    minDecimals: currencyDecimals,
+  };
+}
+
+export const NUMBER_RULES = {
+  quantity: { scale: DECIMALS.quantity, min: 1, max: 999_999_999, sums: true },
+  percentQuantity: { ...percent, min: 1, sums: true },
+  price: priceRule(DECIMALS.cents),
   amount: { scale: DECIMALS.cents, min: 0, max: 999_999_999_999_999, minDecimals: DECIMALS.cents },
   taxRate: percent,
   /** Discounts, deposits and the like. */

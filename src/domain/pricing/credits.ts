@@ -45,7 +45,7 @@ export function creditLines(
       const isPercent = isPercentLine(line);
       const quantity = dropped.get(line.id) ?? 0;
       const charge = isPercent
-        ? percentOf(droppedAbove, line.quantity)
+        ? percentOf(droppedAbove, Number(line.quantity))
         : amountOf(quantity, line.unitPrice ?? 0);
       if (!isPercent) droppedAbove += charge;
       if (charge === 0n) return [];

@@ -37,7 +37,7 @@ export function optionAdditions(
     }
     const base = sums.percentBases.get(index);
     if (base !== undefined && line.option !== 'open') {
-      percentsBelow.push({ rate, percent: line.quantity, base, amount });
+      percentsBelow.push({ rate, percent: Number(line.quantity), base, amount });
     }
   }
   return additions;

@@ -90,7 +90,7 @@ export function taxRateOf(line: Pick<Line, 'vatRate'>, terms: PricingTerms): Per
 
 function ownAmount(line: PricedLine, isPercent: boolean, workAbove: Cents): Cents {
   if (line.creditAmount !== null) return -line.creditAmount;
-  if (isPercent) return percentOf(workAbove, line.quantity);
+  if (isPercent) return percentOf(workAbove, Number(line.quantity));
   return amountOf(line.quantity, line.unitPrice ?? 0);
 }
 

@@ -103,7 +103,9 @@ export function RecipeForm({ subject, save }: Props) {
             variant="strong"
             label={t('recipes.cost', { per })}
             figure={
-              cost === null ? t('recipes.costUnknown') : format.price(cost, settings.currency)
+              cost === null
+                ? t('recipes.costUnknown')
+                : format.priceWithSign(cost, settings.currency)
             }
           />
           <SaveButton onPress={submit} />
