@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { BLANK_ITEM } from '@/domain/catalogue/pricelist';
 import { BUILT_IN_UNITS, isBuiltInUnit, OFFERED_UNITS } from '@/domain/catalogue/units';
 import { roundPrice } from '@/domain/numbers/money';
 import { NUMBER_RULES } from '@/domain/numbers/number-rules';
@@ -56,7 +57,9 @@ describe.each(LANGUAGES)('in %s', (language) => {
   test.each(['service', 'product'])('an exported %s list imports back unchanged', async (kind) => {
     const locale = createLocale(language);
     const property = fc.asyncProperty(fc.array(anyItem(kind), { minLength: 1 }), async (items) => {
-      expect(await importedBack(items, kind, locale)).toEqual(items);
+      expect(await importedBack(items, kind, locale)).toEqual(
+        items.map((item) => ({ ...BLANK_ITEM, ...item })),
+      );
     });
     await fc.assert(property, { seed: 11, numRuns: 60 });
   });
@@ -73,5 +76,5 @@ test('costs can be left out', async () => {
     packSize: null,
   };
   const items = await importedBack([item], 'service', createLocale('en'), false);
-  expect(items).toEqual([{ ...item, cost: null }]);
+  expect(items).toEqual([{ ...BLANK_ITEM, ...item, cost: null }]);
 });

@@ -1,7 +1,7 @@
 import { isPercentLine, type Line, lineFromItem } from '../documents/line';
 import { ONE_PRICE, ONE_UNIT } from '../numbers/decimal';
 import { roundPrice } from '../numbers/money';
-import type { ItemFields } from './pricelist';
+import { BLANK_ITEM, type ItemFields } from './pricelist';
 
 /** The item that would give this line when picked. A percent item's price is its percentage. */
 export function itemFromLine(line: Line): ItemFields {
@@ -9,7 +9,7 @@ export function itemFromLine(line: Line): ItemFields {
   const unitPrice = isPercentLine(line)
     ? roundPrice(BigInt(quantity * (ONE_PRICE / ONE_UNIT)))
     : line.unitPrice;
-  return { code, description, unit, unitPrice, cost, category: '', packSize };
+  return { ...BLANK_ITEM, code, description, unit, unitPrice, cost, packSize };
 }
 
 /** What makes a line one that was picked from this item. Its own figures stay as they are. */

@@ -1,5 +1,6 @@
 import { forEachInSteps, type Pace } from '@/pacing/pace';
 
+import { isSameValue } from './corrections';
 import { matchItems } from './item-matching';
 import {
   asImported,
@@ -74,15 +75,13 @@ export async function planReimport(
 function updated(before: StoredItem, row: ItemFields): ItemRecord {
   const known = before.unit === row.unit ? before : BLANK_ITEM;
   return {
-    code: row.code,
-    description: row.description,
-    unit: row.unit,
-    unitPrice: row.unitPrice,
+    ...row,
     cost: row.cost ?? known.cost,
     category: row.category || before.category,
     packSize: row.packSize ?? known.packSize,
     isImported: before.isImported,
     importedPrice: row.unitPrice,
+    importedFields: null,
   };
 }
 
@@ -92,5 +91,5 @@ function groupOf({ before, after }: ItemChange) {
   if (before.unit === after.unit && was !== null && is !== null && was !== is) {
     return is > was ? 'dearer' : 'cheaper';
   }
-  return FIELDS.some((field) => before[field] !== after[field]) ? 'revised' : null;
+  return FIELDS.some((field) => !isSameValue(before[field], after[field])) ? 'revised' : null;
 }

@@ -1,4 +1,4 @@
-import type { ItemFields, PricelistKind } from '../catalogue/pricelist';
+import { BLANK_ITEM, type ItemFields, type PricelistKind } from '../catalogue/pricelist';
 import type { RowName } from '../measuring/room';
 import { DECIMALS, parseDecimal } from '../numbers/decimal';
 import { SAMPLE_CATALOGUE } from './catalogue';
@@ -34,6 +34,7 @@ export function sampleItems(kind: PricelistKind, texts: SampleTexts) {
     Object.entries(entries).map(([key, { unit, price, cost, pack }], place) => {
       const name = key as SampleItemName;
       const fields: ItemFields = {
+        ...BLANK_ITEM,
         code: `${kind.charAt(0).toUpperCase()}${(chapter + 1) * 100 + place + 1}`,
         description: texts.items[name],
         category: texts.categories[category as SampleCategory],

@@ -1,3 +1,4 @@
+import { BLANK_ITEM } from '@/domain/catalogue/pricelist';
 import type { Unit } from '@/domain/catalogue/units';
 import type { DecimalMark } from '@/domain/numbers/typed-number';
 import { cellText } from '@/spreadsheet/read/cell-text';
@@ -90,6 +91,7 @@ export class RowReader {
     const cost =
       at.cost === NO_COLUMN ? null : this.numbers.cost.price(cells[at.cost], unitText, number);
     this.accepted.push({
+      ...BLANK_ITEM,
       row: number,
       code,
       description,

@@ -32,7 +32,14 @@ function PricelistForm({ list }: { list?: Pricelist }) {
   const { name = '', kind = 'service', supplier = '', supplierEmail = '' } = list ?? {};
 
   const { control, submit } = useScreenForm({
-    values: { name, kind, supplier, supplierEmail },
+    values: {
+      name,
+      kind,
+      supplier,
+      supplierEmail,
+      deliveryCharge: list?.deliveryCharge ?? null,
+      freeDeliveryFrom: list?.freeDeliveryFrom ?? null,
+    },
     schema: object({ name: rules.requiredText, supplier: rules.text, supplierEmail: rules.email }),
     async save(fields: PricelistFields) {
       if (!list) return store.write(createPricelist, fields);

@@ -8,7 +8,7 @@ import type { Pricelist } from '@/domain/catalogue/pricelist';
 import { raisePrice } from '@/domain/numbers/money';
 import { NUMBER_RULES } from '@/domain/numbers/number-rules';
 import { CategoryList } from '@/parts/catalogue/category-list';
-import { pricesToRaise, raisePrices, setPrices } from '@/store/pricelists/raise-prices';
+import { pricesToRaise, raisePrices, restorePrices } from '@/store/pricelists/prices';
 import { getPricelist, listCategories } from '@/store/pricelists/read';
 import { Button } from '@/ui/controls/button';
 import { fieldRules } from '@/ui/forms/field-rules';
@@ -49,8 +49,11 @@ function RaisePrices({ list }: { list: Pricelist }) {
     }),
     save: ({ percent }) => store.write(raisePrices, scope, percent ?? 0),
     onSaved(before) {
-      const undo = { label: t('common.undo'), onPress: () => store.write(setPrices, before) };
-      showToast({ message: t('pricelists.raise.done', { count: before.length }), action: undo });
+      const undo = {
+        label: t('common.undo'),
+        onPress: () => store.write(restorePrices, list.id, before),
+      };
+      showToast({ message: t('pricelists.raise.done', { count: before.size }), action: undo });
       navigator.goBack();
     },
   });

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 
+import { corrected } from '@/domain/catalogue/corrections';
 import { asTyped, type ItemFields } from '@/domain/catalogue/pricelist';
 
 import { found } from '../db/errors';
@@ -23,7 +24,9 @@ export async function addItem(tx: Transaction, list: string | NewPricelist, fiel
 
 export async function updateItem(tx: Transaction, id: string, fields: ItemFields) {
   const { pricelistId, item } = await locate(tx.db, id);
-  await writeItems(tx, pricelistId, { changed: [{ before: item, after: { ...item, ...fields } }] });
+  await writeItems(tx, pricelistId, {
+    changed: [{ before: item, after: corrected(item, fields) }],
+  });
 }
 
 export async function deleteItem(tx: Transaction, id: string) {

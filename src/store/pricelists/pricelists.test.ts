@@ -10,7 +10,7 @@ import { itemGrams } from '../schema';
 import { addItem, deleteItem, updateItem } from './items';
 import { knownUnits } from './known-units';
 import { createPricelist, deletePricelist, reimportPricelist } from './lists';
-import { raisePrices, setPrices } from './raise-prices';
+import { raisePrices, restorePrices } from './prices';
 import { getImportHistory, getPricelist, listCategories, listItems, listPricelists } from './read';
 import { searchItems } from './search-items';
 
@@ -126,7 +126,7 @@ test('a rise reaches one category, spares percent items and can be taken back', 
   const prices = async () => (await store.read(listItems, id)).map(({ unitPrice }) => unitPrice);
   const before = await store.write(raisePrices, { pricelistId: id, category: 'A' }, 10_000);
   expect(await prices()).toEqual([113_900, 380, 100_000, 100_000]);
-  await store.write(setPrices, before);
+  await store.write(restorePrices, id, before);
   expect(await prices()).toEqual([103_500, 345, 100_000, 100_000]);
 });
 

@@ -14,6 +14,8 @@ const PRICELIST_COLUMNS = {
   kind: pricelists.kind,
   supplier: pricelists.supplier,
   supplierEmail: pricelists.supplierEmail,
+  deliveryCharge: pricelists.deliveryCharge,
+  freeDeliveryFrom: pricelists.freeDeliveryFrom,
   sourceFileName: pricelists.sourceFileName,
   importedAt: pricelists.importedAt,
   itemCount: pricelists.itemCount,
@@ -32,6 +34,18 @@ export const ITEM_COLUMNS = {
   cost: items.cost,
   category: items.category,
   packSize: items.packSize,
+  parentText: items.parentText,
+  longText: items.longText,
+  fullPrice: items.fullPrice,
+  breaks: items.breaks,
+  listPrice: items.listPrice,
+  isNet: items.isNet,
+  discountGroup: items.discountGroup,
+  taxRate: items.taxRate,
+  labour: items.labour,
+  material: items.material,
+  barcode: items.barcode,
+  makerCode: items.makerCode,
 };
 
 /** The lists of one or more kinds, or just one of them. */
@@ -94,17 +108,19 @@ export function listItems(db: Database, pricelistId: string): Promise<Item[]> {
   );
 }
 
-export function storedItems(db: Database, which: SQL | undefined): Promise<StoredItem[]> {
+/** Items as a file or the form gave them, which is before "My discount". */
+export async function storedItems(db: Database, which: SQL | undefined): Promise<StoredItem[]> {
   const { pricelistId: _list, repeatsDescription: _repeats, ...fields } = ITEM_COLUMNS;
-  const { position, isImported, importedPrice } = items;
-  return readRows(
+  const { position, isImported, importedPrice, importedFields, quoted } = items;
+  const rows = await readRows(
     db,
     db
-      .select({ ...fields, position, isImported, importedPrice })
+      .select({ ...fields, position, isImported, importedPrice, importedFields, quoted })
       .from(items)
       .where(which)
       .orderBy(position),
   );
+  return rows.map((row) => Object.assign(row, row.quoted));
 }
 
 /** What a re-import starts from. */

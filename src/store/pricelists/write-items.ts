@@ -16,6 +16,7 @@ import type { Database, Transaction } from '../db/store';
 import { keepSoldMaterials } from '../ordering/deleted-items';
 import { items, pricelists } from '../schema';
 import { GramCollector, rebuildIndex } from './gram-index';
+import { type PriceColumns, priceColumnsIn } from './prices';
 
 const ROWS_PER_STEP = 1_000;
 /** A write that leaves more items than this in the search index under old words rebuilds it. */
@@ -48,12 +49,13 @@ export async function writeItems(
     await keepSoldMaterials(db, isRemoved);
     await db.delete(items).where(isRemoved);
   }
+  const pricesOf = await priceColumnsIn(db, pricelistId);
   const grams = new GramCollector();
   let staleItems = removed.length;
   for (let start = 0; start < writes.length; start += ROWS_PER_STEP) {
     await pace?.(start / writes.length);
     const rows = writes.slice(start, start + ROWS_PER_STEP).map(({ place, before, after }) => {
-      const row = toRow(pricelistId, place, after);
+      const row = toRow(pricelistId, place, after, pricesOf(after));
       const isReworded = before !== null && textOf(before) !== row.search;
       if (isReworded) staleItems++;
       if (!before || isReworded) grams.add(row.position, row.search);
@@ -70,11 +72,17 @@ export async function writeItems(
   return newIds;
 }
 
-function textOf({ code, description, category }: ItemFields): string {
-  return searchText(code, description, category);
+function textOf(item: ItemFields): string {
+  const { code, parentText, description, category, barcode, makerCode } = item;
+  return searchText(code, parentText, description, category, barcode, makerCode);
 }
 
-function toRow(pricelistId: string, place: Pick<StoredItem, 'id' | 'position'>, item: ItemRecord) {
+function toRow(
+  pricelistId: string,
+  place: Pick<StoredItem, 'id' | 'position'>,
+  item: ItemRecord,
+  prices: PriceColumns,
+) {
   return {
     id: place.id,
     pricelistId,
@@ -82,13 +90,24 @@ function toRow(pricelistId: string, place: Pick<StoredItem, 'id' | 'position'>, 
     search: textOf(item),
     code: item.code,
     description: item.description,
+    parentText: item.parentText,
+    longText: item.longText,
     unit: item.unit,
-    unitPrice: item.unitPrice,
-    cost: item.cost,
     category: item.category,
     packSize: item.packSize,
+    listPrice: item.listPrice,
+    isNet: item.isNet,
+    discountGroup: item.discountGroup,
+    taxRate: item.taxRate,
+    cost: item.cost,
+    labour: item.labour,
+    material: item.material,
+    barcode: item.barcode,
+    makerCode: item.makerCode,
     isImported: item.isImported,
     importedPrice: item.importedPrice,
+    importedFields: item.importedFields,
+    ...prices,
   };
 }
 

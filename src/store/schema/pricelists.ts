@@ -1,7 +1,8 @@
 import { isNotNull } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { PRICELIST_KINDS } from '@/domain/catalogue/pricelist';
+import type { Discount } from '@/domain/catalogue/discounts';
+import { type ItemFields, type ItemPrices, PRICELIST_KINDS } from '@/domain/catalogue/pricelist';
 import type { Unit } from '@/domain/catalogue/units';
 
 import { flag, id, optionalText } from './columns';
@@ -21,6 +22,10 @@ export const pricelists = sqliteTable('pricelists', {
   units: text({ mode: 'json' }).$type<Unit[]>().notNull().default([]),
   supplier: optionalText(),
   supplierEmail: optionalText(),
+  deliveryCharge: integer(),
+  freeDeliveryFrom: integer(),
+  /** "My discount". It is already taken off the prices of the items. */
+  discounts: text({ mode: 'json' }).$type<readonly Discount[]>().notNull().default([]),
   isSample: flag(),
 });
 
@@ -42,10 +47,26 @@ export const items = sqliteTable(
     cost: integer(),
     category: optionalText(),
     packSize: integer(),
+    parentText: optionalText(),
+    longText: optionalText(),
+    fullPrice: integer(),
+    breaks: text({ mode: 'json' }).$type<ItemPrices['breaks']>().notNull().default([]),
+    listPrice: integer(),
+    isNet: flag(),
+    discountGroup: optionalText(),
+    /** Its prices before "My discount", where that has changed them. */
+    quoted: text({ mode: 'json' }).$type<ItemPrices>(),
+    taxRate: integer(),
+    labour: integer(),
+    material: integer(),
+    barcode: optionalText(),
+    makerCode: optionalText(),
     /** False for an item added on the phone, which a re-import leaves alone. */
     isImported: flag(),
     /** The price in the file. A unit price that differs was edited on the phone. */
     importedPrice: integer(),
+    /** What the file had in the other fields that the user has corrected since. */
+    importedFields: text({ mode: 'json' }).$type<Partial<ItemFields>>(),
     lastUsedAt: integer(),
   },
   (table) => [

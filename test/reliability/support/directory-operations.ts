@@ -11,7 +11,7 @@ import { updateSettings } from '@/store/directory/settings';
 import { saveRecipe } from '@/store/ordering/recipes';
 import { addItem, deleteItem, updateItem } from '@/store/pricelists/items';
 import { createPricelist, deletePricelist, reimportPricelist } from '@/store/pricelists/lists';
-import { raisePrices } from '@/store/pricelists/raise-prices';
+import { raisePrices, setDiscounts } from '@/store/pricelists/prices';
 import { storedItems } from '@/store/pricelists/read';
 import { addSamples } from '@/store/samples/add-samples';
 import { removeSamples } from '@/store/samples/remove-samples';
@@ -71,7 +71,15 @@ export const DIRECTORY_OPERATIONS = {
 
   'import a pricelist'({ r }) {
     const kind = r.pick(['service', 'material', 'product']);
-    const list = { ...SOURCE, kind, name: r.text(), supplier: r.text(), supplierEmail: r.text() };
+    const list = {
+      ...SOURCE,
+      kind,
+      name: r.text(),
+      supplier: r.text(),
+      supplierEmail: r.text(),
+      deliveryCharge: r.price(),
+      freeDeliveryFrom: r.price(),
+    };
     const rows = r.some(3, 8, (index) => any.anyItem(r, index));
     const effect = (next, id) => (next.pricelists[id] = rows.length);
     return { run: [createPricelist, list, rows], effect, sparesLines: true };
@@ -93,6 +101,11 @@ export const DIRECTORY_OPERATIONS = {
   'raise prices'({ r, model }) {
     const pricelistId = anyId(r, model.pricelists);
     return pricelistId && { run: [raisePrices, { pricelistId }, 3_000], sparesLines: true };
+  },
+  'set a discount'({ r, tables }) {
+    const list = r.pick(tables.pricelists.filter(({ kind }) => kind !== 'service'));
+    const discounts = [{ on: 'list', name: '', rate: r.int(1, 60) * 1_000 }];
+    return list && { run: [setDiscounts, list.id, discounts], sparesLines: true };
   },
   'add an item'({ r, model }) {
     const id = anyId(r, model.pricelists);

@@ -30,6 +30,14 @@ export const anyItem = (r, index) => ({
   cost: r.price(),
   category: r.text(),
   packSize: r.pick([null, 20_000]),
+  ...texts(r, 'parentText', 'longText', 'discountGroup', 'barcode', 'makerCode'),
+  fullPrice: r.pick([null, r.price()]),
+  breaks: r.pick([[], [{ from: 72_000, price: r.price() }]]),
+  listPrice: r.price(),
+  isNet: r.fraction() < 0.3,
+  taxRate: r.pick([null, 5_500]),
+  labour: r.price(),
+  material: r.price(),
 });
 
 export const anyLine = (r, id) =>

@@ -1,0 +1,139 @@
+// An item's row holds its prices after "My discount", so that nothing else needs to know of discounts.
+import { and, count, eq, gt, isNotNull, max, ne, type SQL, sql } from 'drizzle-orm';
+
+import { type Discount, type Discountable, discounter } from '@/domain/catalogue/discounts';
+import { hasSupplier, type ItemPrices } from '@/domain/catalogue/pricelist';
+import { PERCENT_UNIT } from '@/domain/catalogue/units';
+import type { Percent, Price } from '@/domain/numbers/decimal';
+import { raisePrice } from '@/domain/numbers/money';
+
+import { readRows } from '../db/bulk';
+import { found } from '../db/errors';
+import type { Database, Transaction } from '../db/store';
+import { items, pricelists } from '../schema';
+
+const ITEMS_PER_STEP = 2_000;
+
+export interface PriceColumns extends ItemPrices {
+  quoted: ItemPrices | null;
+}
+
+const pricesOf = ({ unitPrice, fullPrice, breaks }: ItemPrices) => ({
+  unitPrice,
+  fullPrice,
+  breaks,
+});
+
+/** The discounts that count in a list. One that has become a list of services keeps them unused. */
+export async function getDiscounts(db: Database, pricelistId: string) {
+  const { id, kind, discounts } = pricelists;
+  const list = found(
+    await db.select({ kind, discounts }).from(pricelists).where(eq(id, pricelistId)).get(),
+  );
+  return hasSupplier(list.kind) ? list.discounts : [];
+}
+
+/** Gives a function from an item before "My discount" to the prices that its row holds. */
+export async function priceColumnsIn(db: Database, pricelistId: string) {
+  const discount = discounter(await getDiscounts(db, pricelistId));
+  return (item: Discountable): PriceColumns => {
+    const prices = discount(item);
+    const { unitPrice, fullPrice, breaks } = prices ?? item;
+    return { unitPrice, fullPrice, breaks, quoted: prices && pricesOf(item) };
+  };
+}
+
+export async function setDiscounts(tx: Transaction, id: string, discounts: readonly Discount[]) {
+  await tx.db.update(pricelists).set({ discounts }).where(eq(pricelists.id, id));
+  await reprice(tx, id);
+}
+
+export interface RaiseScope {
+  pricelistId: string;
+  /** The whole list when left out. */
+  category?: string;
+}
+
+/** A percent item's price is a percentage, which rises with the work that it is taken from. */
+function isRaised({ pricelistId, category }: RaiseScope) {
+  return and(
+    eq(items.pricelistId, pricelistId),
+    category === undefined ? undefined : eq(items.category, category),
+    isNotNull(items.unitPrice),
+    ne(items.unit, PERCENT_UNIT),
+  );
+}
+
+export async function pricesToRaise(db: Database, scope: RaiseScope) {
+  const highest = max(sql`coalesce(${items.fullPrice}, ${items.unitPrice})`).mapWith(Number);
+  return found(
+    await db.select({ count: count(), highest }).from(items).where(isRaised(scope)).get(),
+  );
+}
+
+/** Gives the prices as they were, by item, which `restorePrices` puts back. */
+export async function raisePrices(tx: Transaction, scope: RaiseScope, percent: Percent) {
+  const before = new Map<string, ItemPrices>();
+  const raise = (price: Price | null) => (price === null ? null : raisePrice(price, percent));
+  await reprice(tx, scope.pricelistId, isRaised(scope), (prices, id) => {
+    before.set(id, prices);
+    return {
+      unitPrice: raise(prices.unitPrice),
+      fullPrice: raise(prices.fullPrice),
+      breaks: prices.breaks.map(({ from, price }) => ({ from, price: raisePrice(price, percent) })),
+    };
+  });
+  return before;
+}
+
+export function restorePrices(
+  tx: Transaction,
+  pricelistId: string,
+  before: ReadonlyMap<string, ItemPrices>,
+) {
+  return reprice(tx, pricelistId, undefined, (prices, id) => before.get(id) ?? prices);
+}
+
+/** Takes "My discount" off a list's prices afresh, after `change` has had its say on each. */
+export async function reprice(
+  { db }: Transaction,
+  pricelistId: string,
+  which?: SQL,
+  change?: (quoted: ItemPrices, id: string) => ItemPrices,
+) {
+  const columnsOf = await priceColumnsIn(db, pricelistId);
+  const { id, position, unit, category, discountGroup, isNet } = items;
+  const { unitPrice, fullPrice, breaks, quoted } = items;
+  const columns = {
+    id,
+    position,
+    unit,
+    category,
+    discountGroup,
+    isNet,
+    unitPrice,
+    fullPrice,
+    breaks,
+    quoted,
+  };
+  for (let last = -1; ;) {
+    const isNext = and(eq(items.pricelistId, pricelistId), gt(position, last), which);
+    const page = await readRows(
+      db,
+      db.select(columns).from(items).where(isNext).orderBy(position).limit(ITEMS_PER_STEP),
+    );
+    if (page.length === 0) return;
+    const writes = [];
+    for (const row of page) {
+      last = row.position;
+      const before = row.quoted ?? pricesOf(row);
+      const prices = change?.(before, row.id) ?? before;
+      const next = columnsOf({ ...row, ...prices });
+      if (prices === before && !row.quoted && !next.quoted) continue;
+      writes.push([row.id, next.unitPrice, next.fullPrice, next.breaks, next.quoted]);
+    }
+    await db.run(sql`
+      UPDATE items SET unit_price = value ->> 1, full_price = value ->> 2, breaks = value ->> 3, quoted = value ->> 4
+      FROM json_each(${JSON.stringify(writes)}) WHERE items.id = value ->> 0`);
+  }
+}
