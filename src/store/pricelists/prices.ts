@@ -4,12 +4,14 @@ import { and, count, eq, gt, isNotNull, max, ne, type SQL, sql } from 'drizzle-o
 import { type Discount, type Discountable, discounter } from '@/domain/catalogue/discounts';
 import { hasSupplier, type ItemPrices } from '@/domain/catalogue/pricelist';
 import { PERCENT_UNIT } from '@/domain/catalogue/units';
+import { decimalsOf } from '@/domain/numbers/currency';
 import type { Percent, Price } from '@/domain/numbers/decimal';
 import { raisePrice } from '@/domain/numbers/money';
 
 import { readRows } from '../db/bulk';
 import { found } from '../db/errors';
 import type { Database, Transaction } from '../db/store';
+import { getSettings } from '../directory/settings';
 import { items, pricelists } from '../schema';
 
 const ITEMS_PER_STEP = 2_000;
@@ -24,6 +26,8 @@ const pricesOf = ({ unitPrice, fullPrice, breaks }: ItemPrices) => ({
   breaks,
 });
 
+const currencyDecimals = async (db: Database) => decimalsOf((await getSettings(db)).currency);
+
 /** The discounts that count in a list. One that has become a list of services keeps them unused. */
 export async function getDiscounts(db: Database, pricelistId: string) {
   const { id, kind, discounts } = pricelists;
@@ -35,7 +39,7 @@ export async function getDiscounts(db: Database, pricelistId: string) {
 
 /** Gives a function from an item before "My discount" to the prices that its row holds. */
 export async function priceColumnsIn(db: Database, pricelistId: string) {
-  const discount = discounter(await getDiscounts(db, pricelistId));
+  const discount = discounter(await getDiscounts(db, pricelistId), await currencyDecimals(db));
   return (item: Discountable): PriceColumns => {
     const prices = discount(item);
     const { unitPrice, fullPrice, breaks } = prices ?? item;
@@ -74,13 +78,18 @@ export async function pricesToRaise(db: Database, scope: RaiseScope) {
 /** Gives the prices as they were, by item, which `restorePrices` puts back. */
 export async function raisePrices(tx: Transaction, scope: RaiseScope, percent: Percent) {
   const before = new Map<string, ItemPrices>();
-  const raise = (price: Price | null) => (price === null ? null : raisePrice(price, percent));
+  const decimals = await currencyDecimals(tx.db);
+  const raise = (price: Price | null) =>
+    price === null ? null : raisePrice(price, percent, decimals);
   await reprice(tx, scope.pricelistId, isRaised(scope), (prices, id) => {
     before.set(id, prices);
     return {
       unitPrice: raise(prices.unitPrice),
       fullPrice: raise(prices.fullPrice),
-      breaks: prices.breaks.map(({ from, price }) => ({ from, price: raisePrice(price, percent) })),
+      breaks: prices.breaks.map(({ from, price }) => ({
+        from,
+        price: raisePrice(price, percent, decimals),
+      })),
     };
   });
   return before;
