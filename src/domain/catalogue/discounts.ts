@@ -1,6 +1,6 @@
-import { fold } from '../directory/search-text';
 import { HUNDRED_PERCENT, type Percent } from '../numbers/decimal';
 import { roundPrice } from '../numbers/money';
+import { categoryKey } from './categories';
 import type { ItemFields, ItemPrices } from './pricelist';
 import { PERCENT_UNIT } from './units';
 
@@ -24,8 +24,8 @@ const WHOLE = BigInt(HUNDRED_PERCENT);
 export function discounter(discounts: readonly Discount[], decimals: number) {
   const rateOf = (on: Discount['on']) => {
     const named = discounts.filter((discount) => discount.on === on);
-    const rates = new Map(named.map(({ name, rate }) => [fold(name), rate]));
-    return (name: string) => (rates.size > 0 ? rates.get(fold(name)) : undefined);
+    const rates = new Map(named.map(({ name, rate }) => [categoryKey(name), rate]));
+    return (name: string) => (rates.size > 0 ? rates.get(categoryKey(name)) : undefined);
   };
   const [ofGroup, ofCategory, ofList] = [rateOf('group'), rateOf('category'), rateOf('list')('')];
   return (item: Discountable): ItemPrices | null => {

@@ -1,6 +1,13 @@
 import { forEachInSteps, type Pace } from '@/pacing/pace';
 
-import { isSameValue } from './corrections';
+import { categoryKey } from './categories';
+import {
+  asInFile,
+  differingFields,
+  importedFieldsOf,
+  isSameValue,
+  pickFields,
+} from './corrections';
 import { matchItems } from './item-matching';
 import {
   asImported,
@@ -11,8 +18,6 @@ import {
   type ItemRecord,
   type StoredItem,
 } from './pricelist';
-
-const FIELDS = Object.keys(BLANK_ITEM) as (keyof ItemFields)[];
 
 /** What a re-import would write, and the same changes as the user is shown them. */
 export interface ReimportPlan extends ItemChanges {
@@ -25,18 +30,33 @@ export interface ReimportPlan extends ItemChanges {
   revised: ItemChange[];
   /** Prices edited in the app that the file disagrees with. `after` holds the file's. */
   edited: ItemChange[];
+  /** Items with other corrections that the file disagrees with. `after` holds the file's. */
+  corrected: ItemChange[];
+  /** More than half of the imported items would go, as they do when the file is the wrong one. */
+  removesMost: boolean;
 }
 
-interface Options {
-  keepsEditedPrices?: boolean;
-  pace?: Pace;
+interface Keeps {
+  keepsEditedPrices: boolean;
+  keepsCorrections: boolean;
 }
+
+const PRICES: readonly (keyof ItemFields)[] = ['unitPrice', 'fullPrice', 'listPrice', 'breaks'];
+/** Figures that are true only of the unit that they were given for. */
+const PER_UNIT: readonly (keyof ItemFields)[] = [
+  ...PRICES,
+  'cost',
+  'labour',
+  'material',
+  'packSize',
+];
 
 export async function planReimport(
   stored: readonly StoredItem[],
   rows: readonly ItemFields[],
-  { keepsEditedPrices = false, pace = () => undefined }: Options = {},
+  options: Partial<Keeps> & { pace?: Pace } = {},
 ): Promise<ReimportPlan> {
+  const { keepsEditedPrices = false, keepsCorrections = true, pace = () => undefined } = options;
   const matches = await matchItems(stored, rows, pace);
   const kept = new Set<StoredItem>();
   const plan: ReimportPlan = {
@@ -47,41 +67,86 @@ export async function planReimport(
     cheaper: [],
     revised: [],
     edited: [],
+    corrected: [],
+    removesMost: false,
   };
 
   await forEachInSteps(rows, pace, (row, index) => {
     const before = matches[index];
     if (!before) return void plan.added.push(asImported(row));
     kept.add(before);
-    let after = updated(before, row);
-    if (before.unitPrice !== before.importedPrice && before.unitPrice !== row.unitPrice) {
-      plan.edited.push({ before, after });
-      // A price is for one of a unit, so it stays or goes together with that unit.
-      if (keepsEditedPrices)
-        after = { ...updated(before, { ...row, unit: before.unit }), unitPrice: before.unitPrice };
+    const mergeWith = (keeps: Partial<Keeps>) =>
+      merge(before, row, { keepsEditedPrices, keepsCorrections, ...keeps });
+    if (hasEditedPrice(before, row)) {
+      plan.edited.push({ before, after: mergeWith({ keepsEditedPrices: false }) });
     }
-    const change = { before, after };
+    if (asInFile(before) !== before) {
+      const theirs = mergeWith({ keepsCorrections: false });
+      const isDisputed = differingFields(mergeWith({ keepsCorrections: true }), theirs).length > 0;
+      if (isDisputed) plan.corrected.push({ before, after: theirs });
+    }
+    const change = { before, after: mergeWith({}) };
     const group = groupOf(change);
     if (group) plan[group].push(change);
-    if (group || before.importedPrice !== after.importedPrice) plan.changed.push(change);
+    if (group || !hasSamePast(change)) plan.changed.push(change);
   });
+
+  let importedCount = 0;
   await forEachInSteps(stored, pace, (item) => {
-    if (item.isImported && !kept.has(item)) plan.removed.push(item);
+    if (!item.isImported) return;
+    importedCount++;
+    if (!kept.has(item)) plan.removed.push(item);
   });
+  plan.removesMost = plan.removed.length * 2 > importedCount;
   return plan;
 }
 
-/** A supplier's file seldom has the user's cost, category or pack size. A blank erases none of them. */
-function updated(before: StoredItem, row: ItemFields): ItemRecord {
-  const known = before.unit === row.unit ? before : BLANK_ITEM;
+function hasEditedPrice(item: ItemRecord, row: ItemFields): boolean {
+  return item.unitPrice !== item.importedPrice && item.unitPrice !== row.unitPrice;
+}
+
+/** The new version of an item: the file's row, with what stays of the user's. */
+function merge(mine: StoredItem, row: ItemFields, keeps: Keeps): ItemRecord {
+  const last = asInFile(mine);
+  const keepsPrice = keeps.keepsEditedPrices && hasEditedPrice(mine, row);
+  // A price and its unit stay or go together. A corrected unit takes a new price only where it is
+  // another name for the file's unit: the user left the price alone, and the file's unit is the same.
+  const isRenamedUnit = row.unit === last.unit && mine.unitPrice === mine.importedPrice;
+  const unit = keepsPrice || (keeps.keepsCorrections && isRenamedUnit) ? mine.unit : row.unit;
+
+  const file = withBlanksFilled(row, last);
+  const staying = differingFields(mine, last).filter((field) => {
+    if (field === 'unit' || (unit !== mine.unit && PER_UNIT.includes(field))) return false;
+    return keeps.keepsCorrections || isSameValue(row[field], BLANK_ITEM[field]);
+  });
+  if (keepsPrice) staying.push(...(unit === row.unit ? PRICES : PER_UNIT));
+
+  const isAsFile = staying.length === 0 && unit === row.unit;
+  const item = isAsFile ? file : { ...file, ...pickFields(mine, staying), unit };
+  return {
+    ...item,
+    isImported: mine.isImported,
+    importedPrice: row.unitPrice,
+    // A kept price brings its list price and breaks along, and they are no corrections of their own.
+    importedFields: importedFieldsOf(
+      item,
+      keepsPrice ? { ...file, ...pickFields(last, PRICES) } : file,
+    ),
+  };
+}
+
+/** A supplier's file seldom has a cost, a category or a pack size. A blank erases none of them. */
+function withBlanksFilled(row: ItemFields, last: ItemFields): ItemFields {
+  const known = row.unit === last.unit ? last : BLANK_ITEM;
+  const isNewCategory =
+    row.category !== '' &&
+    row.category !== last.category &&
+    categoryKey(row.category) !== categoryKey(last.category);
   return {
     ...row,
     cost: row.cost ?? known.cost,
-    category: row.category || before.category,
     packSize: row.packSize ?? known.packSize,
-    isImported: before.isImported,
-    importedPrice: row.unitPrice,
-    importedFields: null,
+    category: isNewCategory ? row.category : last.category,
   };
 }
 
@@ -91,5 +156,12 @@ function groupOf({ before, after }: ItemChange) {
   if (before.unit === after.unit && was !== null && is !== null && was !== is) {
     return is > was ? 'dearer' : 'cheaper';
   }
-  return FIELDS.some((field) => !isSameValue(before[field], after[field])) ? 'revised' : null;
+  return was !== is || differingFields(before, after).length > 0 ? 'revised' : null;
+}
+
+function hasSamePast({ before, after }: ItemChange): boolean {
+  return (
+    before.importedPrice === after.importedPrice &&
+    JSON.stringify(before.importedFields) === JSON.stringify(after.importedFields)
+  );
 }
