@@ -33,3 +33,21 @@ export function searchText(...fields: readonly string[]): string {
 export function searchWords(query: string): string[] {
   return fold(query).split(/\s+/).filter(Boolean);
 }
+
+const DECIMAL_MARK = /(\d)[.,](?=\d)/g;
+
+/** The parts of a word around its decimal marks, so that "12.5" can find "12,5" too. Most words are one part. */
+export function aroundDecimalMarks(word: string): string[] {
+  return word.replace(DECIMAL_MARK, '$1 ').split(' ');
+}
+
+/** Whether a search finds this text. `matchesSearch` asks the same of SQLite. */
+export function isFoundBy(text: string, query: string): boolean {
+  const withPoints = (words: string) => words.replaceAll(',', '.');
+  const folded = fold(text);
+  return searchWords(query).every((word) =>
+    aroundDecimalMarks(word).length > 1
+      ? withPoints(folded).includes(withPoints(word))
+      : folded.includes(word),
+  );
+}

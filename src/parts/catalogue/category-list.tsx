@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 
-import { fold, searchWords } from '@/domain/directory/search-text';
+import { isFoundBy } from '@/domain/directory/search-text';
 import { SearchField } from '@/ui/forms/fields/search-field';
 import { Stack } from '@/ui/layout/layout';
 import { List } from '@/ui/lists/list';
@@ -19,8 +19,7 @@ export function CategoryList({ categories, chosen, onChoose }: Props) {
   const { t } = useLocale();
   const [query, setQuery] = useState('');
   const options = useMemo(() => {
-    const words = searchWords(query);
-    const matching = categories.filter((name) => words.every((word) => fold(name).includes(word)));
+    const matching = categories.filter((name) => isFoundBy(name, query));
     return [{ name: undefined }, ...matching.map((name) => ({ name }))];
   }, [categories, query]);
 

@@ -4,7 +4,8 @@ import { and, eq, gt, type SQL, sql } from 'drizzle-orm';
 
 import { upsertRows } from '../db/bulk';
 import type { Database } from '../db/store';
-import { itemGrams, items } from '../schema';
+import { itemGrams, items, pricelists } from '../schema';
+import { isInScope, LIST_ORDER, type ListScope } from './read';
 
 const GRAM_LENGTH = 3;
 /** Beyond the rarest few grams of a query, another one rules out little. */
@@ -79,56 +80,68 @@ interface Clue {
   itemCount: number;
 }
 
-/** For each list that may hold all the words, the clues that narrow it down the most. */
-export async function findClues(
-  db: Database,
-  lists: readonly { id: string; itemCount: number }[],
-  words: readonly string[],
-): Promise<Map<string, Clue[]>> {
-  const starts = [...new Set(words.flatMap(startsOf))];
-  const rows = await db.values<[string, string, number]>(sql`
-    SELECT list.value, start.value, (
-      SELECT total(${itemGrams.itemCount}) FROM ${itemGrams}
-      WHERE ${startsWith(sql`list.value`, sql`start.value`)}
-    ) AS size
-    FROM json_each(${JSON.stringify(lists.map(({ id }) => id))}) AS list,
-      json_each(${JSON.stringify(starts)}) AS start
-    ORDER BY size`);
-
-  const cluesByList = new Map<string, Clue[]>();
-  for (const list of lists) {
-    const clues = rows.flatMap(([id, start, itemCount]) =>
-      id === list.id ? [{ start, itemCount }] : [],
-    );
-    if (clues[0]?.itemCount === 0) continue;
-    cluesByList.set(list.id, spread(clues, words, list.itemCount));
-  }
-  return cluesByList;
+/** A list that may hold all the words, with the clues that narrow it down the most. */
+export interface ListToSearch {
+  id: string;
+  clues: readonly Clue[];
 }
 
-/** A condition that only candidates meet, or null when there are none. */
-export async function candidates(db: Database, pricelistId: string, clues: readonly Clue[]) {
-  if (clues.length === 0) return undefined;
-  const rows = await db.values<[string, string]>(sql`
-    SELECT start.value, ${itemGrams.gaps}
-    FROM json_each(${JSON.stringify(clues.map(({ start }) => start))}) AS start
-    CROSS JOIN ${itemGrams} ON ${startsWith(sql`${pricelistId}`, sql`start.value`)}`);
+/** The lists in scope that may hold all the words, in their order. It takes one statement. */
+export async function listsToSearch(
+  db: Database,
+  scope: ListScope,
+  words: readonly string[],
+): Promise<ListToSearch[]> {
+  const starts = [...new Set(words.flatMap(startsOf))];
+  const rows = await db.values<[string, number, string]>(sql`
+    SELECT ${pricelists.id}, ${pricelists.itemCount}, (
+      SELECT json_group_array(json_object('start', start.value, 'itemCount', (
+        SELECT total(${itemGrams.itemCount}) FROM ${itemGrams}
+        WHERE ${startsWith(sql`${pricelists.id}`, sql`start.value`)}
+      ))) FROM json_each(${JSON.stringify(starts)}) AS start
+    )
+    FROM ${pricelists} WHERE ${isInScope(scope) ?? sql`true`} ORDER BY ${sql.join(LIST_ORDER, sql`,`)}`);
 
-  let remaining: Set<number> | undefined;
-  for (const clue of clues) {
-    const holding = new Set<number>();
-    for (const [, gaps] of rows.filter(([start]) => start === clue.start)) {
-      let position = 0;
-      for (const gap of JSON.parse(gaps) as number[]) {
-        position += gap;
-        if (remaining?.has(position) ?? true) holding.add(position);
+  return rows.flatMap(([id, listSize, json]) => {
+    const clues = (JSON.parse(json) as Clue[]).sort((a, b) => a.itemCount - b.itemCount);
+    const isRuledOut = listSize === 0 || clues[0]?.itemCount === 0;
+    return isRuledOut ? [] : [{ id, clues: spread(clues, words, listSize) }];
+  });
+}
+
+/** How many index entries `candidates` would read for this list. */
+export function entriesToRead({ clues }: ListToSearch): number {
+  return clues.reduce((sum, { itemCount }) => sum + itemCount, 0);
+}
+
+/** For each list, the positions of the items that hold all its clues, or undefined if it has no clues. */
+export async function candidates(db: Database, lists: readonly ListToSearch[]) {
+  const wanted = lists.flatMap(({ id, clues }) => clues.map(({ start }) => [id, start]));
+  const rows =
+    wanted.length === 0
+      ? []
+      : await db.values<[string, string, string]>(sql`
+          SELECT clue.value ->> 0, clue.value ->> 1, ${itemGrams.gaps}
+          FROM json_each(${JSON.stringify(wanted)}) AS clue
+          CROSS JOIN ${itemGrams} ON ${startsWith(sql`(clue.value ->> 0)`, sql`(clue.value ->> 1)`)}`);
+
+  return lists.map(({ id, clues }) => {
+    let remaining: Set<number> | undefined;
+    for (const clue of clues) {
+      const holding = new Set<number>();
+      for (const [, , gaps] of rows.filter(
+        ([list, start]) => list === id && start === clue.start,
+      )) {
+        let position = 0;
+        for (const gap of JSON.parse(gaps) as number[]) {
+          position += gap;
+          if (remaining?.has(position) ?? true) holding.add(position);
+        }
       }
+      remaining = holding;
     }
-    if (holding.size === 0) return null;
-    remaining = holding;
-  }
-  const positions = JSON.stringify([...(remaining ?? [])]);
-  return sql`${items.position} IN (SELECT value FROM json_each(${positions}))`;
+    return { id, positions: remaining && [...remaining] };
+  });
 }
 
 function startsOf(word: string): string[] {

@@ -7,12 +7,17 @@ import { found } from '../db/errors';
 import type { Database, Transaction } from '../db/store';
 import { items } from '../schema';
 import { createPricelist, type NewPricelist } from './lists';
+import { getDiscounts } from './prices';
 import { getItem, getPricelist, storedItems } from './read';
 import { writeItems } from './write-items';
 
-/** For the item form, which has no item yet while it adds one. */
+/** For the item form, which edits prices as they are before "My discount" and has no item yet while it adds one. */
 export async function getItemInList(db: Database, pricelistId: string, id: string | undefined) {
-  return { list: await getPricelist(db, pricelistId), item: id ? await getItem(db, id) : null };
+  return {
+    list: await getPricelist(db, pricelistId),
+    discounts: await getDiscounts(db, pricelistId),
+    item: id ? (await locate(db, id)).item : null,
+  };
 }
 
 /** Adds to the list with this id, or to a new one. */

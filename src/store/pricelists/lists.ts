@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import {
   asImported,
   asTyped,
+  hasSupplier,
   type ItemChanges,
   type ItemFields,
   type PricelistFields,
@@ -12,6 +13,8 @@ import type { Pace } from '@/pacing/pace';
 import type { Transaction } from '../db/store';
 import { deleteUnusedRecipes, keepSoldMaterials } from '../ordering/deleted-items';
 import { pricelists } from '../schema';
+import { reprice } from './prices';
+import { getPricelist } from './read';
 import { writeItems } from './write-items';
 
 /** Where a list's items came from. The choices are the import preview's, as JSON. */
@@ -37,11 +40,14 @@ export async function createPricelist(
 }
 
 export async function updatePricelist(
-  { db }: Transaction,
+  tx: Transaction,
   id: string,
-  fields: Omit<PricelistFields, 'kind'>,
+  fields: Partial<PricelistFields>,
 ) {
-  await db.update(pricelists).set(fields).where(eq(pricelists.id, id));
+  const before = await getPricelist(tx.db, id);
+  await tx.db.update(pricelists).set(fields).where(eq(pricelists.id, id));
+  // "My discount" counts only on what is bought.
+  if (hasSupplier(before.kind) !== hasSupplier(fields.kind ?? before.kind)) await reprice(tx, id);
 }
 
 export async function deletePricelist(tx: Transaction, id: string) {

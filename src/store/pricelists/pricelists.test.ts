@@ -7,10 +7,10 @@ import { lineFromItem, newLine } from '@/domain/documents/line';
 import { createDocument } from '../documents/create';
 import { getDocument } from '../documents/read';
 import { itemGrams } from '../schema';
-import { addItem, deleteItem, updateItem } from './items';
+import { addItem, deleteItem, getItemInList, updateItem } from './items';
 import { knownUnits } from './known-units';
-import { createPricelist, deletePricelist, reimportPricelist } from './lists';
-import { raisePrices, restorePrices } from './prices';
+import { createPricelist, deletePricelist, reimportPricelist, updatePricelist } from './lists';
+import { raisePrices, restorePrices, setDiscounts } from './prices';
 import { getImportHistory, getPricelist, listCategories, listItems, listPricelists } from './read';
 import { searchItems } from './search-items';
 
@@ -163,4 +163,102 @@ test('a re-import that rewords a list leaves none of its old words in the search
   const grams = await store.read((db) => db.select().from(itemGrams));
   expect(grams.filter(({ gram }) => gram === 'ite')).toEqual([]);
   expect(await search(store, 'panel 1199')).toEqual(['C1199']);
+});
+
+test('a new item takes the spelling that its category already has', async () => {
+  const store = await openTestStore();
+  const id = await store.write(createPricelist, LIST, [
+    item('1', 'Wall', 100, { category: 'Tiles' }),
+  ]);
+  await store.write(addItem, id, item('2', 'Floor', 100, { category: 'tiles' }));
+  expect((await store.read(listItems, id)).map(({ category }) => category)).toEqual([
+    'Tiles',
+    'Tiles',
+  ]);
+});
+
+describe('my discount', () => {
+  const onList = (rate) => ({ on: 'list', name: '', rate });
+  const BLOCK = item('1', 'Block', 21_000, {
+    category: 'Walls',
+    breaks: [{ from: 72_000, price: 18_000 }],
+  });
+
+  async function merchant(rows, discounts) {
+    const store = await openTestStore();
+    const id = await store.write(createPricelist, { ...LIST, kind: 'material' }, rows);
+    await store.write(setDiscounts, id, discounts);
+    const read = () => store.read(listItems, id);
+    return {
+      store,
+      id,
+      read,
+      prices: async () => (await read()).map(({ unitPrice }) => unitPrice),
+    };
+  }
+
+  test("is the group's, or else the category's, or else the list's", async () => {
+    const { prices } = await merchant(
+      [
+        item('1', 'Pipe', 100_000, { category: 'Plumbing', discountGroup: 'P1' }),
+        item('2', 'Tap', 100_000, { category: 'Plumbing' }),
+        item('3', 'Sand', 100_000),
+        item('4', 'Copper', 100_000, { discountGroup: 'CU' }),
+        item('5', 'Handling', 100_000, { unit: 'pct' }),
+        item('6', 'On request', null),
+      ],
+      [
+        onList(10_000),
+        { on: 'category', name: 'plumbing', rate: 20_000 },
+        { on: 'group', name: 'P1', rate: 45_000 },
+        { on: 'group', name: 'CU', rate: 0 },
+      ],
+    );
+    expect(await prices()).toEqual([55_000, 80_000, 90_000, 100_000, 100_000, null]);
+  });
+
+  test("never comes on top of the file's", async () => {
+    const { prices } = await merchant(
+      [
+        item('1', 'Better in the file', 55_000, { fullPrice: 100_000 }),
+        item('2', 'Worse in the file', 90_000, { fullPrice: 100_000, listPrice: 120_000 }),
+        item('3', 'Net', 90_000, { isNet: true }),
+      ],
+      [onList(30_000)],
+    );
+    expect(await prices()).toEqual([55_000, 70_000, 90_000]);
+  });
+
+  test('reaches breaks, keeps the list price, and leaves no trace when it is changed or taken away', async () => {
+    const { store, id, read } = await merchant([BLOCK], [onList(33_330)]);
+    await store.write(setDiscounts, id, [onList(20_000)]);
+    expect(await read()).toMatchObject([
+      { unitPrice: 16_800, fullPrice: 21_000, breaks: [{ from: 72_000, price: 14_400 }] },
+    ]);
+    await store.write(setDiscounts, id, []);
+    expect(await read()).toMatchObject([BLOCK]);
+  });
+
+  test('holds through a re-import, an edit and a rise, and is no edited price', async () => {
+    const { store, id, read, prices } = await merchant([BLOCK], [onList(20_000)]);
+    const history = await store.read(getImportHistory, id);
+    expect(await planReimport(history.items, [BLOCK])).toMatchObject({ changed: [], edited: [] });
+    await reimport(store, id, [{ ...BLOCK, unitPrice: 25_000 }, item('2', 'Sand', 50_000)]);
+    expect(await prices()).toEqual([20_000, 40_000]);
+
+    const { item: inForm } = await store.read(getItemInList, id, (await read())[0].id);
+    await store.write(updateItem, inForm.id, { ...inForm, description: 'Dense block' });
+    const before = await store.write(raisePrices, { pricelistId: id }, 10_000);
+    expect(await prices()).toEqual([22_000, 44_000]);
+    await store.write(restorePrices, id, before);
+    expect(await prices()).toEqual([20_000, 40_000]);
+  });
+
+  test('rests while the list is one of services', async () => {
+    const { store, id, prices } = await merchant([BLOCK], [onList(20_000)]);
+    await store.write(updatePricelist, id, { kind: 'service' });
+    expect(await prices()).toEqual([21_000]);
+    await store.write(updatePricelist, id, { kind: 'product' });
+    expect(await prices()).toEqual([16_800]);
+  });
 });

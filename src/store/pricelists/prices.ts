@@ -1,6 +1,7 @@
 // An item's row holds its prices after "My discount", so that nothing else needs to know of discounts.
 import { and, count, eq, gt, isNotNull, max, ne, type SQL, sql } from 'drizzle-orm';
 
+import { distinctCategories } from '@/domain/catalogue/categories';
 import { type Discount, type Discountable, discounter } from '@/domain/catalogue/discounts';
 import { hasSupplier, type ItemPrices } from '@/domain/catalogue/pricelist';
 import { PERCENT_UNIT } from '@/domain/catalogue/units';
@@ -13,6 +14,7 @@ import { found } from '../db/errors';
 import type { Database, Transaction } from '../db/store';
 import { getSettings } from '../directory/settings';
 import { items, pricelists } from '../schema';
+import { isInCategory, listCategories } from './read';
 
 const ITEMS_PER_STEP = 2_000;
 
@@ -47,6 +49,18 @@ export async function priceColumnsIn(db: Database, pricelistId: string) {
   };
 }
 
+/** What "My discount" can be set on, besides the whole list. */
+export async function getDiscountChoices(db: Database, pricelistId: string) {
+  const groups = await db
+    .selectDistinct({ name: items.discountGroup })
+    .from(items)
+    .where(and(eq(items.pricelistId, pricelistId), ne(items.discountGroup, '')));
+  return {
+    category: await listCategories(db, { pricelistId }),
+    group: distinctCategories(groups.map(({ name }) => name)),
+  };
+}
+
 export async function setDiscounts(tx: Transaction, id: string, discounts: readonly Discount[]) {
   await tx.db.update(pricelists).set({ discounts }).where(eq(pricelists.id, id));
   await reprice(tx, id);
@@ -59,10 +73,10 @@ export interface RaiseScope {
 }
 
 /** A percent item's price is a percentage, which rises with the work that it is taken from. */
-function isRaised({ pricelistId, category }: RaiseScope) {
+async function isRaised(db: Database, { pricelistId, category }: RaiseScope) {
   return and(
     eq(items.pricelistId, pricelistId),
-    category === undefined ? undefined : eq(items.category, category),
+    await isInCategory(db, { pricelistId }, category),
     isNotNull(items.unitPrice),
     ne(items.unit, PERCENT_UNIT),
   );
@@ -71,7 +85,11 @@ function isRaised({ pricelistId, category }: RaiseScope) {
 export async function pricesToRaise(db: Database, scope: RaiseScope) {
   const highest = max(sql`coalesce(${items.fullPrice}, ${items.unitPrice})`).mapWith(Number);
   return found(
-    await db.select({ count: count(), highest }).from(items).where(isRaised(scope)).get(),
+    await db
+      .select({ count: count(), highest })
+      .from(items)
+      .where(await isRaised(db, scope))
+      .get(),
   );
 }
 
@@ -81,7 +99,7 @@ export async function raisePrices(tx: Transaction, scope: RaiseScope, percent: P
   const decimals = await currencyDecimals(tx.db);
   const raise = (price: Price | null) =>
     price === null ? null : raisePrice(price, percent, decimals);
-  await reprice(tx, scope.pricelistId, isRaised(scope), (prices, id) => {
+  await reprice(tx, scope.pricelistId, await isRaised(tx.db, scope), (prices, id) => {
     before.set(id, prices);
     return {
       unitPrice: raise(prices.unitPrice),

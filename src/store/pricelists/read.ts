@@ -1,7 +1,7 @@
-import { and, asc, eq, gt, type SQL, sql } from 'drizzle-orm';
+import { and, asc, eq, gt, inArray, type SQL, sql } from 'drizzle-orm';
 
+import { distinctCategories, spellingsOf } from '@/domain/catalogue/categories';
 import type { Item, Pricelist, PricelistKind, StoredItem } from '@/domain/catalogue/pricelist';
-import { fold } from '@/domain/directory/search-text';
 
 import { readRows } from '../db/bulk';
 import { found } from '../db/errors';
@@ -50,24 +50,30 @@ export const ITEM_COLUMNS = {
 
 /** The lists of one or more kinds, or just one of them. */
 export interface ListScope {
-  kind: PricelistKind | readonly PricelistKind[];
+  kind?: PricelistKind | readonly PricelistKind[];
   pricelistId?: string;
 }
 
-function isInScope({ kind, pricelistId }: ListScope) {
+export function isInScope({ kind, pricelistId }: ListScope) {
   return and(
-    sql`${pricelists.kind} IN ${[kind].flat()}`,
+    kind ? sql`${pricelists.kind} IN ${[kind].flat()}` : undefined,
     pricelistId ? eq(pricelists.id, pricelistId) : undefined,
   );
 }
 
 /** By name, with the samples after the user's own. */
+export const LIST_ORDER = [
+  pricelists.isSample,
+  sql`${pricelists.name} COLLATE NOCASE`,
+  pricelists.id,
+];
+
 export function listPricelists(db: Database, scope?: ListScope): Promise<Pricelist[]> {
   return db
     .select(PRICELIST_COLUMNS)
     .from(pricelists)
     .where(scope && isInScope(scope))
-    .orderBy(pricelists.isSample, sql`${pricelists.name} COLLATE NOCASE`, pricelists.id);
+    .orderBy(...LIST_ORDER);
 }
 
 export async function getPricelist(db: Database, id: string): Promise<Pricelist> {
@@ -80,16 +86,27 @@ export async function hasItems(db: Database, kind: ListScope['kind']): Promise<b
   return (await db.$count(pricelists, and(isInScope({ kind }), gt(pricelists.itemCount, 0)))) > 0;
 }
 
+/** The lists with their categories, each as its items spell it. */
+export function listWithCategories(db: Database, scope: ListScope) {
+  const { id, name, itemCount, categories } = pricelists;
+  return db
+    .select({ id, name, itemCount, categories })
+    .from(pricelists)
+    .where(isInScope(scope))
+    .orderBy(...LIST_ORDER);
+}
+
 /** In alphabetical order. */
 export async function listCategories(db: Database, scope: ListScope): Promise<string[]> {
-  const lists = await db
-    .select({ categories: pricelists.categories })
-    .from(pricelists)
-    .where(isInScope(scope));
-  return [...new Set(lists.flatMap(({ categories }) => categories))]
-    .map((name) => ({ name, key: fold(name) }))
-    .sort((a, b) => (a.key < b.key ? -1 : 1))
-    .map(({ name }) => name);
+  const lists = await listWithCategories(db, scope);
+  return distinctCategories(lists.flatMap(({ categories }) => categories));
+}
+
+/** The condition for an item to be in this category, however its list spells it. */
+export async function isInCategory(db: Database, scope: ListScope, category: string | undefined) {
+  if (category === undefined) return undefined;
+  const names = (await listWithCategories(db, scope)).flatMap(({ categories }) => categories);
+  return inArray(items.category, [...new Set(spellingsOf(category, names))]);
 }
 
 export async function getItem(db: Database, id: string): Promise<Item> {

@@ -1,8 +1,8 @@
-import { addProject, openTestStore } from '@test/sqlite';
+import { addProject, openConnection, openTestStore } from '@test/sqlite';
 import fc from 'fast-check';
 
 import { BLANK_ITEM } from '@/domain/catalogue/pricelist';
-import { searchText, searchWords } from '@/domain/directory/search-text';
+import { isFoundBy } from '@/domain/directory/search-text';
 import { lineFromItem } from '@/domain/documents/line';
 
 import { createDocument } from '../documents/create';
@@ -72,7 +72,7 @@ test('an item that was used comes first, and only once', async () => {
 });
 
 test('page by page, the index finds exactly what reading every item would', async () => {
-  const text = (maxLength) => fc.string({ unit: fc.constantFrom(...'abÁ1"😀 '), maxLength });
+  const text = (maxLength) => fc.string({ unit: fc.constantFrom(...'abÁ11.,"😀 '), maxLength });
   const lists = fc.array(fc.array(text(10), { maxLength: 12, size: 'max' }), { maxLength: 3 });
   const property = fc.asyncProperty(lists, fc.array(text(4)), async (texts, queries) => {
     const store = await openTestStore();
@@ -81,9 +81,7 @@ test('page by page, the index finds exactly what reading every item would', asyn
       await store.write(createPricelist, { name: `${index}`, kind: 'service' }, items);
     }
     for (const query of queries) {
-      const expected = texts
-        .flat()
-        .filter((each) => searchWords(query).every((word) => searchText(each).includes(word)));
+      const expected = texts.flat().filter((each) => isFoundBy(each, query));
       for (let offset = 0; offset <= expected.length; offset += 5) {
         const page = await found(store, { query }, { offset, limit: 5 });
         expect(page).toEqual(expected.slice(offset, offset + 5));
@@ -91,4 +89,60 @@ test('page by page, the index finds exactly what reading every item would', asyn
     }
   });
   await fc.assert(property, { seed: 3, numRuns: 40 });
+});
+
+test.each(['12.5', '12,5', '2.5 mm', '12,5MM'])(
+  '%s is found with either decimal mark',
+  async (query) => {
+    const store = await openTestStore();
+    const sizes = ['Board 12,5mm', 'Board 12.5mm', 'Board 12 x 5mm', 'Board 125mm'];
+    await store.write(
+      createPricelist,
+      { name: 'A', kind: 'service' },
+      sizes.map((each) => item(each)),
+    );
+    expect(await found(store, { query })).toEqual(sizes.slice(0, 2));
+  },
+);
+
+test("an item is found by its parent's text, its barcode and its maker's code", async () => {
+  const store = await openTestStore();
+  await store.write(createPricelist, { name: 'A', kind: 'service' }, [
+    item('in rock', {
+      parentText: 'Excavate trenches',
+      barcode: '5012345678900',
+      makerCode: 'ZX-9',
+    }),
+    item('Level the ground'),
+  ]);
+  for (const query of ['trench rock', '5012345678900', 'zx-9']) {
+    expect(await found(store, { query })).toEqual(['in rock']);
+  }
+});
+
+test('two spellings of a category are one, within a stored list and across lists', async () => {
+  const { store, tiling } = await storeWithLists();
+  await store.write(createPricelist, { name: 'D', kind: 'service' }, [
+    item('Grouting', { category: 'TILING' }),
+  ]);
+  await store.borrow((live) =>
+    live.exec(`UPDATE items SET category = 'tiling' WHERE description = 'Floor tiling';
+      UPDATE pricelists SET categories = '["Tiling","tiling"]' WHERE id = '${tiling}'`),
+  );
+  expect(await store.read(listCategories, { kind: 'service' })).toEqual(['Tiling']);
+  expect(await found(store, { category: 'Tiling' })).toHaveLength(3);
+});
+
+test('a search through several lists takes three statements', async () => {
+  const connection = openConnection();
+  const store = await openTestStore({ connection });
+  for (const name of ['A', 'B', 'C', 'D']) {
+    await store.write(createPricelist, { name, kind: 'service' }, [
+      item('Pine'),
+      item(`Oak ${name}`),
+    ]);
+  }
+  const query = jest.spyOn(connection, 'query');
+  expect(await found(store, { query: 'oak' })).toEqual(['Oak A', 'Oak B', 'Oak C', 'Oak D']);
+  expect(query).toHaveBeenCalledTimes(3);
 });

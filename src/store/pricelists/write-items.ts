@@ -1,6 +1,7 @@
 // Items are added, reworded and removed only here, which keeps a list's index and summary true.
 import { eq, max, sql } from 'drizzle-orm';
 
+import { categorySpeller } from '@/domain/catalogue/categories';
 import type {
   ItemChange,
   ItemChanges,
@@ -17,6 +18,7 @@ import { keepSoldMaterials } from '../ordering/deleted-items';
 import { items, pricelists } from '../schema';
 import { GramCollector, rebuildIndex } from './gram-index';
 import { type PriceColumns, priceColumnsIn } from './prices';
+import { listCategories } from './read';
 
 const ROWS_PER_STEP = 1_000;
 /** A write that leaves more items than this in the search index under old words rebuilds it. */
@@ -50,12 +52,16 @@ export async function writeItems(
     await db.delete(items).where(isRemoved);
   }
   const pricesOf = await priceColumnsIn(db, pricelistId);
+  const spell = categorySpeller(await listCategories(db, { pricelistId }));
   const grams = new GramCollector();
   let staleItems = removed.length;
   for (let start = 0; start < writes.length; start += ROWS_PER_STEP) {
     await pace?.(start / writes.length);
     const rows = writes.slice(start, start + ROWS_PER_STEP).map(({ place, before, after }) => {
       const row = toRow(pricelistId, place, after, pricesOf(after));
+      // A user who respells an item's own category means it.
+      if (!before || spell(before.category) !== spell(row.category))
+        row.category = spell(row.category);
       const isReworded = before !== null && textOf(before) !== row.search;
       if (isReworded) staleItems++;
       if (!before || isReworded) grams.add(row.position, row.search);
@@ -121,7 +127,9 @@ async function nextPosition(db: Database, pricelistId: string): Promise<number> 
 
 /** Most changes are of prices, and those need no pass over the whole list. */
 function changesSummary({ before, after }: ItemChange): boolean {
-  return (['description', 'category', 'unit'] as const).some((key) => before[key] !== after[key]);
+  return (['parentText', 'description', 'category', 'unit'] as const).some(
+    (key) => before[key] !== after[key],
+  );
 }
 
 async function summarise(db: Database, pricelistId: string) {
@@ -129,7 +137,8 @@ async function summarise(db: Database, pricelistId: string) {
   await db.run(sql`
     UPDATE items SET repeats_description = NOT repeats_description
     WHERE pricelist_id = ${pricelistId} AND repeats_description <>
-      (description IN (SELECT description ${ofList} GROUP BY description HAVING count(*) > 1))`);
+      (parent_text || description IN
+        (SELECT parent_text || description AS whole ${ofList} GROUP BY whole HAVING count(*) > 1))`);
   await db
     .update(pricelists)
     .set({
