@@ -140,3 +140,8 @@ export function asImported(item: ItemFields): ItemRecord {
 export function asTyped(item: ItemFields): ItemRecord {
   return { ...item, isImported: false, importedPrice: null, importedFields: null };
 }
+
+/** Its own cost, or else its labour and material together. */
+export function costOf({ cost, labour, material }: Pick<ItemFields, 'cost' | 'labour' | 'material'>): Price | null {
+  return cost ?? (labour === null && material === null ? null : (labour ?? 0) + (material ?? 0));
+}

@@ -10,24 +10,27 @@ import { useLocale } from '@/ui/theme/locale';
 interface Props {
   categories: readonly string[];
   /** Undefined stands for all of them. */
-  chosen: string | undefined;
+  chosen?: string;
+  /** Whether "All categories" comes first. */
+  offersAll?: boolean;
+  searchLabel?: string;
   onChoose: (category: string | undefined) => void;
 }
 
 /** Searchable and virtualised, since a supplier's list can have hundreds of categories. */
-export function CategoryList({ categories, chosen, onChoose }: Props) {
+export function CategoryList({ categories, chosen, offersAll = true, searchLabel, onChoose }: Props) {
   const { t } = useLocale();
   const [query, setQuery] = useState('');
   const options = useMemo(() => {
     const matching = categories.filter((name) => isFoundBy(name, query));
-    return [{ name: undefined }, ...matching.map((name) => ({ name }))];
-  }, [categories, query]);
+    return (offersAll ? [undefined, ...matching] : matching).map((name) => ({ name }));
+  }, [categories, offersAll, query]);
 
   return (
     <>
       <Stack padded>
         <SearchField
-          label={t('pricelists.searchCategories')}
+          label={searchLabel ?? t('pricelists.searchCategories')}
           value={query}
           onChangeText={setQuery}
         />

@@ -3,8 +3,9 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { usePagedRead, useRead } from '@/data/reads';
+import { distinctCategories, spellingsOf } from '@/domain/catalogue/categories';
 import type { Item } from '@/domain/catalogue/pricelist';
-import { listCategories, listPricelists, type ListScope } from '@/store/pricelists/read';
+import { type ListScope, listWithCategories } from '@/store/pricelists/read';
 import { searchItems } from '@/store/pricelists/search-items';
 import { SearchField } from '@/ui/forms/fields/search-field';
 import { NoMatches } from '@/ui/layout/empty-state';
@@ -22,7 +23,7 @@ interface Props extends ListScope {
   onPressItem: (item: Item) => unknown;
   /** Makes the rows checkboxes. The owner toggles them in `onPressItem`. */
   selectedIds?: Pick<ReadonlySet<string>, 'has'>;
-  /** Changes what a row shows of its item: the price for a client, say. */
+  /** Changes what a row shows of its item: the price for a client, say. The supplier's other prices are then left out. */
   present?: (item: Item) => Item;
   /** Shown instead when there are no items at all. */
   empty: ReactElement;
@@ -38,11 +39,12 @@ export function ItemBrowser(props: Props) {
   const [chosenCategory, setChosenCategory] = useState<string>();
   const [isChoosingCategory, setIsChoosingCategory] = useState(false);
 
-  const lists = useRead(listPricelists, { kind, pricelistId });
+  const lists = useRead(listWithCategories, { kind, pricelistId });
   const chosenList = lists?.find(({ id }) => id === chosenListId);
   const scope = { kind, pricelistId: pricelistId ?? chosenList?.id };
-  const categories = useRead(listCategories, scope) ?? [];
-  const category = categories.find((name) => name === chosenCategory);
+  const shownLists = chosenList ? [chosenList] : (lists ?? []);
+  const categories = shownLists.flatMap((each) => each.categories);
+  const category = chosenCategory && spellingsOf(chosenCategory, categories)[0];
   const inListOrder = pricelistId !== undefined;
   const { rows, loadMore } = usePagedRead(searchItems, { ...scope, category, query, inListOrder });
 
@@ -58,7 +60,7 @@ export function ItemBrowser(props: Props) {
       setChosenCategory(name);
       setIsChoosingCategory(false);
     };
-    return <CategoryList categories={categories} chosen={category} onChoose={choose} />;
+    return <CategoryList categories={distinctCategories(categories)} chosen={category} onChoose={choose} />;
   }
 
   const chooseList = async () => {
@@ -102,7 +104,7 @@ export function ItemBrowser(props: Props) {
         ListEmptyComponent={rows ? <NoMatches /> : null}
         renderItem={({ item }) => (
           <ItemRow
-            item={present?.(item) ?? item}
+            item={present ? { ...present(item), fullPrice: null, breaks: [] } : item}
             note={spansLists ? listName(item) : undefined}
             isSelected={selectedIds?.has(item.id)}
             onPress={() => onPressItem(item)}

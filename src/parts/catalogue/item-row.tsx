@@ -9,6 +9,11 @@ import { Row } from '@/ui/lists/row';
 import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';
 
+import { usePrices } from './use-prices';
+
+/** A parent's text can run to pages. This much of it leaves room for the sub-item's own. */
+const PARENT_LENGTH = 70;
+
 interface Props {
   item: ItemFields;
   /** Said after the code and the category. */
@@ -20,15 +25,21 @@ interface Props {
 
 export function ItemRow({ item, note, isSelected, onPress }: Props) {
   const { t, format } = useLocale();
+  const prices = usePrices();
   const unit = format.unit(item.unit);
   const isPlain = item.unitPrice === null || item.unit === 'u' || item.unit === PERCENT_UNIT;
+  const last = item.breaks.at(-1);
+  const bestBreak = last ? t('pricelists.fromQuantity', { price: prices.write(last.price), quantity: format.quantity(last.from) }) : '';
   return (
     <Row
-      title={item.description}
-      titleLines={3}
-      detail={joinDetails(item.code, item.category, note ?? '')}
-      figure={item.unitPrice === null ? undefined : format.price(item.unitPrice)}
-      aside={<Text variant="detail">{isPlain ? unit : t('pricelists.per', { unit })}</Text>}
+      title={titleOf(item)}
+      titleLines={item.parentText ? 5 : 3}
+      detail={joinDetails(item.code, item.category, note ?? '', bestBreak)}
+      figure={item.unitPrice === null ? undefined : prices.write(item.unitPrice)}
+      aside={<>
+        <Text variant="detail">{isPlain ? unit : t('pricelists.per', { unit })}</Text>
+        {item.fullPrice !== null && <Text variant="caption" figure>{t('pricelists.listed', { price: prices.write(item.fullPrice) })}</Text>}
+      </>}
       {...(onPress && { onPress })}
       {...(isSelected !== undefined && {
         role: 'checkbox',
@@ -37,4 +48,11 @@ export function ItemRow({ item, note, isSelected, onPress }: Props) {
       })}
     />
   );
+}
+
+function titleOf({ parentText, description }: ItemFields): string {
+  if (parentText === '') return description;
+  const parent = parentText.replace(/\s+/g, ' ');
+  const start = parent.length > PARENT_LENGTH ? `${parent.slice(0, PARENT_LENGTH).replace(/ \S*$/, '')}…` : parent;
+  return `${start} › ${description}`;
 }

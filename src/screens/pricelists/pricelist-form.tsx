@@ -9,11 +9,14 @@ import { createPricelist, updatePricelist } from '@/store/pricelists/lists';
 import { getPricelist } from '@/store/pricelists/read';
 import { SaveButton } from '@/ui/controls/save-button';
 import { fieldRules } from '@/ui/forms/field-rules';
-import { FormText } from '@/ui/forms/form-fields';
+import { FormNumber, FormText } from '@/ui/forms/form-fields';
 import { KEYBOARDS } from '@/ui/forms/keyboards';
 import { useScreenForm } from '@/ui/forms/use-screen-form';
 import { LoadingScreen } from '@/ui/layout/loading-screen';
 import { Screen } from '@/ui/layout/screen';
+import { Pair } from '@/ui/layout/layout';
+import { Text } from '@/ui/theme/text';
+import { usePrices } from '@/parts/catalogue/use-prices';
 import { useLocale } from '@/ui/theme/locale';
 
 export function PricelistFormScreen({ id }: { id?: string }) {
@@ -29,18 +32,15 @@ function PricelistForm({ list }: { list?: Pricelist }) {
   const { t } = useLocale();
   const [store, navigator] = [useStore(), useNavigator()];
   const rules = fieldRules(t);
+  const prices = usePrices();
   const { name = '', kind = 'service', supplier = '', supplierEmail = '' } = list ?? {};
+  const { deliveryCharge = null, freeDeliveryFrom = null } = list ?? {};
 
   const { control, submit } = useScreenForm({
-    values: {
-      name,
-      kind,
-      supplier,
-      supplierEmail,
-      deliveryCharge: list?.deliveryCharge ?? null,
-      freeDeliveryFrom: list?.freeDeliveryFrom ?? null,
-    },
-    schema: object({ name: rules.requiredText, supplier: rules.text, supplierEmail: rules.email }),
+    values: { name, kind, supplier, supplierEmail, deliveryCharge, freeDeliveryFrom },
+    schema: object({
+      name: rules.requiredText, supplier: rules.text, supplierEmail: rules.email,
+      deliveryCharge: rules.optionalNumber, freeDeliveryFrom: rules.optionalNumber }),
     async save(fields: PricelistFields) {
       if (!list) return store.write(createPricelist, fields);
       await store.write(updatePricelist, list.id, fields);
@@ -57,7 +57,10 @@ function PricelistForm({ list }: { list?: Pricelist }) {
       title={list?.name ?? t('pricelists.newList')}
       footer={<SaveButton onPress={submit} />}
     >
-      {!list && <KindSegments value={chosenKind.value} onChange={chosenKind.onChange} />}
+      <KindSegments value={chosenKind.value} onChange={chosenKind.onChange} />
+      {list && hasSupplier(list.kind) !== hasSupplier(chosenKind.value) && (
+        <Text variant="detail">{t(hasSupplier(list.kind) ? 'pricelists.nowWork' : 'pricelists.nowBought')}</Text>
+      )}
       <FormText control={control} name="name" label={t('pricelists.name')} autoFocus={!list} />
       {hasSupplier(chosenKind.value) && (
         <>
@@ -73,6 +76,11 @@ function PricelistForm({ list }: { list?: Pricelist }) {
             label={t('details.supplierEmail')}
             {...KEYBOARDS.email}
           />
+          <Pair>
+            <FormNumber grow optional control={control} name="deliveryCharge" label={t('pricelists.deliveryCharge')} rule={prices.rule} />
+            <FormNumber grow optional control={control} name="freeDeliveryFrom" label={t('pricelists.freeDeliveryFrom')} rule={prices.rule} />
+          </Pair>
+          <Text variant="caption">{t('pricelists.deliveryHint')}</Text>
         </>
       )}
     </Screen>

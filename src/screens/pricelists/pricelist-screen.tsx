@@ -1,6 +1,7 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import FileClock from 'lucide-react-native/icons/file-clock';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Percent from 'lucide-react-native/icons/percent';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share2 from 'lucide-react-native/icons/share-2';
@@ -105,7 +106,10 @@ function usePricelistActions(list: Pricelist) {
   const openMenu = () =>
     dialogs.menu(name, [
       { label: t('pricelists.rename'), icon: Pencil, onPress: edit },
-      hasSupplier(kind) && { label: t('pricelists.supplier'), icon: Truck, onPress: edit },
+      hasSupplier(kind)
+        ? { label: t('pricelists.kindAndSupplier'), icon: Truck, onPress: edit }
+        : { label: t('pricelists.kind'), icon: Tags, onPress: edit },
+      hasSupplier(kind) && { label: t('pricelists.discount.title'), icon: Percent, onPress: () => navigator.navigate('Discounts', { id }) },
       reimport,
       {
         label: t('prices.affected'),

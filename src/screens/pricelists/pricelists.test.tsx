@@ -111,3 +111,64 @@ test('a custom line is saved to a pricelist, linked to it and offered by the pic
   await tap('Add line');
   await screen.findByRole('checkbox', { name: /^Call-out/ });
 });
+
+async function openMerchant() {
+  await openRates(RATES);
+  await tap('More actions');
+  await tap('Kind of list');
+  await tap('Materials');
+  await type('Delivery charge', '25');
+  await tap('Save');
+  await see('Materials · 2 items');
+}
+
+test('my discount is set on a list and a category, shows the list price, and is taken away again', async () => {
+  await openMerchant();
+  await tap('More actions');
+  await tap('My discount');
+  await type('Whole list', '10');
+  await tap('For a category');
+  await tap('Tiling');
+  await type('Tiling', '45');
+  await tap('Save');
+  await see('22.00');
+  await see('List 40.00');
+  await see('7.20');
+
+  await tap(/^Wall tiling/);
+  await see('You pay 22.00 after your discount');
+  await type('Price', '50');
+  await see('You pay 27.50 after your discount');
+  await tap('Save');
+  await see('27.50');
+
+  await tap('More actions');
+  await tap('My discount');
+  await type('Tiling', '');
+  await tap('Save');
+  await see('45.00');
+});
+
+test("an item's details stay out of sight until asked for, and are kept", async () => {
+  await openMerchant();
+  await tap(/^Ceiling paint/);
+  await seeNo('Barcode');
+  await tap(/^More details/);
+  await type('Labour', '3');
+  await type('Material', '2,5');
+  await see('If empty: 5.50, labour and material');
+  await type('Barcode', '5012345678900');
+  await type('Parent text', 'Two coats');
+  await tap('Add a quantity price');
+  await type('From', '100');
+  await tap('Save');
+  await see('Enter a number');
+  await type('Price from there', '7');
+  await tap('Save');
+
+  await type('Search items', '5012345');
+  await seeNo('Wall tiling');
+  await see('P1 · Painting · 7.00 from 100');
+  await tap(/^Two coats › Ceiling paint/);
+  await see('Labour, Material, Quantity prices, Barcode, Parent text');
+});

@@ -8,6 +8,7 @@ import type { Pricelist } from '@/domain/catalogue/pricelist';
 import { raisePrice } from '@/domain/numbers/money';
 import { NUMBER_RULES } from '@/domain/numbers/number-rules';
 import { CategoryList } from '@/parts/catalogue/category-list';
+import { usePrices } from '@/parts/catalogue/use-prices';
 import { pricesToRaise, raisePrices, restorePrices } from '@/store/pricelists/prices';
 import { getPricelist, listCategories } from '@/store/pricelists/read';
 import { Button } from '@/ui/controls/button';
@@ -37,14 +38,15 @@ function RaisePrices({ list }: { list: Pricelist }) {
   const categories = useRead(listCategories, { kind: list.kind, pricelistId: list.id }) ?? [];
   const { count, highest } = useRead(pricesToRaise, scope) ?? { count: 0, highest: null };
 
-  const limit = NUMBER_RULES.price.max;
+  const prices = usePrices();
+  const limit = prices.rule.max;
   const { control, submit } = useScreenForm({
     values: { percent: null as number | null },
     schema: object({
       percent: fieldRules(t).number.test(
         'limit',
-        t('pricelists.raise.pastLimit', { limit: format.price(limit) }),
-        (entry) => typeof entry !== 'number' || raisePrice(highest ?? 0, entry) <= limit,
+        t('pricelists.raise.pastLimit', { limit: prices.write(limit) }),
+        (entry) => typeof entry !== 'number' || raisePrice(highest ?? 0, entry, prices.decimals) <= limit,
       ),
     }),
     save: ({ percent }) => store.write(raisePrices, scope, percent ?? 0),
@@ -75,8 +77,8 @@ function RaisePrices({ list }: { list: Pricelist }) {
   const example =
     typeof percent === 'number' && highest !== null
       ? t('pricelists.raise.example', {
-          before: format.price(highest),
-          after: format.price(raisePrice(highest, percent)),
+          before: prices.write(highest),
+          after: prices.write(raisePrice(highest, percent, prices.decimals)),
         })
       : undefined;
   return (

@@ -1,3 +1,4 @@
+import { DiscountsScreen } from './discounts-screen';
 import { ImportScreen } from './import/import-screen';
 import { ItemScreen } from './item/item-screen';
 import { SaveLineScreen } from './item/save-line-screen';
@@ -12,6 +13,7 @@ export const pricelistRoutes = {
   PricelistForm: { screen: PricelistFormScreen, path: 'pricelist-form/:id?' },
   ItemForm: { screen: ItemScreen, path: 'pricelists/:pricelistId/item/:id?' },
   RaisePrices: { screen: RaisePricesScreen, path: 'pricelists/:id/raise' },
+  Discounts: { screen: DiscountsScreen, path: 'pricelists/:id/discounts' },
   ImportPreview: { screen: ImportScreen, path: 'import' },
   SaveLine: { screen: SaveLineScreen, path: 'save-line/:id/:lineId' },
 };

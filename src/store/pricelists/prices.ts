@@ -9,12 +9,14 @@ import { decimalsOf } from '@/domain/numbers/currency';
 import type { Percent, Price } from '@/domain/numbers/decimal';
 import { raisePrice } from '@/domain/numbers/money';
 
+import type { Pace } from '@/pacing/pace';
+
 import { readRows } from '../db/bulk';
 import { found } from '../db/errors';
 import type { Database, Transaction } from '../db/store';
 import { getSettings } from '../directory/settings';
 import { items, pricelists } from '../schema';
-import { isInCategory, listCategories } from './read';
+import { getPricelist, isInCategory, listCategories } from './read';
 
 const ITEMS_PER_STEP = 2_000;
 
@@ -49,21 +51,26 @@ export async function priceColumnsIn(db: Database, pricelistId: string) {
   };
 }
 
-/** What "My discount" can be set on, besides the whole list. */
-export async function getDiscountChoices(db: Database, pricelistId: string) {
+/** A list's discounts, and the names of the categories and groups that one can be set on. */
+export async function getDiscountSheet(db: Database, pricelistId: string) {
   const groups = await db
     .selectDistinct({ name: items.discountGroup })
     .from(items)
     .where(and(eq(items.pricelistId, pricelistId), ne(items.discountGroup, '')));
   return {
+    list: await getPricelist(db, pricelistId),
+    discounts: await getDiscounts(db, pricelistId),
+    names: {
     category: await listCategories(db, { pricelistId }),
     group: distinctCategories(groups.map(({ name }) => name)),
-  };
+  }};
 }
 
-export async function setDiscounts(tx: Transaction, id: string, discounts: readonly Discount[]) {
+export type DiscountSheet = Awaited<ReturnType<typeof getDiscountSheet>>;
+
+export async function setDiscounts(tx: Transaction, id: string, discounts: readonly Discount[], pace?: Pace) {
   await tx.db.update(pricelists).set({ discounts }).where(eq(pricelists.id, id));
-  await reprice(tx, id);
+  await reprice(tx, id, { pace });
 }
 
 export interface RaiseScope {
@@ -99,7 +106,7 @@ export async function raisePrices(tx: Transaction, scope: RaiseScope, percent: P
   const decimals = await currencyDecimals(tx.db);
   const raise = (price: Price | null) =>
     price === null ? null : raisePrice(price, percent, decimals);
-  await reprice(tx, scope.pricelistId, await isRaised(tx.db, scope), (prices, id) => {
+  function change(prices: ItemPrices, id: string) {
     before.set(id, prices);
     return {
       unitPrice: raise(prices.unitPrice),
@@ -109,7 +116,8 @@ export async function raisePrices(tx: Transaction, scope: RaiseScope, percent: P
         price: raisePrice(price, percent, decimals),
       })),
     };
-  });
+  }
+  await reprice(tx, scope.pricelistId, { which: await isRaised(tx.db, scope), change });
   return before;
 }
 
@@ -118,16 +126,23 @@ export function restorePrices(
   pricelistId: string,
   before: ReadonlyMap<string, ItemPrices>,
 ) {
-  return reprice(tx, pricelistId, undefined, (prices, id) => before.get(id) ?? prices);
+  return reprice(tx, pricelistId, { change: (prices, id) => before.get(id) ?? prices });
 }
 
-/** Takes "My discount" off a list's prices afresh, after `change` has had its say on each. */
+interface Repricing {
+  /** All the list's items when left out. */
+  which?: SQL;
+  /** Gives an item other prices before "My discount". */
+  change?: (quoted: ItemPrices, id: string) => ItemPrices;
+  pace?: Pace;
+}
+
+/** Takes "My discount" off a list's prices afresh. */
 export async function reprice(
   { db }: Transaction,
   pricelistId: string,
-  which?: SQL,
-  change?: (quoted: ItemPrices, id: string) => ItemPrices,
-) {
+  { which, change, pace }: Repricing = {}) {
+  const { itemCount } = await getPricelist(db, pricelistId);
   const columnsOf = await priceColumnsIn(db, pricelistId);
   const { id, position, unit, category, discountGroup, isNet } = items;
   const { unitPrice, fullPrice, breaks, quoted } = items;
@@ -143,7 +158,8 @@ export async function reprice(
     breaks,
     quoted,
   };
-  for (let last = -1; ;) {
+  for (let last = -1, done = 0; ; done += ITEMS_PER_STEP) {
+    await pace?.(Math.min(1, done / (itemCount || 1)));
     const isNext = and(eq(items.pricelistId, pricelistId), gt(position, last), which);
     const page = await readRows(
       db,

@@ -2,7 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 
 import { useNavigator } from '@/data/navigation';
 import { useRead, useStore } from '@/data/reads';
-import { BLANK_ITEM, type Item, type Pricelist } from '@/domain/catalogue/pricelist';
+import { BLANK_ITEM, type StoredItem } from '@/domain/catalogue/pricelist';
 import { PERCENT_UNIT } from '@/domain/catalogue/units';
 import { HiddenCostsScreen, useAreCostsHidden } from '@/parts/common/hidden-costs';
 import { addItem, deleteItem, getItemInList, updateItem } from '@/store/pricelists/items';
@@ -24,7 +24,7 @@ export function ItemScreen({ pricelistId, id }: { pricelistId: string; id?: stri
   );
 }
 
-function ItemEditor({ list, item }: { list: Pricelist; item: Item | null }) {
+function ItemEditor({ list, discounts, item }: Awaited<ReturnType<typeof getItemInList>>) {
   const { t } = useLocale();
   const [store, navigator, dialogs] = [useStore(), useNavigator(), useDialogs()];
   const form = useItemForm({
@@ -34,7 +34,7 @@ function ItemEditor({ list, item }: { list: Pricelist; item: Item | null }) {
       item ? store.write(updateItem, item.id, fields) : store.write(addItem, list.id, fields),
   });
 
-  async function remove({ id, description }: Item) {
+  async function remove({ id, description }: StoredItem) {
     const title = t('pricelists.deleteTitle', { name: description });
     if (!(await dialogs.confirmDelete({ title, message: t('pricelists.documentsStay') }))) return;
     await store.write(deleteItem, id);
@@ -46,6 +46,7 @@ function ItemEditor({ list, item }: { list: Pricelist; item: Item | null }) {
     <ItemForm
       form={form}
       pricelistId={list.id}
+      discounts={discounts}
       title={t(item ? 'pricelists.item.title' : 'pricelists.item.add')}
       subtitle={list.name}
       actions={[
