@@ -93,10 +93,28 @@ export const importing = [
   [
     'Pricelist',
     'no items',
-    by('common.pricelistKinds.material', type('pricelists.name', 'Yard'), 'common.save', see('pricelists.noItems')),
+    by(
+      'common.pricelistKinds.material',
+      type('pricelists.name', 'Yard'),
+      'common.save',
+      see('pricelists.noItems'),
+    ),
   ],
-  ['Discounts', 'my discount', by(menu('pricelists.discount.title'), see('pricelists.discount.purpose'))],
-  ['ItemForm', 'item details', by(back, 'pricelists.item.add', field('pricelists.item.more'), see('pricelists.item.sharesHint'))],
+  [
+    'Discounts',
+    'my discount',
+    by(menu('pricelists.discount.title'), see('pricelists.discount.purpose')),
+  ],
+  [
+    'ItemForm',
+    'item details',
+    by(
+      back,
+      'pricelists.item.add',
+      field('pricelists.item.more'),
+      see('pricelists.item.sharesHint'),
+    ),
+  ],
 ];
 
 export const ordering = [

@@ -142,6 +142,10 @@ export function asTyped(item: ItemFields): ItemRecord {
 }
 
 /** Its own cost, or else its labour and material together. */
-export function costOf({ cost, labour, material }: Pick<ItemFields, 'cost' | 'labour' | 'material'>): Price | null {
+export function costOf({
+  cost,
+  labour,
+  material,
+}: Pick<ItemFields, 'cost' | 'labour' | 'material'>): Price | null {
   return cost ?? (labour === null && material === null ? null : (labour ?? 0) + (material ?? 0));
 }

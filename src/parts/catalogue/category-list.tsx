@@ -18,7 +18,13 @@ interface Props {
 }
 
 /** Searchable and virtualised, since a supplier's list can have hundreds of categories. */
-export function CategoryList({ categories, chosen, offersAll = true, searchLabel, onChoose }: Props) {
+export function CategoryList({
+  categories,
+  chosen,
+  offersAll = true,
+  searchLabel,
+  onChoose,
+}: Props) {
   const { t } = useLocale();
   const [query, setQuery] = useState('');
   const options = useMemo(() => {

@@ -60,7 +60,13 @@ export function ItemBrowser(props: Props) {
       setChosenCategory(name);
       setIsChoosingCategory(false);
     };
-    return <CategoryList categories={distinctCategories(categories)} chosen={category} onChoose={choose} />;
+    return (
+      <CategoryList
+        categories={distinctCategories(categories)}
+        chosen={category}
+        onChoose={choose}
+      />
+    );
   }
 
   const chooseList = async () => {

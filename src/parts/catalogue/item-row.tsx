@@ -29,17 +29,28 @@ export function ItemRow({ item, note, isSelected, onPress }: Props) {
   const unit = format.unit(item.unit);
   const isPlain = item.unitPrice === null || item.unit === 'u' || item.unit === PERCENT_UNIT;
   const last = item.breaks.at(-1);
-  const bestBreak = last ? t('pricelists.fromQuantity', { price: prices.write(last.price), quantity: format.quantity(last.from) }) : '';
+  const bestBreak = last
+    ? t('pricelists.fromQuantity', {
+        price: prices.write(last.price),
+        quantity: format.quantity(last.from),
+      })
+    : '';
   return (
     <Row
       title={titleOf(item)}
       titleLines={item.parentText ? 5 : 3}
       detail={joinDetails(item.code, item.category, note ?? '', bestBreak)}
       figure={item.unitPrice === null ? undefined : prices.write(item.unitPrice)}
-      aside={<>
-        <Text variant="detail">{isPlain ? unit : t('pricelists.per', { unit })}</Text>
-        {item.fullPrice !== null && <Text variant="caption" figure>{t('pricelists.listed', { price: prices.write(item.fullPrice) })}</Text>}
-      </>}
+      aside={
+        <>
+          <Text variant="detail">{isPlain ? unit : t('pricelists.per', { unit })}</Text>
+          {item.fullPrice !== null && (
+            <Text variant="caption" figure>
+              {t('pricelists.listed', { price: prices.write(item.fullPrice) })}
+            </Text>
+          )}
+        </>
+      }
       {...(onPress && { onPress })}
       {...(isSelected !== undefined && {
         role: 'checkbox',
@@ -53,6 +64,9 @@ export function ItemRow({ item, note, isSelected, onPress }: Props) {
 function titleOf({ parentText, description }: ItemFields): string {
   if (parentText === '') return description;
   const parent = parentText.replace(/\s+/g, ' ');
-  const start = parent.length > PARENT_LENGTH ? `${parent.slice(0, PARENT_LENGTH).replace(/ \S*$/, '')}…` : parent;
+  const start =
+    parent.length > PARENT_LENGTH
+      ? `${parent.slice(0, PARENT_LENGTH).replace(/ \S*$/, '')}…`
+      : parent;
   return `${start} › ${description}`;
 }

@@ -8,5 +8,9 @@ import { useLocale } from '@/ui/theme/locale';
 export function usePrices() {
   const decimals = decimalsOf(useSettings().currency);
   const { format } = useLocale();
-  return { decimals, rule: priceRule(decimals), write: (price: Price) => format.price(price, decimals) };
+  return {
+    decimals,
+    rule: priceRule(decimals),
+    write: (price: Price) => format.price(price, decimals),
+  };
 }

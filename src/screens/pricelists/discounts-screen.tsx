@@ -43,13 +43,17 @@ function DiscountsForm({ list, discounts, names }: DiscountSheet) {
   const bar = { title: t('pricelists.discount.title'), subtitle: list.name };
 
   const hasWholeList = discounts.some(({ on }) => on === 'list');
-  const entries: Entry[] = hasWholeList ? [...discounts] : [{ on: 'list', name: '', rate: null }, ...discounts];
+  const entries: Entry[] = hasWholeList
+    ? [...discounts]
+    : [{ on: 'list', name: '', rate: null }, ...discounts];
   const { control, submit } = useScreenForm({
     values: { entries },
     schema: object({ entries: array(object({ rate: fieldRules(t).optionalNumber })) }),
     save: (values) =>
       work(bar.title, async (pace) => {
-        const filled = values.entries.flatMap(({ on, name, rate }) => (rate === null ? [] : [{ on, name, rate }]));
+        const filled = values.entries.flatMap(({ on, name, rate }) =>
+          rate === null ? [] : [{ on, name, rate }],
+        );
         await store.write(setDiscounts, list.id, filled, pace);
         return true;
       }),
@@ -61,7 +65,9 @@ function DiscountsForm({ list, discounts, names }: DiscountSheet) {
   const { fields, append } = useFieldArray({ control, name: 'entries' });
 
   function namesLeft(part: (typeof PARTS)[number]) {
-    const taken = new Set(fields.filter(({ on }) => on === part).map(({ name }) => categoryKey(name)));
+    const taken = new Set(
+      fields.filter(({ on }) => on === part).map(({ name }) => categoryKey(name)),
+    );
     return names[part].filter((name) => !taken.has(categoryKey(name)));
   }
 
@@ -98,7 +104,12 @@ function DiscountsForm({ list, discounts, names }: DiscountSheet) {
       ))}
       {fields.length > 1 && <Text variant="detail">{t('pricelists.discount.order')}</Text>}
       {PARTS.filter((part) => namesLeft(part).length > 0).map((part) => (
-        <Button key={part} icon={Plus} label={t(`pricelists.discount.add.${part}`)} onPress={() => setChoosing(part)} />
+        <Button
+          key={part}
+          icon={Plus}
+          label={t(`pricelists.discount.add.${part}`)}
+          onPress={() => setChoosing(part)}
+        />
       ))}
     </Screen>
   );

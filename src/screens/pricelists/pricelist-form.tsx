@@ -5,6 +5,7 @@ import { useNavigator } from '@/data/navigation';
 import { useRead, useStore } from '@/data/reads';
 import { hasSupplier, type Pricelist, type PricelistFields } from '@/domain/catalogue/pricelist';
 import { KindSegments } from '@/parts/catalogue/kind-segments';
+import { usePrices } from '@/parts/catalogue/use-prices';
 import { createPricelist, updatePricelist } from '@/store/pricelists/lists';
 import { getPricelist } from '@/store/pricelists/read';
 import { SaveButton } from '@/ui/controls/save-button';
@@ -12,12 +13,11 @@ import { fieldRules } from '@/ui/forms/field-rules';
 import { FormNumber, FormText } from '@/ui/forms/form-fields';
 import { KEYBOARDS } from '@/ui/forms/keyboards';
 import { useScreenForm } from '@/ui/forms/use-screen-form';
+import { Pair } from '@/ui/layout/layout';
 import { LoadingScreen } from '@/ui/layout/loading-screen';
 import { Screen } from '@/ui/layout/screen';
-import { Pair } from '@/ui/layout/layout';
-import { Text } from '@/ui/theme/text';
-import { usePrices } from '@/parts/catalogue/use-prices';
 import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
 
 export function PricelistFormScreen({ id }: { id?: string }) {
   return id ? <StoredListForm id={id} /> : <PricelistForm />;
@@ -39,8 +39,12 @@ function PricelistForm({ list }: { list?: Pricelist }) {
   const { control, submit } = useScreenForm({
     values: { name, kind, supplier, supplierEmail, deliveryCharge, freeDeliveryFrom },
     schema: object({
-      name: rules.requiredText, supplier: rules.text, supplierEmail: rules.email,
-      deliveryCharge: rules.optionalNumber, freeDeliveryFrom: rules.optionalNumber }),
+      name: rules.requiredText,
+      supplier: rules.text,
+      supplierEmail: rules.email,
+      deliveryCharge: rules.optionalNumber,
+      freeDeliveryFrom: rules.optionalNumber,
+    }),
     async save(fields: PricelistFields) {
       if (!list) return store.write(createPricelist, fields);
       await store.write(updatePricelist, list.id, fields);
@@ -59,7 +63,9 @@ function PricelistForm({ list }: { list?: Pricelist }) {
     >
       <KindSegments value={chosenKind.value} onChange={chosenKind.onChange} />
       {list && hasSupplier(list.kind) !== hasSupplier(chosenKind.value) && (
-        <Text variant="detail">{t(hasSupplier(list.kind) ? 'pricelists.nowWork' : 'pricelists.nowBought')}</Text>
+        <Text variant="detail">
+          {t(hasSupplier(list.kind) ? 'pricelists.nowWork' : 'pricelists.nowBought')}
+        </Text>
       )}
       <FormText control={control} name="name" label={t('pricelists.name')} autoFocus={!list} />
       {hasSupplier(chosenKind.value) && (
@@ -77,8 +83,22 @@ function PricelistForm({ list }: { list?: Pricelist }) {
             {...KEYBOARDS.email}
           />
           <Pair>
-            <FormNumber grow optional control={control} name="deliveryCharge" label={t('pricelists.deliveryCharge')} rule={prices.rule} />
-            <FormNumber grow optional control={control} name="freeDeliveryFrom" label={t('pricelists.freeDeliveryFrom')} rule={prices.rule} />
+            <FormNumber
+              grow
+              optional
+              control={control}
+              name="deliveryCharge"
+              label={t('pricelists.deliveryCharge')}
+              rule={prices.rule}
+            />
+            <FormNumber
+              grow
+              optional
+              control={control}
+              name="freeDeliveryFrom"
+              label={t('pricelists.freeDeliveryFrom')}
+              rule={prices.rule}
+            />
           </Pair>
           <Text variant="caption">{t('pricelists.deliveryHint')}</Text>
         </>

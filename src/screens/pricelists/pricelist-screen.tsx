@@ -109,7 +109,11 @@ function usePricelistActions(list: Pricelist) {
       hasSupplier(kind)
         ? { label: t('pricelists.kindAndSupplier'), icon: Truck, onPress: edit }
         : { label: t('pricelists.kind'), icon: Tags, onPress: edit },
-      hasSupplier(kind) && { label: t('pricelists.discount.title'), icon: Percent, onPress: () => navigator.navigate('Discounts', { id }) },
+      hasSupplier(kind) && {
+        label: t('pricelists.discount.title'),
+        icon: Percent,
+        onPress: () => navigator.navigate('Discounts', { id }),
+      },
       reimport,
       {
         label: t('prices.affected'),

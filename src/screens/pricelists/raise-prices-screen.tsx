@@ -46,7 +46,8 @@ function RaisePrices({ list }: { list: Pricelist }) {
       percent: fieldRules(t).number.test(
         'limit',
         t('pricelists.raise.pastLimit', { limit: prices.write(limit) }),
-        (entry) => typeof entry !== 'number' || raisePrice(highest ?? 0, entry, prices.decimals) <= limit,
+        (entry) =>
+          typeof entry !== 'number' || raisePrice(highest ?? 0, entry, prices.decimals) <= limit,
       ),
     }),
     save: ({ percent }) => store.write(raisePrices, scope, percent ?? 0),

@@ -2,13 +2,13 @@
 import { and, count, eq, gt, isNotNull, max, ne, type SQL, sql } from 'drizzle-orm';
 
 import { distinctCategories } from '@/domain/catalogue/categories';
+import { isSameValue } from '@/domain/catalogue/corrections';
 import { type Discount, type Discountable, discounter } from '@/domain/catalogue/discounts';
 import { hasSupplier, type ItemPrices } from '@/domain/catalogue/pricelist';
 import { PERCENT_UNIT } from '@/domain/catalogue/units';
 import { decimalsOf } from '@/domain/numbers/currency';
 import type { Percent, Price } from '@/domain/numbers/decimal';
 import { raisePrice } from '@/domain/numbers/money';
-
 import type { Pace } from '@/pacing/pace';
 
 import { readRows } from '../db/bulk';
@@ -61,14 +61,20 @@ export async function getDiscountSheet(db: Database, pricelistId: string) {
     list: await getPricelist(db, pricelistId),
     discounts: await getDiscounts(db, pricelistId),
     names: {
-    category: await listCategories(db, { pricelistId }),
-    group: distinctCategories(groups.map(({ name }) => name)),
-  }};
+      category: await listCategories(db, { pricelistId }),
+      group: distinctCategories(groups.map(({ name }) => name)),
+    },
+  };
 }
 
 export type DiscountSheet = Awaited<ReturnType<typeof getDiscountSheet>>;
 
-export async function setDiscounts(tx: Transaction, id: string, discounts: readonly Discount[], pace?: Pace) {
+export async function setDiscounts(
+  tx: Transaction,
+  id: string,
+  discounts: readonly Discount[],
+  pace?: Pace,
+) {
   await tx.db.update(pricelists).set({ discounts }).where(eq(pricelists.id, id));
   await reprice(tx, id, { pace });
 }
@@ -141,7 +147,8 @@ interface Repricing {
 export async function reprice(
   { db }: Transaction,
   pricelistId: string,
-  { which, change, pace }: Repricing = {}) {
+  { which, change, pace }: Repricing = {},
+) {
   const { itemCount } = await getPricelist(db, pricelistId);
   const columnsOf = await priceColumnsIn(db, pricelistId);
   const { id, position, unit, category, discountGroup, isNet } = items;
@@ -172,7 +179,11 @@ export async function reprice(
       const before = row.quoted ?? pricesOf(row);
       const prices = change?.(before, row.id) ?? before;
       const next = columnsOf({ ...row, ...prices });
-      if (prices === before && !row.quoted && !next.quoted) continue;
+      const isSame =
+        prices === before &&
+        next.unitPrice === row.unitPrice &&
+        isSameValue(next.breaks, row.breaks);
+      if (isSame) continue;
       writes.push([row.id, next.unitPrice, next.fullPrice, next.breaks, next.quoted]);
     }
     await db.run(sql`

@@ -4,7 +4,12 @@ import { useState } from 'react';
 import { type Control, useFieldArray, useWatch } from 'react-hook-form';
 
 import { isSameValue } from '@/domain/catalogue/corrections';
-import { BLANK_ITEM, hasSupplier, type ItemFields, type PricelistKind } from '@/domain/catalogue/pricelist';
+import {
+  BLANK_ITEM,
+  hasSupplier,
+  type ItemFields,
+  type PricelistKind,
+} from '@/domain/catalogue/pricelist';
 import { NUMBER_RULES } from '@/domain/numbers/number-rules';
 import { usePrices } from '@/parts/catalogue/use-prices';
 import { Button, IconButton } from '@/ui/controls/button';
@@ -15,7 +20,19 @@ import { Pair } from '@/ui/layout/layout';
 import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';
 
-const DETAILS = ['labour', 'material', 'taxRate', 'fullPrice', 'discountGroup', 'isNet', 'breaks', 'barcode', 'makerCode', 'parentText', 'longText'] as const;
+const DETAILS = [
+  'labour',
+  'material',
+  'taxRate',
+  'fullPrice',
+  'discountGroup',
+  'isNet',
+  'breaks',
+  'barcode',
+  'makerCode',
+  'parentText',
+  'longText',
+] as const;
 type Detail = (typeof DETAILS)[number];
 
 /** The same as `ItemFields`, with breaks that the form may add to and leave unfinished. */
@@ -50,7 +67,8 @@ export function ItemDetails({ control, kind, values }: Props) {
 
   const field = (name: Detail) => ({ control, name, label: label(name) });
   const price = { optional: true, grow: true, rule: prices.rule };
-  const isOffered = (...names: Detail[]) => hasSupplier(kind) || names.some((name) => filled.includes(name));
+  const isOffered = (...names: Detail[]) =>
+    hasSupplier(kind) || names.some((name) => filled.includes(name));
   return (
     <>
       <Pair>
@@ -68,7 +86,11 @@ export function ItemDetails({ control, kind, values }: Props) {
       {isOffered('fullPrice', 'discountGroup', 'isNet') && (
         <>
           <Pair>
-            <FormNumber {...field('fullPrice')} {...price} hint={t('pricelists.item.fullPriceHint')} />
+            <FormNumber
+              {...field('fullPrice')}
+              {...price}
+              hint={t('pricelists.item.fullPriceHint')}
+            />
             <FormText {...field('discountGroup')} grow {...KEYBOARDS.code} />
           </Pair>
           <FormSwitch {...field('isNet')} hint={t('pricelists.item.isNetHint')} />
@@ -104,11 +126,26 @@ function Breaks({ control }: Pick<Props, 'control'>) {
             suffix={format.unit(unit)}
             rule={NUMBER_RULES.quantity}
           />
-          <FormNumber grow control={control} name={`breaks.${index}.price`} label={t('pricelists.item.breakPrice')} rule={prices.rule} />
-          <IconButton label={t('pricelists.item.removeBreak')} icon={X} color="muted" onPress={() => remove(index)} />
+          <FormNumber
+            grow
+            control={control}
+            name={`breaks.${index}.price`}
+            label={t('pricelists.item.breakPrice')}
+            rule={prices.rule}
+          />
+          <IconButton
+            label={t('pricelists.item.removeBreak')}
+            icon={X}
+            color="muted"
+            onPress={() => remove(index)}
+          />
         </Pair>
       ))}
-      <Button icon={Plus} label={t('pricelists.item.addBreak')} onPress={() => append({ from: null, price: null })} />
+      <Button
+        icon={Plus}
+        label={t('pricelists.item.addBreak')}
+        onPress={() => append({ from: null, price: null })}
+      />
     </>
   );
 }

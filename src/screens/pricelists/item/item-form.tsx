@@ -4,7 +4,12 @@ import { array, object } from 'yup';
 
 import { useNavigator } from '@/data/navigation';
 import { type Discount, discounter } from '@/domain/catalogue/discounts';
-import { costOf, hasSupplier, type ItemFields, type PricelistKind } from '@/domain/catalogue/pricelist';
+import {
+  costOf,
+  hasSupplier,
+  type ItemFields,
+  type PricelistKind,
+} from '@/domain/catalogue/pricelist';
 import { PERCENT_UNIT } from '@/domain/catalogue/units';
 import { NUMBER_RULES } from '@/domain/numbers/number-rules';
 import { usePrices } from '@/parts/catalogue/use-prices';
@@ -17,9 +22,9 @@ import { useScreenForm } from '@/ui/forms/use-screen-form';
 import { Pair } from '@/ui/layout/layout';
 import { Screen } from '@/ui/layout/screen';
 import type { TopBarProps } from '@/ui/layout/top-bar';
+import { joinDetails } from '@/ui/lists/details';
 import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';
-import { joinDetails } from '@/ui/lists/details';
 
 import { CategoryField } from './category-field';
 import { ItemDetails, type ItemEntries } from './item-details';
@@ -120,7 +125,11 @@ export function ItemForm({ form, pricelistId, discounts = [], children, ...bar }
           control={control}
           name="cost"
           label={t('import.role.cost')}
-          hint={shares === null ? t('pricelists.item.costHint') : t('pricelists.item.costOfShares', { cost: prices.write(shares) })}
+          hint={
+            shares === null
+              ? t('pricelists.item.costHint')
+              : t('pricelists.item.costOfShares', { cost: prices.write(shares) })
+          }
           rule={prices.rule}
         />
         <FormText
@@ -157,7 +166,10 @@ export function ItemForm({ form, pricelistId, discounts = [], children, ...bar }
 const asNumber = (entry: unknown) => (typeof entry === 'number' ? entry : null);
 
 /** What the price comes to after "My discount", and the figure that the file gave for it. */
-function PriceNotes({ form: { control, values }, discounts }: Required<Pick<Props, 'form' | 'discounts'>>) {
+function PriceNotes({
+  form: { control, values },
+  discounts,
+}: Required<Pick<Props, 'form' | 'discounts'>>) {
   const { t } = useLocale();
   const prices = usePrices();
   const [unitPrice, fullPrice, unit, category, discountGroup, isNet] = useWatch({
@@ -169,7 +181,9 @@ function PriceNotes({ form: { control, values }, discounts }: Required<Pick<Prop
   const paid = discount({ ...typed, unit, category, discountGroup, isNet })?.unitPrice ?? null;
   const notes = joinDetails(
     paid === null ? '' : t('pricelists.item.youPay', { price: prices.write(paid) }),
-    values.listPrice === null ? '' : t('pricelists.item.inFile', { price: prices.write(values.listPrice) }),
+    values.listPrice === null
+      ? ''
+      : t('pricelists.item.inFile', { price: prices.write(values.listPrice) }),
   );
   return notes ? <Text variant="detail">{notes}</Text> : null;
 }
