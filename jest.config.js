@@ -2,6 +2,7 @@ const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
 
 const aliases = { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' };
 const roots = ['<rootDir>/src', '<rootDir>/test', '<rootDir>/scripts'];
+const noErrors = '<rootDir>/test/jest/no-errors.ts';
 const source = '\\.[jt]sx?$';
 const babelFor = (platform) => ['<rootDir>/test/jest/transform.js', { platform }];
 
@@ -13,8 +14,9 @@ const unit = {
   roots,
   testMatch: ['**/*.test.ts'],
   transform: { [source]: babelFor('ios') },
-  transformIgnorePatterns: ['/node_modules/(?!saxen/|expo/virtual/)'],
+  transformIgnorePatterns: ['/node_modules/(?!saxen/|iconv-lite/|expo/virtual/)'],
   moduleNameMapper: aliases,
+  setupFilesAfterEnv: [noErrors],
 };
 
 function phone(platform, { watchPlugins, passWithNoTests, maxWorkers, ...preset }) {
@@ -25,7 +27,7 @@ function phone(platform, { watchPlugins, passWithNoTests, maxWorkers, ...preset 
     testMatch: ['**/*.test.tsx'],
     transform: { ...preset.transform, [source]: babelFor(platform) },
     transformIgnorePatterns: [
-      '/node_modules/(?!@?react-native|@?expo|@react-navigation|standard-navigation|country-to-currency|@shopify/flash-list|saxen/)',
+      '/node_modules/(?!@?react-native|@?expo|@react-navigation|standard-navigation|country-to-currency|@shopify/flash-list|saxen/|iconv-lite/)',
     ],
     moduleNameMapper: {
       ...preset.moduleNameMapper,
@@ -33,7 +35,7 @@ function phone(platform, { watchPlugins, passWithNoTests, maxWorkers, ...preset 
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },
-    setupFilesAfterEnv: ['<rootDir>/test/jest/setup-phone.ts'],
+    setupFilesAfterEnv: [noErrors, '<rootDir>/test/jest/setup-phone.ts'],
   };
 }
 

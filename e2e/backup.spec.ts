@@ -200,7 +200,9 @@ test("when the browser's quota runs out, an import fails whole and Retry works",
 test("damaged data is exported as it is, and replaced from the day's copy", async ({
   page,
   user,
+  expectedErrors,
 }) => {
+  expectedErrors.push(/: damaged\b/, /status of 404/);
   await page.clock.install();
   await page.goto('./');
   await writeEstimate(user, 'Hall');

@@ -1,6 +1,8 @@
 // What a user does to a screen. Each step waits for its target, so tests need no sleeps.
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { isDatabaseIdle } from './device/sqlite';
+
 const CONTROL = /^(button|link|checkbox|radio|switch|tab|menuitem|combobox|option)$/;
 
 const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
@@ -55,25 +57,46 @@ export const field = (label) =>
     screen.queryAllByLabelText(label).findLast(({ type }) => type === 'TextInput'),
   );
 
-/** Replaces a field's text and leaves the field, unless told to stay. */
-export async function type(label, text, { stay = false } = {}) {
+/**
+ * Selects a field's text, types over it key by key and leaves the field, unless told to stay. Each
+ * key is added to what the field holds at that moment. `paste` enters the whole text at once.
+ */
+export async function type(label, text, { stay = false, paste = false } = {}) {
   const input = await field(label);
-  const event = { nativeEvent: { text }, persist() {} };
-  await fireEvent(input, 'focus', event);
-  await fireEvent.changeText(input, text);
+  let typed = '';
+  const held = () => input.props.value ?? typed;
+  const event = () => ({ nativeEvent: { text: held() }, persist() {} });
+
+  await fireEvent(input, 'focus', event());
+  for (const [index, key] of (paste || text === '' ? [text] : [...text]).entries()) {
+    if (!isMounted(input)) throw new Error(`The field ${label} went away after "${typed}".`);
+    typed = (index === 0 ? key : held() + key).slice(0, input.props.maxLength);
+    await fireEvent.changeText(input, typed);
+  }
   if (!stay) {
-    await fireEvent(input, 'endEditing', event);
-    await fireEvent(input, 'blur', event);
+    await fireEvent(input, 'endEditing', event());
+    await fireEvent(input, 'blur', event());
   }
   await settle();
 }
 
+const isMounted = (node) => node === screen.container || (!!node && isMounted(node.parent));
+
 /** Waits until the text is on the screen in front. */
 export const see = (text) => eventually(`to see ${text}`, () => screen.queryAllByText(text).at(-1));
 
-/** Waits until the text is not on the screen in front. */
-export const seeNo = (text) =>
-  eventually(`not to see ${text}`, () => screen.queryAllByText(text).length === 0);
+/** Waits until the screen in front has loaded and does not show the text. */
+export async function seeNo(text) {
+  await settle();
+  await eventually(
+    `a loaded screen without ${text}`,
+    () => isLoaded() && screen.queryAllByText(text).length === 0,
+  );
+}
+
+/** A screen has no title until its record has been read. */
+const isLoaded = () =>
+  isDatabaseIdle() && screen.queryAllByRole('heading', { name: /\S/ }).length > 0;
 
 /** Waits for something with this accessible label, such as "Total $594.00". */
 export const seeLabelled = (label) =>

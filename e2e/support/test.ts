@@ -3,11 +3,12 @@ import { test as base } from '@playwright/test';
 import { serve } from '../../scripts/lib/serve';
 import { pages } from '../pages';
 import { browserUser } from './user';
+import { watch } from './watch';
 
 export { expect } from '@playwright/test';
 export { catchDownload, pickFile } from './files';
 
-/** Each test starts with an empty browser, and fails on a page error or a call to another origin. */
+/** Each test starts with an empty browser, and fails on a logged error or a call to another origin. */
 export const test = base.extend({
   host: [
     async ({}, use) => {
@@ -24,16 +25,16 @@ export const test = base.extend({
 
   app: ({ user }, use) => use(pages(user)),
 
-  context: async ({ context, baseURL }, use) => {
-    const faults = [];
-    context.on('weberror', (error) => faults.push(error.error().stack));
-    context.on('request', (request) => {
-      const { origin, protocol, href } = new URL(request.url());
-      if (/^(http|ws)s?:$/.test(protocol) && origin !== new URL(baseURL).origin) {
-        faults.push(`Request to another origin: ${href}`);
-      }
-    });
-    await use(context);
-    base.expect(faults).toEqual([]);
-  },
+  /** Patterns of the errors that a test provokes on purpose. The test pushes its own. */
+  expectedErrors: ({}, use) => use([]),
+
+  faults: [
+    async ({ context, baseURL, expectedErrors }, use) => {
+      const faults = await watch(context, baseURL);
+      await use(faults);
+      const isExpected = (fault) => expectedErrors.some((pattern) => pattern.test(fault));
+      base.expect(faults.filter((fault) => !isExpected(fault))).toEqual([]);
+    },
+    { auto: true },
+  ],
 });

@@ -1,6 +1,9 @@
 import { expect } from '@playwright/test';
 
 import { catchDownload, pickFile } from './files';
+import { defineSettled } from './watch';
+
+export const PATIENCE_MS = 30_000;
 
 const CONTROLS = ['button', 'link', 'checkbox', 'radio', 'switch', 'tab', 'menuitem', 'option'];
 
@@ -25,9 +28,14 @@ export function browserUser(page) {
         .or(page.getByRole('searchbox', { name: label, exact: true }))
         .last(),
 
-    async type(label, text, { stay = false } = {}) {
-      await user.field(label).fill(text);
-      if (!stay) await user.field(label).blur();
+    /** Selects the field's text and types over it, key by key unless it is pasted. */
+    async type(label, text, { stay = false, paste = false } = {}) {
+      await user.field(label).selectText();
+      await user.settle();
+      if (text === '') await page.keyboard.press('Delete');
+      else if (paste) await page.keyboard.insertText(text);
+      else await page.keyboard.type(text);
+      if (!stay) await page.evaluate(() => document.activeElement.blur());
     },
 
     /** Drags through points that are measured from the corner of the thing with this label. */
@@ -41,7 +49,15 @@ export function browserUser(page) {
 
     see: (text) => expect(shown(text).last()).toBeVisible(),
 
-    seeNo: (text) => expect(shown(text)).toHaveCount(0),
+    /** Waits until the screen in front has loaded and does not show the text. */
+    seeNo: (text) =>
+      expect(async () => {
+        await user.settle();
+        expect(await shown(text).count(), `times that ${text} is shown`).toBe(0);
+      }).toPass({ timeout: PATIENCE_MS }),
+
+    /** Waits until the screen has its title and the database has answered everything. */
+    settle: () => page.evaluate(`(${defineSettled})(), settled()`),
 
     seeLabelled: (label) =>
       expect(

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { act, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
-import { Linking } from 'react-native';
+import { Dimensions, Linking } from 'react-native';
 
 import sqlite, { eraseDatabases } from './sqlite';
 import { device as state, factoryState } from './state';
@@ -22,8 +22,16 @@ File.prototype.bytesSync = function () {
     : bytesSync.call(this);
 };
 
+const WINDOWS = { phone: { width: 390, height: 844 }, tablet: { width: 1180, height: 820 } };
+
 /** The phone around the app: set its fields (see state.ts) and read what the app handed it. */
 export const device = Object.assign(state, {
+  /** Gives the app the window of a 'phone' or a 'tablet'. Call it before `launchApp`. */
+  become(kind) {
+    const size = { ...WINDOWS[kind], scale: 2, fontScale: 1 };
+    Dimensions.set({ window: size, screen: size });
+  },
+
   /** Chooses this file the next time the picker opens. With none on offer, the user cancels. */
   offerFile(name, content, mimeType = 'application/octet-stream') {
     state.offeredFiles.push({ name, content, mimeType });
@@ -52,5 +60,6 @@ export function resetDevice() {
   eraseDatabases();
   for (const entry of [...Paths.cache.list(), ...Paths.document.list()]) entry.delete();
   Object.assign(state, factoryState());
+  device.become('phone');
   Linking.openURL.mockReset().mockResolvedValue(true);
 }

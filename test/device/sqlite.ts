@@ -13,10 +13,14 @@ const directory = path.join(tmpdir(), `estimates-device-${randomUUID()}`);
 const scratchFile = () => path.join(directory, randomUUID());
 const openDatabases = new Set<NativeDatabase>();
 
+export const isDatabaseIdle = () => [...openDatabases].every(({ running }) => running === 0);
+
 // A stopped process gets no answers, and neither does an app that a test has closed.
 const silence = () => new Promise(() => {});
 
 class NativeDatabase {
+  running = 0;
+
   constructor(databasePath, options, image) {
     mkdirSync(directory, { recursive: true });
     this.file = databasePath === ':memory:' ? scratchFile() : databasePath;
@@ -30,6 +34,7 @@ class NativeDatabase {
   async use(work) {
     if (this.stopped) return silence();
     const full = this.onDisk && device.diskFull;
+    this.running++;
     try {
       // A full disk has no room for the journal, so every write fails, however small.
       if (full !== Boolean(this.full)) this.sqlite.exec(`PRAGMA query_only = ${full}`);
@@ -38,6 +43,8 @@ class NativeDatabase {
     } catch (error) {
       if (full && error.message.includes('readonly database')) throw new Error(DISK_FULL);
       throw new Error(`Error code ${(error.errcode ?? 1) & 0xff}: ${error.message}`);
+    } finally {
+      this.running--;
     }
   }
 

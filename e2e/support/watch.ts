@@ -1,0 +1,59 @@
+/** A link to a deleted record shows "Not found". React logs that, since a boundary draws it. */
+const NOT_FOUND = /^\w+: notFound\b/;
+
+/**
+ * Readies a browser context for the user's steps. Returns a list that grows with each error that a
+ * page throws or logs, and each request to another origin.
+ */
+export async function watch(context, baseURL) {
+  const faults = [];
+  context.on('weberror', (error) => faults.push(error.error().stack ?? error.error().message));
+  context.on('console', (message) => {
+    if (message.type() !== 'error' || NOT_FOUND.test(message.text())) return;
+    faults.push(`console.error: ${message.text()}`);
+  });
+  context.on('request', (request) => {
+    const { origin, protocol, href } = new URL(request.url());
+    if (/^(http|ws)s?:$/.test(protocol) && origin !== new URL(baseURL).origin) {
+      faults.push(`Request to another origin: ${href}`);
+    }
+  });
+  await context.addInitScript(defineSettled);
+  return faults;
+}
+
+/** Runs in the page. SQLite lives in a worker, which answers each message under the same id. */
+export function defineSettled() {
+  if (window.settled) return;
+  const unanswered = new Set();
+  let asked = 0;
+  function noteAnswer({ data }) {
+    if (data.type === 'workerShutdown') unanswered.clear();
+    else unanswered.delete(data.id);
+  }
+  const { postMessage } = Worker.prototype;
+  Worker.prototype.postMessage = function (message, ...rest) {
+    asked++;
+    if (message.id !== undefined) unanswered.add(message.id);
+    this.addEventListener('message', noteAnswer);
+    postMessage.call(this, message, ...rest);
+  };
+
+  // Taken now, since a test may put the page on a clock of its own.
+  const startTimer = setTimeout.bind(window);
+  const pause = () => new Promise((resolve) => startTimer(resolve, 1));
+  const hasTitle = () =>
+    [...document.querySelectorAll('h1')].some(
+      (h1) => h1.textContent && h1.checkVisibility({ visibilityProperty: true }),
+    );
+
+  window.settled = async () => {
+    // An answer leads to a render, and that render may ask again, so one quiet turn is too few.
+    for (let quietTurns = 0; quietTurns < 2;) {
+      const askedBefore = asked;
+      await pause();
+      const isQuiet = asked === askedBefore && unanswered.size === 0 && hasTitle();
+      quietTurns = isQuiet ? quietTurns + 1 : 0;
+    }
+  };
+}
