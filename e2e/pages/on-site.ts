@@ -1,4 +1,4 @@
-const SCRAWL = [
+export const SCRAWL = [
   [20, 100],
   [45, 30],
   [70, 105],
