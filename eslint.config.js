@@ -49,6 +49,19 @@ const untranslated = [
   message: 'Text that a user reads comes from t().',
 }));
 
+const isKind = `:matches(Identifier[name=/[kK]ind$/], MemberExpression[property.name='kind'], ChainExpression)`;
+const comparison =
+  ':matches(BinaryExpression[operator=/^[!=]==?$/], CallExpression[callee.name=/^(eq|ne)$/])';
+const kindComparisons = [
+  `:matches(${comparison}, SwitchCase) > Literal[value=/^(estimate|extra)$/]`,
+  // Pricelists have kinds of these two names as well.
+  `${comparison}:has(> ${isKind}:has(Identifier[name=/^(header|documents?)$/])) > Literal[value=/^(material|product)$/]`,
+  `TemplateElement[value.raw=/kind *(=|!=|<>) *'(estimate|extra)'/]`,
+].map((selector) => ({
+  selector,
+  message: 'Ask the descriptor in domain/documents/kinds.ts how a kind of document behaves.',
+}));
+
 const wholeIconSet = {
   name: 'lucide-react-native',
   message: 'Import lucide-react-native/icons/NAME, or every icon is bundled.',
@@ -122,9 +135,14 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['src/**'],
+    ignores: tests,
+    rules: { 'no-restricted-syntax': ['error', ...kindComparisons] },
+  },
+  {
     files: ['src/{app,screens,parts,data,ui,export,platform}/**'],
     ignores: tests,
-    rules: { 'no-restricted-syntax': ['error', ...untranslated] },
+    rules: { 'no-restricted-syntax': ['error', ...untranslated, ...kindComparisons] },
   },
   ...Object.entries(uses).map(layer),
   {

@@ -32,7 +32,7 @@ function results(written, copy = written) {
 test.describe.configure({ timeout: 300_000 });
 
 test('every worked case recalculates to its cents', async () => {
-  const cases = ['totals', 'totals-extended']
+  const cases = ['totals', 'totals-extended', 'outlines']
     .flatMap((name) => JSON.parse(readFileSync(`test/cases/${name}.json`, 'utf8')))
     // A spreadsheet holds fifteen digits.
     .filter(({ name }) => name !== 'every limit at once');
@@ -46,7 +46,7 @@ test('every worked case recalculates to its cents', async () => {
     const { name, expected } = cases[index];
     const { figureOf } = readWorkbook(bytes);
     expect(figureOf('Total'), name).toBe(Number(expected.total));
-    expected.amounts.forEach((amount, line) => {
+    expected.amounts?.forEach((amount, line) => {
       if (amount !== null) expect(figureOf(`Line ${line}`), name).toBe(Number(amount));
     });
     expect(results(written[index], bytes), name).toEqual(results(written[index]));
@@ -63,8 +63,20 @@ const figures = {
 const anyLine = fc.oneof(
   { weight: 6, arbitrary: fc.record(figures) },
   fc.record({ ...figures, unit: fc.constant('pct') }),
-  fc.record({ creditAmount: fc.bigInt(1n, 9_999_999n), vatRate: figures.vatRate }),
-  fc.constant({ isHeading: true }),
+  fc.record({
+    kind: fc.constant('credit'),
+    creditAmount: fc.bigInt(1n, 9_999_999n),
+    vatRate: figures.vatRate,
+  }),
+  fc.record({ ...figures, isAllowance: fc.constant(true) }),
+  fc.constant({ kind: 'text' }),
+  {
+    weight: 2,
+    arbitrary: fc.record({
+      kind: fc.constant('section'),
+      choice: fc.constantFrom(null, null, { recommendedId: null, pickedId: null }),
+    }),
+  },
 );
 
 function someEstimates(sectionTotalsOnly) {
@@ -73,11 +85,25 @@ function someEstimates(sectionTotalsOnly) {
     discountAmount: fc.option(fc.bigInt(0n, 999_999n), { freq: 2 }),
     chargesTax: fc.constantFrom(true, true, false),
     sectionTotalsOnly,
+    decimals: fc.constantFrom(2, 2, 0, 3),
+    taxParts: fc.constantFrom(
+      [],
+      [],
+      [
+        { name: 'GST', rate: 5_000 },
+        { name: 'QST', rate: 15_000 },
+      ],
+    ),
   });
-  const parts = fc.tuple(header, fc.array(anyLine, { maxLength: 25, size: 'max' }));
+  const parts = fc.tuple(
+    header,
+    fc.array(fc.tuple(anyLine, fc.nat(3)), { maxLength: 25, size: 'max' }),
+  );
   return fc.sample(parts, { seed: 5, numRuns: 60 }).map(([fields, lines]) => ({
     ...exampleEstimate(fields),
-    lines: lines.map((own, index) => newLine(`${index}`, { description: 'Line', ...own })),
+    lines: lines.map(([own, depth], index) =>
+      newLine(`${index}`, { description: 'Line', depth, ...own }),
+    ),
   }));
 }
 
@@ -114,6 +140,8 @@ test('a quantity changed in the workbook gives the total that the app would', as
   throughLibreOffice(edited).forEach((bytes, index) => {
     const { header, lines } = withWork(changes[index].estimate, changes[index].to);
     const { total } = priceDocument(lines, header);
-    expect.soft(readWorkbook(bytes).figureOf('Total'), `change ${index}`).toBe(Number(total) / 100);
+    expect
+      .soft(readWorkbook(bytes).figureOf('Total'), `change ${index}`)
+      .toBe(Number(total) / 10 ** header.decimals);
   });
 });

@@ -9,7 +9,9 @@ export const anyLines = (maxCents = 1_000_000) =>
   fc
     .array(
       fc.record({
-        isHeading: fc.constantFrom(false, false, false, false, true),
+        kind: fc.constantFrom('work', 'work', 'work', 'work', 'work', 'section', 'section', 'text'),
+        depth: fc.integer({ min: 0, max: 4 }),
+        choice: fc.constantFrom(null, null, { recommendedId: null, pickedId: null }),
         unit: fc.constantFrom('u', 'm2', 'kg', 'pct'),
         quantity: fc.integer({ min: 1, max: 20_000 }),
         unitPrice: fc.option(fc.integer({ min: 0, max: maxCents }).map((cents) => cents * 100)),
@@ -20,6 +22,8 @@ export const anyLines = (maxCents = 1_000_000) =>
     .map((all) => all.map((fields, index) => newLine(`line-${index}`, fields)));
 
 export const anyTerms = fc.record({
+  decimals: fc.constantFrom(2, 2, 0, 3),
+  taxParts: fc.constant([]),
   discountRate: fc.integer({ min: 0, max: 100_000 }),
   discountAmount: fc.option(fc.bigInt({ min: 0n, max: 1_000_000n }), { freq: 2 }),
   chargesTax: fc.constantFrom(true, true, true, false),

@@ -1,8 +1,8 @@
 // A made-up job that uses everything a document can show. For pictures, tests and benchmarks.
 import { BLANK_CLIENT } from '@/domain/directory/client';
-import type { DocumentContext } from '@/domain/documents/context';
 import type { Document, DocumentHeader } from '@/domain/documents/document';
-import { type Line, newLine } from '@/domain/documents/line';
+import type { DocumentContext } from '@/domain/documents/fields';
+import { type LineFields, newLine } from '@/domain/documents/line';
 
 export const EXAMPLE_CONTEXT: DocumentContext = {
   company: {
@@ -24,7 +24,6 @@ export const EXAMPLE_CONTEXT: DocumentContext = {
     siteAddress: '4 Mill Road, Northfield',
     status: 'prospect',
     startDate: null,
-    notes: '',
   },
   parent: null,
 };
@@ -39,6 +38,7 @@ const HEADER: DocumentHeader = {
   number: 'E-2027-0007',
   date: '2027-01-06',
   currency: 'GBP',
+  decimals: 2,
   discountRate: 5_000,
   discountAmount: null,
   agreedTotal: null,
@@ -47,6 +47,7 @@ const HEADER: DocumentHeader = {
   taxName: '',
   noTaxNote: '',
   vatRate: 20_000,
+  taxParts: [],
   validUntil: '2027-02-05',
   depositRate: 30_000,
   terms:
@@ -62,7 +63,7 @@ const HEADER: DocumentHeader = {
   showsPricesToSupplier: false,
 };
 
-const heading = (description: string) => ({ isHeading: true, description });
+const heading = (description: string) => ({ kind: 'section' as const, description });
 
 function work(
   code: string,
@@ -71,10 +72,10 @@ function work(
   unit: string,
   unitPrice: number,
 ) {
-  return { code, description, quantity, unit, unitPrice };
+  return { depth: 1, code, description, quantity, unit, unitPrice };
 }
 
-const WORK: Partial<Line>[] = [
+const WORK: Partial<LineFields>[] = [
   heading('Strip out'),
   work('0110', 'Remove wall tiles', 25_160, 'm2', 90_000),
   work('0125', 'Remove skirting', 10_400, 'ml', 40_000),
@@ -101,16 +102,16 @@ const WORK: Partial<Line>[] = [
 export function exampleEstimate(header: Partial<DocumentHeader> = {}, rooms = 1): Document {
   const lines = Array.from({ length: rooms }, (_, room) =>
     WORK.map((fields, index) => {
-      const line = newLine(`${room}-${index}`, fields);
-      if (room === 0) return line;
-      return {
-        ...line,
-        description: `${line.description}, flat ${room}`,
-        quantity: line.quantity + 250 * room,
+      const { description, quantity = 0 } = fields;
+      const inFlat = {
+        description: `${description}, flat ${room}`,
+        quantity: quantity + 250 * room,
       };
+      return newLine(`${room}-${index}`, { ...fields, ...(room > 0 && inFlat) });
     }),
   ).flat();
   const overheads = newLine('overheads', {
+    depth: 1,
     description: 'Site overheads',
     unit: 'pct',
     quantity: 10_000,

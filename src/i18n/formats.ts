@@ -1,5 +1,5 @@
 import { isBuiltInUnit, OFFERED_UNITS, type Unit } from '@/domain/catalogue/units';
-import { decimalsOf } from '@/domain/numbers/currency';
+import { decimalsOf, type Denomination } from '@/domain/numbers/currency';
 import {
   type Cents,
   DECIMALS,
@@ -23,10 +23,8 @@ export function createFormats(locale: string, t: Translate) {
   const isSpaced = /\s/.test(new Intl.NumberFormat(locale, { style: 'percent' }).format(1));
   const percentSign = isSpaced ? '\u00a0%' : '%';
   const currencyFormats: Record<string, NumberFormat> = {};
-  const inCurrency = (currency?: string) =>
-    currency
-      ? (currencyFormats[currency] ??= createNumberFormat(locale, { style: 'currency', currency }))
-      : number;
+  const inCurrency = (currency: string) =>
+    (currencyFormats[currency] ??= createNumberFormat(locale, { style: 'currency', currency }));
 
   function unit(name: Unit): string {
     const known = isBuiltInUnit(name) ? name : OFFERED_UNITS.find((offered) => offered === name);
@@ -39,9 +37,10 @@ export function createFormats(locale: string, t: Translate) {
     number,
     unit,
     count: (value: number) => number(value, 0),
-    /** With the currency's sign when one is given. */
-    money: (amount: Cents, currency?: string) =>
-      inCurrency(currency)(amount, DECIMALS.cents, DECIMALS.cents),
+    /** With the currency's sign. */
+    money: (amount: Cents, { currency, decimals }: Denomination) =>
+      inCurrency(currency)(amount, decimals, decimals),
+    amount: (amount: Cents, decimals: number) => number(amount, decimals, decimals),
     /** With at least its currency's decimals. */
     price: (price: Price, decimals: number = DECIMALS.cents) =>
       number(price, DECIMALS.price, decimals),

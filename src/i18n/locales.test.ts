@@ -38,13 +38,17 @@ test.each(LANGUAGES)('a message in %s quotes a button by its label', (language) 
 
 test('figures follow the region and stay exact past 2^53', () => {
   const british = createLocale('en', 'GB').format;
-  expect(british.money(123456789012345678901n, 'GBP')).toBe('£1,234,567,890,123,456,789.01');
-  expect(british.money(-5n)).toBe('−0.05');
-  expect(british.money(100n, 'JPY')).toBe('JP¥1.00');
+  expect(british.money(123456789012345678901n, { currency: 'GBP', decimals: 2 })).toBe(
+    '£1,234,567,890,123,456,789.01',
+  );
+  expect(british.amount(-5n, 2)).toBe('−0.05');
+  expect(british.money(1240n, { currency: 'JPY', decimals: 0 })).toBe('JP¥1,240');
   expect([345, 400_000].map((price) => british.price(price))).toEqual(['0.0345', '40.00']);
   expect(british.quantity(10_200, 'ml')).toBe('10.2\u00a0m');
-  expect(createLocale('en', 'IN').format.money(1234567800n)).toBe('1,23,45,678.00');
-  expect(createLocale('es', 'ES').format.money(1234567n, 'EUR')).toBe('12.345,67\u00a0€');
+  expect(createLocale('en', 'IN').format.amount(1234567800n, 2)).toBe('1,23,45,678.00');
+  expect(createLocale('es', 'ES').format.money(1234567n, { currency: 'EUR', decimals: 2 })).toBe(
+    '12.345,67\u00a0€',
+  );
 });
 
 test('plurals follow the language', () => {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { NUMBER_RULES } from '@/domain/numbers/number-rules';
+import { amountRule, NUMBER_RULES } from '@/domain/numbers/number-rules';
 import { readTypedNumber } from '@/domain/numbers/typed-number';
 
 import { createLocale } from './locale';
@@ -30,7 +30,7 @@ describe.each(REGIONS)('%s', (tag, currency, ...written) => {
 
   test('writes money, percentages and dates its own way', () => {
     const texts = [
-      format.money(1234567n, currency),
+      format.money(1234567n, { currency, decimals: 2 }),
       format.percent(5_500),
       format.date('2027-03-09'),
     ];
@@ -40,7 +40,7 @@ describe.each(REGIONS)('%s', (tag, currency, ...written) => {
   test.each(['quantity', 'price', 'amount', 'taxRate'])(
     'a %s reads back as its field shows it',
     (name) => {
-      const rule = NUMBER_RULES[name];
+      const rule = { ...NUMBER_RULES, amount: amountRule(2) }[name];
       const upTo = (max) => fc.integer({ min: rule.min, max: Math.min(max, rule.max) });
       // Prices from 1.00 up are whole cents.
       const values = fc

@@ -137,8 +137,8 @@ test.each([
   "UPDATE documents SET discount_amount = '-1'",
   'UPDATE documents SET parent_id = id',
   `UPDATE documents SET signature = json_set(signature, '$.path', '"/><script>')`,
-  "UPDATE sent_copies SET printable = '{}'",
-  "UPDATE sent_copies SET printable = json_set(printable, '$.totals[0].amount.value', '=A1')",
+  "UPDATE printables SET printable = '{}'",
+  "UPDATE printables SET printable = json_set(printable, '$.totals[0].amount.value', '=A1')",
   `UPDATE logos SET base64 = '" onerror="'`,
   'UPDATE projects SET updated_at = 9e15',
 ])('a job is refused after %s', async (sql) =>

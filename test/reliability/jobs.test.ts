@@ -58,7 +58,7 @@ test('every table and column is accounted for', async () => {
   const known = {
     open: `createdAt updatedAt length width height openings discountRate discountAmount agreedTotal
       agreedSubtotal vatRate depositRate signature position quantity unitPrice measurements
-      creditAmount packSize delivered printable`,
+      creditAmount packSize delivered printable decimals taxParts depth choice`,
     private: 'cost sourceCost sourcePrice labourCost ingredients choices',
   };
   const columns = Object.values(JOB_TABLES).flatMap((table) =>
@@ -116,12 +116,13 @@ test('without costs, no byte of the file depends on a cost or a private note', a
   }
   const [plain, costed] = [await sendAll(false), await sendAll(true)];
 
-  const lists = "SELECT id FROM documents WHERE kind <> 'estimate'";
+  const lists = "SELECT id FROM documents WHERE kind IN ('material', 'product')";
   await site.store.borrow((live) =>
     live.exec(`
       UPDATE lines SET cost = 100, source_cost = 100, source_price = 100;
       UPDATE lines SET unit_price = 100 WHERE document_id IN (${lists});
-      UPDATE sent_copies SET total = '', printable = '{}' WHERE document_id IN (${lists});
+      UPDATE sent_copies SET total = '' WHERE document_id IN (${lists});
+      UPDATE printables SET printable = json_set(printable, '$.title', 'x') WHERE document_id IN (${lists});
       UPDATE clients SET notes = 'Pays late';
       UPDATE projects SET notes = 'Add 20%';
       UPDATE recipes SET labour_cost = 100;

@@ -23,6 +23,27 @@ const NEXT_VERSION = [...MIGRATIONS, REBUILD_PROJECTS];
 const schemaOf = ({ store }) =>
   store.borrow((live) => live.query('SELECT name, sql FROM sqlite_schema ORDER BY name'));
 
+/** The few values that an upgrade moves or renames. All others must stay as and where they were. */
+function inTodaysPlaces(tables) {
+  if (tables.printables) return tables;
+  return {
+    ...tables,
+    documents: tables.documents.map((row) =>
+      row.kind === 'estimate' && row.parent_id ? { ...row, kind: 'extra' } : row,
+    ),
+    lines: tables.lines.map(({ is_heading, ...row }) => ({
+      ...row,
+      kind: is_heading ? 'section' : expect.not.stringMatching('section'),
+    })),
+    printables: tables.sent_copies.map(({ id, printable }) => ({ id, printable })),
+    sent_copies: tables.sent_copies.map(({ edition, printable, ...row }) => ({
+      ...row,
+      fingerprint: edition,
+      printable_id: row.id,
+    })),
+  };
+}
+
 // After adding a migration, `npm run db:fixture` makes its fixture.
 test.each(MIGRATIONS.map((_, index) => index + 1))(
   'a database of version %i upgrades to the schema of a fresh install, with every row',
@@ -35,9 +56,9 @@ test.each(MIGRATIONS.map((_, index) => index + 1))(
     await device.launch();
     const fresh = await newDevice().launch();
     expect(await schemaOf(device)).toEqual(await schemaOf(fresh));
-    expect(await dump(device)).toMatchObject(before);
+    expect(await dump(device)).toMatchObject(inTodaysPlaces(before));
     await restoreFrom(fresh, readFixture(version));
-    expect(await dump(fresh)).toMatchObject(before);
+    expect(await dump(fresh)).toMatchObject(inTodaysPlaces(before));
   },
 );
 

@@ -1,5 +1,4 @@
 import { type Document, isReadOnly } from '@/domain/documents/document';
-import { isPercentLine } from '@/domain/documents/line';
 
 /** A field of the document or of one of its lines: `<id>/quantity`. */
 export type FieldKey = `${string}/${string}`;
@@ -30,7 +29,7 @@ export function withoutHiddenFields(texts: InvalidText, { header, lines }: Docum
     if (isReadOnly(header)) return false;
     if (field === 'vatRate') return header.chargesTax;
     const isPrice = field === 'unitPrice' || field === 'cost';
-    return !isPrice || !lines.some((line) => line.id === id && isPercentLine(line));
+    return !isPrice || !lines.some((line) => line.id === id && line.kind === 'percent');
   });
 }
 

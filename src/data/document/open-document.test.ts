@@ -51,7 +51,7 @@ test('while a field is invalid, the stored value is the one from before it was t
 });
 
 test('an edit that the disk has no room for stays on screen until a retry saves it', async () => {
-  await connection.exec('PRAGMA max_page_count = 1');
+  await connection.exec('VACUUM; PRAGMA max_page_count = 1');
   open.edit(addLines([newLine('b', { description: 'x'.repeat(20_000) })]));
   await expect(open.settle()).rejects.toThrow('storageFull');
   expect(open.getState().document.lines).toHaveLength(2);

@@ -1,3 +1,4 @@
+import type { TaxPart } from '../documents/document';
 import type { Percent } from '../numbers/decimal';
 
 export interface Settings {
@@ -13,6 +14,8 @@ export interface Settings {
   taxName: string;
   /** Null until the user has said, so that an untouched 0 % is not mistaken for a choice. */
   vatRate: Percent | null;
+  /** Empty for a single tax. */
+  taxParts: TaxPart[];
   /** Printed instead of the tax rows by those who charge none. */
   noTaxNote: string;
   /** The tax that those who charge none pay their suppliers, which is part of their cost. */
@@ -39,6 +42,6 @@ export function isBusinessSetUp({ companyName, chargesTax, vatRate }: Settings):
 }
 
 /** The tax that a new estimate starts with. */
-export function taxOf({ chargesTax, taxName, noTaxNote, vatRate }: Settings) {
-  return { chargesTax, taxName, noTaxNote, vatRate: vatRate ?? 0 };
+export function taxOf({ chargesTax, taxName, noTaxNote, vatRate, taxParts }: Settings) {
+  return { chargesTax, taxName, noTaxNote, taxParts, vatRate: vatRate ?? 0 };
 }

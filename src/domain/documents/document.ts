@@ -1,13 +1,14 @@
-import type { PricelistKind } from '../catalogue/pricelist';
 import type { CalendarDate, Instant } from '../numbers/calendar-date';
-import type { Cents, Percent } from '../numbers/decimal';
-import { isPercentLine, type Line } from './line';
+import type { Denomination } from '../numbers/currency';
+import type { Cents, Percent, Price } from '../numbers/decimal';
+import { type DocumentKind, type DocumentStatus, KINDS } from './kinds';
+import type { Line } from './line';
 
-export const DOCUMENT_KINDS = ['estimate', 'material', 'product'] as const;
-export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
-
-export const DOCUMENT_STATUSES = ['draft', 'sent', 'accepted', 'rejected', 'ordered'] as const;
-export type DocumentStatus = (typeof DOCUMENT_STATUSES)[number];
+/** One of several taxes that are charged together, such as GST and QST. */
+export interface TaxPart {
+  name: string;
+  rate: Percent;
+}
 
 export interface Signature {
   name: string;
@@ -35,6 +36,8 @@ export interface DocumentFields {
   taxName: string;
   noTaxNote: string;
   vatRate: Percent;
+  /** Empty for a single tax. The parts apply for as long as they add up to the rate. */
+  taxParts: TaxPart[];
   validUntil: CalendarDate | null;
   depositRate: Percent;
   terms: string;
@@ -49,50 +52,21 @@ export interface DocumentFields {
   showsPricesToSupplier: boolean;
 }
 
-export interface DocumentHeader extends DocumentFields {
+export interface DocumentHeader extends DocumentFields, Denomination {
   id: string;
   projectId: string;
   kind: DocumentKind;
   status: DocumentStatus;
-  currency: string;
   signature: Signature | null;
-  /** On extra work, the accepted estimate; on a list, the estimate that it was ordered for. */
+  /** The estimate that it amends or supplies, as its kind says. */
   parentId: string | null;
 }
 
-/** An estimate, a material list or a product list. The order of the lines is their position. */
+/** An estimate, extra work, a material list or a product list. The order of the lines is their position. */
 export interface Document {
   header: DocumentHeader;
   lines: readonly Line[];
 }
-
-interface KindDescriptor {
-  pricelistKind: PricelistKind;
-  hasTotals: boolean;
-  /** Where the user may move a document of each status. */
-  moves: Partial<Record<DocumentStatus, readonly DocumentStatus[]>>;
-}
-
-const LIST_MOVES = {
-  draft: ['sent', 'ordered'],
-  sent: ['ordered', 'draft'],
-  ordered: ['draft'],
-} as const;
-
-export const KINDS: Record<DocumentKind, KindDescriptor> = {
-  estimate: {
-    pricelistKind: 'service',
-    hasTotals: true,
-    moves: {
-      draft: ['sent'],
-      sent: ['accepted', 'rejected', 'draft'],
-      accepted: ['draft'],
-      rejected: ['draft'],
-    },
-  },
-  material: { pricelistKind: 'material', hasTotals: true, moves: LIST_MOVES },
-  product: { pricelistKind: 'product', hasTotals: false, moves: LIST_MOVES },
-};
 
 export function nextStatuses(header: Pick<DocumentHeader, 'kind' | 'status'>) {
   return KINDS[header.kind].moves[header.status] ?? [];
@@ -103,20 +77,12 @@ export function isReadOnly({ status }: Pick<DocumentHeader, 'status'>): boolean 
 }
 
 export function canBeSigned({ kind, status }: Pick<DocumentHeader, 'kind' | 'status'>): boolean {
-  return kind === 'estimate' && (status === 'draft' || status === 'sent');
+  return KINDS[kind].isSigned && (status === 'draft' || status === 'sent');
 }
 
-export function isExtraWork({ kind, parentId }: Pick<DocumentHeader, 'kind' | 'parentId'>) {
-  return kind === 'estimate' && parentId !== null;
-}
-
-export function isPriceMissing(line: Line, kind: DocumentKind): boolean {
-  return (
-    KINDS[kind].hasTotals && !line.isHeading && !isPercentLine(line) && line.unitPrice === null
-  );
-}
-
-/** Extra work has none of its own, and a list none at all. */
-export function takesDiscount(header: Pick<DocumentHeader, 'kind' | 'parentId'>): boolean {
-  return header.kind === 'estimate' && !isExtraWork(header);
+export function isPriceMissing(
+  line: Pick<Line, 'kind'> & { unitPrice?: Price | null },
+  kind: DocumentKind,
+): boolean {
+  return KINDS[kind].hasTotals && line.kind !== 'credit' && line.unitPrice === null;
 }

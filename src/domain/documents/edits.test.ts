@@ -1,29 +1,80 @@
 import { BLANK_ITEM } from '../catalogue/pricelist';
-import { moveLine, moveToSection } from './edits';
-import { lineFromItem, newLine } from './line';
+import { addLines, moveLine, moveToSection, removeLine } from './edits';
+import { lineFromItem } from './item-lines';
+import { newLine } from './line';
+import { outline } from './outline';
 
-/** Capitals are headings, and % is a percent line. */
-const documentOf = (ids) => ({
-  header: {},
-  lines: [...ids].map((id) =>
-    newLine(id, { isHeading: /[A-Z]/.test(id), unit: id === '%' ? 'pct' : 'u' }),
-  ),
+/** Capitals are headings, and % is a percent line. Brackets hold what stands in the heading before. */
+function documentOf(text) {
+  let depth = 0;
+  const lines = [...text].flatMap((id) => {
+    if (/[()]/.test(id)) {
+      depth += id === '(' ? 1 : -1;
+      return [];
+    }
+    return newLine(id, { depth, ...fieldsOf(id) });
+  });
+  return { header: { kind: 'estimate' }, lines };
+}
+
+/** The client chooses one of what stands in X. */
+const fieldsOf = (id) => ({
+  kind: /[A-Z]/.test(id) ? 'section' : 'work',
+  unit: id === '%' ? 'pct' : 'u',
+  choice: id === 'X' ? { recommendedId: null, pickedId: null } : null,
 });
-const after = (edit, ids) =>
-  edit(documentOf(ids))
-    .lines.map((line) => line.id)
-    .join('');
+
+function after(edit, text) {
+  const { lines } = edit(documentOf(text));
+  const { sections, parents } = outline(lines);
+  const write = (index) => {
+    const inside = sections.get(index)?.children.map(write).join('');
+    return lines[index].id + (inside ? `(${inside})` : '');
+  };
+  return lines.map((_, index) => (parents[index] ? '' : write(index))).join('');
+}
+const adding = (id, place) => addLines([newLine(id, fieldsOf(id))], place);
+
+test('sections nest four deep and number themselves', () => {
+  const { sections } = outline(documentOf('A(B(C(D(E)))F)G').lines);
+  expect([...sections.values()].map(({ number }) => number).join(' ')).toBe(
+    '1 1.1 1.1.1 1.1.1.1 1.1.1.2 1.2 2',
+  );
+});
+
+test.each([
+  ['n', {}, 'aA(b)', 'aA(bn)'],
+  ['N', {}, 'A(B(b))', 'A(B(b))N'],
+  ['n', {}, 'A(X(ab))', 'A(X(ab)n)'],
+  ['n', { sectionId: 'A' }, 'A(a)B(b)', 'A(an)B(b)'],
+  ['n', { sectionId: 'B' }, 'A(a)B(b%)', 'A(a)B(bn%)'],
+  ['n', { sectionId: 'A' }, 'A(aB(b))', 'A(anB(b))'],
+  ['N', { sectionId: 'A' }, 'A(B(b))C', 'A(B(b)N)C'],
+  ['N', { aboveId: 'b' }, 'abcA(d)', 'aN(bc)A(d)'],
+  ['N', { aboveId: 'b' }, 'A(abc)', 'A(a)N(bc)'],
+  ['n', { belowId: 'a' }, 'A(a)B', 'A(an)B'],
+])('%s added at %j to %s gives %s', (id, place, before, expected) => {
+  expect(after(adding(id, place), before)).toBe(expected);
+});
+
+test('what stood in a deleted section stays, in the same order', () => {
+  expect(after(removeLine('B'), 'A(a)B(bc)')).toBe('A(abc)');
+  expect(after(removeLine('A'), 'A(aB(b)C(c))')).toBe('aB(b)C(c)');
+  expect(after(removeLine('B'), 'X(ab)B(c)')).toBe('X(ab)c');
+});
 
 test('a line moves to any place', () => {
   expect(after(moveLine('a', 1), 'abc')).toBe('bac');
   expect(after(moveLine('c', 0), 'abc')).toBe('cab');
   expect(after(moveLine('%', Infinity), 'a%bc')).toBe('abc%');
+  expect(after(moveLine('a', 2), 'A(a)B(b)')).toBe('AB(ab)');
+  expect(after(moveLine('B', 3), 'A(a)B(bc)')).toBe('A(ab)B(c)');
 });
 
 test('a line moved to a section goes after its work, and above a closing percentage', () => {
-  expect(after(moveToSection('c', 'A'), 'AaBbc')).toBe('AacBb');
-  expect(after(moveToSection('a', 'B'), 'AaBb%')).toBe('ABba%');
-  expect(after(moveToSection('a', 'B'), 'AaBCc')).toBe('ABaCc');
+  expect(after(moveToSection('c', 'A'), 'A(a)B(bc)')).toBe('A(ac)B(b)');
+  expect(after(moveToSection('a', 'B'), 'A(a)B(b%)')).toBe('AB(ba%)');
+  expect(after(moveToSection('a', 'B'), 'A(a)BC(c)')).toBe('AB(a)C(c)');
 });
 
 describe('a picked item', () => {

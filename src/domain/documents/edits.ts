@@ -1,6 +1,8 @@
 import { geometryOf } from '../measuring/geometry';
 import type { Document, DocumentFields } from './document';
-import { isCredit, isPercentLine, type Line } from './line';
+import { KINDS } from './kinds';
+import { fieldsOf, isGoods, type Line, type LineFields, lineOf } from './line';
+import { type Place, withLineMoved, withLinesAt, withoutLine } from './placing';
 
 /**
  * An edit makes a new document and shares every line that it leaves alone. Undo is then a list of
@@ -15,80 +17,78 @@ export function changeHeader(fields: Partial<DocumentFields>): Edit {
       : { ...document, header: { ...document.header, ...fields } };
 }
 
-export function changeLine(id: string, fields: Partial<Line>): Edit {
-  return (document) => {
-    const index = document.lines.findIndex((line) => line.id === id);
-    const line = document.lines[index];
-    if (!line || changesNothing(line, fields)) return document;
-    const lines = [...document.lines];
-    lines[index] = withoutStaleRows(line, { ...line, ...fields });
-    return { ...document, lines };
-  };
-}
-
-/** Changes a line, or adds it on its first change, so that one left blank is never stored. */
-export function changeOrAddLine(blank: Line, fields: Partial<Line>, index?: number): Edit {
-  return (document) =>
-    document.lines.some((line) => line.id === blank.id)
-      ? changeLine(blank.id, fields)(document)
-      : addLines([{ ...blank, ...fields }], index)(document);
-}
-
-/** Adds at the end, or at `index`. */
-export function addLines(added: readonly Line[], index?: number): Edit {
-  return ({ header, lines }) => ({ header, lines: inserted(lines, index ?? lines.length, added) });
-}
-
-export function removeLine(id: string): Edit {
-  return ({ header, lines }) => ({ header, lines: lines.filter((line) => line.id !== id) });
-}
-
-/** Moves a line so that it ends up at `index`. */
-export function moveLine(id: string, index: number): Edit {
-  return (document) => {
-    const moved = document.lines.filter((line) => line.id === id);
-    const others = document.lines.filter((line) => line.id !== id);
-    return { ...document, lines: inserted(others, Math.max(0, index), moved) };
-  };
-}
-
-/** Moves a line to the end of a heading's section. */
-export function moveToSection(id: string, headingId: string): Edit {
-  return (document) => {
-    const others = document.lines.filter((line) => line.id !== id);
-    return moveLine(id, sectionEnd(others, headingId))(document);
-  };
-}
-
-/** Where a line added to a heading's section goes: after its work, before any closing percentage. */
-export function sectionEnd(lines: readonly Line[], headingId: string): number {
-  const start = lines.findIndex((line) => line.id === headingId);
-  if (start < 0) return lines.length;
-  const next = lines.findIndex((line, index) => index > start && line.isHeading);
-  return Math.max(start, lastWorkIndex(next < 0 ? lines : lines.slice(0, next))) + 1;
-}
-
 /** A typed discount is the user's own, and no longer the result of an agreed total. */
 export function changeDiscount(discount: Pick<DocumentFields, 'discountRate' | 'discountAmount'>) {
   return changeHeader({ ...discount, agreedTotal: null, agreedSubtotal: null });
 }
 
-/** The index of the last line of work. A percent line above it misses some of the work. */
-export function lastWorkIndex(lines: readonly Line[]): number {
-  return lines.findLastIndex((line) => !line.isHeading && !isPercentLine(line) && !isCredit(line));
+/** Fields that the line's kind does not have are passed over. */
+export function changeLine(id: string, fields: Partial<LineFields>): Edit {
+  return (document) => {
+    const index = document.lines.findIndex((line) => line.id === id);
+    const line = document.lines[index];
+    if (!line || changesNothing(fieldsOf(line), fields)) return document;
+    const lines = [...document.lines];
+    lines[index] = changed(line, fields, document);
+    return { ...document, lines };
+  };
+}
+
+/** Changes a line, or adds it on its first change, so that one left blank is never stored. */
+export function changeOrAddLine(blank: Line, fields: Partial<LineFields>, place?: Place): Edit {
+  return (document) =>
+    document.lines.some((line) => line.id === blank.id)
+      ? changeLine(blank.id, fields)(document)
+      : addLines([changed(blank, fields, document)], place)(document);
+}
+
+/** Adds at the end, unless a place is named. */
+export function addLines(added: readonly Line[], place?: Place): Edit {
+  return ({ header, lines }) => ({ header, lines: withLinesAt(lines, added, place) });
+}
+
+/** Of a section only the heading goes. */
+export function removeLine(id: string): Edit {
+  return ({ header, lines }) => ({ header, lines: withoutLine(lines, id) });
+}
+
+/** Moves a line so that it ends up at `index`. */
+export function moveLine(id: string, index: number): Edit {
+  return ({ header, lines }) => ({ header, lines: withLineMoved(lines, id, index) });
+}
+
+/** Moves a line to the end of a section's work. */
+export function moveToSection(id: string, sectionId: string): Edit {
+  return ({ header, lines }) => {
+    const moved = lines.filter((line) => line.id === id);
+    return { header, lines: withLinesAt(withoutLine(lines, id), moved, { sectionId }) };
+  };
+}
+
+/** Makes one child of a "choose one" section the counted one, in place of any other. */
+export function pickAlternative(sectionId: string, pickedId: string): Edit {
+  return (document) => {
+    const section = document.lines.find(({ id }) => id === sectionId);
+    if (section?.kind !== 'section' || !section.choice) return document;
+    return changeLine(sectionId, { choice: { ...section.choice, pickedId } })(document);
+  };
+}
+
+/** The unit decides between goods and a percent line, and the document which goods they are. */
+function changed(before: Line, fields: Partial<LineFields>, { header }: Document): Line {
+  const followsUnit = isGoods(before) || before.kind === 'percent';
+  const kind = followsUnit ? KINDS[header.kind].lineKind : before.kind;
+  return withoutStaleRows(before, lineOf({ ...fieldsOf(before), kind, ...fields }));
 }
 
 /** Rows explain one quantity in one kind of unit, so they go when either is changed without them. */
 function withoutStaleRows(before: Line, after: Line): Line {
+  if (!isGoods(before) || !isGoods(after)) return after;
   if (!before.measurements || after.measurements !== before.measurements) return after;
-  const isSameKind = !isPercentLine(after) && geometryOf(after.unit) === geometryOf(before.unit);
+  const isSameKind = geometryOf(after.unit) === geometryOf(before.unit);
   return isSameKind && after.quantity === before.quantity
     ? after
     : { ...after, measurements: null };
-}
-
-function inserted(lines: readonly Line[], index: number, added: readonly Line[]): Line[] {
-  return [...lines.slice(0, index), ...added, ...lines.slice(index)];
 }
 
 function changesNothing<T extends object>(record: T, fields: Partial<T>): boolean {

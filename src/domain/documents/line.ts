@@ -1,109 +1,177 @@
-import type { Item } from '../catalogue/pricelist';
 import { PERCENT_UNIT, type Unit } from '../catalogue/units';
 import { geometryOf } from '../measuring/geometry';
 import type { MeasureRow } from '../measuring/row';
-import {
-  type Cents,
-  HUNDRED_PERCENT,
-  ONE_PRICE,
-  ONE_UNIT,
-  type Percent,
-  type Price,
-  type Quantity,
-} from '../numbers/decimal';
+import { type Cents, ONE_UNIT, type Percent, type Price, type Quantity } from '../numbers/decimal';
 import { NUMBER_RULES, type NumberRule } from '../numbers/number-rules';
+
+export const LINE_KINDS = ['section', 'text', 'work', 'percent', 'credit', 'order'] as const;
+export type LineKind = (typeof LINE_KINDS)[number];
 
 /** An open option is priced but not counted; a chosen one counts like any line. */
 export type OptionState = 'open' | 'chosen';
 
-/** A copy of its item: nothing that happens to a pricelist reaches it. */
-export interface Line {
+/** Which child of a "choose one" section is counted: the picked one, else the recommended one. */
+export interface Choice {
+  recommendedId: string | null;
+  pickedId: string | null;
+}
+
+interface Placed {
   id: string;
-  /** A heading starts a section, and has only its description. */
-  isHeading: boolean;
-  code: string;
+  /** How many sections it stands in. `outline` makes the tree from this. */
+  depth: number;
   description: string;
+}
+
+/** A line with an amount. */
+interface Charge extends Placed {
+  code: string;
   /** The client sees it. */
   note: string;
-  unit: Unit;
-  quantity: Quantity;
-  unitPrice: Price | null;
-  /** Private: what one unit costs the user. */
-  cost: Price | null;
   /** Null follows the document's rate. */
   vatRate: Percent | null;
   option: OptionState | null;
+}
+
+/** A quantity at a price. It is a copy of its item, so nothing done to a pricelist reaches it. */
+interface Goods extends Charge {
+  unit: Unit;
+  quantity: Quantity;
+  unitPrice: Price | null;
   /** The rows that the quantity came from, or null when it was typed. */
   measurements: MeasureRow[] | null;
   sourceItemId: string | null;
   /** The unit price when picked, which tells a negotiated price from a stale one. */
   sourcePrice: Price | null;
+}
+
+export interface SectionLine extends Placed {
+  kind: 'section';
+  /** Null unless the client chooses one of its children. */
+  choice: Choice | null;
+}
+
+export interface TextLine extends Placed {
+  kind: 'text';
+}
+
+export interface WorkLine extends Goods {
+  kind: 'work';
+  /** What one unit costs the user. */
+  cost: Price | null;
   /** The cost when picked, which tells a typed cost from a stale one. */
   sourceCost: Price | null;
-  /** On extra work: the accepted line that this one takes back, and for how much (positive). */
-  creditedLineId: string | null;
-  creditAmount: Cents | null;
-  /** On an order: how many of the unit come in one pack, and how many have arrived. */
+  /** A sum set aside for something not yet chosen. Its amount is always printed. */
+  isAllowance: boolean;
+}
+
+export interface OrderLine extends Goods {
+  kind: 'order';
+  /** How many of the unit come in one pack, and how many have arrived. */
   packSize: Quantity | null;
   delivered: Quantity;
 }
 
-export function newLine(id: string, fields: Partial<Line> = {}): Line {
-  return {
-    isHeading: false,
-    code: '',
-    description: '',
-    note: '',
-    unit: 'u',
-    quantity: ONE_UNIT,
-    unitPrice: null,
-    cost: null,
-    vatRate: null,
-    option: null,
-    measurements: null,
-    sourceItemId: null,
-    sourcePrice: null,
-    sourceCost: null,
-    creditedLineId: null,
-    creditAmount: null,
-    packSize: null,
-    delivered: 0,
-    ...fields,
-    id,
-  };
+/** A share of the counted work above it. */
+export interface PercentLine extends Charge {
+  kind: 'percent';
+  unit: typeof PERCENT_UNIT;
+  quantity: Percent;
+  sourceItemId: string | null;
 }
 
-export function lineFromItem(id: string, item: Item): Line {
-  const needsCategory = item.repeatsDescription && item.category !== '';
-  const unitPrice = item.unit === PERCENT_UNIT ? null : item.unitPrice;
-  return newLine(id, {
-    code: item.code,
-    description: needsCategory ? `${item.category}: ${item.description}` : item.description,
-    unit: item.unit,
-    quantity: startingQuantity(item),
-    unitPrice,
-    cost: item.cost,
-    packSize: item.packSize,
-    sourceItemId: item.id,
-    sourcePrice: unitPrice,
-    sourceCost: item.cost,
-  });
+/** On extra work: takes back part of an accepted line, for an amount that was fixed when it was made. */
+export interface CreditLine extends Charge {
+  kind: 'credit';
+  unit: Unit;
+  quantity: Quantity;
+  unitPrice: Price | null;
+  cost: Price | null;
+  creditedLineId: string;
+  /** Positive. */
+  creditAmount: Cents;
 }
 
-/** A percent item's price is its percentage, where that can be one. */
-function startingQuantity({ unit, unitPrice }: Item): Quantity {
-  if (unit !== PERCENT_UNIT || unitPrice === null) return ONE_UNIT;
-  const percent = Math.round(unitPrice / (ONE_PRICE / ONE_UNIT));
-  return percent > 0 && percent <= HUNDRED_PERCENT ? percent : ONE_UNIT;
+export type GoodsLine = WorkLine | OrderLine;
+export type ChargeLine = GoodsLine | PercentLine | CreditLine;
+export type Line = SectionLine | TextLine | ChargeLine;
+
+/** The fields of every kind side by side, as a line is stored and as an edit names them. */
+export interface LineFields
+  extends
+    Omit<SectionLine, 'kind'>,
+    Omit<WorkLine, 'kind' | 'quantity'>,
+    Omit<OrderLine, 'kind' | 'quantity'> {
+  kind: LineKind;
+  quantity: number;
+  creditedLineId: string | null;
+  creditAmount: Cents | null;
 }
 
-export function isPercentLine(line: Pick<Line, 'unit' | 'isHeading'>): boolean {
-  return !line.isHeading && line.unit === PERCENT_UNIT;
+const BLANK: Omit<LineFields, 'id'> = {
+  kind: 'work',
+  depth: 0,
+  description: '',
+  choice: null,
+  code: '',
+  note: '',
+  vatRate: null,
+  option: null,
+  unit: 'u',
+  quantity: ONE_UNIT,
+  unitPrice: null,
+  measurements: null,
+  sourceItemId: null,
+  sourcePrice: null,
+  cost: null,
+  sourceCost: null,
+  isAllowance: false,
+  packSize: null,
+  delivered: 0,
+  creditedLineId: null,
+  creditAmount: null,
+};
+
+/** With blanks for what its kind does not have. */
+export function fieldsOf(line: Line): LineFields {
+  return { ...BLANK, ...line };
 }
 
-export function isCredit(line: Pick<Line, 'creditAmount'>): boolean {
-  return line.creditAmount !== null;
+export function newLine(id: string, fields: Partial<LineFields> = {}): Line {
+  return lineOf({ ...BLANK, ...fields, id });
 }
+
+/** Keeps the fields that the kind has. Goods in percent are a percent line. */
+export function lineOf(fields: LineFields): Line {
+  const { id, kind, depth, description, code, note, vatRate, option, unit, quantity } = fields;
+  if (kind === 'section') return { id, kind, depth, description, choice: fields.choice };
+  if (kind === 'text') return { id, kind, depth, description };
+
+  const charge = { id, depth, description, code, note, vatRate, option, quantity };
+  const { unitPrice, cost, measurements, sourceItemId, sourcePrice } = fields;
+  if (kind === 'credit') {
+    const [creditedLineId, creditAmount] = [fields.creditedLineId ?? '', fields.creditAmount ?? 0n];
+    return { ...charge, kind, unit, unitPrice, cost, creditedLineId, creditAmount };
+  }
+  if (kind === 'percent' || unit === PERCENT_UNIT) {
+    return { ...charge, kind: 'percent', unit: PERCENT_UNIT, sourceItemId };
+  }
+  const goods = { ...charge, unit, unitPrice, measurements, sourceItemId, sourcePrice };
+  return kind === 'order'
+    ? { ...goods, kind, packSize: fields.packSize, delivered: fields.delivered }
+    : { ...goods, kind, cost, sourceCost: fields.sourceCost, isAllowance: fields.isAllowance };
+}
+
+/** Narrows a line, or a part of one, to some of its kinds. */
+function isOf<const Kinds extends LineKind>(...kinds: Kinds[]) {
+  return <Some extends { kind: string }>(line: Some): line is Extract<Some, { kind: Kinds }> =>
+    (kinds as string[]).includes(line.kind);
+}
+
+export const isSection = isOf('section');
+export const isCredit = isOf('credit');
+export const isGoods = isOf('work', 'order');
+export const isCharge = isOf('work', 'order', 'percent', 'credit');
 
 export function quantityRule(unit: Unit): NumberRule {
   return unit === PERCENT_UNIT ? NUMBER_RULES.percentQuantity : NUMBER_RULES.quantity;
@@ -111,12 +179,31 @@ export function quantityRule(unit: Unit): NumberRule {
 
 /** A measured quantity belongs to its rows, and a credited one to the work that was accepted. */
 export function hasTypedQuantity(line: Line): boolean {
-  return !line.isHeading && line.measurements === null && !isCredit(line);
+  return line.kind === 'percent' || (isGoods(line) && line.measurements === null);
 }
 
 /** A length, an area or a volume that still has the quantity that it was picked with. */
 export function awaitsMeasuring(line: Line): boolean {
-  return (
-    hasTypedQuantity(line) && line.quantity === ONE_UNIT && geometryOf(line.unit).dimensions > 0
+  if (!isGoods(line) || line.measurements) return false;
+  return line.quantity === ONE_UNIT && geometryOf(line.unit).dimensions > 0;
+}
+
+/** The same lines under new ids, by their old ones. Nothing of a copy has been delivered. */
+export function copyLines(lines: readonly Line[], newId: () => string): Map<string, Line> {
+  const ids = new Map<string | null, string>(lines.map(({ id }) => [id, newId()]));
+  const copyOf = (id: string | null) => ids.get(id) ?? null;
+  return new Map(
+    lines.map((line) => {
+      const { choice, ...fields } = fieldsOf(line);
+      const copy = newLine(copyOf(line.id) ?? '', {
+        ...fields,
+        delivered: 0,
+        choice: choice && {
+          recommendedId: copyOf(choice.recommendedId),
+          pickedId: copyOf(choice.pickedId),
+        },
+      });
+      return [line.id, copy];
+    }),
   );
 }

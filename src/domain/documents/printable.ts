@@ -1,5 +1,6 @@
 import type { Signature } from './document';
 import type { OptionState } from './line';
+import { outline } from './outline';
 
 /**
  * All that a client or a supplier may see of a document, already in their language. Excel, PDF,
@@ -7,8 +8,12 @@ import type { OptionState } from './line';
  * could hold a cost or a margin.
  */
 export interface Printable {
-  /** The document's `editionOf` when this was made. Never printed. */
-  edition: string;
+  /** Printables are stored, so a change to this shape needs a new version and a step in `upgraded`. */
+  version: 2;
+  /** The document's `fingerprintOf` when this was made. Never printed. */
+  fingerprint: string;
+  /** How many decimals its amounts have. */
+  decimals: number;
   language: string;
   paper: 'a4' | 'letter';
   /** What it is: "Estimate", "Purchase order". */
@@ -24,7 +29,7 @@ export interface Printable {
   parties: Passage[];
   /** Only those that have something to say. */
   columns: { key: ColumnKey; label: string }[];
-  /** In the document's order. On paper the open options stand apart, under their heading. */
+  /** In the document's order. On paper those that are not counted stand apart, under their heading. */
   rows: PrintedRow[];
   optionsHeading: string;
   totals: PrintedTotal[];
@@ -51,7 +56,10 @@ export type FigureKey = 'quantity' | 'unitPrice' | 'rate' | 'amount';
 
 /** What is not shown is absent. A percent row's unit price is the sum that it is taken from. */
 export interface PrintedRow extends Partial<Record<FigureKey, Figure>> {
-  kind: 'section' | 'work' | 'percent';
+  kind: 'section' | 'text' | 'work' | 'percent';
+  /** How many sections it stands in. */
+  depth: number;
+  /** A section's starts with its number, where sections nest. */
   description: string;
   code?: string;
   unit?: string;
@@ -60,6 +68,18 @@ export interface PrintedRow extends Partial<Record<FigureKey, Figure>> {
   details?: string[];
   /** A credit's amount was agreed earlier, and follows from nothing on this page. */
   isCredit?: true;
+  /** The total leaves it out: an open option, or an alternative that is not picked and all in it. */
+  isLeftOut?: true;
+  /** It is one of the children of a "choose one" section. */
+  alternative?: {
+    sectionId: string;
+    lineId: string;
+    isPicked: boolean;
+    /** That it is included, or what picking it adds or saves. */
+    caption: string;
+    /** The heading of the choice. */
+    section: string;
+  };
   option?: {
     lineId: string;
     state: OptionState;
@@ -79,31 +99,45 @@ export interface PrintedTotal {
   amount: Figure;
   /** A fixed discount in full. Its amount is less while the subtotal is. */
   fixed?: string;
+  /** For one part of a tax: the whole rate, on whose net it is charged. */
+  partOf?: string;
 }
 
-export function isOpenOption(row: PrintedRow): boolean {
-  return row.option?.state === 'open';
+type Version1 = Omit<Printable, 'version' | 'fingerprint' | 'decimals' | 'rows'> & {
+  edition: string;
+  rows: Omit<PrintedRow, 'depth'>[];
+};
+
+/** A stored printable in today's shape, saying what it said. */
+export function upgraded(stored: Printable | Version1): Printable {
+  if ('version' in stored) return stored;
+  const { edition: fingerprint, ...printable } = stored;
+  const firstSection = stored.rows.findIndex(({ kind }) => kind === 'section');
+  const rows = stored.rows.map((row, index) => ({
+    ...row,
+    depth: row.kind !== 'section' && firstSection >= 0 && index > firstSection ? 1 : 0,
+    ...(row.option?.state === 'open' && { isLeftOut: true as const }),
+  }));
+  return { ...printable, version: 2, fingerprint, decimals: 2, rows };
 }
 
-/** Open options move to the end on paper, so a section that holds no other work is left out. */
+/** What is left out moves to the end on paper, so a section that holds no other work is dropped. */
 export function rowsOnPaper({ rows }: Printable): PrintedRow[] {
-  const emptied = new Set<PrintedRow>();
-  let withoutWork: PrintedRow | undefined;
-  for (const row of rows) {
-    if (row.kind === 'section') withoutWork = row;
-    else if (withoutWork && isOpenOption(row)) emptied.add(withoutWork);
-    else if (withoutWork && row.kind === 'work') {
-      emptied.delete(withoutWork);
-      withoutWork = undefined;
-    }
-  }
-  return rows.filter((row) => !emptied.has(row));
+  const { sections } = outline(rows);
+  return rows.filter((row, index) => {
+    const section = sections.get(index);
+    if (!section || row.isLeftOut) return true;
+    const inside = rows.slice(index + 1, section.end);
+    const hasWork = inside.some(({ kind, isLeftOut }) => kind === 'work' && !isLeftOut);
+    return hasWork || !inside.some(({ isLeftOut }) => isLeftOut);
+  });
 }
 
-/** Paper has nothing to tick, so an open option says in words where it belongs and what it adds. */
-export function detailsOnPaper({ details = [], option }: PrintedRow): string[] {
-  if (option?.state !== 'open') return details;
-  return [...details, [option.section, option.caption].filter(Boolean).join(' · ')];
+/** Paper has nothing to tick, so what is on offer says in words where it belongs and what it adds. */
+export function detailsOnPaper({ details = [], option, alternative, isLeftOut }: PrintedRow) {
+  const offer = alternative ?? option;
+  if (!offer || !isLeftOut) return details;
+  return [...details, [offer.section, offer.caption].filter(Boolean).join(' · ')];
 }
 
 /** "VAT 20 %". */

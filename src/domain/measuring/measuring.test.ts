@@ -146,6 +146,9 @@ test.each([
   ['u', { unit: 'pct' }, false],
 ])('rows in %s after a change of %o are kept: %s', (unit, fields, isKept) => {
   const measurements = [row(Array(geometryOf(unit).dimensions).fill(FOOT))];
-  const { lines } = changeLine('id', fields)({ lines: [newLine('id', { unit, measurements })] });
-  expect(lines[0].measurements).toBe(isKept ? measurements : null);
+  const { lines } = changeLine(
+    'id',
+    fields,
+  )({ header: { kind: 'estimate' }, lines: [newLine('id', { unit, measurements })] });
+  expect(lines[0].measurements ?? null).toBe(isKept ? measurements : null);
 });

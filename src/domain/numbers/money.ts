@@ -4,22 +4,28 @@ import {
   divideRounded,
   HUNDRED_PERCENT,
   type Percent,
+  powerOfTen,
   type Price,
   priceDecimals,
   type Quantity,
 } from './decimal';
 
-/** Thousandths times ten-thousandths have five decimals more than cents. */
-const PRODUCT_PER_CENT = 100_000;
 const WHOLE = BigInt(HUNDRED_PERCENT);
 
-export function amountOf(quantity: Quantity, unitPrice: Price): Cents {
+/** Quantity × unit price, in a currency with that many decimals. */
+export function amountOf(quantity: Quantity, unitPrice: Price, decimals: number): Cents {
+  const perCent = 10 ** (DECIMALS.quantity + DECIMALS.price - decimals);
   // Below 2^53 whole numbers are exact, and far quicker than BigInts on Hermes.
-  const lifted = quantity * unitPrice + PRODUCT_PER_CENT / 2;
+  const lifted = quantity * unitPrice + perCent / 2;
   if (quantity >= 0 && lifted <= Number.MAX_SAFE_INTEGER) {
-    return BigInt((lifted - (lifted % PRODUCT_PER_CENT)) / PRODUCT_PER_CENT);
+    return BigInt((lifted - (lifted % perCent)) / perCent);
   }
-  return divideRounded(BigInt(quantity) * BigInt(unitPrice), BigInt(PRODUCT_PER_CENT));
+  return divideRounded(BigInt(quantity) * BigInt(unitPrice), BigInt(perCent));
+}
+
+/** The same figure with another number of decimals. */
+export function rescale(amount: Cents, from: number, to: number): Cents {
+  return divideRounded(amount * powerOfTen(to), powerOfTen(from));
 }
 
 export function percentOf(amount: Cents, percent: Percent): Cents {

@@ -27,11 +27,19 @@ export function priceRule(currencyDecimals: number): NumberRule {
   };
 }
 
+export function amountRule(currencyDecimals: number): NumberRule {
+  return {
+    scale: currencyDecimals,
+    min: 0,
+    max: 999_999_999_999_999,
+    minDecimals: currencyDecimals,
+  };
+}
+
 export const NUMBER_RULES = {
   quantity: { scale: DECIMALS.quantity, min: 1, max: 999_999_999, sums: true },
   percentQuantity: { ...percent, min: 1, sums: true },
   price: priceRule(DECIMALS.cents),
-  amount: { scale: DECIMALS.cents, min: 0, max: 999_999_999_999_999, minDecimals: DECIMALS.cents },
   taxRate: percent,
   /** Discounts, deposits and the like. */
   share: { ...percent, decimals: () => 2 },

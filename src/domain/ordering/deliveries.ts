@@ -1,10 +1,10 @@
 import type { Document } from '../documents/document';
 import type { Edit } from '../documents/edits';
-import type { Line } from '../documents/line';
+import type { Line, OrderLine } from '../documents/line';
+import { countedLines } from '../documents/outline';
 import type { CalendarDate } from '../numbers/calendar-date';
 import { DECIMALS, type Quantity } from '../numbers/decimal';
 import type { NumberRule } from '../numbers/number-rules';
-import { isCountedWork } from './work';
 
 export interface DeliveryState {
   /** How many lines have not arrived in full. */
@@ -12,20 +12,24 @@ export interface DeliveryState {
   isLate: boolean;
 }
 
-export function outstandingOf({ quantity, delivered }: Line): Quantity {
+export function outstandingOf({ quantity, delivered }: OrderLine): Quantity {
   return Math.max(0, quantity - delivered);
 }
 
-const isAwaited = (line: Line) => isCountedWork(line) && outstandingOf(line) > 0;
+export function orderedLines(lines: readonly Line[]): OrderLine[] {
+  return countedLines(lines).filter((line) => line.kind === 'order');
+}
+
+const isAwaited = (line: OrderLine) => outstandingOf(line) > 0;
 
 export function deliveryState({ header, lines }: Document, today: CalendarDate): DeliveryState {
-  const outstanding = lines.filter(isAwaited).length;
+  const outstanding = orderedLines(lines).filter(isAwaited).length;
   const isLate = outstanding > 0 && header.neededBy !== null && header.neededBy < today;
   return { outstanding, isLate };
 }
 
 /** How a line is counted off the lorry: in its packs where those come out even, else in its unit. */
-export function deliveryCount({ quantity, delivered, packSize }: Line) {
+export function deliveryCount({ quantity, delivered, packSize }: OrderLine) {
   const inPacks = packSize !== null && quantity % packSize === 0 && delivered % packSize === 0;
   const step = inPacks ? packSize : 1;
   const rule: NumberRule = {
@@ -39,5 +43,7 @@ export function deliveryCount({ quantity, delivered, packSize }: Line) {
 
 export const deliverAll: Edit = ({ header, lines }) => ({
   header,
-  lines: lines.map((line) => (isAwaited(line) ? { ...line, delivered: line.quantity } : line)),
+  lines: lines.map((line) =>
+    line.kind === 'order' && isAwaited(line) ? { ...line, delivered: line.quantity } : line,
+  ),
 });

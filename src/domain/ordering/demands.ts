@@ -1,20 +1,21 @@
-import type { Line } from '../documents/line';
+import type { GoodsLine, Line } from '../documents/line';
 import type { Quantity } from '../numbers/decimal';
 import { type Fraction, fraction, multiply } from '../numbers/fraction';
 import { type OrderChoices, replacementsOf } from './choices';
 import { addTo } from './groups';
 import { type Catalogue, currentItem, type Material, materialKey } from './material';
 import { type Recipe, recipeFor, type Recipes, takenPerUnit } from './recipe';
-import { type WorkLine, workOf } from './work';
+import { workOf } from './work';
 
 export interface OrderInput {
   /** The lines of an estimate and of its extra work. */
   lines: readonly Line[];
   recipes: Recipes;
   catalogue: Catalogue;
+  terms: { currency: string };
   choices: OrderChoices;
   /** The lines of the lists that were made for the estimate. */
-  listed: readonly WorkLine[];
+  listed: readonly GoodsLine[];
 }
 
 /** One reason to buy a material: `quantity` of something that takes `perUnit` of it. */
@@ -22,7 +23,7 @@ export interface Demand {
   /** The material as it was asked for, before any swap. */
   asked: Material;
   /** Empty for what was added by hand. */
-  lines: readonly WorkLine[];
+  lines: readonly GoodsLine[];
   quantity: Quantity;
   perUnit: Fraction;
   origin: 'recipe' | 'sold' | 'hand';
@@ -41,7 +42,7 @@ const ONE = fraction(1);
 export function tallyMaterials({ lines, recipes, catalogue, choices, listed }: OrderInput) {
   const replacements = replacementsOf(choices.swaps);
   const tallies = new Map<string, Tally>();
-  const withoutRecipe: WorkLine[] = [];
+  const withoutRecipe: GoodsLine[] = [];
 
   /** The tally of what the material is bought as, and how many of that stand for one of it. */
   function tallyOf(asked: Material) {
@@ -65,7 +66,7 @@ export function tallyMaterials({ lines, recipes, catalogue, choices, listed }: O
     ...replacements.keys(),
   ]);
   /** A material that has left its list is still known to be one if it was ordered or swapped. */
-  function soldMaterial({ sourceItemId: itemId, code, description, unit }: WorkLine) {
+  function soldMaterial({ sourceItemId: itemId, code, description, unit }: GoodsLine) {
     if (itemId === null) return undefined;
     const material = { itemId, code, description, unit };
     const item = currentItem(material, catalogue);
@@ -74,7 +75,7 @@ export function tallyMaterials({ lines, recipes, catalogue, choices, listed }: O
   }
 
   // Lines that share a recipe are added up first, which leaves one fraction for each ingredient.
-  const byRecipe = new Map<Recipe, WorkLine[]>();
+  const byRecipe = new Map<Recipe, GoodsLine[]>();
   for (const line of workOf(lines)) {
     const recipe = recipeFor(line, recipes);
     if (recipe) {

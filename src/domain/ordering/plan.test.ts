@@ -79,14 +79,18 @@ test('a loose measure is ordered to the thousandth above', () => {
 
 test('only counted work is ordered for, less what was credited', () => {
   const lines = [
-    newLine('heading', { isHeading: true }),
+    newLine('heading', { kind: 'section' }),
     workLine('wall', 'wall', 10_000),
     workLine('open', 'wall', 50_000, { option: 'open' }),
     workLine('chosen', 'wall', 2_000, { option: 'chosen' }),
     workLine('dropped', null, 3_000),
     newLine('overheads', { unit: 'pct' }),
-    workLine('credit', null, 4_000, { creditedLineId: 'wall', creditAmount: 1n }),
-    workLine('whole credit', null, 3_000, { creditedLineId: 'dropped', creditAmount: 1n }),
+    workLine('credit', null, 4_000, { kind: 'credit', creditedLineId: 'wall', creditAmount: 1n }),
+    workLine('whole credit', null, 3_000, {
+      kind: 'credit',
+      creditedLineId: 'dropped',
+      creditAmount: 1n,
+    }),
   ];
   expect(need(tilingJob({ lines }), 'Tile').needed).toBe(8_800);
   expect(planOrder(tilingJob({ lines })).withoutRecipe).toEqual([]);

@@ -1,4 +1,6 @@
 import { fold } from '../directory/search-text';
+import type { GoodsLine } from '../documents/line';
+import { decimalsOf } from '../numbers/currency';
 import type { Cents, Quantity } from '../numbers/decimal';
 import { add, type Fraction, fraction, multiply, subtract } from '../numbers/fraction';
 import { amountOf, sumOf } from '../numbers/money';
@@ -6,7 +8,6 @@ import { NUMBER_RULES } from '../numbers/number-rules';
 import { type Demand, type OrderInput, type Tally, tallyMaterials } from './demands';
 import { addTo } from './groups';
 import {
-  type Catalogue,
   currentItem,
   type ListedItem,
   type Material,
@@ -15,7 +16,6 @@ import {
   materialProblem,
 } from './material';
 import { orderStep, roundUpToStep } from './packs';
-import type { WorkLine } from './work';
 
 export interface Need {
   key: string;
@@ -46,7 +46,7 @@ export interface SupplierNeeds {
 
 export interface OrderPlan {
   suppliers: SupplierNeeds[];
-  withoutRecipe: WorkLine[];
+  withoutRecipe: GoodsLine[];
 }
 
 /** What to order from whom. Needs are added up exactly and rounded up to whole packs once. */
@@ -56,7 +56,7 @@ export function planOrder(input: OrderInput): OrderPlan {
   const bySupplier = new Map<string, Need[]>();
   for (const [key, tally] of tallies) {
     const supplier = input.catalogue.get(tally.material.itemId)?.supplier ?? '';
-    addTo(bySupplier, supplierKey(supplier), needOf(key, tally, input.catalogue, leftOut.has(key)));
+    addTo(bySupplier, supplierKey(supplier), needOf(key, tally, input, leftOut.has(key)));
   }
 
   const suppliers = [...bySupplier]
@@ -78,7 +78,8 @@ export function supplierKey(supplier: string): string {
   return fold(supplier).trim();
 }
 
-function needOf(key: string, tally: Tally, catalogue: Catalogue, isLeftOut: boolean): Need {
+function needOf(key: string, tally: Tally, input: OrderInput, isLeftOut: boolean): Need {
+  const { catalogue, terms } = input;
   const item = currentItem(tally.material, catalogue);
   const material = item ? materialOf(item) : tally.material;
   const packSize = item?.packSize ?? null;
@@ -98,7 +99,7 @@ function needOf(key: string, tally: Tally, catalogue: Catalogue, isLeftOut: bool
     toOrder,
     packs: packSize === null ? null : toOrder / packSize,
     leftOver: Math.max(0, toOrder - short),
-    amount: amountOf(toOrder, item?.unitPrice ?? 0),
+    amount: amountOf(toOrder, item?.unitPrice ?? 0, decimalsOf(terms.currency)),
   };
 }
 
@@ -118,7 +119,7 @@ export function planTotal({ suppliers }: OrderPlan): Cents {
 /** What each line takes of a material, for showing. The order is not added up from these. */
 export function sharesOf({ demands }: Need) {
   return demands.flatMap((demand) => {
-    const share = (quantity: Quantity, line?: WorkLine) => ({
+    const share = (quantity: Quantity, line?: GoodsLine) => ({
       demand,
       line,
       quantity: roundUp(taken(quantity, demand.perUnit)),

@@ -9,7 +9,7 @@ import {
   workLine,
 } from '@test/ordering';
 
-import { lineFromItem } from '../documents/line';
+import { lineFromItem } from '../documents/item-lines';
 import { lineFromSupply } from '../pricing/markup';
 import { marginLost, priceChanges, updatePrices } from './price-changes';
 import { withRecipeCosts } from './todays-prices';
@@ -74,7 +74,7 @@ describe('after prices rose', () => {
 
   test('the margin lost is the rise in the cost of the counted lines', () => {
     const lines = [wall, { ...wall, id: 'b', option: 'open' }, { ...wall, id: 'c', cost: 1 }];
-    expect(marginLost(priceChanges(lines, 'estimate', after))).toBe(40_48n);
+    expect(marginLost(priceChanges(lines, 'estimate', after), 2)).toBe(40_48n);
   });
 
   test('an update leaves nothing stale', () => {

@@ -1,14 +1,17 @@
-import type { DocumentKind } from '../documents/document';
 import type { Edit } from '../documents/edits';
-import type { Line } from '../documents/line';
+import type { DocumentKind } from '../documents/kinds';
+import {
+  fieldsOf,
+  type GoodsLine,
+  isGoods,
+  type Line,
+  type LineFields,
+  lineOf,
+} from '../documents/line';
+import { counting } from '../documents/outline';
 import type { Cents, Price } from '../numbers/decimal';
 import { amountOf, sumOf } from '../numbers/money';
-import { type PriceSources, type SourcedLine, todaysPrices } from './todays-prices';
-import { isCountedWork, isWork } from './work';
-
-export type ComparedLine = SourcedLine &
-  Pick<Line, 'isHeading' | 'creditedLineId' | 'option' | 'quantity' | 'unitPrice' | 'cost'> &
-  Pick<Line, 'sourcePrice' | 'sourceCost'>;
+import { type PriceSources, todaysPrices } from './todays-prices';
 
 export interface FigureChange {
   from: Price | null;
@@ -17,27 +20,32 @@ export interface FigureChange {
   isTyped: boolean;
 }
 
-export interface PriceChange<L extends ComparedLine = Line> {
-  line: L;
+export interface PriceChange {
+  line: GoodsLine;
+  isCounted: boolean;
   price: FigureChange | null;
   cost: FigureChange | null;
   isCostUnknown: boolean;
 }
 
 /** The lines whose item or recipe no longer says what it said when they were picked. */
-export function priceChanges<L extends ComparedLine>(
-  lines: readonly L[],
+export function priceChanges(
+  lines: readonly Line[],
   kind: DocumentKind,
   sources: PriceSources,
-): PriceChange<L>[] {
+): PriceChange[] {
   const todayOf = todaysPrices(sources, kind);
-  return lines.filter(isWork).flatMap((line) => {
+  const { inTotal } = counting(lines);
+  return lines.flatMap((line, index) => {
+    if (!isGoods(line)) return [];
+    const own = fieldsOf(line);
     const today = todayOf(line);
     const price = changeOf(line.unitPrice, line.sourcePrice, today.price);
-    const cost = changeOf(line.cost, line.sourceCost, today.cost);
-    const isCostUnknown =
-      today.isCostUnknown && line.cost !== null && line.cost === line.sourceCost;
-    return price || cost || isCostUnknown ? [{ line, price, cost, isCostUnknown }] : [];
+    const cost = changeOf(own.cost, own.sourceCost, today.cost);
+    const isCostUnknown = today.isCostUnknown && own.cost !== null && own.cost === own.sourceCost;
+    return price || cost || isCostUnknown
+      ? [{ line, isCounted: !!inTotal[index], price, cost, isCostUnknown }]
+      : [];
   });
 }
 
@@ -47,11 +55,11 @@ function changeOf(onLine: Price | null, picked: Price | null, today: Price | nul
 }
 
 /** What the changed costs take from the margin while the prices stay. Negative is a gain. */
-export function marginLost(changes: readonly PriceChange<ComparedLine>[]): Cents {
+export function marginLost(changes: readonly PriceChange[], decimals: number): Cents {
   return sumOf(
-    changes.map(({ line, cost }) =>
-      cost && cost.from !== null && !cost.isTyped && isCountedWork(line)
-        ? amountOf(line.quantity, cost.to) - amountOf(line.quantity, cost.from)
+    changes.map(({ line, isCounted, cost }) =>
+      cost && cost.from !== null && !cost.isTyped && isCounted
+        ? amountOf(line.quantity, cost.to, decimals) - amountOf(line.quantity, cost.from, decimals)
         : 0n,
     ),
   );
@@ -66,7 +74,7 @@ export function isApplied(
 
 /** All of them as one edit, so that one undo takes them back. */
 export function updatePrices(changes: readonly PriceChange[], replacesTyped: boolean): Edit {
-  const updates = new Map<string, Partial<Line>>();
+  const updates = new Map<string, Partial<LineFields>>();
   for (const { line, price, cost } of changes) {
     const update = {
       ...(isApplied(price, replacesTyped) && { unitPrice: price.to, sourcePrice: price.to }),
@@ -77,7 +85,7 @@ export function updatePrices(changes: readonly PriceChange[], replacesTyped: boo
   return (document) => {
     if (updates.size === 0) return document;
     const lines = document.lines.map((line) =>
-      updates.has(line.id) ? { ...line, ...updates.get(line.id) } : line,
+      updates.has(line.id) ? lineOf({ ...fieldsOf(line), ...updates.get(line.id) }) : line,
     );
     return { ...document, lines };
   };

@@ -1,15 +1,15 @@
 import type { Document } from '../documents/document';
 import type { CalendarDate } from '../numbers/calendar-date';
+import type { Denomination } from '../numbers/currency';
 import type { Cents } from '../numbers/decimal';
-import { percentOf, sumOf } from '../numbers/money';
+import { percentOf, rescale, sumOf } from '../numbers/money';
 import type { MarkupTerms } from '../pricing/markup';
 import { priceDocument } from '../pricing/pricing';
 import { deliveryState } from './deliveries';
 import { purchaseTaxRate } from './recipe';
-import { isCountedWork } from './work';
+import { countedGoods } from './work';
 
-export interface OrderedCost {
-  currency: string;
+export interface OrderedCost extends Denomination {
   ordered: Cents;
   /** How many ordered lines have no price, and so are not in that. */
   unpriced: number;
@@ -36,22 +36,27 @@ export function summariseOrders(
     (currency): OrderedCost => {
       const inCurrency = ({ header }: Document) => header.currency === currency;
       const bought = orders.filter(inCurrency);
-      const listed = sumOf(bought.map((order) => totalsOf(order).net));
-      const sold = accepted.filter(inCurrency).map(totalsOf);
-      const sum = (figure: 'net' | 'total'): Cents | null =>
-        sold.length === 0 ? null : sumOf(sold.map((totals) => totals[figure]));
+      const sold = accepted.filter(inCurrency);
+      // A document keeps the decimals that it was sent with, so those of one currency can differ.
+      const decimals = Math.max(...[...bought, ...sold].map(({ header }) => header.decimals));
+      const sum = (some: Document[], figure: 'net' | 'total') =>
+        sumOf(
+          some.map(({ header, lines }) =>
+            rescale(priceDocument(lines, header)[figure], header.decimals, decimals),
+          ),
+        );
+      const listed = sum(bought, 'net');
       return {
         currency,
+        decimals,
         ordered: listed + percentOf(listed, purchaseTaxRate(terms)),
         unpriced: bought
-          .flatMap(({ lines }) => lines)
-          .filter((line) => isCountedWork(line) && line.unitPrice === null).length,
-        acceptedNet: sum('net'),
-        acceptedTotal: sum('total'),
+          .flatMap(({ lines }) => countedGoods(lines))
+          .filter((line) => line.unitPrice === null).length,
+        acceptedNet: sold.length === 0 ? null : sum(sold, 'net'),
+        acceptedTotal: sold.length === 0 ? null : sum(sold, 'total'),
       };
     },
   );
   return { awaited, costs };
 }
-
-const totalsOf = ({ header, lines }: Document) => priceDocument(lines, header);

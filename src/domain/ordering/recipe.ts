@@ -1,6 +1,7 @@
 import type { Item } from '../catalogue/pricelist';
 import type { Unit } from '../catalogue/units';
-import type { Line } from '../documents/line';
+import type { GoodsLine } from '../documents/line';
+import { decimalsOf } from '../numbers/currency';
 import {
   HUNDRED_PERCENT,
   ONE_UNIT,
@@ -41,7 +42,7 @@ export interface Recipe {
 export type Recipes = ReadonlyMap<string, Recipe>;
 
 /** The line's own recipe, else its item's. One written for another unit says nothing about it. */
-export function recipeFor(line: Pick<Line, 'id' | 'unit' | 'sourceItemId'>, recipes: Recipes) {
+export function recipeFor(line: Pick<GoodsLine, 'id' | 'unit' | 'sourceItemId'>, recipes: Recipes) {
   const own = recipes.get(line.id);
   const recipe = own?.unit === line.unit ? own : recipes.get(line.sourceItemId ?? '');
   return recipe?.unit === line.unit ? recipe : undefined;
@@ -79,7 +80,7 @@ export function recipeCost(recipe: Recipe, catalogue: Catalogue, terms: MarkupTe
   }
   const taxed = multiply(materials, plusPercent(purchaseTaxRate(terms)));
   const { numerator, denominator } = add(taxed, fraction(recipe.labourCost ?? 0));
-  const cost = roundPrice(numerator, denominator);
+  const cost = roundPrice(numerator, denominator, decimalsOf(terms.currency));
   return cost > NUMBER_RULES.price.max ? null : cost;
 }
 

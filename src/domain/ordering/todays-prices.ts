@@ -1,5 +1,5 @@
-import type { DocumentKind } from '../documents/document';
-import type { Line } from '../documents/line';
+import { type DocumentKind, KINDS } from '../documents/kinds';
+import type { GoodsLine, Line } from '../documents/line';
 import type { Price } from '../numbers/decimal';
 import { type MarkupTerms, purchaseCost, sellingPrice } from '../pricing/markup';
 import { type Catalogue, type ListedItem, materialProblem } from './material';
@@ -12,7 +12,7 @@ export interface PriceSources {
   terms: MarkupTerms;
 }
 
-export type SourcedLine = Pick<Line, 'id' | 'unit' | 'sourceItemId'>;
+export type SourcedLine = Pick<GoodsLine, 'id' | 'unit' | 'sourceItemId'>;
 
 export interface TodaysPrices {
   /** Null where the pricelists do not say. */
@@ -41,7 +41,7 @@ export function todaysPrices({ recipes, catalogue, terms }: PriceSources, kind: 
   return (line: SourcedLine): TodaysPrices => {
     const source = catalogue.get(line.sourceItemId ?? '');
     const item = source?.unit === line.unit ? source : undefined;
-    if (kind !== 'estimate') {
+    if (KINDS[kind].pricesAreCosts) {
       return { price: item?.unitPrice ?? null, cost: null, isCostUnknown: false };
     }
     const listed = item ? fromItem(item) : { price: null, cost: null };
@@ -67,6 +67,7 @@ const isBlank = ({ ingredients, labourCost }: Recipe) =>
 export function withRecipeCosts(lines: readonly Line[], sources: PriceSources): Line[] {
   const today = todaysPrices(sources, 'estimate');
   return lines.map((line) => {
+    if (line.kind !== 'work') return line;
     const cost = recipeFor(line, sources.recipes) ? today(line).cost : null;
     return cost === null ? line : { ...line, cost, sourceCost: cost };
   });

@@ -20,7 +20,7 @@ export function totalsFor(wanted: Cents, sums: LineSums, terms: PricingTerms): T
   // With several rates a cent more discount can raise the total, so halving the range would miss.
   // But each rate's rounding keeps the total within a cent or so of a straight line.
   const onTheLine = (sums.subtotal * (full.total - wanted)) / full.total;
-  const reach = BigInt(2 * sums.byRate.length + 4);
+  const reach = BigInt(2 * (sums.byRate.length + terms.taxParts.length) + 4);
   const first = onTheLine > reach ? onTheLine - reach : 0n;
   let best = withDiscount(sums.subtotal);
   for (let discount = onTheLine + reach; discount >= first; discount--) {

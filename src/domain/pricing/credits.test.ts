@@ -42,16 +42,17 @@ test('dropped work takes its overheads with it, each at its own tax rate', () =>
     [1_800n, 20_000],
     [5_400n, 20_000],
   ]);
+  expect(credits[1]).toMatchObject({ unit: 'pct', quantity: 10_000 });
 });
 
 test("an extra's own percent line is not taken from its credits", () => {
   const document = estimate([{ unit: 'u', quantity: '1', unitPrice: '100.00' }]);
   const lines = [
-    newLine('section', { isHeading: true }),
+    newLine('section', { kind: 'section' }),
     newLine('new', { unitPrice: 300_000 }),
     ...credit(document, { 'line-0': 1_000 }),
     newLine('overheads', { unit: 'pct', quantity: 10_000 }),
-  ];
+  ].map((line, index) => ({ ...line, depth: Math.min(index, 1) }));
   expect(priceDocument(lines, document.header).amounts).toEqual([-7_000n, 3_000n, -10_000n, 300n]);
 });
 

@@ -1,8 +1,16 @@
 import type { Document } from '../documents/document';
-import type { Edit } from '../documents/edits';
-import { isCredit, isPercentLine, type Line, newLine } from '../documents/line';
-import { type Cents, divideRounded, ONE_UNIT, type Quantity } from '../numbers/decimal';
-import { amountOf, percentOf, roundPrice } from '../numbers/money';
+import { addLines, type Edit } from '../documents/edits';
+import {
+  type CreditLine,
+  isCharge,
+  isCredit,
+  type Line,
+  type PercentLine,
+  type WorkLine,
+} from '../documents/line';
+import { countedLines } from '../documents/outline';
+import { type Cents, divideRounded, type Quantity } from '../numbers/decimal';
+import { amountOf, percentOf } from '../numbers/money';
 import { priceDocument, taxRateOf } from './pricing';
 
 /** What one piece of extra work may take back. */
@@ -14,7 +22,7 @@ export interface CreditBasis {
 }
 
 export interface CreditableLine {
-  line: Line;
+  line: WorkLine;
   /** How much of its quantity no other extra has credited. */
   remaining: Quantity;
 }
@@ -22,8 +30,8 @@ export interface CreditableLine {
 export function creditableLines({ accepted, credited }: CreditBasis): CreditableLine[] {
   const taken = takenByLine(credited);
   return accepted
-    .flatMap(({ lines }) => lines)
-    .filter((line) => isCharged(line) && !isPercentLine(line) && !!line.unitPrice)
+    .flatMap(chargedLines)
+    .filter((line): line is WorkLine => line.kind === 'work' && !!line.unitPrice)
     .map((line) => ({ line, remaining: line.quantity - (taken.get(line.id)?.quantity ?? 0) }));
 }
 
@@ -35,18 +43,18 @@ export function creditLines(
   { accepted, credited }: CreditBasis,
   dropped: ReadonlyMap<string, Quantity>,
   newId: () => string,
-): Line[] {
+): CreditLine[] {
   const taken = takenByLine(credited);
   return accepted.flatMap((document) => {
-    const { lessDiscount, leftOnLine, leftAtRate } = allowance(document, taken);
+    const { lessDiscount, leftOnLine, leftAtRate } = leftToCredit(document, taken);
     let droppedAbove = 0n;
 
-    return document.lines.filter(isCharged).flatMap((line) => {
-      const isPercent = isPercentLine(line);
+    return chargedLines(document).flatMap((line): CreditLine[] => {
+      const isPercent = line.kind === 'percent';
       const quantity = dropped.get(line.id) ?? 0;
       const charge = isPercent
-        ? percentOf(droppedAbove, Number(line.quantity))
-        : amountOf(quantity, line.unitPrice ?? 0);
+        ? percentOf(droppedAbove, line.quantity)
+        : amountOf(quantity, line.unitPrice ?? 0, document.header.decimals);
       if (!isPercent) droppedAbove += charge;
       if (charge === 0n) return [];
 
@@ -57,12 +65,12 @@ export function creditLines(
         least(leftOnLine.get(line.id) ?? 0n, atRate),
       );
       leftAtRate.set(vatRate, atRate - creditAmount);
-      const { code, description, unit, unitPrice, cost } = line;
+      const { id: creditedLineId, code, description, unit } = line;
       const what = isPercent
-        ? { quantity: ONE_UNIT, unitPrice: roundPrice(charge * 100n), cost: 0 }
-        : { quantity, unit, unitPrice, cost };
-      const credit = { creditedLineId: line.id, creditAmount, vatRate };
-      return newLine(newId(), { code, description, ...what, ...credit });
+        ? { quantity: Number(line.quantity), unitPrice: null, cost: 0 }
+        : { quantity, unitPrice: line.unitPrice, cost: line.cost };
+      const plain = { id: newId(), depth: 0, note: '', option: null, code, description, unit };
+      return [{ ...plain, ...what, kind: 'credit', creditedLineId, creditAmount, vatRate }];
     });
   });
 }
@@ -70,12 +78,12 @@ export function creditLines(
 /** Whether all of an estimate's credits together stay within what was accepted. */
 export function creditsFit({ accepted, credited }: CreditBasis): boolean {
   const taken = takenByLine(credited);
-  const allowances = accepted.map((document) => allowance(document, taken));
-  const isAccepted = (id: string) => allowances.some(({ leftOnLine }) => leftOnLine.has(id));
+  const remainders = accepted.map((document) => leftToCredit(document, taken));
+  const isAccepted = (id: string) => remainders.some(({ leftOnLine }) => leftOnLine.has(id));
   return (
     [...taken.keys()].every(isAccepted) &&
     creditableLines({ accepted, credited }).every(({ remaining }) => remaining >= 0) &&
-    allowances.every(({ leftOnLine, leftAtRate }) =>
+    remainders.every(({ leftOnLine, leftAtRate }) =>
       [...leftOnLine.values(), ...leftAtRate.values()].every((left) => left >= 0n),
     )
   );
@@ -83,30 +91,27 @@ export function creditsFit({ accepted, credited }: CreditBasis): boolean {
 
 /** Credits are worked out together, so they are replaced together. They go at the end. */
 export function replaceCredits(credits: readonly Line[]): Edit {
-  return ({ header, lines }) => ({
-    header,
-    lines: [...lines.filter((line) => !isCredit(line)), ...credits],
-  });
+  return ({ header, lines }) =>
+    addLines(credits)({ header, lines: lines.filter((line) => !isCredit(line)) });
 }
 
 type Taken = Map<string, { quantity: Quantity; amount: Cents }>;
 
 export function takenByLine(lines: readonly Line[]): Taken {
   const taken: Taken = new Map();
-  for (const { creditedLineId, creditAmount, quantity } of lines) {
-    if (creditedLineId === null) continue;
+  for (const { creditedLineId, creditAmount, quantity } of lines.filter(isCredit)) {
     const before = taken.get(creditedLineId);
     taken.set(creditedLineId, {
       quantity: (before?.quantity ?? 0) + quantity,
-      amount: (before?.amount ?? 0n) + (creditAmount ?? 0n),
+      amount: (before?.amount ?? 0n) + creditAmount,
     });
   }
   return taken;
 }
 
 /** What is left to credit on each line and, since their roundings can add up to more, at each rate. */
-function allowance({ header, lines }: Document, taken: Taken) {
-  const { amounts, discount, subtotal, rates } = priceDocument(lines, header);
+function leftToCredit({ header, lines }: Document, taken: Taken) {
+  const { amounts, isCounted, discount, subtotal, rates } = priceDocument(lines, header);
   const lessDiscount = (charge: Cents) => {
     if (discount === 0n) return charge;
     return header.discountAmount === null
@@ -117,7 +122,7 @@ function allowance({ header, lines }: Document, taken: Taken) {
   const leftOnLine = new Map<string, Cents>();
   const leftAtRate = new Map(rates.map(({ rate, net }) => [rate, net]));
   lines.forEach((line, index) => {
-    if (line.isHeading || line.option === 'open') return;
+    if (!isCharge(line) || !isCounted[index]) return;
     const amount = amounts[index] ?? 0n;
     const rate = taxRateOf(line, header);
     // An extra's own credits belong to the lines that they take back, not to its new work.
@@ -128,8 +133,8 @@ function allowance({ header, lines }: Document, taken: Taken) {
   return { lessDiscount, leftOnLine, leftAtRate };
 }
 
-function isCharged(line: Line): boolean {
-  return !line.isHeading && line.option !== 'open' && !isCredit(line);
+function chargedLines({ lines }: Document): (WorkLine | PercentLine)[] {
+  return countedLines(lines).filter((line) => line.kind === 'work' || line.kind === 'percent');
 }
 
 function least(a: Cents, b: Cents): Cents {

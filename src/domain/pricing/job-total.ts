@@ -1,4 +1,5 @@
 import type { DocumentHeader } from '../documents/document';
+import { isExtraWork } from '../documents/kinds';
 import type { Cents } from '../numbers/decimal';
 import { sumOf } from '../numbers/money';
 
@@ -7,7 +8,7 @@ interface Totalled extends Pick<DocumentHeader, 'id' | 'kind' | 'parentId' | 'st
 }
 
 export function extrasOf<T extends Totalled>(estimate: Totalled, documents: readonly T[]): T[] {
-  return documents.filter(({ kind, parentId }) => kind === 'estimate' && parentId === estimate.id);
+  return documents.filter((other) => isExtraWork(other) && other.parentId === estimate.id);
 }
 
 /** An estimate together with the extra work that the client has accepted. */

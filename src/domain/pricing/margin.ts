@@ -1,4 +1,5 @@
-import { isCredit, isPercentLine, type Line } from '../documents/line';
+import { type CreditLine, isCharge, isCredit, type Line, type WorkLine } from '../documents/line';
+import { countedLines } from '../documents/outline';
 import { type Cents, divideRounded, HUNDRED_PERCENT, type Percent } from '../numbers/decimal';
 import { amountOf, sumOf } from '../numbers/money';
 import { priceDocument, type PricingTerms, sumLines } from './pricing';
@@ -25,9 +26,13 @@ export function marginOf({
   lines: readonly Line[];
 }): Margin {
   const { subtotal, discount } = priceDocument(lines, header);
-  const counted = lines.filter((line) => !line.isHeading && line.option !== 'open');
-  const known = counted.filter((line) => isPercentLine(line) || line.cost !== null);
-  const costs = known.filter((line) => !isPercentLine(line)).map(costOf);
+  const counted = countedLines(lines).filter(isCharge);
+  const known = counted.filter(
+    (line) => line.kind === 'percent' || ('cost' in line && line.cost !== null),
+  );
+  const costs = known
+    .filter((line) => line.kind === 'work' || line.kind === 'credit')
+    .map((line) => costOf(line, header.decimals));
 
   const sold = sumLines(known, header).subtotal;
   const net = discount === 0n ? sold : sold - divideRounded(discount * sold, subtotal);
@@ -46,8 +51,8 @@ export function isMarginLow({ amount, rate }: Margin, floor: Percent | null): bo
 }
 
 /** Work that is credited is not done, so its cost is saved. */
-function costOf(line: Line): Cents {
-  return (isCredit(line) ? -1n : 1n) * amountOf(line.quantity, line.cost ?? 0);
+function costOf(line: WorkLine | CreditLine, decimals: number): Cents {
+  return (isCredit(line) ? -1n : 1n) * amountOf(line.quantity, line.cost ?? 0, decimals);
 }
 
 function shareRoundedDown(part: Cents, whole: Cents): Percent {

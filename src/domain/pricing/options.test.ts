@@ -2,7 +2,9 @@ import { anyLines, anyTerms, SEEDED } from '@test/any-document';
 import { documentOfCase } from '@test/pricing-cases';
 import fc from 'fast-check';
 
-import { optionAdditions } from './options';
+import { pickAlternative } from '../documents/edits';
+import { alternativesIn } from '../documents/outline';
+import { choiceDifferences, optionAdditions } from './options';
 import { priceDocument } from './pricing';
 
 test('an option adds its overheads and tax, less its discount', () => {
@@ -19,15 +21,28 @@ test('an option adds its overheads and tax, less its discount', () => {
 });
 
 test('what an option adds is what pricing the whole document both ways gives', () => {
-  const property = fc.property(anyLines(), anyTerms, (lines, terms) => {
+  const property = fc.property(anyLines(), anyTerms, (drawn, terms) => {
+    const lines = drawn.map((line) => (line.choice ? { ...line, choice: null } : line));
     const totalWith = (index, option) =>
       priceDocument(lines.with(index, { ...lines[index], option }), terms).total;
     const expected = lines.flatMap((line, index) =>
-      line.option && !line.isHeading
-        ? [[index, totalWith(index, 'chosen') - totalWith(index, 'open')]]
-        : [],
+      line.option ? [[index, totalWith(index, 'chosen') - totalWith(index, 'open')]] : [],
     );
     expect(optionAdditions(lines, terms)).toEqual(new Map(expected));
+  });
+  fc.assert(property, SEEDED);
+});
+
+test('what an alternative changes is what pricing the whole document with it picked gives', () => {
+  const property = fc.property(anyLines(), anyTerms, (lines, header) => {
+    const totalOf = (document) => priceDocument(document.lines, header).total;
+    const expected = alternativesIn(lines).flatMap(({ section, indexes }) =>
+      indexes.map((index) => {
+        const picked = pickAlternative(lines[section.index].id, lines[index].id)({ header, lines });
+        return [index, totalOf(picked) - totalOf({ lines })];
+      }),
+    );
+    expect(choiceDifferences(lines, header)).toEqual(new Map(expected));
   });
   fc.assert(property, SEEDED);
 });

@@ -1,44 +1,80 @@
-import { isPercentLine } from '../documents/line';
-import type { Cents, Percent } from '../numbers/decimal';
+import { isCharge } from '../documents/line';
+import { alternativesIn, counting, outline } from '../documents/outline';
+import type { Cents } from '../numbers/decimal';
 import { percentOf } from '../numbers/money';
 import { type PricedLine, type PricingTerms, sumLines, taxRateOf, totalsOf } from './pricing';
 
 /**
  * For each option, by its index: the total with it less the total without it, while the other
- * options stay as they are. Only the percent lines below an option are priced again, not the rest.
+ * options stay as they are.
  */
-export function optionAdditions(
-  lines: readonly PricedLine[],
-  terms: PricingTerms,
-): Map<number, Cents> {
-  const sums = sumLines(lines, terms);
-  const { total } = totalsOf(sums, terms);
+export function optionAdditions(lines: readonly PricedLine[], terms: PricingTerms) {
+  const { isCounted, changeOfTotal } = repricer(lines, terms);
   const additions = new Map<number, Cents>();
-  const percentsBelow: { rate: Percent; percent: Percent; base: Cents; amount: Cents }[] = [];
+  lines.forEach((line, index) => {
+    if (!isCharge(line) || !line.option) return;
+    additions.set(index, (isCounted[index] ? -1n : 1n) * changeOfTotal([index]));
+  });
+  return additions;
+}
 
-  for (const [index, line] of [...lines.entries()].reverse()) {
-    if (line.isHeading) continue;
-    const amount = sums.amounts[index] ?? 0n;
-    const rate = taxRateOf(line, terms);
-    if (line.option) {
-      const sign = line.option === 'open' ? 1n : -1n;
-      const byRate = new Map(sums.byRate);
-      let { subtotal } = sums;
-      const shift = (at: Percent, change: Cents) => {
-        byRate.set(at, (byRate.get(at) ?? 0n) + change);
-        subtotal += change;
-      };
-      shift(rate, sign * amount);
-      for (const below of isPercentLine(line) ? [] : percentsBelow) {
-        shift(below.rate, percentOf(below.base + sign * amount, below.percent) - below.amount);
-      }
-      const toggled = { ...sums, subtotal, byRate: [...byRate].sort(([a], [b]) => a - b) };
-      additions.set(index, sign * (totalsOf(toggled, terms).total - total));
-    }
-    const base = sums.percentBases.get(index);
-    if (base !== undefined && line.option !== 'open') {
-      percentsBelow.push({ rate, percent: Number(line.quantity), base, amount });
+/** For each child of a "choose one" section, by its index: the total with it picked, less the total now. */
+export function choiceDifferences(lines: readonly PricedLine[], terms: PricingTerms) {
+  const differences = new Map<number, Cents>();
+  const choices = alternativesIn(lines);
+  if (choices.length === 0) return differences;
+  const { isCounted, changeOfTotal } = repricer(lines, terms);
+  const { sections } = outline(lines);
+  const { inSection } = counting(lines);
+
+  /** An alternative, and all in it that is counted whenever it is. */
+  const countedWith = (index: number): number[] => [
+    index,
+    ...(sections.get(index)?.children ?? []).filter((at) => inSection[at]).flatMap(countedWith),
+  ];
+  for (const { section, indexes, picked } of choices) {
+    const dropped = picked === undefined ? [] : countedWith(picked);
+    for (const index of indexes) {
+      const changesTotal = index !== picked && isCounted[section.index];
+      differences.set(
+        index,
+        changesTotal ? changeOfTotal([...dropped, ...countedWith(index)]) : 0n,
+      );
     }
   }
-  return additions;
+  return differences;
+}
+
+/** Prices only the lines that change and the percent lines, so that many options cost little. */
+function repricer(lines: readonly PricedLine[], terms: PricingTerms) {
+  const sums = sumLines(lines, terms);
+  const { amounts, isCounted, percentBases } = sums;
+  const { total } = totalsOf(sums, terms);
+
+  /** What the total gains if those of these lines that are counted are left out, and the reverse. */
+  function changeOfTotal(indexes: readonly number[]): Cents {
+    const flipped = new Set(indexes);
+    const byRate = new Map(sums.byRate);
+    let { subtotal } = sums;
+    let workGained = 0n;
+    for (const index of [...new Set([...flipped, ...percentBases.keys()])].sort((a, b) => a - b)) {
+      const line = lines[index];
+      if (!line || !isCharge(line)) continue;
+      const before = amounts[index] ?? 0n;
+      const after =
+        line.kind === 'percent'
+          ? percentOf((percentBases.get(index) ?? 0n) + workGained, line.quantity)
+          : before;
+      const willCount = isCounted[index] !== flipped.has(index);
+      const gain = (willCount ? after : 0n) - (isCounted[index] ? before : 0n);
+      const rate = taxRateOf(line, terms);
+      byRate.set(rate, (byRate.get(rate) ?? 0n) + gain);
+      subtotal += gain;
+      if (line.kind !== 'percent' && line.kind !== 'credit') workGained += gain;
+    }
+    return (
+      totalsOf({ subtotal, byRate: [...byRate].sort(([a], [b]) => a - b) }, terms).total - total
+    );
+  }
+  return { isCounted, changeOfTotal };
 }

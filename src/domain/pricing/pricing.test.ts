@@ -1,11 +1,14 @@
+import outlineCases from '@test/cases/outlines.json';
 import plainCases from '@test/cases/totals.json';
 import extendedCases from '@test/cases/totals-extended.json';
 import { documentOfCase } from '@test/pricing-cases';
 import fc from 'fast-check';
 
 import { newLine } from '../documents/line';
+import { alternativesIn, outline } from '../documents/outline';
 import { decimalText, parseDecimal } from '../numbers/decimal';
 import { amountOf, raisePrice, roundPrice, sumOf } from '../numbers/money';
+import { choiceDifferences } from './options';
 import { priceDocument } from './pricing';
 
 const money = (cents) => decimalText(cents, 2, 2);
@@ -16,7 +19,9 @@ test.each([...plainCases, ...extendedCases])('$name', (worked) => {
   const { vatByRate, ...expected } = worked.expected;
 
   expect({
-    amounts: pricing.amounts.map((amount, i) => (lines[i].isHeading ? null : money(amount))),
+    amounts: pricing.amounts.map((amount, i) =>
+      lines[i].kind === 'section' ? null : money(amount),
+    ),
     subtotal: money(pricing.subtotal),
     discount: money(pricing.discount),
     net: money(pricing.net),
@@ -25,9 +30,28 @@ test.each([...plainCases, ...extendedCases])('$name', (worked) => {
     deposit: money(pricing.deposit),
   }).toEqual({ deposit: '0.00', ...expected });
   if (!vatByRate) return;
-  expect(pricing.rates.map(({ rate, net, vat }) => [rate, money(net), money(vat)])).toEqual(
-    vatByRate.map(({ vatPct, net, vat }) => [Number(parseDecimal(vatPct, 3)), net, vat]),
-  );
+  expect(
+    pricing.rates.map(({ rate, net, taxes }) => [rate, money(net), money(taxes[0].amount)]),
+  ).toEqual(vatByRate.map(({ vatPct, net, vat }) => [Number(parseDecimal(vatPct, 3)), net, vat]));
+});
+
+test.each(outlineCases)('an outline: $name', (worked) => {
+  const { lines, terms } = documentOfCase(worked);
+  const pricing = priceDocument(lines, terms);
+  const differences = choiceDifferences(lines, terms);
+  const text = (amount) => decimalText(amount, terms.decimals, terms.decimals);
+
+  expect({
+    subtotal: text(pricing.subtotal),
+    discount: text(pricing.discount),
+    net: text(pricing.net),
+    taxes: pricing.rates.flatMap(({ taxes }) => taxes.map(({ amount }) => text(amount))),
+    total: text(pricing.total),
+    sections: [...outline(lines).sections.keys()].map((index) => text(pricing.amounts[index])),
+    choices: alternativesIn(lines).map(({ indexes }) =>
+      indexes.map((at) => text(differences.get(at))),
+    ),
+  }).toEqual(worked.expected);
 });
 
 test('a heading sums the counted work down to the next heading, without percent lines', () => {
@@ -53,13 +77,16 @@ test('a unit price is rounded once, to two decimals or to four below 1.00', () =
   expect(roundPrice(100_495n, 10n)).toBe(10_000);
   expect(roundPrice(3_455n, 10n)).toBe(346);
   expect(raisePrice(103_500, 50_000)).toBe(155_300);
+  expect(raisePrice(241_250, 10_000, 3)).toBe(265_380);
 });
 
 test('an amount is exact on both sides of 2^53', () => {
   const quantities = fc.integer({ min: 1, max: 999_999_999 });
   const property = fc.property(quantities, fc.integer({ min: -9, max: 9 }), (quantity, offset) => {
     const price = Math.min(Math.floor(2 ** 53 / quantity) + offset, 99_999_999_900);
-    expect(amountOf(quantity, price)).toBe((BigInt(quantity) * BigInt(price) + 50_000n) / 100_000n);
+    expect(amountOf(quantity, price, 2)).toBe(
+      (BigInt(quantity) * BigInt(price) + 50_000n) / 100_000n,
+    );
   });
   fc.assert(property, { seed: 2027, numRuns: 1_000 });
 });
@@ -76,6 +103,8 @@ describe('for any document', () => {
     })
     .map((fields) => newLine('id', fields));
   const anyTerms = fc.record({
+    decimals: fc.constantFrom(0, 2, 3),
+    taxParts: fc.constant([]),
     discountRate: percent,
     discountAmount: fc.option(fc.bigInt({ min: 0n, max: 10n ** 12n })),
     chargesTax: fc.boolean(),

@@ -1,22 +1,36 @@
 import { PERCENT_UNIT } from '../catalogue/units';
-import type { DocumentFields } from '../documents/document';
+import type { DocumentHeader, TaxPart } from '../documents/document';
 import type { Line } from '../documents/line';
+import { counting, outline } from '../documents/outline';
 import { type Cents, divideRounded, type Percent } from '../numbers/decimal';
 import { amountOf, percentOf, sumOf } from '../numbers/money';
 
-export type PricedLine = Pick<
-  Line,
-  'isHeading' | 'unit' | 'quantity' | 'unitPrice' | 'vatRate' | 'option' | 'creditAmount'
->;
+export const PRICED_FIELDS = [
+  ...(['id', 'kind', 'depth', 'choice', 'option', 'vatRate'] as const),
+  ...(['unit', 'quantity', 'unitPrice', 'creditAmount'] as const),
+];
+
+type PricedPart<Some> = Some extends unknown
+  ? Pick<Some, keyof Some & (typeof PRICED_FIELDS)[number]>
+  : never;
+export type PricedLine = PricedPart<Line>;
 
 export type PricingTerms = Pick<
-  DocumentFields,
-  'discountRate' | 'discountAmount' | 'chargesTax' | 'vatRate' | 'depositRate'
+  DocumentHeader,
+  | 'decimals'
+  | 'discountRate'
+  | 'discountAmount'
+  | 'chargesTax'
+  | 'vatRate'
+  | 'taxParts'
+  | 'depositRate'
 >;
 
 export interface LineSums {
   /** One for each line. A heading's is the sum of its section. */
   amounts: Cents[];
+  /** For each line, whether the total holds it. */
+  isCounted: boolean[];
   /** For each percent line, by its index: the sum that it is taken from. */
   percentBases: Map<number, Cents>;
   /** The counted amounts at each tax rate, in ascending order of rate. */
@@ -27,7 +41,8 @@ export interface LineSums {
 export interface RateTotal {
   rate: Percent;
   net: Cents;
-  vat: Cents;
+  /** One tax with no name of its own, or the parts of the document's. */
+  taxes: (TaxPart & { amount: Cents })[];
 }
 
 export interface Totals {
@@ -49,52 +64,53 @@ export function priceDocument(lines: readonly PricedLine[], terms: PricingTerms)
 }
 
 export function sumLines(lines: readonly PricedLine[], terms: PricingTerms): LineSums {
+  const { sections, parents } = outline(lines);
+  const { inSection, inTotal: isCounted } = counting(lines);
   const amounts: Cents[] = [];
   const percentBases = new Map<number, Cents>();
   const rateSums = new Map<Percent, Cents>();
+  // Credits stay out of this, since each brings its own share of the percent lines with it.
   let workAbove = 0n;
-  // Kept apart from the work, since a credit brings its own share of the percent lines with it.
-  let creditsAbove = 0n;
-  let section = { index: -1, start: 0n };
-  const closeSection = () => {
-    if (section.index >= 0) amounts[section.index] = workAbove + creditsAbove - section.start;
-  };
+
+  function addToSection(index: number) {
+    const heading = parents[index]?.index;
+    if (heading === undefined || !inSection[index]) return;
+    amounts[heading] = (amounts[heading] ?? 0n) + (amounts[index] ?? 0n);
+  }
 
   lines.forEach((line, index) => {
-    if (line.isHeading) {
-      closeSection();
-      section = { index, start: workAbove + creditsAbove };
-      amounts.push(0n);
-      return;
+    if (line.kind === 'section' || line.kind === 'text') return void amounts.push(0n);
+    let amount: Cents;
+    if (line.kind === 'percent') {
+      amount = percentOf(workAbove, line.quantity);
+      percentBases.set(index, workAbove);
+    } else if (line.kind === 'credit') {
+      amount = -line.creditAmount;
+    } else {
+      amount = amountOf(line.quantity, line.unitPrice ?? 0, terms.decimals);
+      if (isCounted[index]) workAbove += amount;
     }
-    const isPercent = line.unit === PERCENT_UNIT;
-    const amount = ownAmount(line, isPercent, workAbove);
     amounts.push(amount);
-    if (isPercent) percentBases.set(index, workAbove);
-    if (line.option === 'open') return;
-
-    if (line.creditAmount !== null) creditsAbove += amount;
-    else if (!isPercent) workAbove += amount;
+    if (line.unit !== PERCENT_UNIT) addToSection(index);
+    if (!isCounted[index]) return;
     const rate = taxRateOf(line, terms);
     rateSums.set(rate, (rateSums.get(rate) ?? 0n) + amount);
   });
-  closeSection();
+  // From the last to the first, so that each sub-section is complete before it is added.
+  [...sections.keys()].reverse().forEach(addToSection);
 
   const byRate = [...rateSums].sort(([a], [b]) => a - b);
-  return { amounts, percentBases, byRate, subtotal: sumOf([...rateSums.values()]) };
+  return { amounts, isCounted, percentBases, byRate, subtotal: sumOf([...rateSums.values()]) };
 }
 
-export function taxRateOf(line: Pick<Line, 'vatRate'>, terms: PricingTerms): Percent {
+export function taxRateOf(line: { vatRate: Percent | null }, terms: PricingTerms): Percent {
   return terms.chargesTax ? (line.vatRate ?? terms.vatRate) : 0;
 }
 
-function ownAmount(line: PricedLine, isPercent: boolean, workAbove: Cents): Cents {
-  if (line.creditAmount !== null) return -line.creditAmount;
-  if (isPercent) return percentOf(workAbove, Number(line.quantity));
-  return amountOf(line.quantity, line.unitPrice ?? 0);
-}
-
-export function totalsOf({ byRate, subtotal }: LineSums, terms: PricingTerms): Totals {
+export function totalsOf(
+  { byRate, subtotal }: Pick<LineSums, 'byRate' | 'subtotal'>,
+  terms: PricingTerms,
+): Totals {
   const discount = discountOf(subtotal, terms);
   // Sharing the discount by running sums means that the shares add up to it exactly.
   let amountSoFar = 0n;
@@ -104,14 +120,26 @@ export function totalsOf({ byRate, subtotal }: LineSums, terms: PricingTerms): T
     const discountUpToHere = discount === 0n ? 0n : divideRounded(discount * amountSoFar, subtotal);
     const net = amount - (discountUpToHere - discountSoFar);
     discountSoFar = discountUpToHere;
-    return { rate, net, vat: percentOf(net, rate) };
+    return taxedAt(rate, net, terms);
   });
 
   const net = subtotal - discount;
-  const vat = sumOf(rates.map((share) => share.vat));
+  const vat = sumOf(rates.flatMap(({ taxes }) => taxes.map(({ amount }) => amount)));
   const total = net + vat;
   const deposit = total > 0n ? percentOf(total, terms.depositRate) : 0n;
   return { subtotal, discount, net, rates, vat, total, deposit };
+}
+
+/** Each part of a tax is rounded by itself. A line with another rate has that one tax. */
+export function taxedAt(rate: Percent, net: Cents, { vatRate, taxParts }: PricingTerms): RateTotal {
+  const isInParts =
+    rate > 0 && rate === vatRate && rate === taxParts.reduce((sum, part) => sum + part.rate, 0);
+  const parts = isInParts ? taxParts : [{ name: '', rate }];
+  return {
+    rate,
+    net,
+    taxes: parts.map((part) => ({ ...part, amount: percentOf(net, part.rate) })),
+  };
 }
 
 function discountOf(subtotal: Cents, { discountAmount, discountRate }: PricingTerms): Cents {

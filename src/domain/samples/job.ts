@@ -1,5 +1,6 @@
 import type { Item } from '../catalogue/pricelist';
-import { type Line, lineFromItem, newLine } from '../documents/line';
+import { lineFromItem } from '../documents/item-lines';
+import { fieldsOf, type Line, type LineFields, lineOf, newLine } from '../documents/line';
 import { type RoomFields, type RoomPart, roomRows } from '../measuring/room';
 import { measuredQuantity } from '../measuring/row';
 import { ONE_UNIT } from '../numbers/decimal';
@@ -23,11 +24,9 @@ export function sampleRoom(texts: SampleTexts): RoomFields {
 
 export function sampleLines(items: SampleItems, texts: SampleTexts, newId: () => string): Line[] {
   const section = (name: SampleCategory) =>
-    newLine(newId(), { isHeading: true, description: texts.categories[name] });
-  const work = (name: SampleItemName, fields?: Partial<Line>) => ({
-    ...lineFromItem(newId(), items[name]),
-    ...fields,
-  });
+    newLine(newId(), { kind: 'section', description: texts.categories[name] });
+  const work = (name: SampleItemName, fields?: Partial<LineFields>) =>
+    lineOf({ ...fieldsOf(lineFromItem(newId(), items[name])), depth: 1, ...fields });
   function measured(name: SampleItemName, part: RoomPart) {
     const { unit } = items[name];
     const measurements = roomRows(sampleRoom(texts), part, unit, (row) => texts.rows[row]);

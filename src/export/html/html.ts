@@ -3,7 +3,6 @@ import type { Signature } from '@/domain/documents/document';
 import {
   type ColumnKey,
   detailsOnPaper,
-  isOpenOption,
   type Passage,
   type Printable,
   type PrintedRow,
@@ -24,7 +23,7 @@ const PEN_POINTS = 1.25;
 export function toHtml(printable: Printable, logo: Logo | null): string {
   const { language, name, title, parties, notes, optionsHeading } = printable;
   const rows = rowsOnPaper(printable);
-  const options = rows.filter(isOpenOption);
+  const options = rows.filter((row) => row.isLeftOut);
   return markup`<!DOCTYPE html><html lang="${language}"><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data:; style-src 'unsafe-inline'">
 <meta name="viewport" content="width=device-width, initial-scale=1">
@@ -34,7 +33,7 @@ ${letterhead(printable, logo)}
 ${title && markup`<h2>${title}</h2>`}
 ${table(
   printable,
-  rows.filter((row) => !isOpenOption(row)),
+  rows.filter((row) => !row.isLeftOut),
 )}
 ${totals(printable)}
 ${options.length > 0 && markup`<section class="note"><h3>${optionsHeading}</h3>${table(printable, options)}</section>`}
@@ -72,8 +71,8 @@ function table({ columns }: Printable, rows: PrintedRow[]) {
       const isLong = [row.description, row.details].join().length > LONG_TEXT;
       return markup`<tr class="${row.kind}${isLong && ' long'}">${columns.map(({ key }) => markup`<td class="${classOf(key)}">${cell(row, key)}</td>`)}</tr>`;
     }
-    const { description, amount } = row;
-    return markup`<tr class="section"><td colspan="${columns.length - (amount ? 1 : 0)}">${description}</td>${amount && markup`<td class="figure">${amount.text}</td>`}</tr>`;
+    const { depth, amount } = row;
+    return markup`<tr class="section${depth > 0 && ' inner'}"><td colspan="${columns.length - (amount ? 1 : 0)}">${cell(row, 'description')}</td>${amount && markup`<td class="figure">${amount.text}</td>`}</tr>`;
   }
 
   const head = columns.map(({ key, label }) => markup`<th class="${classOf(key)}">${label}</th>`);

@@ -46,6 +46,7 @@ thead { display: table-header-group; }
 thead th { background: #${INK.bar}; color: #${INK.onBar}; font-size: 8.5pt; white-space: nowrap; }
 .section { break-after: avoid; }
 .section td { background: #${INK.band}; font-weight: 700; border: 0; }
+.inner td { background: none; border-bottom: .5pt solid #${INK.muted}; }
 .section ~ .work + .percent td { border-top: 1.5pt solid #${INK.rule}; padding-top: 6pt; }
 .lines .description { width: 100%; }
 .lines .figure, .totals td { text-align: right; white-space: nowrap; }

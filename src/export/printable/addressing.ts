@@ -1,6 +1,6 @@
-import { firstLineOf, type Project } from '@/domain/directory/project';
-import type { DocumentContext } from '@/domain/documents/context';
-import { type DocumentHeader, isExtraWork } from '@/domain/documents/document';
+import { firstLineOf } from '@/domain/directory/project';
+import type { DocumentContext, PublicHeader } from '@/domain/documents/fields';
+import { isForClient } from '@/domain/documents/kinds';
 import type { Passage, Printable } from '@/domain/documents/printable';
 
 import { linesOf, type Reader } from './reader';
@@ -12,14 +12,14 @@ export type Addressing = Pick<Printable, 'heading' | 'title' | 'name' | 'parties
 
 /** An estimate for its client, or a list for the office. */
 export function addressedInFull(
-  header: DocumentHeader,
+  header: PublicHeader,
   context: DocumentContext,
   reader: Reader,
 ): Addressing {
   const { t } = reader;
   const { client, project } = context;
-  const isEstimate = header.kind === 'estimate';
-  const heading = isExtraWork(header) ? t('printed.extraWork') : t(`common.kinds.${header.kind}`);
+  const isForTheClient = isForClient(header);
+  const heading = t(`printed.kinds.${header.kind}`);
   const title = header.title === heading ? '' : header.title;
   const clientLines = linesOf(
     client.name,
@@ -32,17 +32,17 @@ export function addressedInFull(
     heading,
     title,
     name: `${header.number ?? heading} ${title || project.name}`,
-    email: isEstimate ? client.email : '',
+    email: isForTheClient ? client.email : '',
     parties: [
       { label: t('printed.client'), lines: clientLines },
       { label: t('printed.project'), lines: projectLines(project) },
-      ...(isEstimate ? [] : orderParties(header, reader).slice(0, isDeliveredToSite ? 1 : 2)),
+      ...(isForTheClient ? [] : orderParties(header, reader).slice(0, isDeliveredToSite ? 1 : 2)),
     ],
   };
 }
 
 /** Nothing of the client but the delivery address. The title is left out, as it often names them. */
-export function addressedToSupplier(header: DocumentHeader, reader: Reader): Addressing {
+export function addressedToSupplier(header: PublicHeader, reader: Reader): Addressing {
   const heading = reader.t('printed.purchaseOrder');
   return {
     heading,
@@ -54,11 +54,11 @@ export function addressedToSupplier(header: DocumentHeader, reader: Reader): Add
 }
 
 /** A project is often named after its street, which is then written once. */
-function projectLines({ name, siteAddress }: Project): string[] {
+function projectLines({ name, siteAddress }: DocumentContext['project']): string[] {
   return linesOf(name !== firstLineOf(siteAddress) && name, siteAddress);
 }
 
-function orderParties(header: DocumentHeader, { t }: Reader): Passage[] {
+function orderParties(header: PublicHeader, { t }: Reader): Passage[] {
   const delivery = header.willCollect ? t('printed.weCollect') : header.deliveryAddress;
   return [
     { label: t('printed.supplier'), lines: linesOf(header.supplier, header.supplierEmail) },

@@ -1,11 +1,6 @@
-import type { DocumentContext } from '@/domain/documents/context';
-import {
-  type Document,
-  type DocumentHeader,
-  isExtraWork,
-  KINDS,
-} from '@/domain/documents/document';
-import { editionOf } from '@/domain/documents/fingerprint';
+import type { DocumentContext, PublicDocument, PublicHeader } from '@/domain/documents/fields';
+import { fingerprintOf } from '@/domain/documents/fingerprint';
+import { isExtraWork, KINDS } from '@/domain/documents/kinds';
 import type { ColumnKey, Printable, PrintedRow } from '@/domain/documents/printable';
 import { priceDocument } from '@/domain/pricing/pricing';
 
@@ -30,7 +25,7 @@ const COLUMNS: ColumnKey[] = [
 ];
 
 export function buildPrintable(
-  document: Document,
+  document: PublicDocument,
   context: DocumentContext,
   reader: Reader,
   version: Version = 'full',
@@ -50,7 +45,9 @@ export function buildPrintable(
 
   return {
     ...naming,
-    edition: editionOf(document),
+    version: 2,
+    fingerprint: fingerprintOf(document, context),
+    decimals: header.decimals,
     language: reader.language,
     paper: LETTER_REGIONS.includes(reader.region ?? '') ? 'letter' : 'a4',
     number,
@@ -66,7 +63,7 @@ export function buildPrintable(
       { label: '', lines: linesOf(!header.chargesTax && header.noTaxNote) },
       { label: t('printed.terms'), lines: linesOf(header.terms) },
     ].filter(({ lines }) => lines.length > 0),
-    signing: header.kind === 'estimate' ? signingOf(header, reader) : null,
+    signing: KINDS[header.kind].isSigned ? signingOf(header, reader) : null,
     mail: {
       to: email,
       subject: linesOf(reference, naming.title || companyName).join(' · '),
@@ -75,7 +72,7 @@ export function buildPrintable(
   };
 }
 
-function factsOf(header: DocumentHeader, { parent }: DocumentContext, { t, format }: Reader) {
+function factsOf(header: PublicHeader, { parent }: DocumentContext, { t, format }: Reader) {
   const { date, validUntil, neededBy } = header;
   return [
     { label: t('printed.date'), text: format.date(date) },
@@ -88,7 +85,7 @@ function factsOf(header: DocumentHeader, { parent }: DocumentContext, { t, forma
   ].filter(({ text }) => text);
 }
 
-function columnsOf(rows: PrintedRow[], { taxName }: DocumentHeader, { t, format }: Reader) {
+function columnsOf(rows: PrintedRow[], { taxName }: PublicHeader, { t, format }: Reader) {
   return COLUMNS.filter((key) => key === 'description' || rows.some((row) => row[key])).map(
     (key) => ({
       key,
@@ -97,7 +94,7 @@ function columnsOf(rows: PrintedRow[], { taxName }: DocumentHeader, { t, format 
   );
 }
 
-function signingOf({ signature }: DocumentHeader, { t, format }: Reader) {
+function signingOf({ signature }: PublicHeader, { t, format }: Reader) {
   const caption = signature
     ? `${signature.name} · ${format.dateTime(signature.signedAt)}`
     : t('printed.signHere');

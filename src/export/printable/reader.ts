@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { Figure } from '@/domain/documents/printable';
+import type { Denomination } from '@/domain/numbers/currency';
 import {
   type Cents,
   DECIMALS,
@@ -17,8 +18,9 @@ export interface Reader {
   t: TFunction;
   format: {
     number: (value: number, scale: number, minDecimals?: number) => string;
-    money: (amount: Cents, currency?: string) => string;
-    price: (price: Price) => string;
+    money: (amount: Cents, denomination: Denomination) => string;
+    amount: (amount: Cents, decimals: number) => string;
+    price: (price: Price, decimals: number) => string;
     quantity: (quantity: Quantity) => string;
     percent: (percent: Percent) => string;
     unit: (unit: string) => string;
@@ -28,15 +30,21 @@ export interface Reader {
   };
 }
 
-export function figuresFor({ format }: Reader) {
+export function figuresFor({ format }: Reader, denomination: Denomination) {
+  const { decimals } = denomination;
   return {
-    money: (amount: Cents, currency?: string): Figure => ({
-      value: decimalText(amount, DECIMALS.cents, DECIMALS.cents),
-      text: format.money(amount, currency),
+    amount: (amount: Cents): Figure => ({
+      value: decimalText(amount, decimals, decimals),
+      text: format.amount(amount, decimals),
+    }),
+    /** With the currency's sign. */
+    money: (amount: Cents): Figure => ({
+      value: decimalText(amount, decimals, decimals),
+      text: format.money(amount, denomination),
     }),
     price: (price: Price): Figure => ({
       value: decimalText(price, DECIMALS.price),
-      text: format.price(price),
+      text: format.price(price, decimals),
     }),
     quantity: (quantity: Quantity): Figure => ({
       value: decimalText(quantity, DECIMALS.quantity),

@@ -1,98 +1,141 @@
-import { type Document, isPriceMissing, KINDS } from '@/domain/documents/document';
-import { isPercentLine, type Line } from '@/domain/documents/line';
-import { isOpenOption, type PrintedRow } from '@/domain/documents/printable';
+import { PERCENT_UNIT } from '@/domain/catalogue/units';
+import { isPriceMissing } from '@/domain/documents/document';
+import type { PublicDocument, PublicLine } from '@/domain/documents/fields';
+import { KINDS } from '@/domain/documents/kinds';
+import { isCharge, isGoods } from '@/domain/documents/line';
+import { alternativesIn, depthIn, outline } from '@/domain/documents/outline';
+import type { PrintedRow } from '@/domain/documents/printable';
 import { describeRow } from '@/domain/measuring/row';
 import type { Cents } from '@/domain/numbers/decimal';
 import { sumOf } from '@/domain/numbers/money';
-import { optionAdditions } from '@/domain/pricing/options';
+import { choiceDifferences, optionAdditions } from '@/domain/pricing/options';
 import { type Pricing, taxRateOf } from '@/domain/pricing/pricing';
 
 import { figuresFor, linesOf, type Reader } from './reader';
 
+type Charge = Extract<PublicLine, { unit: string }>;
+
 export function printedRows(
-  { header, lines }: Document,
+  document: PublicDocument,
   pricing: Pricing,
   showsPrices: boolean,
   reader: Reader,
 ): PrintedRow[] {
+  const { header, lines } = document;
   const { t, format } = reader;
-  const figure = figuresFor(reader);
+  const figure = figuresFor(reader, header);
   const showsAmounts = showsPrices && KINDS[header.kind].hasTotals;
   const isItemised = !header.sectionTotalsOnly;
-  const additions = showsAmounts ? optionAdditions(lines, header) : new Map<number, Cents>();
-  const unitNames = new Map(
-    [...new Set(lines.map(({ unit }) => unit))].map((unit) => [unit, format.unit(unit)]),
-  );
+  const { sections, parents, isNested } = outline(lines);
+  const offers = offersOf(document, reader);
+  const unitNames = new Map<string, string>();
 
-  function section(description: string, amount: Cents): PrintedRow {
-    return { kind: 'section', description, ...(showsAmounts && { amount: figure.money(amount) }) };
-  }
-
-  function itemise(row: PrintedRow, line: Line, index: number) {
-    const base = pricing.percentBases.get(index);
+  function itemise(row: PrintedRow, line: Charge, index: number) {
     if (line.code) row.code = line.code;
+    if (!unitNames.has(line.unit)) unitNames.set(line.unit, format.unit(line.unit));
     row.unit = unitNames.get(line.unit);
-    row.quantity = figure.quantity(line.quantity);
-    if (header.kind !== 'estimate' && line.packSize && line.quantity % line.packSize === 0) {
+    row.quantity = figure.quantity(Number(line.quantity));
+    if (line.kind === 'order' && line.packSize && line.quantity % line.packSize === 0) {
       const packs = format.number(line.quantity / line.packSize, 0);
       row.packs = `${packs} × ${format.quantity(line.packSize)}\u00a0${row.unit}`;
     }
     if (showsAmounts && pricing.rates.length > 1)
       row.rate = figure.percent(taxRateOf(line, header));
-    if (!showsPrices || row.isCredit) return;
-    if (base === undefined && line.unitPrice !== null) row.unitPrice = figure.price(line.unitPrice);
-    if (base !== undefined && showsAmounts) row.unitPrice = figure.money(base);
+    const base = pricing.percentBases.get(index);
+    if (showsAmounts && base !== undefined) row.unitPrice = figure.amount(base);
+    if (showsPrices && isGoods(line) && line.unitPrice !== null)
+      row.unitPrice = figure.price(line.unitPrice);
   }
 
-  function detailsOf(line: Line): string[] {
-    const isCredit = line.creditAmount !== null;
-    const measured = (isItemised && header.showMeasurements && line.measurements) || [];
+  function detailsOf(line: Charge): string[] {
+    const measured = isItemised && header.showMeasurements && isGoods(line) && line.measurements;
     return linesOf(
-      isCredit && t('printed.credit'),
+      line.kind === 'credit' && t('printed.credit'),
+      isAllowance(line) && t('printed.allowance'),
       line.note,
-      ...measured.map((row) => describeRow(row, line.unit, format.number)),
-      showsPrices && !isCredit && isPriceMissing(line, header.kind) && t('printed.priceMissing'),
+      ...(measured || []).map((row) => describeRow(row, line.unit, format.number)),
+      showsPrices && isPriceMissing(line, header.kind) && t('printed.priceMissing'),
     );
   }
 
-  let heading = '';
-  function rowOf(line: Line, index: number): PrintedRow {
-    const amount = pricing.amounts[index] ?? 0n;
-    if (line.isHeading) {
-      heading = line.description;
-      return section(heading, amount);
-    }
-
+  function rowOf(line: PublicLine, index: number): PrintedRow {
+    const number = isNested && sections.get(index)?.number;
     const row: PrintedRow = {
-      kind: isPercentLine(line) ? 'percent' : 'work',
-      description: line.description,
+      kind: printedKind(line),
+      depth: depthIn(parents[index]),
+      description: number ? `${number} ${line.description}` : line.description,
+      ...offers.get(index),
     };
+    if (!pricing.isCounted[index]) row.isLeftOut = true;
+    // No section's total holds a percent line or what is left out, so their amounts always show.
+    const hasOwnAmount = row.kind !== 'work' || row.isLeftOut || isAllowance(line);
+    if (showsAmounts && row.kind !== 'text' && (isItemised || hasOwnAmount))
+      row.amount = figure.amount(pricing.amounts[index] ?? 0n);
+    if (!isCharge(line)) return row;
+
     const details = detailsOf(line);
     if (details.length > 0) row.details = details;
-    if (line.creditAmount !== null) row.isCredit = true;
+    if (line.kind === 'credit') row.isCredit = true;
     if (isItemised) itemise(row, line, index);
-    // No section's total holds a percent line or an open option, so theirs always show.
-    if (showsAmounts && (isItemised || !countsInSection(line))) row.amount = figure.money(amount);
-    if (line.option) {
-      const adds = figure.money(additions.get(index) ?? 0n, header.currency);
-      const caption = t(`printed.option.${line.option}`, { amount: adds.text });
-      row.option = { lineId: line.id, state: line.option, adds, caption, section: heading };
-    }
     return row;
   }
 
-  const rows = lines.map(rowOf);
-  if (!showsPrices) return rows.filter((row) => row.kind !== 'percent' && !isOpenOption(row));
-  if (isItemised) return rows;
+  /** Work outside every section needs a total too, or the page would not add up. */
+  function withLooseWorkSummed(rows: PrintedRow[]): PrintedRow[] {
+    const isLoose = (index: number) => rows[index]?.depth === 0 && rows[index].kind !== 'section';
+    return rows.flatMap((row, start) => {
+      if (!isLoose(start)) return row;
+      const inside = { ...row, depth: 1 };
+      if (isLoose(start - 1)) return inside;
+      const amounts: Cents[] = [];
+      for (let at = start; isLoose(at); at++) {
+        if (rows[at]?.kind === 'work' && pricing.isCounted[at])
+          amounts.push(pricing.amounts[at] ?? 0n);
+      }
+      if (amounts.length === 0) return inside;
+      const amount = showsAmounts && { amount: figure.amount(sumOf(amounts)) };
+      return [{ kind: 'section', depth: 0, description: t('printed.work'), ...amount }, inside];
+    });
+  }
 
-  // Work above the first heading needs a total too, or the page would not add up.
-  const firstHeading = lines.findIndex((line) => line.isHeading);
-  const loose = lines
-    .slice(0, firstHeading < 0 ? undefined : firstHeading)
-    .flatMap((line, index) => (countsInSection(line) ? [pricing.amounts[index] ?? 0n] : []));
-  return loose.length > 0 ? [section(t('printed.work'), sumOf(loose)), ...rows] : rows;
+  const rows = lines.map(rowOf);
+  if (!showsPrices) return rows.filter((row) => row.kind !== 'percent' && !row.isLeftOut);
+  return isItemised ? rows : withLooseWorkSummed(rows);
 }
 
-function countsInSection(line: Line): boolean {
-  return !isPercentLine(line) && line.option !== 'open';
+function printedKind(line: PublicLine): PrintedRow['kind'] {
+  if (!isCharge(line)) return line.kind;
+  return line.unit === PERCENT_UNIT ? 'percent' : 'work';
+}
+
+const isAllowance = (line: PublicLine) => line.kind === 'work' && line.isAllowance;
+
+/** What the reader may take or leave, by its line's index, with what that does to the total. */
+function offersOf({ header, lines }: PublicDocument, reader: Reader) {
+  const { t, format } = reader;
+  const { parents } = outline(lines);
+  const headingOf = (index: number) => lines[parents[index]?.index ?? -1];
+  const offers = new Map<number, Pick<PrintedRow, 'option' | 'alternative'>>();
+
+  for (const [index, amount] of optionAdditions(lines, header)) {
+    const line = lines[index];
+    if (!line || !isCharge(line) || !line.option) continue;
+    const adds = figuresFor(reader, header).money(amount);
+    const caption = t(`printed.option.${line.option}`, { amount: adds.text });
+    const section = headingOf(index)?.description ?? '';
+    offers.set(index, { option: { lineId: line.id, state: line.option, adds, caption, section } });
+  }
+
+  const pickedIndexes = new Set(alternativesIn(lines).map(({ picked }) => picked));
+  for (const [index, difference] of choiceDifferences(lines, header)) {
+    const [line, heading] = [lines[index], headingOf(index)];
+    if (!line || !heading) continue;
+    const isPicked = pickedIndexes.has(index);
+    const effect = difference < 0n ? 'saves' : 'adds';
+    const amount = format.money(difference < 0n ? -difference : difference, header);
+    const caption = t(`printed.alternative.${isPicked ? 'picked' : effect}`, { amount });
+    const choice = { sectionId: heading.id, section: heading.description };
+    offers.set(index, { alternative: { ...choice, lineId: line.id, isPicked, caption } });
+  }
+  return offers;
 }

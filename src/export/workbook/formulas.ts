@@ -2,10 +2,15 @@ import type { Grid } from './grid';
 
 /**
  * Spreadsheets multiply in floating point, where 1.5 × 10.35 is 15.524999…. The true product has
- * seven decimals at most, so rounding to those first removes the noise and nothing else.
+ * seven decimals at most, or eight with a three-decimal currency, so
+ * rounding to those first removes the noise and nothing else.
  */
-export function toCents(expression: string, exactDecimals = 7): string {
-  return `ROUND(ROUND(${expression},${exactDecimals}),2)`;
+export function toAmount(
+  expression: string,
+  { decimals }: Grid,
+  exactDecimals = Math.max(7, decimals + 5),
+): string {
+  return `ROUND(ROUND(${expression},${exactDecimals}),${decimals})`;
 }
 
 /**
@@ -18,12 +23,12 @@ export function sumsOver(grid: Grid, first: number, last: number) {
     const letter = grid.letterOf(key);
     return `${letter}${first}:${letter}${last}`;
   };
-  const rounded = (sum: string) => (last < first ? '0' : `ROUND(${sum},2)`);
+  const rounded = (sum: string) => (last < first ? '0' : `ROUND(${sum},${grid.decimals})`);
   const amounts = range('amount');
   return {
     all: () => rounded(`SUM(${amounts})`),
     lines: () => rounded(`SUMIF(${range('unit')},"<>",${amounts})`),
-    work: () => rounded(`SUMIF(${range('unit')},"<>%",${amounts})`),
+    work: () => rounded(`SUMIFS(${amounts},${range('unit')},"<>%",${range('unit')},"<>")`),
     chargedWork: () =>
       rounded(`SUMIFS(${amounts},${range('unit')},"<>%",${range('unitPrice')},"<>")`),
     atRate: (criterion: string) => rounded(`SUMIF(${range('rate')},${criterion},${amounts})`),

@@ -2,6 +2,7 @@ import type { ColumnKey, Printable } from '@/domain/documents/printable';
 import { columnLetters } from '@/spreadsheet/read/column-letters';
 import type { Cell, Row } from '@/spreadsheet/write/sheet';
 
+import { rowStylesFor } from './styles';
 import { textHeight } from './text-height';
 
 /** In digits. A little wider than the paper, so that one page wide fills it. */
@@ -29,11 +30,16 @@ export class Grid {
   /** How many columns the code and the description take. */
   readonly left: number;
   readonly right: number;
+  /** How many decimals amounts have. */
+  readonly decimals: number;
+  readonly styles: ReturnType<typeof rowStylesFor>;
   /** Where a page may start: the indexes of the rows that do not belong with the one above. */
   private readonly blockStarts: number[] = [];
 
   constructor(printable: Printable) {
     this.columns = sizedColumns(printable);
+    this.decimals = printable.decimals;
+    this.styles = rowStylesFor(printable.decimals);
     this.left = this.indexOf('description') + 1;
     this.right = this.columns.length - this.left;
   }

@@ -6,42 +6,52 @@ import { INK } from '../paper';
 const text: CellStyle = { color: INK.text, wrap: true, align: 'left' };
 const right: CellStyle = { color: INK.text, align: 'right' };
 
-const COLUMN_STYLES: Record<ColumnKey, CellStyle> = {
-  code: { ...text, color: INK.muted, format: '@', indent: 1 },
-  description: { ...text, indent: 1 },
-  packs: { ...text, align: 'right', bold: true },
-  quantity: right,
-  unit: { ...text, color: INK.muted, indent: 1 },
-  unitPrice: { ...right, format: '#,##0.00##' },
-  rate: { ...right, color: INK.muted },
-  // `_)` leaves a little room at the edge. The last part does so for the column's header.
-  amount: { ...right, format: '#,##0.00_);-#,##0.00_);0.00_);@_)' },
-};
+export type RowStyles = Record<ColumnKey, CellStyle>;
 
-export type RowStyles = typeof COLUMN_STYLES;
+/** The digits of an amount's number format: `0.00`, or `0` for yen. */
+const digits = (decimals: number) => (0).toFixed(decimals);
 
-function rowStyles(shared: CellStyle): RowStyles {
-  const styles = Object.entries(COLUMN_STYLES).map(([key, style]) => [
-    key,
-    { ...style, vertical: 'center', ...shared },
-  ]);
-  return Object.fromEntries(styles) as RowStyles;
+function columnStyles(decimals: number): RowStyles {
+  const amount = digits(decimals);
+  // A unit price shows further decimals only where it has them.
+  const price = decimals > 0 ? `#,##${amount}`.padEnd('#,##0.0000'.length, '#') : 'General';
+  return {
+    code: { ...text, color: INK.muted, format: '@', indent: 1 },
+    description: { ...text, indent: 1 },
+    packs: { ...text, align: 'right', bold: true },
+    quantity: right,
+    unit: { ...text, color: INK.muted, indent: 1 },
+    unitPrice: { ...right, format: price },
+    rate: { ...right, color: INK.muted },
+    // `_)` leaves a little room at the edge. The last part does so for the column's header.
+    amount: { ...right, format: `#,##${amount}_);-#,##${amount}_);${amount}_);@_)` },
+  };
 }
 
-export const ROW_STYLES = {
-  header: rowStyles({ bold: true, size: 9, wrap: true, color: INK.onBar, fill: INK.bar }),
-  section: rowStyles({ bold: true, fill: INK.band }),
-  line: rowStyles({ lineBelow: INK.rule }),
-  /** A line whose details follow, and those details. */
-  opening: rowStyles({ vertical: 'bottom' }),
-  details: rowStyles({ vertical: 'top', size: 9, color: INK.muted, lineBelow: INK.rule }),
-  /** Text too tall for one row starts at the top, beside its figures. */
-  tall: rowStyles({ vertical: 'top', lineAbove: INK.rule }),
-  /** The first percent line below a section, whose total leaves it out. */
-  apart: rowStyles({ lineAbove: INK.muted, lineBelow: INK.rule }),
-  sum: rowStyles({}),
-  total: rowStyles({ bold: true, size: 12, fill: INK.accent, color: INK.text }),
-};
+export function rowStylesFor(decimals: number) {
+  function rowStyles(shared: CellStyle): RowStyles {
+    const styles = Object.entries(columnStyles(decimals)).map(([key, style]) => [
+      key,
+      { ...style, vertical: 'center', ...shared },
+    ]);
+    return Object.fromEntries(styles) as RowStyles;
+  }
+  return {
+    header: rowStyles({ bold: true, size: 9, wrap: true, color: INK.onBar, fill: INK.bar }),
+    section: rowStyles({ bold: true, fill: INK.band }),
+    subSection: rowStyles({ bold: true, lineBelow: INK.muted }),
+    line: rowStyles({ lineBelow: INK.rule }),
+    /** A line whose details follow, and those details. */
+    opening: rowStyles({ vertical: 'bottom' }),
+    details: rowStyles({ vertical: 'top', size: 9, color: INK.muted, lineBelow: INK.rule }),
+    /** Text too tall for one row starts at the top, beside its figures. */
+    tall: rowStyles({ vertical: 'top', lineAbove: INK.rule }),
+    /** The first percent line below a section, whose total leaves it out. */
+    apart: rowStyles({ lineAbove: INK.muted, lineBelow: INK.rule }),
+    sum: rowStyles({}),
+    total: rowStyles({ bold: true, size: 12, fill: INK.accent, color: INK.text }),
+  };
+}
 
 export const STYLES = {
   strong: { ...text, bold: true },
@@ -58,9 +68,9 @@ export const STYLES = {
 } satisfies Record<string, CellStyle>;
 
 /** The number format that puts the currency's sign where this figure has it. */
-export function currencyFormat({ text: written }: Figure): string {
+export function currencyFormat({ text: written }: Figure, decimals: number): string {
   const [, before = '', after = ''] = /^−?(\D*)\d.*?(\D*)$/.exec(written) ?? [];
-  return `${before && `"${before}"`}#,##0.00${after && `"${after}"`}_)`;
+  return `${before && `"${before}"`}#,##${digits(decimals)}${after && `"${after}"`}_)`;
 }
 
 /** The number format that spaces the percent sign as this figure does. */

@@ -1,15 +1,16 @@
+import { outline } from '@/domain/documents/outline';
 import {
   detailsOnPaper,
-  isOpenOption,
+  type Figure,
   type Printable,
   type PrintedRow,
   rowsOnPaper,
 } from '@/domain/documents/printable';
-import type { Cell } from '@/spreadsheet/write/sheet';
+import type { Cell, CellStyle } from '@/spreadsheet/write/sheet';
 
-import { sumsOver, toCents } from './formulas';
+import { sumsOver, toAmount } from './formulas';
 import { type Grid, TALLEST_ROW } from './grid';
-import { percentFormat, ROW_STYLES, type RowStyles } from './styles';
+import { percentFormat, type RowStyles } from './styles';
 
 const LINE_HEIGHT = 18;
 const PADDING = 5;
@@ -20,50 +21,57 @@ const LONG_TEXT = 200;
 export interface TableRange {
   first: number;
   last: number;
-  /** Each open option, with the last row that stood above it in the document. */
+  /** Each row that the total leaves out, with the last row that stood above it in the document. */
   options: { row: PrintedRow; lastAbove: number }[];
 }
 
 export function addTable(grid: Grid, printable: Printable): TableRange {
   grid.add(
-    grid.columns.map(({ key, label }) => ({ text: label, style: ROW_STYLES.header[key] })),
+    grid.columns.map(({ key, label }) => ({ text: label, style: grid.styles.header[key] })),
     PADDING,
     21,
   );
   const first = grid.nextRow;
+  const rows = rowsOnPaper(printable);
+  const { sections, parents } = outline(rows);
+  const isItemised = grid.indexOf('unit') >= 0;
   const options: TableRange['options'] = [];
-  let sectionTotal: { cell: Cell | undefined; first: number } | undefined;
+  const sectionTotals = new Map<number, Cell | undefined>();
+  /** For each row, the sheet's row at which it starts, or would if it were counted. */
+  const starts: number[] = [];
   let above: PrintedRow['kind'] | undefined;
 
-  function closeSection() {
-    // With section totals only there is nothing to add up: the totals are the figures.
-    if (!sectionTotal?.cell || grid.indexOf('unit') < 0) return;
-    sectionTotal.cell.formula = sumsOver(grid, sectionTotal.first, grid.nextRow - 1).work();
-  }
-
-  for (const row of rowsOnPaper(printable)) {
-    if (isOpenOption(row)) {
-      options.push({ row, lastAbove: grid.nextRow - 1 });
-      continue;
-    }
+  rows.forEach((printed, index) => {
+    starts.push(grid.nextRow);
+    if (printed.isLeftOut) return void options.push({ row: printed, lastAbove: grid.nextRow - 1 });
+    const isInSectionTotal = printed.depth > 0 && printed.kind !== 'percent';
+    const row = !isItemised && isInSectionTotal ? withAmountAsText(printed) : printed;
     if (above !== 'section') grid.startBlock();
-    if (row.kind === 'section') {
-      closeSection();
-      const cell = addSection(grid, row);
-      sectionTotal = { cell, first: grid.nextRow };
-    } else {
-      const isApart = sectionTotal && above === 'work' && row.kind === 'percent';
-      addLine(
-        grid,
-        row,
-        { first, last: grid.nextRow - 1 },
-        isApart ? ROW_STYLES.apart : ROW_STYLES.line,
-      );
+    if (row.kind === 'section') sectionTotals.set(index, addSection(grid, row));
+    else {
+      const isApart = parents[index] && above === 'work' && row.kind === 'percent';
+      const range = { first, last: grid.nextRow - 1 };
+      addLine(grid, row, range, isApart ? grid.styles.apart : grid.styles.line);
     }
     above = row.kind;
+  });
+
+  // With section totals only there is nothing to add up: the totals are the figures.
+  for (const { index, end } of isItemised ? sections.values() : []) {
+    const cell = sectionTotals.get(index);
+    const [from = grid.nextRow, to = grid.nextRow] = [starts[index + 1], starts[end]];
+    if (cell) cell.formula = sumsOver(grid, from, to - 1).work();
   }
-  closeSection();
   return { first, last: grid.nextRow - 1, options };
+}
+
+/** Without lines the subtotal adds up the whole column, where this amount would be counted twice. */
+function withAmountAsText(row: PrintedRow): PrintedRow {
+  return row.amount ? { ...row, amount: { ...row.amount, value: '' } } : row;
+}
+
+function figureCell({ value, text }: Figure, style: CellStyle): Cell {
+  return value ? { number: value, style } : { text, style };
 }
 
 export function addOptions(grid: Grid, heading: string, { first, options }: TableRange): void {
@@ -71,18 +79,20 @@ export function addOptions(grid: Grid, heading: string, { first, options }: Tabl
     grid.startBlock();
     if (index === 0) {
       grid.skip(14);
-      addSection(grid, { kind: 'section', description: heading });
+      addSection(grid, { kind: 'section', depth: 0, description: heading });
     }
-    addLine(grid, row, { first, last: lastAbove }, ROW_STYLES.line);
+    if (row.kind === 'section') addSection(grid, row);
+    else addLine(grid, row, { first, last: lastAbove }, grid.styles.line);
   });
 }
 
 /** Returns the cell of its total. */
-function addSection(grid: Grid, { description, amount }: PrintedRow): Cell | undefined {
-  const { section } = ROW_STYLES;
-  const total = amount && { number: amount.value, style: section.amount };
+function addSection(grid: Grid, row: PrintedRow): Cell | undefined {
+  const styles = row.depth > 0 ? grid.styles.subSection : grid.styles.section;
+  const total = row.amount && figureCell(row.amount, styles.amount);
   const span = grid.columns.length - (total ? 1 : 0);
-  grid.add([{ text: description, style: section.description, span }, total ?? null], PADDING, 21);
+  const text = [row.description, ...detailsOnPaper(row)].join('\n');
+  grid.add([{ text, style: styles.description, span }, total ?? null], PADDING, 21);
   return total;
 }
 
@@ -93,14 +103,14 @@ function addLine(
   styles: RowStyles,
 ) {
   const text = detailsOnPaper(row).join('\n');
-  let cells = lineCells(grid, row, text ? ROW_STYLES.opening : styles);
+  let cells = lineCells(grid, row, text ? grid.styles.opening : styles);
   if (row.description.length > LONG_TEXT && grid.heightOf(cells) + PADDING > TALLEST_ROW) {
-    cells = lineCells(grid, row, ROW_STYLES.tall);
+    cells = lineCells(grid, row, grid.styles.tall);
   }
   const [price, amount] = [cells[grid.indexOf('unitPrice')], cells[grid.indexOf('amount')]];
   if (price && amount && row.quantity && !row.isCredit) {
     const product = `${grid.letterOf('quantity')}${grid.nextRow}*${grid.letterOf('unitPrice')}${grid.nextRow}`;
-    amount.formula = toCents(row.kind === 'percent' ? `${product}/100` : product);
+    amount.formula = toAmount(row.kind === 'percent' ? `${product}/100` : product, grid);
     if (row.kind === 'percent')
       price.formula = sumsOver(grid, above.first, above.last).chargedWork();
   }
@@ -110,7 +120,7 @@ function addLine(
   grid.add(
     grid.columns.map(({ key }) => ({
       text: key === 'description' ? text : '',
-      style: ROW_STYLES.details[key],
+      style: grid.styles.details[key],
     })),
     PADDING / 2 + 1,
   );
@@ -121,9 +131,9 @@ function lineCells(grid: Grid, row: PrintedRow, styles: RowStyles): Cell[] {
     const content = row[key];
     const style = styles[key];
     if (typeof content !== 'object') return { text: content, style };
-    return {
-      number: content.value,
-      style: key === 'rate' ? { ...style, format: percentFormat(content) } : style,
-    };
+    return figureCell(
+      content,
+      key === 'rate' ? { ...style, format: percentFormat(content) } : style,
+    );
   });
 }

@@ -1,9 +1,10 @@
 import type { Printable, PrintedTotal } from '@/domain/documents/printable';
+import { decimalText } from '@/domain/numbers/decimal';
 import { columnLetters } from '@/spreadsheet/read/column-letters';
 
-import { sumsOver, toCents } from './formulas';
+import { sumsOver, toAmount } from './formulas';
 import type { Grid } from './grid';
-import { currencyFormat, percentFormat, ROW_STYLES } from './styles';
+import { currencyFormat, percentFormat } from './styles';
 import type { TableRange } from './table';
 
 /** A share of the discount is a quotient, which has no last decimal. */
@@ -21,7 +22,7 @@ export function addTotals(grid: Grid, { totals }: Printable, table: TableRange):
 
   for (const total of totals) {
     const { kind, label, rate, amount } = total;
-    const styles = kind === 'total' ? ROW_STYLES.total : ROW_STYLES.sum;
+    const styles = kind === 'total' ? grid.styles.total : grid.styles.sum;
     const hasSign = kind === 'total' || kind === 'deposit';
     const labelStyle = {
       ...styles.description,
@@ -38,7 +39,9 @@ export function addTotals(grid: Grid, { totals }: Printable, table: TableRange):
         {
           number: amount.value,
           formula: formulaOf(total),
-          style: hasSign ? { ...styles.amount, format: currencyFormat(amount) } : styles.amount,
+          style: hasSign
+            ? { ...styles.amount, format: currencyFormat(amount, grid.decimals) }
+            : styles.amount,
         },
       ],
       kind === 'total' ? 11 : 5,
@@ -53,21 +56,24 @@ function totalFormulas(grid: Grid, totals: PrintedTotal[], { first, last }: Tabl
   const cells: Partial<Record<PrintedTotal['kind'], string>> = {};
   const atRate = new Map<string | undefined, string>();
   const taxes: string[] = [];
+  const { decimals } = grid;
+  const least = decimalText(1, decimals);
   const hasRates = totals.some(({ kind }) => kind === 'netAtRate') && grid.indexOf('unit') >= 0;
 
   function netAt(rate: string): string {
     const { discount, subtotal } = cells;
     const share = (below: string) =>
-      toCents(
-        `${discount}*${sums.atRate(`"${below}"&${rate}`)}/MAX(${subtotal},0.01)`,
+      toAmount(
+        `${discount}*${sums.atRate(`"${below}"&${rate}`)}/MAX(${subtotal},${least})`,
+        grid,
         SHARE_DECIMALS,
       );
     return discount
-      ? `ROUND(${sums.atRate(rate)}+${share('<=')}-${share('<')},2)`
+      ? `ROUND(${sums.atRate(rate)}+${share('<=')}-${share('<')},${decimals})`
       : sums.atRate(rate);
   }
 
-  return ({ kind, rate: percent, fixed }: PrintedTotal): string | undefined => {
+  return ({ kind, rate: percent, fixed, partOf }: PrintedTotal): string | undefined => {
     const cell = `${grid.letterOf('amount')}${grid.nextRow}`;
     const rate = `${columnLetters(grid.columns.length - 2)}${grid.nextRow}`;
     const { subtotal, discount, net = subtotal, total } = cells;
@@ -79,21 +85,21 @@ function totalFormulas(grid: Grid, totals: PrintedTotal[], { first, last }: Tabl
       case 'discount':
         return fixed
           ? `-MIN(${fixed},MAX(${subtotal},0))`
-          : `-${toCents(`MAX(${subtotal},0)*${rate}/100`)}`;
+          : `-${toAmount(`MAX(${subtotal},0)*${rate}/100`, grid)}`;
       case 'net':
-        return `ROUND(${subtotal}+${discount},2)`;
+        return `ROUND(${subtotal}+${discount},${decimals})`;
       case 'netAtRate':
         atRate.set(percent?.value, cell);
         return hasRates ? netAt(rate) : undefined;
       case 'tax':
         taxes.push(cell);
-        return toCents(`${atRate.get(percent?.value) ?? net}*${rate}/100`);
+        return toAmount(`${atRate.get(partOf ?? percent?.value) ?? net}*${rate}/100`, grid);
       case 'total':
         return subtotal
-          ? `ROUND(${[subtotal, discount, ...taxes].filter(Boolean).join('+')},2)`
+          ? `ROUND(${[subtotal, discount, ...taxes].filter(Boolean).join('+')},${decimals})`
           : ofLines;
       case 'deposit':
-        return toCents(`MAX(${total},0)*${rate}/100`);
+        return toAmount(`MAX(${total},0)*${rate}/100`, grid);
     }
   };
 }

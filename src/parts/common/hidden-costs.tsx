@@ -1,7 +1,7 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 
 import { useSettings, useStore } from '@/data/reads';
-import type { DocumentKind } from '@/domain/documents/document';
+import { type DocumentKind, KINDS } from '@/domain/documents/kinds';
 import { updateSettings } from '@/store/directory/settings';
 import { Button } from '@/ui/controls/button';
 import { EmptyState } from '@/ui/layout/empty-state';
@@ -16,7 +16,7 @@ export function useAreCostsHidden(): boolean {
 
 /** The prices of a material or product list are what the user pays. */
 export function useHidesPricesOf(kind: DocumentKind | undefined): boolean {
-  return useAreCostsHidden() && kind !== 'estimate';
+  return useAreCostsHidden() && (!kind || KINDS[kind].pricesAreCosts);
 }
 
 export function ShowCostsButton({ variant }: { variant?: 'primary' }) {

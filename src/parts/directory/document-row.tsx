@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 
 import { useNavigator } from '@/data/navigation';
-import { KINDS } from '@/domain/documents/document';
+import { KINDS } from '@/domain/documents/kinds';
 import type { DocumentSummary } from '@/store/documents/summaries';
 import { StatusBadge } from '@/ui/layout/badge';
 import { joinDetails } from '@/ui/lists/details';
@@ -15,13 +15,13 @@ type Look = Pick<ComponentProps<typeof Row>, 'icon' | 'detail' | 'aside'>;
 export function DocumentRow({ document, ...look }: Look & { document: DocumentSummary }) {
   const { t, format } = useLocale();
   const navigator = useNavigator();
-  const { id, kind, title, number, supplier, date, total, currency, status } = document;
+  const { id, kind, title, number, supplier, date, total, status } = document;
   const isHidden = useHidesPricesOf(kind);
   return (
     <Row
-      title={title || t(`common.kinds.${kind}`)}
+      title={title || t(`printed.kinds.${kind}`)}
       detail={joinDetails(number, supplier !== title && supplier, format.date(date))}
-      figure={KINDS[kind].hasTotals && !isHidden ? format.money(total, currency) : undefined}
+      figure={KINDS[kind].hasTotals && !isHidden ? format.money(total, document) : undefined}
       aside={<StatusBadge status={status} />}
       onPress={() => navigator.navigate('Editor', { id })}
       {...look}

@@ -8,7 +8,7 @@ import { useLocale } from '@/ui/theme/locale';
 interface Props {
   project: ProjectSummary;
   /** Home asks how the latest estimate stands, the other lists how the project does. */
-  statusOf?: 'project' | 'estimate';
+  statusOf?: 'project' | 'latest';
   onPress: Action;
 }
 
@@ -19,8 +19,8 @@ export function ProjectRow({ project, statusOf = 'project', onPress }: Props) {
     <Row
       title={project.name}
       detail={joinDetails(project.clientName, format.recentDay(project.updatedAt))}
-      figure={latest ? format.money(latest.total, latest.currency) : undefined}
-      aside={<StatusBadge status={(statusOf === 'estimate' && latest ? latest : project).status} />}
+      figure={latest ? format.money(latest.total, latest) : undefined}
+      aside={<StatusBadge status={(statusOf === 'latest' && latest ? latest : project).status} />}
       onPress={onPress}
     />
   );

@@ -15,7 +15,10 @@ import type { DocumentProps } from './with-document';
 function describeChange({ document: { header }, pricing }: DocumentState, { t, format }: Locale) {
   const agreed = staleAgreedTotal(header, pricing);
   if (agreed === null || isReadOnly(header)) return null;
-  return t('agree.changed', { agreed: format.money(agreed), total: format.money(pricing.total) });
+  return t('agree.changed', {
+    agreed: format.amount(agreed, header.decimals),
+    total: format.amount(pricing.total, header.decimals),
+  });
 }
 
 /** Shown in the editor from the first change after an agreement until it is answered. */

@@ -1,7 +1,6 @@
 import { useNavigator } from '@/data/navigation';
 import { useStore } from '@/data/reads';
-import { PRICELIST_KINDS } from '@/domain/catalogue/pricelist';
-import { type DocumentKind, KINDS } from '@/domain/documents/document';
+import { type DocumentKind, KINDS } from '@/domain/documents/kinds';
 import { hasItems } from '@/store/pricelists/read';
 
 /** The ways to a new line. `sectionId` is the heading to add it under. */
@@ -15,8 +14,7 @@ export function useAddLine() {
 
   /** The picker, or a blank line when there is nothing to pick from. */
   async function routeToNewLine(id: string, kind: DocumentKind, sectionId?: string) {
-    const pickable = kind === 'estimate' ? PRICELIST_KINDS : KINDS[kind].pricelistKind;
-    return (await store.read(hasItems, pickable))
+    return (await store.read(hasItems, KINDS[kind].picksFrom))
       ? (['Picker', { id, ...(sectionId && { sectionId }) }] as const)
       : (['Line', blankLine(id, sectionId)] as const);
   }

@@ -1,6 +1,7 @@
 import type { OpenDocument } from '@/data/document/open-document';
 import { useStore } from '@/data/reads';
-import type { DocumentStatus, Signature } from '@/domain/documents/document';
+import type { Signature } from '@/domain/documents/document';
+import type { DocumentStatus } from '@/domain/documents/kinds';
 import { recordStatus } from '@/store/documents/status';
 
 import { useMakePrintable } from './use-printable';

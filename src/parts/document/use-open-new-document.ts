@@ -1,5 +1,5 @@
 import { useNavigator } from '@/data/navigation';
-import type { DocumentKind } from '@/domain/documents/document';
+import type { DocumentKind } from '@/domain/documents/kinds';
 import { useIsDesk } from '@/ui/theme/use-is-desk';
 
 import { useAddLine } from './use-add-line';

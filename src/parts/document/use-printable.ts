@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 
 import { useRead, useStore } from '@/data/reads';
-import type { DocumentContext } from '@/domain/documents/context';
-import type { Document, DocumentKind } from '@/domain/documents/document';
+import type { Document } from '@/domain/documents/document';
+import type { DocumentContext } from '@/domain/documents/fields';
+import { type DocumentKind, isForClient } from '@/domain/documents/kinds';
 import type { Printable } from '@/domain/documents/printable';
 import { buildPrintable, type Version } from '@/export/printable/build';
 import { supportedLanguage } from '@/i18n/languages';
@@ -37,6 +38,6 @@ export function useMakePrintable() {
 
 /** Lists go to the office or a supplier, whatever language the client reads. */
 function readersLocale(kind: DocumentKind, { client }: DocumentContext, own: Locale): Locale {
-  const language = supportedLanguage(kind === 'estimate' ? client.language : null, own.language);
+  const language = supportedLanguage(isForClient({ kind }) ? client.language : null, own.language);
   return language === own.language ? own : createLocale(language, own.region);
 }

@@ -1,5 +1,5 @@
 import type { OpenDocument } from '@/data/document/open-document';
-import type { DocumentStatus } from '@/domain/documents/document';
+import type { DocumentStatus } from '@/domain/documents/kinds';
 import { useDialogs } from '@/ui/overlays/dialogs';
 import { useLocale } from '@/ui/theme/locale';
 

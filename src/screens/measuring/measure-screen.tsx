@@ -6,7 +6,7 @@ import { useState } from 'react';
 
 import { useNavigator } from '@/data/navigation';
 import { changeLine } from '@/domain/documents/edits';
-import { quantityRule } from '@/domain/documents/line';
+import { isGoods, quantityRule } from '@/domain/documents/line';
 import { geometryOf } from '@/domain/measuring/geometry';
 import { withEditableDocument } from '@/parts/document/with-document';
 import { found } from '@/store/db/errors';
@@ -31,7 +31,7 @@ interface Params {
 export const MeasureScreen = withEditableDocument<Params>(function Measure(props) {
   const { open, state, lineId } = props;
   const { header, lines } = state.document;
-  const line = found(lines.find(({ id }) => id === lineId));
+  const line = found(lines.filter(isGoods).find(({ id }) => id === lineId));
   const { unit, description } = line;
   const { t, format } = useLocale();
   const navigation = useNavigator();

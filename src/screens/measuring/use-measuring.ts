@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useStore } from '@/data/reads';
-import { type Line, quantityRule } from '@/domain/documents/line';
+import { type GoodsLine, quantityRule } from '@/domain/documents/line';
 import { geometryOf } from '@/domain/measuring/geometry';
 import { measuredQuantity, type MeasureRow } from '@/domain/measuring/row';
 import { ruleProblem } from '@/domain/numbers/number-rules';
@@ -9,7 +9,7 @@ import { ruleProblem } from '@/domain/numbers/number-rules';
 import { blankRow, completeRow, type DraftRow, isStarted } from './draft-row';
 
 /** A line's rows while they are edited. The line itself changes only when they are used. */
-export function useMeasuring({ measurements, unit }: Line) {
+export function useMeasuring({ measurements, unit }: GoodsLine) {
   const { newId } = useStore().environment;
   const { dimensions } = geometryOf(unit);
   const drafted = (row: MeasureRow): DraftRow => ({ ...row, key: newId() });

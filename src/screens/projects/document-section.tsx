@@ -2,7 +2,7 @@ import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 
-import { type DocumentKind, isExtraWork } from '@/domain/documents/document';
+import { type DocumentKind } from '@/domain/documents/kinds';
 import { extrasOf, jobTotal } from '@/domain/pricing/job-total';
 import { DocumentRow } from '@/parts/directory/document-row';
 import type { DocumentSummary } from '@/store/documents/summaries';
@@ -13,8 +13,12 @@ import { Row, SectionHeading } from '@/ui/lists/row';
 import { useLocale } from '@/ui/theme/locale';
 import { space } from '@/ui/theme/theme';
 
+/** Extra work is listed under its estimate. */
+export const LISTED_KINDS = ['estimate', 'material', 'product'] as const satisfies DocumentKind[];
+type ListedKind = (typeof LISTED_KINDS)[number];
+
 interface Props {
-  kind: DocumentKind;
+  kind: ListedKind;
   /** All of the project's documents, newest first. */
   documents: readonly DocumentSummary[];
   onAdd: Action;
@@ -22,7 +26,7 @@ interface Props {
 
 export function DocumentSection({ kind, documents, onAdd }: Props) {
   const { t } = useLocale();
-  const shown = documents.filter((document) => document.kind === kind && !isExtraWork(document));
+  const shown = documents.filter((document) => document.kind === kind);
   return (
     <>
       <SectionHeading title={t(`projects.sections.${kind}.title`)}>
@@ -55,7 +59,7 @@ function WithExtras({
       {extras.some(({ status }) => status === 'accepted') && (
         <Row
           title={t('projects.withExtras')}
-          figure={format.money(jobTotal(document, extras), document.currency)}
+          figure={format.money(jobTotal(document, extras), document)}
         />
       )}
     </>

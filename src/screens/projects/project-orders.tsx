@@ -52,15 +52,10 @@ export function ProjectOrders({ projectId }: { projectId: string }) {
   );
 }
 
-function CostAgainstAccepted({
-  currency,
-  ordered,
-  unpriced,
-  acceptedNet,
-  acceptedTotal,
-}: OrderedCost) {
+function CostAgainstAccepted(cost: OrderedCost) {
+  const { ordered, unpriced, acceptedNet, acceptedTotal } = cost;
   const { t, format } = useLocale();
-  const money = (amount: bigint) => format.money(amount, currency);
+  const money = (amount: bigint) => format.money(amount, cost);
   return (
     <Stack padded gap="xs" style={useRowStyles().row}>
       <FigureLine variant="strong" label={t('deliveries.orderedCost')} figure={money(ordered)} />

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 
 import { useNavigator } from '@/data/navigation';
 import { useRead, useStore } from '@/data/reads';
-import { DOCUMENT_KINDS, type DocumentKind } from '@/domain/documents/document';
+import { type DocumentKind, pricesWholeJob } from '@/domain/documents/kinds';
 import { useOpenNewDocument } from '@/parts/document/use-open-new-document';
 import { getProjectWithClient } from '@/store/directory/projects';
 import { createDocument } from '@/store/documents/create';
@@ -16,7 +16,7 @@ import { LoadingScreen } from '@/ui/layout/loading-screen';
 import { Screen } from '@/ui/layout/screen';
 import { useLocale } from '@/ui/theme/locale';
 
-import { DocumentSection } from './document-section';
+import { DocumentSection, LISTED_KINDS } from './document-section';
 import { ProjectHeader } from './project-header';
 import { ProjectOrders } from './project-orders';
 import { useProjectMenu } from './use-project-menu';
@@ -34,7 +34,7 @@ export function ProjectScreen({ id }: { id: string }): ReactNode {
   const { project } = header;
   const edit = () => navigator.navigate('ProjectForm', { id });
   async function add(kind: DocumentKind) {
-    const title = kind === 'estimate' ? project.name : t(`common.kinds.${kind}`);
+    const title = pricesWholeJob({ kind }) ? project.name : t(`printed.kinds.${kind}`);
     await openNewDocument(await store.write(createDocument, { projectId: id, kind, title }), kind);
   }
 
@@ -64,7 +64,7 @@ export function ProjectScreen({ id }: { id: string }): ReactNode {
           </>
         }
       >
-        {DOCUMENT_KINDS.map((kind) => (
+        {LISTED_KINDS.map((kind) => (
           <DocumentSection key={kind} kind={kind} documents={documents} onAdd={() => add(kind)} />
         ))}
       </Columns>

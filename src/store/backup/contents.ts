@@ -1,7 +1,8 @@
-import { eq, ne } from 'drizzle-orm';
+import { isForClient, isForSupplier } from '@/domain/documents/kinds';
 
 import type { Database } from '../db/store';
 import { getSettings } from '../directory/settings';
+import { isKindThat } from '../documents/read';
 import { clients, documents, pricelists, projects } from '../schema';
 
 export type Contents = Awaited<ReturnType<typeof getContents>>;
@@ -13,8 +14,8 @@ export async function getContents(db: Database) {
     counts: {
       clients: await db.$count(clients),
       projects: await db.$count(projects),
-      estimates: await db.$count(documents, eq(documents.kind, 'estimate')),
-      lists: await db.$count(documents, ne(documents.kind, 'estimate')),
+      estimates: await db.$count(documents, isKindThat(isForClient)),
+      lists: await db.$count(documents, isKindThat(isForSupplier)),
       pricelists: await db.$count(pricelists),
     },
   };

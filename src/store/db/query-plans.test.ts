@@ -17,7 +17,7 @@ import { costPickedLines } from '../ordering/sources';
 import { searchItems } from '../pricelists/search-items';
 
 const PAGE = { offset: 0, limit: 30 };
-const GROWING = 'clients|projects|documents|lines|items|item_grams|recipes|sent_copies';
+const GROWING = 'clients|projects|documents|lines|items|item_grams|recipes|sent_copies|printables';
 
 const connection = openConnection();
 let store, estimate;

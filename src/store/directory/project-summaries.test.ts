@@ -38,12 +38,17 @@ test('a project shows its latest estimate together with its accepted extra work'
   const accepted = ['sent', 'accepted'];
   const older = await addDocument(900, {}, accepted);
   const parentId = await addDocument(100, {}, accepted);
-  await addDocument(20, { parentId }, accepted);
-  await addDocument(3, { parentId }, ['sent']);
-  await addDocument(50, { parentId: older }, accepted);
+  await addDocument(20, { kind: 'extra', parentId }, accepted);
+  await addDocument(3, { kind: 'extra', parentId }, ['sent']);
+  await addDocument(50, { kind: 'extra', parentId: older }, accepted);
   await addDocument(7, { parentId, kind: 'material' });
 
-  expect(await latest()).toEqual({ total: 12_000n, currency: 'EUR', status: 'accepted' });
+  expect(await latest()).toEqual({
+    total: 12_000n,
+    currency: 'EUR',
+    decimals: 2,
+    status: 'accepted',
+  });
 });
 
 test('a row has the total that the editor has', async () => {

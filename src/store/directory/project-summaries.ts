@@ -1,11 +1,13 @@
 import { and, desc, eq, or, sql } from 'drizzle-orm';
 
 import type { ProjectStatus } from '@/domain/directory/project';
+import { pricesWholeJob } from '@/domain/documents/kinds';
 import { jobTotal } from '@/domain/pricing/job-total';
 
 import { isAmong } from '../db/bulk';
 import { matchesSearch, type Page } from '../db/search';
 import type { Database } from '../db/store';
+import { isKindThat } from '../documents/read';
 import { summariseDocuments } from '../documents/summaries';
 import { clients, documents, projects } from '../schema';
 
@@ -20,7 +22,7 @@ export type ProjectSummary = Awaited<ReturnType<typeof listProjects>>[number];
 /** Extra work belongs to an estimate, and is never itself the latest. */
 const latestEstimateId = sql<string | null>`(
   SELECT id FROM documents INDEXED BY documents_by_project
-  WHERE project_id = projects.id AND kind = 'estimate' AND parent_id IS NULL
+  WHERE project_id = projects.id AND ${isKindThat(pricesWholeJob)}
   ORDER BY created_at DESC, rowid DESC LIMIT 1
 )`;
 
@@ -51,7 +53,12 @@ export async function listProjects(db: Database, filter: ProjectFilter, page: Pa
     return {
       ...project,
       latest: latest
-        ? { status: latest.status, currency: latest.currency, total: jobTotal(latest, estimates) }
+        ? {
+            status: latest.status,
+            currency: latest.currency,
+            decimals: latest.decimals,
+            total: jobTotal(latest, estimates),
+          }
         : null,
     };
   });

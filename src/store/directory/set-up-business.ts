@@ -1,5 +1,5 @@
 import { type Settings, taxOf } from '@/domain/directory/settings';
-import { isExtraWork } from '@/domain/documents/document';
+import { pricesWholeJob } from '@/domain/documents/kinds';
 
 import type { Transaction } from '../db/store';
 import { getHeader } from '../documents/read';
@@ -12,7 +12,7 @@ export async function setUpBusiness(tx: Transaction, changes: Partial<Settings>,
   await updateSettings(tx, changes);
   const draft = draftId === undefined ? null : await getHeader(tx.db, draftId);
   // Extra work is taxed as its estimate was.
-  if (draft?.kind !== 'estimate' || draft.status !== 'draft' || isExtraWork(draft)) return;
+  if (draft?.status !== 'draft' || !pricesWholeJob(draft)) return;
 
   const tax = taxOf({ ...before, ...changes });
   const hasOwnRate = draft.vatRate !== 0 && draft.vatRate !== before.vatRate;

@@ -1,4 +1,4 @@
-import type { DocumentContext } from '@/domain/documents/context';
+import type { DocumentContext } from '@/domain/documents/fields';
 
 import type { Database } from '../db/store';
 import { getClient } from '../directory/clients';

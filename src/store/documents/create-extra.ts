@@ -7,10 +7,12 @@ import { getHeader } from './read';
 export async function createExtraWork(tx: Transaction, acceptedId: string, title: string) {
   const accepted = await getHeader(tx.db, acceptedId);
   if (accepted.status !== 'accepted') throw new StoreError('parentNotAccepted');
-  const { projectId, currency, chargesTax, taxName, noTaxNote, vatRate, terms } = accepted;
+  const { projectId, currency, decimals, chargesTax, taxName, noTaxNote, vatRate, taxParts } =
+    accepted;
   return createDocument(tx, {
-    ...{ projectId, currency, chargesTax, taxName, noTaxNote, vatRate, terms, title },
-    kind: 'estimate',
+    ...{ projectId, currency, decimals, chargesTax, taxName, noTaxNote, vatRate, taxParts, title },
+    terms: accepted.terms,
+    kind: 'extra',
     parentId: accepted.parentId ?? accepted.id,
     depositRate: accepted.depositRate,
   });

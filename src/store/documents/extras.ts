@@ -1,19 +1,20 @@
 import { and, eq, isNotNull, ne, or } from 'drizzle-orm';
 
-import { type Document, type DocumentHeader, isExtraWork } from '@/domain/documents/document';
-import { isCredit } from '@/domain/documents/line';
+import { type Document, type DocumentHeader } from '@/domain/documents/document';
+import { isExtraWork, isForClient } from '@/domain/documents/kinds';
+import { isCredit, lineOf } from '@/domain/documents/line';
 import { type CreditBasis, creditsFit } from '@/domain/pricing/credits';
 
 import { StoreError } from '../db/errors';
 import type { Database } from '../db/store';
 import { documents, lines } from '../schema';
-import { getDocument, getHeader, lineColumns } from './read';
+import { getDocument, getHeader, isKindThat, lineColumns } from './read';
 
 /** A rejected extra is over: it credits nothing, and holds nothing in place. */
 const liveExtrasOf = (estimateId: string) =>
   and(
     eq(documents.parentId, estimateId),
-    eq(documents.kind, 'estimate'),
+    isKindThat(isExtraWork),
     ne(documents.status, 'rejected'),
   );
 
@@ -34,19 +35,20 @@ export async function getCreditBasis(
   return { accepted, credited: await listCredits(db, estimateId, exceptId) };
 }
 
-function listCredits(db: Database, estimateId: string, exceptId = '') {
-  return db
+async function listCredits(db: Database, estimateId: string, exceptId = '') {
+  const rows = await db
     .select(lineColumns)
     .from(documents)
     .innerJoin(lines, eq(lines.documentId, documents.id))
     .where(
       and(liveExtrasOf(estimateId), ne(documents.id, exceptId), isNotNull(lines.creditedLineId)),
     );
+  return rows.map(lineOf);
 }
 
 /** Runs after a write that could break a rule of extra work, and undoes it by throwing. */
 export async function checkExtraWork(db: Database, written: DocumentHeader) {
-  if (written.kind !== 'estimate') return;
+  if (!isForClient(written)) return;
   const estimateId = written.parentId ?? written.id;
   if ((await db.$count(documents, liveExtrasOf(estimateId))) === 0) return;
   if ((await getHeader(db, estimateId)).status !== 'accepted') {
@@ -61,7 +63,7 @@ export async function checkExtraEdit(db: Database, saved: Document, edited: Docu
   const { header } = edited;
   if (!isExtraWork(header)) return;
   if (header.discountRate > 0 || header.discountAmount) throw new StoreError('invalidField');
-  const before = new Set(saved.lines.filter(isCredit));
+  const before = new Set(saved.lines);
   if (edited.lines.some((line) => isCredit(line) && !before.has(line)))
     await checkExtraWork(db, header);
 }

@@ -1,7 +1,7 @@
 import { addProject, openConnection, openTestStore } from '@test/sqlite';
 
 import { changeHeader, changeLine } from '@/domain/documents/edits';
-import { editionOf } from '@/domain/documents/fingerprint';
+import { fingerprintOf } from '@/domain/documents/fingerprint';
 import { newLine } from '@/domain/documents/line';
 import { buildPrintable } from '@/export/printable/build';
 import { createLocale } from '@/i18n/locale';
@@ -84,10 +84,11 @@ test('a signature is refused for figures that have changed since they were shown
   expect(await copies()).toEqual([]);
 });
 
-test('only what the client sees makes a new edition', async () => {
+test('only what the client sees makes a new fingerprint', async () => {
   const { store, id } = await start();
   const sent = await store.read(getDocument, id);
-  const isNew = (edit) => editionOf(edit(sent)) !== editionOf(sent);
+  const context = await store.read(getDocumentContext, id);
+  const isNew = (edit) => fingerprintOf(edit(sent), context) !== fingerprintOf(sent, context);
   const unseen = [changeLine('line', { cost: 1, delivered: 1 }), changeHeader({ status: 'sent' })];
   const seen = [
     changeLine('line', { note: 'White' }),
@@ -96,6 +97,23 @@ test('only what the client sees makes a new edition', async () => {
   ];
   expect(unseen.filter(isNew)).toEqual([]);
   expect(seen.filter(isNew)).toEqual(seen);
+  const moved = { ...context, client: { ...context.client, address: '9 Mill Road' } };
+  expect(fingerprintOf(sent, moved)).not.toBe(fingerprintOf(sent, context));
+});
+
+test('an unchanged document that is sent twice is stored once', async () => {
+  const { connection, store, id, copies, edit, printable } = await start();
+  const stored = async () => (await connection.query('SELECT id FROM printables')).length;
+  await store.write(recordSending, id, await printable());
+  const again = await store.write(recordSending, id, await printable());
+  expect([(await copies()).length, await stored()]).toEqual([2, 1]);
+
+  await edit(changeLine('line', { quantity: 2_000 }));
+  const changed = await store.write(recordSending, id, await printable());
+  expect(await stored()).toBe(2);
+  await store.write(undoSending, changed);
+  await store.write(undoSending, again);
+  expect([(await copies()).length, await stored()]).toEqual([1, 1]);
 });
 
 test('copies share their logo, and keep it when it is replaced', async () => {

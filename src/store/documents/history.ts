@@ -1,23 +1,45 @@
-import { desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, notExists, sql } from 'drizzle-orm';
 
+import {
+  fingerprintOf,
+  isVersion1Fingerprint,
+  version1Fingerprint,
+} from '@/domain/documents/fingerprint';
+import { lineOf } from '@/domain/documents/line';
 import type { Printable } from '@/domain/documents/printable';
 
 import { found } from '../db/errors';
 import type { Database, Transaction } from '../db/store';
 import { isCurrentLogo, logoColumns } from '../directory/logo';
-import { documents, logos, sentCopies } from '../schema';
+import { documents, logos, printables, sentCopies } from '../schema';
+import { getDocumentContext } from './context';
+import { getHeader, getLineRows } from './read';
 
-const { id, event, createdAt, edition, total, signer, printable } = sentCopies;
+const { id, event, createdAt, fingerprint, total, signer } = sentCopies;
+const { printable } = printables;
 
 export type CopySummary = Awaited<ReturnType<typeof listCopies>>[number];
 
 /** The newest first. */
 export function listCopies(db: Database, documentId: string) {
   return db
-    .select({ id, event, createdAt, edition, total, signer })
+    .select({ id, event, createdAt, fingerprint, total, signer })
     .from(sentCopies)
     .where(eq(sentCopies.documentId, documentId))
     .orderBy(desc(createdAt), desc(sql`rowid`));
+}
+
+/** The copy that the reader has, to tell later edits by. Null if there is none. */
+export async function getLastCopy(db: Database, documentId: string) {
+  const [last] = await listCopies(db, documentId).limit(1);
+  if (!last) return null;
+  const context = await getDocumentContext(db, documentId);
+  if (!isVersion1Fingerprint(last.fingerprint)) return { ...last, context };
+
+  const [header, rows] = [await getHeader(db, documentId), await getLineRows(db, documentId)];
+  const isCurrent = last.fingerprint === version1Fingerprint(header, rows);
+  const current = isCurrent && fingerprintOf({ header, lines: rows.map(lineOf) }, context);
+  return { ...last, context, fingerprint: current || last.fingerprint };
 }
 
 export async function getCopy(db: Database, copyId: string) {
@@ -26,6 +48,7 @@ export async function getCopy(db: Database, copyId: string) {
       .select({ event, createdAt, printable, logo: logoColumns, kind: documents.kind })
       .from(sentCopies)
       .innerJoin(documents, eq(documents.id, sentCopies.documentId))
+      .innerJoin(printables, eq(printables.id, sentCopies.printableId))
       .leftJoin(logos, eq(logos.id, sentCopies.logoId))
       .where(eq(id, copyId))
       .get(),
@@ -39,17 +62,30 @@ export async function keepCopy(
   const copyId = newId();
   const logo = await db.select({ id: logos.id }).from(logos).where(isCurrentLogo).get();
   await db.insert(sentCopies).values({
-    ...copy,
     id: copyId,
+    documentId: copy.documentId,
+    event: copy.event,
+    printableId: await storePrintable(db, { ...copy, id: copyId }),
     logoId: logo?.id,
     createdAt: now,
-    edition: copy.printable.edition,
+    fingerprint: copy.printable.fingerprint,
     total: copy.printable.totals.find(({ kind }) => kind === 'total')?.amount.text ?? '',
     signer: copy.printable.signing?.signature?.name ?? '',
   });
   return copyId;
 }
 
+async function storePrintable(db: Database, row: typeof printables.$inferInsert): Promise<string> {
+  const isSame = and(eq(printables.documentId, row.documentId), eq(printable, row.printable));
+  const known = await db.select({ id: printables.id }).from(printables).where(isSame).get();
+  if (!known) await db.insert(printables).values(row);
+  return (known ?? row).id;
+}
+
 export async function deleteCopy({ db }: Transaction, copyId: string) {
-  await db.delete(sentCopies).where(eq(id, copyId));
+  const { printableId } = sentCopies;
+  const [deleted] = await db.delete(sentCopies).where(eq(id, copyId)).returning({ printableId });
+  if (!deleted) return;
+  const others = db.select({ id }).from(sentCopies).where(eq(printableId, printables.id));
+  await db.delete(printables).where(and(eq(printables.id, deleted.printableId), notExists(others)));
 }

@@ -1,7 +1,8 @@
-import { eq, getTableColumns } from 'drizzle-orm';
+import { eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
 
 import type { Document, DocumentHeader } from '@/domain/documents/document';
-import type { Line } from '@/domain/documents/line';
+import { kindsThat, type OfKind } from '@/domain/documents/kinds';
+import { type Line, type LineFields, lineOf } from '@/domain/documents/line';
 
 import { readRows } from '../db/bulk';
 import { found } from '../db/errors';
@@ -12,11 +13,20 @@ const { createdAt: _createdAt, updatedAt: _updatedAt, ...header } = getTableColu
 const { documentId: _documentId, position: _position, ...line } = getTableColumns(lines);
 export { header as headerColumns, line as lineColumns };
 
+/** The documents whose kind passes a test of `domain/documents/kinds.ts`. */
+export function isKindThat(test: (document: OfKind) => boolean): SQL {
+  return inArray(documents.kind, kindsThat(test));
+}
+
 export async function getHeader(db: Database, id: string): Promise<DocumentHeader> {
   return found(await db.select(header).from(documents).where(eq(documents.id, id)).get());
 }
 
-export function getLines(db: Database, documentId: string): Promise<Line[]> {
+export async function getLines(db: Database, documentId: string): Promise<Line[]> {
+  return (await getLineRows(db, documentId)).map(lineOf);
+}
+
+export function getLineRows(db: Database, documentId: string): Promise<LineFields[]> {
   return readRows(
     db,
     db.select(line).from(lines).where(eq(lines.documentId, documentId)).orderBy(lines.position),

@@ -1,17 +1,14 @@
 import { and, eq } from 'drizzle-orm';
 
-import {
-  canBeSigned,
-  type DocumentStatus,
-  nextStatuses,
-  type Signature,
-} from '@/domain/documents/document';
-import { editionOf } from '@/domain/documents/fingerprint';
+import { canBeSigned, nextStatuses, type Signature } from '@/domain/documents/document';
+import { fingerprintOf } from '@/domain/documents/fingerprint';
+import { type DocumentStatus } from '@/domain/documents/kinds';
 import type { Printable } from '@/domain/documents/printable';
 
 import { StoreError } from '../db/errors';
 import type { Transaction } from '../db/store';
 import { projects } from '../schema';
+import { getDocumentContext } from './context';
 import { checkExtraWork } from './extras';
 import { deleteCopy, keepCopy } from './history';
 import { getDocument, getHeader } from './read';
@@ -44,8 +41,9 @@ export async function recordStatus(
   printable: Printable,
 ) {
   const isAcceptance = status === 'accepted';
-  if (isAcceptance && printable.edition !== editionOf(await getDocument(tx.db, id))) {
-    throw new StoreError('statusChange');
+  if (isAcceptance) {
+    const stored = fingerprintOf(await getDocument(tx.db, id), await getDocumentContext(tx.db, id));
+    if (printable.fingerprint !== stored) throw new StoreError('statusChange');
   }
   await changeStatus(tx, id, status, (isAcceptance && printable.signing?.signature) || undefined);
   if (isAcceptance || status === 'sent')

@@ -1,12 +1,15 @@
 import { and, desc, eq, gte, isNull, or, type SQL, sql } from 'drizzle-orm';
 
+import { isForClient } from '@/domain/documents/kinds';
+import { type LineFields, newLine } from '@/domain/documents/line';
 import { addDays, type CalendarDate } from '@/domain/numbers/calendar-date';
-import { priceDocument } from '@/domain/pricing/pricing';
+import { PRICED_FIELDS, priceDocument } from '@/domain/pricing/pricing';
 
 import { isAmong, nestedRows } from '../db/bulk';
 import { matchesSearch, type Page } from '../db/search';
 import type { Database } from '../db/store';
 import { clients, documents, lines, projects } from '../schema';
+import { isKindThat } from './read';
 
 /** How long an estimate that expired unanswered is still worth a call. */
 const DAYS_TO_CHASE = 30;
@@ -15,25 +18,27 @@ export type DocumentSummary = Awaited<ReturnType<typeof summariseDocuments>>[num
 
 /** Only what prices a line. */
 function pricedLines(db: Database) {
-  const { isHeading, unit, quantity, unitPrice, vatRate, option, creditAmount } = lines;
+  const columns = Object.fromEntries(PRICED_FIELDS.map((field) => [field, lines[field]]));
   return nestedRows(
     db
-      .select({ isHeading, unit, quantity, unitPrice, vatRate, option, creditAmount })
+      .select(columns)
       .from(lines)
       .where(eq(lines.documentId, documents.id))
       .orderBy(lines.position),
-  );
+  ) as SQL<Pick<LineFields, (typeof PRICED_FIELDS)[number]>[]>;
 }
 
 /** What a row in a list says about each of these documents, newest first, in one query. */
 export async function summariseDocuments(db: Database, where: SQL | undefined) {
-  const { id, projectId, parentId, kind, status, title, number, date, currency } = documents;
-  const { discountRate, discountAmount, chargesTax, vatRate, validUntil, supplier } = documents;
+  const { id, projectId, parentId, kind, status, title, number, date, currency, decimals } =
+    documents;
+  const { discountRate, discountAmount, chargesTax, vatRate, taxParts, validUntil, supplier } =
+    documents;
   const rows = await db
     .select({
-      ...{ id, projectId, parentId, kind, status, title, number, date, currency },
+      ...{ id, projectId, parentId, kind, status, title, number, date, currency, decimals },
       ...{ validUntil, supplier, clientName: clients.name },
-      terms: { discountRate, discountAmount, chargesTax, vatRate },
+      terms: { discountRate, discountAmount, chargesTax, vatRate, taxParts },
       priced: pricedLines(db),
     })
     .from(documents)
@@ -43,7 +48,10 @@ export async function summariseDocuments(db: Database, where: SQL | undefined) {
     .orderBy(desc(documents.createdAt), sql`documents.rowid DESC`);
   return rows.map(({ terms, priced, ...summary }) => ({
     ...summary,
-    total: priceDocument(priced, { ...terms, depositRate: 0 }).total,
+    total: priceDocument(
+      priced.map((row) => newLine(row.id, row)),
+      { ...terms, decimals: summary.decimals, depositRate: 0 },
+    ).total,
   }));
 }
 
@@ -53,13 +61,13 @@ export function listProjectDocuments(db: Database, projectId: string) {
 
 /** Sent estimates: the soonest to expire first, then those with no limit, then the just expired. */
 export async function listWaitingEstimates(db: Database, today: CalendarDate, page: Page) {
-  const { kind, status, validUntil, date } = documents;
+  const { status, validUntil, date } = documents;
   const waiting = await db
     .select({ id: documents.id })
     .from(documents)
     .where(
       and(
-        eq(kind, 'estimate'),
+        isKindThat(isForClient),
         eq(status, 'sent'),
         or(isNull(validUntil), gte(validUntil, addDays(today, -DAYS_TO_CHASE))),
       ),

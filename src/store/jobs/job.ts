@@ -5,8 +5,8 @@ import { isAmong, upsertRows } from '../db/bulk';
 import type { Database } from '../db/store';
 import * as schema from '../schema';
 
-const { clients, projects, rooms, documents, lines, logos, sentCopies, recipes, orderChoices } =
-  schema;
+const { clients, projects, rooms, documents, lines, recipes, orderChoices } = schema;
+const { logos, printables, sentCopies } = schema;
 
 /** The tables that a job has rows in, each after those that it refers to. */
 export const JOB_TABLES = {
@@ -16,6 +16,7 @@ export const JOB_TABLES = {
   documents,
   lines,
   logos,
+  printables,
   sentCopies,
   recipes,
   orderChoices,
@@ -51,6 +52,7 @@ export async function readJob(db: Database, projectId: string): Promise<Job | nu
     lines: await rowsOf(lines, lines.documentId, documentIds),
     // A sender's logo stays on their copies, and never becomes the receiver's.
     logos: shownLogos.map((logo) => ({ ...logo, isCurrent: false })),
+    printables: await rowsOf(printables, printables.documentId, documentIds),
     sentCopies: copies,
     recipes: await rowsOf(recipes, recipes.documentId, documentIds),
     orderChoices: await rowsOf(orderChoices, orderChoices.id, documentIds),

@@ -13,7 +13,15 @@ import { type Job, JOB_TABLES, readJob, writeJob } from './job';
 import { resolveClashes } from './renumber';
 
 /** The tables whose rows belong to one project. A client or a logo can serve several. */
-const OWNED = ['rooms', 'documents', 'lines', 'sentCopies', 'recipes', 'orderChoices'] as const;
+const OWNED = [
+  'rooms',
+  'documents',
+  'lines',
+  'printables',
+  'sentCopies',
+  'recipes',
+  'orderChoices',
+] as const;
 
 export type Arrival = Awaited<ReturnType<typeof planArrival>>;
 
@@ -105,6 +113,7 @@ function keepingOwn(incoming: Job, own: Job): Job {
       notes: project.notes || found(own.projects[0]).notes,
     })),
     lines: withOwnCosts(incoming, own),
+    printables: union(incoming.printables, own.printables.filter(stays)),
     sentCopies: union(incoming.sentCopies, own.sentCopies.filter(stays)),
     recipes: union(own.recipes.filter(stays), incoming.recipes),
     orderChoices: union(

@@ -1,16 +1,17 @@
 import { type Column, getTableColumns } from 'drizzle-orm';
 import { boolean, mixed, number, type Schema, string } from 'yup';
 
-import { KINDS } from '@/domain/documents/document';
+import { KINDS, pricesWholeJob } from '@/domain/documents/kinds';
 
 import { FIELD_SHAPES } from './field-shapes';
 import { type Job, JOB_TABLE_NAMES, JOB_TABLES } from './job';
+import { asSchema } from './shapes';
 
 /** SQLite stores any value in any column, so a job holds only what this has let through. */
 export function isValidJob(job: Job): boolean {
   const hasValidFields = JOB_TABLE_NAMES.every((name) =>
     Object.entries<Column>(getTableColumns(JOB_TABLES[name])).every(([key, column]) => {
-      const shape = FIELD_SHAPES[key] ?? shapeOfType(column);
+      const shape = asSchema(FIELD_SHAPES[key as keyof typeof FIELD_SHAPES] ?? shapeOfType(column));
       const values = new Set(job[name].map((row: Record<string, unknown>) => row[key]));
       if (!column.notNull) values.delete(null);
       return [...values].every((value) => shape.isValidSync(value, { strict: true }));
@@ -28,10 +29,10 @@ function shapeOfType({ dataType, enumValues }: Column): Schema {
   return mixed().test((value) => typeof value === 'bigint' && value >= 0n);
 }
 
-/** Its status is one of its kind's, and its parent is an estimate that is no extra work itself. */
+/** Its status is one of its kind's, and its parent is what its kind needs. */
 function isSound({ kind, status, parentId }: Job['documents'][number], job: Job): boolean {
   if (!(status in KINDS[kind].moves)) return false;
-  if (parentId === null) return true;
+  if (parentId === null) return KINDS[kind].parent !== 'amends';
   const parent = job.documents.find(({ id }) => id === parentId);
-  return parent?.kind === 'estimate' && (kind !== 'estimate' || parent.parentId === null);
+  return KINDS[kind].parent !== null && !!parent && pricesWholeJob(parent);
 }

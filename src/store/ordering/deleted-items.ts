@@ -1,9 +1,11 @@
 import { and, eq, exists, isNull, ne, notExists, notInArray, type SQL } from 'drizzle-orm';
 
+import { isForClient } from '@/domain/documents/kinds';
 import { recipeOfItself } from '@/domain/ordering/recipe';
 
 import { upsertRows } from '../db/bulk';
 import type { Database, Transaction } from '../db/store';
+import { isKindThat } from '../documents/read';
 import { ITEM_COLUMNS } from '../pricelists/read';
 import { documents, items, lines, pricelists, recipes } from '../schema';
 
@@ -16,7 +18,7 @@ export async function keepSoldMaterials(db: Database, deleted: SQL) {
     .select({ id: lines.id })
     .from(lines)
     .innerJoin(documents, eq(documents.id, lines.documentId))
-    .where(and(eq(lines.sourceItemId, items.id), eq(documents.kind, 'estimate')));
+    .where(and(eq(lines.sourceItemId, items.id), isKindThat(isForClient)));
   const sold = await db
     .select(ITEM_COLUMNS)
     .from(items)

@@ -1,6 +1,8 @@
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
-import { type Document, type DocumentHeader, isExtraWork } from '@/domain/documents/document';
+import { type Document, type DocumentHeader } from '@/domain/documents/document';
+import { isExtraWork, isForSupplier, KINDS } from '@/domain/documents/kinds';
+import { isGoods } from '@/domain/documents/line';
 import { type Choice, NO_CHOICES, type OrderChoices } from '@/domain/ordering/choices';
 import { listKind, ordersToMake, withNeeds } from '@/domain/ordering/lists';
 import { isTooLarge, type OrderPlan, planOrder, supplierKey } from '@/domain/ordering/plan';
@@ -8,7 +10,7 @@ import { isTooLarge, type OrderPlan, planOrder, supplierKey } from '@/domain/ord
 import { StoreError } from '../db/errors';
 import type { Database, Transaction } from '../db/store';
 import { createDocument } from '../documents/create';
-import { getHeader, getLines, headerColumns } from '../documents/read';
+import { getHeader, getLines, headerColumns, isKindThat } from '../documents/read';
 import { saveDocument } from '../documents/save';
 import { summariseDocuments } from '../documents/summaries';
 import { documents, orderChoices } from '../schema';
@@ -35,10 +37,7 @@ export async function getOrderReview(db: Database, id: string): Promise<OrderRev
   const extras = children.filter(
     (child) => isExtraWork(child) && (child.status === 'accepted' || child.id === id),
   );
-  const lists = await withLines(
-    db,
-    children.filter((child) => !isExtraWork(child)),
-  );
+  const lists = await withLines(db, children.filter(isForSupplier));
   const lines = (await withLines(db, [estimate, ...extras])).flatMap((work) => work.lines);
 
   const choices = await getChoices(db, estimate.id);
@@ -48,16 +47,13 @@ export async function getOrderReview(db: Database, id: string): Promise<OrderRev
     lines,
     chosen.map(({ itemId }) => itemId),
   );
-  const listed = lists.flatMap((list) => list.lines);
+  const listed = lists.flatMap((list) => list.lines.filter(isGoods));
   const plan = planOrder({ ...sources, lines, choices, listed });
   return { estimate, extraCount: extras.length, lists, choices, plan };
 }
 
 export function listOrderLists(db: Database, estimateId: string) {
-  return summariseDocuments(
-    db,
-    and(eq(documents.parentId, estimateId), ne(documents.kind, 'estimate')),
-  );
+  return summariseDocuments(db, and(eq(documents.parentId, estimateId), isKindThat(isForSupplier)));
 }
 
 export async function chooseForOrder({ db }: Transaction, estimateId: string, choice: Choice) {
@@ -82,7 +78,7 @@ export async function makeOrderLists(tx: Transaction, estimateId: string): Promi
     const draft = lists.findLast(
       ({ header }) =>
         header.status === 'draft' &&
-        (header.kind === kind || header.kind === 'material') &&
+        (header.kind === kind || KINDS[header.kind].hasTotals) &&
         supplierKey(header.supplier) === supplierKey(supplier),
     );
     const lines = withNeeds(draft?.lines ?? [], needs, tx.newId);

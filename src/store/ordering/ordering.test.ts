@@ -11,7 +11,7 @@ import { addProject, openConnection, openTestStore } from '@test/sqlite';
 
 import { BLANK_ITEM } from '@/domain/catalogue/pricelist';
 import { addLines, changeHeader, changeLine } from '@/domain/documents/edits';
-import { lineFromItem } from '@/domain/documents/line';
+import { lineFromItem } from '@/domain/documents/item-lines';
 import { swapMaterial } from '@/domain/ordering/choices';
 import { deliverAll } from '@/domain/ordering/deliveries';
 import { materialOf } from '@/domain/ordering/material';
@@ -154,7 +154,10 @@ describe('ordering', () => {
   test('counts extra work with its estimate once it is accepted, or when asked from it', async () => {
     await move(id, 'sent', 'accepted');
     for (const list of await order()) await move(list, 'ordered');
-    const extra = await createEstimate([workLine('niche', wall.id, 1_000)], { parentId: id });
+    const extra = await createEstimate([workLine('niche', wall.id, 1_000)], {
+      kind: 'extra',
+      parentId: id,
+    });
     expect(await order()).toEqual([]);
 
     const [more] = await order(extra);
@@ -227,8 +230,12 @@ describe('recipes', () => {
 test('a project shows what is outstanding or late, and its cost against what was accepted', async () => {
   await edit(id, changeHeader({ vatRate: 20_000 }));
   await move(id, 'sent', 'accepted');
-  await move(await createEstimate([lineFromItem('a', wall)], { parentId: id }), 'sent', 'accepted');
-  await createEstimate([lineFromItem('b', wall)], { parentId: id });
+  await move(
+    await createEstimate([lineFromItem('a', wall)], { kind: 'extra', parentId: id }),
+    'sent',
+    'accepted',
+  );
+  await createEstimate([lineFromItem('b', wall)], { kind: 'extra', parentId: id });
   const [tiles, adhesives] = await order();
   const on = (day) => store.read(getProjectOrders, projectId, day);
   expect(await on('2027-03-01')).toBeNull();

@@ -1,16 +1,11 @@
 import { and, desc, eq, inArray, or, sql } from 'drizzle-orm';
 
-import { addTo } from '@/domain/ordering/groups';
-import {
-  type ComparedLine,
-  marginLost,
-  type PriceChange,
-  priceChanges,
-} from '@/domain/ordering/price-changes';
+import { isForClient } from '@/domain/documents/kinds';
+import { marginLost, type PriceChange, priceChanges } from '@/domain/ordering/price-changes';
 
 import { isAmong, readRows } from '../db/bulk';
 import type { Database } from '../db/store';
-import { getDocument } from '../documents/read';
+import { getDocument, getLines, isKindThat } from '../documents/read';
 import { clients, documents, items, lines, projects, recipes } from '../schema';
 import { getPriceSources } from './sources';
 
@@ -21,32 +16,30 @@ export async function getPriceChanges(db: Database, id: string): Promise<PriceCh
 
 /** The draft and sent estimates whose lines, or their recipes, are behind this list's prices. */
 export async function listAffectedEstimates(db: Database, pricelistId: string) {
-  const candidates = await getLinesFromList(db, pricelistId);
-  const byEstimate = new Map<string, PriceChange<ComparedLine>[]>();
-  for (const change of priceChanges(
-    candidates,
-    'estimate',
-    await getPriceSources(db, candidates),
-  )) {
-    // A cost that a line never had is news of a recipe, not of a price.
-    const hasMoved = change.price || change.isCostUnknown || change.cost?.from !== null;
-    if (hasMoved) addTo(byEstimate, change.line.documentId, change);
-  }
-
-  const { id, title, number, status, currency } = documents;
-  const estimates = await db
-    .select({ id, title, number, status, currency, clientName: clients.name })
+  const fromList = await getLinesFromList(db, pricelistId);
+  const lineIds = new Set(fromList.map(({ id }) => id));
+  const { id, kind, title, number, status, currency, decimals } = documents;
+  const candidates = await db
+    .select({ id, kind, title, number, status, currency, decimals, clientName: clients.name })
     .from(documents)
     .innerJoin(projects, eq(projects.id, documents.projectId))
     .innerJoin(clients, eq(clients.id, projects.clientId))
-    .where(isAmong(id, [...byEstimate.keys()]))
+    .where(isAmong(id, [...new Set(fromList.map(({ documentId }) => documentId))]))
     .orderBy(desc(documents.updatedAt));
-  return estimates.map((estimate) => {
-    const changes = byEstimate.get(estimate.id) ?? [];
+  const allLines = await Promise.all(candidates.map((estimate) => getLines(db, estimate.id)));
+  const sources = await getPriceSources(db, allLines.flat());
+
+  return candidates.flatMap((estimate, at) => {
+    // A cost that a line never had is news of a recipe, not of a price.
+    const changes = priceChanges(allLines[at] ?? [], estimate.kind, sources).filter(
+      ({ line, price, cost, isCostUnknown }) =>
+        lineIds.has(line.id) && (price || isCostUnknown || cost?.from !== null),
+    );
+    if (changes.length === 0) return [];
     return {
       ...estimate,
       lineCount: changes.length,
-      marginLost: marginLost(changes),
+      marginLost: marginLost(changes, estimate.decimals),
       hasUnknownCost: changes.some(({ isCostUnknown }) => isCostUnknown),
     };
   });
@@ -58,20 +51,16 @@ async function getLinesFromList(db: Database, pricelistId: string) {
   const recipeIds = using.map(({ id }) => id);
   const itemIds = db.select({ id: items.id }).from(items).where(eq(items.pricelistId, pricelistId));
 
-  const { id, documentId, isHeading, creditedLineId, option, quantity, unit } = lines;
-  const { unitPrice, cost, sourceItemId, sourcePrice, sourceCost } = lines;
+  const { id, documentId, sourceItemId } = lines;
   return readRows(
     db,
     db
-      .select({
-        ...{ id, documentId, isHeading, creditedLineId, option, quantity, unit },
-        ...{ unitPrice, cost, sourceItemId, sourcePrice, sourceCost },
-      })
+      .select({ id, documentId })
       .from(documents)
       .innerJoin(lines, eq(documentId, documents.id))
       .where(
         and(
-          eq(documents.kind, 'estimate'),
+          isKindThat(isForClient),
           inArray(documents.status, ['draft', 'sent']),
           or(
             inArray(sourceItemId, itemIds),

@@ -5,7 +5,6 @@ import { isReadOnly } from '@/domain/documents/document';
 import { finishedIngredient } from '@/domain/ordering/ingredient-draft';
 import { materialProblem } from '@/domain/ordering/material';
 import { type Recipe, recipeFor } from '@/domain/ordering/recipe';
-import { isWork } from '@/domain/ordering/work';
 
 import { found, StoreError } from '../db/errors';
 import type { Database, Transaction } from '../db/store';
@@ -76,7 +75,7 @@ export async function saveRecipeFor(
   const written = new Map([[recipe.id, recipe]]);
   const waiting = estimate.lines.filter(
     (line) =>
-      isWork(line) &&
+      line.kind === 'work' &&
       (line.cost === null || line.cost === line.sourceCost) &&
       recipeFor(line, written),
   );

@@ -1,13 +1,9 @@
 import { eq } from 'drizzle-orm';
 
-import type { Line } from '@/domain/documents/line';
+import { isGoods, type Line } from '@/domain/documents/line';
 import type { Catalogue } from '@/domain/ordering/material';
 import type { Recipes } from '@/domain/ordering/recipe';
-import {
-  type PriceSources,
-  type SourcedLine,
-  withRecipeCosts,
-} from '@/domain/ordering/todays-prices';
+import { type PriceSources, withRecipeCosts } from '@/domain/ordering/todays-prices';
 
 import { isAmong, readRows } from '../db/bulk';
 import type { Database } from '../db/store';
@@ -48,9 +44,10 @@ export async function getRecipes(db: Database, ids: readonly string[]): Promise<
 /** The recipes and items that the lines come from, and any other items that are asked for. */
 export async function getPriceSources(
   db: Database,
-  lines: readonly SourcedLine[],
+  allLines: readonly Line[],
   otherItemIds: readonly string[] = [],
 ): Promise<PriceSources> {
+  const lines = allLines.filter(isGoods);
   const sourceIds = lines.flatMap(({ sourceItemId }) => sourceItemId ?? []);
   const found = await getRecipes(db, [...sourceIds, ...lines.map(({ id }) => id)]);
   const ingredients = [...found.values()].flatMap((recipe) => recipe.ingredients);

@@ -2,7 +2,8 @@ import { addProject, openConnection, openTestStore } from '@test/sqlite';
 
 import { BLANK_ITEM } from '@/domain/catalogue/pricelist';
 import { planReimport } from '@/domain/catalogue/reimport';
-import { lineFromItem, newLine } from '@/domain/documents/line';
+import { lineFromItem } from '@/domain/documents/item-lines';
+import { newLine } from '@/domain/documents/line';
 
 import { createDocument } from '../documents/create';
 import { getDocument } from '../documents/read';

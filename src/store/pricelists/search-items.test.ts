@@ -3,7 +3,7 @@ import fc from 'fast-check';
 
 import { BLANK_ITEM } from '@/domain/catalogue/pricelist';
 import { isFoundBy } from '@/domain/directory/search-text';
-import { lineFromItem } from '@/domain/documents/line';
+import { lineFromItem } from '@/domain/documents/item-lines';
 
 import { createDocument } from '../documents/create';
 import { getDocument } from '../documents/read';

@@ -1,5 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 
+import { isExtraWork, kindsThat } from '@/domain/documents/kinds';
+
 import type { Transaction } from '../db/store';
 import { deleteUnusedRecipes } from '../ordering/deleted-items';
 import { deletePricelist } from '../pricelists/lists';
@@ -15,7 +17,7 @@ export async function removeSamples(tx: Transaction) {
 
 const REMOVE_JOB = [
   sql`DELETE FROM documents WHERE id IN (SELECT id FROM projects WHERE is_sample) AND NOT EXISTS
-    (SELECT 1 FROM documents AS extra WHERE extra.parent_id = documents.id AND extra.kind = 'estimate')`,
+    (SELECT 1 FROM documents AS extra WHERE extra.parent_id = documents.id AND extra.kind IN ${kindsThat(isExtraWork)})`,
   sql`DELETE FROM rooms WHERE id IN (SELECT id FROM projects WHERE is_sample)`,
   sql`DELETE FROM projects WHERE is_sample
     AND NOT EXISTS (SELECT 1 FROM documents WHERE project_id = projects.id)

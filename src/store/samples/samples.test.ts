@@ -68,7 +68,7 @@ test('an own estimate in the sample project stays whole, a copy of the sample to
 
 test('extra work keeps the estimate that it adds to', async () => {
   const { id } = (await loadSamples()).project;
-  await store.write(createDocument, { projectId: id, parentId: id, kind: 'estimate', title: '' });
+  await store.write(createDocument, { projectId: id, parentId: id, kind: 'extra', title: '' });
   await store.write(removeSamples);
   expect(await column('SELECT parent_id FROM documents ORDER BY 1')).toEqual([null, id]);
 });

@@ -8,8 +8,9 @@ import {
   uniqueIndex,
 } from 'drizzle-orm/sqlite-core';
 
-import { DOCUMENT_KINDS, DOCUMENT_STATUSES, type Signature } from '@/domain/documents/document';
-import type { OptionState } from '@/domain/documents/line';
+import type { Signature, TaxPart } from '@/domain/documents/document';
+import { DOCUMENT_KINDS, DOCUMENT_STATUSES } from '@/domain/documents/kinds';
+import { type Choice, LINE_KINDS, type OptionState } from '@/domain/documents/line';
 import type { MeasureRow } from '@/domain/measuring/row';
 
 import { cents, flag, id, optionalText, timestamps } from './columns';
@@ -29,6 +30,7 @@ export const documents = sqliteTable(
     number: text(),
     date: text().notNull(),
     currency: text().notNull(),
+    decimals: integer().notNull().default(2),
     ...timestamps(),
 
     discountRate: integer().notNull().default(0),
@@ -39,6 +41,7 @@ export const documents = sqliteTable(
     taxName: optionalText(),
     noTaxNote: optionalText(),
     vatRate: integer().notNull().default(0),
+    taxParts: text({ mode: 'json' }).$type<TaxPart[]>().notNull().default([]),
     validUntil: text(),
     depositRate: integer().notNull().default(0),
     terms: optionalText(),
@@ -68,8 +71,12 @@ export const lines = sqliteTable(
     documentId: text()
       .notNull()
       .references(() => documents.id, { onDelete: 'cascade' }),
+    /** Positions leave gaps, so that a line can be put between two without moving either. */
     position: integer().notNull(),
-    isHeading: flag(),
+    kind: text({ enum: LINE_KINDS }).notNull().default('work'),
+    depth: integer().notNull().default(0),
+    choice: text({ mode: 'json' }).$type<Choice>(),
+    isAllowance: flag(),
     code: optionalText(),
     description: text().notNull(),
     note: optionalText(),

@@ -1,6 +1,6 @@
-import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { customType, index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { Printable } from '@/domain/documents/printable';
+import { type Printable, upgraded } from '@/domain/documents/printable';
 
 import { flag, id } from './columns';
 import { documents } from './documents';
@@ -15,7 +15,27 @@ export const logos = sqliteTable('logos', {
   base64: text().notNull(),
 });
 
-/** What the reader saw, each time that a document was sent or accepted. */
+/** Stored as it was made, and read in today's shape. */
+const printable = customType<{ data: Printable; driverData: string }>({
+  dataType: () => 'text',
+  toDriver: (value) => JSON.stringify(value),
+  fromDriver: (json) => upgraded(JSON.parse(json)),
+});
+
+/** What a reader saw. A document that is sent again unchanged shares the one that it has. */
+export const printables = sqliteTable(
+  'printables',
+  {
+    id: id(),
+    documentId: text()
+      .notNull()
+      .references(() => documents.id, { onDelete: 'cascade' }),
+    printable: printable().notNull(),
+  },
+  (table) => [index('printables_by_document').on(table.documentId)],
+);
+
+/** Each time that a document was sent or accepted. */
 export const sentCopies = sqliteTable(
   'sent_copies',
   {
@@ -27,13 +47,16 @@ export const sentCopies = sqliteTable(
     event: text({ enum: ['sent', 'accepted'] }).notNull(),
     createdAt: integer().notNull(),
     // These three repeat the printable, so that a list of copies need not read it.
-    edition: text().notNull(),
+    fingerprint: text().notNull(),
     total: text().notNull(),
     signer: text().notNull(),
-    printable: text({ mode: 'json' }).$type<Printable>().notNull(),
+    printableId: text()
+      .notNull()
+      .references(() => printables.id, { onDelete: 'cascade' }),
   },
   (table) => [
     index('sent_copies_by_document').on(table.documentId, table.createdAt),
     index('sent_copies_by_logo').on(table.logoId),
+    index('sent_copies_by_printable').on(table.printableId),
   ],
 );

@@ -1,5 +1,6 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import type { TaxPart } from '@/domain/documents/document';
 import { DEFAULT_NUMBER_PREFIX } from '@/domain/documents/numbering';
 
 import { flag, optionalText } from './columns';
@@ -15,6 +16,7 @@ export const settings = sqliteTable('settings', {
   chargesTax: flag().default(true),
   taxName: optionalText(),
   vatRate: integer(),
+  taxParts: text({ mode: 'json' }).$type<TaxPart[]>().notNull().default([]),
   noTaxNote: optionalText(),
   purchaseTaxRate: integer(),
   numberPrefix: text().notNull().default(DEFAULT_NUMBER_PREFIX),

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { ProjectStatus } from '@/domain/directory/project';
-import type { DocumentStatus } from '@/domain/documents/document';
+import type { DocumentStatus } from '@/domain/documents/kinds';
 
 import { useLocale } from '../theme/locale';
 import { Text } from '../theme/text';

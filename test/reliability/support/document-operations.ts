@@ -1,5 +1,6 @@
 import { addLines, changeHeader, changeLine, moveLine, removeLine } from '@/domain/documents/edits';
-import { lineFromItem } from '@/domain/documents/line';
+import { lineFromItem } from '@/domain/documents/item-lines';
+import { KINDS } from '@/domain/documents/kinds';
 import { addByHand } from '@/domain/ordering/choices';
 import { materialOf } from '@/domain/ordering/material';
 import { creditableLines, creditLines } from '@/domain/pricing/credits';
@@ -30,8 +31,8 @@ const STATUSES = ['draft', 'sent', 'accepted', 'rejected', 'ordered'];
 export const ANY_NEW_NUMBER = 'any new number';
 const english = createLocale('en');
 
-const isEstimate = ({ kind }) => kind === 'estimate';
-const isExtra = (document) => isEstimate(document) && document.parentId !== null;
+const isEstimate = ({ kind }) => kind === 'estimate' || kind === 'extra';
+const isExtra = ({ kind }) => kind === 'extra';
 const isOpenEstimate = (document) =>
   isEstimate(document) && ['draft', 'sent'].includes(document.status);
 const hasLines = ({ lines }) => lines.length > 0;
@@ -46,7 +47,7 @@ const draft = (projectId, kind, more) => ({
   parentId: null,
   kind,
   status: 'draft',
-  number: kind === 'estimate' ? ANY_NEW_NUMBER : null,
+  number: isEstimate({ kind }) ? ANY_NEW_NUMBER : null,
   lines: [],
   ...more,
 });
@@ -103,10 +104,12 @@ export const DOCUMENT_OPERATIONS = {
     );
   },
 
-  'write lines': editing(({ r, newId }) => addLines(r.some(1, 4, () => any.anyLine(r, newId())))),
-  'pick an item': editing(async (user) => {
+  'write lines': editing(({ r, newId }, { header }) =>
+    addLines(r.some(1, 4, () => any.anyLine(r, newId(), KINDS[header.kind].lineKind))),
+  ),
+  'pick an item': editing(async (user, { header }) => {
     const item = await pickItem(user);
-    return item && addLines([lineFromItem(user.newId(), item)]);
+    return item && addLines([lineFromItem(user.newId(), item, KINDS[header.kind].lineKind)]);
   }),
   'change a line': editing(
     ({ r }, _, line) => changeLine(line.id, { quantity: r.quantity() }),
@@ -134,7 +137,7 @@ export const DOCUMENT_OPERATIONS = {
     const [id, to] = [anyId(r, model.documents), r.pick(STATUSES)];
     if (!id) return undefined;
     const { status, kind } = model.documents[id];
-    const moves = MOVES[kind === 'estimate' ? kind : 'list'];
+    const moves = MOVES[isEstimate({ kind }) ? 'estimate' : 'list'];
     const isAllowed = to === 'draft' ? status !== 'draft' : moves.includes(`${status}>${to}`);
     return {
       run: [changeStatus, id, to],
@@ -171,7 +174,7 @@ export const DOCUMENT_OPERATIONS = {
   'add extra work'({ r, model }) {
     const id = anyId(r, model.documents, ({ status }) => status === 'accepted');
     const { projectId, parentId } = model.documents[id] ?? {};
-    const extra = draft(projectId, 'estimate', { parentId: parentId ?? id });
+    const extra = draft(projectId, 'extra', { parentId: parentId ?? id });
     const effect = (next, extraId) => (next.documents[extraId] = extra);
     return id && { run: [createExtraWork, id, r.text()], effect };
   },

@@ -20,7 +20,7 @@ export const dump = ({ store }) => store.borrow(dumpOf);
 
 /** Without the bulkiest tables, for what looks at the business after every step. */
 export const survey = ({ store }) =>
-  store.borrow((live) => dumpOf(live, ['item_grams', 'sent_copies', 'logos']));
+  store.borrow((live) => dumpOf(live, ['item_grams', 'sent_copies', 'printables', 'logos']));
 
 export const dumpFile = (device) => withConnection(device.openDatabase(), dumpOf);
 

@@ -1,3 +1,5 @@
+import { fieldsOf } from '@/domain/documents/line';
+
 /** The part of a business that the model follows, as plain objects by id. */
 export function modelOf(tables) {
   const byId = (rows, value) => Object.fromEntries(rows.map((row) => [row.id, value(row)]));
@@ -21,7 +23,9 @@ export function modelOf(tables) {
 }
 
 export const modelLines = (lines) =>
-  lines.map(({ description, quantity, unitPrice }) => [description, quantity, unitPrice]);
+  lines
+    .map(fieldsOf)
+    .map(({ description, quantity, unitPrice }) => [description, quantity, unitPrice]);
 
 /** The id of any record that passes the test, or undefined. */
 export const anyId = (r, records, test = () => true) =>

@@ -40,10 +40,12 @@ export const anyItem = (r, index) => ({
   material: r.price(),
 });
 
-export const anyLine = (r, id) =>
+export const anyLine = (r, id, kind = 'work') =>
   newLine(id, {
     ...texts(r, 'code', 'description', 'note'),
-    isHeading: r.fraction() < 0.1,
+    kind: r.fraction() < 0.15 ? r.pick(['section', 'section', 'text']) : kind,
+    choice: r.pick([null, { recommendedId: null, pickedId: null }]),
+    isAllowance: r.flag(),
     unit: r.pick(['m2', 'm2', 'm2', 'pct']),
     quantity: r.quantity(),
     unitPrice: r.price(),
@@ -64,12 +66,18 @@ const anyMeasurement = (r) => ({
   pitch: r.pick([null, { kind: 'degrees', value: 30_000 }]),
 });
 
+const TAX_PARTS = [
+  { name: 'GST', rate: 5_000 },
+  { name: 'QST', rate: 16_000 },
+];
+
 export const anyEstimateTerms = (r) => ({
   ...texts(r, 'title', 'taxName', 'noTaxNote', 'terms'),
   discountRate: 5_000,
   // Past 2^53, where a float would lose the last cent.
   ...r.pick([{}, { discountAmount: 100n, agreedTotal: 2n ** 53n + 1n, agreedSubtotal: 2n ** 54n }]),
   vatRate: 21_000,
+  taxParts: r.pick([[], TAX_PARTS]),
   depositRate: 30_000,
   showMeasurements: r.flag(),
   sectionTotalsOnly: r.flag(),
@@ -87,6 +95,7 @@ export const anySettings = (r) => ({
   currency: r.pick(['CHF', 'EUR']),
   numberPrefix: r.pick(['E', 'K']),
   vatRate: 20_000,
+  taxParts: TAX_PARTS,
   purchaseTaxRate: 19_000,
   validDays: r.int(1, 90),
   depositRate: 10_000,

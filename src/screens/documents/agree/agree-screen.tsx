@@ -2,9 +2,9 @@ import Check from 'lucide-react-native/icons/check';
 import { useMemo, useState } from 'react';
 
 import { useNavigator } from '@/data/navigation';
-import { takesDiscount } from '@/domain/documents/document';
 import type { Edit } from '@/domain/documents/edits';
-import { NUMBER_RULES } from '@/domain/numbers/number-rules';
+import { takesDiscount } from '@/domain/documents/kinds';
+import { amountRule } from '@/domain/numbers/number-rules';
 import { agreeOn, dropAgreement, totalsFor, undiscountedTotal } from '@/domain/pricing/agreement';
 import { withEditableDocument } from '@/parts/document/with-document';
 import { StoreError } from '@/store/db/errors';
@@ -23,7 +23,7 @@ export const AgreeScreen = withEditableDocument(function Agree({ open, state }) 
   const { header } = document;
   const { t, format } = useLocale();
   const navigation = useNavigator();
-  const money = (amount: bigint) => format.money(amount, header.currency);
+  const money = (amount: bigint) => format.money(amount, header);
   const [entry, setEntry] = useState<NumberEntry>(
     header.agreedTotal === null ? null : Number(header.agreedTotal),
   );
@@ -74,7 +74,7 @@ export const AgreeScreen = withEditableDocument(function Agree({ open, state }) 
         hint={t('agree.undiscounted', { total: full })}
         error={error()}
         suffix={header.currency}
-        rule={NUMBER_RULES.amount}
+        rule={amountRule(header.decimals)}
         entry={entry}
         onChange={setEntry}
       />

@@ -3,7 +3,8 @@ import Percent from 'lucide-react-native/icons/percent';
 
 import { useNavigator } from '@/data/navigation';
 import { useSettings, useStore } from '@/data/reads';
-import { type Document, isReadOnly, takesDiscount } from '@/domain/documents/document';
+import { type Document, isReadOnly } from '@/domain/documents/document';
+import { isForClient, takesDiscount } from '@/domain/documents/kinds';
 import { updateSettings } from '@/store/directory/settings';
 import { useLocale } from '@/ui/theme/locale';
 
@@ -13,7 +14,7 @@ export function useDealActions({ header, lines }: Document) {
   const store = useStore();
   const navigation = useNavigator();
   const { showMargin } = useSettings();
-  if (header.kind !== 'estimate') return [];
+  if (!isForClient(header)) return [];
 
   return [
     lines.length > 0 &&

@@ -5,7 +5,6 @@ import { useEffect, useState } from 'react';
 
 import { useRead, useStore } from '@/data/reads';
 import { canBeSigned, type Signature } from '@/domain/documents/document';
-import { changeLine } from '@/domain/documents/edits';
 import { useSettleAgreement } from '@/parts/document/agreement-question';
 import { SaveFailure } from '@/parts/document/save-failure';
 import { useChangeStatus } from '@/parts/document/use-change-status';
@@ -62,7 +61,7 @@ export const ClientViewScreen = withDocument(function ClientView(props: Document
       {isSigning ? (
         <Signing
           // Strokes never outlast the figures that they were drawn under.
-          key={printable.edition}
+          key={printable.fingerprint}
           printable={printable}
           clientName={client.name}
           onSign={sign}
@@ -107,9 +106,7 @@ export const ClientViewScreen = withDocument(function ClientView(props: Document
           <PrintableView
             printable={printable}
             logo={logo}
-            onToggleOption={
-              isOpen ? (lineId, option) => open.edit(changeLine(lineId, { option })) : undefined
-            }
+            onChoose={isOpen ? (choice) => open.edit(choice) : undefined}
           />
         </Screen>
       )}

@@ -2,6 +2,7 @@ import Eye from 'lucide-react-native/icons/eye';
 
 import { useNavigator } from '@/data/navigation';
 import { useStore } from '@/data/reads';
+import { isForClient } from '@/domain/documents/kinds';
 import { useSettleAgreement } from '@/parts/document/agreement-question';
 import type { DocumentProps } from '@/parts/document/with-document';
 import { hideCosts } from '@/store/directory/settings';
@@ -21,5 +22,5 @@ export function useClientViewAction({ open, state }: DocumentProps) {
     navigation.push('ClientView', { id: header.id });
   }
   const action = { label: t('signing.clientView'), icon: Eye, onPress: enter };
-  return header.kind === 'estimate' && lines.length > 0 && action;
+  return isForClient(header) && lines.length > 0 && action;
 }

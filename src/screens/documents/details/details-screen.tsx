@@ -2,8 +2,8 @@ import { object } from 'yup';
 
 import { useNavigator } from '@/data/navigation';
 import { useStore } from '@/data/reads';
-import { takesDiscount } from '@/domain/documents/document';
 import { changeDiscount, changeHeader } from '@/domain/documents/edits';
+import { isForClient, takesDiscount } from '@/domain/documents/kinds';
 import { NUMBER_RULES } from '@/domain/numbers/number-rules';
 import { withEditableDocument } from '@/parts/document/with-document';
 import { isNumberTaken } from '@/store/documents/numbers';
@@ -21,7 +21,6 @@ export const DetailsScreen = withEditableDocument(function Details({ open, state
   const { t } = useLocale();
   const store = useStore();
   const navigation = useNavigator();
-  const isEstimate = header.kind === 'estimate';
   const hasFixedDiscount = header.discountAmount !== null;
 
   const rules = fieldRules(t);
@@ -81,7 +80,7 @@ export const DetailsScreen = withEditableDocument(function Details({ open, state
         />
       )}
       <FormDate control={control} name="date" label={t('details.date')} required />
-      {isEstimate ? (
+      {isForClient(header) ? (
         <>
           <FormDate control={control} name="validUntil" label={t('details.validUntil')} />
           <FormNumber

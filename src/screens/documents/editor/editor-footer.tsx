@@ -2,7 +2,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share-2';
 import { StyleSheet } from 'react-native';
 
-import { isReadOnly, KINDS } from '@/domain/documents/document';
+import { isReadOnly } from '@/domain/documents/document';
+import { KINDS } from '@/domain/documents/kinds';
 import { staleAgreedTotal } from '@/domain/pricing/agreement';
 import { AgreementQuestion } from '@/parts/document/agreement-question';
 import { SaveFailure } from '@/parts/document/save-failure';
@@ -77,7 +78,7 @@ export function EditorFooter(props: DocumentProps) {
     );
   return (
     <>
-      {notices}{' '}
+      {notices}
       <Inline gap="xl" style={styles.desk}>
         <Stack grow gap="sm" style={styles.actions}>
           {!isReadOnly(header) && <AddByHand documentId={header.id} />}

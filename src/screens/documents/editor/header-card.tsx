@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { useNavigator } from '@/data/navigation';
 import { isReadOnly } from '@/domain/documents/document';
+import { isForClient } from '@/domain/documents/kinds';
 import type { DocumentProps } from '@/parts/document/with-document';
 import { Touchable } from '@/ui/controls/touchable';
 import { StatusBadge } from '@/ui/layout/badge';
@@ -24,7 +25,8 @@ export function HeaderCard(props: DocumentProps) {
   const isDesk = useIsDesk();
   const terms = joinDetails(
     header.validUntil && t('editor.validUntil', { date: format.date(header.validUntil) }),
-    header.depositRate > 0 && `${t('totals.deposit')} ${format.money(props.state.pricing.deposit)}`,
+    header.depositRate > 0 &&
+      `${t('totals.deposit')} ${format.amount(props.state.pricing.deposit, header.decimals)}`,
   );
 
   const summary = (
@@ -58,7 +60,7 @@ export function HeaderCard(props: DocumentProps) {
         {summary}
       </Touchable>
       <View style={isDesk && styles.fields}>
-        {header.kind === 'estimate' ? <RateFields {...props} /> : <OrderFields {...props} />}
+        {isForClient(header) ? <RateFields {...props} /> : <OrderFields {...props} />}
       </View>
     </Stack>
   );

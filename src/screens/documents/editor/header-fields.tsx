@@ -1,6 +1,6 @@
-import { takesDiscount } from '@/domain/documents/document';
 import { changeDiscount, changeHeader } from '@/domain/documents/edits';
-import { NUMBER_RULES } from '@/domain/numbers/number-rules';
+import { takesDiscount } from '@/domain/documents/kinds';
+import { amountRule, NUMBER_RULES } from '@/domain/numbers/number-rules';
 import { bindNumber, bindText } from '@/parts/document/bind-field';
 import type { DocumentProps } from '@/parts/document/with-document';
 import { DateField } from '@/ui/forms/fields/date-field';
@@ -30,7 +30,7 @@ export function RateFields({ open, state }: DocumentProps) {
           {...field}
           label={t('totals.discount')}
           suffix={isRate ? '%' : header.currency}
-          rule={isRate ? NUMBER_RULES.share : NUMBER_RULES.amount}
+          rule={isRate ? NUMBER_RULES.share : amountRule(header.decimals)}
           {...bindNumber(typing, `${header.id}/discount`, discount || null, toDiscount)}
         />
       )}

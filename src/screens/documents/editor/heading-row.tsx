@@ -1,7 +1,7 @@
 import { memo } from 'react';
 
 import { useNavigator } from '@/data/navigation';
-import { type DocumentKind, KINDS } from '@/domain/documents/document';
+import { type DocumentKind, KINDS } from '@/domain/documents/kinds';
 import type { Line } from '@/domain/documents/line';
 import type { Cents } from '@/domain/numbers/decimal';
 import { Touchable } from '@/ui/controls/touchable';
@@ -9,23 +9,26 @@ import { SectionHeading } from '@/ui/lists/row';
 import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';
 
-export interface RowProps {
+export interface RowProps<Shown extends Line = Line> {
   documentId: string;
   kind: DocumentKind;
-  line: Line;
+  line: Shown;
   amount: Cents;
+  decimals: number;
+  /** A section's, where sections nest. */
+  number?: string;
   readOnly: boolean;
 }
 
 export const HeadingRow = memo(function HeadingRow(props: RowProps) {
-  const { documentId, kind, line, amount, readOnly } = props;
+  const { documentId, kind, line, amount, decimals, number, readOnly } = props;
   const { format } = useLocale();
   const navigation = useNavigator();
   const heading = (
-    <SectionHeading title={line.description}>
-      {KINDS[kind].hasTotals && (
+    <SectionHeading title={number ? `${number} ${line.description}` : line.description}>
+      {KINDS[kind].hasTotals && line.kind === 'section' && (
         <Text variant="label" color="neutral" figure>
-          {format.money(amount)}
+          {format.amount(amount, decimals)}
         </Text>
       )}
     </SectionHeading>

@@ -3,8 +3,9 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import { useRef } from 'react';
 
 import { isReadOnly } from '@/domain/documents/document';
-import { lastWorkIndex } from '@/domain/documents/edits';
-import { awaitsMeasuring, type Line } from '@/domain/documents/line';
+import { awaitsMeasuring, isCharge, isGoods, type Line } from '@/domain/documents/line';
+import { outline } from '@/domain/documents/outline';
+import { lastWorkIndex } from '@/domain/documents/placing';
 import type { DocumentProps } from '@/parts/document/with-document';
 import { EmptyState } from '@/ui/layout/empty-state';
 import { List } from '@/ui/lists/list';
@@ -30,30 +31,35 @@ export function LineList(props: DocumentProps) {
   useScrollToAdded(lines, list);
   useScrollToInvalid(props, list);
   const isDesk = useIsDesk();
-  const Row = isDesk ? TableRow : LineRow;
+  const [Row, Heading] = isDesk ? [TableRow, TableHeading] : [LineRow, HeadingRow];
   const lastWork = lastWorkIndex(lines);
-  const hasSections = lines.some((line) => line.isHeading);
-  const isMeasuring = !isReadOnly(header) && lines.some((line) => line.measurements);
+  const { sections, isNested } = outline(lines);
+  const isMeasuring =
+    !isReadOnly(header) && lines.some((line) => isGoods(line) && line.measurements);
 
   // Rows get only their own plain values, so an edit redraws just the rows whose figures it changed.
   function renderItem({ item: line, index }: { item: Line; index: number }) {
     const row = {
-      line,
       documentId: header.id,
       kind: header.kind,
       amount: state.pricing.amounts[index] ?? 0n,
+      decimals: header.decimals,
       readOnly: isReadOnly(header),
     };
-    if (line.isHeading) return isDesk ? <TableHeading {...row} /> : <HeadingRow {...row} />;
+    if (!isCharge(line)) {
+      const number = isNested ? sections.get(index)?.number : undefined;
+      return <Heading {...row} {...{ line, number }} />;
+    }
     const percentBase = state.pricing.percentBases.get(index);
     return (
       <Row
         // The list reuses a row for other lines, which must not inherit what was being typed.
         key={line.id}
         {...row}
-        {...{ open, focus, percentBase }}
+        {...{ line, open, focus, percentBase }}
+        isCounted={!!state.pricing.isCounted[index]}
         hasWorkBelow={percentBase !== undefined && index < lastWork}
-        isOutsideSections={percentBase !== undefined && hasSections}
+        isOutsideSections={percentBase !== undefined && sections.size > 0}
         offersMeasuring={isMeasuring && awaitsMeasuring(line)}
         invalidQuantity={state.invalidText[`${line.id}/quantity`]}
         invalidPrice={state.invalidText[`${line.id}/unitPrice`]}
@@ -68,7 +74,7 @@ export function LineList(props: DocumentProps) {
     extraData: state,
     renderItem,
     keyExtractor: (line: Line) => line.id,
-    getItemType: (line: Line) => String(line.isHeading),
+    getItemType: (line: Line) => String(isCharge(line)),
   };
   const empty = lines.length === 0 && (
     <EmptyState icon={ListPlus} title={t('editor.empty')} hint={t('editor.emptyHint')} />

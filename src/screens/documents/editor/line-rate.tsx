@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { useSettings } from '@/data/reads';
 import { isPriceMissing } from '@/domain/documents/document';
-import { isCredit, isPercentLine } from '@/domain/documents/line';
 import type { Locale } from '@/i18n/locale';
 import { joinDetails } from '@/ui/lists/details';
 import { useLocale } from '@/ui/theme/locale';
@@ -25,26 +24,31 @@ export function LineRate(props: LineRowProps) {
 }
 
 /** What the quantity is multiplied by. */
-export function rateText({ line, kind, percentBase }: LineRowProps, { t, format }: Locale): string {
-  if (isCredit(line)) return t('editor.credit');
-  if (percentBase !== undefined) return t('editor.ofAbove', { sum: format.money(percentBase) });
-  if (line.unitPrice !== null) return `× ${format.price(line.unitPrice)}`;
+export function rateText(
+  { line, kind, decimals, percentBase }: LineRowProps,
+  { t, format }: Locale,
+): string {
+  if (line.kind === 'credit') return t('editor.credit');
+  if (line.kind === 'percent')
+    return t('editor.ofAbove', { sum: format.amount(percentBase ?? 0n, decimals) });
+  if (line.unitPrice !== null) return `× ${format.price(line.unitPrice, decimals)}`;
   return isPriceMissing(line, kind) ? t('editor.priceMissing') : '';
 }
 
 /** The line's own tax rate, and its cost while costs are shown. */
-export function useLineFacts({ line, kind, taxName }: LineRowProps): string {
+export function useLineFacts({ line, decimals, taxName }: LineRowProps): string {
   const { t, format } = useLocale();
-  const showsCost = useSettings().showMargin && kind === 'estimate' && !isPercentLine(line);
   const cost =
-    line.cost === null
+    useSettings().showMargin &&
+    'cost' in line &&
+    (line.cost === null
       ? t('margin.noCost')
-      : t('margin.lineCost', { cost: format.price(line.cost) });
+      : t('margin.lineCost', { cost: format.price(line.cost, decimals) }));
   const tax =
     taxName !== null &&
     line.vatRate !== null &&
     `${format.taxName(taxName)}\u00a0${format.percent(line.vatRate)}`;
-  return joinDetails(tax, showsCost && cost);
+  return joinDetails(tax, cost);
 }
 
 const styles = StyleSheet.create({

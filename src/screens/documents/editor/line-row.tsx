@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { KINDS } from '@/domain/documents/document';
+import { KINDS } from '@/domain/documents/kinds';
 import { Touchable } from '@/ui/controls/touchable';
 import { Inline, Spread } from '@/ui/layout/layout';
 import { useRowStyles } from '@/ui/lists/row';
@@ -25,12 +25,12 @@ export const LineRow = memo(function LineRow(props: LineRowProps) {
       aside={
         KINDS[kind].hasTotals && (
           <Text variant="strong" color={ink} figure>
-            {format.money(amount)}
+            {format.amount(amount, props.decimals)}
           </Text>
         )
       }
     >
-      {kind === 'product' && line.code ? <Text variant="detail">{line.code}</Text> : null}
+      {!KINDS[kind].hasTotals && line.code ? <Text variant="detail">{line.code}</Text> : null}
       <Text variant="strong" color={ink} numberOfLines={3}>
         {line.description}
       </Text>

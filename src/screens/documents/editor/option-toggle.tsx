@@ -3,7 +3,7 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 
 import type { OpenDocument } from '@/data/document/open-document';
 import { changeLine } from '@/domain/documents/edits';
-import type { Line } from '@/domain/documents/line';
+import type { ChargeLine } from '@/domain/documents/line';
 import { Touchable } from '@/ui/controls/touchable';
 import { Badge } from '@/ui/layout/badge';
 import { Inline } from '@/ui/layout/layout';
@@ -12,7 +12,7 @@ import { useLocale } from '@/ui/theme/locale';
 
 interface Props {
   open: OpenDocument;
-  line: Line;
+  line: ChargeLine;
   readOnly: boolean;
 }
 

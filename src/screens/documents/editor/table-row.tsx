@@ -1,10 +1,11 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { isPriceMissing, KINDS } from '@/domain/documents/document';
+import { isPriceMissing } from '@/domain/documents/document';
 import { changeLine } from '@/domain/documents/edits';
-import { isCredit, isPercentLine } from '@/domain/documents/line';
-import { NUMBER_RULES } from '@/domain/numbers/number-rules';
+import { KINDS } from '@/domain/documents/kinds';
+import { isGoods } from '@/domain/documents/line';
+import { priceRule } from '@/domain/numbers/number-rules';
 import { bindNumber } from '@/parts/document/bind-field';
 import { Touchable } from '@/ui/controls/touchable';
 import { useNumberEntry } from '@/ui/forms/fields/use-number-entry';
@@ -30,17 +31,17 @@ export const TableRow = memo(function TableRow(props: LineRowProps) {
   const { ink, quantity, notices, openLine } = useLineRow(props);
   const key = `${line.id}/unitPrice` as const;
   const price = useNumberEntry({
-    rule: NUMBER_RULES.price,
+    rule: priceRule(props.decimals),
     optional: true,
     ...bindNumber(
       { open, invalidText: { [key]: invalidPrice } },
       key,
-      line.unitPrice,
+      isGoods(line) ? line.unitPrice : null,
       (unitPrice) => changeLine(line.id, { unitPrice }),
     ),
   });
 
-  const hasTypedPrice = !readOnly && !isPercentLine(line) && !isCredit(line);
+  const hasTypedPrice = !readOnly && isGoods(line);
   const hasNotices = props.hasWorkBelow || (invalidQuantity ?? invalidPrice) !== undefined;
   const detail = joinDetails(line.code, useLineFacts(props), line.note);
   const summary = (
@@ -85,7 +86,7 @@ export const TableRow = memo(function TableRow(props: LineRowProps) {
         {KINDS[kind].hasTotals && (
           <View role="cell" style={table.amount}>
             <Text variant="strong" color={ink} figure>
-              {format.money(amount)}
+              {format.amount(amount, props.decimals)}
             </Text>
             {hasTypedPrice && isPriceMissing(line, kind) && (
               <Text variant="caption" color="danger" figure>

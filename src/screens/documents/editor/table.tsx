@@ -1,7 +1,8 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
-import { type DocumentHeader, KINDS } from '@/domain/documents/document';
+import { type DocumentHeader } from '@/domain/documents/document';
+import { KINDS } from '@/domain/documents/kinds';
 import { Inline } from '@/ui/layout/layout';
 import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';

@@ -1,5 +1,7 @@
-import { type DocumentHeader, isExtraWork } from '@/domain/documents/document';
-import type { Totals as Figures } from '@/domain/pricing/pricing';
+import { type DocumentHeader } from '@/domain/documents/document';
+import { isExtraWork, isForClient } from '@/domain/documents/kinds';
+import type { Cents } from '@/domain/numbers/decimal';
+import { taxedAt, type Totals as Figures } from '@/domain/pricing/pricing';
 import { FigureLine } from '@/ui/layout/figure-line';
 import { useIsKeyboardUp } from '@/ui/layout/keyboard';
 import { Stack } from '@/ui/layout/layout';
@@ -15,10 +17,10 @@ export function Totals({ header, totals, isFolded }: Props & { isFolded?: boolea
   const { t, format } = useLocale();
   const { isCramped } = useTextSize();
   const hasRoom = !useIsKeyboardUp() && !isFolded && !isCramped;
-  const total = format.money(totals.total, header.currency);
+  const total = format.money(totals.total, header);
   return (
     <Stack gap="none">
-      {header.kind === 'estimate' && hasRoom && <Breakdown header={header} totals={totals} />}
+      {isForClient(header) && hasRoom && <Breakdown header={header} totals={totals} />}
       <FigureLine variant="display" label={t('totals.total')} figure={total} />
     </Stack>
   );
@@ -27,7 +29,7 @@ export function Totals({ header, totals, isFolded }: Props & { isFolded?: boolea
 /** Large text leaves the footer no room for the breakdown, so it scrolls with the header. */
 export function HeadBreakdown(props: Props) {
   const { isCramped } = useTextSize();
-  if (!isCramped || props.header.kind !== 'estimate') return null;
+  if (!isCramped || !isForClient(props.header)) return null;
   return (
     <Stack gap="none">
       <Breakdown {...props} />
@@ -37,33 +39,34 @@ export function HeadBreakdown(props: Props) {
 
 function Breakdown({ header, totals }: Props) {
   const { t, format } = useLocale();
-  const tax = format.taxName(header.taxName);
-  const rates =
-    totals.rates.length > 0 ? totals.rates : [{ rate: header.vatRate, net: 0n, vat: 0n }];
+  const rates = totals.rates.length > 0 ? totals.rates : [taxedAt(header.vatRate, 0n, header)];
+  const amount = (figure: Cents) => format.amount(figure, header.decimals);
   const isRate = header.discountAmount === null && header.discountRate > 0;
   const discount = t('totals.discount') + (isRate ? ` ${format.percent(header.discountRate)}` : '');
 
   return (
     <>
-      <FigureLine label={t('totals.subtotal')} figure={format.money(totals.subtotal)} />
-      {!isExtraWork(header) && (
-        <FigureLine label={discount} figure={format.money(-totals.discount)} />
-      )}
+      <FigureLine label={t('totals.subtotal')} figure={amount(totals.subtotal)} />
+      {!isExtraWork(header) && <FigureLine label={discount} figure={amount(-totals.discount)} />}
       {!isExtraWork(header) && header.chargesTax && (
-        <FigureLine label={t('totals.net')} figure={format.money(totals.net)} />
+        <FigureLine label={t('totals.net')} figure={amount(totals.net)} />
       )}
       {header.chargesTax &&
-        rates.map(({ rate, net, vat }) => (
-          <FigureLine
-            key={rate}
-            figure={format.money(vat)}
-            label={
+        rates.flatMap(({ rate: whole, net, taxes }) =>
+          taxes.map((part, index) => {
+            const [tax, rate] = [
+              part.name || format.taxName(header.taxName),
+              format.percent(part.rate),
+            ];
+            const label =
               rates.length > 1
-                ? t('totals.vatOn', { tax, rate: format.percent(rate), net: format.money(net) })
-                : `${tax} ${format.percent(rate)}`
-            }
-          />
-        ))}
+                ? t('totals.vatOn', { tax, rate, net: amount(net) })
+                : `${tax} ${rate}`;
+            return (
+              <FigureLine key={`${whole}/${index}`} label={label} figure={amount(part.amount)} />
+            );
+          }),
+        )}
     </>
   );
 }

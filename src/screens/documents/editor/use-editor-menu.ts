@@ -11,6 +11,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useNavigator } from '@/data/navigation';
 import { useStore } from '@/data/reads';
 import { isReadOnly, nextStatuses } from '@/domain/documents/document';
+import { isForClient } from '@/domain/documents/kinds';
 import { useStatusChange } from '@/parts/document/use-status-change';
 import type { DocumentProps } from '@/parts/document/with-document';
 import { duplicateDocument } from '@/store/documents/create';
@@ -33,7 +34,7 @@ const STATUS_ICONS = {
 
 export function useEditorMenu({ open, state }: DocumentProps, allowLeaving: () => void) {
   const { header, lines } = state.document;
-  const { id, title, kind } = header;
+  const { id, title } = header;
   const { t } = useLocale();
   const store = useStore();
   const dialogs = useDialogs();
@@ -76,7 +77,7 @@ export function useEditorMenu({ open, state }: DocumentProps, allowLeaving: () =
       icon: ArrowUpDown,
       onPress: () => navigation.push('Reorder', { id }),
     };
-  const copyLabel = t(kind === 'estimate' ? 'editor.duplicateEstimate' : 'editor.duplicateList');
+  const copyLabel = t(isForClient(header) ? 'editor.duplicateEstimate' : 'editor.duplicateList');
 
   return () =>
     dialogs.groupedMenu(title, [

@@ -3,7 +3,13 @@ import { StyleSheet } from 'react-native';
 import type { OpenDocument } from '@/data/document/open-document';
 import { useNavigator } from '@/data/navigation';
 import { changeLine, moveLine } from '@/domain/documents/edits';
-import { hasTypedQuantity, isCredit, quantityRule } from '@/domain/documents/line';
+import {
+  type ChargeLine,
+  hasTypedQuantity,
+  isCredit,
+  isGoods,
+  quantityRule,
+} from '@/domain/documents/line';
 import type { Cents } from '@/domain/numbers/decimal';
 import { bindNumber } from '@/parts/document/bind-field';
 import { Button } from '@/ui/controls/button';
@@ -20,7 +26,8 @@ import type { RowProps } from './heading-row';
 import { NumberChip } from './number-chip';
 import type { QuantityFocus } from './use-quantity-focus';
 
-export interface LineRowProps extends RowProps {
+export interface LineRowProps extends RowProps<ChargeLine> {
+  isCounted: boolean;
   open: OpenDocument;
   focus: QuantityFocus;
   invalidQuantity: string | undefined;
@@ -53,9 +60,10 @@ export function useLineRow(props: LineRowProps) {
   });
 
   function quantity() {
-    if (!readOnly && line.measurements) return <MeasuredChip documentId={documentId} line={line} />;
+    if (!readOnly && isGoods(line) && line.measurements)
+      return <MeasuredChip documentId={documentId} line={line} />;
     if (readOnly || !hasTypedQuantity(line)) {
-      return <Text variant="strong">{format.quantity(line.quantity, line.unit)}</Text>;
+      return <Text variant="strong">{format.quantity(Number(line.quantity), line.unit)}</Text>;
     }
     return (
       <NumberChip
@@ -70,7 +78,7 @@ export function useLineRow(props: LineRowProps) {
   }
 
   return {
-    ink: line.option === 'open' ? ('muted' as const) : ('text' as const),
+    ink: props.isCounted ? ('text' as const) : ('muted' as const),
     quantity: quantity(),
     notices: (
       <>

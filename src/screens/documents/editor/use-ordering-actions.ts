@@ -2,6 +2,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 
 import { useNavigator } from '@/data/navigation';
+import { isForClient } from '@/domain/documents/kinds';
 import type { DocumentProps } from '@/parts/document/with-document';
 import { useLocale } from '@/ui/theme/locale';
 
@@ -18,7 +19,7 @@ export function useOrderingActions({ open, state }: DocumentProps) {
   const hasLines = lines.length > 0;
   return {
     order: hasLines &&
-      header.kind === 'estimate' &&
+      isForClient(header) &&
       header.status !== 'rejected' && {
         label: t('ordering.title'),
         icon: ShoppingCart,

@@ -12,14 +12,15 @@ import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';
 
 interface Props extends CreditableLine {
+  decimals: number;
   entry: NumberEntry;
   credit: Cents | undefined;
   onChange: (entry: NumberEntry) => void;
 }
 
-export function CreditRow({ line, remaining, entry, credit, onChange }: Props) {
+export function CreditRow({ line, remaining, decimals, entry, credit, onChange }: Props) {
   const { t, format } = useLocale();
-  const available = `${format.quantity(remaining, line.unit)} × ${format.price(line.unitPrice ?? 0)}`;
+  const available = `${format.quantity(remaining, line.unit)} × ${format.price(line.unitPrice ?? 0, decimals)}`;
   return (
     <Stack padded gap="sm" role="group" aria-label={line.description} style={useRowStyles().row}>
       <Spread
@@ -27,7 +28,7 @@ export function CreditRow({ line, remaining, entry, credit, onChange }: Props) {
         aside={
           credit !== undefined && (
             <Text variant="strong" figure>
-              {format.money(-credit)}
+              {format.amount(-credit, decimals)}
             </Text>
           )
         }

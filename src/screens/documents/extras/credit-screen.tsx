@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 
 import { useNavigator } from '@/data/navigation';
 import { useRead, useStore } from '@/data/reads';
-import { isExtraWork } from '@/domain/documents/document';
+import { isExtraWork } from '@/domain/documents/kinds';
 import {
   creditableLines,
   type CreditBasis,
@@ -57,7 +57,7 @@ function Credits({ open, state, basis }: DocumentProps & { basis: CreditBasis })
   );
   const credits = creditLines(basis, dropped, newId);
   const amounts = takenByLine(credits);
-  const percentShares = credits.filter((credit) => !dropped.has(credit.creditedLineId ?? ''));
+  const percentShares = credits.filter((credit) => !dropped.has(credit.creditedLineId));
 
   function save() {
     if (rows.some(({ entry }) => typeof entry === 'string')) throw new StoreError('invalidField');
@@ -77,13 +77,13 @@ function Credits({ open, state, basis }: DocumentProps & { basis: CreditBasis })
           {percentShares.length > 0 && (
             <FigureLine
               label={t('extras.percentShare')}
-              figure={format.money(priceDocument(percentShares, header).subtotal)}
+              figure={format.amount(priceDocument(percentShares, header).subtotal, header.decimals)}
             />
           )}
           <FigureLine
             variant="display"
             label={t(header.chargesTax ? 'extras.creditBeforeTax' : 'extras.credit')}
-            figure={format.money(priceDocument(credits, header).subtotal, header.currency)}
+            figure={format.money(priceDocument(credits, header).subtotal, header)}
           />
           <SaveButton onPress={save} />
         </>
@@ -96,6 +96,7 @@ function Credits({ open, state, basis }: DocumentProps & { basis: CreditBasis })
           <CreditRow
             key={item.line.id}
             {...item}
+            decimals={header.decimals}
             credit={amounts.get(item.line.id)?.amount}
             onChange={(entry) => setTyped((all) => ({ ...all, [item.line.id]: entry }))}
           />

@@ -4,7 +4,8 @@ import Plus from 'lucide-react-native/icons/plus';
 
 import { useNavigator } from '@/data/navigation';
 import { useRead, useStore } from '@/data/reads';
-import { type DocumentHeader, isExtraWork, isReadOnly } from '@/domain/documents/document';
+import { type DocumentHeader, isReadOnly } from '@/domain/documents/document';
+import { isExtraWork } from '@/domain/documents/kinds';
 import { createExtraWork } from '@/store/documents/create-extra';
 import { getHeader } from '@/store/documents/read';
 import { Button } from '@/ui/controls/button';

@@ -2,9 +2,9 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 
 import { useNavigator } from '@/data/navigation';
 import { useRead } from '@/data/reads';
-import type { Document } from '@/domain/documents/document';
-import { editionOf } from '@/domain/documents/fingerprint';
-import { listCopies } from '@/store/documents/history';
+import { type Document, isReadOnly } from '@/domain/documents/document';
+import { fingerprintOf } from '@/domain/documents/fingerprint';
+import { getLastCopy } from '@/store/documents/history';
 import { Banner } from '@/ui/layout/banner';
 import { useLocale } from '@/ui/theme/locale';
 
@@ -13,8 +13,9 @@ export function EditedBanner({ document }: { document: Document }) {
   const { id } = document.header;
   const { t } = useLocale();
   const navigation = useNavigator();
-  const last = useRead(listCopies, id)?.[0];
-  if (!last || last.edition === editionOf(document)) return null;
+  const last = useRead(getLastCopy, id);
+  if (!last || isReadOnly(document.header)) return null;
+  if (last.fingerprint === fingerprintOf(document, last.context)) return null;
 
   return (
     <Banner

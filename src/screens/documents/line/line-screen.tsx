@@ -4,9 +4,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 
 import { useNavigator } from '@/data/navigation';
-import { KINDS } from '@/domain/documents/document';
-import { sectionEnd } from '@/domain/documents/edits';
-import { isCredit } from '@/domain/documents/line';
+import { isForClient, KINDS } from '@/domain/documents/kinds';
+import { isCharge, isCredit } from '@/domain/documents/line';
 import { bindText } from '@/parts/document/bind-field';
 import { SaveFailure } from '@/parts/document/save-failure';
 import { useAddLine } from '@/parts/document/use-add-line';
@@ -36,12 +35,12 @@ export const LineScreen = withEditableDocument<Params>(function LineEditor(props
   const { t, format } = useLocale();
   const navigation = useNavigator();
   const { blankLine } = useAddLine();
-  const index = sectionId ? sectionEnd(lines, sectionId) : undefined;
-  const draft = useLineDraft(props, { lineId, isHeading: false, index });
+  const kind = KINDS[header.kind].lineKind;
+  const draft = useLineDraft(props, { lineId, kind, place: { sectionId } });
   const { line, change, isStored } = draft;
   const showMenu = useLineMenu(props, line);
   // Headings and credits have screens of their own.
-  if (line.isHeading || isCredit(line)) throw new StoreError('notFound');
+  if (!isCharge(line) || isCredit(line)) throw new StoreError('notFound');
   const amount = state.pricing.amounts[lines.indexOf(line)] ?? 0n;
   const addAnother = () => navigation.replace('Line', blankLine(header.id, sectionId));
 
@@ -70,7 +69,7 @@ export const LineScreen = withEditableDocument<Params>(function LineEditor(props
             <FigureLine
               variant="display"
               label={t('line.amount')}
-              figure={format.money(amount, header.currency)}
+              figure={format.money(amount, header)}
             />
           )}
           <Pair>
@@ -97,7 +96,7 @@ export const LineScreen = withEditableDocument<Params>(function LineEditor(props
       <PriceFields {...props} draft={draft} />
       <TextField
         multiline
-        label={t(header.kind === 'estimate' ? 'line.clientNote' : 'line.note')}
+        label={t(isForClient(header) ? 'line.clientNote' : 'line.note')}
         {...bindText(open, `${lineId}/note`, line.note, (note) => change({ note }))}
       />
       <MoreFields {...props} draft={draft} />

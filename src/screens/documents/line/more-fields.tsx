@@ -1,6 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 
+import { isForClient } from '@/domain/documents/kinds';
 import { NUMBER_RULES } from '@/domain/numbers/number-rules';
 import { bindNumber, bindText } from '@/parts/document/bind-field';
 import type { DocumentProps } from '@/parts/document/with-document';
@@ -14,12 +15,12 @@ import type { LineDraft } from './use-line-draft';
 
 /** What a plain line does without, folded away until it is asked for or in use. */
 export function MoreFields({ open, state, draft }: DocumentProps & { draft: LineDraft }) {
-  const { line, change } = draft;
+  const { fields: line, change } = draft;
   const { header } = state.document;
   const { t, format } = useLocale();
-  const isEstimate = header.kind === 'estimate';
+  const hasOptions = isForClient(header);
   const [isOpen, setIsOpen] = useState(
-    !isEstimate || line.option !== null || line.vatRate !== null,
+    !hasOptions || line.option !== null || line.vatRate !== null,
   );
   if (!isOpen) {
     return (
@@ -34,7 +35,7 @@ export function MoreFields({ open, state, draft }: DocumentProps & { draft: Line
 
   return (
     <>
-      {isEstimate && (
+      {hasOptions && (
         <SwitchField
           label={t('line.option')}
           hint={t('line.optionHint')}

@@ -1,7 +1,9 @@
+import { useState } from 'react';
+
 import type { Unit } from '@/domain/catalogue/units';
-import { isPercentLine, quantityRule } from '@/domain/documents/line';
+import { quantityRule } from '@/domain/documents/line';
 import { ONE_UNIT } from '@/domain/numbers/decimal';
-import { NUMBER_RULES, ruleProblem } from '@/domain/numbers/number-rules';
+import { NUMBER_RULES, priceRule, ruleProblem } from '@/domain/numbers/number-rules';
 import { readTypedNumber } from '@/domain/numbers/typed-number';
 import { UnitField } from '@/parts/common/unit-field';
 import { bindNumber } from '@/parts/document/bind-field';
@@ -16,12 +18,15 @@ import { MeasureButton } from '../measure/measure-button';
 import type { LineDraft } from './use-line-draft';
 
 export function PriceFields({ open, state, draft }: DocumentProps & { draft: LineDraft }) {
-  const { line, change } = draft;
+  const { fields: line, change } = draft;
+  const isPercent = line.kind === 'percent';
+  // A percent line has no price, so a slip onto % and back must not lose the one that was typed.
+  const [lastGoods, setLastGoods] = useState(line);
   const { header, lines } = state.document;
   const { t, format } = useLocale();
   const typing = { open, invalidText: state.invalidText };
   const quantityKey = `${line.id}/quantity` as const;
-  const percentBase = state.pricing.percentBases.get(lines.indexOf(line)) ?? 0n;
+  const percentBase = state.pricing.percentBases.get(lines.indexOf(draft.line)) ?? 0n;
 
   /** The quantity is read again: 250 m² cannot become 250 %, but stays on screen to be corrected. */
   function changeUnit(unit: Unit) {
@@ -29,7 +34,10 @@ export function PriceFields({ open, state, draft }: DocumentProps & { draft: Lin
     const fits = !ruleProblem(line.quantity, rule);
     const unfit = fits ? undefined : format.entry(line.quantity, NUMBER_RULES.quantity);
     const text = state.invalidText[quantityKey] ?? unfit;
-    open.type(`${line.id}/unit`, change(fits ? { unit } : { unit, quantity: ONE_UNIT }));
+    if (!isPercent) setLastGoods(line);
+    const { unitPrice, cost, sourcePrice, sourceCost, packSize } = isPercent ? lastGoods : line;
+    const kept = { unit, unitPrice, cost, sourcePrice, sourceCost, packSize };
+    open.type(`${line.id}/unit`, change(fits ? kept : { ...kept, quantity: ONE_UNIT }));
     if (text === undefined) return;
     const reading = readTypedNumber(text, rule, format.decimalMark);
     open.type(quantityKey, reading.problem ? text : change({ quantity: reading.value }));
@@ -47,22 +55,24 @@ export function PriceFields({ open, state, draft }: DocumentProps & { draft: Lin
         />
         <UnitField grow value={line.unit} onChange={changeUnit} />
       </Pair>
-      {!isPercentLine(line) && <MeasureButton documentId={header.id} draft={draft} />}
-      {isPercentLine(line) ? (
-        <Text variant="detail">{t('line.percentHint', { sum: format.money(percentBase) })}</Text>
+      {!isPercent && <MeasureButton documentId={header.id} draft={draft} />}
+      {isPercent ? (
+        <Text variant="detail">
+          {t('line.percentHint', { sum: format.amount(percentBase, header.decimals) })}
+        </Text>
       ) : (
         <NumberField
           optional
           label={t('line.unitPrice')}
           hint={line.sourceItemId ? t('line.priceHint') : undefined}
           suffix={header.currency}
-          rule={NUMBER_RULES.price}
+          rule={priceRule(header.decimals)}
           {...bindNumber(typing, `${line.id}/unitPrice`, line.unitPrice, (unitPrice) =>
             change({ unitPrice }),
           )}
         />
       )}
-      {!isPercentLine(line) && <CostField {...{ open, state, draft }} />}
+      {!isPercent && <CostField {...{ open, state, draft }} />}
     </>
   );
 }

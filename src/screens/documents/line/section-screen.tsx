@@ -22,13 +22,11 @@ interface Params {
 
 export const SectionScreen = withEditableDocument<Params>(function Section(props) {
   const { lineId, aboveId } = props;
-  const { header, lines } = props.state.document;
+  const { header } = props.state.document;
   const { t } = useLocale();
   const navigation = useNavigator();
   const { routeToNewLine } = useAddLine();
-  const above = lines.findIndex((line) => line.id === aboveId);
-  const index = above < 0 ? undefined : above;
-  const draft = useLineDraft(props, { lineId, isHeading: true, index });
+  const draft = useLineDraft(props, { lineId, kind: 'section', place: { aboveId } });
   const done = () => draft.finish(navigation.goBack);
 
   async function addLines() {

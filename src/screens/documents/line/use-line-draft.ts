@@ -3,7 +3,8 @@ import { useEffect, useMemo, useState } from 'react';
 import { hasInvalidField } from '@/data/document/invalid-text';
 import { useNavigator } from '@/data/navigation';
 import { changeOrAddLine, removeLine } from '@/domain/documents/edits';
-import { type Line, newLine } from '@/domain/documents/line';
+import { fieldsOf, type LineFields, type LineKind, newLine } from '@/domain/documents/line';
+import type { Place } from '@/domain/documents/placing';
 import type { DocumentProps } from '@/parts/document/with-document';
 import { useLeaveGuard } from '@/ui/forms/use-leave-guard';
 import { useDialogs } from '@/ui/overlays/dialogs';
@@ -11,28 +12,25 @@ import { useLocale } from '@/ui/theme/locale';
 
 interface Options {
   lineId: string;
-  isHeading: boolean;
-  /** Where the line goes if it is new. */
-  index: number | undefined;
+  /** What it is and where it goes, if it is new. */
+  kind: LineKind;
+  place: Place;
 }
 
 export type LineDraft = ReturnType<typeof useLineDraft>;
 
 /** A line on its own screen. It joins the document with its first keystroke, and saves with each. */
-export function useLineDraft(
-  { open, state }: DocumentProps,
-  { lineId, isHeading, index }: Options,
-) {
+export function useLineDraft({ open, state }: DocumentProps, { lineId, kind, place }: Options) {
   const { t } = useLocale();
   const dialogs = useDialogs();
   const navigation = useNavigator();
-  const blank = useMemo(() => newLine(lineId, { isHeading }), [lineId, isHeading]);
+  const blank = useMemo(() => newLine(lineId, { kind }), [lineId, kind]);
   const stored = state.document.lines.find((line) => line.id === lineId);
   const line = stored ?? blank;
   const [isNew] = useState(!stored);
   const [wasSubmitted, setWasSubmitted] = useState(false);
 
-  const change = (fields: Partial<Line>) => changeOrAddLine(blank, fields, index);
+  const change = (fields: Partial<LineFields>) => changeOrAddLine(blank, fields, place);
   const descriptionKey = `${lineId}/description` as const;
   const description = state.invalidText[descriptionKey] ?? line.description;
   const hasInvalid = hasInvalidField(state.invalidText, lineId);
@@ -57,6 +55,8 @@ export function useLineDraft(
 
   return {
     line,
+    /** What the screen's fields show. */
+    fields: fieldsOf(line),
     isNew,
     isStored: stored !== undefined,
     change,

@@ -7,8 +7,7 @@ import Tags from 'lucide-react-native/icons/tags';
 import { useNavigator } from '@/data/navigation';
 import { useStore } from '@/data/reads';
 import { addLines } from '@/domain/documents/edits';
-import type { Line } from '@/domain/documents/line';
-import { isWork } from '@/domain/ordering/work';
+import { copyLines, fieldsOf, type Line } from '@/domain/documents/line';
 import { useAddLine } from '@/parts/document/use-add-line';
 import type { DocumentProps } from '@/parts/document/with-document';
 import { copyLineRecipes } from '@/store/ordering/recipes';
@@ -24,10 +23,11 @@ export function useLineMenu({ open, state }: DocumentProps, line: Line) {
   const { blankLine } = useAddLine();
 
   async function duplicate() {
-    const copy = { ...line, id: store.environment.newId(), delivered: 0 };
-    await store.write(copyLineRecipes, new Map([[line.id, copy]]), header.id);
-    open.edit(addLines([copy], lines.indexOf(line) + 1));
-    navigation.replace('Line', { id: header.id, lineId: copy.id });
+    const lineId = store.environment.newId();
+    const copies = copyLines([line], () => lineId);
+    await store.write(copyLineRecipes, copies, header.id);
+    open.edit(addLines([...copies.values()], { belowId: line.id }));
+    navigation.replace('Line', { id: header.id, lineId });
   }
 
   async function openRecipe() {
@@ -48,12 +48,11 @@ export function useLineMenu({ open, state }: DocumentProps, line: Line) {
         onPress: () => navigation.replace('Section', { ...blankLine(header.id), aboveId: line.id }),
       },
       { label: t('line.duplicate'), icon: Copy, onPress: duplicate },
-      line.sourceItemId === null && {
+      fieldsOf(line).sourceItemId === null && {
         label: t('pricelists.item.saveLine'),
         icon: Tags,
         onPress: () => navigation.navigate('SaveLine', { id: header.id, lineId: line.id }),
       },
-      header.kind === 'estimate' &&
-        isWork(line) && { label: t('recipes.title'), icon: ListTree, onPress: openRecipe },
+      line.kind === 'work' && { label: t('recipes.title'), icon: ListTree, onPress: openRecipe },
     ]);
 }

@@ -1,5 +1,5 @@
 import { useSettings } from '@/data/reads';
-import { NUMBER_RULES } from '@/domain/numbers/number-rules';
+import { priceRule } from '@/domain/numbers/number-rules';
 import { bindNumber } from '@/parts/document/bind-field';
 import type { DocumentProps } from '@/parts/document/with-document';
 import { NumberField } from '@/ui/forms/fields/number-field';
@@ -11,14 +11,14 @@ export function CostField({ open, state, draft }: DocumentProps & { draft: LineD
   const { line, change } = draft;
   const { header } = state.document;
   const { t } = useLocale();
-  if (!useSettings().showMargin || header.kind !== 'estimate') return null;
+  if (!useSettings().showMargin || line.kind !== 'work') return null;
   return (
     <NumberField
       optional
       label={t('margin.cost')}
       hint={t('margin.private')}
       suffix={header.currency}
-      rule={NUMBER_RULES.price}
+      rule={priceRule(header.decimals)}
       {...bindNumber(
         { open, invalidText: state.invalidText },
         `${line.id}/cost`,

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { useSettings } from '@/data/reads';
 import type { Document } from '@/domain/documents/document';
+import { isForClient } from '@/domain/documents/kinds';
 import { isMarginLow, marginOf } from '@/domain/pricing/margin';
 import { FigureLine } from '@/ui/layout/figure-line';
 import { Stack } from '@/ui/layout/layout';
@@ -12,7 +13,7 @@ import { makeStyles, RADIUS, space } from '@/ui/theme/theme';
 
 /** Draws nothing, and works nothing out, unless the user has asked to see the margin. */
 export function MarginLine({ document }: { document: Document }) {
-  const isShown = useSettings().showMargin && document.header.kind === 'estimate';
+  const isShown = useSettings().showMargin && isForClient(document.header);
   return isShown ? <Figures document={document} /> : null;
 }
 
@@ -46,7 +47,7 @@ function Figures({ document }: { document: Document }) {
         variant="strong"
         color={color}
         label={t('margin.title') + (rate === null ? '' : ` ${format.percent(rate)}`)}
-        figure={format.money(amount)}
+        figure={format.amount(amount, document.header.decimals)}
       />
       {notes !== '' && (
         <Text variant="caption" color={color}>

@@ -22,7 +22,7 @@ export function MarkupScreen() {
   const { t, format } = useLocale();
   const store = useStore();
   const navigation = useNavigator();
-  const { markup, purchaseTaxRate, chargesTax } = useSettings();
+  const { markup, purchaseTaxRate, chargesTax, currency } = useSettings();
   const { number } = fieldRules(t);
   const { control, submit } = useScreenForm({
     values: { markup, purchaseTaxRate },
@@ -33,6 +33,7 @@ export function MarkupScreen() {
   const typed = useWatch({ control });
   const valid = (entry: unknown) => (typeof entry === 'number' ? entry : null);
   const price = sellingPrice(EXAMPLE_PRICE, {
+    currency,
     chargesTax,
     markup: valid(typed.markup),
     purchaseTaxRate: valid(typed.purchaseTaxRate),

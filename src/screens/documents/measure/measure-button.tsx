@@ -11,7 +11,7 @@ import type { LineDraft } from '../line/use-line-draft';
 export function MeasureButton({ documentId, draft }: { documentId: string; draft: LineDraft }) {
   const { t } = useLocale();
   const navigation = useNavigator();
-  const { line } = draft;
+  const line = draft.fields;
   return (
     <Stack gap="xs">
       <Button

@@ -2,7 +2,7 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import { View } from 'react-native';
 
 import { useNavigator } from '@/data/navigation';
-import type { Line } from '@/domain/documents/line';
+import type { GoodsLine } from '@/domain/documents/line';
 import { Touchable } from '@/ui/controls/touchable';
 import { Icon } from '@/ui/theme/icon';
 import { useLocale } from '@/ui/theme/locale';
@@ -11,7 +11,7 @@ import { Text } from '@/ui/theme/text';
 import { useChipStyles } from '../editor/number-chip';
 
 /** A quantity that comes from rows, and so is changed there. */
-export function MeasuredChip({ documentId, line }: { documentId: string; line: Line }) {
+export function MeasuredChip({ documentId, line }: { documentId: string; line: GoodsLine }) {
   const { t, format } = useLocale();
   const navigation = useNavigator();
   const styles = useChipStyles();

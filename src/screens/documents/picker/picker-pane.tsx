@@ -1,7 +1,7 @@
 import { memo } from 'react';
 
 import type { OpenDocument } from '@/data/document/open-document';
-import type { DocumentKind } from '@/domain/documents/document';
+import type { DocumentKind } from '@/domain/documents/kinds';
 import { SectionHeading } from '@/ui/lists/row';
 import { useLocale } from '@/ui/theme/locale';
 

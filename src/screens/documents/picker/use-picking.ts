@@ -1,8 +1,8 @@
 import type { OpenDocument } from '@/data/document/open-document';
 import { useStore } from '@/data/reads';
 import type { Item } from '@/domain/catalogue/pricelist';
-import type { DocumentKind } from '@/domain/documents/document';
-import { addLines, sectionEnd } from '@/domain/documents/edits';
+import { addLines } from '@/domain/documents/edits';
+import type { DocumentKind } from '@/domain/documents/kinds';
 import { costPickedLines } from '@/store/ordering/sources';
 
 import { useSupplyPicking } from './use-supply-picking';
@@ -23,8 +23,7 @@ export function usePicking(open: OpenDocument, kind: DocumentKind, sectionId?: s
       if (supplies.asksForMarkup(items)) return false;
       const copies = items.map((item) => supplies.lineOf(store.environment.newId(), item));
       const added = await store.read(costPickedLines, copies);
-      const { lines } = open.getState().document;
-      open.edit(addLines(added, sectionId ? sectionEnd(lines, sectionId) : undefined));
+      open.edit(addLines(added, { sectionId }));
       return true;
     },
   };

@@ -2,9 +2,10 @@ import { useState } from 'react';
 
 import { useNavigator } from '@/data/navigation';
 import { useRead, useSettings } from '@/data/reads';
-import { type Item, PRICELIST_KINDS, type PricelistKind } from '@/domain/catalogue/pricelist';
-import { type DocumentKind, KINDS } from '@/domain/documents/document';
-import { isPercentLine, lineFromItem } from '@/domain/documents/line';
+import { type Item, type PricelistKind } from '@/domain/catalogue/pricelist';
+import { lineFromItem } from '@/domain/documents/item-lines';
+import { type DocumentKind, KINDS } from '@/domain/documents/kinds';
+import { isGoods } from '@/domain/documents/line';
 import { isMarkupKnown, lineFromSupply } from '@/domain/pricing/markup';
 import { listPricelists } from '@/store/pricelists/read';
 
@@ -16,14 +17,14 @@ export function useSupplyPicking(documentKind: DocumentKind) {
   const [chosenKind, chooseKind] = useState<PricelistKind>();
   if (!lists) return undefined;
 
-  const own = KINDS[documentKind].pricelistKind;
+  const { pricelistKind: own, picksFrom, lineKind } = KINDS[documentKind];
   const stocked = (kind: PricelistKind) =>
     lists.some((list) => list.kind === kind && list.itemCount > 0);
-  const kinds = documentKind === 'estimate' ? PRICELIST_KINDS.filter(stocked) : [own];
+  const kinds = picksFrom.filter(stocked);
   const supplyListIds = new Set(lists.flatMap((list) => (list.kind === own ? [] : list.id)));
   const isSupply = (item: Item) => supplyListIds.has(item.pricelistId);
   const lineOf = (id: string, item: Item) =>
-    isSupply(item) ? lineFromSupply(id, item, settings) : lineFromItem(id, item);
+    isSupply(item) ? lineFromSupply(id, item, settings) : lineFromItem(id, item, lineKind);
 
   return {
     kinds,
@@ -33,7 +34,7 @@ export function useSupplyPicking(documentKind: DocumentKind) {
     /** The item as the picker lists it, where a client may be looking on. */
     asOffered(item: Item): Item {
       const line = lineOf(item.id, item);
-      return isPercentLine(line) ? item : { ...item, unitPrice: line.unitPrice };
+      return isGoods(line) ? { ...item, unitPrice: line.unitPrice } : item;
     },
     /** Opens the question if these items need an answer to it, and says whether it did. */
     asksForMarkup(items: readonly Item[]): boolean {

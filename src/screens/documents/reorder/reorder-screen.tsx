@@ -7,7 +7,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import { useNavigator } from '@/data/navigation';
 import { moveLine, moveToSection } from '@/domain/documents/edits';
-import type { Line } from '@/domain/documents/line';
+import { isSection, type Line } from '@/domain/documents/line';
 import { SaveFailure } from '@/parts/document/save-failure';
 import { withEditableDocument } from '@/parts/document/with-document';
 import { Button } from '@/ui/controls/button';
@@ -34,7 +34,7 @@ export const ReorderScreen = withEditableDocument<Params>(function Reorder(props
   const first = lines.find((line) => line.id === props.lineId) ?? lines[0];
   const [movingId, setMovingId] = useState(first?.id ?? '');
   const index = lines.findIndex((line) => line.id === movingId);
-  const headings = lines.filter((line) => line.isHeading);
+  const headings = lines.filter(isSection);
   useEffect(() => void list.current?.scrollToIndex({ index, viewPosition: 0.5 }), [index]);
 
   async function pickSection() {
@@ -63,7 +63,7 @@ export const ReorderScreen = withEditableDocument<Params>(function Reorder(props
               <Button
                 grow
                 label={t('reorder.toSection')}
-                disabled={lines[index]?.isHeading}
+                disabled={lines[index]?.kind === 'section'}
                 onPress={pickSection}
               />
             )}
@@ -83,7 +83,7 @@ export const ReorderScreen = withEditableDocument<Params>(function Reorder(props
             aria-checked={line.id === movingId}
             icon={line.id === movingId ? CircleDot : Circle}
             title={line.description}
-            aside={line.isHeading && <Badge tone="info" label={t('line.section.title')} />}
+            aside={isSection(line) && <Badge tone="info" label={t('line.section.title')} />}
             onPress={() => setMovingId(line.id)}
           />
         )}

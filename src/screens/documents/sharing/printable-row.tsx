@@ -1,29 +1,25 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { View } from 'react-native';
 
-import type { OptionState } from '@/domain/documents/line';
-import { isOpenOption, type PrintedRow } from '@/domain/documents/printable';
+import { changeLine, type Edit, pickAlternative } from '@/domain/documents/edits';
+import type { PrintedRow } from '@/domain/documents/printable';
 import { Touchable } from '@/ui/controls/touchable';
 import { Inline, Spread, Stack } from '@/ui/layout/layout';
 import { Icon } from '@/ui/theme/icon';
 import { Text } from '@/ui/theme/text';
 import { makeStyles, space } from '@/ui/theme/theme';
 
-/** Told the state that the reader wants. */
-export type ToggleOption = (lineId: string, state: OptionState) => unknown;
+/** Given the edit that makes the reader's choice. */
+export type OnChoose = (choice: Edit) => unknown;
 
-export function PrintableRow({
-  row,
-  onToggleOption,
-}: {
-  row: PrintedRow;
-  onToggleOption?: ToggleOption;
-}) {
+export function PrintableRow({ row, onChoose }: { row: PrintedRow; onChoose?: OnChoose }) {
   const styles = useStyles();
-  const { description, amount, details = [], option } = row;
+  const { description, amount, details = [], isLeftOut } = row;
+  const offer = offerOf(row);
   const isSection = row.kind === 'section';
-  const isOpen = isOpenOption(row);
   const weight = isSection && styles.bold;
   const content = (
     <>
@@ -31,7 +27,7 @@ export function PrintableRow({
         style={styles.top}
         aside={
           amount && (
-            <Text variant="large" figure color={isOpen ? 'muted' : 'text'} style={weight}>
+            <Text variant="large" figure color={isLeftOut ? 'muted' : 'text'} style={weight}>
               {amount.text}
             </Text>
           )
@@ -51,30 +47,56 @@ export function PrintableRow({
           {detail}
         </Text>
       ))}
-      {option && (
-        <Inline style={[styles.option, !isOpen && styles.chosen]}>
-          <Icon glyph={isOpen ? Square : SquareCheck} size={24} />
+      {offer && (
+        <Inline style={[styles.option, offer.isTaken && styles.chosen]}>
+          <Icon glyph={offer.glyph} size={24} />
           <Stack grow>
-            <Text variant="strong">{option.caption}</Text>
+            <Text variant="strong">{offer.caption}</Text>
           </Stack>
         </Inline>
       )}
     </>
   );
 
-  if (!option || !onToggleOption) {
+  if (!offer || !onChoose) {
     return <View style={isSection ? styles.section : styles.row}>{content}</View>;
   }
   return (
     <Touchable
-      role="checkbox"
-      aria-checked={!isOpen}
-      onPress={() => onToggleOption(option.lineId, isOpen ? 'chosen' : 'open')}
+      role={offer.role}
+      aria-checked={offer.isTaken}
+      onPress={() => onChoose(offer.choice)}
       style={styles.row}
     >
       {content}
     </Touchable>
   );
+}
+
+/** An option is ticked on and off. An alternative is picked, which clears the others. */
+function offerOf({ option, alternative }: PrintedRow) {
+  if (alternative) {
+    const { sectionId, lineId, isPicked: isTaken, caption } = alternative;
+    const choice = pickAlternative(sectionId, lineId);
+    return {
+      role: 'radio',
+      glyph: isTaken ? CircleDot : Circle,
+      isTaken,
+      caption,
+      choice,
+    } as const;
+  }
+  if (!option) return null;
+  const { lineId, state, caption } = option;
+  const isTaken = state === 'chosen';
+  const choice = changeLine(lineId, { option: isTaken ? 'open' : 'chosen' });
+  return {
+    role: 'checkbox',
+    glyph: isTaken ? SquareCheck : Square,
+    isTaken,
+    caption,
+    choice,
+  } as const;
 }
 
 /** "W1 · 12.5 m² × 40.00", with as much of it as the reader may see. */

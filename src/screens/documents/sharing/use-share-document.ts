@@ -3,6 +3,7 @@ import Truck from 'lucide-react-native/icons/truck';
 import type { OpenDocument } from '@/data/document/open-document';
 import { useNavigator } from '@/data/navigation';
 import { useStore } from '@/data/reads';
+import { isForSupplier } from '@/domain/documents/kinds';
 import type { Printable } from '@/domain/documents/printable';
 import type { Version } from '@/export/printable/build';
 import { showFailure } from '@/parts/common/failure';
@@ -34,7 +35,7 @@ export function useShareDocument(open: OpenDocument) {
   async function offer() {
     const { header } = await open.settle();
     const options: Option<Format | 'order'>[] = formatOptions(t);
-    if (header.kind !== 'estimate') {
+    if (isForSupplier(header)) {
       for (const option of options) option.detail = t('sharing.forOffice');
       options.unshift({
         value: 'order',

@@ -3,8 +3,7 @@ import Undo from 'lucide-react-native/icons/undo-2';
 
 import { useNavigator } from '@/data/navigation';
 import { useToday } from '@/data/use-today';
-import { deliverAll, deliveryState } from '@/domain/ordering/deliveries';
-import { isCountedWork } from '@/domain/ordering/work';
+import { deliverAll, deliveryState, orderedLines } from '@/domain/ordering/deliveries';
 import { SaveFailure } from '@/parts/document/save-failure';
 import { type DocumentProps, withDocument } from '@/parts/document/with-document';
 import { DeliveryBanner } from '@/parts/ordering/delivery-banner';
@@ -64,7 +63,7 @@ export const DeliveriesScreen = withDocument(function Deliveries(props: Document
       }
     >
       <List
-        data={lines.filter(isCountedWork)}
+        data={orderedLines(lines)}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={
           <Stack padded>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { DocumentState, OpenDocument } from '@/data/document/open-document';
 import { changeLine } from '@/domain/documents/edits';
-import type { Line } from '@/domain/documents/line';
+import type { OrderLine } from '@/domain/documents/line';
 import { deliveryCount, outstandingOf } from '@/domain/ordering/deliveries';
 import { bindNumber } from '@/parts/document/bind-field';
 import { NumberField } from '@/ui/forms/fields/number-field';
@@ -15,7 +15,7 @@ import { useTextSize } from '@/ui/theme/text-size';
 import { space } from '@/ui/theme/theme';
 
 interface Props extends Pick<DocumentState, 'invalidText'> {
-  line: Line;
+  line: OrderLine;
   open: OpenDocument;
 }
 

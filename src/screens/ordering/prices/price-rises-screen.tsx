@@ -76,7 +76,7 @@ export function PriceRisesScreen({ id }: { id: string }): ReactNode {
                     color={estimate.marginLost > 0n ? 'danger' : 'success'}
                   >
                     {t(estimate.marginLost > 0n ? 'prices.marginDown' : 'prices.marginUp', {
-                      amount: format.money(-estimate.marginLost, estimate.currency),
+                      amount: format.money(-estimate.marginLost, estimate),
                     })}
                   </Text>
                 )}

@@ -4,7 +4,7 @@ import { useState } from 'react';
 
 import { useNavigator } from '@/data/navigation';
 import { useRead } from '@/data/reads';
-import { KINDS } from '@/domain/documents/document';
+import { KINDS } from '@/domain/documents/kinds';
 import { updatePrices } from '@/domain/ordering/price-changes';
 import { priceDocument } from '@/domain/pricing/pricing';
 import { useAreCostsHidden } from '@/parts/common/hidden-costs';
@@ -51,7 +51,7 @@ export const UpdatePricesScreen = withDocument<Params>(function UpdatePrices(pro
   const edit = updatePrices(changes, replacesTyped);
   const updated = edit(document);
   const totals = [pricing, priceDocument(updated.lines, header)].map(({ total }) =>
-    format.money(total, header.currency),
+    format.money(total, header),
   );
 
   function apply() {

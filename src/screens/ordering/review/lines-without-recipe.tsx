@@ -1,12 +1,12 @@
 import { useNavigator } from '@/data/navigation';
-import type { WorkLine } from '@/domain/ordering/work';
+import type { GoodsLine } from '@/domain/documents/line';
 import { Stack } from '@/ui/layout/layout';
 import { List } from '@/ui/lists/list';
 import { Row } from '@/ui/lists/row';
 import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';
 
-export function LinesWithoutRecipe({ id, lines }: { id: string; lines: readonly WorkLine[] }) {
+export function LinesWithoutRecipe({ id, lines }: { id: string; lines: readonly GoodsLine[] }) {
   const { t, format } = useLocale();
   const navigator = useNavigator();
   return (

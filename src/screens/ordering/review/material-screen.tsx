@@ -1,11 +1,11 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 
 import { useNavigator } from '@/data/navigation';
+import type { GoodsLine } from '@/domain/documents/line';
 import { addByHand, leaveOut, undoSwap } from '@/domain/ordering/choices';
 import type { Demand } from '@/domain/ordering/demands';
 import { materialKey } from '@/domain/ordering/material';
 import { findNeed, type Need, sharesOf } from '@/domain/ordering/plan';
-import type { WorkLine } from '@/domain/ordering/work';
 import { describeSupply } from '@/parts/ordering/describe';
 import { Button } from '@/ui/controls/button';
 import { SwitchField } from '@/ui/forms/fields/switch-field';
@@ -36,7 +36,7 @@ export const OrderMaterialScreen = withReview<MaterialParams>(function Material(
   const need = findNeed(review.plan, material);
   if (!need) return <NoLongerNeeded />;
 
-  const open = async ({ asked }: Demand, line?: WorkLine) => {
+  const open = async ({ asked }: Demand, line?: GoodsLine) => {
     if (line) return navigator.navigate('LineRecipe', { id, lineId: line.id });
     const question = { title: t('ordering.removeByHand'), message: asked.description };
     if (!(await dialogs.confirmDelete(question))) return;

@@ -2,7 +2,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Package from 'lucide-react-native/icons/package';
 
 import { useNavigator } from '@/data/navigation';
-import { useRead } from '@/data/reads';
+import { useRead, useSettings } from '@/data/reads';
+import { decimalsOf } from '@/domain/numbers/currency';
 import type { Need, SupplierNeeds } from '@/domain/ordering/plan';
 import { DocumentRow } from '@/parts/directory/document-row';
 import type { DocumentSummary } from '@/store/documents/summaries';
@@ -54,11 +55,12 @@ export function MaterialsList({ id, review: { plan, estimate }, isCovered }: Pro
 
 function SupplierHeading({ supplier, amount }: SupplierNeeds) {
   const { t, format } = useLocale();
+  const { currency } = useSettings();
   return (
     <SectionHeading title={supplier || t('ordering.noSupplier')}>
       {amount > 0n && (
         <Text variant="label" color="neutral" figure>
-          {format.money(amount)}
+          {format.amount(amount, decimalsOf(currency))}
         </Text>
       )}
     </SectionHeading>

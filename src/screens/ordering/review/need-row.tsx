@@ -1,5 +1,7 @@
 import { StyleSheet } from 'react-native';
 
+import { useSettings } from '@/data/reads';
+import { decimalsOf } from '@/domain/numbers/currency';
 import type { Quantity } from '@/domain/numbers/decimal';
 import { isTooLarge, type Need } from '@/domain/ordering/plan';
 import { describeSources } from '@/parts/ordering/describe';
@@ -15,6 +17,7 @@ import { space } from '@/ui/theme/theme';
 
 export function NeedRow({ need, onPress }: { need: Need; onPress: Action }) {
   const locale = useLocale();
+  const { currency } = useSettings();
   return (
     <Touchable onPress={onPress} style={[useRowStyles().row, styles.row]}>
       <Spread
@@ -24,7 +27,7 @@ export function NeedRow({ need, onPress }: { need: Need; onPress: Action }) {
             {need.isLeftOut && <Badge label={locale.t('ordering.leftOut')} />}
             {need.amount > 0n && (
               <Text variant="strong" figure>
-                {locale.format.money(need.amount)}
+                {locale.format.amount(need.amount, decimalsOf(currency))}
               </Text>
             )}
           </>

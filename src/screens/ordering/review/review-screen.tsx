@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { useNavigator } from '@/data/navigation';
 import { useSettings, useStore } from '@/data/reads';
+import { denominationOf } from '@/domain/numbers/currency';
 import { ordersToMake } from '@/domain/ordering/lists';
 import { isTooLarge, planTotal } from '@/domain/ordering/plan';
 import { makeOrderLists } from '@/store/ordering/order';
@@ -54,7 +55,7 @@ export const OrderReviewScreen = withReview(function Review({ id, review }: Revi
             <FigureLine
               variant="display"
               label={t('ordering.toOrder')}
-              figure={format.money(planTotal(plan), currency)}
+              figure={format.money(planTotal(plan), denominationOf(currency))}
             />
           )}
           <Pair>

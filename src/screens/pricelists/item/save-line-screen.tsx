@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
 import { useRead, useStore } from '@/data/reads';
-import { itemFromLine, linkToItem } from '@/domain/catalogue/item-from-line';
-import { KINDS } from '@/domain/documents/document';
 import { changeLine } from '@/domain/documents/edits';
+import { itemFromLine, linkToItem } from '@/domain/documents/item-lines';
+import { KINDS } from '@/domain/documents/kinds';
 import type { Line } from '@/domain/documents/line';
 import { HiddenCostsScreen, useAreCostsHidden } from '@/parts/common/hidden-costs';
 import { type DocumentProps, withDocument } from '@/parts/document/with-document';

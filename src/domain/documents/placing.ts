@@ -1,0 +1,119 @@
+import { isGoods, isSection, type Line } from './line';
+import { depthIn, outline, type Section } from './outline';
+
+/**
+ * Where lines go, told by their neighbours. An index would go stale, since each keystroke of a new
+ * line adds it afresh to the document as it was before.
+ */
+export interface Place {
+  /** After the work of this section, and before any percentage that closes it. */
+  sectionId?: string;
+  /** A heading that is put above a line starts a section with it. */
+  aboveId?: string;
+  belowId?: string;
+}
+
+/** The index of the last line of work. A percent line above it misses some of the work. */
+export function lastWorkIndex(lines: readonly Line[]): number {
+  return lines.findLastIndex(isGoods);
+}
+
+/** The added lines keep their own outline, from the depth of the first. */
+export function withLinesAt(lines: readonly Line[], added: readonly Line[], place: Place = {}) {
+  const [first] = added;
+  if (!first) return lines;
+  const { index, parent } = locate(lines, place, isSection(first));
+  const placed = added.map((line) => atDepth(line, line.depth - first.depth + depthIn(parent)));
+  const all = [...lines.slice(0, index), ...placed, ...lines.slice(index)];
+  const isLoneHeading = added.length === 1 && isSection(first);
+  return isLoneHeading && place.aboveId ? takingLinesBelow(all, index) : all;
+}
+
+function locate(lines: readonly Line[], place: Place, isHeading: boolean) {
+  const { sections, parents } = outline(lines);
+  const indexOf = (id: string | undefined) => lines.findIndex((line) => line.id === id);
+
+  const section = sections.get(indexOf(place.sectionId));
+  if (section) {
+    if (isHeading) return { index: workEnd(lines, section), parent: section };
+    // Below a sub-section, a line would look like part of it and not be in its sum.
+    const firstSubSection = section.children.find((at) => sections.has(at));
+    const end = isChoice(lines, section) ? undefined : firstSubSection;
+    return { index: end ?? workEnd(lines, section), parent: section };
+  }
+
+  const below = indexOf(place.belowId);
+  if (below >= 0) return { index: sections.get(below)?.end ?? below + 1, parent: parents[below] };
+
+  const above = indexOf(place.aboveId);
+  if (above >= 0) {
+    const parent = parents[above];
+    return { index: above, parent: isHeading && !sections.has(above) ? parent?.parent : parent };
+  }
+  return { index: lines.length, parent: isHeading ? null : openAtEnd(lines) };
+}
+
+function workEnd(lines: readonly Line[], { index, end }: Section): number {
+  let at = end;
+  while (at - 1 > index && /^(percent|credit)$/.test(lines[at - 1]?.kind ?? '')) at--;
+  return at;
+}
+
+/** A line added at the end joins the last section, but never becomes an alternative unasked. */
+function openAtEnd(lines: readonly Line[]): Section | null {
+  let open = sectionAbove(lines, lines.length);
+  for (let around = open; around; around = around.parent) {
+    if (isChoice(lines, around)) open = around.parent;
+  }
+  return open;
+}
+
+/** The section that the line above this index starts or stands in. */
+function sectionAbove(lines: readonly Line[], index: number): Section | null {
+  const { sections, parents } = outline(lines);
+  return sections.get(index - 1) ?? parents[index - 1] ?? null;
+}
+
+function isChoice(lines: readonly Line[], { index }: Section): boolean {
+  const heading = lines[index];
+  return heading?.kind === 'section' && heading.choice !== null;
+}
+
+/** Gives the heading at this index the lines below it, down to the next heading. */
+function takingLinesBelow(lines: readonly Line[], index: number): Line[] {
+  const next = lines.findIndex((line, at) => at > index && isSection(line));
+  const depth = (lines[index]?.depth ?? 0) + 1;
+  const isTaken = (at: number) => at > index && (next < 0 || at < next);
+  return lines.map((line, at) => (isTaken(at) ? atDepth(line, depth) : line));
+}
+
+/** What stood in a removed section moves up a level, and its first lines join the section above. */
+export function withoutLine(lines: readonly Line[], id: string): readonly Line[] {
+  const index = lines.findIndex((line) => line.id === id);
+  const section = outline(lines).sections.get(index);
+  if (!section) return lines.filter((line) => line.id !== id);
+
+  const inside = lines.slice(index + 1, section.end);
+  const firstHeading = inside.findIndex(isSection);
+  const joinedDepth = Math.max(section.depth, depthIn(openAtEnd(lines.slice(0, index))));
+  const freed = inside.map((line, at) =>
+    atDepth(line, firstHeading < 0 || at < firstHeading ? joinedDepth : line.depth - 1),
+  );
+  return [...lines.slice(0, index), ...freed, ...lines.slice(section.end)];
+}
+
+/** A line joins the section that it lands in, and a heading takes the lines that it lands above. */
+export function withLineMoved(lines: readonly Line[], id: string, to: number): readonly Line[] {
+  const moved = lines.find((line) => line.id === id);
+  if (!moved) return lines;
+  const others = withoutLine(lines, id);
+  const index = Math.min(Math.max(0, to), others.length);
+  const room = depthIn(sectionAbove(others, index));
+  const placed = atDepth(moved, isSection(moved) ? Math.min(moved.depth, room) : room);
+  const all = [...others.slice(0, index), placed, ...others.slice(index)];
+  return isSection(moved) ? takingLinesBelow(all, index) : all;
+}
+
+function atDepth(line: Line, depth: number): Line {
+  return line.depth === depth ? line : { ...line, depth: Math.max(0, depth) };
+}
