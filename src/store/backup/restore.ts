@@ -14,7 +14,7 @@ import {
   pruneCopies,
   withSafetyCopy,
 } from './snapshots';
-import { getBackupState, noteChange, noteExport } from './state';
+import { getBackupState, noteChangeSql, noteExport } from './state';
 
 /** A picked file shows that its data exists outside the device. One of the device's copies does not. */
 export type Source = 'file' | 'copy';
@@ -65,7 +65,7 @@ async function swap(live: Connection, backup: Backup, source: Source, now: Insta
   // Damaged data may be unable to say what it has used, and is when a restore is needed most.
   const used = await getUsedNumbers(databaseOn(live)).catch(() => null);
   if (used) await skipUsedNumbers(db, used, now);
-  await noteChange({ db, now });
+  await backup.connection.exec(noteChangeSql(now));
   if (source === 'file') await noteExport(db, backup.madeAt, now);
   await live.copyFrom(backup.connection);
 }

@@ -2,23 +2,17 @@ import { and, eq, gt, isNotNull, sql } from 'drizzle-orm';
 
 import type { Instant } from '@/domain/numbers/calendar-date';
 
-import type { Database, Transaction } from '../db/store';
+import type { Database } from '../db/store';
 import { backupState, clients, documents, pricelists } from '../schema';
 
 const WEEK_MS = 7 * 86_400_000;
 
-/** Part of every write. */
-export async function noteChange({ db, now }: Pick<Transaction, 'db' | 'now'>) {
-  await db
-    .insert(backupState)
-    .values({ id: 1, changedAt: now, unexportedSince: now })
-    .onConflictDoUpdate({
-      target: backupState.id,
-      set: {
-        changedAt: now,
-        unexportedSince: sql`coalesce(${backupState.unexportedSince}, ${now})`,
-      },
-    });
+/** Part of every write. It is plain SQL so that it can travel with the transaction's BEGIN. */
+export function noteChangeSql(now: Instant): string {
+  return `
+    INSERT INTO backup_state (id, changed_at, unexported_since) VALUES (1, ${now}, ${now})
+    ON CONFLICT (id) DO UPDATE
+    SET changed_at = ${now}, unexported_since = coalesce(unexported_since, ${now})`;
 }
 
 /** A backup of that moment exists outside the device. Changes after `holdsUpTo` are not in it. */

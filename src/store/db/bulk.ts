@@ -9,6 +9,7 @@ import {
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
+import { storable } from './connection';
 import type { Database } from './store';
 
 const ROWS_PER_STATEMENT = 2_000;
@@ -29,7 +30,9 @@ export async function upsertRows<Table extends SQLiteTable>(
   const values = sql.raw(names.map((_, index) => `value ->> ${index}`).join());
   const updates = names.filter((name) => name !== '"id"').map((name) => `${name}=excluded.${name}`);
   const encode = (row: Record<string, unknown>) =>
-    columns.map(([key, column]) => (row[key] === null ? null : column.mapToDriverValue(row[key])));
+    columns.map(([key, column]) =>
+      row[key] === null ? null : column.mapToDriverValue(storable(row[key])),
+    );
 
   for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
     const json = JSON.stringify(rows.slice(start, start + ROWS_PER_STATEMENT).map(encode));

@@ -1,4 +1,11 @@
+import { withoutControlCharacters } from '@/domain/text';
+
 export type SqlValue = string | number | null | Uint8Array;
+
+/** Every value passes through this on its way to SQLite, whether it was typed or came in a file. */
+export function storable<Value>(value: Value): Value | string {
+  return typeof value === 'string' ? withoutControlCharacters(value) : value;
+}
 
 /** One open SQLite database, from whichever driver the platform has. */
 export interface Connection {
@@ -13,9 +20,14 @@ export interface Connection {
   close(): Promise<void>;
 }
 
-export async function inTransaction<T>(connection: Connection, work: () => Promise<T>): Promise<T> {
-  await connection.exec('BEGIN IMMEDIATE');
+/** `opening` is any SQL to start with, which travels with the BEGIN and so costs no trip of its own. */
+export async function inTransaction<T>(
+  connection: Connection,
+  work: () => Promise<T>,
+  opening = '',
+): Promise<T> {
   try {
+    await connection.exec(`BEGIN IMMEDIATE; ${opening}`);
     const result = await work();
     await connection.exec('COMMIT');
     return result;

@@ -29,7 +29,7 @@ export class StoreError extends Error {
 const SYMPTOMS: [StoreErrorCode, RegExp][] = [
   [
     'storageFull',
-    /disk is full|ENOSPC|no space left|(out of|enough) space|Code=640|QuotaExceeded/i,
+    /disk is full|ENOSPC|no space (left|available)|(out of|enough) space|Code=640|quota/i,
   ],
   // This is how SQLite reports a browser's full quota.
   ['storageFull', /disk I\/O error/],

@@ -2,8 +2,9 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import type { Instant } from '@/domain/numbers/calendar-date';
 
-import { noteChange } from '../backup/state';
-import { type Connection, inTransaction, type SqlValue } from './connection';
+import { noteChangeSql } from '../backup/state';
+import { Changes, FORGET_CHANGES, notedChanges, startNotingChanges } from './changes';
+import { type Connection, inTransaction, type SqlValue, storable } from './connection';
 import { asStoreError } from './errors';
 
 export type Database = SqliteRemoteDatabase;
@@ -27,7 +28,7 @@ export type Write<Args extends unknown[], Result> = (
 ) => Promise<Result>;
 
 /** Told which write was committed, so that its author can tell its own from others. */
-type CommitListener = (write: unknown) => void;
+type CommitListener = (write: unknown, changes: Changes) => void;
 
 /**
  * The one gate to the database. There is a single connection, so a statement that skipped the queue
@@ -37,16 +38,27 @@ export class Store {
   private readonly db: Database;
   private readonly listeners = new Set<CommitListener>();
   private queue: Promise<unknown> = Promise.resolve();
+  private isNotingChanges = false;
+  /** Where the job that is running wants its statements listed. */
+  private trace: string[] | undefined;
 
   constructor(
     private readonly connection: Connection,
     readonly environment: Environment,
   ) {
-    this.db = databaseOn(connection);
+    this.db = databaseOn(connection, (statement) => this.trace?.push(statement));
   }
 
   read<Args extends unknown[], Result>(read: Read<Args, Result>, ...args: Args): Promise<Result> {
     return this.enqueue(() => read(this.db, ...args));
+  }
+
+  /** Adds each statement that the read makes to `trace`, for `Changes` to be asked about. */
+  readTraced<Result>(read: Read<[], Result>, trace: string[]): Promise<Result> {
+    return this.enqueue(() => {
+      this.trace = trace;
+      return read(this.db).finally(() => (this.trace = undefined));
+    });
   }
 
   /** Runs a write whole or not at all. */
@@ -54,14 +66,18 @@ export class Store {
     write: Write<Args, Result>,
     ...args: Args
   ): Promise<Result> {
-    const { now, newId } = this.environment;
-    return this.commit(write, () =>
-      inTransaction(this.connection, async () => {
-        const tx = { db: this.db, now: now(), newId };
-        await noteChange(tx);
-        return write(tx, ...args);
-      }),
-    );
+    const { connection, db, environment } = this;
+    return this.commit(write, async () => {
+      // Left until the first write, so that a launch does not wait for it.
+      if (!this.isNotingChanges) await startNotingChanges(connection);
+      this.isNotingChanges = true;
+      const tx = { db, now: environment.now(), newId: environment.newId };
+      return inTransaction(
+        connection,
+        async () => [await write(tx, ...args), await notedChanges(connection)],
+        `${FORGET_CHANGES}; ${noteChangeSql(tx.now)}`,
+      );
+    });
   }
 
   /** Lends the connection itself to a job that reads the database as a whole. */
@@ -71,7 +87,7 @@ export class Store {
 
   /** As `borrow`, for a job that changes the database and sees to its own transaction. */
   maintain<Result>(job: (connection: Connection) => Promise<Result>): Promise<Result> {
-    return this.commit(job, () => job(this.connection));
+    return this.commit(job, async () => [await job(this.connection), Changes.EVERYTHING]);
   }
 
   /** Calls the listener after each commit, until the returned function is called. */
@@ -84,10 +100,12 @@ export class Store {
     return this.enqueue(() => this.connection.close());
   }
 
-  private async commit<Result>(author: unknown, job: () => Promise<Result>): Promise<Result> {
-    const result = await this.enqueue(job);
-    this.listeners.forEach((listener) => listener(author));
-    return result;
+  private commit<Result>(author: unknown, job: () => Promise<[Result, Changes]>) {
+    return this.enqueue(async () => {
+      const [result, changes] = await job();
+      this.listeners.forEach((listener) => listener(author, changes));
+      return result;
+    });
   }
 
   private enqueue<Result>(job: () => Promise<Result>): Promise<Result> {
@@ -99,10 +117,11 @@ export class Store {
   }
 }
 
-export function databaseOn(connection: Connection): Database {
+export function databaseOn(connection: Connection, onStatement?: (sql: string) => void): Database {
   return drizzle(
     async (sql, params: SqlValue[], method) => {
-      const rows = await connection.query(sql, params);
+      onStatement?.(sql);
+      const rows = await connection.query(sql, params.map(storable));
       // Drizzle wants undefined when `get` finds nothing, though its type does not allow it.
       return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
     },
