@@ -3,6 +3,15 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 // The browser's SQLite is a WebAssembly file.
 config.resolver.assetExts.push('wasm');
+// A browser draws the same icons as plain SVG, without react-native-svg's components in between.
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(
+    context,
+    platform === 'web'
+      ? name.replace(/^lucide-react-native\/icons\//, 'lucide-react/icons/')
+      : name,
+    platform,
+  );
 // A module is loaded when it is first used, so a launch does not wait for the importer or forms.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },

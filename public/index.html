@@ -25,10 +25,21 @@
       #root {
         display: flex;
       }
-      /* A covered screen keeps its size. A list whose rows measure nothing would draw them all. */
-      [aria-hidden='true'][style*='display: none'] {
-        display: flex !important;
-        visibility: hidden;
+      .screen {
+        position: absolute;
+        inset: 0;
+        display: flex;
+        flex-direction: column;
+        contain: strict;
+      }
+      /* A covered screen keeps its layout and its place in a list, and costs nothing meanwhile. */
+      .screen[aria-hidden='true'] {
+        content-visibility: hidden;
+      }
+      @supports not (content-visibility: hidden) {
+        .screen[aria-hidden='true'] {
+          visibility: hidden;
+        }
       }
       /* Hover and focus are drawn over a control, in colours that show on every ground. */
       [role][tabindex='0']:not([role='rowgroup'])::after {

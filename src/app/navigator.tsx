@@ -1,5 +1,4 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
 import { createLinking } from '@/platform/linking';
@@ -9,8 +8,7 @@ import { useReducedMotion } from '@/ui/theme/use-reduced-motion';
 
 import { ScreenBoundary } from './launch/screen-boundary';
 import { ROUTES } from './routes';
-
-const Stack = createNativeStackNavigator();
+import { Stack } from './stack';
 
 const screens = Object.entries(ROUTES).map(([name, { screen }]) => {
   const Screen = screen as ComponentType<object>;

@@ -14,7 +14,7 @@ test('a phone that names no real region or currency can price a job', async () =
 test("a sheet's height is limited by the window, and not by a share of its own", async () => {
   await openEstimate(TILING);
   await tap('More actions');
-  const { maxHeight } = StyleSheet.flatten(screen.getByTestId('modal-surface').props.style);
+  const { maxHeight } = StyleSheet.flatten(screen.getByTestId('sheet').props.style);
   expect(maxHeight).toBeLessThan(Dimensions.get('window').height);
 });
 

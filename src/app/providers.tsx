@@ -1,7 +1,6 @@
-import { QueryClientProvider } from '@tanstack/react-query';
-import { type PropsWithChildren, useCallback, useMemo } from 'react';
+import { type PropsWithChildren, useMemo } from 'react';
 
-import { createQueryClient, SettingsContext, StoreContext, useRead } from '@/data/reads';
+import { SettingsContext, StoreContext, useRead } from '@/data/reads';
 import { supportedLanguage } from '@/i18n/languages';
 import { createLocale, type Locale } from '@/i18n/locale';
 import { showFailure } from '@/parts/common/failure';
@@ -13,12 +12,9 @@ import { UiProvider } from '@/ui/theme/ui-provider';
 
 /** Gives the screens the store, the settings and the user's language. */
 export function Providers({ store, children }: PropsWithChildren<{ store: Store }>) {
-  const queryClient = useMemo(() => createQueryClient(store), [store]);
   return (
     <StoreContext value={store}>
-      <QueryClientProvider client={queryClient}>
-        <SettingsProvider>{children}</SettingsProvider>
-      </QueryClientProvider>
+      <SettingsProvider>{children}</SettingsProvider>
     </StoreContext>
   );
 }
@@ -37,12 +33,8 @@ function SettingsProvider({ children }: PropsWithChildren) {
 
 /** All that a screen needs apart from the store. */
 export function LocaleProvider({ locale, children }: PropsWithChildren<{ locale: Locale }>) {
-  const onFailure = useCallback(
-    (error: unknown, retry: () => void) => showFailure(error, retry, locale.t),
-    [locale],
-  );
   return (
-    <FailureContext value={onFailure}>
+    <FailureContext value={showFailure}>
       <UiProvider locale={locale}>{children}</UiProvider>
     </FailureContext>
   );

@@ -1,8 +1,7 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import type { OpenDocument } from '@/data/document/open-document';
 import { installation } from '@/data/installation';
+import { openDocumentsOf } from '@/data/open-documents';
 import { useStore } from '@/data/reads';
 import { leaveNoteOnExit } from '@/platform/page-exit';
 import { scheduleDailyCopies } from '@/store/backup/daily-snapshot';
@@ -15,7 +14,6 @@ import { useLocale } from '@/ui/theme/locale';
 export function Safeguards() {
   const { t } = useLocale();
   const store = useStore();
-  const queries = useQueryClient();
 
   useEffect(
     () =>
@@ -30,12 +28,10 @@ export function Safeguards() {
   useEffect(
     () =>
       leaveNoteOnExit(() => {
-        const edited = queries
-          .getQueriesData<OpenDocument>({ queryKey: ['open-document'] })
-          .flatMap(([, open]) => open?.unsaved() ?? []);
+        const edited = openDocumentsOf(store).unsaved();
         return edited.length > 0 ? rescueEdits({ at: store.environment.now(), edited }) : null;
       }),
-    [queries, store],
+    [store],
   );
 
   return null;

@@ -1,4 +1,3 @@
-import { useQueryErrorResetBoundary } from '@tanstack/react-query';
 import SearchX from 'lucide-react-native/icons/search-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type PropsWithChildren, useState } from 'react';
@@ -13,12 +12,7 @@ import { useLocale } from '@/ui/theme/locale';
 
 /** A screen that throws, or whose first read fails, gives way to one that says so and leads out. */
 export function ScreenBoundary({ children }: PropsWithChildren) {
-  const { reset } = useQueryErrorResetBoundary();
-  return (
-    <ErrorBoundary FallbackComponent={FailedScreen} onReset={reset}>
-      {children}
-    </ErrorBoundary>
-  );
+  return <ErrorBoundary FallbackComponent={FailedScreen}>{children}</ErrorBoundary>;
 }
 
 function FailedScreen({ error, resetErrorBoundary }: FallbackProps) {

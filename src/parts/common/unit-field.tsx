@@ -43,7 +43,7 @@ export function UnitField({ value, onChange, grow }: Props) {
       {...{ label, grow }}
       autoFocus
       autoCapitalize="none"
-      maxLength={20}
+      limit="unit"
       value={naming.text}
       onBlur={() => setNaming(null)}
       onChangeText={(text) => {

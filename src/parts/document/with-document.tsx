@@ -1,11 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
 import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useMemo, useState, useSyncExternalStore } from 'react';
 
-import { type DocumentState, OpenDocument } from '@/data/document/open-document';
-import { useIsInFront, useStore } from '@/data/reads';
+import type { DocumentState, OpenDocument } from '@/data/document/open-document';
+import { useOpenDocument } from '@/data/open-documents';
+import { useIsInFront } from '@/data/reads';
 import { isReadOnly } from '@/domain/documents/document';
-import { getDocument } from '@/store/documents/read';
 import { EmptyState } from '@/ui/layout/empty-state';
 import { LoadingScreen } from '@/ui/layout/loading-screen';
 import { Screen } from '@/ui/layout/screen';
@@ -46,11 +45,7 @@ export function withDocument<Params extends object = object>(
   }
 
   return function DocumentScreen(params) {
-    const store = useStore();
-    const { data: open } = useQuery({
-      queryKey: ['open-document', params.id],
-      queryFn: async () => new OpenDocument(store, await store.read(getDocument, params.id)),
-    });
+    const open = useOpenDocument(params.id);
     return open ? <Loaded open={open} params={params} /> : <LoadingScreen />;
   };
 }

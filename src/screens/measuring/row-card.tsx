@@ -1,11 +1,12 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Unit } from '@/domain/catalogue/units';
 import { geometryOf } from '@/domain/measuring/geometry';
 import { rowQuantityText } from '@/domain/measuring/row';
 import { IconButton } from '@/ui/controls/button';
-import { useFieldStyles } from '@/ui/forms/fields/field-frame';
+import { FieldError, useFieldStyles } from '@/ui/forms/fields/field-frame';
+import { Input, useTextLimit } from '@/ui/forms/fields/input';
 import { Badge } from '@/ui/layout/badge';
 import { Inline, Stack } from '@/ui/layout/layout';
 import { useRowStyles } from '@/ui/lists/row';
@@ -32,16 +33,20 @@ export function RowCard(props: Props) {
   const showMenu = useRowMenu(props, row.label || numbered);
   const { isCramped } = useTextSize();
   const complete = completeRow(row);
+  const name = useTextLimit('line', {
+    value: row.label,
+    onChangeText: (label) => onChange({ label }),
+  });
 
   return (
     <View role="group" aria-label={row.label || numbered} style={useRowStyles().row}>
       <Inline wrap={isCramped} gap="xs" style={styles.head}>
-        <TextInput
+        <Input
           aria-label={t('measure.rowName', { number })}
           placeholder={t('measure.nameRow')}
           placeholderTextColor={useColors().muted}
           value={row.label}
-          onChangeText={(label) => onChange({ label })}
+          onChangeText={name.onChangeText}
           style={[useFieldStyles().input, styles.label, isCramped && styles.ownLine]}
         />
         {row.deduct && <Badge label={t('measure.deduct')} tone="danger" />}
@@ -56,6 +61,7 @@ export function RowCard(props: Props) {
         />
       </Inline>
       <Stack gap="sm" style={styles.fields}>
+        {name.refusal ? <FieldError message={name.refusal} /> : null}
         <RowFields {...props} system={geometryOf(unit).system} />
       </Stack>
     </View>

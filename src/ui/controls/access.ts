@@ -1,6 +1,6 @@
 // What keyboards and screen readers need, where a phone and a browser differ.
 import type { RefObject } from 'react';
-import { AccessibilityInfo, type Role, type ViewInstance } from 'react-native';
+import { AccessibilityInfo, type Role, type TextInputProps, type ViewInstance } from 'react-native';
 
 /** Whether Enter in a one-line field does what the form's main button does. */
 export const ENTER_SUBMITS: boolean = false;
@@ -19,6 +19,9 @@ export function describedBy(_id: string, text: string | undefined): object {
 export function pressKeys(_role: Role, _press: () => void): object | undefined {
   return undefined;
 }
+
+/** Props that select an input's text as it takes the focus, so that typing replaces it. */
+export const SELECTS_ON_FOCUS: TextInputProps = { selectTextOnFocus: true };
 
 /** The native stack moves a screen reader to each new screen. */
 export function useScreenFocus(_screen: RefObject<ViewInstance | null>, _title: string) {}

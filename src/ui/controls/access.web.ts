@@ -23,6 +23,27 @@ export function pressKeys(role: Role, press: () => void) {
   };
 }
 
+/**
+ * react-native-web selects in a timer, which can fire between two keys of a quick typist and so
+ * lose the first. This selects at once, and again after a pointer has placed its caret.
+ */
+export const SELECTS_ON_FOCUS = {
+  onFocus({ target: input }: { target: HTMLInputElement }) {
+    input.select();
+    const waiting = new AbortController();
+    const timer = setTimeout(() => {
+      waiting.abort();
+      input.select();
+    });
+    for (const event of ['keydown', 'beforeinput', 'blur']) {
+      input.addEventListener(event, () => clearTimeout(timer), {
+        signal: waiting.signal,
+        once: true,
+      });
+    }
+  },
+};
+
 /** Focus goes to a screen's title as it opens, and back to where it was when the user returns. */
 export function useScreenFocus(ref: RefObject<HTMLElement | null>, title: string) {
   const navigation = use(NavigationContext);

@@ -1,6 +1,5 @@
-import { use, useImperativeHandle } from 'react';
+import { createContext, type RefObject, use, useImperativeHandle } from 'react';
 
-import { MainAction } from '../forms/main-action';
 import { type Glyph, Icon } from '../theme/icon';
 import { Text } from '../theme/text';
 import { useTextSize } from '../theme/text-size';
@@ -8,11 +7,16 @@ import { type Color, makeStyles, RADIUS, space } from '../theme/theme';
 import { Touchable } from './touchable';
 import { type Action, useAction } from './use-action';
 
+/** What the amber button of a form does, so that Enter in a field can do the same. */
+export const MainAction = createContext<RefObject<(() => void) | null> | null>(null);
+
 export interface ButtonProps {
   label: string;
   onPress: Action;
   icon?: Glyph;
   disabled?: boolean;
+  /** Is meant to be tapped several times in a row, like Undo. */
+  repeats?: boolean;
 }
 
 const INK = {

@@ -1,12 +1,25 @@
 // A browser shrinks the page for its keyboard and scrolls to the field by itself.
-import { useWindowDimensions } from 'react-native';
+import { useRef } from 'react';
+import { ScrollView, type ScrollViewProps, useWindowDimensions } from 'react-native';
 
 export { Fragment as KeyboardProvider } from 'react';
 export { View as KeyboardStickyView } from 'react-native';
-export { ReachableScrollView as KeyboardAwareScrollView } from './reachable-scroll.web';
 
 const HEIGHT_LEFT_BY_A_KEYBOARD = 520;
 
 export function useIsKeyboardUp(): boolean {
   return useWindowDimensions().height < HEIGHT_LEFT_BY_A_KEYBOARD;
+}
+
+export const useHeightOverKeyboard = () => [0, undefined] as const;
+
+/** Arrow keys scroll whatever holds the focus, so content with no control takes the focus itself. */
+export function KeyboardAwareScrollView(props: ScrollViewProps) {
+  const scroller = useRef<never>(null);
+  function stayReachable() {
+    const element = scroller.current as HTMLElement | null;
+    if (element?.querySelector('input, [tabindex="0"]')) element.removeAttribute('tabindex');
+    else element?.setAttribute('tabindex', '0');
+  }
+  return <ScrollView {...props} ref={scroller} onContentSizeChange={stayReachable} />;
 }

@@ -13,8 +13,9 @@ interface Props extends ViewProps {
 }
 
 export function Stack({ gap = 'md', padded, grow, style, ...props }: Props) {
-  const spacing = gap !== 'none' && { gap: space[gap] };
-  return <View {...props} style={[spacing, padded && styles.padded, grow && styles.grow, style]} />;
+  return (
+    <View {...props} style={[gaps[gap], padded && styles.padded, grow && styles.grow, style]} />
+  );
 }
 
 export function Inline({ gap = 'sm', wrap, style, ...props }: Props & { wrap?: boolean }) {
@@ -40,6 +41,15 @@ export function Spread({ aside, children, style, ...props }: Props & { aside?: R
 export function Pair({ style, ...props }: Props) {
   return <Inline {...props} wrap style={[styles.pair, style]} />;
 }
+
+const gaps = StyleSheet.create({
+  none: {},
+  xs: { gap: space.xs },
+  sm: { gap: space.sm },
+  md: { gap: space.md },
+  lg: { gap: space.lg },
+  xl: { gap: space.xl },
+});
 
 const styles = StyleSheet.create({
   padded: { padding: space.lg },

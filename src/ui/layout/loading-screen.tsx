@@ -1,6 +1,26 @@
-import { Screen } from './screen';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-/** The frame alone. A read takes a few milliseconds, in which a spinner would only flicker. */
+import { useColors } from '../theme/theme';
+import { Screen } from './screen';
+import { TOP_BAR_HEIGHT } from './top-bar';
+
+const SLOW_MS = 1_000;
+
+/**
+ * A read takes a few milliseconds, for which the top bar's colour is enough: a whole screen would
+ * only be built to be thrown away. One that waits behind long work gets a way back.
+ */
 export function LoadingScreen() {
-  return <Screen title="" />;
+  const [isSlow, setIsSlow] = useState(false);
+  const bar = {
+    height: useSafeAreaInsets().top + TOP_BAR_HEIGHT,
+    backgroundColor: useColors().bar,
+  };
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSlow(true), SLOW_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isSlow ? <Screen title="" /> : <View aria-busy style={bar} />;
 }

@@ -1,13 +1,13 @@
-import { createContext, type ReactNode, type Ref, use, useRef, useState } from 'react';
+import { createContext, type ReactNode, type Ref, use, useRef } from 'react';
 import { type ScrollViewProps, useWindowDimensions, View, type ViewInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useScreenFocus } from '../controls/access';
-import { MainAction } from '../forms/main-action';
+import { MainAction } from '../controls/button';
 import { useTextSize } from '../theme/text-size';
 import { COLUMN_WIDTH, FORM_WIDTH, makeStyles, space, TWO_COLUMN_WIDTH } from '../theme/theme';
 import { useIsDesk } from '../theme/use-is-desk';
-import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
+import { KeyboardAwareScrollView, KeyboardStickyView, useHeightOverKeyboard } from './keyboard';
 import { Stack } from './layout';
 import { TopBar, type TopBarProps } from './top-bar';
 
@@ -36,7 +36,7 @@ export function Screen(props: Props) {
   const { children, footer, layout = 'scroll', wide, roomy, aside, ...bar } = props;
   const styles = useStyles();
   const { bottom, left, right } = useSafeAreaInsets();
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [footerHeight, onFooterLayout] = useHeightOverKeyboard();
   const footerRides = useWindowDimensions().height >= HEIGHT_FOR_RIDING_FOOTER;
   const frame = useRef<ViewInstance>(null);
   useScreenFocus(frame, bar.title);
@@ -76,10 +76,7 @@ export function Screen(props: Props) {
             </FooterHeight>
             {footer ? (
               <KeyboardStickyView enabled={footerRides} offset={{ opened: bottom }}>
-                <View
-                  style={[styles.footer, { paddingBottom: bottom }]}
-                  onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-                >
+                <View style={[styles.footer, { paddingBottom: bottom }]} onLayout={onFooterLayout}>
                   <View style={column}>
                     <Stack gap="sm" style={[styles.footerContent, footerWidth]}>
                       {footer}

@@ -35,7 +35,9 @@ export function TopBar(props: TopBarProps & { maxWidth: number | undefined }) {
   const navigation = use(NavigationContext);
   const { top } = useSafeAreaInsets();
   // The browser's tab and history take their names from this.
-  useEffect(() => navigation?.setOptions({ title }), [navigation, title]);
+  useEffect(() => {
+    if (Platform.OS === 'web') navigation?.setOptions({ title });
+  }, [navigation, title]);
   useBackGesture(onExit);
   const buttons = actions.filter(Boolean).length + Number(exit !== 'none');
   const room = useWindowDimensions().width - buttons * TARGET - 2 * space.md;
@@ -83,7 +85,12 @@ export function TopBar(props: TopBarProps & { maxWidth: number | undefined }) {
 function useBackGesture(onExit: (() => void) | undefined) {
   const navigation = use(NavigationContext);
   const isStep = onExit !== undefined;
-  useEffect(() => navigation?.setOptions({ gestureEnabled: !isStep }), [navigation, isStep]);
+  // Setting an option draws the navigator again, so a screen without steps sets none.
+  useEffect(() => {
+    if (!isStep) return;
+    navigation?.setOptions({ gestureEnabled: false });
+    return () => navigation?.setOptions({ gestureEnabled: true });
+  }, [navigation, isStep]);
 
   const goBack = useEffectEvent(() => {
     if (navigation?.isFocused() === false) return false;

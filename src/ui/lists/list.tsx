@@ -1,19 +1,37 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { Ref } from 'react';
+import type { ReactElement, Ref } from 'react';
 
 import { ScreenScroll } from '../layout/screen';
-import { ListCell } from './list-cell';
+
+export type ListRef = Pick<
+  FlashListRef<unknown>,
+  'scrollToIndex' | 'scrollToOffset' | 'scrollToTop'
+>;
+
+/** What both this and the browser's list do. */
+export type ListProps<Row> = { ref?: Ref<ListRef> } & Pick<
+  FlashListProps<Row>,
+  | 'data'
+  | 'renderItem'
+  | 'keyExtractor'
+  | 'getItemType'
+  | 'extraData'
+  | 'onEndReached'
+  | 'role'
+  | 'tabIndex'
+> &
+  Partial<Record<`List${'Header' | 'Footer' | 'Empty'}Component`, ReactElement | null>>;
 
 const DRAWN_BEYOND_VIEW = 250;
 /** Each batch of a new list's rows is laid out before the next, so they come a few at a time. */
 const FIRST_ROWS = { initialDrawBatchSize: 4 };
 
 /** Draws only the rows in view. It goes in a `Screen` whose layout is `fill`. */
-export function List<Row>(props: FlashListProps<Row> & { ref?: Ref<FlashListRef<Row>> }) {
+export function List<Row>({ ref, ...props }: ListProps<Row>) {
   return (
     <FlashList
+      ref={ref as Ref<FlashListRef<Row>>}
       renderScrollComponent={ScreenScroll}
-      CellRendererComponent={ListCell}
       onEndReachedThreshold={1}
       drawDistance={DRAWN_BEYOND_VIEW}
       overrideProps={FIRST_ROWS}

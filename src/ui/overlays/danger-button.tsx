@@ -1,10 +1,9 @@
 import { useEffect, useState } from 'react';
 
 import { Button, type ButtonProps } from '../controls/button';
+import { DOUBLE_TAP_MS } from '../controls/tap-shield';
 
-const DOUBLE_TAP_MS = 350;
-
-/** It can appear under the finger that asked for it, so a double tap must find it not yet ready. */
+/** Not ready at first, so that neither a double tap nor a key that is pressed twice can destroy. */
 export function DangerButton(props: ButtonProps) {
   const [isReady, setIsReady] = useState(false);
   useEffect(() => {

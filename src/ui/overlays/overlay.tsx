@@ -1,8 +1,18 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import {
+  Animated,
+  BackHandler,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { useLocale } from '../theme/locale';
+import { useColors } from '../theme/theme';
+
+/** What is drawn last is on top. */
+export { Fragment as TopLayer } from 'react';
 
 export interface OverlayProps {
   label: string;
@@ -10,25 +20,40 @@ export interface OverlayProps {
   children: ReactNode;
 }
 
+const FADE_IN = { toValue: 1, duration: 150, useNativeDriver: true };
+
 /** Not a native modal: iOS would refuse to open the share sheet while that was still closing. */
 export function Overlay({ onDismiss, children }: OverlayProps) {
-  // Not a percentage: on iOS, Paper wraps the content in a view that is only as high as the content.
   const maxHeight = Math.round(useWindowDimensions().height * 0.85);
+  const [opacity] = useState(() => new Animated.Value(0));
+  const dismiss = useEffectEvent(onDismiss);
+  useEffect(() => {
+    Animated.timing(opacity, FADE_IN).start();
+    const backKey = BackHandler.addEventListener('hardwareBackPress', () => {
+      dismiss();
+      return true;
+    });
+    return () => backKey.remove();
+  }, [opacity]);
+
   return (
-    <Portal>
-      <Modal
-        visible
-        onDismiss={onDismiss}
-        overlayAccessibilityLabel={useLocale().t('common.close')}
-        style={styles.wrapper}
-        contentContainerStyle={{ maxHeight }}
-      >
+    <Animated.View
+      aria-modal
+      aria-live="polite"
+      onAccessibilityEscape={onDismiss}
+      style={[StyleSheet.absoluteFill, atBottom, { opacity }]}
+    >
+      <Pressable
+        role="button"
+        aria-label={useLocale().t('common.close')}
+        onPress={onDismiss}
+        style={[StyleSheet.absoluteFill, { backgroundColor: useColors().scrim }]}
+      />
+      <View testID="sheet" style={{ maxHeight }}>
         {children}
-      </Modal>
-    </Portal>
+      </View>
+    </Animated.View>
   );
 }
 
-const styles = StyleSheet.create({
-  wrapper: { justifyContent: 'flex-end', marginBottom: 0 },
-});
+const atBottom = { justifyContent: 'flex-end' } as const;

@@ -1,3 +1,5 @@
+import type { PropsWithChildren } from 'react';
+import { createPortal } from 'react-dom';
 import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { COLUMN_WIDTH, useColors } from '../theme/theme';
@@ -17,6 +19,18 @@ export function Overlay({ label, onDismiss, children }: OverlayProps) {
     </Modal>
   );
 }
+
+/** Above the modal too. A press on it leaves the focus where it is. */
+export function TopLayer({ children }: PropsWithChildren) {
+  return createPortal(
+    <div style={topLayer} onMouseDown={(event) => event.preventDefault()}>
+      {children}
+    </div>,
+    document.body,
+  );
+}
+
+const topLayer = { position: 'fixed', top: 0, left: 0, zIndex: 10_000 } as const;
 
 const styles = StyleSheet.create({
   sheet: { marginTop: 'auto', maxHeight: '90%' },

@@ -1,71 +1,124 @@
+import { useEffect, useLayoutEffect, useSyncExternalStore } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
 import { announce } from '../controls/access';
 import { Touchable } from '../controls/touchable';
-import type { Action } from '../controls/use-action';
+import type { Action, WatchStaleness } from '../controls/use-action';
 import { Inline } from '../layout/layout';
 import { TOP_BAR_HEIGHT } from '../layout/top-bar';
 import { Text } from '../theme/text';
 import { useTextSize } from '../theme/text-size';
 import { COLUMN_WIDTH, makeStyles, RADIUS, space, TARGET } from '../theme/theme';
-import { useReducedMotion } from '../theme/use-reduced-motion';
+
+export interface ToastAction {
+  label: string;
+  onPress: Action;
+  /** For an action that can stop being possible. The toast goes as soon as it has. */
+  watch?: WatchStaleness;
+}
 
 interface Notice {
   message: string;
-  action?: { label: string; onPress: Action };
+  action?: ToastAction;
   isError?: boolean;
+  /** Shown even while toasts are held back: it answers a tap of whoever holds the device. */
+  isUrgent?: boolean;
 }
 
+let latest: Notice | null = null;
+let stopWatching: (() => void) | undefined;
+let holds = 0;
+const listeners = new Set<() => void>();
+
+function setLatest(notice: Notice | null) {
+  stopWatching?.();
+  latest = notice;
+  stopWatching = notice?.action?.watch?.(clearToasts);
+  listeners.forEach((listener) => listener());
+}
+
+/** Takes the place of any toast that is showing. */
 export function showToast(notice: Notice) {
-  const visibilityTime = notice.action || notice.isError ? 7_000 : 3_000;
-  announce(notice.message);
-  Toast.show({ type: 'notice', props: notice, visibilityTime });
+  setLatest(notice);
+}
+
+export function clearToasts() {
+  setLatest(null);
+}
+
+/**
+ * For a screen that someone else looks at. It takes away the toast that is showing, and the latest of
+ * those that come meanwhile waits until the screen has closed.
+ */
+export function useHoldToasts() {
+  useLayoutEffect(() => {
+    holds++;
+    clearToasts();
+    return () => {
+      holds--;
+      listeners.forEach((listener) => listener());
+    };
+  }, []);
+}
+
+function subscribe(listener: () => void) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+export function ToastHost() {
+  const notice = useSyncExternalStore(subscribe, () =>
+    holds && !latest?.isUrgent ? null : latest,
+  );
+  useEffect(() => clearToasts, []);
+  return notice && <Toast notice={notice} />;
 }
 
 /** At the top, since the total and the main action at the bottom must never be covered. */
-export function ToastHost() {
-  const topOffset = useSafeAreaInsets().top + TOP_BAR_HEIGHT + space.sm;
-  const animationConfig = useReducedMotion() ? AT_ONCE : undefined;
-  return <Toast {...{ config, topOffset, animationConfig }} />;
-}
-
-const AT_ONCE = { type: 'timing', duration: 0 } as const;
-
-const config = {
-  notice: ({ isVisible, props }: ToastConfigParams<Notice>) =>
-    isVisible && <NoticeBar {...props} />,
-};
-
-function NoticeBar({ message, action, isError }: Notice) {
+function Toast({ notice }: { notice: Notice }) {
+  const { message, action, isError } = notice;
   const styles = useStyles();
+  const top = useSafeAreaInsets().top + TOP_BAR_HEIGHT + space.sm;
   const color = isError ? 'danger' : 'onSelected';
+  useEffect(() => {
+    announce(notice.message);
+    const timer = setTimeout(clearToasts, notice.action || notice.isError ? 7_000 : 3_000);
+    return () => clearTimeout(timer);
+  }, [notice]);
+
   return (
-    <Inline
-      wrap={useTextSize().isCramped}
-      role="alert"
-      style={[styles.toast, isError && styles.error]}
-    >
-      <Text variant="detail" color={color} style={styles.message}>
-        {message}
-      </Text>
-      {action && (
-        <Touchable
-          onPress={() => {
-            Toast.hide();
-            return action.onPress();
-          }}
-        >
-          <Text variant="label" color={color} style={styles.action}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
-    </Inline>
+    <View style={[styles.place, { top }]}>
+      <Inline
+        wrap={useTextSize().isCramped}
+        role="alert"
+        style={[styles.toast, isError && styles.error]}
+        // A tap on the message puts it away.
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={clearToasts}
+      >
+        <Text variant="detail" color={color} style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable
+            onPress={() => {
+              clearToasts();
+              return action.onPress();
+            }}
+          >
+            <Text variant="label" color={color} style={styles.action}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </Inline>
+    </View>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
+  place: { position: 'absolute', width: '100%', alignItems: 'center', pointerEvents: 'box-none' },
   toast: {
     justifyContent: 'flex-end',
     rowGap: 0,

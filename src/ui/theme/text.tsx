@@ -3,7 +3,7 @@ import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 
 import { fontLength } from './font';
 import { useTextSize } from './text-size';
-import { type Color, useColors } from './theme';
+import { type Color, makeStyles } from './theme';
 
 interface Props extends TextProps {
   variant?: Variant;
@@ -21,7 +21,7 @@ export const Text = memo(function Text({
   ...props
 }: Props) {
   const isQuiet = variant === 'detail' || variant === 'caption';
-  const ink = useColors()[color ?? (isQuiet ? 'muted' : 'text')];
+  const ink = useInks()[color ?? (isQuiet ? 'muted' : 'text')];
   const { scale } = useTextSize();
   const ownSize = limitedSize(variant, scale);
   return (
@@ -30,10 +30,14 @@ export const Text = memo(function Text({
       // Larger text gets more lines, so that it says as much before it is cut.
       numberOfLines={numberOfLines && Math.ceil(numberOfLines * scale)}
       allowFontScaling={!ownSize}
-      style={[variants[variant], ownSize, figure && styles.figure, { color: ink }, style]}
+      style={[variants[variant], ownSize, figure && styles.figure, ink, style]}
     />
   );
 });
+
+const useInks = makeStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
 
 function sized(size: number, lineHeight: number) {
   return { fontSize: fontLength(size), lineHeight: fontLength(lineHeight) };

@@ -76,12 +76,16 @@ export function useColors(): Colors {
   return useIsDark() ? dark : light;
 }
 
-/** A hook for styles that depend on the theme. Both sheets are built once, not on each render. */
+/** A hook for styles that depend on the theme. Each theme's sheet is built once, when first used. */
 export function makeStyles<Styles extends Parameters<typeof StyleSheet.create>[0]>(
   build: (colors: Colors) => Styles,
 ) {
-  const sheets = { light: StyleSheet.create(build(light)), dark: StyleSheet.create(build(dark)) };
+  const create = (colors: Colors) => StyleSheet.create(build(colors));
+  const sheets = new Map<Colors, ReturnType<typeof create>>();
   return function useStyles() {
-    return sheets[useIsDark() ? 'dark' : 'light'];
+    const colors = useColors();
+    const sheet = sheets.get(colors) ?? create(colors);
+    sheets.set(colors, sheet);
+    return sheet;
   };
 }

@@ -1,8 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
 import FileUp from 'lucide-react-native/icons/file-up';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { useStore } from '@/data/reads';
+import { useTask } from '@/data/use-task';
 import { type ImportTarget, usePickedFile } from '@/parts/catalogue/use-import-pricelist';
 import { HiddenCostsScreen, useAreCostsHidden } from '@/parts/common/hidden-costs';
 import { pickFile } from '@/platform/pick-file';
@@ -22,13 +22,15 @@ export function ImportScreen({ id, kind = 'service' }: ImportTarget) {
   const areCostsHidden = useAreCostsHidden();
   const [{ file, attempt }, setPick] = useState({ file: usePickedFile(), attempt: 0 });
   // Read once: this screen's own save must not set off a second reading of the whole list.
-  const { data: stored } = useQuery({
-    queryKey: ['import-target', id],
-    queryFn: async () => ({
+  const readStored = useCallback(
+    async () => ({
       ownUnits: await store.read(knownUnits),
       history: id ? await store.read(getImportHistory, id) : undefined,
     }),
-  });
+    [store, id],
+  );
+  const { result: stored, error } = useTask(readStored);
+  if (error) throw error;
 
   async function chooseFile() {
     const picked = await pickFile();

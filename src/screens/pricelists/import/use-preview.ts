@@ -1,15 +1,12 @@
-import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
-import { useId, useState } from 'react';
+import { useCallback, useState } from 'react';
 
+import { useTask } from '@/data/use-task';
 import type { StoredItem } from '@/domain/catalogue/pricelist';
 import { planReimport } from '@/domain/catalogue/reimport';
 import type { Unit } from '@/domain/catalogue/units';
 import { checkFileSize, type ImportChoices, openWorkbook, previewImport } from '@/import';
 import { createPace } from '@/pacing/pace';
 import type { PickedFile } from '@/platform/pick-file';
-
-/** A refusal is an answer to show, and 20,000 rows are too many to compare with the last ones. */
-const READING = { throwOnError: false, structuralSharing: false } as const;
 
 /** Reads the file under the choices, again when they change. Leaving the screen stops the work. */
 export function usePreview(
@@ -18,42 +15,38 @@ export function usePreview(
   ownUnits: readonly Unit[],
   reimport: { items: readonly StoredItem[]; keepsEditedPrices: boolean } | undefined,
 ) {
-  const key = useId();
   const [progress, onProgress] = useProgress();
+  const { items, keepsEditedPrices = false } = reimport ?? {};
 
-  const opened = useQuery({
-    ...READING,
-    queryKey: ['workbook', key],
-    async queryFn({ signal }) {
+  const openFile = useCallback(
+    async (signal: AbortSignal) => {
       if (file.size !== undefined) checkFileSize(file.size);
       return openWorkbook(await file.read(), createPace({ signal }));
     },
-  });
-  const workbook = opened.data;
-  const read = useQuery({
-    ...READING,
-    queryKey: ['import-preview', key, choices, reimport?.keepsEditedPrices],
-    queryFn: !workbook
-      ? skipToken
-      : async ({ signal }) => {
-          const pace = createPace({ signal, onProgress });
-          const preview = await previewImport(workbook, choices, { ownUnits, pace });
-          if (!reimport) return { preview };
-          const { items, keepsEditedPrices } = reimport;
-          return {
-            preview,
-            plan: await planReimport(items, preview.accepted, { keepsEditedPrices, pace }),
-          };
-        },
-    placeholderData: keepPreviousData,
-  });
+    [file],
+  );
+  const opened = useTask(openFile);
+  const workbook = opened.result;
+
+  const readRows = useCallback(
+    async (signal: AbortSignal) => {
+      if (!workbook) return undefined;
+      const pace = createPace({ signal, onProgress });
+      const preview = await previewImport(workbook, choices, { ownUnits, pace });
+      const plan =
+        items && (await planReimport(items, preview.accepted, { keepsEditedPrices, pace }));
+      return { preview, plan };
+    },
+    [workbook, choices, ownUnits, items, keepsEditedPrices, onProgress],
+  );
+  const read = useTask(readRows);
 
   return {
     sheets: workbook?.sheets ?? [],
-    preview: read.data?.preview,
-    plan: read.data?.plan,
+    preview: read.result?.preview,
+    plan: read.result?.plan,
     /** The preview is still that of earlier choices. */
-    isOutdated: read.isPlaceholderData,
+    isOutdated: read.isOutdated,
     error: opened.error ?? read.error,
     progress,
   };
@@ -62,5 +55,6 @@ export function usePreview(
 /** Moves in tenths, since drawing each step would slow the work that it reports. */
 export function useProgress() {
   const [progress, setProgress] = useState(0);
-  return [progress, (fraction: number) => setProgress(Math.floor(fraction * 10) / 10)] as const;
+  const report = useCallback((done: number) => setProgress(Math.floor(done * 10) / 10), []);
+  return [progress, report] as const;
 }

@@ -1,7 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { type TextInputProps, View } from 'react-native';
 
 import { IconButton } from '../../controls/button';
 import { Inline } from '../../layout/layout';
@@ -9,7 +9,8 @@ import { Icon } from '../../theme/icon';
 import { useLocale } from '../../theme/locale';
 import { Text } from '../../theme/text';
 import { makeStyles, space, TARGET } from '../../theme/theme';
-import { useFieldStyles } from './field-frame';
+import { FieldError, useFieldStyles } from './field-frame';
+import { Input, useTextLimit } from './input';
 
 interface Props extends Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing'> {
   label: string;
@@ -21,33 +22,34 @@ export function SearchField({ label, ...input }: Props) {
   const { t } = useLocale();
   const [field, styles] = [useFieldStyles(), useStyles()];
   const [isFocused, setIsFocused] = useState(false);
+  const { onChangeText, refusal } = useTextLimit('line', input);
   return (
-    <Inline style={[field.outline, isFocused && field.focused, styles.search]}>
-      <Icon glyph={Search} color="muted" />
-      <View style={styles.body}>
-        {/* Not a placeholder, which cannot wrap and so would be cut off. */}
-        <Text aria-hidden color="muted" style={styles.prompt}>
-          {input.value === '' && label}
-        </Text>
-        <TextInput
-          {...input}
-          aria-label={label}
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="search"
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
-          style={[field.input, styles.input]}
-        />
-      </View>
-      {input.value !== '' && (
-        <IconButton
-          label={t('common.clearSearch')}
-          icon={X}
-          onPress={() => input.onChangeText('')}
-        />
-      )}
-    </Inline>
+    <>
+      <Inline style={[field.outline, isFocused && field.focused, styles.search]}>
+        <Icon glyph={Search} color="muted" />
+        <View style={styles.body}>
+          {/* Not a placeholder, which cannot wrap and so would be cut off. */}
+          <Text aria-hidden color="muted" style={styles.prompt}>
+            {input.value === '' && label}
+          </Text>
+          <Input
+            {...input}
+            onChangeText={onChangeText}
+            aria-label={label}
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="search"
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
+            style={[field.input, styles.input]}
+          />
+        </View>
+        {input.value !== '' && (
+          <IconButton label={t('common.clearSearch')} icon={X} onPress={() => onChangeText('')} />
+        )}
+      </Inline>
+      {refusal ? <FieldError message={refusal} /> : null}
+    </>
   );
 }
 

@@ -1,0 +1,86 @@
+import { chromium } from '@playwright/test';
+
+import { chromiumOptions } from '../scripts/lib/chromium';
+import { pages } from './pages';
+import { expect, test } from './support/test';
+import { browserUser } from './support/user';
+
+const FULL = /the storage is full/;
+
+/** A profile on disk. A private window keeps its files in memory, and runs out in other words. */
+const inProfile = test.extend({
+  profile: async ({ baseURL, viewport, locale }, use, testInfo) => {
+    const context = await chromium.launchPersistentContext(testInfo.outputPath('profile'), {
+      ...chromiumOptions(),
+      ...{ baseURL, viewport, locale, serviceWorkers: 'block' },
+    });
+    const [page] = context.pages();
+    page.on('dialog', (question) => question.accept());
+    const devTools = await context.newCDPSession(page);
+    const { origin } = new URL(baseURL);
+    const setQuota = (quotaSize) =>
+      devTools.send('Storage.overrideQuotaForOrigin', { origin, quotaSize });
+    const user = browserUser(page);
+    const app = pages(user);
+
+    await page.goto('./');
+    await app.home.startEstimate({ client: 'Client A', project: 'Job' });
+    await app.editor.writeLine({ description: 'Tiling', quantity: '2', price: '40' });
+    await user.see('$80.00');
+    // An open file has room set aside for it, which a reload gives back.
+    await setQuota(1);
+    await user.restart();
+    await use({ page, user, app, makeRoom: () => setQuota(undefined) });
+    await context.close();
+  },
+});
+
+inProfile('a full quota is named, and Retry stores the edit', async ({ profile }) => {
+  const { user, app, makeRoom } = profile;
+  await app.editor.setQuantity('Tiling', '3');
+  await user.see(FULL);
+  await user.tap('Retry');
+  await user.see(FULL);
+
+  await makeRoom();
+  await user.tap('Retry');
+  await user.seeNo(FULL);
+  await user.restart();
+  await user.see('$120.00');
+});
+
+async function tapTwice(page, control) {
+  await control.hover();
+  const { x, y, width, height } = await control.boundingBox();
+  await page.mouse.click(x + width / 2, y + height / 2);
+  await page.mouse.click(x + width / 2, y + height / 2);
+}
+
+test('a double tap hits nothing that takes the first control’s place', async ({
+  page,
+  app,
+  user,
+}) => {
+  const rows = Array.from({ length: 8_000 }, (_, row) => `C${row},Item ${row},u,1.50`);
+  const file = { name: 'big.csv', content: ['code,description,unit,price', ...rows].join('\n') };
+  await page.clock.install();
+  await page.goto('./');
+  await app.pricelists.preview(file);
+  const confirm = await user.control('Confirm');
+  await confirm.hover();
+  // However busy the machine is, no time passes between the two taps.
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await tapTwice(page, confirm);
+  await page.clock.resume();
+  await user.see('8,000 items imported');
+
+  await app.home.startEstimate({ client: 'Client A', project: 'Job' });
+  await app.editor.pick('Item 0');
+  const share = await user.control('Share');
+  await share.hover();
+  await page.clock.pauseAt(Date.now() + 120_000);
+  await tapTwice(page, share);
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.clock.resume();
+  await user.see('Excel');
+});
