@@ -1,6 +1,6 @@
 import * as database from '@/platform/database';
 import { environment, sha256 } from '@/platform/device';
-import { copies } from '@/platform/snapshots';
+import { snapshots } from '@/platform/snapshots';
 import type { Installation } from '@/store/db/installation';
 import { MIGRATIONS } from '@/store/db/migrate';
 
@@ -8,6 +8,6 @@ export const installation: Installation = {
   ...environment,
   ...database,
   sha256,
-  copies,
+  snapshots,
   migrations: MIGRATIONS,
 };

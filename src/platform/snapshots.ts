@@ -4,9 +4,10 @@ import type { Folder } from '@/store/db/installation';
 
 import { writeWhole } from './cache-file';
 
+// The folder keeps the name that the first release gave it.
 const folder = () => new Directory(Paths.document, 'copies');
 
-export const copies: Folder = {
+export const snapshots: Folder = {
   list: async () => (folder().exists ? folder().list() : []).map(({ name }) => name),
   read: (name) => new File(folder(), name).bytes(),
   remove: async (name) => new File(folder(), name).delete(),

@@ -2,7 +2,7 @@ import { del, get, keys, set } from 'idb-keyval';
 
 import type { Folder } from '@/store/db/installation';
 
-export const copies: Folder = {
+export const snapshots: Folder = {
   list: () => keys<string>(),
   read: async (name) => (await get<Uint8Array>(name)) ?? new Uint8Array(),
   write: (name, bytes) => set(name, bytes),

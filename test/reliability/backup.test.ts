@@ -4,7 +4,7 @@ import { BLANK_ITEM } from '@/domain/catalogue/pricelist';
 import { newLine } from '@/domain/documents/line';
 import { priceDocument } from '@/domain/pricing/pricing';
 import { makeBackup } from '@/store/backup/backup';
-import { listCopies } from '@/store/backup/snapshots';
+import { listSnapshots } from '@/store/backup/snapshots';
 import { deleteProject } from '@/store/directory/projects';
 import { getSettings, updateSettings } from '@/store/directory/settings';
 import { createDocument } from '@/store/documents/create';
@@ -84,15 +84,15 @@ test('lines of a deleted pricelist, codes, the currency and the counter all come
   expect((await fresh.store.read(listItems, kept)).map(({ code }) => code)).toEqual(codes);
 });
 
-test('a restore can be undone from its safety copy', async () => {
+test('a restore can be undone from its safety snapshot', async () => {
   const other = await growBusiness(await newDevice({ name: 'b' }).launch(), { rounds: 1 });
   const device = await growBusiness(await newDevice().launch(), { seed: 2, rounds: 4 });
   const before = await dump(device);
 
-  const copy = await restoreFrom(device, await backupOf(other));
+  const snapshot = await restoreFrom(device, await backupOf(other));
   expect((await dump(device)).clients).toEqual((await dump(other)).clients);
-  expect(await listCopies(device)).toEqual([copy]);
-  await restoreFrom(device, await device.copies.read(copy.name), 'copy');
+  expect(await listSnapshots(device)).toEqual([snapshot]);
+  await restoreFrom(device, await device.snapshots.read(snapshot.name), 'snapshot');
   expect(await dump(device)).toEqual(before);
 });
 

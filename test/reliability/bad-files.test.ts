@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { FileRefusal } from '@/store/backup/refusal';
 import { checkSize, seal } from '@/store/backup/sealed-file';
-import { listCopies } from '@/store/backup/snapshots';
+import { listSnapshots } from '@/store/backup/snapshots';
 import { MIGRATIONS } from '@/store/db/migrate';
 import { makeJobFile } from '@/store/jobs/job-file';
 
@@ -40,7 +40,7 @@ async function expectRefusal(kind, bytes, ...causes) {
   expect(error).toBeInstanceOf(FileRefusal);
   expect(causes).toContain(error.code);
   expect(readFileSync(device.file).equals(liveBytes)).toBe(true);
-  expect(await listCopies(device)).toEqual([]);
+  expect(await listSnapshots(device)).toEqual([]);
   refused++;
 }
 

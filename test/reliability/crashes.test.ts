@@ -5,7 +5,7 @@ import { join, resolve } from 'node:path';
 import { buildSync } from 'esbuild';
 
 import { openBackup } from '@/store/backup/backup';
-import { listCopies } from '@/store/backup/snapshots';
+import { listSnapshots } from '@/store/backup/snapshots';
 import { withConnection } from '@/store/db/connection';
 import { createPricelist } from '@/store/pricelists/lists';
 
@@ -48,7 +48,7 @@ beforeAll(async () => {
 
 afterAll(removeDevices);
 
-function copyOfTemplate() {
+function snapshotOfTemplate() {
   const device = newDevice();
   cpSync(template, device.folder, { recursive: true });
   return device;
@@ -82,17 +82,17 @@ function runChild(name, { folder }, killAfter) {
 
 test.each(Object.keys(WORK))('a process that is killed while %s loses nothing', async (name) => {
   const states = [];
-  await runWork(name, copyOfTemplate().folder, async (device) => {
+  await runWork(name, snapshotOfTemplate().folder, async (device) => {
     states.push(JSON.stringify(await dumpFile(device)));
   });
   expect(new Set(states).size).toBe(states.length);
-  const undisturbed = await runChild(name, copyOfTemplate());
+  const undisturbed = await runChild(name, snapshotOfTemplate());
   expect(undisturbed).toMatchObject({ exitCode: 0, acknowledged: states.length - 1 });
 
   const r = randomFrom(1);
   let midWrite = 0;
   async function killOnce(killAfter) {
-    const device = copyOfTemplate();
+    const device = snapshotOfTemplate();
     const { exitCode, acknowledged } = await runChild(name, device, killAfter);
     expect(exitCode ?? 0).toBe(0);
     if (existsSync(`${device.file}-journal`)) midWrite++;
@@ -103,10 +103,10 @@ test.each(Object.keys(WORK))('a process that is killed while %s loses nothing', 
     });
     // The write that was under way may have committed just before it could be acknowledged.
     expect([acknowledged, acknowledged + 1]).toContain(states.indexOf(state));
-    const copies = await listCopies(device);
-    if (/restoring|migrating/.test(name) && state !== states[0]) expect(copies).toHaveLength(1);
-    for (const copy of copies)
-      await openBackup(device, await device.copies.read(copy.name), jest.fn());
+    const snapshots = await listSnapshots(device);
+    if (/restoring|migrating/.test(name) && state !== states[0]) expect(snapshots).toHaveLength(1);
+    for (const snapshot of snapshots)
+      await openBackup(device, await device.snapshots.read(snapshot.name), jest.fn());
     rmSync(device.folder, { recursive: true });
     // A kill that came after the last write proves little, so it is made again, and sooner.
     if (acknowledged === states.length - 1) {

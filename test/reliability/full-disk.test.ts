@@ -1,4 +1,4 @@
-import { listCopies } from '@/store/backup/snapshots';
+import { listSnapshots } from '@/store/backup/snapshots';
 import { MIGRATIONS } from '@/store/db/migrate';
 import { readJob } from '@/store/jobs/job';
 import { saveJob } from '@/store/jobs/receive';
@@ -81,7 +81,7 @@ test.each([
 });
 
 test.each([
-  ['the safety copy', (device) => jest.spyOn(device.copies, 'write')],
+  ['the safety snapshot', (device) => jest.spyOn(device.snapshots, 'write')],
   ['the swap', (device) => device.store.borrow(async (live) => jest.spyOn(live, 'copyFrom'))],
 ])('a restore with no room for %s changes nothing', async (_step, spyOn) => {
   const device = await growBusiness(await newDevice().launch());
@@ -91,7 +91,7 @@ test.each([
   (await spyOn(device)).mockRejectedValueOnce(new Error('ENOSPC: no space left on device'));
   await expect(restoreFrom(device, empty)).rejects.toMatchObject({ code: 'storageFull' });
   expect(await dump(device)).toEqual(before);
-  expect(await listCopies(device)).toEqual([]);
+  expect(await listSnapshots(device)).toEqual([]);
 
   await restoreFrom(device, empty);
   expect((await dump(device)).clients).toEqual([]);

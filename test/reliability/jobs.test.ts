@@ -2,7 +2,7 @@ import { getTableColumns, getTableName } from 'drizzle-orm';
 
 import { changeLine } from '@/domain/documents/edits';
 import { newLine } from '@/domain/documents/line';
-import { listCopies } from '@/store/backup/snapshots';
+import { listSnapshots } from '@/store/backup/snapshots';
 import { updateClient } from '@/store/directory/clients';
 import { getLogo } from '@/store/directory/logo';
 import { getProjectWithClient, updateProject } from '@/store/directory/projects';
@@ -152,8 +152,8 @@ test("a newer copy replaces the job, keeps the owner's costs, and can be undone"
   ]);
   expect((await site.store.read(getDocument, listId)).lines[0].unitPrice).toBe(219_000);
 
-  const [copy] = await listCopies(site);
-  await restoreFrom(site, await site.copies.read(copy.name), 'copy');
+  const [snapshot] = await listSnapshots(site);
+  await restoreFrom(site, await site.snapshots.read(snapshot.name), 'snapshot');
   expect(await dump(site)).toEqual(before);
   expect((await receiveJob(office, first)).age).toBe('older');
 });

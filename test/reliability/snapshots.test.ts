@@ -1,8 +1,8 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 
 import { markExported } from '@/store/backup/backup';
-import { makeDailyCopy, scheduleDailyCopies } from '@/store/backup/daily-snapshot';
-import { listCopies } from '@/store/backup/snapshots';
+import { makeDailySnapshot, scheduleDailySnapshots } from '@/store/backup/daily-snapshot';
+import { listSnapshots } from '@/store/backup/snapshots';
 import { getBackupReminder } from '@/store/backup/state';
 import { createDocument } from '@/store/documents/create';
 import { changeStatus } from '@/store/documents/status';
@@ -18,52 +18,52 @@ import { anySignature } from './support/records';
 afterAll(removeDevices);
 afterEach(() => jest.useRealTimers());
 
-async function copiesAfterCheck(device) {
-  await makeDailyCopy(device, device.store);
-  return listCopies(device);
+async function snapshotsAfterCheck(device) {
+  await makeDailySnapshot(device, device.store);
+  return listSnapshots(device);
 }
 
-test('a copy is made once on each day with a change, and the last three are kept', async () => {
+test('a snapshot is made once on each day with a change, and the last three are kept', async () => {
   const device = await newDevice().launch();
-  expect(await copiesAfterCheck(device)).toHaveLength(0);
+  expect(await snapshotsAfterCheck(device)).toHaveLength(0);
   await addProject(device.store);
-  expect(await copiesAfterCheck(device)).toHaveLength(1);
+  expect(await snapshotsAfterCheck(device)).toHaveLength(1);
   await addProject(device.store);
-  expect(await copiesAfterCheck(device)).toHaveLength(1);
+  expect(await snapshotsAfterCheck(device)).toHaveLength(1);
   device.time += DAY;
-  expect(await copiesAfterCheck(device)).toHaveLength(2);
+  expect(await snapshotsAfterCheck(device)).toHaveLength(2);
   device.time += DAY;
-  expect(await copiesAfterCheck(device)).toHaveLength(2);
+  expect(await snapshotsAfterCheck(device)).toHaveLength(2);
 
   for (let day = 0; day < 3; day++) {
     device.time += DAY;
     await addProject(device.store);
-    await copiesAfterCheck(device);
+    await snapshotsAfterCheck(device);
   }
   const counts = [];
-  for (const { name } of await listCopies(device)) {
+  for (const { name } of await listSnapshots(device)) {
     const fresh = await newDevice().launch();
-    await restoreFrom(fresh, await device.copies.read(name), 'copy');
+    await restoreFrom(fresh, await device.snapshots.read(name), 'snapshot');
     counts.push((await dump(fresh)).projects.length);
   }
   expect(counts).toEqual([5, 4, 3]);
 });
 
-test('copies go on after the clock has been put right', async () => {
+test('snapshots go on after the clock has been put right', async () => {
   const device = await newDevice().launch();
   for (const days of [400, 1, 1, -402]) {
     device.time += days * DAY;
     await addProject(device.store);
-    await copiesAfterCheck(device);
+    await snapshotsAfterCheck(device);
   }
-  expect(device.time - (await listCopies(device)).at(-1).madeAt).toBeLessThan(DAY);
+  expect(device.time - (await listSnapshots(device)).at(-1).madeAt).toBeLessThan(DAY);
 
   for (let day = 0; day < 2; day++) {
     device.time += DAY;
     await addProject(device.store);
-    await copiesAfterCheck(device);
+    await snapshotsAfterCheck(device);
   }
-  const ages = (await listCopies(device)).map(({ madeAt }) => (device.time - madeAt) / DAY);
+  const ages = (await listSnapshots(device)).map(({ madeAt }) => (device.time - madeAt) / DAY);
   expect(ages.map(Math.round)).toEqual([0, 1, 2]);
 });
 
@@ -74,20 +74,20 @@ test('trying one backup after another never pushes out the work from before the 
   const work = await dump(device);
 
   const first = await restoreFrom(device, early);
-  for (let tries = 0; tries < 4; tries++) await restoreFrom(device, early, 'copy');
-  expect(await listCopies(device)).toMatchObject([{ reason: 'retry' }, first]);
-  await restoreFrom(device, await device.copies.read(first.name), 'copy');
+  for (let tries = 0; tries < 4; tries++) await restoreFrom(device, early, 'snapshot');
+  expect(await listSnapshots(device)).toMatchObject([{ reason: 'retry' }, first]);
+  await restoreFrom(device, await device.snapshots.read(first.name), 'snapshot');
   expect(await dump(device)).toEqual(work);
 
   await addProject(device.store);
   expect((await restoreFrom(device, early)).reason).toBe('restore');
 });
 
-test('data that a restore would refuse is not copied, though its pages are whole', async () => {
+test('data that a restore would refuse gets no snapshot, though its pages are whole', async () => {
   const device = await newDevice().launch();
   await addProject(device.store);
   await device.store.borrow((live) => live.exec('PRAGMA foreign_keys = OFF; DELETE FROM clients'));
-  await expect(copiesAfterCheck(device)).rejects.toMatchObject({ code: 'damaged' });
+  await expect(snapshotsAfterCheck(device)).rejects.toMatchObject({ code: 'damaged' });
   await expect(backupOf(device)).rejects.toMatchObject({ code: 'damaged' });
 });
 
@@ -99,12 +99,14 @@ test('work done between making a backup and saving it still counts as not export
   expect(await device.store.read(getBackupReminder, madeAt + 7 * DAY)).toBe('week');
 });
 
-test('the copy waits until the user has stopped', async () => {
+test('the snapshot waits until the user has stopped', async () => {
   jest.useFakeTimers();
   const device = await newDevice().launch();
-  const list = jest.spyOn(device.copies, 'list');
-  const written = new Promise((resolve) => (device.copies.write = async (name) => resolve(name)));
-  const stop = scheduleDailyCopies(device, device.store, jest.fn());
+  const list = jest.spyOn(device.snapshots, 'list');
+  const written = new Promise(
+    (resolve) => (device.snapshots.write = async (name) => resolve(name)),
+  );
+  const stop = scheduleDailySnapshots(device, device.store, jest.fn());
   for (let edits = 0; edits < 5; edits++) {
     await addProject(device.store);
     await jest.advanceTimersByTimeAsync(15_000);
@@ -115,9 +117,9 @@ test('the copy waits until the user has stopped', async () => {
   stop();
 });
 
-test('damaged data is neither copied nor exported, and a copy restores over it', async () => {
+test('damaged data gets neither a snapshot nor a backup, and a snapshot restores over it', async () => {
   const first = await growBusiness(await newDevice().launch());
-  const [copy] = await copiesAfterCheck(first);
+  const [snapshot] = await snapshotsAfterCheck(first);
   const sound = await dump(first);
   await addProject(first.store);
   const sql = "SELECT rootpage FROM sqlite_schema WHERE name = 'lines'";
@@ -127,10 +129,10 @@ test('damaged data is neither copied nor exported, and a copy restores over it',
 
   const device = await newDevice({ folder: first.folder }).launch();
   device.time = first.time + DAY;
-  await expect(copiesAfterCheck(device)).rejects.toMatchObject({ code: 'damaged' });
+  await expect(snapshotsAfterCheck(device)).rejects.toMatchObject({ code: 'damaged' });
   await expect(backupOf(device)).rejects.toMatchObject({ code: 'damaged' });
-  expect(await listCopies(device)).toEqual([copy]);
-  await restoreFrom(device, await device.copies.read(copy.name), 'copy');
+  expect(await listSnapshots(device)).toEqual([snapshot]);
+  await restoreFrom(device, await device.snapshots.read(snapshot.name), 'snapshot');
   expect(await dump(device)).toEqual(sound);
 });
 
@@ -149,7 +151,7 @@ test("a backup is suggested for a signature or a week's work, until one is expor
   await store.write(changeStatus, id, 'accepted', anySignature(randomFrom(1)));
   expect(await reminderAfter(0)).toBe('signature');
   const backup = await backupOf(device);
-  await restoreFrom(device, backup, 'copy');
+  await restoreFrom(device, backup, 'snapshot');
   expect(await reminderAfter(0)).toBe('signature');
   await restoreFrom(device, backup, 'file');
   await addProject(store);

@@ -3,7 +3,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { newLine } from '@/domain/documents/line';
 import { openBackup } from '@/store/backup/backup';
 import { recover } from '@/store/backup/restore';
-import { listCopies } from '@/store/backup/snapshots';
+import { listSnapshots } from '@/store/backup/snapshots';
 import { MIGRATIONS } from '@/store/db/migrate';
 import { getSettings, updateSettings } from '@/store/directory/settings';
 import { createDocument } from '@/store/documents/create';
@@ -62,7 +62,7 @@ test.each(MIGRATIONS.map((_, index) => index + 1))(
   },
 );
 
-test('rebuilding a parent table keeps its children, after a copy', async () => {
+test('rebuilding a parent table keeps its children, after a snapshot', async () => {
   const old = await newDevice().launch();
   const estimate = { projectId: await addProject(old.store), kind: 'estimate', title: 'Hall' };
   for (const ids of [
@@ -86,10 +86,10 @@ test('rebuilding a parent table keeps its children, after a copy', async () => {
     await schemaOf(await newDevice({ migrations: NEXT_VERSION }).launch()),
   );
 
-  const [copy, ...others] = await listCopies(device);
-  expect([copy.reason, others]).toEqual(['upgrade', []]);
+  const [snapshot, ...others] = await listSnapshots(device);
+  expect([snapshot.reason, others]).toEqual(['upgrade', []]);
   const rolledBack = await newDevice().launch();
-  await restoreFrom(rolledBack, await device.copies.read(copy.name));
+  await restoreFrom(rolledBack, await device.snapshots.read(snapshot.name));
   expect(await dump(rolledBack)).toEqual(before);
 });
 
@@ -147,8 +147,8 @@ test.each(UNOPENABLE)(
     if (code !== 'damaged')
       expect((await mended.store.read(getSettings)).nextEstimateNumber).toBe(58);
 
-    const { name } = (await listCopies(mended)).find(({ reason }) => reason === 'unreadable');
-    const kept = Buffer.from(await mended.copies.read(name));
+    const { name } = (await listSnapshots(mended)).find(({ reason }) => reason === 'unreadable');
+    const kept = Buffer.from(await mended.snapshots.read(name));
     expect(kept.subarray(100, bytes.length).equals(bytes.subarray(100))).toBe(true);
   },
 );
@@ -173,7 +173,7 @@ test('restoring over a damaged database on a full disk, however often, keeps its
   device.openDatabase = openDatabase;
   await attempt();
 
-  const oldest = await device.copies.read((await listCopies(device)).at(-1).name);
+  const oldest = await device.snapshots.read((await listSnapshots(device)).at(-1).name);
   expect(remains.subarray(100).equals(oldest.subarray(100))).toBe(true);
 });
 

@@ -6,10 +6,10 @@ import { installation } from '@/data/installation';
 import { backupFile } from '@/parts/files/use-export-backup';
 import { useRestoreInto } from '@/parts/files/use-restore';
 import { useShareFile } from '@/parts/files/use-share-file';
-import { CopyRows } from '@/screens/settings/backup/snapshot-rows';
+import { SnapshotRows } from '@/screens/settings/backup/snapshot-rows';
 import { recover } from '@/store/backup/restore';
 import { seal } from '@/store/backup/sealed-file';
-import { type Copy, listCopies } from '@/store/backup/snapshots';
+import { listSnapshots, type Snapshot } from '@/store/backup/snapshots';
 import { asStoreError } from '@/store/db/errors';
 import { Button } from '@/ui/controls/button';
 import { EmptyState } from '@/ui/layout/empty-state';
@@ -20,8 +20,8 @@ import { useLocale } from '@/ui/theme/locale';
 export function FailedLaunchScreen({ error, resetErrorBoundary }: FallbackProps) {
   const { t } = useLocale();
   const share = useShareFile();
-  const [copies, setCopies] = useState<Copy[]>([]);
-  useEffect(() => void listCopies(installation).then(setCopies, console.error), []);
+  const [snapshots, setSnapshots] = useState<Snapshot[]>([]);
+  useEffect(() => void listSnapshots(installation).then(setSnapshots, console.error), []);
   const restore = useRestoreInto({
     contents: async () => null,
     async replace(backup, source) {
@@ -57,7 +57,7 @@ export function FailedLaunchScreen({ error, resetErrorBoundary }: FallbackProps)
         <Button label={t('backup.launch.export')} onPress={exportData} />
         <Button label={t('backup.restoreOne')} onPress={restore.fromFile} />
       </EmptyState>
-      <CopyRows copies={copies} onRestore={restore.fromCopy} />
+      <SnapshotRows snapshots={snapshots} onRestore={restore.fromSnapshot} />
     </Screen>
   );
 }

@@ -4,20 +4,20 @@ import { installation } from '@/data/installation';
 import { openDocumentsOf } from '@/data/open-documents';
 import { useStore } from '@/data/reads';
 import { leaveNoteOnExit } from '@/platform/page-exit';
-import { scheduleDailyCopies } from '@/store/backup/daily-snapshot';
+import { scheduleDailySnapshots } from '@/store/backup/daily-snapshot';
 import { asStoreError } from '@/store/db/errors';
 import { rescueEdits } from '@/store/documents/rescued-edits';
 import { showToast } from '@/ui/overlays/toast';
 import { useLocale } from '@/ui/theme/locale';
 
-/** What looks after the user's work unasked: the daily copy, and edits that a reload would cut off. */
+/** What looks after the user's work unasked: the daily snapshot, and edits that a reload would cut off. */
 export function Safeguards() {
   const { t } = useLocale();
   const store = useStore();
 
   useEffect(
     () =>
-      scheduleDailyCopies(installation, store, (error) => {
+      scheduleDailySnapshots(installation, store, (error) => {
         const isDamaged = asStoreError(error).code === 'damaged';
         const message = t(isDamaged ? 'errors.store.damaged' : 'backup.copies.failed');
         showToast({ message, isError: true });

@@ -6,7 +6,7 @@ import { type Backup, openBackup } from '@/store/backup/backup';
 import { type Contents, getContents } from '@/store/backup/contents';
 import { restore, type Source } from '@/store/backup/restore';
 import { checkSize } from '@/store/backup/sealed-file';
-import type { Copy } from '@/store/backup/snapshots';
+import type { Snapshot } from '@/store/backup/snapshots';
 import { useDialogs } from '@/ui/overlays/dialogs';
 import { showToast } from '@/ui/overlays/toast';
 import { useLocale } from '@/ui/theme/locale';
@@ -36,8 +36,8 @@ export function useRestore() {
       showToast({ message: t('backup.restored'), action });
     },
   });
-  function undo(before: Copy): Promise<void> {
-    return actions.fromCopy(before);
+  function undo(before: Snapshot): Promise<void> {
+    return actions.fromSnapshot(before);
   }
   return actions;
 }
@@ -66,7 +66,8 @@ export function useRestoreInto(target: Target) {
   }
 
   return {
-    fromCopy: ({ name }: Copy) => offer('copy', () => installation.copies.read(name)),
+    fromSnapshot: ({ name }: Snapshot) =>
+      offer('snapshot', () => installation.snapshots.read(name)),
     async fromFile() {
       const file = await pickFile();
       if (!file) return;

@@ -1,9 +1,9 @@
 import { installation } from '@/data/installation';
 import { useRead } from '@/data/reads';
-import { listCopies } from '@/store/backup/snapshots';
+import { listSnapshots } from '@/store/backup/snapshots';
 
-const readCopies = () => listCopies(installation);
+const readSnapshots = () => listSnapshots(installation);
 
-export function useCopies() {
-  return useRead(readCopies);
+export function useSnapshots() {
+  return useRead(readSnapshots);
 }

@@ -2,7 +2,7 @@ import { BusinessScreen } from './business-screen';
 import { BusinessSetupScreen } from './business-setup-screen';
 import { CurrencyScreen } from './currency-screen';
 import { EstimateDefaultsScreen } from './estimate-defaults-screen';
-import { MarkupScreen } from './markup-screen';
+import { MarkupSettingsScreen } from './markup-settings-screen';
 import { NumberingScreen } from './numbering-screen';
 import { SettingsScreen } from './settings-screen';
 import { TaxScreen } from './tax-screen';
@@ -15,5 +15,5 @@ export const settingsRoutes = {
   TaxSettings: { screen: TaxScreen, path: 'settings/tax' },
   NumberingSettings: { screen: NumberingScreen, path: 'settings/numbering' },
   EstimateSettings: { screen: EstimateDefaultsScreen, path: 'settings/estimates' },
-  MarkupSettings: { screen: MarkupScreen, path: 'settings/markup' },
+  MarkupSettings: { screen: MarkupSettingsScreen, path: 'settings/markup' },
 };

@@ -20,7 +20,7 @@ export async function makeBackup(app: Installation, store: Store, pace?: Pace) {
   return { bytes: await seal(app, 'backup', image, madeAt), madeAt };
 }
 
-/** This is no change to the business, so it calls for no new copy. */
+/** This is no change to the business, so it calls for no new snapshot. */
 export function markExported(store: Store, madeAt: Instant): Promise<void> {
   return store.maintain((live) => noteExport(databaseOn(live), madeAt));
 }

@@ -2,36 +2,36 @@ import { calendarDateOf } from '@/domain/numbers/calendar-date';
 
 import type { Installation } from '../db/installation';
 import type { Store } from '../db/store';
-import { keepCopy, listCopies, pruneCopies } from './snapshots';
+import { keepSnapshot, listSnapshots, pruneSnapshots } from './snapshots';
 import { soundImage } from './soundness';
 import { getBackupState } from './state';
 
 const QUIET_MS = 20_000;
 
 /**
- * Makes the day's copy once the user has stopped for a while, so never during launch or typing.
+ * Makes the day's snapshot once the user has stopped for a while, so never during launch or typing.
  * Returns a way to stop.
  */
-export function scheduleDailyCopies(
+export function scheduleDailySnapshots(
   app: Installation,
   store: Store,
   onFailure: (error: unknown) => void,
 ): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let isCopying = false;
+  let isTaking = false;
   let failedOn: string | undefined;
 
   async function attempt() {
     const today = calendarDateOf(app.now());
-    if (isCopying || failedOn === today) return;
-    isCopying = true;
+    if (isTaking || failedOn === today) return;
+    isTaking = true;
     try {
-      await makeDailyCopy(app, store);
+      await makeDailySnapshot(app, store);
     } catch (error) {
       failedOn = today;
       onFailure(error);
     } finally {
-      isCopying = false;
+      isTaking = false;
     }
   }
   function wait() {
@@ -47,19 +47,19 @@ export function scheduleDailyCopies(
   };
 }
 
-/** Does nothing if today has its copy, or nothing has changed since the last one. */
-export async function makeDailyCopy(app: Installation, store: Store): Promise<void> {
+/** Does nothing if today has its snapshot, or nothing has changed since the last one. */
+export async function makeDailySnapshot(app: Installation, store: Store): Promise<void> {
   const now = app.now();
   const state = await store.read(getBackupState);
-  // A copy from the future was made while the clock was wrong, and must not hold up the others.
-  const last = (await listCopies(app)).find(
+  // A snapshot from the future was made while the clock was wrong, and must not hold up the others.
+  const last = (await listSnapshots(app)).find(
     ({ reason, madeAt }) => reason === 'daily' && madeAt <= now,
   );
   if (!state) return;
   if (last && state.changedAt < last.madeAt) return;
   if (last && calendarDateOf(last.madeAt) === calendarDateOf(now)) return;
 
-  // A copy that would not restore must not push out one that would.
+  // A snapshot that would not restore must not push out one that would.
   const { image, madeAt } = await soundImage(app, store);
-  await pruneCopies(app, await keepCopy(app, 'daily', image, madeAt));
+  await pruneSnapshots(app, await keepSnapshot(app, 'daily', image, madeAt));
 }

@@ -7,57 +7,59 @@ import { databaseOn, type Store } from '../db/store';
 import type { Backup } from './backup';
 import { getUsedNumbers, skipUsedNumbers } from './counters';
 import {
-  type Copy,
   isBeforeRestore,
-  keepCopy,
-  listCopies,
-  pruneCopies,
-  withSafetyCopy,
+  keepSnapshot,
+  listSnapshots,
+  pruneSnapshots,
+  type Snapshot,
+  withSafetySnapshot,
 } from './snapshots';
 import { getBackupState, noteChangeSql, noteExport } from './state';
 
-/** A picked file shows that its data exists outside the device. One of the device's copies does not. */
-export type Source = 'file' | 'copy';
+/** A picked file shows that its data exists outside the device. One of the device's snapshots does not. */
+export type Source = 'file' | 'snapshot';
 
-/** Replaces the live data in one step. Restoring the copy that it returns undoes that. */
+/** Replaces the live data in one step. Restoring the snapshot that it returns undoes that. */
 export function restore(
   app: Installation,
   store: Store,
   backup: Backup,
   source: Source,
-): Promise<Copy> {
+): Promise<Snapshot> {
   return store.maintain(async (live) => {
     const reason = (await isFreshlyRestored(app, live)) ? 'retry' : 'restore';
-    const copy = await keepCopy(app, reason, await live.serialize());
-    return withSafetyCopy(app, copy, () => swap(live, backup, source, copy.madeAt));
+    const snapshot = await keepSnapshot(app, reason, await live.serialize());
+    return withSafetySnapshot(app, snapshot, () => swap(live, backup, source, snapshot.madeAt));
   });
 }
 
-/** Trying one backup after another must not push out the copy of the work from before the first. */
+/** Trying one backup after another must not push out the snapshot of the work from before the first. */
 async function isFreshlyRestored(app: Installation, live: Connection): Promise<boolean> {
   const state = await getBackupState(databaseOn(live)).catch(() => null);
-  const copies = await listCopies(app);
-  return copies.some((copy) => isBeforeRestore(copy) && copy.madeAt === state?.changedAt);
+  const snapshots = await listSnapshots(app);
+  return snapshots.some(
+    (snapshot) => isBeforeRestore(snapshot) && snapshot.madeAt === state?.changedAt,
+  );
 }
 
-/** Restores over a database that does not open, once its bytes are safe among the copies. */
+/** Restores over a database that does not open, once its bytes are safe among the snapshots. */
 export async function recover(app: Installation, backup: Backup, source: Source): Promise<void> {
-  const remains = await keepCopy(app, 'unreadable', await app.readDatabaseFile());
+  const remains = await keepSnapshot(app, 'unreadable', await app.readDatabaseFile());
   const swapIn = () =>
     withConnection(app.openDatabase(), (live) => swap(live, backup, source, remains.madeAt));
   try {
     await swapIn();
   } catch (error) {
     if (asStoreError(error).code !== 'damaged') {
-      // The file is as it was, and a copy for each attempt would push out those that matter.
-      await app.copies.remove(remains.name);
+      // The file is as it was, and a snapshot for each attempt would push out those that matter.
+      await app.snapshots.remove(remains.name);
       throw error;
     }
     // SQLite will not write to a file whose header it cannot read.
     await app.deleteDatabaseFile();
     await swapIn();
   }
-  await pruneCopies(app, remains);
+  await pruneSnapshots(app, remains);
 }
 
 async function swap(live: Connection, backup: Backup, source: Source, now: Instant) {

@@ -3,61 +3,63 @@ import type { Instant } from '@/domain/numbers/calendar-date';
 import type { Installation } from '../db/installation';
 import { seal } from './sealed-file';
 
-/** How many copies are kept for each reason, so that one kind never pushes out another. */
+/** How many snapshots are kept for each reason, so that one kind never pushes out another. */
 const KEPT = { daily: 3, upgrade: 1, restore: 2, retry: 1, job: 2, unreadable: 2 };
-export type CopyReason = keyof typeof KEPT;
+export type SnapshotReason = keyof typeof KEPT;
 
 /** A backup that the app keeps on the device. */
-export interface Copy {
+export interface Snapshot {
   name: string;
-  reason: CopyReason;
+  reason: SnapshotReason;
   madeAt: Instant;
 }
 
 /** Newest first. */
-export async function listCopies(app: Installation): Promise<Copy[]> {
-  const copies = (await app.copies.list()).flatMap((name) => {
+export async function listSnapshots(app: Installation): Promise<Snapshot[]> {
+  const snapshots = (await app.snapshots.list()).flatMap((name) => {
     const [, reason = '', madeAt] = /^([a-z]+)-(\d+)-/.exec(name) ?? [];
-    return reason in KEPT ? [{ name, reason: reason as CopyReason, madeAt: Number(madeAt) }] : [];
+    return reason in KEPT
+      ? [{ name, reason: reason as SnapshotReason, madeAt: Number(madeAt) }]
+      : [];
   });
-  return copies.sort((a, b) => b.madeAt - a.madeAt);
+  return snapshots.sort((a, b) => b.madeAt - a.madeAt);
 }
 
-export async function keepCopy(
+export async function keepSnapshot(
   app: Installation,
-  reason: CopyReason,
+  reason: SnapshotReason,
   image: Uint8Array,
   madeAt = app.now(),
-): Promise<Copy> {
+): Promise<Snapshot> {
   const name = `${reason}-${madeAt}-${app.newId()}`;
-  await app.copies.write(name, await seal(app, 'backup', image, madeAt));
+  await app.snapshots.write(name, await seal(app, 'backup', image, madeAt));
   return { name, reason, madeAt };
 }
 
-/** Drops the oldest copies of its kind. One dated after the new one is from a clock that was wrong. */
-export async function pruneCopies(app: Installation, newest: Copy): Promise<void> {
-  const isMisdated = ({ madeAt }: Copy) => Number(madeAt > newest.madeAt);
-  const others = (await listCopies(app))
+/** Drops the oldest snapshots of its kind. One dated after the new one is from a clock that was wrong. */
+export async function pruneSnapshots(app: Installation, newest: Snapshot): Promise<void> {
+  const isMisdated = ({ madeAt }: Snapshot) => Number(madeAt > newest.madeAt);
+  const others = (await listSnapshots(app))
     .filter(({ name, reason }) => reason === newest.reason && name !== newest.name)
     .sort((a, b) => isMisdated(a) - isMisdated(b) || b.madeAt - a.madeAt);
-  for (const { name } of others.slice(KEPT[newest.reason] - 1)) await app.copies.remove(name);
+  for (const { name } of others.slice(KEPT[newest.reason] - 1)) await app.snapshots.remove(name);
 }
 
-/** Makes a change that replaces data, of which this copy has been kept. */
-export async function withSafetyCopy(
+/** Makes a change that replaces data, of which this snapshot has been kept. */
+export async function withSafetySnapshot(
   app: Installation,
-  copy: Copy,
+  snapshot: Snapshot,
   change: () => Promise<unknown>,
-): Promise<Copy> {
+): Promise<Snapshot> {
   try {
     await change();
   } catch (error) {
-    await app.copies.remove(copy.name);
+    await app.snapshots.remove(snapshot.name);
     throw error;
   }
-  // The change is made, and must not be reported as failed for the sake of a copy too many.
-  await pruneCopies(app, copy).catch(() => undefined);
-  return copy;
+  // The change is made, and must not be reported as failed for the sake of a snapshot too many.
+  await pruneSnapshots(app, snapshot).catch(() => undefined);
+  return snapshot;
 }
 
-export const isBeforeRestore = ({ reason }: Copy) => reason === 'restore' || reason === 'retry';
+export const isBeforeRestore = ({ reason }: Snapshot) => reason === 'restore' || reason === 'retry';

@@ -19,5 +19,5 @@ export interface Installation extends Environment {
   /** A database in memory, apart from the live one: empty, or made of these bytes. */
   openScratch(image?: Uint8Array): Promise<Connection>;
   sha256(bytes: Uint8Array<ArrayBuffer>): Promise<ArrayBuffer>;
-  copies: Folder;
+  snapshots: Folder;
 }

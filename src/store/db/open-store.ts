@@ -1,4 +1,4 @@
-import { keepCopy, pruneCopies } from '../backup/snapshots';
+import { keepSnapshot, pruneSnapshots } from '../backup/snapshots';
 import { type DeviceDefaults, ensureSettings } from '../directory/settings';
 import type { Connection } from './connection';
 import { asStoreError } from './errors';
@@ -36,7 +36,7 @@ export async function launchStore(app: Installation, defaults: DeviceDefaults): 
     connection = await app.openDatabase();
     const version = await schemaVersion(connection);
     if (version > 0 && version < app.migrations.length) {
-      await pruneCopies(app, await keepCopy(app, 'upgrade', await connection.serialize()));
+      await pruneSnapshots(app, await keepSnapshot(app, 'upgrade', await connection.serialize()));
     }
     return await openStore(connection, app, defaults, app.migrations);
   } catch (error) {

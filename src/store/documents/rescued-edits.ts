@@ -3,7 +3,7 @@ import { and, eq, lte } from 'drizzle-orm';
 import type { Document } from '@/domain/documents/document';
 import type { Instant } from '@/domain/numbers/calendar-date';
 
-import { listCopies } from '../backup/snapshots';
+import { listSnapshots } from '../backup/snapshots';
 import { asStoreError } from '../db/errors';
 import type { Installation } from '../db/installation';
 import type { Store, Transaction } from '../db/store';
@@ -30,7 +30,7 @@ export async function saveRescuedEdits(app: Installation, store: Store, text: st
     value?.bigint ? BigInt(value.bigint) : value,
   );
   // A restore or a job file since then has put other data in the place of what was edited.
-  const isReplaced = (await listCopies(app)).some(
+  const isReplaced = (await listSnapshots(app)).some(
     ({ reason, madeAt }) =>
       at < madeAt && madeAt <= app.now() && !['daily', 'upgrade'].includes(reason),
   );

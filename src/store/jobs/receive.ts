@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 
 import { FileRefusal } from '../backup/refusal';
-import { keepCopy, withSafetyCopy } from '../backup/snapshots';
+import { keepSnapshot, withSafetySnapshot } from '../backup/snapshots';
 import { isAmong } from '../db/bulk';
 import { found } from '../db/errors';
 import type { Installation } from '../db/installation';
@@ -57,12 +57,12 @@ async function planArrival(db: Database, incoming: Job) {
   };
 }
 
-/** Adds the job, or replaces it after keeping a copy from which that can be undone. */
+/** Adds the job, or replaces it after keeping a snapshot from which that can be undone. */
 export async function takeInJob(app: Installation, store: Store, incoming: Job): Promise<void> {
   const save = () => store.write(saveJob, incoming);
   if (!(await store.read(readJob, found(incoming.projects[0]).id))) return save();
-  const copy = await keepCopy(app, 'job', await store.borrow((live) => live.serialize()));
-  await withSafetyCopy(app, copy, save);
+  const snapshot = await keepSnapshot(app, 'job', await store.borrow((live) => live.serialize()));
+  await withSafetySnapshot(app, snapshot, save);
 }
 
 export async function saveJob({ db }: Transaction, incoming: Job) {

@@ -1,6 +1,6 @@
 import { integer, sqliteTable } from 'drizzle-orm/sqlite-core';
 
-/** A single row, which tells when a copy or a backup is due. */
+/** A single row, which tells when a snapshot or a backup is due. */
 export const backupState = sqliteTable('backup_state', {
   id: integer().primaryKey(),
   changedAt: integer().notNull(),

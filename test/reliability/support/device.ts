@@ -1,4 +1,4 @@
-// A device whose database and copies are real files in a folder, with a clock and ids that repeat.
+// A device whose database and snapshots are real files in a folder, with a clock and ids that repeat.
 import { createHash, randomUUID } from 'node:crypto';
 import * as fs from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -23,8 +23,8 @@ export function newDevice({
   isDurable = false,
 } = {}) {
   const file = join(folder, 'estimates.db');
-  const copy = (copyName = '') => join(folder, 'copies', copyName);
-  fs.mkdirSync(copy(), { recursive: true });
+  const snapshot = (snapshotName = '') => join(folder, 'copies', snapshotName);
+  fs.mkdirSync(snapshot(), { recursive: true });
   let ids = 0;
 
   async function open(path) {
@@ -51,13 +51,13 @@ export function newDevice({
       const connection = await open(path);
       return { ...connection, close: () => connection.close().then(() => fs.rmSync(path)) };
     },
-    copies: {
-      list: async () => fs.readdirSync(copy()),
-      read: async (copyName) => new Uint8Array(fs.readFileSync(copy(copyName))),
-      remove: async (copyName) => fs.rmSync(copy(copyName)),
-      async write(copyName, bytes) {
-        fs.writeFileSync(copy('partial'), bytes);
-        fs.renameSync(copy('partial'), copy(copyName));
+    snapshots: {
+      list: async () => fs.readdirSync(snapshot()),
+      read: async (snapshotName) => new Uint8Array(fs.readFileSync(snapshot(snapshotName))),
+      remove: async (snapshotName) => fs.rmSync(snapshot(snapshotName)),
+      async write(snapshotName, bytes) {
+        fs.writeFileSync(snapshot('partial'), bytes);
+        fs.renameSync(snapshot('partial'), snapshot(snapshotName));
       },
     },
     /** Opens the app, and is then its `store`'s device. */

@@ -6,7 +6,7 @@ import { useNavigator } from '@/data/navigation';
 import { SettingsRow } from '@/parts/common/settings-row';
 import { useOpenJob } from '@/parts/files/use-open-job';
 import { useRestore } from '@/parts/files/use-restore';
-import { useCopies } from '@/parts/files/use-snapshots';
+import { useSnapshots } from '@/parts/files/use-snapshots';
 import { isBeforeRestore } from '@/store/backup/snapshots';
 import { Row, SectionHeading } from '@/ui/lists/row';
 import { useLocale } from '@/ui/theme/locale';
@@ -18,7 +18,7 @@ export function BackupSection() {
   const { t, format } = useLocale();
   const navigator = useNavigator();
   const restore = useRestore();
-  const beforeRestore = useCopies()?.find(isBeforeRestore);
+  const beforeRestore = useSnapshots()?.find(isBeforeRestore);
   return (
     <>
       <SectionHeading title={t('backup.title')} />
@@ -28,7 +28,7 @@ export function BackupSection() {
           icon={Undo2}
           title={t('backup.undo')}
           detail={format.dateTime(beforeRestore.madeAt)}
-          onPress={() => restore.fromCopy(beforeRestore)}
+          onPress={() => restore.fromSnapshot(beforeRestore)}
         />
       )}
       <SettingsRow

@@ -1,26 +1,26 @@
 import History from 'lucide-react-native/icons/history';
 
-import type { Copy } from '@/store/backup/snapshots';
+import type { Snapshot } from '@/store/backup/snapshots';
 import { Row, SectionHeading } from '@/ui/lists/row';
 import { useLocale } from '@/ui/theme/locale';
 
 interface Props {
-  copies: readonly Copy[];
-  onRestore: (copy: Copy) => unknown;
+  snapshots: readonly Snapshot[];
+  onRestore: (snapshot: Snapshot) => unknown;
 }
 
-export function CopyRows({ copies, onRestore }: Props) {
+export function SnapshotRows({ snapshots, onRestore }: Props) {
   const { t, format } = useLocale();
   return (
     <>
-      {copies.length > 0 && <SectionHeading title={t('backup.copies.title')} />}
-      {copies.map((copy) => (
+      {snapshots.length > 0 && <SectionHeading title={t('backup.copies.title')} />}
+      {snapshots.map((snapshot) => (
         <Row
-          key={copy.name}
+          key={snapshot.name}
           icon={History}
-          title={t(`backup.copies.${copy.reason}`)}
-          detail={format.dateTime(copy.madeAt)}
-          onPress={() => onRestore(copy)}
+          title={t(`backup.copies.${snapshot.reason}`)}
+          detail={format.dateTime(snapshot.madeAt)}
+          onPress={() => onRestore(snapshot)}
         />
       ))}
     </>

@@ -8,7 +8,7 @@ import { useLocale } from '@/ui/theme/locale';
 
 import { SettingsForm, useSettingsForm } from './settings-form';
 
-export function MarkupScreen(): ReactNode {
+export function MarkupSettingsScreen(): ReactNode {
   const { t } = useLocale();
   const { optionalNumber } = fieldRules(t);
   const { field, submit } = useSettingsForm({
