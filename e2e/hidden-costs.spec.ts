@@ -20,7 +20,7 @@ test('after client view, no link shows what a material list costs', async ({ pag
   links.push(`${links[0]}/history`, page.url());
 
   await page.goto(estimate);
-  await user.tap('Client view');
+  await app.onSite.handOverUnset();
   await user.see('Accept and sign');
   for (const link of links) {
     await page.goto(link);

@@ -47,6 +47,12 @@ export const onSitePage = (user) => ({
     await user.tap('Agree this total');
   },
 
+  /** From the editor to client view, for a business that has not been set up. */
+  async handOverUnset() {
+    await user.tap('Client view');
+    await user.tap('Go on anyway');
+  },
+
   /** From client view and back. */
   async sign(name) {
     await user.tap('Accept and sign');

@@ -43,7 +43,7 @@ test('a swipe cannot leave the screen from a step within it', async () => {
   const swipes = () =>
     screen.container.queryAll(({ type }) => type === 'RNSScreen').at(-1).props.gestureEnabled;
   await openEstimate(TILING);
-  await tap('Client view');
+  await app.onSite.handOverUnset();
   await tap('Accept and sign');
   await field('Your name');
   expect(swipes()).toBe(false);

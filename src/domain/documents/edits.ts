@@ -34,12 +34,16 @@ export function changeLine(id: string, fields: Partial<LineFields>): Edit {
   };
 }
 
-/** Changes a line, or adds it on its first change, so that one left blank is never stored. */
-export function changeOrAddLine(blank: Line, fields: Partial<LineFields>, place?: Place): Edit {
-  return (document) =>
-    document.lines.some((line) => line.id === blank.id)
-      ? changeLine(blank.id, fields)(document)
-      : addLines([changed(blank, fields, document)], place)(document);
+/** A new line joins the document with its first change, and leaves it again if all of it is erased. */
+export function changeNewLine(blank: Line, fields: Partial<LineFields>, place?: Place): Edit {
+  return (document) => {
+    const stored = document.lines.find((line) => line.id === blank.id);
+    const line = changed(stored ?? blank, fields, document);
+    if (changesNothing(fieldsOf(blank), { ...fieldsOf(line), depth: blank.depth })) {
+      return stored ? removeLine(blank.id)(document) : document;
+    }
+    return (stored ? changeLine(blank.id, fields) : addLines([line], place))(document);
+  };
 }
 
 /** Adds at the end, unless a place is named. */

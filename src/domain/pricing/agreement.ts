@@ -43,6 +43,20 @@ export function agreeOn({ discount, total, subtotal }: Totals): Edit {
 export const keepDiscount: Edit = (document) =>
   agreeOn(priceDocument(document.lines, document.header))(document);
 
+/** A client's choice changes the total as client view said it would: an agreed discount stays as it is. */
+export function withDiscountKept(choice: Edit): Edit {
+  return (document) => {
+    const { header, lines } = document;
+    const wasAgreed =
+      header.agreedTotal !== null &&
+      staleAgreedTotal(header, priceDocument(lines, header)) === null;
+    const chosen = choice(document);
+    if (!wasAgreed) return chosen;
+    const { total, subtotal } = priceDocument(chosen.lines, header);
+    return changeHeader({ agreedTotal: total, agreedSubtotal: subtotal })(chosen);
+  };
+}
+
 export const dropAgreement: Edit = changeHeader({
   discountAmount: null,
   agreedTotal: null,

@@ -26,13 +26,15 @@ test('after a change nothing is shared until the discount is kept or agreed agai
   await app.editor.setQuantity('Tiling', '2');
   await see('Agreed 96.00, now 216.00');
 
-  await app.editor.chooseFromMenu('Share as Excel');
+  await tap('Share');
+  await tap('Excel');
   await see('Keep the discount or agree again?');
   await tap('Agree again');
   await tap('Close');
   expect(device.sharedFiles).toEqual([]);
 
-  await app.editor.chooseFromMenu('Share as Excel');
+  await tap('Share');
+  await tap('Excel');
   await see('Keep the discount or agree again?');
   await tap('Keep the discount');
   await device.takeSharedFile();

@@ -13,11 +13,12 @@ test('the client chooses an option, signs for it, and the signed copy is offered
   await app.editor.chooseFromMenu('Agree a total');
   await app.onSite.agree('108');
 
-  await tap('Client view');
+  await app.onSite.handOverUnset();
   await tap('Option: adds $60.00 to the total');
+  await app.editor.seeFigure('Total', '$168.00');
   await tap('Accept and sign');
-  await see('Agreed 108.00, now 168.00');
-  await tap('Keep the discount');
+  await see('Sign here');
+  await seeNo(/Keep the discount/);
   await app.editor.seeFigure('Total', '$168.00');
   await tap('Back');
   await app.onSite.sign('Client B');
@@ -31,7 +32,7 @@ test('the client chooses an option, signs for it, and the signed copy is offered
 
 test('a tap is no signature, and a failed save keeps the one that was drawn', async () => {
   await openEstimate(TILING);
-  await tap('Client view');
+  await app.onSite.handOverUnset();
   await tap('Accept and sign');
   await draw('Sign here', [[50, 50]]);
   await type('Your name', ' ');
@@ -53,11 +54,24 @@ test('a tap is no signature, and a failed save keeps the one that was drawn', as
   await see('Signed by Client A');
 });
 
-test('signing with a missing price asks first', async () => {
+test("the builder's questions come before the phone changes hands", async () => {
   await openEstimate(TILING, { description: 'Heating', quantity: '1' });
-  await tap('Client view');
-  await tap('Accept and sign');
+  await tap('Edit details');
+  for (const field of [/^Date/, /^Valid until/]) {
+    await tap(field);
+    await device.pickDate('2020-03-01');
+  }
+  await tap('Save');
+  await app.onSite.handOverUnset();
   await see('1 line has no price');
   await tap('Cancel');
-  await seeNo('Sign here');
+  await seeNo('Accept and sign');
+
+  await app.onSite.handOverUnset();
+  await see('1 line has no price');
+  await tap('Go on anyway');
+  await see('It expired on Mar 1, 2020');
+  await tap(/^Make it valid until/);
+  await seeNo(/Valid until.*2020/);
+  await app.onSite.sign('Client A');
 });

@@ -9,6 +9,7 @@ import { drawingOf, type Stroke } from '@/domain/documents/signature';
 import { Button } from '@/ui/controls/button';
 import { FieldError } from '@/ui/forms/fields/field-frame';
 import { TextField } from '@/ui/forms/fields/text-field';
+import { FigureLine } from '@/ui/layout/figure-line';
 import { useIsKeyboardUp } from '@/ui/layout/keyboard';
 import { Pair } from '@/ui/layout/layout';
 import { Screen } from '@/ui/layout/screen';
@@ -16,7 +17,6 @@ import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';
 
 import { PassageText } from '../sharing/printable-parts';
-import { PrintedTotal } from './printed-total';
 import { SignaturePad } from './signature-pad';
 
 interface Props {
@@ -90,4 +90,9 @@ export function Signing({ printable, clientName, onSign, onCancel }: Props) {
       ))}
     </Screen>
   );
+}
+
+export function PrintedTotal({ printable }: { printable: Printable }) {
+  const total = printable.totals.find(({ kind }) => kind === 'total');
+  return total && <FigureLine variant="display" label={total.label} figure={total.amount.text} />;
 }

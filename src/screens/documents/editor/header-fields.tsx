@@ -1,5 +1,6 @@
 import { changeDiscount, changeHeader } from '@/domain/documents/edits';
 import { takesDiscount } from '@/domain/documents/kinds';
+import { isDiscountTooLarge } from '@/domain/documents/readiness';
 import { amountRule, NUMBER_RULES } from '@/domain/numbers/number-rules';
 import { bindNumber, bindText } from '@/parts/document/bind-field';
 import type { DocumentProps } from '@/parts/document/with-document';
@@ -16,6 +17,15 @@ export function RateFields({ open, state }: DocumentProps) {
   const field = { grow: true, optional: true, placeholder: format.count(0) };
   const isRate = header.discountAmount === null;
   const discount = Number(header.discountAmount ?? header.discountRate);
+  const { subtotal } = state.pricing;
+  // Until there is work to take it from, any amount may turn out to be right.
+  const fixedRule = {
+    ...amountRule(header.decimals),
+    ...(subtotal > 0n && { max: Number(subtotal) }),
+  };
+  const tooLarge = t('agree.discountTooLarge', {
+    subtotal: format.amount(subtotal, header.decimals),
+  });
   const toDiscount = (value: number | null) =>
     changeDiscount(
       isRate
@@ -30,7 +40,8 @@ export function RateFields({ open, state }: DocumentProps) {
           {...field}
           label={t('totals.discount')}
           suffix={isRate ? '%' : header.currency}
-          rule={isRate ? NUMBER_RULES.share : amountRule(header.decimals)}
+          rule={isRate ? NUMBER_RULES.share : fixedRule}
+          error={isDiscountTooLarge(state.document, state.pricing) ? tooLarge : undefined}
           {...bindNumber(typing, `${header.id}/discount`, discount || null, toDiscount)}
         />
       )}

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useNavigator } from '@/data/navigation';
 import { type DocumentKind, KINDS } from '@/domain/documents/kinds';
 import type { Line } from '@/domain/documents/line';
+import { isUnfinished } from '@/domain/documents/readiness';
 import type { Cents } from '@/domain/numbers/decimal';
 import { Touchable } from '@/ui/controls/touchable';
 import { SectionHeading } from '@/ui/lists/row';
@@ -22,10 +23,11 @@ export interface RowProps<Shown extends Line = Line> {
 
 export const HeadingRow = memo(function HeadingRow(props: RowProps) {
   const { documentId, kind, line, amount, decimals, number, readOnly } = props;
-  const { format } = useLocale();
+  const { t, format } = useLocale();
   const navigation = useNavigator();
+  const name = isUnfinished(line) ? t('editor.unfinished') : line.description;
   const heading = (
-    <SectionHeading title={number ? `${number} ${line.description}` : line.description}>
+    <SectionHeading title={number ? `${number} ${name}` : name}>
       {KINDS[kind].hasTotals && line.kind === 'section' && (
         <Text variant="label" color="neutral" figure>
           {format.amount(amount, decimals)}

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { KINDS } from '@/domain/documents/kinds';
+import { isUnfinished } from '@/domain/documents/readiness';
 import { Touchable } from '@/ui/controls/touchable';
 import { Inline, Spread } from '@/ui/layout/layout';
 import { useRowStyles } from '@/ui/lists/row';
@@ -17,7 +18,7 @@ import { type LineRowProps, useLineRow } from './use-line-row';
 export const LineRow = memo(function LineRow(props: LineRowProps) {
   const { kind, line, amount, readOnly } = props;
   const { format } = useLocale();
-  const { ink, quantity, notices, openLine } = useLineRow(props);
+  const { name, ink, quantity, notices, openLine } = useLineRow(props);
 
   const summary = (
     <Spread
@@ -31,8 +32,8 @@ export const LineRow = memo(function LineRow(props: LineRowProps) {
       }
     >
       {!KINDS[kind].hasTotals && line.code ? <Text variant="detail">{line.code}</Text> : null}
-      <Text variant="strong" color={ink} numberOfLines={3}>
-        {line.description}
+      <Text variant="strong" color={isUnfinished(line) ? 'danger' : ink} numberOfLines={3}>
+        {name}
       </Text>
     </Spread>
   );

@@ -7,6 +7,7 @@ import { KINDS } from '@/domain/documents/kinds';
 import { isGoods } from '@/domain/documents/line';
 import { priceRule } from '@/domain/numbers/number-rules';
 import { bindNumber } from '@/parts/document/bind-field';
+import { isUnfinished } from '@/domain/documents/readiness';
 import { Touchable } from '@/ui/controls/touchable';
 import { useNumberEntry } from '@/ui/forms/fields/use-number-entry';
 import { Inline } from '@/ui/layout/layout';
@@ -28,7 +29,7 @@ export const TableRow = memo(function TableRow(props: LineRowProps) {
   const locale = useLocale();
   const { t, format } = locale;
   const table = useTableStyles();
-  const { ink, quantity, notices, openLine } = useLineRow(props);
+  const { name, ink, quantity, notices, openLine } = useLineRow(props);
   const key = `${line.id}/unitPrice` as const;
   const price = useNumberEntry({
     rule: priceRule(props.decimals),
@@ -46,8 +47,8 @@ export const TableRow = memo(function TableRow(props: LineRowProps) {
   const detail = joinDetails(line.code, useLineFacts(props), line.note);
   const summary = (
     <View style={styles.summary}>
-      <Text variant="strong" color={ink} numberOfLines={3}>
-        {line.description}
+      <Text variant="strong" color={isUnfinished(line) ? 'danger' : ink} numberOfLines={3}>
+        {name}
       </Text>
       {detail ? (
         <Text variant="detail" numberOfLines={1}>

@@ -1,5 +1,5 @@
 // What becomes of an entry that is left half done.
-import { launchApp, screen, see, seeNo, seeValue, tap, type } from '@test/app';
+import { launchApp, restart, screen, see, seeNo, seeValue, tap, type } from '@test/app';
 import { app, openEstimate } from '@test/on-site';
 import { fireEvent } from '@testing-library/react-native';
 
@@ -26,6 +26,33 @@ test('a description of spaces is none', async () => {
   await type('Description', '  ');
   await tap('Done');
   await see('Fill this in');
+});
+
+test('a line with no description stays in sight after a restart, and holds up sharing and signing', async () => {
+  await openEstimate(TILING);
+  await tap('Add custom line');
+  await type('Unit price', '500');
+  await restart();
+  await tap(/^Job/);
+  await tap(/^Job.*E-/);
+  await see('Unfinished: needs a description');
+  await tap('Client view');
+  await see('1 line is unfinished');
+  await tap('Finish it');
+  await type('Description', 'Skip hire');
+  await tap('Done');
+  await expectNothingToHoldItUp();
+});
+
+test('Discard brings back all that the line had', async () => {
+  await openEstimate(TILING);
+  await tap(/^Tiling/);
+  await type('Unit price', '');
+  await type('Description', '');
+  await tap('Back');
+  await tap('Discard');
+  await see('Tiling');
+  await app.editor.seeFigure('Total', '$500.00');
 });
 
 test('a change of unit keeps what was typed', async () => {

@@ -10,6 +10,7 @@ import {
   isGoods,
   quantityRule,
 } from '@/domain/documents/line';
+import { isUnfinished } from '@/domain/documents/readiness';
 import type { Cents } from '@/domain/numbers/decimal';
 import { bindNumber } from '@/parts/document/bind-field';
 import { Button } from '@/ui/controls/button';
@@ -78,6 +79,7 @@ export function useLineRow(props: LineRowProps) {
   }
 
   return {
+    name: isUnfinished(line) ? t('editor.unfinished') : line.description,
     ink: props.isCounted ? ('text' as const) : ('muted' as const),
     quantity: quantity(),
     notices: (

@@ -2,9 +2,11 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { hasInvalidField } from '@/data/document/invalid-text';
 import { useNavigator } from '@/data/navigation';
-import { changeOrAddLine, removeLine } from '@/domain/documents/edits';
+import { changeLine, changeNewLine, removeLine } from '@/domain/documents/edits';
 import { fieldsOf, type LineFields, type LineKind, newLine } from '@/domain/documents/line';
 import type { Place } from '@/domain/documents/placing';
+import { isUnfinished } from '@/domain/documents/readiness';
+import { bindText } from '@/parts/document/bind-field';
 import type { DocumentProps } from '@/parts/document/with-document';
 import { useLeaveGuard } from '@/ui/forms/use-leave-guard';
 import { useDialogs } from '@/ui/overlays/dialogs';
@@ -27,15 +29,14 @@ export function useLineDraft({ open, state }: DocumentProps, { lineId, kind, pla
   const blank = useMemo(() => newLine(lineId, { kind }), [lineId, kind]);
   const stored = state.document.lines.find((line) => line.id === lineId);
   const line = stored ?? blank;
-  const [isNew] = useState(!stored);
-  const [wasSubmitted, setWasSubmitted] = useState(false);
+  // The line as the screen found it, which is what Discard goes back to.
+  const [found] = useState(stored);
+  const [showsMissing, setShowsMissing] = useState(found !== undefined);
 
-  const change = (fields: Partial<LineFields>) => changeOrAddLine(blank, fields, place);
-  const descriptionKey = `${lineId}/description` as const;
-  const description = state.invalidText[descriptionKey] ?? line.description;
+  const change = (fields: Partial<LineFields>) =>
+    found ? changeLine(lineId, fields) : changeNewLine(blank, fields, place);
   const hasInvalid = hasInvalidField(state.invalidText, lineId);
-  const isUnnamed = stored?.description.trim() === '';
-  const isUnfinished = isUnnamed || (hasInvalid && stored !== undefined);
+  const isIncomplete = stored !== undefined && (isUnfinished(stored) || hasInvalid);
 
   // What was typed for a line that never joined the document has no field anywhere else.
   useEffect(
@@ -46,10 +47,10 @@ export function useLineDraft({ open, state }: DocumentProps, { lineId, kind, pla
     [open, lineId],
   );
 
-  const allowLeaving = useLeaveGuard(isUnfinished, {
+  const allowLeaving = useLeaveGuard(isIncomplete && (hasInvalid || stored !== found), {
     onDiscard() {
       open.discardInvalidText(lineId);
-      if (isUnnamed) open.edit(removeLine(lineId));
+      open.edit(found ? changeLine(lineId, fieldsOf(found)) : removeLine(lineId));
     },
   });
 
@@ -57,23 +58,20 @@ export function useLineDraft({ open, state }: DocumentProps, { lineId, kind, pla
     line,
     /** What the screen's fields show. */
     fields: fieldsOf(line),
-    isNew,
+    isNew: !found,
     isStored: stored !== undefined,
     change,
     descriptionField: {
-      value: description,
-      autoFocus: isNew,
-      error: wasSubmitted && !description.trim() ? t('errors.field.required') : undefined,
-      onBlur: open.endTyping,
-      onChangeText(text: string) {
-        const isErased = !text.trim() && stored !== undefined;
-        open.type(descriptionKey, isErased ? text : change({ description: text }));
-      },
+      ...bindText(open, `${lineId}/description`, line.description, (description) =>
+        change({ description }),
+      ),
+      autoFocus: !found || isUnfinished(found),
+      error: showsMissing && isUnfinished(line) ? t('errors.field.required') : undefined,
     },
     /** Goes on if the line is complete, or was never started; otherwise shows what is missing. */
     finish(next: () => unknown) {
-      setWasSubmitted(true);
-      return !isUnfinished && next();
+      setShowsMissing(true);
+      return !isIncomplete && next();
     },
     async remove(question: { title: string; message?: string }) {
       if (!(await dialogs.confirmDelete(question))) return;

@@ -64,7 +64,7 @@ test('client view hides what suppliers charge until it is shown again, across a 
   await tap('Add 1 line');
   await app.editor.chooseFromMenu('Show cost and margin');
   await see(/cost 21\.90/);
-  await tap('Client view');
+  await app.onSite.handOverUnset();
   await tap('Close');
   await tap(/^Wall tile/);
   await seeNo('Your cost per unit');

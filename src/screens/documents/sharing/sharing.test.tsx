@@ -52,6 +52,7 @@ test('only a file that was sent marks the draft sent, and that can be undone', a
   await see(/ · Draft$/);
 
   await chooseFromMenu('Share as Excel');
+  await tap('Share anyway');
   expect((await sharedWorkbook()).figureOf('Total')).toBe(80);
   await tap('Yes, sent');
   await see(/ · Sent$/);

@@ -1,3 +1,4 @@
+import Building from 'lucide-react-native/icons/store';
 import Truck from 'lucide-react-native/icons/truck';
 
 import type { OpenDocument } from '@/data/document/open-document';
@@ -5,10 +6,11 @@ import { useNavigator } from '@/data/navigation';
 import { useStore } from '@/data/reads';
 import { isForSupplier } from '@/domain/documents/kinds';
 import type { Printable } from '@/domain/documents/printable';
+import type { Doubt } from '@/domain/documents/readiness';
 import type { Version } from '@/export/printable/build';
 import { showFailure } from '@/parts/common/failure';
-import { useSettleAgreement } from '@/parts/document/agreement-question';
 import { useMakePrintable } from '@/parts/document/use-printable';
+import { useReadyCheck } from '@/parts/document/use-ready-check';
 import type { ShareOutcome } from '@/platform/outgoing';
 import { getLogo } from '@/store/directory/logo';
 import { numberOrder, returnOrderNumber } from '@/store/documents/order-number';
@@ -17,7 +19,6 @@ import { type Option, useDialogs } from '@/ui/overlays/dialogs';
 import { showToast } from '@/ui/overlays/toast';
 import { useLocale } from '@/ui/theme/locale';
 
-import { useAcceptsMissingPrices } from './use-missing-prices';
 import { type Format, formatOptions, useSend } from './use-send';
 
 /** From the tap on Share to the status "sent". */
@@ -28,13 +29,12 @@ export function useShareDocument(open: OpenDocument) {
   const navigation = useNavigator();
   const makePrintable = useMakePrintable();
   const send = useSend();
-  const acceptsMissingPrices = useAcceptsMissingPrices(t('sharing.missing.confirm'));
-  const settleAgreement = useSettleAgreement(open);
+  const { check, doubts } = useReadyCheck(open);
 
   /** Asks how, and then shares. A list can also go to a supplier, as an order. */
   async function offer() {
     const { header } = await open.settle();
-    const options: Option<Format | 'order'>[] = formatOptions(t);
+    const options: Option<Format | 'order' | 'setUp'>[] = formatOptions(t);
     if (isForSupplier(header)) {
       for (const option of options) option.detail = t('sharing.forOffice');
       options.unshift({
@@ -44,17 +44,22 @@ export function useShareDocument(open: OpenDocument) {
         detail: t('sharing.order.hint'),
       });
     }
-    const choice = await dialogs.choose({ title: t('sharing.share'), options });
+    // Asking on the same sheet keeps a first estimate as quick as any other.
+    const isNotSetUp = doubts().includes('notSetUp');
+    if (isNotSetUp)
+      options.unshift({ value: 'setUp', icon: Building, label: t('sharing.setUpFirst') });
+    const message = isNotSetUp ? t('sharing.notSetUp') : undefined;
+    const choice = await dialogs.choose({ title: t('sharing.share'), message, options });
     if (choice === 'order') navigation.push('SendOrder', { id: header.id });
-    else if (choice) await shareAs(choice);
+    else if (choice === 'setUp') navigation.push('BusinessSetup', { documentId: header.id });
+    else if (choice) await shareAs(choice, 'full', ['notSetUp']);
   }
 
-  async function shareAs(format: Format, version: Version = 'full') {
-    if (!(await settleAgreement())) return;
-    const document = await open.settle();
-    const { id, showsPricesToSupplier } = document.header;
+  async function shareAs(format: Format, version: Version = 'full', answered: Doubt[] = []) {
+    const { id, showsPricesToSupplier } = (await open.settle()).header;
     const showsPrices = version === 'full' || showsPricesToSupplier;
-    if (showsPrices && !(await acceptsMissingPrices(document))) return;
+    const ignored: Doubt[] = showsPrices ? answered : [...answered, 'missingPrices'];
+    if (!(await check({ anyway: t('sharing.missing.confirm'), ignored }))) return;
 
     // The number is stored before the file leaves, since a phone may close the app meanwhile.
     const taken = version === 'order' ? await store.write(numberOrder, id) : null;

@@ -1,0 +1,50 @@
+import { isBusinessSetUp, type Settings } from '../directory/settings';
+import type { CalendarDate } from '../numbers/calendar-date';
+import { staleAgreedTotal } from '../pricing/agreement';
+import type { Totals } from '../pricing/pricing';
+import { type Document, isPriceMissing, isReadOnly } from './document';
+import { isForClient } from './kinds';
+import type { Line } from './line';
+
+/** What the builder has to settle before a document leaves their hands, in the order of asking. */
+export const DOUBTS = [
+  'unfinishedLines',
+  'notSetUp',
+  'discountTooLarge',
+  'staleAgreement',
+  'missingPrices',
+  'expired',
+] as const;
+export type Doubt = (typeof DOUBTS)[number];
+
+/** The builder may decide to go ahead in spite of these. The others have to be put right. */
+export const WAIVABLE_DOUBTS: readonly Doubt[] = ['notSetUp', 'missingPrices', 'expired'];
+
+/** Every keystroke is kept, so a line can be stored before it has a name. */
+export function isUnfinished(line: Line): boolean {
+  return line.description.trim() === '';
+}
+
+/** A fixed discount that would give all of the work away, and more. */
+export function isDiscountTooLarge({ header }: Document, { subtotal }: Totals): boolean {
+  return subtotal > 0n && (header.discountAmount ?? 0n) > subtotal;
+}
+
+export function doubtsAbout(
+  document: Document,
+  totals: Totals,
+  settings: Settings,
+  today: CalendarDate,
+): Doubt[] {
+  const { header, lines } = document;
+  if (isReadOnly(header)) return [];
+  const holds: Record<Doubt, boolean> = {
+    unfinishedLines: lines.some(isUnfinished),
+    notSetUp: isForClient(header) && !isBusinessSetUp(settings),
+    discountTooLarge: isDiscountTooLarge(document, totals),
+    staleAgreement: staleAgreedTotal(header, totals) !== null,
+    missingPrices: lines.some((line) => isPriceMissing(line, header.kind)),
+    expired: header.validUntil !== null && header.validUntil < today,
+  };
+  return DOUBTS.filter((doubt) => holds[doubt]);
+}

@@ -1,0 +1,148 @@
+import type { OpenDocument } from '@/data/document/open-document';
+import { useNavigator } from '@/data/navigation';
+import { useSettings, useStore } from '@/data/reads';
+import { isPriceMissing } from '@/domain/documents/document';
+import { changeHeader } from '@/domain/documents/edits';
+import { isSection } from '@/domain/documents/line';
+import {
+  type Doubt,
+  doubtsAbout,
+  isUnfinished,
+  WAIVABLE_DOUBTS,
+} from '@/domain/documents/readiness';
+import { addDays, calendarDateOf } from '@/domain/numbers/calendar-date';
+import { keepDiscount } from '@/domain/pricing/agreement';
+import { type Option, useDialogs } from '@/ui/overlays/dialogs';
+import { useLocale } from '@/ui/theme/locale';
+
+import { describeAgreementChange } from './agreement-question';
+
+/** For an estimate that expired although Settings gives new ones no limit. */
+const USUAL_VALID_DAYS = 30;
+
+interface Question {
+  title: string;
+  message?: string;
+  /** The ways to put it right. One that leaves the screen ends the check. */
+  remedies: { label: string; apply: () => void; leaves?: boolean }[];
+}
+
+interface Check {
+  /** The words for going ahead in spite of a doubt: "Share anyway". */
+  anyway?: string;
+  /** Doubts that do not matter here, or that have been answered already. */
+  ignored?: readonly Doubt[];
+}
+
+/**
+ * Asks the builder all that has to be settled before a document is sent, accepted or put in a client's
+ * hands. The check gives the doubts that they chose to go ahead with, or null if they did not.
+ */
+export function useReadyCheck(open: OpenDocument) {
+  const locale = useLocale();
+  const { t, format } = locale;
+  const { now } = useStore().environment;
+  const settings = useSettings();
+  const dialogs = useDialogs();
+  const navigation = useNavigator();
+
+  function doubts(): Doubt[] {
+    const { document, pricing } = open.getState();
+    return doubtsAbout(document, pricing, settings, calendarDateOf(now()));
+  }
+
+  function questionAbout(doubt: Doubt): Question {
+    const state = open.getState();
+    const { header, lines } = state.document;
+    const { id } = header;
+    const agreeAgain = {
+      label: t('agree.again'),
+      apply: () => navigation.push('Agree', { id }),
+      leaves: true,
+    };
+    switch (doubt) {
+      case 'unfinishedLines': {
+        const unfinished = lines.filter(isUnfinished);
+        const finish = () =>
+          unfinished
+            .slice(0, 1)
+            .forEach((line) =>
+              navigation.push(isSection(line) ? 'Section' : 'Line', { id, lineId: line.id }),
+            );
+        return {
+          title: t('sharing.unfinished.title', { count: unfinished.length }),
+          message: t('sharing.unfinished.message'),
+          remedies: [{ label: t('sharing.unfinished.finish'), apply: finish, leaves: true }],
+        };
+      }
+      case 'notSetUp': {
+        const apply = () => navigation.push('BusinessSetup', { documentId: id });
+        return {
+          title: t('editor.setUp.title'),
+          message: t('sharing.notSetUp'),
+          remedies: [{ label: t('sharing.setUpFirst'), apply, leaves: true }],
+        };
+      }
+      case 'discountTooLarge':
+        return {
+          title: t('agree.discountTooLarge', {
+            subtotal: format.amount(state.pricing.subtotal, header.decimals),
+          }),
+          remedies: [{ ...agreeAgain, label: t('agree.title') }],
+        };
+      case 'staleAgreement':
+        return {
+          title: describeAgreementChange(state, locale) ?? '',
+          message: t('agree.question'),
+          remedies: [{ label: t('agree.keep'), apply: () => open.edit(keepDiscount) }, agreeAgain],
+        };
+      case 'missingPrices': {
+        const count = lines.filter((line) => isPriceMissing(line, header.kind)).length;
+        const title = t('sharing.missing.title', { count });
+        return { title, message: t('sharing.missing.message'), remedies: [] };
+      }
+      case 'expired': {
+        const validUntil = addDays(calendarDateOf(now()), settings.validDays ?? USUAL_VALID_DAYS);
+        const label = t('sharing.expired.extend', { date: format.date(validUntil) });
+        return {
+          title: t('sharing.expired.title', {
+            date: format.date(header.validUntil ?? header.date),
+          }),
+          remedies: [{ label, apply: () => open.edit(changeHeader({ validUntil })) }],
+        };
+      }
+    }
+  }
+
+  /** Gives the remedy that was chosen, null to go ahead without one, and undefined to stop. */
+  async function ask(doubt: Doubt, anyway: string) {
+    const { remedies, ...question } = questionAbout(doubt);
+    if (remedies.length === 0) {
+      return (await dialogs.confirm({ ...question, confirm: anyway })) ? null : undefined;
+    }
+    const options: Option<Question['remedies'][number] | null>[] = remedies.map((value) => ({
+      value,
+      label: value.label,
+    }));
+    if (WAIVABLE_DOUBTS.includes(doubt)) options.push({ value: null, label: anyway });
+    return dialogs.choose({ ...question, options });
+  }
+
+  async function check({
+    anyway = t('signing.anyway'),
+    ignored = [],
+  }: Check): Promise<Doubt[] | null> {
+    const waived = [...ignored];
+    for (;;) {
+      await open.settle();
+      const doubt = doubts().find((each) => !waived.includes(each));
+      if (!doubt) return waived;
+      const remedy = await ask(doubt, anyway);
+      if (remedy === null) waived.push(doubt);
+      remedy?.apply();
+      if (remedy === undefined || remedy?.leaves) return null;
+    }
+  }
+
+  return { check, doubts };
+}
