@@ -1,35 +1,41 @@
-import { strToU8, Zip, type ZipInputFile } from 'fflate';
 import { Deflate } from 'pako';
 
 import { checksum } from '../read/checksum';
 
-const DEFLATED = 8;
 /** The lightest packing already leaves a sixth of a sheet. */
 const LIGHTEST = 1;
+const SIGNATURE = { entry: 0x04034b50, directoryEntry: 0x02014b50, end: 0x06054b50 };
+const VERSION = 20;
+const UTF8_NAMES = 0x800;
+const DEFLATED = 8;
+/** The earliest that a zip file can name, so that the same sheet always gives the same bytes. */
+const FIRST_OF_JANUARY_1980 = 0x21;
+
+/** Numbers as a zip file stores them, lowest byte first. */
+const u16 = (value: number) => [value & 255, (value >>> 8) & 255];
+const u32 = (value: number) => [...u16(value), ...u16(value >>> 16)];
 
 /** A zip file, written one entry after another and each in as many pieces as suits. */
 export class Archive {
+  private readonly encoder = new TextEncoder();
   private readonly chunks: Uint8Array[] = [];
-  private readonly zip = new Zip((error, chunk) => {
-    if (error) throw error;
-    this.chunks.push(chunk);
-  });
+  private readonly directory: number[][] = [];
+  private length = 0;
 
-  /** On Hermes pako packs in two thirds of fflate's time, so fflate only frames what it makes. */
   open(filename: string, level = LIGHTEST) {
-    const entry: ZipInputFile = { filename, size: 0, crc: 0, compression: DEFLATED };
     const deflate = new Deflate({ raw: true, level });
-    this.zip.add(entry);
+    let [crc, size] = [0, 0];
     return {
-      write(content: string | Uint8Array) {
-        const bytes = typeof content === 'string' ? strToU8(content) : new Uint8Array(content);
-        entry.crc = checksum(bytes.buffer, bytes.length, entry.crc);
-        entry.size += bytes.length;
+      write: (content: string | Uint8Array) => {
+        const bytes =
+          typeof content === 'string' ? this.encoder.encode(content) : new Uint8Array(content);
+        crc = checksum(bytes.buffer, bytes.length, crc);
+        size += bytes.length;
         deflate.push(bytes, false);
       },
-      close() {
+      close: () => {
         deflate.push(new Uint8Array(), true);
-        entry.ondata?.(null, deflate.result, true);
+        this.addPacked(filename, deflate.result, crc, size);
       },
     };
   }
@@ -41,13 +47,44 @@ export class Archive {
   }
 
   finish(): Uint8Array {
-    this.zip.end();
-    const bytes = new Uint8Array(this.chunks.reduce((size, chunk) => size + chunk.length, 0));
+    const directory = this.directory.flat();
+    const count = u16(this.directory.length);
+    const place = [...u32(directory.length), ...u32(this.length)];
+    this.append(directory.concat(u32(SIGNATURE.end), u32(0), count, count, place, u16(0)));
+
+    const bytes = new Uint8Array(this.length);
     let at = 0;
     for (const chunk of this.chunks) {
       bytes.set(chunk, at);
       at += chunk.length;
     }
     return bytes;
+  }
+
+  /** An entry is described twice in the same words: before its data, and in the directory. */
+  private addPacked(filename: string, packed: Uint8Array, crc: number, size: number): void {
+    const name = Array.from(this.encoder.encode(filename));
+    const description = [
+      ...[VERSION, UTF8_NAMES, DEFLATED, 0, FIRST_OF_JANUARY_1980].flatMap(u16),
+      ...[crc, packed.length, size].flatMap(u32),
+      ...[name.length, 0].flatMap(u16),
+    ];
+    const noCommentOrAttributes = new Array<number>(10).fill(0);
+    this.directory.push(
+      u32(SIGNATURE.directoryEntry).concat(
+        u16(VERSION),
+        description,
+        noCommentOrAttributes,
+        u32(this.length),
+        name,
+      ),
+    );
+    this.append(u32(SIGNATURE.entry).concat(description, name));
+    this.append(packed);
+  }
+
+  private append(bytes: number[] | Uint8Array): void {
+    this.chunks.push(Array.isArray(bytes) ? Uint8Array.from(bytes) : bytes);
+    this.length += bytes.length;
   }
 }
