@@ -125,6 +125,10 @@ function toJson(result: object): string {
 
 main().catch((error: unknown) => {
   if (!(error instanceof Refusal || error instanceof Stop)) throw error;
-  console.error(error instanceof Refusal ? t(`import.refusal.${error.code}`) : error.message);
+  console.error(
+    error instanceof Refusal
+      ? t(`import.refusal.${error.code}`, { format: error.format })
+      : error.message,
+  );
   process.exitCode = 1;
 });

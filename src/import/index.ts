@@ -1,7 +1,8 @@
 export type { Workbook } from '@/spreadsheet/read/cells';
 export { LIMITS, Refusal, type RefusalCode } from '@/spreadsheet/read/refusal';
-export { checkFileSize, openWorkbook } from '@/spreadsheet/read/workbook';
+export { checkFileSize } from '@/spreadsheet/read/workbook';
 
+export { openSpreadsheet as openWorkbook } from './formats/file-kind';
 export * from './pricelist/choices';
 export { previewImport } from './pricelist/preview';
 export type * from './pricelist/preview-types';

@@ -22,9 +22,9 @@ function savedAs(bookType) {
   return new Uint8Array(SheetJS.write(book, { bookType, type: 'buffer' }));
 }
 
-function encrypted() {
+function compoundFile(stream) {
   const container = SheetJS.CFB.utils.cfb_new();
-  SheetJS.CFB.utils.cfb_add(container, 'EncryptedPackage', Buffer.alloc(5_000, 7));
+  SheetJS.CFB.utils.cfb_add(container, stream, Buffer.alloc(5_000, 7));
   return new Uint8Array(SheetJS.CFB.write(container, { type: 'buffer' }));
 }
 
@@ -53,25 +53,44 @@ test.each([
   [
     'an endless cell',
     'unpacksTooLarge',
-    () => workbook({ sheets: [{ xml: `<row><c><v>${' '.repeat(2 ** 21)}` }] }),
+    () => workbook({ sheets: [{ xml: `<row><c>${'<v/>'.repeat(2 ** 19)}` }] }),
   ],
   ['a sheet that hides its size', 'damaged', () => declaringSize(1_000, longRows())],
   ['half a workbook', 'damaged', () => zip(PARTS).slice(0, 700)],
   ['one changed byte', 'damaged', withChangedPrice],
-  ['an .xls', 'oldExcel', () => savedAs('biff8')],
-  ['an .ods', 'openDocument', () => savedAs('ods')],
-  ['an .xlsb', 'notASpreadsheet', () => savedAs('xlsb')],
-  ['a web page', 'notASpreadsheet', () => savedAs('html')],
-  ['an archive of something else', 'notASpreadsheet', () => zip({ 'prices.csv': 'a,b' })],
+  ['half an .xls', 'damaged', () => savedAs('biff8').slice(0, 1_200)],
+  ['half an .ods', 'damaged', () => savedAs('ods').slice(0, 2_000)],
+  ['a picture', 'picture', () => Buffer.from('\x89PNG\r\n\x1a\n', 'latin1')],
   [
-    'a picture',
+    'noise',
     'notASpreadsheet',
     () => Uint8Array.from({ length: 3_000 }, (_, at) => (at * at + 7 * at) % 251),
   ],
   ['a PDF', 'pdf', () => textFile('%PDF-1.7\n')],
-  ['a password', 'passwordProtected', encrypted],
+  ['a password', 'passwordProtected', () => compoundFile('EncryptedPackage')],
 ])('a file with %s is refused as %s', async (_, code, build) => {
   await expect(preview(build())).rejects.toMatchObject({ name: 'Refusal', code });
+});
+
+test.each([
+  ['XLSB', () => savedAs('xlsb')],
+  ['HTML', () => savedAs('html')],
+  ['XML', () => savedAs('xlml')],
+  ['RTF', () => textFile('{\\rtf1 a;b}')],
+  ['JSON', () => textFile('[{"code": "A1", "price": 4}]')],
+  ['Word', () => zip({ 'word/document.xml': '<a/>' })],
+  ['Word', () => compoundFile('WordDocument')],
+  [
+    'OpenDocument',
+    () => zip({ mimetype: 'application/vnd.oasis.opendocument.text', 'content.xml': '<a/>' }),
+  ],
+  ['ZIP', () => zip({ 'prices.csv': 'a,b' })],
+  ['GAEB', () => textFile('<?xml version="1.0"?>\n<GAEB xmlns="x"></GAEB>')],
+  ['GAEB', () => textFile(`${'00        83'.padEnd(74)}000001\r\n`)],
+  ['DATANORM', () => textFile('V;050;A;20260101;EUR;\nA;N;1;Rohr;;MTR;1;1;612;;;')],
+  ['BC3', () => textFile('~V||FIEBDC-3/2016||\n~C|A|m|Tubo|1.5|')],
+])('a file in %s is refused by name', async (format, build) => {
+  await expect(preview(build())).rejects.toMatchObject({ code: 'otherFormat', format });
 });
 
 describe('a mutated file gives a result or a refusal', () => {

@@ -24,6 +24,8 @@ exports.createTransformer = ({ platform }) => {
     process(text, file, options) {
       babel ??= require('babel-jest').createTransformer({
         caller: { name: 'metro', bundler: 'jest', platform },
+        // Metro handles import() itself, and Jest cannot.
+        plugins: [require.resolve('@babel/plugin-transform-dynamic-import')],
       });
       return babel.process(text, file, options);
     },

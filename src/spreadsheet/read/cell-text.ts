@@ -1,5 +1,5 @@
 import type { Cell } from './cells';
-import { isDigitToken, type NumberFormat } from './number-format';
+import { isDigitToken, isGeneralToken, type NumberFormat } from './number-format';
 
 const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
 const DAY_MS = 86_400_000;
@@ -25,6 +25,12 @@ export function plainDigits(value: number): string {
 }
 
 function numberText(value: number, { kind, tokens }: NumberFormat): string {
+  if (tokens.some(isGeneralToken)) {
+    const shown = tokens.map((token) =>
+      isGeneralToken(token) ? plainDigits(value) : literalText(token),
+    );
+    return shown.join('');
+  }
   if (tokens[tokens.indexOf('/') - 1] === '?') return fractionText(value);
   const point = tokens.includes('.') ? tokens.indexOf('.') : tokens.length;
   const [before, after] = [tokens.slice(0, point), tokens.slice(point + 1)];
@@ -94,7 +100,8 @@ function dateText(serial: number, { tokens, epoch }: NumberFormat): string {
     .join('');
 }
 
-function literalText(token: string): string {
+/** What a format's token shows besides the number: a currency, say, or "per 1000". */
+export function literalText(token: string): string {
   if (token.length === 1) return token;
   if (token.startsWith('"')) return token.slice(1, -1);
   if (token.startsWith('\\')) return token.slice(1);

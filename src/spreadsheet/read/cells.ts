@@ -16,6 +16,8 @@ export interface Row {
   /** From 1, as the spreadsheet counts. */
   number: number;
   cells: Cell[];
+  /** A cell was longer than `LIMITS.cellCharacters`, and only its start is here. */
+  hasOversizedCell?: true;
 }
 
 export interface Sheet {
@@ -32,6 +34,15 @@ export interface Workbook {
   sheets: { name: string; hidden: boolean }[];
   /** `encoding` overrides the one detected in a text file. */
   readSheet(index: number, pace: Pace, encoding?: string): Promise<Sheet>;
+}
+
+const KEPT_OF_OVERSIZED = 100;
+
+/** The text to put in a cell of `row`. One past the limit is cut short, and marks its row. */
+export function clipped(text: string, row: Row): string {
+  if (text.length <= LIMITS.cellCharacters) return text;
+  row.hasOversizedCell = true;
+  return text.slice(0, KEPT_OF_OVERSIZED);
 }
 
 export function addRow(rows: Row[], row: Row): void {

@@ -1,5 +1,6 @@
 import { pricelistFile } from '@test/importing';
 import fc from 'fast-check';
+import { encode } from 'iconv-lite/web';
 import Papa from 'papaparse';
 
 import { createPace } from '@/pacing/pace';
@@ -56,6 +57,45 @@ test('one sign is enough to tell UTF-8', async () => {
   expect((await read('Code;Description;Unit;Price\nA0;Wall tile;m²;1,50'))[1][3]).toBe('m²');
   const prose = 'Demolizione della muratura con trasporto e conferimento del materiale';
   expect((await read(`${prose};m³\n${prose};mq`))[0][2]).toBe('m³');
+});
+
+test.each([
+  ['windows-1252', 'Plasterboard, square edge;m²;£4.20'],
+  ['windows-1252', 'Türzarge weiß;Stück;49,90 €'],
+  ['windows-1250', 'Płyta gipsowa, gładź szpachlowa;m2;12,50'],
+  ['windows-1251', 'Штукатурка стен;м2;450'],
+  ['windows-1254', 'Alçı sıva işçiliği;m²;120'],
+  ['cp850', 'Türzarge weiß, Größe 2;Stück;49,90'],
+])('a list in %s keeps its accents, however far down they start', async (encoding, row) => {
+  const rows = await read(encode(`${'Wall tile;m2;1.50\n'.repeat(5_000)}${row}\n`, encoding));
+  expect(rows.at(-1).slice(1).join(';')).toBe(row);
+});
+
+test.each([
+  ['a quote', 'a,b,c\nA1,"Bath, steel",1\nA2,"Bath, acry'],
+  ['a quoted price', 'a,b,c\nA1,Bath,"1,2'],
+  ['a cell of several lines', 'a,b,c\nA1,5,"Bath,\nwith feet and ta'],
+  ['a cell, just after a line of it', 'a,b,c\nA1,"Bath\n'],
+  ['a character', new TextEncoder().encode('a,b\nTile,12 €').slice(0, -1)],
+  ['a character of UTF-16', encode('a,b\nTile,12', 'utf-16').slice(0, -1)],
+])('a file that is cut inside %s is refused', async (_, file) => {
+  await expect(read(file)).rejects.toMatchObject({ code: 'cutOff' });
+});
+
+test.each([
+  ['bare', 'x'.repeat(9_000_000)],
+  ['quoted', `"${'x'.repeat(9_000_000)}"`],
+  ['of many lines', `"${'a ""long"", long line\n'.repeat(400_000)}"`],
+  ['just past the limit', 'x'.repeat(32_768)],
+])('an oversized cell, %s, marks its row and costs no other', async (_, cell) => {
+  const bytes = new TextEncoder().encode(`a,b,c\nA1,${cell},1\nA2,${'y'.repeat(32_767)},2\n`);
+  const { rows } = await (await openWorkbook(bytes)).readSheet(0, createPace());
+  expect(rows.map((row) => [row.cells[0], row.hasOversizedCell])).toEqual([
+    ['a', undefined],
+    ['A1', true],
+    ['A2', undefined],
+  ]);
+  expect(rows[1].cells[1].length).toBeLessThanOrEqual(100);
 });
 
 test('whatever is written reads back, however the windows fall', async () => {

@@ -24,23 +24,36 @@ const OVERSIZED_ALLOWANCE = 8 * MEGABYTE;
 
 /** Hands an entry's text to the consumer in pieces, and never holds it whole. */
 export async function unpackText(entry: ZipEntry, consumer: TextConsumer, pace: Pace) {
+  const next = unpacking(entry);
+  const decoder = new TextDecoder();
+  let unpacked = 0;
+  for (let piece = next(); piece; piece = next()) {
+    consumer.write(decoder.decode(piece, { stream: true }));
+    if (consumer.done) return;
+    await pace((unpacked += piece.length) / entry.size);
+  }
+}
+
+/** Each call gives an entry's next bytes, which the call after it overwrites, or null at the end. */
+export function unpacking(entry: ZipEntry): () => Uint8Array | null {
   const { data, size } = entry;
   const allowance = allowanceOf(entry);
   const fill = entry.deflated ? inflating(data) : copying(data);
   const piece = new Uint8Array(PIECE);
-  const decoder = new TextDecoder();
   let unpacked = 0;
   let sum = 0;
 
-  for (let length = fill(piece); length !== null; length = fill(piece)) {
+  return () => {
+    const length = fill(piece);
+    if (length === null) {
+      if (sum !== entry.checksum) throw new Refusal('damaged');
+      return null;
+    }
     unpacked += length;
     if (unpacked > allowance) throw new Refusal(allowance < size ? 'unpacksTooLarge' : 'damaged');
     sum = checksum(piece.buffer, length, sum);
-    consumer.write(decoder.decode(piece.subarray(0, length), { stream: true }));
-    if (consumer.done) return;
-    await pace(unpacked / size);
-  }
-  if (sum !== entry.checksum) throw new Refusal('damaged');
+    return piece.subarray(0, length);
+  };
 }
 
 /** The most that will be unpacked of an entry. */

@@ -1,26 +1,20 @@
-import { strFromU8 } from 'fflate';
-
-import { createPace } from '@/pacing/pace';
+import { createPace, type Pace } from '@/pacing/pace';
 
 import type { Sheet, Workbook } from './cells';
 import { openCsv } from './csv';
+import { refuseByStart } from './other-formats';
 import { LIMITS, MEGABYTE, Refusal } from './refusal';
+import { byteText } from './text';
 import { openXlsx } from './xlsx';
+import { isZip, listZip } from './zip';
 
-const ZIP = 'PK\x03\x04';
-/** The container of both .xls and encrypted .xlsx. */
+/** The container of .xls, .doc and encrypted .xlsx. */
 const COMPOUND_FILE = '\xd0\xcf\x11\xe0';
-const ENCRYPTED_STREAM = 'Encrypt'.split('').join('\0');
 
-/** Opens an .xlsx or a text file, as its bytes decide. Each sheet is read once, when asked for. */
+/** Opens an .xlsx, .xls, .ods or text file, as its bytes decide. Each sheet is read only once. */
 export async function openWorkbook(bytes: Uint8Array, pace = createPace()): Promise<Workbook> {
   checkFileSize(bytes.length);
-  const start = strFromU8(bytes.subarray(0, 8), true);
-  if (start.startsWith('%PDF')) throw new Refusal('pdf');
-  if (start.startsWith(COMPOUND_FILE)) {
-    throw new Refusal(isEncrypted(bytes) ? 'passwordProtected' : 'oldExcel');
-  }
-  return keepingSheets(start.startsWith(ZIP) ? await openXlsx(bytes, pace) : openCsv(bytes));
+  return keepingSheets(await open(bytes, pace));
 }
 
 /** For refusing a file by its size, before it is loaded. */
@@ -29,27 +23,45 @@ export function checkFileSize(size: number): void {
   if (size > LIMITS.fileMegabytes * MEGABYTE) throw new Refusal('tooLarge');
 }
 
+/** SheetJS is large, so it is loaded only for the files that need it. */
+const loadSheetJs = () => import('./sheetjs');
+
+async function open(bytes: Uint8Array, pace: Pace): Promise<Workbook> {
+  if (isZip(bytes)) {
+    const zip = listZip(bytes);
+    return zip.has('content.xml') ? (await loadSheetJs()).openOds(zip, pace) : openXlsx(zip, pace);
+  }
+  const start = byteText(bytes.subarray(0, 256));
+  if (!start.startsWith(COMPOUND_FILE)) {
+    refuseByStart(start);
+    return openCsv(bytes);
+  }
+  if (hasStream(bytes, 'EncryptedPackage')) throw new Refusal('passwordProtected');
+  const isWorkbook = hasStream(bytes, 'workbook') || hasStream(bytes, 'book');
+  if (!isWorkbook && hasStream(bytes, 'WordDocument')) throw new Refusal('otherFormat', 'Word');
+  return (await loadSheetJs()).openXls(bytes);
+}
+
 /** A compound file names its streams in UTF-16, at multiples of 128 bytes. */
-function isEncrypted(bytes: Uint8Array): boolean {
-  const first = ENCRYPTED_STREAM.charCodeAt(0);
+function hasStream(bytes: Uint8Array, name: string): boolean {
+  const wanted = `${name.toLowerCase().split('').join('\0')}\0\0`;
   for (let at = 0; at < bytes.length; at += 128) {
-    if (bytes[at] !== first) continue;
-    const name = strFromU8(bytes.subarray(at, at + ENCRYPTED_STREAM.length), true);
-    if (name === ENCRYPTED_STREAM) return true;
+    if ((bytes[at]! | 32) !== wanted.charCodeAt(0)) continue;
+    if (byteText(bytes.subarray(at, at + wanted.length)).toLowerCase() === wanted) return true;
   }
   return false;
 }
 
-/** Keeps the sheet read last, so that memory does not grow with the number of sheets. */
 function keepingSheets(workbook: Workbook): Workbook {
-  let last: { index: number; encoding?: string; sheet: Sheet } | undefined;
+  const kept = new Map<number, { encoding?: string; sheet: Sheet }>();
   return {
     sheets: workbook.sheets,
     async readSheet(index, pace, encoding) {
-      if (last?.index !== index || last.encoding !== encoding) {
-        last = { index, encoding, sheet: await workbook.readSheet(index, pace, encoding) };
-      }
-      return last.sheet;
+      const known = kept.get(index);
+      if (known && known.encoding === encoding) return known.sheet;
+      const sheet = await workbook.readSheet(index, pace, encoding);
+      kept.set(index, { encoding, sheet });
+      return sheet;
     },
   };
 }

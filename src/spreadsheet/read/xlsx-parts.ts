@@ -2,7 +2,7 @@ import { Parser } from 'saxen';
 
 import type { Pace } from '@/pacing/pace';
 
-import { type NumberFormat, numberFormat } from './number-format';
+import { EPOCH_1900, EPOCH_1904, type NumberFormat, numberFormat } from './number-format';
 import { Refusal } from './refusal';
 import { unpackText } from './unpack';
 import { decodeXml, scanInPieces } from './xml-text';
@@ -10,9 +10,6 @@ import { partName, type ZipEntry } from './zip';
 
 type Attributes = Record<string, string | undefined>;
 type Visitor = (name: string, attributes: () => Attributes, parent: string | undefined) => void;
-
-const EPOCH_1900 = Date.UTC(1899, 11, 30);
-const EPOCH_1904 = Date.UTC(1904, 0, 1);
 
 /** The parts that the one at `path` refers to. The package's own are at the empty path. */
 export async function readRelationships(zip: Map<string, ZipEntry>, path: string, pace: Pace) {

@@ -1,11 +1,11 @@
 import type { Pace } from '@/pacing/pace';
 
-import { addRow, type Cell, type Row, type Sheet } from './cells';
+import { addRow, type Cell, clipped, type Row, type Sheet } from './cells';
 import { columnIndex } from './column-letters';
+import { fillMerges } from './merges';
 import type { NumberFormat } from './number-format';
 import { LIMITS, MEGABYTE, Refusal } from './refusal';
 import { type TextConsumer, unpackText } from './unpack';
-import { fillMerges } from './xlsx-merges';
 import { decodeXml, richText, scanInPieces } from './xml-text';
 import type { ZipEntry } from './zip';
 
@@ -140,6 +140,6 @@ class SheetScanner implements TextConsumer {
       this.emptyRows = 0;
     }
     while (cells.length < column) cells.push('');
-    cells[column] = cell;
+    cells[column] = typeof cell === 'string' ? clipped(cell, this.row) : cell;
   }
 }

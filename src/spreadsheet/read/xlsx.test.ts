@@ -48,6 +48,7 @@ test.each([
   [120034, '00\\.00\\.00', '12.00.34'],
   [7, '"A-"000;[Red]0', 'A-007'],
   [1240.5, '#,##0.00\\ [$€-407]', '1,240.50 €'],
+  [4.125, 'General" €/1000"', '4.125 €/1000'],
   [0.075, 10, '7.50%'],
   [46124, 'm\\-d', '4-12'],
   [46124.5, 'dd/mm/yyyy hh:mm', '12/04/2026 12:00'],
@@ -153,6 +154,17 @@ test('a sheet formatted far below its rows is left early, and says where', async
   );
   expect(sheet.rows).toHaveLength(1);
   expect(sheet.stoppedAtRow).toBeLessThan(100_000);
+});
+
+test('an oversized cell, shared or not, marks its row and costs no other', async () => {
+  const long = 'x'.repeat(3_000_000);
+  const xml = `<row><c t="s"><v>0</v></c></row>${rowsXml([[], [long, 2], ['Tile', 3]])}`;
+  const { rows } = await readSheet(oneSheet(xml, { strings: `<si><t>${long}</t></si>` }));
+  expect(rows.map(({ cells, hasOversizedCell }) => [cells, hasOversizedCell])).toEqual([
+    [[long.slice(0, 100)], true],
+    [[long.slice(0, 100), 2], true],
+    [['Tile', 3], undefined],
+  ]);
 });
 
 test('a cell in the last row is read, and one in the last column is not', async () => {

@@ -1,18 +1,16 @@
 import { type Pace, stage } from '@/pacing/pace';
 
 import type { Workbook } from './cells';
+import { refusalOfArchive } from './other-formats';
 import { LIMITS, MEGABYTE, Refusal } from './refusal';
 import { allowanceOf } from './unpack';
 import { readFormats, readRelationships, readWorkbookPart } from './xlsx-parts';
 import { type Lookups, readXlsxSheet } from './xlsx-sheet';
 import { readSharedStrings } from './xlsx-strings';
-import { listZip } from './zip';
+import type { ZipEntry } from './zip';
 
 /** Reads the list of sheets. Their cells, and the strings that they share, wait until asked for. */
-export async function openXlsx(bytes: Uint8Array, pace: Pace): Promise<Workbook> {
-  const zip = listZip(bytes);
-  if (zip.has('content.xml')) throw new Refusal('openDocument');
-
+export async function openXlsx(zip: Map<string, ZipEntry>, pace: Pace): Promise<Workbook> {
   const start = stage(pace, 0, 0);
   const main = (await readRelationships(zip, '', start)).find(
     (part) => part.type === 'officeDocument',
@@ -22,7 +20,7 @@ export async function openXlsx(bytes: Uint8Array, pace: Pace): Promise<Workbook>
   const { sheets: listed, epoch } = entry
     ? await readWorkbookPart(entry, start)
     : { sheets: [], epoch: 0 };
-  if (listed.length === 0) throw new Refusal('notASpreadsheet');
+  if (listed.length === 0) throw refusalOfArchive(zip);
 
   const parts = await readRelationships(zip, path, start);
   const partOfType = (type: string) =>

@@ -42,17 +42,22 @@ export function richText(xml: string): string {
   return text;
 }
 
-/** Far more than the 32,767 characters that a cell can hold. */
-const LONGEST_ELEMENT = MEGABYTE / 4;
+/** Far more than the 32,767 characters that a cell can hold, however they are escaped. */
+const LONGEST_TEXT = MEGABYTE / 4;
+const LONGEST_ELEMENT = MEGABYTE;
 
 /**
  * Joins pieces of XML for `scan`, which reads the whole elements that it finds and returns the
- * rest, to wait for the next piece.
+ * rest, to wait for the next piece. Of an endless text it sees only enough to tell that it is one.
  */
 export function scanInPieces(scan: (xml: string) => string): (piece: string) => void {
   let rest = '';
+  let isInEndlessText = false;
   return (piece) => {
-    rest = scan(rest + piece);
+    const start = isInEndlessText ? piece.indexOf('<') : 0;
+    if (start < 0) return;
+    rest = scan(rest + piece.slice(start));
     if (rest.length > LONGEST_ELEMENT) throw new Refusal('unpacksTooLarge');
+    isInEndlessText = rest.length - rest.lastIndexOf('<') > LONGEST_TEXT;
   };
 }

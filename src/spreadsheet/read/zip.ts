@@ -1,6 +1,5 @@
-import { strFromU8 } from 'fflate';
-
 import { Refusal } from './refusal';
+import { byteText } from './text';
 
 export interface ZipEntry {
   data: Uint8Array;
@@ -17,6 +16,10 @@ const SEE_ZIP64 = 0xffffffff;
 const ENCRYPTED = 1;
 const LONGEST_COMMENT = 0xffff;
 const MOST_ENTRIES = 20_000;
+
+export function isZip(start: Uint8Array): boolean {
+  return byteText(start.subarray(0, 4)) === 'PK\x03\x04';
+}
 
 /** Part names ignore case, and some producers write them with backslashes. */
 export function partName(path: string): string {
@@ -62,7 +65,7 @@ function readDirectory(bytes: Uint8Array): Map<string, ZipEntry> {
     const [size, packedSize, header] = [field(24), field(20), field(42)];
 
     const start = header + 30 + u16(header + 26) + u16(header + 28);
-    entries.set(partName(strFromU8(bytes.subarray(at + 46, extras), true)), {
+    entries.set(partName(byteText(bytes.subarray(at + 46, extras))), {
       data: bytes.subarray(start, start + packedSize),
       deflated: u16(at + 10) !== 0,
       size,

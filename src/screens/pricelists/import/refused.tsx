@@ -23,7 +23,7 @@ interface Props {
 export function Refused({ bar, error, sheets, choose, chooseFile }: Props) {
   const { t } = useLocale();
   const { chooseSheet, chooseEncoding } = useChoosers(choose);
-  const code = error instanceof Refusal ? error.code : null;
+  const { code, format = '' } = error instanceof Refusal ? error : {};
   return (
     <Screen
       {...bar}
@@ -34,7 +34,7 @@ export function Refused({ bar, error, sheets, choose, chooseFile }: Props) {
       <EmptyState
         icon={FileX}
         title={t('pricelists.preview.refused')}
-        hint={code ? t(`import.refusal.${code}`) : t('pricelists.preview.unreadable')}
+        hint={code ? t(`import.refusal.${code}`, { format }) : t('pricelists.preview.unreadable')}
       >
         {sheets.length > 1 && (
           <Button label={t('pricelists.preview.chooseSheet')} onPress={() => chooseSheet(sheets)} />

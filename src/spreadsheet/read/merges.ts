@@ -15,7 +15,8 @@ export function fillMerges(xml: string, rows: Row[]): string {
   return xml.slice(end);
 }
 
-function fillDown(rows: Row[], column: number, top: number, bottom: number): void {
+/** Copies a merged cell into the rows below its first. Both ends are row numbers. */
+export function fillDown(rows: Row[], column: number, top: number, bottom: number): void {
   const first = indexOfRow(rows, top);
   const cell = rows[first]?.number === top ? rows[first].cells[column] : undefined;
   if (cell === undefined || cell === '') return;
