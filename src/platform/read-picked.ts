@@ -1,6 +1,37 @@
 import type { DocumentPickerAsset } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { File, FileMode, Paths } from 'expo-file-system';
 
-export function readPicked({ uri }: DocumentPickerAsset): Promise<Uint8Array> {
-  return new File(uri).bytes();
+import type { PickedFile } from './pick-file';
+
+/** Up to this size a file is simply held in memory while its parts are read. */
+const SMALL_BYTES = 10 * 1024 * 1024;
+
+export function readerOf(
+  { uri, size = 0 }: DocumentPickerAsset,
+  place: number,
+): Pick<PickedFile, 'read' | 'readPart'> {
+  let whole: Promise<Uint8Array> | undefined;
+  let local: Promise<File> | undefined;
+  const read = () => new File(uri).bytes();
+  return {
+    read: () => whole ?? read(),
+    async readPart(start, end) {
+      if (size <= SMALL_BYTES) return (await (whole ??= read())).subarray(start, end);
+      const handle = (await (local ??= seekable(uri, place))).open(FileMode.ReadOnly);
+      try {
+        handle.offset = start;
+        return await handle.readBytes(end - start);
+      } finally {
+        handle.close();
+      }
+    },
+  };
+}
+
+/** What another Android app provides may be readable only from its start. The next pick overwrites the copy. */
+async function seekable(uri: string, place: number): Promise<File> {
+  if (!uri.startsWith('content:')) return new File(uri);
+  const copy = new File(Paths.cache, `picked-${place}`);
+  await new File(uri).copy(copy, { overwrite: true });
+  return copy;
 }

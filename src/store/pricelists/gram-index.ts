@@ -2,6 +2,8 @@
 // down to candidates, so a stale entry costs only a wasted look, and stays until a rebuild.
 import { and, eq, gt, type SQL, sql } from 'drizzle-orm';
 
+import type { Pace } from '@/pacing/pace';
+
 import { upsertRows } from '../db/bulk';
 import type { Database } from '../db/store';
 import { itemGrams, items, pricelists } from '../schema';
@@ -11,6 +13,8 @@ const GRAM_LENGTH = 3;
 /** Beyond the rarest few grams of a query, another one rules out little. */
 const GRAMS_USED = 4;
 const ITEMS_PER_STEP = 1_000;
+/** The entries of a whole trade catalogue would not fit in a phone's memory. */
+const STEPS_PER_SAVE = 10;
 const LAST_CHARACTER = sql.raw('char(1114111)');
 
 /** One from each letter on, so the last two are short and any short word starts some gram. */
@@ -58,10 +62,10 @@ export class GramCollector {
 }
 
 /** Indexes a list afresh, which drops the entries of its removed and reworded items. */
-export async function rebuildIndex(db: Database, pricelistId: string) {
+export async function rebuildIndex(db: Database, pricelistId: string, pace?: Pace) {
   await db.delete(itemGrams).where(eq(itemGrams.pricelistId, pricelistId));
-  const grams = new GramCollector();
-  for (let last: number | undefined = -1; last !== undefined;) {
+  let grams = new GramCollector();
+  for (let last: number | undefined = -1, step = 1; last !== undefined; step++) {
     const page: { position: number; search: string }[] = await db
       .select({ position: items.position, search: items.search })
       .from(items)
@@ -70,6 +74,11 @@ export async function rebuildIndex(db: Database, pricelistId: string) {
       .limit(ITEMS_PER_STEP);
     for (const { position, search } of page) grams.add(position, search);
     last = page[page.length - 1]?.position;
+    if (step % STEPS_PER_SAVE === 0) {
+      await grams.save(db, pricelistId);
+      grams = new GramCollector();
+    }
+    await pace?.();
   }
   await grams.save(db, pricelistId);
 }

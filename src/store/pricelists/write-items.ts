@@ -26,9 +26,40 @@ const MOST_STALE_ITEMS = 100;
 
 /** New items go to the end of the list. Gives their ids. */
 export async function writeItems(
+  tx: Transaction,
+  pricelistId: string,
+  changes: Partial<ItemChanges>,
+  pace?: Pace,
+): Promise<string[]> {
+  const left = { staleItems: 0, needsSummary: false };
+  const newIds = await writeSlice(tx, pricelistId, changes, left, pace);
+  await finishWriting(tx.db, pricelistId, left);
+  await pace?.(1);
+  return newIds;
+}
+
+/** What slices leave to be done once at the end, since it goes through the whole list. */
+export interface LeftToDo {
+  staleItems: number;
+  needsSummary: boolean;
+}
+
+export async function finishWriting(
+  db: Database,
+  pricelistId: string,
+  left: LeftToDo,
+  pace?: Pace,
+) {
+  if (left.staleItems > MOST_STALE_ITEMS) await rebuildIndex(db, pricelistId, pace);
+  if (left.needsSummary) await summarise(db, pricelistId);
+}
+
+/** Part of a write that is too large to hold at once. `finishWriting` must follow the last. */
+export async function writeSlice(
   { db, newId }: Transaction,
   pricelistId: string,
   { added = [], changed = [], removed = [] }: Partial<ItemChanges>,
+  left: LeftToDo,
   pace?: Pace,
 ): Promise<string[]> {
   const first = await nextPosition(db, pricelistId);
@@ -54,7 +85,7 @@ export async function writeItems(
   const pricesOf = await priceColumnsIn(db, pricelistId);
   const spell = categorySpeller(await listCategories(db, { pricelistId }));
   const grams = new GramCollector();
-  let staleItems = removed.length;
+  left.staleItems += removed.length;
   for (let start = 0; start < writes.length; start += ROWS_PER_STEP) {
     await pace?.(start / writes.length);
     const rows = writes.slice(start, start + ROWS_PER_STEP).map(({ place, before, after }) => {
@@ -63,18 +94,14 @@ export async function writeItems(
       if (!before || spell(before.category) !== spell(row.category))
         row.category = spell(row.category);
       const isReworded = before !== null && textOf(before) !== row.search;
-      if (isReworded) staleItems++;
+      if (isReworded) left.staleItems++;
       if (!before || isReworded) grams.add(row.position, row.search);
       return row;
     });
     await upsertRows(db, items, rows);
   }
-  if (staleItems > MOST_STALE_ITEMS) await rebuildIndex(db, pricelistId);
-  else await grams.save(db, pricelistId);
-  if (added.length + removed.length > 0 || changed.some(changesSummary)) {
-    await summarise(db, pricelistId);
-  }
-  await pace?.(1);
+  if (left.staleItems <= MOST_STALE_ITEMS) await grams.save(db, pricelistId);
+  left.needsSummary ||= added.length + removed.length > 0 || changed.some(changesSummary);
   return newIds;
 }
 

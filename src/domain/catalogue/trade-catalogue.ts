@@ -1,0 +1,67 @@
+// A trade catalogue can be too large to hold in memory, so its items are asked for a few at a time.
+import type { Pace } from '@/pacing/pace';
+
+import type { Price } from '../numbers/decimal';
+import type { Fraction } from '../numbers/fraction';
+import type { ItemFields } from './pricelist';
+
+/** What one unit of work is made of. */
+export interface Breakdown {
+  /** Everything that is not bought by the unit: labour, plant and percentages on top. */
+  labourCost: Price;
+  materials: { item: ItemFields; quantity: Fraction }[];
+}
+
+export type TradeRejection =
+  'noDescription' | 'priceNotANumber' | 'priceNegative' | 'priceTooLarge' | 'extraCells';
+
+export interface TradeItem {
+  kind: 'item';
+  item: ItemFields;
+  /** The key of its product group. Null where the files only change an item of the list. */
+  group: string | null;
+  /** The supplier adds something to this price, such as the day's price of copper. */
+  hasSurcharge?: boolean;
+  breakdown?: Breakdown;
+}
+
+/** What the files say of one code. */
+export type TradeEntry =
+  | TradeItem
+  | { kind: 'rejected'; code: string; description: string; reason: TradeRejection }
+  /** The supplier has deleted it, or the user leaves its product group out. */
+  | { kind: 'withdrawn' }
+  /** They have no article of this code, though they may have a price for it. */
+  | { kind: 'absent' };
+
+export interface TradeItems {
+  /** Every code in the files, in their order, with its place in that order. */
+  codes: ReadonlyMap<string, number>;
+  /** An entry for each code. Files that only change items start from their `lastVersions`. */
+  read(
+    codes: readonly string[],
+    pace: Pace,
+    lastVersions?: ReadonlyMap<string, ItemFields>,
+  ): Promise<TradeEntry[]>;
+}
+
+const CODES_PER_STEP = 100;
+
+/** Goes through a catalogue in order, leaving out the places that `isDone` names. */
+export async function forEachEntry(
+  items: TradeItems,
+  pace: Pace,
+  visit: (entries: TradeEntry[]) => Promise<void> | void,
+  isDone: (place: number) => boolean = () => false,
+): Promise<void> {
+  const rest = items.codes.keys();
+  for (let place = 0; place < items.codes.size;) {
+    const codes: string[] = [];
+    for (const end = Math.min(place + CODES_PER_STEP, items.codes.size); place < end; place++) {
+      const code = rest.next().value as string;
+      if (!isDone(place)) codes.push(code);
+    }
+    await visit(await items.read(codes, () => pace()));
+    await pace(place / items.codes.size);
+  }
+}

@@ -1,0 +1,164 @@
+// FIEBDC-3. A record begins with ~ and a letter, its fields lie between bars, and their parts between
+// backslashes. Price bases and bills of quantities are the same records.
+import { parseDecimal, powerOfTen } from '@/domain/numbers/decimal';
+import { type Fraction, fraction, multiply } from '@/domain/numbers/fraction';
+import type { Pace } from '@/pacing/pace';
+import { Refusal } from '@/spreadsheet/read/refusal';
+import { byteText } from '@/spreadsheet/read/text';
+
+import { CATALOGUE_LIMITS, CatalogueRefusal, type SourceFile } from '../catalogue/catalogue';
+import { detached, RecordIndex } from '../catalogue/record-index';
+import { TextBlocks, type TextLayout } from '../catalogue/text-blocks';
+import { START_BYTES } from '../file-kind';
+
+const NUMBER = /^([+-]?)(\d{0,12}(?:\.\d{0,12})?)$/;
+const ONE = fraction(1);
+
+/** A chapter, a piece of work or a resource. */
+export interface Concept {
+  /** Without the # that marks a chapter. */
+  code: string;
+  unit: string;
+  summary: string;
+  /** As written, one for each region. */
+  prices: string[];
+  /** 1 is labour, 2 plant and 3 material. Many files say 0 of everything. */
+  type: string;
+  text: string;
+  /** What one unit is made of. Under a chapter, the quantity in the bill. Null if unreadable. */
+  parts: { code: string; quantity: Fraction | null }[];
+}
+
+/** Null for anything but a number with a decimal point. An empty field gives `blank`. */
+export function numberOf(field: string, blank: Fraction): Fraction | null {
+  const [, sign, digits] = NUMBER.exec(field.trim()) ?? [];
+  if (digits === undefined || digits === '.') return null;
+  if (digits === '') return blank;
+  const decimals = digits.split('.')[1]?.length ?? 0;
+  const value = parseDecimal(`0${digits}`, decimals);
+  return fraction(sign === '-' ? -value : value, powerOfTen(decimals));
+}
+
+/** A concept can have several codes, and references may leave out a chapter's #. */
+function codeOf(field: string): string {
+  return (field.split('\\', 1)[0] ?? '').trim().replace(/##?$/, '');
+}
+
+export type Bc3File = Awaited<ReturnType<typeof openBc3>>;
+
+/** Notes where each concept's records are, since they may come in any order. */
+export async function openBc3(file: SourceFile, pace: Pace) {
+  const start = byteText(await file.readPart(0, Math.min(file.size, START_BYTES)));
+  const isAnsi = /~V\|[^~]*\|\s*ANSI\s*\|/i.test(start);
+  const layout: TextLayout = {
+    boundary: { byte: 0x7e, begins: true },
+    encodings: isAnsi ? ['windows-1252', 'cp850'] : ['cp850', 'windows-1252'],
+    letters: /[áéíóúñÑçàèòºª²³]/g,
+  };
+  const blocks = new TextBlocks();
+  const index = new RecordIndex(blocks);
+  const chapters = new Set<string>();
+  const header = {
+    root: null as string | null,
+    property: [] as string[],
+    settings: [] as string[],
+  };
+  let conceptCount = 0;
+
+  function note(record: string, block: number, at: number) {
+    const kind = record[1]?.toUpperCase() ?? '';
+    if (kind === 'V') header.property = record.split('|').map(detached);
+    if (kind === 'K') header.settings = record.split('|').map(detached);
+    if (kind === '' || !'CDYT'.includes(kind)) return;
+    const field = record.split('|', 2)[1] ?? '';
+    const code = codeOf(field);
+    if (code === '') return;
+    index.add(code, block, at, at + record.length);
+    if (/#\s*(?:\\|$)/.test(field)) chapters.add(detached(code));
+    if (field.includes('##')) header.root ??= detached(code);
+    if (kind === 'C' && ++conceptCount > CATALOGUE_LIMITS.items) {
+      throw new CatalogueRefusal('tooManyItems');
+    }
+  }
+
+  await blocks.scan(file, layout, pace, (text, block, isLast) => {
+    let record = '';
+    for (let at = text.indexOf('~'); at >= 0 && at < text.length; at += record.length) {
+      const next = text.indexOf('~', at + 1);
+      record = text.slice(at, next < 0 ? undefined : next);
+      note(record, block, at);
+    }
+    // Every record ends with a bar.
+    if (isLast && record !== '' && !record.trimEnd().endsWith('|')) throw new Refusal('cutOff');
+  });
+
+  const splitsTexts = /3\/95/.test(header.property[2] ?? '');
+  return {
+    ...header,
+    chapters,
+    codes: index.keys,
+    /** Undefined for a code that the file only refers to. */
+    async concepts(codes: readonly string[], ownPace: Pace): Promise<(Concept | undefined)[]> {
+      return (await index.read(codes, ownPace)).map((text, at) =>
+        conceptOf(codes[at]!, text, splitsTexts),
+      );
+    },
+  };
+}
+
+function conceptOf(code: string, records: string, splitsTexts: boolean): Concept | undefined {
+  const concept: Concept = {
+    code,
+    unit: '',
+    summary: '',
+    prices: [],
+    type: '',
+    text: '',
+    parts: [],
+  };
+  let isDefined = false;
+  let [start, rest] = ['', ''];
+  records.split('~').forEach((record) => {
+    const fields = record.split('|');
+    const kind = record[0]?.toUpperCase();
+    if (kind === 'C') {
+      // A later record changes the fields that it fills.
+      const [, , unit = '', summary = '', prices = '', , type = ''] = fields.map((each) =>
+        each.trim(),
+      );
+      concept.unit = unit || concept.unit;
+      concept.summary = summary.replace(/\s+/g, ' ') || concept.summary;
+      concept.type = type || concept.type;
+      if (prices) concept.prices = prices.replace(/\\$/, '').split('\\');
+      isDefined = true;
+      start = fields[3] ?? '';
+    } else if (kind === 'T') {
+      rest = (fields[2] ?? '').replace(/\r\n?/g, '\n');
+      concept.text = rest.trim();
+    } else if (kind === 'D' || kind === 'Y') {
+      concept.parts = (kind === 'Y' ? concept.parts : []).concat(partsOf(fields));
+    }
+  });
+  // Programs of 1995 cut one text in two, in the middle of a word, to fill the summary and the text.
+  if (splitsTexts && /^\s*[a-záéíóúñ,.]/.test(rest) && !rest.startsWith(start)) {
+    concept.summary = (start + rest).replace(/\s+/g, ' ').trim();
+    concept.text = '';
+  }
+  return isDefined ? concept : undefined;
+}
+
+/** A part is a code, a factor and a yield. Since 2016 a second field may hold them, with a fourth value. */
+function partsOf([, , plain = '', extended = '']: string[]): Concept['parts'] {
+  const size = plain.trim() === '' ? 4 : 3;
+  const values = (size === 3 ? plain : extended).split('\\');
+  const parts: Concept['parts'] = [];
+  for (let at = 0; at < values.length; at += size) {
+    const code = codeOf(values[at] ?? '');
+    const [factor, output] = [
+      numberOf(values[at + 1] ?? '', ONE),
+      numberOf(values[at + 2] ?? '', ONE),
+    ];
+    if (code) parts.push({ code, quantity: factor && output && multiply(factor, output) });
+  }
+  return parts;
+}

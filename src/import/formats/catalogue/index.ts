@@ -1,0 +1,3 @@
+export * from './catalogue';
+export { fileOfBytes, isCatalogue, openCatalogue } from './open';
+export * from './preview';

@@ -1,0 +1,110 @@
+import type { Pace } from '@/pacing/pace';
+import { MEGABYTE } from '@/spreadsheet/read/refusal';
+import { createDecoder, type Decoder } from '@/spreadsheet/read/text';
+
+import { CatalogueRefusal, type SourceFile } from './catalogue';
+
+const BLOCK_BYTES = 16_384;
+const LONGEST_RECORD = MEGABYTE;
+/** Enough for the price file of the largest catalogue, whose order need not be the articles'. */
+const CHARACTERS_AT_HAND = 8 * MEGABYTE;
+const BEYOND_ASCII = /[^\0-\x7f]/;
+const END_OF_FILE = /[\0\x1a]/g;
+
+/** How a format's files are cut into records, and how they may be encoded. */
+export interface TextLayout {
+  /** The byte that stands between records, and whether it begins the next or ends the last. */
+  boundary: { byte: number; begins: boolean };
+  /** Those that occur in practice, with the one that the format prescribes first. */
+  encodings: readonly string[];
+  /** The letters and signs beyond ASCII that its country's texts are full of. */
+  letters: RegExp;
+}
+
+interface Block {
+  file: SourceFile;
+  start: number;
+  end: number;
+  decoder: Decoder;
+}
+
+/** Text files as numbered blocks of whole records, each of which can be read again by itself. */
+export class TextBlocks {
+  private readonly blocks: Block[] = [];
+  private readonly loaded = new Map<number, string>();
+  private loadedCharacters = 0;
+
+  /** Goes through a file once. */
+  async scan(
+    file: SourceFile,
+    layout: TextLayout,
+    pace: Pace,
+    visit: (text: string, block: number, isLast: boolean) => void,
+  ): Promise<void> {
+    const decoders = await Promise.all(['utf-8', ...layout.encodings].map(createDecoder));
+    let chosen: Decoder | undefined;
+    for (let start = 0; start < file.size;) {
+      const bytes = await wholeRecords(file, start, layout);
+      let decoder = chosen ?? (decoders[0] as Decoder);
+      let text = decode(decoder, bytes);
+      if (!chosen && BEYOND_ASCII.test(text)) {
+        chosen = likeliest(decoders, bytes, layout);
+        decoder = chosen ?? (text.includes('\ufffd') ? (decoders[1] as Decoder) : decoder);
+        text = decode(decoder, bytes);
+      }
+      const end = start + bytes.length;
+      visit(text, this.blocks.push({ file, start, end, decoder }) - 1, end >= file.size);
+      start = end;
+      await pace(start / file.size);
+    }
+  }
+
+  atHand(block: number): string | undefined {
+    return this.loaded.get(block);
+  }
+
+  async load(block: number): Promise<string> {
+    const { file, start, end, decoder } = this.blocks[block] as Block;
+    const bytes = await file.readPart(start, end);
+    if (bytes.length < end - start) throw new CatalogueRefusal('damaged');
+    const text = decode(decoder, bytes);
+    while (this.loadedCharacters > CHARACTERS_AT_HAND) {
+      const [oldest, old] = this.loaded.entries().next().value as [number, string];
+      this.loaded.delete(oldest);
+      this.loadedCharacters -= old.length;
+    }
+    if (!this.loaded.has(block)) this.loadedCharacters += text.length;
+    this.loaded.set(block, text);
+    return text;
+  }
+}
+
+async function wholeRecords(file: SourceFile, start: number, { boundary }: TextLayout) {
+  for (let size = BLOCK_BYTES; size <= LONGEST_RECORD; size *= 4) {
+    const end = Math.min(start + size, file.size);
+    const bytes = await file.readPart(start, end);
+    if (bytes.length < end - start) break;
+    if (end === file.size) return bytes;
+    const length = bytes.lastIndexOf(boundary.byte) + (boundary.begins ? 0 : 1);
+    if (length > 0) return bytes.subarray(0, length);
+  }
+  throw new CatalogueRefusal('damaged');
+}
+
+function decode(decoder: Decoder, bytes: Uint8Array): string {
+  const text = decoder.write(bytes) + (decoder.end() ?? '');
+  return text.includes('\0') || text.includes('\x1a') ? text.replace(END_OF_FILE, '') : text;
+}
+
+/**
+ * Writers ignore the encoding that their format prescribes, but choose among very few. The right
+ * one shows the most of the country's letters, so no general detector has to be loaded.
+ */
+function likeliest(decoders: Decoder[], bytes: Uint8Array, { letters }: TextLayout) {
+  const counts = decoders.map((decoder) => decode(decoder, bytes).match(letters)?.length ?? 0);
+  const most = Math.max(...counts);
+  // Any UTF-8 also reads as something in the others, while their accents are never sound UTF-8.
+  const isUtf8 = !decode(decoders[0] as Decoder, bytes).includes('\ufffd');
+  if (isUtf8) return counts[0] ? decoders[0] : undefined;
+  return most > 0 ? decoders[counts.indexOf(most)] : undefined;
+}
