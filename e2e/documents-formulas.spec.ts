@@ -58,6 +58,7 @@ const figures = {
   unitPrice: fc.option(fc.integer({ min: 0, max: 999_999 }).map((cents) => cents * 100)),
   vatRate: fc.constantFrom(null, null, 0, 5_500, 8_875),
   option: fc.constantFrom(null, null, null, 'open', 'chosen'),
+  materialShare: fc.constantFrom(null, 333_333_333_334, 600_000_000_000, 1e12),
   note: fc.constantFrom('', 'A note'),
 };
 const anyLine = fc.oneof(
@@ -67,6 +68,7 @@ const anyLine = fc.oneof(
     kind: fc.constant('credit'),
     creditAmount: fc.bigInt(1n, 9_999_999n),
     vatRate: figures.vatRate,
+    materialShare: fc.constantFrom(null, null, 333_333_333_334),
   }),
   fc.record({ ...figures, isAllowance: fc.constant(true) }),
   fc.constant({ kind: 'text' }),
@@ -84,6 +86,7 @@ function someEstimates(sectionTotalsOnly) {
     discountRate: fc.constantFrom(0, 7_500),
     discountAmount: fc.option(fc.bigInt(0n, 999_999n), { freq: 2 }),
     chargesTax: fc.constantFrom(true, true, false),
+    taxesMaterialsOnly: fc.constantFrom(false, false, true),
     sectionTotalsOnly,
     decimals: fc.constantFrom(2, 2, 0, 3),
     taxParts: fc.constantFrom(
@@ -121,7 +124,12 @@ test('credits, options, hidden lines and half cents recalculate to what is store
 
 test('a quantity changed in the workbook gives the total that the app would', async () => {
   const work = (quantity) =>
-    newLine('changed', { description: 'Work', quantity, unitPrice: 9_103_500 });
+    newLine('changed', {
+      description: 'Work',
+      quantity,
+      unitPrice: 9_103_500,
+      materialShare: 333_333_333_334,
+    });
   const withWork = ({ header, lines }, quantity) => ({ header, lines: [work(quantity), ...lines] });
   const estimates = someEstimates(fc.constant(false));
   // One way credits outweigh the work until it grows, and the other way once it has shrunk.

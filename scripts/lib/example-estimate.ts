@@ -44,6 +44,8 @@ const HEADER: DocumentHeader = {
   agreedTotal: null,
   agreedSubtotal: null,
   chargesTax: true,
+  taxesMaterialsOnly: false,
+  sellsAtList: false,
   taxName: '',
   noTaxNote: '',
   vatRate: 20_000,

@@ -1,4 +1,4 @@
-import { type Document, isReadOnly } from '@/domain/documents/document';
+import { type Document, isReadOnly, needsMaterialShare } from '@/domain/documents/document';
 
 /** A field of the document or of one of its lines: `<id>/quantity`. */
 export type FieldKey = `${string}/${string}`;
@@ -28,6 +28,8 @@ export function withoutHiddenFields(texts: InvalidText, { header, lines }: Docum
   return textsWhere(texts, (id, field) => {
     if (isReadOnly(header)) return false;
     if (field === 'vatRate') return header.chargesTax;
+    if (field === 'materialShare')
+      return lines.some((line) => line.id === id && needsMaterialShare(line, header));
     const isPrice = field === 'unitPrice' || field === 'cost';
     return !isPrice || !lines.some((line) => line.id === id && line.kind === 'percent');
   });

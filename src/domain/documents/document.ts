@@ -38,6 +38,10 @@ export interface DocumentFields {
   vatRate: Percent;
   /** Empty for a single tax. The parts apply for as long as they add up to the rate. */
   taxParts: TaxPart[];
+  /** Leaves the labour in each line untaxed. */
+  taxesMaterialsOnly: boolean;
+  /** Sells a discounted material at its list price, and not at cost plus markup. */
+  sellsAtList: boolean;
   validUntil: CalendarDate | null;
   depositRate: Percent;
   terms: string;
@@ -85,4 +89,12 @@ export function isPriceMissing(
   kind: DocumentKind,
 ): boolean {
   return KINDS[kind].hasTotals && line.kind !== 'credit' && line.unitPrice === null;
+}
+
+/** Whether it matters how much of this line's price is material. */
+export function needsMaterialShare(
+  line: Pick<Line, 'kind'> & { unitPrice?: Price | null },
+  { chargesTax, taxesMaterialsOnly }: DocumentFields,
+): boolean {
+  return chargesTax && taxesMaterialsOnly && line.kind === 'work' && !!line.unitPrice;
 }

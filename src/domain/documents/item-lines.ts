@@ -1,22 +1,41 @@
-import { BLANK_ITEM, type Item, type ItemFields } from '../catalogue/pricelist';
+import { isLongParent, parentStart } from '../catalogue/parent-text';
+import { BLANK_ITEM, costOf, type Item, type ItemFields } from '../catalogue/pricelist';
 import { PERCENT_UNIT } from '../catalogue/units';
 import { HUNDRED_PERCENT, ONE_PRICE, ONE_UNIT } from '../numbers/decimal';
 import { roundPrice } from '../numbers/money';
+import { shareOf } from '../pricing/material-share';
 import { fieldsOf, type GoodsLine, type Line, type LineFields, newLine } from './line';
 
 export function lineFromItem(id: string, item: Item, kind: GoodsLine['kind'] = 'work'): Line {
-  const needsCategory = item.repeatsDescription && item.category !== '';
+  const { labour, material } = item;
+  const isWork = kind === 'work';
   return newLine(id, {
     kind,
     code: item.code,
-    description: needsCategory ? `${item.category}: ${item.description}` : item.description,
+    description: descriptionOf(item),
+    note: [isLongParent(item) && item.parentText, isWork && item.longText]
+      .filter(Boolean)
+      .join('\n'),
+    vatRate: isWork ? item.taxRate : null,
+    materialShare:
+      labour === null && material === null
+        ? null
+        : shareOf(material ?? 0, (labour ?? 0) + (material ?? 0)),
     unit: item.unit,
     quantity: startingQuantity(item),
     unitPrice: item.unitPrice,
-    cost: item.cost,
+    cost: costOf(item),
     packSize: item.packSize,
     ...linkToItem(item.id, item),
   });
+}
+
+/** With as much around it as a client needs to know what is meant. */
+function descriptionOf(item: Item): string {
+  const category = item.repeatsDescription ? item.category : '';
+  return [category, parentStart(item).replace(/[\s:]+$/, ''), item.description]
+    .filter(Boolean)
+    .join(': ');
 }
 
 /** A percent item's price is its percentage, where that can be one. */
@@ -27,14 +46,23 @@ function startingQuantity({ unit, unitPrice }: Item): number {
 }
 
 /** What makes a line one that was picked from this item. Its own figures stay as they are. */
-export function linkToItem(id: string, { unitPrice, cost }: ItemFields): Partial<LineFields> {
-  return { sourceItemId: id, sourcePrice: unitPrice, sourceCost: cost };
+export function linkToItem(id: string, item: ItemFields): Partial<LineFields> {
+  return { sourceItemId: id, sourcePrice: item.unitPrice, sourceCost: costOf(item) };
 }
 
 /** The item that would give this line when picked. */
 export function itemFromLine(line: Line): ItemFields {
-  const { code, description, unit, cost, packSize, quantity, unitPrice: price } = fieldsOf(line);
+  const {
+    code,
+    description,
+    unit,
+    cost,
+    packSize,
+    quantity,
+    unitPrice: price,
+    vatRate,
+  } = fieldsOf(line);
   const unitPrice =
     line.kind === 'percent' ? roundPrice(BigInt(quantity * (ONE_PRICE / ONE_UNIT))) : price;
-  return { ...BLANK_ITEM, code, description, unit, unitPrice, cost, packSize };
+  return { ...BLANK_ITEM, code, description, unit, unitPrice, cost, packSize, taxRate: vatRate };
 }

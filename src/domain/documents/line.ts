@@ -3,6 +3,7 @@ import { geometryOf } from '../measuring/geometry';
 import type { MeasureRow } from '../measuring/row';
 import { type Cents, ONE_UNIT, type Percent, type Price, type Quantity } from '../numbers/decimal';
 import { NUMBER_RULES, type NumberRule } from '../numbers/number-rules';
+import type { MaterialShare } from '../pricing/material-share';
 
 export const LINE_KINDS = ['section', 'text', 'work', 'percent', 'credit', 'order'] as const;
 export type LineKind = (typeof LINE_KINDS)[number];
@@ -63,6 +64,8 @@ export interface WorkLine extends Goods {
   sourceCost: Price | null;
   /** A sum set aside for something not yet chosen. Its amount is always printed. */
   isAllowance: boolean;
+  /** Null where nobody has said how much of it is material. */
+  materialShare: MaterialShare | null;
 }
 
 export interface OrderLine extends Goods {
@@ -90,6 +93,8 @@ export interface CreditLine extends Charge {
   creditedLineId: string;
   /** Positive. */
   creditAmount: Cents;
+  /** How much of that was taxed, where only materials were. Null means all of it. */
+  materialShare: MaterialShare | null;
 }
 
 export type GoodsLine = WorkLine | OrderLine;
@@ -126,6 +131,7 @@ const BLANK: Omit<LineFields, 'id'> = {
   cost: null,
   sourceCost: null,
   isAllowance: false,
+  materialShare: null,
   packSize: null,
   delivered: 0,
   creditedLineId: null,
@@ -148,10 +154,10 @@ export function lineOf(fields: LineFields): Line {
   if (kind === 'text') return { id, kind, depth, description };
 
   const charge = { id, depth, description, code, note, vatRate, option, quantity };
-  const { unitPrice, cost, measurements, sourceItemId, sourcePrice } = fields;
+  const { unitPrice, cost, measurements, sourceItemId, sourcePrice, materialShare } = fields;
   if (kind === 'credit') {
     const [creditedLineId, creditAmount] = [fields.creditedLineId ?? '', fields.creditAmount ?? 0n];
-    return { ...charge, kind, unit, unitPrice, cost, creditedLineId, creditAmount };
+    return { ...charge, kind, unit, unitPrice, cost, creditedLineId, creditAmount, materialShare };
   }
   if (kind === 'percent' || unit === PERCENT_UNIT) {
     return { ...charge, kind: 'percent', unit: PERCENT_UNIT, sourceItemId };
@@ -159,7 +165,14 @@ export function lineOf(fields: LineFields): Line {
   const goods = { ...charge, unit, unitPrice, measurements, sourceItemId, sourcePrice };
   return kind === 'order'
     ? { ...goods, kind, packSize: fields.packSize, delivered: fields.delivered }
-    : { ...goods, kind, cost, sourceCost: fields.sourceCost, isAllowance: fields.isAllowance };
+    : {
+        ...goods,
+        kind,
+        cost,
+        sourceCost: fields.sourceCost,
+        isAllowance: fields.isAllowance,
+        materialShare,
+      };
 }
 
 /** Narrows a line, or a part of one, to some of its kinds. */

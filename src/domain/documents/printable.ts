@@ -52,7 +52,7 @@ export interface Figure {
 }
 
 export type ColumnKey = FigureKey | 'code' | 'description' | 'packs' | 'unit';
-export type FigureKey = 'quantity' | 'unitPrice' | 'rate' | 'amount';
+export type FigureKey = 'quantity' | 'unitPrice' | 'taxed' | 'rate' | 'amount';
 
 /** What is not shown is absent. A percent row's unit price is the sum that it is taken from. */
 export interface PrintedRow extends Partial<Record<FigureKey, Figure>> {
@@ -64,6 +64,8 @@ export interface PrintedRow extends Partial<Record<FigureKey, Figure>> {
   code?: string;
   unit?: string;
   packs?: string;
+  /** Where only the material is taxed: its part of the unit price, in plain digits. */
+  taxedPrice?: string;
   /** The note and the measurements. */
   details?: string[];
   /** A credit's amount was agreed earlier, and follows from nothing on this page. */

@@ -25,7 +25,7 @@ const before = sourcesWith([WALL, TILE, ADHESIVE]);
 const pick = (sources, item = WALL) => withRecipeCosts([lineFromItem('a', item)], sources)[0];
 const wall = { ...pick(before), quantity: 18_400 };
 const updated = (lines, sources, replacesTyped = false) =>
-  updatePrices(priceChanges(lines, 'estimate', sources), replacesTyped)({ lines }).lines;
+  updatePrices(priceChanges(lines, { kind: 'estimate' }, sources), replacesTyped)({ lines }).lines;
 
 describe("a recipe's cost", () => {
   test('is its materials with their waste, and its labour', () => {
@@ -69,18 +69,20 @@ describe('after prices rose', () => {
   ]);
 
   test('nothing is stale before', () => {
-    expect(priceChanges([wall, workLine('custom', null, 1)], 'estimate', before)).toEqual([]);
+    expect(priceChanges([wall, workLine('custom', null, 1)], { kind: 'estimate' }, before)).toEqual(
+      [],
+    );
   });
 
   test('the margin lost is the rise in the cost of the counted lines', () => {
     const lines = [wall, { ...wall, id: 'b', option: 'open' }, { ...wall, id: 'c', cost: 1 }];
-    expect(marginLost(priceChanges(lines, 'estimate', after), 2)).toBe(40_48n);
+    expect(marginLost(priceChanges(lines, { kind: 'estimate' }, after), 2)).toBe(40_48n);
   });
 
   test('an update leaves nothing stale', () => {
     const lines = updated([wall], after);
     expect(lines).toMatchObject([{ unitPrice: 640_000, cost: 478_600 }]);
-    expect(priceChanges(lines, 'estimate', after)).toEqual([]);
+    expect(priceChanges(lines, { kind: 'estimate' }, after)).toEqual([]);
   });
 
   test('a negotiated price and a typed cost stay unless asked', () => {
@@ -98,20 +100,22 @@ describe('after prices rose', () => {
 
   test("a material that is sold keeps its markup, and a list's does not get one", () => {
     const sold = lineFromSupply('a', TILE, before.terms);
-    expect(priceChanges([sold], 'estimate', before)).toEqual([]);
+    expect(priceChanges([sold], { kind: 'estimate' }, before)).toEqual([]);
     expect(updated([sold], after)).toMatchObject([{ unitPrice: 286_800, cost: 239_000 }]);
-    expect(priceChanges([lineFromItem('a', TILE)], 'material', after)).toMatchObject([
+    expect(priceChanges([lineFromItem('a', TILE)], { kind: 'material' }, after)).toMatchObject([
       { price: { from: 219_000, to: 239_000 }, cost: null },
     ]);
   });
 
   test('a line whose unit was changed is not priced from its item', () => {
-    expect(priceChanges([{ ...wall, unit: 'job' }], 'estimate', after)).toEqual([]);
+    expect(priceChanges([{ ...wall, unit: 'job' }], { kind: 'estimate' }, after)).toEqual([]);
   });
 
   test('a material that has gone is reported, and lowers no cost', () => {
     const gone = sourcesWith([WALL, TILE]);
-    expect(priceChanges([wall], 'estimate', gone)).toMatchObject([{ isCostUnknown: true }]);
+    expect(priceChanges([wall], { kind: 'estimate' }, gone)).toMatchObject([
+      { isCostUnknown: true },
+    ]);
     expect(updated([wall], gone)).toEqual([wall]);
   });
 });

@@ -1,5 +1,5 @@
+import type { DocumentHeader } from '../documents/document';
 import type { Edit } from '../documents/edits';
-import type { DocumentKind } from '../documents/kinds';
 import {
   fieldsOf,
   type GoodsLine,
@@ -31,10 +31,10 @@ export interface PriceChange {
 /** The lines whose item or recipe no longer says what it said when they were picked. */
 export function priceChanges(
   lines: readonly Line[],
-  kind: DocumentKind,
+  { kind, sellsAtList }: Pick<DocumentHeader, 'kind' | 'sellsAtList'>,
   sources: PriceSources,
 ): PriceChange[] {
-  const todayOf = todaysPrices(sources, kind);
+  const todayOf = todaysPrices({ ...sources, terms: { ...sources.terms, sellsAtList } }, kind);
   const { inTotal } = counting(lines);
   return lines.flatMap((line, index) => {
     if (!isGoods(line)) return [];

@@ -1,7 +1,8 @@
+import { costOf as costOfItem } from '../catalogue/pricelist';
 import { type DocumentKind, KINDS } from '../documents/kinds';
 import type { GoodsLine, Line } from '../documents/line';
 import type { Price } from '../numbers/decimal';
-import { type MarkupTerms, purchaseCost, sellingPrice } from '../pricing/markup';
+import { purchaseCost, type SellingTerms, supplyPrice } from '../pricing/markup';
 import { type Catalogue, type ListedItem, materialProblem } from './material';
 import { type Recipe, recipeCost, recipeFor, type Recipes } from './recipe';
 
@@ -9,7 +10,7 @@ import { type Recipe, recipeCost, recipeFor, type Recipes } from './recipe';
 export interface PriceSources {
   recipes: Recipes;
   catalogue: Catalogue;
-  terms: MarkupTerms;
+  terms: SellingTerms;
 }
 
 export type SourcedLine = Pick<GoodsLine, 'id' | 'unit' | 'sourceItemId'>;
@@ -32,10 +33,10 @@ export function todaysPrices({ recipes, catalogue, terms }: PriceSources, kind: 
 
   function fromItem(item: ListedItem) {
     if (item.kind === 'service' || item.unitPrice === null) {
-      return { price: item.unitPrice, cost: item.cost };
+      return { price: item.unitPrice, cost: costOfItem(item) };
     }
     const cost = purchaseCost(item.unitPrice, terms);
-    return { price: sellingPrice(item.unitPrice, terms), cost };
+    return { price: supplyPrice(item, terms), cost };
   }
 
   return (line: SourcedLine): TodaysPrices => {

@@ -9,9 +9,10 @@ import {
   type WorkLine,
 } from '../documents/line';
 import { countedLines } from '../documents/outline';
-import { type Cents, divideRounded, type Quantity } from '../numbers/decimal';
+import { type Cents, divideRounded, type Percent, type Quantity } from '../numbers/decimal';
 import { amountOf, percentOf } from '../numbers/money';
-import { priceDocument, taxRateOf } from './pricing';
+import { partOf, shareOf } from './material-share';
+import { addAtRate, priceDocument, taxedPartOf, taxRateOf } from './pricing';
 
 /** What one piece of extra work may take back. */
 export interface CreditBasis {
@@ -47,7 +48,14 @@ export function creditLines(
   const taken = takenByLine(credited);
   return accepted.flatMap((document) => {
     const { lessDiscount, leftOnLine, leftAtRate } = leftToCredit(document, taken);
-    let droppedAbove = 0n;
+    let [droppedAbove, taxedAbove] = [0n, 0n];
+
+    /** As much of this amount as is left at the rate. */
+    function take(rate: Percent, amount: Cents): Cents {
+      const part = least(amount, leftAtRate.get(rate) ?? 0n);
+      addAtRate(leftAtRate, rate, -part);
+      return part;
+    }
 
     return chargedLines(document).flatMap((line): CreditLine[] => {
       const isPercent = line.kind === 'percent';
@@ -55,22 +63,31 @@ export function creditLines(
       const charge = isPercent
         ? percentOf(droppedAbove, line.quantity)
         : amountOf(quantity, line.unitPrice ?? 0, document.header.decimals);
-      if (!isPercent) droppedAbove += charge;
+      const taxedCharge = taxedPartOf(
+        isPercent ? line : { ...line, quantity },
+        taxedAbove,
+        document.header,
+      );
+      if (!isPercent) {
+        droppedAbove += charge;
+        taxedAbove += taxedCharge ?? charge;
+      }
       if (charge === 0n) return [];
 
       const vatRate = taxRateOf(line, document.header);
-      const atRate = leftAtRate.get(vatRate) ?? 0n;
-      const creditAmount = least(
-        lessDiscount(charge),
-        least(leftOnLine.get(line.id) ?? 0n, atRate),
-      );
-      leftAtRate.set(vatRate, atRate - creditAmount);
+      const wanted = least(lessDiscount(charge), leftOnLine.get(line.id) ?? 0n);
+      const wantedTaxed = least(lessDiscount(taxedCharge ?? charge), wanted);
+      const taxed = take(vatRate, wantedTaxed);
+      const creditAmount = taxed + (taxedCharge === undefined ? 0n : take(0, wanted - wantedTaxed));
+      const materialShare = taxedCharge === undefined ? null : shareOf(taxed, creditAmount);
       const { id: creditedLineId, code, description, unit } = line;
       const what = isPercent
         ? { quantity: Number(line.quantity), unitPrice: null, cost: 0 }
         : { quantity, unitPrice: line.unitPrice, cost: line.cost };
       const plain = { id: newId(), depth: 0, note: '', option: null, code, description, unit };
-      return [{ ...plain, ...what, kind: 'credit', creditedLineId, creditAmount, vatRate }];
+      return [
+        { ...plain, ...what, kind: 'credit', creditedLineId, creditAmount, vatRate, materialShare },
+      ];
     });
   });
 }
@@ -95,15 +112,18 @@ export function replaceCredits(credits: readonly Line[]): Edit {
     addLines(credits)({ header, lines: lines.filter((line) => !isCredit(line)) });
 }
 
-type Taken = Map<string, { quantity: Quantity; amount: Cents }>;
+type Taken = Map<string, { quantity: Quantity; amount: Cents; untaxed: Cents }>;
 
 export function takenByLine(lines: readonly Line[]): Taken {
   const taken: Taken = new Map();
-  for (const { creditedLineId, creditAmount, quantity } of lines.filter(isCredit)) {
+  for (const { creditedLineId, creditAmount, quantity, materialShare } of lines.filter(isCredit)) {
     const before = taken.get(creditedLineId);
+    const untaxed =
+      materialShare === null ? 0n : creditAmount - partOf(creditAmount, materialShare);
     taken.set(creditedLineId, {
       quantity: (before?.quantity ?? 0) + quantity,
       amount: (before?.amount ?? 0n) + creditAmount,
+      untaxed: (before?.untaxed ?? 0n) + untaxed,
     });
   }
   return taken;
@@ -111,7 +131,10 @@ export function takenByLine(lines: readonly Line[]): Taken {
 
 /** What is left to credit on each line and, since their roundings can add up to more, at each rate. */
 function leftToCredit({ header, lines }: Document, taken: Taken) {
-  const { amounts, isCounted, discount, subtotal, rates } = priceDocument(lines, header);
+  const { amounts, taxedParts, isCounted, discount, subtotal, rates } = priceDocument(
+    lines,
+    header,
+  );
   const lessDiscount = (charge: Cents) => {
     if (discount === 0n) return charge;
     return header.discountAmount === null
@@ -126,9 +149,11 @@ function leftToCredit({ header, lines }: Document, taken: Taken) {
     const amount = amounts[index] ?? 0n;
     const rate = taxRateOf(line, header);
     // An extra's own credits belong to the lines that they take back, not to its new work.
-    const used = isCredit(line) ? amount : (taken.get(line.id)?.amount ?? 0n);
-    if (!isCredit(line)) leftOnLine.set(line.id, lessDiscount(amount) - used);
-    leftAtRate.set(rate, (leftAtRate.get(rate) ?? 0n) - used);
+    if (isCredit(line))
+      return addAtRate(leftAtRate, rate, -amount, -(taxedParts.get(index) ?? amount));
+    const { amount: used = 0n, untaxed = 0n } = taken.get(line.id) ?? {};
+    leftOnLine.set(line.id, lessDiscount(amount) - used);
+    addAtRate(leftAtRate, rate, -used, untaxed - used);
   });
   return { lessDiscount, leftOnLine, leftAtRate };
 }

@@ -1,4 +1,5 @@
 import { anyLines, anyTerms, SEEDED } from '@test/any-document';
+import { listedItem } from '@test/ordering';
 import fc from 'fast-check';
 
 import { newLine } from '../documents/line';
@@ -54,6 +55,6 @@ test.each([
   [{ chargesTax: false, markup: 25_000, purchaseTaxRate: null }, 200_000, null],
   [{ chargesTax: true, markup: null, purchaseTaxRate: null }, 200_000, null],
 ])('a material at 20.00 under %o', (terms, cost, unitPrice) => {
-  const item = { id: 'tile', description: 'Tile', unit: 'm2', unitPrice: 200_000, cost: null };
+  const item = listedItem('Tile', { unit: 'm2', unitPrice: 200_000 });
   expect(lineFromSupply('id', item, terms)).toMatchObject({ cost, unitPrice });
 });

@@ -6,6 +6,7 @@ import { decimalsOf } from '../numbers/currency';
 import type { Percent, Price } from '../numbers/decimal';
 import { raisePrice } from '../numbers/money';
 import { NUMBER_RULES } from '../numbers/number-rules';
+import { ALL_MATERIAL } from './material-share';
 
 export type MarkupTerms = Pick<Settings, 'currency' | 'markup' | 'chargesTax' | 'purchaseTaxRate'>;
 
@@ -15,25 +16,34 @@ export function isMarkupKnown({ markup, chargesTax, purchaseTaxRate }: MarkupTer
 }
 
 /** Those who charge no tax get none back either, so what they pay is part of their cost. */
-export function purchaseCost(listPrice: Price, terms: MarkupTerms): Price {
-  return terms.chargesTax
-    ? listPrice
-    : raiseWithinLimit(listPrice, terms.purchaseTaxRate ?? 0, terms);
+export function purchaseCost(price: Price, terms: MarkupTerms): Price {
+  return terms.chargesTax ? price : raiseWithinLimit(price, terms.purchaseTaxRate ?? 0, terms);
 }
 
 /** Null while there is no markup: a missing price is noticed, a supplier's price is not. */
-export function sellingPrice(listPrice: Price | null, terms: MarkupTerms): Price | null {
-  if (listPrice === null || !isMarkupKnown(terms)) return null;
-  return raiseWithinLimit(purchaseCost(listPrice, terms), terms.markup ?? 0, terms);
+export function sellingPrice(price: Price | null, terms: MarkupTerms): Price | null {
+  if (price === null || !isMarkupKnown(terms)) return null;
+  return raiseWithinLimit(purchaseCost(price, terms), terms.markup ?? 0, terms);
+}
+
+/** The business's terms, and whether this estimate sells at list price. */
+export type SellingTerms = MarkupTerms & { sellsAtList?: boolean };
+
+/** An item without a discount has no margin in its list price, so it always takes the markup. */
+export function supplyPrice({ unitPrice, fullPrice }: Item, terms: SellingTerms): Price | null {
+  if (!terms.sellsAtList || fullPrice === null) return sellingPrice(unitPrice, terms);
+  return sellingPrice(fullPrice, { ...terms, markup: 0 });
 }
 
 /** A material or a product as a line of an estimate. */
-export function lineFromSupply(id: string, item: Item, terms: MarkupTerms): Line {
+export function lineFromSupply(id: string, item: Item, terms: SellingTerms): Line {
   const line = lineFromItem(id, item);
-  if (line.kind !== 'work' || item.unitPrice === null) return line;
-  const unitPrice = sellingPrice(item.unitPrice, terms);
+  if (line.kind !== 'work') return line;
+  const materialShare = line.materialShare ?? ALL_MATERIAL;
+  if (item.unitPrice === null) return { ...line, materialShare };
+  const unitPrice = supplyPrice(item, terms);
   const cost = purchaseCost(item.unitPrice, terms);
-  return { ...line, cost, sourceCost: cost, unitPrice, sourcePrice: unitPrice };
+  return { ...line, materialShare, cost, sourceCost: cost, unitPrice, sourcePrice: unitPrice };
 }
 
 function raiseWithinLimit(price: Price, percent: Percent, { currency }: MarkupTerms): Price {

@@ -2,7 +2,15 @@ import { isCharge } from '../documents/line';
 import { alternativesIn, counting, outline } from '../documents/outline';
 import type { Cents } from '../numbers/decimal';
 import { percentOf } from '../numbers/money';
-import { type PricedLine, type PricingTerms, sumLines, taxRateOf, totalsOf } from './pricing';
+import {
+  addAtRate,
+  type PricedLine,
+  type PricingTerms,
+  sumLines,
+  taxedPartOf,
+  taxRateOf,
+  totalsOf,
+} from './pricing';
 
 /**
  * For each option, by its index: the total with it less the total without it, while the other
@@ -48,7 +56,7 @@ export function choiceDifferences(lines: readonly PricedLine[], terms: PricingTe
 /** Prices only the lines that change and the percent lines, so that many options cost little. */
 function repricer(lines: readonly PricedLine[], terms: PricingTerms) {
   const sums = sumLines(lines, terms);
-  const { amounts, isCounted, percentBases } = sums;
+  const { amounts, isCounted, percentBases, taxedParts, taxedBases } = sums;
   const { total } = totalsOf(sums, terms);
 
   /** What the total gains if those of these lines that are counted are left out, and the reverse. */
@@ -56,7 +64,7 @@ function repricer(lines: readonly PricedLine[], terms: PricingTerms) {
     const flipped = new Set(indexes);
     const byRate = new Map(sums.byRate);
     let { subtotal } = sums;
-    let workGained = 0n;
+    let [workGained, taxedGained] = [0n, 0n];
     for (const index of [...new Set([...flipped, ...percentBases.keys()])].sort((a, b) => a - b)) {
       const line = lines[index];
       if (!line || !isCharge(line)) continue;
@@ -67,10 +75,15 @@ function repricer(lines: readonly PricedLine[], terms: PricingTerms) {
           : before;
       const willCount = isCounted[index] !== flipped.has(index);
       const gain = (willCount ? after : 0n) - (isCounted[index] ? before : 0n);
-      const rate = taxRateOf(line, terms);
-      byRate.set(rate, (byRate.get(rate) ?? 0n) + gain);
+      const taxedAfter =
+        taxedPartOf(line, (taxedBases.get(index) ?? 0n) + taxedGained, terms) ?? after;
+      const taxedGain =
+        (willCount ? taxedAfter : 0n) - (isCounted[index] ? (taxedParts.get(index) ?? before) : 0n);
+      addAtRate(byRate, taxRateOf(line, terms), gain, taxedGain);
       subtotal += gain;
-      if (line.kind !== 'percent' && line.kind !== 'credit') workGained += gain;
+      if (line.kind === 'percent' || line.kind === 'credit') continue;
+      workGained += gain;
+      taxedGained += taxedGain;
     }
     return (
       totalsOf({ subtotal, byRate: [...byRate].sort(([a], [b]) => a - b) }, terms).total - total

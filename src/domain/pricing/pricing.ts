@@ -4,10 +4,11 @@ import type { Line } from '../documents/line';
 import { counting, outline } from '../documents/outline';
 import { type Cents, divideRounded, type Percent } from '../numbers/decimal';
 import { amountOf, percentOf, sumOf } from '../numbers/money';
+import { ALL_MATERIAL, materialPriceOf, partOf } from './material-share';
 
 export const PRICED_FIELDS = [
   ...(['id', 'kind', 'depth', 'choice', 'option', 'vatRate'] as const),
-  ...(['unit', 'quantity', 'unitPrice', 'creditAmount'] as const),
+  ...(['unit', 'quantity', 'unitPrice', 'creditAmount', 'materialShare'] as const),
 ];
 
 type PricedPart<Some> = Some extends unknown
@@ -23,6 +24,7 @@ export type PricingTerms = Pick<
   | 'chargesTax'
   | 'vatRate'
   | 'taxParts'
+  | 'taxesMaterialsOnly'
   | 'depositRate'
 >;
 
@@ -33,6 +35,10 @@ export interface LineSums {
   isCounted: boolean[];
   /** For each percent line, by its index: the sum that it is taken from. */
   percentBases: Map<number, Cents>;
+  /** The part that is taxed, for each line of which only the material is. */
+  taxedParts: Map<number, Cents>;
+  /** For each percent line: the part of its base that is taxed. */
+  taxedBases: Map<number, Cents>;
   /** The counted amounts at each tax rate, in ascending order of rate. */
   byRate: [Percent, Cents][];
   subtotal: Cents;
@@ -68,9 +74,11 @@ export function sumLines(lines: readonly PricedLine[], terms: PricingTerms): Lin
   const { inSection, inTotal: isCounted } = counting(lines);
   const amounts: Cents[] = [];
   const percentBases = new Map<number, Cents>();
+  const [taxedParts, taxedBases] = [new Map<number, Cents>(), new Map<number, Cents>()];
   const rateSums = new Map<Percent, Cents>();
   // Credits stay out of this, since each brings its own share of the percent lines with it.
   let workAbove = 0n;
+  let labourAbove = 0n;
 
   function addToSection(index: number) {
     const heading = parents[index]?.index;
@@ -84,6 +92,7 @@ export function sumLines(lines: readonly PricedLine[], terms: PricingTerms): Lin
     if (line.kind === 'percent') {
       amount = percentOf(workAbove, line.quantity);
       percentBases.set(index, workAbove);
+      taxedBases.set(index, workAbove - labourAbove);
     } else if (line.kind === 'credit') {
       amount = -line.creditAmount;
     } else {
@@ -91,16 +100,51 @@ export function sumLines(lines: readonly PricedLine[], terms: PricingTerms): Lin
       if (isCounted[index]) workAbove += amount;
     }
     amounts.push(amount);
+    const taxed = taxedPartOf(line, taxedBases.get(index), terms);
+    if (taxed !== undefined) taxedParts.set(index, taxed);
     if (line.unit !== PERCENT_UNIT) addToSection(index);
     if (!isCounted[index]) return;
-    const rate = taxRateOf(line, terms);
-    rateSums.set(rate, (rateSums.get(rate) ?? 0n) + amount);
+    if (taxed !== undefined && line.kind === 'work') labourAbove += amount - taxed;
+    addAtRate(rateSums, taxRateOf(line, terms), amount, taxed);
   });
   // From the last to the first, so that each sub-section is complete before it is added.
   [...sections.keys()].reverse().forEach(addToSection);
 
   const byRate = [...rateSums].sort(([a], [b]) => a - b);
-  return { amounts, isCounted, percentBases, byRate, subtotal: sumOf([...rateSums.values()]) };
+  return {
+    amounts,
+    isCounted,
+    percentBases,
+    taxedParts,
+    taxedBases,
+    byRate,
+    subtotal: sumOf([...rateSums.values()]),
+  };
+}
+
+/**
+ * How much of a line is taxed, or undefined where all of it is. A percent line is material as far as
+ * the work above it is, and a credit as far as the work that it takes back was.
+ */
+export function taxedPartOf(
+  line: PricedLine,
+  taxedAbove: Cents | undefined,
+  terms: PricingTerms,
+): Cents | undefined {
+  if (!terms.chargesTax) return undefined;
+  if (line.kind === 'credit') {
+    return line.materialShare === null ? undefined : partOf(-line.creditAmount, line.materialShare);
+  }
+  if (!terms.taxesMaterialsOnly) return undefined;
+  if (line.kind === 'percent') return percentOf(taxedAbove ?? 0n, line.quantity);
+  if (line.kind !== 'work' || line.materialShare === ALL_MATERIAL) return undefined;
+  return amountOf(line.quantity, materialPriceOf(line, terms.decimals), terms.decimals);
+}
+
+/** Adds an amount to the sums by rate: its taxed part at its rate, and the rest at 0 %. */
+export function addAtRate(sums: Map<Percent, Cents>, rate: Percent, amount: Cents, taxed?: Cents) {
+  sums.set(rate, (sums.get(rate) ?? 0n) + (taxed ?? amount));
+  if (taxed !== undefined) sums.set(0, (sums.get(0) ?? 0n) + amount - taxed);
 }
 
 export function taxRateOf(line: { vatRate: Percent | null }, terms: PricingTerms): Percent {

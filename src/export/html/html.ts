@@ -14,7 +14,7 @@ import { fitted, LOGO_BOX, SIGNATURE_BOX } from '../paper';
 import { markup } from './safe-html';
 import { styleSheet } from './style-sheet';
 
-const FIGURES: ColumnKey[] = ['quantity', 'unitPrice', 'rate', 'amount'];
+const FIGURES: ColumnKey[] = ['quantity', 'unitPrice', 'taxed', 'rate', 'amount'];
 /** A row of more characters may not fit a page, and keeping it whole would only leave one blank. */
 const LONG_TEXT = 2_000;
 const PEN_POINTS = 1.25;

@@ -20,6 +20,7 @@ const COLUMNS: ColumnKey[] = [
   'quantity',
   'unit',
   'unitPrice',
+  'taxed',
   'rate',
   'amount',
 ];

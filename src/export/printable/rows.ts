@@ -8,6 +8,7 @@ import type { PrintedRow } from '@/domain/documents/printable';
 import { describeRow } from '@/domain/measuring/row';
 import type { Cents } from '@/domain/numbers/decimal';
 import { sumOf } from '@/domain/numbers/money';
+import { materialPriceOf } from '@/domain/pricing/material-share';
 import { choiceDifferences, optionAdditions } from '@/domain/pricing/options';
 import { type Pricing, taxRateOf } from '@/domain/pricing/pricing';
 
@@ -41,6 +42,12 @@ export function printedRows(
     }
     if (showsAmounts && pricing.rates.length > 1)
       row.rate = figure.percent(taxRateOf(line, header));
+    if (row.rate && pricing.taxedParts.size > 0) {
+      const taxed = pricing.taxedParts.get(index);
+      row.taxed = figure.amount(taxed ?? pricing.amounts[index] ?? 0n);
+      if (taxed !== undefined && line.kind === 'work')
+        row.taxedPrice = figure.price(materialPriceOf(line, header.decimals)).value;
+    }
     const base = pricing.percentBases.get(index);
     if (showsAmounts && base !== undefined) row.unitPrice = figure.amount(base);
     if (showsPrices && isGoods(line) && line.unitPrice !== null)

@@ -18,13 +18,18 @@ export function toAmount(
  * them, so they stay short in a long estimate and right when a row is inserted: a section has no
  * unit, a percent line's is %, and a credit has no unit price.
  */
-export function sumsOver(grid: Grid, first: number, last: number) {
+export function sumsOver(
+  grid: Grid,
+  first: number,
+  last: number,
+  column: 'amount' | 'taxed' = 'amount',
+) {
   const range = (key: Parameters<Grid['letterOf']>[0]) => {
     const letter = grid.letterOf(key);
     return `${letter}${first}:${letter}${last}`;
   };
   const rounded = (sum: string) => (last < first ? '0' : `ROUND(${sum},${grid.decimals})`);
-  const amounts = range('amount');
+  const amounts = range(column);
   return {
     all: () => rounded(`SUM(${amounts})`),
     lines: () => rounded(`SUMIF(${range('unit')},"<>",${amounts})`),

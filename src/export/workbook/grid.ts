@@ -16,6 +16,7 @@ const WIDTHS: Record<Exclude<ColumnKey, 'description'>, [least: number, most: nu
   quantity: [10, 16],
   unit: [8, 14],
   unitPrice: [11, 30],
+  taxed: [11, 30],
   rate: [8, 11],
   amount: [14, 40],
 };

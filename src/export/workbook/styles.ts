@@ -22,6 +22,7 @@ function columnStyles(decimals: number): RowStyles {
     quantity: right,
     unit: { ...text, color: INK.muted, indent: 1 },
     unitPrice: { ...right, format: price },
+    taxed: { ...right, color: INK.muted, format: `#,##${amount}` },
     rate: { ...right, color: INK.muted },
     // `_)` leaves a little room at the edge. The last part does so for the column's header.
     amount: { ...right, format: `#,##${amount}_);-#,##${amount}_);${amount}_);@_)` },

@@ -1,11 +1,13 @@
 import { outline } from '@/domain/documents/outline';
 import {
+  type ColumnKey,
   detailsOnPaper,
   type Figure,
   type Printable,
   type PrintedRow,
   rowsOnPaper,
 } from '@/domain/documents/printable';
+import { DECIMALS, parseDecimal, priceDecimals } from '@/domain/numbers/decimal';
 import type { Cell, CellStyle } from '@/spreadsheet/write/sheet';
 
 import { sumsOver, toAmount } from './formulas';
@@ -113,6 +115,8 @@ function addLine(
     amount.formula = toAmount(row.kind === 'percent' ? `${product}/100` : product, grid);
     if (row.kind === 'percent')
       price.formula = sumsOver(grid, above.first, above.last).chargedWork();
+    const taxed = cells[grid.indexOf('taxed')];
+    if (taxed) taxed.formula = taxedFormula(grid, row, above);
   }
   if (!text) return grid.add(cells, PADDING, LINE_HEIGHT);
 
@@ -123,6 +127,23 @@ function addLine(
       style: grid.styles.details[key],
     })),
     PADDING / 2 + 1,
+  );
+}
+
+/** The taxed part of the row that is about to be added. It keeps its share of a price that is changed. */
+function taxedFormula(grid: Grid, row: PrintedRow, above: { first: number; last: number }): string {
+  const cell = (key: ColumnKey) => `${grid.letterOf(key)}${grid.nextRow}`;
+  if (row.kind === 'percent') {
+    const base = sumsOver(grid, above.first, above.last, 'taxed').chargedWork();
+    return toAmount(`${cell('quantity')}*${base}/100`, grid);
+  }
+  if (row.taxedPrice === undefined) return cell('amount');
+  const price = parseDecimal(row.taxedPrice, DECIMALS.price);
+  if (price === 0n) return '0';
+  const share = `${cell('unitPrice')}*${row.taxedPrice}/${row.unitPrice?.value}`;
+  return toAmount(
+    `${cell('quantity')}*ROUND(${share},${priceDecimals(price, grid.decimals)})`,
+    grid,
   );
 }
 

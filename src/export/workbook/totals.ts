@@ -60,17 +60,22 @@ function totalFormulas(grid: Grid, totals: PrintedTotal[], { first, last }: Tabl
   const least = decimalText(1, decimals);
   const hasRates = totals.some(({ kind }) => kind === 'netAtRate') && grid.indexOf('unit') >= 0;
 
+  /** The amounts at a rate, or below or up to it. What is not taxed of a line counts at 0 %. */
+  function sumAt(rate: string, comparison: '' | '<' | '<=' = ''): string {
+    const criterion = comparison ? `"${comparison}"&${rate}` : rate;
+    if (grid.indexOf('taxed') < 0) return sums.atRate(criterion);
+    const taxed = sumsOver(grid, first, last, 'taxed');
+    const untaxed = `(0${comparison || '='}${rate})*(${cells.subtotal}-${taxed.all()})`;
+    return `ROUND(${taxed.atRate(criterion)}+${untaxed},${decimals})`;
+  }
+
   function netAt(rate: string): string {
     const { discount, subtotal } = cells;
-    const share = (below: string) =>
-      toAmount(
-        `${discount}*${sums.atRate(`"${below}"&${rate}`)}/MAX(${subtotal},${least})`,
-        grid,
-        SHARE_DECIMALS,
-      );
+    const share = (below: '<' | '<=') =>
+      toAmount(`${discount}*${sumAt(rate, below)}/MAX(${subtotal},${least})`, grid, SHARE_DECIMALS);
     return discount
-      ? `ROUND(${sums.atRate(rate)}+${share('<=')}-${share('<')},${decimals})`
-      : sums.atRate(rate);
+      ? `ROUND(${sumAt(rate)}+${share('<=')}-${share('<')},${decimals})`
+      : sumAt(rate);
   }
 
   return ({ kind, rate: percent, fixed, partOf }: PrintedTotal): string | undefined => {

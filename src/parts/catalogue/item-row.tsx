@@ -1,6 +1,7 @@
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check-big';
 
+import { parentStart } from '@/domain/catalogue/parent-text';
 import type { ItemFields } from '@/domain/catalogue/pricelist';
 import { PERCENT_UNIT } from '@/domain/catalogue/units';
 import type { Action } from '@/ui/controls/use-action';
@@ -11,7 +12,7 @@ import { Text } from '@/ui/theme/text';
 
 import { usePrices } from './use-prices';
 
-/** A parent's text can run to pages. This much of it leaves room for the sub-item's own. */
+/** This much of a parent's text leaves room for the sub-item's own. */
 const PARENT_LENGTH = 70;
 
 interface Props {
@@ -37,7 +38,11 @@ export function ItemRow({ item, note, isSelected, onPress }: Props) {
     : '';
   return (
     <Row
-      title={titleOf(item)}
+      title={
+        item.parentText
+          ? `${parentStart(item, PARENT_LENGTH)} › ${item.description}`
+          : item.description
+      }
       titleLines={item.parentText ? 5 : 3}
       detail={joinDetails(item.code, item.category, note ?? '', bestBreak)}
       figure={item.unitPrice === null ? undefined : prices.write(item.unitPrice)}
@@ -59,14 +64,4 @@ export function ItemRow({ item, note, isSelected, onPress }: Props) {
       })}
     />
   );
-}
-
-function titleOf({ parentText, description }: ItemFields): string {
-  if (parentText === '') return description;
-  const parent = parentText.replace(/\s+/g, ' ');
-  const start =
-    parent.length > PARENT_LENGTH
-      ? `${parent.slice(0, PARENT_LENGTH).replace(/ \S*$/, '')}…`
-      : parent;
-  return `${start} › ${description}`;
 }

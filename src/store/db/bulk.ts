@@ -25,10 +25,18 @@ export async function upsertRows<Table extends SQLiteTable>(
 ): Promise<void> {
   const [first] = rows;
   if (!first) return;
-  const columns = Object.entries<Column>(getTableColumns(table)).filter(([key]) => key in first);
-  const names = columns.map(([key]) => `"${toSnakeCase(key)}"`);
+  const given = Object.entries<Column>(getTableColumns(table)).filter(([key]) => key in first);
+  const nameOf = ([key]: [string, Column]) => `"${toSnakeCase(key)}"`;
+  const updates = given
+    .filter(([key]) => key !== 'id')
+    .map(nameOf)
+    .map((name) => `${name}=excluded.${name}`);
+  // Each cell costs time, so a column that holds only its default is left to SQLite, in `excluded` too.
+  const columns = given.filter(([key, column]) =>
+    rows.some((row: Record<string, unknown>) => !isDefault(row[key], column)),
+  );
+  const names = columns.map(nameOf);
   const values = sql.raw(names.map((_, index) => `value ->> ${index}`).join());
-  const updates = names.filter((name) => name !== '"id"').map((name) => `${name}=excluded.${name}`);
   const encode = (row: Record<string, unknown>) =>
     columns.map(([key, column]) =>
       row[key] === null ? null : column.mapToDriverValue(storable(row[key])),
@@ -36,12 +44,21 @@ export async function upsertRows<Table extends SQLiteTable>(
 
   for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
     const json = JSON.stringify(rows.slice(start, start + ROWS_PER_STATEMENT).map(encode));
+    // Unless the rows are materialised, SQLite parses each again for every cell.
     // Without a WHERE, SQLite would read ON CONFLICT as the start of a join.
     await db.run(sql`
       INSERT INTO ${table} (${sql.raw(names.join())})
-      SELECT ${values} FROM json_each(${json}) WHERE true
+      WITH packed(value) AS MATERIALIZED (SELECT jsonb(value) FROM json_each(${json}))
+      SELECT ${values} FROM packed WHERE true
       ON CONFLICT (id) DO UPDATE SET ${sql.raw(updates.join())}`);
   }
+}
+
+function isDefault(value: unknown, column: Column): boolean {
+  const preset = column.default ?? null;
+  return (
+    value === preset || [value, preset].every((list) => Array.isArray(list) && list.length === 0)
+  );
 }
 
 /** A drizzle select of plain columns. */

@@ -12,6 +12,8 @@ export async function createExtraWork(tx: Transaction, acceptedId: string, title
   return createDocument(tx, {
     ...{ projectId, currency, decimals, chargesTax, taxName, noTaxNote, vatRate, taxParts, title },
     terms: accepted.terms,
+    taxesMaterialsOnly: accepted.taxesMaterialsOnly,
+    sellsAtList: accepted.sellsAtList,
     kind: 'extra',
     parentId: accepted.parentId ?? accepted.id,
     depositRate: accepted.depositRate,

@@ -38,7 +38,14 @@ export async function summariseDocuments(db: Database, where: SQL | undefined) {
     .select({
       ...{ id, projectId, parentId, kind, status, title, number, date, currency, decimals },
       ...{ validUntil, supplier, clientName: clients.name },
-      terms: { discountRate, discountAmount, chargesTax, vatRate, taxParts },
+      terms: {
+        taxesMaterialsOnly: documents.taxesMaterialsOnly,
+        discountRate,
+        discountAmount,
+        chargesTax,
+        vatRate,
+        taxParts,
+      },
       priced: pricedLines(db),
     })
     .from(documents)

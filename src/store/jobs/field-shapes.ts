@@ -8,6 +8,7 @@ import { NUMBER_RULES } from '@/domain/numbers/number-rules';
 import type { OrderChoices, Swap } from '@/domain/ordering/choices';
 import type { Material } from '@/domain/ordering/material';
 import type { Ingredient } from '@/domain/ordering/recipe';
+import { ALL_MATERIAL } from '@/domain/pricing/material-share';
 
 import type { Job, JobTable } from './job';
 import { decimals, depth, instant, option, printable, signature } from './printable-shape';
@@ -51,6 +52,7 @@ export const FIELD_SHAPES: FieldShapes = {
   discountRate: percent,
   depositRate: percent,
   vatRate: percent,
+  materialShare: upTo(ALL_MATERIAL),
   taxParts: listOf(shapeOf<TaxPart>({ name: text, rate: percent })),
   depth,
   choice: shapeOf<Choice>({ recommendedId: orNull(text), pickedId: orNull(text) }),

@@ -42,6 +42,8 @@ const row = shapeOf<PrintedRow>({
   details: optional(listOf(text)),
   quantity: optional(figure),
   unitPrice: optional(figure),
+  taxed: optional(figure),
+  taxedPrice: optional(digits),
   rate: optional(figure),
   amount: optional(figure),
   isCredit: mark,
@@ -90,7 +92,17 @@ export const printable = shapeOf<Printable>({
   parties: passages,
   columns: listOf(
     shapeOf<Printable['columns'][number]>({
-      key: oneOf('code', 'description', 'packs', 'unit', 'quantity', 'unitPrice', 'rate', 'amount'),
+      key: oneOf(
+        'code',
+        'description',
+        'packs',
+        'unit',
+        'quantity',
+        'unitPrice',
+        'taxed',
+        'rate',
+        'amount',
+      ),
       label: text,
     }),
   ),

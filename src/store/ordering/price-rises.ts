@@ -1,5 +1,7 @@
 import { and, desc, eq, inArray, or, sql } from 'drizzle-orm';
 
+import { hasSupplier } from '@/domain/catalogue/pricelist';
+import type { Document } from '@/domain/documents/document';
 import { isForClient } from '@/domain/documents/kinds';
 import { marginLost, type PriceChange, priceChanges } from '@/domain/ordering/price-changes';
 
@@ -11,7 +13,20 @@ import { getPriceSources } from './sources';
 
 export async function getPriceChanges(db: Database, id: string): Promise<PriceChange[]> {
   const { header, lines: all } = await getDocument(db, id);
-  return priceChanges(all, header.kind, await getPriceSources(db, all));
+  return priceChanges(all, header, await getPriceSources(db, all));
+}
+
+/** What the discounted materials on an estimate come to once it sells them at list price, or no longer does. */
+export async function getListPriceChanges(
+  db: Database,
+  { header, lines: all }: Document,
+  sellsAtList: boolean,
+) {
+  const sources = await getPriceSources(db, all);
+  return priceChanges(all, { ...header, sellsAtList }, sources).filter(({ line }) => {
+    const item = sources.catalogue.get(line.sourceItemId ?? '');
+    return item && hasSupplier(item.kind) && item.fullPrice !== null;
+  });
 }
 
 /** The draft and sent estimates whose lines, or their recipes, are behind this list's prices. */
@@ -20,7 +35,17 @@ export async function listAffectedEstimates(db: Database, pricelistId: string) {
   const lineIds = new Set(fromList.map(({ id }) => id));
   const { id, kind, title, number, status, currency, decimals } = documents;
   const candidates = await db
-    .select({ id, kind, title, number, status, currency, decimals, clientName: clients.name })
+    .select({
+      id,
+      kind,
+      title,
+      number,
+      status,
+      currency,
+      decimals,
+      sellsAtList: documents.sellsAtList,
+      clientName: clients.name,
+    })
     .from(documents)
     .innerJoin(projects, eq(projects.id, documents.projectId))
     .innerJoin(clients, eq(clients.id, projects.clientId))
@@ -31,7 +56,7 @@ export async function listAffectedEstimates(db: Database, pricelistId: string) {
 
   return candidates.flatMap((estimate, at) => {
     // A cost that a line never had is news of a recipe, not of a price.
-    const changes = priceChanges(allLines[at] ?? [], estimate.kind, sources).filter(
+    const changes = priceChanges(allLines[at] ?? [], estimate, sources).filter(
       ({ line, price, cost, isCostUnknown }) =>
         lineIds.has(line.id) && (price || isCostUnknown || cost?.from !== null),
     );

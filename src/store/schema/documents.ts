@@ -42,6 +42,8 @@ export const documents = sqliteTable(
     noTaxNote: optionalText(),
     vatRate: integer().notNull().default(0),
     taxParts: text({ mode: 'json' }).$type<TaxPart[]>().notNull().default([]),
+    taxesMaterialsOnly: flag(),
+    sellsAtList: flag(),
     validUntil: text(),
     depositRate: integer().notNull().default(0),
     terms: optionalText(),
@@ -85,6 +87,7 @@ export const lines = sqliteTable(
     unitPrice: integer(),
     cost: integer(),
     vatRate: integer(),
+    materialShare: integer(),
     option: text().$type<OptionState>(),
     measurements: text({ mode: 'json' }).$type<MeasureRow[]>(),
     // No foreign key: deleting a pricelist must not so much as touch a line.

@@ -52,6 +52,7 @@ export const anyLine = (r, id, kind = 'work') =>
     cost: r.price(),
     sourceCost: r.price(),
     vatRate: r.pick([null, 8_875]),
+    materialShare: r.pick([null, 600_000_000_000]),
     option: r.pick([null, null, 'open', 'chosen']),
     delivered: r.pick([0, 1]),
     measurements: r.pick([null, [anyMeasurement(r)]]),
@@ -81,6 +82,8 @@ export const anyEstimateTerms = (r) => ({
   depositRate: 30_000,
   showMeasurements: r.flag(),
   sectionTotalsOnly: r.flag(),
+  taxesMaterialsOnly: r.flag(),
+  sellsAtList: r.flag(),
 });
 
 export const anyListTerms = (r) => ({

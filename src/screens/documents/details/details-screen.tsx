@@ -1,12 +1,15 @@
 import { object } from 'yup';
 
 import { useNavigator } from '@/data/navigation';
-import { useStore } from '@/data/reads';
+import { useRead, useStore } from '@/data/reads';
 import { changeDiscount, changeHeader } from '@/domain/documents/edits';
 import { isForClient, takesDiscount } from '@/domain/documents/kinds';
 import { NUMBER_RULES } from '@/domain/numbers/number-rules';
+import { updatePrices } from '@/domain/ordering/price-changes';
 import { withEditableDocument } from '@/parts/document/with-document';
 import { isNumberTaken } from '@/store/documents/numbers';
+import { getListPriceChanges } from '@/store/ordering/price-rises';
+import { hasItems } from '@/store/pricelists/read';
 import { SaveButton } from '@/ui/controls/save-button';
 import { fieldRules } from '@/ui/forms/field-rules';
 import { FormDate, FormNumber, FormSwitch, FormText } from '@/ui/forms/form-fields';
@@ -23,6 +26,11 @@ export const DetailsScreen = withEditableDocument(function Details({ open, state
   const navigation = useNavigator();
   const hasFixedDiscount = header.discountAmount !== null;
 
+  const hasSupplies = useRead(hasItems, ['material', 'product']);
+  const unsplit = state.document.lines.filter(
+    (line) => line.kind === 'work' && line.materialShare === null,
+  );
+
   const rules = fieldRules(t);
   const freeNumber = rules.requiredText.test(
     'free',
@@ -35,6 +43,8 @@ export const DetailsScreen = withEditableDocument(function Details({ open, state
       number: header.number,
       showMeasurements: header.showMeasurements,
       sectionTotalsOnly: header.sectionTotalsOnly,
+      taxesMaterialsOnly: header.taxesMaterialsOnly,
+      sellsAtList: header.sellsAtList,
       depositRate: depositRate || null,
     },
     schema: object({
@@ -55,9 +65,16 @@ export const DetailsScreen = withEditableDocument(function Details({ open, state
       const discount = { discountRate: 0, discountAmount: isFixed ? state.pricing.discount : null };
       if (isFixed !== hasFixedDiscount) open.discardInvalidText(`${header.id}/discount`);
       const change = changeHeader({ ...fields, depositRate: fields.depositRate ?? 0 });
-      open.edit((document) =>
-        change(isFixed === hasFixedDiscount ? document : changeDiscount(discount)(document)),
-      );
+      const repriced =
+        fields.sellsAtList === header.sellsAtList
+          ? []
+          : await store.read(getListPriceChanges, state.document, fields.sellsAtList);
+      const edits = [
+        ...(isFixed === hasFixedDiscount ? [] : [changeDiscount(discount)]),
+        change,
+        updatePrices(repriced, false),
+      ];
+      open.edit((document) => edits.reduce((edited, edit) => edit(edited), document));
     },
     onSaved: () => navigation.goBack(),
   });
@@ -103,6 +120,26 @@ export const DetailsScreen = withEditableDocument(function Details({ open, state
             label={t('sharing.sectionTotalsOnly')}
             hint={t('sharing.sectionTotalsHint')}
           />
+          {header.chargesTax && (
+            <FormSwitch
+              control={control}
+              name="taxesMaterialsOnly"
+              label={t('details.taxesMaterialsOnly')}
+              hint={
+                unsplit.length > 0
+                  ? t('details.unsplitLines', { count: unsplit.length })
+                  : undefined
+              }
+            />
+          )}
+          {(hasSupplies || header.sellsAtList) && (
+            <FormSwitch
+              control={control}
+              name="sellsAtList"
+              label={t('details.sellsAtList')}
+              hint={t('details.sellsAtListHint')}
+            />
+          )}
           {takesDiscount(header) && (
             <FormSwitch
               control={control}

@@ -1,8 +1,10 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 
+import { needsMaterialShare } from '@/domain/documents/document';
 import { isForClient } from '@/domain/documents/kinds';
-import { NUMBER_RULES } from '@/domain/numbers/number-rules';
+import { NUMBER_RULES, priceRule } from '@/domain/numbers/number-rules';
+import { materialPriceOf, shareOf } from '@/domain/pricing/material-share';
 import { bindNumber, bindText } from '@/parts/document/bind-field';
 import type { DocumentProps } from '@/parts/document/with-document';
 import { Button } from '@/ui/controls/button';
@@ -19,8 +21,10 @@ export function MoreFields({ open, state, draft }: DocumentProps & { draft: Line
   const { header } = state.document;
   const { t, format } = useLocale();
   const hasOptions = isForClient(header);
+
+  const price = line.unitPrice ?? 0;
   const [isOpen, setIsOpen] = useState(
-    !hasOptions || line.option !== null || line.vatRate !== null,
+    !hasOptions || header.taxesMaterialsOnly || line.option !== null || line.vatRate !== null,
   );
   if (!isOpen) {
     return (
@@ -35,6 +39,21 @@ export function MoreFields({ open, state, draft }: DocumentProps & { draft: Line
 
   return (
     <>
+      {needsMaterialShare(line, header) && (
+        <NumberField
+          optional
+          label={t('line.material')}
+          hint={t('line.materialHint')}
+          rule={{ ...priceRule(header.decimals), max: price }}
+          {...bindNumber(
+            { open, invalidText: state.invalidText },
+            `${line.id}/materialShare`,
+            line.materialShare === null ? null : materialPriceOf(line, header.decimals),
+            (material) =>
+              change({ materialShare: material === null ? null : shareOf(material, price) }),
+          )}
+        />
+      )}
       {hasOptions && (
         <SwitchField
           label={t('line.option')}

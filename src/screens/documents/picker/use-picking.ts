@@ -1,3 +1,5 @@
+import { useSyncExternalStore } from 'react';
+
 import type { OpenDocument } from '@/data/document/open-document';
 import { useStore } from '@/data/reads';
 import type { Item } from '@/domain/catalogue/pricelist';
@@ -12,7 +14,11 @@ export type Picking = NonNullable<ReturnType<typeof usePicking>>;
 /** Turns items into lines: at the end of the document, or of the section with that heading. */
 export function usePicking(open: OpenDocument, kind: DocumentKind, sectionId?: string) {
   const store = useStore();
-  const supplies = useSupplyPicking(kind);
+  const sellsAtList = useSyncExternalStore(
+    open.subscribe,
+    () => open.getState().document.header.sellsAtList,
+  );
+  const supplies = useSupplyPicking(kind, sellsAtList);
   if (!supplies) return undefined;
 
   return {

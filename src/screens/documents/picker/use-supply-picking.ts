@@ -6,12 +6,12 @@ import { type Item, type PricelistKind } from '@/domain/catalogue/pricelist';
 import { lineFromItem } from '@/domain/documents/item-lines';
 import { type DocumentKind, KINDS } from '@/domain/documents/kinds';
 import { isGoods } from '@/domain/documents/line';
-import { isMarkupKnown, lineFromSupply } from '@/domain/pricing/markup';
+import { lineFromSupply, supplyPrice } from '@/domain/pricing/markup';
 import { listPricelists } from '@/store/pricelists/read';
 
-/** An estimate also takes materials and products, but only ever at their price with the markup. */
-export function useSupplyPicking(documentKind: DocumentKind) {
-  const settings = useSettings();
+/** An estimate also takes materials and products, but never at what they cost. */
+export function useSupplyPicking(documentKind: DocumentKind, sellsAtList: boolean) {
+  const terms = { ...useSettings(), sellsAtList };
   const navigation = useNavigator();
   const lists = useRead(listPricelists);
   const [chosenKind, chooseKind] = useState<PricelistKind>();
@@ -24,7 +24,7 @@ export function useSupplyPicking(documentKind: DocumentKind) {
   const supplyListIds = new Set(lists.flatMap((list) => (list.kind === own ? [] : list.id)));
   const isSupply = (item: Item) => supplyListIds.has(item.pricelistId);
   const lineOf = (id: string, item: Item) =>
-    isSupply(item) ? lineFromSupply(id, item, settings) : lineFromItem(id, item, lineKind);
+    isSupply(item) ? lineFromSupply(id, item, terms) : lineFromItem(id, item, lineKind);
 
   return {
     kinds,
@@ -38,8 +38,9 @@ export function useSupplyPicking(documentKind: DocumentKind) {
     },
     /** Opens the question if these items need an answer to it, and says whether it did. */
     asksForMarkup(items: readonly Item[]): boolean {
-      const isNeeded =
-        !isMarkupKnown(settings) && items.some((item) => isSupply(item) && item.unitPrice !== null);
+      const isNeeded = items.some(
+        (item) => isSupply(item) && item.unitPrice !== null && supplyPrice(item, terms) === null,
+      );
       if (isNeeded) navigation.push('Markup');
       return isNeeded;
     },
