@@ -14,7 +14,7 @@ import { listItems } from '@/store/pricelists/read';
 
 import { addProject } from '../sqlite';
 import { newDevice, removeDevices } from './support/device';
-import { dump, expectSame, report } from './support/dump';
+import { dump, expectSame, report, unusedColumns } from './support/dump';
 import { backupOf, restoreFrom } from './support/files';
 import { fullBusiness, growBusiness } from './support/operations';
 
@@ -28,20 +28,8 @@ const nextNumber = async (device) =>
 
 test('the generated business has a value of its own in every column of every table', async () => {
   const device = await fullBusiness(await newDevice().launch());
-  const unused = [];
-  for (const [table, rows] of Object.entries(await dump(device))) {
-    const sql = `SELECT name, dflt_value FROM pragma_table_info('${table}')`;
-    for (const [column, preset] of await device.store.borrow((live) => live.query(sql))) {
-      const blanks = [null, '', 0, '[]', preset];
-      // The one row of settings cannot have each switch both ways.
-      const isSwitch = table === 'settings' && /true|false/.test(preset);
-      if (!isSwitch && rows.every((row) => blanks.includes(row[column]))) {
-        unused.push(`${table}.${column}`);
-      }
-    }
-  }
   // A new column needs a value in support/records.ts, and a new table an operation that fills it.
-  expect(unused).toEqual([]);
+  expect(await unusedColumns(device)).toEqual([]);
 
   const fresh = await newDevice({ name: 'b' }).launch();
   await restoreFrom(fresh, await backupOf(device));

@@ -13,7 +13,7 @@ const price = ({ lines, header }) => priceDocument(lines, header);
 function agreed(worked) {
   const { lines, terms } = documentOfCase(worked);
   const totals = totalsFor(parseDecimal(worked.wantedTotal, 2), sumLines(lines, terms), terms);
-  return agreeOn(totals)({ header: terms, lines });
+  return agreeOn(totals)({ header: { ...terms, kind: 'estimate' }, lines });
 }
 
 test.each(cases)('$name', (worked) => {

@@ -8,6 +8,8 @@ import { lineFromSupply } from './markup';
 import { priceDocument } from './pricing';
 
 const header = {
+  decimals: 2,
+  taxParts: [],
   discountRate: 0,
   discountAmount: null,
   chargesTax: true,

@@ -34,7 +34,11 @@ export function marginOf({
     .filter((line) => line.kind === 'work' || line.kind === 'credit')
     .map((line) => costOf(line, header.decimals));
 
-  const sold = sumLines(known, header).subtotal;
+  // An option that is counted only as the picked child of a section is out of its section here.
+  const sold = sumLines(
+    known.map((line) => (line.option ? { ...line, option: null } : line)),
+    header,
+  ).subtotal;
   const net = discount === 0n ? sold : sold - divideRounded(discount * sold, subtotal);
   const amount = net - sumOf(costs);
   return {

@@ -32,3 +32,20 @@ export function expectSame(actual, expected) {
 export function report(count, faults) {
   process.stdout.write(`  survived ${String(count).padStart(5)} ${faults}\n`);
 }
+
+/** The columns in which no row has a value of its own. */
+export async function unusedColumns(device) {
+  const unused = [];
+  for (const [table, rows] of Object.entries(await dump(device))) {
+    const sql = `SELECT name, dflt_value FROM pragma_table_info('${table}')`;
+    for (const [column, preset] of await device.store.borrow((live) => live.query(sql))) {
+      const blanks = [null, '', 0, '[]', preset];
+      // The one row of settings cannot have each switch both ways.
+      const isSwitch = table === 'settings' && /true|false/.test(preset);
+      if (!isSwitch && rows.every((row) => blanks.includes(row[column]))) {
+        unused.push(`${table}.${column}`);
+      }
+    }
+  }
+  return unused;
+}
