@@ -10,18 +10,18 @@ import { ScreenBoundary } from './launch/screen-boundary';
 import { ROUTES } from './routes';
 import { Stack } from './stack';
 
-const screens = Object.entries(ROUTES).map(([name, { screen }]) => {
-  const Screen = screen as ComponentType<object>;
-  return (
-    <Stack.Screen key={name} name={name}>
-      {({ route }) => (
+const screens = Object.entries(ROUTES).map(([name, { screen }]) => (
+  <Stack.Screen key={name} name={name}>
+    {({ route }) => {
+      const Screen = screen() as ComponentType<object>;
+      return (
         <ScreenBoundary>
           <Screen {...route.params} />
         </ScreenBoundary>
-      )}
-    </Stack.Screen>
-  );
-});
+      );
+    }}
+  </Stack.Screen>
+));
 
 const linking = createLinking({
   initialRouteName: 'Home',

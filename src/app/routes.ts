@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { clientRoutes } from '@/screens/clients/routes';
 import { documentRoutes } from '@/screens/documents/routes';
 import { homeRoutes } from '@/screens/home/routes';
@@ -8,7 +10,10 @@ import { projectRoutes } from '@/screens/projects/routes';
 import { backupRoutes } from '@/screens/settings/backup/routes';
 import { settingsRoutes } from '@/screens/settings/routes';
 
-/** Each screen with its address. A screen's props are its params, which are all strings. */
+/**
+ * Each screen with its address. A screen's props are its params, which are all strings. It is given
+ * by a function, so that its code is loaded when it is first opened and not at launch.
+ */
 export const ROUTES = {
   ...homeRoutes,
   ...clientRoutes,
@@ -19,7 +24,7 @@ export const ROUTES = {
   ...documentRoutes,
   ...pricelistRoutes,
   ...orderingRoutes,
-};
+} satisfies Record<string, { path: string; screen: () => (params: never) => ReactNode }>;
 
 type ParamsOf<Screen> = Screen extends (params: infer Params) => unknown
   ? object extends Params
@@ -28,7 +33,7 @@ type ParamsOf<Screen> = Screen extends (params: infer Params) => unknown
   : never;
 
 type ParamsByRoute = {
-  [Name in keyof typeof ROUTES]: ParamsOf<(typeof ROUTES)[Name]['screen']>;
+  [Name in keyof typeof ROUTES]: ParamsOf<ReturnType<(typeof ROUTES)[Name]['screen']>>;
 };
 
 declare module '@/data/navigation' {

@@ -3,7 +3,7 @@ import { RoomFormScreen } from './rooms/room-form-screen';
 import { RoomsScreen } from './rooms/rooms-screen';
 
 export const measuringRoutes = {
-  Measure: { screen: MeasureScreen, path: 'documents/:id/lines/:lineId/measure' },
-  Rooms: { screen: RoomsScreen, path: 'projects/:projectId/rooms' },
-  RoomForm: { screen: RoomFormScreen, path: 'projects/:projectId/room' },
+  Measure: { screen: () => MeasureScreen, path: 'documents/:id/lines/:lineId/measure' },
+  Rooms: { screen: () => RoomsScreen, path: 'projects/:projectId/rooms' },
+  RoomForm: { screen: () => RoomFormScreen, path: 'projects/:projectId/room' },
 };

@@ -4,8 +4,8 @@ import { ProjectScreen } from './project-screen';
 import { ProjectsScreen } from './projects-screen';
 
 export const projectRoutes = {
-  Projects: { screen: ProjectsScreen, path: 'projects' },
-  Project: { screen: ProjectScreen, path: 'projects/:id' },
-  ProjectForm: { screen: ProjectFormScreen, path: 'project-form' },
-  CopyToProject: { screen: CopyToProjectScreen, path: 'copy/:id' },
+  Projects: { screen: () => ProjectsScreen, path: 'projects' },
+  Project: { screen: () => ProjectScreen, path: 'projects/:id' },
+  ProjectForm: { screen: () => ProjectFormScreen, path: 'project-form' },
+  CopyToProject: { screen: () => CopyToProjectScreen, path: 'copy/:id' },
 };

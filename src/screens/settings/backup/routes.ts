@@ -1,5 +1,5 @@
 import { BackupScreen } from './backup-screen';
 
 export const backupRoutes = {
-  Backup: { screen: BackupScreen, path: 'backup' },
+  Backup: { screen: () => BackupScreen, path: 'backup' },
 };
