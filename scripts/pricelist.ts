@@ -10,23 +10,42 @@ import {
   type ImportPreview,
   openWorkbook,
   previewImport,
+  type Question,
   Refusal,
   type Workbook,
 } from '@/import';
+import { questionText } from '@/screens/pricelists/import/question-text';
 import { columnLetters } from '@/spreadsheet/read/column-letters';
 
 import { readOptions, Stop } from './lib/pricelist-options';
 
-const { t } = createLocale('en');
+const locale = createLocale('en');
+const { t } = locale;
+
+/** The options that answer each of the preview's questions. */
+const ANSWERS: Record<Question['kind'], string> = {
+  sameItems: '--sheet NAME or --sheet all',
+  lostSheet: '--sheet NAME',
+  changedColumn: '--columns',
+  discountTaken: '--columns discount=- if it is, or discount=LETTER to take it off',
+  decimal: '--decimal . or --decimal ,',
+  taxIncluded: '--tax-included RATE, or 0 for none',
+  gross: '--tax-included RATE, or 0 for none',
+  rate: '--rate CODE=WORTH',
+  currencies: '--currency CODE and --rate CODE=WORTH',
+};
 
 async function main() {
-  const { file, sheet, choices } = readOptions(process.argv.slice(2));
+  const { file, sheet, choices, currency } = readOptions(process.argv.slice(2));
   const workbook = await openWorkbook(load(file));
-  const preview = await previewImport(workbook, {
-    ...choices,
-    sheet: sheet && sheetName(workbook, sheet),
-  });
-  stopWhereTheAppAsks(preview, choices);
+  const sheets: Partial<ImportChoices> =
+    sheet === 'all' ? { moreSheets: 'all' } : { sheet: sheet && sheetName(workbook, sheet) };
+  const preview = await previewImport(workbook, { ...choices, ...sheets }, { currency });
+  stopWhereTheAppAsks(preview, choices, currency);
+  if (preview.otherSheets.length > 0 && sheet === undefined) {
+    console.error(t('import.otherSheets', { sheets: preview.otherSheets.join(', ') }));
+  }
+  if (preview.ignoresDiscounts) console.error(t('import.discountUnused'));
   if (preview.stoppedAtRow) console.error(t('import.stoppedAtRow', { row: preview.stoppedAtRow }));
   const guessed = preview.columns.find(({ role, guessed }) => role === 'price' && guessed);
   if (guessed) console.error(t('import.priceGuessed', { column: guessed.letter }));
@@ -54,8 +73,8 @@ function sheetName({ sheets }: Workbook, wanted: string): string {
   throw new Stop(`There is no sheet ${wanted}. The file has: ${list}.`);
 }
 
-function stopWhereTheAppAsks(preview: ImportPreview, choices: ImportChoices) {
-  const { missing, decimalQuestion, accepted, rejected, columns } = preview;
+function stopWhereTheAppAsks(preview: ImportPreview, choices: ImportChoices, currency?: string) {
+  const { missing, questions, accepted, rejected, columns } = preview;
   for (const role of COLUMN_ROLES) {
     const index = choices.columns?.[role]?.index;
     if (index !== undefined && !columns.some((column) => column.index === index)) {
@@ -67,15 +86,11 @@ function stopWhereTheAppAsks(preview: ImportPreview, choices: ImportChoices) {
     const options = missing.includes('unit') ? '--columns, or --unit for all rows' : '--columns';
     throw new Stop(`${t('import.missingColumns', { headers })} (${options})`);
   }
-  if (decimalQuestion && !choices.decimalMark) {
-    const { row, text, readings } = decimalQuestion;
-    const question = t('import.decimalQuestion', {
-      row,
-      text,
-      point: readings['.'],
-      comma: readings[','],
-    });
-    throw new Stop(`${question} (--decimal . or --decimal ,)`);
+  if (questions.length > 0) {
+    const lines = questions.map(
+      (question) => `${questionText(question, locale, currency)} (${ANSWERS[question.kind]})`,
+    );
+    throw new Stop(lines.join('\n'));
   }
   if (accepted.length + rejected.length === 0) throw new Stop(t('import.noRows'));
 }
@@ -85,6 +100,8 @@ function report(preview: ImportPreview) {
     value === null ? null : decimalText(value, DECIMALS.price, DECIMALS.cents);
   return {
     sheet: preview.sheet || null,
+    moreSheets: preview.moreSheets,
+    otherSheets: preview.otherSheets,
     encoding: preview.encoding,
     columns: preview.columns.flatMap(({ role, letter, header, guessed }) =>
       role ? [{ role, letter, header, guessed }] : [],
@@ -95,6 +112,7 @@ function report(preview: ImportPreview) {
       kept: unit !== null,
     })),
     accepted: preview.accepted.map((item) => ({
+      sheet: item.sheet,
       row: item.row,
       code: item.code || null,
       description: item.description,
@@ -103,6 +121,22 @@ function report(preview: ImportPreview) {
       category: item.category || null,
       cost: price(item.cost) ?? undefined,
       packSize: item.packSize === null ? undefined : decimalText(item.packSize, DECIMALS.quantity),
+      listPrice: price(item.listPrice) ?? undefined,
+      discountGroup: item.discountGroup || undefined,
+      taxRate: item.taxRate === null ? undefined : decimalText(item.taxRate, DECIMALS.percent),
+      breaks:
+        item.breaks.length === 0
+          ? undefined
+          : item.breaks.map((each) => ({
+              from: decimalText(each.from, DECIMALS.quantity),
+              price: price(each.price),
+            })),
+      labour: price(item.labour) ?? undefined,
+      material: price(item.material) ?? undefined,
+      parentText: item.parentText || undefined,
+      longText: item.longText || undefined,
+      barcode: item.barcode || undefined,
+      makerCode: item.makerCode || undefined,
     })),
     rejected: preview.rejected.map((row) => ({
       ...row,

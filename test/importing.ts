@@ -4,6 +4,8 @@ import { join } from 'node:path';
 import { decimalText } from '@/domain/numbers/decimal';
 import { openWorkbook, previewImport } from '@/import';
 
+import { rowsXml, workbook } from './workbooks';
+
 /** Lines of a text file, without the indentation that they have in a test. */
 export const textFile = (text) => new TextEncoder().encode(text.replace(/^\n|^ +/gm, ''));
 
@@ -24,3 +26,9 @@ export const itemsOf = ({ accepted }) =>
   );
 
 export const reasonsOf = (rows) => rows.map(({ row, reason }) => `${row} ${reason}`);
+
+/** An .xlsx file, from the rows of each sheet by its name. */
+export const workbookOf = (sheets) =>
+  workbook({
+    sheets: Object.entries(sheets).map(([name, rows]) => ({ name, xml: rowsXml(rows) })),
+  });

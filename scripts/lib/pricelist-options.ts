@@ -1,6 +1,8 @@
 import { parseArgs } from 'node:util';
 
 import { PRICELIST_KINDS } from '@/domain/catalogue/pricelist';
+import { CURRENCY_CODES } from '@/domain/numbers/currency';
+import { DECIMALS, parseDecimal, type Percent } from '@/domain/numbers/decimal';
 import { COLUMN_ROLES, type ImportChoices } from '@/import';
 import { columnIndex } from '@/spreadsheet/read/column-letters';
 
@@ -8,9 +10,12 @@ const USAGE = `Usage: npm run -s pricelist -- FILE [options]
   --kind service|material|product   what the list holds (default: service)
   --keep-units                      keep the units that the app does not know
   --unit u                          the unit of rows that have none
-  --sheet 2                         the sheet, by number or by name
+  --sheet 2                         the sheet, by number or by name; all for every table
   --columns code=A,price=F          the columns that are not found, or found wrong; - for none
   --decimal ,                       the decimal mark of numbers such as 1.250
+  --tax-included 20                 the rate of tax that the prices include; 0 for none
+  --currency GBP                    the business's currency
+  --rate EUR=0.85,USD=0.8           what one of each is worth in it
   --encoding windows-1250           the encoding of a CSV file`;
 
 /** Ends the command with its message. */
@@ -30,8 +35,11 @@ export function readOptions(args: string[]) {
         ? undefined
         : oneOf('--decimal', ['.', ','] as const, values.decimal),
     encoding: values.encoding,
+    taxIncluded: values['tax-included'] === undefined ? undefined : readTax(values['tax-included']),
+    rates: values.rate === undefined ? undefined : readRates(values.rate),
   };
-  return { file, sheet: values.sheet, choices };
+  const currency = values.currency === undefined ? undefined : readCurrency(values.currency);
+  return { file, sheet: values.sheet, choices, currency };
 }
 
 function parse(args: string[]) {
@@ -43,6 +51,9 @@ function parse(args: string[]) {
     columns: text,
     decimal: text,
     encoding: text,
+    currency: text,
+    rate: text,
+    'tax-included': text,
   };
   try {
     return parseArgs({
@@ -64,6 +75,28 @@ function readColumns(text: string): ImportChoices['columns'] {
         oneOf('--columns', COLUMN_ROLES, role),
         letters === '-' ? null : { index: columnIndex(letters) },
       ];
+    }),
+  );
+}
+
+function readTax(text: string): Percent {
+  const [, digits] = /^(\d{1,2}(?:[.,]\d{1,3})?) ?%?$/.exec(text) ?? [];
+  if (!digits) throw new Stop(`--tax-included takes a rate such as 20 or 5.5, not "${text}".`);
+  return Number(parseDecimal(digits.replace(',', '.'), DECIMALS.percent));
+}
+
+function readCurrency(text: string): string {
+  const code = text.toUpperCase();
+  if (!CURRENCY_CODES.includes(code)) throw new Stop(`"${text}" is no currency code, as GBP is.`);
+  return code;
+}
+
+function readRates(text: string): ImportChoices['rates'] {
+  return Object.fromEntries(
+    text.split(',').map((pair) => {
+      const [, code = '', digits = ''] = /^\s*(\w+)=(\d+(?:\.\d+)?)\s*$/.exec(pair) ?? [];
+      if (!Number(digits)) throw new Stop(`--rate takes pairs such as EUR=0.85, not "${pair}".`);
+      return [readCurrency(code), digits];
     }),
   );
 }

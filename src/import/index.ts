@@ -7,3 +7,5 @@ export * from './pricelist/choices';
 export { previewImport } from './pricelist/preview';
 export type * from './pricelist/preview-types';
 export { MOST_ROWS } from './pricelist/read-rows';
+export { recall, remember } from './pricelist/remembered';
+export { MILLILITRE } from './pricelist/unit-resolver';

@@ -1,15 +1,16 @@
+import type { PricelistKind } from '@/domain/catalogue/pricelist';
 import { fold } from '@/domain/directory/search-text';
 
+import { best, type ColumnProfile, type Found, headed, sure } from '../table/column-profile';
+import { currenciesInWords } from '../table/currencies';
 import {
-  best,
-  type ColumnProfile,
-  type Found,
-  guess,
-  headed,
-  mentions,
-  sure,
-} from '../table/column-profile';
-import { wordsOf } from '../table/header-meaning';
+  findCode,
+  findDescription,
+  findLongText,
+  findMoreText,
+  findUnit,
+} from '../table/find-names';
+import { findPriceBasis } from '../table/price-basis';
 import {
   COLUMN_ROLES,
   type ColumnChoice,
@@ -17,45 +18,90 @@ import {
   FIELD_ROLES,
   type ImportChoices,
 } from './choices';
-import { findCost } from './find-cost';
-import { findPrice } from './find-price';
-import { findPriceBasis, namesPricedUnit } from './price-basis';
+import { findDiscount, findDiscountGroup, findListPrice, findNetPrice } from './discounts';
+import { findCost, findParts, findPrice } from './find-price';
+import { type BreakColumn, findBreakColumns, findMinQuantity } from './quantity-breaks';
+import { findTaxRate } from './tax';
 
 export type Columns = Partial<Record<ColumnRole, Found>>;
 
-/** The user's choices first; then each role takes the best of the columns still free. */
-export function findColumns(all: ColumnProfile[], choices: ImportChoices): Columns {
-  const columns: Columns = {};
-  const settled = new Set<ColumnRole>();
-  let free = all;
-  const assign = (role: ColumnRole, find: () => Found | undefined) => {
-    const found = settled.has(role) ? undefined : find();
-    if (!found) return;
-    columns[role] = found;
-    settled.add(role);
-    free = free.filter((column) => column !== found.column);
-  };
+export interface ColumnWishes {
+  kind: PricelistKind;
+  chosen: ImportChoices['columns'];
+  /** The headers that the user chose among. "No such column" does not reach one that is new. */
+  seenHeaders: readonly string[] | undefined;
+  currency: string | undefined;
+}
 
-  for (const role of COLUMN_ROLES) {
-    const choice = choices.columns?.[role];
-    if (choice === null) settled.add(role);
-    else if (choice) assign(role, () => sure(chosenColumn(all, choice)));
-  }
+/** The user's choices first; then each role takes the best of the columns still free. */
+export function findColumns(all: ColumnProfile[], wishes: ColumnWishes) {
+  const { kind, chosen, seenHeaders } = wishes;
+  const columns: Columns = {};
+  let free = withoutOtherCurrencies(all, wishes.currency);
+  const take = (taken: ColumnProfile[]) => (free = free.filter((each) => !taken.includes(each)));
+  const isSeen = ({ header }: ColumnProfile) =>
+    seenHeaders?.some((seen) => isSameHeader(seen, header)) ?? true;
+  const assign = (role: ColumnRole, find: () => Found | undefined) => {
+    const found = columns[role] ? undefined : find();
+    if (!found || (chosen?.[role] === null && isSeen(found.column))) return;
+    columns[role] = found;
+    take([found.column, ...(found.others ?? [])]);
+  };
+  const of = (role: ColumnRole) => columns[role]?.column;
+
+  for (const role of COLUMN_ROLES) assign(role, () => sure(chosenColumn(all, chosen?.[role])));
   for (const [index, role] of templateRoles(all).entries()) {
     assign(role, () => sure(free.find((column) => column.index === index)));
   }
   assign('unit', () => findUnit(free));
+  assign('parentText', () => sure(headed(free, 'parentText')[0]));
   assign('description', () => findDescription(free));
-  assign('moreText', () => sure(findMoreText(free, columns.description?.column)));
-  assign('code', () => findCode(free, columns.description?.column));
+  assign('moreText', () => sure(findMoreText(free, of('description'))));
+  assign('longText', () => sure(findLongText(free, of('description'))));
+  assign('code', () => findCode(free, of('description')));
   assign('priceBasis', () => sure(findPriceBasis(free)));
-  assign('price', () => findPrice(free, all, choices.kind));
+
+  const { first, breaks } = findBreakColumns(free, of('price'));
+  take(breaks.flatMap(({ price, from }) => (typeof from === 'number' ? [price] : [price, from])));
+  const parts = findParts(free, all);
+  assign('labour', () => parts?.labour);
+  assign('material', () => parts?.material);
+  assign('price', () => sure(first ?? findNetPrice(free)));
+  assign('price', () => findPrice(free, all, kind, Boolean(of('labour') && of('material'))));
+  assign('minQuantity', () => findMinQuantity(free, of('code') ?? of('description'), of('price')));
+  if (kind !== 'service') {
+    assign('fullPrice', () => sure(findListPrice(free, all, of('price'))));
+    assign('discount', () => findDiscount(free));
+    assign('discountGroup', () => sure(findDiscountGroup(free)));
+  }
+  assign('taxRate', () => findTaxRate(free, all, of('price')));
+  assign('currency', () => sure(headed(free, 'currency')[0]));
   assign('category', () => sure(best(headed(free, 'category'), ({ words }) => Math.round(words))));
-  assign('cost', () => findCost(free, all, columns.price?.column));
+  assign('cost', () => findCost(free, all, of('price')));
   assign('packSize', () =>
     sure(headed(free, 'packSize').find(({ samples }) => samples.every((text) => /\d/.test(text)))),
   );
-  return columns;
+  // Where a list has no codes of its own, one of these serves as the code as well.
+  for (const role of ['barcode', 'makerCode'] as const) {
+    assign(role, () => sure(headed([...free, ...all.filter((it) => it === of('code'))], role)[0]));
+  }
+
+  // A column that the user chose keeps those that are read along with it.
+  const { discount, labour } = columns;
+  if (discount) discount.others ??= findDiscount([discount.column, ...free])?.others;
+  if (labour) labour.others ??= findParts(all, all)?.labour.others;
+  return { columns, breaks } satisfies { columns: Columns; breaks: BreakColumn[] };
+}
+
+export const isSameHeader = (one: string, other: string) => fold(one) === fold(other);
+
+/** Of "Price EUR" and "Price GBP", only the one in the business's currency is looked at. */
+function withoutOtherCurrencies(all: ColumnProfile[], currency: string | undefined) {
+  if (!currency) return all;
+  const named = headed(all, 'price').filter(({ header }) => currenciesInWords(header).length > 0);
+  const foreign = named.filter(({ header }) => !currenciesInWords(header).includes(currency));
+  const hasOwn = named.some((column) => column.numbers > 0 && !foreign.includes(column));
+  return hasOwn ? all.filter((column) => !foreign.includes(column)) : all;
 }
 
 /**
@@ -63,91 +109,21 @@ export function findColumns(all: ColumnProfile[], choices: ImportChoices): Colum
  * catalogue that has costs and no prices yet must not get its costs as prices.
  */
 function templateRoles(all: ColumnProfile[]): readonly ColumnRole[] {
-  const headers = all.map(({ meaning }) => meaning.main).join();
   const layouts = [FIELD_ROLES, FIELD_ROLES.filter((role) => role !== 'cost')];
-  return layouts.find((roles) => roles.join() === headers) ?? [];
+  return layouts.find((roles) => roles.every((role, at) => all[at]?.meaning.main === role)) ?? [];
 }
 
-function chosenColumn(all: ColumnProfile[], { index, header }: ColumnChoice) {
+function chosenColumn(all: ColumnProfile[], choice: ColumnChoice | null | undefined) {
+  if (!choice) return undefined;
+  const { index, header } = choice;
   if (header === undefined) return all[index];
-  const isSame = (column?: ColumnProfile) => column && fold(column.header) === fold(header);
-  return isSame(all[index]) ? all[index] : header ? all.find(isSame) : undefined;
+  const isSame = (column?: ColumnProfile) => column && isSameHeader(column.header, header);
+  if (isSame(all[index])) return all[index];
+  if (header === '') return undefined;
+  // "Band B 2027" is the likeliest heir of "Band B 2026". The preview asks before it is used.
+  return all.find(isSame) ?? all.find((column) => differInDigits(column.header, header));
 }
 
-function findUnit(free: ColumnProfile[]): Found | undefined {
-  const score = ({ units, filled }: ColumnProfile) => units * filled;
-  const named = best(
-    headed(free, 'unit').filter(({ numbers }) => numbers < 0.5),
-    score,
-  );
-  const priced = free.find(namesPricedUnit);
-  const rivals = headed(free, 'unit').filter((column) => column.units > 0 || column === priced);
-  if (priced) return { column: priced, guessed: rivals.some((column) => column !== priced) };
-  if (named && named.units > 0) return { column: named, guessed: rivals.length > 1 };
-  const others = free.filter(
-    ({ units, meaning }) =>
-      units > (meaning.main ? 0.7 : 0.3) && meaning.main !== 'detail' && meaning.main !== 'remark',
-  );
-  return guess(best(others, score)) ?? sure(named);
-}
-
-function findDescription(free: ColumnProfile[]): Found | undefined {
-  const fullest = ({ filled }: ColumnProfile) => Math.round(filled * 2);
-  const wordy = free.filter(({ words }) => words >= 0.3);
-  const mostDistinct = Math.max(...wordy.map(({ distinct }) => distinct));
-  // "Name of the class" is no item's name: its header says more than "name", and it repeats.
-  const namesGroups = (column: ColumnProfile) =>
-    (!column.meaning.complete || mentions(column, 'about')) && column.distinct <= mostDistinct / 2;
-  const named = best(
-    headed(wordy, 'description'),
-    (column) => fullest(column) - Number(namesGroups(column)),
-  );
-  const item = best(headed(wordy, 'item'), ({ meanLength }) => meanLength);
-  // Beside a full "Product", a "Description" that few rows have holds remarks.
-  if (named && !(item && item.distinct > 0.8 && named.filled < item.filled / 2)) return sure(named);
-  if (item) return sure(item);
-
-  const [plain] = headed(free, 'description').concat(headed(free, 'item'));
-  if (plain && plain.filled > 0 && plain.numbers < 0.5 && plain.meanLength > 8) return sure(plain);
-  const score = ({ meanLength, filled, distinct }: ColumnProfile) => meanLength * filled * distinct;
-  return (
-    guess(best(headed(wordy, null, 'code', 'position', 'unit', 'price', 'cost'), score)) ??
-    sure(plain)
-  );
-}
-
-/** "Description 2" after "Description" or "Description 1". */
-function findMoreText(free: ColumnProfile[], description?: ColumnProfile) {
-  const words = wordsOf(description?.header ?? '').join();
-  return free.find(({ header }) => /\D2$/.test(header) && wordsOf(header).join() === words);
-}
-
-function findCode(free: ColumnProfile[], description?: ColumnProfile): Found | undefined {
-  const rivals = headed(free, 'code');
-  // Beside a code, an "ID" is the key of somebody's database.
-  const named = best(
-    rivals,
-    ({ filled, distinct, header }) =>
-      Math.round(filled * distinct * 2) - (wordsOf(header).includes('id') ? 0.5 : 0),
-  );
-  if (named) return { column: named, guessed: rivals.length > 1 };
-
-  const unique = free.filter(
-    ({ codes, distinct, counts }) => codes > 0.6 && distinct > 0.7 && !counts,
-  );
-  const isLeading = ({ index }: ColumnProfile) => index < (description?.index ?? 0);
-  const isPartOfPrice = (column: ColumnProfile) =>
-    column.numbers > 0.5 && mentions(column, 'supply', 'labour');
-  // Further right, figures headed "Material" are money.
-  const possible = unique.filter(
-    (column) => isLeading(column) || (column.money < 0.3 && !isPartOfPrice(column)),
-  );
-  const likely = headed(possible, 'item')[0] ?? headed(possible, 'position')[0];
-  if (likely) return sure(likely);
-  const leading = headed(unique, null, 'description').find(isLeading);
-  return guess(
-    leading ??
-      headed(unique, null).find(({ numbers }) => numbers < 0.3) ??
-      headed(unique, 'barcode')[0],
-  );
+export function differInDigits(one: string, other: string): boolean {
+  return one !== other && isSameHeader(one.replace(/\d+/g, '#'), other.replace(/\d+/g, '#'));
 }

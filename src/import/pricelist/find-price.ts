@@ -1,14 +1,19 @@
 import type { PricelistKind } from '@/domain/catalogue/pricelist';
 
-import { type ColumnProfile, guess, headed, mentions, sure } from '../table/column-profile';
+import { type ColumnProfile, guess, headed, mentions, only, sure } from '../table/column-profile';
 import { factorsOf, isAmount, isSumOfParts, variesFromOne } from '../table/column-sums';
 import { partOf, preferred } from './preferred-price';
 
 /** Beyond this many columns of figures, a sheet is searched by its headers alone. */
 const MOST_COMPARED = 20;
 
-/** Chooses among the `free` columns. Nothing is better than a doubtful guess: the user is asked. */
-export function findPrice(free: ColumnProfile[], all: ColumnProfile[], kind: PricelistKind) {
+/** Chooses among the `free` columns. Where it would be a doubtful guess, the user is asked instead. */
+export function findPrice(
+  free: ColumnProfile[],
+  all: ColumnProfile[],
+  kind: PricelistKind,
+  hasParts: boolean,
+) {
   const numeric = headed(free, null, 'unit', 'price', 'cost', 'amount').filter(
     ({ numbers }) => numbers > 0,
   );
@@ -34,6 +39,8 @@ export function findPrice(free: ColumnProfile[], all: ColumnProfile[], kind: Pri
     const hasRival = [...numeric, blank].some((other) => other && isRival(column, other));
     return named.length > 1 || hasRival || mayBeAmount ? guess(column) : sure(column);
   }
+  // Labour and material add up to a better price than any guess.
+  if (hasParts) return undefined;
   if (blank) {
     // A header merged over a column of currency signs and one of figures stands above the first.
     const figures = perUnit.find(({ index, header }) => index === blank.index + 1 && !header);
@@ -78,6 +85,37 @@ function guessPrice(unnamed: ColumnProfile[], totals: ColumnProfile[], all: Colu
   return factor ?? only(candidates) ?? only(candidates.filter(({ money }) => money > 0.3));
 }
 
-function only(candidates: ColumnProfile[]): ColumnProfile | undefined {
-  return candidates.length === 1 ? candidates[0] : undefined;
+/** The labour and the material in one unit. Plant and the like go with the labour, as no material. */
+export function findParts(free: ColumnProfile[], all: ColumnProfile[]) {
+  const figures = headed(free, null, 'item', 'price', 'cost').filter(
+    (column) => column.numbers > 0.5 && !column.header.includes('%') && !mentions(column, 'time'),
+  );
+  const named = figures.filter((column) => partOf(column) || mentions(column, 'plant'));
+  const parts = named.length > MOST_COMPARED ? [] : named.filter((it) => !isAmount(it, all));
+  const material = only(parts.filter((column) => partOf(column) === 'supply'));
+  const labour = only(parts.filter((column) => partOf(column) === 'labour'));
+  if (!material || !labour) return undefined;
+  // Beside a column of hours, a labour rate is for an hour and not for the unit.
+  if (all.some((column) => mentions(column, 'time')) && labour.meaning.main === 'price') {
+    return undefined;
+  }
+  const others = parts.filter((column) => partOf(column) === null);
+  return { material: sure(material), labour: { column: labour, guessed: false, others } };
+}
+
+/** The cost of one unit, beside its price. */
+export function findCost(free: ColumnProfile[], all: ColumnProfile[], price?: ColumnProfile) {
+  const isCheaper = ({ values }: ColumnProfile) =>
+    values.every((value, at) => (value ?? 0) <= (price?.values[at] ?? Infinity));
+  const costs = headed(free, 'cost').filter(
+    (column) =>
+      (column.numbers > 0 || column.filled === 0) &&
+      (column.meaning.complete || isCheaper(column)) &&
+      partOf(column) !== 'labour' &&
+      !isAmount(column, all),
+  );
+  if (headed(all, 'cost').length === 1) return sure(costs[0]);
+  // Of several costs, such as labour and material, each is only a part. Net and gross are not.
+  const column = preferred(costs);
+  return column && mentions(column, 'net') ? guess(column) : undefined;
 }

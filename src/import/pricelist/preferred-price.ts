@@ -3,11 +3,14 @@ import type { Meaning } from '../table/header-words';
 
 /** What each word in a header says for a price. An estimate adds the tax, so net beats gross. */
 const WEIGHTS: Partial<Record<Meaning, number>> = {
+  paid: 2,
   net: 2,
   single: 1,
   unit: 1,
   detail: -0.5,
+  tax: -0.5,
   nominal: -2,
+  listed: -2,
   packSize: -2,
   gross: -4,
   former: -8,

@@ -1,37 +1,45 @@
 import type { ItemFields } from '@/domain/catalogue/pricelist';
 import type { Unit } from '@/domain/catalogue/units';
+import type { Percent } from '@/domain/numbers/decimal';
+import type { DecimalMark } from '@/domain/numbers/typed-number';
 
+import type { DecimalQuestion, NumberFault } from '../table/number-column';
 import type { ColumnRole } from './choices';
 
+export type { DecimalQuestion };
+
 export type RejectReason =
+  | NumberFault
   | 'noDescription'
   | 'noUnit'
   | 'unknownUnit'
   | 'noPrice'
-  | 'priceNotANumber'
-  | 'priceNegative'
-  | 'priceTooLarge'
-  | 'ambiguousNumber'
+  | 'unclearDiscount'
+  | 'noRate'
   | 'errorCell'
+  | 'oversizedCell'
   | 'extraCells';
 
-export type SkipReason = 'title' | 'heading' | 'repeatedHeader' | 'total';
+export type SkipReason =
+  'title' | 'heading' | 'parentText' | 'note' | 'quantityBreak' | 'repeatedHeader' | 'total';
 
-/** Rows count from 1, as in the spreadsheet. */
-export interface AcceptedRow extends ItemFields {
+interface Place {
+  /** From 1, as in the spreadsheet. */
   row: number;
+  /** Only where several sheets are read. */
+  sheet?: string;
 }
 
-export interface RejectedRow {
-  row: number;
+export interface AcceptedRow extends ItemFields, Place {}
+
+export interface RejectedRow extends Place {
   reason: RejectReason;
   description: string;
   /** The cell at fault; empty where the fault is that it is empty. */
   value: string;
 }
 
-export interface SkippedRow {
-  row: number;
+export interface SkippedRow extends Place {
   reason: SkipReason;
   text: string;
 }
@@ -44,42 +52,65 @@ export interface PreviewColumn {
   role: ColumnRole | null;
   /** The role rests on the column's contents, or another column had a claim to it too. */
   guessed: boolean;
+  /** The role that it is read along with, as "Discount 2" or the price from 100 pieces is. */
+  joins: ColumnRole | null;
 }
 
-/** A unit in the file that is neither built in nor already the user's own. */
-export interface UnknownUnit {
+/** One of the file's spellings of a unit. */
+export interface FileUnit {
   key: string;
   /** As first spelled. */
   spelling: string;
-  /** Rows that depend on it alone. */
+  /** Rows that have it and no other fault. */
   count: number;
   /** What the choices make of it; null while its rows are rejected. */
   unit: Unit | null;
 }
 
-/** A number such as 1.250, which nothing in its column settles. */
-export interface DecimalQuestion {
-  row: number;
+/** What a header or a title says of tax. "Gross" may also mean before the discount. */
+export interface TaxNotice {
+  kind: 'taxIncluded' | 'gross';
   text: string;
-  /** Its value as plain digits ("1.25" or "1250"), by the decimal mark chosen. */
-  readings: { '.': string; ',': string };
+  /** The rate that the text names. */
+  rate: Percent | null;
 }
+
+/** Something that only the user can settle. Nothing is imported while one is open. */
+export type Question =
+  | { kind: 'sameItems'; sheets: string[] }
+  | { kind: 'lostSheet'; was: string }
+  | { kind: 'changedColumn'; role: ColumnRole; was: string }
+  | { kind: 'discountTaken'; price: string; discount: { index: number; header: string } }
+  | ({ kind: 'decimal' } & DecimalQuestion)
+  | TaxNotice
+  | { kind: 'rate'; currency: string }
+  | { kind: 'currencies'; currencies: string[] };
 
 export interface RowsRead {
   accepted: AcceptedRow[];
   rejected: RejectedRow[];
   /** Blank rows are not listed. */
   skipped: SkippedRow[];
-  /** Most used first. */
-  unknownUnits: UnknownUnit[];
-  /** Stays once answered, so that the answer can be changed. Open while there is no `decimalMark`. */
+  /** Neither built in nor already the user's own. Most used first. */
+  unknownUnits: FileUnit[];
+  knownUnits: FileUnit[];
+  /** Stays once answered, so that the answer can be changed. */
   decimalQuestion: DecimalQuestion | null;
+  /** The answer to it, given now or remembered. */
+  decimalMark: DecimalMark | undefined;
+  /** Those that the file has prices in, besides the business's own. */
+  foreignCurrencies: string[];
 }
 
 export interface ImportPreview extends RowsRead {
   /** A text file has one, without a name. */
   sheets: { name: string; hidden: boolean }[];
+  /** The sheet whose columns are shown. */
   sheet: string;
+  /** Read together with it. */
+  moreSheets: string[];
+  /** They hold a table and are not read. */
+  otherSheets: string[];
   /** Null for a workbook. */
   encoding: string | null;
   headerRow: number | null;
@@ -87,6 +118,12 @@ export interface ImportPreview extends RowsRead {
   columns: PreviewColumn[];
   /** Needed and not found. No rows are read while there are any. */
   missing: ColumnRole[];
+  /** The list is one of services, whose prices are not discounted, and has a column of discounts. */
+  ignoresDiscounts: boolean;
+  taxNotice: TaxNotice | null;
+  /** The rate taken off the prices, given now or remembered. */
+  taxIncluded: Percent | undefined;
+  questions: Question[];
   /** Set when a long run of formatted, empty rows ended the reading there. Tell the user. */
   stoppedAtRow: number | null;
 }

@@ -3,18 +3,23 @@ import { createPace, type Pace, stage } from '@/pacing/pace';
 import type { Workbook } from '@/spreadsheet/read/cells';
 import { columnLetters } from '@/spreadsheet/read/column-letters';
 
+import type { ColumnProfile } from '../table/column-profile';
 import { COLUMN_ROLES, type ImportChoices } from './choices';
-import type { ImportPreview, PreviewColumn, RowsRead } from './preview-types';
+import { findDiscount, mayBeDiscounted } from './discounts';
+import type { ImportPreview, PreviewColumn, Question, RowsRead } from './preview-types';
 import { readRows } from './read-rows';
-import { findTable, type Table } from './table';
+import { changedColumn, taxIncludedFor } from './remembered';
+import { findSheets, type PriceTable } from './sheets';
 
 export interface PreviewOptions {
-  pace?: Pace;
   /** The units that the user's items and lines already use. They need no keeping. */
   ownUnits?: readonly Unit[];
+  /** The business's. Without it, a file in one currency is taken to be in that one. */
+  currency?: string;
+  pace?: Pace;
 }
 
-/** The share of the work that is reading the sheet's cells. */
+/** The share of the work that is reading the sheets' cells. */
 const READING = 0.85;
 
 const NO_ROWS: RowsRead = {
@@ -22,7 +27,10 @@ const NO_ROWS: RowsRead = {
   rejected: [],
   skipped: [],
   unknownUnits: [],
+  knownUnits: [],
   decimalQuestion: null,
+  decimalMark: undefined,
+  foreignCurrencies: [],
 };
 
 /**
@@ -32,33 +40,73 @@ const NO_ROWS: RowsRead = {
 export async function previewImport(
   workbook: Workbook,
   choices: ImportChoices,
-  { ownUnits = [], pace = createPace() }: PreviewOptions = {},
+  { ownUnits = [], currency, pace = createPace() }: PreviewOptions = {},
 ): Promise<ImportPreview> {
-  const table = await findTable(workbook, choices, stage(pace, 0, READING));
-  const { sheet, header, missing } = table;
-  const rows =
+  const found = await findSheets(workbook, choices, currency, stage(pace, 0, READING));
+  const { tables } = found;
+  const [{ name, sheet, header, missing }, ...more] = tables;
+  const columns = previewColumns(tables[0]);
+  const taxNotice = tables.find((table) => table.taxNotice)?.taxNotice ?? null;
+  const taxIncluded = taxIncludedFor(columns, taxNotice, choices);
+  const options = { choices, ownUnits, currency, taxIncluded };
+  const { rows, ownCurrency } =
     missing.length > 0
-      ? NO_ROWS
-      : await readRows(table, choices, ownUnits, stage(pace, READING, 1));
+      ? { rows: NO_ROWS, ownCurrency: currency }
+      : await readRows(tables, options, stage(pace, READING, 1));
+
+  const { decimalQuestion, decimalMark, foreignCurrencies } = rows;
+  const unrated = foreignCurrencies.filter((code) => choices.rates?.[code] === undefined);
+  // The sheet and the column come first and alone, since the other questions depend on them.
+  const first = found.question ?? changedColumn(columns, choices);
+  const rest = [
+    discountQuestion(tables[0], choices),
+    decimalQuestion && !decimalMark ? ({ kind: 'decimal', ...decimalQuestion } as const) : null,
+    taxIncluded === undefined ? taxNotice : null,
+    ...(currency === undefined && ownCurrency && unrated.length > 0
+      ? [{ kind: 'currencies', currencies: [ownCurrency, ...unrated] } satisfies Question]
+      : unrated.map((code) => ({ kind: 'rate', currency: code }) as const)),
+  ];
+
   return {
     ...rows,
     sheets: workbook.sheets,
-    sheet: table.name,
+    sheet: name,
+    moreSheets: more.map((table) => table.name),
+    otherSheets: found.otherSheets,
     encoding: sheet.text?.encoding ?? null,
     headerRow: header.rows[0]?.number ?? null,
-    columns: previewColumns(table),
+    columns,
     missing,
-    stoppedAtRow: sheet.stoppedAtRow ?? null,
+    ignoresDiscounts: choices.kind === 'service' && findDiscount(tables[0].profiles) !== undefined,
+    taxNotice,
+    taxIncluded,
+    questions: first ? [first] : rest.filter((question) => question !== null),
+    stoppedAtRow: tables.find((table) => table.sheet.stoppedAtRow)?.sheet.stoppedAtRow ?? null,
   };
 }
 
-function previewColumns({ profiles, columns }: Table): PreviewColumn[] {
+/** A "Net price" with a discount beside it and no list price may have had that discount, or not. */
+function discountQuestion({ columns }: PriceTable, choices: ImportChoices): Question | null {
+  const { price, discount, fullPrice } = columns;
+  if (!price || !discount || fullPrice || choices.columns?.discount) return null;
+  const { index, header } = discount.column;
+  return mayBeDiscounted(price.column)
+    ? { kind: 'discountTaken', price: price.column.header, discount: { index, header } }
+    : null;
+}
+
+function previewColumns({ profiles, columns, breaks }: PriceTable): PreviewColumn[] {
+  const joinedRole = (profile: ColumnProfile) =>
+    breaks.some(({ price, from }) => profile === price || profile === from)
+      ? 'minQuantity'
+      : (COLUMN_ROLES.find((role) => columns[role]?.others?.includes(profile)) ?? null);
   return profiles
     .map((profile) => {
       const { index, header, samples } = profile;
       const role = COLUMN_ROLES.find((each) => columns[each]?.column === profile) ?? null;
       const guessed = role !== null && columns[role]?.guessed === true;
-      return { index, letter: columnLetters(index), header, samples, role, guessed };
+      const joins = joinedRole(profile);
+      return { index, letter: columnLetters(index), header, samples, role, guessed, joins };
     })
     .filter(({ header, samples, role }) => header || samples.length > 0 || role);
 }

@@ -1,66 +1,174 @@
+import { categorySpeller } from '@/domain/catalogue/categories';
 import type { Unit } from '@/domain/catalogue/units';
+import { decimalsOf } from '@/domain/numbers/currency';
+import type { Percent } from '@/domain/numbers/decimal';
 import type { DecimalMark } from '@/domain/numbers/typed-number';
 import type { Pace } from '@/pacing/pace';
+import { cellText } from '@/spreadsheet/read/cell-text';
+import type { Cell } from '@/spreadsheet/read/cells';
 import { Refusal } from '@/spreadsheet/read/refusal';
 
 import { filledTexts } from '../table/cell-kind';
+import { currenciesInWords } from '../table/currencies';
+import { NO_COLUMN } from '../table/layout';
+import { NumberColumn } from '../table/number-column';
 import type { ImportChoices } from './choices';
-import type { RowsRead, SkippedRow } from './preview-types';
-import { type DecimalMarks, NUMBER_ROLES, type NumberRole, RowReader } from './row-reader';
-import type { Table } from './table';
+import { Exchange } from './exchange';
+import type { AcceptedRow, RejectedRow, RowsRead, SkippedRow } from './preview-types';
+import type { PriceTerms } from './price-reader';
+import { decimalMarkFor, markShownIn } from './remembered';
+import { RowReader } from './row-reader';
+import type { PriceTable } from './sheets';
+import { UnitResolver } from './unit-resolver';
 
 /** Accepted and rejected rows together. */
 export const MOST_ROWS = 20_000;
 const ROWS_PER_STEP = 100;
 
-export async function readRows(
-  table: Table,
-  choices: ImportChoices,
-  ownUnits: readonly Unit[],
-  pace: Pace,
-): Promise<RowsRead> {
+/** List prices, breaks, labour and material are written like the price, and are read with it. */
+const NUMBER_ROLES = ['price', 'cost', 'packSize'] as const;
+type NumberRole = (typeof NUMBER_ROLES)[number];
+type DecimalMarks = Partial<Record<NumberRole, DecimalMark>>;
+
+export interface ReadingOptions {
+  choices: ImportChoices;
+  ownUnits: readonly Unit[];
+  currency: string | undefined;
+  taxIncluded: Percent | undefined;
+}
+
+/** One pass over the tables of a list: what they share, and what has come of their rows. */
+export interface Reading {
+  choices: ImportChoices;
+  accepted: AcceptedRow[];
+  rejected: RejectedRow[];
+  skipped: SkippedRow[];
+  units: UnitResolver;
+  numbers: Record<NumberRole, NumberColumn>;
+  exchange: Exchange;
+  termsOf(table: PriceTable): PriceTerms;
+  /** As the list first spelled it, so that "Tiles" and "tiles" are one. */
+  categoryFor(text: string): string;
+}
+
+export async function readRows(tables: PriceTable[], options: ReadingOptions, pace: Pace) {
+  const [ofFile = ''] = currenciesInWords(tables[0]?.columns.price?.column.header ?? '');
+  const decimals = decimalsOf(options.currency ?? ofFile);
+  const total = tables.reduce((rows, { body }) => rows + body.length, 0);
+
   async function pass(marks: DecimalMarks) {
-    const reader = new RowReader(table, choices, ownUnits, marks);
-    const { body } = table;
-    for (let at = 0; at < body.length; at += ROWS_PER_STEP) {
-      body.slice(at, at + ROWS_PER_STEP).forEach(reader.read, reader);
-      if (reader.accepted.length + reader.rejected.length > MOST_ROWS)
-        throw new Refusal('tooManyRows');
-      await pace(at / body.length);
+    const reading = startReading(tables, options, marks, decimals);
+    let done = 0;
+    for (const table of tables) {
+      const sheet = tables.length > 1 ? table.name : undefined;
+      reading.skipped.push(...titleRows(table, sheet));
+      const reader = new RowReader(table, sheet, reading);
+      for (let start = 0; start < table.body.length; start += ROWS_PER_STEP) {
+        const rows = table.body.slice(start, start + ROWS_PER_STEP);
+        rows.forEach((row, at) => reader.read(row, start + at));
+        if (reading.accepted.length + reading.rejected.length > MOST_ROWS) {
+          throw new Refusal('tooManyRows');
+        }
+        await pace((done += rows.length) / total);
+      }
     }
-    return reader;
+    return reading;
   }
 
   // Few files hold a number like 1.250. Those that do are read again, once their marks are known.
   const first = await pass({});
-  const doubtful = NUMBER_ROLES.filter((role) => first.numbers[role].question);
-  const open = doubtful.find((role) => !provenMark(first, role));
-  const marks = Object.fromEntries(
-    doubtful.map((role) => [role, provenMark(first, role) ?? choices.decimalMark]),
+  const { own = '', foreign } = first.exchange;
+  const isInThousandths = (foreign.size > 0 ? [...foreign] : [own]).every(
+    (it) => decimalsOf(it) === 3,
   );
-  const reader = Object.values(marks).some(Boolean) ? await pass(marks) : first;
+  const doubtful = NUMBER_ROLES.filter((role) => first.numbers[role].question);
+  const settled = (role: NumberRole) => provenMark(first, role, isInThousandths);
+  const open = doubtful.find((role) => !settled(role));
+  const decimalQuestion = open ? first.numbers[open].question : null;
+  const decimalMark = decimalQuestion
+    ? decimalMarkFor(decimalQuestion, options.choices)
+    : undefined;
+  const marks = Object.fromEntries(doubtful.map((role) => [role, settled(role) ?? decimalMark]));
+  const { accepted, rejected, skipped, units, exchange } = Object.values(marks).some(Boolean)
+    ? await pass(marks)
+    : first;
+
+  const rows: RowsRead = {
+    accepted,
+    rejected,
+    skipped,
+    unknownUnits: units.unknownUnits(),
+    knownUnits: units.knownUnits(),
+    decimalQuestion,
+    decimalMark,
+    foreignCurrencies: [...exchange.foreign],
+  };
+  return { rows, ownCurrency: exchange.own };
+}
+
+function startReading(
+  tables: PriceTable[],
+  { choices, ownUnits, currency, taxIncluded = 0 }: ReadingOptions,
+  marks: DecimalMarks,
+  decimals: number,
+): Reading {
+  const exchange = new Exchange(currency, choices.rates ?? {});
+  const numbers = {
+    price: new NumberColumn(marks.price, decimals),
+    cost: new NumberColumn(marks.cost, decimals),
+    packSize: new NumberColumn(marks.packSize, decimals),
+  };
+  // Where only some sheets say that they include tax, the others do not.
+  const isSaidOfSome = tables.some(({ taxNotice }) => taxNotice);
 
   return {
-    accepted: reader.accepted,
-    rejected: reader.rejected,
-    skipped: titleRows(table).concat(reader.skipped),
-    unknownUnits: reader.units.unknownUnits(),
-    decimalQuestion: open ? first.numbers[open].question : null,
+    choices,
+    accepted: [],
+    rejected: [],
+    skipped: [],
+    units: new UnitResolver(choices, ownUnits, () => unitSpellings(tables)),
+    numbers,
+    exchange,
+    termsOf: ({ taxNotice }) => ({
+      numbers,
+      exchange,
+      decimals,
+      taxIncluded: taxNotice || !isSaidOfSome ? taxIncluded : 0,
+    }),
+    categoryFor: categorySpeller(),
   };
 }
 
-/** A column that shows both marks settles nothing. One that shows neither follows the price. */
-function provenMark({ numbers }: RowReader, role: NumberRole): DecimalMark | undefined {
-  const own = numbers[role].provenMarks;
-  const marks = own.length > 0 ? own : numbers.price.provenMarks;
-  return marks.length === 1 ? marks[0] : undefined;
+function unitSpellings(tables: PriceTable[]): string[] {
+  const cells = new Set<Cell | undefined>();
+  for (const { body, columns } of tables) {
+    const index = columns.unit?.column.index ?? NO_COLUMN;
+    body.forEach((row) => cells.add(row.cells[index]));
+  }
+  return [...cells].map(cellText);
 }
 
-function titleRows({ sheet, header }: Table): SkippedRow[] {
-  return sheet.rows
+/**
+ * A column that shows both marks settles nothing, and one that shows neither follows the price. In a
+ * currency with three decimals, such as the dinar, 1.250 is an ordinary price.
+ */
+function provenMark({ numbers }: Reading, role: NumberRole, isInThousandths: boolean) {
+  const { provenMarks: own, question } = numbers[role];
+  const marks = own.length > 0 ? own : numbers.price.provenMarks;
+  if (marks.length === 1) return marks[0];
+  const isOrdinary = isInThousandths && role !== 'packSize' && marks.length === 0;
+  return isOrdinary && question && markShownIn(question) === '.' ? '.' : undefined;
+}
+
+function titleRows(
+  { sheet: { rows }, header }: PriceTable,
+  sheet: string | undefined,
+): SkippedRow[] {
+  return rows
     .slice(0, header.start)
     .map(({ number, cells }) => ({
       row: number,
+      sheet,
       reason: 'title' as const,
       text: filledTexts(cells).join(' · '),
     }))

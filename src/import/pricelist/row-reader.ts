@@ -1,127 +1,168 @@
-import { BLANK_ITEM } from '@/domain/catalogue/pricelist';
 import type { Unit } from '@/domain/catalogue/units';
-import type { DecimalMark } from '@/domain/numbers/typed-number';
 import { cellText } from '@/spreadsheet/read/cell-text';
 import type { Cell, Row } from '@/spreadsheet/read/cells';
 
 import { filledTexts, hasLetter } from '../table/cell-kind';
 import { mentions } from '../table/column-profile';
 import { Layout, NO_COLUMN } from '../table/layout';
-import { NumberColumn } from '../table/number-column';
+import { headsRows, type NextRow, Outline } from '../table/outline';
+import { basisInCell } from '../table/price-basis';
 import { hasUnitAside, isShifted } from '../table/shifted-row';
 import { isTotalRow } from '../table/total-row';
-import { isPackage } from '../table/trade-units';
-import type { ImportChoices } from './choices';
-import type {
-  AcceptedRow,
-  RejectedRow,
-  RejectReason,
-  SkippedRow,
-  SkipReason,
-} from './preview-types';
-import type { Table } from './table';
-import { UnitResolver } from './unit-resolver';
-
-export const NUMBER_ROLES = ['price', 'cost', 'packSize'] as const;
-export type NumberRole = (typeof NUMBER_ROLES)[number];
-export type DecimalMarks = Partial<Record<NumberRole, DecimalMark>>;
+import { isDitto, isPackage } from '../table/trade-units';
+import { COLUMN_ROLES, type ColumnRole } from './choices';
+import type { AcceptedRow, RejectReason, SkipReason } from './preview-types';
+import { PriceFault, PriceReader, type Prices } from './price-reader';
+import { addBreak, quantityFrom, type Tiered } from './quantity-breaks';
+import type { Reading } from './read-rows';
+import type { PriceTable } from './sheets';
 
 const ERROR_VALUE = /^#(?:N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|SPILL!)$/;
 const RULE = /^[-–—=_*.\s]*$/;
 const NOT_MANY = /^(?:1(?:[.,]0{1,2})?$|[^1-9])/;
+const LONGEST_DITTO = 9;
 
-/** Sorts the rows below a header into accepted, rejected and skipped. */
+interface Names {
+  code: string;
+  description: string;
+  unit: string;
+}
+
+/** Sorts the rows of one table into accepted, rejected and skipped. */
 export class RowReader {
-  readonly accepted: AcceptedRow[] = [];
-  readonly rejected: RejectedRow[] = [];
-  readonly skipped: SkippedRow[] = [];
-  readonly units: UnitResolver;
-  readonly numbers: Record<NumberRole, NumberColumn>;
-  private readonly layout: Layout;
+  private readonly layout: Layout<ColumnRole>;
+  private readonly prices: PriceReader;
+  private readonly outline = new Outline();
   private readonly isPricedByPack: boolean;
-  private chapter = '';
+  private readonly tiered = new Map<string, Tiered>();
+  /** Of the item above, which a ditto mark or a further quantity break repeats. */
+  private above: Names = { code: '', description: '', unit: '' };
 
+  /** `sheet` is the table's name, where several are read as one list. */
   constructor(
-    private readonly table: Table,
-    private readonly choices: ImportChoices,
-    ownUnits: readonly Unit[],
-    marks: DecimalMarks,
+    private readonly table: PriceTable,
+    private readonly sheet: string | undefined,
+    private readonly reading: Reading,
   ) {
-    this.layout = new Layout(table);
+    this.layout = new Layout(table, COLUMN_ROLES, table.columns);
+    this.prices = new PriceReader(table, this.layout, reading.termsOf(table));
     const price = table.columns.price?.column;
     this.isPricedByPack = price !== undefined && mentions(price, 'packSize');
-    this.units = new UnitResolver(choices, ownUnits);
-    this.numbers = {
-      price: new NumberColumn(marks.price),
-      cost: new NumberColumn(marks.cost),
-      packSize: new NumberColumn(marks.packSize),
-    };
   }
 
-  read(row: Row): void {
+  read(row: Row, index: number): void {
     const { at } = this.layout;
-    const { cells, number } = row;
-    const code = cellText(cells[at.code]);
-    const description = this.descriptionIn(cells);
-    const ownUnit = cellText(cells[at.unit]);
-    const hasUnit = ownUnit !== '' && ownUnit !== '-';
-    const unitText = hasUnit ? ownUnit : (this.choices.defaultUnit ?? '');
-    const price = this.numbers.price.price(cells[at.price], unitText, number);
+    const { cells } = row;
+    const { choices, units } = this.reading;
+    if (row.hasOversizedCell) return this.reject(row, 'oversizedCell');
+    const names = this.namesIn(cells);
+    const { code, description } = names;
+    const unitText = names.unit || (choices.defaultUnit ?? '');
+    const prices = this.prices.read(row, unitText);
 
-    const isPlainItem = hasUnit && description !== '' && typeof price === 'number';
-    if (!isPlainItem && this.skip(row, description, hasUnit, price !== null)) return;
+    const isFaulty = prices instanceof PriceFault;
+    const isPriced = isFaulty || prices.unitPrice !== null;
+    const isPlainItem = names.unit !== '' && description !== '' && isPriced && !isFaulty;
+    if (!isPlainItem && this.skip(row, index, names, prices)) return;
 
+    const parentText = this.outline.addItem(code, description);
+    this.above = names;
     if (description === '') return this.reject(row, 'noDescription');
-    if (this.isOutOfLine(cells, unitText)) return this.reject(row, 'extraCells');
-    if (typeof price === 'string') return this.reject(row, price, at.price);
-    if (price === null && this.choices.kind !== 'product') return this.reject(row, 'noPrice');
+    if (this.layout.width !== undefined && this.isOutOfLine(cells, unitText))
+      return this.reject(row, 'extraCells');
+    if (isFaulty) return this.reject(row, prices.reason, prices.column);
+    if (!isPriced && choices.kind !== 'product') return this.reject(row, 'noPrice');
     if (unitText === '') return this.reject(row, 'noUnit');
-    if (isError(code)) return this.reject(row, 'errorCell', at.code);
-    if (isError(description)) return this.reject(row, 'errorCell', at.description);
-    if (isError(unitText)) return this.reject(row, 'errorCell', at.unit);
-
-    const spelling = this.pricedUnit(cells, unitText);
-    const isPerMany = spelling !== unitText;
-    const unit = this.units.resolve(spelling);
-    if (unit === null) {
-      this.rejected.push({ row: number, reason: 'unknownUnit', description, value: spelling });
-      return;
+    if (code[0] === '#' || description[0] === '#' || unitText[0] === '#') {
+      const error = [code, description, unitText].find((text) => ERROR_VALUE.test(text));
+      if (error) return this.reject(row, 'errorCell', error);
     }
 
-    const cost =
-      at.cost === NO_COLUMN ? null : this.numbers.cost.price(cells[at.cost], unitText, number);
-    this.accepted.push({
-      ...BLANK_ITEM,
-      row: number,
+    const spelling = this.pricedUnit(cells, unitText);
+    const unit = units.resolve(spelling);
+    if (unit === null) return this.reject(row, 'unknownUnit', spelling);
+
+    const hasPack = at.packSize !== NO_COLUMN && spelling === unitText;
+    const item: AcceptedRow = {
+      row: row.number,
+      sheet: this.sheet,
       code,
       description,
+      parentText: at.parentText === NO_COLUMN ? parentText : cellText(cells[at.parentText]),
+      longText: at.longText === NO_COLUMN ? '' : otherThan(description, cells[at.longText]),
       unit,
-      unitPrice: price,
-      cost: typeof cost === 'number' ? cost : null,
-      category: at.category === NO_COLUMN ? this.chapter : cellText(cells[at.category]),
-      packSize: at.packSize === NO_COLUMN || isPerMany ? null : this.packSize(row, unit),
-    });
+      category: this.reading.categoryFor(this.categoryIn(cells)),
+      packSize: hasPack ? this.packSize(row, unit) : null,
+      unitPrice: prices.unitPrice,
+      fullPrice: prices.fullPrice,
+      breaks: prices.breaks,
+      listPrice: prices.listPrice,
+      isNet: prices.isNet,
+      discountGroup: at.discountGroup === NO_COLUMN ? '' : cellText(cells[at.discountGroup]),
+      taxRate: prices.taxRate,
+      cost: prices.cost,
+      labour: prices.labour,
+      material: prices.material,
+      barcode: at.barcode === NO_COLUMN ? '' : barcodeIn(cells[at.barcode]),
+      makerCode: at.makerCode === NO_COLUMN ? '' : cellText(cells[at.makerCode]),
+    };
+    if (at.minQuantity !== NO_COLUMN && this.joinsItem(item, prices, cells)) {
+      this.note(row, 'quantityBreak');
+    } else this.reading.accepted.push(item);
   }
 
-  private descriptionIn(cells: Cell[]): string {
-    const { description, moreText } = this.layout.at;
-    const text = cellText(cells[description]);
-    return moreText === NO_COLUMN ? text : `${text} ${cellText(cells[moreText])}`.trim();
+  /** The row's code, description and unit, with what it leaves to the row above filled in. */
+  private namesIn(cells: Cell[]): Names {
+    const { at } = this.layout;
+    const code = cellText(cells[at.code]);
+    let description = cellText(cells[at.description]);
+    let unit = cellText(cells[at.unit]);
+    if (at.minQuantity !== NO_COLUMN && description === '' && cellText(cells[at.minQuantity])) {
+      if (code === '' || code === this.above.code)
+        return { ...this.above, unit: unit || this.above.unit };
+    }
+    if (description.length <= LONGEST_DITTO && isDitto(description)) ({ description } = this.above);
+    if (at.moreText !== NO_COLUMN)
+      description = `${description} ${cellText(cells[at.moreText])}`.trim();
+    if (unit === '-') unit = '';
+    else if (unit !== this.above.unit && !this.reading.units.hasMet(unit) && isDitto(unit))
+      ({ unit } = this.above);
+    return { code, description, unit };
+  }
+
+  private categoryIn(cells: Cell[]): string {
+    const { category } = this.layout.at;
+    if (category !== NO_COLUMN) return cellText(cells[category]) || (this.sheet ?? '');
+    const { chapter } = this.outline;
+    if (this.sheet === undefined) return chapter;
+    const isSheetAlone = chapter === '' || chapter.toLowerCase() === this.sheet.toLowerCase();
+    return isSheetAlone ? this.sheet : `${this.sheet} / ${chapter}`;
+  }
+
+  /** Whether the row is an earlier item again, at its price for another quantity. */
+  private joinsItem(item: AcceptedRow, prices: Prices, cells: Cell[]): boolean {
+    const from = quantityFrom(cellText(cells[this.layout.at.minQuantity])) ?? 0;
+    const key = [
+      item.code || `${item.category}\n${item.parentText}\n${item.description}`,
+      item.unit,
+    ].join();
+    const earlier = this.tiered.get(key);
+    if (earlier && addBreak(earlier, from, prices)) return true;
+    this.tiered.set(key, { item, from });
+    return false;
   }
 
   private isOutOfLine(cells: Cell[], unit: string): boolean {
-    const { layout, table } = this;
-    return (
-      isShifted(cells, layout, table) ||
-      (!this.units.hasMet(unit) && hasUnitAside(cells, layout, table))
-    );
+    const { layout, reading } = this;
+    return isShifted(cells, layout) || (!reading.units.hasMet(unit) && hasUnitAside(cells, layout));
   }
 
   /** A price for 100 pieces is never divided: its unit becomes "100 pcs". */
   private pricedUnit(cells: Cell[], unit: string): string {
-    const { priceBasis, packSize } = this.layout.at;
-    let { basis } = this.layout;
-    if (priceBasis !== NO_COLUMN) basis = cellText(cells[priceBasis]);
+    const { priceBasis, packSize, price } = this.layout.at;
+    const inCell = basisInCell(cells[price]);
+    let basis = inCell || this.layout.basis;
+    if (priceBasis !== NO_COLUMN) basis = cellText(cells[priceBasis]) || inCell;
     else if (this.isPricedByPack && !isPackage(unit)) basis = cellText(cells[packSize]);
     if (basis === '' || NOT_MANY.test(basis) || unit.startsWith(basis)) return unit;
     return hasLetter(basis) ? basis : `${basis} ${unit}`;
@@ -133,33 +174,78 @@ export class RowReader {
    */
   private packSize({ cells, number }: Row, unit: Unit) {
     const cell = cells[this.layout.at.packSize];
-    const size = this.numbers.packSize.quantity(cell, unit, number);
+    const size = this.reading.numbers.packSize.quantity(cell, unit, number);
     if (size === null || !isPackage(unit)) return size;
     return typeof cell === 'object' && cellText(cell).endsWith(` ${unit}`) ? size : null;
   }
 
   /** Whether the row is no item at all. */
-  private skip(row: Row, description: string, hasUnit: boolean, isPriced: boolean): boolean {
+  private skip(
+    row: Row,
+    index: number,
+    { code, description, unit }: Names,
+    prices: Prices | PriceFault,
+  ): boolean {
     const { cells } = row;
+    const hasFigure = !(prices instanceof PriceFault) && prices.unitPrice !== null;
+    // Nearly every row of a catalogue without prices or units comes this way, and should leave early.
+    const isItem =
+      (hasFigure && /\d/.test(code)) || (unit !== '' && this.reading.units.hasMet(unit));
+    if (isItem && description !== '') return false;
     if (RULE.test(description) && filledTexts(cells).every((text) => RULE.test(text))) return true;
     if (this.layout.takeHeader(cells)) return this.note(row, 'repeatedHeader');
-    if (!hasUnit && isTotalRow(cells, this.layout)) return this.note(row, 'total');
-    if (hasUnit || isPriced || this.choices.defaultUnit) return false;
-    this.chapter = description || (filledTexts(cells).find(hasLetter) ?? this.chapter);
-    return this.note(row, 'heading');
+    if (unit === '' && isTotalRow(cells, this.layout)) return this.note(row, 'total');
+    if (unit !== '' || hasFigure || prices instanceof PriceFault) return false;
+
+    const next = this.rowAfter(index);
+    const heading =
+      description === ''
+        ? { code: '', text: filledTexts(cells).find(hasLetter) ?? this.outline.chapter }
+        : { code, text: description };
+    if (heading.code === '' ? this.isBareItem(cells, description) : !headsRows(heading, next)) {
+      return false;
+    }
+    return this.note(row, this.outline.addHeading(heading, next));
+  }
+
+  /** In a catalogue that gives no unit, code or price, a description alone is an item. */
+  private isBareItem(cells: Cell[], description: string): boolean {
+    if (this.reading.choices.kind !== 'product' || description === '') return false;
+    const { code, unit, price } = this.table.columns;
+    const { category, barcode, cost } = this.layout.at;
+    const hasItemCells = [category, barcode, cost].some((at) => cellText(cells[at]) !== '');
+    return hasItemCells || [code, unit, price].every((found) => !found?.column.filled);
+  }
+
+  private rowAfter(index: number): NextRow | undefined {
+    const { cells } = this.table.body[index + 1] ?? {};
+    if (!cells) return undefined;
+    const { code, description, unit, price, material } = this.layout.at;
+    const isItem = [unit, price, material].some((at) => cellText(cells[at]) !== '');
+    return { code: cellText(cells[code]), text: cellText(cells[description]), isItem };
   }
 
   private note({ cells, number }: Row, reason: SkipReason): true {
-    this.skipped.push({ row: number, reason, text: filledTexts(cells).join(' · ') });
+    const text = filledTexts(cells).join(' · ');
+    this.reading.skipped.push({ row: number, sheet: this.sheet, reason, text });
     return true;
   }
 
-  private reject({ cells, number }: Row, reason: RejectReason, column = NO_COLUMN): void {
-    const description = this.descriptionIn(cells);
-    this.rejected.push({ row: number, reason, description, value: cellText(cells[column]) });
+  /** `fault` is the column at fault, or the text to quote. */
+  private reject({ cells, number }: Row, reason: RejectReason, fault: number | string = ''): void {
+    const { description } = this.namesIn(cells);
+    const value = typeof fault === 'string' ? fault : cellText(cells[fault]);
+    this.reading.rejected.push({ row: number, sheet: this.sheet, reason, description, value });
   }
 }
 
-function isError(text: string): boolean {
-  return text[0] === '#' && ERROR_VALUE.test(text);
+function otherThan(description: string, cell: Cell | undefined): string {
+  const text = cellText(cell);
+  return text === description ? '' : text;
+}
+
+/** One that a spreadsheet has cut down to 4.00638E+12 would match other products. */
+function barcodeIn(cell: Cell | undefined): string {
+  const text = cellText(typeof cell === 'object' && cell.value >= 1e12 ? cell.value : cell);
+  return /^\d[.,]\d+e\+?\d+$/i.test(text) ? '' : text;
 }

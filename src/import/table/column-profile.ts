@@ -1,11 +1,11 @@
 import type { Pace } from '@/pacing/pace';
 import { cellText } from '@/spreadsheet/read/cell-text';
-import type { Row } from '@/spreadsheet/read/cells';
+import type { Cell, Row } from '@/spreadsheet/read/cells';
 
 import { hasLetter, roughNumber } from './cell-kind';
 import { type HeaderMeaning, headerMeaning } from './header-meaning';
 import type { Meaning } from './header-words';
-import { looksLikeUnit } from './trade-units';
+import { isDitto, looksLikeUnit } from './trade-units';
 
 /** What a column is called, and what a sample of its cells looks like. */
 export interface ColumnProfile {
@@ -13,7 +13,8 @@ export interface ColumnProfile {
   header: string;
   meaning: HeaderMeaning;
   samples: string[];
-  /** By sampled row. */
+  /** These two are by sampled row. */
+  texts: string[];
   values: (number | null)[];
   /** The share of the sampled rows that have something in it. */
   filled: number;
@@ -32,6 +33,8 @@ export interface ColumnProfile {
 export interface Found {
   column: ColumnProfile;
   guessed: boolean;
+  /** Further columns that belong with it, such as "Discount 2". */
+  others?: ColumnProfile[];
 }
 
 export const sure = (column?: ColumnProfile) => column && { column, guessed: false };
@@ -43,6 +46,11 @@ export const headed = (columns: ColumnProfile[], ...meanings: (Meaning | null)[]
 export const mentions = ({ meaning }: ColumnProfile, ...meanings: Meaning[]) =>
   meanings.some((each) => meaning.all.includes(each));
 
+/** The only one, if there is exactly one. */
+export function only(columns: ColumnProfile[]): ColumnProfile | undefined {
+  return columns.length === 1 ? columns[0] : undefined;
+}
+
 /** The first of those that score highest. */
 export function best(columns: ColumnProfile[], score: (column: ColumnProfile) => number) {
   const scores = columns.map(score);
@@ -50,7 +58,10 @@ export function best(columns: ColumnProfile[], score: (column: ColumnProfile) =>
 }
 
 const SAMPLE = { first: 40, spread: 60, shown: 3 };
+const COLUMNS_PER_STEP = 8;
 const LONGEST_UNIT = 25;
+const LONGEST_CODE = 40;
+const NO_UNITS_AFTER = 12;
 const CODE = /^(?=.*\d)[!-~\u00c0-\u04ff]{1,24}$|^[\d. ]+$|^[A-Z]{1,5}[ .-][\dA-Z.-]+$/;
 const MONEY = /[.,]\d\d\D*$|[€$£]/;
 const LINK = /^(?:https?:|www\.)/;
@@ -61,7 +72,7 @@ export async function profileColumns(body: Row[], labels: string[], pace: Pace) 
   const profiles: ColumnProfile[] = [];
   for (let index = 0; index < width; index++) {
     profiles.push(profileColumn(sample, index, labels[index] ?? ''));
-    await pace(0);
+    if (index % COLUMNS_PER_STEP === 0) await pace(0);
   }
   return profiles;
 }
@@ -72,54 +83,91 @@ function sampleRows(body: Row[]): Row[] {
   const step = Math.max(1, (body.length - SAMPLE.first) / SAMPLE.spread);
   for (let at = SAMPLE.first; at < body.length; at += step)
     sample.push(body[Math.floor(at)] as Row);
-  const items = sample.filter(({ cells }) => cells.filter((cell) => cell !== '').length > 1);
+  const items = sample.filter(({ cells }) => hasSeveral(cells));
   return items.length > 0 ? items : sample;
 }
 
-function profileColumn(sample: Row[], index: number, header: string): ColumnProfile {
-  const texts: string[] = [];
-  const tally = { numbers: 0, money: 0, units: 0, words: 0, codes: 0, length: 0 };
-  const values = sample.map(({ cells }) => {
-    const text = cellText(cells[index]);
-    if (text === '' || text === header) return null;
-    const value = roughNumber(cells[index]);
-    const isCode = text.length < 40 && CODE.test(text);
-    texts.push(text);
-    tally.length += text.length;
-    if (value !== null) {
-      tally.numbers++;
-      if (value % 1 !== 0 || MONEY.test(text)) tally.money++;
-    } else if (text.length <= LONGEST_UNIT && looksLikeUnit(text)) {
-      tally.units++;
-      return null;
-    } else if (!isCode && hasLetter(text) && !LINK.test(text)) {
-      tally.words++;
-    }
-    if (isCode) tally.codes++;
-    return value;
-  });
+function hasSeveral(cells: Cell[]): boolean {
+  let filled = 0;
+  return cells.some((cell) => cell !== '' && ++filled > 1);
+}
 
-  const share = (count: number) => count / Math.max(1, texts.length);
-  const distinct = [...new Set(texts)];
-  return {
+function profileColumn(sample: Row[], index: number, header: string): ColumnProfile {
+  const tally = { filled: 0, numbers: 0, money: 0, units: 0, words: 0, codes: 0, length: 0 };
+  const looks = new Map<string, Look>();
+  const texts = Array<string>(sample.length).fill('');
+  const values = Array<number | null>(sample.length).fill(null);
+  for (let at = 0; at < sample.length; at++) {
+    const cell = (sample[at] as Row).cells[index];
+    const text = !cell && cell !== 0 ? '' : cellText(cell);
+    if (text === '' || text === header) continue;
+    let look = looks.get(text);
+    // Looking up a unit is slow, and needless in a column that has shown itself to hold none.
+    if (!look)
+      looks.set(text, (look = lookOf(cell, text, tally.units > 0 || looks.size < NO_UNITS_AFTER)));
+    texts[at] = text;
+    values[at] = look.value;
+    tally.filled++;
+    tally.length += text.length;
+    if (look.kind) tally[look.kind]++;
+    if (look.isMoney) tally.money++;
+    if (look.isCode) tally.codes++;
+  }
+
+  const share = (count: number) => count / Math.max(1, tally.filled);
+  const profile = {
     index,
     header,
     meaning: headerMeaning(header),
-    samples: distinct.slice(0, SAMPLE.shown),
+    samples: [...looks.keys()].slice(0, SAMPLE.shown),
+    texts,
     values,
-    filled: texts.length / Math.max(1, sample.length),
+    filled: tally.filled / Math.max(1, sample.length),
     numbers: share(tally.numbers),
     money: share(tally.money),
     units: share(tally.units),
     words: share(tally.words),
     codes: share(tally.codes),
-    distinct: share(distinct.length),
+    distinct: share(looks.size),
     meanLength: share(tally.length),
-    counts: countsRows(texts.slice(0, SAMPLE.first / 2).map((text) => text.replace(/[.)]$/, ''))),
+    counts: tally.filled > 0 && countsRows(texts.filter(Boolean).slice(0, SAMPLE.first / 2)),
   };
+  return holdsTradePrices(profile)
+    ? { ...profile, meaning: { ...profile.meaning, main: 'price' } }
+    : profile;
 }
 
-function countsRows(texts: string[]): boolean {
+interface Look {
+  kind: 'numbers' | 'units' | 'words' | null;
+  value: number | null;
+  isMoney: boolean;
+  isCode: boolean;
+}
+
+function lookOf(cell: Cell | undefined, text: string, mayBeUnit: boolean): Look {
+  const isShort = text.length < LONGEST_CODE;
+  const value = isShort ? roughNumber(cell) : null;
+  const isCode = isShort && CODE.test(text);
+  if (value !== null) {
+    return { kind: 'numbers', value, isMoney: value % 1 !== 0 || MONEY.test(text), isCode };
+  }
+  if (mayBeUnit && text.length <= LONGEST_UNIT && (isDitto(text) || looksLikeUnit(text))) {
+    return { kind: 'units', value, isMoney: false, isCode: false };
+  }
+  const isWords = !isCode && hasLetter(text) && !LINK.test(text);
+  return { kind: isWords ? 'words' : null, value, isMoney: false, isCode };
+}
+
+/** "Trade" heads a category over words or the trades' numbers, and a price over figures. */
+function holdsTradePrices(column: ColumnProfile): boolean {
+  const { meaning, numbers, money, distinct, index } = column;
+  if (meaning.main !== 'category' || !mentions(column, 'paid') || numbers < 0.6) return false;
+  return money > 0.3 || (index > 2 && distinct > 0.5 && !column.counts);
+}
+
+function countsRows(marked: string[]): boolean {
+  if (!/^[012][.)]?$/.test(marked[0] ?? '')) return false;
+  const texts = marked.map((text) => text.replace(/[.)]$/, ''));
   const inStep = texts.filter((text, at) => at === 0 || text === String(Number(texts[at - 1]) + 1));
-  return /^[012]$/.test(texts[0] ?? '') && inStep.length >= texts.length * 0.7;
+  return inStep.length >= texts.length * 0.7;
 }

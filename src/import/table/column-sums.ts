@@ -32,7 +32,7 @@ export function isAmount(column: ColumnProfile, all: ColumnProfile[]): boolean {
     holds(
       column,
       (at) => (valueOf(quantity, at) < MANY ? 0 : valueOf(quantity, at) * valueOf(price, at)),
-      ROUGHLY,
+      { tolerance: ROUGHLY },
     );
   return (
     factorsOf(column, all) !== undefined ||
@@ -65,15 +65,15 @@ function operandsOf(result: ColumnProfile, all: ColumnProfile[]): ColumnProfile[
   return left.filter(({ numbers }) => numbers > 0.5).slice(-MOST_OPERANDS);
 }
 
-const valueOf = ({ values }: ColumnProfile, at: number) => values[at] ?? 0;
+export const valueOf = ({ values }: ColumnProfile, at: number) => values[at] ?? 0;
 
 const ROWS_TRIED = 12;
 
 /** Whether most of a column's first figures are what `expected` gives. */
-function holds(
+export function holds(
   { values }: ColumnProfile,
   expected: (at: number) => number,
-  tolerance = EXACTLY,
+  { tolerance = EXACTLY, least = 2 } = {},
 ): boolean {
   let tried = 0;
   let right = 0;
@@ -84,5 +84,5 @@ function holds(
     tried++;
     if (Math.abs(wanted - value) <= 0.011 + value * tolerance) right++;
   }
-  return right >= Math.min(2, values.length) && right >= tried * 0.7;
+  return right >= Math.min(least, values.length) && right >= tried * 0.7;
 }

@@ -1,6 +1,6 @@
 import type { Pace } from '@/pacing/pace';
 import { cellText } from '@/spreadsheet/read/cell-text';
-import type { Row } from '@/spreadsheet/read/cells';
+import type { Cell, Row } from '@/spreadsheet/read/cells';
 
 import { filledTexts, hasNumber, roughNumber } from './cell-kind';
 import { headerMeaning } from './header-meaning';
@@ -21,20 +21,35 @@ export interface Header {
 
 const ROWS_SEARCHED = 100;
 /** The search ends once this many rows that look like items have followed a header. */
-const ITEMS_TO_CONFIRM = 5;
+const ITEMS_TO_CONFIRM = { plain: 5, sparse: 20 };
+const YEAR = /^20\d\d$/;
 const NAMING: readonly Meaning[] = ['description', 'item', 'code', 'unit', 'price', 'cost'];
 
 export async function findHeader(rows: Row[], pace: Pace): Promise<Header> {
   let best = { index: -1, score: 1 };
   let itemsBelow = 0;
   for (const [index, row] of rows.slice(0, ROWS_SEARCHED).entries()) {
-    const score = headerScore(row);
+    const score = mostScoreOf(row) > best.score ? headerScore(row) : 0;
     if (score > best.score) [best, itemsBelow] = [{ index, score }, 0];
-    else if (best.score > 2 && looksLikeItem(row) && ++itemsBelow === ITEMS_TO_CONFIRM) break;
+    else if (
+      best.index >= 0 &&
+      looksLikeItem(row) &&
+      ++itemsBelow >= (best.score > 2 ? ITEMS_TO_CONFIRM.plain : ITEMS_TO_CONFIRM.sparse)
+    )
+      break;
     await pace(0);
   }
   const header = best.index < 0 ? unrecognisedHeader(rows) : withSecondRow(rows, best.index);
   return numbersColumns(rows[header.end]) ? { ...header, end: header.end + 1 } : header;
+}
+
+/** What a row would score if each of its words named a column. This spares looking up most rows' words. */
+function mostScoreOf({ cells }: Row): number {
+  const isFigure = (cell: Cell) => roughNumber(cell) !== null && !YEAR.test(cellText(cell));
+  return cells.reduce<number>(
+    (score, cell) => score + (cell === '' ? 0 : isFigure(cell) ? -2 : 1),
+    0,
+  );
 }
 
 /** How many kinds of column a row names, minor ones by half. Numbers but years speak against it. */
@@ -43,9 +58,10 @@ function headerScore({ cells }: Row): number {
   let numbers = 0;
   for (const cell of cells) {
     const text = cellText(cell);
-    if (!text || /^20\d\d$/.test(text)) continue;
-    const { main } = headerMeaning(text);
-    if (roughNumber(cell) !== null) numbers++;
+    if (!text || YEAR.test(text)) continue;
+    const isNumber = roughNumber(cell) !== null;
+    const main = isNumber ? null : headerMeaning(text).main;
+    if (isNumber) numbers++;
     else if (main && !/\d{3}\D*\d\d/.test(text)) meanings.add(main);
   }
   const naming = NAMING.filter((meaning) => meanings.has(meaning)).length;
@@ -151,6 +167,6 @@ function mergeLabels(upper: Row, lower: Row, merge: (upper: string, lower: strin
   );
 }
 
-function label(cell: Row['cells'][number] | undefined): string {
+function label(cell: Cell | undefined): string {
   return cellText(cell).replace(/\s+/g, ' ');
 }

@@ -5,9 +5,19 @@ import { HEADER_WORDS, type Meaning } from './header-words';
 const LONGEST_HEADER = 100;
 const LONGEST_PHRASE = 3;
 /** These say which price a column holds. Alone, as under a merged "Price", they are a price. */
-const QUALIFIERS: readonly Meaning[] = ['net', 'gross', 'single', 'former'];
+const QUALIFIERS: readonly Meaning[] = ['paid', 'listed', 'net', 'gross', 'single', 'former'];
 /** Alone, these say nothing of what a column holds. */
-const MARKS: readonly Meaning[] = ['former', 'nominal', 'about', 'supply', 'labour'];
+const MARKS: readonly Meaning[] = [
+  'former',
+  'nominal',
+  'about',
+  'short',
+  'long',
+  'time',
+  'plant',
+  'supply',
+  'labour',
+];
 const WORD = /[a-z\u0370-\u052f\u0620-\u064a\u0e00-\u0e7f\u1100-\u11ff\u3040-\u9fff]+|#/g;
 const CURRENCY_ALONE = /[€$£₽₺]|^\W*(?:eur|euros?|usd|gbp|chf|pln)\W*$/i;
 const NUMBERS_IT = /^(?:n|no|numero|code|codigo|id) | (?:no|nr|number|code|id)$/;
@@ -39,7 +49,18 @@ export interface HeaderMeaning {
   complete: boolean;
 }
 
+const MOST_REMEMBERED = 2_000;
+const remembered = new Map<string, HeaderMeaning>();
+
+/** Each step of finding a table asks about the same few texts, so the answers are kept. */
 export function headerMeaning(header: string): HeaderMeaning {
+  if (remembered.size > MOST_REMEMBERED) remembered.clear();
+  const meaning = remembered.get(header) ?? lookUp(header);
+  if (header.length <= LONGEST_HEADER) remembered.set(header, meaning);
+  return meaning;
+}
+
+function lookUp(header: string): HeaderMeaning {
   const words = header.length > LONGEST_HEADER ? [] : wordsOf(header);
   const all: Meaning[] = [];
   let complete = words.length > 0;
@@ -77,10 +98,21 @@ function mainMeaning(all: Meaning[], header: string): Meaning | null {
   const main = MEANINGS.find((meaning) => has(meaning));
   if (main === undefined || main === 'filler') return CURRENCY_ALONE.test(header) ? 'price' : null;
   if (MARKS.includes(main)) return null;
+  if (has('maker') && !has('price', 'cost', 'amount', 'description', 'barcode')) {
+    return has('code', 'position', 'makerCode') ? 'makerCode' : 'detail';
+  }
   if (/^per$/i.test(header)) return 'unit';
   if (main === 'amount' && has('quantity')) return 'quantity';
   // "Total unit cost" is a total of parts, not of several units.
   if (main === 'amount' && has('unit', 'single') && has('price', 'cost')) return 'price';
   if (main === 'price' && IN_PERCENT.test(header) && !has(...QUALIFIERS)) return 'detail';
+  // "Incl. VAT" heads a price, and "VAT" its rate.
+  if (main === 'tax' && has('net', 'gross')) return 'price';
+  if (main === 'amount' && has('discount') && !has('net', 'gross')) return 'discount';
   return QUALIFIERS.includes(main) ? 'price' : main;
+}
+
+/** "Net" may mean without tax or after the discount. "Ex VAT" is not in doubt, and is not this. */
+export function saysNet(header: string): boolean {
+  return wordsOf(header).some((word) => /^net(?:t?$|t?o)/.test(word));
 }

@@ -5,12 +5,24 @@
  * price, "total price" an amount and "price date" neither.
  */
 export const HEADER_WORDS = {
-  unrelated: `date, fecha, datum, data, дата, tarih, url, link, image, photo, foto, imagen, bild, currency,
-    moneda, devise, währung, valuta, moeda, waluta, валюта, para birimi, döviz, vat rate, stawka vat, ставка ндс, tax rate,
-    discount rate, vat amount, tax amount, tax code, vat code, price group, preisgruppe, rabattgruppe,
+  currency: `currency, ccy, moneda, divisa, devise, währung, valuta, moeda, waluta, валюта, para birimi,
+    döviz`,
+  taxRate: `vat rate, tax rate, gst rate, taux tva, taux de tva, tipo iva, tipo de iva, aliquota,
+    aliquota iva, taxa iva, taxa de iva, steuersatz, mwst satz, ust satz, btw tarief, stawka vat,
+    ставка ндс, kdv oranı`,
+  discountGroup: `discount group, discount code, discount class, disc group, disc code, price group,
+    rabattgruppe, rabattschlüssel, preisgruppe, groupe de remise, groupe remise, famille de remise,
+    famille remise, code remise, grupo de descuento, grupo descuento, grupo dto, gruppo sconto,
+    gruppo di sconto, classe sconto, grupo de desconto, kortingsgroep, kortingscode, grupa rabatowa`,
+  parentText: `parent text, parent description, texto superior, texte parent, obertext, testo principale,
+    texto principal`,
+  makerCode: `mpn, herstellernummer, herstellernr, herstellerartikelnummer, herstellerartikelnr,
+    werksnummer, fabrikantcode`,
+  unrelated: `date, fecha, datum, data, дата, tarih, url, link, image, photo, foto, imagen, bild,
+    vat amount, tax amount, tax code, vat code, code tva, codice iva, código iva, btw code, mwst code,
     parent, hs code, change, increase, difference, variación, supplier name, brand name,
     manufacturer name, coverage rate, weight unit, price list, cost centre, cost center, kostengruppe, price code,
-    gst rate, waste rate, wastage rate, exchange rate, production rate, productivity rate, output rate,
+    waste rate, wastage rate, exchange rate, production rate, productivity rate, output rate,
     consumption rate, markup rate, margin rate, overhead rate, valor iva, valor del iva, hsn, hsn code,
     sac code, supplier id, vendor id, project id, project code, project name, vendor name,
     origem, en lettres, zip code, postal code, region code, country code, delivery charge, delivery cost,
@@ -26,15 +38,23 @@ export const HEADER_WORDS = {
   cost: `cost, costs, unitcost, purchase, buy, buying, coste, costo, compra, coût, achat, revient,
     déboursé, ek, *kosten, einkauf, einkaufspreis, ekpreis, selbstkostenpreis, acquisto, custo, inkoop,
     inkoopprijs, kostprijs, koszt, zakupu, себестоимость, закупка, закупочная, maliyet, alış`,
-  price: `price, prices, unitprice, rate, rates, rrp, msrp, sell, selling, retail, charge, precio, precios,
+  price: `price, prices, unitprice, rate, rates, rrp, srp, msrp, mrp, sell, selling, retail, charge, precio, precios,
     pvp, tarifa, venta, vr, vlr, valor, p u, pu, p unit, puht, pv, pvht, prix, tarif, vente, *preis, *preise,
     ep, vk, uvp, prezzo, prezzi, listino, preço, preços, venda, *prijs, tarief, cena, stawka, цена, цены,
     стоимость, расценка, тариф, ціна, fiyat, fiyatı, *pris, hinta, preț, ár, egységár, τιμή, harga,
     díj, đơn giá, *单价, *単価, *價格, *价格, *価格, *단가, سعر, السعر, ราคา*`,
-  detail: `vat, tax, gst, iva, tva, mwst, ust, btw, ндс, kdv, discount, descuento, dto, remise, rabatt,
-    sconto, desconto, korting, rabat, скидка, iskonto, margin, markup, margen, marge, weight, peso, poids,
+  /** The quantity from which a price holds. */
+  minQuantity: `min qty, minimum qty, min quantity, minimum quantity, moq, from, break, ab, abmenge,
+    staffel, staffelmenge, mindestmenge, cantidad mínima, desde, a partir de, quantité minimum,
+    quantité minimale, qté min, qté mini, quantità minima, quantidade mínima, vanaf, od ilości`,
+  discount: `discount, discounts, discount rate, disc, descuento, dto, dcto, remise, rabatt, rabattsatz,
+    sconto, desconto, korting, rabat, upust, скидка, iskonto`,
+  /** What a list price is multiplied by, as American suppliers state a discount. */
+  multiplier: 'multiplier, mult',
+  tax: 'vat, tax, taxes, gst, hst, iva, tva, mwst, ust, btw, ндс, kdv',
+  detail: `margin, markup, margen, marge, weight, peso, poids,
     gewicht, waga, вес, ağırlık, length, width, height, thickness, size, colour, color, stock, bestand,
-    остаток, brand, marca, marque, hersteller, factor, faktor, consumption, rendimiento, year, page`,
+    остаток, brand, marca, marque, factor, faktor, consumption, rendimiento, year, page`,
   remark:
     'note, notes, remarks, comment, comments, notas, observaciones, bemerkung, uwagi, примечание',
   packSize: `pack, packsize, pack size, package size, pack qty, pack quantity, qty per pack, units per pack,
@@ -58,14 +78,14 @@ export const HEADER_WORDS = {
     артикул, шифр, poz no, varenr, varenummer,
     podstawa, обоснование, simbol, kode, tételszám, κωδικός, mã, *编码, *コード`,
   barcode:
-    'barcode, bar code, ean, ean code, code ean, gtin, upc, código de barras, code barre, штрихкод',
+    'barcode, bar code, ean, ean code, code ean, gtin, upc, código de barras, code barre, code barres, codice a barre, штрихкод',
   unit: `unit, units, uom, u m, um, u o m, measure, unidad, unidades, ud, uds, und, unid, un, u, medida, unité,
     *einheit, einheiten, einh, me, eh, unità, misura, udm, unidade, eenheid, eenh, jednostka, jedn, jm, j m,
     mj, ед, изм, единица, birim, birimi, enhet, enhed, jednotka, satuan,
     egység, μονάδα, đơn vị, đvt, *单位, 単位, 단위, الوحدة, หน่วย`,
   description: `description, descriptions, title, desc, descr, name, designation, particulars, details, text,
     specification, descripción, concepto, denominación, nombre, detalle, resumen, libellé, intitulé, nom,
-    descriptif, *bezeichnung, *beschreibung, *text, benennung, descrizione, denominazione, nome,
+    extended description, descriptif, *bezeichnung, *beschreibung, *text, benennung, descrizione, denominazione, nome,
     descrição, designação, discriminação, *omschrijving, naam, opis, nazwa, wyszczególnienie,
     наименование, название, описание, номенклатура, найменування, açıklama, tanım, tanımı, adı, cinsi,
     název, popis, benämning, beskrivelse, denumire, uraian, megnevezés, nama, περιγραφή, tên,
@@ -78,7 +98,14 @@ export const HEADER_WORDS = {
     producto, partida, labor, labour, equipment, mano de obra, materiales, equipo, main d oeuvre, matériaux, lohn, manodopera, materiali, mão de obra, servicio, actividad, produit, prestation, ouvrage, artikel, produkt, leistung,
     articolo, prodotto, voce, lavorazione, artigo, produto, serviço, insumo, towar, usługa, товар, материал,
     работа, работы, услуга, ürün, malzeme`,
-  net: `net, nett, your, ihr, votre, ex, excl, excluding, exgst, without, before, neto, sin, s iva, ht, hors, netto*,
+  /** Marks the price that a builder pays, as against the public or the list price. */
+  paid: `your, ihr, votre, trade, wholesale, ddp, dap, exw, fob, cif, discounted, after discount,
+    con descuento, con dto, remisé, après remise, nach rabatt, scontato, com desconto, na korting,
+    po rabacie, со скидкой`,
+  /** Marks the price that a discount is taken from. */
+  listed: `list, listen*, de tabela, listino, lista, catalogue, catalog, catálogo, catalogus*, katalog*,
+    before discount, sin descuento, avant remise, vor rabatt, sem desconto`,
+  net: `net, nett, ex, excl, excluding, exgst, without, before, neto, sin, s iva, ht, hors, netto*,
     ohne, zzgl, escl, esclusa, sem, líquido, без, hariç`,
   gross: `gross, inc, incl, including, incgst, with, bruto*, con, c iva, incluido, ttc, brut, brutto*, inkl, mit, lordo, ivato, inclusa, com, с ндс, dahil`,
   /** Marks the price of one unit, among several prices. */
@@ -86,17 +113,27 @@ export const HEADER_WORDS = {
   /** Marks a price that no longer holds. */
   former: 'old, previous, was, anterior, ancien, alt, alter, vecchio, oude, stara, старая, eski',
   /** Marks a price that is seldom the one paid. */
-  nominal: 'list, listen*, rrp, msrp, uvp, min, minimum, max, maximum, low, high, mínimo, máximo',
+  nominal: 'rrp, srp, msrp, mrp, uvp, min, minimum, max, maximum, low, high, mínimo, máximo',
   /** Beside the word for a price, these head something said about it. */
   about: 'year, index, factor, level, type, source, status, trend, tipo, fuente, índice, faktor',
-  /** These two mark the parts of a price. */
+  /** Beside the word for a code, these make it the maker's. */
+  maker: `manufacturer, manufacturers, mfr, mfg, maker, makers, hersteller, fabricant, fabricante,
+    produttore, fabrikant, producenta, производителя, üretici`,
+  /** These two tell a short description from a long one. */
+  short: 'short, kurz*, corta, breve, court, courte, curta, korte, krótki, краткое',
+  long: `long, full, detailed, extended description, specification, lang*, larga, detallada, completa,
+    longue, détaillée, descriptif, estesa, longa, detalhada, uitgebreide, pełny, полное`,
+  time: 'hours, hrs, hour, hourly, minutes, *zeit, stunden, horas, heures, temps, ore, uren',
+  /** These three mark the parts of a price. */
+  plant: `equipment, equip, plant, subcontract, subcontractor, other, gerät*, sonstiges, maquinaria,
+    equipo, matériel, noli, attrezzature, equipamento, materieel, sprzęt`,
   supply: `material, materials, supply, materiales, suministro, matériaux, fourniture, materiali,
     fornitura, materiaal, materiał, материал, материалы, материалов, malzeme, anyag`,
   labour: `labor, labour, install, installation, fixing, mano de obra, main d oeuvre, pose, lohn*, montage,
     manodopera, posa, mão de obra, arbeid, robocizna, работ, работа, работы, монтаж, işçilik, montaj, díj`,
   /** Words that change nothing. */
   filler:
-    'of, the, in, de, des, du, del, por, par, pro, je, di, da, do, za, за, eur, euro, usd, gbp, chf, pln, руб, rs, shs',
+    'of, the, s, in, de, des, du, del, por, par, pro, je, di, da, do, za, за, eur, euro, usd, gbp, chf, pln, руб, rs, shs',
 } as const;
 
 export type Meaning = keyof typeof HEADER_WORDS;

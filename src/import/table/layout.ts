@@ -1,33 +1,45 @@
 import type { Cell } from '@/spreadsheet/read/cells';
 
-import { COLUMN_ROLES, type ColumnRole } from '../pricelist/choices';
-import { basisInHeader } from '../pricelist/price-basis';
-import type { Table } from '../pricelist/table';
 import { hasNumber } from './cell-kind';
+import type { ColumnProfile, Found } from './column-profile';
 import { headerMeaning } from './header-meaning';
+import { basisInHeader } from './price-basis';
+import type { Table } from './table';
 
-/** Past the end of every row, so that a column that a list lacks reads as empty. */
+/** Past the end of every row, so that a column that a table lacks reads as empty. */
 export const NO_COLUMN = 1_000;
+
+/** The roles that any priced table may have. */
+export type CommonRole = 'code' | 'description' | 'unit' | 'price' | 'category';
 
 const LONGEST_LABEL = 100;
 
 /** Where the cells of each role are, in the part of the sheet that is being read. */
-export class Layout {
-  readonly at: Record<ColumnRole, number>;
-  private readonly labels: Set<string>;
+export class Layout<Role extends string = CommonRole> {
+  readonly at = {} as Record<Role | CommonRole, number>;
   /** How many cells a row of a text file should have. */
   width: number | undefined;
   /** The 100 of "Price per 100", or the empty string. */
   basis: string;
+  private readonly labels: Set<string>;
   private readonly notHeaders = new Set<string>();
+  /** Where a further header has put the first one's columns. */
+  private moved: Map<ColumnProfile, number> | undefined;
 
-  constructor(private readonly table: Table) {
-    const { columns, header, sheet } = table;
-    const indexes = COLUMN_ROLES.map((role) => [role, columns[role]?.column.index ?? NO_COLUMN]);
-    this.at = Object.fromEntries(indexes) as Record<ColumnRole, number>;
+  constructor(
+    readonly table: Table,
+    private readonly roles: readonly (Role | CommonRole)[],
+    private readonly columns: Partial<Record<Role | CommonRole, Found>>,
+  ) {
+    const { header, sheet } = table;
+    this.placeRoles();
     this.labels = new Set(header.rows.flatMap(({ cells }) => cells.map(labelOf)).filter(Boolean));
     this.basis = basisInHeader(columns.price?.column.header ?? '');
     if (sheet.text && header.rows.length > 0) this.width = header.labels.length;
+  }
+
+  indexOf(column: ColumnProfile | undefined): number {
+    return column ? (this.moved?.get(column) ?? column.index) : NO_COLUMN;
   }
 
   /** Whether the row repeats the header, or heads a further table. Its order then holds. */
@@ -38,10 +50,17 @@ export class Layout {
     if (!isRepeat && !this.headsTable(cells, labels)) return false;
     // One row of a split header tells too little of where the columns are.
     if (isRepeat && this.table.header.rows.length > 1) return true;
-    for (const role of COLUMN_ROLES) this.at[role] = this.placeOf(role, labels);
+    this.moved = new Map(
+      this.table.profiles.map((column) => [column, this.placeAmong(labels, column)]),
+    );
+    this.placeRoles();
     this.basis = basisInHeader(labels[this.at.price] ?? '');
     this.width &&= cells.length;
     return true;
+  }
+
+  private placeRoles(): void {
+    for (const role of this.roles) this.at[role] = this.indexOf(this.columns[role]?.column);
   }
 
   private headsTable(cells: Cell[], labels: string[]): boolean {
@@ -55,9 +74,7 @@ export class Layout {
   }
 
   /** By the first header's own words, else by words that mean the same. */
-  private placeOf(role: ColumnRole, labels: string[]): number {
-    const column = this.table.columns[role]?.column;
-    if (!column) return NO_COLUMN;
+  private placeAmong(labels: string[], column: ColumnProfile): number {
     const { index, header, meaning } = column;
     const [label, labelThere = ''] = [labelOf(header), labels[index]];
     if (label === '' || labelThere === label) return index;
@@ -66,7 +83,8 @@ export class Layout {
     if (labelThere === '' || meansSame(labelThere)) return index;
     if (meaning.main && labels.some(meansSame)) return labels.findIndex(meansSame);
     // The description of a further table is often headed by that table's name.
-    return role === 'description' || role === 'code' ? index : NO_COLUMN;
+    const { description, code } = this.columns;
+    return column === description?.column || column === code?.column ? index : NO_COLUMN;
   }
 }
 

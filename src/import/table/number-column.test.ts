@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { NumberColumn } from './number-column';
 
 function read(cell, unit = 'm2') {
-  const price = new NumberColumn(undefined).price(cell, unit, 1);
+  const price = new NumberColumn(undefined, 2).price(cell, unit, 1);
   return typeof price === 'string' ? price : priceText(price);
 }
 

@@ -7,22 +7,32 @@ import {
   type Price,
   type Quantity,
 } from '@/domain/numbers/decimal';
+import { type Fraction, fraction } from '@/domain/numbers/fraction';
 import { roundPrice } from '@/domain/numbers/money';
-import { NUMBER_RULES, ruleProblem } from '@/domain/numbers/number-rules';
+import { NUMBER_RULES, priceRule, ruleProblem } from '@/domain/numbers/number-rules';
 import type { DecimalMark } from '@/domain/numbers/typed-number';
 import { plainDigits } from '@/spreadsheet/read/cell-text';
 import type { Cell } from '@/spreadsheet/read/cells';
 
-import type { DecimalQuestion } from '../pricelist/preview-types';
 import { digitsWithMark, readWrittenNumber } from './number-text';
 
-type NumberFault = 'priceNotANumber' | 'priceNegative' | 'priceTooLarge' | 'ambiguousNumber';
+/** A number such as 1.250, which nothing in its column settles. */
+export interface DecimalQuestion {
+  row: number;
+  text: string;
+  /** Its value as plain digits ("1.25" or "1250"), by the decimal mark chosen. */
+  readings: { '.': string; ',': string };
+}
+
+export type NumberFault = 'priceNotANumber' | 'priceNegative' | 'priceTooLarge' | 'ambiguousNumber';
 type Reading = { digits: string } | NumberFault | null;
 
+const BARE = /^\d{1,7}(?:[.,]\d\d?)?$/;
 const DASHES = /^[-–—]*$/;
 /** The end of "12.50 €/m²", "25 kg" or "8 %". */
 const UNIT_SUFFIX = /^([^/]*\d[^/]*)\/([^/-]+)$|^([\d.,\s]+)([^\d.,\s].*)$/;
 const LONGEST_WITH_UNIT = 60;
+const HIGHEST_PRICE = priceRule(DECIMALS.cents).max;
 
 /** Reads one column's numbers, and notes what they show about its decimal mark. */
 export class NumberColumn {
@@ -30,23 +40,51 @@ export class NumberColumn {
   question: DecimalQuestion | null = null;
   private readonly marksSeen = { '.': false, ',': false };
 
-  /** `decimalMark` is used for such numbers alone. */
-  constructor(readonly decimalMark: DecimalMark | undefined) {}
+  /** `decimalMark` is used for such numbers alone. `decimals` are those of the currency. */
+  constructor(
+    private readonly decimalMark: DecimalMark | undefined,
+    private readonly decimals: number,
+  ) {}
 
   /** The marks that other numbers of the column prove. */
   get provenMarks(): DecimalMark[] {
     return (['.', ','] as const).filter((mark) => this.marksSeen[mark]);
   }
 
+  /** Nearly every price is bare whole cents, with nothing to round, strip or doubt. */
+  bare(cell: Cell | undefined): Price | undefined {
+    let value = typeof cell === 'number' ? cell : 0;
+    if (typeof cell === 'string' && BARE.test(cell)) {
+      const hasComma = cell.includes(',');
+      if (hasComma || cell.includes('.')) this.marksSeen[hasComma ? ',' : '.'] = true;
+      value = Number(hasComma ? cell.replace(',', '.') : cell);
+    }
+    const cents = Math.round(value * 100);
+    return cents > 0 && cents / 100 === value && cents * 100 <= HIGHEST_PRICE
+      ? cents * 100
+      : undefined;
+  }
+
   price(cell: Cell | undefined, unit: string, row: number): Price | NumberFault | null {
     const stored = typeof cell === 'object' && cell.format.kind === 'number' ? cell.value : cell;
-    // Nearly every stored price is whole cents, and then there is nothing to round.
-    if (typeof stored === 'number' && stored > 0 && Math.round(stored * 100) / 100 === stored) {
-      return withinLimit(Math.round(stored * 100) * 100);
-    }
+    const bare = this.bare(stored);
+    if (bare !== undefined) return bare;
     const reading = this.read(stored, unit, row);
     if (reading === null || typeof reading === 'string') return reading;
-    return withinLimit(priceOf(reading.digits));
+    return this.rounded(reading.digits);
+  }
+
+  /** The figure without any rounding, for a price that is still to be converted. */
+  exact(cell: Cell | undefined, unit: string, row: number): Fraction | NumberFault | null {
+    const reading = this.read(cell, unit, row);
+    return reading === null || typeof reading === 'string' ? reading : exactly(reading.digits);
+  }
+
+  private rounded(digits: string): Price | NumberFault {
+    const point = digits.indexOf('.');
+    const decimals = point < 0 ? 0 : digits.length - point - 1;
+    if (decimals > DECIMALS.cents) return nearestPrice(exactly(digits), this.decimals);
+    return withinLimit(Number(digits.replace('.', '')) * 10 ** (DECIMALS.price - decimals));
   }
 
   quantity(cell: Cell | undefined, unit: string, row: number): Quantity | null {
@@ -95,14 +133,17 @@ function withoutUnit(text: string, unit: string): string {
   return isOwnUnit ? (match[1] ?? match[3] ?? '').trim() : '';
 }
 
-function priceOf(digits: string): Price {
-  const point = digits.indexOf('.');
-  const decimals = point < 0 ? 0 : digits.length - point - 1;
-  const scaled = digits.replace('.', '');
-  if (decimals <= DECIMALS.cents) return Number(scaled) * 10 ** (DECIMALS.price - decimals);
-  return roundPrice(BigInt(scaled) * powerOfTen(DECIMALS.price), powerOfTen(decimals));
+/** The value of plain digits with an optional point. */
+export function exactly(digits: string): Fraction {
+  const [whole = '', decimals = ''] = digits.split('.');
+  return fraction(BigInt(whole + decimals), powerOfTen(decimals.length));
 }
 
-function withinLimit(price: Price): Price | NumberFault {
-  return price > NUMBER_RULES.price.max ? 'priceTooLarge' : price;
+export function nearestPrice(value: Fraction, decimals: number): Price | 'priceTooLarge' {
+  const scaled = value.numerator * powerOfTen(DECIMALS.price);
+  return withinLimit(roundPrice(scaled, value.denominator, decimals));
+}
+
+function withinLimit(price: Price): Price | 'priceTooLarge' {
+  return price > HIGHEST_PRICE ? 'priceTooLarge' : price;
 }

@@ -10,7 +10,7 @@ const TOTALS = new Set(TOTAL_WORDS.split(',').map((entry) => wordsOf(entry).join
 const LONGEST_LABEL = 80;
 
 /** Whether a row that names no unit adds up others. */
-export function isTotalRow(cells: Cell[], { at }: Layout): boolean {
+export function isTotalRow(cells: Cell[], { at }: Pick<Layout, 'at'>): boolean {
   const [code, description] = [cellText(cells[at.code]), cellText(cells[at.description])];
   if (code !== '' && description !== '') return namesTotal(code) === 'surely' && !/\d/.test(code);
   const texts = filledTexts(cells);

@@ -16,10 +16,19 @@ const OTHERS =
 
 /** Whether text is a unit of the trade. It only tells columns apart: it makes no unit known. */
 export function looksLikeUnit(text: string): boolean {
+  if (text === '') return false;
   const key = unitKey(text);
   return PACKAGES.has(key) || OTHERS.has(key) || builtInUnit(text) !== undefined;
 }
 
 export function isPackage(unit: string): boolean {
   return PACKAGES.has(unitKey(unit));
+}
+
+const DITTO =
+  /^[-–— ]*(?:["“”„〃«»]{1,2}|''|,,|\/\/|(?:do|ditto|dito|dto|idem|id|desgl|то же)\.?)[-–— ]*$/i;
+
+/** Whether a cell says "as above". */
+export function isDitto(text: string): boolean {
+  return DITTO.test(text);
 }

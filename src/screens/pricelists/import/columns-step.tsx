@@ -1,4 +1,10 @@
-import { COLUMN_ROLES, type ColumnRole, type PreviewColumn } from '@/import';
+import {
+  type ColumnRole,
+  FIELD_ROLES,
+  type PreviewColumn,
+  PRICE_ROLES,
+  TEXT_ROLES,
+} from '@/import';
 import { Button } from '@/ui/controls/button';
 import { ButtonField } from '@/ui/forms/fields/button-field';
 import { Badge } from '@/ui/layout/badge';
@@ -9,13 +15,18 @@ import { useDialogs } from '@/ui/overlays/dialogs';
 import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';
 
-import { columnTitle, type Draft, withRole } from './draft';
+import { columnTitle, type StepProps, withRole } from './draft';
 import { useChoosers } from './use-choosers';
 
 const SAMPLE_LENGTH = 28;
 
+const COMMON_ROLES = FIELD_ROLES.filter((role) => role !== 'packSize');
+const MORE_ROLES = { aboutPrice: PRICE_ROLES, aboutItem: ['packSize', ...TEXT_ROLES] } as const;
+type Group = keyof typeof MORE_ROLES;
+const GROUPS = Object.keys(MORE_ROLES) as Group[];
+
 /** Every column of the sheet with some of its values, and what each is read as. */
-export function ColumnsStep({ draft, onDone }: { draft: Draft; onDone: () => void }) {
+export function ColumnsStep({ draft, onDone }: StepProps) {
   const { preview, choices, ownUnits, choose } = draft;
   const { t, format } = useLocale();
   const dialogs = useDialogs();
@@ -24,13 +35,25 @@ export function ColumnsStep({ draft, onDone }: { draft: Draft; onDone: () => voi
     role ? t(`import.role.${role}`) : t('pricelists.preview.notUsed');
 
   async function chooseRole(column: PreviewColumn) {
-    const role = await dialogs.choose({
+    const question = {
       title: columnTitle(column),
       message: samplesOf(column),
-      options: [...COLUMN_ROLES, null].map((value) => ({ value, label: roleName(value) })),
       chosen: column.role,
+    };
+    const option = (value: ColumnRole | null) => ({ value, label: roleName(value) });
+    const groups = GROUPS.map((group) => ({
+      value: MORE_ROLES[group],
+      label: t(`import.roleGroup.${group}`),
+    }));
+    const first = await dialogs.choose<ColumnRole | readonly ColumnRole[] | null>({
+      ...question,
+      options: [...COMMON_ROLES.map(option), ...groups, option(null)],
     });
-    if (role !== undefined) choose(withRole(preview, column, role));
+    const role =
+      first && typeof first === 'object'
+        ? await dialogs.choose({ ...question, options: first.map(option) })
+        : first;
+    if (role !== undefined) choose(withRole(draft, column, role));
   }
 
   return (
@@ -50,7 +73,10 @@ export function ColumnsStep({ draft, onDone }: { draft: Draft; onDone: () => voi
           detail={samplesOf(column)}
           aside={
             <>
-              <Badge label={roleName(column.role)} tone={column.role ? 'info' : 'neutral'} />
+              <Badge
+                label={roleName(column.role ?? column.joins)}
+                tone={(column.role ?? column.joins) ? 'info' : 'neutral'}
+              />
               {column.guessed && <Badge label={t('pricelists.preview.guess')} tone="warning" />}
             </>
           }
@@ -64,6 +90,13 @@ export function ColumnsStep({ draft, onDone }: { draft: Draft; onDone: () => voi
             choices.defaultUnit ? format.unit(choices.defaultUnit) : t('pricelists.preview.none')
           }
           onPress={() => chooseDefaultUnit(ownUnits, choices.defaultUnit)}
+        />
+        <ButtonField
+          label={t('import.rates.tax')}
+          text={
+            preview.taxIncluded ? format.percent(preview.taxIncluded) : t('pricelists.preview.none')
+          }
+          onPress={() => draft.openStep('rates')}
         />
         {preview.encoding !== null && (
           <ButtonField

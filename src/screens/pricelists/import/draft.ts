@@ -7,7 +7,7 @@ import {
   type PreviewColumn,
 } from '@/import';
 
-export type Step = 'columns' | 'units';
+export type Step = 'sheets' | 'columns' | 'units' | 'rates';
 export type Choose = (changes: Partial<ImportChoices>) => void;
 
 /** An import that is being looked over. */
@@ -20,20 +20,39 @@ export interface Draft {
   openStep: (step: Step) => void;
 }
 
+export interface StepProps {
+  draft: Draft;
+  onDone: () => void;
+}
+
+const NAMED = 3;
+
+/** The first few of many. */
+export function someOf(names: readonly string[]): string {
+  return names.slice(0, NAMED).join(', ') + (names.length > NAMED ? '…' : '');
+}
+
 export function columnTitle({ letter, header }: PreviewColumn): string {
   return header ? `${letter} · ${header}` : letter;
 }
 
-/** Gives a column a role, or none, and pins the other columns so that only this one changes. */
+/**
+ * Gives a column a role, or none. The other columns keep theirs, so that only this one changes, and
+ * last time's file is no longer compared with: the user has now seen this one's columns.
+ */
 export function withRole(
-  { columns, sheet }: ImportPreview,
-  chosen: PreviewColumn,
+  { preview, choices }: Draft,
+  chosen: PreviewColumn | undefined,
   role: ColumnRole | null,
 ): Partial<ImportChoices> {
-  const entries = COLUMN_ROLES.map((each) => {
+  const isOpen = (each: ColumnRole) =>
+    each === 'discount' && each !== role && !choices.columns?.discount && chosen?.role !== each;
+  const entries = COLUMN_ROLES.flatMap((each) => {
     const column =
-      each === role ? chosen : columns.find((other) => other !== chosen && other.role === each);
-    return [each, column ? { index: column.index, header: column.header } : null] as const;
+      each === role ? chosen : preview.columns.find((it) => it !== chosen && it.role === each);
+    // Choosing the discount's column says that it is to be taken off, which may still be a question.
+    if (column && isOpen(each)) return [];
+    return [[each, column ? { index: column.index, header: column.header } : null] as const];
   });
-  return { sheet, columns: Object.fromEntries(entries) };
+  return { columns: Object.fromEntries(entries), last: { ...choices.last, columns: undefined } };
 }

@@ -1,55 +1,94 @@
+import { useSettings } from '@/data/reads';
 import type { ItemChange, ItemFields } from '@/domain/catalogue/pricelist';
-import type { Locale } from '@/i18n/locale';
-import { FIELD_ROLES, type FieldRole, type RejectedRow, type SkippedRow } from '@/import';
+import { decimalsOf } from '@/domain/numbers/currency';
+import type { Price } from '@/domain/numbers/decimal';
+import type { ColumnRole, RejectedRow, SkippedRow } from '@/import';
 import { ItemRow } from '@/parts/catalogue/item-row';
+import { joinDetails } from '@/ui/lists/details';
 import { Row } from '@/ui/lists/row';
 import { useLocale } from '@/ui/theme/locale';
 
 export type Entry = ItemFields | ItemChange | RejectedRow | SkippedRow;
 
 const LONGEST_QUOTE = 60;
+/** Saved with an item, and not shown by its row anyway. */
+const EXTRAS = ['taxRate', 'labour', 'material', 'cost', 'packSize', 'discountGroup'] as const;
+/** These rows have no fault: they wait for an answer from the user. */
+const WAITING: readonly RejectedRow['reason'][] = ['unknownUnit', 'noRate', 'ambiguousNumber'];
+
+const shorten = (text: string) =>
+  text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE)}…` : text;
 
 export function EntryRow({ entry }: { entry: Entry }) {
-  const locale = useLocale();
-  const { t } = locale;
-  if ('before' in entry) return <ItemRow item={entry.after} note={differences(entry, locale)} />;
-  if (!('reason' in entry)) return <ItemRow item={entry} note={extras(entry, locale)} />;
+  const { t } = useLocale();
+  if ('before' in entry) return <ChangedItem {...entry} />;
+  if (!('reason' in entry)) return <NewItem item={entry} />;
 
-  const row = t('pricelists.preview.row', { row: entry.row });
+  const place = joinDetails(entry.sheet ?? '', t('pricelists.preview.row', { row: entry.row }));
   if ('text' in entry) {
-    return <Row title={entry.text} detail={`${row} · ${t(`import.skipped.${entry.reason}`)}`} />;
+    return <Row title={entry.text} detail={`${place} · ${t(`import.skipped.${entry.reason}`)}`} />;
   }
-  const text = entry.value.slice(0, LONGEST_QUOTE);
+  const text = shorten(entry.value);
   const quote = text && ` ${t('pricelists.preview.quoted', { text })}`;
-  const detail = `${row} · ${t(`import.rejected.${entry.reason}`)}${quote}`;
-  return <Row title={entry.description || row} detail={detail} detailColor="danger" />;
+  return (
+    <Row
+      title={entry.description || place}
+      detail={`${place} · ${t(`import.rejected.${entry.reason}`)}${quote}`}
+      detailColor={WAITING.includes(entry.reason) ? undefined : 'danger'}
+    />
+  );
 }
 
-function asText(item: ItemFields, { format }: Locale): Record<FieldRole, string> {
-  const { code, description, category, unit, unitPrice, cost, packSize } = item;
-  return {
-    code,
-    description,
-    category,
-    unit: format.unit(unit),
-    price: unitPrice === null ? '' : format.price(unitPrice),
-    cost: cost === null ? '' : format.price(cost),
-    packSize: packSize === null ? '' : format.quantity(packSize, unit),
-  };
+function NewItem({ item }: { item: ItemFields }) {
+  const { t } = useLocale();
+  const { price, fieldsOf } = useFieldTexts();
+  const fields = fieldsOf(item);
+  const isConverted = item.listPrice !== null && item.listPrice !== item.fullPrice;
+  const note = joinDetails(
+    isConverted && t('import.inFile', { price: price(item.listPrice) }),
+    ...EXTRAS.map((role) => fields[role] && `${t(`import.role.${role}`)} ${fields[role]}`),
+  );
+  return <ItemRow item={item} note={note} />;
 }
 
-/** What is saved with an item beyond what its row shows anyway. */
-function extras(item: ItemFields, locale: Locale): string {
-  const text = asText(item, locale);
-  return (['cost', 'packSize'] as const)
-    .filter((role) => text[role] !== '')
-    .map((role) => `${locale.t(`import.role.${role}`)} ${text[role]}`)
-    .join(' · ');
+function ChangedItem({ before, after }: ItemChange) {
+  const { t } = useLocale();
+  const { fieldsOf } = useFieldTexts();
+  const [was, is] = [fieldsOf(before), fieldsOf(after)];
+  const changes = (Object.keys(was) as (keyof typeof was)[])
+    .filter((role) => was[role] !== is[role])
+    .map((role) => {
+      const [from, to] = [was[role], is[role]].map((text) => shorten(text) || '–');
+      return `${t(`import.role.${role}`)} ${from} → ${to}`;
+    });
+  return <ItemRow item={after} note={joinDetails(...changes)} />;
 }
 
-function differences({ before, after }: ItemChange, locale: Locale): string {
-  const [was, is] = [asText(before, locale), asText(after, locale)];
-  return FIELD_ROLES.filter((role) => was[role] !== is[role])
-    .map((role) => `${locale.t(`import.role.${role}`)} ${was[role] || '–'} → ${is[role] || '–'}`)
-    .join(' · ');
+function useFieldTexts() {
+  const { format } = useLocale();
+  const decimals = decimalsOf(useSettings().currency);
+  const price = (value: Price | null) => (value === null ? '' : format.price(value, decimals));
+  const fieldsOf = (item: ItemFields) =>
+    ({
+      code: item.code,
+      description: item.description,
+      unit: format.unit(item.unit),
+      price: price(item.unitPrice),
+      category: item.category,
+      cost: price(item.cost),
+      packSize: item.packSize === null ? '' : format.quantity(item.packSize, item.unit),
+      fullPrice: price(item.fullPrice),
+      minQuantity: item.breaks
+        .map((it) => `${format.quantity(it.from)}: ${price(it.price)}`)
+        .join(', '),
+      discountGroup: item.discountGroup,
+      taxRate: item.taxRate === null ? '' : format.percent(item.taxRate),
+      labour: price(item.labour),
+      material: price(item.material),
+      parentText: item.parentText,
+      longText: item.longText,
+      barcode: item.barcode,
+      makerCode: item.makerCode,
+    }) satisfies Partial<Record<ColumnRole, string>>;
+  return { price, fieldsOf };
 }

@@ -1,33 +1,35 @@
 import { usePreventRemove } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 
 import { useNavigator } from '@/data/navigation';
+import { useSettings } from '@/data/reads';
 import type { PricelistKind } from '@/domain/catalogue/pricelist';
 import type { Unit } from '@/domain/catalogue/units';
-import type { ImportChoices } from '@/import';
+import { type ImportChoices, recall, remember } from '@/import';
 import { KindSegments } from '@/parts/catalogue/kind-segments';
 import type { PickedFile } from '@/platform/pick-file';
 import type { ImportHistory } from '@/store/pricelists/read';
-import { Button } from '@/ui/controls/button';
 import type { Action } from '@/ui/controls/use-action';
 import { TextField } from '@/ui/forms/fields/text-field';
-import { Pair, Stack } from '@/ui/layout/layout';
+import { Stack } from '@/ui/layout/layout';
 import { Progress } from '@/ui/layout/progress';
 import { Screen } from '@/ui/layout/screen';
+import { useDialogs } from '@/ui/overlays/dialogs';
 import { useLocale } from '@/ui/theme/locale';
 
 import { ChoiceRows } from './choice-rows';
 import { ColumnsStep } from './columns-step';
 import type { Draft, Step } from './draft';
-import { nameFromFile } from './name-from-file';
+import { KeepMine, Notices } from './notices';
 import { PreviewRows } from './preview-rows';
-import { EditedPrices, Questions } from './questions';
+import { Questions } from './questions';
+import { RatesStep } from './rates-step';
 import { Refused } from './refused';
+import { SheetsStep } from './sheets-step';
 import { UnitsStep } from './units-step';
 import { usePreview } from './use-preview';
 import { useSaveImport } from './use-save-import';
-import { Working } from './working';
+import { CancelAndConfirm, Working } from './working';
 
 interface Props {
   file: PickedFile;
@@ -38,23 +40,24 @@ interface Props {
   chooseFile: Action;
 }
 
+const STEPS = { sheets: SheetsStep, columns: ColumnsStep, units: UnitsStep, rates: RatesStep };
+
 export function ImportFlow({ file, kind, ownUnits, history, chooseFile }: Props) {
-  const { t } = useLocale();
-  const navigator = useNavigator();
-  const [choices, setChoices] = useState<ImportChoices>(() => ({
-    ...JSON.parse(history?.importChoices ?? '{}'),
-    kind: history?.kind ?? kind,
-  }));
+  const { t, format } = useLocale();
+  const [navigator, dialogs, { currency }] = [useNavigator(), useDialogs(), useSettings()];
+  const [choices, setChoices] = useState<ImportChoices>(() =>
+    history ? recall(history.importChoices, history.kind, currency) : { kind },
+  );
   const [name, setName] = useState(history?.name ?? nameFromFile(file.name));
-  const [keepsEditedPrices, setKeepsEditedPrices] = useState(false);
+  const [keeps, setKeeps] = useState({ keepsEditedPrices: false, keepsCorrections: true });
   const [step, openStep] = useState<Step | null>(null);
   const { sheets, preview, plan, isOutdated, error, progress } = usePreview(
     file,
     choices,
-    ownUnits,
-    history && { items: history.items, keepsEditedPrices },
+    { ownUnits, currency },
+    history && { items: history.items, keeps },
   );
-  const { saving, saveNewList, saveReimport } = useSaveImport(file.name, choices);
+  const { saving, saveNewList, saveReimport } = useSaveImport();
   const closeStep = () => openStep(null);
   usePreventRemove(step !== null && !error, closeStep);
 
@@ -67,48 +70,54 @@ export function ImportFlow({ file, kind, ownUnits, history, chooseFile }: Props)
   if (saving) {
     // Once every row is written, the commit cannot be called back.
     const onCancel = saving.progress < 1 ? saving.cancel : undefined;
-    return (
-      <Working
-        {...{ bar, onCancel }}
-        label={t('pricelists.preview.saving')}
-        done={saving.progress}
-      />
-    );
+    const label = t('pricelists.preview.saving');
+    return <Working {...{ bar, label, onCancel }} done={saving.progress} />;
   }
-  if (!preview)
-    return (
-      <Working bar={bar} label={t('pricelists.preview.reading')} done={progress} onCancel={leave} />
-    );
+  if (!preview) {
+    const label = t('pricelists.preview.reading');
+    return <Working {...{ bar, label }} done={progress} onCancel={leave} />;
+  }
 
   const draft: Draft = { preview, choices, ownUnits, choose, openStep, isNewList: !history };
-  if (step === 'columns') return <ColumnsStep draft={draft} onDone={closeStep} />;
-  if (step === 'units') return <UnitsStep draft={draft} onDone={closeStep} />;
+  if (step) {
+    const StepScreen = STEPS[step];
+    return <StepScreen draft={draft} onDone={closeStep} />;
+  }
 
   const hasName = name.trim() !== '';
-  const hasOpenQuestion = preview.decimalQuestion !== null && !choices.decimalMark;
-  const isReady = hasName && !isOutdated && !hasOpenQuestion && preview.accepted.length > 0;
-  const confirm = () =>
-    history && plan ? saveReimport(history.id, plan) : saveNewList(name.trim(), preview.accepted);
+  const isSettled = !isOutdated && preview.questions.length === 0;
+  const isReady = hasName && isSettled && preview.accepted.length > 0;
+  // Until the questions are answered, a comparison would report changes that are none.
+  const shownPlan = preview.questions.length === 0 ? plan : undefined;
+
+  const confirm = async () => {
+    const source = {
+      sourceFileName: file.name,
+      importChoices: remember(choices, preview, currency),
+    };
+    if (!history || !plan) {
+      return saveNewList({ ...source, name: name.trim(), kind: choices.kind }, preview.accepted);
+    }
+    const removal = {
+      title: t('import.removesMost.title', {
+        removed: format.count(plan.removed.length),
+        all: format.count(history.items.length),
+      }),
+      message: t('import.removesMost.message'),
+      confirm: t('import.removesMost.confirm'),
+      destructive: true,
+    };
+    if (plan.removesMost && !(await dialogs.confirm(removal))) return;
+    await saveReimport(history.id, source, plan);
+  };
 
   return (
     <Screen
       {...bar}
       layout="fill"
-      footer={
-        <Pair>
-          <Button grow label={t('common.cancel')} onPress={leave} />
-          <Button
-            grow
-            variant="primary"
-            icon={Check}
-            label={t('pricelists.preview.confirm')}
-            disabled={!isReady}
-            onPress={confirm}
-          />
-        </Pair>
-      }
+      footer={<CancelAndConfirm onCancel={leave} onConfirm={isReady ? confirm : undefined} />}
     >
-      <PreviewRows preview={preview} plan={plan}>
+      <PreviewRows preview={preview} plan={shownPlan}>
         <Stack padded>
           {!history && (
             <>
@@ -124,17 +133,32 @@ export function ImportFlow({ file, kind, ownUnits, history, chooseFile }: Props)
           {isOutdated && progress > 0 && progress < 1 && (
             <Progress label={t('pricelists.preview.reading')} done={progress} />
           )}
-          <Questions {...draft} />
-          {plan && (
-            <EditedPrices
-              edited={plan.edited}
-              areKept={keepsEditedPrices}
-              onChange={setKeepsEditedPrices}
-            />
-          )}
+          <Questions draft={draft} />
+          <Notices draft={draft} />
+          <KeepMine
+            subject="prices"
+            changes={shownPlan?.edited ?? []}
+            areKept={keeps.keepsEditedPrices}
+            onChange={(keepsEditedPrices) => setKeeps({ ...keeps, keepsEditedPrices })}
+          />
+          <KeepMine
+            subject="corrections"
+            changes={shownPlan?.corrected ?? []}
+            areKept={keeps.keepsCorrections}
+            onChange={(keepsCorrections) => setKeeps({ ...keeps, keepsCorrections })}
+          />
         </Stack>
-        <ChoiceRows {...draft} />
+        <ChoiceRows draft={draft} />
       </PreviewRows>
     </Screen>
   );
+}
+
+/** "merchant-2027.xlsx" gives "Merchant 2027". */
+function nameFromFile(fileName: string): string {
+  const words = fileName
+    .replace(/\.[a-z]+$/i, '')
+    .replace(/[-_\s]+/g, ' ')
+    .trim();
+  return words.charAt(0).toUpperCase() + words.slice(1);
 }

@@ -28,6 +28,7 @@ test('a guessed price is pointed out, and a second column can continue the descr
   await see('Check the prices: column D · Account is a guess.');
   await tap('Choose columns');
   await tap(/^B · Bore/);
+  await tap('More about the item…');
   await tap('Description, continued');
   await tap('Done');
   await see('Copper pipe 15 mm');
@@ -103,7 +104,7 @@ test('a chosen column and a mapped unit are saved, and remembered when the colum
   await tap(/^E · members/);
   await tap('Price');
   await tap('Done');
-  await tap('Other units');
+  await tap('Units');
   await tap(/^sq/);
   await tap('m²');
   await tap('Done');

@@ -10,7 +10,15 @@ import { Text } from '@/ui/theme/text';
 import { type Entry, EntryRow } from './entry-row';
 import { Tabs } from './tabs';
 
-const CHANGES = ['dearer', 'cheaper', 'added', 'removed', 'revised', 'edited'] as const;
+const CHANGES = [
+  'dearer',
+  'cheaper',
+  'added',
+  'removed',
+  'revised',
+  'edited',
+  'corrected',
+] as const;
 const ROWS = ['accepted', 'rejected', 'skipped'] as const;
 type Group = (typeof CHANGES)[number] | (typeof ROWS)[number];
 

@@ -1,150 +1,96 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Scale from 'lucide-react-native/icons/scale';
+import CircleHelp from 'lucide-react-native/icons/circle-question-mark';
 
-import type { ItemChange } from '@/domain/catalogue/pricelist';
-import type { DecimalQuestion } from '@/import';
+import { useSettings } from '@/data/reads';
+import type { Question } from '@/import';
+import type { ButtonProps } from '@/ui/controls/button';
 import { Banner } from '@/ui/layout/banner';
 import { useLocale } from '@/ui/theme/locale';
 
-import { columnTitle, type Draft } from './draft';
+import { columnTitle, type Draft, withRole } from './draft';
+import { questionText } from './question-text';
 import { useChoosers } from './use-choosers';
 
-const NAMED = 3;
-
-/** The first few of many. */
-export function someOf(names: readonly string[]): string {
-  return names.slice(0, NAMED).join(', ') + (names.length > NAMED ? '…' : '');
+/** What only the user can settle. Confirm waits for these. */
+export function Questions({ draft }: { draft: Draft }) {
+  return draft.preview.questions.map((question, index) => (
+    <QuestionBanner key={index} draft={draft} question={question} />
+  ));
 }
 
-/** What the user has to know or decide before confirming. */
-export function Questions(draft: Draft) {
-  const { t, format } = useLocale();
-  const { preview, choices, ownUnits, choose, openStep } = draft;
-  const { missing, accepted, rejected, decimalQuestion, stoppedAtRow } = preview;
-  const { chooseDefaultUnit } = useChoosers(choose);
-  const oneUnit = {
-    label: t('pricelists.preview.oneUnit'),
-    onPress: () => chooseDefaultUnit(ownUnits),
-  };
-  const columns = {
-    label: t('pricelists.preview.chooseColumns'),
-    onPress: () => openStep('columns'),
-  };
+function QuestionBanner({ draft, question }: { draft: Draft; question: Question }) {
+  const locale = useLocale();
+  const { currency } = useSettings();
+  const answers = useAnswers(draft, question);
+  return (
+    <Banner icon={CircleHelp} title={questionText(question, locale, currency)} actions={answers} />
+  );
+}
 
-  if (missing.length > 0) {
-    const headers = missing.map((role) => t(`import.role.${role}`)).join(', ');
-    const asProducts = {
-      label: t('pricelists.preview.asProducts'),
-      onPress: () => choose({ kind: 'product' }),
-    };
-    return (
-      <Banner
-        tone="danger"
-        icon={CircleAlert}
-        title={t('import.missingColumns', { headers })}
-        actions={[
-          columns,
-          ...(missing.includes('unit') ? [oneUnit] : []),
-          ...(missing.includes('price') && draft.isNewList ? [asProducts] : []),
-        ]}
-      />
-    );
+function useAnswers(draft: Draft, question: Question): ButtonProps[] {
+  const { preview, choices, choose, openStep } = draft;
+  const { t, format } = useLocale();
+  const settings = useSettings();
+  const { chooseSheet } = useChoosers(choose);
+  const answer = (label: string, changes: Parameters<typeof choose>[0]) => ({
+    label,
+    onPress: () => choose(changes),
+  });
+  const enter = (rate: 'enterTax' | 'enterRate') => ({
+    label: t(`import.answer.${rate}`),
+    onPress: () => openStep('rates'),
+  });
+
+  switch (question.kind) {
+    case 'sameItems':
+    case 'lostSheet': {
+      const tables = [preview.sheet, ...preview.moreSheets, ...preview.otherSheets];
+      const sheets = preview.sheets.filter(({ name }) => tables.includes(name));
+      return [
+        { label: t('pricelists.preview.chooseSheet'), onPress: () => chooseSheet(sheets) },
+        { label: t('import.answer.severalSheets'), onPress: () => openStep('sheets') },
+      ];
+    }
+    case 'changedColumn': {
+      const column = preview.columns.find(({ role }) => role === question.role);
+      const keep = column
+        ? t('import.answer.useColumn', { column: columnTitle(column) })
+        : t('import.answer.noColumn');
+      return [
+        { label: t('pricelists.preview.chooseColumns'), onPress: () => openStep('columns') },
+        answer(keep, withRole(draft, column, question.role)),
+      ];
+    }
+    case 'discountTaken':
+      return [
+        answer(t('import.answer.alreadyOff'), { columns: { ...choices.columns, discount: null } }),
+        answer(t('import.answer.takeOff'), {
+          columns: { ...choices.columns, discount: question.discount },
+        }),
+      ];
+    case 'decimal':
+      return (['.', ','] as const).map((decimalMark) => {
+        const value = question.readings[decimalMark].replace('.', format.decimalMark);
+        return answer(t('pricelists.preview.means', { value }), { decimalMark });
+      });
+    case 'taxIncluded':
+    case 'gross': {
+      const usual = settings.chargesTax ? settings.vatRate : settings.purchaseTaxRate;
+      const rate = question.rate ?? usual;
+      const label = rate ? t('import.answer.includesTax', { rate: format.percent(rate) }) : '';
+      return [
+        answer(t('import.answer.noTax'), { taxIncluded: 0 }),
+        enter('enterTax'),
+        ...(rate ? [answer(label, { taxIncluded: rate })] : []),
+      ];
+    }
+    case 'rate':
+      return [
+        answer(t('import.answer.ownCurrency', { own: settings.currency }), {
+          rates: { ...choices.rates, [question.currency]: '1' },
+        }),
+        enter('enterRate'),
+      ];
+    case 'currencies':
+      return [enter('enterRate')];
   }
-
-  const guessedPrice = preview.columns.find(({ role, guessed }) => role === 'price' && guessed);
-  const withoutUnit = rejected.filter(({ reason }) => reason === 'noUnit').length;
-  return (
-    <>
-      {accepted.length + rejected.length === 0 && (
-        <Banner tone="danger" icon={CircleAlert} title={t('import.noRows')} />
-      )}
-      {decimalQuestion && !choices.decimalMark && (
-        <DecimalBanner question={decimalQuestion} choose={choose} />
-      )}
-      {guessedPrice && (
-        <Banner
-          icon={CircleAlert}
-          title={t('import.priceGuessed', { column: columnTitle(guessedPrice) })}
-          actions={[columns]}
-        />
-      )}
-      <UnknownUnits {...draft} />
-      {withoutUnit > 0 && (
-        <Banner
-          icon={Scale}
-          title={t('pricelists.preview.withoutUnit', { count: withoutUnit })}
-          actions={[{ ...oneUnit, label: t('common.choose') }]}
-        />
-      )}
-      {stoppedAtRow !== null && (
-        <Banner tone="info" title={t('import.stoppedAtRow', { row: format.count(stoppedAtRow) })} />
-      )}
-    </>
-  );
-}
-
-function DecimalBanner({
-  question,
-  choose,
-}: Pick<Draft, 'choose'> & { question: DecimalQuestion }) {
-  const { t, format } = useLocale();
-  const { row, text, readings } = question;
-  const reading = (mark: '.' | ',') => readings[mark].replace('.', format.decimalMark);
-  return (
-    <Banner
-      icon={CircleAlert}
-      title={t('import.decimalQuestion', { row, text, point: reading('.'), comma: reading(',') })}
-      actions={(['.', ','] as const).map((decimalMark) => ({
-        label: t('pricelists.preview.means', { value: reading(decimalMark) }),
-        onPress: () => choose({ decimalMark }),
-      }))}
-    />
-  );
-}
-
-function UnknownUnits({ preview, choices, choose }: Draft) {
-  const { t, format } = useLocale();
-  const open = preview.unknownUnits.filter(({ unit }) => unit === null);
-  if (open.length === 0) return null;
-  const keep = () => {
-    const mapped = Object.entries(choices.units ?? {}).filter(([, unit]) => unit !== null);
-    choose({ keepUnits: true, units: Object.fromEntries(mapped) });
-  };
-  return (
-    <Banner
-      icon={Scale}
-      title={t('pricelists.preview.otherUnits', {
-        count: open.reduce((rows, { count }) => rows + count, 0),
-      })}
-      detail={someOf(open.map(({ spelling, count }) => `${spelling} (${format.count(count)})`))}
-      actions={[{ label: t('pricelists.preview.keepUnits'), onPress: keep }]}
-    />
-  );
-}
-
-interface EditedProps {
-  edited: readonly ItemChange[];
-  areKept: boolean;
-  onChange: (areKept: boolean) => void;
-}
-
-export function EditedPrices({ edited, areKept, onChange }: EditedProps) {
-  const { t } = useLocale();
-  if (edited.length === 0) return null;
-  const state = areKept ? 'kept' : 'overwritten';
-  return (
-    <Banner
-      icon={Pencil}
-      tone={areKept ? 'info' : 'warning'}
-      title={t(`pricelists.reimport.${state}`, { count: edited.length })}
-      detail={someOf(edited.map(({ before }) => before.description))}
-      actions={[
-        {
-          label: t(areKept ? 'pricelists.reimport.overwrite' : 'pricelists.reimport.keep'),
-          onPress: () => onChange(!areKept),
-        },
-      ]}
-    />
-  );
 }

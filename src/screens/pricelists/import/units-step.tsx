@@ -1,5 +1,5 @@
-import type { Unit } from '@/domain/catalogue/units';
-import type { UnknownUnit } from '@/import';
+import { isBuiltInUnit, type Unit } from '@/domain/catalogue/units';
+import { type FileUnit, MILLILITRE } from '@/import';
 import { Button } from '@/ui/controls/button';
 import { Badge } from '@/ui/layout/badge';
 import { Screen } from '@/ui/layout/screen';
@@ -8,34 +8,40 @@ import { Row } from '@/ui/lists/row';
 import { useDialogs } from '@/ui/overlays/dialogs';
 import { useLocale } from '@/ui/theme/locale';
 
-import type { Draft } from './draft';
+import type { StepProps } from './draft';
 import { useChoosers } from './use-choosers';
 
-/** Each unit that the app does not know: kept, read as another, or left out. */
-export function UnitsStep({ draft, onDone }: { draft: Draft; onDone: () => void }) {
+/** Each of the file's units: kept, read as another, or left out. */
+export function UnitsStep({ draft, onDone }: StepProps) {
   const { preview, choices, ownUnits, choose } = draft;
   const { t, format } = useLocale();
   const dialogs = useDialogs();
   const { unitOptions } = useChoosers(choose);
 
-  async function decide({ key, spelling, unit }: UnknownUnit) {
+  async function decide({ key, spelling, unit }: FileUnit) {
     const kept = preview.unknownUnits.flatMap((other) => (other.key !== key && other.unit) || []);
     const decision = await dialogs.choose<Unit | null>({
       title: spelling,
       message: t('pricelists.preview.unitHint'),
       options: [
-        { value: spelling, label: t('pricelists.preview.keepUnit') },
+        ...(isBuiltInUnit(spelling)
+          ? []
+          : [{ value: spelling, label: t('pricelists.preview.keepUnit') }]),
+        ...(spelling === 'ml' ? [{ value: MILLILITRE, label: t('import.millilitres') }] : []),
         { value: null, label: t('pricelists.preview.leaveOut') },
-        ...unitOptions([...ownUnits, ...kept]).filter(({ value }) => value !== spelling),
+        ...unitOptions([...ownUnits, ...kept]).filter(
+          ({ value }) => value !== spelling || isBuiltInUnit(value),
+        ),
       ],
       chosen: unit,
     });
     if (decision !== undefined) choose({ units: { ...choices.units, [key]: decision } });
   }
 
-  function verdict({ spelling, unit }: UnknownUnit) {
-    if (unit === null) return <Badge tone="danger" label={t('pricelists.preview.leaveOut')} />;
-    if (unit === spelling) return <Badge tone="success" label={t('pricelists.preview.keepUnit')} />;
+  function verdict({ spelling, unit }: FileUnit) {
+    if (unit === null) return <Badge tone="warning" label={t('pricelists.preview.leaveOut')} />;
+    if (format.unit(unit) === spelling)
+      return <Badge tone="success" label={t('pricelists.preview.keepUnit')} />;
     return <Badge tone="info" label={`→ ${format.unit(unit)}`} />;
   }
 
@@ -47,7 +53,7 @@ export function UnitsStep({ draft, onDone }: { draft: Draft; onDone: () => void 
       footer={<Button variant="primary" label={t('common.done')} onPress={onDone} />}
     >
       <List
-        data={preview.unknownUnits}
+        data={[...preview.unknownUnits, ...preview.knownUnits]}
         keyExtractor={({ key }) => key}
         renderItem={({ item }) => (
           <Row

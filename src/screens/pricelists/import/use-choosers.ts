@@ -27,7 +27,9 @@ export function useChoosers(choose: Choose) {
         detail: hidden ? t('pricelists.preview.hiddenSheet') : undefined,
       }));
       const sheet = await dialogs.choose({ title: t('pricelists.preview.sheet'), options, chosen });
-      if (sheet !== undefined && sheet !== chosen) choose({ sheet, columns: undefined });
+      if (sheet === undefined || sheet === chosen) return;
+      // Columns are chosen anew for another sheet, but follow one that has only been renamed.
+      choose({ sheet, moreSheets: undefined, ...(chosen !== undefined && { columns: undefined }) });
     },
 
     async chooseEncoding(chosen = '') {

@@ -12,11 +12,11 @@ import type { PickedFile } from '@/platform/pick-file';
 export function usePreview(
   file: PickedFile,
   choices: ImportChoices,
-  ownUnits: readonly Unit[],
-  reimport: { items: readonly StoredItem[]; keepsEditedPrices: boolean } | undefined,
+  { ownUnits, currency }: { ownUnits: readonly Unit[]; currency: string },
+  reimport: { items: readonly StoredItem[]; keeps: Parameters<typeof planReimport>[2] } | undefined,
 ) {
   const [progress, onProgress] = useProgress();
-  const { items, keepsEditedPrices = false } = reimport ?? {};
+  const { items, keeps } = reimport ?? {};
 
   const openFile = useCallback(
     async (signal: AbortSignal) => {
@@ -32,12 +32,11 @@ export function usePreview(
     async (signal: AbortSignal) => {
       if (!workbook) return undefined;
       const pace = createPace({ signal, onProgress });
-      const preview = await previewImport(workbook, choices, { ownUnits, pace });
-      const plan =
-        items && (await planReimport(items, preview.accepted, { keepsEditedPrices, pace }));
+      const preview = await previewImport(workbook, choices, { ownUnits, currency, pace });
+      const plan = items && (await planReimport(items, preview.accepted, { ...keeps, pace }));
       return { preview, plan };
     },
-    [workbook, choices, ownUnits, items, keepsEditedPrices, onProgress],
+    [workbook, choices, ownUnits, currency, items, keeps, onProgress],
   );
   const read = useTask(readRows);
 

@@ -2,8 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useNavigator } from '@/data/navigation';
 import { useStore } from '@/data/reads';
-import type { ItemChanges, ItemFields } from '@/domain/catalogue/pricelist';
-import type { ImportChoices } from '@/import';
+import type { ItemChanges, ItemFields, PricelistFields } from '@/domain/catalogue/pricelist';
 import type { Pace } from '@/pacing/pace';
 import { listAffectedEstimates } from '@/store/ordering/price-rises';
 import { createPricelist, reimportPricelist } from '@/store/pricelists/lists';
@@ -12,13 +11,17 @@ import { useLocale } from '@/ui/theme/locale';
 
 import { useProgress } from './use-preview';
 
+interface Source {
+  sourceFileName: string;
+  importChoices: string;
+}
+
 /** Saves what the preview shows in one transaction, which Cancel or a failure takes back whole. */
-export function useSaveImport(sourceFileName: string, choices: ImportChoices) {
+export function useSaveImport() {
   const { t } = useLocale();
   const [store, navigator] = [useStore(), useNavigator()];
   const [running, setRunning] = useState<AbortController | null>(null);
   const [progress, showProgress] = useProgress();
-  const source = { sourceFileName, importChoices: JSON.stringify(choices) };
   useEffect(() => () => running?.abort(), [running]);
 
   /** Whether the write went through with the user still here to be led on. */
@@ -39,15 +42,17 @@ export function useSaveImport(sourceFileName: string, choices: ImportChoices) {
     }
   }
 
-  async function saveNewList(name: string, rows: readonly ItemFields[]) {
-    const fields = { name, kind: choices.kind, ...source };
+  async function saveNewList(
+    fields: Source & Pick<PricelistFields, 'name' | 'kind'>,
+    rows: readonly ItemFields[],
+  ) {
     const isSaved = await run((report) => store.write(createPricelist, fields, rows, report));
     if (!isSaved) return;
     showToast({ message: t('pricelists.preview.done', { count: rows.length }) });
     navigator.goBack();
   }
 
-  async function saveReimport(id: string, changes: ItemChanges) {
+  async function saveReimport(id: string, source: Source, changes: ItemChanges) {
     const isSaved = await run((report) =>
       store.write(reimportPricelist, id, source, changes, report),
     );

@@ -1,5 +1,9 @@
-import { type ColumnProfile, headed, mentions } from '../table/column-profile';
-import { wordsOf } from '../table/header-meaning';
+import type { Cell } from '@/spreadsheet/read/cells';
+import type { NumberFormat } from '@/spreadsheet/read/number-format';
+
+import { wordsInFormat } from './cell-kind';
+import { type ColumnProfile, headed, mentions } from './column-profile';
+import { wordsOf } from './header-meaning';
 
 /** "Per", "Price per" or "Price unit". Its contents tell whether it is itself the price. */
 const ENDS_IN_PER = /(?:^|[^a-z])(?:per|pro|je|par|por)\W*$|^(?:price|rate|cost).?(?:unit|uom)$/i;
@@ -32,4 +36,24 @@ export function findPriceBasis(free: ColumnProfile[]): ColumnProfile | undefined
 /** The 100 of "Price per 100", or the empty string. */
 export function basisInHeader(header: string): string {
   return PER_MANY.exec(header)?.[1]?.replace(/\D/, '') ?? '';
+}
+
+/** The end of "650.00 /1000" or "4.50 per 100". */
+const BASIS_AT_END = / ?(?:\/|\b(?:per|pro|je|par|por)) ?(1[., ]?000|100)$/i;
+const basisByFormat = new WeakMap<NumberFormat, string>();
+
+/** The 1000 of a price that its own cell, or only the cell's format, shows as "650.00 /1000". */
+export function basisInCell(cell: Cell | undefined): string {
+  if (typeof cell === 'string') {
+    return cell.endsWith('00') ? (BASIS_AT_END.exec(cell)?.[1]?.replace(/\D/, '') ?? '') : '';
+  }
+  if (typeof cell !== 'object') return '';
+  const basis = basisByFormat.get(cell.format) ?? basisInHeader(` ${wordsInFormat(cell.format)}`);
+  basisByFormat.set(cell.format, basis);
+  return basis;
+}
+
+/** The cell without the basis that `basisInCell` finds in its text. */
+export function withoutBasis(cell: Cell | undefined): Cell | undefined {
+  return typeof cell === 'string' && cell.endsWith('00') ? cell.replace(BASIS_AT_END, '') : cell;
 }

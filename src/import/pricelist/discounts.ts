@@ -1,0 +1,129 @@
+import { divide, type Fraction, fraction, multiply, subtract } from '@/domain/numbers/fraction';
+import { cellText } from '@/spreadsheet/read/cell-text';
+import type { Cell } from '@/spreadsheet/read/cells';
+
+import { type ColumnProfile, type Found, headed, mentions } from '../table/column-profile';
+import { holds, valueOf } from '../table/column-sums';
+import { createCurrencyReader, currenciesInWords } from '../table/currencies';
+import { saysNet, wordsOf } from '../table/header-meaning';
+import { exactly } from '../table/number-column';
+import { readWrittenNumber } from '../table/number-text';
+import { createPercentReader } from '../table/percent-column';
+
+const WHOLE = fraction(1);
+const HUNDRED = fraction(100);
+const NO_DISCOUNT = /^(?:[-–—]*|n\/?a|none|nil)$/i;
+const NET = /^(?:n|net|nett|netto|neto|nto|líquido)\.?$/i;
+const MOST_COMPARED = 8;
+
+/** What a discount cell makes of a price. `net` is a price that the supplier allows no discount on. */
+export type Discount = ((price: Fraction) => Fraction) | 'none' | 'net' | 'unclear';
+
+const holdsGroups = ({ texts }: ColumnProfile) => {
+  const filled = texts.filter((text) => !NO_DISCOUNT.test(text) && !NET.test(text));
+  return filled.filter((text) => /^[a-z]/i.test(text)).length > filled.length / 2;
+};
+
+/** With "Discount 2" and so on, which are taken off one after the other. */
+export function findDiscount(free: ColumnProfile[]): Found | undefined {
+  const filled = headed(free, 'discount', 'multiplier').filter(
+    (column) => column.filled > 0 && !holdsGroups(column),
+  );
+  const column = filled.find((each) => !statesAmounts(each)) ?? filled[0];
+  if (!column) return undefined;
+  const words = ({ header }: ColumnProfile) => wordsOf(header).join();
+  const others = filled.filter(
+    (other) =>
+      other !== column &&
+      words(other) === words(column) &&
+      /\b[2-4]\W*$|\D[2-4]$/.test(other.header),
+  );
+  return { column, others, guessed: filled.length > others.length + 1 };
+}
+
+export function findDiscountGroup(free: ColumnProfile[]): ColumnProfile | undefined {
+  return headed(free, 'discountGroup')[0] ?? headed(free, 'discount').find(holdsGroups);
+}
+
+/** The column that is another one less the discount. */
+export function findNetPrice(free: ColumnProfile[]): ColumnProfile | undefined {
+  const prices = figuresAmong(free);
+  return prices.find((net) => prices.some((list) => isDiscounted(list, net, free)));
+}
+
+/** The price before the discount, beside the one that is paid. A shop's price is not that. */
+export function findListPrice(free: ColumnProfile[], all: ColumnProfile[], price?: ColumnProfile) {
+  if (!price) return undefined;
+  const dearer = figuresAmong(free).filter(({ values }) =>
+    values.every((value, at) => value === null || value >= valueOf(price, at)),
+  );
+  const isPaid = mentions(price, 'paid', 'net') && !mentions(price, 'listed');
+  return (
+    dearer.find((list) => isDiscounted(list, price, all)) ??
+    dearer.find((list) => mentions(list, 'listed') && (isPaid || !findDiscount(all)))
+  );
+}
+
+/** Whether a price's header leaves open if the discount beside it is already taken off. */
+export function mayBeDiscounted(price: ColumnProfile): boolean {
+  if (mentions(price, 'listed', 'tax')) return false;
+  const words = wordsOf(price.header);
+  if (words.includes('trade')) return false;
+  return mentions(price, 'paid') || saysNet(price.header);
+}
+
+function figuresAmong(columns: ColumnProfile[]): ColumnProfile[] {
+  return headed(columns, 'price', 'cost', null)
+    .filter(({ numbers }) => numbers > 0.5)
+    .slice(0, MOST_COMPARED);
+}
+
+function isDiscounted(list: ColumnProfile, net: ColumnProfile, columns: ColumnProfile[]): boolean {
+  const found = list !== net && findDiscount(columns);
+  if (!found) return false;
+  const readers = [found.column, ...(found.others ?? [])].map(
+    (column) => [column, createDiscountReader(column)] as const,
+  );
+  const expected = (at: number) => {
+    const full = fraction(Math.round(valueOf(list, at) * 10_000), 10_000);
+    const left = readers.reduce((price, [{ texts }, read]) => {
+      const discount = read(texts[at]);
+      return typeof discount === 'function' ? discount(price) : price;
+    }, full);
+    return left === full ? 0 : Number(left.numerator) / Number(left.denominator);
+  };
+  return holds(net, expected, { least: 1 });
+}
+
+function statesAmounts({ header, meaning }: ColumnProfile): boolean {
+  return meaning.all.includes('amount') || currenciesInWords(header).length > 0;
+}
+
+/** Reads 45, 45 %, 0.45, a chain such as 30+10, a multiplier, or an amount of money. */
+export function createDiscountReader(column: ColumnProfile): (cell: Cell | undefined) => Discount {
+  const readPercent = createPercentReader(column);
+  const currenciesOf = createCurrencyReader();
+  const isInMoney = statesAmounts(column) && !column.header.includes('%');
+
+  return (cell) => {
+    const text = cellText(cell);
+    if (NO_DISCOUNT.test(text)) return 'none';
+    if (NET.test(text)) return 'net';
+    const isMultiplier = column.meaning.main === 'multiplier';
+    if (isMultiplier || (!text.includes('%') && (isInMoney || currenciesOf(cell).length > 0))) {
+      const number = readWrittenNumber(cellText(typeof cell === 'object' ? cell.value : cell));
+      if (!number || (number.ambiguous && !isMultiplier)) return 'unclear';
+      const figure = exactly(number.digits);
+      if (figure.numerator === 0n) return 'none';
+      return (price) => (isMultiplier ? multiply : subtract)(price, figure);
+    }
+
+    const steps = (text.includes('+') ? text.split('+').map((step) => step.trim()) : [cell]).map(
+      readPercent,
+    );
+    if (steps.some((step) => step === null || Number(step) > 100)) return 'unclear';
+    if (steps.every((step) => Number(step) === 0)) return 'none';
+    const shares = steps.map((step) => subtract(WHOLE, divide(exactly(step ?? '0'), HUNDRED)));
+    return (price) => shares.reduce(multiply, price);
+  };
+}

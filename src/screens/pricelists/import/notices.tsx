@@ -1,0 +1,158 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Layers from 'lucide-react-native/icons/layers';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Scale from 'lucide-react-native/icons/scale';
+
+import type { ItemChange } from '@/domain/catalogue/pricelist';
+import { Banner } from '@/ui/layout/banner';
+import { useLocale } from '@/ui/theme/locale';
+
+import { columnTitle, type Draft, someOf } from './draft';
+import { useChoosers } from './use-choosers';
+
+/** What is missing from the file, or worth a look before confirming. */
+export function Notices({ draft }: { draft: Draft }) {
+  const { t, format } = useLocale();
+  const { preview, choices, ownUnits, choose, openStep } = draft;
+  const { missing, accepted, rejected, otherSheets, questions, stoppedAtRow } = preview;
+  const { chooseDefaultUnit } = useChoosers(choose);
+  const oneUnit = {
+    label: t('pricelists.preview.oneUnit'),
+    onPress: () => chooseDefaultUnit(ownUnits),
+  };
+  const columns = {
+    label: t('pricelists.preview.chooseColumns'),
+    onPress: () => openStep('columns'),
+  };
+
+  if (missing.length > 0) {
+    const headers = missing.map((role) => t(`import.role.${role}`)).join(', ');
+    const asProducts = {
+      label: t('pricelists.preview.asProducts'),
+      onPress: () => choose({ kind: 'product' }),
+    };
+    return (
+      <Banner
+        tone="danger"
+        icon={CircleAlert}
+        title={t('import.missingColumns', { headers })}
+        actions={[
+          columns,
+          ...(missing.includes('unit') ? [oneUnit] : []),
+          ...(missing.includes('price') && draft.isNewList ? [asProducts] : []),
+        ]}
+      />
+    );
+  }
+
+  const isAsked = (...kinds: string[]) => questions.some(({ kind }) => kinds.includes(kind));
+  const guessedPrice = preview.columns.find(({ role, guessed }) => role === 'price' && guessed);
+  const withoutUnit = rejected.filter(({ reason }) => reason === 'noUnit').length;
+  return (
+    <>
+      {accepted.length + rejected.length === 0 && (
+        <Banner tone="danger" icon={CircleAlert} title={t('import.noRows')} />
+      )}
+      {guessedPrice && !isAsked('changedColumn') && (
+        <Banner
+          icon={CircleAlert}
+          title={t('import.priceGuessed', { column: columnTitle(guessedPrice) })}
+          actions={[columns]}
+        />
+      )}
+      {preview.ignoresDiscounts && (
+        <Banner
+          icon={CircleAlert}
+          title={t('import.discountUnused')}
+          actions={
+            draft.isNewList
+              ? [
+                  {
+                    label: t('import.answer.asMaterials'),
+                    onPress: () => choose({ kind: 'material' }),
+                  },
+                ]
+              : []
+          }
+        />
+      )}
+      <NewUnits draft={draft} />
+      {withoutUnit > 0 && (
+        <Banner
+          icon={Scale}
+          title={t('pricelists.preview.withoutUnit', { count: withoutUnit })}
+          actions={[{ ...oneUnit, label: t('common.choose') }]}
+        />
+      )}
+      {otherSheets.length > 0 &&
+        choices.sheet === undefined &&
+        !isAsked('sameItems', 'lostSheet') && (
+          <Banner
+            tone="info"
+            icon={Layers}
+            title={t('import.otherSheets', { sheets: someOf(otherSheets) })}
+            actions={[{ label: t('import.answer.addSheets'), onPress: () => openStep('sheets') }]}
+          />
+        )}
+      {stoppedAtRow !== null && (
+        <Banner tone="info" title={t('import.stoppedAtRow', { row: format.count(stoppedAtRow) })} />
+      )}
+    </>
+  );
+}
+
+/** Nearly every first list has a bag or an hour in it, so this is a step and not a warning. */
+function NewUnits({ draft: { preview, choices, choose } }: { draft: Draft }) {
+  const { t, format } = useLocale();
+  const open = preview.unknownUnits.filter(({ unit }) => unit === null);
+  if (open.length === 0) return null;
+  const keep = () => {
+    const others = Object.entries(choices.units ?? {}).filter(
+      ([key]) => !open.some((unit) => unit.key === key),
+    );
+    choose({ keepUnits: true, units: Object.fromEntries(others) });
+  };
+  return (
+    <Banner
+      tone="info"
+      icon={Scale}
+      title={t('pricelists.preview.otherUnits', {
+        count: open.reduce((rows, { count }) => rows + count, 0),
+      })}
+      detail={someOf(open.map(({ spelling, count }) => `${spelling} (${format.count(count)})`))}
+      actions={[{ label: t('pricelists.preview.keepUnits'), onPress: keep }]}
+    />
+  );
+}
+
+interface KeepMineProps {
+  subject: 'prices' | 'corrections';
+  changes: readonly ItemChange[];
+  areKept: boolean;
+  onChange: (areKept: boolean) => void;
+}
+
+const KEEP_MINE = {
+  prices: ['pricelists.reimport.kept', 'pricelists.reimport.overwritten'],
+  corrections: ['import.corrections.kept', 'import.corrections.overwritten'],
+} as const;
+
+/** What the user changed in the app and the file disagrees with. */
+export function KeepMine({ subject, changes, areKept, onChange }: KeepMineProps) {
+  const { t } = useLocale();
+  if (changes.length === 0) return null;
+  return (
+    <Banner
+      icon={Pencil}
+      tone={areKept ? 'info' : 'warning'}
+      title={t(KEEP_MINE[subject][areKept ? 0 : 1], { count: changes.length })}
+      detail={someOf(changes.map(({ before }) => before.description))}
+      actions={[
+        {
+          label: t(areKept ? 'pricelists.reimport.overwrite' : 'pricelists.reimport.keep'),
+          onPress: () => onChange(!areKept),
+        },
+      ]}
+    />
+  );
+}

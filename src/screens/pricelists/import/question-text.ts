@@ -1,0 +1,36 @@
+import type { Locale } from '@/i18n/locale';
+import type { Question } from '@/import';
+
+/** What the preview asks, and the command prints. `own` is the business's currency. */
+export function questionText(question: Question, { t, format }: Locale, own = ''): string {
+  switch (question.kind) {
+    case 'sameItems':
+      return t('import.question.sameItems', { sheets: question.sheets.join(', ') });
+    case 'lostSheet':
+      return t('import.question.lostSheet', { was: question.was });
+    case 'changedColumn':
+      return t('import.question.changedColumn', {
+        role: t(`import.role.${question.role}`),
+        was: question.was,
+      });
+    case 'discountTaken':
+      return t('import.question.discountTaken', {
+        price: question.price,
+        discount: question.discount.header,
+      });
+    case 'decimal': {
+      const { row, text, readings } = question;
+      const [point, comma] = [readings['.'], readings[',']].map((digits) =>
+        digits.replace('.', format.decimalMark),
+      );
+      return t('import.decimalQuestion', { row, text, point, comma });
+    }
+    case 'taxIncluded':
+    case 'gross':
+      return t(`import.question.${question.kind}`, { text: question.text });
+    case 'rate':
+      return t('import.question.rate', { currency: question.currency, own });
+    case 'currencies':
+      return t('import.question.currencies', { currencies: question.currencies.join(', ') });
+  }
+}
