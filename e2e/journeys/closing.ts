@@ -119,7 +119,7 @@ async function addExtraWork(user, { editor, onSite }) {
   await user.see('Must be at most 7.68');
   await user.type('Dropped: Floor tiling', '7.68');
   await editor.seeFigure('Credit before tax', '−$313.38');
-  await user.tap('Save');
+  await user.tap('Done');
   for (const credit of ['−284.89', '−28.49']) await user.see(credit);
   await editor.seeFigure('Total', '−$131.57');
   await user.tap('Client view');

@@ -43,6 +43,7 @@ const HEADER: DocumentHeader = {
   discountAmount: null,
   agreedTotal: null,
   agreedSubtotal: null,
+  earlierDiscountAmount: null,
   chargesTax: true,
   taxesMaterialsOnly: false,
   sellsAtList: false,

@@ -32,6 +32,8 @@ export interface DocumentFields {
   /** The total that the fixed discount was worked out for, and the subtotal at that time. */
   agreedTotal: Cents | null;
   agreedSubtotal: Cents | null;
+  /** The fixed discount from before the agreement, which comes back if that is removed. */
+  earlierDiscountAmount: Cents | null;
   chargesTax: boolean;
   taxName: string;
   noTaxNote: string;

@@ -93,6 +93,8 @@ export interface CreditLine extends Charge {
   creditedLineId: string;
   /** Positive. */
   creditAmount: Cents;
+  /** On the credit that takes back the last of a job: the cents that bring its total to nothing. */
+  rounding: number;
   /** How much of that was taxed, where only materials were. Null means all of it. */
   materialShare: MaterialShare | null;
 }
@@ -111,6 +113,7 @@ export interface LineFields
   quantity: number;
   creditedLineId: string | null;
   creditAmount: Cents | null;
+  rounding: number;
 }
 
 const BLANK: Omit<LineFields, 'id'> = {
@@ -136,6 +139,7 @@ const BLANK: Omit<LineFields, 'id'> = {
   delivered: 0,
   creditedLineId: null,
   creditAmount: null,
+  rounding: 0,
 };
 
 /** With blanks for what its kind does not have. */
@@ -157,7 +161,8 @@ export function lineOf(fields: LineFields): Line {
   const { unitPrice, cost, measurements, sourceItemId, sourcePrice, materialShare } = fields;
   if (kind === 'credit') {
     const [creditedLineId, creditAmount] = [fields.creditedLineId ?? '', fields.creditAmount ?? 0n];
-    return { ...charge, kind, unit, unitPrice, cost, creditedLineId, creditAmount, materialShare };
+    const credit = { creditedLineId, creditAmount, materialShare, rounding: fields.rounding };
+    return { ...charge, ...credit, kind, unit, unitPrice, cost };
   }
   if (kind === 'percent' || unit === PERCENT_UNIT) {
     return { ...charge, kind: 'percent', unit: PERCENT_UNIT, sourceItemId };

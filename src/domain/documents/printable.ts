@@ -95,7 +95,7 @@ export interface PrintedRow extends Partial<Record<FigureKey, Figure>> {
 }
 
 export interface PrintedTotal {
-  kind: 'subtotal' | 'discount' | 'net' | 'netAtRate' | 'tax' | 'total' | 'deposit';
+  kind: 'subtotal' | 'discount' | 'net' | 'netAtRate' | 'tax' | 'rounding' | 'total' | 'deposit';
   label: string;
   rate?: Figure;
   amount: Figure;

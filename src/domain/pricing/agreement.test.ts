@@ -5,7 +5,14 @@ import fc from 'fast-check';
 
 import { changeHeader, changeLine } from '../documents/edits';
 import { parseDecimal } from '../numbers/decimal';
-import { agreeOn, keepDiscount, staleAgreedTotal, totalsFor, undiscountedTotal } from './agreement';
+import {
+  agreeOn,
+  dropAgreement,
+  keepDiscount,
+  staleAgreedTotal,
+  totalsFor,
+  undiscountedTotal,
+} from './agreement';
 import { priceDocument, sumLines, totalsOf } from './pricing';
 
 const price = ({ lines, header }) => priceDocument(lines, header);
@@ -52,3 +59,25 @@ test.each([
   expect([stale(document), stale(change(document)), stale(kept)]).toEqual([null, 800_000n, null]);
   expect(price(kept).discount).toBe(price(document).discount);
 });
+
+test.each([
+  { discountRate: 10_000, discountAmount: null },
+  { discountRate: 0, discountAmount: 50_00n },
+])(
+  'removing an agreement, however often it was made again, brings back the discount before it',
+  (earlier) => {
+    const { lines, terms } = documentOfCase({
+      lines: [{ unit: 'u', quantity: '1', unitPrice: '760' }],
+      discountPct: '0',
+      vatPct: '20',
+    });
+    let document = { header: { ...terms, agreedTotal: null, ...earlier }, lines };
+    for (const total of [800_00n, 700_00n]) {
+      document = agreeOn(totalsFor(total, priceDocument(lines, document.header), document.header))(
+        document,
+      );
+    }
+    expect(priceDocument(lines, document.header).total).toBe(700_00n);
+    expect(dropAgreement(document).header).toMatchObject({ ...earlier, agreedTotal: null });
+  },
+);

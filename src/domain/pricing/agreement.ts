@@ -1,6 +1,6 @@
 import type { DocumentFields } from '../documents/document';
-import { changeHeader, type Edit } from '../documents/edits';
-import type { Cents } from '../numbers/decimal';
+import { changeDiscount, changeHeader, type Edit } from '../documents/edits';
+import { type Cents, divideRounded } from '../numbers/decimal';
 import { type LineSums, priceDocument, type PricingTerms, type Totals, totalsOf } from './pricing';
 
 export function undiscountedTotal(sums: LineSums, terms: PricingTerms): Cents {
@@ -30,13 +30,17 @@ export function totalsFor(wanted: Cents, sums: LineSums, terms: PricingTerms): T
   return best;
 }
 
+/** The discount from before stays stored beneath it, for when the agreement is removed. */
 export function agreeOn({ discount, total, subtotal }: Totals): Edit {
-  return changeHeader({
-    discountRate: 0,
-    discountAmount: discount,
-    agreedTotal: total,
-    agreedSubtotal: subtotal,
-  });
+  return (document) => {
+    const { agreedTotal, discountAmount } = document.header;
+    return changeHeader({
+      ...(agreedTotal === null && { earlierDiscountAmount: discountAmount }),
+      discountAmount: discount,
+      agreedTotal: total,
+      agreedSubtotal: subtotal,
+    })(document);
+  };
 }
 
 /** The total that the discount gives now becomes the agreed one. */
@@ -57,11 +61,20 @@ export function withDiscountKept(choice: Edit): Edit {
   };
 }
 
-export const dropAgreement: Edit = changeHeader({
-  discountAmount: null,
-  agreedTotal: null,
-  agreedSubtotal: null,
-});
+export const dropAgreement: Edit = (document) => {
+  const { discountRate, earlierDiscountAmount: discountAmount } = document.header;
+  return changeDiscount({ discountRate, discountAmount })(document);
+};
+
+/** A percentage as the amount that it comes to, or an amount as the nearest percentage. */
+export const switchDiscount: Edit = (document) => {
+  const { discount, subtotal } = priceDocument(document.lines, document.header);
+  if (document.header.discountAmount === null) {
+    return changeDiscount({ discountRate: 0, discountAmount: discount })(document);
+  }
+  const hundredths = discount > 0n ? divideRounded(discount * 10_000n, subtotal) : 0n;
+  return changeDiscount({ discountRate: Number(hundredths) * 10, discountAmount: null })(document);
+};
 
 /** The total that was agreed, if the work or a tax rate has changed since. */
 export function staleAgreedTotal(

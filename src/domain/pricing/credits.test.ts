@@ -83,3 +83,33 @@ test('however the work is dropped, the credits fit and stay within the net', () 
   });
   fc.assert(property, SEEDED);
 });
+
+test('crediting everything over two extras leaves nothing, though each rounds its own tax', () => {
+  const document = estimate([{ unit: 'u', quantity: '2', unitPrice: '10.03' }]);
+  const first = credit(document, { 'line-0': 1_000 });
+  const basis = { accepted: [document], credited: first, pending: [first] };
+  const second = creditLines(basis, new Map([['line-0', 1_000]]), () => 'id');
+  const totals = [document.lines, first, second].map((lines) =>
+    priceDocument(lines, document.header),
+  );
+  expect(totals.map(({ total }) => total)).toEqual([24_07n, -12_04n, -12_03n]);
+  expect(totals.map(({ rounding }) => rounding)).toEqual([0n, 0n, 1n]);
+});
+
+test('however all of a job is credited, its total comes to nothing, by a few cents of rounding', () => {
+  const property = fc.property(anyLines(), anyTerms, (lines, header) => {
+    const [accepted, pending] = [[{ header, lines }], []];
+    for (const parts of [3, 2, 1]) {
+      const basis = { accepted, credited: pending.flat(), pending };
+      const dropped = creditableLines(basis).map(({ line, remaining }) => [
+        line.id,
+        Math.floor(remaining / parts),
+      ]);
+      pending.push(creditLines(basis, new Map(dropped), () => 'id'));
+    }
+    const extras = pending.map((credits) => priceDocument(credits, noDiscount(header)));
+    expect(sumOf(extras.map(({ total }) => total))).toBe(-priceDocument(lines, header).total);
+    expect(Math.abs(Number(extras[2].rounding))).toBeLessThanOrEqual(8 * lines.length);
+  });
+  fc.assert(property, SEEDED);
+});

@@ -10,7 +10,7 @@ import {
 } from '../documents/line';
 import { countedLines } from '../documents/outline';
 import { type Cents, divideRounded, type Percent, type Quantity } from '../numbers/decimal';
-import { amountOf, percentOf } from '../numbers/money';
+import { amountOf, percentOf, sumOf } from '../numbers/money';
 import { partOf, shareOf } from './material-share';
 import { addAtRate, priceDocument, taxedPartOf, taxRateOf } from './pricing';
 
@@ -20,6 +20,8 @@ export interface CreditBasis {
   accepted: readonly Document[];
   /** What the estimate's other extras have credited, those that were rejected aside. */
   credited: readonly Line[];
+  /** The credits of those that are not accepted yet, extra by extra. */
+  pending?: readonly (readonly Line[])[];
 }
 
 export interface CreditableLine {
@@ -41,6 +43,29 @@ export function creditableLines({ accepted, credited }: CreditBasis): Creditable
  * that was charged on it. Each is priced as the same charge was, then held to what is left.
  */
 export function creditLines(
+  basis: CreditBasis,
+  dropped: ReadonlyMap<string, Quantity>,
+  newId: () => string,
+): CreditLine[] {
+  return withRounding(creditsFor(basis, dropped, newId), basis);
+}
+
+/** Each document rounds by itself, so crediting everything could leave a cent or two owing either way. */
+function withRounding(credits: CreditLine[], basis: CreditBasis): CreditLine[] {
+  const { accepted, credited, pending = [] } = basis;
+  const [estimate, last] = [accepted[0], credits.at(-1)];
+  const left = creditableLines({ accepted, credited: [...credited, ...credits] });
+  if (!estimate || !last || left.some(({ remaining }) => remaining > 0)) return credits;
+
+  const terms = { ...estimate.header, discountRate: 0, discountAmount: null };
+  const totals = [
+    ...accepted.map(({ header, lines }) => priceDocument(lines, header).total),
+    ...[...pending, credits].map((lines) => priceDocument(lines, terms).total),
+  ];
+  return [...credits.slice(0, -1), { ...last, rounding: Number(-sumOf(totals)) }];
+}
+
+function creditsFor(
   { accepted, credited }: CreditBasis,
   dropped: ReadonlyMap<string, Quantity>,
   newId: () => string,
@@ -86,7 +111,16 @@ export function creditLines(
         : { quantity, unitPrice: line.unitPrice, cost: line.cost };
       const plain = { id: newId(), depth: 0, note: '', option: null, code, description, unit };
       return [
-        { ...plain, ...what, kind: 'credit', creditedLineId, creditAmount, vatRate, materialShare },
+        {
+          ...plain,
+          ...what,
+          kind: 'credit',
+          creditedLineId,
+          creditAmount,
+          vatRate,
+          materialShare,
+          rounding: 0,
+        },
       ];
     });
   });

@@ -86,7 +86,8 @@ function repricer(lines: readonly PricedLine[], terms: PricingTerms) {
       taxedGained += taxedGain;
     }
     return (
-      totalsOf({ subtotal, byRate: [...byRate].sort(([a], [b]) => a - b) }, terms).total - total
+      totalsOf({ ...sums, subtotal, byRate: [...byRate].sort(([a], [b]) => a - b) }, terms).total -
+      total
     );
   }
   return { isCounted, changeOfTotal };

@@ -8,7 +8,7 @@ import { ALL_MATERIAL, materialPriceOf, partOf } from './material-share';
 
 export const PRICED_FIELDS = [
   ...(['id', 'kind', 'depth', 'choice', 'option', 'vatRate'] as const),
-  ...(['unit', 'quantity', 'unitPrice', 'creditAmount', 'materialShare'] as const),
+  ...(['unit', 'quantity', 'unitPrice', 'creditAmount', 'rounding', 'materialShare'] as const),
 ];
 
 type PricedPart<Some> = Some extends unknown
@@ -42,6 +42,7 @@ export interface LineSums {
   /** The counted amounts at each tax rate, in ascending order of rate. */
   byRate: [Percent, Cents][];
   subtotal: Cents;
+  rounding: Cents;
 }
 
 export interface RateTotal {
@@ -57,6 +58,7 @@ export interface Totals {
   net: Cents;
   rates: RateTotal[];
   vat: Cents;
+  rounding: Cents;
   total: Cents;
   deposit: Cents;
 }
@@ -79,6 +81,7 @@ export function sumLines(lines: readonly PricedLine[], terms: PricingTerms): Lin
   // Credits stay out of this, since each brings its own share of the percent lines with it.
   let workAbove = 0n;
   let labourAbove = 0n;
+  let rounding = 0n;
 
   function addToSection(index: number) {
     const heading = parents[index]?.index;
@@ -95,6 +98,7 @@ export function sumLines(lines: readonly PricedLine[], terms: PricingTerms): Lin
       taxedBases.set(index, workAbove - labourAbove);
     } else if (line.kind === 'credit') {
       amount = -line.creditAmount;
+      rounding += BigInt(line.rounding);
     } else {
       amount = amountOf(line.quantity, line.unitPrice ?? 0, terms.decimals);
       if (isCounted[index]) workAbove += amount;
@@ -119,6 +123,7 @@ export function sumLines(lines: readonly PricedLine[], terms: PricingTerms): Lin
     taxedBases,
     byRate,
     subtotal: sumOf([...rateSums.values()]),
+    rounding,
   };
 }
 
@@ -152,7 +157,7 @@ export function taxRateOf(line: { vatRate: Percent | null }, terms: PricingTerms
 }
 
 export function totalsOf(
-  { byRate, subtotal }: Pick<LineSums, 'byRate' | 'subtotal'>,
+  { byRate, subtotal, rounding }: Pick<LineSums, 'byRate' | 'subtotal' | 'rounding'>,
   terms: PricingTerms,
 ): Totals {
   const discount = discountOf(subtotal, terms);
@@ -169,9 +174,9 @@ export function totalsOf(
 
   const net = subtotal - discount;
   const vat = sumOf(rates.flatMap(({ taxes }) => taxes.map(({ amount }) => amount)));
-  const total = net + vat;
+  const total = net + vat + rounding;
   const deposit = total > 0n ? percentOf(total, terms.depositRate) : 0n;
-  return { subtotal, discount, net, rates, vat, total, deposit };
+  return { subtotal, discount, net, rates, vat, rounding, total, deposit };
 }
 
 /** Each part of a tax is rounded by itself. A line with another rate has that one tax. */

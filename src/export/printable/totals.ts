@@ -30,7 +30,8 @@ export function printedTotals({ header, lines }: PublicDocument, totals: Totals,
   const isTaxed = taxed.length > 0;
   // French and German documents say of each sum whether it holds the tax.
   if (isTaxed) add('subtotal', t('printed.subtotalBeforeTax'), totals.subtotal);
-  else if (isDiscounted) add('subtotal', t('totals.subtotal'), totals.subtotal);
+  else if (isDiscounted || totals.rounding !== 0n)
+    add('subtotal', t('totals.subtotal'), totals.subtotal);
   if (isDiscounted) {
     printed.push({
       kind: 'discount',
@@ -51,6 +52,7 @@ export function printedTotals({ header, lines }: PublicDocument, totals: Totals,
       printed.push(rate === whole ? tax : { ...tax, partOf: figure.percent(whole).value });
     }
   }
+  if (totals.rounding !== 0n) add('rounding', t('totals.rounding'), totals.rounding);
   add('total', t(isTaxed ? 'printed.totalWithTax' : 'totals.total'), totals.total);
   if (totals.deposit > 0n) add('deposit', t('totals.deposit'), totals.deposit, header.depositRate);
   return printed;

@@ -99,9 +99,11 @@ function totalFormulas(grid: Grid, totals: PrintedTotal[], { first, last }: Tabl
       case 'tax':
         taxes.push(cell);
         return toAmount(`${atRate.get(partOf ?? percent?.value) ?? net}*${rate}/100`, grid);
+      case 'rounding':
+        return undefined;
       case 'total':
         return subtotal
-          ? `ROUND(${[subtotal, discount, ...taxes].filter(Boolean).join('+')},${decimals})`
+          ? `ROUND(${[subtotal, discount, ...taxes, cells.rounding].filter(Boolean).join('+')},${decimals})`
           : ofLines;
       case 'deposit':
         return toAmount(`MAX(${total},0)*${rate}/100`, grid);

@@ -32,18 +32,23 @@ export async function getCreditBasis(
     .orderBy(documents.createdAt);
   const accepted = [];
   for (const { id } of acceptedIds) accepted.push(await getDocument(db, id));
-  return { accepted, credited: await listCredits(db, estimateId, exceptId) };
+  const credits = await listCredits(db, estimateId, exceptId);
+  const pendingIds = new Set(credits.map(({ documentId }) => documentId));
+  for (const { id } of acceptedIds) pendingIds.delete(id);
+  const pending = [...pendingIds].map((id) =>
+    credits.filter(({ documentId }) => documentId === id).map(lineOf),
+  );
+  return { accepted, credited: credits.map(lineOf), pending };
 }
 
-async function listCredits(db: Database, estimateId: string, exceptId = '') {
-  const rows = await db
-    .select(lineColumns)
+function listCredits(db: Database, estimateId: string, exceptId = '') {
+  return db
+    .select({ ...lineColumns, documentId: lines.documentId })
     .from(documents)
     .innerJoin(lines, eq(lines.documentId, documents.id))
     .where(
       and(liveExtrasOf(estimateId), ne(documents.id, exceptId), isNotNull(lines.creditedLineId)),
     );
-  return rows.map(lineOf);
 }
 
 /** Runs after a write that could break a rule of extra work, and undoes it by throwing. */

@@ -58,6 +58,7 @@ export const FIELD_SHAPES: FieldShapes = {
   choice: shapeOf<Choice>({ recommendedId: orNull(text), pickedId: orNull(text) }),
   quantity,
   delivered: quantity,
+  rounding: upTo(Number.MAX_SAFE_INTEGER, Number.MIN_SAFE_INTEGER),
   packSize: divisor,
   unitPrice: price,
   sourcePrice: price,

@@ -69,7 +69,7 @@ const row = shapeOf<PrintedRow>({
 });
 
 const total = shapeOf<PrintedTotal>({
-  kind: oneOf('subtotal', 'discount', 'net', 'netAtRate', 'tax', 'total', 'deposit'),
+  kind: oneOf('subtotal', 'discount', 'net', 'netAtRate', 'tax', 'rounding', 'total', 'deposit'),
   label: text,
   rate: optional(figure),
   amount: figure,

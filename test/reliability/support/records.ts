@@ -77,7 +77,15 @@ export const anyEstimateTerms = (r) => ({
   ...texts(r, 'title', 'taxName', 'noTaxNote', 'terms'),
   discountRate: 5_000,
   // Past 2^53, where a float would lose the last cent.
-  ...r.pick([{}, { discountAmount: 100n, agreedTotal: 2n ** 53n + 1n, agreedSubtotal: 2n ** 54n }]),
+  ...r.pick([
+    {},
+    {
+      discountAmount: 100n,
+      agreedTotal: 2n ** 53n + 1n,
+      agreedSubtotal: 2n ** 54n,
+      earlierDiscountAmount: 50n,
+    },
+  ]),
   vatRate: 21_000,
   taxParts: r.pick([[], TAX_PARTS]),
   depositRate: 30_000,

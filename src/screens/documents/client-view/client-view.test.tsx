@@ -1,4 +1,4 @@
-import { device, draw, see, seeNo, tap, type } from '@test/app';
+import { device, draw, screen, see, seeNo, tap, type } from '@test/app';
 import { app, openEstimate } from '@test/on-site';
 
 const TILING = { description: 'Tiling', quantity: '1', price: '100' };
@@ -60,6 +60,7 @@ test("the builder's questions come before the phone changes hands", async () => 
   for (const field of [/^Date/, /^Valid until/]) {
     await tap(field);
     await device.pickDate('2020-03-01');
+    if (screen.queryByText('Done')) await tap('Done');
   }
   await tap('Save');
   await app.onSite.handOverUnset();

@@ -1,11 +1,13 @@
+import { Controller } from 'react-hook-form';
 import { object } from 'yup';
 
 import { useNavigator } from '@/data/navigation';
 import { useRead, useStore } from '@/data/reads';
-import { changeDiscount, changeHeader } from '@/domain/documents/edits';
+import { changeHeader } from '@/domain/documents/edits';
 import { isForClient, takesDiscount } from '@/domain/documents/kinds';
 import { NUMBER_RULES } from '@/domain/numbers/number-rules';
 import { updatePrices } from '@/domain/ordering/price-changes';
+import { switchDiscount } from '@/domain/pricing/agreement';
 import { withEditableDocument } from '@/parts/document/with-document';
 import { isNumberTaken } from '@/store/documents/numbers';
 import { getListPriceChanges } from '@/store/ordering/price-rises';
@@ -17,6 +19,8 @@ import { KEYBOARDS } from '@/ui/forms/keyboards';
 import { useScreenForm } from '@/ui/forms/use-screen-form';
 import { Screen } from '@/ui/layout/screen';
 import { useLocale } from '@/ui/theme/locale';
+
+import { DiscountSwitch } from './discount-switch';
 
 export const DetailsScreen = withEditableDocument(function Details({ open, state }) {
   const { header } = state.document;
@@ -61,8 +65,6 @@ export const DetailsScreen = withEditableDocument(function Details({ open, state
       ...(header.number !== null && { number: freeNumber }),
     }),
     async save({ hasFixedDiscount: isFixed, ...fields }) {
-      // A percentage carries over as the amount that it came to; an amount has no exact percentage.
-      const discount = { discountRate: 0, discountAmount: isFixed ? state.pricing.discount : null };
       if (isFixed !== hasFixedDiscount) open.discardInvalidText(`${header.id}/discount`);
       const change = changeHeader({ ...fields, depositRate: fields.depositRate ?? 0 });
       const repriced =
@@ -70,7 +72,7 @@ export const DetailsScreen = withEditableDocument(function Details({ open, state
           ? []
           : await store.read(getListPriceChanges, state.document, fields.sellsAtList);
       const edits = [
-        ...(isFixed === hasFixedDiscount ? [] : [changeDiscount(discount)]),
+        ...(isFixed === hasFixedDiscount ? [] : [switchDiscount]),
         change,
         updatePrices(repriced, false),
       ];
@@ -141,10 +143,16 @@ export const DetailsScreen = withEditableDocument(function Details({ open, state
             />
           )}
           {takesDiscount(header) && (
-            <FormSwitch
+            <Controller
               control={control}
               name="hasFixedDiscount"
-              label={t('details.fixedDiscount')}
+              render={({ field }) => (
+                <DiscountSwitch
+                  document={state.document}
+                  value={field.value}
+                  onChange={field.onChange}
+                />
+              )}
             />
           )}
         </>

@@ -67,6 +67,9 @@ function Breakdown({ header, totals }: Props) {
             );
           }),
         )}
+      {totals.rounding !== 0n && (
+        <FigureLine label={t('totals.rounding')} figure={amount(totals.rounding)} />
+      )}
     </>
   );
 }

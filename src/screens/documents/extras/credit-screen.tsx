@@ -1,8 +1,11 @@
+import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import { useNavigator } from '@/data/navigation';
 import { useRead, useStore } from '@/data/reads';
+import { PERCENT_UNIT } from '@/domain/catalogue/units';
+import { isCredit } from '@/domain/documents/line';
 import { isExtraWork } from '@/domain/documents/kinds';
 import {
   creditableLines,
@@ -15,7 +18,8 @@ import { priceDocument } from '@/domain/pricing/pricing';
 import { type DocumentProps, withEditableDocument } from '@/parts/document/with-document';
 import { StoreError } from '@/store/db/errors';
 import { getCreditBasis } from '@/store/documents/extras';
-import { SaveButton } from '@/ui/controls/save-button';
+import { SaveFailure } from '@/parts/document/save-failure';
+import { Button } from '@/ui/controls/button';
 import type { NumberEntry } from '@/ui/forms/fields/use-number-entry';
 import { useLeaveGuard } from '@/ui/forms/use-leave-guard';
 import { EmptyState } from '@/ui/layout/empty-state';
@@ -43,26 +47,33 @@ function Credits({ open, state, basis }: DocumentProps & { basis: CreditBasis })
   const { newId } = useStore().environment;
   const creditable = useMemo(() => creditableLines(basis), [basis]);
   const stored = useMemo(() => takenByLine(lines), [lines]);
-  const [typed, setTyped] = useState<Record<string, NumberEntry>>({});
-  const allowLeaving = useLeaveGuard(Object.keys(typed).length > 0);
+  const keyOf = (lineId: string) => `${header.id}/credit-${lineId}` as const;
 
   const rows = creditable.map((row) => {
     const { id } = row.line;
     // While this extra was rejected, another may have credited the same work.
-    const earlier = Math.min(stored.get(id)?.quantity ?? 0, row.remaining) || null;
-    return { ...row, entry: typed[id] === undefined ? earlier : typed[id] };
+    const quantity = Math.min(stored.get(id)?.quantity ?? 0, row.remaining) || null;
+    return { ...row, quantity, entry: state.invalidText[keyOf(id)] ?? quantity };
   });
-  const dropped = new Map(
-    rows.flatMap(({ line, entry }) => (typeof entry === 'number' ? [[line.id, entry]] : [])),
+  const invalidKeys = rows.flatMap(({ line, entry }) =>
+    typeof entry === 'string' ? keyOf(line.id) : [],
   );
-  const credits = creditLines(basis, dropped, newId);
-  const amounts = takenByLine(credits);
-  const percentShares = credits.filter((credit) => !dropped.has(credit.creditedLineId));
+  useLeaveGuard(invalidKeys.length > 0, {
+    onDiscard: () => invalidKeys.forEach((key) => open.discardInvalidText(key)),
+  });
+  const credits = lines.filter(isCredit);
+  const percentShares = credits.filter(({ unit }) => unit === PERCENT_UNIT);
 
-  function save() {
-    if (rows.some(({ entry }) => typeof entry === 'string')) throw new StoreError('invalidField');
-    open.edit(replaceCredits(credits));
-    allowLeaving();
+  /** Credits depend on each other, so a keystroke works them all out again. */
+  function drop(lineId: string, entry: NumberEntry) {
+    const dropped = new Map(rows.map(({ line, quantity }) => [line.id, quantity ?? 0]));
+    if (typeof entry === 'string') return open.type(keyOf(lineId), entry);
+    dropped.set(lineId, entry ?? 0);
+    open.type(keyOf(lineId), replaceCredits(creditLines(basis, dropped, newId)));
+  }
+
+  async function finish() {
+    await open.settle();
     navigation.goBack();
   }
 
@@ -70,10 +81,10 @@ function Credits({ open, state, basis }: DocumentProps & { basis: CreditBasis })
     <Screen
       title={t('extras.creditWork')}
       subtitle={header.title}
-      exit="close"
       layout="fill"
       footer={
         <>
+          <SaveFailure {...{ open, state }} />
           {percentShares.length > 0 && (
             <FigureLine
               label={t('extras.percentShare')}
@@ -85,7 +96,7 @@ function Credits({ open, state, basis }: DocumentProps & { basis: CreditBasis })
             label={t(header.chargesTax ? 'extras.creditBeforeTax' : 'extras.credit')}
             figure={format.money(priceDocument(credits, header).subtotal, header)}
           />
-          <SaveButton onPress={save} />
+          <Button variant="primary" icon={Check} label={t('common.done')} onPress={finish} />
         </>
       }
     >
@@ -97,8 +108,8 @@ function Credits({ open, state, basis }: DocumentProps & { basis: CreditBasis })
             key={item.line.id}
             {...item}
             decimals={header.decimals}
-            credit={amounts.get(item.line.id)?.amount}
-            onChange={(entry) => setTyped((all) => ({ ...all, [item.line.id]: entry }))}
+            credit={stored.get(item.line.id)?.amount}
+            onChange={(entry) => drop(item.line.id, entry)}
           />
         )}
         ListHeaderComponent={
