@@ -97,7 +97,7 @@ function creditsFor(
         droppedAbove += charge;
         taxedAbove += taxedCharge ?? charge;
       }
-      if (charge === 0n) return [];
+      if (charge === 0n && quantity === 0) return [];
 
       const vatRate = taxRateOf(line, document.header);
       const wanted = least(lessDiscount(charge), leftOnLine.get(line.id) ?? 0n);
