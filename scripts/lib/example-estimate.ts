@@ -1,5 +1,6 @@
 // A made-up job that uses everything a document can show. For pictures, tests and benchmarks.
 import { BLANK_CLIENT } from '@/domain/directory/client';
+import { NOTHING_OWN } from '@/domain/documents/defaults';
 import type { Document, DocumentHeader } from '@/domain/documents/document';
 import type { DocumentContext } from '@/domain/documents/fields';
 import { type LineFields, newLine } from '@/domain/documents/line';
@@ -44,6 +45,7 @@ const HEADER: DocumentHeader = {
   agreedTotal: null,
   agreedSubtotal: null,
   earlierDiscountAmount: null,
+  ...NOTHING_OWN,
   chargesTax: true,
   taxesMaterialsOnly: false,
   sellsAtList: false,

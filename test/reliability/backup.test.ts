@@ -81,7 +81,11 @@ test('a restore can be undone from its safety snapshot', async () => {
   expect((await dump(device)).clients).toEqual((await dump(other)).clients);
   expect(await listSnapshots(device)).toEqual([snapshot]);
   await restoreFrom(device, await device.snapshots.read(snapshot.name), 'snapshot');
-  expect(await dump(device)).toEqual(before);
+  // What the other business had sent is still remembered.
+  expect(await dump(device)).toEqual({
+    ...before,
+    sent_numbers: expect.arrayContaining(before.sent_numbers),
+  });
 });
 
 test('a restore never winds a counter back to a number that was used here', async () => {

@@ -51,6 +51,7 @@ async function siteAndOffice() {
 
 test('every table and column is accounted for', async () => {
   const staysAtHome = ['item_grams', 'items', 'pricelists', 'settings'];
+  staysAtHome.push('sent_numbers');
   const tables = Object.keys(await dump(await newDevice().launch()));
   expect(tables).toEqual([...Object.values(JOB_TABLES).map(getTableName), ...staysAtHome].sort());
 
@@ -98,7 +99,7 @@ test('every job of a business arrives whole, once, and touches nothing else', as
   }
   for (const [table, rows] of Object.entries(await dump(office))) {
     expectSame(
-      rows.filter(({ id }) => !String(id).startsWith('a')),
+      rows.filter((row) => ![row.id, row.document_id].some((id) => /^a/.test(id))),
       before[table],
     );
   }

@@ -2,7 +2,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 
 import { markExported } from '@/store/backup/backup';
 import { makeDailySnapshot, scheduleDailySnapshots } from '@/store/backup/daily-snapshot';
-import { listSnapshots } from '@/store/backup/snapshots';
+import { beforeLastRestore, listSnapshots } from '@/store/backup/snapshots';
 import { getBackupReminder } from '@/store/backup/state';
 import { createDocument } from '@/store/documents/create';
 import { changeStatus } from '@/store/documents/status';
@@ -156,4 +156,32 @@ test("a backup is suggested for a signature or a week's work, until one is expor
   await restoreFrom(device, backup, 'file');
   await addProject(store);
   expect(await reminderAfter(0)).toBeNull();
+});
+
+test('a clock that was once set forward silences neither reminder, nor misleads Undo', async () => {
+  const device = await newDevice().launch();
+  const { store } = device;
+  const reminder = () => store.read(getBackupReminder, device.now());
+  async function sign() {
+    const fields = { projectId: await addProject(store), kind: 'estimate', title: 'Hall' };
+    const id = await store.write(createDocument, fields);
+    await store.write(changeStatus, id, 'accepted', anySignature(randomFrom(1)));
+  }
+  device.time += 400 * DAY;
+  await restoreFrom(device, await backupOf(device));
+  await addProject(store);
+  device.time -= 390 * DAY;
+  expect(await reminder()).toBe('week');
+  await sign();
+  expect(await reminder()).toBe('signature');
+
+  device.time += 400 * DAY;
+  await sign();
+  device.time -= 400 * DAY;
+  await markExported(store, device.now());
+  await addProject(store);
+  expect(await reminder()).toBeNull();
+
+  const last = await restoreFrom(device, await backupOf(device));
+  expect(beforeLastRestore(await listSnapshots(device), device.now())).toEqual(last);
 });

@@ -2,7 +2,7 @@ import { addProject, openConnection, openTestStore } from '@test/sqlite';
 
 import { addLines, changeLine, removeLine } from '@/domain/documents/edits';
 import { newLine } from '@/domain/documents/line';
-import { setUpBusiness } from '@/store/directory/set-up-business';
+import { changeSettings } from '@/store/directory/change-settings';
 import { createDocument } from '@/store/documents/create';
 import { getDocument } from '@/store/documents/read';
 import { changeStatus } from '@/store/documents/status';
@@ -98,7 +98,7 @@ test('an invalid entry holds nothing up once its field is gone', async () => {
   open.edit(changeLine('a', { unit: 'pct' }));
   expect(Object.values(open.getState().invalidText)).toEqual(['200']);
 
-  await store.write(setUpBusiness, { chargesTax: false }, id);
+  await store.write(changeSettings, { chargesTax: false });
   await open.refresh();
   expect((await open.settle()).header.chargesTax).toBe(false);
 });

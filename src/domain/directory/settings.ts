@@ -1,7 +1,8 @@
 import type { TaxPart } from '../documents/document';
+import type { Numbering } from '../documents/numbering';
 import type { Percent } from '../numbers/decimal';
 
-export interface Settings {
+export interface Settings extends Numbering {
   companyName: string;
   /** Contact lines for the head of a document. */
   headerLines: string;
@@ -21,10 +22,6 @@ export interface Settings {
   /** The tax that those who charge none pay their suppliers, which is part of their cost. */
   purchaseTaxRate: Percent | null;
 
-  numberPrefix: string;
-  nextEstimateNumber: number;
-  nextOrderNumber: number;
-
   validDays: number | null;
   depositRate: Percent;
   terms: string;
@@ -37,8 +34,12 @@ export interface Settings {
   costsHidden: boolean;
 }
 
-export function isBusinessSetUp({ companyName, chargesTax, vatRate }: Settings): boolean {
-  return companyName !== '' && (!chargesTax || vatRate !== null);
+export function isTaxSet({ chargesTax, vatRate }: Settings): boolean {
+  return !chargesTax || vatRate !== null;
+}
+
+export function isBusinessSetUp(settings: Settings): boolean {
+  return settings.companyName !== '' && isTaxSet(settings);
 }
 
 /** The tax that a new estimate starts with. */

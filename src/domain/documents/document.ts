@@ -10,6 +10,22 @@ export interface TaxPart {
   rate: Percent;
 }
 
+export function rateOfParts(parts: readonly TaxPart[]): Percent {
+  return parts.reduce((sum, { rate }) => sum + rate, 0);
+}
+
+/** None once another rate has been typed, which is then charged as one tax. */
+export function partsInForce({ vatRate, taxParts }: Pick<DocumentFields, 'vatRate' | 'taxParts'>) {
+  return vatRate > 0 && vatRate === rateOfParts(taxParts) ? taxParts : [];
+}
+
+/** Which of these were typed for the job. The others came from Settings, and can follow it. */
+export interface OwnTerms {
+  hasOwnRate: boolean;
+  hasOwnDeposit: boolean;
+  hasOwnTerms: boolean;
+}
+
 export interface Signature {
   name: string;
   signedAt: Instant;
@@ -20,7 +36,7 @@ export interface Signature {
 }
 
 /** What the editors may change. Estimates and lists each use their part and leave the rest blank. */
-export interface DocumentFields {
+export interface DocumentFields extends OwnTerms {
   title: string;
   /** A list has none until it is sent to a supplier. */
   number: string | null;

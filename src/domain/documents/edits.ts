@@ -11,10 +11,16 @@ import { type Place, withLineMoved, withLinesAt, withoutLine } from './placing';
 export type Edit = (document: Document) => Document;
 
 export function changeHeader(fields: Partial<DocumentFields>): Edit {
-  return (document) =>
-    changesNothing(document.header, fields)
-      ? document
-      : { ...document, header: { ...document.header, ...fields } };
+  return (document) => {
+    const { header } = document;
+    if (changesNothing(header, fields)) return document;
+    const edited = { ...header, ...fields };
+    // What is typed for a job is its own from then on, and no longer follows Settings.
+    edited.hasOwnRate ||= edited.vatRate !== header.vatRate || edited.taxParts !== header.taxParts;
+    edited.hasOwnDeposit ||= edited.depositRate !== header.depositRate;
+    edited.hasOwnTerms ||= edited.terms !== header.terms;
+    return { ...document, header: edited };
+  };
 }
 
 /** A typed discount is the user's own, and no longer the result of an agreed total. */

@@ -1,13 +1,36 @@
 import type { CalendarDate } from '../numbers/calendar-date';
+import type { KindDescriptor } from './kinds';
 
 export const DEFAULT_NUMBER_PREFIX = 'E';
 
-/** Orders are a series of their own that carries the device's prefix: `PO-E-2027-0001`. */
-export function orderPrefix(prefix: string): string {
-  return prefix ? `PO-${prefix}` : 'PO';
+export type Series = KindDescriptor['series'];
+
+export interface Numbering {
+  numberPrefix: string;
+  nextEstimateNumber: number;
+  nextOrderNumber: number;
+  restartsYearly: boolean;
+  /** The year in which the counters last moved. Null until they have. */
+  counterYear: number | null;
+}
+
+export const COUNTER_OF = { estimates: 'nextEstimateNumber', orders: 'nextOrderNumber' } as const;
+
+export function yearOf(date: CalendarDate): number {
+  return Number(date.slice(0, 4));
+}
+
+/** Whether the counters are those of another year, and are to start again. */
+export function isDueToRestart({ restartsYearly, counterYear }: Numbering, today: CalendarDate) {
+  return restartsYearly && counterYear !== null && counterYear !== yearOf(today);
+}
+
+/** What comes before the count: `E-2027-`. Orders carry the device's prefix too: `PO-E-2027-`. */
+export function numberStem(series: Series, prefix: string, date: CalendarDate): string {
+  return [series === 'orders' && 'PO', prefix, yearOf(date)].filter(Boolean).join('-') + '-';
 }
 
 /** `E-2027-0007`. */
-export function documentNumber(prefix: string, date: CalendarDate, counter: number): string {
-  return [prefix, date.slice(0, 4), String(counter).padStart(4, '0')].filter(Boolean).join('-');
+export function documentNumber(stem: string, count: number): string {
+  return stem + String(count).padStart(4, '0');
 }

@@ -16,6 +16,7 @@ import { type Option, useDialogs } from '@/ui/overlays/dialogs';
 import { useLocale } from '@/ui/theme/locale';
 
 import { describeAgreementChange } from './agreement-question';
+import { useNumberCheck } from './use-number-check';
 
 /** For an estimate that expired although Settings gives new ones no limit. */
 const USUAL_VALID_DAYS = 30;
@@ -45,6 +46,7 @@ export function useReadyCheck(open: OpenDocument) {
   const settings = useSettings();
   const dialogs = useDialogs();
   const navigation = useNavigator();
+  const hasOwnNumber = useNumberCheck(open);
 
   function doubts(): Doubt[] {
     const { document, pricing } = open.getState();
@@ -136,7 +138,7 @@ export function useReadyCheck(open: OpenDocument) {
     for (;;) {
       await open.settle();
       const doubt = doubts().find((each) => !waived.includes(each));
-      if (!doubt) return waived;
+      if (!doubt) return (await hasOwnNumber()) ? waived : null;
       const remedy = await ask(doubt, anyway);
       if (remedy === null) waived.push(doubt);
       remedy?.apply();

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { NUMBER_RULES } from '@/domain/numbers/number-rules';
-import { setUpBusiness } from '@/store/directory/set-up-business';
+import { TaxPartsFields } from '@/parts/common/money-fields';
 import { fieldRules } from '@/ui/forms/field-rules';
 import { SwitchField } from '@/ui/forms/fields/switch-field';
 import { FormNumber, FormText } from '@/ui/forms/form-fields';
@@ -10,25 +10,26 @@ import { KEYBOARDS } from '@/ui/forms/keyboards';
 import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';
 
-import { SettingsForm, useSettingsForm, whileChargingTax } from './settings-form';
+import { SettingsForm, useSettingsForm } from './settings-form';
+import { partsAndTheirRate, rateRules } from './tax-screen';
 
 /** The least that an estimate needs before it is sent. */
 export function BusinessSetupScreen({ documentId }: { documentId?: string }): ReactNode {
   const { t } = useLocale();
   const { requiredText, number } = fieldRules(t);
   const { field, submit, control, setValue } = useSettingsForm(
-    {
-      companyName: requiredText,
-      vatRate: whileChargingTax(true, number),
-    },
-    (tx, changes) => setUpBusiness(tx, changes, documentId),
+    { companyName: requiredText, ...rateRules(t, number) },
+    { implied: partsAndTheirRate, documentId },
   );
-  const chargesTax = useWatch({ control, name: 'chargesTax' });
+  const [chargesTax, parts] = useWatch({ control, name: ['chargesTax', 'taxParts'] });
   return (
     <SettingsForm title={t('settings.business')} onSave={submit}>
       <Text color="muted">{t('settings.hints.setup')}</Text>
       <FormText {...field('companyName')} {...KEYBOARDS.name} autoFocus />
-      {chargesTax && <FormNumber {...field('vatRate')} rule={NUMBER_RULES.taxRate} suffix="%" />}
+      {chargesTax && parts.length === 0 && (
+        <FormNumber {...field('vatRate')} rule={NUMBER_RULES.taxRate} suffix="%" />
+      )}
+      {chargesTax && <TaxPartsFields control={control} />}
       <SwitchField
         label={t('settings.noTax')}
         value={!chargesTax}

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { CURRENCY_CODES } from '@/domain/numbers/currency';
-import { fieldRules } from '@/ui/forms/field-rules';
+import { currencyRule } from '@/parts/common/money-fields';
 import { FormText } from '@/ui/forms/form-fields';
 import { KEYBOARDS } from '@/ui/forms/keyboards';
 import { useLocale } from '@/ui/theme/locale';
@@ -10,9 +9,7 @@ import { SettingsForm, useSettingsForm } from './settings-form';
 
 export function CurrencyScreen(): ReactNode {
   const { t } = useLocale();
-  const { field, submit } = useSettingsForm({
-    currency: fieldRules(t).text.uppercase().oneOf(CURRENCY_CODES, t('settings.unknownCurrency')),
-  });
+  const { field, submit } = useSettingsForm({ currency: currencyRule(t) });
   return (
     <SettingsForm title={t('settings.currency')} onSave={submit}>
       <FormText

@@ -4,7 +4,6 @@ import { NUMBER_RULES } from '@/domain/numbers/number-rules';
 import { fieldRules } from '@/ui/forms/field-rules';
 import { FormNumber, FormText } from '@/ui/forms/form-fields';
 import { useLocale } from '@/ui/theme/locale';
-import { Text } from '@/ui/theme/text';
 
 import { SettingsForm, useSettingsForm } from './settings-form';
 
@@ -28,7 +27,6 @@ export function EstimateDefaultsScreen(): ReactNode {
       />
       <FormNumber {...field('depositRate')} rule={NUMBER_RULES.share} suffix="%" optional />
       <FormText {...field('terms')} multiline />
-      <Text variant="detail">{t('settings.hints.newOnly')}</Text>
     </SettingsForm>
   );
 }

@@ -8,12 +8,13 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactNode } from 'react';
 
 import { useNavigator } from '@/data/navigation';
-import { useSettings, useStore } from '@/data/reads';
+import { useRead, useSettings, useStore } from '@/data/reads';
 import { useToday } from '@/data/use-today';
-import { documentNumber } from '@/domain/documents/numbering';
 import { LANGUAGE_NAMES, LANGUAGE_OPTIONS } from '@/i18n/languages';
+import { describeParts } from '@/parts/common/money-fields';
 import { SettingsRow } from '@/parts/common/settings-row';
 import { updateSettings } from '@/store/directory/settings';
+import { peekNumber } from '@/store/documents/numbers';
 import { Screen } from '@/ui/layout/screen';
 import { SectionHeading } from '@/ui/lists/row';
 import { useDialogs } from '@/ui/overlays/dialogs';
@@ -35,13 +36,14 @@ export function SettingsScreen(): ReactNode {
 }
 
 function BusinessRows() {
-  const { t, format } = useLocale();
+  const locale = useLocale();
+  const { t, format } = locale;
   const navigator = useNavigator();
-  const { companyName, chargesTax, taxName, vatRate, currency } = useSettings();
+  const { companyName, chargesTax, taxName, vatRate, taxParts, currency } = useSettings();
   const tax =
     vatRate === null
       ? t('settings.notSet')
-      : `${format.taxName(taxName)} ${format.percent(vatRate)}`;
+      : describeParts(taxParts, locale) || `${format.taxName(taxName)} ${format.percent(vatRate)}`;
   return (
     <>
       <SettingsRow
@@ -84,14 +86,13 @@ function LanguageRow() {
 function EstimateRows() {
   const { t } = useLocale();
   const navigator = useNavigator();
-  const { numberPrefix, nextEstimateNumber } = useSettings();
-  const nextNumber = documentNumber(numberPrefix, useToday(), nextEstimateNumber);
+  const next = useRead(peekNumber, 'estimates', useSettings(), useToday());
   return (
     <>
       <SettingsRow
         icon={Hash}
         title={t('settings.numbering')}
-        detail={nextNumber}
+        detail={next?.number ?? ' '}
         onPress={() => navigator.navigate('NumberingSettings')}
       />
       <SettingsRow

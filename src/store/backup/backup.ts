@@ -22,7 +22,9 @@ export async function makeBackup(app: Installation, store: Store, pace?: Pace) {
 
 /** This is no change to the business, so it calls for no new snapshot. */
 export function markExported(store: Store, madeAt: Instant): Promise<void> {
-  return store.maintain((live) => noteExport(databaseOn(live), madeAt));
+  return store.maintain((live) =>
+    noteExport(databaseOn(live), madeAt, { from: madeAt, to: store.environment.now() }),
+  );
 }
 
 /** Hands `handle` a backup that has passed every check, or throws a `FileRefusal`. */

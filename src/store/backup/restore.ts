@@ -3,9 +3,8 @@ import type { Instant } from '@/domain/numbers/calendar-date';
 import { type Connection, withConnection } from '../db/connection';
 import { asStoreError } from '../db/errors';
 import type { Installation } from '../db/installation';
-import { databaseOn, type Store } from '../db/store';
+import { databaseOn, noteChangeSql, type Store } from '../db/store';
 import type { Backup } from './backup';
-import { getUsedNumbers, skipUsedNumbers } from './counters';
 import {
   isBeforeRestore,
   keepSnapshot,
@@ -14,7 +13,8 @@ import {
   type Snapshot,
   withSafetySnapshot,
 } from './snapshots';
-import { getBackupState, noteChangeSql, noteExport } from './state';
+import { getBackupState, noteExport } from './state';
+import { carryNumbersOver } from './used-numbers';
 
 /** A picked file shows that its data exists outside the device. One of the device's snapshots does not. */
 export type Source = 'file' | 'snapshot';
@@ -29,7 +29,9 @@ export function restore(
   return store.maintain(async (live) => {
     const reason = (await isFreshlyRestored(app, live)) ? 'retry' : 'restore';
     const snapshot = await keepSnapshot(app, reason, await live.serialize());
-    return withSafetySnapshot(app, snapshot, () => swap(live, backup, source, snapshot.madeAt));
+    return withSafetySnapshot(app, snapshot, () =>
+      swap(app, live, backup, source, snapshot.madeAt),
+    );
   });
 }
 
@@ -46,7 +48,7 @@ async function isFreshlyRestored(app: Installation, live: Connection): Promise<b
 export async function recover(app: Installation, backup: Backup, source: Source): Promise<void> {
   const remains = await keepSnapshot(app, 'unreadable', await app.readDatabaseFile());
   const swapIn = () =>
-    withConnection(app.openDatabase(), (live) => swap(live, backup, source, remains.madeAt));
+    withConnection(app.openDatabase(), (live) => swap(app, live, backup, source, remains.madeAt));
   try {
     await swapIn();
   } catch (error) {
@@ -62,12 +64,16 @@ export async function recover(app: Installation, backup: Backup, source: Source)
   await pruneSnapshots(app, remains);
 }
 
-async function swap(live: Connection, backup: Backup, source: Source, now: Instant) {
+async function swap(
+  app: Installation,
+  live: Connection,
+  backup: Backup,
+  source: Source,
+  now: Instant,
+) {
   const db = databaseOn(backup.connection);
-  // Damaged data may be unable to say what it has used, and is when a restore is needed most.
-  const used = await getUsedNumbers(databaseOn(live)).catch(() => null);
-  if (used) await skipUsedNumbers(db, used, now);
+  await carryNumbersOver(app, databaseOn(live), db, now);
   await backup.connection.exec(noteChangeSql(now));
-  if (source === 'file') await noteExport(db, backup.madeAt, now);
+  if (source === 'file') await noteExport(db, backup.madeAt, { from: now, to: now });
   await live.copyFrom(backup.connection);
 }

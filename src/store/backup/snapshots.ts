@@ -63,3 +63,9 @@ export async function withSafetySnapshot(
 }
 
 export const isBeforeRestore = ({ reason }: Snapshot) => reason === 'restore' || reason === 'retry';
+
+/** One that is dated in the future was taken while the clock was wrong, and so before the others. */
+export function beforeLastRestore(snapshots: readonly Snapshot[], now: Instant) {
+  const candidates = snapshots.filter(isBeforeRestore);
+  return candidates.find(({ madeAt }) => madeAt <= now) ?? candidates[0];
+}

@@ -1,24 +1,30 @@
-import { and, eq, gt, isNotNull, sql } from 'drizzle-orm';
+import { and, type Column, eq, gt, lte, sql } from 'drizzle-orm';
 
 import type { Instant } from '@/domain/numbers/calendar-date';
 
-import type { Database } from '../db/store';
-import { backupState, clients, documents, pricelists } from '../schema';
+import type { Database, Transaction } from '../db/store';
+import { backupState, clients, pricelists } from '../schema';
 
 const WEEK_MS = 7 * 86_400_000;
 
-/** Part of every write. It is plain SQL so that it can travel with the transaction's BEGIN. */
-export function noteChangeSql(now: Instant): string {
-  return `
-    INSERT INTO backup_state (id, changed_at, unexported_since) VALUES (1, ${now}, ${now})
-    ON CONFLICT (id) DO UPDATE
-    SET changed_at = ${now}, unexported_since = coalesce(unexported_since, ${now})`;
+/** A backup of that moment exists outside the device. It lacks what was changed during `missed`. */
+export async function noteExport(
+  db: Database,
+  exportedAt: Instant,
+  missed: { from: Instant; to: Instant },
+) {
+  // A change that is dated later still was made while the clock was wrong, and so before the backup.
+  const wasMissed = (moment: Column) => and(gt(moment, missed.from), lte(moment, missed.to));
+  const { changedAt, unexportedSignatureAt: signedAt } = backupState;
+  await db.update(backupState).set({
+    exportedAt,
+    unexportedSince: sql`iif(${wasMissed(changedAt)}, ${exportedAt}, NULL)`,
+    unexportedSignatureAt: sql`iif(${wasMissed(signedAt)}, ${signedAt}, NULL)`,
+  });
 }
 
-/** A backup of that moment exists outside the device. Changes after `holdsUpTo` are not in it. */
-export async function noteExport(db: Database, exportedAt: Instant, holdsUpTo = exportedAt) {
-  const unexportedSince = sql`iif(${backupState.changedAt} > ${holdsUpTo}, ${exportedAt}, NULL)`;
-  await db.update(backupState).set({ exportedAt, unexportedSince });
+export async function noteSignature({ db, now }: Transaction) {
+  await db.update(backupState).set({ unexportedSignatureAt: now });
 }
 
 /** Null until something has been written. */
@@ -28,25 +34,12 @@ export async function getBackupState(db: Database) {
 
 /** What a lost phone would take with it, if that is enough to suggest a backup. */
 export async function getBackupReminder(db: Database, now: Instant) {
-  const { exportedAt = null, unexportedSince = null } = (await getBackupState(db)) ?? {};
-  if (unexportedSince === null) return null;
-  if (await hasSignatureAfter(db, exportedAt ?? 0)) return 'signature';
-  return now - unexportedSince >= WEEK_MS && (await hasOwnRecords(db)) ? 'week' : null;
-}
-
-async function hasSignatureAfter(db: Database, moment: Instant): Promise<boolean> {
-  const isSignedSince = and(
-    eq(documents.kind, 'estimate'),
-    eq(documents.status, 'accepted'),
-    gt(documents.updatedAt, moment),
-    isNotNull(documents.signature),
-  );
-  const signed = await db
-    .select({ id: documents.id })
-    .from(documents)
-    .where(isSignedSince)
-    .limit(1);
-  return signed.length > 0;
+  const state = await getBackupState(db);
+  if (!state || state.unexportedSince === null) return null;
+  if (state.unexportedSignatureAt !== null) return 'signature';
+  // Work that is dated in the future was done while the clock was wrong, and may be of any age.
+  const isOld = Math.abs(now - state.unexportedSince) >= WEEK_MS;
+  return isOld && (await hasOwnRecords(db)) ? 'week' : null;
 }
 
 async function hasOwnRecords(db: Database): Promise<boolean> {

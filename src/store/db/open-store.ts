@@ -1,4 +1,5 @@
 import { keepSnapshot, pruneSnapshots } from '../backup/snapshots';
+import { noteSentNumbersAside } from '../backup/used-numbers';
 import { type DeviceDefaults, ensureSettings } from '../directory/settings';
 import type { Connection } from './connection';
 import { asStoreError } from './errors';
@@ -35,10 +36,16 @@ export async function launchStore(app: Installation, defaults: DeviceDefaults): 
   try {
     connection = await app.openDatabase();
     const version = await schemaVersion(connection);
-    if (version > 0 && version < app.migrations.length) {
+    const upgrades = version > 0 && version < app.migrations.length;
+    if (upgrades) {
       await pruneSnapshots(app, await keepSnapshot(app, 'upgrade', await connection.serialize()));
     }
-    return await openStore(connection, app, defaults, app.migrations);
+    const store = await openStore(connection, app, defaults, app.migrations);
+    // On a full disk the note stays as it was, and catches up with the next number that is sent.
+    const noteNumbers = () => void store.read(noteSentNumbersAside, app).catch(() => undefined);
+    store.onCommit((_write, changes) => changes.affect(['sent_numbers']) && noteNumbers());
+    if (upgrades) noteNumbers();
+    return store;
   } catch (error) {
     await connection?.close();
     throw asStoreError(error);

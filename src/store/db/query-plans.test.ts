@@ -4,7 +4,7 @@ import { addLines, changeLine } from '@/domain/documents/edits';
 import { calendarDateOf } from '@/domain/numbers/calendar-date';
 
 import { createBusiness } from '../../../bench/app/business/business';
-import { getBackupReminder } from '../backup/state';
+import { getBackupReminder, getBackupState } from '../backup/state';
 import { listClients } from '../directory/clients';
 import { getOverview } from '../directory/home';
 import { listProjects } from '../directory/project-summaries';
@@ -20,7 +20,7 @@ const PAGE = { offset: 0, limit: 30 };
 const GROWING = 'clients|projects|documents|lines|items|item_grams|recipes|sent_copies|printables';
 
 const connection = openConnection();
-let store, estimate;
+let store, estimate, firstChangeAt;
 
 beforeAll(async () => {
   const business = await createBusiness(connection, {
@@ -29,6 +29,7 @@ beforeAll(async () => {
     longestEstimate: 20,
   });
   store = business.store;
+  firstChangeAt = (await store.read(getBackupState)).unexportedSince;
   estimate = await store.read(getDocument, business.estimates.everyday.id);
 }, 60_000);
 
@@ -60,7 +61,7 @@ test.each([
   ['ordering materials', () => store.read(getOrderReview, estimate.header.id)],
   ['opening the picker', () => store.read(searchItems, { kind: 'service', query: '' }, PAGE)],
   ['searching items', () => store.read(searchItems, { kind: 'service', query: 'oak' }, PAGE)],
-  ['the backup reminder', () => store.read(getBackupReminder, 0)],
+  ['the backup reminder', () => store.read(getBackupReminder, firstChangeAt)],
 ])('%s goes straight to its rows', async (_, work) => {
   expect(await scansIn(work)).toEqual([]);
 });

@@ -2,7 +2,6 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import type { Instant } from '@/domain/numbers/calendar-date';
 
-import { noteChangeSql } from '../backup/state';
 import { Changes, FORGET_CHANGES, notedChanges, startNotingChanges } from './changes';
 import { type Connection, inTransaction, type SqlValue, storable } from './connection';
 import { asStoreError } from './errors';
@@ -115,6 +114,14 @@ export class Store {
     this.queue = result.catch(() => undefined);
     return result;
   }
+}
+
+/** Tells when a backup is due. It is plain SQL so that it can travel with each write's BEGIN. */
+export function noteChangeSql(now: Instant): string {
+  return `
+    INSERT INTO backup_state (id, changed_at, unexported_since) VALUES (1, ${now}, ${now})
+    ON CONFLICT (id) DO UPDATE
+    SET changed_at = ${now}, unexported_since = coalesce(unexported_since, ${now})`;
 }
 
 export function databaseOn(connection: Connection, onStatement?: (sql: string) => void): Database {

@@ -1,12 +1,13 @@
-import { type Settings, taxOf } from '@/domain/directory/settings';
+import { isTaxSet } from '@/domain/directory/settings';
+import { defaultsFor, inCurrency, NOTHING_OWN } from '@/domain/documents/defaults';
 import type { DocumentHeader } from '@/domain/documents/document';
 import { isExtraWork, isForClient, KINDS } from '@/domain/documents/kinds';
 import { copyLines, fieldsOf, isCredit, type Line, lineOf } from '@/domain/documents/line';
-import { addDays, calendarDateOf } from '@/domain/numbers/calendar-date';
-import { decimalsOf, denominationOf } from '@/domain/numbers/currency';
-import { rescale } from '@/domain/numbers/money';
+import { calendarDateOf } from '@/domain/numbers/calendar-date';
+import { denominationOf } from '@/domain/numbers/currency';
+import { dropAgreement } from '@/domain/pricing/agreement';
 
-import type { Transaction } from '../db/store';
+import type { Database, Transaction } from '../db/store';
 import { getProject, touchProject } from '../directory/projects';
 import { getSettings } from '../directory/settings';
 import { copyLineRecipes } from '../ordering/recipes';
@@ -16,9 +17,9 @@ import { getDocument, getHeader } from './read';
 import { insertLines } from './save-lines';
 
 export type NewDocument = Pick<DocumentHeader, 'projectId' | 'kind' | 'title'> &
-  Partial<Omit<DocumentHeader, 'id' | 'status' | 'number' | 'date' | 'signature'>>;
+  Partial<Omit<DocumentHeader, 'id' | 'status' | 'date' | 'signature'>>;
 
-/** A draft of today. What it takes from Settings it keeps, whatever Settings says later. */
+/** A draft of today, with what Settings gives it wherever the fields say nothing. */
 export async function createDocument(
   tx: Transaction,
   fields: NewDocument,
@@ -28,18 +29,20 @@ export async function createDocument(
   const settings = await getSettings(db);
   const project = await getProject(db, fields.projectId);
   const date = calendarDateOf(now);
-  const isNumbered = KINDS[fields.kind].series === 'estimates';
+  const { series } = KINDS[fields.kind];
+  const waitsForALine = isExtraWork(fields) && startingLines.length === 0;
+  const isNumbered = series === 'estimates' && !waitsForALine;
   const documentId = newId();
 
   await db.insert(documents).values({
     ...denominationOf(fields.currency ?? settings.currency),
     ...(isForClient(fields)
-      ? estimateDefaults(settings, date)
+      ? defaultsFor(settings, date)
       : { deliveryAddress: project.siteAddress }),
     ...fields,
     id: documentId,
     status: 'draft',
-    number: isNumbered ? await takeNumber(tx, 'nextEstimateNumber', settings.numberPrefix) : null,
+    number: fields.number ?? (isNumbered ? await takeNumber(tx, series) : null),
     date,
     createdAt: now,
     updatedAt: now,
@@ -49,9 +52,19 @@ export async function createDocument(
   return documentId;
 }
 
-/** A new draft with the same lines and terms, and nothing that was agreed, signed or delivered. */
-export async function duplicateDocument(tx: Transaction, id: string, intoProjectId?: string) {
-  const { header, lines } = await getDocument(tx.db, id);
+/**
+ * A new draft with the same lines, and nothing that was agreed, signed or delivered. It starts from
+ * today's Settings, but in the same project it keeps the rate, deposit and terms typed for that job.
+ */
+export async function duplicateDocument(
+  tx: Transaction,
+  id: string,
+  intoProjectId?: string,
+  currency?: string,
+) {
+  const original = await getDocument(tx.db, id);
+  const { header, lines } =
+    original.header.agreedTotal === null ? original : dropAgreement(original);
   const projectId = intoProjectId ?? header.projectId;
   const isSameJob = projectId === header.projectId;
   const {
@@ -61,19 +74,18 @@ export async function duplicateDocument(tx: Transaction, id: string, intoProject
     ...kept
   } = header;
   // A copy of extra work is extra work too: as an estimate it would replace the project's total.
-  const amendsToo = isSameJob && (await amendsAcceptedWork(tx, header));
-  const decimals = amendsToo ? header.decimals : decimalsOf(header.currency);
-  const fixedDiscount = header.agreedTotal === null ? header.discountAmount : null;
+  const amendsToo = isSameJob && (await amendsAcceptedWork(tx.db, header));
   const copy: NewDocument = {
     ...kept,
-    ...(!amendsToo && { parentId: null, ...changeOfTax(header, await getSettings(tx.db)) }),
-    ...(!amendsToo && isExtraWork(header) && { kind: 'estimate' }),
+    ...(!amendsToo && {
+      ...inCurrency(header, currency ?? header.currency),
+      ...(isForClient(header) && (await todaysTerms(tx, header, isSameJob))),
+      ...(isExtraWork(header) && { kind: 'estimate' }),
+      parentId: null,
+    }),
     projectId,
-    decimals,
+    number: null,
     neededBy: null,
-    discountAmount: fixedDiscount && rescale(fixedDiscount, header.decimals, decimals),
-    agreedTotal: null,
-    agreedSubtotal: null,
   };
   const originals = lines.filter((line) => !isCredit(line));
   const copies = copyLines(isSameJob ? originals : originals.map(asOffer), tx.newId);
@@ -92,18 +104,16 @@ function asOffer(line: Line): Line {
   });
 }
 
-async function amendsAcceptedWork({ db }: Transaction, header: DocumentHeader) {
+async function amendsAcceptedWork(db: Database, header: DocumentHeader) {
   if (!isExtraWork(header) || header.parentId === null) return false;
   return (await getHeader(db, header.parentId)).status === 'accepted';
 }
 
-/** Someone who has started or stopped charging tax since must not price a new job the old way. */
-function changeOfTax(header: DocumentHeader, settings: Settings) {
-  return isForClient(header) && header.chargesTax !== settings.chargesTax && taxOf(settings);
-}
-
-function estimateDefaults(settings: Settings, date: string) {
-  const { depositRate, terms, validDays } = settings;
-  const validUntil = validDays === null ? null : addDays(date, validDays);
-  return { ...taxOf(settings), depositRate, terms, validUntil };
+async function todaysTerms({ db, now }: Transaction, original: DocumentHeader, isSameJob: boolean) {
+  const settings = await getSettings(db);
+  const { hasOwnRate, hasOwnDeposit, hasOwnTerms } = isSameJob ? original : NOTHING_OWN;
+  // Until Settings has a tax rate, the original's is a better guess than none.
+  const keepsRate = hasOwnRate || (!isTaxSet(settings) && original.vatRate !== 0);
+  const own = { hasOwnRate: keepsRate, hasOwnDeposit, hasOwnTerms };
+  return { ...own, ...defaultsFor(settings, calendarDateOf(now), own) };
 }

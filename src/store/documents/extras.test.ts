@@ -4,9 +4,9 @@ import { addLines, changeHeader } from '@/domain/documents/edits';
 import { newLine } from '@/domain/documents/line';
 import { creditLines, replaceCredits } from '@/domain/pricing/credits';
 
+import { changeSettings } from '../directory/change-settings';
 import { deleteProject } from '../directory/projects';
-import { setUpBusiness } from '../directory/set-up-business';
-import { updateSettings } from '../directory/settings';
+import { getSettings, updateSettings } from '../directory/settings';
 import { createDocument, duplicateDocument } from './create';
 import { createExtraWork } from './create-extra';
 import { deleteDocument } from './delete';
@@ -31,7 +31,14 @@ async function creditsFor(extraId, lineId, quantity) {
   return creditLines(basis, new Map([[lineId, quantity]]), store.environment.newId);
 }
 
-const addExtra = (id = estimateId) => store.write(createExtraWork, id, 'Extra');
+const startExtra = (id = estimateId) => store.write(createExtraWork, id, 'Extra');
+
+async function addExtra(id) {
+  const extraId = await startExtra(id);
+  await save(extraId, addLines([newLine(`${extraId}-note`, { kind: 'text', description: 'Why' })]));
+  return extraId;
+}
+const chargesOf = async (id) => (await store.read(getLines, id)).slice(1);
 const credit = async (id, lineId, quantity) =>
   save(id, replaceCredits(await creditsFor(id, lineId, quantity)));
 
@@ -69,9 +76,9 @@ test('two extras cannot credit the same work, even if both were worked out first
   const late = await creditsFor(second, 'tiling', 6_000);
   await credit(first, 'tiling', 6_000);
   await expect(save(second, replaceCredits(late))).rejects.toThrow('creditTooLarge');
-  expect(await store.read(getLines, second)).toEqual([]);
+  expect(await chargesOf(second)).toEqual([]);
   await credit(second, 'tiling', 4_000);
-  expect(await store.read(getLines, second)).toMatchObject([{ creditAmount: 15_200n }]);
+  expect(await chargesOf(second)).toMatchObject([{ creditAmount: 15_200n }]);
 });
 
 test('a credit above the agreed price is refused', async () => {
@@ -105,7 +112,7 @@ test('the work of an accepted extra can be credited, and then stays as accepted'
   await moveTo(first, 'sent', 'accepted');
   const second = await addExtra(first);
   await credit(second, 'rail', 1_000);
-  expect(await store.read(getLines, second)).toMatchObject([{ creditAmount: 18_000n }]);
+  expect(await chargesOf(second)).toMatchObject([{ creditAmount: 18_000n }]);
 
   await expect(moveTo(first, 'draft')).rejects.toThrow('creditTooLarge');
   await expect(store.write(deleteDocument, first)).rejects.toThrow('creditTooLarge');
@@ -122,16 +129,34 @@ test('a copy of extra work is extra work without its credits, but not in another
 
   expect(await copyTo(projectId)).toMatchObject({
     header: { parentId: estimateId },
-    lines: [{ option: 'chosen' }],
+    lines: [{ kind: 'text' }, { option: 'chosen' }],
   });
   expect(await copyTo(await addProject(store))).toMatchObject({
     header: { parentId: null },
-    lines: [{ option: 'open' }],
+    lines: [{ kind: 'text' }, { option: 'open' }],
   });
 });
 
 test('setting up the business leaves extra work taxed as its estimate was', async () => {
   const extraId = await addExtra();
-  await store.write(setUpBusiness, { chargesTax: false }, extraId);
+  await store.write(changeSettings, { chargesTax: false }, true);
   expect(await store.read(getHeader, extraId)).toMatchObject({ chargesTax: true, vatRate: 10_000 });
+});
+
+test('extra work that is left empty takes no number, and goes when its estimate is reopened', async () => {
+  const id = await startExtra();
+  expect(await startExtra()).toBe(id);
+  expect((await store.read(getHeader, id)).number).toBeNull();
+  await moveTo(estimateId, 'draft');
+  await expect(store.read(getHeader, id)).rejects.toThrow('notFound');
+  expect((await store.read(getSettings)).nextEstimateNumber).toBe(2);
+});
+
+test('rejected extra work cannot come back under an estimate in another currency', async () => {
+  const id = await addExtra();
+  await moveTo(id, 'sent', 'rejected');
+  await moveTo(estimateId, 'draft');
+  await store.write(changeSettings, { currency: 'CHF' }, true);
+  await moveTo(estimateId, 'sent', 'accepted');
+  await expect(moveTo(id, 'draft')).rejects.toThrow('statusChange');
 });

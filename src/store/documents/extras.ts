@@ -56,9 +56,13 @@ export async function checkExtraWork(db: Database, written: DocumentHeader) {
   if (!isForClient(written)) return;
   const estimateId = written.parentId ?? written.id;
   if ((await db.$count(documents, liveExtrasOf(estimateId))) === 0) return;
-  if ((await getHeader(db, estimateId)).status !== 'accepted') {
+  const estimate = await getHeader(db, estimateId);
+  if (estimate.status !== 'accepted') {
     throw new StoreError(isExtraWork(written) ? 'parentNotAccepted' : 'extrasBuildOnIt');
   }
+  // Rejected extra work stays behind when its estimate is reopened and given another currency.
+  const inOtherCurrency = and(liveExtrasOf(estimateId), ne(documents.currency, estimate.currency));
+  if ((await db.$count(documents, inOtherCurrency)) > 0) throw new StoreError('statusChange');
   if ((await listCredits(db, estimateId)).length === 0) return;
   if (!creditsFit(await getCreditBasis(db, estimateId))) throw new StoreError('creditTooLarge');
 }

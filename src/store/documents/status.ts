@@ -5,12 +5,15 @@ import { fingerprintOf } from '@/domain/documents/fingerprint';
 import { type DocumentStatus } from '@/domain/documents/kinds';
 import type { Printable } from '@/domain/documents/printable';
 
+import { noteSignature } from '../backup/state';
 import { StoreError } from '../db/errors';
 import type { Transaction } from '../db/store';
 import { projects } from '../schema';
 import { getDocumentContext } from './context';
+import { discardEmptyExtras } from './empty-extras';
 import { checkExtraWork } from './extras';
 import { deleteCopy, keepCopy } from './history';
+import { noteNumberSent } from './numbers';
 import { getDocument, getHeader } from './read';
 import { updateHeader } from './save';
 
@@ -29,6 +32,9 @@ export async function changeStatus(
 
   // A draft can change, and a signature must never stand under figures that were not signed.
   await updateHeader(tx, header, { status, signature: signature ?? null });
+  if (status === 'draft') await discardEmptyExtras(tx, id);
+  else await noteNumberSent(tx.db, header);
+  if (signature) await noteSignature(tx);
   await checkExtraWork(tx.db, header);
   if (status === 'accepted') await activateProject(tx, header.projectId);
 }
@@ -62,8 +68,10 @@ export async function recordSending(
   documentId: string,
   printable: Printable,
 ): Promise<Sending> {
-  const wasDraft = (await getHeader(tx.db, documentId)).status === 'draft';
+  const header = await getHeader(tx.db, documentId);
+  const wasDraft = header.status === 'draft';
   if (wasDraft) await changeStatus(tx, documentId, 'sent');
+  else await noteNumberSent(tx.db, header);
   const copyId = await keepCopy(tx, { documentId, event: 'sent', printable });
   return { documentId, copyId, wasDraft };
 }

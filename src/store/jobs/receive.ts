@@ -10,7 +10,7 @@ import { listProjectNames } from '../directory/projects';
 import { clients, logos, projects } from '../schema';
 import { withOwnCosts } from './costs';
 import { type Job, JOB_TABLES, readJob, writeJob } from './job';
-import { resolveClashes } from './renumber';
+import { noteArrivedNumbers, resolveClashes } from './renumber';
 
 /** The tables whose rows belong to one project. A client or a logo can serve several. */
 const OWNED = [
@@ -76,6 +76,7 @@ export async function saveJob({ db }: Transaction, incoming: Job) {
     projects: [{ ...project, isSample: false }],
     logos: job.logos.filter(({ id }) => !knownLogos.some((logo) => logo.id === id)),
   });
+  await noteArrivedNumbers(db, job);
 }
 
 /** A known client takes the file's later details only if this job is all that they have here. */

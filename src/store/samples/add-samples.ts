@@ -11,13 +11,12 @@ import type { Transaction } from '../db/store';
 import { createClient } from '../directory/clients';
 import { createProject } from '../directory/projects';
 import { saveRoom } from '../directory/rooms';
-import { getSettings, updateSettings } from '../directory/settings';
 import { createDocument } from '../documents/create';
 import { saveRecipe } from '../ordering/recipes';
 import { costPickedLines } from '../ordering/sources';
 import { createPricelist } from '../pricelists/lists';
 import { writeItems } from '../pricelists/write-items';
-import { clients, documents, projects } from '../schema';
+import { clients, projects } from '../schema';
 
 export async function addSamples(tx: Transaction, texts: SampleTexts) {
   const items = await addLists(tx, texts);
@@ -53,12 +52,9 @@ async function addJob(tx: Transaction, items: SampleItems, texts: SampleTexts) {
   // The sample room and estimate are known by having their project's id, which no copy inherits.
   const asSample = { ...tx, newId: () => id };
   await saveRoom(asSample, id, sampleRoom(texts));
-  const { nextEstimateNumber } = await getSettings(db);
   await createDocument(
     asSample,
-    { projectId: id, kind: 'estimate', title: name },
+    { projectId: id, kind: 'estimate', title: name, number },
     await costPickedLines(db, sampleLines(items, texts, tx.newId)),
   );
-  await db.update(documents).set({ number }).where(eq(documents.id, id));
-  await updateSettings(tx, { nextEstimateNumber });
 }

@@ -7,4 +7,6 @@ export const backupState = sqliteTable('backup_state', {
   exportedAt: integer(),
   /** When the first change was made that no exported backup holds. */
   unexportedSince: integer(),
+  /** When the last signature was given, if no exported backup holds it. */
+  unexportedSignatureAt: integer(),
 });

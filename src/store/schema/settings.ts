@@ -3,7 +3,7 @@ import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { TaxPart } from '@/domain/documents/document';
 import { DEFAULT_NUMBER_PREFIX } from '@/domain/documents/numbering';
 
-import { flag, optionalText } from './columns';
+import { flag, id, optionalText } from './columns';
 
 /** A single row. */
 export const settings = sqliteTable('settings', {
@@ -22,6 +22,8 @@ export const settings = sqliteTable('settings', {
   numberPrefix: text().notNull().default(DEFAULT_NUMBER_PREFIX),
   nextEstimateNumber: integer().notNull().default(1),
   nextOrderNumber: integer().notNull().default(1),
+  restartsYearly: flag(),
+  counterYear: integer(),
   validDays: integer().default(30),
   depositRate: integer().notNull().default(0),
   terms: optionalText(),
@@ -29,4 +31,11 @@ export const settings = sqliteTable('settings', {
   marginFloor: integer(),
   showMargin: flag(),
   costsHidden: flag(),
+});
+
+/** Every number that has gone out. It has no foreign key, since it must outlast its document. */
+export const sentNumbers = sqliteTable('sent_numbers', {
+  /** The number itself. */
+  id: id(),
+  documentId: text().notNull(),
 });

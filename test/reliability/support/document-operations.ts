@@ -1,3 +1,5 @@
+import { eq } from 'drizzle-orm';
+
 import { addLines, changeHeader, changeLine, moveLine, removeLine } from '@/domain/documents/edits';
 import { lineFromItem } from '@/domain/documents/item-lines';
 import { KINDS } from '@/domain/documents/kinds';
@@ -10,6 +12,7 @@ import { getDocumentContext } from '@/store/documents/context';
 import { createDocument, duplicateDocument } from '@/store/documents/create';
 import { createExtraWork } from '@/store/documents/create-extra';
 import { deleteDocument } from '@/store/documents/delete';
+import { listEmptyExtras } from '@/store/documents/empty-extras';
 import { getCreditBasis } from '@/store/documents/extras';
 import { numberOrder } from '@/store/documents/order-number';
 import { getDocument } from '@/store/documents/read';
@@ -17,6 +20,7 @@ import { saveDocument } from '@/store/documents/save';
 import { changeStatus, recordSending, recordStatus } from '@/store/documents/status';
 import { chooseForOrder, makeOrderLists } from '@/store/ordering/order';
 import { saveRecipe } from '@/store/ordering/recipes';
+import { documents as documentsTable } from '@/store/schema';
 
 import { pickItem } from './directory-operations';
 import { anyId, modelLines } from './model';
@@ -41,6 +45,8 @@ const extrasOf = (model, id) =>
 /** Extra work has rules of its own, with tests of their own. The model only checks the aftermath. */
 const involvesExtras = (model, id) =>
   isExtra(model.documents[id]) || extrasOf(model, id).length > 0;
+
+const emptyExtrasOf = (store, id) => store.read(listEmptyExtras, eq(documentsTable.parentId, id));
 
 const draft = (projectId, kind, more) => ({
   projectId,
@@ -133,17 +139,21 @@ export const DOCUMENT_OPERATIONS = {
     return quantities && addLines(creditLines(basis, quantities, newId));
   }, isExtra),
 
-  'change a status'({ r, model }) {
+  async 'change a status'({ r, model, store }) {
     const [id, to] = [anyId(r, model.documents), r.pick(STATUSES)];
     if (!id) return undefined;
     const { status, kind } = model.documents[id];
     const moves = MOVES[isEstimate({ kind }) ? 'estimate' : 'list'];
+    const emptyExtras = await emptyExtrasOf(store, id);
     const isAllowed = to === 'draft' ? status !== 'draft' : moves.includes(`${status}>${to}`);
     return {
       run: [changeStatus, id, to],
       refusal: !isAllowed && 'statusChange',
       mayRefuse: involvesExtras(model, id),
-      effect: (next) => (next.documents[id].status = to),
+      effect(next) {
+        next.documents[id].status = to;
+        if (to === 'draft') for (const { id } of emptyExtras) delete next.documents[id];
+      },
     };
   },
   async 'send a document'({ r, model, store }) {
@@ -174,8 +184,9 @@ export const DOCUMENT_OPERATIONS = {
   'add extra work'({ r, model }) {
     const id = anyId(r, model.documents, ({ status }) => status === 'accepted');
     const { projectId, parentId } = model.documents[id] ?? {};
-    const extra = draft(projectId, 'extra', { parentId: parentId ?? id });
-    const effect = (next, extraId) => (next.documents[extraId] = extra);
+    const extra = draft(projectId, 'extra', { parentId: parentId ?? id, number: null });
+    // One that was left empty is taken up again.
+    const effect = (next, extraId) => (next.documents[extraId] ??= extra);
     return id && { run: [createExtraWork, id, r.text()], effect };
   },
 
@@ -195,7 +206,7 @@ export const DOCUMENT_OPERATIONS = {
     return estimate && { run: [makeOrderLists, estimate.id], effect: 'changesLists' };
   },
   'number an order'({ r, model }) {
-    const id = anyId(r, model.documents, ({ number }) => number === null);
+    const id = anyId(r, model.documents, (it) => it.number === null && !isExtra(it));
     const effect = (next) => (next.documents[id].number = ANY_NEW_NUMBER);
     return id && { run: [numberOrder, id], effect };
   },

@@ -106,6 +106,7 @@ export const anySettings = (r) => ({
   ...texts(r, 'companyName', 'headerLines', 'taxNumber', 'taxName', 'noTaxNote', 'terms'),
   currency: r.pick(['CHF', 'EUR']),
   numberPrefix: r.pick(['E', 'K']),
+  restartsYearly: r.flag(),
   vatRate: 20_000,
   taxParts: TAX_PARTS,
   purchaseTaxRate: 19_000,

@@ -2,12 +2,15 @@ import { Controller } from 'react-hook-form';
 import { object } from 'yup';
 
 import { useNavigator } from '@/data/navigation';
-import { useRead, useStore } from '@/data/reads';
+import { useRead, useSettings, useStore } from '@/data/reads';
+import { canChangeCurrency, changeCurrency } from '@/domain/documents/defaults';
+import { partsInForce, rateOfParts } from '@/domain/documents/document';
 import { changeHeader } from '@/domain/documents/edits';
 import { isForClient, takesDiscount } from '@/domain/documents/kinds';
 import { NUMBER_RULES } from '@/domain/numbers/number-rules';
 import { updatePrices } from '@/domain/ordering/price-changes';
 import { switchDiscount } from '@/domain/pricing/agreement';
+import { currencyRule, TaxPartsFields, taxPartsRule } from '@/parts/common/money-fields';
 import { withEditableDocument } from '@/parts/document/with-document';
 import { isNumberTaken } from '@/store/documents/numbers';
 import { getListPriceChanges } from '@/store/ordering/price-rises';
@@ -30,6 +33,8 @@ export const DetailsScreen = withEditableDocument(function Details({ open, state
   const navigation = useNavigator();
   const hasFixedDiscount = header.discountAmount !== null;
 
+  const parts = partsInForce(header);
+  const usesParts = useSettings().taxParts.length + header.taxParts.length > 0;
   const hasSupplies = useRead(hasItems, ['material', 'product']);
   const unsplit = state.document.lines.filter(
     (line) => line.kind === 'work' && line.materialShare === null,
@@ -39,12 +44,15 @@ export const DetailsScreen = withEditableDocument(function Details({ open, state
   const freeNumber = rules.requiredText.test(
     'free',
     t('errors.store.numberTaken'),
-    async (number) => number === header.number || !(await store.read(isNumberTaken, number)),
+    async (number) =>
+      number === header.number || !(await store.read(isNumberTaken, number, header.id)),
   );
   const { control, submit } = useScreenForm({
     values: {
       ...{ title, date, validUntil, terms, supplierEmail, hasFixedDiscount },
       number: header.number,
+      currency: header.currency,
+      taxParts: parts,
       showMeasurements: header.showMeasurements,
       sectionTotalsOnly: header.sectionTotalsOnly,
       taxesMaterialsOnly: header.taxesMaterialsOnly,
@@ -62,11 +70,20 @@ export const DetailsScreen = withEditableDocument(function Details({ open, state
         ),
       depositRate: rules.optionalNumber,
       supplierEmail: rules.email,
+      taxParts: taxPartsRule(t),
+      ...(canChangeCurrency(header) && { currency: currencyRule(t) }),
       ...(header.number !== null && { number: freeNumber }),
     }),
-    async save({ hasFixedDiscount: isFixed, ...fields }) {
+    async save({ hasFixedDiscount: isFixed, currency, taxParts, ...fields }) {
       if (isFixed !== hasFixedDiscount) open.discardInvalidText(`${header.id}/discount`);
-      const change = changeHeader({ ...fields, depositRate: fields.depositRate ?? 0 });
+      const hasNewParts = JSON.stringify(taxParts) !== JSON.stringify(parts);
+      const rate = taxParts.length > 0 ? rateOfParts(taxParts) : header.vatRate;
+      if (hasNewParts) open.discardInvalidText(`${header.id}/vatRate`);
+      const change = changeHeader({
+        ...fields,
+        ...(hasNewParts && { taxParts, vatRate: rate }),
+        depositRate: fields.depositRate ?? 0,
+      });
       const repriced =
         fields.sellsAtList === header.sellsAtList
           ? []
@@ -74,6 +91,7 @@ export const DetailsScreen = withEditableDocument(function Details({ open, state
       const edits = [
         ...(isFixed === hasFixedDiscount ? [] : [switchDiscount]),
         change,
+        changeCurrency(currency),
         updatePrices(repriced, false),
       ];
       open.edit((document) => edits.reduce((edited, edit) => edit(edited), document));
@@ -122,6 +140,7 @@ export const DetailsScreen = withEditableDocument(function Details({ open, state
             label={t('sharing.sectionTotalsOnly')}
             hint={t('sharing.sectionTotalsHint')}
           />
+          {header.chargesTax && usesParts && <TaxPartsFields control={control} />}
           {header.chargesTax && (
             <FormSwitch
               control={control}
@@ -162,6 +181,16 @@ export const DetailsScreen = withEditableDocument(function Details({ open, state
           name="supplierEmail"
           label={t('details.supplierEmail')}
           {...KEYBOARDS.email}
+        />
+      )}
+      {canChangeCurrency(header) && (
+        <FormText
+          control={control}
+          name="currency"
+          label={t('settings.fields.currency')}
+          hint={t('details.notConverted')}
+          selectTextOnFocus
+          {...KEYBOARDS.code}
         />
       )}
     </Screen>

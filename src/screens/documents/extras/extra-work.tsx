@@ -7,6 +7,7 @@ import { useRead, useStore } from '@/data/reads';
 import { type DocumentHeader, isReadOnly } from '@/domain/documents/document';
 import { isExtraWork } from '@/domain/documents/kinds';
 import { createExtraWork } from '@/store/documents/create-extra';
+import { discardIfUntouched } from '@/store/documents/empty-extras';
 import { getHeader } from '@/store/documents/read';
 import { Button } from '@/ui/controls/button';
 import { Banner } from '@/ui/layout/banner';
@@ -27,7 +28,13 @@ export function AddExtraWorkButton({ header }: Props) {
     const title = isExtraWork(header)
       ? header.title
       : t('extras.titleFor', { title: header.title });
-    navigation.push('Editor', { id: await store.write(createExtraWork, header.id, title) });
+    const id = await store.write(createExtraWork, header.id, title);
+    navigation.push('Editor', { id });
+    const stopListening = navigation.addListener('focus', () => {
+      stopListening();
+      // If this fails, the empty draft stays, with no number and in nobody's way.
+      store.write(discardIfUntouched, id).catch(() => undefined);
+    });
   }
   return (
     <Inline>

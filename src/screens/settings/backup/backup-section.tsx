@@ -2,12 +2,13 @@ import FolderInput from 'lucide-react-native/icons/folder-input';
 import History from 'lucide-react-native/icons/history';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 
+import { installation } from '@/data/installation';
 import { useNavigator } from '@/data/navigation';
 import { SettingsRow } from '@/parts/common/settings-row';
 import { useOpenJob } from '@/parts/files/use-open-job';
 import { useRestore } from '@/parts/files/use-restore';
 import { useSnapshots } from '@/parts/files/use-snapshots';
-import { isBeforeRestore } from '@/store/backup/snapshots';
+import { beforeLastRestore } from '@/store/backup/snapshots';
 import { Row, SectionHeading } from '@/ui/lists/row';
 import { useLocale } from '@/ui/theme/locale';
 
@@ -18,7 +19,7 @@ export function BackupSection() {
   const { t, format } = useLocale();
   const navigator = useNavigator();
   const restore = useRestore();
-  const beforeRestore = useSnapshots()?.find(isBeforeRestore);
+  const beforeRestore = beforeLastRestore(useSnapshots() ?? [], installation.now());
   return (
     <>
       <SectionHeading title={t('backup.title')} />
