@@ -2,7 +2,7 @@ import { divide, type Fraction, fraction, multiply, subtract } from '@/domain/nu
 import { cellText } from '@/spreadsheet/read/cell-text';
 import type { Cell } from '@/spreadsheet/read/cells';
 
-import { type ColumnProfile, type Found, headed, mentions } from '../table/column-profile';
+import { best, type ColumnProfile, type Found, headed, mentions } from '../table/column-profile';
 import { holds, valueOf } from '../table/column-sums';
 import { createCurrencyReader, currenciesInWords } from '../table/currencies';
 import { saysNet, wordsOf } from '../table/header-meaning';
@@ -26,19 +26,18 @@ const holdsGroups = ({ texts }: ColumnProfile) => {
 
 /** With "Discount 2" and so on, which are taken off one after the other. */
 export function findDiscount(free: ColumnProfile[]): Found | undefined {
-  const filled = headed(free, 'discount', 'multiplier').filter(
-    (column) => column.filled > 0 && !holdsGroups(column),
-  );
-  const column = filled.find((each) => !statesAmounts(each)) ?? filled[0];
+  // One that is empty in the rows sampled may still hold a discount further down.
+  const named = headed(free, 'discount', 'multiplier').filter((column) => !holdsGroups(column));
+  const column = best(named, (each) => 2 * Math.sign(each.filled) - Number(statesAmounts(each)));
   if (!column) return undefined;
   const words = ({ header }: ColumnProfile) => wordsOf(header).join();
-  const others = filled.filter(
+  const others = named.filter(
     (other) =>
       other !== column &&
       words(other) === words(column) &&
       /\b[2-4]\W*$|\D[2-4]$/.test(other.header),
   );
-  return { column, others, guessed: filled.length > others.length + 1 };
+  return { column, others, guessed: named.length > others.length + 1 };
 }
 
 export function findDiscountGroup(free: ColumnProfile[]): ColumnProfile | undefined {

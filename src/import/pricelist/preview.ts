@@ -4,6 +4,7 @@ import type { Workbook } from '@/spreadsheet/read/cells';
 import { columnLetters } from '@/spreadsheet/read/column-letters';
 
 import type { ColumnProfile } from '../table/column-profile';
+import { isInUse } from '../table/table';
 import { COLUMN_ROLES, type ImportChoices } from './choices';
 import { findDiscount, mayBeDiscounted } from './discounts';
 import type { ImportPreview, PreviewColumn, Question, RowsRead } from './preview-types';
@@ -77,7 +78,7 @@ export async function previewImport(
     headerRow: header.rows[0]?.number ?? null,
     columns,
     missing,
-    ignoresDiscounts: choices.kind === 'service' && findDiscount(tables[0].profiles) !== undefined,
+    ignoresDiscounts: choices.kind === 'service' && isInUse(tables[0], findDiscount(tables[0].profiles)?.column),
     taxNotice,
     taxIncluded,
     questions: first ? [first] : rest.filter((question) => question !== null),
@@ -86,11 +87,11 @@ export async function previewImport(
 }
 
 /** A "Net price" with a discount beside it and no list price may have had that discount, or not. */
-function discountQuestion({ columns }: PriceTable, choices: ImportChoices): Question | null {
-  const { price, discount, fullPrice } = columns;
+function discountQuestion(table: PriceTable, choices: ImportChoices): Question | null {
+  const { price, discount, fullPrice } = table.columns;
   if (!price || !discount || fullPrice || choices.columns?.discount) return null;
   const { index, header } = discount.column;
-  return mayBeDiscounted(price.column)
+  return mayBeDiscounted(price.column) && isInUse(table, discount.column)
     ? { kind: 'discountTaken', price: price.column.header, discount: { index, header } }
     : null;
 }

@@ -101,7 +101,7 @@ export class PriceReader {
     const { at } = this.layout;
     const cell = row.cells[at.price];
     const { price } = this.terms.numbers;
-    const bare = this.isPlain && this.isBareOwn ? price.bare(cell) : undefined;
+    const bare = this.isPlain && this.isBareOwn && typeof cell !== 'object' ? price.bare(cell) : undefined;
     if (
       bare !== undefined ||
       (this.isPlain && !this.rateAt(row, this.table.columns.price?.column))

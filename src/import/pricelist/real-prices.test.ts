@@ -48,6 +48,11 @@ describe('a discount', () => {
     expect(result.questions).toEqual([]);
   });
 
+  test('that only one row of hundreds has is found', async () => {
+    const rows = Array.from({ length: 300 }, (_, at) => (at === 101 ? '10;45' : '10;'));
+    expect(pricesOf(await preview(bricks('Price;Discount', ...rows), MATERIAL))[101]).toBe('5.50');
+  });
+
   test('that cannot be read rejects its row', async () => {
     const result = await preview(
       bricks('Price;Discount', '10;45', '10;30', '10;ask', '10;145'),

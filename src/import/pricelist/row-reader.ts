@@ -247,5 +247,5 @@ function otherThan(description: string, cell: Cell | undefined): string {
 /** One that a spreadsheet has cut down to 4.00638E+12 would match other products. */
 function barcodeIn(cell: Cell | undefined): string {
   const text = cellText(typeof cell === 'object' && cell.value >= 1e12 ? cell.value : cell);
-  return /^\d[.,]\d+e\+?\d+$/i.test(text) ? '' : text;
+  return text.includes('E+') ? '' : text;
 }

@@ -161,9 +161,10 @@ function notesIn(rows: Row[], mostCells: number): string[] {
     .filter(({ length }) => length <= LONGEST_NOTE);
 }
 
-function pricesIn({ columns, body }: PriceTable): number {
-  const { numbers = 0, filled = 0 } = (columns.price ?? columns.material)?.column ?? {};
-  return numbers * filled * body.length;
+/** Among the rows sampled, which in a short table are all of them. */
+function pricesIn({ columns }: PriceTable): number {
+  const { values = [] } = (columns.price ?? columns.material)?.column ?? {};
+  return values.filter((value) => value !== null).length;
 }
 
 function isScrapBeside(table: PriceTable, other: PriceTable): boolean {

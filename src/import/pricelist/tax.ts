@@ -77,8 +77,8 @@ export function findTaxRate(
 ): Found | undefined {
   for (const column of headed(free, 'taxRate', 'tax')) {
     const { header, texts, values } = column;
-    if (!texts.some((text) => /\d/.test(text))) continue;
     const isStated = mentions(column, 'taxRate') || header.includes('%');
+    if (!isStated && !texts.some((text) => /\d/.test(text))) continue;
     const hasSigns = texts.some((text) => text.endsWith('%'));
     const figures = values.filter((value) => value !== null);
     const areRates = figures.every((value) => value >= 0 && value <= HIGHEST_RATE);

@@ -57,7 +57,7 @@ export function best(columns: ColumnProfile[], score: (column: ColumnProfile) =>
   return columns[scores.indexOf(Math.max(...scores))];
 }
 
-const SAMPLE = { first: 40, spread: 60, shown: 3 };
+const SAMPLE = { first: 30, spread: 30, shown: 3 };
 const COLUMNS_PER_STEP = 8;
 const LONGEST_UNIT = 25;
 const LONGEST_CODE = 40;
@@ -130,7 +130,7 @@ function profileColumn(sample: Row[], index: number, header: string): ColumnProf
     codes: share(tally.codes),
     distinct: share(looks.size),
     meanLength: share(tally.length),
-    counts: tally.filled > 0 && countsRows(texts.filter(Boolean).slice(0, SAMPLE.first / 2)),
+    counts: tally.filled > 0 && countsRows(texts.filter(Boolean).slice(0, SAMPLE.first)),
   };
   return holdsTradePrices(profile)
     ? { ...profile, meaning: { ...profile.meaning, main: 'price' } }

@@ -27,7 +27,7 @@ export interface DecimalQuestion {
 export type NumberFault = 'priceNotANumber' | 'priceNegative' | 'priceTooLarge' | 'ambiguousNumber';
 type Reading = { digits: string } | NumberFault | null;
 
-const BARE = /^\d{1,7}(?:[.,]\d\d?)?$/;
+const ZERO = '0'.charCodeAt(0);
 const DASHES = /^[-–—]*$/;
 /** The end of "12.50 €/m²", "25 kg" or "8 %". */
 const UNIT_SUFFIX = /^([^/]*\d[^/]*)\/([^/-]+)$|^([\d.,\s]+)([^\d.,\s].*)$/;
@@ -53,23 +53,34 @@ export class NumberColumn {
 
   /** Nearly every price is bare whole cents, with nothing to round, strip or doubt. */
   bare(cell: Cell | undefined): Price | undefined {
-    let value = typeof cell === 'number' ? cell : 0;
-    if (typeof cell === 'string' && BARE.test(cell)) {
-      const hasComma = cell.includes(',');
-      if (hasComma || cell.includes('.')) this.marksSeen[hasComma ? ',' : '.'] = true;
-      value = Number(hasComma ? cell.replace(',', '.') : cell);
-    }
+    if (typeof cell === 'string') return this.bareText(cell);
+    const value = typeof cell === 'object' && cell.format.kind === 'number' ? cell.value : cell;
+    if (typeof value !== 'number') return undefined;
     const cents = Math.round(value * 100);
-    return cents > 0 && cents / 100 === value && cents * 100 <= HIGHEST_PRICE
-      ? cents * 100
-      : undefined;
+    return cents > 0 && cents / 100 === value && cents * 100 <= HIGHEST_PRICE ? cents * 100 : undefined;
+  }
+
+  /** Digit by digit, since on Hermes a regular expression takes several times as long. */
+  private bareText(text: string): Price | undefined {
+    let digits = 0;
+    let mark = -1;
+    for (let at = 0; at < text.length; at++) {
+      const digit = text.charCodeAt(at) - ZERO;
+      if (digit >= 0 && digit <= 9) digits = digits * 10 + digit;
+      else if (mark < 0 && at > 0 && (text[at] === '.' || text[at] === ',')) mark = at;
+      else return undefined;
+    }
+    const decimals = mark < 0 ? 0 : text.length - mark - 1;
+    const price = digits * 10 ** (DECIMALS.price - decimals);
+    if (decimals > DECIMALS.cents || price === 0 || price > HIGHEST_PRICE) return undefined;
+    if (decimals > 0) this.marksSeen[text[mark] as DecimalMark] = true;
+    return price;
   }
 
   price(cell: Cell | undefined, unit: string, row: number): Price | NumberFault | null {
-    const stored = typeof cell === 'object' && cell.format.kind === 'number' ? cell.value : cell;
-    const bare = this.bare(stored);
+    const bare = this.bare(cell);
     if (bare !== undefined) return bare;
-    const reading = this.read(stored, unit, row);
+    const reading = this.read(cell, unit, row);
     if (reading === null || typeof reading === 'string') return reading;
     return this.rounded(reading.digits);
   }

@@ -58,7 +58,8 @@ export class Outline {
       this.closeUntil((heading) => reaches(heading, code, text));
     }
     const parentText = open[open.length - 1]?.parentText ?? '';
-    if (DITTO_START.test(text)) return `${parentText}\n${this.lastWholeText}`.trim();
+    const mayRepeat = 'DdIi'.includes(text.charAt(0));
+    if (mayRepeat && DITTO_START.test(text)) return `${parentText}\n${this.lastWholeText}`.trim();
     this.lastWholeText = text;
     return parentText;
   }

@@ -16,6 +16,11 @@ export interface Table {
 /** No choice of the user's changes a sheet's table, so each is found once. */
 const tables = new WeakMap<Sheet, Table>();
 
+/** Whether any row at all has something in the column. Its profile knows only a sample. */
+export function isInUse({ body }: Table, column: ColumnProfile | undefined): boolean {
+  return column !== undefined && body.some(({ cells }) => Boolean(cells[column.index]));
+}
+
 export async function findTable(sheet: Sheet, pace: Pace): Promise<Table> {
   const known = tables.get(sheet);
   if (known) return known;
