@@ -71,8 +71,9 @@ export interface ImportChoices {
 
 /** How the list's last file looked. Its answers hold only where the new file looks the same. */
 export interface LastImport {
-  /** The sheets that were read, where the file had other tables too. */
+  /** The sheets that were read, and those with a table that were not. */
   sheets?: readonly string[];
+  otherSheets?: readonly string[];
   /** Every header, and those of the columns that decide a price. */
   columns?: { headers?: readonly string[]; byRole: Partial<Record<ColumnRole, string>> };
   /** The mark in the number that was asked about, and the decimal mark that was chosen. */

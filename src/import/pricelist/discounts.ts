@@ -2,13 +2,21 @@ import { divide, type Fraction, fraction, multiply, subtract } from '@/domain/nu
 import { cellText } from '@/spreadsheet/read/cell-text';
 import type { Cell } from '@/spreadsheet/read/cells';
 
-import { best, type ColumnProfile, type Found, headed, mentions } from '../table/column-profile';
+import {
+  best,
+  type ColumnProfile,
+  columnsOf,
+  type Found,
+  headed,
+  mentions,
+} from '../table/column-profile';
 import { holds, valueOf } from '../table/column-sums';
 import { createCurrencyReader, currenciesInWords } from '../table/currencies';
 import { saysNet, wordsOf } from '../table/header-meaning';
 import { exactly } from '../table/number-column';
 import { readWrittenNumber } from '../table/number-text';
 import { createPercentReader } from '../table/percent-column';
+import { taxIn } from './tax';
 
 const WHOLE = fraction(1);
 const HUNDRED = fraction(100);
@@ -56,10 +64,14 @@ export function findListPrice(free: ColumnProfile[], all: ColumnProfile[], price
   const dearer = figuresAmong(free).filter(({ values }) =>
     values.every((value, at) => value === null || value >= valueOf(price, at)),
   );
+  const isTaxedAlike = ({ header }: ColumnProfile) =>
+    (taxIn(header) === 'included') === (taxIn(price.header) === 'included');
   const isPaid = mentions(price, 'paid', 'net') && !mentions(price, 'listed');
   return (
     dearer.find((list) => isDiscounted(list, price, all)) ??
-    dearer.find((list) => mentions(list, 'listed') && (isPaid || !findDiscount(all)))
+    dearer.find(
+      (list) => mentions(list, 'listed') && isTaxedAlike(list) && (isPaid || !findDiscount(all)),
+    )
   );
 }
 
@@ -80,9 +92,7 @@ function figuresAmong(columns: ColumnProfile[]): ColumnProfile[] {
 function isDiscounted(list: ColumnProfile, net: ColumnProfile, columns: ColumnProfile[]): boolean {
   const found = list !== net && findDiscount(columns);
   if (!found) return false;
-  const readers = [found.column, ...(found.others ?? [])].map(
-    (column) => [column, createDiscountReader(column)] as const,
-  );
+  const readers = columnsOf(found).map((column) => [column, createDiscountReader(column)] as const);
   const expected = (at: number) => {
     const full = fraction(Math.round(valueOf(list, at) * 10_000), 10_000);
     const left = readers.reduce((price, [{ texts }, read]) => {

@@ -1,7 +1,14 @@
 import type { PricelistKind } from '@/domain/catalogue/pricelist';
 import { fold } from '@/domain/directory/search-text';
 
-import { best, type ColumnProfile, type Found, headed, sure } from '../table/column-profile';
+import {
+  best,
+  type ColumnProfile,
+  columnsOf,
+  type Found,
+  headed,
+  sure,
+} from '../table/column-profile';
 import { currenciesInWords } from '../table/currencies';
 import {
   findCode,
@@ -45,7 +52,7 @@ export function findColumns(all: ColumnProfile[], wishes: ColumnWishes) {
     const found = columns[role] ? undefined : find();
     if (!found || (chosen?.[role] === null && isSeen(found.column))) return;
     columns[role] = found;
-    take([found.column, ...(found.others ?? [])]);
+    take(columnsOf(found));
   };
   const of = (role: ColumnRole) => columns[role]?.column;
 

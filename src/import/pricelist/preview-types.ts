@@ -14,6 +14,7 @@ export type RejectReason =
   | 'noUnit'
   | 'unknownUnit'
   | 'noPrice'
+  | 'noFirstPrice'
   | 'unclearDiscount'
   | 'noRate'
   | 'errorCell'
@@ -111,6 +112,8 @@ export interface ImportPreview extends RowsRead {
   moreSheets: string[];
   /** They hold a table and are not read. */
   otherSheets: string[];
+  /** Those of them that the user has not yet passed over, now or at the last import. */
+  sheetsToOffer: string[];
   /** Null for a workbook. */
   encoding: string | null;
   headerRow: number | null;

@@ -9,7 +9,7 @@ import { COLUMN_ROLES, type ImportChoices } from './choices';
 import { findDiscount, mayBeDiscounted } from './discounts';
 import type { ImportPreview, PreviewColumn, Question, RowsRead } from './preview-types';
 import { readRows } from './read-rows';
-import { changedColumn, taxIncludedFor } from './remembered';
+import { changedColumn, sheetsToOffer, taxIncludedFor } from './remembered';
 import { findSheets, type PriceTable } from './sheets';
 
 export interface PreviewOptions {
@@ -74,11 +74,13 @@ export async function previewImport(
     sheet: name,
     moreSheets: more.map((table) => table.name),
     otherSheets: found.otherSheets,
+    sheetsToOffer: sheetsToOffer(found.otherSheets, choices),
     encoding: sheet.text?.encoding ?? null,
     headerRow: header.rows[0]?.number ?? null,
     columns,
     missing,
-    ignoresDiscounts: choices.kind === 'service' && isInUse(tables[0], findDiscount(tables[0].profiles)?.column),
+    ignoresDiscounts:
+      choices.kind === 'service' && isInUse(tables[0], findDiscount(tables[0].profiles)?.column),
     taxNotice,
     taxIncluded,
     questions: first ? [first] : rest.filter((question) => question !== null),

@@ -1,4 +1,4 @@
-import type { ItemPrices } from '@/domain/catalogue/pricelist';
+import type { ItemFields, ItemPrices } from '@/domain/catalogue/pricelist';
 import { ONE_UNIT, type Quantity } from '@/domain/numbers/decimal';
 import { NUMBER_RULES } from '@/domain/numbers/number-rules';
 
@@ -88,24 +88,40 @@ export function findMinQuantity(
   return guess(repeats.length > 0 ? candidates.find(stepsDown) : undefined);
 }
 
-/** An item, with the least quantity that its own price is for. */
-export interface Tiered {
-  item: ItemPrices;
-  from: Quantity;
-}
+type Named = Pick<ItemFields, 'code' | 'description'>;
 
-/** Makes another row's price a break of the item. False if the item has a price from there already. */
-export function addBreak(tiered: Tiered, from: Quantity, prices: ItemPrices): boolean {
-  const { item } = tiered;
-  const isTaken = from === tiered.from || item.breaks.some((each) => each.from === from);
-  if (isTaken || item.unitPrice === null || prices.unitPrice === null) return false;
-  const isLowest = from < tiered.from;
-  const added = isLowest
-    ? { from: tiered.from, price: item.unitPrice }
-    : { from, price: prices.unitPrice };
-  const breaks = [...item.breaks, added].sort((one, other) => one.from - other.from);
-  if (isLowest) Object.assign(item, prices);
-  item.breaks = breaks;
-  tiered.from = Math.min(from, tiered.from);
-  return true;
+/** Joins the rows that give one item's prices for several quantities. */
+export class Tiers {
+  /** Each item, with the least quantity that its own price is for. */
+  private readonly items = new Map<string, { item: ItemPrices; from: Quantity }>();
+  private readonly rejected = new Set<string>();
+
+  /** Whether the row has become a break of an earlier item. If not, it is an item of its own. */
+  join(row: ItemFields, prices: ItemPrices, from: Quantity): boolean {
+    const key = [row.code || [row.category, row.parentText, row.description], row.unit].join();
+    const earlier = this.items.get(key);
+    const { unitPrice = null, breaks = [] } = earlier?.item ?? {};
+    const isTaken = from === earlier?.from || breaks.some((each) => each.from === from);
+    if (!earlier || isTaken || unitPrice === null || prices.unitPrice === null) {
+      this.items.set(key, { item: row, from });
+      return false;
+    }
+    let added = { from, price: prices.unitPrice };
+    if (from < earlier.from) {
+      added = { from: earlier.from, price: unitPrice };
+      Object.assign(earlier.item, prices);
+      earlier.from = from;
+    }
+    earlier.item.breaks = [...breaks, added].sort((one, other) => one.from - other.from);
+    return true;
+  }
+
+  reject({ code, description }: Named, from: Quantity): void {
+    if (from <= ONE_UNIT) this.rejected.add(code || description);
+  }
+
+  /** Without the row for one piece, the price for a pallet would pass for that of one. */
+  lacksFirstPrice({ code, description }: Named, from: Quantity): boolean {
+    return from > ONE_UNIT && this.rejected.has(code || description);
+  }
 }

@@ -1,55 +1,25 @@
-import { categorySpeller } from '@/domain/catalogue/categories';
-import type { Unit } from '@/domain/catalogue/units';
 import { decimalsOf } from '@/domain/numbers/currency';
-import type { Percent } from '@/domain/numbers/decimal';
-import type { DecimalMark } from '@/domain/numbers/typed-number';
 import type { Pace } from '@/pacing/pace';
-import { cellText } from '@/spreadsheet/read/cell-text';
-import type { Cell } from '@/spreadsheet/read/cells';
 import { Refusal } from '@/spreadsheet/read/refusal';
 
 import { filledTexts } from '../table/cell-kind';
 import { currenciesInWords } from '../table/currencies';
-import { NO_COLUMN } from '../table/layout';
-import { NumberColumn } from '../table/number-column';
-import type { ImportChoices } from './choices';
-import { Exchange } from './exchange';
-import type { AcceptedRow, RejectedRow, RowsRead, SkippedRow } from './preview-types';
-import type { PriceTerms } from './price-reader';
+import type { RowsRead, SkippedRow } from './preview-types';
+import {
+  type DecimalMarks,
+  NUMBER_ROLES,
+  type NumberRole,
+  type Reading,
+  type ReadingOptions,
+  startReading,
+} from './reading';
 import { decimalMarkFor, markShownIn } from './remembered';
 import { RowReader } from './row-reader';
 import type { PriceTable } from './sheets';
-import { UnitResolver } from './unit-resolver';
 
 /** Accepted and rejected rows together. */
 export const MOST_ROWS = 20_000;
 const ROWS_PER_STEP = 100;
-
-/** List prices, breaks, labour and material are written like the price, and are read with it. */
-const NUMBER_ROLES = ['price', 'cost', 'packSize'] as const;
-type NumberRole = (typeof NUMBER_ROLES)[number];
-type DecimalMarks = Partial<Record<NumberRole, DecimalMark>>;
-
-export interface ReadingOptions {
-  choices: ImportChoices;
-  ownUnits: readonly Unit[];
-  currency: string | undefined;
-  taxIncluded: Percent | undefined;
-}
-
-/** One pass over the tables of a list: what they share, and what has come of their rows. */
-export interface Reading {
-  choices: ImportChoices;
-  accepted: AcceptedRow[];
-  rejected: RejectedRow[];
-  skipped: SkippedRow[];
-  units: UnitResolver;
-  numbers: Record<NumberRole, NumberColumn>;
-  exchange: Exchange;
-  termsOf(table: PriceTable): PriceTerms;
-  /** As the list first spelled it, so that "Tiles" and "tiles" are one. */
-  categoryFor(text: string): string;
-}
 
 export async function readRows(tables: PriceTable[], options: ReadingOptions, pace: Pace) {
   const [ofFile = ''] = currenciesInWords(tables[0]?.columns.price?.column.header ?? '');
@@ -78,8 +48,9 @@ export async function readRows(tables: PriceTable[], options: ReadingOptions, pa
   // Few files hold a number like 1.250. Those that do are read again, once their marks are known.
   const first = await pass({});
   const { own = '', foreign } = first.exchange;
+  // The Iraqi dinar has three decimals on paper only: its prices run to thousands.
   const isInThousandths = (foreign.size > 0 ? [...foreign] : [own]).every(
-    (it) => decimalsOf(it) === 3,
+    (it) => decimalsOf(it) === 3 && it !== 'IQD',
   );
   const doubtful = NUMBER_ROLES.filter((role) => first.numbers[role].question);
   const settled = (role: NumberRole) => provenMark(first, role, isInThousandths);
@@ -104,48 +75,6 @@ export async function readRows(tables: PriceTable[], options: ReadingOptions, pa
     foreignCurrencies: [...exchange.foreign],
   };
   return { rows, ownCurrency: exchange.own };
-}
-
-function startReading(
-  tables: PriceTable[],
-  { choices, ownUnits, currency, taxIncluded = 0 }: ReadingOptions,
-  marks: DecimalMarks,
-  decimals: number,
-): Reading {
-  const exchange = new Exchange(currency, choices.rates ?? {});
-  const numbers = {
-    price: new NumberColumn(marks.price, decimals),
-    cost: new NumberColumn(marks.cost, decimals),
-    packSize: new NumberColumn(marks.packSize, decimals),
-  };
-  // Where only some sheets say that they include tax, the others do not.
-  const isSaidOfSome = tables.some(({ taxNotice }) => taxNotice);
-
-  return {
-    choices,
-    accepted: [],
-    rejected: [],
-    skipped: [],
-    units: new UnitResolver(choices, ownUnits, () => unitSpellings(tables)),
-    numbers,
-    exchange,
-    termsOf: ({ taxNotice }) => ({
-      numbers,
-      exchange,
-      decimals,
-      taxIncluded: taxNotice || !isSaidOfSome ? taxIncluded : 0,
-    }),
-    categoryFor: categorySpeller(),
-  };
-}
-
-function unitSpellings(tables: PriceTable[]): string[] {
-  const cells = new Set<Cell | undefined>();
-  for (const { body, columns } of tables) {
-    const index = columns.unit?.column.index ?? NO_COLUMN;
-    body.forEach((row) => cells.add(row.cells[index]));
-  }
-  return [...cells].map(cellText);
 }
 
 /**

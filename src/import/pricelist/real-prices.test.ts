@@ -146,6 +146,22 @@ describe('tax', () => {
   });
 });
 
+test("a percent item's figure has neither tax nor currency to take out", async () => {
+  const file = 'Description;Unit;Price EUR inc VAT\nSite costs;%;8\nTile;m2;12';
+  const result = await preview(
+    file,
+    { taxIncluded: 20_000, rates: { EUR: '0.5' } },
+    { currency: 'GBP' },
+  );
+  expect(pricesOf(result)).toEqual(['8.00', '5.00']);
+});
+
+test('a row of notes under the header and a total at the foot change nothing', async () => {
+  const file = 'Item;Unit;Price;VAT rate\n;;€;-\nTile;m2;12;20\nTrim;m;3;20\nTotal;;15;40';
+  const { accepted, rejected } = await preview(file);
+  expect([accepted.map(({ taxRate }) => taxRate), rejected]).toEqual([[20_000, 20_000], []]);
+});
+
 describe('a currency', () => {
   const foreignIn = async (file, currency) =>
     (await preview(file, {}, { currency })).foreignCurrencies;
@@ -207,6 +223,12 @@ describe('quantity breaks', () => {
     expect(accepted[0]).toMatchObject({ unitPrice: 21_000, breaks: BREAKS });
     expect(accepted.filter(({ code }) => code === accepted[0].code)).toHaveLength(1);
     expect(rejected).toEqual([]);
+  });
+
+  test('are rejected with the price for one piece, which theirs must not stand in for', async () => {
+    const file = 'Code;Description;Unit;Min qty;Price\nA;Block;each;1;n/a\nA;Block;each;72;1.80';
+    const { accepted, rejected } = await preview(file, MATERIAL);
+    expect([accepted, reasonsOf(rejected)]).toEqual([[], ['2 priceNotANumber', '3 noFirstPrice']]);
   });
 
   test("take the item's discount", async () => {

@@ -63,6 +63,17 @@ test('a renamed sheet is asked about', async () => {
   ]);
 });
 
+test('of the sheets that are not read, only a new one is offered', async () => {
+  const sheet = (name) => [
+    ['Description', 'Unit', 'Price'],
+    [name, 'm2', 9],
+  ];
+  const first = { Tiling: sheet('Tile'), Hire: sheet('Mixer') };
+  const second = workbookOf({ ...first, Painting: sheet('Paint') });
+  const result = await reimport(workbookOf(first), { sheet: 'Tiling' }, second);
+  expect(result.sheetsToOffer).toEqual(['Painting']);
+});
+
 test('the answer about 1.250 holds for 1.300, and not for 1,300', async () => {
   const next = (text) =>
     reimport(tile('Price', '1.250'), { decimalMark: ',' }, tile('Price', text));

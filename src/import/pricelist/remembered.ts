@@ -27,9 +27,9 @@ const MONEY_ROLES: readonly ColumnRole[] = [
 export function remember(choices: ImportChoices, preview: ImportPreview, currency: string): string {
   const { sheet, moreSheets, otherSheets, columns, decimalQuestion, decimalMark, taxIncluded } =
     preview;
-  const hadRivals = otherSheets.length > 0;
   const last: LastImport = {
-    sheets: hadRivals || choices.sheet === undefined ? [sheet, ...moreSheets] : undefined,
+    sheets: sheet === '' ? undefined : [sheet, ...moreSheets],
+    otherSheets,
     columns: {
       headers: columns.map(({ header }) => header),
       byRole: Object.fromEntries(MONEY_ROLES.map((role) => [role, headerOf(columns, role)])),
@@ -55,6 +55,11 @@ export function recall(kept: string | null, kind: PricelistKind, currency: strin
   const last: LastImport = choices.last ?? { columns: { byRole: Object.fromEntries(headers) } };
   const rates = last.currency === currency ? choices.rates : undefined;
   return { ...choices, kind, decimalMark: undefined, rates, last };
+}
+
+export function sheetsToOffer(otherSheets: string[], { sheet, last }: ImportChoices): string[] {
+  const passedOver = last?.otherSheets ?? (sheet === undefined ? [] : otherSheets);
+  return otherSheets.filter((name) => !passedOver.includes(name));
 }
 
 export function markShownIn({ text }: DecimalQuestion): DecimalMark {

@@ -1,25 +1,24 @@
 import type { Unit } from '@/domain/catalogue/units';
+import type { Quantity } from '@/domain/numbers/decimal';
 import { cellText } from '@/spreadsheet/read/cell-text';
 import type { Cell, Row } from '@/spreadsheet/read/cells';
 
-import { filledTexts, hasLetter } from '../table/cell-kind';
-import { mentions } from '../table/column-profile';
-import { Layout, NO_COLUMN } from '../table/layout';
+import { filledTexts, hasLetter, NO_COLUMN } from '../table/cell-kind';
+import { Layout } from '../table/layout';
 import { headsRows, type NextRow, Outline } from '../table/outline';
-import { basisInCell } from '../table/price-basis';
 import { hasUnitAside, isShifted } from '../table/shifted-row';
 import { isTotalRow } from '../table/total-row';
 import { isDitto, isPackage } from '../table/trade-units';
 import { COLUMN_ROLES, type ColumnRole } from './choices';
+import { PriceFault } from './conversion';
 import type { AcceptedRow, RejectReason, SkipReason } from './preview-types';
-import { PriceFault, PriceReader, type Prices } from './price-reader';
-import { addBreak, quantityFrom, type Tiered } from './quantity-breaks';
-import type { Reading } from './read-rows';
+import { PriceReader, type Prices } from './price-reader';
+import { quantityFrom, Tiers } from './quantity-breaks';
+import type { Reading } from './reading';
 import type { PriceTable } from './sheets';
 
 const ERROR_VALUE = /^#(?:N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|SPILL!)$/;
 const RULE = /^[-–—=_*.\s]*$/;
-const NOT_MANY = /^(?:1(?:[.,]0{1,2})?$|[^1-9])/;
 const LONGEST_DITTO = 9;
 
 interface Names {
@@ -33,8 +32,7 @@ export class RowReader {
   private readonly layout: Layout<ColumnRole>;
   private readonly prices: PriceReader;
   private readonly outline = new Outline();
-  private readonly isPricedByPack: boolean;
-  private readonly tiered = new Map<string, Tiered>();
+  private readonly tiers = new Tiers();
   /** Of the item above, which a ditto mark or a further quantity break repeats. */
   private above: Names = { code: '', description: '', unit: '' };
 
@@ -46,8 +44,6 @@ export class RowReader {
   ) {
     this.layout = new Layout(table, COLUMN_ROLES, table.columns);
     this.prices = new PriceReader(table, this.layout, reading.termsOf(table));
-    const price = table.columns.price?.column;
-    this.isPricedByPack = price !== undefined && mentions(price, 'packSize');
   }
 
   read(row: Row, index: number): void {
@@ -78,9 +74,13 @@ export class RowReader {
       if (error) return this.reject(row, 'errorCell', error);
     }
 
-    const spelling = this.pricedUnit(cells, unitText);
+    const spelling = this.layout.pricedUnit(cells, unitText);
     const unit = units.resolve(spelling);
     if (unit === null) return this.reject(row, 'unknownUnit', spelling);
+
+    if (at.minQuantity !== NO_COLUMN && this.tiers.lacksFirstPrice(names, this.leastIn(cells))) {
+      return this.reject(row, 'noFirstPrice');
+    }
 
     const hasPack = at.packSize !== NO_COLUMN && spelling === unitText;
     const item: AcceptedRow = {
@@ -106,9 +106,14 @@ export class RowReader {
       barcode: at.barcode === NO_COLUMN ? '' : barcodeIn(cells[at.barcode]),
       makerCode: at.makerCode === NO_COLUMN ? '' : cellText(cells[at.makerCode]),
     };
-    if (at.minQuantity !== NO_COLUMN && this.joinsItem(item, prices, cells)) {
-      this.note(row, 'quantityBreak');
-    } else this.reading.accepted.push(item);
+    const isBreak =
+      at.minQuantity !== NO_COLUMN && this.tiers.join(item, prices, this.leastIn(cells));
+    if (isBreak) this.note(row, 'quantityBreak');
+    else this.reading.accepted.push(item);
+  }
+
+  private leastIn(cells: Cell[]): Quantity {
+    return quantityFrom(cellText(cells[this.layout.at.minQuantity])) ?? 0;
   }
 
   /** The row's code, description and unit, with what it leaves to the row above filled in. */
@@ -139,33 +144,9 @@ export class RowReader {
     return isSheetAlone ? this.sheet : `${this.sheet} / ${chapter}`;
   }
 
-  /** Whether the row is an earlier item again, at its price for another quantity. */
-  private joinsItem(item: AcceptedRow, prices: Prices, cells: Cell[]): boolean {
-    const from = quantityFrom(cellText(cells[this.layout.at.minQuantity])) ?? 0;
-    const key = [
-      item.code || `${item.category}\n${item.parentText}\n${item.description}`,
-      item.unit,
-    ].join();
-    const earlier = this.tiered.get(key);
-    if (earlier && addBreak(earlier, from, prices)) return true;
-    this.tiered.set(key, { item, from });
-    return false;
-  }
-
   private isOutOfLine(cells: Cell[], unit: string): boolean {
     const { layout, reading } = this;
     return isShifted(cells, layout) || (!reading.units.hasMet(unit) && hasUnitAside(cells, layout));
-  }
-
-  /** A price for 100 pieces is never divided: its unit becomes "100 pcs". */
-  private pricedUnit(cells: Cell[], unit: string): string {
-    const { priceBasis, packSize, price } = this.layout.at;
-    const inCell = basisInCell(cells[price]);
-    let basis = inCell || this.layout.basis;
-    if (priceBasis !== NO_COLUMN) basis = cellText(cells[priceBasis]) || inCell;
-    else if (this.isPricedByPack && !isPackage(unit)) basis = cellText(cells[packSize]);
-    if (basis === '' || NOT_MANY.test(basis) || unit.startsWith(basis)) return unit;
-    return hasLetter(basis) ? basis : `${basis} ${unit}`;
   }
 
   /**
@@ -194,7 +175,7 @@ export class RowReader {
     if (isItem && description !== '') return false;
     if (RULE.test(description) && filledTexts(cells).every((text) => RULE.test(text))) return true;
     if (this.layout.takeHeader(cells)) return this.note(row, 'repeatedHeader');
-    if (unit === '' && isTotalRow(cells, this.layout)) return this.note(row, 'total');
+    if (unit === '' && isTotalRow(cells, this.layout.at)) return this.note(row, 'total');
     if (unit !== '' || hasFigure || prices instanceof PriceFault) return false;
 
     const next = this.rowAfter(index);
@@ -233,7 +214,9 @@ export class RowReader {
 
   /** `fault` is the column at fault, or the text to quote. */
   private reject({ cells, number }: Row, reason: RejectReason, fault: number | string = ''): void {
-    const { description } = this.namesIn(cells);
+    const names = this.namesIn(cells);
+    const { description } = names;
+    if (this.layout.at.minQuantity !== NO_COLUMN) this.tiers.reject(names, this.leastIn(cells));
     const value = typeof fault === 'string' ? fault : cellText(cells[fault]);
     this.reading.rejected.push({ row: number, sheet: this.sheet, reason, description, value });
   }

@@ -2,8 +2,8 @@ import { fold } from '@/domain/directory/search-text';
 import { forEachInSteps, type Pace } from '@/pacing/pace';
 import { cellText } from '@/spreadsheet/read/cell-text';
 
+import { NO_COLUMN } from '../table/cell-kind';
 import type { Found } from '../table/column-profile';
-import { NO_COLUMN } from '../table/layout';
 import { isOnlySize } from '../table/outline';
 import type { Table } from '../table/table';
 import type { Columns } from './find-columns';
@@ -13,13 +13,16 @@ type Sheet = Table & { name: string; columns: Columns };
 /** Two sheets hold the same items when they share this much of the smaller one. */
 const MOSTLY = 0.6;
 
+/** Without a note on the currency or the measure, which one sheet may have and another lack. */
+const plain = (header: string) => fold(header.replace(/ ?(?:[([].{1,4}[)\]]|[€$£])$/, ''));
+
 /** The same price column among the same headers, give or take one, and in any order. */
 export function hasSameLayout(one: Sheet, other: Sheet): boolean {
-  const priceOf = ({ columns }: Sheet) => fold(columns.price?.column.header ?? '');
+  const priceOf = ({ columns }: Sheet) => plain(columns.price?.column.header ?? '');
   // The description is often headed by the sheet's own name.
   const headersOf = ({ profiles, columns }: Sheet) =>
     profiles.flatMap((it) =>
-      it.header && it !== columns.description?.column ? fold(it.header) : [],
+      it.header && it !== columns.description?.column ? plain(it.header) : [],
     );
   const [first, second] = [headersOf(one), headersOf(other)];
   const differing = [

@@ -76,3 +76,14 @@ test('a scratch pad before the list is passed over, and a cover sheet is heard o
     questions: [{ kind: 'taxIncluded' }],
   });
 });
+
+test('a table whose prices are not found is named all the same', async () => {
+  const file = workbookOf({
+    Tiling: [HEADER, ['T1', 'Walls', 'm2', 40]],
+    Hire: [
+      ['Code', 'Description', 'Unit', 'North', 'South'],
+      ['H1', 'Mixer', 'u', 25.5, 27.5],
+    ],
+  });
+  expect((await preview(file)).sheetsToOffer).toEqual(['Hire']);
+});

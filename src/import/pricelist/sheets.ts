@@ -3,6 +3,7 @@ import type { Row, Workbook } from '@/spreadsheet/read/cells';
 import { Refusal } from '@/spreadsheet/read/refusal';
 
 import { filledTexts } from '../table/cell-kind';
+import { headed } from '../table/column-profile';
 import { findTable, type Table } from '../table/table';
 import { COLUMN_ROLES, type ColumnRole, type ImportChoices } from './choices';
 import { type Columns, type ColumnWishes, findColumns } from './find-columns';
@@ -54,18 +55,22 @@ export async function findSheets(
   if (!first && tooLong.length > 0) throw new Refusal('tooManyRows');
   const main = first ?? nearestToTable(all);
 
-  const others = priced
-    .filter((table) => table !== main)
+  const others = all
+    .filter((table) => table !== main && (priced.includes(table) || holdsFigures(table)))
     .map((table) => withRoles(table, choices, followingWishes(main, wishes)));
   const { moreSheets } = choices;
   const isChosen = main.name === choices.sheet || moreSheets !== undefined;
-  const alike = isChosen ? [] : others.filter((table) => hasSameLayout(main, table));
+  const alike = isChosen
+    ? []
+    : others.filter((table) => holdsItems(table, choices) && hasSameLayout(main, table));
   const rivals = await sheetsWithSameItems([main, ...alike], pace);
   const more = isChosen
     ? others.filter(({ name }) => moreSheets === 'all' || moreSheets?.includes(name))
     : alike.filter(() => rivals.length === 0);
 
-  const covers = all.filter((table) => table !== main && !priced.includes(table));
+  const covers = all.filter(
+    (table) => table !== main && !others.some(({ name }) => name === table.name),
+  );
   const coverNotes = covers.flatMap(({ sheet }) =>
     notesIn(sheet.rows.slice(0, NOTE_ROWS.cover), 2),
   );
@@ -115,7 +120,7 @@ function chosenSheets({ sheet, moreSheets = [] }: ImportChoices): string[] {
 function lostSheet(all: Named[], choices: ImportChoices, tables: number): string | undefined {
   const { sheet, last } = choices;
   const isGone = (name: string) => !all.some((table) => table.name === name);
-  const hadChoice = sheet === undefined ? false : last?.sheets !== undefined;
+  const hadChoice = Boolean(last?.otherSheets?.length);
   if (tables < 2 && !hadChoice) return undefined;
   const lastRead = sheet === undefined && last?.sheets?.every(isGone) ? last.sheets : [];
   return [...chosenSheets(choices), ...lastRead].find(isGone);
@@ -179,6 +184,12 @@ function holdsItems(table: PriceTable, { kind }: ImportChoices): boolean {
   if (!columns.description || body.length === 0) return false;
   if (kind !== 'product' && pricesIn(table) === 0) return false;
   return header.recognised || (missing.length === 0 && columns.unit !== undefined);
+}
+
+/** A table whose description or price is not found is still named, so that it is not lost unseen. */
+function holdsFigures({ header, profiles }: PriceTable): boolean {
+  const figures = headed(profiles, 'price', 'cost', null).filter(({ counts }) => !counts);
+  return header.recognised && figures.some(({ numbers }) => numbers > 0.5);
 }
 
 function nearestToTable(all: PriceTable[]): PriceTable {

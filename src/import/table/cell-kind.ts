@@ -4,6 +4,9 @@ import { isDigitToken, type NumberFormat } from '@/spreadsheet/read/number-forma
 
 import { readWrittenNumber } from './number-text';
 
+/** Past the end of every row, so that a column that a table lacks reads as empty. */
+export const NO_COLUMN = 1_000;
+
 const LETTER = /[A-Za-z\u00c0-\u00d6\u00d8-\u1fff\u3040-\ud7ff]/;
 
 const BARE_NUMBER = /^\d{1,15}(?:[.,]\d{1,15})?$/;

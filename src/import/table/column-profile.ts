@@ -5,6 +5,7 @@ import type { Cell, Row } from '@/spreadsheet/read/cells';
 import { hasLetter, roughNumber } from './cell-kind';
 import { type HeaderMeaning, headerMeaning } from './header-meaning';
 import type { Meaning } from './header-words';
+import { endsInTotal } from './total-row';
 import { isDitto, looksLikeUnit } from './trade-units';
 
 /** What a column is called, and what a sample of its cells looks like. */
@@ -37,6 +38,8 @@ export interface Found {
   others?: ColumnProfile[];
 }
 
+export const columnsOf = (found?: Found) => (found ? [found.column, ...(found.others ?? [])] : []);
+
 export const sure = (column?: ColumnProfile) => column && { column, guessed: false };
 export const guess = (column?: ColumnProfile) => column && { column, guessed: true };
 
@@ -67,7 +70,8 @@ const MONEY = /[.,]\d\d\D*$|[€$£]/;
 const LINK = /^(?:https?:|www\.)/;
 
 export async function profileColumns(body: Row[], labels: string[], pace: Pace) {
-  const sample = sampleRows(body);
+  // A total at the foot would pass for a rate or a discount far out of line.
+  const sample = sampleRows(endsInTotal(body) ? body.slice(0, -1) : body);
   const width = Math.max(labels.length, ...sample.map((row) => row.cells.length));
   const profiles: ColumnProfile[] = [];
   for (let index = 0; index < width; index++) {

@@ -115,6 +115,7 @@ function withSecondRow(rows: Row[], index: number): Header {
     // A merged cell has its text in its first column only: "Price" above "net" and "gross".
     let group = '';
     const labels = mergeLabels(main, below, (upper, lower) => {
+      if (lower === '-') return upper;
       group = upper || (lower && group);
       const isPlain = /^(?:description|unit|code)$/.test(headerMeaning(lower).main ?? '');
       return isPlain || lower === upper ? lower : `${group} ${lower}`;
@@ -137,7 +138,7 @@ function withSecondRow(rows: Row[], index: number): Header {
 /** A row of header words or notes such as "(EUR)" — not an item, and not a chapter's name. */
 function continuesHeader(row: Row, labels: string[]): boolean {
   const texts = row.cells.map(label);
-  const filled = texts.filter(Boolean);
+  const filled = texts.filter((text) => text !== '' && text !== '-');
   if (filled.length === 0 || hasNumber(row.cells)) return false;
   const described = labels.findIndex((text) => headerMeaning(text).main === 'description');
   if (filled.length === 1 && texts.findIndex(Boolean) <= Math.max(0, described)) return false;

@@ -1,17 +1,18 @@
+import { cellText } from '@/spreadsheet/read/cell-text';
 import type { Cell } from '@/spreadsheet/read/cells';
 
-import { hasNumber } from './cell-kind';
-import type { ColumnProfile, Found } from './column-profile';
+import { hasLetter, hasNumber, NO_COLUMN } from './cell-kind';
+import { type ColumnProfile, type Found, mentions } from './column-profile';
 import { headerMeaning } from './header-meaning';
-import { basisInHeader } from './price-basis';
+import { basisInCell, basisInHeader } from './price-basis';
 import type { Table } from './table';
-
-/** Past the end of every row, so that a column that a table lacks reads as empty. */
-export const NO_COLUMN = 1_000;
+import { isPackage } from './trade-units';
 
 /** The roles that any priced table may have. */
-export type CommonRole = 'code' | 'description' | 'unit' | 'price' | 'category';
+export type CommonRole =
+  'code' | 'description' | 'unit' | 'price' | 'category' | 'priceBasis' | 'packSize';
 
+const NOT_MANY = /^(?:1(?:[.,]0{1,2})?$|[^1-9])/;
 const LONGEST_LABEL = 100;
 
 /** Where the cells of each role are, in the part of the sheet that is being read. */
@@ -20,7 +21,8 @@ export class Layout<Role extends string = CommonRole> {
   /** How many cells a row of a text file should have. */
   width: number | undefined;
   /** The 100 of "Price per 100", or the empty string. */
-  basis: string;
+  private basis: string;
+  private readonly isPricedByPack: boolean;
   private readonly labels: Set<string>;
   private readonly notHeaders = new Set<string>();
   /** Where a further header has put the first one's columns. */
@@ -35,11 +37,23 @@ export class Layout<Role extends string = CommonRole> {
     this.placeRoles();
     this.labels = new Set(header.rows.flatMap(({ cells }) => cells.map(labelOf)).filter(Boolean));
     this.basis = basisInHeader(columns.price?.column.header ?? '');
+    this.isPricedByPack = columns.price !== undefined && mentions(columns.price.column, 'packSize');
     if (sheet.text && header.rows.length > 0) this.width = header.labels.length;
   }
 
   indexOf(column: ColumnProfile | undefined): number {
     return column ? (this.moved?.get(column) ?? column.index) : NO_COLUMN;
+  }
+
+  /** A price for 100 pieces is never divided: its unit becomes "100 pcs". */
+  pricedUnit(cells: Cell[], unit: string): string {
+    const { priceBasis, packSize, price } = this.at;
+    const inCell = basisInCell(cells[price]);
+    let basis = inCell || this.basis;
+    if (priceBasis !== NO_COLUMN) basis = cellText(cells[priceBasis]) || inCell;
+    else if (this.isPricedByPack && !isPackage(unit)) basis = cellText(cells[packSize]);
+    if (basis === '' || NOT_MANY.test(basis) || unit.startsWith(basis)) return unit;
+    return hasLetter(basis) ? basis : `${basis} ${unit}`;
   }
 
   /** Whether the row repeats the header, or heads a further table. Its order then holds. */

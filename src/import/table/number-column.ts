@@ -57,7 +57,9 @@ export class NumberColumn {
     const value = typeof cell === 'object' && cell.format.kind === 'number' ? cell.value : cell;
     if (typeof value !== 'number') return undefined;
     const cents = Math.round(value * 100);
-    return cents > 0 && cents / 100 === value && cents * 100 <= HIGHEST_PRICE ? cents * 100 : undefined;
+    return cents > 0 && cents / 100 === value && cents * 100 <= HIGHEST_PRICE
+      ? cents * 100
+      : undefined;
   }
 
   /** Digit by digit, since on Hermes a regular expression takes several times as long. */

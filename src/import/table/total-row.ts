@@ -1,16 +1,18 @@
 import { cellText } from '@/spreadsheet/read/cell-text';
-import type { Cell } from '@/spreadsheet/read/cells';
+import type { Cell, Row } from '@/spreadsheet/read/cells';
 
-import { filledTexts, hasLetter } from './cell-kind';
+import { filledTexts, hasLetter, NO_COLUMN } from './cell-kind';
 import { headerMeaning, wordsOf } from './header-meaning';
 import { TOTAL_WORDS } from './header-words';
-import { type Layout, NO_COLUMN } from './layout';
 
 const TOTALS = new Set(TOTAL_WORDS.split(',').map((entry) => wordsOf(entry).join(' ')));
 const LONGEST_LABEL = 80;
 
 /** Whether a row that names no unit adds up others. */
-export function isTotalRow(cells: Cell[], { at }: Pick<Layout, 'at'>): boolean {
+export function isTotalRow(
+  cells: Cell[],
+  at: Record<'code' | 'description' | 'unit', number>,
+): boolean {
   const [code, description] = [cellText(cells[at.code]), cellText(cells[at.description])];
   if (code !== '' && description !== '') return namesTotal(code) === 'surely' && !/\d/.test(code);
   const texts = filledTexts(cells);
@@ -18,6 +20,11 @@ export function isTotalRow(cells: Cell[], { at }: Pick<Layout, 'at'>): boolean {
   if (verdict !== 'maybe') return verdict === 'surely';
   const lacksWhatItemsHave = at.code !== NO_COLUMN || at.unit !== NO_COLUMN;
   return lacksWhatItemsHave && texts.length > 1;
+}
+
+export function endsInTotal(rows: Row[]): boolean {
+  const label = filledTexts(rows[rows.length - 1]?.cells ?? []).find(hasLetter);
+  return rows.length > 1 && namesTotal(label ?? '') === 'surely';
 }
 
 /**

@@ -1,0 +1,92 @@
+import { HUNDRED_PERCENT, type Percent, type Price } from '@/domain/numbers/decimal';
+import { type Fraction, fraction, multiply } from '@/domain/numbers/fraction';
+import type { Row } from '@/spreadsheet/read/cells';
+
+import { type ColumnProfile, columnsOf } from '../table/column-profile';
+import { createCurrencyReader, type Currencies, currenciesInWords } from '../table/currencies';
+import type { Layout } from '../table/layout';
+import { nearestPrice } from '../table/number-column';
+import type { ColumnRole } from './choices';
+import { currencyInNotes, type Exchange } from './exchange';
+import type { RejectReason } from './preview-types';
+import type { PriceTable } from './sheets';
+import { taxIn } from './tax';
+
+/** Why a row's price cannot be told, and the column at fault. */
+export class PriceFault {
+  constructor(
+    readonly reason: RejectReason,
+    readonly column: number,
+  ) {}
+}
+
+export interface ConversionTerms {
+  exchange: Exchange;
+  taxIncluded: Percent;
+  /** Of the business's currency. */
+  decimals: number;
+}
+
+const FIGURES: readonly ColumnRole[] = ['price', 'fullPrice', 'cost', 'labour', 'material'];
+
+/** Takes the tax out of a table's figures, and brings them into the business's currency. */
+export class Conversion {
+  /** Whether a price without a currency sign needs nothing done to it. */
+  readonly leavesBarePrices: boolean;
+  private readonly currenciesOf = createCurrencyReader();
+  private readonly stated = new Map<ColumnProfile | undefined, Currencies>();
+  private readonly taxed = new Set<ColumnProfile | undefined>();
+
+  constructor(
+    { columns, breaks, notes }: PriceTable,
+    private readonly layout: Layout<ColumnRole>,
+    private readonly terms: ConversionTerms,
+  ) {
+    const price = columns.price?.column;
+    const ofPrice = currenciesInWords(price?.header ?? '');
+    const ofList = ofPrice.length > 0 ? ofPrice : currencyInNotes(notes);
+    const isForeign = Boolean(price?.numbers && terms.exchange.rateFor([], ofList));
+    this.leavesBarePrices = !terms.taxIncluded && !columns.currency && !isForeign;
+
+    const figures = FIGURES.flatMap((role) => columnsOf(columns[role]));
+    for (const column of [...figures, ...breaks.map((each) => each.price)]) {
+      const own = currenciesInWords(column.header);
+      this.stated.set(column, own.length > 0 ? own : ofList);
+      if (!terms.taxIncluded) continue;
+      // "Price inc VAT" speaks for the other prices, but not for the user's own cost.
+      const isPlainCost =
+        column === columns.cost?.column && taxIn(price?.header ?? '') === 'included';
+      const tax = taxIn(column.header) ?? (isPlainCost ? 'excluded' : 'included');
+      if (column === price || tax === 'included') this.taxed.add(column);
+    }
+  }
+
+  /** Whether the row's figure in that column is other than the price. */
+  changes(row: Row, column: ColumnProfile | undefined): boolean {
+    return this.taxed.has(column) || this.rateAt(row, column) !== null;
+  }
+
+  /** Rounded once. An item's own tax rate goes before the list's. It throws a `PriceFault`. */
+  convert(value: Fraction, row: Row, column: ColumnProfile | undefined, ownRate: Percent | null) {
+    const rate = this.rateAt(row, column);
+    if (rate === 'noRate') throw new PriceFault('noRate', this.layout.indexOf(column));
+    const tax = this.taxed.has(column) ? (ownRate ?? this.terms.taxIncluded) : 0;
+    const net = multiply(value, fraction(HUNDRED_PERCENT, HUNDRED_PERCENT + tax));
+    return this.round(rate ? multiply(net, rate) : net);
+  }
+
+  round(value: Fraction): Price {
+    const price = nearestPrice(value, this.terms.decimals);
+    if (typeof price === 'string') throw new PriceFault(price, this.layout.at.price);
+    return price;
+  }
+
+  private rateAt({ cells }: Row, column: ColumnProfile | undefined) {
+    const cell = cells[this.layout.indexOf(column)];
+    if (cell === undefined || cell === '') return null;
+    // A column of currencies outweighs a format, which is often one for all rows.
+    const named = this.currenciesOf(cells[this.layout.at.currency]);
+    const shown = named.length > 0 ? named : this.currenciesOf(cell);
+    return this.terms.exchange.rateFor(shown, this.stated.get(column) ?? shown);
+  }
+}
