@@ -34,9 +34,15 @@ export type TradeEntry =
   /** They have no article of this code, though they may have a price for it. */
   | { kind: 'absent' };
 
+/** Every code in the files, numbered from 0 in their order. */
+export interface Codes {
+  readonly size: number;
+  at(place: number): string;
+  placeOf(code: string): number | undefined;
+}
+
 export interface TradeItems {
-  /** Every code in the files, in their order, with its place in that order. */
-  codes: ReadonlyMap<string, number>;
+  codes: Codes;
   /** An entry for each code. Files that only change items start from their `lastVersions`. */
   read(
     codes: readonly string[],
@@ -45,7 +51,7 @@ export interface TradeItems {
   ): Promise<TradeEntry[]>;
 }
 
-const CODES_PER_STEP = 100;
+const CODES_PER_STEP = 50;
 
 /** Goes through a catalogue in order, leaving out the places that `isDone` names. */
 export async function forEachEntry(
@@ -54,12 +60,10 @@ export async function forEachEntry(
   visit: (entries: TradeEntry[]) => Promise<void> | void,
   isDone: (place: number) => boolean = () => false,
 ): Promise<void> {
-  const rest = items.codes.keys();
   for (let place = 0; place < items.codes.size;) {
     const codes: string[] = [];
     for (const end = Math.min(place + CODES_PER_STEP, items.codes.size); place < end; place++) {
-      const code = rest.next().value as string;
-      if (!isDone(place)) codes.push(code);
+      if (!isDone(place)) codes.push(items.codes.at(place));
     }
     await visit(await items.read(codes, () => pace()));
     await pace(place / items.codes.size);

@@ -67,7 +67,7 @@ export async function walkCatalogue(
     let missing = 0;
     entries.forEach((given, at) => {
       const [item, code] = [page[at] as StoredItem, codes[at] as string];
-      const place = catalogue.codes.get(code);
+      const place = catalogue.codes.placeOf(code);
       // A list from a spreadsheet may repeat a code, and only its first item is the article.
       const isTwin = place === undefined ? codes.indexOf(code) < at : isInList[place] === 1;
       const entry = isTwin ? ({ kind: 'absent' } as const) : given;

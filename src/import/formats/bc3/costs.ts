@@ -72,7 +72,7 @@ export class Costs {
         const cost = this.kept.has(code)
           ? this.kept.get(code)
           : await this.resource(code, pace, depth);
-        if (!cost?.price) return null;
+        if (!cost?.price || isUnknown(cost)) return null;
         amount = multiply(quantity, cost.price);
         if (cost.parts) {
           others = add(others, multiply(quantity, cost.parts.others));
@@ -104,6 +104,11 @@ export class Costs {
       throw error;
     }
   }
+}
+
+/** It has no price of its own, and its parts give none. */
+function isUnknown({ concept, price, parts }: Cost): boolean {
+  return price?.numerator === 0n && concept.parts.length > 0 && !parts;
 }
 
 function isMaterial({ type, unit }: Concept): boolean {

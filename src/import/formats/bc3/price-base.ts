@@ -6,6 +6,7 @@ import { type Pace, stage } from '@/pacing/pace';
 import { LIMITS } from '@/spreadsheet/read/refusal';
 
 import type { Catalogue, SourceFile, Terms } from '../catalogue/catalogue';
+import { KeyTable } from '../catalogue/key-table';
 import { converted, isTooDear } from '../catalogue/prices';
 import { detached } from '../catalogue/record-index';
 import { type Cost, Costs } from './costs';
@@ -53,7 +54,7 @@ export async function openPriceBase(source: SourceFile, pace: Pace): Promise<Cat
         async read(wanted, ownPace) {
           const entries: TradeEntry[] = [];
           for (const concept of await file.concepts(wanted, ownPace)) {
-            const place = concept && places[codes.get(concept.code) ?? -1];
+            const place = concept && places[codes.placeOf(concept.code) ?? -1];
             if (!place) {
               entries.push({ kind: 'absent' });
               continue;
@@ -74,7 +75,7 @@ export async function openPriceBase(source: SourceFile, pace: Pace): Promise<Cat
 }
 
 async function findItems(file: Bc3File, pace: Pace) {
-  const codes = new Map<string, number>();
+  const codes = new KeyTable();
   const places: Place[] = [];
   const names = new Map<string, string>();
   const visited = new Set<string>();
@@ -82,7 +83,7 @@ async function findItems(file: Bc3File, pace: Pace) {
 
   function take(code: string, place: Place) {
     // Percentages, and families whose members are worked out by a program, have no price.
-    if (!codes.has(code) && !/%|\$$/.test(code)) codes.set(detached(code), places.push(place) - 1);
+    if (!/%|\$$/.test(code)) places[codes.add(code)] ??= place;
   }
 
   async function walk(top: string) {
@@ -110,7 +111,9 @@ async function findItems(file: Bc3File, pace: Pace) {
   for (const chapter of file.chapters) await walk(chapter);
   if (codes.size === 0) {
     // Without chapters, the items are whatever is no part of something else.
-    const all = [...file.codes.keys()].filter((code) => !file.chapters.has(code));
+    const all = Array.from({ length: file.codes.size }, (_, place) => file.codes.at(place)).filter(
+      (code) => !file.chapters.has(code),
+    );
     const used = new Set<string>();
     for (let at = 0; at < all.length; at += CONCEPTS_PER_STEP) {
       const concepts = await file.concepts(all.slice(at, at + CONCEPTS_PER_STEP), pace);
@@ -134,7 +137,7 @@ function entryOf(cost: Cost, place: Place, indirectCosts: Percent, terms: Terms)
   if (description === '') return { ...rejected, reason: 'noDescription' };
   if (!price) return { ...rejected, reason: 'priceNotANumber' };
   if (price.numerator < 0n) return { ...rejected, reason: 'priceNegative' };
-  if (isTooDear(item, terms)) return { ...rejected, reason: 'priceTooLarge' };
+  if (isTooDear(item)) return { ...rejected, reason: 'priceTooLarge' };
   const breakdown = parts && !terms.isBrief ? breakdownOf(parts, terms) : undefined;
   return { kind: 'item', item, group: place.group, breakdown };
 }
@@ -178,5 +181,5 @@ function breakdownOf(parts: NonNullable<Cost['parts']>, terms: Terms): Breakdown
     return { item, quantity };
   });
   const all = [{ ...BLANK_ITEM, unitPrice: labourCost }, ...materials.map(({ item }) => item)];
-  return all.some((item) => isTooDear(item, terms)) ? undefined : { labourCost, materials };
+  return all.some(isTooDear) ? undefined : { labourCost, materials };
 }

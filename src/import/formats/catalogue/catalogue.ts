@@ -21,7 +21,8 @@ export type CatalogueRefusalCode =
   | 'mixed'
   | 'severalFiles'
   | 'noItems'
-  | 'onlyPrices';
+  | 'onlyPrices'
+  | 'listTooLarge';
 
 /** Files that cannot be read as a catalogue. The code is the key of a message that says what to do. */
 export class CatalogueRefusal extends Error {

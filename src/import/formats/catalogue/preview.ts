@@ -7,7 +7,7 @@ import { parseDecimal, powerOfTen } from '@/domain/numbers/decimal';
 import { fraction } from '@/domain/numbers/fraction';
 import type { Pace } from '@/pacing/pace';
 
-import type { Catalogue } from './catalogue';
+import { type Catalogue, CatalogueRefusal } from './catalogue';
 import { detached } from './record-index';
 
 const RATE_DECIMALS = 8;
@@ -30,6 +30,11 @@ export interface CatalogueChoices {
 export interface Business {
   currency: string;
   ownUnits: readonly Unit[];
+}
+
+/** Files that give a new list nothing are refused. */
+export function refuseIfEmpty({ isUpdate }: Catalogue, entryCount: number): void {
+  if (entryCount === 0) throw new CatalogueRefusal(isUpdate ? 'onlyPrices' : 'noItems');
 }
 
 export function needsRate({ currency }: Catalogue, business: Pick<Business, 'currency'>): boolean {

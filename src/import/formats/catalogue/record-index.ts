@@ -1,26 +1,26 @@
 import { CATALOGUE_LIMITS, CatalogueRefusal } from './catalogue';
+import { KeyTable, withRoom } from './key-table';
 import type { TextBlocks } from './text-blocks';
 
-/** Price files and texts may name more articles than a catalogue holds. */
-const MOST_KEYS = 2 * CATALOGUE_LIMITS.items;
-const MOST_RUNS = 10 * CATALOGUE_LIMITS.items;
+const MOST_RUNS = 8 * CATALOGUE_LIMITS.items;
 /** No article needs this much, and one key must not be able to pull in a whole file. */
 const MOST_CHARACTERS_OF_A_KEY = 2_000_000;
 
 /** A run is four numbers: its block, its start, its end, and the key's run before it. */
 const [BLOCK, START, END, PREVIOUS, RUN_SIZE] = [0, 1, 2, 3, 4];
-const NONE = -1;
+/** No run starts at 0, so a new array says that there are none. */
+const NONE = 0;
 
 /**
  * Where in the files the records of each key are. An article's records may lie anywhere, in any
  * file, and noting their places takes a small part of the memory that keeping them would.
  */
 export class RecordIndex {
-  /** Each key with its place, in the order in which they were first met. */
-  readonly keys = new Map<string, number>();
-  private readonly lastRuns: number[] = [];
+  readonly keys = new KeyTable();
+  /** By the key's place. */
+  private lastRuns = new Int32Array(256);
   private runs = new Int32Array(1_024);
-  private used = 0;
+  private used = RUN_SIZE;
   private lastKey: string | null = null;
 
   constructor(private readonly blocks: TextBlocks) {}
@@ -33,8 +33,10 @@ export class RecordIndex {
       runs[last + END] = end;
       return;
     }
-    const place = this.keys.get(key) ?? this.addKey(key);
-    if (this.used === runs.length) this.grow();
+    if (this.used > MOST_RUNS * RUN_SIZE) throw new CatalogueRefusal('tooManyItems');
+    const place = this.keys.add(key);
+    this.lastRuns = withRoom(this.lastRuns, place + 1);
+    this.runs = withRoom(runs, this.used + RUN_SIZE);
     const run = this.used;
     this.runs[run + BLOCK] = block;
     this.runs[run + START] = start;
@@ -51,7 +53,7 @@ export class RecordIndex {
     const texts: string[] = [];
     for (let at = 0; at < keys.length; at++) {
       let text = '';
-      let run = this.lastRuns[this.keys.get(keys[at]!) ?? NONE] ?? NONE;
+      let run = this.lastRuns[this.keys.placeOf(keys[at]!) ?? -1] ?? NONE;
       for (; run !== NONE; run = runs[run + PREVIOUS]!) {
         let block = blocks.atHand(runs[run + BLOCK]!);
         if (block === undefined) {
@@ -64,20 +66,6 @@ export class RecordIndex {
       texts.push(text);
     }
     return texts;
-  }
-
-  private addKey(key: string): number {
-    const place = this.keys.size;
-    if (place === MOST_KEYS) throw new CatalogueRefusal('tooManyItems');
-    this.keys.set(detached(key), place);
-    return place;
-  }
-
-  private grow(): void {
-    if (this.used >= MOST_RUNS * RUN_SIZE) throw new CatalogueRefusal('tooManyItems');
-    const runs = new Int32Array(this.used * 2);
-    runs.set(this.runs);
-    this.runs = runs;
   }
 }
 

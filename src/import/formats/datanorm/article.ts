@@ -61,7 +61,8 @@ export class Article {
     private readonly context: Context,
     private readonly terms: Terms,
   ) {
-    this.item = { ...(last ?? BLANK_ITEM), code };
+    // On Hermes this takes a fraction of a spread's time.
+    this.item = Object.assign({}, last ?? BLANK_ITEM, { code });
     this.isKnown = last !== undefined;
     if (!last) return;
     const [, basis = '1', unit = last.unit] = PER_MANY.exec(last.unit) ?? [];
@@ -86,12 +87,12 @@ export class Article {
     else if (!this.isMentioned) this.followGroupDiscount();
     if (!this.isKnown || !this.isMentioned) return { kind: 'absent' };
 
-    const { item, quote, terms } = this;
+    const { item, quote } = this;
     if (quote) this.price(quote, breaks);
     if (item.description === '') this.fault ??= 'noDescription';
     if (item.description.length + item.code.length > LIMITS.cellCharacters)
       this.fault = 'extraCells';
-    if (isTooDear(item, terms)) this.fault ??= 'priceTooLarge';
+    if (isTooDear(item)) this.fault ??= 'priceTooLarge';
     if (this.fault) {
       const [code, description] = [item.code.slice(0, 40), item.description.slice(0, 80)];
       return { kind: 'rejected', code, description, reason: this.fault };
@@ -157,7 +158,8 @@ export class Article {
   }
 
   private readDetails(fields: string[]): void {
-    const [{ item }, at] = [this, DETAIL_FIELDS[this.context.version]];
+    const { item } = this;
+    const at = DETAIL_FIELDS[this.context.version];
     const barcode = fields[at.barcode] ?? '';
     if (/^(?!0+$)\d{8,14}$/.test(barcode)) item.barcode = barcode;
     item.makerCode = fields[at.makerCode] || item.makerCode;
@@ -182,7 +184,8 @@ export class Article {
     let quote: Quote | null = null;
     for (const { kind, cents, conditions, basis: basisField, discountGroup } of entries) {
       if (kind !== '1' && kind !== '2' && kind !== '') continue;
-      const [price, own] = [priceOf(cents), readConditions(conditions)];
+      const price = priceOf(cents);
+      const own = readConditions(conditions);
       const basis = basisField ? basisOf(basisField, 5) : this.basis;
       this.isMentioned = true;
       if (price === undefined || own === null || basis === null) {

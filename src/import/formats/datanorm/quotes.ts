@@ -47,13 +47,15 @@ export function readConditions(conditions: readonly string[]) {
   let share: Fraction | null = null;
   let discountGroup = '';
   for (let at = 0; at < conditions.length; at += 2) {
-    const [type, value] = [conditions[at] ?? '', conditions[at + 1] ?? ''];
-    if (value === '') continue;
+    const type = conditions[at] ?? '';
+    const value = conditions[at + 1];
+    if (!value) continue;
     if (type === '0' && !/^0+$/.test(value)) discountGroup = value;
     const next = shareOf(type, value);
     if (next === null && type === '1') return null;
     if (next === null || (next === WHOLE && share)) continue;
-    share = multiply(share ?? fraction(1), fraction(next, WHOLE));
+    const own = fraction(next, WHOLE);
+    share = share ? multiply(share, own) : own;
   }
   return { share, discountGroup };
 }

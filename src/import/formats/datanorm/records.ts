@@ -57,9 +57,9 @@ export function unitSpelling(field: string): string {
 }
 
 export function fieldsOf(line: string): string[] {
-  const fields = line.split(';');
-  for (let at = 0; at < fields.length; at++) if (fields[at]) fields[at] = fields[at]!.trim();
-  return fields;
+  const fields = line.trim().split(';');
+  const isPadded = line.includes(' ;') || line.includes('; ');
+  return isPadded ? fields.map((field) => field.trim()) : fields;
 }
 
 /** How many units a price is for: a power of ten in version 4, the number itself in 5. */
