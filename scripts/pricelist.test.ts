@@ -1,9 +1,13 @@
 import { spawnSync } from 'node:child_process';
-import { join } from 'node:path';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+
+import { WHOLESALER } from '@test/catalogues';
 
 function run(file, ...options) {
   const script = [require.resolve('tsx/cli'), join(__dirname, 'pricelist.ts')];
-  const path = join(__dirname, '../test/pricelists', file);
+  const path = resolve(__dirname, '../test/pricelists', file);
   return spawnSync(process.execPath, [...script, path, ...options], { encoding: 'utf8' });
 }
 
@@ -35,4 +39,16 @@ test.each([
   const { status, stdout, stderr } = run(...args);
   expect({ status, stdout }).toEqual({ status: 1, stdout: '' });
   expect(stderr).toContain(message);
+});
+
+test('reads DATANORM files together, and only the groups that are asked for', () => {
+  const folder = mkdtempSync(join(tmpdir(), 'datanorm-'));
+  const paths = Object.keys(WHOLESALER).map((name) => join(folder, name));
+  Object.values(WHOLESALER).forEach((bytes, at) => writeFileSync(paths[at], bytes));
+  const { stdout } = run(...paths, '--groups', '02');
+  rmSync(folder, { recursive: true });
+  expect(JSON.parse(stdout).accepted).toMatchObject([
+    { code: '1002', price: '6.00', listPrice: '10.00', category: 'Sanitär' },
+    { code: '1003', price: '6.12' },
+  ]);
 });

@@ -1,7 +1,6 @@
-import { readFileSync, statSync } from 'node:fs';
+import { fstatSync, openSync, readFileSync, readSync } from 'node:fs';
 import { resolve } from 'node:path';
 
-import { DECIMALS, decimalText, type Price } from '@/domain/numbers/decimal';
 import { createLocale } from '@/i18n/locale';
 import {
   checkFileSize,
@@ -11,12 +10,14 @@ import {
   openWorkbook,
   previewImport,
   type Question,
-  Refusal,
   type Workbook,
 } from '@/import';
-import { questionText } from '@/screens/pricelists/import/question-text';
+import { fileOfBytes, isCatalogue, type SourceFile } from '@/import/formats/catalogue';
+import { questionText, refusalText } from '@/screens/pricelists/import/question-text';
 import { columnLetters } from '@/spreadsheet/read/column-letters';
 
+import { catalogueReport } from './lib/catalogue-report';
+import { itemJson } from './lib/item-json';
 import { readOptions, Stop } from './lib/pricelist-options';
 
 const locale = createLocale('en');
@@ -36,8 +37,15 @@ const ANSWERS: Record<Question['kind'], string> = {
 };
 
 async function main() {
-  const { file, sheet, choices, currency } = readOptions(process.argv.slice(2));
-  const workbook = await openWorkbook(load(file));
+  const options = readOptions(process.argv.slice(2));
+  const { sheet, choices, currency } = options;
+  const files = options.files.map(openFile);
+  if (await isCatalogue(files))
+    return console.log(toJson(await catalogueReport(files, options, locale)));
+
+  const [file] = files as [SourceFile];
+  checkFileSize(file.size);
+  const workbook = await openWorkbook(await file.readPart(0, file.size));
   const sheets: Partial<ImportChoices> =
     sheet === 'all' ? { moreSheets: 'all' } : { sheet: sheet && sheetName(workbook, sheet) };
   const preview = await previewImport(workbook, { ...choices, ...sheets }, { currency });
@@ -52,17 +60,23 @@ async function main() {
   console.log(toJson(report(preview)));
 }
 
-function load(file: string): Uint8Array {
-  // npm runs scripts in the project's root, wherever it was called from.
-  const path = resolve(process.env.INIT_CWD ?? '', file);
+function openFile(name: string): SourceFile {
   try {
-    const stats = statSync(path);
-    if (stats.isFile()) checkFileSize(stats.size);
-    return readFileSync(path);
+    // npm runs scripts in the project's root, wherever it was called from.
+    const descriptor = openSync(resolve(process.env.INIT_CWD ?? '', name), 'r');
+    const stats = fstatSync(descriptor);
+    // A pipe has no size, and can be read only once.
+    if (!stats.isFile()) return fileOfBytes(name, readFileSync(descriptor));
+    return {
+      name,
+      size: stats.size,
+      async readPart(start, end) {
+        const bytes = new Uint8Array(end - start);
+        return bytes.subarray(0, readSync(descriptor, bytes, 0, bytes.length, start));
+      },
+    };
   } catch (error) {
-    throw error instanceof Refusal
-      ? error
-      : new Stop(`Cannot read ${file}: ${(error as Error).message}`);
+    throw new Stop(`Cannot read ${name}: ${(error as Error).message}`);
   }
 }
 
@@ -96,8 +110,6 @@ function stopWhereTheAppAsks(preview: ImportPreview, choices: ImportChoices, cur
 }
 
 function report(preview: ImportPreview) {
-  const price = (value: Price | null) =>
-    value === null ? null : decimalText(value, DECIMALS.price, DECIMALS.cents);
   return {
     sheet: preview.sheet || null,
     moreSheets: preview.moreSheets,
@@ -114,29 +126,7 @@ function report(preview: ImportPreview) {
     accepted: preview.accepted.map((item) => ({
       sheet: item.sheet,
       row: item.row,
-      code: item.code || null,
-      description: item.description,
-      unit: item.unit,
-      price: price(item.unitPrice),
-      category: item.category || null,
-      cost: price(item.cost) ?? undefined,
-      packSize: item.packSize === null ? undefined : decimalText(item.packSize, DECIMALS.quantity),
-      listPrice: price(item.listPrice) ?? undefined,
-      discountGroup: item.discountGroup || undefined,
-      taxRate: item.taxRate === null ? undefined : decimalText(item.taxRate, DECIMALS.percent),
-      breaks:
-        item.breaks.length === 0
-          ? undefined
-          : item.breaks.map((each) => ({
-              from: decimalText(each.from, DECIMALS.quantity),
-              price: price(each.price),
-            })),
-      labour: price(item.labour) ?? undefined,
-      material: price(item.material) ?? undefined,
-      parentText: item.parentText || undefined,
-      longText: item.longText || undefined,
-      barcode: item.barcode || undefined,
-      makerCode: item.makerCode || undefined,
+      ...itemJson(item),
     })),
     rejected: preview.rejected.map((row) => ({
       ...row,
@@ -158,11 +148,8 @@ function toJson(result: object): string {
 }
 
 main().catch((error: unknown) => {
-  if (!(error instanceof Refusal || error instanceof Stop)) throw error;
-  console.error(
-    error instanceof Refusal
-      ? t(`import.refusal.${error.code}`, { format: error.format })
-      : error.message,
-  );
+  const message = error instanceof Stop ? error.message : refusalText(error, t);
+  if (message === undefined) throw error;
+  console.error(message);
   process.exitCode = 1;
 });

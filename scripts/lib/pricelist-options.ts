@@ -6,7 +6,7 @@ import { DECIMALS, parseDecimal, type Percent } from '@/domain/numbers/decimal';
 import { COLUMN_ROLES, type ImportChoices } from '@/import';
 import { columnIndex } from '@/spreadsheet/read/column-letters';
 
-const USAGE = `Usage: npm run -s pricelist -- FILE [options]
+const USAGE = `Usage: npm run -s pricelist -- FILE… [options]
   --kind service|material|product   what the list holds (default: service)
   --keep-units                      keep the units that the app does not know
   --unit u                          the unit of rows that have none
@@ -16,15 +16,16 @@ const USAGE = `Usage: npm run -s pricelist -- FILE [options]
   --tax-included 20                 the rate of tax that the prices include; 0 for none
   --currency GBP                    the business's currency
   --rate EUR=0.85,USD=0.8           what one of each is worth in it
-  --encoding windows-1250           the encoding of a CSV file`;
+  --encoding windows-1250           the encoding of a CSV file
+  --groups 01,02                    the product groups to take of a DATANORM or BC3 catalogue
+  --region Madrid                   the region whose prices to take of a BC3 price base`;
 
 /** Ends the command with its message. */
 export class Stop extends Error {}
 
 export function readOptions(args: string[]) {
   const { values, positionals } = parse(args);
-  const [file] = positionals;
-  if (file === undefined || positionals.length > 1) throw new Stop(USAGE);
+  if (positionals.length === 0) throw new Stop(USAGE);
   const choices: ImportChoices = {
     kind: oneOf('--kind', PRICELIST_KINDS, values.kind ?? 'service'),
     keepUnits: values['keep-units'],
@@ -39,7 +40,8 @@ export function readOptions(args: string[]) {
     rates: values.rate === undefined ? undefined : readRates(values.rate),
   };
   const currency = values.currency === undefined ? undefined : readCurrency(values.currency);
-  return { file, sheet: values.sheet, choices, currency };
+  const catalogue = { groups: values.groups?.split(','), region: values.region };
+  return { files: positionals, sheet: values.sheet, choices, catalogue, currency };
 }
 
 function parse(args: string[]) {
@@ -53,6 +55,8 @@ function parse(args: string[]) {
     encoding: text,
     currency: text,
     rate: text,
+    groups: text,
+    region: text,
     'tax-included': text,
   };
   try {

@@ -37,6 +37,14 @@ export const device = Object.assign(state, {
     state.offeredFiles.push({ name, content, mimeType });
   },
 
+  /** Chooses several files at once, given as contents by name. */
+  offerFiles(files) {
+    const mimeType = 'application/octet-stream';
+    state.offeredFiles.push(
+      Object.entries(files).map(([name, content]) => ({ name, content, mimeType })),
+    );
+  },
+
   /** Waits for the share sheet to receive a file, and takes it. */
   async takeSharedFile() {
     await waitFor(() => expect(state.sharedFiles).not.toHaveLength(0));

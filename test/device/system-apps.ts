@@ -26,15 +26,18 @@ const accepts = (pattern, mimeType) =>
   pattern === '*/*' || pattern === mimeType || pattern === mimeType.replace(/\/.*/, '/*');
 
 export const documentPicker = {
-  async getDocumentAsync({ type = '*/*', copyToCacheDirectory = true } = {}) {
-    const offered = device.offeredFiles.shift();
-    if (!offered || ![type].flat().some((pattern) => accepts(pattern, offered.mimeType))) {
-      return { canceled: true, assets: null };
-    }
-    const { name, content, mimeType } = offered;
-    const file = await cacheFile(name, content);
-    const uri = copyToCacheDirectory ? inModuleCache(file.uri) : file.uri;
-    return { canceled: false, assets: [{ name, uri, size: file.size, mimeType }] };
+  async getDocumentAsync({ type = '*/*', copyToCacheDirectory = true, multiple = false } = {}) {
+    const offered = [device.offeredFiles.shift() ?? []]
+      .flat()
+      .filter(({ mimeType }) => [type].flat().some((pattern) => accepts(pattern, mimeType)))
+      .slice(0, multiple ? undefined : 1);
+    if (offered.length === 0) return { canceled: true, assets: null };
+    const assets = offered.map(async ({ name, content, mimeType }) => {
+      const file = await cacheFile(name, content);
+      const uri = copyToCacheDirectory ? inModuleCache(file.uri) : file.uri;
+      return { name, uri, size: file.size, mimeType };
+    });
+    return { canceled: false, assets: await Promise.all(assets) };
   },
 };
 

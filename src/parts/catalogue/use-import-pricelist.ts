@@ -1,11 +1,11 @@
 import { useNavigator } from '@/data/navigation';
 import { useStore } from '@/data/reads';
 import type { PricelistKind } from '@/domain/catalogue/pricelist';
-import { type PickedFile, pickFile } from '@/platform/pick-file';
+import { type PickedFile, pickFiles } from '@/platform/pick-file';
 import type { Store } from '@/store/db/store';
 
-/** A file cannot travel in a route's params, so it waits here for the preview. */
-const pickedFiles = new WeakMap<Store, PickedFile>();
+/** Files cannot travel in a route's params, so they wait here for the preview. */
+const pickedFiles = new WeakMap<Store, PickedFile[]>();
 
 export interface ImportTarget {
   /** The kind that the preview starts on. */
@@ -19,14 +19,14 @@ export function useImportPricelist(target: ImportTarget = {}): () => Promise<voi
   const navigator = useNavigator();
   const store = useStore();
   return async () => {
-    const file = await pickFile();
-    if (!file) return;
-    pickedFiles.set(store, file);
+    const files = await pickFiles();
+    if (files.length === 0) return;
+    pickedFiles.set(store, files);
     navigator.navigate('ImportPreview', target);
   };
 }
 
-/** The file picked last. There is none after the browser has reloaded. */
-export function usePickedFile(): PickedFile | undefined {
+/** The files picked last. There are none after the browser has reloaded. */
+export function usePickedFiles(): PickedFile[] | undefined {
   return pickedFiles.get(useStore());
 }

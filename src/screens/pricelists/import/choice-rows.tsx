@@ -95,7 +95,7 @@ export function ChoiceRows({ draft: { preview, choices, choose, openStep } }: { 
   );
 }
 
-function ChoiceRow(props: { title: string; detail: string; onPress: Action }) {
+export function ChoiceRow(props: { title: string; detail: string; onPress: Action }) {
   const { t } = useLocale();
   return (
     <Row

@@ -2,19 +2,19 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useNavigator } from '@/data/navigation';
-import { useSettings } from '@/data/reads';
+import { useSettings, useStore } from '@/data/reads';
 import type { PricelistKind } from '@/domain/catalogue/pricelist';
 import type { Unit } from '@/domain/catalogue/units';
 import { type ImportChoices, recall, remember } from '@/import';
 import { KindSegments } from '@/parts/catalogue/kind-segments';
 import type { PickedFile } from '@/platform/pick-file';
+import { createPricelist, reimportPricelist } from '@/store/pricelists/lists';
 import type { ImportHistory } from '@/store/pricelists/read';
 import type { Action } from '@/ui/controls/use-action';
 import { TextField } from '@/ui/forms/fields/text-field';
 import { Stack } from '@/ui/layout/layout';
 import { Progress } from '@/ui/layout/progress';
 import { Screen } from '@/ui/layout/screen';
-import { useDialogs } from '@/ui/overlays/dialogs';
 import { useLocale } from '@/ui/theme/locale';
 
 import { ChoiceRows } from './choice-rows';
@@ -43,8 +43,8 @@ interface Props {
 const STEPS = { sheets: SheetsStep, columns: ColumnsStep, units: UnitsStep, rates: RatesStep };
 
 export function ImportFlow({ file, kind, ownUnits, history, chooseFile }: Props) {
-  const { t, format } = useLocale();
-  const [navigator, dialogs, { currency }] = [useNavigator(), useDialogs(), useSettings()];
+  const { t } = useLocale();
+  const [navigator, store, { currency }] = [useNavigator(), useStore(), useSettings()];
   const [choices, setChoices] = useState<ImportChoices>(() =>
     history ? recall(history.importChoices, history.kind, currency) : { kind },
   );
@@ -57,7 +57,7 @@ export function ImportFlow({ file, kind, ownUnits, history, chooseFile }: Props)
     { ownUnits, currency },
     history && { items: history.items, keeps },
   );
-  const { saving, saveNewList, saveReimport } = useSaveImport();
+  const { saving, saveNewList, saveReimport, confirmRemoval } = useSaveImport();
   const closeStep = () => openStep(null);
   usePreventRemove(step !== null && !error, closeStep);
 
@@ -96,19 +96,17 @@ export function ImportFlow({ file, kind, ownUnits, history, chooseFile }: Props)
       importChoices: remember(choices, preview, currency),
     };
     if (!history || !plan) {
-      return saveNewList({ ...source, name: name.trim(), kind: choices.kind }, preview.accepted);
+      const [fields, rows] = [
+        { ...source, name: name.trim(), kind: choices.kind },
+        preview.accepted,
+      ];
+      return saveNewList(rows.length, (pace) => store.write(createPricelist, fields, rows, pace));
     }
-    const removal = {
-      title: t('import.removesMost.title', {
-        removed: format.count(plan.removed.length),
-        all: format.count(history.items.length),
-      }),
-      message: t('import.removesMost.message'),
-      confirm: t('import.removesMost.confirm'),
-      destructive: true,
-    };
-    if (plan.removesMost && !(await dialogs.confirm(removal))) return;
-    await saveReimport(history.id, source, plan);
+    if (plan.removesMost && !(await confirmRemoval(plan.removed.length, history.items.length)))
+      return;
+    await saveReimport(history.id, (pace) =>
+      store.write(reimportPricelist, history.id, source, plan, pace),
+    );
   };
 
   return (
@@ -155,9 +153,9 @@ export function ImportFlow({ file, kind, ownUnits, history, chooseFile }: Props)
 }
 
 /** "merchant-2027.xlsx" gives "Merchant 2027". */
-function nameFromFile(fileName: string): string {
+export function nameFromFile(fileName: string): string {
   const words = fileName
-    .replace(/\.[a-z]+$/i, '')
+    .replace(/\.[a-z\d]+$/i, '')
     .replace(/[-_\s]+/g, ' ')
     .trim();
   return words.charAt(0).toUpperCase() + words.slice(1);

@@ -128,6 +128,8 @@ function NewUnits({ draft: { preview, choices, choose } }: { draft: Draft }) {
 interface KeepMineProps {
   subject: 'prices' | 'corrections';
   changes: readonly ItemChange[];
+  /** Where `changes` are only the first few. */
+  count?: number;
   areKept: boolean;
   onChange: (areKept: boolean) => void;
 }
@@ -138,14 +140,20 @@ const KEEP_MINE = {
 } as const;
 
 /** What the user changed in the app and the file disagrees with. */
-export function KeepMine({ subject, changes, areKept, onChange }: KeepMineProps) {
+export function KeepMine({
+  subject,
+  changes,
+  count = changes.length,
+  areKept,
+  onChange,
+}: KeepMineProps) {
   const { t } = useLocale();
   if (changes.length === 0) return null;
   return (
     <Banner
       icon={Pencil}
       tone={areKept ? 'info' : 'warning'}
-      title={t(KEEP_MINE[subject][areKept ? 0 : 1], { count: changes.length })}
+      title={t(KEEP_MINE[subject][areKept ? 0 : 1], { count })}
       detail={someOf(changes.map(({ before }) => before.description))}
       actions={[
         {

@@ -1,5 +1,6 @@
 import type { Locale } from '@/i18n/locale';
-import type { Question } from '@/import';
+import { type Question, Refusal } from '@/import';
+import { CatalogueRefusal } from '@/import/formats/catalogue';
 
 /** What the preview asks, and the command prints. `own` is the business's currency. */
 export function questionText(question: Question, { t, format }: Locale, own = ''): string {
@@ -33,4 +34,11 @@ export function questionText(question: Question, { t, format }: Locale, own = ''
     case 'currencies':
       return t('import.question.currencies', { currencies: question.currencies.join(', ') });
   }
+}
+
+/** Why files cannot be imported. Undefined for an error that is no refusal. */
+export function refusalText(error: unknown, t: Locale['t']): string | undefined {
+  if (error instanceof CatalogueRefusal) return t(`pricelists.trade.refusal.${error.code}`);
+  if (!(error instanceof Refusal)) return undefined;
+  return t(`import.refusal.${error.code}`, { format: error.format });
 }

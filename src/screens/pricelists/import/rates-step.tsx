@@ -12,7 +12,7 @@ import { useLocale } from '@/ui/theme/locale';
 import type { StepProps } from './draft';
 
 /** Fine enough for a dong in dinars, and large enough for the reverse. */
-const EXCHANGE_RATE: NumberRule = { scale: 8, min: 1, max: 10 ** 15 };
+export const EXCHANGE_RATE: NumberRule = { scale: 8, min: 1, max: 10 ** 15 };
 
 /** The tax that the file's prices include, and what its currencies are worth. */
 export function RatesStep({ draft: { preview, choices, choose }, onDone }: StepProps) {

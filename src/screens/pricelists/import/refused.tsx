@@ -9,21 +9,22 @@ import type { TopBarProps } from '@/ui/layout/top-bar';
 import { useLocale } from '@/ui/theme/locale';
 
 import type { Choose } from './draft';
+import { refusalText } from './question-text';
 import { useChoosers } from './use-choosers';
 
 interface Props {
   bar: TopBarProps;
   error: Error;
-  sheets: ImportPreview['sheets'];
-  choose: Choose;
+  /** A spreadsheet may be readable with another sheet or encoding. */
+  sheets?: ImportPreview['sheets'];
+  choose?: Choose;
   chooseFile: Action;
 }
 
 /** Why a file cannot be read, and each way on. */
-export function Refused({ bar, error, sheets, choose, chooseFile }: Props) {
+export function Refused({ bar, error, sheets = [], choose = () => undefined, chooseFile }: Props) {
   const { t } = useLocale();
   const { chooseSheet, chooseEncoding } = useChoosers(choose);
-  const { code, format = '' } = error instanceof Refusal ? error : {};
   return (
     <Screen
       {...bar}
@@ -34,12 +35,12 @@ export function Refused({ bar, error, sheets, choose, chooseFile }: Props) {
       <EmptyState
         icon={FileX}
         title={t('pricelists.preview.refused')}
-        hint={code ? t(`import.refusal.${code}`, { format }) : t('pricelists.preview.unreadable')}
+        hint={refusalText(error, t) ?? t('pricelists.preview.unreadable')}
       >
         {sheets.length > 1 && (
           <Button label={t('pricelists.preview.chooseSheet')} onPress={() => chooseSheet(sheets)} />
         )}
-        {code === 'unknownEncoding' && (
+        {error instanceof Refusal && error.code === 'unknownEncoding' && (
           <Button label={t('pricelists.preview.encoding')} onPress={() => chooseEncoding()} />
         )}
       </EmptyState>

@@ -21,9 +21,9 @@ export function usePreview(
   const openFile = useCallback(
     async (signal: AbortSignal) => {
       if (file.size !== undefined) checkFileSize(file.size);
-      return openWorkbook(await file.read(), createPace({ signal }));
+      return openWorkbook(await file.read(), createPace({ signal, onProgress }));
     },
-    [file],
+    [file, onProgress],
   );
   const opened = useTask(openFile);
   const workbook = opened.result;
