@@ -87,9 +87,9 @@ test('a tax in parts is rounded part by part, and another rate takes its place o
   await app.editor.seeFigure('Total', '$100.00');
 
   await user.type('Tax', '13');
-  await user.see(/^One tax, in place of GST/);
+  await user.see('Charged as one tax.');
   await app.editor.seeFigure('Total', '$98.28');
-  await user.tap('Use the parts');
+  await user.tap('Use GST + QST');
   const workbook = readWorkbook((await app.editor.shareAsExcel()).bytes);
   expect(['GST', 'QST', 'Total'].map(workbook.figureOf)).toEqual([4.35, 8.68, 100]);
 });

@@ -70,8 +70,14 @@ export function followSettings(draft: DocumentHeader, { before, after }: Setting
   const currency = hasNewCurrency ? inCurrency(draft, after.currency) : {};
   if (!isForClient(draft)) return { blanks: {}, all: currency };
 
-  const old = defaultsFor(before, draft.date, draft);
-  const { validUntil, ...changed } = differing(defaultsFor(after, draft.date, draft), old);
+  // A value that was typed, but is the one that Settings had anyway, is not worth keeping apart.
+  const own = {
+    hasOwnRate: draft.hasOwnRate && draft.vatRate !== before.vatRate,
+    hasOwnDeposit: draft.hasOwnDeposit && draft.depositRate !== before.depositRate,
+    hasOwnTerms: draft.hasOwnTerms && draft.terms !== before.terms,
+  };
+  const old = defaultsFor(before, draft.date, own);
+  const { validUntil, ...changed } = differing(defaultsFor(after, draft.date, own), old);
   // A rate and its parts only make sense together.
   const rate = ('vatRate' in changed || 'taxParts' in changed) && {
     vatRate: taxOf(after).vatRate,

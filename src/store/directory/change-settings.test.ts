@@ -94,6 +94,12 @@ test('a later change is offered, also to a draft that was left out of the last o
   expect(await behind({ companyName: 'Berg Building', markup: 10_000 })).toEqual([]);
 });
 
+test('a rate that was typed and then put back follows Settings again', async () => {
+  await store.write(changeSettings, FIRST);
+  const id = await draft({ hasOwnRate: true });
+  expect(await behind({ vatRate: 21_000 })).toEqual([id]);
+});
+
 test('a new currency is offered to estimates and lists, and converts nothing', async () => {
   const estimate = await draft({ discountAmount: 12_50n }, { unitPrice: 11_400_000 });
   const list = await store.write(createDocument, { projectId, kind: 'material', title: 'Tiles' });

@@ -1,8 +1,6 @@
 import { openConnection, openTestStore } from '@test/sqlite';
 
 import { getHeader } from '../documents/read';
-import { updateHeader } from '../documents/save';
-import { changeStatus } from '../documents/status';
 import { getOverview } from './home';
 import { getProjectWithClient } from './projects';
 import { startEstimate } from './start-estimate';

@@ -6,6 +6,7 @@ import { useSettings, useStore } from '@/data/reads';
 import { ONE_PRICE } from '@/domain/numbers/decimal';
 import { NUMBER_RULES } from '@/domain/numbers/number-rules';
 import { sellingPrice } from '@/domain/pricing/markup';
+import { usePrices } from '@/parts/catalogue/use-prices';
 import { updateSettings } from '@/store/directory/settings';
 import { SaveButton } from '@/ui/controls/save-button';
 import { fieldRules } from '@/ui/forms/field-rules';
@@ -19,7 +20,8 @@ const EXAMPLE_PRICE = 100 * ONE_PRICE;
 
 /** Asked once, when the first material or product is picked into an estimate. */
 export function MarkupScreen() {
-  const { t, format } = useLocale();
+  const { t } = useLocale();
+  const { write } = usePrices();
   const store = useStore();
   const navigation = useNavigator();
   const { markup, purchaseTaxRate, chargesTax, currency } = useSettings();
@@ -67,7 +69,7 @@ export function MarkupScreen() {
       )}
       {price !== null && (
         <Text variant="strong">
-          {t('margin.example', { list: format.price(EXAMPLE_PRICE), price: format.price(price) })}
+          {t('margin.example', { list: write(EXAMPLE_PRICE), price: write(price) })}
         </Text>
       )}
     </Screen>
