@@ -49,6 +49,20 @@ inProfile('a full quota is named, and Retry stores the edit', async ({ profile }
   await user.see('$120.00');
 });
 
+inProfile('an edit that found no room outlives reloads until there is', async ({ profile }) => {
+  const { user, app, makeRoom } = profile;
+  await app.editor.setQuantity('Tiling', '3');
+  await user.see(FULL);
+  await user.restart();
+  await app.editor.seeQuantity('Tiling', '3');
+  await user.see(FULL);
+
+  await makeRoom();
+  await user.restart();
+  await user.see('$120.00');
+  await user.seeNo(FULL);
+});
+
 async function tapTwice(page, control) {
   await control.hover();
   const { x, y, width, height } = await control.boundingBox();

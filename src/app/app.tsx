@@ -1,9 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
+import { useDeferredValue } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
-import { BeforeLaunch } from './launch/before-launch';
-import { FailedLaunchScreen } from './launch/failed-launch-screen';
-import { OpenElsewhereScreen } from './launch/open-elsewhere-screen';
+import { FailedLaunchScreen, OpenElsewhereScreen } from './launch/failed-launch-screen';
 import { Safeguards } from './launch/safeguards';
 import { useLaunch } from './launch/use-launch';
 import { Navigator } from './navigator';
@@ -15,9 +14,9 @@ export default function App() {
       <StatusBar style="light" />
       <ErrorBoundary
         fallbackRender={(failure) => (
-          <BeforeLaunch>
+          <Providers>
             <FailedLaunchScreen {...failure} />
-          </BeforeLaunch>
+          </Providers>
         )}
       >
         <LaunchedApp />
@@ -26,20 +25,15 @@ export default function App() {
   );
 }
 
+/** All but the first screen is set up while SQLite opens, in short turns that never hold it up. */
 function LaunchedApp() {
-  const launch = useLaunch();
-  if (launch === 'opening') return null;
-  if (launch === 'openElsewhere') {
-    return (
-      <BeforeLaunch>
-        <OpenElsewhereScreen />
-      </BeforeLaunch>
-    );
-  }
+  const { store, settings, isOpenElsewhere } = useLaunch();
+  const isUnderWay = useDeferredValue(true, false);
+  if (!isUnderWay) return null;
   return (
-    <Providers store={launch}>
-      <Safeguards />
-      <Navigator />
+    <Providers store={store} settings={settings}>
+      {isOpenElsewhere ? <OpenElsewhereScreen /> : <Navigator />}
+      {store && <Safeguards />}
     </Providers>
   );
 }

@@ -1,5 +1,5 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import type { ComponentType } from 'react';
+import { type ComponentType, memo } from 'react';
 
 import { createLinking } from '@/platform/linking';
 import { useDialogs } from '@/ui/overlays/dialogs';
@@ -28,7 +28,7 @@ const linking = createLinking({
   screens: Object.fromEntries(Object.entries(ROUTES).map(([name, { path }]) => [name, path])),
 });
 
-export function Navigator() {
+export const Navigator = memo(function Navigator() {
   const base = useIsDark() ? DarkTheme : DefaultTheme;
   const theme = { ...base, colors: { ...base.colors, background: useColors().ground } };
   const animation = useReducedMotion() ? 'fade' : 'default';
@@ -41,4 +41,4 @@ export function Navigator() {
       </Stack.Navigator>
     </NavigationContainer>
   );
-}
+});

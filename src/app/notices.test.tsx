@@ -10,11 +10,18 @@ import {
   texts,
   type,
 } from '@test/app';
+import { addProject, openTestStore } from '@test/sqlite';
 import { act, fireEvent, render } from '@testing-library/react-native';
 
+import { OpenDocument } from '@/data/document/open-document';
+import { changeHeader } from '@/domain/documents/edits';
+import { createLocale } from '@/i18n/locale';
+import { offerUndo } from '@/parts/document/offer-undo';
+import { createDocument } from '@/store/documents/create';
+import { getDocument } from '@/store/documents/read';
 import { showToast, useHoldToasts } from '@/ui/overlays/toast';
 
-import { BeforeLaunch } from './launch/before-launch';
+import { Providers } from './providers';
 
 const FULL = /the storage is full/;
 const paste = async (label, text) => fireEvent.changeText(await field(label), text);
@@ -58,16 +65,36 @@ test('Retry works on its screen, and is gone once the user has turned to somethi
 
 test('a toast does not follow into a screen that holds them back, and waits behind it', async () => {
   const Holder = () => useHoldToasts();
-  const view = await render(<BeforeLaunch />);
+  const view = await render(<Providers />);
   await act(() => showToast({ message: 'Before' }));
   await view.rerender(
-    <BeforeLaunch>
+    <Providers>
       <Holder />
-    </BeforeLaunch>,
+    </Providers>,
   );
   await act(() => showToast({ message: 'Meanwhile' }));
   expect(texts()).toEqual([]);
 
-  await view.rerender(<BeforeLaunch />);
+  await view.rerender(<Providers />);
   expect(texts()).toEqual(['Meanwhile']);
+});
+
+test('an Undo that a later edit has overtaken is no longer on offer', async () => {
+  const store = await openTestStore();
+  const fields = { projectId: await addProject(store), kind: 'estimate', title: 'Hall' };
+  const id = await store.write(createDocument, fields);
+  const open = new OpenDocument(store, await store.read(getDocument, id));
+  const rename = (title) => act(() => open.edit(changeHeader({ title })));
+  const offer = () => act(() => offerUndo(open, 'Renamed', createLocale('en').t));
+  await render(<Providers />);
+
+  await rename('Stairs');
+  await offer();
+  await tap('Undo');
+  expect((await open.settle()).header.title).toBe('Hall');
+
+  await rename('Stairs');
+  await offer();
+  await rename('Landing');
+  expect(texts()).toEqual([]);
 });

@@ -16,9 +16,21 @@ export interface Locale {
 export function createLocale(language: Language, region: string | null = null): Locale {
   const tag = region ? `${language}-${region}` : language;
   const i18n = createI18n(language, tag);
-  const t = i18n.getFixedT(tag);
+  const t = remembering(i18n.getFixedT(tag));
   const format = createFormats(tag, t);
   // `{{count, number}}` in a string is then written like every other figure.
   i18n.services.formatter?.add('number', format.count);
   return { language, region, tag, t, format };
+}
+
+/** A screen asks for dozens of plain strings at each render, and i18next resolves each one afresh. */
+function remembering(translate: Translate): Translate {
+  const lookUp = translate as unknown as (key: unknown, options?: unknown) => unknown;
+  const plain = new Map<unknown, unknown>();
+  function t(key: unknown, options?: unknown) {
+    if (options !== undefined) return lookUp(key, options);
+    if (!plain.has(key)) plain.set(key, lookUp(key));
+    return plain.get(key);
+  }
+  return t as unknown as Translate;
 }

@@ -4,4 +4,4 @@ export function leaveNoteOnExit(_compose: () => string | null): () => void {
   return () => undefined;
 }
 
-export async function handleExitNote(_handle: (note: string) => Promise<void>): Promise<void> {}
+export async function handleExitNote(_handle: (note: string) => Promise<boolean>): Promise<void> {}

@@ -3,12 +3,10 @@ const NOTE_KEY = 'estimates-exit-note';
 /** A page that closes cannot wait for the database, but local storage is written at once. */
 export function leaveNoteOnExit(compose: () => string | null): () => void {
   const listening = new AbortController();
-  let hasLeftNote = false;
   function leave() {
     const note = compose();
     if (note !== null) localStorage.setItem(NOTE_KEY, note);
-    else if (hasLeftNote) localStorage.removeItem(NOTE_KEY);
-    hasLeftNote = note !== null;
+    else localStorage.removeItem(NOTE_KEY);
   }
   // A phone's browser may end a hidden page without another word.
   document.addEventListener('visibilitychange', leave, { signal: listening.signal });
@@ -16,10 +14,8 @@ export function leaveNoteOnExit(compose: () => string | null): () => void {
   return () => listening.abort();
 }
 
-/** The note stays for the next launch if handling it fails. */
-export async function handleExitNote(handle: (note: string) => Promise<void>): Promise<void> {
+/** `handle` says whether the note is dealt with. If not, it stays in case this page gets no exit. */
+export async function handleExitNote(handle: (note: string) => Promise<boolean>): Promise<void> {
   const note = localStorage.getItem(NOTE_KEY);
-  if (note === null) return;
-  await handle(note);
-  localStorage.removeItem(NOTE_KEY);
+  if (note !== null && (await handle(note))) localStorage.removeItem(NOTE_KEY);
 }

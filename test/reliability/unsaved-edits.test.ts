@@ -37,9 +37,10 @@ test('an edit that a reload cut off is saved, even beside one that is refused', 
 test('on a full disk it waits for a later launch', async () => {
   const { store, rescue, quantity } = await withCutOffEdit();
   const live = await store.borrow(async (connection) => connection);
-  jest.spyOn(live, 'exec').mockRejectedValueOnce(new Error('database or disk is full'));
-  await expect(rescue()).rejects.toMatchObject({ code: 'storageFull' });
-  await rescue();
+  const exec = jest.spyOn(live, 'exec').mockRejectedValue(new Error('database or disk is full'));
+  expect((await rescue()).at(-1).lines).toMatchObject([{ quantity: 2_000 }]);
+  exec.mockRestore();
+  expect(await rescue()).toEqual([]);
   expect(await quantity()).toBe(2_000);
 });
 

@@ -1,3 +1,4 @@
+import AppWindow from 'lucide-react-native/icons/app-window';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useState } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
@@ -58,6 +59,19 @@ export function FailedLaunchScreen({ error, resetErrorBoundary }: FallbackProps)
         <Button label={t('backup.restoreOne')} onPress={restore.fromFile} />
       </EmptyState>
       <SnapshotRows snapshots={snapshots} onRestore={restore.fromSnapshot} />
+    </Screen>
+  );
+}
+
+export function OpenElsewhereScreen() {
+  const { t } = useLocale();
+  return (
+    <Screen title={t('common.appName')} exit="none">
+      <EmptyState
+        icon={AppWindow}
+        title={t('backup.elsewhere.title')}
+        hint={t('backup.elsewhere.hint')}
+      />
     </Screen>
   );
 }

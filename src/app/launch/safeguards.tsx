@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
+import { openDocumentsOf } from '@/data/document/open-documents';
 import { installation } from '@/data/installation';
-import { openDocumentsOf } from '@/data/open-documents';
 import { useStore } from '@/data/reads';
 import { leaveNoteOnExit } from '@/platform/page-exit';
 import { scheduleDailySnapshots } from '@/store/backup/daily-snapshot';

@@ -1,24 +1,48 @@
 import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 
+import { openDocumentsOf } from '@/data/document/open-documents';
 import { installation } from '@/data/installation';
+import { keepUnchanged } from '@/data/keep-unchanged';
+import type { Settings } from '@/domain/directory/settings';
 import { supportedLanguage } from '@/i18n/languages';
 import { claimDatabase } from '@/platform/database-file';
 import { deviceLocale } from '@/platform/device';
 import { handleExitNote } from '@/platform/page-exit';
 import { launchStore } from '@/store/db/open-store';
 import type { Store } from '@/store/db/store';
+import { getSettings } from '@/store/directory/settings';
 import { saveRescuedEdits } from '@/store/documents/rescued-edits';
 
-type Launch = Store | 'opening' | 'openElsewhere';
+/** Both are null until the database is open. */
+interface Launch {
+  store: Store | null;
+  settings: Settings | null;
+  isOpenElsewhere?: boolean;
+}
 
-/** Opens the store for as long as the app is mounted. A failure goes to the error boundary. */
+const OPENING: Launch = { store: null, settings: null };
+
+/**
+ * Opens the store for as long as the app is mounted, and keeps its settings up to date. A failure
+ * goes to the error boundary.
+ */
 export function useLaunch(): Launch {
-  const [launch, setLaunch] = useState<Launch>('opening');
+  const [launch, setLaunch] = useState(OPENING);
   const { showBoundary } = useErrorBoundary();
   useEffect(() => {
-    const opening = open(() => setLaunch('openElsewhere'));
-    opening.then(setLaunch, showBoundary);
+    async function readSettings(store: Store) {
+      const settings = await store.read(getSettings);
+      setLaunch((last) => keepUnchanged(last, { store, settings }));
+    }
+    function start(store: Store) {
+      store.onCommit((_, changes) => {
+        if (changes.hasRow('settings', 1)) readSettings(store).catch(showBoundary);
+      });
+      return readSettings(store);
+    }
+    const opening = open(() => setLaunch({ ...OPENING, isOpenElsewhere: true }));
+    opening.then(start).catch(showBoundary);
     return () => void opening.then((store) => store.close()).catch(() => undefined);
   }, [showBoundary]);
   return launch;
@@ -29,7 +53,11 @@ async function open(onOpenElsewhere: () => void): Promise<Store> {
   const { languages, currency } = deviceLocale();
   const language = supportedLanguage(...languages);
   const store = await launchStore(installation, { language, currency });
-  // On a full disk the edits wait for a later launch, and the app opens so that room can be made.
-  await handleExitNote((note) => saveRescuedEdits(installation, store, note)).catch(console.error);
+  await handleExitNote(async (note) => {
+    // On a full disk the app still opens, so that room can be made, and shows the edits as unsaved.
+    const unsaved = await saveRescuedEdits(installation, store, note);
+    openDocumentsOf(store).carryOver(unsaved);
+    return unsaved.length === 0;
+  }).catch(console.error);
   return store;
 }

@@ -1,13 +1,12 @@
-import { replaceEqualDeep } from '@tanstack/query-core';
-
 import { type Document, isReadOnly } from '@/domain/documents/document';
 import type { Edit } from '@/domain/documents/edits';
 import { priceDocument, type Pricing } from '@/domain/pricing/pricing';
 import { asStoreError, StoreError } from '@/store/db/errors';
 import type { Store, Transaction } from '@/store/db/store';
-import { getDocument } from '@/store/documents/read';
+import { changesDocument, getDocument } from '@/store/documents/read';
 import { saveDocument } from '@/store/documents/save';
 
+import { keepUnchanged } from '../keep-unchanged';
 import { type EditHistory, rebase, record, redo, startHistory, undo } from './edit-history';
 import {
   type FieldKey,
@@ -60,9 +59,12 @@ export class OpenDocument {
 
   subscribe = (listener: () => void): (() => void) => {
     this.listeners.add(listener);
-    this.stopWatching ??= this.store.onCommit((write) => {
+    this.stopWatching ??= this.store.onCommit((write, changes) => {
+      if (write === this.saveChanges) return;
+      // Any commit may have made the room that a failed save needs.
+      const isDue = this.state.saveError || changesDocument(changes, this.saved);
       // A read that fails, after a delete for instance, leaves the last state on screen.
-      if (write !== this.saveChanges) this.refresh().catch(() => undefined);
+      if (isDue) this.refresh().catch(() => undefined);
     });
     return () => {
       this.listeners.delete(listener);
@@ -136,7 +138,7 @@ export class OpenDocument {
   async refresh(): Promise<void> {
     await this.save();
     const { saved } = this;
-    const stored = replaceEqualDeep(saved, await this.store.read(getDocument, saved.header.id));
+    const stored = keepUnchanged(saved, await this.store.read(getDocument, saved.header.id));
     if (stored === saved || this.state.saveError) return;
     if (this.state.document !== saved) return this.refresh();
     this.saved = stored;

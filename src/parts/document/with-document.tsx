@@ -1,9 +1,9 @@
 import Lock from 'lucide-react-native/icons/lock';
-import { type ReactNode, useMemo, useState, useSyncExternalStore } from 'react';
+import { type ReactNode, useMemo } from 'react';
 
 import type { DocumentState, OpenDocument } from '@/data/document/open-document';
-import { useOpenDocument } from '@/data/open-documents';
-import { useIsInFront } from '@/data/reads';
+import { useOpenDocument } from '@/data/document/open-documents';
+import { useDocumentState } from '@/data/document/use-document-state';
 import { isReadOnly } from '@/domain/documents/document';
 import { EmptyState } from '@/ui/layout/empty-state';
 import { LoadingScreen } from '@/ui/layout/loading-screen';
@@ -25,12 +25,7 @@ export function withDocument<Params extends object = object>(
   Component: (props: DocumentProps & Params) => ReactNode,
 ): (params: { id: string } & Params) => ReactNode {
   function Loaded({ open, params }: { open: OpenDocument; params: Params }) {
-    const live = useSyncExternalStore(open.subscribe, open.getState);
-    const isInFront = useIsInFront();
-    // A screen further down the stack keeps its last drawing, so typing redraws only the top one.
-    const [last, setLast] = useState(live);
-    if (isInFront && last !== live) setLast(live);
-    const state = isInFront ? live : last;
+    const state = useDocumentState(open);
     const { kind, title } = state.document.header;
     const isHidden = useHidesPricesOf(kind);
     return useMemo(

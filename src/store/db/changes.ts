@@ -11,6 +11,10 @@ export class Changes {
   /** The keys of the changed rows by their table's name, or null where they are too many. */
   constructor(private readonly rows: ReadonlyMap<string, readonly unknown[] | null> | null) {}
 
+  hasTable(table: string): boolean {
+    return this.rows?.has(table) ?? true;
+  }
+
   /** Whether the row with this primary key may have been added, changed or deleted. */
   hasRow(table: string, key: string | number): boolean {
     const keys = this.rows?.get(table);

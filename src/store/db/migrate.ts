@@ -14,10 +14,15 @@ export async function hasBrokenReferences(connection: Connection): Promise<boole
 }
 
 /** Applies the migrations that the database has not had, all or none. */
-export async function migrate(connection: Connection, migrations: readonly string[]) {
+export async function migrate(
+  connection: Connection,
+  migrations: readonly string[],
+  beforeUpgrade?: () => Promise<void>,
+) {
   const version = await schemaVersion(connection);
   if (version > migrations.length) throw new StoreError('newerVersion');
   if (version < migrations.length) {
+    if (version > 0) await beforeUpgrade?.();
     // With foreign keys on, a migration that rebuilds a table would cascade-delete its children.
     await connection.exec('PRAGMA foreign_keys = OFF');
     await inTransaction(connection, async () => {

@@ -4,7 +4,7 @@ import { type DeviceDefaults, ensureSettings } from '../directory/settings';
 import type { Connection } from './connection';
 import { asStoreError } from './errors';
 import type { Installation } from './installation';
-import { migrate, MIGRATIONS, schemaVersion } from './migrate';
+import { migrate, MIGRATIONS } from './migrate';
 import { databaseOn, type Environment, Store } from './store';
 
 /**
@@ -15,17 +15,18 @@ const FEWER_FILE_CALLS = `
   PRAGMA page_size = 16384;
   PRAGMA cache_size = -32768;
   PRAGMA temp_store = MEMORY`;
+/** A backup is the database's pages, in which a deleted record would otherwise linger. */
+const ERASE_DELETED = 'PRAGMA secure_delete = ON';
 
 export async function openStore(
   connection: Connection,
   environment: Environment,
   defaults: DeviceDefaults,
   migrations: readonly string[] = MIGRATIONS,
+  beforeUpgrade?: () => Promise<void>,
 ): Promise<Store> {
-  await connection.exec(FEWER_FILE_CALLS);
-  await migrate(connection, migrations);
-  // A backup is the database's pages, in which a deleted record would otherwise linger.
-  await connection.exec('PRAGMA secure_delete = ON');
+  await connection.exec(`${FEWER_FILE_CALLS}; ${ERASE_DELETED}`);
+  await migrate(connection, migrations, beforeUpgrade);
   await ensureSettings(databaseOn(connection), defaults);
   return new Store(connection, environment);
 }
@@ -34,16 +35,15 @@ export async function openStore(
 export async function launchStore(app: Installation, defaults: DeviceDefaults): Promise<Store> {
   let connection: Connection | undefined;
   try {
-    connection = await app.openDatabase();
-    const version = await schemaVersion(connection);
-    const upgrades = version > 0 && version < app.migrations.length;
-    if (upgrades) {
-      await pruneSnapshots(app, await keepSnapshot(app, 'upgrade', await connection.serialize()));
-    }
-    const store = await openStore(connection, app, defaults, app.migrations);
+    const live = (connection = await app.openDatabase());
+    let upgrades = false;
+    const store = await openStore(live, app, defaults, app.migrations, async () => {
+      upgrades = true;
+      await pruneSnapshots(app, await keepSnapshot(app, 'upgrade', await live.serialize()));
+    });
     // On a full disk the note stays as it was, and catches up with the next number that is sent.
     const noteNumbers = () => void store.read(noteSentNumbersAside, app).catch(() => undefined);
-    store.onCommit((_write, changes) => changes.affect(['sent_numbers']) && noteNumbers());
+    store.onCommit((_write, changes) => changes.hasTable('sent_numbers') && noteNumbers());
     if (upgrades) noteNumbers();
     return store;
   } catch (error) {

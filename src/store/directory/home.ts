@@ -25,12 +25,17 @@ const COUNTS = {
 export type Overview = Awaited<ReturnType<typeof getOverview>>;
 
 export async function getOverview(db: Database, today: CalendarDate) {
-  const { samples, ...counts } = found(await db.select(COUNTS).from(settings).get());
-  const waiting = await listWaitingEstimates(db, today, firstOf(WAITING_ESTIMATES + 1));
+  // A launch waits for these, so their trips to SQLite's thread overlap.
+  const [totals, waiting, recent] = await Promise.all([
+    db.select(COUNTS).from(settings).get(),
+    listWaitingEstimates(db, today, firstOf(WAITING_ESTIMATES + 1)),
+    listProjects(db, {}, firstOf(RECENT_PROJECTS)),
+  ]);
+  const { samples, ...counts } = found(totals);
   return {
     counts,
     hasSamples: samples > 0,
-    recent: await listProjects(db, {}, firstOf(RECENT_PROJECTS)),
+    recent,
     waiting: waiting.slice(0, WAITING_ESTIMATES),
     hasMoreWaiting: waiting.length > WAITING_ESTIMATES,
   };

@@ -4,7 +4,8 @@ import type { Document, DocumentHeader } from '@/domain/documents/document';
 import { kindsThat, type OfKind } from '@/domain/documents/kinds';
 import { type Line, type LineFields, lineOf } from '@/domain/documents/line';
 
-import { readRows } from '../db/bulk';
+import { nestedRows, readRows } from '../db/bulk';
+import type { Changes } from '../db/changes';
 import { found } from '../db/errors';
 import type { Database } from '../db/store';
 import { documents, lines } from '../schema';
@@ -27,12 +28,24 @@ export async function getLines(db: Database, documentId: string): Promise<Line[]
 }
 
 export function getLineRows(db: Database, documentId: string): Promise<LineFields[]> {
-  return readRows(
-    db,
-    db.select(line).from(lines).where(eq(lines.documentId, documentId)).orderBy(lines.position),
-  );
+  return readRows(db, selectLines(db, documentId));
 }
 
 export async function getDocument(db: Database, id: string): Promise<Document> {
-  return { header: await getHeader(db, id), lines: await getLines(db, id) };
+  const select = db.select({ ...header, rows: nestedRows(selectLines(db, id)) }).from(documents);
+  const { rows, ...stored } = found(await select.where(eq(documents.id, id)).get());
+  return { header: stored, lines: rows.map(lineOf) };
+}
+
+/** A changed line's row does not say whose it is, so any of them may be this document's. */
+export function changesDocument(changes: Changes, { header }: Document): boolean {
+  return changes.hasRow('documents', header.id) || changes.hasTable('lines');
+}
+
+function selectLines(db: Database, documentId: string) {
+  return db
+    .select(line)
+    .from(lines)
+    .where(eq(lines.documentId, documentId))
+    .orderBy(lines.position);
 }

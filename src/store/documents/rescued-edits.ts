@@ -6,7 +6,7 @@ import type { Instant } from '@/domain/numbers/calendar-date';
 import { listSnapshots } from '../backup/snapshots';
 import { asStoreError } from '../db/errors';
 import type { Installation } from '../db/installation';
-import type { Store, Transaction } from '../db/store';
+import type { Database, Store, Transaction } from '../db/store';
 import { documents } from '../schema';
 import { getDocument } from './read';
 import { saveDocument } from './save';
@@ -24,7 +24,7 @@ export function rescueEdits(edits: RescuedEdits): string {
   );
 }
 
-/** Rejects on a full disk, when the text is worth keeping for a later launch. */
+/** Returns the documents whose edits still apply, but for which the storage has no room. */
 export async function saveRescuedEdits(app: Installation, store: Store, text: string) {
   const { at, edited }: RescuedEdits = JSON.parse(text, (_key, value) =>
     value?.bigint ? BigInt(value.bigint) : value,
@@ -34,19 +34,23 @@ export async function saveRescuedEdits(app: Installation, store: Store, text: st
     ({ reason, madeAt }) =>
       at < madeAt && madeAt <= app.now() && !['daily', 'upgrade'].includes(reason),
   );
-  if (isReplaced) return;
-  for (const document of edited) {
-    await store.write(saveIfUntouched, document, at).catch((error: unknown) => {
-      // An edit that a rule refuses would be refused at every launch, and hold up the others.
-      if (asStoreError(error).code === 'storageFull') throw error;
+  const unsaved: Document[] = [];
+  for (const document of isReplaced ? [] : edited) {
+    if (!(await store.read(isUntouched, document.header.id, at))) continue;
+    await store.write(saveOverStored, document).catch((error: unknown) => {
+      // An edit that a rule refuses would be refused at every launch, so it is dropped.
+      if (asStoreError(error).code === 'storageFull') unsaved.push(document);
     });
   }
+  return unsaved;
 }
 
-async function saveIfUntouched(tx: Transaction, document: Document, since: Instant) {
-  const { id } = document.header;
-  const isUntouched = and(eq(documents.id, id), lte(documents.updatedAt, since));
-  if ((await tx.db.$count(documents, isUntouched)) > 0) {
-    await saveDocument(tx, await getDocument(tx.db, id), document);
-  }
+async function isUntouched(db: Database, id: string, since: Instant): Promise<boolean> {
+  return (
+    (await db.$count(documents, and(eq(documents.id, id), lte(documents.updatedAt, since)))) > 0
+  );
+}
+
+async function saveOverStored(tx: Transaction, document: Document) {
+  await saveDocument(tx, await getDocument(tx.db, document.header.id), document);
 }

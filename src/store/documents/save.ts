@@ -3,39 +3,40 @@ import { eq } from 'drizzle-orm';
 import { changedFields } from '@/domain/documents/changed-fields';
 import { type Document, type DocumentHeader, isReadOnly } from '@/domain/documents/document';
 
-import { StoreError } from '../db/errors';
+import { found, StoreError } from '../db/errors';
 import type { Transaction } from '../db/store';
 import { touchProject } from '../directory/projects';
 import { documents } from '../schema';
 import { checkExtraEdit } from './extras';
 import { isNumberTaken } from './numbers';
-import { getHeader } from './read';
 import { saveLines } from './save-lines';
 
 /** Writes what differs between the document as it was last saved and as it is now. */
 export async function saveDocument(tx: Transaction, saved: Document, edited: Document) {
-  const stored = await getHeader(tx.db, saved.header.id);
-  if (isReadOnly(stored)) throw new StoreError('estimateAccepted');
-
   const changes = editedFields(saved.header, edited.header);
   if (changes.number && (await isNumberTaken(tx.db, changes.number))) {
     throw new StoreError('numberTaken');
   }
-  await updateHeader(tx, stored, changes);
-  if (edited.lines !== saved.lines) await saveLines(tx, stored.id, saved.lines, edited.lines);
+  // Asking afterwards saves each keystroke a read, and a refusal takes the whole write back.
+  const stored = await updateHeader(tx, saved.header, changes);
+  if (isReadOnly(stored)) throw new StoreError('estimateAccepted');
+  if (edited.lines !== saved.lines) await saveLines(tx, saved.header.id, saved.lines, edited.lines);
   await checkExtraEdit(tx.db, saved, edited);
 }
 
 export async function updateHeader(
   tx: Transaction,
-  { id, projectId }: DocumentHeader,
+  { id }: DocumentHeader,
   changes: Partial<DocumentHeader>,
 ) {
-  await tx.db
+  const [row] = await tx.db
     .update(documents)
     .set({ ...changes, updatedAt: tx.now })
-    .where(eq(documents.id, id));
+    .where(eq(documents.id, id))
+    .returning({ projectId: documents.projectId, status: documents.status });
+  const { projectId, status } = found(row);
   await touchProject(tx, projectId);
+  return { status };
 }
 
 /** An edit cannot reach the status or the signature: those have writes, and rules, of their own. */

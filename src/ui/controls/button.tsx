@@ -1,4 +1,4 @@
-import { createContext, type RefObject, use, useImperativeHandle } from 'react';
+import { createContext, memo, type RefObject, use, useImperativeHandle } from 'react';
 
 import { type Glyph, Icon } from '../theme/icon';
 import { Text } from '../theme/text';
@@ -33,20 +33,27 @@ interface Props extends ButtonProps {
   grow?: boolean;
 }
 
-export function Button({ label, icon, variant = 'outlined', grow, ...props }: Props) {
+export function Button(props: Props) {
+  const press = useAction(props.onPress);
+  const mainAction = use(MainAction);
+  const isMain = props.variant === 'primary' && !props.disabled;
+  useImperativeHandle(isMain ? mainAction : null, () => press);
+  return <ButtonFace {...props} onPress={press} />;
+}
+
+const ButtonFace = memo(function ButtonFace({
+  label,
+  icon,
+  variant = 'outlined',
+  grow,
+  ...props
+}: Props) {
   const styles = useStyles();
   const isQuiet = variant === 'quiet';
   // The amber button says it all in words, and gives up its icon so that two buttons share a row.
   const showsIcon = !useTextSize().isCramped || variant !== 'primary';
-  const press = useAction(props.onPress);
-  const mainAction = use(MainAction);
-  useImperativeHandle(variant === 'primary' && !props.disabled ? mainAction : null, () => press);
   return (
-    <Touchable
-      {...props}
-      onPress={press}
-      style={[styles.button, styles[variant], grow && styles.grow]}
-    >
+    <Touchable {...props} style={[styles.button, styles[variant], grow && styles.grow]}>
       {icon && showsIcon && <Icon glyph={icon} color={INK[variant]} />}
       <Text
         variant={isQuiet ? 'label' : 'strong'}
@@ -57,20 +64,21 @@ export function Button({ label, icon, variant = 'outlined', grow, ...props }: Pr
       </Text>
     </Touchable>
   );
+});
+
+type IconButtonProps = ButtonProps & { icon: Glyph; color?: Color };
+
+export function IconButton(props: IconButtonProps) {
+  return <IconFace {...props} onPress={useAction(props.onPress)} />;
 }
 
-export function IconButton({
-  label,
-  icon,
-  color,
-  ...props
-}: ButtonProps & { icon: Glyph; color?: Color }) {
+const IconFace = memo(function IconFace({ label, icon, color, ...props }: IconButtonProps) {
   return (
     <Touchable {...props} aria-label={label} style={useStyles().iconButton}>
       <Icon glyph={icon} color={color} size={22} />
     </Touchable>
   );
-}
+});
 
 const useStyles = makeStyles((colors) => ({
   button: {

@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import { createContext, use, useLayoutEffect, useRef } from 'react';
+import { type ContextType, createContext, use, useCallback, useLayoutEffect, useRef } from 'react';
 
 import type { Translate } from '@/i18n/translator';
 
@@ -38,28 +38,31 @@ export function useAction(action: Action | undefined): () => void {
     latest.current = action;
   });
 
-  // Retry repeats a tap, which is right only until the user taps something else or leaves.
-  function watchRetry(onStale: () => void) {
-    offeredRetries.add(onStale);
-    const stopListening = screen?.addListener('blur', onStale);
-    return () => {
-      offeredRetries.delete(onStale);
-      stopListening?.();
-    };
-  }
-
-  async function run() {
-    if (isRunning.current || screen?.isFocused() === false) return;
-    isRunning.current = true;
-    offeredRetries.forEach((withdraw) => withdraw());
-    try {
-      await latest.current?.();
-    } catch (error) {
-      const retry = screen?.isFocused() === false ? undefined : () => void run();
-      showFailure(error, retry, t, watchRetry);
-    } finally {
-      isRunning.current = false;
+  // The same function from one render to the next, so that a control need not be drawn again for it.
+  return useCallback(() => {
+    async function run() {
+      if (isRunning.current || screen?.isFocused() === false) return;
+      isRunning.current = true;
+      offeredRetries.forEach((withdraw) => withdraw());
+      try {
+        await latest.current?.();
+      } catch (error) {
+        const retry = screen?.isFocused() === false ? undefined : () => void run();
+        showFailure(error, retry, t, (onStale) => watchRetry(screen, onStale));
+      } finally {
+        isRunning.current = false;
+      }
     }
-  }
-  return () => void run();
+    void run();
+  }, [screen, showFailure, t]);
+}
+
+/** Retry repeats a tap, which is right only until the user taps something else or leaves. */
+function watchRetry(screen: ContextType<typeof NavigationContext>, onStale: () => void) {
+  offeredRetries.add(onStale);
+  const stopListening = screen?.addListener('blur', onStale);
+  return () => {
+    offeredRetries.delete(onStale);
+    stopListening?.();
+  };
 }

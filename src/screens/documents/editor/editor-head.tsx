@@ -51,7 +51,7 @@ export function EditorHead(props: DocumentProps) {
       {header.status === 'ordered' && <DeliveryBanner opens order={props.state.document} />}
       <EditedBanner document={props.state.document} />
       {isExtraWork(header) && <ExtraWorkBanner header={header} />}
-      <HeaderCard {...props} />
+      <HeaderCard open={props.open} />
       <HeadBreakdown header={header} totals={props.state.pricing} />
       {isReadOnly(header) && <AddExtraWorkButton header={header} />}
     </Stack>

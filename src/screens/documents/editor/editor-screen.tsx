@@ -36,11 +36,17 @@ export const EditorScreen = withDocument(function Editor(props: DocumentProps) {
       aside={isDesk && !isReadOnly(header) && <PickerPane open={open} kind={header.kind} />}
       footer={<EditorFooter {...props} />}
       actions={[
-        state.future.length > 0 && { label: t('editor.redo'), icon: Redo, onPress: open.redo },
+        state.future.length > 0 && {
+          label: t('editor.redo'),
+          icon: Redo,
+          onPress: open.redo,
+          repeats: true,
+        },
         !isReadOnly(header) && {
           label: t('common.undo'),
           icon: Undo,
           onPress: open.undo,
+          repeats: true,
           disabled: state.past.length === 0 && !isInvalid,
         },
         clientView,

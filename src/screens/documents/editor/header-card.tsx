@@ -1,10 +1,12 @@
 import Pencil from 'lucide-react-native/icons/pencil';
+import { memo } from 'react';
 import { View } from 'react-native';
 
+import type { OpenDocument } from '@/data/document/open-document';
+import { useFromDocument } from '@/data/document/use-document-state';
 import { useNavigator } from '@/data/navigation';
 import { isReadOnly } from '@/domain/documents/document';
 import { isForClient } from '@/domain/documents/kinds';
-import type { DocumentProps } from '@/parts/document/with-document';
 import { Touchable } from '@/ui/controls/touchable';
 import { StatusBadge } from '@/ui/layout/badge';
 import { Inline, Spread, Stack } from '@/ui/layout/layout';
@@ -17,16 +19,18 @@ import { useIsDesk } from '@/ui/theme/use-is-desk';
 
 import { OrderFields, RateFields } from './header-fields';
 
-export function HeaderCard(props: DocumentProps) {
-  const { header } = props.state.document;
+export const HeaderCard = memo(function HeaderCard({ open }: { open: OpenDocument }) {
+  const { header, deposit } = useFromDocument(open, ({ document, pricing }) => ({
+    header: document.header,
+    deposit: pricing.deposit,
+  }));
   const { t, format } = useLocale();
   const navigation = useNavigator();
   const styles = useStyles();
   const isDesk = useIsDesk();
   const terms = joinDetails(
     header.validUntil && t('editor.validUntil', { date: format.date(header.validUntil) }),
-    header.depositRate > 0 &&
-      `${t('totals.deposit')} ${format.amount(props.state.pricing.deposit, header.decimals)}`,
+    header.depositRate > 0 && `${t('totals.deposit')} ${format.amount(deposit, header.decimals)}`,
   );
 
   const summary = (
@@ -60,11 +64,11 @@ export function HeaderCard(props: DocumentProps) {
         {summary}
       </Touchable>
       <View style={isDesk && styles.fields}>
-        {isForClient(header) ? <RateFields {...props} /> : <OrderFields {...props} />}
+        {isForClient(header) ? <RateFields open={open} /> : <OrderFields open={open} />}
       </View>
     </Stack>
   );
-}
+});
 
 const useStyles = makeStyles((colors) => ({
   wideCard: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xl },

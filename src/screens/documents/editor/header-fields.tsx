@@ -1,23 +1,29 @@
+import type { OpenDocument } from '@/data/document/open-document';
+import { useFromDocument } from '@/data/document/use-document-state';
 import { changeDiscount, changeHeader } from '@/domain/documents/edits';
 import { takesDiscount } from '@/domain/documents/kinds';
 import { isDiscountTooLarge } from '@/domain/documents/readiness';
 import { amountRule, NUMBER_RULES } from '@/domain/numbers/number-rules';
 import { bindNumber, bindText } from '@/parts/document/bind-field';
-import type { DocumentProps } from '@/parts/document/with-document';
 import { DateField } from '@/ui/forms/fields/date-field';
 import { NumberField } from '@/ui/forms/fields/number-field';
 import { TextField } from '@/ui/forms/fields/text-field';
 import { Pair, Stack } from '@/ui/layout/layout';
 import { useLocale } from '@/ui/theme/locale';
 
-export function RateFields({ open, state }: DocumentProps) {
-  const { header } = state.document;
+export function RateFields({ open }: { open: OpenDocument }) {
+  const { header, invalidText, subtotal, isTooLarge } = useFromDocument(open, (state) => ({
+    header: state.document.header,
+    invalidText: state.invalidText,
+    // Only a fixed discount depends on it, so the usual keystroke leaves these fields alone.
+    subtotal: state.document.header.discountAmount === null ? 0n : state.pricing.subtotal,
+    isTooLarge: isDiscountTooLarge(state.document, state.pricing),
+  }));
   const { t, format } = useLocale();
-  const typing = { open, invalidText: state.invalidText };
+  const typing = { open, invalidText };
   const field = { grow: true, optional: true, placeholder: format.count(0) };
   const isRate = header.discountAmount === null;
   const discount = Number(header.discountAmount ?? header.discountRate);
-  const { subtotal } = state.pricing;
   // Until there is work to take it from, any amount may turn out to be right.
   const fixedRule = {
     ...amountRule(header.decimals),
@@ -41,7 +47,7 @@ export function RateFields({ open, state }: DocumentProps) {
           label={t('totals.discount')}
           suffix={isRate ? '%' : header.currency}
           rule={isRate ? NUMBER_RULES.share : fixedRule}
-          error={isDiscountTooLarge(state.document, state.pricing) ? tooLarge : undefined}
+          error={isTooLarge ? tooLarge : undefined}
           {...bindNumber(typing, `${header.id}/discount`, discount || null, toDiscount)}
         />
       )}
@@ -60,8 +66,8 @@ export function RateFields({ open, state }: DocumentProps) {
   );
 }
 
-export function OrderFields({ open, state }: DocumentProps) {
-  const { id, supplier, neededBy } = state.document.header;
+export function OrderFields({ open }: { open: OpenDocument }) {
+  const { id, supplier, neededBy } = useFromDocument(open, ({ document }) => document.header);
   const { t } = useLocale();
   return (
     <Stack gap="sm">

@@ -1,4 +1,3 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import { useRef } from 'react';
 
@@ -8,7 +7,7 @@ import { outline } from '@/domain/documents/outline';
 import { lastWorkIndex } from '@/domain/documents/placing';
 import type { DocumentProps } from '@/parts/document/with-document';
 import { EmptyState } from '@/ui/layout/empty-state';
-import { List } from '@/ui/lists/list';
+import { List, type ListRef } from '@/ui/lists/list';
 import { useLocale } from '@/ui/theme/locale';
 import { useIsDesk } from '@/ui/theme/use-is-desk';
 
@@ -26,7 +25,7 @@ export function LineList(props: DocumentProps) {
   const { open, state } = props;
   const { header, lines } = state.document;
   const { t } = useLocale();
-  const list = useRef<FlashListRef<Line>>(null);
+  const list = useRef<ListRef>(null);
   const focus = useQuantityFocus(open, list);
   useScrollToAdded(lines, list);
   useScrollToInvalid(props, list);

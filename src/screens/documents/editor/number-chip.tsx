@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { TextInput, type TextInputInstance, View } from 'react-native';
+import { type TextInputInstance, View } from 'react-native';
 
 import { useFieldStyles } from '@/ui/forms/fields/field-frame';
+import { Input } from '@/ui/forms/fields/input';
 import type { useNumberEntry } from '@/ui/forms/fields/use-number-entry';
 import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';
@@ -32,7 +33,7 @@ export function NumberChip({ label, input, isInvalid, unit, inputRef, onNext }: 
         </Text>
         {unit ? <Text variant="strong">{unit}</Text> : null}
       </View>
-      <TextInput
+      <Input
         {...input}
         ref={inputRef}
         aria-label={label}

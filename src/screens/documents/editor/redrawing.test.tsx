@@ -1,4 +1,9 @@
-import { launchApp, see, tap, type } from '@test/app';
+import { field, launchApp, restart, see, seeNo, tap, type } from '@test/app';
+import sqlite from '@test/device/sqlite';
+import { fireEvent } from '@testing-library/react-native';
+import { Text, TextInput, View } from 'react-native';
+
+import * as frame from '@/ui/layout/top-bar';
 
 import * as row from './use-line-row';
 
@@ -23,6 +28,28 @@ function watchRows() {
   return () => [...new Set(mock.calls.map(([{ line }]) => line.description))];
 }
 
+/** What the work costs: how often the phone's own views are drawn, and what SQLite is asked. */
+async function costOf(work) {
+  const idle = () => seeNo('A text that is never shown');
+  await idle();
+  const renders = [View, Text, TextInput].map(({ prototype }) => jest.spyOn(prototype, 'render'));
+  const frames = jest.spyOn(frame, 'TopBar');
+  const runs = jest.spyOn(sqlite.NativeStatement.prototype, 'runAsync');
+  await work();
+  await idle();
+  return {
+    renders: renders.reduce((sum, { mock }) => sum + mock.calls.length, 0),
+    titles: frames.mock.calls.map(([{ title }]) => title),
+    statements: runs.mock.contexts.map(({ prepared }) => gistOf(prepared.sourceSQL)),
+  };
+}
+
+/** "update lines", or "select documents". */
+function gistOf(sql) {
+  const [verb] = sql.trim().toLowerCase().split(' ');
+  return `${verb} ${[...sql.matchAll(/(?:^update|from) "?(\w+)/gi)].at(-1)[1]}`;
+}
+
 afterEach(() => jest.restoreAllMocks());
 
 test('typing a quantity redraws its own row and no other', async () => {
@@ -39,4 +66,37 @@ test('typing a discount redraws no row', async () => {
   await type('Discount', '10');
   await see('$36.00');
   expect(redrawn()).toEqual([]);
+});
+
+test('a keystroke is drawn once, and saved without reading anything', async () => {
+  await openEstimate();
+  await type('Quantity of Skirting', '3', { stay: true });
+  const quantity = await field('Quantity of Skirting');
+  const { renders, titles, statements } = await costOf(() => fireEvent.changeText(quantity, '35'));
+  await see('$380.00');
+  expect(statements).toEqual([
+    'update documents',
+    'update projects',
+    'update lines',
+    // The gate's own: which rows the commit changed.
+    'select changed_rows',
+  ]);
+  expect(titles).toHaveLength(1);
+  expect(renders).toBeLessThan(70);
+});
+
+test('an estimate opens from one statement, with no screen before it and each row drawn once', async () => {
+  await openEstimate();
+  await restart();
+  await tap(/^Client A/);
+  await see(/^E-\d{4}-0001/);
+  const rows = jest.spyOn(row, 'useLineRow');
+  const { renders, titles, statements } = await costOf(() => tap(/^E-\d{4}-0001/));
+  await see('Plastering');
+  // The others are for banners and the menu, and no line waits for them.
+  expect(statements[0]).toBe('select documents');
+  expect(statements.length).toBeLessThan(5);
+  expect(titles).not.toContain('');
+  expect(rows).toHaveBeenCalledTimes(LINES.length);
+  expect(renders).toBeLessThan(250);
 });

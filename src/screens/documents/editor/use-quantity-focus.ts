@@ -1,9 +1,9 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { type RefObject, useMemo } from 'react';
 import { Keyboard, type TextInputInstance } from 'react-native';
 
 import type { OpenDocument } from '@/data/document/open-document';
-import { hasTypedQuantity, type Line } from '@/domain/documents/line';
+import { hasTypedQuantity } from '@/domain/documents/line';
+import type { ListRef } from '@/ui/lists/list';
 
 export interface QuantityFocus {
   register: (lineId: string, input: TextInputInstance | null) => void;
@@ -11,7 +11,7 @@ export interface QuantityFocus {
 }
 
 /** Lets Next walk down the quantities, also to a row that the list has not drawn yet. */
-export function useQuantityFocus(open: OpenDocument, list: RefObject<FlashListRef<Line> | null>) {
+export function useQuantityFocus(open: OpenDocument, list: RefObject<ListRef | null>) {
   return useMemo((): QuantityFocus => {
     const inputs = new Map<string, TextInputInstance>();
     return {

@@ -1,13 +1,10 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { type RefObject, useEffect, useRef } from 'react';
 
 import type { Line } from '@/domain/documents/line';
+import type { ListRef } from '@/ui/lists/list';
 
 /** Brings lines into view when they are added, since their quantities are what is typed next. */
-export function useScrollToAdded(
-  lines: readonly Line[],
-  list: RefObject<FlashListRef<Line> | null>,
-) {
+export function useScrollToAdded(lines: readonly Line[], list: RefObject<ListRef | null>) {
   const previous = useRef(lines);
   useEffect(() => {
     const before = previous.current;

@@ -1,14 +1,13 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { type RefObject, useEffect } from 'react';
 
 import { hasInvalidField, hasInvalidText } from '@/data/document/invalid-text';
-import type { Line } from '@/domain/documents/line';
 import type { DocumentProps } from '@/parts/document/with-document';
+import type { ListRef } from '@/ui/lists/list';
 
 /** "Correct the field marked in red" is no help while that field is far out of sight. */
 export function useScrollToInvalid(
   { open, state }: DocumentProps,
-  list: RefObject<FlashListRef<Line> | null>,
+  list: RefObject<ListRef | null>,
 ) {
   useEffect(() => {
     const { document, invalidText } = open.getState();

@@ -27,9 +27,13 @@ export function PickableItems({ picking, ...selection }: Props) {
         kind={picking.kind}
         present={picking.asOffered}
         empty={
-          <EmptyState icon={Tags} title={t('picker.empty')} hint={t('picker.emptyHint')}>
-            <Button label={t('pricelists.import')} onPress={importPricelist} />
-          </EmptyState>
+          picking.kinds.length > 0 ? (
+            <></>
+          ) : (
+            <EmptyState icon={Tags} title={t('picker.empty')} hint={t('picker.emptyHint')}>
+              <Button label={t('pricelists.import')} onPress={importPricelist} />
+            </EmptyState>
+          )
         }
       />
     </>

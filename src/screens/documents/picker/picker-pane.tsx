@@ -20,7 +20,7 @@ export const PickerPane = memo(function PickerPane({ open, kind }: Props) {
   return (
     <>
       <SectionHeading title={t('picker.title')} />
-      {picking && <PickableItems picking={picking} onPressItem={(item) => picking.add([item])} />}
+      <PickableItems picking={picking} onPressItem={(item) => picking.add([item])} />
     </>
   );
 });

@@ -8,7 +8,6 @@ import { withEditableDocument } from '@/parts/document/with-document';
 import { Button } from '@/ui/controls/button';
 import { useLeaveGuard } from '@/ui/forms/use-leave-guard';
 import { Pair } from '@/ui/layout/layout';
-import { LoadingScreen } from '@/ui/layout/loading-screen';
 import { Screen } from '@/ui/layout/screen';
 import { useLocale } from '@/ui/theme/locale';
 
@@ -32,7 +31,6 @@ export const PickerScreen = withEditableDocument<Params>(function Picker(props) 
   const allowLeaving = useLeaveGuard(picked.size > 0, {
     question: t('picker.discard', { returnObjects: true }),
   });
-  if (!picking) return <LoadingScreen />;
   const { add, asksForMarkup } = picking;
 
   function toggle(item: Item) {

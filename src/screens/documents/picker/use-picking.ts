@@ -1,6 +1,5 @@
-import { useSyncExternalStore } from 'react';
-
 import type { OpenDocument } from '@/data/document/open-document';
+import { useFromDocument } from '@/data/document/use-document-state';
 import { useStore } from '@/data/reads';
 import type { Item } from '@/domain/catalogue/pricelist';
 import { addLines } from '@/domain/documents/edits';
@@ -9,17 +8,13 @@ import { costPickedLines } from '@/store/ordering/sources';
 
 import { useSupplyPicking } from './use-supply-picking';
 
-export type Picking = NonNullable<ReturnType<typeof usePicking>>;
+export type Picking = ReturnType<typeof usePicking>;
 
 /** Turns items into lines: at the end of the document, or of the section with that heading. */
 export function usePicking(open: OpenDocument, kind: DocumentKind, sectionId?: string) {
   const store = useStore();
-  const sellsAtList = useSyncExternalStore(
-    open.subscribe,
-    () => open.getState().document.header.sellsAtList,
-  );
+  const sellsAtList = useFromDocument(open, ({ document }) => document.header.sellsAtList);
   const supplies = useSupplyPicking(kind, sellsAtList);
-  if (!supplies) return undefined;
 
   return {
     ...supplies,

@@ -13,9 +13,9 @@ import { listPricelists } from '@/store/pricelists/read';
 export function useSupplyPicking(documentKind: DocumentKind, sellsAtList: boolean) {
   const terms = { ...useSettings(), sellsAtList };
   const navigation = useNavigator();
-  const lists = useRead(listPricelists);
+  // Until they are read the usual kind is assumed, so that its items are read at the same time.
+  const lists = useRead(listPricelists) ?? [];
   const [chosenKind, chooseKind] = useState<PricelistKind>();
-  if (!lists) return undefined;
 
   const { pricelistKind: own, picksFrom, lineKind } = KINDS[documentKind];
   const stocked = (kind: PricelistKind) =>

@@ -1,4 +1,3 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Circle from 'lucide-react-native/icons/circle';
@@ -7,14 +6,14 @@ import { useEffect, useRef, useState } from 'react';
 
 import { useNavigator } from '@/data/navigation';
 import { moveLine, moveToSection } from '@/domain/documents/edits';
-import { isSection, type Line } from '@/domain/documents/line';
+import { isSection } from '@/domain/documents/line';
 import { SaveFailure } from '@/parts/document/save-failure';
 import { withEditableDocument } from '@/parts/document/with-document';
 import { Button } from '@/ui/controls/button';
 import { Badge } from '@/ui/layout/badge';
 import { Pair } from '@/ui/layout/layout';
 import { Screen } from '@/ui/layout/screen';
-import { List } from '@/ui/lists/list';
+import { List, type ListRef } from '@/ui/lists/list';
 import { Row } from '@/ui/lists/row';
 import { useDialogs } from '@/ui/overlays/dialogs';
 import { useLocale } from '@/ui/theme/locale';
@@ -30,7 +29,7 @@ export const ReorderScreen = withEditableDocument<Params>(function Reorder(props
   const { t } = useLocale();
   const dialogs = useDialogs();
   const navigation = useNavigator();
-  const list = useRef<FlashListRef<Line>>(null);
+  const list = useRef<ListRef>(null);
   const first = lines.find((line) => line.id === props.lineId) ?? lines[0];
   const [movingId, setMovingId] = useState(first?.id ?? '');
   const index = lines.findIndex((line) => line.id === movingId);
@@ -44,6 +43,7 @@ export const ReorderScreen = withEditableDocument<Params>(function Reorder(props
   }
 
   const step = (by: number) => ({
+    repeats: true,
     disabled: !lines[index + by],
     onPress: () => open.edit(moveLine(movingId, index + by)),
   });

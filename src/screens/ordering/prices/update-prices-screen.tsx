@@ -8,6 +8,7 @@ import { KINDS } from '@/domain/documents/kinds';
 import { updatePrices } from '@/domain/ordering/price-changes';
 import { priceDocument } from '@/domain/pricing/pricing';
 import { useAreCostsHidden } from '@/parts/common/hidden-costs';
+import { offerUndo } from '@/parts/document/offer-undo';
 import { useStatusChange } from '@/parts/document/use-status-change';
 import { withDocument } from '@/parts/document/with-document';
 import { useCostReveal } from '@/parts/ordering/use-cost-reveal';
@@ -22,7 +23,6 @@ import { LoadingScreen } from '@/ui/layout/loading-screen';
 import { Screen } from '@/ui/layout/screen';
 import { joinDetails } from '@/ui/lists/details';
 import { List } from '@/ui/lists/list';
-import { showToast } from '@/ui/overlays/toast';
 import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';
 
@@ -56,10 +56,7 @@ export const UpdatePricesScreen = withDocument<Params>(function UpdatePrices(pro
 
   function apply() {
     open.edit(edit);
-    const applied = open.getState().document;
-    // After a further edit, the editor's own Undo is the way back.
-    const undo = () => open.getState().document === applied && open.undo();
-    showToast({ message: t('prices.updated'), action: { label: t('common.undo'), onPress: undo } });
+    offerUndo(open, t('prices.updated'), t);
     navigator.popTo('Editor', { id: header.id });
   }
 

@@ -112,7 +112,7 @@ export function IngredientFields(props: Props) {
             {...named(t('line.unit'))}
             name={`ingredients.${index}.contents.unit`}
             autoCapitalize="none"
-            maxLength={12}
+            limit="unit"
           />
         </Pair>
       )}

@@ -4,8 +4,9 @@ import type { Document } from '@/domain/documents/document';
 import type { Store } from '@/store/db/store';
 import { getDocument } from '@/store/documents/read';
 
-import { OpenDocument } from './document/open-document';
-import { useStore } from './reads';
+import { keepUnchanged } from '../keep-unchanged';
+import { useStore } from '../reads';
+import { OpenDocument } from './open-document';
 
 interface Entry {
   outcome?: OpenDocument | Error;
@@ -15,6 +16,7 @@ interface Entry {
 /** The documents that screens have open. Screens of one document share its edits and its undo. */
 class OpenDocuments {
   private readonly entries = new Map<string, Entry>();
+  private readonly carriedOver = new Map<string, Document>();
 
   constructor(private readonly store: Store) {}
 
@@ -33,11 +35,24 @@ class OpenDocuments {
     };
   }
 
+  /** Edits of the last launch that are not stored. Each is made again when its document opens. */
+  carryOver(edited: readonly Document[]): void {
+    for (const document of edited) {
+      const { id } = document.header;
+      this.carriedOver.set(id, document);
+      // A later change to the document, a restore for one, must not be overwritten.
+      this.store.onCommit(
+        (_, changes) => changes.hasRow('documents', id) && this.carriedOver.delete(id),
+      );
+    }
+  }
+
   /** Those with edits that are not stored yet. */
   unsaved(): Document[] {
-    return [...this.entries.values()].flatMap(({ outcome }) =>
+    const open = [...this.entries.values()].flatMap(({ outcome }) =>
       outcome instanceof OpenDocument ? (outcome.unsaved() ?? []) : [],
     );
+    return [...open, ...this.carriedOver.values()];
   }
 
   private open(id: string): Entry {
@@ -45,7 +60,13 @@ class OpenDocuments {
     this.entries.set(id, entry);
     void this.store
       .read(getDocument, id)
-      .then((document) => new OpenDocument(this.store, document))
+      .then((stored) => {
+        const open = new OpenDocument(this.store, stored);
+        const edited = this.carriedOver.get(id);
+        this.carriedOver.delete(id);
+        if (edited) open.edit(() => keepUnchanged(stored, edited));
+        return open;
+      })
       .catch((error: Error) => error)
       .then((outcome) => {
         entry.outcome = outcome;
