@@ -61,7 +61,7 @@ test('nothing typed is lost to a bad email, a full disk or a stray tap', async (
   expect((await field('Name')).props.value).toBe('Ann Lee');
 
   device.diskFull = false;
-  await tap('Retry');
+  await tap('Save');
   await tap('Clients');
   await see('Ann Lee');
 });
