@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { usePagedRead, useRead } from '@/data/reads';
@@ -23,7 +23,7 @@ interface Props extends ListScope {
   onPressItem: (item: Item) => unknown;
   /** Makes the rows checkboxes. The owner toggles them in `onPressItem`. */
   selectedIds?: Pick<ReadonlySet<string>, 'has'>;
-  /** Changes what a row shows of its item: the price for a client, say. The supplier's other prices are then left out. */
+  /** Gives an item the price that a client may see. The supplier's other prices are then left out. */
   present?: (item: Item) => Item;
   /** Shown instead when there are no items at all. */
   empty: ReactElement;
@@ -53,6 +53,20 @@ export function ItemBrowser(props: Props) {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query, category, chosenListId]);
 
+  // A keystroke leaves this as it is, so the rows are drawn only when they change.
+  const spansLists = shownLists.length > 1;
+  const renderItem = useCallback(
+    ({ item }: { item: Item }) => (
+      <ItemRow
+        item={present ? { ...present(item), fullPrice: null, breaks: [] } : item}
+        note={spansLists ? lists?.find(({ id }) => id === item.pricelistId)?.name : undefined}
+        isSelected={selectedIds?.has(item.id)}
+        onPress={() => onPressItem(item)}
+      />
+    ),
+    [lists, onPressItem, present, selectedIds, spansLists],
+  );
+
   if (!lists) return null;
   if (lists.every(({ itemCount }) => itemCount === 0)) return empty;
   if (isChoosingCategory) {
@@ -78,8 +92,6 @@ export function ItemBrowser(props: Props) {
     const id = await dialogs.choose({ title, options, chosen: chosenList?.id ?? '' });
     if (id !== undefined) setChosenListId(id);
   };
-  const spansLists = lists.length > 1 && !chosenList;
-  const listName = (item: Item) => lists.find(({ id }) => id === item.pricelistId)?.name;
 
   return (
     <>
@@ -108,14 +120,7 @@ export function ItemBrowser(props: Props) {
         keyExtractor={({ id }) => id}
         onEndReached={loadMore}
         ListEmptyComponent={rows ? <NoMatches /> : null}
-        renderItem={({ item }) => (
-          <ItemRow
-            item={present ? { ...present(item), fullPrice: null, breaks: [] } : item}
-            note={spansLists ? listName(item) : undefined}
-            isSelected={selectedIds?.has(item.id)}
-            onPress={() => onPressItem(item)}
-          />
-        )}
+        renderItem={renderItem}
       />
     </>
   );
