@@ -45,7 +45,8 @@ const anyItem = (kind) =>
     { noNullPrototype: true },
   );
 
-async function importedBack(items, kind, { t, format }, showsCosts = true) {
+async function importedBack(given, kind, { t, format }, showsCosts = true) {
+  const items = given.map((item) => ({ ...BLANK_ITEM, ...item }));
   const wording = { header: (role) => t(`import.role.${role}`), unit: format.unit };
   const bytes = await writeXlsx(pricelistSheet({ name: 'List', items, showsCosts }, wording));
   const ownUnits = items.map(({ unit }) => unit).filter((unit) => !isBuiltInUnit(unit));
@@ -77,4 +78,45 @@ test('costs can be left out', async () => {
   };
   const items = await importedBack([item], 'service', createLocale('en'), false);
   expect(items).toEqual([{ ...BLANK_ITEM, ...item, cost: null }]);
+});
+
+const cents = fc.integer({ min: 100, max: 500_000 }).map((each) => each * 100);
+const seldom = (value, blank = null) =>
+  fc.oneof({ weight: 2, arbitrary: fc.constant(blank) }, value);
+const anyDetails = fc.record(
+  {
+    unitPrice: cents,
+    listedAbove: seldom(cents),
+    isNet: seldom(fc.constant(true), false),
+    breaks: seldom(
+      fc.constant([
+        { from: 2_500, price: 9_000 },
+        { from: 1_000_000, price: 345 },
+      ]),
+      [],
+    ),
+    discountGroup: seldom(fc.constantFrom('A1', '045'), ''),
+    taxRate: seldom(fc.constantFrom(0, 500, 5_500, 20_000)),
+    cost: seldom(cents),
+    labour: seldom(cents),
+    material: seldom(cents),
+    barcode: seldom(fc.constantFrom('5012345678900', '0012345678905'), ''),
+    makerCode: seldom(fc.constantFrom('ZX-9', '0045'), ''),
+    parentText: seldom(fc.constant('Excavate trenches'), ''),
+    longText: seldom(fc.constant('To BS 8000.\nIncludes all fixings.'), ''),
+  },
+  { noNullPrototype: true },
+);
+
+test.each(LANGUAGES)("in %s, every detail of a supplier's items imports back", async (language) => {
+  const locale = createLocale(language);
+  const property = fc.asyncProperty(fc.array(anyDetails, { minLength: 1 }), async (drawn) => {
+    const items = drawn.map(({ listedAbove, ...details }, index) => {
+      const fullPrice = listedAbove && details.unitPrice + listedAbove;
+      const naming = { code: `A${index}`, description: `Block ${index}` };
+      return { ...BLANK_ITEM, ...details, ...naming, fullPrice, listPrice: fullPrice };
+    });
+    expect(await importedBack(items, 'material', locale)).toEqual(items);
+  });
+  await fc.assert(property, { seed: 11, numRuns: 40 });
 });

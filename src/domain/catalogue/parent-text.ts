@@ -13,5 +13,8 @@ export function isLongParent({ parentText }: SubItem): boolean {
 export function parentStart({ parentText }: SubItem, length = LONGEST_IN_A_LINE): string {
   const text = parentText.replace(/\s+/g, ' ');
   if (text.length <= length) return text;
-  return `${Array.from(text).slice(0, length).join('').replace(/ \S*$/, '')}…`;
+  return `${Array.from(text)
+    .slice(0, length)
+    .join('')
+    .replace(/[,;:]? \S*$/, '')}…`;
 }

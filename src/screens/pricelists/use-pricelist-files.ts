@@ -1,5 +1,5 @@
 import { useStore } from '@/data/reads';
-import { BLANK_ITEM, type ItemFields, type Pricelist } from '@/domain/catalogue/pricelist';
+import { BLANK_ITEM, costOf, type ItemFields, type Pricelist } from '@/domain/catalogue/pricelist';
 import { pricelistSheet } from '@/export/pricelist-sheet';
 import { useShareFile } from '@/parts/files/use-share-file';
 import { useWorkbookFile } from '@/parts/files/use-workbook-file';
@@ -49,7 +49,7 @@ export function usePricelistFiles() {
 
   async function shareList({ id, name }: Pricelist) {
     const items = await store.read(listItems, id);
-    const hasCosts = items.some(({ cost }) => cost !== null);
+    const hasCosts = items.some((item) => costOf(item) !== null);
     const showsCosts = hasCosts ? await askAboutCosts() : true;
     if (showsCosts !== undefined) await share(name, items, showsCosts);
   }

@@ -43,7 +43,7 @@ test("only a line's material is taxed, and it keeps its share of a new price", a
   await openEstimate({ description: 'Tiling', quantity: '10', price: '30' });
   await type('VAT', '20');
   await app.editor.seeFigure('Total', '$360.00');
-  await switchInDetails(/^Tax materials only\. 1 line has no material/);
+  await switchInDetails(/^Tax materials only\. 1 line names no material/);
   await app.editor.seeFigure('Total', '$300.00');
 
   await tap(/^Tiling/);

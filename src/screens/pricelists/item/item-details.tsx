@@ -33,6 +33,9 @@ const DETAILS = [
   'parentText',
   'longText',
 ] as const;
+/** With three decimals, a quantity in a shared list could be read as thousands. */
+const BREAK_QUANTITY = { ...NUMBER_RULES.quantity, decimals: () => 2 };
+
 type Detail = (typeof DETAILS)[number];
 
 /** The same as `ItemFields`, with breaks that the form may add to and leave unfinished. */
@@ -124,7 +127,7 @@ function Breaks({ control }: Pick<Props, 'control'>) {
             name={`breaks.${index}.from`}
             label={t('pricelists.item.breakFrom')}
             suffix={format.unit(unit)}
-            rule={NUMBER_RULES.quantity}
+            rule={BREAK_QUANTITY}
           />
           <FormNumber
             grow
