@@ -67,11 +67,10 @@ export function findListPrice(free: ColumnProfile[], all: ColumnProfile[], price
   const isTaxedAlike = ({ header }: ColumnProfile) =>
     (taxIn(header) === 'included') === (taxIn(price.header) === 'included');
   const isPaid = mentions(price, 'paid', 'net') && !mentions(price, 'listed');
+  const hasRates = (findDiscount(all)?.column.texts ?? []).some((text) => /\d/.test(text));
   return (
     dearer.find((list) => isDiscounted(list, price, all)) ??
-    dearer.find(
-      (list) => mentions(list, 'listed') && isTaxedAlike(list) && (isPaid || !findDiscount(all)),
-    )
+    dearer.find((list) => mentions(list, 'listed') && isTaxedAlike(list) && (isPaid || !hasRates))
   );
 }
 

@@ -88,13 +88,16 @@ function guessPrice(unnamed: ColumnProfile[], totals: ColumnProfile[], all: Colu
 /** The labour and the material in one unit. Plant and the like go with the labour, as no material. */
 export function findParts(free: ColumnProfile[], all: ColumnProfile[]) {
   const figures = headed(free, null, 'item', 'price', 'cost').filter(
-    (column) => column.numbers > 0.5 && !column.header.includes('%') && !mentions(column, 'time'),
+    (column) =>
+      (column.numbers > 0.5 || column.filled === 0) &&
+      !column.header.includes('%') &&
+      !mentions(column, 'time'),
   );
   const named = figures.filter((column) => partOf(column) || mentions(column, 'plant'));
   const parts = named.length > MOST_COMPARED ? [] : named.filter((it) => !isAmount(it, all));
   const material = only(parts.filter((column) => partOf(column) === 'supply'));
   const labour = only(parts.filter((column) => partOf(column) === 'labour'));
-  if (!material || !labour) return undefined;
+  if (!material || !labour || material.filled + labour.filled === 0) return undefined;
   // Beside a column of hours, a labour rate is for an hour and not for the unit.
   if (all.some((column) => mentions(column, 'time')) && labour.meaning.main === 'price') {
     return undefined;

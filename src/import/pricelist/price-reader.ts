@@ -150,9 +150,10 @@ export class PriceReader {
   }
 
   private discountOf({ cells }: Row, isTaken: boolean) {
-    const all = (isTaken ? [] : this.discounts).map(({ column, read }) => {
+    const all = this.discounts.map(({ column, read }) => {
       const index = this.layout.indexOf(column);
       const discount = read(cells[index]);
+      if (isTaken && discount !== 'net') return 'none';
       if (discount === 'unclear') throw new PriceFault('unclearDiscount', index);
       return discount;
     });
