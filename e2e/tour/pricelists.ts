@@ -68,8 +68,23 @@ export const importing = [
   ],
   [
     'ImportPreview',
+    'tax and currency questions',
+    by(
+      back,
+      pick('pricelists.import', 'description,unit,price inc VAT\nWall tile,m2,CHF 24.00\n'),
+      see('import.answer.enterTax'),
+    ),
+  ],
+  ['ImportPreview', 'tax and currency', by('import.answer.enterTax', see('import.rates.taxHint'))],
+  [
+    'ImportPreview',
     'import preview',
-    by(back, pick('pricelists.import', csv('42.00')), see('pricelists.preview.keepUnits')),
+    by(
+      exitStep,
+      back,
+      pick('pricelists.import', csv('42.00')),
+      see('pricelists.preview.keepUnits'),
+    ),
   ],
   [
     'ImportPreview',
