@@ -50,8 +50,8 @@ async function main() {
     sheet === 'all' ? { moreSheets: 'all' } : { sheet: sheet && sheetName(workbook, sheet) };
   const preview = await previewImport(workbook, { ...choices, ...sheets }, { currency });
   stopWhereTheAppAsks(preview, choices, currency);
-  if (preview.otherSheets.length > 0 && sheet === undefined) {
-    console.error(t('import.otherSheets', { sheets: preview.otherSheets.join(', ') }));
+  if (preview.sheetsToOffer.length > 0) {
+    console.error(t('import.otherSheets', { sheets: preview.sheetsToOffer.join(', ') }));
   }
   if (preview.ignoresDiscounts) console.error(t('import.discountUnused'));
   if (preview.stoppedAtRow) console.error(t('import.stoppedAtRow', { row: preview.stoppedAtRow }));

@@ -13,8 +13,8 @@ import { useChoosers } from './use-choosers';
 /** What is missing from the file, or worth a look before confirming. */
 export function Notices({ draft }: { draft: Draft }) {
   const { t, format } = useLocale();
-  const { preview, choices, ownUnits, choose, openStep } = draft;
-  const { missing, accepted, rejected, otherSheets, questions, stoppedAtRow } = preview;
+  const { preview, ownUnits, choose, openStep } = draft;
+  const { missing, accepted, rejected, sheetsToOffer, questions, stoppedAtRow } = preview;
   const { chooseDefaultUnit } = useChoosers(choose);
   const oneUnit = {
     label: t('pricelists.preview.oneUnit'),
@@ -84,16 +84,14 @@ export function Notices({ draft }: { draft: Draft }) {
           actions={[{ ...oneUnit, label: t('common.choose') }]}
         />
       )}
-      {otherSheets.length > 0 &&
-        choices.sheet === undefined &&
-        !isAsked('sameItems', 'lostSheet') && (
-          <Banner
-            tone="info"
-            icon={Layers}
-            title={t('import.otherSheets', { sheets: someOf(otherSheets) })}
-            actions={[{ label: t('import.answer.addSheets'), onPress: () => openStep('sheets') }]}
-          />
-        )}
+      {sheetsToOffer.length > 0 && !isAsked('sameItems', 'lostSheet') && (
+        <Banner
+          tone="info"
+          icon={Layers}
+          title={t('import.otherSheets', { sheets: someOf(sheetsToOffer) })}
+          actions={[{ label: t('import.answer.addSheets'), onPress: () => openStep('sheets') }]}
+        />
+      )}
       {stoppedAtRow !== null && (
         <Banner tone="info" title={t('import.stoppedAtRow', { row: format.count(stoppedAtRow) })} />
       )}
