@@ -3,7 +3,8 @@ import { expect } from '@playwright/test';
 import { catchDownload, pickFile } from './files';
 import { defineSettled } from './watch';
 
-export const PATIENCE_MS = 30_000;
+/** CI keeps every core busy. */
+export const PATIENCE_MS = process.env.CI ? 60_000 : 20_000;
 
 const CONTROLS = ['button', 'link', 'checkbox', 'radio', 'switch', 'tab', 'menuitem', 'option'];
 

@@ -26,10 +26,12 @@ export async function watch(context, baseURL) {
 export function defineSettled() {
   if (window.settled) return;
   const unanswered = new Set();
+  const waiting = [];
   let asked = 0;
   function noteAnswer({ data }) {
     if (data.type === 'workerShutdown') unanswered.clear();
     else unanswered.delete(data.id);
+    if (unanswered.size === 0) waiting.splice(0).forEach((resume) => resume());
   }
   const { postMessage } = Worker.prototype;
   Worker.prototype.postMessage = function (message, ...rest) {
@@ -51,6 +53,7 @@ export function defineSettled() {
     // An answer leads to a render, and that render may ask again, so one quiet turn is too few.
     for (let quietTurns = 0; quietTurns < 2;) {
       const askedBefore = asked;
+      if (unanswered.size > 0) await new Promise((resume) => waiting.push(resume));
       await pause();
       const isQuiet = asked === askedBefore && unanswered.size === 0 && hasTitle();
       quietTurns = isQuiet ? quietTurns + 1 : 0;

@@ -7,8 +7,11 @@ const WEIGHTS = [
   // A restore replaces the whole business, which no check could follow.
   [/^Restore( a backup)?$/, 0],
   [/^(Accept and sign|Accept|Agree this total|Make \d+ orders?|Add \d+ lines?)$/, 12],
-  [/^(Add lines|Start a section here|Start estimate|Use this quantity|Try with sample data)$/, 8],
-  [/^(Done|Save|More actions|Client view|Order materials|Add extra work|Credit dropped work)$/, 5],
+  [
+    /^(Client view|Add lines|Start a section here|Start estimate|Use this quantity|Try with sample data)$/,
+    8,
+  ],
+  [/^(Done|Save|More actions|Order materials|Add extra work|Credit dropped work)$/, 5],
   [/^(Agree a total|Agree again|Swap for another|Leave out of the order|Choose option)/, 4],
   [/^(Add (line|section|custom line)|Undo|Share|Settings|New estimate|Mark |Reopen|All of it)/, 3],
   [/^(Back|Close|Cancel|Keep editing|Remove samples)$/, 1.5],
@@ -66,7 +69,7 @@ function weightOf(control, { screen, last }) {
 }
 
 function candidatesOn(situation) {
-  const { controls, canGoBack } = situation.screen;
+  const { controls, canGoBack, canScroll, route } = situation.screen;
   const weights = controls.map((control) => weightOf(control, situation));
   const share = Math.min(
     3,
@@ -79,8 +82,10 @@ function candidatesOn(situation) {
       control,
       weight: weights[at] ?? share,
     })),
+    { kind: 'scroll', weight: canScroll ? (route === 'ClientView' ? 10 : 2) : 0 },
     { kind: 'back', weight: canGoBack ? 0.7 : 0 },
-    { kind: 'restart', weight: 0.4 },
+    // A restart takes as long as twenty taps, so it mostly comes when there is typing to lose.
+    { kind: 'restart', weight: situation.action?.kind === 'type' ? 0.7 : 0.1 },
   ].filter(({ weight }) => weight > 0);
 }
 

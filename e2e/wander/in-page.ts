@@ -11,6 +11,7 @@ export function installWanderer(seed) {
       element.checkVisibility({ visibilityProperty: true }),
     );
   const textOf = (element) => element.innerText.replace(/\s+/g, ' ').trim();
+  const isDisabled = (element) => element.closest(':disabled, [aria-disabled=true]');
   const nameOf = (element) => element.getAttribute('aria-label') ?? textOf(element);
 
   // Nothing leaves the page: no map, dialler or print dialog opens.
@@ -39,6 +40,9 @@ export function installWanderer(seed) {
     moving = new Promise((resolve) => addEventListener('popstate', resolve, { once: true }));
   };
 
+  // Nobody is watching, and a transparent page is laid out but not painted.
+  addEventListener('DOMContentLoaded', () => (document.documentElement.style.opacity = '0'));
+
   let elements = [];
 
   function describe(element) {
@@ -56,12 +60,21 @@ export function installWanderer(seed) {
     };
   }
 
+  /** A list draws only the rows that are near the view. */
+  const longList = () =>
+    [...(frontMain()?.querySelectorAll('div') ?? [])].find(
+      (box) =>
+        box.scrollHeight > box.clientHeight * 1.5 && getComputedStyle(box).overflowY === 'auto',
+    );
+  const frontMain = () => shown(document, '[role=main], main').at(-1);
+
   function look() {
     const dialog = shown(document, '[aria-modal]').at(-1);
+    // A dialog's Delete is disabled at first, against a double tap. A tap waits for it.
     elements = shown(dialog ?? document, USABLE).filter(
-      (element) => !element.readOnly && !element.closest(':disabled, [aria-disabled=true]'),
+      (element) => !element.readOnly && (dialog || !isDisabled(element)),
     );
-    const main = shown(document, '[role=main], main').at(-1);
+    const main = frontMain();
     return {
       address: location.search.slice(1),
       title: shown(document, 'h1').map(textOf)[0],
@@ -72,6 +85,7 @@ export function installWanderer(seed) {
         .filter((alert) => !main?.contains(alert) && !dialog?.contains(alert))
         .map(textOf),
       text: main ? textOf(main) : '',
+      canScroll: !dialog && longList() !== undefined,
       canGoBack: navigation.entries()[navigation.currentEntry.index - 1]?.sameDocument,
     };
   }
@@ -95,6 +109,9 @@ export function installWanderer(seed) {
   async function readChanges() {
     databaseFile ??= await findDatabase();
     const file = (await databaseFile.getFile()).slice(POOL.headerBytes);
+    // SQLite counts its commits in the first 100 bytes.
+    const start = new Uint8Array(await file.slice(0, 100).arrayBuffer());
+    if (indexedDB.cmp(start, known.subarray(0, 100)) === 0) return { chunks: [] };
     const bytes = new Uint8Array(await file.arrayBuffer());
     const chunks = [];
     for (let at = 0; at < bytes.length; at += CHUNK_BYTES) {
@@ -108,7 +125,10 @@ export function installWanderer(seed) {
   const actions = {
     look() {},
 
-    tap({ index }) {
+    async tap({ index }) {
+      for (let frames = 0; frames < 60 && isDisabled(elements[index]); frames++) {
+        await new Promise(requestAnimationFrame);
+      }
       elements[index].focus();
       elements[index].click();
     },
@@ -138,11 +158,19 @@ export function installWanderer(seed) {
       return held;
     },
 
+    /** On by a screen and a half, and from the end back to the top. */
+    scroll() {
+      const list = longList();
+      const isAtEnd = list.scrollTop + list.clientHeight >= list.scrollHeight - 1;
+      list.scrollTop = isAtEnd ? 0 : list.scrollTop + list.clientHeight * 1.5;
+    },
+
     back: () => history.go(-1),
   };
 
   /** Lists draw their rows over several frames, and a picture is still once a frame changes nothing. */
   async function untilStill() {
+    await settled();
     let hasChanged;
     const observer = new MutationObserver(() => (hasChanged = true));
     observer.observe(document.body, { childList: true, subtree: true, characterData: true });
@@ -159,7 +187,6 @@ export function installWanderer(seed) {
   // As text, which Playwright hands over many times sooner than an object.
   window.takeStep = async (action) => {
     const held = await actions[action.kind](action);
-    await settled();
     await untilStill();
     return JSON.stringify({ held, screen: look(), changes: await readChanges() });
   };

@@ -13,7 +13,7 @@ import { mirrorAt } from './stored';
 
 const TABLET = { width: 1180, height: 820 };
 /** The wanderer opens one of its jobs this often, or it would stay long in the corners of the app. */
-const STEPS_ON_A_JOB = 50;
+const STEPS_ON_A_JOB = 65;
 
 /** Takes `length` random steps, and throws with the whole trail at the first broken invariant. */
 export async function walk({ page, user, faults, seed, length, checks, folder }) {
@@ -44,7 +44,7 @@ export async function walk({ page, user, faults, seed, length, checks, folder })
     const { held, screen, changes } = JSON.parse(answer);
     await stored.update(changes);
     const tables = stored.tables();
-    return { held, tables, screen: readScreen(screen, tables.settings[0].language) };
+    return { action, held, tables, screen: readScreen(screen, tables.settings[0].language) };
   }
 
   const trail = [];
@@ -67,6 +67,8 @@ export async function walk({ page, user, faults, seed, length, checks, folder })
     const replay = `WANDER_SEED=${seed} WANDER_STEPS=${trail.length} npm run e2e -- wander`;
     const where = `Seed ${seed}, step ${trail.length}, now on ${now.screen.route}`;
     error.message = [error.message, where, '', ...trail, '', `Replay: ${replay}`].join('\n');
+    // For the picture of the failure.
+    await page.evaluate("document.documentElement.style.opacity = ''").catch(() => undefined);
     throw error;
   }
   if (process.env.WANDER_TRAIL) console.log([`Seed ${seed}`, ...trail].join('\n'));

@@ -1,7 +1,7 @@
 import { findRow, linesOf } from '../stored';
 
-const isHeading = (line) => Boolean(line.is_heading);
-const isPercent = (line) => !isHeading(line) && line.unit === '%';
+const isHeading = (line) => line.kind === 'section';
+const isPercent = (line) => line.kind === 'percent';
 
 /** The screens that a new line passes through on its way into the document. */
 const ON_THE_WAY = /^(Line|Section|Picker|Measure|Markup)$/;

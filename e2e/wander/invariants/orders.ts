@@ -1,3 +1,4 @@
+import { isExtraWork, isForSupplier } from '@/domain/documents/kinds';
 import { orderStep, roundUpToStep } from '@/domain/ordering/packs';
 import { getOrderReview } from '@/store/ordering/order';
 
@@ -14,10 +15,10 @@ export function unsentOrders() {
 
     const isOnJob = /^(OrderReview|Editor|SendOrder)$/.test(screen.route);
     const inFront = isOnJob && findRow(tables.documents, screen.documentId);
-    if (!inFront || (screen.route !== 'OrderReview' && inFront.kind === 'estimate')) return;
-    const { lists, plan, estimate } = await read(getOrderReview, inFront.id);
-    // The review of unaccepted extra work counts more than the job's orders are for yet.
-    if (inFront.kind === 'estimate' && inFront.id !== estimate.id) return;
+    if (!inFront || (screen.route !== 'OrderReview' && !isForSupplier(inFront))) return;
+    // The review of extra work counts it before it is accepted, and the job's orders do not.
+    if (isExtraWork(inFront)) return;
+    const { lists, plan } = await read(getOrderReview, inFront.id);
     const isUntouched = ({ header }) => header.status === 'draft' && !editedByHand.has(header.id);
     if (lists.length > 0 && lists.every(isUntouched)) return differenceOf(lists, plan);
   };

@@ -20,7 +20,7 @@ export function signedWork() {
     );
   }
 
-  /** The top of client view has the business, the client and the number. */
+  /** Client view opens at its top, which has the business, the client and the number. */
   function changeInView({ screen, tables }) {
     const { signature, number } = findRow(tables.documents, screen.documentId) ?? {};
     if (screen.route !== 'ClientView' || !signature) return;
@@ -36,13 +36,13 @@ export function signedWork() {
       const change = changeIn(signed, before.tables, after.tables);
       if (change) return `Signed ${signed.number} changed: ${change}.`;
     }
-    const kept = after.tables.sent_copies;
-    const stillKept = before.tables.sent_copies.filter(({ id }) => findRow(kept, id));
-    const change = firstDifference(
-      stillKept,
-      stillKept.map(({ id }) => findRow(kept, id)),
-    );
-    return change ? `A copy in History changed: ${change}.` : changeInView(after);
+    for (const table of ['sent_copies', 'printables']) {
+      const among = (rows, others) => rows.filter(({ id }) => findRow(others, id));
+      const [was, is] = [before.tables[table], after.tables[table]];
+      const change = firstDifference(among(was, is), among(is, was));
+      if (change) return `A copy in History changed: ${change}.`;
+    }
+    return before.screen.route !== 'ClientView' && changeInView(after);
   };
 }
 

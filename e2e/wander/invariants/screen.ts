@@ -40,7 +40,7 @@ export function shownTotal({ screen }) {
 
 export async function storedTotal(read, id) {
   const { header, lines } = await read(getDocument, id);
-  return format.money(priceDocument(lines, header).total, header.currency);
+  return format.money(priceDocument(lines, header).total, header);
 }
 
 export const isSameAmount = (a, b) => digitsOf(a) === digitsOf(b);
