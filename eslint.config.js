@@ -4,6 +4,8 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const importSort = require('eslint-plugin-simple-import-sort');
 
+const noCycles = require('./scripts/lint/no-cycles');
+
 /** The folders of src/ that each one may import. `app` may import them all. */
 const uses = {
   pacing: [],
@@ -119,9 +121,8 @@ module.exports = defineConfig([
   {
     files: ['src/**'],
     ignores: tests,
-    rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true }],
-    },
+    plugins: { local: { rules: { 'no-cycles': noCycles } } },
+    rules: { 'local/no-cycles': 'error' },
   },
   {
     files: ['src/**'],

@@ -1,15 +1,12 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Platform } from 'react-native';
 
-import { readerOf } from './read-picked';
+import { type Reader, readerOf } from './read-picked';
 
-export interface PickedFile {
+export interface PickedFile extends Reader {
   name: string;
   /** Known before reading, so that a huge file can be refused unread. */
   size: number | undefined;
-  read: () => Promise<Uint8Array>;
-  /** For a file that is too large to hold in memory. */
-  readPart: (start: number, end: number) => Promise<Uint8Array>;
 }
 
 /** Offers every file unless told otherwise, because Android labels a CSV in many ways. */

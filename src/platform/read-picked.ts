@@ -1,15 +1,16 @@
 import type { DocumentPickerAsset } from 'expo-document-picker';
 import { File, FileMode, Paths } from 'expo-file-system';
 
-import type { PickedFile } from './pick-file';
+export interface Reader {
+  read: () => Promise<Uint8Array>;
+  /** For a file that is too large to hold in memory. */
+  readPart: (start: number, end: number) => Promise<Uint8Array>;
+}
 
 /** Up to this size a file is simply held in memory while its parts are read. */
 const SMALL_BYTES = 10 * 1024 * 1024;
 
-export function readerOf(
-  { uri, size = 0 }: DocumentPickerAsset,
-  place: number,
-): Pick<PickedFile, 'read' | 'readPart'> {
+export function readerOf({ uri, size = 0 }: DocumentPickerAsset, place: number): Reader {
   let whole: Promise<Uint8Array> | undefined;
   let local: Promise<File> | undefined;
   const read = () => new File(uri).bytes();

@@ -1,10 +1,10 @@
 import type { DocumentPickerAsset } from 'expo-document-picker';
 
-import type { PickedFile } from './pick-file';
+import type { Reader } from './read-picked';
 
 const bytesOf = async (blob: Blob) => new Uint8Array(await blob.arrayBuffer());
 
-export function readerOf({ file }: DocumentPickerAsset): Pick<PickedFile, 'read' | 'readPart'> {
+export function readerOf({ file }: DocumentPickerAsset): Reader {
   const blob = file ?? new Blob();
   return { read: () => bytesOf(blob), readPart: (start, end) => bytesOf(blob.slice(start, end)) };
 }

@@ -1,15 +1,10 @@
 import X from 'lucide-react-native/icons/x';
 
-import type { CalendarDate } from '@/domain/numbers/calendar-date';
-
 import { IconButton } from '../../controls/button';
 import { useLocale } from '../../theme/locale';
-import { DatePicker } from './date-picker';
-import type { FieldProps } from './field-frame';
+import { DatePicker, type DatePickerProps } from './date-picker';
 
-export interface DateFieldProps extends FieldProps {
-  value: CalendarDate | null;
-  onChange: (date: CalendarDate) => void;
+interface DateFieldProps extends DatePickerProps {
   /** Given when the date may be left out. */
   onClear?: () => void;
 }

@@ -1,16 +1,21 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Platform } from 'react-native';
 
-import { calendarDateOf, localNoonOf } from '@/domain/numbers/calendar-date';
+import { type CalendarDate, calendarDateOf, localNoonOf } from '@/domain/numbers/calendar-date';
 
 import { Button } from '../../controls/button';
 import { Stack } from '../../layout/layout';
 import { useDialogs } from '../../overlays/dialogs';
 import { useLocale } from '../../theme/locale';
 import { ButtonField } from './button-field';
-import type { DateFieldProps } from './date-field';
+import type { FieldProps } from './field-frame';
 
-export function DatePicker({ value, onChange, ...field }: DateFieldProps) {
+export interface DatePickerProps extends FieldProps {
+  value: CalendarDate | null;
+  onChange: (date: CalendarDate) => void;
+}
+
+export function DatePicker({ value, onChange, ...field }: DatePickerProps) {
   const { t, format, tag } = useLocale();
   const dialogs = useDialogs();
 

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
 import { useColors, useIsDark } from '../../theme/theme';
-import type { DateFieldProps } from './date-field';
+import type { DatePickerProps } from './date-picker';
 import { FieldFrame } from './field-frame';
 
-export function DatePicker({ value, onChange, ...field }: DateFieldProps) {
+export function DatePicker({ value, onChange, ...field }: DatePickerProps) {
   // A date typed digit by digit passes through ones that nobody means, such as the year 0002.
   const [unfinished, setUnfinished] = useState<string | null>(null);
   const theme = { color: useColors().text, colorScheme: useIsDark() ? 'dark' : 'light' };
