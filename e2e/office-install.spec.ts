@@ -1,6 +1,7 @@
 import { cpSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { chromiumOptions } from '../scripts/lib/chromium';
 import { serve } from '../scripts/lib/serve';
 import { writeServiceWorker } from '../scripts/web/offline';
 import { expect, test as base } from './support/test';
@@ -19,7 +20,12 @@ const test = base.extend({
   baseURL: ({ site }, use) => use(site.url + FOLDER),
 });
 
-test.use({ serviceWorkers: 'allow', viewport: { width: 1280, height: 800 } });
+test.use({
+  // Only the whole browser can judge whether the app is installable.
+  launchOptions: chromiumOptions(),
+  serviceWorkers: 'allow',
+  viewport: { width: 1280, height: 800 },
+});
 
 test.beforeEach(async ({ page, app }) => {
   await page.goto('./');

@@ -1,6 +1,14 @@
 import { execFileSync, spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
-import { existsSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  cpSync,
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  rmSync,
+  symlinkSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -16,9 +24,24 @@ const npm = (cwd, ...args) =>
   execFileSync('npm', args, { cwd, env, encoding: 'utf8', stdio: 'pipe' });
 const NPX = ['--no', '--', 'construction-estimates'];
 
+/** Packing rewrites package.json for a moment, so it is done in a copy while other checks run. */
+function packCopy(folder) {
+  const copy = path.join(folder, 'checkout');
+  const sources = execFileSync('git', ['ls-files', '-z', '-co', '--exclude-standard'], {
+    encoding: 'utf8',
+  });
+  for (const file of [...sources.split('\0'), 'dist', 'build/web-sources'].filter(existsSync)) {
+    cpSync(file, path.join(copy, file), { recursive: true, preserveTimestamps: true });
+  }
+  symlinkSync(path.resolve('node_modules'), path.join(copy, 'node_modules'), 'junction');
+  return path.join(
+    folder,
+    npm(copy, 'pack', '--pack-destination', folder).trim().split('\n').at(-1),
+  );
+}
+
 const SOURCES = {
-  "npm pack's file": (folder) =>
-    path.join(folder, npm('.', 'pack', '--pack-destination', folder).trim().split('\n').at(-1)),
+  "npm pack's file": packCopy,
   'a local git URL': () => `git+${pathToFileURL('.').href}`,
 };
 

@@ -9,9 +9,10 @@ const LOOKS = [
   { name: 'narrow', size: { width: 320, height: 568 }, scrolls: true },
   { name: 'large-text', size: PHONE, textSize: '200%', scrolls: true },
   { name: 'tablet', size: { width: 768, height: 1024 } },
-  { name: 'desktop', size: { width: 1280, height: 800 }, axe: true },
-  { name: 'dark', size: PHONE, colorScheme: 'dark', axe: true },
-  { name: 'light', size: PHONE, axe: true },
+  { name: 'desktop', size: { width: 1280, height: 800 }, axe: {} },
+  // Nothing but the colours sets this apart from the next.
+  { name: 'dark', size: PHONE, colorScheme: 'dark', axe: { runOnly: ['cat.color'] } },
+  { name: 'light', size: PHONE, axe: {} },
 ];
 
 export const loadAxe = (page) => page.addInitScript(axe.source);
@@ -22,7 +23,7 @@ export async function findFaults(page, { ownStrings, runsAxe, picture }) {
   for (const look of LOOKS.filter(({ colorScheme }) => runsAxe || !colorScheme)) {
     await takeOn(page, look);
     const found = await page.evaluate(findLayoutFaults, ownStrings);
-    if (runsAxe && look.axe) found.push(...(await page.evaluate(findViolations)));
+    if (runsAxe && look.axe) found.push(...(await page.evaluate(findViolations, look.axe)));
     if (picture) await page.screenshot({ path: `${picture}.${look.name}.png` });
     if (look.scrolls) found.push(...(await findFaultsFurtherDown(page, ownStrings)));
     faults.push(...found.map((fault) => `${look.name}: ${fault}`));
@@ -70,8 +71,8 @@ async function untilStill() {
   observer.disconnect();
 }
 
-async function findViolations() {
-  const { violations } = await window.axe.run({ resultTypes: ['violations'] });
+async function findViolations(options) {
+  const { violations } = await window.axe.run({ ...options, resultTypes: ['violations'] });
   return violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 120)}`),
   );

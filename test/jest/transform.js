@@ -5,7 +5,6 @@ const { readFileSync } = require('node:fs');
 const path = require('node:path');
 
 const root = path.resolve(__dirname, '../..');
-const dependencies = path.join(root, 'node_modules');
 const hash = (...parts) => createHash('sha1').update(parts.join('\0')).digest('hex');
 
 const toolchain = hash(
@@ -16,16 +15,33 @@ const toolchain = hash(
   ),
 );
 
+/** Babel writes the platform only into files that ask for it. Both presets share the others. */
+const NAMES_PLATFORM = /Platform|EXPO_OS|codegenNative/;
+
+/** As in the app's bundles, a module of ours loads another when it first uses it. */
+const lazyImports = {
+  include: path.join(root, 'src'),
+  exclude: /\.test\.tsx?$/,
+  presets: [['babel-preset-expo', { lazyImports: () => true }]],
+};
+
 exports.createTransformer = ({ platform }) => {
   let babel;
   return {
     getCacheKey: (text, file, { instrument }) =>
-      hash(toolchain, platform, instrument, file.replace(dependencies, ''), text),
+      hash(
+        toolchain,
+        NAMES_PLATFORM.test(text) && platform,
+        instrument,
+        path.relative(root, file),
+        text,
+      ),
     process(text, file, options) {
       babel ??= require('babel-jest').createTransformer({
         caller: { name: 'metro', bundler: 'jest', platform },
         // Metro handles import() itself, and Jest cannot.
         plugins: [require.resolve('@babel/plugin-transform-dynamic-import')],
+        overrides: [lazyImports],
       });
       return babel.process(text, file, options);
     },

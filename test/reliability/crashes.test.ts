@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { cpSync, existsSync, rmSync, watch, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 
+import { sized } from '@test/size';
 import { buildSync } from 'esbuild';
 
 import { openBackup } from '@/store/backup/backup';
@@ -17,7 +18,7 @@ import { growBusiness } from './support/operations';
 import { randomFrom } from './support/random';
 import { anyItem } from './support/records';
 
-const KILLS_EACH = 50;
+const KILLS_EACH = sized(15, 50);
 const AT_ONCE = 2;
 let template, childScript;
 
