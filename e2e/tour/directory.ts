@@ -20,7 +20,12 @@ export const firstLaunch = [
   ['Home', 'first launch', see('home.empty')],
   ['Clients', 'no clients', by('clients.title', see('clients.empty'))],
   ['Projects', 'no projects', by(back, 'projects.title', see('projects.empty'))],
-  ['Pricelists', 'no pricelists', by(back, 'home.pricelists', see('pricelists.empty'))],
+  [
+    'RecentlyDeleted',
+    'nothing deleted',
+    by(menu('projects.deleted.title'), see('projects.deleted.empty')),
+  ],
+  ['Pricelists', 'no pricelists', by(back, back, 'home.pricelists', see('pricelists.empty'))],
   ['NewEstimate', 'new estimate', by(back, 'home.newEstimate')],
   ['NewEstimate', 'a missing name', by('home.start', see('errors.field.required'))],
   [
@@ -72,7 +77,7 @@ export const directory = [
   ['Project', 'project', sampleProject],
   ['Project', 'project menu', sheet('common.more')],
   ['Project', 'send a job', by(answer('backup.job.send'), see('backup.job.withCosts'))],
-  ['Project', 'delete question', by(dismiss, menu('projects.delete'), see('projects.deleteHint'))],
+  ['Project', 'delete question', by(dismiss, menu('projects.delete'), see('common.delete'))],
   ['ProjectForm', 'project form', by(dismiss, 'projects.edit')],
   ['ClientChooser', 'choose a client', field('projects.client')],
   [

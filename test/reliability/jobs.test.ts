@@ -50,8 +50,7 @@ async function siteAndOffice() {
 }
 
 test('every table and column is accounted for', async () => {
-  const staysAtHome = ['item_grams', 'items', 'pricelists', 'settings'];
-  staysAtHome.push('sent_numbers');
+  const staysAtHome = 'deletions item_grams items pricelists sent_numbers settings'.split(' ');
   const tables = Object.keys(await dump(await newDevice().launch()));
   expect(tables).toEqual([...Object.values(JOB_TABLES).map(getTableName), ...staysAtHome].sort());
 
@@ -59,7 +58,8 @@ test('every table and column is accounted for', async () => {
   const known = {
     open: `createdAt updatedAt length width height openings discountRate discountAmount agreedTotal
       agreedSubtotal vatRate depositRate signature position quantity unitPrice measurements
-      creditAmount packSize delivered printable decimals taxParts depth choice`,
+      creditAmount packSize delivered printable decimals taxParts depth choice formerNames
+      earlierDiscountAmount rounding`,
     private: 'cost sourceCost sourcePrice labourCost ingredients choices',
   };
   const columns = Object.values(JOB_TABLES).flatMap((table) =>

@@ -19,6 +19,7 @@ test('random operations agree with a simple model and keep every invariant', asy
     const r = randomFrom(seed);
     let before = await survey(device);
     const issued = new Set(before.documents.map(({ number }) => number));
+    const lastSeen = {};
 
     for (let done = 0; done < STEPS;) {
       const name = r.pick(Object.keys(OPERATIONS));
@@ -29,7 +30,8 @@ test('random operations agree with a simple model and keep every invariant', asy
       try {
         const outcome = await perform(device, step);
         const after = await survey(device);
-        checkOutcome(step, outcome, before, after, issued);
+        Object.assign(lastSeen, modelOf(before).documents);
+        checkOutcome(step, outcome, before, after, { issued, lastSeen });
         await checkInvariants(device, name, step, before, after);
         if (!outcome.refusal) succeeded.add(name);
         before = after;
@@ -44,12 +46,20 @@ test('random operations agree with a simple model and keep every invariant', asy
   report(SESSIONS * STEPS, `random operations of ${succeeded.size} kinds`);
 });
 
-function checkOutcome(step, { result, refusal }, before, after, issued) {
+function checkOutcome(step, { result, refusal }, before, after, { issued, lastSeen }) {
   if (step.refusal || !step.mayRefuse) expect(refusal).toBe(step.refusal || undefined);
   if (refusal) return expectSame(after, before);
 
   const [expected, actual] = [modelOf(before), modelOf(after)];
   if (step.effect === 'adds') return expect(actual).toMatchObject(expected);
+  if (step.effect === 'bringsBack') {
+    expect(after.deletions.length).toBeLessThan(before.deletions.length);
+    // A list is linked to its estimate again. All else is as it was last seen.
+    for (const id of Object.keys({ ...expected.documents, ...actual.documents })) {
+      expectSame({ ...actual.documents[id], parentId: null }, { ...lastSeen[id], parentId: null });
+    }
+    return expect(actual.projects).toMatchObject(expected.projects);
+  }
   if (step.effect === 'removes')
     return expect(Object.keys(expected.documents)).toEqual(
       expect.arrayContaining(Object.keys(actual.documents)),
@@ -87,7 +97,7 @@ async function checkInvariants({ store }, name, step, before, after) {
       header: documents.find((document) => document.id === id),
       lines: lines.filter((line) => line.document_id === id),
     }));
-    if (!is.header) expect(name).toMatch(/^delete a (project|document)|remove the samples/);
+    if (!is.header) expect(name).toMatch(/^delete an? (project|document|estimate)/);
     else if (is.header.status === 'accepted') expectSame(is, was);
     else expect([name, is.header.signature]).toEqual(['change a status', null]);
   }

@@ -3,9 +3,11 @@ import { useEffect } from 'react';
 import { openDocumentsOf } from '@/data/document/open-documents';
 import { installation } from '@/data/installation';
 import { useStore } from '@/data/reads';
+import { useToday } from '@/data/use-today';
 import { leaveNoteOnExit } from '@/platform/page-exit';
 import { scheduleDailySnapshots } from '@/store/backup/daily-snapshot';
 import { asStoreError } from '@/store/db/errors';
+import { forgetExpiredDeletions } from '@/store/deleted/deletions';
 import { rescueEdits } from '@/store/documents/rescued-edits';
 import { showToast } from '@/ui/overlays/toast';
 import { useLocale } from '@/ui/theme/locale';
@@ -14,6 +16,7 @@ import { useLocale } from '@/ui/theme/locale';
 export function Safeguards() {
   const { t } = useLocale();
   const store = useStore();
+  const today = useToday();
 
   useEffect(
     () =>
@@ -33,6 +36,9 @@ export function Safeguards() {
       }),
     [store],
   );
+
+  // On a full disk this waits for another day.
+  useEffect(() => void forgetExpiredDeletions(store).catch(() => undefined), [store, today]);
 
   return null;
 }

@@ -12,15 +12,26 @@ import { useHidesPricesOf } from '../common/hidden-costs';
 
 type Look = Pick<ComponentProps<typeof Row>, 'icon' | 'detail' | 'aside'>;
 
-export function DocumentRow({ document, ...look }: Look & { document: DocumentSummary }) {
+interface Props extends Look {
+  document: DocumentSummary;
+  /** The client whose name stands above the row. A document that another accepted names them. */
+  under?: string;
+}
+
+export function DocumentRow({ document, under, ...look }: Props) {
   const { t, format } = useLocale();
   const navigator = useNavigator();
-  const { id, kind, title, number, supplier, date, total, status } = document;
+  const { id, kind, title, number, supplier, date, total, status, clientName } = document;
   const isHidden = useHidesPricesOf(kind);
   return (
     <Row
       title={title || t(`printed.kinds.${kind}`)}
-      detail={joinDetails(number, supplier !== title && supplier, format.date(date))}
+      detail={joinDetails(
+        number,
+        supplier !== title && supplier,
+        under !== clientName && clientName,
+        format.date(date),
+      )}
       figure={KINDS[kind].hasTotals && !isHidden ? format.money(total, document) : undefined}
       aside={<StatusBadge status={status} />}
       onPress={() => navigator.navigate('Editor', { id })}

@@ -1,26 +1,41 @@
+import type { Amount } from '@/domain/pricing/job-total';
 import type { ProjectSummary } from '@/store/directory/project-summaries';
 import type { Action } from '@/ui/controls/use-action';
 import { StatusBadge } from '@/ui/layout/badge';
 import { joinDetails } from '@/ui/lists/details';
 import { Row } from '@/ui/lists/row';
 import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
 
 interface Props {
   project: ProjectSummary;
-  /** Home asks how the latest estimate stands, the other lists how the project does. */
-  statusOf?: 'project' | 'latest';
+  /** Home asks how the estimate stands, the other lists how the project does. */
+  statusOf?: 'project' | 'work';
   onPress: Action;
 }
 
+/** Accepted work stands first, and a newer estimate beneath it. */
 export function ProjectRow({ project, statusOf = 'project', onPress }: Props) {
-  const { format } = useLocale();
-  const { latest } = project;
+  const { t, format } = useLocale();
+  const { accepted, latest } = project;
+  const money = (amount: Amount) => format.money(amount.total, amount);
+  const isAccepted = accepted.length > 0;
+  const estimateStatus = isAccepted ? 'accepted' : latest?.status;
   return (
     <Row
       title={project.name}
       detail={joinDetails(project.clientName, format.recentDay(project.updatedAt))}
-      figure={latest ? format.money(latest.total, latest) : undefined}
-      aside={<StatusBadge status={(statusOf === 'latest' && latest ? latest : project).status} />}
+      figure={isAccepted ? accepted.map(money).join(' + ') : latest ? money(latest) : undefined}
+      aside={
+        <>
+          <StatusBadge status={(statusOf === 'work' && estimateStatus) || project.status} />
+          {isAccepted && latest && (
+            <Text variant="detail" figure>
+              {joinDetails(t(`statuses.${latest.status}`), money(latest))}
+            </Text>
+          )}
+        </>
+      }
       onPress={onPress}
     />
   );

@@ -1,11 +1,12 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { object } from 'yup';
 
 import { useNavigator } from '@/data/navigation';
 import { useRead, useStore } from '@/data/reads';
 import { BLANK_CLIENT, type ClientFields } from '@/domain/directory/client';
 import { LANGUAGE_OPTIONS } from '@/i18n/languages';
-import { createClient, getClient, updateClient } from '@/store/directory/clients';
+import { useNamesakeQuestion } from '@/parts/directory/use-namesake-question';
+import { completeClient, createClient, getClient, updateClient } from '@/store/directory/clients';
 import { SaveButton } from '@/ui/controls/save-button';
 import { fieldRules } from '@/ui/forms/field-rules';
 import { FormSelect, FormText } from '@/ui/forms/form-fields';
@@ -37,7 +38,10 @@ function ClientForm({ id, values, returnTo }: Params & { values: ClientFields })
   const store = useStore();
   const navigator = useNavigator();
   const { text, requiredText, email } = fieldRules(t);
-  const { control, submit } = useScreenForm({
+  const askAboutNamesakes = useNamesakeQuestion();
+  /** The client whom a new one turned out to be. */
+  const knownId = useRef<string>(undefined);
+  const { control, submit, getValues } = useScreenForm({
     values,
     schema: object({
       name: requiredText,
@@ -48,11 +52,21 @@ function ClientForm({ id, values, returnTo }: Params & { values: ClientFields })
       taxNumber: text,
       notes: text,
     }),
-    save: (fields) =>
-      id ? store.write(updateClient, id, fields).then(() => id) : store.write(createClient, fields),
+    async save(fields) {
+      const storedId = id ?? knownId.current;
+      if (!storedId) return store.write(createClient, fields);
+      await store.write(id ? updateClient : completeClient, storedId, fields);
+      return storedId;
+    },
     onSaved: (clientId) =>
       returnTo ? navigator.popTo(returnTo, { clientId }, { merge: true }) : navigator.goBack(),
   });
+  async function save() {
+    const namesake = id ? null : await askAboutNamesakes(getValues('name'));
+    if (namesake === undefined) return;
+    knownId.current = namesake?.id;
+    await submit();
+  }
   const field = (name: keyof ClientFields) => ({ control, name, label: t(`clients.${name}`) });
   const languages = [{ value: null, label: t('clients.appLanguage') }, ...LANGUAGE_OPTIONS];
 
@@ -61,7 +75,7 @@ function ClientForm({ id, values, returnTo }: Params & { values: ClientFields })
       title={t(id ? 'clients.edit' : 'clients.new')}
       exit="close"
       layout="form"
-      footer={<SaveButton onPress={submit} />}
+      footer={<SaveButton onPress={save} />}
     >
       <FormText {...field('name')} {...KEYBOARDS.name} autoFocus={!id} />
       <FormText {...field('company')} {...KEYBOARDS.name} />

@@ -13,7 +13,7 @@ export function RecentProjects({ projects }: { projects: readonly ProjectSummary
         <ProjectRow
           key={project.id}
           project={project}
-          statusOf="latest"
+          statusOf="work"
           onPress={() => navigator.navigate('Project', { id: project.id })}
         />
       ))}

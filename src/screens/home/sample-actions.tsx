@@ -23,7 +23,11 @@ export function SamplesBanner() {
   const dialogs = useDialogs();
   async function remove() {
     const question = { title: t('samples.removeTitle'), message: t('samples.removeHint') };
-    if (await dialogs.confirmDelete(question)) await store.write(removeSamples);
+    if (!(await dialogs.confirmDelete(question))) return;
+    const stayed = await store.write(removeSamples);
+    if (stayed.length === 0) return;
+    const message = [t('samples.stayedHint'), ...stayed.map((name) => `• ${name}`)].join('\n');
+    await dialogs.notice({ title: t('samples.stayed'), message });
   }
   const actions = [{ label: t('samples.remove'), onPress: remove }];
   return <Banner tone="info" icon={FlaskConical} title={t('samples.notice')} actions={actions} />;

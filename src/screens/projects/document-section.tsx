@@ -21,10 +21,11 @@ interface Props {
   kind: ListedKind;
   /** All of the project's documents, newest first. */
   documents: readonly DocumentSummary[];
+  clientName: string;
   onAdd: Action;
 }
 
-export function DocumentSection({ kind, documents, onAdd }: Props) {
+export function DocumentSection({ kind, documents, clientName, onAdd }: Props) {
   const { t } = useLocale();
   const shown = documents.filter((document) => document.kind === kind);
   return (
@@ -36,7 +37,12 @@ export function DocumentSection({ kind, documents, onAdd }: Props) {
       </SectionHeading>
       {shown.length === 0 && <SectionHint text={t(`projects.sections.${kind}.hint`)} />}
       {shown.map((document) => (
-        <WithExtras key={document.id} document={document} extras={extrasOf(document, documents)} />
+        <WithExtras
+          key={document.id}
+          document={document}
+          extras={extrasOf(document, documents)}
+          clientName={clientName}
+        />
       ))}
     </>
   );
@@ -45,16 +51,18 @@ export function DocumentSection({ kind, documents, onAdd }: Props) {
 function WithExtras({
   document,
   extras,
+  clientName,
 }: {
   document: DocumentSummary;
   extras: DocumentSummary[];
+  clientName: string;
 }) {
   const { t, format } = useLocale();
   return (
     <>
-      <DocumentRow document={document} />
+      <DocumentRow document={document} under={clientName} />
       {[...extras].reverse().map((extra) => (
-        <DocumentRow key={extra.id} document={extra} icon={CornerDownRight} />
+        <DocumentRow key={extra.id} document={extra} under={clientName} icon={CornerDownRight} />
       ))}
       {extras.some(({ status }) => status === 'accepted') && (
         <Row

@@ -65,7 +65,13 @@ export function ProjectScreen({ id }: { id: string }): ReactNode {
         }
       >
         {LISTED_KINDS.map((kind) => (
-          <DocumentSection key={kind} kind={kind} documents={documents} onAdd={() => add(kind)} />
+          <DocumentSection
+            key={kind}
+            kind={kind}
+            documents={documents}
+            clientName={header.client.name}
+            onAdd={() => add(kind)}
+          />
         ))}
       </Columns>
     </Screen>

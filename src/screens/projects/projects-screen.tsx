@@ -1,5 +1,6 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import FolderInput from 'lucide-react-native/icons/folder-input';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
 import { useNavigator } from '@/data/navigation';
@@ -21,6 +22,11 @@ export function ProjectsScreen(): ReactNode {
         label: t('backup.job.open'),
         detail: t('backup.job.openHint'),
         onPress: openJob,
+      },
+      {
+        icon: Trash,
+        label: t('projects.deleted.title'),
+        onPress: () => navigator.navigate('RecentlyDeleted'),
       },
     ]);
   return (

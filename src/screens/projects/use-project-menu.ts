@@ -5,6 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useNavigator } from '@/data/navigation';
 import { useStore } from '@/data/reads';
 import type { Project } from '@/domain/directory/project';
+import { useDeleteQuestion } from '@/parts/directory/use-delete-question';
 import { deleteProject } from '@/store/directory/projects';
 import { useDialogs } from '@/ui/overlays/dialogs';
 import { useLocale } from '@/ui/theme/locale';
@@ -16,11 +17,11 @@ export function useProjectMenu() {
   const store = useStore();
   const navigator = useNavigator();
   const dialogs = useDialogs();
+  const askToDelete = useDeleteQuestion();
   const sendJob = useSendJob();
 
   async function remove({ id, name }: Project) {
-    const title = t('clients.deleteNamed', { name });
-    if (!(await dialogs.confirmDelete({ title, message: t('projects.deleteHint') }))) return;
+    if (!(await askToDelete('projects', id, name))) return;
     await store.write(deleteProject, id);
     navigator.goBack();
   }

@@ -11,6 +11,7 @@ export type StoreErrorCode =
   | 'parentNotAccepted'
   | 'creditTooLarge'
   | 'numberTaken'
+  | 'hereAgain'
   | 'statusChange'
   | 'invalidField'
   | 'unexpected';

@@ -13,6 +13,8 @@ beforeAll(async () => {
   await start('José Müller', '+44 (0)7700 900-123', '12 Mill Lane\nLeeds');
   await store.write(updateSettings, { numberPrefix: 'Ö' });
   await start('Ann Lee', '06 12 34 56 78', '');
+  await start('Eva Schroeder', '089 123456', '7, Quay Road');
+  await start('Udo Bauernhöfer', '+49 30 654321', '');
 });
 
 async function search(query) {
@@ -30,8 +32,17 @@ test.each([
   ['900 123', ['José Müller']],
   ['0612.345.678', ['Ann Lee']],
   ['+33 6 12 34 56 78', ['Ann Lee']],
+  ['+49 89 123456', ['Eva Schroeder']],
+  ['0049 (0)89 123456', ['Eva Schroeder']],
+  ['030 654321', ['Udo Bauernhöfer']],
+  ['12, Mill Lane', ['José Müller', '12 Mill Lane']],
+  ['7 quay', ['Eva Schroeder', '7, Quay Road']],
+  ['mueller', ['José Müller', '12 Mill Lane']],
+  ['Schröder', ['Eva Schroeder', '7, Quay Road']],
+  ['bauernhoefer', ['Udo Bauernhöfer', 'Udo Bauernhöfer']],
+  ['...', []],
   ['e-2027-0001', ['E-2027-0001']],
-  ['ö-2027', ['Ö-2027-0002']],
+  ['ö-2027-0002', ['Ö-2027-0002']],
   ['0002', ['Ö-2027-0002']],
   ["_%'", []],
 ])('searching for %s', async (query, found) => {

@@ -5,12 +5,11 @@ import fc from 'fast-check';
 import { newLine } from '@/domain/documents/line';
 import { priceDocument } from '@/domain/pricing/pricing';
 
-import { copyToProject } from '../documents/copy-to-project';
 import { createDocument } from '../documents/create';
-import { getHeader } from '../documents/read';
 import { changeStatus } from '../documents/status';
 import { listProjectDocuments, listWaitingEstimates } from '../documents/summaries';
 import { listProjects } from './project-summaries';
+import { getProject, updateProject } from './projects';
 
 const PAGE = { offset: 0, limit: 30 };
 let store, projectId, clock, statements;
@@ -31,24 +30,47 @@ async function addDocument(euros, fields = {}, statuses = []) {
   for (const status of statuses) await store.write(changeStatus, id, status);
   return id;
 }
-const latest = async () => (await store.read(listProjects, {}, PAGE))[0].latest;
+const ACCEPTED = ['sent', 'accepted'];
+async function figures() {
+  const [{ accepted, latest }] = await store.read(listProjects, {}, PAGE);
+  return [accepted.map(({ total }) => total), latest?.total];
+}
+const waitingTotals = async () =>
+  (await store.read(listWaitingEstimates, '2027-03-10', PAGE)).map(({ total }) => total);
 
-test('a project shows its latest estimate together with its accepted extra work', async () => {
-  expect(await latest()).toBeNull();
-  const accepted = ['sent', 'accepted'];
-  const older = await addDocument(900, {}, accepted);
-  const parentId = await addDocument(100, {}, accepted);
-  await addDocument(20, { kind: 'extra', parentId }, accepted);
+test('a project shows its latest estimate, and accepted work before it', async () => {
+  expect(await figures()).toEqual([[], undefined]);
+  const parentId = await addDocument(100);
+  const duplicate = await addDocument(110);
+  expect(await figures()).toEqual([[], 11_000n]);
+
+  for (const status of ACCEPTED) await store.write(changeStatus, parentId, status);
+  await addDocument(20, { kind: 'extra', parentId }, ACCEPTED);
   await addDocument(3, { kind: 'extra', parentId }, ['sent']);
-  await addDocument(50, { kind: 'extra', parentId: older }, accepted);
   await addDocument(7, { parentId, kind: 'material' });
+  expect(await figures()).toEqual([[12_000n], 11_000n]);
 
-  expect(await latest()).toEqual({
-    total: 12_000n,
-    currency: 'EUR',
-    decimals: 2,
-    status: 'accepted',
-  });
+  for (const status of ['sent', 'rejected']) await store.write(changeStatus, duplicate, status);
+  expect(await figures()).toEqual([[12_000n], undefined]);
+  await addDocument(900, {}, ACCEPTED);
+  await addDocument(5, { currency: 'CHF' }, ACCEPTED);
+  expect(await figures()).toEqual([[500n, 102_000n], undefined]);
+});
+
+test('accepting one estimate answers the others that were out, but no later one', async () => {
+  await addDocument(110, {}, ['sent']);
+  const parentId = await addDocument(100, {}, ACCEPTED);
+  expect(await waitingTotals()).toEqual([]);
+  clock += 1;
+  await addDocument(3, { kind: 'extra', parentId, validUntil: '2027-03-11' }, ['sent']);
+  await addDocument(900, {}, ['sent']);
+  expect(await waitingTotals()).toEqual([300n, 90_000n]);
+
+  const project = await store.read(getProject, projectId);
+  await store.write(updateProject, projectId, { ...project, status: 'completed' });
+  expect(await waitingTotals()).toEqual([300n]);
+  await store.write(updateProject, projectId, { ...project, status: 'cancelled' });
+  expect(await waitingTotals()).toEqual([]);
 });
 
 test('a row has the total that the editor has', async () => {
@@ -105,14 +127,4 @@ test('waiting estimates come by urgency, and the long expired drop out', async (
     null,
     '2027-03-09',
   ]);
-});
-
-test('a copy in another project does not name the first', async () => {
-  const target = await addProject(store, { name: '8 Quay Road' });
-  const titleOfCopy = async (title) => {
-    const copyId = await store.write(copyToProject, await addDocument(1, { title }), target);
-    return (await store.read(getHeader, copyId)).title;
-  };
-  expect(await titleOfCopy('Bathroom refit')).toBe('8 Quay Road');
-  expect(await titleOfCopy('Standard shower room')).toBe('Standard shower room');
 });

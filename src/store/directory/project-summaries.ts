@@ -2,14 +2,15 @@ import { and, desc, eq, or, sql } from 'drizzle-orm';
 
 import type { ProjectStatus } from '@/domain/directory/project';
 import { pricesWholeJob } from '@/domain/documents/kinds';
-import { jobTotal } from '@/domain/pricing/job-total';
+import { projectFigures } from '@/domain/pricing/job-total';
 
 import { isAmong } from '../db/bulk';
-import { matchesSearch, type Page } from '../db/search';
+import type { Page } from '../db/search';
 import type { Database } from '../db/store';
 import { isKindThat } from '../documents/read';
 import { summariseDocuments } from '../documents/summaries';
 import { clients, documents, projects } from '../schema';
+import { matchesName } from './search';
 
 export interface ProjectFilter {
   query?: string;
@@ -26,7 +27,7 @@ const latestEstimateId = sql<string | null>`(
   ORDER BY created_at DESC, rowid DESC LIMIT 1
 )`;
 
-/** The most recently edited first, each with its latest estimate. Two queries, whatever the page. */
+/** The most recently edited first, each with its figures. Two queries, whatever the page. */
 export async function listProjects(db: Database, filter: ProjectFilter, page: Page) {
   const { id, name, status, updatedAt } = projects;
   const rows = await db
@@ -37,38 +38,23 @@ export async function listProjects(db: Database, filter: ProjectFilter, page: Pa
       and(
         filter.status && eq(status, filter.status),
         filter.clientId ? eq(projects.clientId, filter.clientId) : undefined,
-        matchesSearch(sql`${projects.search} || ' ' || ${clients.nameSearch}`, filter.query ?? ''),
+        matchesName(sql`${projects.search} || ' ' || ${clients.nameSearch}`, filter.query ?? ''),
       ),
     )
     .orderBy(desc(updatedAt), sql`projects.rowid DESC`)
     .limit(page.limit)
     .offset(page.offset);
+  if (rows.length === 0) return [];
 
-  const estimates = await withAcceptedExtras(
-    db,
-    rows.flatMap((row) => row.latestEstimateId ?? []),
-  );
-  return rows.map(({ latestEstimateId: latestId, ...project }) => {
-    const latest = estimates.find((estimate) => estimate.id === latestId);
-    return {
-      ...project,
-      latest: latest
-        ? {
-            status: latest.status,
-            currency: latest.currency,
-            decimals: latest.decimals,
-            total: jobTotal(latest, estimates),
-          }
-        : null,
-    };
-  });
-}
-
-async function withAcceptedExtras(db: Database, estimateIds: string[]) {
-  if (estimateIds.length === 0) return [];
-  const isAcceptedExtra = and(
-    isAmong(documents.parentId, estimateIds),
+  const latestIds = rows.flatMap((row) => row.latestEstimateId ?? []);
+  const projectIds = rows.map((row) => row.id);
+  const isAccepted = and(
+    isAmong(documents.projectId, projectIds),
     eq(documents.status, 'accepted'),
   );
-  return summariseDocuments(db, or(isAmong(documents.id, estimateIds), isAcceptedExtra));
+  const priced = await summariseDocuments(db, or(isAmong(documents.id, latestIds), isAccepted));
+  return rows.map(({ latestEstimateId: _latestId, ...project }) => ({
+    ...project,
+    ...projectFigures(priced.filter(({ projectId }) => projectId === project.id)),
+  }));
 }

@@ -2,12 +2,15 @@ import { desc, eq } from 'drizzle-orm';
 
 import type { Project, ProjectFields } from '@/domain/directory/project';
 import { searchText } from '@/domain/directory/search-text';
+import { followedName } from '@/domain/directory/titles';
 
 import { found } from '../db/errors';
 import type { Database, Transaction } from '../db/store';
+import { moveToDeleted } from '../deleted/deletions';
 import { staysSample } from '../samples/stays-sample';
 import { projects } from '../schema';
 import { getClient } from './clients';
+import { getNames, renameProject } from './titles';
 
 export async function getProject(db: Database, id: string): Promise<Project> {
   return found(await db.select().from(projects).where(eq(projects.id, id)).get());
@@ -35,15 +38,26 @@ export function listProjectNames(db: Database, clientId: string) {
 
 export async function createProject({ db, now, newId }: Transaction, fields: ProjectFields) {
   const id = newId();
-  await db.insert(projects).values({ ...searchable(fields), id, createdAt: now, updatedAt: now });
+  const search = searchText(fields.name, fields.siteAddress);
+  await db.insert(projects).values({ ...fields, search, id, createdAt: now, updatedAt: now });
   return id;
 }
 
-export async function updateProject({ db, now }: Transaction, id: string, fields: ProjectFields) {
+/** A name or a title that was automatic follows the change. */
+export async function updateProject(tx: Transaction, id: string, fields: ProjectFields) {
+  const { db, now } = tx;
+  const before = await getNames(db, id);
+  const { clientId, siteAddress, status, startDate, notes } = fields;
+  const name = followedName(
+    { ...before, clientName: before.client.name },
+    { ...fields, clientName: (await getClient(db, clientId)).name },
+  );
+  const isSample = clientId === before.clientId && staysSample(projects, name);
   await db
     .update(projects)
-    .set({ ...searchable(fields), isSample: staysSample(projects, fields.name), updatedAt: now })
+    .set({ clientId, siteAddress, status, startDate, notes, isSample, updatedAt: now })
     .where(eq(projects.id, id));
+  await renameProject(tx, id, before, name);
 }
 
 /** Work on anything in a project counts as editing the project. */
@@ -51,10 +65,6 @@ export async function touchProject({ db, now }: Transaction, id: string) {
   await db.update(projects).set({ updatedAt: now }).where(eq(projects.id, id));
 }
 
-export async function deleteProject({ db }: Transaction, id: string) {
-  await db.delete(projects).where(eq(projects.id, id));
-}
-
-function searchable(fields: ProjectFields) {
-  return { ...fields, search: searchText(fields.name, fields.siteAddress) };
+export function deleteProject(tx: Transaction, id: string) {
+  return moveToDeleted(tx, 'projects', id);
 }

@@ -3,7 +3,7 @@ import { BLANK_PROJECT, defaultProjectName } from '@/domain/directory/project';
 
 import type { Transaction } from '../db/store';
 import { createDocument } from '../documents/create';
-import { createClient, getClient, updateClient } from './clients';
+import { completeClient, createClient } from './clients';
 import { createProject, getProject } from './projects';
 
 /** An id names a record that exists; with null, one is made from the fields that follow it. */
@@ -19,21 +19,11 @@ export interface EstimateStart {
 
 /** An estimate with whatever it lacks of a client and a project: all of them, or none. */
 export async function startEstimate(tx: Transaction, start: EstimateStart): Promise<string> {
-  if (start.clientId) await completeClient(tx, start.clientId, start);
+  const { clientId, phone, email } = start;
+  if (clientId) await completeClient(tx, clientId, { phone, email });
   const projectId = start.projectId ?? (await startProject(tx, start));
   const { name } = await getProject(tx.db, projectId);
   return createDocument(tx, { projectId, kind: 'estimate', title: name });
-}
-
-/** What was typed before the client was recognised fills the gaps in their record. */
-async function completeClient(tx: Transaction, id: string, { phone, email }: EstimateStart) {
-  if (!phone && !email) return;
-  const client = await getClient(tx.db, id);
-  await updateClient(tx, id, {
-    ...client,
-    phone: client.phone || phone,
-    email: client.email || email,
-  });
 }
 
 async function startProject(tx: Transaction, start: EstimateStart) {

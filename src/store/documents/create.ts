@@ -10,6 +10,7 @@ import { dropAgreement } from '@/domain/pricing/agreement';
 import type { Database, Transaction } from '../db/store';
 import { getProject, touchProject } from '../directory/projects';
 import { getSettings } from '../directory/settings';
+import { currentTitle } from '../directory/titles';
 import { copyLineRecipes } from '../ordering/recipes';
 import { documents } from '../schema';
 import { takeNumber } from './numbers';
@@ -41,6 +42,7 @@ export async function createDocument(
       : { deliveryAddress: project.siteAddress }),
     ...fields,
     id: documentId,
+    title: await currentTitle(db, project.id, fields.title),
     status: 'draft',
     number: fields.number ?? (isNumbered ? await takeNumber(tx, series) : null),
     date,

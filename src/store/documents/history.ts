@@ -12,6 +12,7 @@ import { found } from '../db/errors';
 import type { Database, Transaction } from '../db/store';
 import { isCurrentLogo, logoColumns } from '../directory/logo';
 import { documents, logos, printables, sentCopies } from '../schema';
+import { getAcceptedLogo } from './accepted';
 import { getDocumentContext } from './context';
 import { getHeader, getLineRows } from './read';
 
@@ -60,13 +61,14 @@ export async function keepCopy(
   copy: { documentId: string; event: CopySummary['event']; printable: Printable },
 ): Promise<string> {
   const copyId = newId();
-  const logo = await db.select({ id: logos.id }).from(logos).where(isCurrentLogo).get();
+  const accepted = await getAcceptedLogo(db, copy.documentId);
+  const current = await db.select({ logoId: logos.id }).from(logos).where(isCurrentLogo).get();
   await db.insert(sentCopies).values({
     id: copyId,
     documentId: copy.documentId,
     event: copy.event,
     printableId: await storePrintable(db, { ...copy, id: copyId }),
-    logoId: logo?.id,
+    logoId: (copy.event === 'sent' && accepted ? accepted : current)?.logoId,
     createdAt: now,
     fingerprint: copy.printable.fingerprint,
     total: copy.printable.totals.find(({ kind }) => kind === 'total')?.amount.text ?? '',

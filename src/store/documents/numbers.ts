@@ -13,7 +13,7 @@ import { type CalendarDate, calendarDateOf } from '@/domain/numbers/calendar-dat
 
 import type { Database, Transaction } from '../db/store';
 import { getSettings, updateSettings } from '../directory/settings';
-import { documents, sentNumbers } from '../schema';
+import { deletions, documents, sentNumbers } from '../schema';
 
 // A number belongs to the document that has it and, once it has been sent, to that document for good.
 // Numbers that differ only in their letters' case are the same number.
@@ -22,6 +22,9 @@ interface Numbered {
   id: string;
   number: string | null;
 }
+
+/** A document in "Recently deleted" keeps its number, in case it is brought back. */
+const DELETED_NUMBERS = sql`SELECT value AS number FROM ${deletions}, json_each(numbers)`;
 
 /** SQLite's own LIKE and NOCASE know the case of ASCII letters only. */
 function inAnyCase(text: string): string {
@@ -45,7 +48,13 @@ export async function wasSentByAnother(db: Database, { id, number }: Numbered): 
 /** Whether the number is closed to the document with this id. */
 export async function isNumberTaken(db: Database, number: string, id = ''): Promise<boolean> {
   const others = and(isNumber(documents.number, number), ne(documents.id, id));
-  return (await db.$count(documents, others)) > 0 || wasSentByAnother(db, { id, number });
+  const deleted = await db.values(
+    sql`SELECT 1 FROM (${DELETED_NUMBERS}) WHERE number GLOB ${inAnyCase(number)}`,
+  );
+  return (
+    deleted.length + (await db.$count(documents, others)) > 0 ||
+    wasSentByAnother(db, { id, number })
+  );
 }
 
 export async function noteNumberSent(db: Database, { id, number }: Numbered) {
@@ -57,7 +66,8 @@ export async function noteNumberSent(db: Database, { id, number }: Numbered) {
 export async function takenCounts(db: Database, stem: string, lowest: number): Promise<number[]> {
   const rows = await db.values<[number]>(sql`
     SELECT DISTINCT cast(substr(number, ${[...stem].length + 1}) AS integer) AS count
-    FROM (SELECT number FROM ${documents} UNION ALL SELECT id FROM ${sentNumbers})
+    FROM (SELECT number FROM ${documents} UNION ALL SELECT id FROM ${sentNumbers}
+      UNION ALL ${DELETED_NUMBERS})
     WHERE number GLOB ${`${inAnyCase(stem)}*`} AND count >= ${lowest}
     ORDER BY count`);
   return rows.map(([count]) => count);

@@ -1,6 +1,6 @@
-import { and, desc, eq, gte, isNull, or, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, isNull, ne, not, or, type SQL, sql } from 'drizzle-orm';
 
-import { isForClient } from '@/domain/documents/kinds';
+import { isExtraWork, isForClient } from '@/domain/documents/kinds';
 import { type LineFields, newLine } from '@/domain/documents/line';
 import { addDays, type CalendarDate } from '@/domain/numbers/calendar-date';
 import { PRICED_FIELDS, priceDocument } from '@/domain/pricing/pricing';
@@ -9,6 +9,7 @@ import { isAmong, nestedRows } from '../db/bulk';
 import { matchesSearch, type Page } from '../db/search';
 import type { Database } from '../db/store';
 import { clients, documents, lines, projects } from '../schema';
+import { getAcceptedNames } from './accepted';
 import { isKindThat } from './read';
 
 /** How long an estimate that expired unanswered is still worth a call. */
@@ -62,9 +63,35 @@ export async function summariseDocuments(db: Database, where: SQL | undefined) {
   }));
 }
 
-export function listProjectDocuments(db: Database, projectId: string) {
-  return summariseDocuments(db, eq(documents.projectId, projectId));
+export async function listProjectDocuments(db: Database, projectId: string) {
+  return asAddressed(db, await summariseDocuments(db, eq(documents.projectId, projectId)));
 }
+
+/** An accepted document names the client who accepted it, whoever has the project now. */
+async function asAddressed(db: Database, summaries: DocumentSummary[]) {
+  const ids = summaries.filter(({ status }) => status === 'accepted').map(({ id }) => id);
+  if (ids.length === 0) return summaries;
+  const names = await getAcceptedNames(db, ids);
+  return summaries.map((it) => ({ ...it, clientName: names.get(it.id) ?? it.clientName }));
+}
+
+/** When a document was last sent or accepted. */
+const lastLeft = (table: string) =>
+  sql.raw(`coalesce(
+    (SELECT max(created_at) FROM sent_copies WHERE document_id = ${table}.id AND event = ${table}.status),
+    ${table}.updated_at)`);
+
+/** The client has answered by accepting another estimate for the job since this one was sent. */
+const isOvertaken = sql`EXISTS (
+  SELECT 1 FROM documents AS other INDEXED BY documents_by_project
+  WHERE other.project_id = documents.project_id AND other.kind = documents.kind
+    AND other.status = 'accepted' AND ${lastLeft('other')} >= ${lastLeft('documents')})`;
+
+/** Extra work waits for its own answer, on a finished job too. */
+const isStillOpen = and(
+  ne(projects.status, 'cancelled'),
+  or(isKindThat(isExtraWork), and(ne(projects.status, 'completed'), not(isOvertaken))),
+);
 
 /** Sent estimates: the soonest to expire first, then those with no limit, then the just expired. */
 export async function listWaitingEstimates(db: Database, today: CalendarDate, page: Page) {
@@ -72,9 +99,11 @@ export async function listWaitingEstimates(db: Database, today: CalendarDate, pa
   const waiting = await db
     .select({ id: documents.id })
     .from(documents)
+    .innerJoin(projects, eq(projects.id, documents.projectId))
     .where(
       and(
         isKindThat(isForClient),
+        isStillOpen,
         eq(status, 'sent'),
         or(isNull(validUntil), gte(validUntil, addDays(today, -DAYS_TO_CHASE))),
       ),
@@ -103,7 +132,7 @@ export async function findDocumentsByNumber(db: Database, query: string, limit: 
     )
     .orderBy(desc(number))
     .limit(limit);
-  return summariseInOrder(db, found);
+  return asAddressed(db, await summariseInOrder(db, found));
 }
 
 /** A page is chosen first and priced afterwards, so that no line outside it is read. */

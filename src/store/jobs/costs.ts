@@ -18,7 +18,13 @@ const JOB_FIELDS: { [Name in JobTable]: FieldTable<Row<Name>> | 'private' } = {
     nameSearch: 'internal',
     contactSearch: 'internal',
   },
-  projects: { ...FIELDS.project, ...STAMPS, isSample: 'internal', search: 'internal' },
+  projects: {
+    ...FIELDS.project,
+    ...STAMPS,
+    isSample: 'internal',
+    search: 'internal',
+    formerNames: 'internal',
+  },
   rooms: {
     id: 'internal',
     projectId: 'internal',

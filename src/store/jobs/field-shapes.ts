@@ -44,6 +44,7 @@ export const FIELD_SHAPES: FieldShapes = {
   createdAt: instant,
   updatedAt: instant,
   date,
+  formerNames: listOf(text),
   startDate: date,
   validUntil: date,
   neededBy: date,

@@ -12,6 +12,7 @@ import type { Pace } from '@/pacing/pace';
 
 import type { Transaction } from '../db/store';
 import { deleteUnusedRecipes, keepSoldMaterials } from '../ordering/deleted-items';
+import { staysSample } from '../samples/stays-sample';
 import { pricelists } from '../schema';
 import { reprice } from './prices';
 import { getPricelist } from './read';
@@ -45,7 +46,11 @@ export async function updatePricelist(
   fields: Partial<PricelistFields>,
 ) {
   const before = await getPricelist(tx.db, id);
-  await tx.db.update(pricelists).set(fields).where(eq(pricelists.id, id));
+  const isSample = staysSample(pricelists, fields.name ?? before.name);
+  await tx.db
+    .update(pricelists)
+    .set({ ...fields, isSample })
+    .where(eq(pricelists.id, id));
   // "My discount" counts only on what is bought.
   if (hasSupplier(before.kind) !== hasSupplier(fields.kind ?? before.kind)) await reprice(tx, id);
 }

@@ -1,18 +1,23 @@
+import { sign } from '@test/signing';
 import { addProject, openConnection, openTestStore } from '@test/sqlite';
 
 import { BLANK_ITEM } from '@/domain/catalogue/pricelist';
 import { isBuiltInUnit } from '@/domain/catalogue/units';
+import { removeLine } from '@/domain/documents/edits';
 import { LANGUAGES } from '@/i18n/languages';
 import { STRINGS } from '@/i18n/translator';
 
+import { listDeletions } from '../deleted/deletions';
 import { updateClient } from '../directory/clients';
 import { getProjectWithClient, updateProject } from '../directory/projects';
 import { getSettings } from '../directory/settings';
 import { createDocument, duplicateDocument } from '../documents/create';
 import { getDocument } from '../documents/read';
-import { addItem } from '../pricelists/items';
+import { saveDocument } from '../documents/save';
+import { addItem, updateItem } from '../pricelists/items';
 import { knownUnits } from '../pricelists/known-units';
-import { listPricelists } from '../pricelists/read';
+import { updatePricelist } from '../pricelists/lists';
+import { getItem, listPricelists } from '../pricelists/read';
 import { addSamples } from './add-samples';
 import { removeSamples } from './remove-samples';
 
@@ -46,7 +51,7 @@ test.each(LANGUAGES)('samples in %s come and go without a trace', async (languag
   expect((await column('SELECT unit FROM items')).every(isBuiltInUnit)).toBe(true);
   expect((await store.read(getSettings)).nextEstimateNumber).toBe(1);
 
-  await store.write(removeSamples);
+  expect(await store.write(removeSamples)).toEqual([]);
   expect(await everything()).toEqual(before);
 });
 
@@ -91,4 +96,45 @@ test('a sample that was given another name is the user’s', async () => {
   expect(await column('SELECT name FROM clients UNION SELECT name FROM projects')).toEqual([
     'Ann Lee',
   ]);
+});
+
+test('a signed estimate stays, with the sample client or with a real one', async () => {
+  const { project } = await loadSamples();
+  await sign(store, project.id);
+  const signed = await store.read(getDocument, project.id);
+  expect(await store.write(removeSamples)).toEqual(['Sample client', project.name]);
+  expect(await store.read(getDocument, project.id)).toEqual(signed);
+});
+
+test('a sample project that was moved to a real client stays', async () => {
+  const { project } = await loadSamples();
+  const { client } = await store.read(getProjectWithClient, await addProject(store));
+  await store.write(updateProject, project.id, { ...project, clientId: client.id });
+  expect(await store.write(removeSamples)).toEqual([project.name]);
+  expect(await column('SELECT id FROM documents')).toEqual([project.id]);
+});
+
+test('a renamed list stays whole, and of another the items that were repriced', async () => {
+  await loadSamples();
+  const [renamed, repriced] = await store.read(listPricelists);
+  await store.write(updatePricelist, renamed.id, { name: 'My rates' });
+  const [id] = await column(`SELECT id FROM items WHERE pricelist_id = '${repriced.id}'`);
+  await store.write(updateItem, id, { ...(await store.read(getItem, id)), unitPrice: 12_300 });
+
+  expect((await store.write(removeSamples)).sort()).toEqual(['My rates', repriced.name]);
+  expect(await column('SELECT item_count FROM pricelists ORDER BY name')).toEqual([
+    renamed.itemCount,
+    1,
+  ]);
+});
+
+test('an estimate that was only tried out can be brought back', async () => {
+  let clock = 0;
+  connection = openConnection();
+  store = await openTestStore({ connection, now: () => ++clock });
+  const { project } = await loadSamples();
+  const saved = await store.read(getDocument, project.id);
+  await store.write(saveDocument, saved, removeLine(saved.lines[1].id)(saved));
+  expect(await store.write(removeSamples)).toEqual([]);
+  expect(await store.read(listDeletions)).toMatchObject([{ kind: 'estimate', name: project.name }]);
 });

@@ -1,5 +1,6 @@
 export * from './history';
 export * from './backup';
+export * from './deletions';
 export * from './documents';
 export * from './ordering';
 export * from './pricelists';

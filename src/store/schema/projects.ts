@@ -34,6 +34,8 @@ export const projects = sqliteTable(
       .notNull()
       .references(() => clients.id, { onDelete: 'restrict' }),
     name: text().notNull(),
+    /** A sent document keeps its title, and these tell that it was an automatic one. */
+    formerNames: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
     siteAddress: optionalText(),
     status: text({ enum: PROJECT_STATUSES }).notNull(),
     startDate: text(),

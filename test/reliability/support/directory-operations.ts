@@ -3,11 +3,13 @@ import { eq } from 'drizzle-orm';
 import { planReimport } from '@/domain/catalogue/reimport';
 import measure from '@/i18n/locales/en/measure.json';
 import samples from '@/i18n/locales/en/samples.json';
+import { undoDeletion } from '@/store/deleted/bring-back';
 import { createClient, deleteClient, updateClient } from '@/store/directory/clients';
 import { setLogo } from '@/store/directory/logo';
 import { createProject, deleteProject, updateProject } from '@/store/directory/projects';
 import { saveRoom } from '@/store/directory/rooms';
 import { updateSettings } from '@/store/directory/settings';
+import { deleteDocument } from '@/store/documents/delete';
 import { saveRecipe } from '@/store/ordering/recipes';
 import { addItem, deleteItem, updateItem } from '@/store/pricelists/items';
 import { createPricelist, deletePricelist, reimportPricelist } from '@/store/pricelists/lists';
@@ -61,6 +63,25 @@ export const DIRECTORY_OPERATIONS = {
       for (const key in documents) if (documents[key].projectId === id) delete documents[key];
     }
     return id && { run: [deleteProject, id], effect };
+  },
+  'bring back what was deleted': ({ r, tables }) =>
+    tables.deletions.length > 0 && {
+      run: [undoDeletion, r.pick(tables.deletions).id],
+      // Extra work cannot return to an estimate that is no longer accepted.
+      mayRefuse: true,
+      effect: 'bringsBack',
+    },
+  'delete an estimate that lists were made from'({ r, model }) {
+    const all = Object.values(model.documents);
+    const children = (id) => all.filter(({ parentId }) => parentId === id);
+    const hasOnlyLists = (_, id) =>
+      children(id).length > 0 && children(id).every(({ kind }) => kind !== 'extra');
+    const id = anyId(r, model.documents, hasOnlyLists);
+    function effect({ documents }) {
+      delete documents[id];
+      for (const list of Object.values(documents)) if (list.parentId === id) list.parentId = null;
+    }
+    return id && { run: [deleteDocument, id], effect };
   },
   'add a room'({ r, model }) {
     const id = anyId(r, model.projects);

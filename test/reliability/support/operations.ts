@@ -49,6 +49,11 @@ export async function fullBusiness(device) {
     (await unusedColumns(device)).every((name) => name.endsWith('.is_sample'));
   for (let seed = 8; seed < 48 && !(await isFull()); seed++) {
     await growBusiness(device, { seed, rounds: 1 });
+    if ((await survey(device)).deletions.length > 0) continue;
+    await growBusiness(device, {
+      rounds: 1,
+      names: ['delete an estimate that lists were made from'],
+    });
   }
   return growBusiness(device, { rounds: 1, names: ['add the samples'] });
 }

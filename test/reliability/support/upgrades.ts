@@ -1,6 +1,8 @@
 import { MIGRATIONS } from '@/store/db/migrate';
 
-const statements = MIGRATIONS[0].split('--> statement-breakpoint').map((sql) => sql.trim());
+const statements = MIGRATIONS.flatMap((migration) =>
+  migration.replace(/^-- .*/gm, '').split('--> statement-breakpoint'),
+).map((sql) => sql.trim());
 
 /** What drizzle-kit writes for a changed default: a new table, the rows copied, the old one dropped. */
 function rebuild(table, change) {
@@ -8,6 +10,9 @@ function rebuild(table, change) {
   return [
     'PRAGMA foreign_keys=OFF;',
     change(create).replace(table, `__new_${table}`),
+    ...statements
+      .filter((sql) => sql.startsWith(`ALTER TABLE \`${table}\` ADD`))
+      .map((sql) => sql.replace(table, `__new_${table}`)),
     `INSERT INTO __new_${table} SELECT * FROM ${table};`,
     `DROP TABLE ${table};`,
     `ALTER TABLE __new_${table} RENAME TO ${table};`,

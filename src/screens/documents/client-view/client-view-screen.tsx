@@ -14,8 +14,8 @@ import { useChangeStatus } from '@/parts/document/use-change-status';
 import { usePrintable } from '@/parts/document/use-printable';
 import { useReadyCheck } from '@/parts/document/use-ready-check';
 import { type DocumentProps, withDocument } from '@/parts/document/with-document';
-import { getLogo } from '@/store/directory/logo';
 import { hideCosts } from '@/store/directory/settings';
+import { getDocumentLogo } from '@/store/documents/accepted';
 import { getDocumentContext } from '@/store/documents/context';
 import { declareLanguage } from '@/ui/controls/access';
 import { Button } from '@/ui/controls/button';
@@ -64,7 +64,7 @@ function InClientsHands(props: DocumentProps & Params & { printable: Printable }
   const { open, state, printable, waived = '' } = props;
   const { header } = state.document;
   const { t } = useLocale();
-  const logo = useRead(getLogo);
+  const logo = useRead(getDocumentLogo, header.id);
   const clientName = useRead(getDocumentContext, header.id)?.client.name;
   const { doubts } = useReadyCheck(open);
   const changeStatus = useChangeStatus(open);

@@ -12,6 +12,7 @@ import { useNavigator } from '@/data/navigation';
 import { useStore } from '@/data/reads';
 import { isReadOnly, nextStatuses } from '@/domain/documents/document';
 import { isForClient } from '@/domain/documents/kinds';
+import { useDeleteQuestion } from '@/parts/directory/use-delete-question';
 import { useStatusChange } from '@/parts/document/use-status-change';
 import type { DocumentProps } from '@/parts/document/with-document';
 import { duplicateDocument } from '@/store/documents/create';
@@ -39,6 +40,7 @@ export function useEditorMenu({ open, state }: DocumentProps, allowLeaving: () =
   const store = useStore();
   const dialogs = useDialogs();
   const navigation = useNavigator();
+  const askToDelete = useDeleteQuestion();
   const moveTo = useStatusChange(open);
   const dealActions = useDealActions(state.document);
   const sharingActions = useSharingActions(open, id);
@@ -56,11 +58,7 @@ export function useEditorMenu({ open, state }: DocumentProps, allowLeaving: () =
   }
 
   async function remove() {
-    const question = {
-      title: t('editor.delete.title', { title }),
-      message: t('editor.delete.message'),
-    };
-    if (!(await dialogs.confirmDelete(question))) return;
+    if (!(await askToDelete('documents', id, title))) return;
     await store.write(deleteDocument, id);
     allowLeaving();
     navigation.goBack();

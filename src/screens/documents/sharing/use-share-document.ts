@@ -12,7 +12,7 @@ import { showFailure } from '@/parts/common/failure';
 import { useMakePrintable } from '@/parts/document/use-printable';
 import { useReadyCheck } from '@/parts/document/use-ready-check';
 import type { ShareOutcome } from '@/platform/outgoing';
-import { getLogo } from '@/store/directory/logo';
+import { getDocumentLogo } from '@/store/documents/accepted';
 import { numberOrder, returnOrderNumber } from '@/store/documents/order-number';
 import { recordSending, undoSending } from '@/store/documents/status';
 import { type Option, useDialogs } from '@/ui/overlays/dialogs';
@@ -68,7 +68,7 @@ export function useShareDocument(open: OpenDocument) {
     const record = () => markSent(id, printable);
     let outcome: ShareOutcome = 'cancelled';
     try {
-      outcome = await send(format, printable, await store.read(getLogo), record);
+      outcome = await send(format, printable, await store.read(getDocumentLogo, id), record);
     } finally {
       if (taken && outcome === 'cancelled') await store.write(returnOrderNumber, taken);
     }

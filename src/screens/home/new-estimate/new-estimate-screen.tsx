@@ -5,6 +5,7 @@ import { object } from 'yup';
 
 import { useStore } from '@/data/reads';
 import { defaultProjectName } from '@/domain/directory/project';
+import { useNamesakeQuestion } from '@/parts/directory/use-namesake-question';
 import { useOpenNewDocument } from '@/parts/document/use-open-new-document';
 import type { ClientSummary } from '@/store/directory/clients';
 import { type EstimateStart, startEstimate } from '@/store/directory/start-estimate';
@@ -18,7 +19,6 @@ import { useLocale } from '@/ui/theme/locale';
 
 import { ChosenClient } from './chosen-client';
 import { ClientSuggestions } from './client-suggestions';
-import { useNamesakeQuestion } from './use-namesake-question';
 
 const BLANK: EstimateStart = {
   clientId: null,
@@ -37,6 +37,8 @@ export function NewEstimateScreen(): ReactNode {
   const openNewDocument = useOpenNewDocument();
   const askAboutNamesakes = useNamesakeQuestion();
   const [client, setClient] = useState<ClientSummary | null>(null);
+  // A known client needs no phone or email, but what was typed stays in sight and is saved.
+  const [hasTypedContact, setHasTypedContact] = useState(false);
   const { text, requiredText, email } = fieldRules(t);
   const { control, submit, setValue, getValues } = useScreenForm({
     values: BLANK,
@@ -61,8 +63,7 @@ export function NewEstimateScreen(): ReactNode {
     setValue('clientName', chosen?.name ?? '', { shouldValidate: chosen !== null });
     setValue('clientId', chosen?.id ?? null);
     setValue('projectId', null);
-    // The field goes with the choice, so it could not be corrected.
-    if (!email.isValidSync(getValues('email'))) setValue('email', '');
+    setHasTypedContact(getValues('phone') !== '' || getValues('email') !== '');
     setClient(chosen);
   }
 
@@ -94,6 +95,10 @@ export function NewEstimateScreen(): ReactNode {
             autoFocus
           />
           <ClientSuggestions typed={clientName} onChoose={choose} />
+        </>
+      )}
+      {(!client || hasTypedContact) && (
+        <>
           <FormText
             control={control}
             name="phone"

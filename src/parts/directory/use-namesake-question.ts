@@ -2,10 +2,11 @@ import User from 'lucide-react-native/icons/user';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 
 import { useStore } from '@/data/reads';
-import { describeClient } from '@/parts/directory/client-row';
 import { type ClientSummary, listNamesakes } from '@/store/directory/clients';
 import { useDialogs } from '@/ui/overlays/dialogs';
 import { useLocale } from '@/ui/theme/locale';
+
+import { describeClient } from './client-row';
 
 /**
  * Two people can share a name, so a known one is neither taken nor doubled unasked. The answer is
