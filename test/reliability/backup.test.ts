@@ -5,6 +5,7 @@ import { newLine } from '@/domain/documents/line';
 import { priceDocument } from '@/domain/pricing/pricing';
 import { makeBackup } from '@/store/backup/backup';
 import { listSnapshots } from '@/store/backup/snapshots';
+import { forgetExpiredDeletions } from '@/store/deleted/deletions';
 import { deleteProject } from '@/store/directory/projects';
 import { getSettings, updateSettings } from '@/store/directory/settings';
 import { createDocument } from '@/store/documents/create';
@@ -13,7 +14,7 @@ import { createPricelist, deletePricelist } from '@/store/pricelists/lists';
 import { listItems } from '@/store/pricelists/read';
 
 import { addProject } from '../sqlite';
-import { newDevice, removeDevices } from './support/device';
+import { DAY, newDevice, removeDevices } from './support/device';
 import { dump, expectSame, report, unusedColumns } from './support/dump';
 import { backupOf, restoreFrom } from './support/files';
 import { fullBusiness, growBusiness } from './support/operations';
@@ -113,10 +114,12 @@ test('references are enforced after a restore as before it', async () => {
   expect(await dump(device)).toMatchObject({ documents: [], lines: [], rooms: [] });
 });
 
-test('a backup holds nothing of a deleted record', async () => {
+test('a backup holds nothing of a record that was deleted a month ago', async () => {
   const device = await newDevice().launch();
   const notes = 'The key is under the mat. '.repeat(500);
   await device.store.write(deleteProject, await addProject(device.store, { notes }));
+  device.time += 31 * DAY;
+  await forgetExpiredDeletions(device.store);
   expect(Buffer.from(await backupOf(device)).includes('under the mat')).toBe(false);
 });
 

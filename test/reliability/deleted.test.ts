@@ -10,7 +10,6 @@ import { deleteProject, getProject, updateProject } from '@/store/directory/proj
 import { updateSettings } from '@/store/directory/settings';
 import { getDocumentLogo } from '@/store/documents/accepted';
 import { createDocument } from '@/store/documents/create';
-import { createExtraWork } from '@/store/documents/create-extra';
 import { deleteDocument } from '@/store/documents/delete';
 import { getHeader } from '@/store/documents/read';
 import { changeStatus } from '@/store/documents/status';
@@ -47,7 +46,7 @@ async function signedJob() {
   await store.write(setLogo, LOGO);
   const estimateId = await create({ kind: 'estimate' });
   await sign(store, estimateId);
-  const extraId = await store.write(createExtraWork, estimateId, 'Porch');
+  const extraId = await create({ kind: 'extra', parentId: estimateId, title: 'Porch' });
   await sign(store, extraId, 'Tom Lee');
   const listId = await create({ kind: 'material', parentId: estimateId, supplier: 'Depot' });
   await store.write(changeStatus, listId, 'ordered');
@@ -143,7 +142,8 @@ test('what is deleted is in no search, figure or job file, and keeps its number'
 });
 
 test('it overwrites nothing that a job file has brought meanwhile', async () => {
-  const { device, store, projectId } = await signedJob();
+  const { device, store, create, projectId } = await signedJob();
+  await create({ kind: 'estimate' });
   const file = await makeJobFile(device, store, projectId, { withCosts: true });
   await store.write(deleteProject, projectId);
   await receiveJob(device, file);
@@ -153,10 +153,11 @@ test('it overwrites nothing that a job file has brought meanwhile', async () => 
 
   const colleague = await newDevice({ name: 'b' }).launch();
   const theirs = await addProject(colleague.store);
+  await colleague.store.write(updateSettings, { nextEstimateNumber: 3 });
   await colleague.store.write(createDocument, { projectId: theirs, kind: 'estimate', title: '' });
   await receiveJob(device, await makeJobFile(colleague, colleague.store, theirs, {}));
   expect((await bringBack(device, store, id)).renumbered).toEqual([
-    { number: 'E-2027-0001', newNumber: 'E-2027-0001/2' },
+    { number: 'E-2027-0003', newNumber: 'E-2027-0003/2' },
   ]);
 });
 
