@@ -117,7 +117,8 @@ export function ItemBrowser(props: Props) {
       <List
         ref={list}
         data={rows}
-        keyExtractor={({ id }) => id}
+        // By place, so that a new search rewrites the rows in view and need not mount them again.
+        keyExtractor={(_item, index) => `${index}`}
         onEndReached={loadMore}
         ListEmptyComponent={rows ? <NoMatches /> : null}
         renderItem={renderItem}

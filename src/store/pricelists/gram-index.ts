@@ -6,12 +6,10 @@ import type { Pace } from '@/pacing/pace';
 
 import { upsertRows } from '../db/bulk';
 import type { Database } from '../db/store';
-import { itemGrams, items, pricelists } from '../schema';
+import { itemGrams, items } from '../schema';
 import { isInScope, LIST_ORDER, type ListScope } from './read';
 
 const GRAM_LENGTH = 3;
-/** Beyond the rarest few grams of a query, another one rules out little. */
-const GRAMS_USED = 4;
 const ITEMS_PER_STEP = 1_000;
 /** The entries of a whole trade catalogue would not fit in a phone's memory. */
 const STEPS_PER_SAVE = 10;
@@ -83,74 +81,48 @@ export async function rebuildIndex(db: Database, pricelistId: string, pace?: Pac
   await grams.save(db, pricelistId);
 }
 
-/** The start of a gram that every match holds, and about how many items of a list hold it. */
-interface Clue {
-  start: string;
-  itemCount: number;
-}
+/** A clue that more than one item in this many holds is slower to follow than reading the list. */
+const ITEMS_PER_HOLDER = 8;
 
-/** A list that may hold all the words, with the clues that narrow it down the most. */
-export interface ListToSearch {
-  id: string;
-  clues: readonly Clue[];
-}
-
-/** The lists in scope that may hold all the words, in their order. It takes one statement. */
-export async function listsToSearch(
-  db: Database,
+/**
+ * A select of the first `limit` items of each list that meet a condition, where all of those hold
+ * these words. It gives their `item_row`, and their `place` in the order of lists and items.
+ *
+ * Each list follows its clue: the rarest start of a gram that every match must hold.
+ */
+export function firstMatches(
   scope: ListScope,
   words: readonly string[],
-): Promise<ListToSearch[]> {
-  const starts = [...new Set(words.flatMap(startsOf))];
-  const rows = await db.values<[string, number, string]>(sql`
-    SELECT ${pricelists.id}, ${pricelists.itemCount}, (
-      SELECT json_group_array(json_object('start', start.value, 'itemCount', (
-        SELECT total(${itemGrams.itemCount}) FROM ${itemGrams}
-        WHERE ${startsWith(sql`${pricelists.id}`, sql`start.value`)}
-      ))) FROM json_each(${JSON.stringify(starts)}) AS start
-    )
-    FROM ${pricelists} WHERE ${isInScope(scope) ?? sql`true`} ORDER BY ${sql.join(LIST_ORDER, sql`,`)}`);
+  condition: SQL | undefined,
+  limit: number,
+): SQL {
+  const starts = JSON.stringify([...new Set(words.flatMap(startsOf))]);
+  const firstAmong = (source: SQL) => sql`(
+    SELECT json_group_array(item_row) FROM (
+      SELECT items.rowid AS item_row FROM ${source}
+      WHERE ${and(sql`items.pricelist_id = clue.list_id`, condition)}
+      ORDER BY items.position LIMIT ${limit}))`;
+  const candidates = sql`(
+    SELECT DISTINCT sum(gap.value) OVER (PARTITION BY item_grams.id ORDER BY gap.key) AS position
+    FROM item_grams, json_each(item_grams.gaps) AS gap
+    WHERE ${startsWith(sql`clue.list_id`, sql`clue.start`)}
+  ) AS candidate CROSS JOIN items ON items.position = candidate.position`;
 
-  return rows.flatMap(([id, listSize, json]) => {
-    const clues = (JSON.parse(json) as Clue[]).sort((a, b) => a.itemCount - b.itemCount);
-    const isRuledOut = listSize === 0 || clues[0]?.itemCount === 0;
-    return isRuledOut ? [] : [{ id, clues: spread(clues, words, listSize) }];
-  });
-}
-
-/** How many index entries `candidates` would read for this list. */
-export function entriesToRead({ clues }: ListToSearch): number {
-  return clues.reduce((sum, { itemCount }) => sum + itemCount, 0);
-}
-
-/** For each list, the positions of the items that hold all its clues, or undefined if it has no clues. */
-export async function candidates(db: Database, lists: readonly ListToSearch[]) {
-  const wanted = lists.flatMap(({ id, clues }) => clues.map(({ start }) => [id, start]));
-  const rows =
-    wanted.length === 0
-      ? []
-      : await db.values<[string, string, string]>(sql`
-          SELECT clue.value ->> 0, clue.value ->> 1, ${itemGrams.gaps}
-          FROM json_each(${JSON.stringify(wanted)}) AS clue
-          CROSS JOIN ${itemGrams} ON ${startsWith(sql`(clue.value ->> 0)`, sql`(clue.value ->> 1)`)}`);
-
-  return lists.map(({ id, clues }) => {
-    let remaining: Set<number> | undefined;
-    for (const clue of clues) {
-      const holding = new Set<number>();
-      for (const [, , gaps] of rows.filter(
-        ([list, start]) => list === id && start === clue.start,
-      )) {
-        let position = 0;
-        for (const gap of JSON.parse(gaps) as number[]) {
-          position += gap;
-          if (remaining?.has(position) ?? true) holding.add(position);
-        }
-      }
-      remaining = holding;
-    }
-    return { id, positions: remaining && [...remaining] };
-  });
+  // Beside min(), SQLite takes the other columns from the row that has the least.
+  return sql`
+    SELECT hit.value AS item_row, clue.rank * ${limit} + hit.key AS place
+    FROM (
+      SELECT pricelists.id AS list_id, pricelists.item_count, start.value AS start,
+        row_number() OVER (ORDER BY ${sql.join(LIST_ORDER, sql`,`)}) AS rank,
+        min((SELECT total(item_grams.item_count) FROM item_grams
+          WHERE ${startsWith(sql`pricelists.id`, sql`start.value`)})) AS holders
+      FROM pricelists LEFT JOIN json_each(${starts}) AS start
+      WHERE ${isInScope(scope) ?? sql`true`} GROUP BY pricelists.id
+    ) AS clue
+    CROSS JOIN json_each(CASE
+      WHEN clue.start IS NOT NULL AND clue.holders * ${ITEMS_PER_HOLDER} <= clue.item_count
+      THEN ${firstAmong(candidates)} ELSE ${firstAmong(sql`items`)}
+    END) AS hit`;
 }
 
 function startsOf(word: string): string[] {
@@ -158,16 +130,7 @@ function startsOf(word: string): string[] {
   return grams.slice(0, Math.max(1, grams.length - GRAM_LENGTH + 1));
 }
 
-/** The rarest clue of each word, then the rarest others. One that most items hold is no help. */
-function spread(rarestFirst: readonly Clue[], words: readonly string[], listSize: number): Clue[] {
-  const telling = rarestFirst.filter(({ itemCount }) => itemCount < listSize);
-  const ofWords = words.flatMap((word) => telling.find(({ start }) => word.includes(start)) ?? []);
-  return [...new Set([...ofWords, ...telling])].slice(0, Math.max(GRAMS_USED, ofWords.length));
-}
-
-function startsWith(pricelistId: SQL, start: SQL) {
-  return and(
-    sql`${itemGrams.pricelistId} = ${pricelistId}`,
-    sql`${itemGrams.gram} BETWEEN ${start} AND ${start} || ${LAST_CHARACTER}`,
-  );
+function startsWith(pricelistId: SQL, start: SQL): SQL {
+  return sql`item_grams.pricelist_id = ${pricelistId}
+    AND item_grams.gram BETWEEN ${start} AND ${start} || ${LAST_CHARACTER}`;
 }
