@@ -173,7 +173,7 @@ test('it goes through the migrations that came after it was deleted', async () =
     migrations: [...MIGRATIONS, later],
   }).launch();
   await bringBack(device, device.store, (await deleted(device))[0].id);
-  expect((await dump(device)).lines.map(({ remark }) => remark)).toEqual(['upgraded', 'upgraded']);
+  expect((await dump(device)).lines.map(({ remark }) => remark)).toEqual(Array(3).fill('upgraded'));
 });
 
 test('it is kept for 30 days', async () => {

@@ -59,7 +59,7 @@ test('every table and column is accounted for', async () => {
     open: `createdAt updatedAt length width height openings discountRate discountAmount agreedTotal
       agreedSubtotal vatRate depositRate signature position quantity unitPrice measurements
       creditAmount packSize delivered printable decimals taxParts depth choice formerNames
-      earlierDiscountAmount rounding`,
+      earlierDiscountAmount rounding materialShare`,
     private: 'cost sourceCost sourcePrice labourCost ingredients choices',
   };
   const columns = Object.values(JOB_TABLES).flatMap((table) =>

@@ -9,6 +9,7 @@ import { type Database, databaseOn, type Store, type Transaction } from '../db/s
 import { touchProject } from '../directory/projects';
 import { currentTitle } from '../directory/titles';
 import { checkExtraWork } from '../documents/extras';
+import { isNumber } from '../documents/numbers';
 import { getHeader } from '../documents/read';
 import { deletions, documents, type Rows } from '../schema';
 import { type Deletable, NEWEST_FIRST, readContents, SCHEMA_VERSION } from './deletions';
@@ -119,7 +120,7 @@ const asFormerLogo = (logo: Rows[string][number]) => ({ ...logo, is_current: 0 }
 async function withFreeNumbers(db: Database, rows: Rows, back: BroughtBack): Promise<Rows> {
   if (!rows.documents) return rows;
   const isTaken = async (number: string) =>
-    (await db.$count(documents, eq(documents.number, number))) > 0;
+    (await db.$count(documents, isNumber(documents.number, number))) > 0;
   const free = [];
   for (const row of rows.documents) {
     const { number } = row;
