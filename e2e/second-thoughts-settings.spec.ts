@@ -129,6 +129,7 @@ test('a sent number never returns, and the count can start again in a new year',
   await user.tap('Save');
   await app.editor.chooseFromMenu('Mark as sent');
   await user.see('e-2026-0002 · Sent');
+  await user.settle();
   await app.editor.chooseFromMenu('Delete');
   await user.tap('Delete');
   await user.seeNo('e-2026-0002 · Sent');
@@ -156,17 +157,29 @@ test('extra work that is left empty uses no number and does not hold up Reopen',
   user,
   app,
 }) => {
+  async function acceptAndAddExtra() {
+    await app.editor.chooseFromMenu('Mark as sent');
+    await user.see(/-0001 · Sent$/);
+    await user.settle();
+    await app.editor.chooseFromMenu('Mark accepted');
+    await user.tap('Add extra work');
+    await user.see('Credit dropped work');
+  }
   const estimate = await writeEstimate({ page, user, app }, 'Hall', '100');
-  await app.editor.chooseFromMenu('Mark as sent');
-  await app.editor.chooseFromMenu('Mark accepted');
-  await user.tap('Add extra work');
-  await user.see('Credit dropped work');
+  await acceptAndAddExtra();
   await page.goto(estimate);
   await user.tap('Reopen as draft');
   await user.see(/-0001 · Draft$/);
 
-  await app.editor.chooseFromMenu('Mark as sent');
-  await app.editor.chooseFromMenu('Mark accepted');
+  await acceptAndAddExtra();
+  await user.tap('Back');
+  await user.see('Add extra work');
+  await user.settle();
+  await page.goto('./');
+  await user.tap(/^Hall/);
+  await user.see('Estimates');
+  await user.seeNo(/^Extra work/);
+  await page.goto(estimate);
   await user.tap('Add extra work');
   await user.tap('Add custom line');
   await app.editor.writeLine({ description: 'Rail', quantity: '1', price: '20' });

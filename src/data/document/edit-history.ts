@@ -34,9 +34,16 @@ export function redo(history: EditHistory): EditHistory {
  * Takes up a change that was no edit, such as being sent. A changed header is carried into every
  * step, so that undo goes on working and never takes that change back.
  */
-export function rebase({ past, document, future }: EditHistory, stored: Document): EditHistory {
+export function rebase(history: EditHistory, stored: Document): EditHistory {
+  const { document } = history;
   if (stored.lines !== document.lines || isReadOnly(stored.header)) return startHistory(stored);
-  const changes = changedFields(document.header, stored.header);
+  return { ...carryHeader(history, document, stored), document: stored };
+}
+
+/** The same steps, each with what changed between these two headers. */
+export function carryHeader(history: EditHistory, from: Document, to: Document): EditHistory {
+  const changes = changedFields(from.header, to.header);
   const carry = ({ header, lines }: Document) => ({ header: { ...header, ...changes }, lines });
-  return { past: past.map(carry), document: stored, future: future.map(carry) };
+  const { past, document, future } = history;
+  return { past: past.map(carry), document: carry(document), future: future.map(carry) };
 }

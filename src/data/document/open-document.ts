@@ -7,7 +7,15 @@ import { changesDocument, getDocument } from '@/store/documents/read';
 import { saveDocument } from '@/store/documents/save';
 
 import { keepUnchanged } from '../keep-unchanged';
-import { type EditHistory, rebase, record, redo, startHistory, undo } from './edit-history';
+import {
+  carryHeader,
+  type EditHistory,
+  rebase,
+  record,
+  redo,
+  startHistory,
+  undo,
+} from './edit-history';
 import {
   type FieldKey,
   hasInvalidText,
@@ -112,8 +120,11 @@ export class OpenDocument {
     this.saving = this.saving.then(async () => {
       const { document } = this.state;
       try {
-        if (document !== this.saved) await this.store.write(this.saveChanges, this.saved, document);
+        const isRenumbered =
+          document !== this.saved &&
+          (await this.store.write(this.saveChanges, this.saved, document));
         this.saved = document;
+        if (isRenumbered) this.refresh().catch(() => undefined);
         if (this.state.saveError) this.publish({ saveError: null });
       } catch (error) {
         this.publish({ saveError: asStoreError(error) });
@@ -142,7 +153,8 @@ export class OpenDocument {
     if (stored === saved || this.state.saveError) return;
     if (this.state.document !== saved) return this.refresh();
     this.saved = stored;
-    this.endTyping();
+    if (stored.lines !== saved.lines || isReadOnly(stored.header)) this.endTyping();
+    if (this.typing) this.typing.before = carryHeader(this.typing.before, saved, stored);
     const invalidText = withoutHiddenFields(this.state.invalidText, stored);
     this.publish({ ...rebase(this.state, stored), invalidText });
   }

@@ -1,5 +1,5 @@
 import { PERCENT_UNIT } from '../catalogue/units';
-import type { DocumentHeader, TaxPart } from '../documents/document';
+import { type DocumentHeader, partsInForce, type TaxPart } from '../documents/document';
 import type { Line } from '../documents/line';
 import { counting, outline } from '../documents/outline';
 import { type Cents, divideRounded, type Percent } from '../numbers/decimal';
@@ -180,10 +180,9 @@ export function totalsOf(
 }
 
 /** Each part of a tax is rounded by itself. A line with another rate has that one tax. */
-export function taxedAt(rate: Percent, net: Cents, { vatRate, taxParts }: PricingTerms): RateTotal {
-  const isInParts =
-    rate > 0 && rate === vatRate && rate === taxParts.reduce((sum, part) => sum + part.rate, 0);
-  const parts = isInParts ? taxParts : [{ name: '', rate }];
+export function taxedAt(rate: Percent, net: Cents, terms: PricingTerms): RateTotal {
+  const named = rate === terms.vatRate ? partsInForce(terms) : [];
+  const parts = named.length > 0 ? named : [{ name: '', rate }];
   return {
     rate,
     net,

@@ -4,10 +4,15 @@ import { duplicateDocument } from './create';
 import { getHeader } from './read';
 import { updateHeader } from './save';
 
-export async function copyToProject(tx: Transaction, id: string, projectId: string) {
+export async function copyToProject(
+  tx: Transaction,
+  id: string,
+  projectId: string,
+  currency?: string,
+) {
   const { db } = tx;
   const original = await getHeader(db, id);
-  const copyId = await duplicateDocument(tx, id, projectId);
+  const copyId = await duplicateDocument(tx, id, projectId, currency);
   if (original.projectId === projectId) return copyId;
   const [from, to] = [await getNames(db, original.projectId), await getNames(db, projectId)];
   const title = titleOfCopy(original.title, from, to);

@@ -5,7 +5,7 @@ import { isExtraWork } from '@/domain/documents/kinds';
 import type { Database, Transaction } from '../db/store';
 import { documents, lines, sentCopies } from '../schema';
 import { giveNumberBack, takeNumber } from './numbers';
-import { isKindThat } from './read';
+import { getHeader, isKindThat } from './read';
 
 // "Add extra work" is easily tapped and left. So extra work counts only once it has a line: until then
 // it has no number, and does not keep its estimate from being reopened or deleted.
@@ -38,9 +38,15 @@ export function discardIfUntouched(tx: Transaction, id: string) {
   return discard(tx, and(eq(documents.id, id), eq(documents.updatedAt, documents.createdAt)));
 }
 
-/** The number that extra work should have, now that it has gained its first line or lost its last. */
-export async function numberOfExtra(tx: Transaction, id: string, number: string | null) {
-  const isEmpty = (await listEmptyExtras(tx.db, eq(documents.id, id))).length > 0;
-  if (!isEmpty) return number ?? takeNumber(tx, 'estimates');
-  return (await giveNumberBack(tx, 'estimates', number)) ? null : number;
+/** For extra work that has gained its first line or lost its last. Says whether its number changed. */
+export async function renumberExtra(tx: Transaction, id: string): Promise<boolean> {
+  const isIt = eq(documents.id, id);
+  const { number: held } = await getHeader(tx.db, id);
+  const isEmpty = (await listEmptyExtras(tx.db, isIt)).length > 0;
+  const isDue = isEmpty ? await giveNumberBack(tx, 'estimates', held) : held === null;
+  if (isDue) {
+    const number = isEmpty ? null : await takeNumber(tx, 'estimates');
+    await tx.db.update(documents).set({ number }).where(isIt);
+  }
+  return isDue;
 }

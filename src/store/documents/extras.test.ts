@@ -1,5 +1,6 @@
 import { addProject, openTestStore } from '@test/sqlite';
 
+import { OpenDocument } from '@/data/document/open-document';
 import { addLines, changeHeader } from '@/domain/documents/edits';
 import { newLine } from '@/domain/documents/line';
 import { creditLines, replaceCredits } from '@/domain/pricing/credits';
@@ -159,4 +160,21 @@ test('rejected extra work cannot come back under an estimate in another currency
   await store.write(changeSettings, { currency: 'CHF' }, true);
   await moveTo(estimateId, 'sent', 'accepted');
   await expect(moveTo(id, 'draft')).rejects.toThrow('statusChange');
+});
+
+test('extra work takes a number with its first line, and gives it back with its last', async () => {
+  const id = await startExtra();
+  const open = new OpenDocument(store, await store.read(getDocument, id));
+  async function typeRail(typed) {
+    open.type('rail/unitPrice', typed);
+    await open.refresh();
+    const { header, lines } = await store.read(getDocument, id);
+    expect(open.getState().document.header.number).toBe(header.number);
+    return [header.number?.slice(-4), lines.length];
+  }
+  const rail = (unitPrice) => addLines([newLine('rail', { unitPrice })]);
+  expect(await typeRail(rail(10_000))).toEqual(['0002', 1]);
+  expect(await typeRail(rail(120_000))).toEqual(['0002', 1]);
+  expect(await typeRail('12x')).toEqual([undefined, 0]);
+  expect(await typeRail(rail(120_000))).toEqual(['0002', 1]);
 });

@@ -46,7 +46,7 @@ export async function wasSentByAnother(db: Database, { id, number }: Numbered): 
 }
 
 /** Whether the number is closed to the document with this id. */
-export async function isNumberTaken(db: Database, number: string, id = ''): Promise<boolean> {
+export async function isNumberTaken(db: Database, number: string, id: string): Promise<boolean> {
   const others = and(isNumber(documents.number, number), ne(documents.id, id));
   const deleted = await db.values(
     sql`SELECT 1 FROM (${DELETED_NUMBERS}) WHERE number GLOB ${inAnyCase(number)}`,
@@ -63,7 +63,7 @@ export async function noteNumberSent(db: Database, { id, number }: Numbered) {
 }
 
 /** The counts from `lowest` up that are not free after this stem, in ascending order. */
-export async function takenCounts(db: Database, stem: string, lowest: number): Promise<number[]> {
+async function takenCounts(db: Database, stem: string, lowest: number): Promise<number[]> {
   const rows = await db.values<[number]>(sql`
     SELECT DISTINCT cast(substr(number, ${[...stem].length + 1}) AS integer) AS count
     FROM (SELECT number FROM ${documents} UNION ALL SELECT id FROM ${sentNumbers}

@@ -4,6 +4,7 @@ import { planReimport } from '@/domain/catalogue/reimport';
 import measure from '@/i18n/locales/en/measure.json';
 import samples from '@/i18n/locales/en/samples.json';
 import { undoDeletion } from '@/store/deleted/bring-back';
+import { changeSettings } from '@/store/directory/change-settings';
 import { createClient, deleteClient, updateClient } from '@/store/directory/clients';
 import { setLogo } from '@/store/directory/logo';
 import { createProject, deleteProject, updateProject } from '@/store/directory/projects';
@@ -87,7 +88,10 @@ export const DIRECTORY_OPERATIONS = {
     const id = anyId(r, model.projects);
     return id && { run: [saveRoom, id, any.anyRoom(r)] };
   },
-  'change the settings': ({ r }) => ({ run: [updateSettings, any.anySettings(r)] }),
+  'change the settings': ({ r }) => ({
+    run: [changeSettings, any.anySettings(r), r.flag()],
+    sparesAllButDrafts: true,
+  }),
   'set the logo': ({ r }) => ({ run: [setLogo, any.anyLogo(r)] }),
 
   'import a pricelist'({ r }) {

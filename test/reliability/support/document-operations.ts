@@ -12,7 +12,7 @@ import { getDocumentContext } from '@/store/documents/context';
 import { createDocument, duplicateDocument } from '@/store/documents/create';
 import { createExtraWork } from '@/store/documents/create-extra';
 import { deleteDocument } from '@/store/documents/delete';
-import { listEmptyExtras } from '@/store/documents/empty-extras';
+import { discardIfUntouched, listEmptyExtras } from '@/store/documents/empty-extras';
 import { getCreditBasis } from '@/store/documents/extras';
 import { numberOrder } from '@/store/documents/order-number';
 import { getDocument } from '@/store/documents/read';
@@ -37,8 +37,10 @@ const english = createLocale('en');
 
 const isEstimate = ({ kind }) => kind === 'estimate' || kind === 'extra';
 const isExtra = ({ kind }) => kind === 'extra';
+const isNumberedEstimate = (document) => isEstimate(document) && document.number !== null;
 const isOpenEstimate = (document) =>
   isEstimate(document) && ['draft', 'sent'].includes(document.status);
+const isSameNumber = (a, b) => a !== null && a.toUpperCase() === b?.toUpperCase();
 const hasLines = ({ lines }) => lines.length > 0;
 const extrasOf = (model, id) =>
   Object.values(model.documents).filter((other) => isExtra(other) && other.parentId === id);
@@ -68,14 +70,22 @@ const editing = (choose, test) => async (user) => {
   const edited = edit(saved);
   const { number, status } = edited.header;
   const isTaken = Object.entries(model.documents).some(
-    ([other, document]) => other !== id && number !== null && document.number === number,
+    ([other, document]) => other !== id && isSameNumber(document.number, number),
   );
+  const isFirstLine = isExtra(saved.header) && number === null && saved.lines.length === 0;
   return {
     run: [saveDocument, saved, edited],
     refusal: status === 'accepted' ? 'estimateAccepted' : isTaken && 'numberTaken',
     mayRefuse: involvesExtras(model, id),
-    effect: (next) =>
-      Object.assign(next.documents[id], { number, lines: modelLines(edited.lines) }),
+    effect(next, isRenumbered) {
+      const document = Object.assign(next.documents[id], {
+        number,
+        lines: modelLines(edited.lines),
+      });
+      // Extra work takes a number with its first line, and may give it back with its last.
+      if (isFirstLine && hasLines(edited)) document.number = ANY_NEW_NUMBER;
+      else if (isRenumbered && isExtra(document) && !hasLines(edited)) document.number = null;
+    },
   };
 };
 
@@ -98,13 +108,14 @@ export const DOCUMENT_OPERATIONS = {
     const effect = (next, copyId) => (next.documents[copyId] = draft(projectId, kind, { lines }));
     return id && { run: [duplicateDocument, id], effect };
   },
-  'delete a document'({ r, model }) {
+  async 'delete a document'({ r, model, store }) {
     const id = anyId(r, model.documents);
+    const emptyExtras = id ? await emptyExtrasOf(store, id) : [];
     function effect({ documents }) {
-      delete documents[id];
+      for (const gone of [{ id }, ...emptyExtras]) delete documents[gone.id];
       for (const list of Object.values(documents)) if (list.parentId === id) list.parentId = null;
     }
-    const refusal = extrasOf(model, id).length > 0 && 'hasExtraWork';
+    const refusal = extrasOf(model, id).length > emptyExtras.length && 'hasExtraWork';
     return (
       id && { run: [deleteDocument, id], refusal, mayRefuse: involvesExtras(model, id), effect }
     );
@@ -129,9 +140,9 @@ export const DOCUMENT_OPERATIONS = {
     (document) => !isExtra(document),
   ),
   'type a number': editing(({ r, model }) => {
-    const inUse = model.documents[anyId(r, model.documents, isEstimate)].number;
-    return changeHeader({ number: r.pick([inUse, `X-${r.int(1, 1e9)}`]) });
-  }, isEstimate),
+    const inUse = model.documents[anyId(r, model.documents, isNumberedEstimate)].number;
+    return changeHeader({ number: r.pick([inUse, inUse.toLowerCase(), `X-${r.int(1, 1e9)}`]) });
+  }, isNumberedEstimate),
   'credit dropped work': editing(async ({ r, store, newId }, { header }) => {
     const basis = await store.read(getCreditBasis, header.parentId);
     const dropped = r.pick(creditableLines(basis).filter(({ remaining }) => remaining > 0));
@@ -204,6 +215,13 @@ export const DOCUMENT_OPERATIONS = {
   'order materials'({ r, tables }) {
     const estimate = r.pick(tables.order_choices);
     return estimate && { run: [makeOrderLists, estimate.id], effect: 'changesLists' };
+  },
+  'leave extra work'({ r, model, tables }) {
+    const id = anyId(r, model.documents, isExtra);
+    const row = tables.documents.find((document) => document.id === id);
+    const goes = id && !hasLines(model.documents[id]) && row.created_at === row.updated_at;
+    const effect = (next) => goes && delete next.documents[id];
+    return id && { run: [discardIfUntouched, id], effect };
   },
   'number an order'({ r, model }) {
     const id = anyId(r, model.documents, (it) => it.number === null && !isExtra(it));

@@ -105,7 +105,7 @@ export const anyListTerms = (r) => ({
 export const anySettings = (r) => ({
   ...texts(r, 'companyName', 'headerLines', 'taxNumber', 'taxName', 'noTaxNote', 'terms'),
   currency: r.pick(['CHF', 'EUR']),
-  numberPrefix: r.pick(['E', 'K']),
+  numberPrefix: r.pick(['E', 'e', 'K']),
   restartsYearly: r.flag(),
   vatRate: 20_000,
   taxParts: TAX_PARTS,

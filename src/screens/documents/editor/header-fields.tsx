@@ -1,15 +1,21 @@
 import type { OpenDocument } from '@/data/document/open-document';
 import { useFromDocument } from '@/data/document/use-document-state';
-import { changeDiscount, changeHeader } from '@/domain/documents/edits';
+import { useSettings } from '@/data/reads';
+import { isTaxSet } from '@/domain/directory/settings';
+import { type DocumentHeader, partsInForce, rateOfParts } from '@/domain/documents/document';
+import { changeDiscount, changeHeader, type Edit } from '@/domain/documents/edits';
 import { takesDiscount } from '@/domain/documents/kinds';
 import { isDiscountTooLarge } from '@/domain/documents/readiness';
 import { amountRule, NUMBER_RULES } from '@/domain/numbers/number-rules';
+import { describeParts } from '@/parts/common/money-fields';
 import { bindNumber, bindText } from '@/parts/document/bind-field';
+import { Button } from '@/ui/controls/button';
 import { DateField } from '@/ui/forms/fields/date-field';
 import { NumberField } from '@/ui/forms/fields/number-field';
 import { TextField } from '@/ui/forms/fields/text-field';
-import { Pair, Stack } from '@/ui/layout/layout';
+import { Pair, Spread, Stack } from '@/ui/layout/layout';
 import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
 
 export function RateFields({ open }: { open: OpenDocument }) {
   const { header, invalidText, subtotal, isTooLarge } = useFromDocument(open, (state) => ({
@@ -39,32 +45,71 @@ export function RateFields({ open }: { open: OpenDocument }) {
         : { discountRate: 0, discountAmount: BigInt(value ?? 0) },
     );
 
+  const settings = useSettings();
+  function toRate(rate: number | null): Edit {
+    // A field that is emptied before Settings has a rate waits for that rate again.
+    const setOwnership = changeHeader({ hasOwnRate: rate !== null || isTaxSet(settings) });
+    return (document) => setOwnership(changeHeader({ vatRate: rate ?? 0 })(document));
+  }
+  const hasParts = header.chargesTax && header.taxParts.length > 0;
+
   return (
-    <Pair>
-      {takesDiscount(header) && (
-        <NumberField
-          {...field}
-          label={t('totals.discount')}
-          suffix={isRate ? '%' : header.currency}
-          rule={isRate ? NUMBER_RULES.share : fixedRule}
-          error={isTooLarge ? tooLarge : undefined}
-          {...bindNumber(typing, `${header.id}/discount`, discount || null, toDiscount)}
-        />
-      )}
-      {header.chargesTax && (
-        <NumberField
-          {...field}
-          label={format.taxName(header.taxName)}
-          suffix="%"
-          rule={NUMBER_RULES.taxRate}
-          {...bindNumber(typing, `${header.id}/vatRate`, header.vatRate || null, (rate) =>
-            changeHeader({ vatRate: rate ?? 0 }),
-          )}
-        />
-      )}
-    </Pair>
+    <Stack gap="xs">
+      <Pair>
+        {takesDiscount(header) && (
+          <NumberField
+            {...field}
+            label={t('totals.discount')}
+            suffix={isRate ? '%' : header.currency}
+            rule={isRate ? NUMBER_RULES.share : fixedRule}
+            error={isTooLarge ? tooLarge : undefined}
+            {...bindNumber(typing, `${header.id}/discount`, discount || null, toDiscount)}
+          />
+        )}
+        {header.chargesTax && (
+          <NumberField
+            {...field}
+            label={hasParts ? t('settings.tax') : format.taxName(header.taxName)}
+            suffix="%"
+            rule={NUMBER_RULES.taxRate}
+            {...bindNumber(typing, `${header.id}/vatRate`, header.vatRate || null, toRate)}
+          />
+        )}
+      </Pair>
+      {hasParts && <TaxParts open={open} header={header} />}
+    </Stack>
   );
 }
+
+/** What the rate is made of, or that it has taken the place of the parts. */
+function TaxParts({ open, header }: { open: OpenDocument; header: DocumentHeader }) {
+  const locale = useLocale();
+  const { t } = locale;
+  const { id, vatRate, taxParts } = header;
+  if (partsInForce(header).length > 0) {
+    return (
+      <Text variant="caption" style={toTheRight}>
+        {describeParts(taxParts, locale)}
+      </Text>
+    );
+  }
+  function restoreParts() {
+    open.discardInvalidText(`${id}/vatRate`);
+    open.edit(changeHeader({ vatRate: rateOfParts(taxParts) }));
+  }
+  const parts = taxParts.map(({ name }) => name).join(' + ');
+  return (
+    <Spread
+      aside={
+        <Button variant="quiet" label={t('details.useParts', { parts })} onPress={restoreParts} />
+      }
+    >
+      {vatRate > 0 && <Text variant="detail">{t('details.oneTax')}</Text>}
+    </Spread>
+  );
+}
+
+const toTheRight = { textAlign: 'right' } as const;
 
 export function OrderFields({ open }: { open: OpenDocument }) {
   const { id, supplier, neededBy } = useFromDocument(open, ({ document }) => document.header);

@@ -11,8 +11,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useNavigator } from '@/data/navigation';
 import { useStore } from '@/data/reads';
 import { isReadOnly, nextStatuses } from '@/domain/documents/document';
-import { isForClient } from '@/domain/documents/kinds';
+import { isExtraWork, isForClient } from '@/domain/documents/kinds';
 import { useDeleteQuestion } from '@/parts/directory/use-delete-question';
+import { useCopyCurrency } from '@/parts/document/use-copy-currency';
 import { useStatusChange } from '@/parts/document/use-status-change';
 import type { DocumentProps } from '@/parts/document/with-document';
 import { duplicateDocument } from '@/store/documents/create';
@@ -41,6 +42,7 @@ export function useEditorMenu({ open, state }: DocumentProps, allowLeaving: () =
   const dialogs = useDialogs();
   const navigation = useNavigator();
   const askToDelete = useDeleteQuestion();
+  const currencyFor = useCopyCurrency();
   const moveTo = useStatusChange(open);
   const dealActions = useDealActions(state.document);
   const sharingActions = useSharingActions(open, id);
@@ -48,7 +50,11 @@ export function useEditorMenu({ open, state }: DocumentProps, allowLeaving: () =
 
   async function duplicate() {
     await open.settle();
-    navigation.replace('Editor', { id: await store.write(duplicateDocument, id) });
+    // A duplicate of extra work stays in the currency of its estimate.
+    const currency = isExtraWork(header) ? header.currency : await currencyFor(header);
+    if (!currency) return;
+    const copyId = await store.write(duplicateDocument, id, header.projectId, currency);
+    navigation.replace('Editor', { id: copyId });
     showToast({ message: t('editor.duplicated') });
   }
 
