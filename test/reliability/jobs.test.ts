@@ -50,7 +50,8 @@ async function siteAndOffice() {
 }
 
 test('every table and column is accounted for', async () => {
-  const staysAtHome = 'deletions item_grams items pricelists sent_numbers settings'.split(' ');
+  const staysAtHome =
+    'deletions item_grams item_links items pricelists sent_numbers settings'.split(' ');
   const tables = Object.keys(await dump(await newDevice().launch()));
   expect(tables).toEqual([...Object.values(JOB_TABLES).map(getTableName), ...staysAtHome].sort());
 
@@ -60,7 +61,9 @@ test('every table and column is accounted for', async () => {
       agreedSubtotal vatRate depositRate signature position quantity unitPrice measurements
       creditAmount packSize delivered printable decimals taxParts depth choice formerNames
       earlierDiscountAmount rounding materialShare`,
-    private: 'cost sourceCost sourcePrice labourCost ingredients choices',
+    private:
+      'cost sourceCost sourcePrice labourCost ingredients choices materialPrices breaks ' +
+      'placed keptRecipes extraIds',
   };
   const columns = Object.values(JOB_TABLES).flatMap((table) =>
     Object.entries(getTableColumns(table)),

@@ -24,7 +24,8 @@ const schemaOf = ({ store }) =>
   store.borrow((live) => live.query('SELECT name, sql FROM sqlite_schema ORDER BY name'));
 
 /** The few values that an upgrade moves or renames. All others must stay as and where they were. */
-function inTodaysPlaces(tables) {
+function inTodaysPlaces(stored) {
+  const tables = stored.order_records ? stored : withOfficeCopies(stored);
   if (tables.printables) return tables;
   return {
     ...tables,
@@ -42,6 +43,16 @@ function inTodaysPlaces(tables) {
       printable_id: row.id,
     })),
   };
+}
+
+/** The fixtures' lists were all shared in full, which is the office's copy. */
+function withOfficeCopies(tables) {
+  const lists = tables.documents.filter(({ kind }) => ['material', 'product'].includes(kind));
+  const isOfList = (copy) => lists.some(({ id }) => id === copy.document_id);
+  const copies = tables.sent_copies.map((copy) =>
+    isOfList(copy) ? { ...copy, event: 'office' } : copy,
+  );
+  return { ...tables, sent_copies: copies };
 }
 
 // After adding a migration, `npm run db:fixture` makes its fixture.

@@ -1,10 +1,11 @@
-import { isExtraWork, isForSupplier } from '@/domain/documents/kinds';
-import { orderStep, roundUpToStep } from '@/domain/ordering/packs';
-import { getOrderReview } from '@/store/ordering/order';
+import { roundUpToStep } from '@/domain/numbers/decimal';
+import { orderStep } from '@/domain/ordering/packs';
+import { allNeeds } from '@/domain/ordering/plan';
+import { getOrderReview } from '@/store/ordering/review';
 
 import { findRow, firstDifference, linesOf } from '../stored';
 
-/** While none of a job's orders is sent or edited by hand, they ask for just what its review needs. */
+/** An unsent order is never behind its review. While none is sent or edited by hand, they hold just what it needs. */
 export function unsentOrders() {
   const editedByHand = new Set();
 
@@ -15,17 +16,17 @@ export function unsentOrders() {
 
     const isOnJob = /^(OrderReview|Editor|SendOrder)$/.test(screen.route);
     const inFront = isOnJob && findRow(tables.documents, screen.documentId);
-    if (!inFront || (screen.route !== 'OrderReview' && !isForSupplier(inFront))) return;
-    // The review of extra work counts it before it is accepted, and the job's orders do not.
-    if (isExtraWork(inFront)) return;
-    const { lists, plan } = await read(getOrderReview, inFront.id);
+    if (!inFront) return;
+    // The review of unaccepted extra work counts more than the job's orders are for yet.
+    const { lists, plan, isBehind } = await read(getOrderReview, inFront.parent_id ?? inFront.id);
+    if (isBehind) return 'An unsent order is behind its review.';
     const isUntouched = ({ header }) => header.status === 'draft' && !editedByHand.has(header.id);
     if (lists.length > 0 && lists.every(isUntouched)) return differenceOf(lists, plan);
   };
 }
 
 function differenceOf(lists, plan) {
-  const needs = plan.suppliers.flatMap((supplier) => supplier.needs);
+  const needs = allNeeds(plan);
   const lines = lists.flatMap((list) => list.lines).filter((line) => line.sourceItemId);
   for (const { sourceItemId, description, unit, packSize } of lines) {
     const need = needs.find(({ material }) => material.itemId === sourceItemId);

@@ -2,6 +2,7 @@ import { geometryOf } from '../measuring/geometry';
 import type { Document, DocumentFields } from './document';
 import { KINDS } from './kinds';
 import { fieldsOf, isGoods, type Line, type LineFields, lineOf } from './line';
+import { afterEdit } from './order-line';
 import { type Place, withLineMoved, withLinesAt, withoutLine } from './placing';
 
 /**
@@ -88,7 +89,8 @@ export function pickAlternative(sectionId: string, pickedId: string): Edit {
 function changed(before: Line, fields: Partial<LineFields>, { header }: Document): Line {
   const followsUnit = isGoods(before) || before.kind === 'percent';
   const kind = followsUnit ? KINDS[header.kind].lineKind : before.kind;
-  return withoutStaleRows(before, lineOf({ ...fieldsOf(before), kind, ...fields }));
+  const after = withoutStaleRows(before, lineOf({ ...fieldsOf(before), kind, ...fields }));
+  return before.kind === 'order' && after.kind === 'order' ? afterEdit(before, after) : after;
 }
 
 /** Rows explain one quantity in one kind of unit, so they go when either is changed without them. */

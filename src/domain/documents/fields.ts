@@ -80,6 +80,8 @@ export const FIELDS = {
     delivered: 'internal',
     cost: 'private',
     sourceCost: 'private',
+    materialPrices: 'private',
+    breaks: 'private',
     // It shows what was given away in negotiating.
     sourcePrice: 'private',
   } satisfies FieldTable<LineFields>,

@@ -5,11 +5,12 @@ import { HUNDRED_PERCENT, ONE_PRICE, ONE_UNIT } from '../numbers/decimal';
 import { roundPrice } from '../numbers/money';
 import { shareOf } from '../pricing/material-share';
 import { fieldsOf, type GoodsLine, type Line, type LineFields, newLine } from './line';
+import { pricedFrom } from './order-line';
 
 export function lineFromItem(id: string, item: Item, kind: GoodsLine['kind'] = 'work'): Line {
   const { labour, material } = item;
   const isWork = kind === 'work';
-  return newLine(id, {
+  const line = newLine(id, {
     kind,
     code: item.code,
     description: descriptionOf(item),
@@ -28,6 +29,8 @@ export function lineFromItem(id: string, item: Item, kind: GoodsLine['kind'] = '
     packSize: item.packSize,
     ...linkToItem(item.id, item),
   });
+  if (line.kind !== 'order') return line;
+  return pricedFrom({ ...line, quantity: item.packSize ?? line.quantity }, item);
 }
 
 /** With as much around it as a client needs to know what is meant. */

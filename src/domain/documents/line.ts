@@ -1,3 +1,4 @@
+import type { PriceBreak } from '../catalogue/pricelist';
 import { PERCENT_UNIT, type Unit } from '../catalogue/units';
 import { geometryOf } from '../measuring/geometry';
 import type { MeasureRow } from '../measuring/row';
@@ -56,12 +57,19 @@ export interface TextLine extends Placed {
   kind: 'text';
 }
 
+export interface MaterialPrice {
+  itemId: string;
+  price: Price | null;
+}
+
 export interface WorkLine extends Goods {
   kind: 'work';
   /** What one unit costs the user. */
   cost: Price | null;
   /** The cost when picked, which tells a typed cost from a stale one. */
   sourceCost: Price | null;
+  /** What its recipe's materials cost then, which tells whose prices have moved since. */
+  materialPrices: MaterialPrice[] | null;
   /** A sum set aside for something not yet chosen. Its amount is always printed. */
   isAllowance: boolean;
   /** Null where nobody has said how much of it is material. */
@@ -73,6 +81,8 @@ export interface OrderLine extends Goods {
   /** How many of the unit come in one pack, and how many have arrived. */
   packSize: Quantity | null;
   delivered: Quantity;
+  /** Its item's prices by quantity, from nothing up. Empty where it has one price. */
+  breaks: readonly PriceBreak[];
 }
 
 /** A share of the counted work above it. */
@@ -133,10 +143,12 @@ const BLANK: Omit<LineFields, 'id'> = {
   sourcePrice: null,
   cost: null,
   sourceCost: null,
+  materialPrices: null,
   isAllowance: false,
   materialShare: null,
   packSize: null,
   delivered: 0,
+  breaks: [],
   creditedLineId: null,
   creditAmount: null,
   rounding: 0,
@@ -169,12 +181,19 @@ export function lineOf(fields: LineFields): Line {
   }
   const goods = { ...charge, unit, unitPrice, measurements, sourceItemId, sourcePrice };
   return kind === 'order'
-    ? { ...goods, kind, packSize: fields.packSize, delivered: fields.delivered }
+    ? {
+        ...goods,
+        kind,
+        packSize: fields.packSize,
+        delivered: fields.delivered,
+        breaks: fields.breaks,
+      }
     : {
         ...goods,
         kind,
         cost,
         sourceCost: fields.sourceCost,
+        materialPrices: fields.materialPrices,
         isAllowance: fields.isAllowance,
         materialShare,
       };
@@ -188,11 +207,14 @@ function isOf<const Kinds extends LineKind>(...kinds: Kinds[]) {
 
 export const isSection = isOf('section');
 export const isCredit = isOf('credit');
+export const isOrderLine = isOf('order');
 export const isGoods = isOf('work', 'order');
 export const isCharge = isOf('work', 'order', 'percent', 'credit');
 
-export function quantityRule(unit: Unit): NumberRule {
-  return unit === PERCENT_UNIT ? NUMBER_RULES.percentQuantity : NUMBER_RULES.quantity;
+export function quantityRule(unit: Unit, packSize: Quantity | null = null): NumberRule {
+  if (unit === PERCENT_UNIT) return NUMBER_RULES.percentQuantity;
+  if (packSize === null) return NUMBER_RULES.quantity;
+  return { ...NUMBER_RULES.quantity, step: packSize };
 }
 
 /** A measured quantity belongs to its rows, and a credited one to the work that was accepted. */

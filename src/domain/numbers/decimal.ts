@@ -33,6 +33,11 @@ export function divideRounded(dividend: bigint, divisor: bigint): bigint {
   return (dividend < 0n ? dividend - half : dividend + half) / divisor;
 }
 
+/** The next multiple of the step, and nothing for what is not above zero. */
+export function roundUpToStep(value: number, step: number): number {
+  return value <= 0 ? 0 : value + ((step - (value % step)) % step);
+}
+
 export function powerOfTen(exponent: number): bigint {
   return BigInt('1'.padEnd(exponent + 1, '0'));
 }

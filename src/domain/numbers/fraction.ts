@@ -32,6 +32,11 @@ export function divide(a: Fraction, b: Fraction): Fraction {
   return fraction(a.numerator * b.denominator, a.denominator * b.numerator);
 }
 
+export function reduced({ numerator, denominator }: Fraction): Fraction {
+  const common = greatestCommonDivisor(numerator, denominator);
+  return fraction(numerator / common, denominator / common);
+}
+
 /** The nearest scaled integer with that many decimals. */
 export function roundTo({ numerator, denominator }: Fraction, decimals: number): bigint {
   return divideRounded(numerator * powerOfTen(decimals), denominator);

@@ -12,6 +12,8 @@ export interface NumberRule {
   minDecimals?: number;
   /** Whether a sum such as `3,2*2,4+1` may be typed. */
   sums?: boolean;
+  /** What is typed is raised to a multiple of this, as an order is to whole packs. */
+  step?: number;
 }
 
 const percent = { scale: DECIMALS.percent, min: 0, max: HUNDRED_PERCENT };

@@ -1,4 +1,4 @@
-import { powerOfTen } from './decimal';
+import { powerOfTen, roundUpToStep } from './decimal';
 import { type Fraction, fraction, roundTo } from './fraction';
 import { allowedDecimals, type NumberProblem, type NumberRule, ruleProblem } from './number-rules';
 import { evaluateSum, hasOperator, normaliseOperators } from './typed-sum';
@@ -60,6 +60,7 @@ function check(exact: Fraction, rule: NumberRule, isSum: boolean): TypedNumber {
   if (!fits && !isSum) {
     return { problem: { kind: 'tooManyDecimals', allowed: allowedDecimals(value, rule) } };
   }
-  const problem = ruleProblem(value, rule);
-  return problem ? { problem } : { value };
+  const raised = rule.step ? roundUpToStep(value, rule.step) : value;
+  const problem = ruleProblem(raised, rule);
+  return problem ? { problem } : { value: raised };
 }

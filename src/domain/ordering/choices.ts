@@ -3,9 +3,12 @@ import { divide, type Fraction, fraction, multiply } from '../numbers/fraction';
 import { type Material, materialKey } from './material';
 
 /** `quantity` of `to` does the work of `replaces` of `from`. */
-export interface Swap {
+export interface Swap extends Ratio {
   from: Material;
   to: Material;
+}
+
+export interface Ratio {
   quantity: Quantity;
   replaces: Quantity;
 }
@@ -65,8 +68,29 @@ function isBoughtAs(replacements: Map<string, Replacement>, from: Material, to: 
 
 export type Choice = (choices: OrderChoices) => OrderChoices;
 
-export function swapMaterial(swap: Swap): Choice {
-  return (choices) => ({ ...choices, swaps: [...choices.swaps, swap] });
+export function swapMaterial(...swaps: Swap[]): Choice {
+  return (choices) => ({ ...choices, swaps: [...choices.swaps, ...swaps] });
+}
+
+/** Takes back these very swaps, and none that was made before or since. */
+export function undoSwaps(undone: readonly Swap[]): Choice {
+  const pairOf = ({ from, to }: Swap) => `${materialKey(from)} ${materialKey(to)}`;
+  return (choices) => {
+    const latest = new Map(choices.swaps.map((swap) => [pairOf(swap), swap]));
+    const dropped = new Set(undone.map((swap) => latest.get(pairOf(swap))));
+    return { ...choices, swaps: choices.swaps.filter((swap) => !dropped.has(swap)) };
+  };
+}
+
+/** Adds what was decided for another version of the same job. The choices made here come last, and win. */
+export function inheritChoices(earlier: OrderChoices): Choice {
+  return ({ swaps, added, leftOut }) => ({
+    swaps: [...earlier.swaps, ...swaps],
+    added: [
+      ...new Map([...earlier.added, ...added].map((one) => [materialKey(one), one])).values(),
+    ],
+    leftOut: [...new Set([...earlier.leftOut, ...leftOut])],
+  });
 }
 
 /** Takes back the last swap that led to the material. */

@@ -1,6 +1,6 @@
 import type { Document } from '../documents/document';
 import type { Edit } from '../documents/edits';
-import type { Line, OrderLine } from '../documents/line';
+import { isOrderLine, type Line, type OrderLine } from '../documents/line';
 import { countedLines } from '../documents/outline';
 import type { CalendarDate } from '../numbers/calendar-date';
 import { DECIMALS, type Quantity } from '../numbers/decimal';
@@ -17,7 +17,7 @@ export function outstandingOf({ quantity, delivered }: OrderLine): Quantity {
 }
 
 export function orderedLines(lines: readonly Line[]): OrderLine[] {
-  return countedLines(lines).filter((line) => line.kind === 'order');
+  return countedLines(lines).filter(isOrderLine);
 }
 
 const isAwaited = (line: OrderLine) => outstandingOf(line) > 0;

@@ -4,6 +4,7 @@ import { type Fraction, fraction, multiply } from '../numbers/fraction';
 import { type OrderChoices, replacementsOf } from './choices';
 import { addTo } from './groups';
 import { type Catalogue, currentItem, type Material, materialKey } from './material';
+import type { Listed } from './orders';
 import { type Recipe, recipeFor, type Recipes, takenPerUnit } from './recipe';
 import { workOf } from './work';
 
@@ -14,8 +15,8 @@ export interface OrderInput {
   catalogue: Catalogue;
   terms: { currency: string };
   choices: OrderChoices;
-  /** The lines of the lists that were made for the estimate. */
-  listed: readonly GoodsLine[];
+  /** What is on the orders that were made for the estimate. */
+  listed: readonly Listed[];
 }
 
 /** One reason to buy a material: `quantity` of something that takes `perUnit` of it. */
@@ -26,7 +27,8 @@ export interface Demand {
   lines: readonly GoodsLine[];
   quantity: Quantity;
   perUnit: Fraction;
-  origin: 'recipe' | 'sold' | 'hand';
+  /** A spare was added by hand on an order, and `hand` in the review. */
+  origin: 'recipe' | 'sold' | 'hand' | 'spare';
 }
 
 export interface Tally {
@@ -47,10 +49,14 @@ export function tallyMaterials({ lines, recipes, catalogue, choices, listed }: O
   /** The tally of what the material is bought as, and how many of that stand for one of it. */
   function tallyOf(asked: Material) {
     const { material, ratio } = replacements.get(materialKey(asked)) ?? { material: asked };
+    return { tally: ownTally(material), ratio };
+  }
+
+  function ownTally(material: Material): Tally {
     const key = materialKey(material);
     const tally = tallies.get(key) ?? { material, demands: [], listed: [] };
     tallies.set(key, tally);
-    return { tally, ratio };
+    return tally;
   }
 
   function ask(demand: Demand) {
@@ -58,11 +64,8 @@ export function tallyMaterials({ lines, recipes, catalogue, choices, listed }: O
     tally.demands.push(ratio ? { ...demand, perUnit: multiply(demand.perUnit, ratio) } : demand);
   }
 
-  const onLists = listed.flatMap(({ sourceItemId: itemId, code, description, unit, quantity }) =>
-    itemId === null ? [] : [{ material: { itemId, code, description, unit }, quantity }],
-  );
   const knownKeys = new Set([
-    ...onLists.map(({ material }) => materialKey(material)),
+    ...listed.map(({ material }) => materialKey(material)),
     ...replacements.keys(),
   ]);
   /** A material that has left its list is still known to be one if it was ordered or swapped. */
@@ -97,9 +100,11 @@ export function tallyMaterials({ lines, recipes, catalogue, choices, listed }: O
   }
 
   // What no line needs any more is tallied too, so that the review shows it as left over.
-  for (const { material, quantity } of onLists) {
-    const { tally, ratio = ONE } = tallyOf(material);
+  for (const { material: asked, quantity, isSpare } of listed) {
+    // A spare is that very material, whatever was swapped.
+    const { tally, ratio = ONE } = isSpare ? { tally: ownTally(asked) } : tallyOf(asked);
     tally.listed.push(multiply(fraction(quantity), ratio));
+    if (isSpare) tally.demands.push({ asked, lines: [], quantity, perUnit: ONE, origin: 'spare' });
   }
   return { tallies, withoutRecipe };
 }

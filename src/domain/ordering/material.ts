@@ -1,5 +1,6 @@
 import type { Item, PricelistKind } from '../catalogue/pricelist';
 import type { Unit } from '../catalogue/units';
+import { fold } from '../directory/search-text';
 
 /** An item with what its list says about it. */
 export interface ListedItem extends Item {
@@ -29,6 +30,11 @@ export function materialOf({ id, code, description, unit }: Item): Material {
 /** Units are never converted, so the same item in another unit is another material. */
 export function materialKey({ itemId, unit }: Pick<Material, 'itemId' | 'unit'>): string {
   return `${itemId}:${unit}`;
+}
+
+/** Two lists that name the same supplier make one order, however the name was typed. */
+export function supplierKey(supplier: string): string {
+  return fold(supplier).trim();
 }
 
 /** The item that the material can be bought as today, if any. */

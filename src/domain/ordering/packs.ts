@@ -19,7 +19,3 @@ export function isMeasure(unit: Unit): boolean {
 export function orderStep(unit: Unit, packSize: Quantity | null): Quantity {
   return packSize ?? (isMeasure(unit) ? 1 : ONE_UNIT);
 }
-
-export function roundUpToStep(quantity: Quantity, step: Quantity): Quantity {
-  return quantity <= 0 ? 0 : quantity + ((step - (quantity % step)) % step);
-}

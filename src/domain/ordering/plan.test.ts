@@ -12,7 +12,7 @@ import fc from 'fast-check';
 
 import { newLine } from '../documents/line';
 import { addByHand, leaveOut, NO_CHOICES, swapMaterial, undoSwap } from './choices';
-import { ordersToMake, withNeeds } from './lists';
+import { ordersToMake } from './lists';
 import { materialKey, materialOf } from './material';
 import { isTooLarge, planOrder, sharesOf } from './plan';
 
@@ -22,7 +22,9 @@ const ordered = (input) => ({
   ...input,
   listed: [
     ...input.listed,
-    ...ordersToMake(planOrder(input)).flatMap(({ needs }) => withNeeds([], needs, () => 'id')),
+    ...ordersToMake(planOrder(input)).flatMap(({ needs }) =>
+      needs.map(({ material, toOrder }) => ({ material, quantity: toOrder, isSpare: false })),
+    ),
   ],
 });
 const choose = (input, choice) => ({ ...input, choices: choice(input.choices) });
@@ -70,6 +72,14 @@ test('a material priced by the bag and used by the kilo is ordered and priced in
   expect(needsOf(oneRecipe(bag, amounts, 45_000))).toMatchObject([
     { toOrder: 7_000, leftOver: 0, amount: 125_93n },
   ]);
+});
+
+test.each([
+  [18_000, 51_00n],
+  [18_001, 60_00n],
+])('%i thousandths are priced by the break that the whole packs reach', (area, amount) => {
+  const bag = { ...BAG, breaks: [{ from: 4_000, price: 150_000 }] };
+  expect(needsOf(oneRecipe(bag, { covers: 6_000 }, area))).toMatchObject([{ amount }]);
 });
 
 test('a loose measure is ordered to the thousandth above', () => {

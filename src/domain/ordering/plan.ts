@@ -1,7 +1,7 @@
-import { fold } from '../directory/search-text';
 import type { GoodsLine } from '../documents/line';
+import { priceAt } from '../documents/order-line';
 import { decimalsOf } from '../numbers/currency';
-import type { Cents, Quantity } from '../numbers/decimal';
+import { type Cents, type Quantity, roundUpToStep } from '../numbers/decimal';
 import { add, type Fraction, fraction, multiply, subtract } from '../numbers/fraction';
 import { amountOf, sumOf } from '../numbers/money';
 import { NUMBER_RULES } from '../numbers/number-rules';
@@ -14,8 +14,9 @@ import {
   materialOf,
   type MaterialProblem,
   materialProblem,
+  supplierKey,
 } from './material';
-import { orderStep, roundUpToStep } from './packs';
+import { orderStep } from './packs';
 
 export interface Need {
   key: string;
@@ -29,6 +30,8 @@ export interface Need {
   needed: Quantity;
   /** Already on a list. */
   listed: Quantity;
+  /** What the lists leave uncovered, exactly and in thousandths. Negative where they hold more. */
+  short: Fraction;
   toOrder: Quantity;
   /** How many packs that is, where the item has a pack size. */
   packs: number | null;
@@ -73,11 +76,6 @@ export function planOrder(input: OrderInput): OrderPlan {
   return { suppliers, withoutRecipe };
 }
 
-/** Two lists that name the same supplier make one order, however the name was typed. */
-export function supplierKey(supplier: string): string {
-  return fold(supplier).trim();
-}
-
 function needOf(key: string, tally: Tally, input: OrderInput, isLeftOut: boolean): Need {
   const { catalogue, terms } = input;
   const item = currentItem(tally.material, catalogue);
@@ -85,21 +83,23 @@ function needOf(key: string, tally: Tally, input: OrderInput, isLeftOut: boolean
   const packSize = item?.packSize ?? null;
   const exact = total(tally.demands.map(({ quantity, perUnit }) => taken(quantity, perUnit)));
   const needed = roundUp(exact);
-  const short = tally.listed.length === 0 ? needed : roundUp(subtract(exact, total(tally.listed)));
-  const toOrder = isLeftOut ? 0 : roundUpToStep(short, orderStep(material.unit, packSize));
+  const short = tally.listed.length === 0 ? exact : subtract(exact, total(tally.listed));
+  const missing = short === exact ? needed : roundUp(short);
+  const toOrder = isLeftOut ? 0 : roundUpToStep(missing, orderStep(material.unit, packSize));
   return {
     key,
     material,
     item,
-    problem: materialProblem(material, catalogue),
+    problem: isOnlySpare(tally) ? null : materialProblem(material, catalogue),
     demands: tally.demands,
     isLeftOut,
     needed,
-    listed: needed - short,
+    listed: needed - missing,
+    short,
     toOrder,
     packs: packSize === null ? null : toOrder / packSize,
-    leftOver: Math.max(0, toOrder - short),
-    amount: amountOf(toOrder, item?.unitPrice ?? 0, decimalsOf(terms.currency)),
+    leftOver: Math.max(0, toOrder - missing),
+    amount: amountOf(toOrder, (item && priceAt(item, toOrder)) ?? 0, decimalsOf(terms.currency)),
   };
 }
 
@@ -108,8 +108,17 @@ export function isTooLarge({ listed, toOrder }: Need): boolean {
   return toOrder > 0 && listed + toOrder > NUMBER_RULES.quantity.max;
 }
 
-export function findNeed({ suppliers }: OrderPlan, key: string): Need | undefined {
-  return suppliers.flatMap(({ needs }) => needs).find((need) => need.key === key);
+/** It was added by hand on an order, and nothing in the review asks for it. */
+export function isOnlySpare({ demands }: Pick<Need, 'demands'>): boolean {
+  return demands.length > 0 && demands.every(({ origin }) => origin === 'spare');
+}
+
+export function allNeeds({ suppliers }: OrderPlan): Need[] {
+  return suppliers.flatMap(({ needs }) => needs);
+}
+
+export function findNeed(plan: OrderPlan, key: string): Need | undefined {
+  return allNeeds(plan).find((need) => need.key === key);
 }
 
 export function planTotal({ suppliers }: OrderPlan): Cents {
@@ -124,7 +133,7 @@ export function sharesOf({ demands }: Need) {
       line,
       quantity: roundUp(taken(quantity, demand.perUnit)),
     });
-    if (demand.origin === 'hand') return [share(demand.quantity)];
+    if (demand.lines.length === 0) return [share(demand.quantity)];
     return demand.lines.map((line) => share(line.quantity, line));
   });
 }
@@ -136,7 +145,7 @@ const total = (terms: readonly Fraction[]) =>
 /** Far past any order, and still exact as a number. */
 const MOST = 1e15;
 
-function roundUp({ numerator, denominator }: Fraction): Quantity {
+export function roundUp({ numerator, denominator }: Fraction): Quantity {
   const whole = (numerator > 0n ? numerator + denominator - 1n : numerator) / denominator;
   return Math.min(Number(whole), MOST);
 }

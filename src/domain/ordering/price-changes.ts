@@ -8,10 +8,11 @@ import {
   type LineFields,
   lineOf,
 } from '../documents/line';
+import { breaksForLine } from '../documents/order-line';
 import { counting } from '../documents/outline';
 import type { Cents, Price } from '../numbers/decimal';
 import { amountOf, sumOf } from '../numbers/money';
-import { type PriceSources, todaysPrices } from './todays-prices';
+import { materialPricesOf, type PriceSources, todaysPrices } from './todays-prices';
 
 export interface FigureChange {
   from: Price | null;
@@ -26,6 +27,8 @@ export interface PriceChange {
   price: FigureChange | null;
   cost: FigureChange | null;
   isCostUnknown: boolean;
+  /** What goes with the new figure: an order's breaks, or the prices that a recipe's cost came from. */
+  basis: Partial<Pick<LineFields, 'breaks' | 'materialPrices'>>;
 }
 
 /** The lines whose item or recipe no longer says what it said when they were picked. */
@@ -43,9 +46,13 @@ export function priceChanges(
     const price = changeOf(line.unitPrice, line.sourcePrice, today.price);
     const cost = changeOf(own.cost, own.sourceCost, today.cost);
     const isCostUnknown = today.isCostUnknown && own.cost !== null && own.cost === own.sourceCost;
-    return price || cost || isCostUnknown
-      ? [{ line, isCounted: !!inTotal[index], price, cost, isCostUnknown }]
-      : [];
+    if (!price && !cost && !isCostUnknown) return [];
+    const item = sources.catalogue.get(line.sourceItemId ?? '');
+    const basis =
+      line.kind === 'order'
+        ? { breaks: item ? breaksForLine(item) : [] }
+        : { materialPrices: materialPricesOf(line, sources) };
+    return [{ line, isCounted: !!inTotal[index], price, cost, isCostUnknown, basis }];
   });
 }
 
@@ -75,12 +82,14 @@ export function isApplied(
 /** All of them as one edit, so that one undo takes them back. */
 export function updatePrices(changes: readonly PriceChange[], replacesTyped: boolean): Edit {
   const updates = new Map<string, Partial<LineFields>>();
-  for (const { line, price, cost } of changes) {
+  for (const { line, price, cost, basis } of changes) {
     const update = {
       ...(isApplied(price, replacesTyped) && { unitPrice: price.to, sourcePrice: price.to }),
       ...(isApplied(cost, replacesTyped) && { cost: cost.to, sourceCost: cost.to }),
     };
-    if (Object.keys(update).length > 0) updates.set(line.id, update);
+    const followsBasis = isApplied(line.kind === 'order' ? price : cost, replacesTyped);
+    if (Object.keys(update).length > 0)
+      updates.set(line.id, { ...update, ...(followsBasis && basis) });
   }
   return (document) => {
     if (updates.size === 0) return document;

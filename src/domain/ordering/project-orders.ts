@@ -18,14 +18,12 @@ export interface OrderedCost extends Denomination {
   acceptedTotal: Cents | null;
 }
 
-/** Where a project's orders stand, from its ordered lists and its accepted estimates and extras. */
+/** Where a project's orders stand, from those that have gone out and its accepted estimates and extras. */
 export function summariseOrders(
-  documents: readonly Document[],
+  { orders, accepted }: Record<'orders' | 'accepted', readonly Document[]>,
   terms: MarkupTerms,
   today: CalendarDate,
 ) {
-  const orders = documents.filter(({ header }) => header.status === 'ordered');
-  const accepted = documents.filter(({ header }) => header.status === 'accepted');
   const awaited = orders
     .map((order) => ({ header: order.header, ...deliveryState(order, today) }))
     .filter(({ outstanding }) => outstanding > 0)

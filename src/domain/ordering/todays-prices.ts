@@ -1,6 +1,7 @@
 import { costOf as costOfItem } from '../catalogue/pricelist';
 import { type DocumentKind, KINDS } from '../documents/kinds';
-import type { GoodsLine, Line } from '../documents/line';
+import type { GoodsLine, Line, MaterialPrice } from '../documents/line';
+import { priceAt } from '../documents/order-line';
 import type { Price } from '../numbers/decimal';
 import { purchaseCost, type SellingTerms, supplyPrice } from '../pricing/markup';
 import { type Catalogue, type ListedItem, materialProblem } from './material';
@@ -13,7 +14,7 @@ export interface PriceSources {
   terms: SellingTerms;
 }
 
-export type SourcedLine = Pick<GoodsLine, 'id' | 'unit' | 'sourceItemId'>;
+export type SourcedLine = Pick<GoodsLine, 'id' | 'unit' | 'sourceItemId' | 'quantity'>;
 
 export interface TodaysPrices {
   /** Null where the pricelists do not say. */
@@ -43,7 +44,11 @@ export function todaysPrices({ recipes, catalogue, terms }: PriceSources, kind: 
     const source = catalogue.get(line.sourceItemId ?? '');
     const item = source?.unit === line.unit ? source : undefined;
     if (KINDS[kind].pricesAreCosts) {
-      return { price: item?.unitPrice ?? null, cost: null, isCostUnknown: false };
+      return {
+        price: item ? priceAt(item, line.quantity) : null,
+        cost: null,
+        isCostUnknown: false,
+      };
     }
     const listed = item ? fromItem(item) : { price: null, cost: null };
     const recipe = recipeFor(line, recipes);
@@ -69,7 +74,21 @@ export function withRecipeCosts(lines: readonly Line[], sources: PriceSources): 
   const today = todaysPrices(sources, 'estimate');
   return lines.map((line) => {
     if (line.kind !== 'work') return line;
-    const cost = recipeFor(line, sources.recipes) ? today(line).cost : null;
-    return cost === null ? line : { ...line, cost, sourceCost: cost };
+    const materialPrices = materialPricesOf(line, sources);
+    const cost = materialPrices && today(line).cost;
+    return cost === null ? line : { ...line, cost, sourceCost: cost, materialPrices };
   });
+}
+
+/** What the materials of the line's recipe cost today. Null without a recipe. */
+export function materialPricesOf(
+  line: SourcedLine,
+  { recipes, catalogue }: PriceSources,
+): MaterialPrice[] | null {
+  return (
+    recipeFor(line, recipes)?.ingredients.map(({ itemId }) => ({
+      itemId,
+      price: catalogue.get(itemId)?.unitPrice ?? null,
+    })) ?? null
+  );
 }

@@ -28,10 +28,12 @@ export function addressedInFull(
     taxNumberLine(client.taxNumber, reader),
   );
   const isDeliveredToSite = !header.willCollect && header.deliveryAddress === project.siteAddress;
+  const name = `${header.number ?? heading} ${title || project.name}`;
   return {
     heading,
     title,
-    name: `${header.number ?? heading} ${title || project.name}`,
+    // The office's copy names the client, so its file must not pass for the supplier's.
+    name: isForTheClient ? name : `${t('printed.officeCopy')} ${name}`,
     email: isForTheClient ? client.email : '',
     parties: [
       { label: t('printed.client'), lines: clientLines },

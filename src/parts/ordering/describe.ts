@@ -1,5 +1,6 @@
 import type { DocumentHeader } from '@/domain/documents/document';
 import type { DeliveryState } from '@/domain/ordering/deliveries';
+import type { Difference } from '@/domain/ordering/differences';
 import type { ListedItem } from '@/domain/ordering/material';
 import type { Need } from '@/domain/ordering/plan';
 import type { Locale } from '@/i18n/locale';
@@ -9,10 +10,11 @@ import { joinDetails } from '@/ui/lists/details';
 export function describeSupply(
   { supplier, unit, unitPrice, packSize }: ListedItem,
   { t, format }: Locale,
+  decimals: number,
 ) {
   return joinDetails(
     supplier,
-    unitPrice !== null && `${format.price(unitPrice)}\u00a0/\u00a0${format.unit(unit)}`,
+    unitPrice !== null && `${format.price(unitPrice, decimals)}\u00a0/\u00a0${format.unit(unit)}`,
     packSize !== null && t('ordering.packsOf', { size: format.quantity(packSize, unit) }),
   );
 }
@@ -28,8 +30,25 @@ export function describeSources({ demands }: Need, { t }: Locale): string {
   const lines = more > 0 ? t('ordering.andMore', { named, more }) : named;
   return joinDetails(
     names.size > 0 && t('ordering.for', { lines }),
-    demands.some(({ origin }) => origin === 'hand') && t('ordering.byHand'),
+    demands.some(({ lines }) => lines.length === 0) && t('ordering.byHand'),
   );
+}
+
+const TOLD_DIFFERENCES = 6;
+
+/** One sentence a material: what the supplier was asked for, and what the review has now. */
+export function describeDifferences(differences: readonly Difference[], { t, format }: Locale) {
+  const sentences = differences.slice(0, TOLD_DIFFERENCES).map((difference) => {
+    const { description, unit } = difference.material;
+    return t(`ordering.differs.${difference.kind}`, {
+      material: description,
+      ordered: format.quantity(difference.ordered, unit),
+      by: 'by' in difference ? format.quantity(difference.by, unit) : '',
+      replacement: 'replacement' in difference ? difference.replacement.description : '',
+    });
+  });
+  const [named, more] = [sentences.join('\n'), differences.length - TOLD_DIFFERENCES];
+  return more > 0 ? t('ordering.andMore', { named, more }) : named;
 }
 
 /** How much of an order is outstanding, and by when it was wanted. */

@@ -112,8 +112,8 @@ test('a swapped and an added material are ordered once', async () => {
   await tap('Back');
   await editor.setQuantity('Wall tiling', '19.5');
   await editor.chooseFromMenu('Order materials');
-  await seeNeed({ 'On a list': '4 bag', 'To order': '1.44 m²' });
-  await editor.seeFigure('To order', '$31.54');
+  await seeNeed({ Needed: '23.45 m²', 'On a list': '24.48 m²' });
+  await see('Nothing left to order');
 });
 
 test('a custom line gets a recipe from the review, and stock is left out', async () => {

@@ -13,6 +13,7 @@ export type StoreErrorCode =
   | 'numberTaken'
   | 'hereAgain'
   | 'statusChange'
+  | 'partDelivered'
   | 'invalidField'
   | 'unexpected';
 

@@ -1,6 +1,7 @@
 import { keepSnapshot, pruneSnapshots } from '../backup/snapshots';
 import { noteSentNumbersAside } from '../backup/used-numbers';
 import { type DeviceDefaults, ensureSettings } from '../directory/settings';
+import { followReviews } from '../ordering/follow';
 import type { Connection } from './connection';
 import { asStoreError } from './errors';
 import type { Installation } from './installation';
@@ -28,7 +29,7 @@ export async function openStore(
   await connection.exec(`${FEWER_FILE_CALLS}; ${ERASE_DELETED}`);
   await migrate(connection, migrations, beforeUpgrade);
   await ensureSettings(databaseOn(connection), defaults);
-  return new Store(connection, environment);
+  return new Store(connection, environment, followReviews);
 }
 
 /** Opens the device's database. One that cannot be opened is left exactly as it was found. */

@@ -12,7 +12,7 @@ import { listCopies } from '../documents/history';
 import { getDocument } from '../documents/read';
 import { saveDocument } from '../documents/save';
 import { listProjectDocuments } from '../documents/summaries';
-import { getOrderReview } from '../ordering/order';
+import { getOrderReview } from '../ordering/review';
 import { costPickedLines } from '../ordering/sources';
 import { searchItems } from '../pricelists/search-items';
 

@@ -44,6 +44,8 @@ export class Store {
   constructor(
     private readonly connection: Connection,
     readonly environment: Environment,
+    /** Ends every write, in its transaction, to bring up to date what follows from other records. */
+    private readonly follow: Write<[], void>,
   ) {
     this.db = databaseOn(connection, (statement) => this.trace?.push(statement));
   }
@@ -73,7 +75,11 @@ export class Store {
       const tx = { db, now: environment.now(), newId: environment.newId };
       return inTransaction(
         connection,
-        async () => [await write(tx, ...args), await notedChanges(connection)],
+        async () => {
+          const result = await write(tx, ...args);
+          await this.follow(tx);
+          return [result, await notedChanges(connection)];
+        },
         `${FORGET_CHANGES}; ${noteChangeSql(tx.now)}`,
       );
     });

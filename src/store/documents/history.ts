@@ -32,7 +32,7 @@ export function listCopies(db: Database, documentId: string) {
 
 /** The copy that the reader has, to tell later edits by. Null if there is none. */
 export async function getLastCopy(db: Database, documentId: string) {
-  const [last] = await listCopies(db, documentId).limit(1);
+  const [last] = (await listCopies(db, documentId)).filter((copy) => copy.event !== 'office');
   if (!last) return null;
   const context = await getDocumentContext(db, documentId);
   if (!isVersion1Fingerprint(last.fingerprint)) return { ...last, context };

@@ -2,12 +2,14 @@ import { and, eq } from 'drizzle-orm';
 
 import { canBeSigned, nextStatuses, type Signature } from '@/domain/documents/document';
 import { fingerprintOf } from '@/domain/documents/fingerprint';
-import { type DocumentStatus } from '@/domain/documents/kinds';
+import { type DocumentStatus, isForSupplier } from '@/domain/documents/kinds';
 import type { Printable } from '@/domain/documents/printable';
+import { hasDeliveries } from '@/domain/ordering/orders';
 
 import { noteSignature } from '../backup/state';
 import { StoreError } from '../db/errors';
 import type { Transaction } from '../db/store';
+import { followReview } from '../ordering/follow';
 import { projects } from '../schema';
 import { getDocumentContext } from './context';
 import { discardEmptyExtras } from './empty-extras';
@@ -29,6 +31,9 @@ export async function changeStatus(
     ? status === 'accepted' && canBeSigned(header)
     : nextStatuses(header).includes(status);
   if (!isAllowed) throw new StoreError('statusChange');
+  const reopensOrder = status === 'draft' && isForSupplier(header);
+  if (reopensOrder && hasDeliveries(await getDocument(tx.db, id)))
+    throw new StoreError('partDelivered');
 
   // A draft can change, and a signature must never stand under figures that were not signed.
   await updateHeader(tx, header, { status, signature: signature ?? null });
@@ -36,6 +41,7 @@ export async function changeStatus(
   else await noteNumberSent(tx.db, header);
   if (signature) await noteSignature(tx);
   await checkExtraWork(tx.db, header);
+  if (reopensOrder && header.parentId !== null) await followReview(tx, header.parentId);
   if (status === 'accepted') await activateProject(tx, header.projectId);
 }
 
@@ -74,6 +80,16 @@ export async function recordSending(
   else await noteNumberSent(tx.db, header);
   const copyId = await keepCopy(tx, { documentId, event: 'sent', printable });
   return { documentId, copyId, wasDraft };
+}
+
+/** The supplier has not seen the office's copy, so the order stays as it is. */
+export async function recordOfficeCopy(
+  tx: Transaction,
+  documentId: string,
+  printable: Printable,
+): Promise<Sending> {
+  const copyId = await keepCopy(tx, { documentId, event: 'office', printable });
+  return { documentId, copyId, wasDraft: false };
 }
 
 export async function undoSending(tx: Transaction, { documentId, copyId, wasDraft }: Sending) {

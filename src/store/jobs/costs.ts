@@ -60,6 +60,7 @@ const JOB_FIELDS: { [Name in JobTable]: FieldTable<Row<Name>> | 'private' } = {
   },
   recipes: 'private',
   orderChoices: 'private',
+  orderRecords: 'private',
 };
 
 /** Leaves out every private field, and the prices and sent copies of lists, whose prices are costs. */
@@ -98,7 +99,9 @@ export function withOwnCosts(incoming: Job, own: Job): Row<'lines'>[] {
     const known = ownLines.get(line.id);
     if (known?.unit !== line.unit) return line;
     const keys = isOfList(line) ? [...costs, 'unitPrice' as const] : costs;
-    return { ...line, ...Object.fromEntries(keys.map((key) => [key, line[key] ?? known[key]])) };
+    const isBlank = (value: unknown) => value === null || (Array.isArray(value) && !value.length);
+    const missing = keys.filter((key) => isBlank(line[key]));
+    return { ...line, ...Object.fromEntries(missing.map((key) => [key, known[key]])) };
   });
 }
 

@@ -1,5 +1,6 @@
+import type { PriceBreak } from '@/domain/catalogue/pricelist';
 import type { TaxPart } from '@/domain/documents/document';
-import type { Choice } from '@/domain/documents/line';
+import type { Choice, MaterialPrice } from '@/domain/documents/line';
 import { type Pitch, PITCH_RULES } from '@/domain/measuring/pitch';
 import type { Opening } from '@/domain/measuring/room';
 import type { MeasureRow } from '@/domain/measuring/row';
@@ -7,7 +8,8 @@ import { addDays } from '@/domain/numbers/calendar-date';
 import { NUMBER_RULES } from '@/domain/numbers/number-rules';
 import type { OrderChoices, Swap } from '@/domain/ordering/choices';
 import type { Material } from '@/domain/ordering/material';
-import type { Ingredient } from '@/domain/ordering/recipe';
+import type { KeptRecipe, Placed } from '@/domain/ordering/orders';
+import type { Ingredient, Recipe } from '@/domain/ordering/recipe';
 import { ALL_MATERIAL } from '@/domain/pricing/material-share';
 
 import type { Job, JobTable } from './job';
@@ -38,6 +40,18 @@ const date = text
 
 const materialFields = { itemId: text, code: text, description: text, unit: text };
 const material = shapeOf<Material>(materialFields);
+const ingredients = listOf(
+  shapeOf<Ingredient>({
+    ...materialFields,
+    pricelistId: text,
+    quantity: divisor,
+    covers: divisor,
+    waste: percent,
+    contents: orNull(
+      shapeOf<NonNullable<Ingredient['contents']>>({ quantity: divisor, unit: text }),
+    ),
+  }),
+);
 
 /** By column name, which means the same in every table. */
 export const FIELD_SHAPES: FieldShapes = {
@@ -90,18 +104,19 @@ export const FIELD_SHAPES: FieldShapes = {
       height: length,
     }),
   ),
-  ingredients: listOf(
-    shapeOf<Ingredient>({
-      ...materialFields,
-      pricelistId: text,
-      quantity: divisor,
-      covers: divisor,
-      waste: percent,
-      contents: orNull(
-        shapeOf<NonNullable<Ingredient['contents']>>({ quantity: divisor, unit: text }),
+  ingredients,
+  breaks: listOf(shapeOf<PriceBreak>({ from: quantity, price })),
+  materialPrices: listOf(shapeOf<MaterialPrice>({ itemId: text, price: orNull(price) })),
+  placed: listOf(shapeOf<Placed>({ key: text, quantity: length, agreedPrice: orNull(price) })),
+  keptRecipes: listOf(
+    shapeOf<KeptRecipe>({
+      id: text,
+      recipe: orNull(
+        shapeOf<Recipe>({ id: text, unit: text, labourCost: orNull(price), ingredients }),
       ),
     }),
   ),
+  extraIds: listOf(text),
   choices: shapeOf<OrderChoices>({
     swaps: listOf(
       shapeOf<Swap>({ from: material, to: material, quantity: divisor, replaces: divisor }),

@@ -6,7 +6,7 @@ import type { Database } from '../db/store';
 import * as schema from '../schema';
 
 const { clients, projects, rooms, documents, lines, recipes, orderChoices } = schema;
-const { logos, printables, sentCopies } = schema;
+const { orderRecords, logos, printables, sentCopies } = schema;
 
 /** The tables that a job has rows in, each after those that it refers to. */
 export const JOB_TABLES = {
@@ -20,6 +20,7 @@ export const JOB_TABLES = {
   sentCopies,
   recipes,
   orderChoices,
+  orderRecords,
 };
 export type JobTable = keyof typeof JOB_TABLES;
 export const JOB_TABLE_NAMES = Object.keys(JOB_TABLES) as JobTable[];
@@ -56,6 +57,7 @@ export async function readJob(db: Database, projectId: string): Promise<Job | nu
     sentCopies: copies,
     recipes: await rowsOf(recipes, recipes.documentId, documentIds),
     orderChoices: await rowsOf(orderChoices, orderChoices.id, documentIds),
+    orderRecords: await rowsOf(orderRecords, orderRecords.id, documentIds),
   };
 }
 

@@ -21,6 +21,7 @@ const OWNED = [
   'sentCopies',
   'recipes',
   'orderChoices',
+  'orderRecords',
 ] as const;
 
 export type Arrival = Awaited<ReturnType<typeof planArrival>>;
@@ -120,6 +121,10 @@ function keepingOwn(incoming: Job, own: Job): Job {
     orderChoices: union(
       own.orderChoices.filter(({ id }) => documentIds.has(id)),
       incoming.orderChoices,
+    ),
+    orderRecords: union(
+      own.orderRecords.filter(({ id }) => documentIds.has(id)),
+      incoming.orderRecords,
     ),
   };
 }

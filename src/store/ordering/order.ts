@@ -1,112 +1,77 @@
+// What the user does in a review.
 import { and, eq } from 'drizzle-orm';
 
-import { type Document, type DocumentHeader } from '@/domain/documents/document';
-import { isExtraWork, isForSupplier, KINDS } from '@/domain/documents/kinds';
-import { isGoods } from '@/domain/documents/line';
-import { type Choice, NO_CHOICES, type OrderChoices } from '@/domain/ordering/choices';
+import { calendarDateOf } from '@/domain/numbers/calendar-date';
+import { type Choice, inheritChoices } from '@/domain/ordering/choices';
 import { listKind, ordersToMake, withNeeds } from '@/domain/ordering/lists';
-import { isTooLarge, type OrderPlan, planOrder, supplierKey } from '@/domain/ordering/plan';
+import type { UnsentOrder } from '@/domain/ordering/orders';
+import { isTooLarge } from '@/domain/ordering/plan';
 
+import { upsertRows } from '../db/bulk';
 import { StoreError } from '../db/errors';
-import type { Database, Transaction } from '../db/store';
+import type { Transaction } from '../db/store';
 import { createDocument } from '../documents/create';
-import { getHeader, getLines, headerColumns, isKindThat } from '../documents/read';
-import { saveDocument } from '../documents/save';
-import { summariseDocuments } from '../documents/summaries';
-import { documents, orderChoices } from '../schema';
-import { getPriceSources } from './sources';
-
-export interface OrderReview {
-  /** The estimate that the lists belong to: for extra work, the one that it adds to. */
-  estimate: DocumentHeader;
-  /** How many pieces of extra work are counted with it. */
-  extraCount: number;
-  lists: Document[];
-  choices: OrderChoices;
-  plan: OrderPlan;
-}
-
-/** An estimate and its extra work are one job, so that what one left over serves the other. */
-export async function getOrderReview(db: Database, id: string): Promise<OrderReview> {
-  const estimate = await getMainEstimate(db, id);
-  const children = await db
-    .select(headerColumns)
-    .from(documents)
-    .where(eq(documents.parentId, estimate.id))
-    .orderBy(documents.createdAt, documents.supplier);
-  const extras = children.filter(
-    (child) => isExtraWork(child) && (child.status === 'accepted' || child.id === id),
-  );
-  const lists = await withLines(db, children.filter(isForSupplier));
-  const lines = (await withLines(db, [estimate, ...extras])).flatMap((work) => work.lines);
-
-  const choices = await getChoices(db, estimate.id);
-  const chosen = [...choices.added, ...choices.swaps.map(({ to }) => to)];
-  const sources = await getPriceSources(
-    db,
-    lines,
-    chosen.map(({ itemId }) => itemId),
-  );
-  const listed = lists.flatMap((list) => list.lines.filter(isGoods));
-  const plan = planOrder({ ...sources, lines, choices, listed });
-  return { estimate, extraCount: extras.length, lists, choices, plan };
-}
-
-export function listOrderLists(db: Database, estimateId: string) {
-  return summariseDocuments(db, and(eq(documents.parentId, estimateId), isKindThat(isForSupplier)));
-}
+import { getHeader } from '../documents/read';
+import { updateHeader } from '../documents/save';
+import { documents, orderChoices, orderRecords, sentCopies } from '../schema';
+import { followed, saveOrder } from './follow';
+import { getChoices, getJobOrders, getMainEstimate, getOrders } from './job-orders';
 
 export async function chooseForOrder({ db }: Transaction, estimateId: string, choice: Choice) {
   const { id } = await getMainEstimate(db, estimateId);
-  const choices = choice(await getChoices(db, id));
-  await db
-    .insert(orderChoices)
-    .values({ id, choices })
-    .onConflictDoUpdate({ target: orderChoices.id, set: { choices } });
+  await upsertRows(db, orderChoices, [{ id, choices: choice(await getChoices(db, id)) }]);
 }
 
 /**
- * Puts what is not yet on a list on one list per supplier, and gives their ids. It plans again in
- * its own transaction, so a second tap finds nothing left. A list that is still a draft is added to.
+ * Puts all that is open on one unsent order per supplier, and gives the ids of those that it made or
+ * changed. It plans again in its own transaction, so a second tap finds nothing left.
  */
 export async function makeOrderLists(tx: Transaction, estimateId: string): Promise<string[]> {
-  const { estimate, lists, plan } = await getOrderReview(tx.db, estimateId);
+  const job = await getJobOrders(tx.db, estimateId);
+  if (ordersToMake(job.openPlan).some(({ needs }) => needs.some(isTooLarge))) {
+    throw new StoreError('invalidField');
+  }
+  const { orders, withoutOrder, basis } = followed(job, tx.newId, true);
   const ids: string[] = [];
-  for (const { supplier, supplierEmail, needs } of ordersToMake(plan)) {
-    if (needs.some(isTooLarge)) throw new StoreError('invalidField');
-    const kind = listKind(needs);
-    const draft = lists.findLast(
-      ({ header }) =>
-        header.status === 'draft' &&
-        (header.kind === kind || KINDS[header.kind].hasTotals) &&
-        supplierKey(header.supplier) === supplierKey(supplier),
-    );
-    const lines = withNeeds(draft?.lines ?? [], needs, tx.newId);
-    if (draft) {
-      await saveDocument(tx, draft, { ...draft, lines });
-      ids.push(draft.header.id);
-    } else {
-      const { projectId, id: parentId } = estimate;
-      const title = supplier || estimate.title;
-      const fields = { projectId, parentId, kind, title, supplier, supplierEmail };
-      ids.push(await createDocument(tx, fields, lines));
-    }
+  for (const [before, after] of orders) {
+    await saveOrder(tx, before, after);
+    if (await isLeftEmpty(tx, after)) {
+      await tx.db.delete(documents).where(eq(documents.id, after.header.id));
+    } else if (after.lines !== before.lines) ids.push(after.header.id);
+  }
+
+  const { projectId, id: parentId, title } = job.estimate;
+  for (const { supplier, supplierEmail, needs } of withoutOrder) {
+    const blank = { lines: [], record: { ...basis, placed: [] } };
+    const { lines, record } = withNeeds(blank, needs, { ...job.input, newId: tx.newId });
+    const fields = { projectId, parentId, kind: listKind(needs), supplier, supplierEmail };
+    const id = await createDocument(tx, { ...fields, title: supplier || title }, lines);
+    await upsertRows(tx.db, orderRecords, [{ id, ...record }]);
+    ids.push(id);
   }
   return ids;
 }
 
-export function withLines(db: Database, headers: readonly DocumentHeader[]): Promise<Document[]> {
-  return Promise.all(
-    headers.map(async (header) => ({ header, lines: await getLines(db, header.id) })),
-  );
+/** Following never deletes an order, since its lines may be back with the next Undo. Making orders tidies up. */
+async function isLeftEmpty({ db }: Transaction, { header, lines }: UnsentOrder) {
+  if (lines.length > 0 || header.number !== null) return false;
+  return (await db.$count(sentCopies, eq(sentCopies.documentId, header.id))) === 0;
 }
 
-async function getMainEstimate(db: Database, id: string): Promise<DocumentHeader> {
-  const header = await getHeader(db, id);
-  return header.parentId === null ? header : getHeader(db, header.parentId);
+/** For a new version of a job: the orders of the other version count for this one from now on. */
+export async function takeOverOrders(tx: Transaction, estimateId: string, fromId: string) {
+  const { id } = await getMainEstimate(tx.db, estimateId);
+  for (const { header } of await getOrders(tx.db, fromId)) {
+    await updateHeader(tx, header, { parentId: id });
+  }
+  await chooseForOrder(tx, id, inheritChoices(await getChoices(tx.db, fromId)));
 }
 
-async function getChoices(db: Database, id: string): Promise<OrderChoices> {
-  const row = await db.select().from(orderChoices).where(eq(orderChoices.id, id)).get();
-  return row?.choices ?? NO_CHOICES;
+/** An order bears the day on which it first goes to its supplier, not the day on which it was made. */
+export async function dateOrder(tx: Transaction, id: string) {
+  const header = await getHeader(tx.db, id);
+  const today = calendarDateOf(tx.now);
+  const wasSent = and(eq(sentCopies.documentId, id), eq(sentCopies.event, 'sent'));
+  if (header.date >= today || (await tx.db.$count(sentCopies, wasSent)) > 0) return;
+  await updateHeader(tx, header, { date: today });
 }

@@ -3,6 +3,7 @@ import { and, desc, eq, inArray, or, sql } from 'drizzle-orm';
 import { hasSupplier } from '@/domain/catalogue/pricelist';
 import type { Document } from '@/domain/documents/document';
 import { isForClient } from '@/domain/documents/kinds';
+import { causedBy } from '@/domain/ordering/price-causes';
 import { marginLost, type PriceChange, priceChanges } from '@/domain/ordering/price-changes';
 
 import { isAmong, readRows } from '../db/bulk';
@@ -31,8 +32,7 @@ export async function getListPriceChanges(
 
 /** The draft and sent estimates whose lines, or their recipes, are behind this list's prices. */
 export async function listAffectedEstimates(db: Database, pricelistId: string) {
-  const fromList = await getLinesFromList(db, pricelistId);
-  const lineIds = new Set(fromList.map(({ id }) => id));
+  const fromList = await getEstimatesUsing(db, pricelistId);
   const { id, kind, title, number, status, currency, decimals } = documents;
   const candidates = await db
     .select({
@@ -49,16 +49,19 @@ export async function listAffectedEstimates(db: Database, pricelistId: string) {
     .from(documents)
     .innerJoin(projects, eq(projects.id, documents.projectId))
     .innerJoin(clients, eq(clients.id, projects.clientId))
-    .where(isAmong(id, [...new Set(fromList.map(({ documentId }) => documentId))]))
+    .where(
+      isAmong(
+        id,
+        fromList.map(({ documentId }) => documentId),
+      ),
+    )
     .orderBy(desc(documents.updatedAt));
   const allLines = await Promise.all(candidates.map((estimate) => getLines(db, estimate.id)));
   const sources = await getPriceSources(db, allLines.flat());
 
   return candidates.flatMap((estimate, at) => {
-    // A cost that a line never had is news of a recipe, not of a price.
-    const changes = priceChanges(allLines[at] ?? [], estimate, sources).filter(
-      ({ line, price, cost, isCostUnknown }) =>
-        lineIds.has(line.id) && (price || isCostUnknown || cost?.from !== null),
+    const changes = priceChanges(allLines[at] ?? [], estimate, sources).flatMap(
+      (change) => causedBy(pricelistId, change, sources) ?? [],
     );
     if (changes.length === 0) return [];
     return {
@@ -70,7 +73,7 @@ export async function listAffectedEstimates(db: Database, pricelistId: string) {
   });
 }
 
-async function getLinesFromList(db: Database, pricelistId: string) {
+async function getEstimatesUsing(db: Database, pricelistId: string) {
   const using = await db.select({ id: recipes.id }).from(recipes).where(sql`EXISTS (
       SELECT 1 FROM json_each(${recipes.ingredients}) WHERE value ->> 'pricelistId' = ${pricelistId})`);
   const recipeIds = using.map(({ id }) => id);
@@ -80,7 +83,7 @@ async function getLinesFromList(db: Database, pricelistId: string) {
   return readRows(
     db,
     db
-      .select({ id, documentId })
+      .selectDistinct({ documentId })
       .from(documents)
       .innerJoin(lines, eq(documentId, documents.id))
       .where(

@@ -11,7 +11,8 @@ import type { Database, Transaction } from '../db/store';
 import { getDocument, lineColumns } from '../documents/read';
 import { saveDocument } from '../documents/save';
 import { getItem } from '../pricelists/read';
-import { lines, recipes } from '../schema';
+import { lines, orderRecords, recipes } from '../schema';
+import { getMainEstimate, getOrders } from './job-orders';
 import { costPickedLines, getCatalogue, getRecipes } from './sources';
 
 /** Whose recipe is written: a service item's, or that of a line which came from none. */
@@ -69,6 +70,7 @@ export async function saveRecipeFor(
   documentId: string | null,
 ) {
   await saveRecipe(tx, recipe, documentId);
+  await countByTodaysRecipes(tx, estimateId, recipe.id);
   const estimate = await getDocument(tx.db, estimateId);
   if (isReadOnly(estimate.header)) return;
 
@@ -84,8 +86,31 @@ export async function saveRecipeFor(
   if (costed.size > 0) await saveDocument(tx, estimate, { ...estimate, lines: edited });
 }
 
-export async function deleteRecipe({ db }: Transaction, id: string) {
-  await db.delete(recipes).where(eq(recipes.id, id));
+/** From an estimate, it also leaves that job's orders. */
+export async function deleteRecipe(tx: Transaction, id: string, estimateId?: string) {
+  await tx.db.delete(recipes).where(eq(recipes.id, id));
+  if (estimateId) await countByTodaysRecipes(tx, estimateId, id);
+}
+
+/** A job keeps the recipes that it was ordered by. This gives it today's: one of them, or all. */
+export async function countByTodaysRecipes(
+  { db }: Transaction,
+  estimateId: string,
+  onlyId?: string,
+) {
+  for (const { header, record } of await getOrders(
+    db,
+    (await getMainEstimate(db, estimateId)).id,
+  )) {
+    if (!record) continue;
+    const ids = onlyId ? [onlyId] : record.keptRecipes.map(({ id }) => id);
+    const [todays, items] = [await getRecipes(db, ids), await getCatalogue(db, ids)];
+    const keptRecipes = record.keptRecipes.map(({ id, recipe }) => ({
+      id,
+      recipe: todays.get(id) ?? (items.has(id) || id === onlyId ? null : recipe),
+    }));
+    await db.update(orderRecords).set({ keptRecipes }).where(eq(orderRecords.id, header.id));
+  }
 }
 
 /** Duplicated lines, by their originals' ids, get the recipes that those have of their own. */

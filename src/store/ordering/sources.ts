@@ -1,7 +1,7 @@
-import { eq } from 'drizzle-orm';
+import { eq, type SQL } from 'drizzle-orm';
 
 import { isGoods, type Line } from '@/domain/documents/line';
-import type { Catalogue } from '@/domain/ordering/material';
+import type { Catalogue, ListedItem } from '@/domain/ordering/material';
 import type { Recipes } from '@/domain/ordering/recipe';
 import { type PriceSources, withRecipeCosts } from '@/domain/ordering/todays-prices';
 
@@ -12,6 +12,11 @@ import { ITEM_COLUMNS } from '../pricelists/read';
 import { items, pricelists, recipes } from '../schema';
 
 export async function getCatalogue(db: Database, itemIds: readonly string[]): Promise<Catalogue> {
+  const listed = await getListedItems(db, isAmong(items.id, [...new Set(itemIds)]));
+  return new Map(listed.map((item) => [item.id, item]));
+}
+
+export async function getListedItems(db: Database, which: SQL): Promise<ListedItem[]> {
   const { kind, name, supplier, supplierEmail } = pricelists;
   const rows = await readRows(
     db,
@@ -19,14 +24,9 @@ export async function getCatalogue(db: Database, itemIds: readonly string[]): Pr
       .select({ ...ITEM_COLUMNS, kind, listName: name, supplier, supplierEmail })
       .from(items)
       .innerJoin(pricelists, eq(pricelists.id, items.pricelistId))
-      .where(isAmong(items.id, [...new Set(itemIds)])),
+      .where(which),
   );
-  return new Map(
-    rows.map(({ listName, ...item }) => [
-      item.id,
-      { ...item, supplier: item.supplier || listName },
-    ]),
-  );
+  return rows.map(({ listName, ...item }) => ({ ...item, supplier: item.supplier || listName }));
 }
 
 export async function getRecipes(db: Database, ids: readonly string[]): Promise<Recipes> {

@@ -8,9 +8,15 @@ import {
   uniqueIndex,
 } from 'drizzle-orm/sqlite-core';
 
+import type { PriceBreak } from '@/domain/catalogue/pricelist';
 import type { Signature, TaxPart } from '@/domain/documents/document';
 import { DOCUMENT_KINDS, DOCUMENT_STATUSES } from '@/domain/documents/kinds';
-import { type Choice, LINE_KINDS, type OptionState } from '@/domain/documents/line';
+import {
+  type Choice,
+  LINE_KINDS,
+  type MaterialPrice,
+  type OptionState,
+} from '@/domain/documents/line';
 import type { MeasureRow } from '@/domain/measuring/row';
 
 import { cents, flag, id, optionalText, timestamps } from './columns';
@@ -98,11 +104,13 @@ export const lines = sqliteTable(
     sourceItemId: text(),
     sourcePrice: integer(),
     sourceCost: integer(),
+    materialPrices: text({ mode: 'json' }).$type<MaterialPrice[]>(),
     creditedLineId: text(),
     creditAmount: cents(),
     rounding: integer().notNull().default(0),
     packSize: integer(),
     delivered: integer().notNull().default(0),
+    breaks: text({ mode: 'json' }).$type<readonly PriceBreak[]>().notNull().default([]),
   },
   (table) => [
     index('lines_by_document').on(table.documentId, table.position),

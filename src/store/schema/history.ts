@@ -35,7 +35,7 @@ export const printables = sqliteTable(
   (table) => [index('printables_by_document').on(table.documentId)],
 );
 
-/** Each time that a document was sent or accepted. */
+/** Each time that a document was sent or accepted, or an order copied for the office. */
 export const sentCopies = sqliteTable(
   'sent_copies',
   {
@@ -44,7 +44,7 @@ export const sentCopies = sqliteTable(
       .notNull()
       .references(() => documents.id, { onDelete: 'cascade' }),
     logoId: text().references(() => logos.id, { onDelete: 'set null' }),
-    event: text({ enum: ['sent', 'accepted'] }).notNull(),
+    event: text({ enum: ['sent', 'accepted', 'office'] }).notNull(),
     createdAt: integer().notNull(),
     // These three repeat the printable, so that a list of copies need not read it.
     fingerprint: text().notNull(),

@@ -1,4 +1,4 @@
-import { isNotNull } from 'drizzle-orm';
+import { isNotNull, sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Discount } from '@/domain/catalogue/discounts';
@@ -75,6 +75,13 @@ export const items = sqliteTable(
     index('items_by_use')
       .on(table.pricelistId, table.lastUsedAt)
       .where(isNotNull(table.lastUsedAt)),
+    // These two find the same thing at another supplier.
+    index('items_by_barcode')
+      .on(table.barcode)
+      .where(sql`barcode <> ''`),
+    index('items_by_maker_code')
+      .on(sql`upper(maker_code)`)
+      .where(sql`maker_code <> ''`),
   ],
 );
 

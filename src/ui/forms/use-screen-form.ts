@@ -10,6 +10,8 @@ interface Options<Values, Saved> {
   schema: AnyObjectSchema;
   /** If this fails, the form stays as it was typed. */
   save: (values: Values) => Promise<Saved>;
+  /** Where saving can end with the form still open, as when a question after it is closed. */
+  isFinished?: (saved: Saved) => boolean;
   onSaved: (saved: Saved) => void;
 }
 
@@ -22,6 +24,7 @@ export function useScreenForm<Values extends FieldValues, Saved>(options: Option
   const release = useLeaveGuard(form.formState.isDirty);
   const submit = form.handleSubmit(async (values) => {
     const saved = await options.save(values);
+    if (options.isFinished?.(saved) === false) return form.reset(values);
     release();
     options.onSaved(saved);
   });

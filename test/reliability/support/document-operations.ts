@@ -20,6 +20,7 @@ import { saveDocument } from '@/store/documents/save';
 import { changeStatus, recordSending, recordStatus } from '@/store/documents/status';
 import { chooseForOrder, makeOrderLists } from '@/store/ordering/order';
 import { saveRecipe } from '@/store/ordering/recipes';
+import { linkItems } from '@/store/ordering/same-thing';
 import { documents as documentsTable } from '@/store/schema';
 
 import { pickItem } from './directory-operations';
@@ -75,7 +76,7 @@ const editing = (choose, test) => async (user) => {
   const isFirstLine = isExtra(saved.header) && number === null && saved.lines.length === 0;
   return {
     run: [saveDocument, saved, edited],
-    refusal: status === 'accepted' ? 'estimateAccepted' : isTaken && 'numberTaken',
+    refusal: isTaken ? 'numberTaken' : status === 'accepted' && 'estimateAccepted',
     mayRefuse: involvesExtras(model, id),
     effect(next, isRenumbered) {
       const document = Object.assign(next.documents[id], {
@@ -150,16 +151,18 @@ export const DOCUMENT_OPERATIONS = {
     return quantities && addLines(creditLines(basis, quantities, newId));
   }, isExtra),
 
-  async 'change a status'({ r, model, store }) {
+  async 'change a status'({ r, model, store, tables }) {
     const [id, to] = [anyId(r, model.documents), r.pick(STATUSES)];
     if (!id) return undefined;
     const { status, kind } = model.documents[id];
     const moves = MOVES[isEstimate({ kind }) ? 'estimate' : 'list'];
     const emptyExtras = await emptyExtrasOf(store, id);
     const isAllowed = to === 'draft' ? status !== 'draft' : moves.includes(`${status}>${to}`);
+    const hasArrived = (line) => line.document_id === id && line.delivered > 0;
+    const isKeptOpen = to === 'draft' && tables.lines.some(hasArrived);
     return {
       run: [changeStatus, id, to],
-      refusal: !isAllowed && 'statusChange',
+      refusal: isAllowed ? isKeptOpen && 'partDelivered' : 'statusChange',
       mayRefuse: involvesExtras(model, id),
       effect(next) {
         next.documents[id].status = to;
@@ -222,6 +225,15 @@ export const DOCUMENT_OPERATIONS = {
     const goes = id && !hasLines(model.documents[id]) && row.created_at === row.updated_at;
     const effect = (next) => goes && delete next.documents[id];
     return id && { run: [discardIfUntouched, id], effect };
+  },
+  'order for extra work'({ r, model }) {
+    const id = anyId(r, model.documents, isExtra);
+    return id && { run: [makeOrderLists, id], effect: 'changesLists', mayRefuse: true };
+  },
+  async 'link two materials'(user) {
+    const [one, other] = [await pickItem(user, 'material'), await pickItem(user, 'material')];
+    const ratio = { quantity: user.r.quantity(), replaces: 1_000 };
+    return one && { run: [linkItems, materialOf(one), materialOf(other), ratio] };
   },
   'number an order'({ r, model }) {
     const id = anyId(r, model.documents, (it) => it.number === null && !isExtra(it));

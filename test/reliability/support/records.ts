@@ -52,6 +52,8 @@ export const anyLine = (r, id, kind = 'work') =>
     unitPrice: r.price(),
     cost: r.price(),
     sourceCost: r.price(),
+    materialPrices: r.pick([null, [{ itemId: r.text(), price: r.price() }]]),
+    breaks: r.pick([[], [{ from: 0, price: r.price() }]]),
     vatRate: r.pick([null, 8_875]),
     materialShare: r.pick([null, 600_000_000_000]),
     option: r.pick([null, null, 'open', 'chosen']),

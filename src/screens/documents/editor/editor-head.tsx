@@ -5,10 +5,10 @@ import { useNavigator } from '@/data/navigation';
 import { useSettings } from '@/data/reads';
 import { isBusinessSetUp } from '@/domain/directory/settings';
 import { isReadOnly } from '@/domain/documents/document';
-import { isExtraWork } from '@/domain/documents/kinds';
+import { isExtraWork, isForSupplier } from '@/domain/documents/kinds';
 import { useStatusChange } from '@/parts/document/use-status-change';
 import type { DocumentProps } from '@/parts/document/with-document';
-import { DeliveryBanner } from '@/parts/ordering/delivery-banner';
+import { OrderBanners } from '@/parts/ordering/order-banners';
 import { Banner } from '@/ui/layout/banner';
 import { Stack } from '@/ui/layout/layout';
 import { useLocale } from '@/ui/theme/locale';
@@ -48,7 +48,7 @@ export function EditorHead(props: DocumentProps) {
           actions={[{ label: t('editor.moveTo.draft'), onPress: () => moveTo('draft') }]}
         />
       )}
-      {header.status === 'ordered' && <DeliveryBanner opens order={props.state.document} />}
+      {isForSupplier(header) && <OrderBanners order={props.state.document} />}
       <EditedBanner document={props.state.document} />
       {isExtraWork(header) && <ExtraWorkBanner header={header} />}
       <HeaderCard open={props.open} />

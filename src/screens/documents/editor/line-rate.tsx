@@ -35,7 +35,7 @@ export function rateText(
   return isPriceMissing(line, kind) ? t('editor.priceMissing') : '';
 }
 
-/** The line's own tax rate, and its cost while costs are shown. */
+/** The line's packs, its own tax rate, and its cost while costs are shown. */
 export function useLineFacts({ line, decimals, taxName }: LineRowProps): string {
   const { t, format } = useLocale();
   const cost =
@@ -48,7 +48,12 @@ export function useLineFacts({ line, decimals, taxName }: LineRowProps): string 
     taxName !== null &&
     line.vatRate !== null &&
     `${format.taxName(taxName)}\u00a0${format.percent(line.vatRate)}`;
-  return joinDetails(tax, cost);
+  const packs =
+    line.kind === 'order' &&
+    line.packSize !== null &&
+    line.quantity % line.packSize === 0 &&
+    t('ordering.packs', { count: line.quantity / line.packSize });
+  return joinDetails(packs, tax, cost);
 }
 
 const styles = StyleSheet.create({

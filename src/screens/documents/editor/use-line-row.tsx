@@ -51,7 +51,7 @@ export function useLineRow(props: LineRowProps) {
   const navigation = useNavigator();
   const key = `${line.id}/quantity` as const;
   const entry = useNumberEntry({
-    rule: quantityRule(line.unit),
+    rule: quantityRule(line.unit, line.kind === 'order' ? line.packSize : null),
     ...bindNumber(
       { open, invalidText: { [key]: invalidQuantity } },
       key,

@@ -20,7 +20,7 @@ export function EditedBanner({ document }: { document: Document }) {
   return (
     <Banner
       icon={PencilLine}
-      title={t(`sharing.history.editedSince.${last.event}`)}
+      title={t(`sharing.history.editedSince.${last.event === 'accepted' ? 'accepted' : 'sent'}`)}
       actions={[
         { label: t('sharing.history.title'), onPress: () => navigation.push('History', { id }) },
       ]}

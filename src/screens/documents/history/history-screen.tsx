@@ -1,11 +1,12 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
+import Files from 'lucide-react-native/icons/files';
 import Send from 'lucide-react-native/icons/send';
 
 import { useNavigator } from '@/data/navigation';
 import { useRead } from '@/data/reads';
 import { HiddenCostsScreen, useHidesPricesOf } from '@/parts/common/hidden-costs';
-import { listCopies } from '@/store/documents/history';
+import { type CopySummary, listCopies } from '@/store/documents/history';
 import { getHeader } from '@/store/documents/read';
 import { EmptyState } from '@/ui/layout/empty-state';
 import { LoadingScreen } from '@/ui/layout/loading-screen';
@@ -13,6 +14,11 @@ import { Screen } from '@/ui/layout/screen';
 import { List } from '@/ui/lists/list';
 import { Row } from '@/ui/lists/row';
 import { useLocale } from '@/ui/theme/locale';
+
+const ICONS = { sent: Send, accepted: CircleCheck, office: Files };
+
+export const eventName = (event: CopySummary['event']) =>
+  event === 'office' ? 'printed.officeCopy' : (`statuses.${event}` as const);
 
 export function HistoryScreen({ id }: { id: string }) {
   const { t, format } = useLocale();
@@ -30,11 +36,11 @@ export function HistoryScreen({ id }: { id: string }) {
         keyExtractor={(copy) => copy.id}
         renderItem={({ item: { id: copyId, event, signer, createdAt, total } }) => (
           <Row
-            icon={event === 'sent' ? Send : CircleCheck}
+            icon={ICONS[event]}
             title={
               signer && event === 'accepted'
                 ? t('signing.signed', { name: signer })
-                : t(`statuses.${event}`)
+                : t(eventName(event))
             }
             detail={format.dateTime(createdAt)}
             figure={total}

@@ -11,6 +11,7 @@ import { useLocale } from '@/ui/theme/locale';
 
 import { PrintableView } from '../sharing/printable-view';
 import { formatOptions, useSend } from '../sharing/use-send';
+import { eventName } from './history-screen';
 
 export function KeptCopyScreen({ copyId }: { copyId: string }) {
   const { t, format } = useLocale();
@@ -31,7 +32,7 @@ export function KeptCopyScreen({ copyId }: { copyId: string }) {
   return (
     <Screen
       title={printable.number || printable.heading}
-      subtitle={`${t(`statuses.${event}`)} · ${format.dateTime(createdAt)}`}
+      subtitle={`${t(eventName(event))} · ${format.dateTime(createdAt)}`}
       layout="fill"
       footer={<Button variant="primary" icon={Share} label={label} onPress={shareAgain} />}
     >

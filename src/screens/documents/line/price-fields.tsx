@@ -50,7 +50,12 @@ export function PriceFields({ open, state, draft }: DocumentProps & { draft: Lin
           grow
           offersSums
           label={t('line.quantity')}
-          rule={quantityRule(line.unit)}
+          hint={
+            line.packSize === null
+              ? undefined
+              : t('ordering.packsOf', { size: format.quantity(line.packSize, line.unit) })
+          }
+          rule={quantityRule(line.unit, line.packSize)}
           {...bindNumber(typing, quantityKey, line.quantity, (quantity) => change({ quantity }))}
         />
         <UnitField grow value={line.unit} onChange={changeUnit} />

@@ -51,8 +51,9 @@ export const SendOrderScreen = withDocument(function SendOrder({ open, state }: 
         title: t('sharing.order.title'),
         options: formatOptions(t),
       });
-      if (format) await shareAs(format, 'order');
+      return format !== undefined && shareAs(format, 'order');
     },
+    isFinished: (hasLeft) => hasLeft,
     onSaved: () => navigation.goBack(),
   });
   const isCollected = useWatch({ control, name: 'willCollect' });

@@ -14,7 +14,8 @@ import { useReadyCheck } from '@/parts/document/use-ready-check';
 import type { ShareOutcome } from '@/platform/outgoing';
 import { getDocumentLogo } from '@/store/documents/accepted';
 import { numberOrder, returnOrderNumber } from '@/store/documents/order-number';
-import { recordSending, undoSending } from '@/store/documents/status';
+import { recordOfficeCopy, recordSending, undoSending } from '@/store/documents/status';
+import { dateOrder } from '@/store/ordering/order';
 import { type Option, useDialogs } from '@/ui/overlays/dialogs';
 import { showToast } from '@/ui/overlays/toast';
 import { useLocale } from '@/ui/theme/locale';
@@ -55,17 +56,23 @@ export function useShareDocument(open: OpenDocument) {
     else if (choice) await shareAs(choice, 'full', ['notSetUp']);
   }
 
+  /** Says whether a file was handed over. */
   async function shareAs(format: Format, version: Version = 'full', answered: Doubt[] = []) {
-    const { id, showsPricesToSupplier } = (await open.settle()).header;
+    const { header } = await open.settle();
+    const { id, showsPricesToSupplier } = header;
+    const isForOffice = version === 'full' && isForSupplier(header);
     const showsPrices = version === 'full' || showsPricesToSupplier;
     const ignored: Doubt[] = showsPrices ? answered : [...answered, 'missingPrices'];
-    if (!(await check({ anyway: t('sharing.missing.confirm'), ignored }))) return;
+    if (!(await check({ anyway: t('sharing.missing.confirm'), ignored }))) return false;
 
     // The number is stored before the file leaves, since a phone may close the app meanwhile.
     const taken = version === 'order' ? await store.write(numberOrder, id) : null;
-    if (taken) await open.refresh();
+    if (version === 'order') {
+      await store.write(dateOrder, id);
+      await open.refresh();
+    }
     const printable = await makePrintable(await open.settle(), version);
-    const record = () => markSent(id, printable);
+    const record = () => markSent(isForOffice ? recordOfficeCopy : recordSending, id, printable);
     let outcome: ShareOutcome = 'cancelled';
     try {
       outcome = await send(format, printable, await store.read(getDocumentLogo, id), record);
@@ -73,6 +80,7 @@ export function useShareDocument(open: OpenDocument) {
       if (taken && outcome === 'cancelled') await store.write(returnOrderNumber, taken);
     }
     if (outcome === 'shared' || (outcome === 'unknown' && (await saysItWasSent()))) await record();
+    return outcome !== 'cancelled';
   }
 
   function saysItWasSent() {
@@ -80,15 +88,15 @@ export function useShareDocument(open: OpenDocument) {
   }
 
   /** The file has gone by now, so Retry after a failure must record it and not send it again. */
-  async function markSent(id: string, printable: Printable) {
+  async function markSent(write: typeof recordSending, id: string, printable: Printable) {
     try {
-      const sending = await store.write(recordSending, id, printable);
+      const sending = await store.write(write, id, printable);
       showToast({
         message: t(sending.wasDraft ? 'sharing.markedSent' : 'sharing.copyKept'),
         action: { label: t('common.undo'), onPress: () => store.write(undoSending, sending) },
       });
     } catch (error) {
-      showFailure(error, () => void markSent(id, printable), t);
+      showFailure(error, () => void markSent(write, id, printable), t);
     }
   }
 

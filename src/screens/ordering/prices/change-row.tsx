@@ -1,4 +1,5 @@
 import { type FigureChange, isApplied, type PriceChange } from '@/domain/ordering/price-changes';
+import { usePrices } from '@/parts/catalogue/use-prices';
 import { FigureLine } from '@/ui/layout/figure-line';
 import { Stack } from '@/ui/layout/layout';
 import { useRowStyles } from '@/ui/lists/row';
@@ -16,12 +17,13 @@ export function ChangeRow({
   replacesTyped,
   showsCost,
 }: Props) {
-  const { t, format } = useLocale();
+  const { t } = useLocale();
+  const { write } = usePrices();
 
   function figureLine(label: string, change: FigureChange, isHidden = false) {
     const isKept = !isApplied(change, replacesTyped);
-    const from = change.from === null ? '—' : format.price(change.from);
-    const to = format.price(change.to);
+    const from = change.from === null ? '—' : write(change.from);
+    const to = write(change.to);
     const figures = isKept ? t('prices.kept', { from, to }) : `${from} → ${to}`;
     const hidden = t(isKept ? 'prices.stays' : 'prices.changes');
     return (

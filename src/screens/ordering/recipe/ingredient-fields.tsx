@@ -6,6 +6,7 @@ import { NUMBER_RULES } from '@/domain/numbers/number-rules';
 import type { IngredientDraft } from '@/domain/ordering/ingredient-draft';
 import { type Catalogue, currentItem, materialProblem } from '@/domain/ordering/material';
 import { isMeasure } from '@/domain/ordering/packs';
+import { usePrices } from '@/parts/catalogue/use-prices';
 import { describeSupply } from '@/parts/ordering/describe';
 import { IconButton } from '@/ui/controls/button';
 import { SwitchField } from '@/ui/forms/fields/switch-field';
@@ -32,6 +33,7 @@ interface Props {
 export function IngredientFields(props: Props) {
   const { control, index, ingredient, catalogue, workUnit } = props;
   const locale = useLocale();
+  const { decimals } = usePrices();
   const { t, format } = locale;
   const { contents } = ingredient;
   const item = catalogue && currentItem(ingredient, catalogue);
@@ -58,7 +60,7 @@ export function IngredientFields(props: Props) {
       <Inline gap="none" wrap={isCramped}>
         <Stack grow gap="none" style={isCramped && ownLine}>
           <Text variant="strong">{material}</Text>
-          {item && <Text variant="detail">{describeSupply(item, locale)}</Text>}
+          {item && <Text variant="detail">{describeSupply(item, locale, decimals)}</Text>}
           {problem && (
             <Text variant="detail" color="danger">
               {t(`ordering.problems.${problem}`)}

@@ -6,9 +6,9 @@ import { useFieldArray, useWatch } from 'react-hook-form';
 import { useNavigator } from '@/data/navigation';
 import { useRead, useSettings, useStore } from '@/data/reads';
 import type { Item } from '@/domain/catalogue/pricelist';
-import { NUMBER_RULES } from '@/domain/numbers/number-rules';
 import { draftIngredient } from '@/domain/ordering/ingredient-draft';
 import { isPurchaseTaxUnknown, type Recipe, recipeCost } from '@/domain/ordering/recipe';
+import { usePrices } from '@/parts/catalogue/use-prices';
 import { HiddenCostsScreen, useAreCostsHidden } from '@/parts/common/hidden-costs';
 import { deleteRecipe, type RecipeSubject } from '@/store/ordering/recipes';
 import { getCatalogue } from '@/store/ordering/sources';
@@ -29,13 +29,16 @@ import { recipeOf, recipeSchema, type RecipeValues } from './recipe-values';
 
 interface Props {
   subject: RecipeSubject;
+  /** The estimate that it was opened from, if any. */
+  estimateId?: string;
   save: (recipe: Recipe) => Promise<unknown>;
 }
 
-export function RecipeForm({ subject, save }: Props) {
+export function RecipeForm({ subject, estimateId, save }: Props) {
   const { t, format } = useLocale();
   const store = useStore();
   const settings = useSettings();
+  const prices = usePrices();
   const dialogs = useDialogs();
   const navigator = useNavigator();
   const { control, submit, release } = useScreenForm<RecipeValues, unknown>({
@@ -81,7 +84,7 @@ export function RecipeForm({ subject, save }: Props) {
       }))
     )
       return;
-    await store.write(deleteRecipe, subject.recipe.id);
+    await store.write(deleteRecipe, subject.recipe.id, estimateId);
     release();
     navigator.goBack();
   }
@@ -148,7 +151,7 @@ export function RecipeForm({ subject, save }: Props) {
         name="labourCost"
         label={t('recipes.labour', { per })}
         hint={t('recipes.labourHint')}
-        rule={NUMBER_RULES.price}
+        rule={prices.rule}
       />
     </Screen>
   );

@@ -20,6 +20,7 @@ export function LineRecipeScreen({ id, lineId }: { id: string; lineId: string })
   return (
     <RecipeForm
       subject={subject}
+      estimateId={id}
       save={(recipe) => store.write(saveRecipeFor, id, recipe, subject.documentId)}
     />
   );

@@ -5,7 +5,8 @@ import type { GoodsLine } from '@/domain/documents/line';
 import { addByHand, leaveOut, undoSwap } from '@/domain/ordering/choices';
 import type { Demand } from '@/domain/ordering/demands';
 import { materialKey } from '@/domain/ordering/material';
-import { findNeed, type Need, sharesOf } from '@/domain/ordering/plan';
+import { findNeed, isOnlySpare, type Need, sharesOf } from '@/domain/ordering/plan';
+import { usePrices } from '@/parts/catalogue/use-prices';
 import { describeSupply } from '@/parts/ordering/describe';
 import { Button } from '@/ui/controls/button';
 import { SwitchField } from '@/ui/forms/fields/switch-field';
@@ -20,6 +21,7 @@ import { Text } from '@/ui/theme/text';
 
 import { NeedFigures } from './need-row';
 import { NoLongerNeeded } from './no-longer-needed';
+import { OtherSuppliers } from './other-suppliers';
 import { type ReviewProps, withReview } from './with-review';
 
 export interface MaterialParams {
@@ -50,22 +52,30 @@ export const OrderMaterialScreen = withReview<MaterialParams>(function Material(
       subtitle={review.estimate.title}
       layout="fill"
       footer={
-        <Button
-          icon={ArrowLeftRight}
-          label={t('ordering.swap')}
-          onPress={() => navigator.navigate('OrderSwap', { id, material })}
-        />
+        !isOnlySpare(need) && (
+          <Button
+            icon={ArrowLeftRight}
+            label={t('ordering.swap')}
+            onPress={() => navigator.navigate('OrderSwap', { id, material })}
+          />
+        )
       }
     >
       <List
         data={sharesOf(need)}
-        ListHeaderComponent={<Summary need={need} choose={choose} />}
+        ListHeaderComponent={<Summary {...props} need={need} />}
+        ListFooterComponent={isOnlySpare(need) ? null : <OtherSuppliers {...props} need={need} />}
         renderItem={({ item: { demand, line, quantity } }) => (
           <Row
-            title={line?.description ?? t('ordering.byHand')}
+            title={
+              line?.description ??
+              t(demand.origin === 'spare' ? 'ordering.onTheOrder' : 'ordering.byHand')
+            }
             detail={line && format.quantity(line.quantity, line.unit)}
             figure={format.quantity(quantity, need.material.unit)}
-            {...(demand.origin !== 'sold' && { onPress: () => open(demand, line) })}
+            {...((demand.origin === 'recipe' || demand.origin === 'hand') && {
+              onPress: () => open(demand, line),
+            })}
           />
         )}
       />
@@ -73,11 +83,14 @@ export const OrderMaterialScreen = withReview<MaterialParams>(function Material(
   );
 });
 
-function Summary({ need, choose }: Pick<ReviewProps, 'choose'> & { need: Need }) {
+function Summary({ need, review, choose }: ReviewProps & { need: Need }) {
   const locale = useLocale();
   const { t } = locale;
+  const { decimals } = usePrices();
   const navigator = useNavigator();
   const replaced = need.demands.find(({ asked }) => materialKey(asked) !== need.key)?.asked;
+  // Once it has been ordered, forgetting the swap would order the original as well.
+  const canUndo = !findNeed(review.openPlan, need.key)?.listed;
   const undo = async () => {
     await choose(undoSwap(need.key));
     navigator.goBack();
@@ -87,23 +100,24 @@ function Summary({ need, choose }: Pick<ReviewProps, 'choose'> & { need: Need })
       <Stack padded>
         <Stack gap="none">
           <Text variant="title">{need.material.description}</Text>
-          {need.item && <Text variant="detail">{describeSupply(need.item, locale)}</Text>}
+          {need.item && <Text variant="detail">{describeSupply(need.item, locale, decimals)}</Text>}
         </Stack>
         <NeedFigures need={need} />
         {replaced && (
           <Banner
             tone="info"
             title={t('ordering.insteadOf', { material: replaced.description })}
-            // Once it is on a list, forgetting the swap would order the original as well.
-            actions={need.listed === 0 ? [{ label: t('common.undo'), onPress: undo }] : []}
+            actions={canUndo ? [{ label: t('common.undo'), onPress: undo }] : []}
           />
         )}
-        <SwitchField
-          label={t('ordering.leaveOut')}
-          hint={t('ordering.leaveOutHint')}
-          value={need.isLeftOut}
-          onChange={(isLeftOut) => choose(leaveOut(need.key, isLeftOut))}
-        />
+        {!isOnlySpare(need) && (
+          <SwitchField
+            label={t('ordering.leaveOut')}
+            hint={t('ordering.leaveOutHint')}
+            value={need.isLeftOut}
+            onChange={(isLeftOut) => choose(leaveOut(need.key, isLeftOut))}
+          />
+        )}
       </Stack>
       <SectionHeading
         title={t(need.demands.length > 0 ? 'ordering.neededFor' : 'ordering.notNeeded')}

@@ -3,19 +3,29 @@ import { StyleSheet } from 'react-native';
 import { useSettings } from '@/data/reads';
 import { decimalsOf } from '@/domain/numbers/currency';
 import type { Quantity } from '@/domain/numbers/decimal';
+import type { Offer } from '@/domain/ordering/offers';
 import { isTooLarge, type Need } from '@/domain/ordering/plan';
 import { describeSources } from '@/parts/ordering/describe';
 import { Touchable } from '@/ui/controls/touchable';
 import type { Action } from '@/ui/controls/use-action';
 import { Badge } from '@/ui/layout/badge';
+import { FigureLine } from '@/ui/layout/figure-line';
 import { Inline, Spread, Stack } from '@/ui/layout/layout';
+import { joinDetails } from '@/ui/lists/details';
 import { useRowStyles } from '@/ui/lists/row';
 import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';
 import { useTextSize } from '@/ui/theme/text-size';
 import { space } from '@/ui/theme/theme';
 
-export function NeedRow({ need, onPress }: { need: Need; onPress: Action }) {
+interface Props {
+  need: Need;
+  /** Each supplier's, where there is more than one. */
+  offers: readonly Offer[] | undefined;
+  onPress: Action;
+}
+
+export function NeedRow({ need, offers, onPress }: Props) {
   const locale = useLocale();
   const { currency } = useSettings();
   return (
@@ -41,6 +51,17 @@ export function NeedRow({ need, onPress }: { need: Need; onPress: Action }) {
         </Text>
       </Spread>
       <NeedFigures need={need} />
+      {offers && (
+        <Stack gap="none">
+          {offers.map(({ item, quantity, amount }) => (
+            <FigureLine
+              key={item.id}
+              label={joinDetails(item.supplier, locale.format.quantity(quantity, item.unit))}
+              figure={locale.format.amount(BigInt(amount), decimalsOf(currency))}
+            />
+          ))}
+        </Stack>
+      )}
     </Touchable>
   );
 }

@@ -6,13 +6,14 @@ import { useSettings, useStore } from '@/data/reads';
 import { denominationOf } from '@/domain/numbers/currency';
 import { ordersToMake } from '@/domain/ordering/lists';
 import { isTooLarge, planTotal } from '@/domain/ordering/plan';
-import { makeOrderLists } from '@/store/ordering/order';
+import { makeOrderLists, takeOverOrders } from '@/store/ordering/order';
 import { Button } from '@/ui/controls/button';
 import { Segments } from '@/ui/controls/choices';
 import { FigureLine } from '@/ui/layout/figure-line';
 import { Pair, Stack } from '@/ui/layout/layout';
 import { Screen } from '@/ui/layout/screen';
 import { joinDetails } from '@/ui/lists/details';
+import { useDialogs } from '@/ui/overlays/dialogs';
 import { useLocale } from '@/ui/theme/locale';
 import { space } from '@/ui/theme/theme';
 
@@ -20,10 +21,12 @@ import { LinesWithoutRecipe } from './lines-without-recipe';
 import { MaterialsList } from './materials-list';
 import { type ReviewProps, withReview } from './with-review';
 
-export const OrderReviewScreen = withReview(function Review({ id, review }: ReviewProps) {
-  const { estimate, extraCount, plan } = review;
+export const OrderReviewScreen = withReview(function Review(props: ReviewProps) {
+  const { id, review } = props;
+  const { estimate, extraCount, plan, newOrderCount, isBehind, otherVersion } = review;
   const { t, format } = useLocale();
   const store = useStore();
+  const dialogs = useDialogs();
   const { currency } = useSettings();
   const navigator = useNavigator();
   const [wantsLines, setWantsLines] = useState(plan.suppliers.length === 0);
@@ -35,9 +38,23 @@ export const OrderReviewScreen = withReview(function Review({ id, review }: Revi
   const showsLines = wantsLines && missing > 0;
 
   async function makeLists() {
+    if (otherVersion) {
+      const isSameJob = await askIfSameJob(joinDetails(otherVersion.number, otherVersion.title));
+      if (isSameJob === undefined) return;
+      if (isSameJob) return store.write(takeOverOrders, id, otherVersion.id);
+    }
     await store.write(makeOrderLists, id);
     setWantsLines(false);
     setRuns(runs + 1);
+  }
+  function askIfSameJob(other: string) {
+    return dialogs.choose({
+      title: t('ordering.otherVersion.title', { estimate: other }),
+      options: [
+        { value: true, label: t('ordering.otherVersion.same') },
+        { value: false, label: t('ordering.otherVersion.another') },
+      ],
+    });
   }
   function addMaterial() {
     setWantsLines(false);
@@ -60,11 +77,15 @@ export const OrderReviewScreen = withReview(function Review({ id, review }: Revi
           )}
           <Pair>
             <Button grow icon={Plus} label={t('ordering.add')} onPress={addMaterial} />
-            {orders.length > 0 && (
+            {(orders.length > 0 || isBehind) && (
               <Button
                 grow
                 variant="primary"
-                label={t('ordering.make', { count: orders.length })}
+                label={
+                  newOrderCount > 0
+                    ? t('ordering.make', { count: newOrderCount })
+                    : t('ordering.update')
+                }
                 disabled={orders.some(({ needs }) => needs.some(isTooLarge))}
                 onPress={makeLists}
               />
@@ -89,7 +110,7 @@ export const OrderReviewScreen = withReview(function Review({ id, review }: Revi
       {showsLines ? (
         <LinesWithoutRecipe id={id} lines={plan.withoutRecipe} />
       ) : (
-        <MaterialsList key={runs} id={id} review={review} isCovered={orders.length === 0} />
+        <MaterialsList key={runs} {...props} />
       )}
     </Screen>
   );

@@ -1,89 +1,58 @@
 import { useState } from 'react';
-import { object } from 'yup';
 
 import { useNavigator } from '@/data/navigation';
-import type { Item } from '@/domain/catalogue/pricelist';
-import { ONE_UNIT } from '@/domain/numbers/decimal';
-import { NUMBER_RULES } from '@/domain/numbers/number-rules';
-import { type Swap, swapMaterial } from '@/domain/ordering/choices';
+import { useRead, useStore } from '@/data/reads';
+import { type Ratio, swapMaterial } from '@/domain/ordering/choices';
 import { type Material, materialKey, materialOf } from '@/domain/ordering/material';
-import { isMeasure } from '@/domain/ordering/packs';
 import { findNeed } from '@/domain/ordering/plan';
-import { SaveButton } from '@/ui/controls/save-button';
-import { fieldRules } from '@/ui/forms/field-rules';
-import { FormNumber } from '@/ui/forms/form-fields';
-import { useScreenForm } from '@/ui/forms/use-screen-form';
-import { Screen } from '@/ui/layout/screen';
+import { ONE_FOR_ONE } from '@/domain/ordering/same-thing';
+import { linkItems } from '@/store/ordering/same-thing';
+import { getCatalogue } from '@/store/ordering/sources';
+import { LoadingScreen } from '@/ui/layout/loading-screen';
 import { useLocale } from '@/ui/theme/locale';
-import { Text } from '@/ui/theme/text';
 
 import { MaterialPicker } from '../material-picker';
 import type { MaterialParams } from './material-screen';
 import { NoLongerNeeded } from './no-longer-needed';
+import { needsRatio, RatioForm } from './ratio-form';
 import { withReview } from './with-review';
 
-type Ratio = Pick<Swap, 'quantity' | 'replaces'>;
+interface Params extends MaterialParams {
+  /** Says that the other is the same thing, and swaps nothing. */
+  purpose?: 'link';
+  /** The other item, where it is already chosen and only the ratio is asked for. */
+  otherId?: string;
+}
 
-const ONE_FOR_ONE: Ratio = { quantity: ONE_UNIT, replaces: ONE_UNIT };
-
-export const OrderSwapScreen = withReview<MaterialParams>(function SwapMaterial(props) {
-  const { id, review, material, choose } = props;
+/** Chooses another item for a material, and asks how the two compare. */
+export const OrderSwapScreen = withReview<Params>(function SwapMaterial(props) {
+  const { id, review, material, choose, purpose, otherId } = props;
+  const { t } = useLocale();
+  const store = useStore();
   const navigator = useNavigator();
   // Kept from the start, since the swap takes this material off the order.
   const [from] = useState(() => findNeed(review.plan, material)?.material);
-  const [to, setTo] = useState<Material>();
+  const [picked, setPicked] = useState<Material>();
+  const given = useRead(getCatalogue, otherId ? [otherId] : []);
   if (!from) return <NoLongerNeeded />;
+  if (!given) return <LoadingScreen />;
 
-  const leave = () => navigator.popTo('OrderReview', { id });
+  const isLink = purpose === 'link';
+  const leave = () => (isLink ? navigator.goBack() : navigator.popTo('OrderReview', { id }));
+  const save = (to: Material, ratio: Ratio) =>
+    isLink ? store.write(linkItems, from, to, ratio) : choose(swapMaterial({ from, to, ...ratio }));
+
+  const [to = picked] = [...given.values()].map(materialOf);
   if (to) {
-    const save = (ratio: Ratio) => choose(swapMaterial({ from, to, ...ratio }));
-    return <RatioForm {...{ from, to, save }} onSaved={leave} />;
+    const title = t(isLink ? 'ordering.same.title' : 'ordering.swap');
+    return <RatioForm {...{ title, from, to }} save={(ratio) => save(to, ratio)} onSaved={leave} />;
   }
 
-  const pick = async (item: Item) => {
-    const picked = materialOf(item);
-    if (materialKey(picked) === material) return navigator.goBack();
-    // A kilo is a kilo, but one supplier's bag is not another's.
-    if (picked.unit !== from.unit || !isMeasure(picked.unit)) return setTo(picked);
-    await choose(swapMaterial({ from, to: picked, ...ONE_FOR_ONE }));
+  const pick = async (other: Material) => {
+    if (materialKey(other) === material) return navigator.goBack();
+    if (needsRatio(from, other)) return setPicked(other);
+    await save(other, ONE_FOR_ONE);
     leave();
   };
-  return <MaterialPicker subtitle={from.description} onPick={pick} />;
+  return <MaterialPicker subtitle={from.description} onPick={(item) => pick(materialOf(item))} />;
 });
-
-interface FormProps extends Pick<Swap, 'from' | 'to'> {
-  save: (ratio: Ratio) => Promise<void>;
-  onSaved: () => void;
-}
-
-function RatioForm({ from, to, save, onSaved }: FormProps) {
-  const { t, format } = useLocale();
-  const { number } = fieldRules(t);
-  const { control, submit } = useScreenForm<Record<keyof Ratio, number | null>, void>({
-    values: from.unit === to.unit ? ONE_FOR_ONE : { quantity: null, replaces: null },
-    schema: object({ quantity: number, replaces: number }),
-    save: (ratio) => save(ratio as Ratio),
-    onSaved,
-  });
-  const field = (name: keyof Ratio, { description, unit }: Material) => (
-    <FormNumber
-      {...{ control, name }}
-      label={t(`ordering.ratio.${name}`)}
-      hint={description}
-      suffix={format.unit(unit)}
-      rule={NUMBER_RULES.quantity}
-    />
-  );
-  return (
-    <Screen
-      title={t('ordering.swap')}
-      exit="close"
-      layout="form"
-      footer={<SaveButton onPress={submit} />}
-    >
-      <Text>{t('ordering.ratio.hint')}</Text>
-      {field('quantity', to)}
-      {field('replaces', from)}
-    </Screen>
-  );
-}

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { useRead, useStore } from '@/data/reads';
 import type { Choice } from '@/domain/ordering/choices';
 import { HiddenCostsScreen, useAreCostsHidden } from '@/parts/common/hidden-costs';
-import { chooseForOrder, getOrderReview, type OrderReview } from '@/store/ordering/order';
+import { chooseForOrder } from '@/store/ordering/order';
+import { getOrderReview, type OrderReview } from '@/store/ordering/review';
 import { LoadingScreen } from '@/ui/layout/loading-screen';
 import { useLocale } from '@/ui/theme/locale';
 
