@@ -43,7 +43,11 @@ export function defineSettled() {
 
   // Taken now, since a test may put the page on a clock of its own.
   const startTimer = setTimeout.bind(window);
-  const pause = () => new Promise((resolve) => startTimer(resolve, 1));
+  async function pause() {
+    await new Promise((resolve) => startTimer(resolve, 1));
+    // A timer can overtake a render that React has queued, and a task of this priority cannot.
+    await scheduler.postTask(() => {}, { priority: 'background' });
+  }
   const hasTitle = () =>
     [...document.querySelectorAll('h1')].some(
       (h1) => h1.textContent && h1.checkVisibility({ visibilityProperty: true }),
