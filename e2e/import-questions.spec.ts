@@ -43,7 +43,6 @@ test('tax, currency and discount are settled once, and a renamed column is asked
 
 test('of two sheets with the same items, one is chosen', async ({ user }) => {
   await user.tapAndPick('Import', fixture('sheet-per-price.xlsx'));
-  await user.tap('Choose a sheet');
   await user.tap('Trade');
   await user.see('0.85');
 });

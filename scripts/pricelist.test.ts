@@ -30,7 +30,15 @@ test("takes the preview's choices as options", () => {
   expect(accepted[0]).toMatchObject({ code: null, unit: 'LF', price: '650.00' });
 });
 
+test('converts the tax and the currencies that it is told of', () => {
+  const options = '--tax-included 25 --currency GBP --rate EUR=0.85,USD=0.8'.split(' ');
+  const { accepted } = JSON.parse(run('three-currencies.csv', ...options).stdout);
+  expect(accepted[1]).toMatchObject({ price: '76.80', listPrice: '120.00' });
+});
+
 test.each([
+  [['sheet-per-price.xlsx'], 'Which sheet has your prices? (--sheet NAME or --sheet all)'],
+  [['codes.csv', '--rate', 'EUR=0'], '--rate takes pairs such as EUR=0.85'],
   [['either-reading.csv'], 'Row 2 has 1.250, which could mean 1.25 or 1250.'],
   [['no-price-column.csv'], 'These headers are missing: price.'],
   [['codes.csv', '--columns', 'price=Z'], 'Column Z, given for price, is empty.'],

@@ -53,7 +53,8 @@ async function main() {
   if (preview.sheetsToOffer.length > 0) {
     console.error(t('import.otherSheets', { sheets: preview.sheetsToOffer.join(', ') }));
   }
-  if (preview.ignoresDiscounts) console.error(t('import.discountUnused'));
+  if (preview.ignoresDiscounts)
+    console.error(`${t('import.discountUnused')}. ${t('import.discountRule')}`);
   if (preview.stoppedAtRow) console.error(t('import.stoppedAtRow', { row: preview.stoppedAtRow }));
   const guessed = preview.columns.find(({ role, guessed }) => role === 'price' && guessed);
   if (guessed) console.error(t('import.priceGuessed', { column: guessed.letter }));

@@ -60,7 +60,7 @@ export function startReading(
     accepted: [],
     rejected: [],
     skipped: [],
-    units: new UnitResolver(choices, ownUnits, () => unitSpellings(tables)),
+    units: new UnitResolver(choices, ownUnits, () => unitSpellings(tables), currency),
     numbers,
     exchange,
     termsOf: ({ taxNotice }) => ({

@@ -31,6 +31,8 @@ describe('a discount', () => {
     ['Price;Discount amount', ['10;1.50'], ['8.50']],
     ['Price;Discount', ['10;£1.50'], ['8.50']],
     ['Price;Discount', ['2.4990;45'], ['1.37']],
+    ['Price;% off', ['10;45'], ['5.50']],
+    ['Price;Discount price', ['10;5.50'], ['5.50']],
     ['Prix HT;Remise', ['10;45'], ['5.50']],
     ['RRP;Trade price;Discount', ['20;10;5', '30;20;10'], ['9.50', '18.00']],
     [
@@ -261,6 +263,12 @@ describe('a unit', () => {
     ['m2,do.,-do-,kg,〃,idem', 'm2,m2,m2,kg,kg,kg'],
   ])('among %s is read as %s', async (written, read) => {
     expect(await unitsOf(listOf(...written.split(',')))).toBe(read);
+  });
+
+  test('M beside EA is a thousand to an American, and a metre to others', async () => {
+    const unitIn = async (currency) =>
+      (await preview(listOf('M', 'EA'), MATERIAL, { currency })).accepted[0].unit;
+    expect([await unitIn('USD'), await unitIn('GBP')]).toEqual(['M', 'ml']);
   });
 
   test('that the app knows can be corrected too', async () => {

@@ -29,6 +29,7 @@ export class UnitResolver {
     private readonly choices: ImportChoices,
     private readonly ownUnits: readonly Unit[],
     private readonly allSpellings: () => readonly string[] = () => [],
+    private readonly currency?: string,
   ) {
     this.decided = new Map(Object.entries(choices.units ?? {}));
   }
@@ -97,7 +98,8 @@ export class UnitResolver {
     const keys = this.allSpellings().map(unitKey);
     const has = (pattern: RegExp) => keys.some((key) => pattern.test(key));
     const hasMetricArea = keys.some((key) => /^m[23]$/.test(builtInUnit(key) ?? ''));
-    if (spelling === 'M') return has(IMPERIAL) && !hasMetricArea ? 'M' : undefined;
+    const isAmerican = has(IMPERIAL) || (this.currency === 'USD' && has(/^ea$/));
+    if (spelling === 'M') return isAmerican && !hasMetricArea ? 'M' : undefined;
     const hasOtherMetres = keys.some((key) => key !== 'ml' && builtInUnit(key) === 'ml');
     const isLiquid = has(LITRES) && !has(ROMANCE_EACH) && (hasOtherMetres || !hasMetricArea);
     return isLiquid ? MILLILITRE : undefined;

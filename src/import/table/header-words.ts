@@ -38,7 +38,7 @@ export const HEADER_WORDS = {
   cost: `cost, costs, unitcost, purchase, buy, buying, coste, costo, compra, coût, achat, revient,
     déboursé, ek, *kosten, einkauf, einkaufspreis, ekpreis, selbstkostenpreis, acquisto, custo, inkoop,
     inkoopprijs, kostprijs, koszt, zakupu, себестоимость, закупка, закупочная, maliyet, alış`,
-  price: `price, prices, unitprice, rate, rates, rrp, srp, msrp, mrp, sell, selling, retail, charge, precio, precios,
+  price: `price, prices, discount price, unitprice, rate, rates, rrp, srp, msrp, mrp, sell, selling, retail, charge, precio, precios,
     pvp, tarifa, venta, vr, vlr, valor, p u, pu, p unit, puht, pv, pvht, prix, tarif, vente, *preis, *preise,
     ep, vk, uvp, prezzo, prezzi, listino, preço, preços, venda, *prijs, tarief, cena, stawka, цена, цены,
     стоимость, расценка, тариф, ціна, fiyat, fiyatı, *pris, hinta, preț, ár, egységár, τιμή, harga,
@@ -47,7 +47,7 @@ export const HEADER_WORDS = {
   minQuantity: `min qty, minimum qty, min quantity, minimum quantity, moq, from, break, ab, abmenge,
     staffel, staffelmenge, mindestmenge, cantidad mínima, desde, a partir de, quantité minimum,
     quantité minimale, qté min, qté mini, quantità minima, quantidade mínima, vanaf, od ilości`,
-  discount: `discount, discounts, discount rate, disc, descuento, dto, dcto, remise, rabatt, rabattsatz,
+  discount: `discount, discounts, discount rate, disc, off, descuento, dto, dcto, remise, rabatt, rabattsatz,
     sconto, desconto, korting, rabat, upust, скидка, iskonto`,
   /** What a list price is multiplied by, as American suppliers state a discount. */
   multiplier: 'multiplier, mult',
@@ -62,7 +62,7 @@ export const HEADER_WORDS = {
     conditionnement, colisage, ve, vpe, gebinde, gebindegröße, packungsgröße, packungsinhalt,
     verpackungseinheit, confezione, quantità per confezione, embalagem, tamanho da embalagem,
     quantidade por embalagem, verpakking, opakowanie, упаковка, фасовка, ambalaj`,
-  quantity: `qty, quantity, quantities, count, cant, cantidad, medición, metrado, qté, qte, quantité, *menge,
+  quantity: `qty, quantity, quantities, no off, count, cant, cantidad, medición, metrado, qté, qte, quantité, *menge,
     massen, anzahl, quantità, qtà, q tà, quantidade, qtd, qtde, quant, aantal, hoeveelheid, ilość,
     obmiar, количество, кол во, кол, объем, miktar, miktarı, volume, volumen, množství,
     menny, mennyiség, cantitate, količina, ποσότητα, antal, määrä, khối lượng, số lượng, *数量, 工程量,
@@ -100,7 +100,7 @@ export const HEADER_WORDS = {
     работа, работы, услуга, ürün, malzeme`,
   /** Marks the price that a builder pays, as against the public or the list price. */
   paid: `your, ihr, votre, trade, wholesale, ddp, dap, exw, fob, cif, discounted, after discount,
-    con descuento, con dto, remisé, après remise, nach rabatt, scontato, com desconto, na korting,
+    discount price, con descuento, con dto, remisé, après remise, nach rabatt, scontato, com desconto, na korting,
     po rabacie, со скидкой`,
   /** Marks the price that a discount is taken from. */
   listed: `list, listen*, de tabela, listino, lista, catalogue, catalog, catálogo, catalogus*, katalog*,

@@ -58,6 +58,11 @@ test.each([
     ],
   ],
   [
+    'sub-items in capitals and no chapters',
+    '1;Excavate the trenches;;\n1.1;In rock;m3;1\n2;Lay the pipes;;\n2a;Clay;m;2\n3;Backfill;m3;3',
+    ['|Excavate the trenches|In rock', '|Lay the pipes|Clay', '||Backfill'],
+  ],
+  [
     'sub-chapters',
     `1.00;Finishes;;
     1.1;Tiling;;

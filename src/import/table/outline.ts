@@ -26,6 +26,8 @@ const LONGEST_TITLE = 60;
 const LETTERED = /^\(?(?:[a-z]|[ivx]{1,4})[.)]?$|^\(?[A-Z]\)$/;
 const CHAPTER_NUMBER = /^(?:\D{3,} )?(?:\d{1,2}|[A-Z]|[IVX]{1,5})\W*$/;
 const SUB_ITEM_MARK = /^(?:[-–—•·]|\(?[a-z]\))/;
+const PREPOSITION =
+  /^(?:in|on|to|with|for|up to|(?:not )?exceeding|en|con|de|para|avec|pour|mit|für|bis|aus|per|com|em) /i;
 const DITTO_START = /^(?:ditto|idem|desgl|dito|dto)\b/i;
 
 /** Follows a table's headings, to tell each item its chapter and the text that it continues. */
@@ -59,7 +61,8 @@ export class Outline {
     }
     const parentText = open[open.length - 1]?.parentText ?? '';
     const mayRepeat = 'DdIi'.includes(text.charAt(0));
-    if (mayRepeat && DITTO_START.test(text)) return `${parentText}\n${this.lastWholeText}`.trim();
+    if (mayRepeat && DITTO_START.test(text.slice(0, 6)))
+      return `${parentText}\n${this.lastWholeText}`.trim();
     this.lastWholeText = text;
     return parentText;
   }
@@ -95,6 +98,8 @@ function isParent({ code, text }: OutlineRow, next: NextRow, isNested: boolean):
     const isSentence = words > 2 || (isNested && isAbove);
     if (isOnlySize(next.text) || (isSentence && continues(next.text))) return true;
     if (text.endsWith(':') && words > 3) return true;
+    const isLettered = /(?:^|[^a-z])[a-z]\W?$/.test(next.code);
+    if (isSentence && isAbove && (isLettered || PREPOSITION.test(next.text))) return true;
   }
   if (!isAbove) return false;
   if (!isNested) return next.isItem && text.length > LONGEST_TITLE && !isCapitals(text);

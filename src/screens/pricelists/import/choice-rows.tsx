@@ -31,11 +31,10 @@ export function ChoiceRows({ draft: { preview, choices, choose, openStep } }: { 
     !!choices.defaultUnit &&
       `${t('pricelists.preview.defaultUnit')}: ${format.unit(choices.defaultUnit)}`,
   );
-  const units = [...preview.unknownUnits, ...preview.knownUnits].map(({ spelling, unit }) =>
-    unit === null || format.unit(unit) === spelling
-      ? spelling
-      : `${spelling} → ${format.unit(unit)}`,
-  );
+  const units = [...preview.unknownUnits, ...preview.knownUnits].map(({ key, spelling, unit }) => {
+    const read = unit === null ? spelling : format.unit(unit);
+    return choices.units?.[key] && read !== spelling ? `${spelling} → ${read}` : read;
+  });
   const rates = joinDetails(
     taxIncluded === 0 && t('import.answer.noTax'),
     !!taxIncluded && t('import.rates.takenOff', { rate: format.percent(taxIncluded) }),
@@ -71,7 +70,7 @@ export function ChoiceRows({ draft: { preview, choices, choose, openStep } }: { 
       {units.length > 0 && (
         <ChoiceRow
           title={t('pricelists.preview.units')}
-          detail={someOf(units)}
+          detail={someOf([...new Set(units)])}
           onPress={() => openStep('units')}
         />
       )}

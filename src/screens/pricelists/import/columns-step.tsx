@@ -41,10 +41,11 @@ export function ColumnsStep({ draft, onDone }: StepProps) {
       chosen: column.role,
     };
     const option = (value: ColumnRole | null) => ({ value, label: roleName(value) });
-    const groups = GROUPS.map((group) => ({
-      value: MORE_ROLES[group],
-      label: t(`import.roleGroup.${group}`),
-    }));
+    const groups = GROUPS.map((group) => {
+      const value: readonly ColumnRole[] = MORE_ROLES[group];
+      const detail = column.role && value.includes(column.role) ? roleName(column.role) : undefined;
+      return { value, detail, label: t(`import.roleGroup.${group}`) };
+    });
     const first = await dialogs.choose<ColumnRole | readonly ColumnRole[] | null>({
       ...question,
       options: [...COMMON_ROLES.map(option), ...groups, option(null)],

@@ -64,6 +64,7 @@ export function Notices({ draft }: { draft: Draft }) {
         <Banner
           icon={CircleAlert}
           title={t('import.discountUnused')}
+          detail={t('import.discountRule')}
           actions={
             draft.isNewList
               ? [

@@ -44,7 +44,6 @@ test('of two sheets with the same items, the user chooses one', async () => {
   await previewFile('sheet-per-price.xlsx');
   await see(/^These sheets hold the same items: Retail, Trade/);
   expectNoConfirm();
-  await tap('Choose a sheet');
   await tap('Trade');
   await see('0.85');
   await seeNo('Add sheets');

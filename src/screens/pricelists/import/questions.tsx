@@ -10,6 +10,9 @@ import { columnTitle, type Draft, withRole } from './draft';
 import { questionText } from './question-text';
 import { useChoosers } from './use-choosers';
 
+/** Up to this many sheets are answers in themselves; more go into a chooser. */
+const SHEETS_NAMED = 3;
+
 /** What only the user can settle. Confirm waits for these. */
 export function Questions({ draft }: { draft: Draft }) {
   return draft.preview.questions.map((question, index) => (
@@ -46,7 +49,9 @@ function useAnswers(draft: Draft, question: Question): ButtonProps[] {
       const tables = [preview.sheet, ...preview.moreSheets, ...preview.otherSheets];
       const sheets = preview.sheets.filter(({ name }) => tables.includes(name));
       return [
-        { label: t('pricelists.preview.chooseSheet'), onPress: () => chooseSheet(sheets) },
+        ...(sheets.length > SHEETS_NAMED
+          ? [{ label: t('pricelists.preview.chooseSheet'), onPress: () => chooseSheet(sheets) }]
+          : sheets.map(({ name }) => answer(name, { sheet: name, moreSheets: undefined }))),
         { label: t('import.answer.severalSheets'), onPress: () => openStep('sheets') },
       ];
     }
@@ -78,9 +83,9 @@ function useAnswers(draft: Draft, question: Question): ButtonProps[] {
       const rate = question.rate ?? usual;
       const label = rate ? t('import.answer.includesTax', { rate: format.percent(rate) }) : '';
       return [
+        ...(rate ? [answer(label, { taxIncluded: rate })] : []),
         answer(t('import.answer.noTax'), { taxIncluded: 0 }),
         enter('enterTax'),
-        ...(rate ? [answer(label, { taxIncluded: rate })] : []),
       ];
     }
     case 'rate':
