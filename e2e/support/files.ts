@@ -1,16 +1,15 @@
 import { readFile } from 'node:fs/promises';
 
-/** Does what opens the file picker, and picks a path or a { name, content }. */
+/** Does what opens the file picker, and picks a path, a { name, content }, or a list of either. */
 export async function pickFile(page, file, openPicker) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), openPicker()]);
+  const payloadOf = ({ name, content, mimeType = 'application/octet-stream' }) => ({
+    name,
+    mimeType,
+    buffer: Buffer.from(content),
+  });
   await chooser.setFiles(
-    typeof file === 'string'
-      ? file
-      : {
-          name: file.name,
-          mimeType: file.mimeType ?? 'application/octet-stream',
-          buffer: Buffer.from(file.content),
-        },
+    [file].flat().map((each) => (typeof each === 'string' ? each : payloadOf(each))),
   );
 }
 

@@ -24,7 +24,7 @@ export function checkFileSize(size: number): void {
 }
 
 /** SheetJS is large, so it is loaded only for the files that need it. */
-const loadSheetJs = () => import('./sheetjs');
+const loadSheetJs = () => import('./sheetjs/sheetjs');
 
 async function open(bytes: Uint8Array, pace: Pace): Promise<Workbook> {
   if (isZip(bytes)) {

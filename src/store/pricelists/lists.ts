@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 
 import {
   asImported,
@@ -13,10 +13,12 @@ import type { Pace } from '@/pacing/pace';
 import type { Transaction } from '../db/store';
 import { deleteUnusedRecipes, keepSoldMaterials } from '../ordering/deleted-items';
 import { staysSample } from '../samples/stays-sample';
-import { pricelists } from '../schema';
+import { items, pricelists } from '../schema';
 import { reprice } from './prices';
 import { getPricelist } from './read';
 import { writeItems } from './write-items';
+
+const ITEMS_PER_DELETE = 10_000;
 
 /** Where a list's items came from. The choices are the import preview's, as JSON. */
 export interface ImportSource {
@@ -57,6 +59,21 @@ export async function updatePricelist(
 
 export async function deletePricelist(tx: Transaction, id: string) {
   await keepSoldMaterials(tx.db, eq(pricelists.id, id));
+  // SQLite keeps the pages that one statement changes in memory, and a catalogue has too many.
+  const { itemCount = 0 } =
+    (await tx.db
+      .select({ itemCount: pricelists.itemCount })
+      .from(pricelists)
+      .where(eq(pricelists.id, id))
+      .get()) ?? {};
+  const some = tx.db
+    .select({ id: items.id })
+    .from(items)
+    .where(eq(items.pricelistId, id))
+    .limit(ITEMS_PER_DELETE);
+  for (let left = itemCount; left > ITEMS_PER_DELETE; left -= ITEMS_PER_DELETE) {
+    await tx.db.delete(items).where(inArray(items.id, some));
+  }
   await tx.db.delete(pricelists).where(eq(pricelists.id, id));
   await deleteUnusedRecipes(tx);
 }

@@ -7,7 +7,9 @@ import { fileOfBytes, itemsOf, openCatalogue } from '@/import/formats/catalogue'
 import { createPace } from '@/pacing/pace';
 
 import { deleteRecipe, getItemRecipe, saveRecipe } from '../ordering/recipes';
+import * as schema from '../schema';
 import { addItem, updateItem } from './items';
+import { deletePricelist } from './lists';
 import { setDiscounts } from './prices';
 import { getPricelist, listItems, listPricelists } from './read';
 import { searchItems } from './search-items';
@@ -141,6 +143,10 @@ test('a catalogue of several slices is counted and searched whole, also after it
       ({ code }) => code,
     );
   expect([await find('rohr 12999'), await find('c4001')]).toEqual([['C12999'], ['C4001']]);
+
+  const twin = await importFiles(store, articles(13_000));
+  await store.write(deletePricelist, twin.id);
+  expect(await store.read((db) => db.$count(schema.items))).toBe(13_000);
 
   const { removesMost } = await importFiles(store, articles(13_000, 'Schlauch'), id, {
     groups: ['G0'],

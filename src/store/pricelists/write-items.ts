@@ -161,8 +161,9 @@ function changesSummary({ before, after }: ItemChange): boolean {
 
 async function summarise(db: Database, pricelistId: string) {
   const ofList = sql`FROM items WHERE pricelist_id = ${pricelistId}`;
+  // Without OR FAIL, SQLite keeps every page that this changes in memory, to be able to undo it alone.
   await db.run(sql`
-    UPDATE items SET repeats_description = NOT repeats_description
+    UPDATE OR FAIL items SET repeats_description = NOT repeats_description
     WHERE pricelist_id = ${pricelistId} AND repeats_description <>
       (parent_text || description IN
         (SELECT parent_text || description AS whole ${ofList} GROUP BY whole HAVING count(*) > 1))`);

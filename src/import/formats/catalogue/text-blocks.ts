@@ -5,6 +5,7 @@ import { createDecoder, type Decoder } from '@/spreadsheet/read/text';
 import { CatalogueRefusal, type SourceFile } from './catalogue';
 
 const BLOCK_BYTES = 16_384;
+const READ_AHEAD = { bytes: MEGABYTE / 2, streams: 3 };
 const LONGEST_RECORD = MEGABYTE;
 /** Enough for the price file of the largest catalogue, whose order need not be the articles'. */
 const CHARACTERS_AT_HAND = 8 * MEGABYTE;
@@ -36,11 +37,12 @@ export class TextBlocks {
 
   /** Goes through a file once. */
   async scan(
-    file: SourceFile,
+    source: SourceFile,
     layout: TextLayout,
     pace: Pace,
     visit: (text: string, block: number, isLast: boolean) => void,
   ): Promise<void> {
+    const file = readingAhead(source);
     const decoders = await Promise.all(['utf-8', ...layout.encodings].map(createDecoder));
     let chosen: Decoder | undefined;
     for (let start = 0; start < file.size;) {
@@ -77,6 +79,28 @@ export class TextBlocks {
     this.loaded.set(block, text);
     return text;
   }
+}
+
+/**
+ * Each read of a picked file is a trip to another process, so one that goes on from an earlier read
+ * fetches more than it needs. Articles and their texts may be two such streams in one file.
+ */
+function readingAhead(file: SourceFile): SourceFile {
+  let windows: { start: number; bytes: Uint8Array }[] = [];
+  return {
+    ...file,
+    async readPart(start, end) {
+      const near = windows.find((it) => it.start <= start && start <= it.start + it.bytes.length);
+      let window = near;
+      if (!window || end > window.start + window.bytes.length) {
+        const ahead = near ? Math.min(2 * near.bytes.length, READ_AHEAD.bytes) : 0;
+        const bytes = await file.readPart(start, Math.min(Math.max(end, start + ahead), file.size));
+        window = { start, bytes };
+        windows = [window, ...windows.filter((it) => it !== near)].slice(0, READ_AHEAD.streams);
+      }
+      return window.bytes.subarray(start - window.start, end - window.start);
+    },
+  };
 }
 
 async function wholeRecords(file: SourceFile, start: number, { boundary }: TextLayout) {
