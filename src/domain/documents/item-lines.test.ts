@@ -1,7 +1,8 @@
 import { listedItem } from '@test/ordering';
 
 import { lineFromSupply } from '../pricing/markup';
-import { lineFromItem } from './item-lines';
+import { itemFromLine, lineFromItem } from './item-lines';
+import { newLine } from './line';
 
 test("a sub-item is picked with its parent's text, its tax rate, and its long text apart", () => {
   const item = listedItem('in rock', {
@@ -49,4 +50,9 @@ test.each([
     terms,
   );
   expect([line.unitPrice, line.cost]).toEqual(expected);
+});
+
+test('a price that is saved from an order takes no further discount', () => {
+  const item = itemFromLine(newLine('a', { kind: 'order', unitPrice: 55_000 }));
+  expect(item).toMatchObject({ unitPrice: 55_000, isNet: true });
 });

@@ -67,5 +67,17 @@ export function itemFromLine(line: Line): ItemFields {
   } = fieldsOf(line);
   const unitPrice =
     line.kind === 'percent' ? roundPrice(BigInt(quantity * (ONE_PRICE / ONE_UNIT))) : price;
-  return { ...BLANK_ITEM, code, description, unit, unitPrice, cost, packSize, taxRate: vatRate };
+  // A price on an order is what is paid, so "My discount" must not come off it again.
+  const isNet = line.kind === 'order';
+  return {
+    ...BLANK_ITEM,
+    code,
+    description,
+    unit,
+    unitPrice,
+    cost,
+    packSize,
+    taxRate: vatRate,
+    isNet,
+  };
 }

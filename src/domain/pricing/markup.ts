@@ -11,7 +11,7 @@ import { ALL_MATERIAL } from './material-share';
 export type MarkupTerms = Pick<Settings, 'currency' | 'markup' | 'chargesTax' | 'purchaseTaxRate'>;
 
 /** Until it is known, a supplier's item cannot be given a price that a client may see. */
-export function isMarkupKnown({ markup, chargesTax, purchaseTaxRate }: MarkupTerms): boolean {
+function isMarkupKnown({ markup, chargesTax, purchaseTaxRate }: MarkupTerms): boolean {
   return markup !== null && (chargesTax || purchaseTaxRate !== null);
 }
 
