@@ -23,7 +23,7 @@ export const onSitePage = (user) => ({
       await user.type('Width', across);
       await user.type('Height', up);
     }
-    await user.tap('Save');
+    await user.tap('Done');
     await user.seeNo('Room name');
   },
 

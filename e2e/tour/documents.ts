@@ -70,7 +70,7 @@ export const measuring = [
   [
     'Measure',
     'from a room',
-    by(type('measure.width', '0.8'), type('measure.height', '2.05'), finish('common.save')),
+    by(type('measure.width', '0.8'), type('measure.height', '2.05'), finish('common.done')),
   ],
   ['Measure', 'measured rows', by('measure.parts.walls', see('measure.use'))],
   ['Editor', 'measured line', by(finish('measure.use'), finish('common.done'))],
@@ -111,7 +111,7 @@ export const closing = [
   ],
   ['Editor', 'share', by('agree.keep', sheet('sharing.share'))],
   ['Editor', 'toast', by(answer('sharing.formats.excel'), see('sharing.markedSent'))],
-  ['ClientView', 'client view', by('signing.clientView')],
+  ['ClientView', 'client view', by('signing.clientView', answer('signing.anyway'))],
   ['ClientView', 'signing', by('signing.sign', see('signing.pad'))],
   [
     'ClientView',

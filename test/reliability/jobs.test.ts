@@ -59,7 +59,7 @@ test('every table and column is accounted for', async () => {
   const known = {
     open: `createdAt updatedAt length width height openings discountRate discountAmount agreedTotal
       agreedSubtotal vatRate depositRate signature position quantity unitPrice measurements
-      creditAmount packSize delivered printable decimals taxParts depth choice formerNames
+      creditAmount packSize delivered printable decimals taxParts depth choice draft draftRows formerNames
       earlierDiscountAmount rounding materialShare`,
     private:
       'cost sourceCost sourcePrice labourCost ingredients choices materialPrices breaks ' +

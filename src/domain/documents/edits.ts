@@ -1,7 +1,7 @@
 import { geometryOf } from '../measuring/geometry';
 import type { Document, DocumentFields } from './document';
 import { KINDS } from './kinds';
-import { fieldsOf, isGoods, type Line, type LineFields, lineOf } from './line';
+import { fieldsOf, isGoods, isMeasured, type Line, type LineFields, lineOf } from './line';
 import { afterEdit } from './order-line';
 import { type Place, withLineMoved, withLinesAt, withoutLine } from './placing';
 
@@ -96,11 +96,13 @@ function changed(before: Line, fields: Partial<LineFields>, { header }: Document
 /** Rows explain one quantity in one kind of unit, so they go when either is changed without them. */
 function withoutStaleRows(before: Line, after: Line): Line {
   if (!isGoods(before) || !isGoods(after)) return after;
-  if (!before.measurements || after.measurements !== before.measurements) return after;
+  const hasSameRows =
+    after.measurements === before.measurements && after.draftRows === before.draftRows;
+  if (!isMeasured(before) || !hasSameRows) return after;
   const isSameKind = geometryOf(after.unit) === geometryOf(before.unit);
   return isSameKind && after.quantity === before.quantity
     ? after
-    : { ...after, measurements: null };
+    : { ...after, measurements: null, draftRows: null };
 }
 
 function changesNothing<T extends object>(record: T, fields: Partial<T>): boolean {

@@ -70,6 +70,7 @@ export const FIELDS = {
     // Private as well, in a kind of document whose prices are costs.
     unitPrice: 'printed',
     measurements: 'printed',
+    draftRows: 'internal',
     isAllowance: 'printed',
     materialShare: 'printed',
     packSize: 'printed',

@@ -1,5 +1,6 @@
 import type { PriceBreak } from '../catalogue/pricelist';
 import { PERCENT_UNIT, type Unit } from '../catalogue/units';
+import type { DraftRow } from '../measuring/draft-row';
 import { geometryOf } from '../measuring/geometry';
 import type { MeasureRow } from '../measuring/row';
 import { type Cents, ONE_UNIT, type Percent, type Price, type Quantity } from '../numbers/decimal';
@@ -42,6 +43,8 @@ interface Goods extends Charge {
   unitPrice: Price | null;
   /** The rows that the quantity came from, or null when it was typed. */
   measurements: MeasureRow[] | null;
+  /** All the rows as they were typed, for as long as they do not yet give a quantity. */
+  draftRows: DraftRow[] | null;
   sourceItemId: string | null;
   /** The unit price when picked, which tells a negotiated price from a stale one. */
   sourcePrice: Price | null;
@@ -139,6 +142,7 @@ const BLANK: Omit<LineFields, 'id'> = {
   quantity: ONE_UNIT,
   unitPrice: null,
   measurements: null,
+  draftRows: null,
   sourceItemId: null,
   sourcePrice: null,
   cost: null,
@@ -170,7 +174,8 @@ export function lineOf(fields: LineFields): Line {
   if (kind === 'text') return { id, kind, depth, description };
 
   const charge = { id, depth, description, code, note, vatRate, option, quantity };
-  const { unitPrice, cost, measurements, sourceItemId, sourcePrice, materialShare } = fields;
+  const { unitPrice, cost, measurements, draftRows, sourceItemId, sourcePrice, materialShare } =
+    fields;
   if (kind === 'credit') {
     const [creditedLineId, creditAmount] = [fields.creditedLineId ?? '', fields.creditAmount ?? 0n];
     const credit = { creditedLineId, creditAmount, materialShare, rounding: fields.rounding };
@@ -179,7 +184,7 @@ export function lineOf(fields: LineFields): Line {
   if (kind === 'percent' || unit === PERCENT_UNIT) {
     return { ...charge, kind: 'percent', unit: PERCENT_UNIT, sourceItemId };
   }
-  const goods = { ...charge, unit, unitPrice, measurements, sourceItemId, sourcePrice };
+  const goods = { ...charge, unit, unitPrice, measurements, draftRows, sourceItemId, sourcePrice };
   return kind === 'order'
     ? {
         ...goods,
@@ -217,14 +222,18 @@ export function quantityRule(unit: Unit, packSize: Quantity | null = null): Numb
   return { ...NUMBER_RULES.quantity, step: packSize };
 }
 
+export function isMeasured({ measurements, draftRows }: GoodsLine): boolean {
+  return measurements !== null || draftRows !== null;
+}
+
 /** A measured quantity belongs to its rows, and a credited one to the work that was accepted. */
 export function hasTypedQuantity(line: Line): boolean {
-  return line.kind === 'percent' || (isGoods(line) && line.measurements === null);
+  return line.kind === 'percent' || (isGoods(line) && !isMeasured(line));
 }
 
 /** A length, an area or a volume that still has the quantity that it was picked with. */
 export function awaitsMeasuring(line: Line): boolean {
-  if (!isGoods(line) || line.measurements) return false;
+  if (!isGoods(line) || isMeasured(line)) return false;
   return line.quantity === ONE_UNIT && geometryOf(line.unit).dimensions > 0;
 }
 

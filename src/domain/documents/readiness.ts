@@ -4,7 +4,7 @@ import { staleAgreedTotal } from '../pricing/agreement';
 import type { Totals } from '../pricing/pricing';
 import { type Document, isPriceMissing, isReadOnly } from './document';
 import { isForClient } from './kinds';
-import type { Line } from './line';
+import { isGoods, type Line } from './line';
 
 /** What the builder has to settle before a document leaves their hands, in the order of asking. */
 export const DOUBTS = [
@@ -21,9 +21,15 @@ export type Doubt = (typeof DOUBTS)[number];
 export const WAIVABLE_DOUBTS: readonly Doubt[] = ['notSetUp', 'missingPrices', 'expired'];
 
 /** Every keystroke is kept, so a line can be stored before it has a name. */
-export function isUnfinished(line: Line): boolean {
+export function isUnnamed(line: Line): boolean {
   return line.description.trim() === '';
 }
+
+export function isHalfMeasured(line: Line): boolean {
+  return isGoods(line) && line.draftRows !== null;
+}
+
+export const isUnfinished = (line: Line) => isUnnamed(line) || isHalfMeasured(line);
 
 /** A fixed discount that would give all of the work away, and more. */
 export function isDiscountTooLarge({ header }: Document, { subtotal }: Totals): boolean {

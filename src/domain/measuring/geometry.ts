@@ -7,7 +7,7 @@ export interface Geometry {
   /** None for things that are counted, one for a length, two for an area, three for a volume. */
   dimensions: 0 | 1 | 2 | 3;
   system: LengthSystem;
-  /** The side of one unit: a metre, a foot or a yard. */
+  /** The side of one unit: a metre, a foot, a yard, or the ten feet of a roofing square. */
   side: Length;
 }
 
@@ -37,6 +37,7 @@ const SPELLINGS: [string, Geometry][] = [
     imperial(2, FOOT),
   ],
   ['cf, cft, cu ft, ft3, cubic ft, cubic foot, cubic feet, pie3, pi3', imperial(3, FOOT)],
+  ['sq, sqs, square, squares, roofing square, roofing squares', imperial(2, 10 * FOOT)],
   ['sy, syd, sq yd, sq yds, yd2, sq yard, square yard, square yards', imperial(2, YARD)],
   ['cy, cyd, cu yd, cu yds, yd3, cu yard, cubic yard, cubic yards', imperial(3, YARD)],
 ];

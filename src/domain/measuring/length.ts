@@ -1,12 +1,5 @@
 import { divideRounded } from '../numbers/decimal';
-import { add, divide, type Fraction, fraction, multiply, roundTo } from '../numbers/fraction';
 import type { NumberRule } from '../numbers/number-rules';
-import {
-  type DecimalMark,
-  LONGEST_ENTRY,
-  readTypedNumber,
-  type TypedNumber,
-} from '../numbers/typed-number';
 
 export const LENGTH_SYSTEMS = ['metric', 'imperial'] as const;
 export type LengthSystem = (typeof LENGTH_SYSTEMS)[number];
@@ -18,71 +11,14 @@ export type Length = number;
 export type WriteNumber = (value: number, scale: number, minDecimals?: number) => string;
 
 export const METRE = 1_000;
-const INCH_DECIMALS = 4;
-const INCH = 10_000;
+export const INCH_DECIMALS = 4;
+export const INCH = 10_000;
 export const FOOT = 12 * INCH;
 export const YARD = 3 * FOOT;
 const SIXTEENTH = INCH / 16;
 
 export const METRES: NumberRule = { scale: 3, min: 1, max: 9_999_999, minDecimals: 2, sums: true };
 export const FEET: NumberRule = { scale: 3, min: 1, max: 9_999_999, sums: true };
-const PART: NumberRule = { scale: INCH_DECIMALS, min: 0, max: 99_999_999 };
-
-const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
-const INCHES = String.raw`(?:(${NUMBER})(?![\d/]))?[ -]?(?:(\d+)/([1-9]\d*))?`;
-const FEET_AND_INCHES = new RegExp(`^(${NUMBER})(?: ?' ?-? ?| ?- ?| )${INCHES} ?"?$`);
-const ONLY_INCHES = new RegExp(`^()${INCHES} ?"$`);
-/** `10 1/2` may be ten and a half feet, or ten feet and half an inch. */
-const UNMARKED_FRACTION = /^(\d+)[ -]+(\d+\/[1-9]\d*)$/;
-
-/** Metres; or feet and inches as builders write them: `10' 6"`, `10 6`, `10-6 1/2`, `30"`, `10.5`. */
-export function readLength(text: string, system: LengthSystem, mark: DecimalMark): TypedNumber {
-  if (system === 'metric') return readTypedNumber(text, METRES, mark);
-
-  const entry = withPlainMarks(text);
-  if (entry.length > LONGEST_ENTRY) return { problem: { kind: 'notANumber' } };
-  if (UNMARKED_FRACTION.test(entry)) {
-    const readings = ['$1+$2', `$1' $2"`]
-      .map((form) => readLength(entry.replace(UNMARKED_FRACTION, form), system, mark))
-      .flatMap((reading) => (reading.problem ? [] : reading.value));
-    return {
-      problem: readings.length > 0 ? { kind: 'ambiguous', readings } : { kind: 'tooLarge' },
-    };
-  }
-  const parts = ONLY_INCHES.exec(entry) ?? FEET_AND_INCHES.exec(entry);
-  return parts ? readFeetAndInches(parts, mark) : readFeet(entry, mark);
-}
-
-/** Phones type curly quotes. */
-function withPlainMarks(text: string): string {
-  return text
-    .replace(/[’‘′]|feet|foot|ft\.?/gi, "'")
-    .replace(/[”“″]|''|inch(?:es)?|in\.?/gi, '"')
-    .replace(/\s+/g, ' ')
-    .trim();
-}
-
-function readFeet(entry: string, mark: DecimalMark): TypedNumber {
-  const typed = readTypedNumber(entry, FEET, mark);
-  const asLength = (feet: number) => feet * (FOOT / 10 ** FEET.scale);
-  if (!typed.problem) return { value: asLength(typed.value) };
-  if (typed.problem.kind !== 'ambiguous') return typed;
-  return { problem: { kind: 'ambiguous', readings: typed.problem.readings.map(asLength) } };
-}
-
-function readFeetAndInches(parts: RegExpExecArray, mark: DecimalMark): TypedNumber {
-  const values: Fraction[] = [];
-  for (const part of [parts[1] || '0', parts[2] ?? '0', parts[3] ?? '0', parts[4] ?? '1']) {
-    const typed = readTypedNumber(part, PART, mark);
-    if (typed.problem) return { problem: { kind: 'notANumber' } };
-    values.push(fraction(typed.value, INCH));
-  }
-  const [feet, inches, above, below] = values as [Fraction, Fraction, Fraction, Fraction];
-  const whole = add(multiply(feet, fraction(12)), add(inches, divide(above, below)));
-  const value = Number(roundTo(whole, INCH_DECIMALS));
-  if (value > (FEET.max / 10 ** FEET.scale) * FOOT) return { problem: { kind: 'tooLarge' } };
-  return value > 0 ? { value } : { problem: { kind: 'tooSmall' } };
-}
 
 /** `3.20`, or `10' 6 1/2"`. It reads back as the same length. */
 export function lengthText(length: Length, system: LengthSystem, write: WriteNumber): string {

@@ -7,7 +7,10 @@ import { changeLine } from '../documents/edits';
 import { newLine } from '../documents/line';
 import { decimalText } from '../numbers/decimal';
 import { geometryOf } from './geometry';
-import { FOOT, lengthText, readLength } from './length';
+import { FOOT, lengthText } from './length';
+import { inUnit } from './conversion';
+import { completeRoom } from './draft-room';
+import { readLength } from './typed-length';
 import { readPitch } from './pitch';
 import { roomRows } from './room';
 import { describeRow, measuredQuantity, rowQuantity } from './row';
@@ -68,6 +71,14 @@ test.each([
   [`10 1/2"`, 10.5],
   [`3/4"`, 0.75],
   [`10+2`, 144],
+  [`10'6"+2'`, 150],
+  [`10 6 + 8 3`, 225],
+  [`12'-2'6"`, 114],
+  [`10'6"-6"`, 120],
+  [`2x(10'6"+18")`, 288],
+  [`10'6"/2`, 63],
+  [`10'+`, 'notANumber'],
+  [`12-6-2`, 'ambiguous'],
   [`10 1/2`, 'ambiguous'],
   [`10' 1/0"`, 'notANumber'],
   [`ten`, 'notANumber'],
@@ -77,10 +88,14 @@ test.each([
   expect(inches(text)).toBe(expected);
 });
 
-test('a fraction without a mark is offered as feet and as inches', () => {
-  const { readings } = readLength('10 1/2', 'imperial', '.').problem;
+test.each([
+  ['10 1/2', [`10' 6"`, `10' 1/2"`]],
+  ['12-6+8-3', [`20' 9"`, `11'`]],
+  ['20-15', [`21' 3"`, `5'`]],
+])('%s is offered as %j', (text, expected) => {
+  const { readings } = readLength(text, 'imperial', '.').problem;
   const texts = readings.map((length) => lengthText(length, 'imperial', decimalText));
-  expect(texts).toEqual([`10' 6"`, `10' 1/2"`]);
+  expect(texts).toEqual(expected);
 });
 
 test('any length reads back from its text', () => {
@@ -151,4 +166,34 @@ test.each([
     fields,
   )({ header: { kind: 'estimate' }, lines: [newLine('id', { unit, measurements })] });
   expect(lines[0].measurements ?? null).toBe(isKept ? measurements : null);
+});
+
+test.each([
+  [1_346_299, 'SF', 'SQ', 13_463],
+  [900_000, 'SF', 'SY', 100_000],
+  [10_000, 'm2', 'SF', 107_639],
+  [27_000, 'CF', 'm3', 765],
+  [10_000, 'm2', 'm3', undefined],
+  [10_000, 'bag', 'u', undefined],
+])('%i thousandths of %s are, in %s, %s', (quantity, from, to, expected) => {
+  expect(inUnit({ unit: from, quantity, measurements: null }, to)?.quantity).toBe(expected);
+});
+
+test('measured rows go along to the other unit', () => {
+  const measured = { unit: 'm2', quantity: 7_680, measurements: [row([3_200, 2_400])] };
+  const { quantity, measurements } = inUnit(measured, 'SF');
+  expect([quantity, describeRow(measurements[0], 'SF', decimalText)]).toEqual([
+    82_688,
+    `1 × 10' 6" × 7' 10 1/2" = 82.688`,
+  ]);
+});
+
+test('a room is not complete while its doors and windows do not fit its walls', () => {
+  const withDoor = (door) => ({ ...bathroom, openings: [{ ...bathroom.openings[0], ...door }] });
+  expect(completeRoom(bathroom)).toEqual(bathroom);
+  expect(
+    [{ width: 80_000, height: 205_000 }, { height: 2_501 }, { count: 20_000 }]
+      .map(withDoor)
+      .map(completeRoom),
+  ).toEqual([null, null, null]);
 });

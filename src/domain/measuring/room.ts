@@ -20,11 +20,6 @@ export interface RoomFields {
   openings: Opening[];
 }
 
-export interface Room extends RoomFields {
-  id: string;
-  projectId: string;
-}
-
 const PARTS = [[], ['skirting', 'perimeter'], ['walls', 'floor', 'ceiling'], ['volume']] as const;
 export type RoomPart = (typeof PARTS)[number][number];
 

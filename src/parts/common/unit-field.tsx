@@ -12,11 +12,12 @@ import { useLocale } from '@/ui/theme/locale';
 interface Props {
   value: Unit;
   onChange: (unit: Unit) => void;
+  onOpen?: () => void;
   grow?: boolean;
 }
 
 /** Picks a built-in unit or one that the user already has, or takes a new one by name. */
-export function UnitField({ value, onChange, grow }: Props) {
+export function UnitField({ value, onChange, onOpen, grow }: Props) {
   const { t, format } = useLocale();
   const store = useStore();
   const dialogs = useDialogs();
@@ -26,6 +27,7 @@ export function UnitField({ value, onChange, grow }: Props) {
   const label = t('line.unit');
 
   async function pick() {
+    onOpen?.();
     const ownUnits = await store.read(knownUnits);
     const units = unitsToOffer(ownUnits).map((unit) => {
       const named = [...BUILT_IN_UNITS, ...OFFERED_UNITS].find((each) => each === unit);

@@ -3,11 +3,12 @@ import { useNavigator } from '@/data/navigation';
 import { useSettings, useStore } from '@/data/reads';
 import { isPriceMissing } from '@/domain/documents/document';
 import { changeHeader } from '@/domain/documents/edits';
-import { isSection } from '@/domain/documents/line';
+import { isSection, type Line } from '@/domain/documents/line';
 import {
   type Doubt,
   doubtsAbout,
   isUnfinished,
+  isUnnamed,
   WAIVABLE_DOUBTS,
 } from '@/domain/documents/readiness';
 import { addDays, calendarDateOf } from '@/domain/numbers/calendar-date';
@@ -26,6 +27,11 @@ interface Question {
   message?: string;
   /** The ways to put it right. One that leaves the screen ends the check. */
   remedies: { label: string; apply: () => void; leaves?: boolean }[];
+}
+
+function screenToFinish(line: Line) {
+  if (!isUnnamed(line)) return 'Measure';
+  return isSection(line) ? 'Section' : 'Line';
 }
 
 interface Check {
@@ -68,9 +74,7 @@ export function useReadyCheck(open: OpenDocument) {
         const finish = () =>
           unfinished
             .slice(0, 1)
-            .forEach((line) =>
-              navigation.push(isSection(line) ? 'Section' : 'Line', { id, lineId: line.id }),
-            );
+            .forEach((line) => navigation.push(screenToFinish(line), { id, lineId: line.id }));
         return {
           title: t('sharing.unfinished.title', { count: unfinished.length }),
           message: t('sharing.unfinished.message'),

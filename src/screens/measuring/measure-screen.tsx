@@ -5,21 +5,20 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
 import { useNavigator } from '@/data/navigation';
-import { changeLine } from '@/domain/documents/edits';
 import { isGoods, quantityRule } from '@/domain/documents/line';
+import { isStarted } from '@/domain/measuring/draft-row';
+import { SaveFailure } from '@/parts/document/save-failure';
 import { geometryOf } from '@/domain/measuring/geometry';
 import { withEditableDocument } from '@/parts/document/with-document';
 import { found } from '@/store/db/errors';
 import { Button } from '@/ui/controls/button';
 import { FieldError } from '@/ui/forms/fields/field-frame';
-import { useLeaveGuard } from '@/ui/forms/use-leave-guard';
 import { FigureLine } from '@/ui/layout/figure-line';
 import { Pair, Stack } from '@/ui/layout/layout';
 import { Screen } from '@/ui/layout/screen';
 import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';
 
-import { isStarted } from './draft-row';
 import { RoomPicker } from './room-picker';
 import { RowCard } from './row-card';
 import { useMeasuring } from './use-measuring';
@@ -35,20 +34,15 @@ export const MeasureScreen = withEditableDocument<Params>(function Measure(props
   const { unit, description } = line;
   const { t, format } = useLocale();
   const navigation = useNavigator();
-  const measuring = useMeasuring(line);
+  const measuring = useMeasuring(open, line);
   const { rows, quantity, problem, isComplete } = measuring;
   const [isPickingRoom, setIsPickingRoom] = useState(false);
-  const [wasSubmitted, setWasSubmitted] = useState(false);
-  const allowLeaving = useLeaveGuard(measuring.isChanged);
+  const [wasSubmitted, setWasSubmitted] = useState(line.draftRows !== null);
   const { dimensions, system } = geometryOf(unit);
 
   function submit() {
     setWasSubmitted(true);
-    if (!isComplete || problem) return;
-    open.discardInvalidText(`${lineId}/quantity`);
-    open.edit(changeLine(lineId, { quantity, measurements: rows }));
-    allowLeaving();
-    navigation.goBack();
+    if (isComplete && !problem) navigation.goBack();
   }
 
   function error() {
@@ -79,6 +73,7 @@ export const MeasureScreen = withEditableDocument<Params>(function Measure(props
       exit="close"
       footer={
         <>
+          <SaveFailure {...props} />
           <FigureLine
             variant="display"
             label={t('line.quantity')}
@@ -89,15 +84,15 @@ export const MeasureScreen = withEditableDocument<Params>(function Measure(props
         </>
       }
     >
-      {measuring.drafts.map((row, index) => (
+      {measuring.cards.map(({ key, row }, index) => (
         <RowCard
-          key={row.key}
+          key={key}
           {...{ row, unit }}
           number={index + 1}
-          isJustAdded={row.key === measuring.addedKey}
+          isJustAdded={key === measuring.addedKey}
           showsMissing={wasSubmitted && isStarted(row)}
-          onChange={(fields) => measuring.change(row.key, fields)}
-          onRemove={() => measuring.remove(row.key)}
+          onChange={(fields) => measuring.change(key, fields)}
+          onRemove={() => measuring.remove(key)}
         />
       ))}
       <Stack padded>

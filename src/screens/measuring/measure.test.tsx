@@ -36,7 +36,7 @@ test('rows with a pitch and a deduction give the quantity, and open again from i
   await seeValue('Roof pitch', '30');
 });
 
-test('rows that are unfinished or add up to nothing are not used, nor lost unasked', async () => {
+test('rows that are unfinished or add up to nothing are kept through a restart, and hold up sending', async () => {
   await openMeasure();
   await type('Length', '2');
   await tap('Use this quantity');
@@ -48,9 +48,17 @@ test('rows that are unfinished or add up to nothing are not used, nor lost unask
   await tap('Use this quantity');
   await see('The rows must add up to more than 0.');
 
-  await tap('Close');
-  await tap('Discard');
-  await seeValue('Quantity', '1');
+  await restart();
+  await tap(/^Job/);
+  await tap(/^Job.*E-/);
+  await see('The measurements are unfinished.');
+  await app.editor.chooseFromMenu('Mark as sent');
+  await tap('Finish it');
+  await seeValue('Width', '3.00');
+  await type('Width', '1');
+  await tap('Use this quantity');
+  await app.editor.seeFigure('Total', '$30.00');
+  await seeNo('The measurements are unfinished.');
 });
 
 test('typing a quantity or choosing another kind of unit drops the rows, and Undo has them back', async () => {
@@ -99,10 +107,11 @@ test("a project's rooms are checked, edited and deleted", async () => {
   await type('Length', '4');
   await type('Width', '2');
   await tap('Metres');
-  await tap('Save');
+  await tap(/^Keep the figures/);
+  await tap('Done');
   await see('Enter a number');
   await type('Height', '2,5');
-  await tap('Save');
+  await tap('Done');
 
   await see('4.00 × 2.00 × 2.50 m');
   await tap(/^Hall/);

@@ -5,14 +5,14 @@ import { View } from 'react-native';
 import { useNavigator } from '@/data/navigation';
 import type { Unit } from '@/domain/catalogue/units';
 import { geometryOf } from '@/domain/measuring/geometry';
-import { type Room, roomParts, roomRows, type RowName } from '@/domain/measuring/room';
+import { completeRoom, type Room } from '@/domain/measuring/draft-room';
+import { roomParts, roomRows, type RowName } from '@/domain/measuring/room';
 import { measuredQuantity, type MeasureRow } from '@/domain/measuring/row';
 import { IconButton } from '@/ui/controls/button';
 import { Row, SectionHeading } from '@/ui/lists/row';
 import { useLocale } from '@/ui/theme/locale';
 
-import { describeSize } from './rooms/describe-size';
-import { RoomList } from './rooms/room-list';
+import { describeSize, RoomList, RoomRow } from './rooms/room-list';
 
 interface Props {
   projectId: string;
@@ -29,19 +29,22 @@ export function RoomPicker({ projectId, description, unit, onPick }: Props) {
 
   function renderRoom(room: Room) {
     const labelOf = (name: RowName) => `${t(`measure.parts.${name}`)}, ${room.name}`;
+    const complete = completeRoom(room);
+    const edit = () => navigation.push('RoomForm', { projectId, id: room.id });
+    if (!complete) return <RoomRow room={room} />;
     return (
       <View role="group" aria-label={room.name}>
-        <SectionHeading title={`${room.name} · ${describeSize(room, format)}`}>
+        <SectionHeading title={`${room.name} · ${describeSize(complete, format)}`}>
           <IconButton
             icon={Pencil}
             color="muted"
             label={t('measure.editRoom', { name: room.name })}
-            onPress={() => navigation.push('RoomForm', { projectId, id: room.id })}
+            onPress={edit}
           />
         </SectionHeading>
 
         {roomParts(unit).map((part) => {
-          const rows = roomRows(room, part, unit, labelOf);
+          const rows = roomRows(complete, part, unit, labelOf);
           return (
             <Row
               key={part}

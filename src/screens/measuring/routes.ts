@@ -1,6 +1,6 @@
 import { MeasureScreen } from './measure-screen';
 import { RoomFormScreen } from './rooms/room-form-screen';
-import { RoomsScreen } from './rooms/rooms-screen';
+import { RoomsScreen } from './rooms/room-list';
 
 export const measuringRoutes = {
   Measure: { screen: () => MeasureScreen, path: 'documents/:id/lines/:lineId/measure' },

@@ -15,7 +15,7 @@ import { Text } from '@/ui/theme/text';
 import { useTextSize } from '@/ui/theme/text-size';
 import { space, TARGET, useColors } from '@/ui/theme/theme';
 
-import { completeRow } from './draft-row';
+import { completeRow } from '@/domain/measuring/draft-row';
 import { RowFields } from './row-fields';
 import { type RowActions, useRowMenu } from './use-row-menu';
 

@@ -8,7 +8,7 @@ import Slope from 'lucide-react-native/icons/triangle-right';
 import { useDialogs } from '@/ui/overlays/dialogs';
 import { useLocale } from '@/ui/theme/locale';
 
-import type { DraftRow } from './draft-row';
+import type { DraftRow } from '@/domain/measuring/draft-row';
 
 export interface RowActions {
   row: DraftRow;

@@ -1,25 +1,37 @@
 import { eq } from 'drizzle-orm';
 
-import type { Room, RoomFields } from '@/domain/measuring/room';
+import { completeRoom, type DraftRoom, type Room } from '@/domain/measuring/draft-room';
 
 import type { Database, Transaction } from '../db/store';
 import { rooms } from '../schema';
 import { touchProject } from './projects';
 
-export function listRooms(db: Database, projectId: string): Promise<Room[]> {
-  return db.select().from(rooms).where(eq(rooms.projectId, projectId)).orderBy(rooms.createdAt);
+export async function listRooms(db: Database, projectId: string): Promise<Room[]> {
+  const rows = await db
+    .select()
+    .from(rooms)
+    .where(eq(rooms.projectId, projectId))
+    .orderBy(rooms.createdAt);
+  return rows.map(({ draft, createdAt: _createdAt, ...room }) => ({ ...room, ...draft }));
 }
+
+const NO_SIZES = { length: 0, width: 0, height: 0, openings: [] };
 
 /** Lines hold copies of a room's sizes, so changing or deleting it changes no estimate. */
 export async function saveRoom(
   tx: Transaction,
   projectId: string,
-  fields: RoomFields,
-  id?: string,
+  typed: DraftRoom,
+  id = tx.newId(),
 ) {
-  const { db, now, newId } = tx;
-  if (id) await db.update(rooms).set(fields).where(eq(rooms.id, id));
-  else await db.insert(rooms).values({ ...fields, id: newId(), projectId, createdAt: now });
+  const { name, system, length, width, height, openings } = typed;
+  const complete = completeRoom(typed);
+  const draft = complete ? null : { name, system, length, width, height, openings };
+  const fields = { ...(complete ?? { name, system, ...NO_SIZES }), draft };
+  await tx.db
+    .insert(rooms)
+    .values({ ...fields, id, projectId, createdAt: tx.now })
+    .onConflictDoUpdate({ target: rooms.id, set: fields });
   await touchProject(tx, projectId);
 }
 

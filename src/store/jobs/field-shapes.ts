@@ -1,6 +1,11 @@
+import { mixed } from 'yup';
+
 import type { PriceBreak } from '@/domain/catalogue/pricelist';
 import type { TaxPart } from '@/domain/documents/document';
 import type { Choice, MaterialPrice } from '@/domain/documents/line';
+import type { DraftRoom } from '@/domain/measuring/draft-room';
+import type { DraftRow, Entry } from '@/domain/measuring/draft-row';
+import { LENGTH_SYSTEMS } from '@/domain/measuring/length';
 import { type Pitch, PITCH_RULES } from '@/domain/measuring/pitch';
 import type { Opening } from '@/domain/measuring/room';
 import type { MeasureRow } from '@/domain/measuring/row';
@@ -37,6 +42,14 @@ const length = upTo(Number.MAX_SAFE_INTEGER);
 const date = text
   .test((value) => !value || (!Number.isNaN(Date.parse(value)) && addDays(value, 0) === value))
   .min(10);
+
+const entry = mixed<NonNullable<Entry>>()
+  .defined()
+  .nullable()
+  .test(
+    (value) =>
+      value === null || typeof value === 'string' || length.isValidSync(value, { strict: true }),
+  );
 
 const materialFields = { itemId: text, code: text, description: text, unit: text };
 const material = shapeOf<Material>(materialFields);
@@ -96,6 +109,33 @@ export const FIELD_SHAPES: FieldShapes = {
       ),
     }),
   ),
+  draftRows: listOf(
+    shapeOf<DraftRow>({
+      label: text,
+      deduct: flag,
+      upright: flag,
+      count: entry,
+      dimensions: listOf(entry, 3),
+      pitch: orNull(
+        shapeOf<NonNullable<DraftRow['pitch']>>({ kind: oneOf('degrees', 'rise'), value: entry }),
+      ),
+    }),
+  ),
+  draft: shapeOf<DraftRoom>({
+    name: text,
+    system: oneOf(...LENGTH_SYSTEMS),
+    length: entry,
+    width: entry,
+    height: entry,
+    openings: listOf(
+      shapeOf<DraftRoom['openings'][number]>({
+        kind: oneOf('door', 'window'),
+        count: entry,
+        width: entry,
+        height: entry,
+      }),
+    ),
+  }),
   openings: listOf(
     shapeOf<Opening>({
       kind: oneOf('door', 'window'),

@@ -17,6 +17,7 @@ import {
   type MaterialPrice,
   type OptionState,
 } from '@/domain/documents/line';
+import type { DraftRow } from '@/domain/measuring/draft-row';
 import type { MeasureRow } from '@/domain/measuring/row';
 
 import { cents, flag, id, optionalText, timestamps } from './columns';
@@ -100,6 +101,7 @@ export const lines = sqliteTable(
     materialShare: integer(),
     option: text().$type<OptionState>(),
     measurements: text({ mode: 'json' }).$type<MeasureRow[]>(),
+    draftRows: text({ mode: 'json' }).$type<DraftRow[]>(),
     // No foreign key: deleting a pricelist must not so much as touch a line.
     sourceItemId: text(),
     sourcePrice: integer(),

@@ -1,5 +1,6 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import type { DraftRoom } from '@/domain/measuring/draft-room';
 import { LENGTH_SYSTEMS } from '@/domain/measuring/length';
 import type { Opening } from '@/domain/measuring/room';
 
@@ -19,6 +20,8 @@ export const rooms = sqliteTable(
     width: integer().notNull(),
     height: integer().notNull(),
     openings: text({ mode: 'json' }).$type<Opening[]>().notNull(),
+    /** The room as it was typed, while it is not complete. Its sizes above are then 0. */
+    draft: text({ mode: 'json' }).$type<DraftRoom>(),
     createdAt: integer().notNull(),
   },
   (table) => [index('rooms_by_project').on(table.projectId, table.createdAt)],

@@ -59,6 +59,7 @@ export const anyLine = (r, id, kind = 'work') =>
     option: r.pick([null, null, 'open', 'chosen']),
     delivered: r.pick([0, 1]),
     measurements: r.pick([null, [anyMeasurement(r)]]),
+    draftRows: r.pick([null, null, [{ ...anyMeasurement(r), dimensions: [null, '4,'] }]]),
   });
 
 const anyMeasurement = (r) => ({

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useNavigator } from '@/data/navigation';
 import { type DocumentKind, KINDS } from '@/domain/documents/kinds';
 import type { Line } from '@/domain/documents/line';
-import { isUnfinished } from '@/domain/documents/readiness';
+import { isUnnamed } from '@/domain/documents/readiness';
 import type { Cents } from '@/domain/numbers/decimal';
 import { Touchable } from '@/ui/controls/touchable';
 import { SectionHeading } from '@/ui/lists/row';
@@ -25,7 +25,7 @@ export const HeadingRow = memo(function HeadingRow(props: RowProps) {
   const { documentId, kind, line, amount, decimals, number, readOnly } = props;
   const { t, format } = useLocale();
   const navigation = useNavigator();
-  const name = isUnfinished(line) ? t('editor.unfinished') : line.description;
+  const name = isUnnamed(line) ? t('editor.unfinished') : line.description;
   const heading = (
     <SectionHeading title={number ? `${number} ${name}` : name}>
       {KINDS[kind].hasTotals && line.kind === 'section' && (

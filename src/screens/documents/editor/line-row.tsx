@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { KINDS } from '@/domain/documents/kinds';
-import { isUnfinished } from '@/domain/documents/readiness';
+import { isUnnamed } from '@/domain/documents/readiness';
 import { Touchable } from '@/ui/controls/touchable';
 import { Inline, Spread } from '@/ui/layout/layout';
 import { useRowStyles } from '@/ui/lists/row';
@@ -32,7 +32,7 @@ export const LineRow = memo(function LineRow(props: LineRowProps) {
       }
     >
       {!KINDS[kind].hasTotals && line.code ? <Text variant="detail">{line.code}</Text> : null}
-      <Text variant="strong" color={isUnfinished(line) ? 'danger' : ink} numberOfLines={3}>
+      <Text variant="strong" color={isUnnamed(line) ? 'danger' : ink} numberOfLines={3}>
         {name}
       </Text>
     </Spread>

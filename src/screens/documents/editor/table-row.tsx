@@ -7,7 +7,7 @@ import { KINDS } from '@/domain/documents/kinds';
 import { isGoods } from '@/domain/documents/line';
 import { priceRule } from '@/domain/numbers/number-rules';
 import { bindNumber } from '@/parts/document/bind-field';
-import { isUnfinished } from '@/domain/documents/readiness';
+import { isHalfMeasured, isUnnamed } from '@/domain/documents/readiness';
 import { Touchable } from '@/ui/controls/touchable';
 import { useNumberEntry } from '@/ui/forms/fields/use-number-entry';
 import { Inline } from '@/ui/layout/layout';
@@ -43,11 +43,12 @@ export const TableRow = memo(function TableRow(props: LineRowProps) {
   });
 
   const hasTypedPrice = !readOnly && isGoods(line);
-  const hasNotices = props.hasWorkBelow || (invalidQuantity ?? invalidPrice) !== undefined;
+  const hasNotices =
+    props.hasWorkBelow || isHalfMeasured(line) || (invalidQuantity ?? invalidPrice) !== undefined;
   const detail = joinDetails(line.code, useLineFacts(props), line.note);
   const summary = (
     <View style={styles.summary}>
-      <Text variant="strong" color={isUnfinished(line) ? 'danger' : ink} numberOfLines={3}>
+      <Text variant="strong" color={isUnnamed(line) ? 'danger' : ink} numberOfLines={3}>
         {name}
       </Text>
       {detail ? (

@@ -8,9 +8,10 @@ import {
   hasTypedQuantity,
   isCredit,
   isGoods,
+  isMeasured,
   quantityRule,
 } from '@/domain/documents/line';
-import { isUnfinished } from '@/domain/documents/readiness';
+import { isHalfMeasured, isUnnamed } from '@/domain/documents/readiness';
 import type { Cents } from '@/domain/numbers/decimal';
 import { bindNumber } from '@/parts/document/bind-field';
 import { Button } from '@/ui/controls/button';
@@ -61,7 +62,7 @@ export function useLineRow(props: LineRowProps) {
   });
 
   function quantity() {
-    if (!readOnly && isGoods(line) && line.measurements)
+    if (!readOnly && isGoods(line) && isMeasured(line))
       return <MeasuredChip documentId={documentId} line={line} />;
     if (readOnly || !hasTypedQuantity(line)) {
       return <Text variant="strong">{format.quantity(Number(line.quantity), line.unit)}</Text>;
@@ -79,12 +80,17 @@ export function useLineRow(props: LineRowProps) {
   }
 
   return {
-    name: isUnfinished(line) ? t('editor.unfinished') : line.description,
+    name: isUnnamed(line) ? t('editor.unfinished') : line.description,
     ink: props.isCounted ? ('text' as const) : ('muted' as const),
     quantity: quantity(),
     notices: (
       <>
         <EntryProblem {...entry} />
+        {isHalfMeasured(line) && (
+          <Stack style={styles.problem}>
+            <FieldError message={t('measure.unfinished')} />
+          </Stack>
+        )}
         {props.hasWorkBelow && !readOnly && (
           <Inline style={styles.advice}>
             <Text variant="detail" color="warning" style={styles.adviceText}>

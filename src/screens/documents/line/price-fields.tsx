@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import type { Unit } from '@/domain/catalogue/units';
 import { quantityRule } from '@/domain/documents/line';
+import { inUnit } from '@/domain/measuring/conversion';
 import { ONE_UNIT } from '@/domain/numbers/decimal';
 import { NUMBER_RULES, priceRule, ruleProblem } from '@/domain/numbers/number-rules';
 import { readTypedNumber } from '@/domain/numbers/typed-number';
@@ -9,6 +10,7 @@ import { UnitField } from '@/parts/common/unit-field';
 import { bindNumber } from '@/parts/document/bind-field';
 import type { DocumentProps } from '@/parts/document/with-document';
 import { NumberField } from '@/ui/forms/fields/number-field';
+import { Banner } from '@/ui/layout/banner';
 import { Pair } from '@/ui/layout/layout';
 import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';
@@ -28,16 +30,42 @@ export function PriceFields({ open, state, draft }: DocumentProps & { draft: Lin
   const quantityKey = `${line.id}/quantity` as const;
   const percentBase = state.pricing.percentBases.get(lines.indexOf(draft.line)) ?? 0n;
 
+  /** Each letter of a unit's name changes the unit, always from the line as it was before the first. */
+  const [before, setBefore] = useState(line);
+  const converted = convertedTo(line.unit);
+  const wasConverted = converted?.quantity === line.quantity && before.quantity !== line.quantity;
+
+  function convertedTo(unit: Unit) {
+    const isUntouched = before.quantity === ONE_UNIT && !before.measurements;
+    return isUntouched ? null : inUnit(before, unit);
+  }
+
+  function startChangingUnit() {
+    open.endTyping();
+    setBefore(line);
+    if (!isPercent) setLastGoods(line);
+  }
+
   /** The quantity is read again: 250 m² cannot become 250 %, but stays on screen to be corrected. */
   function changeUnit(unit: Unit) {
     const rule = quantityRule(unit);
-    const fits = !ruleProblem(line.quantity, rule);
-    const unfit = fits ? undefined : format.entry(line.quantity, NUMBER_RULES.quantity);
+    const sized = convertedTo(unit) ?? { quantity: before.quantity };
+    const fits = !ruleProblem(sized.quantity, rule);
+    const unfit = fits ? undefined : format.entry(sized.quantity, NUMBER_RULES.quantity);
     const text = state.invalidText[quantityKey] ?? unfit;
-    if (!isPercent) setLastGoods(line);
-    const { unitPrice, cost, sourcePrice, sourceCost, packSize } = isPercent ? lastGoods : line;
-    const kept = { unit, unitPrice, cost, sourcePrice, sourceCost, packSize };
-    open.type(`${line.id}/unit`, change(fits ? kept : { ...kept, quantity: ONE_UNIT }));
+    const { unitPrice, cost, sourcePrice, sourceCost, packSize, materialShare, isAllowance } =
+      lastGoods;
+    const kept = {
+      unit,
+      unitPrice,
+      cost,
+      sourcePrice,
+      sourceCost,
+      packSize,
+      materialShare,
+      isAllowance,
+    };
+    open.type(`${line.id}/unit`, change({ ...kept, ...(fits ? sized : { quantity: ONE_UNIT }) }));
     if (text === undefined) return;
     const reading = readTypedNumber(text, rule, format.decimalMark);
     open.type(quantityKey, reading.problem ? text : change({ quantity: reading.value }));
@@ -58,8 +86,28 @@ export function PriceFields({ open, state, draft }: DocumentProps & { draft: Lin
           rule={quantityRule(line.unit, line.packSize)}
           {...bindNumber(typing, quantityKey, line.quantity, (quantity) => change({ quantity }))}
         />
-        <UnitField grow value={line.unit} onChange={changeUnit} />
+        <UnitField grow value={line.unit} onOpen={startChangingUnit} onChange={changeUnit} />
       </Pair>
+      {wasConverted && (
+        <Banner
+          title={t('measure.converted', {
+            quantity: format.quantity(before.quantity, before.unit),
+          })}
+          detail={
+            line.unitPrice === null
+              ? undefined
+              : t('measure.priceNotConverted', { unit: format.unit(line.unit) })
+          }
+          actions={[
+            {
+              label: t('measure.keepFigure', {
+                quantity: format.quantity(before.quantity, line.unit),
+              }),
+              onPress: () => open.edit(change({ quantity: before.quantity })),
+            },
+          ]}
+        />
+      )}
       {!isPercent && <MeasureButton documentId={header.id} draft={draft} />}
       {isPercent ? (
         <Text variant="detail">

@@ -5,7 +5,7 @@ import { useNavigator } from '@/data/navigation';
 import { changeLine, changeNewLine, removeLine } from '@/domain/documents/edits';
 import { fieldsOf, type LineFields, type LineKind, newLine } from '@/domain/documents/line';
 import type { Place } from '@/domain/documents/placing';
-import { isUnfinished } from '@/domain/documents/readiness';
+import { isUnnamed } from '@/domain/documents/readiness';
 import { bindText } from '@/parts/document/bind-field';
 import type { DocumentProps } from '@/parts/document/with-document';
 import { useLeaveGuard } from '@/ui/forms/use-leave-guard';
@@ -36,7 +36,7 @@ export function useLineDraft({ open, state }: DocumentProps, { lineId, kind, pla
   const change = (fields: Partial<LineFields>) =>
     found ? changeLine(lineId, fields) : changeNewLine(blank, fields, place);
   const hasInvalid = hasInvalidField(state.invalidText, lineId);
-  const isIncomplete = stored !== undefined && (isUnfinished(stored) || hasInvalid);
+  const isIncomplete = stored !== undefined && (isUnnamed(stored) || hasInvalid);
 
   // What was typed for a line that never joined the document has no field anywhere else.
   useEffect(
@@ -65,8 +65,8 @@ export function useLineDraft({ open, state }: DocumentProps, { lineId, kind, pla
       ...bindText(open, `${lineId}/description`, line.description, (description) =>
         change({ description }),
       ),
-      autoFocus: !found || isUnfinished(found),
-      error: showsMissing && isUnfinished(line) ? t('errors.field.required') : undefined,
+      autoFocus: !found || isUnnamed(found),
+      error: showsMissing && isUnnamed(line) ? t('errors.field.required') : undefined,
     },
     /** Goes on if the line is complete, or was never started; otherwise shows what is missing. */
     finish(next: () => unknown) {

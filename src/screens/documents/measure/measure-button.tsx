@@ -2,6 +2,7 @@ import Ruler from 'lucide-react-native/icons/ruler';
 
 import { useNavigator } from '@/data/navigation';
 import { Button } from '@/ui/controls/button';
+import { FieldError } from '@/ui/forms/fields/field-frame';
 import { Stack } from '@/ui/layout/layout';
 import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';
@@ -20,6 +21,7 @@ export function MeasureButton({ documentId, draft }: { documentId: string; draft
         disabled={!draft.isStored}
         onPress={() => navigation.push('Measure', { id: documentId, lineId: line.id })}
       />
+      {line.draftRows && <FieldError message={t('measure.unfinished')} />}
       {line.measurements && <Text variant="caption">{t('measure.measured')}</Text>}
     </Stack>
   );

@@ -3,9 +3,9 @@ import {
   type LengthSystem,
   lengthText,
   METRES,
-  readLength,
   type WriteNumber,
 } from '@/domain/measuring/length';
+import { readLength } from '@/domain/measuring/typed-length';
 import { decimalText } from '@/domain/numbers/decimal';
 import type { Locale } from '@/i18n/locale';
 import type { NumberFieldProps } from '@/ui/forms/fields/number-field';

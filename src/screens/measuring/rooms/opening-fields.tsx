@@ -1,45 +1,53 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import { type Control, useFieldArray } from 'react-hook-form';
 
-import type { LengthSystem } from '@/domain/measuring/length';
-import type { Opening, RoomFields } from '@/domain/measuring/room';
+import { type DraftRoom, isAllOpenings, openingLimits } from '@/domain/measuring/draft-room';
+import type { Entry } from '@/domain/measuring/draft-row';
+import { lengthText } from '@/domain/measuring/length';
 import { ONE_UNIT } from '@/domain/numbers/decimal';
 import { NUMBER_RULES } from '@/domain/numbers/number-rules';
 import { Button, IconButton } from '@/ui/controls/button';
-import type { NumberEntry } from '@/ui/forms/fields/use-number-entry';
-import { FormNumber } from '@/ui/forms/form-fields';
+import { FieldError } from '@/ui/forms/fields/field-frame';
+import { NumberField } from '@/ui/forms/fields/number-field';
 import { Inline, Pair, Stack } from '@/ui/layout/layout';
 import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';
 
 import { lengthInput } from './length-input';
 
-type Typed<Fields> = {
-  [Key in keyof Fields]: Fields[Key] extends number ? NumberEntry : Fields[Key];
-};
-
-/** A room while it is being typed. The form's rules make it whole before it is saved. */
-export type RoomDraft = Typed<Omit<RoomFields, 'openings'>> & { openings: Typed<Opening>[] };
+const SIZES = ['width', 'height'] as const;
 
 interface Props {
-  control: Control<RoomDraft>;
-  system: LengthSystem;
+  room: DraftRoom;
+  onChange: (openings: DraftRoom['openings']) => void;
+  /** The error for an entry that is still empty, once that is one. */
+  missing: (entry: Entry) => string | undefined;
 }
 
-export function OpeningFields({ control, system }: Props) {
+export function OpeningFields({ room, onChange, missing }: Props) {
   const locale = useLocale();
-  const { t } = locale;
-  const { fields, append, remove } = useFieldArray({ control, name: 'openings' });
-  const add = (kind: Opening['kind']) =>
-    append({ kind, count: ONE_UNIT, width: null, height: null }, { shouldFocus: false });
+  const { t, format } = locale;
+  const { openings, system } = room;
+  const limits = openingLimits(room);
 
   return (
     <>
-      {fields.map(({ id, kind }, index) => {
-        const name = t(`measure.parts.${kind}`);
+      {openings.map((opening, index) => {
+        const name = t(`measure.parts.${opening.kind}`);
+        const field = (key: 'count' | 'width' | 'height') => ({
+          grow: true,
+          optional: true,
+          label: t(`measure.${key}`),
+          entry: opening[key],
+          error: missing(opening[key]),
+          onChange: (entry: Entry) =>
+            onChange(openings.map((each) => (each === opening ? { ...each, [key]: entry } : each))),
+        });
+        const tooLarge = SIZES.find(
+          (size) => typeof opening[size] === 'number' && opening[size] > limits[size],
+        );
         return (
-          <Stack key={id} gap="none" role="group" aria-label={name}>
+          <Stack key={index} gap="xs" role="group" aria-label={name}>
             <Inline>
               <Stack grow>
                 <Text variant="strong">{name}</Text>
@@ -48,31 +56,26 @@ export function OpeningFields({ control, system }: Props) {
                 icon={Trash}
                 color="muted"
                 label={t('measure.removeOpening', { name })}
-                onPress={() => remove(index)}
+                onPress={() => onChange(openings.filter((each) => each !== opening))}
               />
             </Inline>
             <Pair>
-              <FormNumber
-                grow
-                control={control}
-                name={`openings.${index}.count`}
-                label={t('measure.count')}
-                rule={NUMBER_RULES.quantity}
-              />
-              {(['width', 'height'] as const).map((size) => (
-                <FormNumber
-                  grow
-                  key={size}
-                  control={control}
-                  name={`openings.${index}.${size}`}
-                  label={t(`measure.${size}`)}
-                  {...lengthInput(system, locale)}
-                />
+              <NumberField {...field('count')} rule={NUMBER_RULES.quantity} />
+              {SIZES.map((size) => (
+                <NumberField key={size} {...field(size)} {...lengthInput(system, locale)} />
               ))}
             </Pair>
+            {tooLarge && (
+              <FieldError
+                message={t(`measure.doesNotFit.${system}`, {
+                  size: lengthText(limits[tooLarge], system, format.number),
+                })}
+              />
+            )}
           </Stack>
         );
       })}
+      {isAllOpenings(room) && <FieldError message={t('measure.noWallLeft')} />}
       <Pair>
         {(['door', 'window'] as const).map((kind) => (
           <Button
@@ -80,7 +83,9 @@ export function OpeningFields({ control, system }: Props) {
             key={kind}
             icon={Plus}
             label={t(`measure.add.${kind}`)}
-            onPress={() => add(kind)}
+            onPress={() =>
+              onChange([...openings, { kind, count: ONE_UNIT, width: null, height: null }])
+            }
           />
         ))}
       </Pair>

@@ -1,24 +1,28 @@
+import Check from 'lucide-react-native/icons/check';
 import Trash from 'lucide-react-native/icons/trash';
-import { useWatch } from 'react-hook-form';
-import { array, object } from 'yup';
+import { useState } from 'react';
 
 import { useNavigator } from '@/data/navigation';
 import { useRead, useStore } from '@/data/reads';
+import { completeRoom, type DraftRoom, mapSizes, type Room } from '@/domain/measuring/draft-room';
+import type { Entry } from '@/domain/measuring/draft-row';
 import {
+  convertLength,
   LENGTH_SYSTEMS,
   type LengthSystem,
-  readLength,
+  lengthText,
   relabelLength,
 } from '@/domain/measuring/length';
-import type { Room, RoomFields } from '@/domain/measuring/room';
+import { readLength } from '@/domain/measuring/typed-length';
+import { describeFailure } from '@/parts/common/failure';
 import { getProject } from '@/store/directory/projects';
 import { deleteRoom, listRooms, saveRoom } from '@/store/directory/rooms';
+import { Button } from '@/ui/controls/button';
 import { Segments } from '@/ui/controls/choices';
-import { SaveButton } from '@/ui/controls/save-button';
-import { fieldRules } from '@/ui/forms/field-rules';
-import type { NumberEntry } from '@/ui/forms/fields/use-number-entry';
-import { FormNumber, FormText } from '@/ui/forms/form-fields';
-import { useScreenForm } from '@/ui/forms/use-screen-form';
+import { NumberField } from '@/ui/forms/fields/number-field';
+import { TextField } from '@/ui/forms/fields/text-field';
+import { useLeaveGuard } from '@/ui/forms/use-leave-guard';
+import { Banner } from '@/ui/layout/banner';
 import { Pair } from '@/ui/layout/layout';
 import { LoadingScreen } from '@/ui/layout/loading-screen';
 import { Screen } from '@/ui/layout/screen';
@@ -27,7 +31,7 @@ import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';
 
 import { lengthInput } from './length-input';
-import { OpeningFields, type RoomDraft } from './opening-fields';
+import { OpeningFields } from './opening-fields';
 
 const SIZES = ['length', 'width', 'height'] as const;
 
@@ -47,7 +51,7 @@ export function RoomFormScreen({ projectId, id, system }: Params) {
   const last = rooms.at(-1);
   const usual = system ?? last?.system ?? (region === 'US' ? 'imperial' : 'metric');
   // The rooms of one house mostly share a height.
-  const height = last?.system === usual ? last.height : null;
+  const height = last?.system === usual && typeof last.height === 'number' ? last.height : null;
   const blank = { name: '', system: usual, length: null, width: null, height, openings: [] };
   return <RoomForm projectId={projectId} room={room} values={room ?? blank} />;
 }
@@ -55,59 +59,104 @@ export function RoomFormScreen({ projectId, id, system }: Params) {
 interface Props {
   projectId: string;
   room: Room | undefined;
-  values: RoomDraft;
+  values: DraftRoom;
 }
 
+/** Every keystroke is saved. A room that is not complete stays in its list, marked as unfinished. */
 function RoomForm({ projectId, room, values }: Props) {
   const locale = useLocale();
-  const { t } = locale;
+  const { t, format } = locale;
   const store = useStore();
   const dialogs = useDialogs();
   const navigation = useNavigator();
-  const { number, requiredText } = fieldRules(t);
-  const { control, submit, getValues, setValue, release } = useScreenForm({
-    values,
-    schema: object({
-      ...{ name: requiredText, length: number, width: number, height: number },
-      openings: array(object({ count: number, width: number, height: number })),
-    }),
-    save: (fields) => store.write(saveRoom, projectId, fields as RoomFields, room?.id),
-    onSaved: () => navigation.goBack(),
-  });
-  const system = useWatch({ control, name: 'system' });
+  const [id] = useState(() => room?.id ?? store.environment.newId());
+  const [draft, setDraft] = useState(values);
+  const [showsMissing, setShowsMissing] = useState(room !== undefined);
+  const [saveError, setSaveError] = useState<unknown>(null);
+  const allowLeaving = useLeaveGuard(saveError !== null);
+  const { system } = draft;
 
-  /** The figures stay as they were typed, and are read again as feet or as metres. */
-  function changeSystem(next: LengthSystem) {
-    function reread(entry: NumberEntry): NumberEntry {
-      if (typeof entry !== 'string') return entry && relabelLength(entry, system, next);
-      const reading = readLength(entry, next, locale.format.decimalMark);
+  async function save(next: DraftRoom) {
+    setDraft(next);
+    try {
+      await store.write(saveRoom, projectId, next, id);
+      setSaveError(null);
+      // A browser's reload then comes back to this room, and not to a new one.
+      if (!room && navigation.isFocused()) navigation.setParams({ id });
+    } catch (error) {
+      setSaveError(error);
+    }
+  }
+  const change = (fields: Partial<DraftRoom>) => void save({ ...draft, ...fields });
+
+  /** Sizes may have been measured with the other tape, or typed before the right one was chosen. */
+  async function changeSystem(next: LengthSystem) {
+    if (next === system) return;
+    const example = SIZES.map((size) => draft[size]).find((size) => typeof size === 'number');
+    const write = (size: number, tape: LengthSystem) =>
+      lengthText(size, tape, format.number) + (tape === 'metric' ? ' m' : '');
+    const options = [
+      { value: { resize: convertLength }, label: t('measure.changeTape.convert') },
+      { value: { resize: relabelLength }, label: t('measure.changeTape.keep') },
+    ].map((option) => ({
+      ...option,
+      detail: example
+        ? `${write(example, system)} → ${write(option.value.resize(example, system, next), next)}`
+        : undefined,
+    }));
+    const chosen = example
+      ? await dialogs.choose({ title: t('measure.changeTape.title'), options })
+      : { resize: relabelLength };
+    if (!chosen) return;
+    const resized = mapSizes(draft, (entry) => {
+      if (typeof entry !== 'string') return entry && chosen.resize(entry, system, next);
+      const reading = readLength(entry, next, format.decimalMark);
       return reading.problem ? entry : reading.value;
-    }
-    const openingSizes = getValues('openings').flatMap(
-      (_, index) => [`openings.${index}.width`, `openings.${index}.height`] as const,
-    );
-    for (const name of [...SIZES, ...openingSizes]) {
-      setValue(name, reread(getValues(name)));
-    }
-    setValue('system', next, { shouldDirty: true });
+    });
+    if (room || draft !== values) await save({ ...resized, system: next });
+    else setDraft({ ...resized, system: next });
   }
 
   async function remove(stored: Room) {
     if (!(await dialogs.confirmDelete(t('measure.deleteRoom', { returnObjects: true })))) return;
     await store.write(deleteRoom, stored);
-    release();
+    allowLeaving();
     navigation.goBack();
   }
+
+  function finish() {
+    setShowsMissing(true);
+    if (completeRoom(draft)) navigation.goBack();
+  }
+
+  const missing = (entry: Entry) =>
+    showsMissing && entry === null ? t('errors.field.notANumber') : undefined;
 
   return (
     <Screen
       title={t(room ? 'measure.room' : 'measure.newRoom')}
-      exit="close"
       layout="form"
       actions={[!!room && { label: t('common.delete'), icon: Trash, onPress: () => remove(room) }]}
-      footer={<SaveButton onPress={submit} />}
+      footer={
+        <>
+          {saveError !== null && (
+            <Banner
+              tone="danger"
+              title={describeFailure(saveError, t)}
+              actions={[{ label: t('common.retry'), onPress: () => save(draft) }]}
+            />
+          )}
+          <Button variant="primary" icon={Check} label={t('common.done')} onPress={finish} />
+        </>
+      }
     >
-      <FormText control={control} name="name" label={t('measure.roomName')} autoFocus={!room} />
+      <TextField
+        label={t('measure.roomName')}
+        autoFocus={!room}
+        value={draft.name}
+        onChangeText={(name) => change({ name })}
+        error={showsMissing && !draft.name.trim() ? t('errors.field.required') : undefined}
+      />
       <Segments
         label={t('measure.tape')}
         options={LENGTH_SYSTEMS.map((value) => ({ value, label: t(`measure.systems.${value}`) }))}
@@ -116,18 +165,20 @@ function RoomForm({ projectId, room, values }: Props) {
       />
       <Pair>
         {SIZES.map((size) => (
-          <FormNumber
+          <NumberField
             grow
+            optional
             key={size}
-            control={control}
-            name={size}
             label={t(`measure.${size}`)}
+            entry={draft[size]}
+            error={missing(draft[size])}
+            onChange={(entry) => change({ [size]: entry })}
             {...lengthInput(system, locale)}
           />
         ))}
       </Pair>
       {system === 'imperial' && <Text variant="detail">{t('measure.feetHint')}</Text>}
-      <OpeningFields control={control} system={system} />
+      <OpeningFields room={draft} missing={missing} onChange={(openings) => change({ openings })} />
     </Screen>
   );
 }

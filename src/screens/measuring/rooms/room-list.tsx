@@ -4,8 +4,13 @@ import type { ReactElement } from 'react';
 
 import { useNavigator } from '@/data/navigation';
 import { useRead } from '@/data/reads';
-import type { LengthSystem } from '@/domain/measuring/length';
-import type { Room } from '@/domain/measuring/room';
+import { completeRoom, type Room } from '@/domain/measuring/draft-room';
+import { type LengthSystem, lengthText } from '@/domain/measuring/length';
+import type { RoomFields } from '@/domain/measuring/room';
+import type { Formats } from '@/i18n/formats';
+import { getProject } from '@/store/directory/projects';
+import { Badge } from '@/ui/layout/badge';
+import { Row } from '@/ui/lists/row';
 import { listRooms } from '@/store/directory/rooms';
 import { Button } from '@/ui/controls/button';
 import { EmptyState } from '@/ui/layout/empty-state';
@@ -13,6 +18,40 @@ import { Screen } from '@/ui/layout/screen';
 import type { TopBarProps } from '@/ui/layout/top-bar';
 import { List } from '@/ui/lists/list';
 import { useLocale } from '@/ui/theme/locale';
+
+export function RoomsScreen({ projectId }: { projectId: string }) {
+  return (
+    <RoomList
+      title={useLocale().t('measure.rooms')}
+      subtitle={useRead(getProject, projectId)?.name}
+      projectId={projectId}
+      renderRoom={(room) => <RoomRow room={room} />}
+    />
+  );
+}
+
+export function RoomRow({ room }: { room: Room }) {
+  const { t, format } = useLocale();
+  const navigation = useNavigator();
+  const complete = completeRoom(room);
+  return (
+    <Row
+      title={room.name.trim() || t('measure.room')}
+      detail={complete ? describeSize(complete, format) : undefined}
+      aside={!complete && <Badge tone="danger" label={t('measure.unfinishedRoom')} />}
+      onPress={() => navigation.push('RoomForm', { projectId: room.projectId, id: room.id })}
+    />
+  );
+}
+
+/** "3.20 × 2.40 × 2.50 m". */
+export function describeSize(
+  { length, width, height, system }: RoomFields,
+  format: Formats,
+): string {
+  const sizes = [length, width, height].map((size) => lengthText(size, system, format.number));
+  return sizes.join(' × ') + (system === 'metric' ? ' m' : '');
+}
 
 interface Props extends TopBarProps {
   projectId: string;

@@ -1,19 +1,19 @@
-import type { Pitch } from '@/domain/measuring/pitch';
-import type { MeasureRow } from '@/domain/measuring/row';
-import { ONE_UNIT } from '@/domain/numbers/decimal';
-import type { NumberEntry } from '@/ui/forms/fields/use-number-entry';
+import { ONE_UNIT } from '../numbers/decimal';
+import type { Pitch } from './pitch';
+import type { MeasureRow } from './row';
+
+/** What a number field holds: a scaled integer, null when empty, or the text that is not valid. */
+export type Entry = number | null | string;
 
 /** A row while it is being typed: any of its numbers may be empty or not yet valid. */
 export interface DraftRow extends Pick<MeasureRow, 'label' | 'deduct' | 'upright'> {
-  key: string;
-  count: NumberEntry;
-  dimensions: NumberEntry[];
-  pitch: { kind: Pitch['kind']; value: NumberEntry } | null;
+  count: Entry;
+  dimensions: Entry[];
+  pitch: { kind: Pitch['kind']; value: Entry } | null;
 }
 
-export function blankRow(key: string, dimensions: number, upright = false): DraftRow {
+export function blankRow(dimensions: number, upright = false): DraftRow {
   return {
-    key,
     label: '',
     deduct: false,
     upright,
@@ -29,7 +29,7 @@ export function isStarted({ label, count, dimensions }: DraftRow): boolean {
   return label.trim() !== '' || entries.some((entry) => entry !== null);
 }
 
-export function completeRow({ key: _key, ...row }: DraftRow): MeasureRow | null {
+export function completeRow(row: DraftRow): MeasureRow | null {
   const entries = [row.count, ...row.dimensions, ...(row.pitch ? [row.pitch.value] : [])];
   const isComplete = entries.every((entry) => typeof entry === 'number');
   return isComplete ? { ...(row as MeasureRow), label: row.label.trim() } : null;

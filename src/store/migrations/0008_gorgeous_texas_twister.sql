@@ -1,0 +1,2 @@
+ALTER TABLE `lines` ADD `draft_rows` text;--> statement-breakpoint
+ALTER TABLE `rooms` ADD `draft` text;
