@@ -25,7 +25,7 @@ export function useDeleteQuestion() {
     });
     const paragraphs = [
       t(`projects.deleted.holds.${table}`),
-      stakes.map((stake) => `• ${stake}`).join('\n'),
+      stakes.length > 0 && [t('projects.deleted.includes'), ...stakes].join('\n• '),
       t('projects.deleted.wayBack', { days: DAYS_KEPT }),
     ];
     return dialogs.confirmDelete({

@@ -9,14 +9,15 @@ import { bringBack } from '@/store/deleted/bring-back';
 import { DAYS_KEPT, type Deletion, listDeletions } from '@/store/deleted/deletions';
 import { Badge } from '@/ui/layout/badge';
 import { EmptyState } from '@/ui/layout/empty-state';
+import { Stack } from '@/ui/layout/layout';
 import { Screen } from '@/ui/layout/screen';
-import { SectionHint } from '@/ui/layout/section-hint';
 import { joinDetails } from '@/ui/lists/details';
 import { List } from '@/ui/lists/list';
 import { Row } from '@/ui/lists/row';
 import { useDialogs } from '@/ui/overlays/dialogs';
 import { showToast } from '@/ui/overlays/toast';
 import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
 
 const DAYS_OF_WARNING = 3;
 
@@ -30,7 +31,13 @@ export function RecentlyDeletedScreen(): ReactNode {
         data={deletions}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <DeletionRow deletion={item} />}
-        ListHeaderComponent={deletions?.length ? <SectionHint text={hint} /> : undefined}
+        ListHeaderComponent={
+          deletions?.length ? (
+            <Stack padded>
+              <Text variant="detail">{hint}</Text>
+            </Stack>
+          ) : undefined
+        }
         ListEmptyComponent={
           deletions && <EmptyState icon={Trash} title={t('projects.deleted.empty')} hint={hint} />
         }
@@ -46,12 +53,13 @@ function DeletionRow({ deletion }: { deletion: Deletion }) {
   const { id, kind, clientName, numbers, deletedAt } = deletion;
   const kindName = t(kind === 'project' ? 'home.project' : `printed.kinds.${kind}`);
   const name = deletion.name || kindName;
-  const detail = joinDetails(kindName, clientName, numbers.join(', '));
+  const detail = joinDetails(kindName, kind !== 'project' && numbers.join(), clientName);
   const count = Math.max(1, DAYS_KEPT - daysBetween(calendarDateOf(deletedAt), useToday()));
 
   async function offer() {
     const confirm = t('projects.deleted.bringBack');
-    if (!(await dialogs.confirm({ title: name, message: detail, confirm }))) return;
+    const holds = joinDetails(clientName, ...numbers);
+    if (!(await dialogs.confirm({ title: name, message: holds, confirm }))) return;
     const { names, renumbered } = await bringBack(installation, store, id);
     const message = t('projects.deleted.broughtBack', { names: [...new Set(names)].join(', ') });
     const changes = renumbered.map((change) => t('projects.deleted.renumbered', change));

@@ -7,11 +7,12 @@ import { sampleItems, type SampleTexts } from '@/domain/samples/items';
 import { type SampleItems, sampleLines, sampleRoom } from '@/domain/samples/job';
 import { sampleRecipes } from '@/domain/samples/recipes';
 
-import type { Transaction } from '../db/store';
+import type { Database, Transaction } from '../db/store';
 import { createClient } from '../directory/clients';
 import { createProject } from '../directory/projects';
 import { saveRoom } from '../directory/rooms';
 import { createDocument } from '../documents/create';
+import { isNumberTaken } from '../documents/numbers';
 import { saveRecipe } from '../ordering/recipes';
 import { costPickedLines } from '../ordering/sources';
 import { createPricelist } from '../pricelists/lists';
@@ -54,7 +55,14 @@ async function addJob(tx: Transaction, items: SampleItems, texts: SampleTexts) {
   await saveRoom(asSample, id, sampleRoom(texts));
   await createDocument(
     asSample,
-    { projectId: id, kind: 'estimate', title: name, number },
+    { projectId: id, kind: 'estimate', title: name, number: await freeNumber(db, number, id) },
     await costPickedLines(db, sampleLines(items, texts, tx.newId)),
   );
+}
+
+/** An earlier sample estimate may have been sent, or be waiting in "Recently deleted". */
+async function freeNumber(db: Database, number: string, id: string): Promise<string> {
+  let free = number;
+  for (let count = 2; await isNumberTaken(db, free, id); count++) free = `${number} ${count}`;
+  return free;
 }

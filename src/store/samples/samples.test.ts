@@ -137,4 +137,6 @@ test('an estimate that was only tried out can be brought back', async () => {
   await store.write(saveDocument, saved, removeLine(saved.lines[1].id)(saved));
   expect(await store.write(removeSamples)).toEqual([]);
   expect(await store.read(listDeletions)).toMatchObject([{ kind: 'estimate', name: project.name }]);
+  await loadSamples();
+  expect(await column('SELECT number FROM documents')).toEqual(['SAMPLE 2']);
 });
