@@ -53,5 +53,6 @@ test("only a line's material is taxed, and it keeps its share of a new price", a
   await tap('Done');
   await app.editor.seeFigure('Total', '$384.00');
   await tap('Client view');
+  await tap('Go on anyway');
   await see('$384.00');
 });
