@@ -42,8 +42,7 @@ export function createFormats(locale: string, t: Translate) {
       inCurrency(currency)(amount, decimals, decimals),
     amount: (amount: Cents, decimals: number) => number(amount, decimals, decimals),
     /** With at least its currency's decimals. */
-    price: (price: Price, decimals: number = DECIMALS.cents) =>
-      number(price, DECIMALS.price, decimals),
+    price: (price: Price, decimals: number) => number(price, DECIMALS.price, decimals),
     priceWithSign: (price: Price, currency: string) =>
       inCurrency(currency)(price, DECIMALS.price, decimalsOf(currency)),
     quantity: (quantity: Quantity, of?: Unit) =>

@@ -55,7 +55,7 @@ describe.each(REGIONS)('%s', (tag, currency, ...written) => {
   );
 
   test('a price copied with its thousands marks reads the same', () => {
-    const shown = format.price(123_456_700);
+    const shown = format.price(123_456_700, 2);
     expect(readTypedNumber(shown, NUMBER_RULES.price, format.decimalMark)).toEqual({
       value: 123_456_700,
     });

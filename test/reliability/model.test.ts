@@ -22,6 +22,7 @@ test('random operations agree with a simple model and keep every invariant', asy
     let before = await survey(device);
     const issued = new Set(before.documents.map(({ number }) => number));
     const lastSeen = {};
+    const senders = new Map();
 
     for (let done = 0; done < STEPS;) {
       const name = r.pick(Object.keys(OPERATIONS));
@@ -35,6 +36,7 @@ test('random operations agree with a simple model and keep every invariant', asy
         Object.assign(lastSeen, modelOf(before).documents);
         checkOutcome(step, outcome, before, after, { issued, lastSeen });
         await checkInvariants(device, name, step, before, after);
+        checkNumbers(name, step, before, after, { issued, senders });
         if (!outcome.refusal) succeeded.add(name);
         before = after;
       } catch (error) {
@@ -89,6 +91,29 @@ function checkOutcome(step, { result, refusal }, before, after, { issued, lastSe
   expectSame(actual, expected);
 }
 
+/** `issued` are the numbers that the counters must not give, and `senders` who sent each number. */
+function checkNumbers(name, step, before, after, { issued, senders }) {
+  const numbered = after.documents.filter(({ number }) => number !== null);
+  const numbers = numbered.map(({ number }) => number.toUpperCase());
+  expectSame([...new Set(numbers)], numbers);
+  numbered.forEach(({ id, status }, index) => {
+    const was = before.documents.find((document) => document.id === id);
+    const hasMovedOn = status !== 'draft' && status !== was?.status;
+    const isSent = hasMovedOn || (/^(send|number) an? /.test(name) && step.run[1] === id);
+    expectSame(senders.get(numbers[index]) ?? id, id);
+    if (isSent) senders.set(numbers[index], id);
+  });
+
+  // The counter steps back for extra work that is emptied, or goes while it is empty.
+  for (const { id, kind, number } of before.documents) {
+    const hasLines = (tables) => tables.lines.some((line) => line.document_id === id);
+    const isKept = numbered.some((document) => document.id === id);
+    const isGone = !after.documents.some((document) => document.id === id);
+    if (kind === 'extra' && !isKept && !hasLines(isGone ? before : after)) issued.delete(number);
+  }
+  if (step.freesUnsentNumbers) issued.clear();
+}
+
 function unsentOrders({ documents, order_records }) {
   const isMadeFromReview = (id) => order_records.some((record) => record.id === id);
   return documents
@@ -97,8 +122,6 @@ function unsentOrders({ documents, order_records }) {
 }
 
 async function checkInvariants({ store }, name, step, before, after) {
-  const numbers = after.documents.flatMap(({ number }) => number ?? []);
-  expectSame([...new Set(numbers)], numbers);
   expectSame(await store.borrow((live) => live.query('PRAGMA foreign_key_check')), []);
   const countOf = ({ id }) => after.items.filter((item) => item.pricelist_id === id).length;
   expectSame(
@@ -111,6 +134,11 @@ async function checkInvariants({ store }, name, step, before, after) {
     lines.filter((line) => !following.includes(line.document_id)),
   ];
   if (step.sparesLines) expectSame(othersIn(after), othersIn(before));
+  if (step.sparesAllButDrafts) {
+    const settled = ({ documents }) =>
+      documents.filter(({ kind, status }) => status !== 'draft' || kind === 'extra');
+    expectSame(settled(after), settled(before));
+  }
   // An edit by hand is a difference that the order takes in at the next change.
   if (!following.includes(step.run[1]?.header?.id)) {
     for (const id of following) expect((await store.read(getOrderReview, id)).isBehind).toBe(false);

@@ -44,7 +44,7 @@ async function addLists(tx: Transaction, texts: SampleTexts) {
 
 async function addJob(tx: Transaction, items: SampleItems, texts: SampleTexts) {
   const { db } = tx;
-  const { client, project: name, address, number } = texts.job;
+  const { client, project: name, address } = texts.job;
   const clientId = await createClient(tx, { ...BLANK_CLIENT, name: client, address });
   const id = await createProject(tx, { ...BLANK_PROJECT, clientId, name, siteAddress: address });
   await db.update(clients).set({ isSample: true }).where(eq(clients.id, clientId));
@@ -53,6 +53,11 @@ async function addJob(tx: Transaction, items: SampleItems, texts: SampleTexts) {
   // The sample room and estimate are known by having their project's id, which no copy inherits.
   const asSample = { ...tx, newId: () => id };
   await saveRoom(asSample, id, sampleRoom(texts));
+  // An earlier sample may have been sent, or kept as the user's own.
+  let { number } = texts.job;
+  for (let suffix = 2; await isNumberTaken(db, number, id); suffix++) {
+    number = `${texts.job.number}/${suffix}`;
+  }
   await createDocument(
     asSample,
     { projectId: id, kind: 'estimate', title: name, number: await freeNumber(db, number, id) },

@@ -92,6 +92,10 @@ export const DIRECTORY_OPERATIONS = {
     run: [changeSettings, any.anySettings(r), r.flag()],
     sparesAllButDrafts: true,
   }),
+  'set the counters back': ({ r }) => ({
+    run: [updateSettings, { nextEstimateNumber: 1, nextOrderNumber: r.int(1, 3) }],
+    freesUnsentNumbers: true,
+  }),
   'set the logo': ({ r }) => ({ run: [setLogo, any.anyLogo(r)] }),
 
   'import a pricelist'({ r }) {
@@ -153,8 +157,7 @@ export const DIRECTORY_OPERATIONS = {
   },
 
   'add the samples': ({ tables }) =>
-    !hasSamples(tables) &&
-    !tables.documents.some(({ number }) => number === samples.job.number) && {
+    !hasSamples(tables) && {
       run: [addSamples, { ...samples, rows: measure.parts }],
       effect: 'adds',
     },
