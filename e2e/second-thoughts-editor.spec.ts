@@ -99,7 +99,7 @@ test('a discount never changes unseen', async ({ user, app }) => {
   await app.editor.chooseFromMenu('Agree a total');
   await app.onSite.agree('800');
   await user.tap(/Edit details$/);
-  await user.tap('Discount as an amount');
+  await user.tap(/^Discount as an amount/);
   await user.see('The agreed total of $800.00 is removed, and the total becomes $800.00.');
   await user.tap('Cancel');
   await user.tap('Close');
@@ -138,4 +138,42 @@ test('credits are kept as they are typed, and crediting everything leaves nothin
   }
   await page.goto('./');
   await user.see('$0.00');
+});
+
+test('sections nest, and the client picks one of their alternatives', async ({
+  page,
+  user,
+  app,
+}) => {
+  await user.type('Discount', '0.5', { stay: true });
+  await user.seeValue('Discount', '0.5');
+  await user.type('Discount', '0');
+  for (const name of ['Bathroom', 'Shower']) {
+    await user.tap('Add section');
+    await user.type('Section name', name);
+    if (name === 'Shower') {
+      await user.tap(/^Part of/);
+      await user.tap('Bathroom');
+    }
+    await user.tap('Done');
+  }
+  await addLine({ user, app }, { description: 'Tray', quantity: '1', price: '220' });
+  await addLine({ user, app }, { description: 'Wet room', quantity: '1', price: '640' });
+  await user.see('1 Bathroom');
+  await expect(page.getByText('860.00').filter({ visible: true })).toHaveCount(2);
+
+  await user.tap(/^1\.1 Shower/);
+  await user.tap(/^The client chooses one/);
+  await user.tap('Done');
+  await user.tap(/^Wet room/);
+  await app.editor.chooseFromMenu('Add text below');
+  await user.type('Text', 'Tiles by the client');
+  await user.tap('Done');
+  await app.editor.seeFigure('Total', '$1,176.00');
+
+  await user.tap('Client view');
+  await user.see('Tiles by the client');
+  await user.tap('Alternative: adds $504.00 to the total');
+  await user.see('Alternative: saves $504.00');
+  await app.editor.seeFigure('Total', '$1,680.00');
 });

@@ -35,6 +35,7 @@ export const editing = [
     'reorder',
     by(back, menu('reorder.title'), see('reorder.up'), 'samples.items.removeWallTiles'),
   ],
+  ['Text', 'text line', by(back, 'samples.items.removeWallTiles', menu('line.addText'))],
   ['CopyToProject', 'copy to a project', by(back, menu('projects.copyTo'))],
   ['Picker', 'picker', by(back, 'editor.addLine', see('pricelists.allCategories'))],
   ['Picker', 'categories', by('pricelists.allCategories')],

@@ -23,7 +23,11 @@ async function withCutOffEdit() {
   const other = await store.read(getDocument, await store.write(createDocument, fields));
   const saved = await store.read(getDocument, id);
   const refused = { ...other, header: { ...other.header, number: saved.header.number } };
-  const note = rescueEdits({ at: device.now(), edited: [refused, setQuantity(2_000)(saved)] });
+  const note = rescueEdits({
+    at: device.now(),
+    edited: [refused, setQuantity(2_000)(saved)],
+    rooms: [],
+  });
   const quantity = async () => (await store.read(getDocument, id)).lines[0].quantity;
   return { device, store, saved, quantity, rescue: () => saveRescuedEdits(device, store, note) };
 }

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { openDocumentsOf } from '@/data/document/open-documents';
 import { installation } from '@/data/installation';
 import { useStore } from '@/data/reads';
+import { unsavedRooms } from '@/data/typed-rooms';
 import { useToday } from '@/data/use-today';
 import { leaveNoteOnExit } from '@/platform/page-exit';
 import { scheduleDailySnapshots } from '@/store/backup/daily-snapshot';
@@ -32,7 +33,9 @@ export function Safeguards() {
     () =>
       leaveNoteOnExit(() => {
         const edited = openDocumentsOf(store).unsaved();
-        return edited.length > 0 ? rescueEdits({ at: store.environment.now(), edited }) : null;
+        const rooms = unsavedRooms(store);
+        if (edited.length + rooms.length === 0) return null;
+        return rescueEdits({ at: store.environment.now(), edited, rooms });
       }),
     [store],
   );

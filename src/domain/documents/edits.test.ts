@@ -1,5 +1,5 @@
 import { BLANK_ITEM } from '../catalogue/pricelist';
-import { addLines, moveLine, moveToSection, removeLine } from './edits';
+import { addLines, moveLine, moveToSection, nestSection, offerChoice, removeLine } from './edits';
 import { lineFromItem } from './item-lines';
 import { newLine } from './line';
 import { outline } from './outline';
@@ -55,6 +55,18 @@ test.each([
   ['n', { belowId: 'a' }, 'A(a)B', 'A(an)B'],
 ])('%s added at %j to %s gives %s', (id, place, before, expected) => {
   expect(after(adding(id, place), before)).toBe(expected);
+});
+
+test('a section changes level with all that is in it', () => {
+  expect(after(nestSection('B', 1), 'A(a)B(bC(c))D')).toBe('A(aB(bC(c)))D');
+  expect(after(nestSection('B', 0), 'A(aB(b))D')).toBe('A(a)B(b)D');
+});
+
+test('closing overheads never become part of an alternative', () => {
+  const choice = { recommendedId: null, pickedId: null };
+  expect(after(offerChoice('A', choice), 'A(B(b)C(c%))')).toBe('A(B(b)C(c))%');
+  expect(after(nestSection('C', 1), 'X(B(b))C(c%)')).toBe('X(B(b)C(c))%');
+  expect(after(moveLine('%', Infinity), 'a%X(B(b)C(c))')).toBe('aX(B(b)C(c))%');
 });
 
 test('what stood in a deleted section stays, in the same order', () => {

@@ -1,9 +1,24 @@
 import { geometryOf } from '../measuring/geometry';
 import type { Document, DocumentFields } from './document';
 import { KINDS } from './kinds';
-import { fieldsOf, isGoods, isMeasured, type Line, type LineFields, lineOf } from './line';
+import {
+  type Choice,
+  fieldsOf,
+  isGoods,
+  isMeasured,
+  type Line,
+  type LineFields,
+  lineOf,
+} from './line';
 import { afterEdit } from './order-line';
-import { type Place, withLineMoved, withLinesAt, withoutLine } from './placing';
+import {
+  type Place,
+  withClosingPercentFreed,
+  withLineMoved,
+  withLinesAt,
+  withoutLine,
+  withSectionAtDepth,
+} from './placing';
 
 /**
  * An edit makes a new document and shares every line that it leaves alone. Undo is then a list of
@@ -73,6 +88,18 @@ export function moveToSection(id: string, sectionId: string): Edit {
   return ({ header, lines }) => {
     const moved = lines.filter((line) => line.id === id);
     return { header, lines: withLinesAt(withoutLine(lines, id), moved, { sectionId }) };
+  };
+}
+
+export function nestSection(id: string, depth: number): Edit {
+  return ({ header, lines }) => ({ header, lines: withSectionAtDepth(lines, id, depth) });
+}
+
+/** Lets the client choose one of a section's children, or with null counts them all again. */
+export function offerChoice(sectionId: string, choice: Choice | null): Edit {
+  return (document) => {
+    const { header, lines } = changeLine(sectionId, { choice })(document);
+    return { header, lines: withClosingPercentFreed(lines) };
   };
 }
 

@@ -1,5 +1,5 @@
 import { isGoods, isSection, type Line } from './line';
-import { depthIn, outline, type Section } from './outline';
+import { depthIn, outline, type Section, SECTION_LEVELS } from './outline';
 
 /**
  * Where lines go, told by their neighbours. An index would go stale, since each keystroke of a new
@@ -111,7 +111,43 @@ export function withLineMoved(lines: readonly Line[], id: string, to: number): r
   const room = depthIn(sectionAbove(others, index));
   const placed = atDepth(moved, isSection(moved) ? Math.min(moved.depth, room) : room);
   const all = [...others.slice(0, index), placed, ...others.slice(index)];
-  return isSection(moved) ? takingLinesBelow(all, index) : all;
+  return withClosingPercentFreed(isSection(moved) ? takingLinesBelow(all, index) : all);
+}
+
+/** The sections that the one at this index can be part of, from the outermost in. */
+export function possibleParents(lines: readonly Line[], index: number): Section[] {
+  const inside = lines.slice(index, outline(lines).sections.get(index)?.end ?? index + 1);
+  const [top, deepest] = [
+    inside[0]?.depth ?? 0,
+    inside.filter(isSection).map(({ depth }) => depth),
+  ];
+  const levels = Math.max(top, ...deepest) - top + 1;
+  const parents: Section[] = [];
+  for (let open = sectionAbove(lines, index); open; open = open.parent) parents.unshift(open);
+  return parents.slice(0, SECTION_LEVELS - levels);
+}
+
+/** Moves a section, with all that is in it, to another level where it stands. */
+export function withSectionAtDepth(
+  lines: readonly Line[],
+  id: string,
+  depth: number,
+): readonly Line[] {
+  const section = outline(lines).sections.get(lines.findIndex((line) => line.id === id));
+  if (!section) return lines;
+  const isInside = (at: number) => at >= section.index && at < section.end;
+  return withClosingPercentFreed(
+    lines.map((line, at) =>
+      isInside(at) ? atDepth(line, line.depth - section.depth + depth) : line,
+    ),
+  );
+}
+
+/** Overheads at the end belong to the whole job, and must not be dropped with an alternative above them. */
+export function withClosingPercentFreed(lines: readonly Line[]): readonly Line[] {
+  const start = lines.findLastIndex((line) => line.kind !== 'percent') + 1;
+  const depth = depthIn(openAtEnd(lines.slice(0, start)));
+  return lines.map((line, at) => (at >= start ? atDepth(line, Math.min(line.depth, depth)) : line));
 }
 
 function atDepth(line: Line, depth: number): Line {

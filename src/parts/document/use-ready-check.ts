@@ -31,6 +31,7 @@ interface Question {
 
 function screenToFinish(line: Line) {
   if (!isUnnamed(line)) return 'Measure';
+  if (line.kind === 'text') return 'Text';
   return isSection(line) ? 'Section' : 'Line';
 }
 

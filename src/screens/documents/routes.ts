@@ -7,6 +7,7 @@ import { HistoryScreen } from './history/history-screen';
 import { KeptCopyScreen } from './history/kept-copy-screen';
 import { LineScreen } from './line/line-screen';
 import { SectionScreen } from './line/section-screen';
+import { TextScreen } from './line/text-screen';
 import { MarkupScreen } from './margin/markup-screen';
 import { PickerScreen } from './picker/picker-screen';
 import { ReorderScreen } from './reorder/reorder-screen';
@@ -18,6 +19,7 @@ export const documentRoutes = {
   Picker: { screen: () => PickerScreen, path: 'documents/:id/add' },
   Line: { screen: () => LineScreen, path: 'documents/:id/lines/:lineId' },
   Section: { screen: () => SectionScreen, path: 'documents/:id/sections/:lineId' },
+  Text: { screen: () => TextScreen, path: 'documents/:id/texts/:lineId' },
   Reorder: { screen: () => ReorderScreen, path: 'documents/:id/reorder' },
   Agree: { screen: () => AgreeScreen, path: 'documents/:id/agree' },
   Markup: { screen: () => MarkupScreen, path: 'markup' },

@@ -6,7 +6,9 @@ import type { Line } from '@/domain/documents/line';
 import { isUnnamed } from '@/domain/documents/readiness';
 import type { Cents } from '@/domain/numbers/decimal';
 import { Touchable } from '@/ui/controls/touchable';
-import { SectionHeading } from '@/ui/lists/row';
+import { SectionHeading, useRowStyles } from '@/ui/lists/row';
+import { Stack } from '@/ui/layout/layout';
+import { joinDetails } from '@/ui/lists/details';
 import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';
 
@@ -18,17 +20,32 @@ export interface RowProps<Shown extends Line = Line> {
   decimals: number;
   /** A section's, where sections nest. */
   number?: string;
+  isCounted: boolean;
   readOnly: boolean;
 }
 
+/** A line without an amount of its own: a section's heading, or a text. */
 export const HeadingRow = memo(function HeadingRow(props: RowProps) {
-  const { documentId, kind, line, amount, decimals, number, readOnly } = props;
+  const { documentId, kind, line, amount, decimals, number, isCounted, readOnly } = props;
   const { t, format } = useLocale();
   const navigation = useNavigator();
   const name = isUnnamed(line) ? t('editor.unfinished') : line.description;
-  const heading = (
-    <SectionHeading title={number ? `${number} ${name}` : name}>
-      {KINDS[kind].hasTotals && line.kind === 'section' && (
+  const { row } = useRowStyles();
+  const isSection = line.kind === 'section';
+  const title = joinDetails(
+    number ? `${number} ${name}` : name,
+    isSection && line.choice !== null && t('editor.chooseOne'),
+    !isCounted && t('editor.notChosen'),
+  );
+  const heading = !isSection ? (
+    <Stack padded style={row}>
+      <Text color={isUnnamed(line) ? 'danger' : 'text'} numberOfLines={4}>
+        {name}
+      </Text>
+    </Stack>
+  ) : (
+    <SectionHeading title={title}>
+      {KINDS[kind].hasTotals && (
         <Text variant="label" color="neutral" figure>
           {format.amount(amount, decimals)}
         </Text>
@@ -37,7 +54,11 @@ export const HeadingRow = memo(function HeadingRow(props: RowProps) {
   );
   if (readOnly) return heading;
   return (
-    <Touchable onPress={() => navigation.push('Section', { id: documentId, lineId: line.id })}>
+    <Touchable
+      onPress={() =>
+        navigation.push(isSection ? 'Section' : 'Text', { id: documentId, lineId: line.id })
+      }
+    >
       {heading}
     </Touchable>
   );

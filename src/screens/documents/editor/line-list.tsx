@@ -43,6 +43,7 @@ export function LineList(props: DocumentProps) {
       kind: header.kind,
       amount: state.pricing.amounts[index] ?? 0n,
       decimals: header.decimals,
+      isCounted: !!state.pricing.isCounted[index],
       readOnly: isReadOnly(header),
     };
     if (!isCharge(line)) {
@@ -56,7 +57,6 @@ export function LineList(props: DocumentProps) {
         key={line.id}
         {...row}
         {...{ line, open, focus, percentBase }}
-        isCounted={!!state.pricing.isCounted[index]}
         hasWorkBelow={percentBase !== undefined && index < lastWork}
         isOutsideSections={percentBase !== undefined && sections.size > 0}
         offersMeasuring={isMeasuring && awaitsMeasuring(line)}

@@ -35,8 +35,8 @@ export function rateText(
   return isPriceMissing(line, kind) ? t('editor.priceMissing') : '';
 }
 
-/** The line's packs, its own tax rate, and its cost while costs are shown. */
-export function useLineFacts({ line, decimals, taxName }: LineRowProps): string {
+/** Whether it is counted, the line's packs, its own tax rate, and its cost while costs are shown. */
+export function useLineFacts({ line, decimals, taxName, isCounted }: LineRowProps): string {
   const { t, format } = useLocale();
   const cost =
     useSettings().showMargin &&
@@ -53,7 +53,10 @@ export function useLineFacts({ line, decimals, taxName }: LineRowProps): string 
     line.packSize !== null &&
     line.quantity % line.packSize === 0 &&
     t('ordering.packs', { count: line.quantity / line.packSize });
-  return joinDetails(packs, tax, cost);
+  const isAllowance = line.kind === 'work' && line.isAllowance;
+  const role =
+    !isCounted && !line.option ? t('editor.notChosen') : isAllowance && t('line.allowance');
+  return joinDetails(role, packs, tax, cost);
 }
 
 const styles = StyleSheet.create({

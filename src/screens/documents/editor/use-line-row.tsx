@@ -29,7 +29,6 @@ import { NumberChip } from './number-chip';
 import type { QuantityFocus } from './use-quantity-focus';
 
 export interface LineRowProps extends RowProps<ChargeLine> {
-  isCounted: boolean;
   open: OpenDocument;
   focus: QuantityFocus;
   invalidQuantity: string | undefined;

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { needsMaterialShare } from '@/domain/documents/document';
 import { isForClient } from '@/domain/documents/kinds';
+import { alternativesIn } from '@/domain/documents/outline';
 import { NUMBER_RULES, priceRule } from '@/domain/numbers/number-rules';
 import { materialPriceOf, shareOf } from '@/domain/pricing/material-share';
 import { bindNumber, bindText } from '@/parts/document/bind-field';
@@ -18,13 +19,20 @@ import type { LineDraft } from './use-line-draft';
 /** What a plain line does without, folded away until it is asked for or in use. */
 export function MoreFields({ open, state, draft }: DocumentProps & { draft: LineDraft }) {
   const { fields: line, change } = draft;
-  const { header } = state.document;
+  const { header, lines } = state.document;
   const { t, format } = useLocale();
   const hasOptions = isForClient(header);
 
+  const isAlternative = alternativesIn(lines).some(({ indexes }) =>
+    indexes.includes(lines.indexOf(draft.line)),
+  );
   const price = line.unitPrice ?? 0;
   const [isOpen, setIsOpen] = useState(
-    !hasOptions || header.taxesMaterialsOnly || line.option !== null || line.vatRate !== null,
+    !hasOptions ||
+      header.taxesMaterialsOnly ||
+      line.option !== null ||
+      line.isAllowance ||
+      line.vatRate !== null,
   );
   if (!isOpen) {
     return (
@@ -54,12 +62,20 @@ export function MoreFields({ open, state, draft }: DocumentProps & { draft: Line
           )}
         />
       )}
-      {hasOptions && (
+      {hasOptions && (line.option !== null || !isAlternative) && (
         <SwitchField
           label={t('line.option')}
           hint={t('line.optionHint')}
           value={line.option !== null}
           onChange={(isOption) => open.edit(change({ option: isOption ? 'open' : null }))}
+        />
+      )}
+      {line.kind === 'work' && (
+        <SwitchField
+          label={t('line.allowance')}
+          hint={t('line.allowanceHint')}
+          value={line.isAllowance}
+          onChange={(isAllowance) => open.edit(change({ isAllowance }))}
         />
       )}
       {header.chargesTax && (

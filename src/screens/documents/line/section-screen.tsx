@@ -12,6 +12,7 @@ import { Pair } from '@/ui/layout/layout';
 import { Screen } from '@/ui/layout/screen';
 import { useLocale } from '@/ui/theme/locale';
 
+import { SectionFields } from './section-fields';
 import { useLineDraft } from './use-line-draft';
 
 interface Params {
@@ -68,6 +69,7 @@ export const SectionScreen = withEditableDocument<Params>(function Section(props
         onSubmitEditing={done}
         {...draft.descriptionField}
       />
+      {draft.line.kind === 'section' && <SectionFields {...props} heading={draft.line} />}
     </Screen>
   );
 });

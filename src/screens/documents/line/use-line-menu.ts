@@ -2,6 +2,7 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Copy from 'lucide-react-native/icons/copy';
 import ListTree from 'lucide-react-native/icons/list-tree';
 import Rows from 'lucide-react-native/icons/rows-3';
+import TextIcon from 'lucide-react-native/icons/text-align-start';
 import Tags from 'lucide-react-native/icons/tags';
 
 import { useNavigator } from '@/data/navigation';
@@ -46,6 +47,11 @@ export function useLineMenu({ open, state }: DocumentProps, line: Line) {
         label: t('line.startSection'),
         icon: Rows,
         onPress: () => navigation.replace('Section', { ...blankLine(header.id), aboveId: line.id }),
+      },
+      {
+        label: t('line.addText'),
+        icon: TextIcon,
+        onPress: () => navigation.replace('Text', { ...blankLine(header.id), belowId: line.id }),
       },
       { label: t('line.duplicate'), icon: Copy, onPress: duplicate },
       fieldsOf(line).sourceItemId === null && {

@@ -4,6 +4,7 @@ import { useState } from 'react';
 
 import { useNavigator } from '@/data/navigation';
 import { useRead, useStore } from '@/data/reads';
+import { keepRoom } from '@/data/typed-rooms';
 import { completeRoom, type DraftRoom, mapSizes, type Room } from '@/domain/measuring/draft-room';
 import type { Entry } from '@/domain/measuring/draft-row';
 import {
@@ -16,7 +17,7 @@ import {
 import { readLength } from '@/domain/measuring/typed-length';
 import { describeFailure } from '@/parts/common/failure';
 import { getProject } from '@/store/directory/projects';
-import { deleteRoom, listRooms, saveRoom } from '@/store/directory/rooms';
+import { deleteRoom, listRooms } from '@/store/directory/rooms';
 import { Button } from '@/ui/controls/button';
 import { Segments } from '@/ui/controls/choices';
 import { NumberField } from '@/ui/forms/fields/number-field';
@@ -78,11 +79,11 @@ function RoomForm({ projectId, room, values }: Props) {
 
   async function save(next: DraftRoom) {
     setDraft(next);
+    // A browser's reload then comes back to this room, and not to a new one.
+    if (!room) navigation.setParams({ id });
     try {
-      await store.write(saveRoom, projectId, next, id);
+      await keepRoom(store, { ...next, id, projectId });
       setSaveError(null);
-      // A browser's reload then comes back to this room, and not to a new one.
-      if (!room && navigation.isFocused()) navigation.setParams({ id });
     } catch (error) {
       setSaveError(error);
     }

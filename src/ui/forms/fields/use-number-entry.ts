@@ -54,7 +54,8 @@ export function useNumberEntry(props: NumberEntryProps) {
       onPress: () => onChange(value),
     })),
     input: {
-      value: typed?.entry === entry ? typed.text : shown,
+      // Some fields show 0 as empty, which must not swallow the start of "0.5".
+      value: typed && (typed.entry || null) === (entry || null) ? typed.text : shown,
       inputMode: 'decimal' as const,
       selectTextOnFocus: true,
       onChangeText,
