@@ -148,7 +148,9 @@ export const DOCUMENT_OPERATIONS = {
     const basis = await store.read(getCreditBasis, header.parentId);
     const dropped = r.pick(creditableLines(basis).filter(({ remaining }) => remaining > 0));
     const quantities = dropped && new Map([[dropped.line.id, r.int(1, dropped.remaining)]]);
-    return quantities && addLines(creditLines(basis, quantities, newId));
+    // Chance seldom credits all of a job, which is when a credit has a rounding.
+    const rounded = (credit) => ({ ...credit, rounding: credit.rounding || r.pick([0, -1]) });
+    return quantities && addLines(creditLines(basis, quantities, newId).map(rounded));
   }, isExtra),
 
   async 'change a status'({ r, model, store, tables }) {
