@@ -19,10 +19,19 @@ export function flatten(site: string): void {
     rmSync(entry, { recursive: true, force: true });
   }
   for (const file of filesIn(site).filter((name) => /\.(html|js|css)$/.test(name))) {
-    const text = readFileSync(file, 'utf8');
+    const source = readFileSync(file, 'utf8');
+    const text = file.endsWith('.js') ? inAscii(source) : source;
     writeFileSync(
       file,
       moves.reduce((rewritten, { from, to }) => rewritten.replaceAll(from, to), text),
     );
   }
+}
+
+/** The minifier leaves other letters in patterns, and one is enough to double a script in memory. */
+function inAscii(script: string): string {
+  return script.replace(
+    /(?<!\\)[^\0-\x7f]/g,
+    (letter) => `\\u${letter.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
 }

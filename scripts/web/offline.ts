@@ -10,7 +10,7 @@ const WORKER = 'service-worker.js';
 /** Has the page register the service worker. The development server's page has none. */
 export function registerServiceWorker(site: string): void {
   const page = path.join(site, 'index.html');
-  const script = '<script src="./register.js"></script>';
+  const script = '<script src="./register.js" defer></script>';
   copyFileSync(path.join(__dirname, 'register.js'), path.join(site, 'register.js'));
   writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `${script}</head>`));
 }

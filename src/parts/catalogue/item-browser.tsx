@@ -1,4 +1,3 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -10,7 +9,7 @@ import { searchItems } from '@/store/pricelists/search-items';
 import { SearchField } from '@/ui/forms/fields/search-field';
 import { NoMatches } from '@/ui/layout/empty-state';
 import { Inline, Stack } from '@/ui/layout/layout';
-import { List } from '@/ui/lists/list';
+import { List, type ListRef } from '@/ui/lists/list';
 import { useDialogs } from '@/ui/overlays/dialogs';
 import { useLocale } from '@/ui/theme/locale';
 import { space } from '@/ui/theme/theme';
@@ -48,7 +47,7 @@ export function ItemBrowser(props: Props) {
   const inListOrder = pricelistId !== undefined;
   const { rows, loadMore } = usePagedRead(searchItems, { ...scope, category, query, inListOrder });
 
-  const list = useRef<FlashListRef<Item>>(null);
+  const list = useRef<ListRef>(null);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query, category, chosenListId]);

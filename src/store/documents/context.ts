@@ -1,19 +1,28 @@
+import { eq } from 'drizzle-orm';
+
 import type { DocumentContext } from '@/domain/documents/fields';
 
+import { found } from '../db/errors';
 import type { Database } from '../db/store';
-import { getClient } from '../directory/clients';
-import { getProject } from '../directory/projects';
-import { getSettings } from '../directory/settings';
+import { clients, documents, projects, settings } from '../schema';
 import { getHeader } from './read';
 
 export async function getDocumentContext(db: Database, id: string): Promise<DocumentContext> {
-  const { projectId, parentId } = await getHeader(db, id);
-  const { companyName, headerLines, taxNumber } = await getSettings(db);
-  const project = await getProject(db, projectId);
-  return {
-    company: { companyName, headerLines, taxNumber },
-    project,
-    client: await getClient(db, project.clientId),
-    parent: parentId ? await getHeader(db, parentId) : null,
-  };
+  const { companyName, headerLines, taxNumber } = settings;
+  const { parentId, ...context } = found(
+    await db
+      .select({
+        company: { companyName, headerLines, taxNumber },
+        project: projects,
+        client: clients,
+        parentId: documents.parentId,
+      })
+      .from(documents)
+      .innerJoin(projects, eq(projects.id, documents.projectId))
+      .innerJoin(clients, eq(clients.id, projects.clientId))
+      .crossJoin(settings)
+      .where(eq(documents.id, id))
+      .get(),
+  );
+  return { ...context, parent: parentId ? await getHeader(db, parentId) : null };
 }

@@ -9,6 +9,7 @@ import { canBeSigned, type Signature } from '@/domain/documents/document';
 import type { Printable } from '@/domain/documents/printable';
 import { WAIVABLE_DOUBTS } from '@/domain/documents/readiness';
 import { withDiscountKept } from '@/domain/pricing/agreement';
+import { useAreCostsHidden } from '@/parts/common/hidden-costs';
 import { SaveFailure } from '@/parts/document/save-failure';
 import { useChangeStatus } from '@/parts/document/use-change-status';
 import { usePrintable } from '@/parts/document/use-printable';
@@ -41,10 +42,13 @@ export const ClientViewScreen = withDocument<Params>(function ClientView(props) 
   const own = useLocale().language;
   const printed = usePrintable(props.state.document);
   const language = printed?.locale.language ?? own;
+  const [wereCostsHidden] = useState(useAreCostsHidden());
   useHoldToasts();
 
   // The editor has done this already, unless a browser's history or a link led here.
-  useEffect(() => void store.write(hideCosts).catch(() => undefined), [store]);
+  useEffect(() => {
+    if (!wereCostsHidden) store.write(hideCosts).catch(() => undefined);
+  }, [store, wereCostsHidden]);
   useEffect(() => {
     declareLanguage(language);
     return () => declareLanguage(own);

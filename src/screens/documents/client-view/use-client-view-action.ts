@@ -3,6 +3,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import { useNavigator } from '@/data/navigation';
 import { useStore } from '@/data/reads';
 import { isForClient } from '@/domain/documents/kinds';
+import { useAreCostsHidden } from '@/parts/common/hidden-costs';
 import { useReadyCheck } from '@/parts/document/use-ready-check';
 import type { DocumentProps } from '@/parts/document/with-document';
 import { hideCosts } from '@/store/directory/settings';
@@ -14,12 +15,13 @@ export function useClientViewAction({ open, state }: DocumentProps) {
   const { t } = useLocale();
   const store = useStore();
   const navigation = useNavigator();
+  const areCostsHidden = useAreCostsHidden();
   const { check } = useReadyCheck(open);
 
   async function enter() {
     const waived = await check({});
     if (!waived) return;
-    await store.write(hideCosts);
+    if (!areCostsHidden) await store.write(hideCosts);
     navigation.push('ClientView', {
       id: header.id,
       ...(waived.length > 0 && { waived: waived.join() }),

@@ -1,4 +1,4 @@
-import { type RefObject, useEffect, useRef } from 'react';
+import { type RefObject, useLayoutEffect, useRef } from 'react';
 
 import type { Line } from '@/domain/documents/line';
 import type { ListRef } from '@/ui/lists/list';
@@ -6,7 +6,8 @@ import type { ListRef } from '@/ui/lists/list';
 /** Brings lines into view when they are added, since their quantities are what is typed next. */
 export function useScrollToAdded(lines: readonly Line[], list: RefObject<ListRef | null>) {
   const previous = useRef(lines);
-  useEffect(() => {
+  // Before the frame, so that the old place is never drawn first.
+  useLayoutEffect(() => {
     const before = previous.current;
     previous.current = lines;
     if (lines.length <= before.length || before.length === 0) return;
