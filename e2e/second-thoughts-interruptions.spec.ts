@@ -98,3 +98,18 @@ test('a double tap hits nothing that takes the first control’s place', async (
   await page.clock.resume();
   await user.see('Excel');
 });
+
+test('a tap on Home before the other screens have loaded is not lost', async ({ page, user }) => {
+  const scripts = [];
+  const launch = await (await page.request.get('./')).text();
+  await page.route(/\/routes-\w+\.js$/, (route) => void scripts.push(route));
+  expect(launch).not.toContain('routes-');
+  await page.goto('./');
+  await user.tap('New estimate');
+  await expect.poll(() => scripts.length).toBe(1);
+  await scripts[0].continue();
+  await user.seeValue('Client name', '');
+  await expect(page).toHaveURL(/new-estimate$/);
+  await page.goBack();
+  await user.see('Create a client');
+});

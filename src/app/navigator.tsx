@@ -1,32 +1,20 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { type ComponentType, memo } from 'react';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { type ComponentType, memo, useEffect, useMemo, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { createLinking } from '@/platform/linking';
 import { useDialogs } from '@/ui/overlays/dialogs';
 import { useColors, useIsDark } from '@/ui/theme/theme';
-import { useReducedMotion } from '@/ui/theme/use-reduced-motion';
 
 import { ScreenBoundary } from './launch/screen-boundary';
-import { ROUTES } from './routes';
+import type { Routes } from './routes';
 import { Stack } from './stack';
-
-const screens = Object.entries(ROUTES).map(([name, { screen }]) => (
-  <Stack.Screen key={name} name={name}>
-    {({ route }) => {
-      const Screen = screen() as ComponentType<object>;
-      return (
-        <ScreenBoundary>
-          <Screen {...route.params} />
-        </ScreenBoundary>
-      );
-    }}
-  </Stack.Screen>
-));
-
-const linking = createLinking({
-  initialRouteName: 'Home',
-  screens: Object.fromEntries(Object.entries(ROUTES).map(([name, { path }]) => [name, path])),
-});
+import { useRoutes } from './use-routes';
 
 export const Navigator = memo(function Navigator() {
   const base = useIsDark() ? DarkTheme : DefaultTheme;
@@ -34,11 +22,47 @@ export const Navigator = memo(function Navigator() {
   const animation = useReducedMotion() ? 'fade' : 'default';
   // A browser's Back can change the screen under an open sheet.
   const { dismiss } = useDialogs();
+  const ref = useNavigationContainerRef();
+  const { routes, onUnhandledAction } = useRoutes(ref);
+  const screens = useMemo(() => routes && screensOf(routes), [routes]);
+  const linking = useMemo(() => (routes ? linkingOf(routes) : undefined), [routes]);
+  if (!screens) return null;
   return (
-    <NavigationContainer theme={theme} linking={linking} onStateChange={dismiss}>
+    <NavigationContainer {...{ ref, theme, linking, onUnhandledAction }} onStateChange={dismiss}>
       <Stack.Navigator initialRouteName="Home" screenOptions={{ headerShown: false, animation }}>
         {screens}
       </Stack.Navigator>
     </NavigationContainer>
   );
 });
+
+function screensOf(routes: Routes) {
+  return Object.entries(routes).map(([name, { screen }]) => (
+    <Stack.Screen key={name} name={name}>
+      {({ route }) => {
+        const Screen = screen() as ComponentType<object>;
+        return (
+          <ScreenBoundary>
+            <Screen {...route.params} />
+          </ScreenBoundary>
+        );
+      }}
+    </Stack.Screen>
+  ));
+}
+
+function linkingOf(routes: Routes) {
+  const paths = Object.entries(routes).map(([name, { path }]) => [name, path] as const);
+  return createLinking({ initialRouteName: 'Home', screens: Object.fromEntries(paths) });
+}
+
+/** Whether the user has asked their device for less movement. */
+function useReducedMotion(): boolean {
+  const [isReduced, setIsReduced] = useState(false);
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then((isOn) => isOn && setIsReduced(true));
+    const listener = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsReduced);
+    return () => listener.remove();
+  }, []);
+  return isReduced;
+}

@@ -24,7 +24,9 @@ export const ROUTES = {
   ...documentRoutes,
   ...pricelistRoutes,
   ...orderingRoutes,
-} satisfies Record<string, { path: string; screen: () => (params: never) => ReactNode }>;
+} satisfies Routes;
+
+export type Routes = Record<string, { path: string; screen: () => (params: never) => ReactNode }>;
 
 type ParamsOf<Screen> = Screen extends (params: infer Params) => unknown
   ? object extends Params

@@ -42,9 +42,11 @@ function withMillions(strings: Strings): Strings {
 /** The tag's region matters to plurals: none is singular in Brazil, and plural in Portugal. */
 export function createI18n(language: Language, tag: string): i18n {
   const instance = createInstance();
+  const strings = STRINGS[language]();
+  const hasMillions = new Intl.PluralRules(tag).select(1_000_000) === 'many';
   void instance.init({
     lng: tag,
-    resources: { [tag]: { translation: withMillions(STRINGS[language]()) } },
+    resources: { [tag]: { translation: hasMillions ? withMillions(strings) : strings } },
     initAsync: false,
     // React and the exporters escape text where they place it.
     interpolation: { escapeValue: false },

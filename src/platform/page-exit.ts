@@ -4,4 +4,6 @@ export function leaveNoteOnExit(_compose: () => string | null): () => void {
   return () => undefined;
 }
 
-export async function handleExitNote(_handle: (note: string) => Promise<boolean>): Promise<void> {}
+export const readExitNote = (): string | null => null;
+
+export function removeExitNote() {}

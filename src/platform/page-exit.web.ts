@@ -6,7 +6,7 @@ export function leaveNoteOnExit(compose: () => string | null): () => void {
   function leave() {
     const note = compose();
     if (note !== null) localStorage.setItem(NOTE_KEY, note);
-    else localStorage.removeItem(NOTE_KEY);
+    else removeExitNote();
   }
   // A phone's browser may end a hidden page without another word.
   document.addEventListener('visibilitychange', leave, { signal: listening.signal });
@@ -14,8 +14,5 @@ export function leaveNoteOnExit(compose: () => string | null): () => void {
   return () => listening.abort();
 }
 
-/** `handle` says whether the note is dealt with. If not, it stays in case this page gets no exit. */
-export async function handleExitNote(handle: (note: string) => Promise<boolean>): Promise<void> {
-  const note = localStorage.getItem(NOTE_KEY);
-  if (note !== null && (await handle(note))) localStorage.removeItem(NOTE_KEY);
-}
+export const readExitNote = () => localStorage.getItem(NOTE_KEY);
+export const removeExitNote = () => localStorage.removeItem(NOTE_KEY);

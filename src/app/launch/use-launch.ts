@@ -8,7 +8,7 @@ import type { Settings } from '@/domain/directory/settings';
 import { supportedLanguage } from '@/i18n/languages';
 import { claimDatabase } from '@/platform/database-file';
 import { deviceLocale } from '@/platform/device';
-import { handleExitNote } from '@/platform/page-exit';
+import { readExitNote, removeExitNote } from '@/platform/page-exit';
 import { launchStore } from '@/store/db/open-store';
 import type { Store } from '@/store/db/store';
 import { getSettings } from '@/store/directory/settings';
@@ -52,12 +52,18 @@ async function open(onOpenElsewhere: () => void): Promise<Store> {
   await claimDatabase(onOpenElsewhere);
   const { languages, currency } = deviceLocale();
   const language = supportedLanguage(...languages);
-  const store = await launchStore(installation, { language, currency });
-  await handleExitNote(async (note) => {
-    // On a full disk the app still opens, so that room can be made, and shows the edits as unsaved.
-    const unsaved = await saveRescuedEdits(installation, store, note);
-    openDocumentsOf(store).carryOver(unsaved);
-    return unsaved.length === 0;
-  }).catch(console.error);
+  const [store, note] = await Promise.all([
+    launchStore(installation, { language, currency }),
+    // Read meanwhile, since the first use of a browser's local storage is slow.
+    Promise.resolve().then(readExitNote).catch(console.error),
+  ]);
+  if (note) await saveExitNote(store, note).catch(console.error);
   return store;
+}
+
+/** On a full disk the app still opens, so that room can be made, and shows the edits as unsaved. */
+async function saveExitNote(store: Store, note: string) {
+  const unsaved = await saveRescuedEdits(installation, store, note);
+  if (unsaved.length === 0) removeExitNote();
+  else openDocumentsOf(store).carryOver(unsaved);
 }

@@ -10,6 +10,7 @@ import { Button } from '@/ui/controls/button';
 import { SearchField } from '@/ui/forms/fields/search-field';
 import { Columns } from '@/ui/layout/columns';
 import { Stack } from '@/ui/layout/layout';
+import { LoadingScreen } from '@/ui/layout/loading-screen';
 import { Screen } from '@/ui/layout/screen';
 import { useLocale } from '@/ui/theme/locale';
 import { space } from '@/ui/theme/theme';
@@ -29,6 +30,7 @@ export function HomeScreen(): ReactNode {
   const overview = useRead(getOverview, useToday());
   const openSettings = () => navigator.navigate('Settings');
   const start = () => navigator.navigate('NewEstimate');
+  if (!overview) return <LoadingScreen />;
 
   return (
     <Screen
@@ -40,7 +42,7 @@ export function HomeScreen(): ReactNode {
         <Button variant="primary" icon={Plus} label={t('home.newEstimate')} onPress={start} />
       }
     >
-      {overview && <Sections overview={overview} />}
+      <Sections overview={overview} />
     </Screen>
   );
 }

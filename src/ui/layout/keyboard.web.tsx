@@ -13,13 +13,14 @@ export function useIsKeyboardUp(): boolean {
 
 export const useHeightOverKeyboard = () => [0, undefined] as const;
 
-/** Arrow keys scroll whatever holds the focus, so content with no control takes the focus itself. */
 export function KeyboardAwareScrollView(props: ScrollViewProps) {
   const scroller = useRef<never>(null);
-  function stayReachable() {
-    const element = scroller.current as HTMLElement | null;
-    if (element?.querySelector('input, [tabindex="0"]')) element.removeAttribute('tabindex');
-    else element?.setAttribute('tabindex', '0');
-  }
-  return <ScrollView {...props} ref={scroller} onContentSizeChange={stayReachable} />;
+  const onContentSizeChange = () => keepScrollableByKeys(scroller.current);
+  return <ScrollView {...props} ref={scroller} onContentSizeChange={onContentSizeChange} />;
+}
+
+/** Arrow keys scroll whatever holds the focus, so content with no control takes the focus itself. */
+export function keepScrollableByKeys(scroller: HTMLElement | null) {
+  if (scroller?.querySelector('input, [tabindex="0"]')) scroller.removeAttribute('tabindex');
+  else scroller?.setAttribute('tabindex', '0');
 }

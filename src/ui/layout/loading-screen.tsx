@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,6 +15,7 @@ const SLOW_MS = 1_000;
  */
 export function LoadingScreen() {
   const [isSlow, setIsSlow] = useState(false);
+  const navigation = use(NavigationContext);
   const bar = {
     height: useSafeAreaInsets().top + TOP_BAR_HEIGHT,
     backgroundColor: useColors().bar,
@@ -22,5 +24,6 @@ export function LoadingScreen() {
     const timer = setTimeout(() => setIsSlow(true), SLOW_MS);
     return () => clearTimeout(timer);
   }, []);
-  return isSlow ? <Screen title="" /> : <View aria-busy style={bar} />;
+  if (!isSlow) return <View aria-busy style={bar} />;
+  return <Screen title="" exit={navigation?.canGoBack() ? 'back' : 'none'} />;
 }

@@ -1,5 +1,6 @@
-import { memo, type ReactNode, useImperativeHandle } from 'react';
+import { memo, type ReactNode, useEffect, useImperativeHandle } from 'react';
 
+import { keepScrollableByKeys } from '../layout/keyboard.web';
 import type { ListProps } from './list';
 import { useRowsInView } from './use-rows-in-view.web';
 
@@ -16,6 +17,9 @@ export function List<Row>(props: ListProps<Row>) {
     keyAt,
     onEndReached,
   );
+  useEffect(() => {
+    if (tabIndex === undefined) keepScrollableByKeys(scroller.current);
+  });
   useImperativeHandle(ref, () => ({
     scrollToTop: () => scroller.current?.scrollTo(0, 0),
     scrollToOffset: ({ offset }) => scroller.current?.scrollTo(0, offset),

@@ -1,14 +1,21 @@
-import { createContext, type PropsWithChildren, type ReactNode, useMemo, useState } from 'react';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
 import { Keyboard, Platform, View } from 'react-native';
 
 import type { Translate } from '@/i18n/translator';
 
-import { Button } from '../controls/button';
+import { Button, type ButtonProps } from '../controls/button';
+import { DOUBLE_TAP_MS } from '../controls/tap-shield';
 import type { Action } from '../controls/use-action';
 import { Pair } from '../layout/layout';
 import { useLocale } from '../theme/locale';
 import { useProvided } from '../theme/use-provided';
-import { DangerButton } from './danger-button';
 import { OptionGroups } from './option-groups';
 import { type OptionLook, OptionRow } from './option-row';
 import { Sheet } from './sheet';
@@ -136,4 +143,14 @@ function createDialogs(setSheet: (sheet: ReactNode) => void, t: Translate) {
       await picked?.onPress();
     },
   };
+}
+
+/** Not ready at first, so that neither a double tap nor a key that is pressed twice can destroy. */
+function DangerButton(props: ButtonProps) {
+  const [isReady, setIsReady] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsReady(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return <Button {...props} grow variant="danger" disabled={!isReady} />;
 }

@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 
 import { fontLength } from './font';
 import { useTextSize } from './text-size';
-import { type Color, makeStyles } from './theme';
+import { type Color, useColors } from './theme';
 
 interface Props extends TextProps {
   variant?: Variant;
@@ -21,7 +21,7 @@ export const Text = memo(function Text({
   ...props
 }: Props) {
   const isQuiet = variant === 'detail' || variant === 'caption';
-  const ink = useInks()[color ?? (isQuiet ? 'muted' : 'text')];
+  const ink = inkOf(useColors()[color ?? (isQuiet ? 'muted' : 'text')]);
   const { scale } = useTextSize();
   const ownSize = limitedSize(variant, scale);
   return (
@@ -35,9 +35,9 @@ export const Text = memo(function Text({
   );
 });
 
-const useInks = makeStyles((colors) =>
-  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
-);
+/** One style for each colour in use. In a browser that is a class, which is cheaper than a value. */
+const inks: Partial<Record<string, TextStyle>> = {};
+const inkOf = (color: string) => (inks[color] ??= StyleSheet.create({ ink: { color } }).ink);
 
 function sized(size: number, lineHeight: number) {
   return { fontSize: fontLength(size), lineHeight: fontLength(lineHeight) };

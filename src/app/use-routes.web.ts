@@ -1,0 +1,38 @@
+import type { NavigationAction } from '@react-navigation/native';
+import { use, useEffect, useRef, useState } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
+
+import { StoreContext } from '@/data/reads';
+import { HomeScreen } from '@/screens/home/home-screen';
+
+import type { Routes } from './routes';
+import type { NavigatorRef } from './use-routes';
+
+const HOME_ALONE: Routes = { Home: { screen: () => HomeScreen, path: '' } };
+
+/**
+ * A browser parses all of a script before it runs any, so the other screens are a second script,
+ * which is loaded once Home has its data. A link to one of them, or a tap that is quicker, waits.
+ */
+export function useRoutes(navigator: NavigatorRef) {
+  const store = use(StoreContext);
+  const { showBoundary } = useErrorBoundary();
+  const [startsAtHome] = useState(() => location.search === '');
+  const [all, setAll] = useState<Routes | null>(null);
+  const earlyTap = useRef<NavigationAction>(null);
+
+  useEffect(() => {
+    // The store answers in order, so this comes after the reads that Home has just asked for.
+    const turn = startsAtHome ? store?.read(async () => undefined) : Promise.resolve();
+    turn?.then(() => import('./routes')).then(({ ROUTES }) => setAll(ROUTES), showBoundary);
+  }, [startsAtHome, store, showBoundary]);
+
+  useEffect(() => {
+    if (all && earlyTap.current) navigator.current?.dispatch(earlyTap.current);
+  }, [all, navigator]);
+
+  return {
+    routes: all ?? (startsAtHome ? HOME_ALONE : null),
+    onUnhandledAction: all ? undefined : (action: NavigationAction) => (earlyTap.current = action),
+  };
+}
