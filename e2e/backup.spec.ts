@@ -3,6 +3,7 @@ import { dump } from '../test/reliability/support/dump';
 import { backupOf, receiveJob, restoreFrom } from '../test/reliability/support/files';
 import { fullBusiness } from '../test/reliability/support/operations';
 import { pages } from './pages';
+import { damageDatabase } from './support/files';
 import { expect, test } from './support/test';
 import { browserUser } from './support/user';
 
@@ -214,8 +215,7 @@ test("damaged data is exported as it is, and replaced from the day's copy", asyn
     await expect(page.getByText('Daily copy', { exact: true })).toBeVisible({ timeout: 2_000 });
   }).toPass();
 
-  await page.goto('./manifest.json');
-  await expect(() => page.evaluate(overwriteHeader)).toPass();
+  await damageDatabase(page);
   await page.goto('./');
   await user.see(/The data on this device is damaged/);
   const { bytes } = await user.tapAndReceive('Export the data as it is');
@@ -224,13 +224,3 @@ test("damaged data is exported as it is, and replaced from the day's copy", asyn
   await user.tap('Restore');
   await user.see('$80.00');
 });
-
-async function overwriteHeader() {
-  const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
-  for await (const handle of pool.values()) {
-    if (!(await (await handle.getFile()).text()).startsWith('/estimates.db\0')) continue;
-    const writer = await handle.createWritable({ keepExistingData: true });
-    await writer.write({ type: 'write', position: 4_096, data: new Uint8Array(100) });
-    await writer.close();
-  }
-}

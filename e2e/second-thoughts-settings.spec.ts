@@ -1,6 +1,7 @@
 // Settings that change after the work has begun, and numbers that must not come round again.
 import { readWorkbook } from '@test/workbook';
 
+import { damageDatabase } from './support/files';
 import { expect, test } from './support/test';
 
 test.beforeEach(({ page }) => page.goto('./'));
@@ -150,6 +151,47 @@ test('a sent number never returns, and the count can start again in a new year',
   await user.see('E-2027-0001');
   await writeEstimate(steps, 'Porch', '100');
   await user.see('E-2027-0001 · Draft');
+});
+
+test('nor after a restore over damaged data, not even on a draft that had it first', async ({
+  page,
+  user,
+  app,
+  expectedErrors,
+}) => {
+  expectedErrors.push(/: damaged\b/, /status of 404/);
+  const steps = { page, user, app };
+  async function renumber(number) {
+    await user.tap(/Edit details$/);
+    await user.type('Number', number);
+    await user.tap('Save');
+    await user.see(`${number} · Draft`);
+    await user.settle();
+  }
+  await page.clock.setFixedTime(new Date('2027-03-01T12:00:00'));
+  const hall = await writeEstimate(steps, 'Hall', '100');
+  await page.goto('./?/settings');
+  const { name, bytes } = await user.tapAndReceive(/^Export backup/);
+  await page.goto(hall);
+  await renumber('A-1');
+  for (const number of ['E-2027-0001', 'E-2027-0007']) {
+    await writeEstimate(steps, number, '100');
+    await renumber(number);
+    await app.editor.chooseFromMenu('Mark as sent');
+    await user.see(`${number} · Sent`);
+    await user.settle();
+  }
+
+  await damageDatabase(page);
+  await page.goto('./');
+  await user.tapAndPick('Restore a backup', { name, content: bytes });
+  await user.tap('Restore');
+  await app.home.isShown();
+  await page.goto(hall);
+  await app.editor.chooseFromMenu('Mark as sent');
+  await user.see('E-2027-0001 has already been sent on another document');
+  await user.tap('Take the next number');
+  await user.see('E-2027-0008 · Sent');
 });
 
 test('extra work that is left empty uses no number and does not hold up Reopen', async ({
