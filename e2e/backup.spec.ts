@@ -224,3 +224,19 @@ test("damaged data is exported as it is, and replaced from the day's copy", asyn
   await user.tap('Restore');
   await user.see('$80.00');
 });
+
+test('a first launch that was cut off while it made its files does not spoil the next', async ({
+  page,
+  user,
+}) => {
+  await page.goto('./manifest.json');
+  await page.evaluate(async () => {
+    const root = await navigator.storage.getDirectory();
+    const pool = await root.getDirectoryHandle('expo-sqlite', { create: true });
+    await pool.getFileHandle('only', { create: true });
+  });
+  await page.goto('./');
+  await writeEstimate(user, 'Hall');
+  await user.restart();
+  await user.see('$80.00');
+});

@@ -4,8 +4,6 @@ import { readWorkbook } from '@test/workbook';
 import { damageDatabase } from './support/files';
 import { expect, test } from './support/test';
 
-test.beforeEach(({ page }) => page.goto('./'));
-
 /** Ends in the editor, and gives its address. */
 async function writeEstimate({ page, user, app }, project, price, quantity = '1') {
   await page.goto('./');

@@ -6,6 +6,7 @@ const RETRIES = 100;
 /** expo-sqlite keeps each database in a file of this folder, behind a header that names it. */
 const POOL = 'expo-sqlite';
 const POOL_HEADER_BYTES = 4096;
+const POOL_FILES = 6;
 
 let claim: Promise<void> | undefined;
 
@@ -22,6 +23,21 @@ export async function claimDatabase(onOpenElsewhere: () => void): Promise<void> 
   await claim.finally(() => clearTimeout(timer));
   // Otherwise the browser may clear the data when it runs short of room.
   void navigator.storage.persist();
+  await completePool();
+}
+
+/**
+ * expo-sqlite fills its pool only when it is empty. If the page closed during that, too few files would
+ * be left for a database and its journal, at every later launch.
+ */
+async function completePool(): Promise<void> {
+  const root = await navigator.storage.getDirectory();
+  const pool = await root.getDirectoryHandle(POOL, { create: true });
+  let count = 0;
+  for await (const { kind } of pool.values()) if (kind === 'file') count++;
+  for (; count > 0 && count < POOL_FILES; count++) {
+    await pool.getFileHandle(crypto.randomUUID(), { create: true });
+  }
 }
 
 /** A page that has just closed gives up its lock a moment before its worker gives up the files. */
