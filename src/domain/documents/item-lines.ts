@@ -1,7 +1,7 @@
 import { isLongParent, parentStart } from '../catalogue/parent-text';
 import { BLANK_ITEM, costOf, type Item, type ItemFields } from '../catalogue/pricelist';
 import { PERCENT_UNIT } from '../catalogue/units';
-import { HUNDRED_PERCENT, ONE_PRICE, ONE_UNIT } from '../numbers/decimal';
+import { DECIMALS, HUNDRED_PERCENT, ONE_PRICE, ONE_UNIT } from '../numbers/decimal';
 import { roundPrice } from '../numbers/money';
 import { shareOf } from '../pricing/material-share';
 import { fieldsOf, type GoodsLine, type Line, type LineFields, newLine } from './line';
@@ -66,7 +66,9 @@ export function itemFromLine(line: Line): ItemFields {
     vatRate,
   } = fieldsOf(line);
   const unitPrice =
-    line.kind === 'percent' ? roundPrice(BigInt(quantity * (ONE_PRICE / ONE_UNIT))) : price;
+    line.kind === 'percent'
+      ? roundPrice(BigInt(quantity * (ONE_PRICE / ONE_UNIT)), 1n, DECIMALS.cents)
+      : price;
   // A price on an order is what is paid, so "My discount" must not come off it again.
   const isNet = line.kind === 'order';
   return {

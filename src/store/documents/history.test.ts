@@ -101,6 +101,15 @@ test('only what the client sees makes a new fingerprint', async () => {
   expect(fingerprintOf(sent, moved)).not.toBe(fingerprintOf(sent, context));
 });
 
+test('a copy that was kept while the clock was ahead does not stay the last', async () => {
+  const { connection, store, id, copies, edit, printable } = await start();
+  await store.write(recordSending, id, await printable());
+  await connection.exec('UPDATE sent_copies SET created_at = 2 * created_at');
+  await edit(changeLine('line', { quantity: 2_000 }));
+  await store.write(recordSending, id, await printable());
+  expect((await copies()).map(({ total }) => total)).toEqual(['€80.00', '€40.00']);
+});
+
 test('an unchanged document that is sent twice is stored once', async () => {
   const { connection, store, id, copies, edit, printable } = await start();
   const stored = async () => (await connection.query('SELECT id FROM printables')).length;

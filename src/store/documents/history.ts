@@ -21,13 +21,13 @@ const { printable } = printables;
 
 export type CopySummary = Awaited<ReturnType<typeof listCopies>>[number];
 
-/** The newest first. */
+/** The newest first, by the order in which they were kept, since a clock can be wrong. */
 export function listCopies(db: Database, documentId: string) {
   return db
     .select({ id, event, createdAt, fingerprint, total, signer })
     .from(sentCopies)
     .where(eq(sentCopies.documentId, documentId))
-    .orderBy(desc(createdAt), desc(sql`rowid`));
+    .orderBy(desc(sql`rowid`));
 }
 
 /** The copy that the reader has, to tell later edits by. Null if there is none. */

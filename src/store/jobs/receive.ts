@@ -108,6 +108,10 @@ async function hasForeignIds(db: Database, incoming: Job): Promise<boolean> {
 function keepingOwn(incoming: Job, own: Job): Job {
   const documentIds = new Set<string | null>(incoming.documents.map(({ id }) => id));
   const stays = ({ documentId }: { documentId: string | null }) => documentIds.has(documentId);
+  const ownCopies = own.sentCopies.filter(stays);
+  const onlyHere = ownCopies.filter(
+    ({ id }) => !incoming.sentCopies.some((copy) => copy.id === id),
+  );
   return {
     ...incoming,
     projects: incoming.projects.map((project) => ({
@@ -116,7 +120,8 @@ function keepingOwn(incoming: Job, own: Job): Job {
     })),
     lines: withOwnCosts(incoming, own),
     printables: union(incoming.printables, own.printables.filter(stays)),
-    sentCopies: union(incoming.sentCopies, own.sentCopies.filter(stays)),
+    // The file's copies come last, since the last one must be of the document as the file has it.
+    sentCopies: union([...onlyHere, ...incoming.sentCopies], ownCopies),
     recipes: union(own.recipes.filter(stays), incoming.recipes),
     orderChoices: union(
       own.orderChoices.filter(({ id }) => documentIds.has(id)),

@@ -1,6 +1,7 @@
 import ListPlus from 'lucide-react-native/icons/list-plus';
-import { useRef } from 'react';
+import { type RefObject, useEffect, useRef } from 'react';
 
+import { hasInvalidField, hasInvalidText } from '@/data/document/invalid-text';
 import { isReadOnly } from '@/domain/documents/document';
 import { awaitsMeasuring, isCharge, isGoods, type Line } from '@/domain/documents/line';
 import { outline } from '@/domain/documents/outline';
@@ -18,8 +19,6 @@ import { LineRow } from './line-row';
 import { Table, TableHeading } from './table';
 import { TableRow } from './table-row';
 import { useQuantityFocus } from './use-quantity-focus';
-import { useScrollToAdded } from './use-scroll-to-added';
-import { useScrollToInvalid } from './use-scroll-to-invalid';
 
 export function LineList(props: DocumentProps) {
   const { open, state } = props;
@@ -99,4 +98,28 @@ export function LineList(props: DocumentProps) {
       }
     />
   );
+}
+
+/** Brings lines into view when they are added, since their quantities are what is typed next. */
+function useScrollToAdded(lines: readonly Line[], list: RefObject<ListRef | null>) {
+  const previous = useRef(lines);
+  useEffect(() => {
+    const before = previous.current;
+    previous.current = lines;
+    if (lines.length <= before.length || before.length === 0) return;
+    const index = lines.findIndex((line, at) => line.id !== before[at]?.id);
+    // Gliding there would draw every row on the way.
+    void list.current?.scrollToIndex({ index, viewPosition: 0.4, animated: false });
+  }, [lines, list]);
+}
+
+/** "Correct the field marked in red" is no help while that field is far out of sight. */
+function useScrollToInvalid({ open, state }: DocumentProps, list: RefObject<ListRef | null>) {
+  useEffect(() => {
+    const { document, invalidText } = open.getState();
+    if (!hasInvalidText(invalidText)) return;
+    const index = document.lines.findIndex(({ id }) => hasInvalidField(invalidText, id));
+    if (index < 0) list.current?.scrollToTop({ animated: false });
+    else void list.current?.scrollToIndex({ index, viewPosition: 0.3, animated: false });
+  }, [open, list, state.refusals]);
 }
