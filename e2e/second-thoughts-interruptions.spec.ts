@@ -6,6 +6,8 @@ import { expect, test } from './support/test';
 import { browserUser } from './support/user';
 
 const FULL = /the storage is full/;
+const ROWS = Array.from({ length: 8_000 }, (_, row) => `C${row},Item ${row},u,1.50`);
+const LONG_LIST = { name: 'big.csv', content: ['code,description,unit,price', ...ROWS].join('\n') };
 
 /** A profile on disk. A private window keeps its files in memory, and runs out in other words. */
 const inProfile = test.extend({
@@ -30,19 +32,19 @@ const inProfile = test.extend({
     // An open file has room set aside for it, which a reload gives back.
     await setQuota(1);
     await user.restart();
-    await use({ page, user, app, makeRoom: () => setQuota(undefined) });
+    await use({ page, user, app, setQuota });
     await context.close();
   },
 });
 
 inProfile('a full quota is named, and Retry stores the edit', async ({ profile }) => {
-  const { user, app, makeRoom } = profile;
+  const { user, app, setQuota } = profile;
   await app.editor.setQuantity('Tiling', '3');
   await user.see(FULL);
   await user.tap('Retry');
   await user.see(FULL);
 
-  await makeRoom();
+  await setQuota(undefined);
   await user.tap('Retry');
   await user.seeNo(FULL);
   await user.restart();
@@ -50,17 +52,37 @@ inProfile('a full quota is named, and Retry stores the edit', async ({ profile }
 });
 
 inProfile('an edit that found no room outlives reloads until there is', async ({ profile }) => {
-  const { user, app, makeRoom } = profile;
+  const { user, app, setQuota } = profile;
   await app.editor.setQuantity('Tiling', '3');
   await user.see(FULL);
   await user.restart();
   await app.editor.seeQuantity('Tiling', '3');
   await user.see(FULL);
 
-  await makeRoom();
+  await setQuota(undefined);
   await user.restart();
   await user.see('$120.00');
   await user.seeNo(FULL);
+});
+
+inProfile('a write that runs out halfway leaves nothing, and works again', async ({ profile }) => {
+  const { page, user, app, setQuota } = profile;
+  await setQuota(undefined);
+  await page.goto('./?/pricelists');
+  await user.tapAndPick('Import', LONG_LIST);
+  const { usage } = await page.evaluate(() => navigator.storage.estimate());
+  await setQuota(usage + 1_200_000);
+  await user.tap('Confirm');
+  await user.see(FULL);
+
+  await setQuota(undefined);
+  await user.tap('Retry');
+  await user.see('8,000 items imported');
+  await page.goto('./?/pricelists');
+  await expect(page.getByText(/8,000 items/)).toHaveCount(1);
+  await page.goto('./');
+  await app.home.isShown();
+  await user.see('$80.00');
 });
 
 async function tapTwice(page, control) {
@@ -75,11 +97,9 @@ test('a double tap hits nothing that takes the first control’s place', async (
   app,
   user,
 }) => {
-  const rows = Array.from({ length: 8_000 }, (_, row) => `C${row},Item ${row},u,1.50`);
-  const file = { name: 'big.csv', content: ['code,description,unit,price', ...rows].join('\n') };
   await page.clock.install();
   await page.goto('./');
-  await app.pricelists.preview(file);
+  await app.pricelists.preview(LONG_LIST);
   const confirm = await user.control('Confirm');
   await confirm.hover();
   // However busy the machine is, no time passes between the two taps.

@@ -18,7 +18,7 @@ export function worksheetXml(sheet: Sheet, styles: Styles, strings: Table): Long
   function cellXml({ text, number, formula, style }: Cell, address: string): string {
     const start = `<c r="${address}" s="${styles.indexOf(style)}"`;
     if (text) {
-      return `${start} t="s"><v>${strings.indexOf(text.slice(0, MAX_CELL_CHARACTERS))}</v></c>`;
+      return `${start} t="s"><v>${strings.indexOf(fitted(text))}</v></c>`;
     }
     if (number === undefined) return `${start}/>`;
     return `${start}>${formula ? `<f>${escapeXml(formula)}</f>` : ''}<v>${number}</v></c>`;
@@ -99,4 +99,11 @@ function pageXml({ paper = 'a4', footer = '', pageStarts = [] }: Sheet): string 
       ? `<rowBreaks count="${breaks.length}" manualBreakCount="${breaks.length}">${breaks.join('')}</rowBreaks>`
       : '',
   ].join('');
+}
+
+/** Fields refuse a text this long, but an older one may be. The reader is shown that it goes on. */
+function fitted(text: string): string {
+  const mark = ' […]';
+  if (text.length <= MAX_CELL_CHARACTERS) return text;
+  return text.slice(0, MAX_CELL_CHARACTERS - mark.length) + mark;
 }

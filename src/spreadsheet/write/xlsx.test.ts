@@ -63,3 +63,8 @@ test('a long sheet reports its progress, and can be stopped', async () => {
   expect(progress.at(-1)).toBeGreaterThan(0.9);
   expect(read(bytes).Sheets.Sheet.A200.v).toBe('Row 199');
 });
+
+test('a text that no cell can hold is marked where it is cut', async () => {
+  const xml = textOfParts(await write(down([{ text: 'n'.repeat(40_000) }])));
+  expect(xml).toContain(`>${'n'.repeat(32_763)} […]<`);
+});
