@@ -1,6 +1,6 @@
 // What a phone does differently from a browser.
 import { device, field, screen, see, tap } from '@test/app';
-import { openEstimate } from '@test/on-site';
+import { app, openEstimate } from '@test/on-site';
 import { Dimensions, Platform, StyleSheet } from 'react-native';
 
 const TILING = { description: 'Tiling', unit: 'Square metre', quantity: '1', price: '10' };

@@ -68,7 +68,7 @@ test('typing a discount redraws no row', async () => {
   expect(redrawn()).toEqual([]);
 });
 
-test('a keystroke is drawn once, and saved without reading anything', async () => {
+test('a keystroke is drawn once, and saved without reading the document again', async () => {
   await openEstimate();
   await type('Quantity of Skirting', '3', { stay: true });
   const quantity = await field('Quantity of Skirting');
@@ -78,7 +78,8 @@ test('a keystroke is drawn once, and saved without reading anything', async () =
     'update documents',
     'update projects',
     'update lines',
-    // The gate's own: which rows the commit changed.
+    // The gate's own: whether an unsent order has to follow, and which rows the commit changed.
+    'select changed_rows',
     'select changed_rows',
   ]);
   expect(titles).toHaveLength(1);
