@@ -3,10 +3,11 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 // The browser's SQLite is a WebAssembly file.
 config.resolver.assetExts.push('wasm');
-// A browser draws the same icons as plain SVG, without react-native-svg's components in between.
 config.resolver.resolveRequest = (context, name, platform) =>
   context.resolveRequest(
-    context,
+    // jschardet takes whatever is not a browser for Node, and would ask a phone for Node's zlib.
+    name === 'jschardet' ? { ...context, unstable_conditionNames: ['browser'] } : context,
+    // A browser draws the same icons as plain SVG, without react-native-svg's components in between.
     platform === 'web'
       ? name.replace(/^lucide-react-native\/icons\//, 'lucide-react/icons/')
       : name,
