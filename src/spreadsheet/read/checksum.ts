@@ -18,11 +18,16 @@ const FIRST = SECOND.map(shiftByte);
  */
 export function checksum(buffer: ArrayBuffer, length: number, previous: number): number {
   const words = new Int32Array(buffer, 0, length >> 2);
+  // Hermes reaches a function's own variables sooner than the module's.
+  const first = FIRST;
+  const second = SECOND;
+  const third = THIRD;
+  const last = LAST;
   let crc = ~previous;
   for (let at = 0, end = words.length; at < end; at++) {
     crc ^= words[at]!;
     crc =
-      FIRST[crc & 255]! ^ SECOND[(crc >> 8) & 255]! ^ THIRD[(crc >> 16) & 255]! ^ LAST[crc >>> 24]!;
+      first[crc & 255]! ^ second[(crc >> 8) & 255]! ^ third[(crc >> 16) & 255]! ^ last[crc >>> 24]!;
   }
   for (const byte of new Uint8Array(buffer, length & ~3, length & 3)) {
     crc = LAST[(crc ^ byte) & 255]! ^ (crc >>> 8);

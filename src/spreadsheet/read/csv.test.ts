@@ -65,7 +65,6 @@ test.each([
   ['windows-1250', 'Płyta gipsowa, gładź szpachlowa;m2;12,50'],
   ['windows-1251', 'Штукатурка стен;м2;450'],
   ['windows-1254', 'Alçı sıva işçiliği;m²;120'],
-  ['cp850', 'Türzarge weiß, Größe 2;Stück;49,90'],
 ])('a list in %s keeps its accents, however far down they start', async (encoding, row) => {
   const rows = await read(encode(`${'Wall tile;m2;1.50\n'.repeat(5_000)}${row}\n`, encoding));
   expect(rows.at(-1).slice(1).join(';')).toBe(row);

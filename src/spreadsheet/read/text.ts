@@ -9,7 +9,7 @@ const SAMPLE = { size: 8_192, lead: 32 };
 const DETECTED = [
   ...['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be'],
   ...[1250, 1251, 1252, 1253, 1254, 1255, 1256, 1257].map((page) => `windows-${page}`),
-  ...['cp850', 'cp866', 'cp874', 'cp932', 'cp949', 'gb18030', 'big5hkscs'],
+  ...['cp874', 'cp932', 'cp949', 'gb18030', 'big5hkscs'],
 ];
 const CONTROL_CHARACTERS = /[\0-\x08\x0e-\x1f]/g;
 const MOST_CONTROL_CHARACTERS = 0.02;

@@ -140,6 +140,7 @@ class SheetScanner implements TextConsumer {
       this.emptyRows = 0;
     }
     while (cells.length < column) cells.push('');
-    cells[column] = typeof cell === 'string' ? clipped(cell, this.row) : cell;
+    const isLong = typeof cell === 'string' && cell.length > LIMITS.cellCharacters;
+    cells[column] = isLong ? clipped(cell, this.row) : cell;
   }
 }
