@@ -36,6 +36,18 @@ export interface ReimportPlan extends ItemChanges {
   removesMost: boolean;
 }
 
+/** The kinds of change in a plan, in the order in which a preview shows them. */
+export const CHANGES = [
+  'dearer',
+  'cheaper',
+  'added',
+  'removed',
+  'revised',
+  'edited',
+  'corrected',
+] as const;
+export type Change = (typeof CHANGES)[number];
+
 interface Keeps {
   keepsEditedPrices: boolean;
   keepsCorrections: boolean;

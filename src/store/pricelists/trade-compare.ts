@@ -3,7 +3,7 @@ import { and, eq, gt, lte } from 'drizzle-orm';
 
 import { asInFile } from '@/domain/catalogue/corrections';
 import { asImported, type ItemFields, type StoredItem } from '@/domain/catalogue/pricelist';
-import { planReimport, type ReimportPlan } from '@/domain/catalogue/reimport';
+import { type Change, CHANGES, planReimport, type ReimportPlan } from '@/domain/catalogue/reimport';
 import { forEachEntry, type TradeItem, type TradeItems } from '@/domain/catalogue/trade-catalogue';
 import { type Pace, stage } from '@/pacing/pace';
 
@@ -122,16 +122,6 @@ export async function getTradeTarget(db: Database, pricelistId: string) {
   return found(await db.select(columns).from(pricelists).where(eq(id, pricelistId)).get());
 }
 
-export const TRADE_CHANGES = [
-  'dearer',
-  'cheaper',
-  'added',
-  'removed',
-  'revised',
-  'edited',
-  'corrected',
-] as const;
-export type TradeChange = (typeof TRADE_CHANGES)[number];
 export type TradeComparison = Awaited<ReturnType<typeof compareCatalogue>>;
 
 /** How many items each kind of change would reach, with the first few of each. */
@@ -142,16 +132,13 @@ export async function compareCatalogue(
   options: TradeOptions,
   pace: Pace,
 ) {
-  const counts = Object.fromEntries(TRADE_CHANGES.map((name) => [name, 0])) as Record<
-    TradeChange,
-    number
-  >;
+  const counts = Object.fromEntries(CHANGES.map((name) => [name, 0])) as Record<Change, number>;
   const samples = await planReimport([], []);
   /** Items of the list that the files do not mention, and codes in the files that are no item. */
   const unmatched = { items: 0, codes: 0 };
   let staying = 0;
 
-  function note<Name extends TradeChange>(name: Name, changes: ReimportPlan[Name]) {
+  function note<Name extends Change>(name: Name, changes: ReimportPlan[Name]) {
     const shown: unknown[] = samples[name];
     shown.push(...changes.slice(0, SAMPLES - shown.length));
     counts[name] += changes.length;
@@ -159,7 +146,7 @@ export async function compareCatalogue(
 
   await walkCatalogue(db, pricelistId, catalogue, options, pace, {
     stored(plan, kept, missing) {
-      TRADE_CHANGES.forEach((name) => note(name, plan[name]));
+      CHANGES.forEach((name) => note(name, plan[name]));
       unmatched.items += missing;
       staying += kept.length + (options.keepsMissing ? missing : 0);
     },

@@ -1,3 +1,7 @@
+import { cpSync, existsSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
 import { datanorm4, priceBase, WHOLESALER } from '@test/catalogues';
 import { priceText } from '@test/importing';
 import { openConnection, openTestStore } from '@test/sqlite';
@@ -172,6 +176,27 @@ test('Cancel or a full disk halfway leaves the lists as they were', async () => 
     code: 'storageFull',
   });
   expect([await store.read(listPricelists), await prices(store, id)]).toEqual(before);
+});
+
+test('the files that a kill halfway leaves behind open without the list', async () => {
+  const folder = mkdtempSync(join(tmpdir(), 'catalogue-'));
+  const [live, killed] = ['live', 'killed'].map((name) => join(folder, name));
+  const connection = openConnection(live);
+  const store = await openTestStore({ connection });
+  // With so small a cache, the first slices are in the file before the commit.
+  await connection.exec('PRAGMA cache_size = 10');
+  const pace = (done = 0) => {
+    if (done < 0.9 || existsSync(killed)) return;
+    for (const end of ['', '-journal']) cpSync(live + end, killed + end);
+  };
+  await importFiles(store, articles(9_000), undefined, { pace });
+  const reopened = await openTestStore({ connection: openConnection(killed) });
+  expect([
+    await reopened.read(listPricelists),
+    await reopened.read((db) => db.$count(schema.items)),
+  ]).toEqual([[], 0]);
+  await Promise.all([store.close(), reopened.close()]);
+  rmSync(folder, { recursive: true });
 });
 
 describe('a price base', () => {

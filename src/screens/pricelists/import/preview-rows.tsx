@@ -1,6 +1,6 @@
 import { type PropsWithChildren, useState } from 'react';
 
-import type { ReimportPlan } from '@/domain/catalogue/reimport';
+import { type Change, CHANGES, type ReimportPlan } from '@/domain/catalogue/reimport';
 import type { ImportPreview } from '@/import';
 import { Stack } from '@/ui/layout/layout';
 import { List } from '@/ui/lists/list';
@@ -10,17 +10,8 @@ import { Text } from '@/ui/theme/text';
 import { type Entry, EntryRow } from './entry-row';
 import { Tabs } from './tabs';
 
-const CHANGES = [
-  'dearer',
-  'cheaper',
-  'added',
-  'removed',
-  'revised',
-  'edited',
-  'corrected',
-] as const;
 const ROWS = ['accepted', 'rejected', 'skipped'] as const;
-type Group = (typeof CHANGES)[number] | (typeof ROWS)[number];
+type Group = Change | (typeof ROWS)[number];
 
 interface Props extends PropsWithChildren {
   preview: ImportPreview;

@@ -1,8 +1,8 @@
 import { type PropsWithChildren, useState } from 'react';
 
 import type { ItemChange, ItemFields } from '@/domain/catalogue/pricelist';
+import { type Change, CHANGES } from '@/domain/catalogue/reimport';
 import type { CatalogueOverview, ProductGroup } from '@/import/formats/catalogue';
-import { TRADE_CHANGES, type TradeChange } from '@/store/pricelists/trade-compare';
 import { Stack } from '@/ui/layout/layout';
 import { joinDetails } from '@/ui/lists/details';
 import { List } from '@/ui/lists/list';
@@ -17,7 +17,7 @@ import type { TradePreview } from './use-catalogue';
 const SHOWN = 50;
 
 interface Tab {
-  value: TradeChange | 'accepted' | 'rejected';
+  value: Change | 'accepted' | 'rejected';
   count: number;
   samples: readonly (ItemFields | ItemChange | CatalogueOverview['rejected'][number])[];
 }
@@ -33,7 +33,7 @@ export function TradeRows({ preview: { overview, comparison }, taken, count, chi
   const { t, format } = useLocale();
   const [chosen, setChosen] = useState<Tab['value']>();
   const items: Tab[] = comparison
-    ? TRADE_CHANGES.map((value) => ({
+    ? CHANGES.map((value) => ({
         value,
         count: comparison.counts[value],
         samples: comparison.samples[value],
