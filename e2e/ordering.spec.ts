@@ -97,7 +97,7 @@ test('from two suppliers’ lists to two orders, a part delivery and a price ris
       await user.tap('Send to supplier');
       await user.seeValue('Supplier', supplier);
       await user.type('Delivery address', '1 Mill Lane');
-      await user.type('Needed by', '2027-03-03');
+      await user.type('Needed by', '03032027');
       await user.tap('Show prices');
       await user.tap('Send order');
       const file = await user.tapAndReceive('Excel');

@@ -48,7 +48,10 @@ export function describeDifferences(differences: readonly Difference[], { t, for
     });
   });
   const [named, more] = [sentences.join('\n'), differences.length - TOLD_DIFFERENCES];
-  return more > 0 ? t('ordering.andMore', { named, more }) : named;
+  const told = more > 0 ? t('ordering.andMore', { named, more }) : named;
+  // What is merely missing goes on a new order, which the review offers.
+  const isOnlyShort = differences.every(({ kind }) => kind === 'more');
+  return isOnlyShort ? told : `${told}\n${t('ordering.differs.hint')}`;
 }
 
 /** How much of an order is outstanding, and by when it was wanted. */

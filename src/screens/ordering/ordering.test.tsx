@@ -80,6 +80,21 @@ test('a recipe with a missing or zero quantity is not saved', async () => {
   await editor.seeFigure('Cost per m²', '$3.40');
 });
 
+test('removing a material leaves the one below it as it was typed', async () => {
+  await openRecipe();
+  await addIngredient('White tile', { quantity: '1', takes: 'm²' });
+  await tap('Add material');
+  await tap('Rapid set');
+  await tap('Count by what it holds (kg, l)');
+  await type('Takes (kg), Rapid set', '4');
+  await type('Each holds, Rapid set', '20');
+  await addIngredient('Adhesive', { quantity: '2', takes: 'kg' });
+  await tap('Remove White tile');
+  await editor.seeFigure('Cost per m²', '$5.10');
+  await tap('Remove Rapid set');
+  await editor.seeFigure('Cost per m²', '$1.70');
+});
+
 test('leaving the choice of a material keeps what was typed', async () => {
   await openRecipe();
   await addIngredient('White tile', { quantity: '1', takes: 'm²' });

@@ -218,6 +218,7 @@ test('an order that never left the app gives its number back', async () => {
     await tap('Not yet');
     await see(/^PO-E-\d{4}-0001 · Draft$/);
   } else {
+    await tap('Close');
     await see('Share');
     await seeNo(/^PO-/);
   }

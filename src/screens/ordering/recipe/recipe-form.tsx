@@ -89,6 +89,8 @@ export function RecipeForm({ subject, estimateId, save }: Props) {
     navigator.goBack();
   }
 
+  // What is typed is reported a render later than a row is added or removed.
+  const isInStep = ingredients.length === rows.fields.length;
   const unit = format.unit(subject.unit);
   const per = subject.unit === 'u' ? t('recipes.piece') : unit;
   const recipe = recipeOf(subject, { labourCost, ingredients });
@@ -131,9 +133,10 @@ export function RecipeForm({ subject, estimateId, save }: Props) {
       </Text>
       {rows.fields.map((ingredient, index) => (
         <IngredientFields
-          key={ingredient.id}
+          // A field that is given another name shows that name's old value first, so it starts afresh.
+          key={`${ingredient.id} ${index}`}
           {...{ control, index, catalogue }}
-          ingredient={ingredients[index] ?? ingredient}
+          ingredient={(isInStep && ingredients[index]) || ingredient}
           workUnit={unit}
           onChange={(changed) => rows.update(index, changed)}
           onReplace={() => setPicking(index)}
