@@ -22,24 +22,46 @@ export async function watch(context, baseURL) {
   return faults;
 }
 
-/** Runs in the page. SQLite lives in a worker, which answers each message under the same id. */
+/** Runs in the page. `settled()` then waits until it has a title and storage has answered. */
 export function defineSettled() {
   if (window.settled) return;
   const unanswered = new Set();
   const waiting = [];
   let asked = 0;
-  function noteAnswer({ data }) {
-    if (data.type === 'workerShutdown') unanswered.clear();
-    else unanswered.delete(data.id);
+  function ask(question) {
+    asked++;
+    unanswered.add(question);
+  }
+  function answer(question) {
+    unanswered.delete(question);
     if (unanswered.size === 0) waiting.splice(0).forEach((resume) => resume());
+  }
+
+  // SQLite lives in a worker, which answers each message under the same id.
+  function onMessage({ data }) {
+    if (data.type === 'workerShutdown') unanswered.clear();
+    answer(data.id);
   }
   const { postMessage } = Worker.prototype;
   Worker.prototype.postMessage = function (message, ...rest) {
-    asked++;
-    if (message.id !== undefined) unanswered.add(message.id);
-    this.addEventListener('message', noteAnswer);
+    if (message.id !== undefined) ask(message.id);
+    this.addEventListener('message', onMessage);
     postMessage.call(this, message, ...rest);
   };
+
+  // The store also waits for what it keeps beside the database.
+  for (const [prototype, method, endings] of [
+    [IDBFactory.prototype, 'open', ['success', 'error']],
+    [IDBDatabase.prototype, 'transaction', ['complete', 'abort']],
+  ]) {
+    const start = prototype[method];
+    prototype[method] = function (...args) {
+      const work = start.apply(this, args);
+      ask(work);
+      for (const ending of endings) work.addEventListener(ending, () => answer(work));
+      return work;
+    };
+  }
 
   // Taken now, since a test may put the page on a clock of its own.
   const startTimer = setTimeout.bind(window);
