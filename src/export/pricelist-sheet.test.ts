@@ -13,7 +13,7 @@ import { pricelistSheet } from './pricelist-sheet';
 
 const price = fc
   .oneof(fc.nat(9_999), fc.nat(5_000_000), fc.nat(NUMBER_RULES.price.max))
-  .map((value) => roundPrice(BigInt(value)));
+  .map((value) => roundPrice(BigInt(value), 1n, 2));
 const awkward = fc.constantFrom(
   '0045',
   '3.10',

@@ -40,19 +40,11 @@ export function sumOf(amounts: readonly Cents[]): Cents {
  * The unit price nearest to a fraction of ten-thousandths, in a currency with that many decimals.
  * It rounds once, since rounding to four decimals first would lift 1.00495 to 1.01.
  */
-export function roundPrice(
-  dividend: bigint,
-  divisor = 1n,
-  decimals: number = DECIMALS.cents,
-): Price {
+export function roundPrice(dividend: bigint, divisor: bigint, decimals: number): Price {
   const step = BigInt(10 ** (DECIMALS.price - priceDecimals(dividend / divisor, decimals)));
   return Number(divideRounded(dividend, divisor * step) * step);
 }
 
-export function raisePrice(
-  price: Price,
-  percent: Percent,
-  decimals: number = DECIMALS.cents,
-): Price {
+export function raisePrice(price: Price, percent: Percent, decimals: number): Price {
   return roundPrice(BigInt(price) * (WHOLE + BigInt(percent)), WHOLE, decimals);
 }

@@ -74,9 +74,9 @@ test('a heading sums the counted work down to the next heading, without percent 
 });
 
 test('a unit price is rounded once, to two decimals or to four below 1.00', () => {
-  expect(roundPrice(100_495n, 10n)).toBe(10_000);
-  expect(roundPrice(3_455n, 10n)).toBe(346);
-  expect(raisePrice(103_500, 50_000)).toBe(155_300);
+  expect(roundPrice(100_495n, 10n, 2)).toBe(10_000);
+  expect(roundPrice(3_455n, 10n, 2)).toBe(346);
+  expect(raisePrice(103_500, 50_000, 2)).toBe(155_300);
   expect(raisePrice(241_250, 10_000, 3)).toBe(265_380);
 });
 
