@@ -69,7 +69,7 @@
         outline-offset: -2px;
       }
       #root:empty {
-        background: #1e293b url('./icon-192.png') center no-repeat;
+        background: #1e293b;
       }
     </style>
   </head>

@@ -2,22 +2,20 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type PropsWithChildren, use, useState } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-import { View } from 'react-native';
 
 import { useNavigator } from '@/data/navigation';
 import { StoreContext } from '@/data/reads';
 import { asStoreError } from '@/store/db/errors';
 import { Button } from '@/ui/controls/button';
 import { EmptyState } from '@/ui/layout/empty-state';
+import { LoadingScreen } from '@/ui/layout/loading-screen';
 import { Screen } from '@/ui/layout/screen';
 import { useLocale } from '@/ui/theme/locale';
-import { useColors } from '@/ui/theme/theme';
 
 /** A screen that throws, or whose first read fails, gives way to one that says so and leads out. */
 export function ScreenBoundary({ children }: PropsWithChildren) {
-  const splash = { flex: 1, backgroundColor: useColors().bar };
   // The navigator is ready before the store is open.
-  if (!use(StoreContext)) return <View style={splash} />;
+  if (!use(StoreContext)) return <LoadingScreen />;
   return <ErrorBoundary FallbackComponent={FailedScreen}>{children}</ErrorBoundary>;
 }
 
