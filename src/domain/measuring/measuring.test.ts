@@ -6,14 +6,14 @@ import { createNumberFormat } from '@/i18n/number-format';
 import { changeLine } from '../documents/edits';
 import { newLine } from '../documents/line';
 import { decimalText } from '../numbers/decimal';
-import { geometryOf } from './geometry';
-import { FOOT, lengthText } from './length';
 import { inUnit } from './conversion';
 import { completeRoom } from './draft-room';
-import { readLength } from './typed-length';
+import { geometryOf } from './geometry';
+import { FOOT, lengthText } from './length';
 import { readPitch } from './pitch';
 import { roomRows } from './room';
 import { describeRow, measuredQuantity, rowQuantity } from './row';
+import { readLength } from './typed-length';
 
 const row = (dimensions, more) => ({
   label: '',
@@ -186,6 +186,14 @@ test('measured rows go along to the other unit', () => {
     82_688,
     `1 × 10' 6" × 7' 10 1/2" = 82.688`,
   ]);
+});
+
+test('so do rows that are not finished', () => {
+  const draftRows = [row([3_048, null])];
+  for (const measurements of [null, [row([4_000, 5_000])]]) {
+    const converted = inUnit({ unit: 'm2', quantity: 20_000, measurements, draftRows }, 'SF');
+    expect(converted.draftRows).toEqual([row([120 * 10_000, null])]);
+  }
 });
 
 test('a room is not complete while its doors and windows do not fit its walls', () => {

@@ -36,7 +36,7 @@ export function PriceFields({ open, state, draft }: DocumentProps & { draft: Lin
   const wasConverted = converted?.quantity === line.quantity && before.quantity !== line.quantity;
 
   function convertedTo(unit: Unit) {
-    const isUntouched = before.quantity === ONE_UNIT && !before.measurements;
+    const isUntouched = before.quantity === ONE_UNIT && !before.measurements && !before.draftRows;
     return isUntouched ? null : inUnit(before, unit);
   }
 
