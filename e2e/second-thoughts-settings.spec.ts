@@ -65,6 +65,31 @@ test('no draft is left behind, and a copy starts from the settings of today', as
   await app.editor.seeFigure('Total', '$100.00');
 });
 
+test('a draft that was deleted while the tax was set is not shared untaxed', async ({
+  page,
+  user,
+  app,
+}) => {
+  const hall = await writeEstimate({ page, user, app }, 'Hall', '100');
+  await app.editor.chooseFromMenu('Delete');
+  await user.tap('Delete');
+  await user.seeNo('Add custom line');
+  await change({ page, user }, 'Tax', { 'Tax rate': '20' });
+  await user.seeNo('Tax rate');
+  await page.goto('./');
+  await app.home.openProjects();
+  await app.editor.chooseFromMenu('Recently deleted');
+  await user.tap(/^Hall Estimate/);
+  await user.tap('Bring back');
+  await user.see('Nothing has been deleted');
+
+  await page.goto(hall);
+  await user.tap('Share');
+  await user.tap('Excel');
+  const { bytes } = await user.tapAndReceive('Add 20%, as in Settings');
+  expect(readWorkbook(bytes).figureOf('Total')).toBe(120);
+});
+
 test('a tax in parts is rounded part by part, and another rate takes its place openly', async ({
   page,
   user,

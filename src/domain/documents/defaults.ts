@@ -56,6 +56,20 @@ export function canChangeCurrency(header: DocumentHeader): boolean {
   return header.status === 'draft' && !isExtraWork(header);
 }
 
+/**
+ * A draft that was elsewhere when the tax was set: in "Recently deleted", in a job file, with its client,
+ * or in a release that left drafts behind.
+ */
+export function hasMissedTax(header: DocumentHeader, settings: Settings): boolean {
+  const isUntaxed = header.chargesTax && header.vatRate === 0 && !header.hasOwnRate;
+  const follows = header.status === 'draft' && isForClient(header) && !isExtraWork(header);
+  return follows && isUntaxed && settings.chargesTax && !!settings.vatRate;
+}
+
+export function takeTax(settings: Settings): Edit {
+  return ({ header, lines }) => ({ header: { ...header, ...taxOf(settings) }, lines });
+}
+
 export interface SettingsChange {
   before: Settings;
   after: Settings;

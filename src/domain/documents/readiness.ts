@@ -2,6 +2,7 @@ import { isBusinessSetUp, type Settings } from '../directory/settings';
 import type { CalendarDate } from '../numbers/calendar-date';
 import { staleAgreedTotal } from '../pricing/agreement';
 import type { Totals } from '../pricing/pricing';
+import { hasMissedTax } from './defaults';
 import { type Document, isPriceMissing, isReadOnly } from './document';
 import { isForClient } from './kinds';
 import { isGoods, type Line } from './line';
@@ -10,6 +11,7 @@ import { isGoods, type Line } from './line';
 export const DOUBTS = [
   'unfinishedLines',
   'notSetUp',
+  'missedTax',
   'discountTooLarge',
   'staleAgreement',
   'missingPrices',
@@ -18,7 +20,12 @@ export const DOUBTS = [
 export type Doubt = (typeof DOUBTS)[number];
 
 /** The builder may decide to go ahead in spite of these. The others have to be put right. */
-export const WAIVABLE_DOUBTS: readonly Doubt[] = ['notSetUp', 'missingPrices', 'expired'];
+export const WAIVABLE_DOUBTS: readonly Doubt[] = [
+  'notSetUp',
+  'missedTax',
+  'missingPrices',
+  'expired',
+];
 
 /** Every keystroke is kept, so a line can be stored before it has a name. */
 export function isUnnamed(line: Line): boolean {
@@ -47,6 +54,7 @@ export function doubtsAbout(
   const holds: Record<Doubt, boolean> = {
     unfinishedLines: lines.some(isUnfinished),
     notSetUp: isForClient(header) && !isBusinessSetUp(settings),
+    missedTax: hasMissedTax(header, settings),
     discountTooLarge: isDiscountTooLarge(document, totals),
     staleAgreement: staleAgreedTotal(header, totals) !== null,
     missingPrices: lines.some((line) => isPriceMissing(line, header.kind)),

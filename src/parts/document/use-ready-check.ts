@@ -1,6 +1,7 @@
 import type { OpenDocument } from '@/data/document/open-document';
 import { useNavigator } from '@/data/navigation';
 import { useSettings, useStore } from '@/data/reads';
+import { takeTax } from '@/domain/documents/defaults';
 import { isPriceMissing } from '@/domain/documents/document';
 import { changeHeader } from '@/domain/documents/edits';
 import { isSection, type Line } from '@/domain/documents/line';
@@ -88,6 +89,13 @@ export function useReadyCheck(open: OpenDocument) {
           title: t('editor.setUp.title'),
           message: t('sharing.notSetUp'),
           remedies: [{ label: t('sharing.setUpFirst'), apply, leaves: true }],
+        };
+      }
+      case 'missedTax': {
+        const label = t('sharing.missedTax.add', { rate: format.percent(settings.vatRate ?? 0) });
+        return {
+          title: t('sharing.missedTax.title'),
+          remedies: [{ label, apply: () => open.edit(takeTax(settings)) }],
         };
       }
       case 'discountTooLarge':
