@@ -353,3 +353,19 @@ test('a chapter prints its number and the sum of its sub-chapters, and an allowa
     ['Taps', '80.00'],
   ]);
 });
+
+test('an option in an alternative is on offer only while that is picked', async () => {
+  const heatingWith = async (pickedId) => {
+    const { printable, html } = await made(
+      estimate({ vatRate: 0, discountRate: 0 }, [
+        { kind: 'section', description: 'Shower', choice: { recommendedId: null, pickedId } },
+        { description: 'Tray', unitPrice: 2_000_000 },
+        { kind: 'section', depth: 1, description: 'Wet room' },
+        { depth: 2, description: 'Heating', unitPrice: 1_000_000, option: 'open' },
+      ]),
+    );
+    return [printable.rows[3].option?.adds.value, html.includes('Can be chosen with: Wet room')];
+  };
+  expect(await heatingWith('1')).toEqual([undefined, true]);
+  expect(await heatingWith('2')).toEqual(['100.00', false]);
+});

@@ -1,8 +1,17 @@
 import { BLANK_ITEM } from '../catalogue/pricelist';
-import { addLines, moveLine, moveToSection, nestSection, offerChoice, removeLine } from './edits';
+import {
+  addLines,
+  changeLine,
+  moveLine,
+  moveToSection,
+  nestSection,
+  offerChoice,
+  removeLine,
+  stepLine,
+} from './edits';
 import { lineFromItem } from './item-lines';
 import { newLine } from './line';
-import { outline } from './outline';
+import { countedLines, outline } from './outline';
 
 /** Capitals are headings, and % is a percent line. Brackets hold what stands in the heading before. */
 function documentOf(text) {
@@ -81,6 +90,27 @@ test('a line moves to any place', () => {
   expect(after(moveLine('%', Infinity), 'a%bc')).toBe('abc%');
   expect(after(moveLine('a', 2), 'A(a)B(b)')).toBe('AB(ab)');
   expect(after(moveLine('B', 3), 'A(a)B(bc)')).toBe('A(ab)B(c)');
+});
+
+test.each([
+  ['B', 1, 'A(a)B(bc)', 'A(ab)B(c)'],
+  ['A', 1, 'A(aB(b))C(c)', 'C(c)A(aB(b))'],
+  ['C', -1, 'X(B(b)C(cd))%', 'X(C(cd)B(b))%'],
+  ['C', -1, 'X(bC(c))', 'X(C(c)b)'],
+  ['N', -1, 'aX(bc)N(d%)', 'aN(d)X(bc)%'],
+  ['B', -1, 'A(aB(b))', 'A(aB(b))'],
+  ['B', 1, 'A(B(b))C', 'A(B(b))C'],
+])('%s stepped by %i in %s gives %s', (id, by, before, expected) => {
+  expect(after(stepLine(id, by), before)).toBe(expected);
+});
+
+test('reordering alternatives does not change which is counted, and none stays an option', () => {
+  const { lines } = [
+    changeLine('a', { option: 'open' }),
+    offerChoice('A', { recommendedId: null, pickedId: null }),
+    stepLine('b', -1),
+  ].reduce((document, edit) => edit(document), documentOf('A(ab)'));
+  expect(countedLines(lines)).toMatchObject([{ id: 'A' }, { id: 'a', option: null }]);
 });
 
 test('a line moved to a section goes after its work, and above a closing percentage', () => {

@@ -11,11 +11,13 @@ import {
   lineOf,
 } from './line';
 import { afterEdit } from './order-line';
+import { alternativesIn } from './outline';
 import {
   type Place,
   withClosingPercentFreed,
   withLineMoved,
   withLinesAt,
+  withLineStepped,
   withoutLine,
   withSectionAtDepth,
 } from './placing';
@@ -83,6 +85,13 @@ export function moveLine(id: string, index: number): Edit {
   return ({ header, lines }) => ({ header, lines: withLineMoved(lines, id, index) });
 }
 
+export function stepLine(id: string, by: 1 | -1): Edit {
+  return (document) => {
+    const lines = withLineStepped(document.lines, id, by);
+    return lines ? { ...document, lines } : document;
+  };
+}
+
 /** Moves a line to the end of a section's work. */
 export function moveToSection(id: string, sectionId: string): Edit {
   return ({ header, lines }) => {
@@ -98,7 +107,18 @@ export function nestSection(id: string, depth: number): Edit {
 /** Lets the client choose one of a section's children, or with null counts them all again. */
 export function offerChoice(sectionId: string, choice: Choice | null): Edit {
   return (document) => {
-    const { header, lines } = changeLine(sectionId, { choice })(document);
+    const offered = changeLine(sectionId, { choice })(document);
+    const idAt = (index = -1) => offered.lines[index]?.id ?? '';
+    const found = alternativesIn(offered.lines).find(
+      ({ section }) => idAt(section.index) === sectionId,
+    );
+    if (!choice || !found) return offered;
+    // The counted one is named, so that reordering cannot change it. An alternative is no option besides.
+    const recommendedId = choice.recommendedId ?? (idAt(found.picked) || null);
+    const { header, lines } = [
+      changeLine(sectionId, { choice: { ...choice, recommendedId } }),
+      ...found.indexes.map((index) => changeLine(idAt(index), { option: null })),
+    ].reduce((edited, edit) => edit(edited), offered);
     return { header, lines: withClosingPercentFreed(lines) };
   };
 }

@@ -114,6 +114,32 @@ export function withLineMoved(lines: readonly Line[], id: string, to: number): r
   return withClosingPercentFreed(isSection(moved) ? takingLinesBelow(all, index) : all);
 }
 
+/**
+ * One step up or down, or null where there is none. A heading by itself would take nested sections and
+ * choices apart on its way, so in such an outline a section passes its neighbour with all that is in it.
+ */
+export function withLineStepped(lines: readonly Line[], id: string, by: 1 | -1) {
+  const index = lines.findIndex((line) => line.id === id);
+  const { sections, parents, isNested } = outline(lines);
+  const section = sections.get(index);
+  if (!section || !(isNested || [...sections.values()].some((each) => isChoice(lines, each))))
+    return lines[index + by] ? withLineMoved(lines, id, index + by) : null;
+
+  const { parent } = section;
+  const neighbours =
+    parent && isChoice(lines, parent)
+      ? parent.children.filter((at) => lines[at]?.kind !== 'percent')
+      : [...sections.keys()].filter((at) => parents[at] === parent);
+  const passed = neighbours[neighbours.indexOf(index) + by];
+  if (passed === undefined) return null;
+
+  const endOf = (at: number) => Math.min(sections.get(at)?.end ?? at + 1, closingStart(lines));
+  const moved = lines.slice(index, endOf(index));
+  const others = [...lines.slice(0, index), ...lines.slice(endOf(index))];
+  const to = by < 0 ? passed : endOf(passed) - moved.length;
+  return withClosingPercentFreed([...others.slice(0, to), ...moved, ...others.slice(to)]);
+}
+
 /** The sections that the one at this index can be part of, from the outermost in. */
 export function possibleParents(lines: readonly Line[], index: number): Section[] {
   const inside = lines.slice(index, outline(lines).sections.get(index)?.end ?? index + 1);
@@ -145,9 +171,14 @@ export function withSectionAtDepth(
 
 /** Overheads at the end belong to the whole job, and must not be dropped with an alternative above them. */
 export function withClosingPercentFreed(lines: readonly Line[]): readonly Line[] {
-  const start = lines.findLastIndex((line) => line.kind !== 'percent') + 1;
+  const start = closingStart(lines);
   const depth = depthIn(openAtEnd(lines.slice(0, start)));
   return lines.map((line, at) => (at >= start ? atDepth(line, Math.min(line.depth, depth)) : line));
+}
+
+/** The index from which there are only percent lines. */
+function closingStart(lines: readonly Line[]): number {
+  return lines.findLastIndex((line) => line.kind !== 'percent') + 1;
 }
 
 function atDepth(line: Line, depth: number): Line {

@@ -28,7 +28,7 @@ export function printedRows(
   const showsAmounts = showsPrices && KINDS[header.kind].hasTotals;
   const isItemised = !header.sectionTotalsOnly;
   const { sections, parents, isNested } = outline(lines);
-  const offers = offersOf(document, reader);
+  const offers = offersOf(document, pricing, reader);
   const unitNames = new Map<string, string>();
 
   function itemise(row: PrintedRow, line: Charge, index: number) {
@@ -80,7 +80,7 @@ export function printedRows(
       row.amount = figure.amount(pricing.amounts[index] ?? 0n);
     if (!isCharge(line)) return row;
 
-    const details = detailsOf(line);
+    const details = [...detailsOf(line), ...(row.details ?? [])];
     if (details.length > 0) row.details = details;
     if (line.kind === 'credit') row.isCredit = true;
     if (isItemised) itemise(row, line, index);
@@ -118,15 +118,26 @@ function printedKind(line: PublicLine): PrintedRow['kind'] {
 const isAllowance = (line: PublicLine) => line.kind === 'work' && line.isAllowance;
 
 /** What the reader may take or leave, by its line's index, with what that does to the total. */
-function offersOf({ header, lines }: PublicDocument, reader: Reader) {
+function offersOf({ header, lines }: PublicDocument, { isCounted }: Pricing, reader: Reader) {
   const { t, format } = reader;
   const { parents } = outline(lines);
   const headingOf = (index: number) => lines[parents[index]?.index ?? -1];
-  const offers = new Map<number, Pick<PrintedRow, 'option' | 'alternative'>>();
+  const offers = new Map<number, Pick<PrintedRow, 'option' | 'alternative' | 'details'>>();
+
+  /** In an alternative that is not picked nothing can change the total, so an offer there has to wait. */
+  function isOnHold(index: number, isTaken: boolean): boolean {
+    let around = parents[index];
+    if (!around || isCounted[around.index]) return false;
+    while (around.parent && !isCounted[around.parent.index]) around = around.parent;
+    const alternative = lines[around.index]?.description;
+    if (!isTaken) offers.set(index, { details: [t('printed.onHold', { alternative })] });
+    return true;
+  }
 
   for (const [index, amount] of optionAdditions(lines, header)) {
     const line = lines[index];
     if (!line || !isCharge(line) || !line.option) continue;
+    if (isOnHold(index, line.option === 'chosen')) continue;
     const adds = figuresFor(reader, header).money(amount);
     const caption = t(`printed.option.${line.option}`, { amount: adds.text });
     const section = headingOf(index)?.description ?? '';
@@ -138,6 +149,7 @@ function offersOf({ header, lines }: PublicDocument, reader: Reader) {
     const [line, heading] = [lines[index], headingOf(index)];
     if (!line || !heading) continue;
     const isPicked = pickedIndexes.has(index);
+    if (isOnHold(index, isPicked)) continue;
     const effect = difference < 0n ? 'saves' : 'adds';
     const amount = format.money(difference < 0n ? -difference : difference, header);
     const caption = t(`printed.alternative.${isPicked ? 'picked' : effect}`, { amount });

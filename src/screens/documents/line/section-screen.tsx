@@ -3,6 +3,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 
 import { useNavigator } from '@/data/navigation';
+import { removeLine } from '@/domain/documents/edits';
+import { priceDocument } from '@/domain/pricing/pricing';
 import { SaveFailure } from '@/parts/document/save-failure';
 import { useAddLine } from '@/parts/document/use-add-line';
 import { withEditableDocument } from '@/parts/document/with-document';
@@ -23,8 +25,9 @@ interface Params {
 
 export const SectionScreen = withEditableDocument<Params>(function Section(props) {
   const { lineId, aboveId } = props;
-  const { header } = props.state.document;
-  const { t } = useLocale();
+  const { document, pricing } = props.state;
+  const { header } = document;
+  const { t, format } = useLocale();
   const navigation = useNavigator();
   const { routeToNewLine } = useAddLine();
   const draft = useLineDraft(props, { lineId, kind: 'section', place: { aboveId } });
@@ -33,6 +36,17 @@ export const SectionScreen = withEditableDocument<Params>(function Section(props
   async function addLines() {
     const route = await routeToNewLine(header.id, header.kind, lineId);
     draft.finish(() => navigation.replace(...route));
+  }
+
+  /** Without the heading of a choice or of an alternative, other lines are counted. */
+  function remove() {
+    const { title, message } = t('line.section.deleteQuestion', { returnObjects: true });
+    const { total } = priceDocument(removeLine(lineId)(document).lines, header);
+    const effect = t('line.section.totalBecomes', { total: format.money(total, header) });
+    return draft.remove({
+      title,
+      message: total === pricing.total ? message : `${message} ${effect}`,
+    });
   }
 
   return (
@@ -44,7 +58,7 @@ export const SectionScreen = withEditableDocument<Params>(function Section(props
         draft.isStored && {
           label: t('line.section.delete'),
           icon: Trash,
-          onPress: () => draft.remove(t('line.section.deleteQuestion', { returnObjects: true })),
+          onPress: remove,
         },
       ]}
       footer={

@@ -5,8 +5,11 @@ import CircleDot from 'lucide-react-native/icons/circle-dot';
 import { useEffect, useRef, useState } from 'react';
 
 import { useNavigator } from '@/data/navigation';
-import { moveLine, moveToSection } from '@/domain/documents/edits';
-import { isSection } from '@/domain/documents/line';
+import { moveToSection, stepLine } from '@/domain/documents/edits';
+import { isSection, type Line } from '@/domain/documents/line';
+import { outline } from '@/domain/documents/outline';
+import { withLineStepped } from '@/domain/documents/placing';
+import { isUnnamed } from '@/domain/documents/readiness';
 import { SaveFailure } from '@/parts/document/save-failure';
 import { withEditableDocument } from '@/parts/document/with-document';
 import { Button } from '@/ui/controls/button';
@@ -36,16 +39,23 @@ export const ReorderScreen = withEditableDocument<Params>(function Reorder(props
   const headings = lines.filter(isSection);
   useEffect(() => void list.current?.scrollToIndex({ index, viewPosition: 0.5 }), [index]);
 
+  function nameOf(line: Line) {
+    const { sections, isNested } = outline(lines);
+    const name = isUnnamed(line) ? t('editor.unfinished') : line.description;
+    if (!isNested || !isSection(line)) return name;
+    return `${sections.get(lines.indexOf(line))?.number} ${name}`;
+  }
+
   async function pickSection() {
-    const options = headings.map(({ id, description }) => ({ value: id, label: description }));
+    const options = headings.map((line) => ({ value: line.id, label: nameOf(line) }));
     const headingId = await dialogs.choose({ title: t('reorder.toSection'), options });
     if (headingId) open.edit(moveToSection(movingId, headingId));
   }
 
-  const step = (by: number) => ({
+  const step = (by: 1 | -1) => ({
     repeats: true,
-    disabled: !lines[index + by],
-    onPress: () => open.edit(moveLine(movingId, index + by)),
+    disabled: !withLineStepped(lines, movingId, by),
+    onPress: () => open.edit(stepLine(movingId, by)),
   });
 
   return (
@@ -82,7 +92,7 @@ export const ReorderScreen = withEditableDocument<Params>(function Reorder(props
             role="radio"
             aria-checked={line.id === movingId}
             icon={line.id === movingId ? CircleDot : Circle}
-            title={line.description}
+            title={nameOf(line)}
             aside={isSection(line) && <Badge tone="info" label={t('line.section.title')} />}
             onPress={() => setMovingId(line.id)}
           />
