@@ -49,6 +49,11 @@ A1,Wall tiling,m2,${price}
 A2,Reinforcing bar 12 mm,kg,1.35
 A3,Oak door,u,POA
 `;
+const DATANORM = `V;050;A;20270106;NOK;Merchant;
+A;N;1;Copper pipe;15 mm;MTR;1;1;612;;Pipes;;
+A;N;2;Wall plug;8 mm;PCE;1;100;0;;Fixings;;
+A;N;3;Ball valve;;PCE;1;1;POA;;Pipes;;
+`;
 const pick = (key, content) => (visitor) => visitor.pick(key, 'merchant.csv', content);
 
 export const importing = [
@@ -59,8 +64,28 @@ export const importing = [
   ],
   [
     'ImportPreview',
+    'exchange rate',
+    by(back, pick('pricelists.import', DATANORM), see('pricelists.trade.rate')),
+  ],
+  [
+    'ImportPreview',
+    'trade catalogue',
+    by(
+      (visitor) => visitor.type('import.rates.worth', '2', { currency: 'NOK' }),
+      'common.done',
+      see('pricelists.trade.groups'),
+    ),
+  ],
+  [
+    'ImportPreview',
+    'product groups',
+    by('pricelists.trade.groups', see('pricelists.trade.tickAll')),
+  ],
+  [
+    'ImportPreview',
     'missing columns',
     by(
+      exitStep,
       back,
       pick('pricelists.import', 'code,description\nA1,Wall tiling\n'),
       see('pricelists.preview.chooseColumns'),

@@ -86,6 +86,7 @@ export function GroupsStep({
           <Row
             title={group.name || t('pricelists.trade.noGroup')}
             detail={group.samples[0]?.description}
+            detailColor={ticked.has(group.key) ? 'text' : undefined}
             figure={format.count(group.count)}
             role="checkbox"
             aria-checked={ticked.has(group.key)}
