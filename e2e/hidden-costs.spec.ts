@@ -10,12 +10,12 @@ test('after client view, no link shows what a material list costs', async ({ pag
   await user.tap(/^Hall/);
   await app.projects.addMaterialList();
   await app.editor.writeLine({ description: 'Tiles', quantity: '2', price: '21.90' });
-  await app.editor.chooseFromMenu('Mark as sent');
-  await user.see(/· Sent$/);
+  await app.editor.shareAsExcel();
+  await user.tap('A copy is kept in History');
   const links = [page.url()];
   await app.editor.chooseFromMenu('History');
   await user.see(/43\.80/);
-  await user.tap(/^Sent/);
+  await user.tap(/^Office copy/);
   await user.see('Share again');
   links.push(`${links[0]}/history`, page.url());
 

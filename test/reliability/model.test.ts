@@ -64,9 +64,10 @@ function checkOutcome(step, { result, refusal }, before, after, { issued, lastSe
   if (step.effect === 'adds') return expect(actual).toMatchObject(expected);
   if (step.effect === 'bringsBack') {
     expect(after.deletions.length).toBeLessThan(before.deletions.length);
-    // A list is linked to its estimate again. All else is as it was last seen.
+    // A list is linked to its estimate again, and catches up. All else is as it was last seen.
     for (const id of Object.keys({ ...expected.documents, ...actual.documents })) {
-      expectSame({ ...actual.documents[id], parentId: null }, { ...lastSeen[id], parentId: null });
+      const free = { parentId: null, ...(unsentOrders(after).includes(id) && { lines: [] }) };
+      expectSame({ ...actual.documents[id], ...free }, { ...lastSeen[id], ...free });
     }
     return expect(actual.projects).toMatchObject(expected.projects);
   }

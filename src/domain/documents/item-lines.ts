@@ -5,12 +5,19 @@ import { DECIMALS, HUNDRED_PERCENT, ONE_PRICE, ONE_UNIT } from '../numbers/decim
 import { roundPrice } from '../numbers/money';
 import { shareOf } from '../pricing/material-share';
 import { fieldsOf, type GoodsLine, type Line, type LineFields, newLine } from './line';
-import { pricedFrom } from './order-line';
+import { breaksForLine, priceAt } from './order-line';
 
-export function lineFromItem(id: string, item: Item, kind: GoodsLine['kind'] = 'work'): Line {
+/** On an order it starts as one pack, at the price that its quantity earns. */
+export function lineFromItem(
+  id: string,
+  item: Item,
+  kind: GoodsLine['kind'] = 'work',
+  quantity = (kind === 'order' && item.packSize) || startingQuantity(item),
+): Line {
   const { labour, material } = item;
   const isWork = kind === 'work';
-  const line = newLine(id, {
+  const unitPrice = isWork ? item.unitPrice : priceAt(item, quantity);
+  return newLine(id, {
     kind,
     code: item.code,
     description: descriptionOf(item),
@@ -23,14 +30,14 @@ export function lineFromItem(id: string, item: Item, kind: GoodsLine['kind'] = '
         ? null
         : shareOf(material ?? 0, (labour ?? 0) + (material ?? 0)),
     unit: item.unit,
-    quantity: startingQuantity(item),
-    unitPrice: item.unitPrice,
+    quantity,
+    unitPrice,
     cost: costOf(item),
     packSize: item.packSize,
+    breaks: breaksForLine(item),
     ...linkToItem(item.id, item),
+    sourcePrice: unitPrice,
   });
-  if (line.kind !== 'order') return line;
-  return pricedFrom({ ...line, quantity: item.packSize ?? line.quantity }, item);
 }
 
 /** With as much around it as a client needs to know what is meant. */

@@ -127,9 +127,8 @@ function resize(
 function lineFor({ item, material }: Need, quantity: Quantity, last: Placed, id: string): Line {
   const { itemId: sourceItemId, code, description, unit } = material;
   const line = item
-    ? lineFromItem(id, item, 'order')
-    : newLine(id, { kind: 'order', sourceItemId, code, description, unit });
-  if (line.kind !== 'order') return line;
-  const sized = atQuantity(line, quantity);
-  return last.agreedPrice === null ? sized : { ...sized, unitPrice: last.agreedPrice };
+    ? lineFromItem(id, item, 'order', quantity)
+    : newLine(id, { kind: 'order', sourceItemId, code, description, unit, quantity });
+  const isAgreed = line.kind === 'order' && last.agreedPrice !== null;
+  return isAgreed ? { ...line, unitPrice: last.agreedPrice } : line;
 }
