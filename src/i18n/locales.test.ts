@@ -43,7 +43,7 @@ test('figures follow the region and stay exact past 2^53', () => {
   );
   expect(british.amount(-5n, 2)).toBe('−0.05');
   expect(british.money(1240n, { currency: 'JPY', decimals: 0 })).toBe('JP¥1,240');
-  expect([345, 400_000].map((price) => british.price(price))).toEqual(['0.0345', '40.00']);
+  expect([345, 400_000].map((price) => british.price(price, 2))).toEqual(['0.0345', '40.00']);
   expect(british.quantity(10_200, 'ml')).toBe('10.2\u00a0m');
   expect(createLocale('en', 'IN').format.amount(1234567800n, 2)).toBe('1,23,45,678.00');
   expect(createLocale('es', 'ES').format.money(1234567n, { currency: 'EUR', decimals: 2 })).toBe(

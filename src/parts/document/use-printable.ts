@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { useRead, useStore } from '@/data/reads';
-import { type Document, isReadOnly } from '@/domain/documents/document';
+import { type Document, type DocumentHeader, isReadOnly } from '@/domain/documents/document';
 import { isForClient, type OfKind } from '@/domain/documents/kinds';
 import type { Printable } from '@/domain/documents/printable';
 import { buildPrintable, type Version } from '@/export/printable/build';
@@ -46,6 +46,14 @@ export function useMakePrintable() {
     const locale = localeFor(readersLanguage(document.header, sources, own), own);
     return printableOf(document, sources, locale, version);
   };
+}
+
+/** For words that the app writes into a document, such as a title. Undefined at first. */
+export function useReadersLocale(header: DocumentHeader): Locale | undefined {
+  const own = useLocale();
+  const context = useRead(getDocumentContext, header.id);
+  const language = context && readersLanguage(header, { context, accepted: null }, own);
+  return useMemo(() => language && localeFor(language, own), [language, own]);
 }
 
 function printableOf(document: Document, sources: Sources, locale: Locale, version?: Version) {

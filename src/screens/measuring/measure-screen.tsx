@@ -7,8 +7,8 @@ import { useState } from 'react';
 import { useNavigator } from '@/data/navigation';
 import { isGoods, quantityRule } from '@/domain/documents/line';
 import { isStarted } from '@/domain/measuring/draft-row';
-import { SaveFailure } from '@/parts/document/save-failure';
 import { geometryOf } from '@/domain/measuring/geometry';
+import { SaveFailure } from '@/parts/document/save-failure';
 import { withEditableDocument } from '@/parts/document/with-document';
 import { found } from '@/store/db/errors';
 import { Button } from '@/ui/controls/button';
@@ -56,8 +56,7 @@ export const MeasureScreen = withEditableDocument<Params>(function Measure(props
   if (isPickingRoom) {
     return (
       <RoomPicker
-        {...{ unit, description }}
-        projectId={header.projectId}
+        {...{ header, unit, description }}
         onPick={(picked) => {
           measuring.addRows(picked);
           setIsPickingRoom(false);

@@ -4,10 +4,12 @@ import { View } from 'react-native';
 
 import { useNavigator } from '@/data/navigation';
 import type { Unit } from '@/domain/catalogue/units';
-import { geometryOf } from '@/domain/measuring/geometry';
+import type { DocumentHeader } from '@/domain/documents/document';
 import { completeRoom, type Room } from '@/domain/measuring/draft-room';
+import { geometryOf } from '@/domain/measuring/geometry';
 import { roomParts, roomRows, type RowName } from '@/domain/measuring/room';
 import { measuredQuantity, type MeasureRow } from '@/domain/measuring/row';
+import { useReadersLocale } from '@/parts/document/use-printable';
 import { IconButton } from '@/ui/controls/button';
 import { Row, SectionHeading } from '@/ui/lists/row';
 import { useLocale } from '@/ui/theme/locale';
@@ -15,7 +17,7 @@ import { useLocale } from '@/ui/theme/locale';
 import { describeSize, RoomList, RoomRow } from './rooms/room-list';
 
 interface Props {
-  projectId: string;
+  header: DocumentHeader;
   description: string;
   unit: Unit;
   /** With no rows when the user goes back. */
@@ -23,12 +25,14 @@ interface Props {
 }
 
 /** The project's rooms, each with what it can give a line of this unit. */
-export function RoomPicker({ projectId, description, unit, onPick }: Props) {
+export function RoomPicker({ header, description, unit, onPick }: Props) {
+  const { projectId } = header;
   const { t, format } = useLocale();
+  const forClient = useReadersLocale(header)?.t ?? t;
   const navigation = useNavigator();
 
   function renderRoom(room: Room) {
-    const labelOf = (name: RowName) => `${t(`measure.parts.${name}`)}, ${room.name}`;
+    const labelOf = (name: RowName) => `${forClient(`measure.parts.${name}`)}, ${room.name}`;
     const complete = completeRoom(room);
     const edit = () => navigation.push('RoomForm', { projectId, id: room.id });
     if (!complete) return <RoomRow room={room} />;

@@ -1,5 +1,5 @@
 import { device, draw, screen, see, seeNo, tap, type } from '@test/app';
-import { app, openEstimate } from '@test/on-site';
+import { app, openEstimate, user } from '@test/on-site';
 
 const TILING = { description: 'Tiling', quantity: '1', price: '100' };
 
@@ -28,6 +28,31 @@ test('the client chooses an option, signs for it, and the signed copy is offered
   await tap('Send signed copy');
   await tap('Excel');
   expect((await device.takeSharedFile()).name).toMatch(/Job\.xlsx$/);
+});
+
+test('words that the app writes into a document are in the language of its client', async () => {
+  await user.launchApp();
+  await tap('Create a client');
+  await type('Name', 'Client A');
+  await tap(/^Language of documents/);
+  await tap('Deutsch');
+  await tap('Save');
+  await tap('New estimate');
+  await type('Client name', 'Client');
+  await tap(/^Client A/);
+  await tap('Start estimate');
+  await app.editor.writeLine({ ...TILING, unit: 'Square metre' });
+  await app.onSite.openRoomsFor('Tiling');
+  await app.onSite.addRoom({ name: 'Bad', sizes: ['3', '2', '2'] });
+  await tap(/^Floor/);
+  await screen.findByDisplayValue('Boden, Bad');
+  await tap('Use this quantity');
+  await tap('Done');
+
+  await app.editor.chooseFromMenu('Mark as sent');
+  await app.editor.chooseFromMenu('Mark accepted');
+  await tap('Add extra work');
+  await see('Nachtrag: Client A');
 });
 
 test('a tap is no signature, and a failed save keeps the one that was drawn', async () => {

@@ -6,6 +6,7 @@ import { useNavigator } from '@/data/navigation';
 import { useRead, useStore } from '@/data/reads';
 import { type DocumentHeader, isReadOnly } from '@/domain/documents/document';
 import { isExtraWork } from '@/domain/documents/kinds';
+import { useReadersLocale } from '@/parts/document/use-printable';
 import { createExtraWork } from '@/store/documents/create-extra';
 import { discardIfUntouched } from '@/store/documents/empty-extras';
 import { getHeader } from '@/store/documents/read';
@@ -24,10 +25,11 @@ export function AddExtraWorkButton({ header }: Props) {
   const store = useStore();
   const navigation = useNavigator();
   const isDesk = useIsDesk();
+  const forClient = useReadersLocale(header)?.t ?? t;
   async function add() {
     const title = isExtraWork(header)
       ? header.title
-      : t('extras.titleFor', { title: header.title });
+      : forClient('extras.titleFor', { title: header.title });
     const id = await store.write(createExtraWork, header.id, title);
     navigation.push('Editor', { id });
     const stopListening = navigation.addListener('focus', () => {
