@@ -12,11 +12,7 @@ export function List<Row>(props: ListProps<Row>) {
   const { ref, keyExtractor, renderItem, extraData, onEndReached, role, tabIndex } = props;
   const rows = props.data ?? [];
   const keyAt = (index: number) => keyExtractor?.(rows[index] as Row, index) ?? String(index);
-  const { scroller, body, drawn, onScroll, scrollToIndex } = useRowsInView(
-    rows.length,
-    keyAt,
-    onEndReached,
-  );
+  const { scroller, body, drawn, scrollToIndex } = useRowsInView(rows.length, keyAt, onEndReached);
   useEffect(() => {
     if (tabIndex === undefined) keepScrollableByKeys(scroller.current);
   });
@@ -27,7 +23,7 @@ export function List<Row>(props: ListProps<Row>) {
   }));
 
   return (
-    <div ref={scroller} {...{ role, tabIndex, onScroll }} style={scrolling}>
+    <div ref={scroller} {...{ role, tabIndex }} style={scrolling}>
       {props.ListHeaderComponent}
       <div style={{ ...blank, height: drawn.above }} />
       <div ref={body}>
@@ -38,7 +34,8 @@ export function List<Row>(props: ListProps<Row>) {
       </div>
       <div style={{ ...blank, height: drawn.below }} />
       {rows.length === 0 && props.ListEmptyComponent}
-      {props.ListFooterComponent}
+      {/* Under rows that are not drawn it is out of view, so the first frame does without it. */}
+      {(drawn.end === rows.length || drawn.below > 0) && props.ListFooterComponent}
     </div>
   );
 }

@@ -60,14 +60,14 @@ export function useRowsInView(
     return [from, to];
   }
 
-  function drawBeyondView() {
+  const drawBeyondView = useEffectEvent(() => {
+    if (jump.current) return;
     const [from, to] = measure(DRAWN_BEYOND_VIEW);
     const willDo = from >= first && to <= end && end - first < 2 * (to - from);
     const next = willDo ? drawing(first, end) : drawing(from, to);
     if (JSON.stringify(next) !== JSON.stringify(drawn)) setDrawn(next);
     if (count > 0 && count - to < FIRST_ROWS) onEndReached?.();
-  }
-  const onLaidOut = useEffectEvent(drawBeyondView);
+  });
 
   const drawView = useEffectEvent(() => {
     const row = jump.current && body.current?.children[jump.current.index - first];
@@ -83,18 +83,26 @@ export function useRowsInView(
   useLayoutEffect(() => {
     // eslint-disable-next-line react-hooks/set-state-in-effect -- only a layout tells what is in view
     drawView();
-    return afterNextFrame(() => onLaidOut());
+    return afterNextFrame(() => drawBeyondView());
   }, [drawn, count]);
 
   useEffect(() => {
+    const [view, box] = [scroller.current, body.current];
+    if (!view || !box) return;
     let cancel: (() => void) | undefined;
-    const observer = new ResizeObserver(() => {
-      cancel?.();
-      cancel = afterNextFrame(() => onLaidOut());
-    });
-    for (const element of [scroller.current, body.current]) if (element) observer.observe(element);
+    function onMoved() {
+      cancel ??= afterNextFrame(() => {
+        cancel = undefined;
+        drawBeyondView();
+      });
+    }
+    const observer = new ResizeObserver(onMoved);
+    observer.observe(view);
+    observer.observe(box);
+    view.addEventListener('scroll', onMoved);
     return () => {
       observer.disconnect();
+      view.removeEventListener('scroll', onMoved);
       cancel?.();
     };
   }, []);
@@ -117,7 +125,6 @@ export function useRowsInView(
     scroller,
     body,
     drawn: { ...drawn, first, end },
-    onScroll: drawBeyondView,
     scrollToIndex,
   };
 }
