@@ -1,5 +1,5 @@
 import { File } from 'expo-file-system';
-import { defaultDatabaseDirectory } from 'expo-sqlite';
+import { defaultDatabaseDirectory, type SQLiteDatabase } from 'expo-sqlite';
 
 /** A phone runs the app only once, so the database is always free. */
 export async function claimDatabase(_onOpenElsewhere: () => void): Promise<void> {}
@@ -11,3 +11,5 @@ export function openWhenFree<Database>(open: () => Promise<Database>): Promise<D
 export function readFileOf(databaseName: string): Promise<Uint8Array> {
   return new File(`file://${defaultDatabaseDirectory}`, databaseName).bytes();
 }
+
+export const prepare = (database: SQLiteDatabase, sql: string) => database.prepareAsync(sql);

@@ -1,3 +1,5 @@
+import type { SQLiteDatabase } from 'expo-sqlite';
+
 /** Longer than the page before a reload takes to let go, so that it is not taken for another tab. */
 const HANDOVER_MS = 1_000;
 const RETRY_MS = 50;
@@ -61,4 +63,14 @@ export async function readFileOf(databaseName: string): Promise<Uint8Array> {
     }
   }
   throw new Error(`${databaseName} is not in this browser`);
+}
+
+/**
+ * expo-sqlite asks its worker for the columns' names after each query, which is one trip in three.
+ * Rows are read as arrays here, so the names are never used.
+ */
+export async function prepare(database: SQLiteDatabase, sql: string) {
+  const statement = await database.prepareAsync(sql);
+  Object.assign(statement['nativeStatement'], { getColumnNamesAsync: async () => [] });
+  return statement;
 }

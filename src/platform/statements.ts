@@ -1,5 +1,7 @@
 import type { SQLiteDatabase, SQLiteStatement } from 'expo-sqlite';
 
+import { prepare } from './database-file';
+
 const STATEMENTS_KEPT = 100;
 
 /** A pragma can do its work as it is prepared, and then does nothing when it is run again. */
@@ -14,7 +16,7 @@ export class Statements {
 
   /** `work` must read to the last row, which is what ends the statement's hold on the database. */
   async use<Result>(sql: string, work: (statement: SQLiteStatement) => Promise<Result>) {
-    const statement = this.take(sql) ?? (await this.database.prepareAsync(sql));
+    const statement = this.take(sql) ?? (await prepare(this.database, sql));
     const result = await work(statement).catch(async (error: unknown) => {
       // Finalizing a statement that failed throws again, and would hide the first cause.
       await statement.finalizeAsync().catch(() => undefined);
