@@ -43,7 +43,7 @@ export function showToast(notice: Notice) {
   setLatest(notice);
 }
 
-export function clearToasts() {
+function clearToasts() {
   setLatest(null);
 }
 
