@@ -2,6 +2,7 @@ import { useNavigator } from '@/data/navigation';
 import { useStore } from '@/data/reads';
 import type { PricelistKind } from '@/domain/catalogue/pricelist';
 import { type PickedFile, pickFiles } from '@/platform/pick-file';
+import { prepareDetector } from '@/spreadsheet/read/text';
 import type { Store } from '@/store/db/store';
 
 /** Files cannot travel in a route's params, so they wait here for the preview. */
@@ -19,7 +20,10 @@ export function useImportPricelist(target: ImportTarget = {}): () => Promise<voi
   const navigator = useNavigator();
   const store = useStore();
   return async () => {
-    const files = await pickFiles();
+    const picking = pickFiles();
+    // Nobody waits for the app while the picker is open. A failure shows again when a file is read.
+    prepareDetector().catch(() => undefined);
+    const files = await picking;
     if (files.length === 0) return;
     pickedFiles.set(store, files);
     navigator.navigate('ImportPreview', target);

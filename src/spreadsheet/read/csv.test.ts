@@ -75,7 +75,7 @@ test.each([
   ['a quoted price', 'a,b,c\nA1,Bath,"1,2'],
   ['a cell of several lines', 'a,b,c\nA1,5,"Bath,\nwith feet and ta'],
   ['a cell, just after a line of it', 'a,b,c\nA1,"Bath\n'],
-  ['a character', new TextEncoder().encode('a,b\nTile,12 €').slice(0, -1)],
+  ['a character', new TextEncoder().encode('a,b\nTile m²,12 €').slice(0, -1)],
   ['a character of UTF-16', encode('a,b\nTile,12', 'utf-16').slice(0, -1)],
 ])('a file that is cut inside %s is refused', async (_, file) => {
   await expect(read(file)).rejects.toMatchObject({ code: 'cutOff' });

@@ -3,7 +3,7 @@ import type { Pace } from '@/pacing/pace';
 import { Refusal } from './refusal';
 
 const STEP = 65_536;
-/** The detector weighs this much of a file, from a little before its first byte beyond ASCII. */
+/** Plain ASCII says nothing of an encoding, so the detector reads on from just before the first accent. */
 const SAMPLE = { size: 8_192, lead: 32 };
 /** What spreadsheet programs save text in. Rarer encodings would only be wrong guesses on short lists. */
 const DETECTED = [
@@ -27,30 +27,31 @@ export async function createDecoder(encoding: string): Promise<Decoder> {
   return getDecoder(encoding);
 }
 
-/**
- * A file's text, with every line ending as \n. A file that is sound UTF-8 is not shown to the
- * detector, whose first call takes Hermes over two seconds.
- */
-export async function readText(bytes: Uint8Array, named: string | undefined, pace: Pace) {
-  const asNamed = await decode(bytes, named ?? 'utf-8', pace, { isOnTrial: !named });
-  if (asNamed) return asNamed;
-  const { detect } = await import('jschardet');
+/** The detector is large, so it is loaded with the first text file. Null for bytes that are no text. */
+export async function detectEncoding(bytes: Uint8Array, includeEncodings: string[], pace: Pace) {
   const start = Math.max(0, (await firstHighByte(bytes, pace)) - SAMPLE.lead);
-  const sample = bytes.subarray(start, start + SAMPLE.size);
-  const { encoding } = detect(sample, { detectEncodings: DETECTED });
-  const detected = encoding && (await decode(bytes, encoding.replace(/-sig$/i, ''), pace));
-  if (!detected) throw new Refusal('notASpreadsheet');
-  return detected;
+  const { chardet } = await import('jschardet');
+  const { encoding } = chardet.detect(bytes.subarray(start), {
+    includeEncodings,
+    maxBytes: SAMPLE.size,
+  });
+  return encoding && encoding.toLowerCase().replace(/-sig$/, '');
 }
 
-/** An encoding on trial gives null at the first bytes that it has no character for. */
-async function decode(bytes: Uint8Array, encoding: string, pace: Pace, { isOnTrial = false } = {}) {
+/** The detector's first call unpacks its tables, which takes Hermes over a second. This gets that done early. */
+export async function prepareDetector(): Promise<void> {
+  await detectEncoding(Uint8Array.of(0xe9), DETECTED, () => undefined);
+}
+
+/** A file's text, with every line ending as \n. */
+export async function readText(bytes: Uint8Array, named: string | undefined, pace: Pace) {
+  const encoding = named ?? (await detectEncoding(bytes, DETECTED, pace));
+  if (!encoding) throw new Refusal('notASpreadsheet');
   const decoder = await createDecoder(encoding);
   const pieces: string[] = [];
   let endedInReturn = false;
   for (let at = 0; at < bytes.length; at += STEP) {
     const raw = decoder.write(bytes.subarray(at, at + STEP));
-    if (isOnTrial && raw.includes('\ufffd')) return null;
     const piece = raw.replace(CONTROL_CHARACTERS, '');
     if (raw.length - piece.length > 2 + raw.length * MOST_CONTROL_CHARACTERS) {
       throw new Refusal('notASpreadsheet');

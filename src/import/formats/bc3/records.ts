@@ -4,12 +4,10 @@ import { parseDecimal, powerOfTen } from '@/domain/numbers/decimal';
 import { type Fraction, fraction, multiply } from '@/domain/numbers/fraction';
 import type { Pace } from '@/pacing/pace';
 import { Refusal } from '@/spreadsheet/read/refusal';
-import { byteText } from '@/spreadsheet/read/text';
 
 import { CATALOGUE_LIMITS, CatalogueRefusal, type SourceFile } from '../catalogue/catalogue';
 import { detached, RecordIndex } from '../catalogue/record-index';
 import { TextBlocks, type TextLayout } from '../catalogue/text-blocks';
-import { START_BYTES } from '../file-kind';
 
 const NUMBER = /^([+-]?)(\d{0,12}(?:\.\d{0,12})?)$/;
 const ONE = fraction(1);
@@ -48,13 +46,7 @@ export type Bc3File = Awaited<ReturnType<typeof openBc3>>;
 
 /** Notes where each concept's records are, since they may come in any order. */
 export async function openBc3(file: SourceFile, pace: Pace) {
-  const start = byteText(await file.readPart(0, Math.min(file.size, START_BYTES)));
-  const isAnsi = /~V\|[^~]*\|\s*ANSI\s*\|/i.test(start);
-  const layout: TextLayout = {
-    boundary: { byte: 0x7e, begins: true },
-    encodings: isAnsi ? ['windows-1252', 'cp850'] : ['cp850', 'windows-1252'],
-    letters: /[áéíóúñÑçàèòºª²³]/g,
-  };
+  const layout: TextLayout = { boundary: { byte: 0x7e, begins: true } };
   const blocks = new TextBlocks();
   const index = new RecordIndex(blocks);
   const chapters = new Set<string>();

@@ -1,6 +1,6 @@
 import type { Pace } from '@/pacing/pace';
 import { MEGABYTE } from '@/spreadsheet/read/refusal';
-import { createDecoder, type Decoder } from '@/spreadsheet/read/text';
+import { createDecoder, type Decoder, detectEncoding } from '@/spreadsheet/read/text';
 
 import { CatalogueRefusal, type SourceFile } from './catalogue';
 
@@ -10,16 +10,14 @@ const LONGEST_RECORD = MEGABYTE;
 /** Enough for the price file of the largest catalogue, whose order need not be the articles'. */
 const CHARACTERS_AT_HAND = 8 * MEGABYTE;
 const BEYOND_ASCII = /[^\0-\x7f]/;
+/** Writers ignore the encoding that their format prescribes, but choose among these. */
+const ENCODINGS = ['utf-8', 'cp850', 'windows-1252'];
 const END_OF_FILE = /[\0\x1a]/g;
 
-/** How a format's files are cut into records, and how they may be encoded. */
+/** How a format's files are cut into records. */
 export interface TextLayout {
   /** The byte that stands between records, and whether it begins the next or ends the last. */
   boundary: { byte: number; begins: boolean };
-  /** Those that occur in practice, with the one that the format prescribes first. */
-  encodings: readonly string[];
-  /** The letters and signs beyond ASCII that its country's texts are full of. */
-  letters: RegExp;
 }
 
 interface Block {
@@ -43,15 +41,16 @@ export class TextBlocks {
     visit: (text: string, block: number, isLast: boolean) => void,
   ): Promise<void> {
     const file = readingAhead(source);
-    const decoders = await Promise.all(['utf-8', ...layout.encodings].map(createDecoder));
-    let chosen: Decoder | undefined;
+    let decoder = await createDecoder('utf-8');
+    let isKnown = false;
     for (let start = 0; start < file.size;) {
       const bytes = await wholeRecords(file, start, layout);
-      let decoder = chosen ?? (decoders[0] as Decoder);
       let text = decode(decoder, bytes);
-      if (!chosen && BEYOND_ASCII.test(text)) {
-        chosen = likeliest(decoders, bytes, layout);
-        decoder = chosen ?? (text.includes('\ufffd') ? (decoders[1] as Decoder) : decoder);
+      // Plain ASCII reads the same in all of them, so only a block with more can tell which it is.
+      if (!isKnown && BEYOND_ASCII.test(text)) {
+        const encoding = await detectEncoding(bytes, ENCODINGS, pace);
+        if (!encoding) throw new CatalogueRefusal('damaged');
+        [decoder, isKnown] = [await createDecoder(encoding), true];
         text = decode(decoder, bytes);
       }
       const end = start + bytes.length;
@@ -118,17 +117,4 @@ async function wholeRecords(file: SourceFile, start: number, { boundary }: TextL
 function decode(decoder: Decoder, bytes: Uint8Array): string {
   const text = decoder.write(bytes) + (decoder.end() ?? '');
   return text.includes('\0') || text.includes('\x1a') ? text.replace(END_OF_FILE, '') : text;
-}
-
-/**
- * Writers ignore the encoding that their format prescribes, but choose among very few. The right
- * one shows the most of the country's letters, so no general detector has to be loaded.
- */
-function likeliest(decoders: Decoder[], bytes: Uint8Array, { letters }: TextLayout) {
-  const counts = decoders.map((decoder) => decode(decoder, bytes).match(letters)?.length ?? 0);
-  const most = Math.max(...counts);
-  // Any UTF-8 also reads as something in the others, while their accents are never sound UTF-8.
-  const isUtf8 = !decode(decoders[0] as Decoder, bytes).includes('\ufffd');
-  if (isUtf8) return counts[0] ? decoders[0] : undefined;
-  return most > 0 ? decoders[counts.indexOf(most)] : undefined;
 }

@@ -17,8 +17,6 @@ import { ARTICLE_FIELDS, fieldsOf, isCut, priceEntries, type Version } from './r
 
 const LAYOUT: TextLayout = {
   boundary: { byte: 0x0a, begins: false },
-  encodings: ['cp850', 'windows-1252'],
-  letters: /[äöüÄÖÜß²³°]/g,
 };
 const FIXED_HEADER = { title: [8, 48], end: /(0[1-4])\s*([A-Z]{2,3})?\s*;?$/ } as const;
 const MOST_TABLE_ROWS = 50_000;
