@@ -42,7 +42,12 @@ export function changesDocument(changes: Changes, { header }: Document): boolean
   return changes.hasRow('documents', header.id) || changes.hasTable('lines');
 }
 
-function selectLines(db: Database, documentId: string) {
+/** Each document's lines as a column of a select from documents, so that many take one statement. */
+export function nestedLines(db: Database): SQL<LineFields[]> {
+  return nestedRows(selectLines(db, documents.id));
+}
+
+function selectLines(db: Database, documentId: string | typeof documents.id) {
   return db
     .select(line)
     .from(lines)

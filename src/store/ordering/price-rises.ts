@@ -3,12 +3,13 @@ import { and, desc, eq, inArray, or, sql } from 'drizzle-orm';
 import { hasSupplier } from '@/domain/catalogue/pricelist';
 import type { Document } from '@/domain/documents/document';
 import { isForClient } from '@/domain/documents/kinds';
+import { lineOf } from '@/domain/documents/line';
 import { causedBy } from '@/domain/ordering/price-causes';
 import { marginLost, type PriceChange, priceChanges } from '@/domain/ordering/price-changes';
 
 import { isAmong, readRows } from '../db/bulk';
 import type { Database } from '../db/store';
-import { getDocument, getLines, isKindThat } from '../documents/read';
+import { getDocument, isKindThat, nestedLines } from '../documents/read';
 import { clients, documents, items, lines, projects, recipes } from '../schema';
 import { getPriceSources } from './sources';
 
@@ -45,6 +46,7 @@ export async function listAffectedEstimates(db: Database, pricelistId: string) {
       decimals,
       sellsAtList: documents.sellsAtList,
       clientName: clients.name,
+      rows: nestedLines(db),
     })
     .from(documents)
     .innerJoin(projects, eq(projects.id, documents.projectId))
@@ -56,10 +58,10 @@ export async function listAffectedEstimates(db: Database, pricelistId: string) {
       ),
     )
     .orderBy(desc(documents.updatedAt));
-  const allLines = await Promise.all(candidates.map((estimate) => getLines(db, estimate.id)));
+  const allLines = candidates.map(({ rows }) => rows.map(lineOf));
   const sources = await getPriceSources(db, allLines.flat());
 
-  return candidates.flatMap((estimate, at) => {
+  return candidates.flatMap(({ rows: _rows, ...estimate }, at) => {
     const changes = priceChanges(allLines[at] ?? [], estimate, sources).flatMap(
       (change) => causedBy(pricelistId, change, sources) ?? [],
     );
