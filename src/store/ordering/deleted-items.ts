@@ -1,4 +1,16 @@
-import { and, eq, exists, isNull, ne, notExists, notInArray, type SQL } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  exists,
+  inArray,
+  isNull,
+  ne,
+  notExists,
+  notInArray,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 
 import { isForClient } from '@/domain/documents/kinds';
 import { recipeOfItself } from '@/domain/ordering/recipe';
@@ -8,6 +20,11 @@ import type { Database, Transaction } from '../db/store';
 import { isKindThat } from '../documents/read';
 import { ITEM_COLUMNS } from '../pricelists/read';
 import { documents, items, lines, pricelists, recipes } from '../schema';
+
+/** The items of the lines in Recently deleted, which may come back. */
+const AWAITED = sql`(
+  SELECT atom FROM deletions, json_tree(deletions.contents)
+  WHERE key = 'source_item_id' AND atom IS NOT NULL)`;
 
 /**
  * Call it before items are deleted. Only its item says that a line sells a material, so such an
@@ -23,7 +40,9 @@ export async function keepSoldMaterials(db: Database, deleted: SQL) {
     .select(ITEM_COLUMNS)
     .from(items)
     .innerJoin(pricelists, eq(pricelists.id, items.pricelistId))
-    .where(and(deleted, ne(pricelists.kind, 'service'), exists(selling)));
+    .where(
+      and(deleted, ne(pricelists.kind, 'service'), or(exists(selling), inArray(items.id, AWAITED))),
+    );
   await upsertRows(db, recipes, sold.map(recipeOfItself));
 }
 
@@ -40,6 +59,7 @@ export async function deleteUnusedRecipes({ db }: Transaction) {
         isNull(recipes.documentId),
         notInArray(recipes.id, db.select({ id: items.id }).from(items)),
         notExists(following),
+        notInArray(recipes.id, AWAITED),
       ),
     );
 }

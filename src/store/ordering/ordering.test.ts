@@ -8,6 +8,8 @@ import { deliverAll } from '@/domain/ordering/deliveries';
 import { materialOf } from '@/domain/ordering/material';
 import { updatePrices } from '@/domain/ordering/price-changes';
 
+import { undoDeletion } from '../deleted/bring-back';
+import { listDeletions } from '../deleted/deletions';
 import { updateSettings } from '../directory/settings';
 import { duplicateDocument } from '../documents/create';
 import { deleteDocument } from '../documents/delete';
@@ -73,6 +75,16 @@ describe('ordering', () => {
         { needs: [{ problem: 'gone', material: { description: 'Tile' }, toOrder: 3_000 }] },
       ],
     });
+  });
+
+  test('does the same when the estimate was in Recently deleted meanwhile', async () => {
+    const sale = await createEstimate([{ ...lineFromItem('sold', tile), quantity: 3_000 }]);
+    await store.write(deleteDocument, sale);
+    await store.write(deletePricelist, tile.pricelistId);
+    await store.write(undoDeletion, (await store.read(listDeletions))[0].id);
+    expect((await store.read(getOrderReview, sale)).plan.suppliers).toMatchObject([
+      { needs: [{ problem: 'gone', toOrder: 3_000 }] },
+    ]);
   });
 
   test('a deleted list frees its quantities', async () => {
