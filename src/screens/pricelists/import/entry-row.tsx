@@ -3,12 +3,14 @@ import type { ItemChange, ItemFields } from '@/domain/catalogue/pricelist';
 import { decimalsOf } from '@/domain/numbers/currency';
 import type { Price } from '@/domain/numbers/decimal';
 import type { ColumnRole, RejectedRow, SkippedRow } from '@/import';
+import type { CatalogueOverview } from '@/import/formats/catalogue';
 import { ItemRow } from '@/parts/catalogue/item-row';
 import { joinDetails } from '@/ui/lists/details';
 import { Row } from '@/ui/lists/row';
 import { useLocale } from '@/ui/theme/locale';
 
-export type Entry = ItemFields | ItemChange | RejectedRow | SkippedRow;
+export type Entry =
+  ItemFields | ItemChange | RejectedRow | SkippedRow | CatalogueOverview['rejected'][number];
 
 const LONGEST_QUOTE = 60;
 /** Saved with an item, and not shown by its row anyway. */
@@ -23,6 +25,10 @@ export function EntryRow({ entry }: { entry: Entry }) {
   const { t } = useLocale();
   if ('before' in entry) return <ChangedItem {...entry} />;
   if (!('reason' in entry)) return <NewItem item={entry} />;
+  if (!('row' in entry)) {
+    const detail = joinDetails(entry.code, t(`import.rejected.${entry.reason}`));
+    return <Row title={entry.description || entry.code} detail={detail} detailColor="danger" />;
+  }
 
   const place = joinDetails(entry.sheet ?? '', t('pricelists.preview.row', { row: entry.row }));
   if ('text' in entry) {

@@ -5,7 +5,7 @@ import { useNavigator } from '@/data/navigation';
 import { useSettings, useStore } from '@/data/reads';
 import type { PricelistKind } from '@/domain/catalogue/pricelist';
 import type { Unit } from '@/domain/catalogue/units';
-import { type ImportChoices, recall, remember } from '@/import';
+import { type ImportChoices, type ImportPreview, recall, remember } from '@/import';
 import { KindSegments } from '@/parts/catalogue/kind-segments';
 import type { PickedFile } from '@/platform/pick-file';
 import { createPricelist, reimportPricelist } from '@/store/pricelists/lists';
@@ -21,7 +21,7 @@ import { ChoiceRows } from './choice-rows';
 import { ColumnsStep } from './columns-step';
 import type { Draft, Step } from './draft';
 import { KeepMine, Notices } from './notices';
-import { PreviewRows } from './preview-rows';
+import { PreviewRows, type RowGroup } from './preview-rows';
 import { Questions } from './questions';
 import { RatesStep } from './rates-step';
 import { Refused } from './refused';
@@ -115,7 +115,11 @@ export function ImportFlow({ file, kind, ownUnits, history, chooseFile }: Props)
       layout="fill"
       footer={<CancelAndConfirm onCancel={leave} onConfirm={isReady ? confirm : undefined} />}
     >
-      <PreviewRows preview={preview} plan={shownPlan}>
+      <PreviewRows
+        plan={preview.accepted.length > 0 ? shownPlan : undefined}
+        rows={rowGroups(preview)}
+        usual={preview.rejected.length > 0 ? 'rejected' : 'accepted'}
+      >
         <Stack padded>
           {!history && (
             <>
@@ -150,6 +154,13 @@ export function ImportFlow({ file, kind, ownUnits, history, chooseFile }: Props)
       </PreviewRows>
     </Screen>
   );
+}
+
+function rowGroups(preview: ImportPreview): RowGroup[] {
+  if (preview.missing.length > 0) return [];
+  return (['accepted', 'rejected', 'skipped'] as const)
+    .map((name) => ({ name, entries: preview[name] }))
+    .filter(({ name, entries }) => name !== 'skipped' || entries.length > 0);
 }
 
 /** "merchant-2027.xlsx" gives "Merchant 2027". */

@@ -26,6 +26,7 @@ import { useLocale } from '@/ui/theme/locale';
 
 import { someOf } from '../import/draft';
 import { nameFromFile } from '../import/import-flow';
+import { PreviewRows, type RowGroup } from '../import/preview-rows';
 import { Refused } from '../import/refused';
 import { useProgress } from '../import/use-preview';
 import { useSaveImport } from '../import/use-save-import';
@@ -33,8 +34,9 @@ import { CancelAndConfirm, Working } from '../import/working';
 import { GroupsStep, RateStep } from './steps';
 import { TradeChoices } from './trade-choices';
 import { TradeNotices } from './trade-notices';
-import { TradeRows } from './trade-rows';
 import { useCatalogue } from './use-catalogue';
+
+const ITEMS_SHOWN = 50;
 
 interface Props {
   sources: readonly SourceFile[];
@@ -151,6 +153,11 @@ function TradePreview({ sources, list, ownUnits, chooseFile, catalogue, last, ba
   const chosen = choices.groups && new Set(choices.groups);
   const taken = overview.groups.filter(({ key }) => chosen?.has(key) ?? true);
   const count = taken.reduce((sum, group) => sum + group.count, 0);
+  const samples = taken.flatMap((group) => group.samples).slice(0, ITEMS_SHOWN);
+  const rows: RowGroup[] = [
+    { name: 'accepted', entries: samples, count: comparison ? 0 : count },
+    { name: 'rejected', entries: overview.rejected, count: overview.rejectedCount },
+  ];
   const hasName = name.trim() !== '';
   const isReady = hasName && (count > 0 || (list !== undefined && catalogue.isUpdate));
 
@@ -180,7 +187,11 @@ function TradePreview({ sources, list, ownUnits, chooseFile, catalogue, last, ba
       layout="fill"
       footer={<CancelAndConfirm onCancel={leave} onConfirm={isReady ? confirm : undefined} />}
     >
-      <TradeRows {...{ preview, taken, count }}>
+      <PreviewRows
+        plan={comparison?.samples}
+        counts={comparison?.counts}
+        rows={rows.filter((group) => group.count)}
+      >
         <Stack padded>
           {!list && (
             <>
@@ -196,7 +207,7 @@ function TradePreview({ sources, list, ownUnits, chooseFile, catalogue, last, ba
           <TradeNotices {...{ catalogue, taken, comparison, options, setOptions }} />
         </Stack>
         <TradeChoices {...{ catalogue, overview, taken, choices, business, choose, openStep }} />
-      </TradeRows>
+      </PreviewRows>
     </Screen>
   );
 }
