@@ -29,12 +29,16 @@ const ANSWERS: Record<Question['kind'], string> = {
   lostSheet: '--sheet NAME',
   changedColumn: '--columns',
   discountTaken: '--columns discount=- if it is, or discount=LETTER to take it off',
+  ownDiscount: '--columns discount=LETTER to take a discount off, or discount=- for none',
   decimal: '--decimal . or --decimal ,',
   taxIncluded: '--tax-included RATE, or 0 for none',
   gross: '--tax-included RATE, or 0 for none',
   rate: '--rate CODE=WORTH',
   currencies: '--currency CODE and --rate CODE=WORTH',
 };
+
+const answerTo = (question: Question) =>
+  'sheet' in question ? '--sheet NAME, to read each by itself' : ANSWERS[question.kind];
 
 async function main() {
   const options = readOptions(process.argv.slice(2));
@@ -103,7 +107,7 @@ function stopWhereTheAppAsks(preview: ImportPreview, choices: ImportChoices, cur
   }
   if (questions.length > 0) {
     const lines = questions.map(
-      (question) => `${questionText(question, locale, currency)} (${ANSWERS[question.kind]})`,
+      (question) => `${questionText(question, locale, currency)} (${answerTo(question)})`,
     );
     throw new Stop(lines.join('\n'));
   }

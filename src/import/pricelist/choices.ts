@@ -60,6 +60,8 @@ export interface ImportChoices {
   taxIncluded?: Percent;
   /** What one of each foreign currency is worth in the business's, as plain digits. */
   rates?: Record<string, string>;
+  /** Whether a further sheet's discount is taken off, by the `key` of the question about it. */
+  sheetDiscounts?: Record<string, boolean>;
   /** For rows without a unit. */
   defaultUnit?: Unit;
   /** Keeps every unknown unit that `units` does not mention. */

@@ -22,6 +22,9 @@ const WHOLE = fraction(1);
 const HUNDRED = fraction(100);
 const NO_DISCOUNT = /^(?:[-–—]*|n\/?a|none|nil)$/i;
 const NET = /^(?:n|net|nett|netto|neto|nto|líquido)\.?$/i;
+/** A discount that not every order earns: "Max discount", "Pallet discount", "Discount 10+". */
+const CONDITIONAL =
+  /\b(?:m[aá]x|up to|bis |hasta|jusqu|pal+[eé]|bulk|volum|qty|quanti|cantidad|mengen|staffel|cash|settlement|prompt|pronto|early)|\d ?\+(?! ?\d)|(?:from|ab|desde|dès|>) ?\d/i;
 const MOST_COMPARED = 8;
 
 /** What a discount cell makes of a price. `net` is a price that the supplier allows no discount on. */
@@ -36,7 +39,7 @@ const holdsGroups = ({ texts }: ColumnProfile) => {
 export function findDiscount(free: ColumnProfile[]): Found | undefined {
   // One that is empty in the rows sampled may still hold a discount further down.
   const named = headed(free, 'discount', 'multiplier').filter((column) => !holdsGroups(column));
-  const column = best(named, (each) => 2 * Math.sign(each.filled) - Number(statesAmounts(each)));
+  const column = best(named, claimOf);
   if (!column) return undefined;
   const words = ({ header }: ColumnProfile) => wordsOf(header).join();
   const others = named.filter(
@@ -46,6 +49,29 @@ export function findDiscount(free: ColumnProfile[]): Found | undefined {
       /\b[2-4]\W*$|\D[2-4]$/.test(other.header),
   );
   return { column, others, guessed: named.length > others.length + 1 };
+}
+
+function claimOf(column: ColumnProfile): number {
+  const isConditional = CONDITIONAL.test(column.header);
+  return 4 * Math.sign(column.filled) - 2 * Number(isConditional) - Number(statesAmounts(column));
+}
+
+/** A discount that may not be the user's: it has a condition, or another has as good a claim. */
+export function isDoubtful(found: Found, all: ColumnProfile[]): boolean {
+  const { column } = found;
+  const isRival = (other: ColumnProfile) =>
+    !columnsOf(found).includes(other) && !holdsGroups(other) && claimOf(other) === claimOf(column);
+  return CONDITIONAL.test(column.header) || headed(all, column.meaning.main).some(isRival);
+}
+
+/** Percentages under a header that we don't know may be a discount, in any language. */
+export function findUnknownPercentages(free: ColumnProfile[]): ColumnProfile | undefined {
+  return headed(free, null).find(({ header, texts, meaning }) => {
+    const filled = texts.filter((text) => /[1-9]/.test(text));
+    const isMarked = header.includes('%') || filled.every((text) => text.endsWith('%'));
+    const areShares = filled.every((text) => /^-?\d\d?(?:[.,]\d+)? ?%?$/.test(text));
+    return header !== '' && meaning.all.length === 0 && filled.length > 0 && isMarked && areShares;
+  });
 }
 
 export function findDiscountGroup(free: ColumnProfile[]): ColumnProfile | undefined {

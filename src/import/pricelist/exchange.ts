@@ -1,7 +1,7 @@
 import type { Fraction } from '@/domain/numbers/fraction';
 
 import { type Currencies, currenciesInWords } from '../table/currencies';
-import { headerMeaning, wordsOf } from '../table/header-meaning';
+import { headerMeaning, isAboutDelivery, wordsOf } from '../table/header-meaning';
 import { exactly } from '../table/number-column';
 
 /** Tells which prices are in a foreign currency, and what that is worth. */
@@ -42,6 +42,8 @@ export class Exchange {
 export function currencyInNotes(notes: readonly string[]): Currencies {
   const isAboutPrices = (note: string) =>
     wordsOf(note).some((word) => /^(?:price|cost|currency)$/.test(headerMeaning(word).main ?? ''));
-  const stated = notes.find((note) => currenciesInWords(note).length > 0 && isAboutPrices(note));
+  const stated = notes.find(
+    (note) => currenciesInWords(note).length > 0 && isAboutPrices(note) && !isAboutDelivery(note),
+  );
   return currenciesInWords(stated ?? '');
 }

@@ -82,7 +82,7 @@ export function findColumns(all: ColumnProfile[], wishes: ColumnWishes) {
     assign('discountGroup', () => sure(findDiscountGroup(free)));
   }
   assign('taxRate', () => findTaxRate(free, all, of('price')));
-  assign('currency', () => sure(headed(free, 'currency')[0]));
+  assign('currency', () => sure(headed(free, 'currency')[0] ?? free.find(holdsCurrencies)));
   assign('category', () => sure(best(headed(free, 'category'), ({ words }) => Math.round(words))));
   assign('cost', () => findCost(free, all, of('price')));
   assign('packSize', () =>
@@ -101,6 +101,11 @@ export function findColumns(all: ColumnProfile[], wishes: ColumnWishes) {
 }
 
 export const isSameHeader = (one: string, other: string) => fold(one) === fold(other);
+
+function holdsCurrencies({ filled, texts, meaning }: ColumnProfile): boolean {
+  const isSign = (text: string) => /^\D{1,3}$/.test(text) && currenciesInWords(text).length > 0;
+  return meaning.main === null && filled > 0.5 && texts.filter(Boolean).every(isSign);
+}
 
 /** Of "Price EUR" and "Price GBP", only the one in the business's currency is looked at. */
 function withoutOtherCurrencies(all: ColumnProfile[], currency: string | undefined) {

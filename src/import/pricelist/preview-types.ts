@@ -76,12 +76,20 @@ export interface TaxNotice {
   rate: Percent | null;
 }
 
+/** Whether a column's discount is to be taken off. `sheet` is given where that is not the first. */
+export type DiscountQuestion = (
+  { kind: 'discountTaken'; price: string } | { kind: 'ownDiscount' }
+) & {
+  discount: { index: number; header: string };
+  sheet?: { name: string; key: string };
+};
+
 /** Something that only the user can settle. Nothing is imported while one is open. */
 export type Question =
   | { kind: 'sameItems'; sheets: string[] }
   | { kind: 'lostSheet'; was: string }
   | { kind: 'changedColumn'; role: ColumnRole; was: string }
-  | { kind: 'discountTaken'; price: string; discount: { index: number; header: string } }
+  | DiscountQuestion
   | ({ kind: 'decimal' } & DecimalQuestion)
   | TaxNotice
   | { kind: 'rate'; currency: string }

@@ -6,7 +6,8 @@ import { columnLetters } from '@/spreadsheet/read/column-letters';
 import type { ColumnProfile } from '../table/column-profile';
 import { isInUse } from '../table/table';
 import { COLUMN_ROLES, type ImportChoices } from './choices';
-import { findDiscount, mayBeDiscounted } from './discounts';
+import { settleDiscounts } from './discount-questions';
+import { findDiscount } from './discounts';
 import type { ImportPreview, PreviewColumn, Question, RowsRead } from './preview-types';
 import { readRows } from './read-rows';
 import { changedColumn, sheetsToOffer, taxIncludedFor } from './remembered';
@@ -44,7 +45,7 @@ export async function previewImport(
   { ownUnits = [], currency, pace = createPace() }: PreviewOptions = {},
 ): Promise<ImportPreview> {
   const found = await findSheets(workbook, choices, currency, stage(pace, 0, READING));
-  const { tables } = found;
+  const { tables, discountQuestion } = settleDiscounts(found.tables, choices);
   const [{ name, sheet, header, missing }, ...more] = tables;
   const columns = previewColumns(tables[0]);
   const taxNotice = tables.find((table) => table.taxNotice)?.taxNotice ?? null;
@@ -60,7 +61,7 @@ export async function previewImport(
   // The sheet and the column come first and alone, since the other questions depend on them.
   const first = found.question ?? changedColumn(columns, choices);
   const rest = [
-    discountQuestion(tables[0], choices),
+    discountQuestion,
     decimalQuestion && !decimalMark ? ({ kind: 'decimal', ...decimalQuestion } as const) : null,
     taxIncluded === undefined ? taxNotice : null,
     ...(currency === undefined && ownCurrency && unrated.length > 0
@@ -86,16 +87,6 @@ export async function previewImport(
     questions: first ? [first] : rest.filter((question) => question !== null),
     stoppedAtRow: tables.find((table) => table.sheet.stoppedAtRow)?.sheet.stoppedAtRow ?? null,
   };
-}
-
-/** A "Net price" with a discount beside it and no list price may have had that discount, or not. */
-function discountQuestion(table: PriceTable, choices: ImportChoices): Question | null {
-  const { price, discount, fullPrice } = table.columns;
-  if (!price || !discount || fullPrice || choices.columns?.discount) return null;
-  const { index, header } = discount.column;
-  return mayBeDiscounted(price.column) && isInUse(table, discount.column)
-    ? { kind: 'discountTaken', price: price.column.header, discount: { index, header } }
-    : null;
 }
 
 function previewColumns({ profiles, columns, breaks }: PriceTable): PreviewColumn[] {

@@ -115,7 +115,9 @@ export class PriceReader {
         typeof least === 'number'
           ? least
           : quantityFrom(cellText(row.cells[this.layout.indexOf(least)]));
-      const price = real(discounted(figure(column)), column);
+      // "On request" for a lorry load takes nothing from the price of one piece.
+      const isWords = !/\d/.test(cellText(row.cells[this.layout.indexOf(column)]));
+      const price = isWords ? null : real(discounted(figure(column)), column);
       return from && price ? { from, price } : [];
     });
     return {

@@ -18,6 +18,7 @@ const FROM_IN_HEADER = new RegExp(
   String.raw`(?:^|[^\d./-])(?!20\d\d)${COUNT} ?(?:[a-z]* ?\+(?! ?[a-z]{3})|(?:-|–|to|bis|à|a) ?\d+(?![\d./-]))|(?:\b(?:from|ab|desde|partir de|dès|da|vanaf|od)|от|≥|>=?) ?(?!20\d\d)${COUNT}(?![\d./-])`,
   'i',
 );
+const UP_TO = /\b(?:max\w*|máx\w*|to|bis|hasta|jusqu|fino)\b|até/i;
 const FIRST_NUMBER = new RegExp(String.raw`${COUNT}(?:[.,](\d{1,2}))?(?!\d)`);
 
 /** The quantity that "72", "72+", "10-49" or "from 1,000" starts at. */
@@ -32,7 +33,8 @@ export function quantityFrom(text: string): Quantity | null {
 /** Prices for larger quantities in columns of their own, and the price for the smallest. */
 export function findBreakColumns(free: ColumnProfile[], chosen: ColumnProfile | undefined) {
   const figures = headed(free, 'price', 'cost', 'minQuantity', 'quantity', 'unit', null).filter(
-    ({ numbers, header }) => numbers > 0.5 && basisInHeader(header) === '',
+    ({ numbers, header }) =>
+      numbers > (FROM_IN_HEADER.test(header) ? 0 : 0.5) && basisInHeader(header) === '',
   );
   const tiers = figures
     .flatMap((price) => {
@@ -95,9 +97,25 @@ export class Tiers {
   /** Each item, with the least quantity that its own price is for. */
   private readonly items = new Map<string, { item: ItemPrices; from: Quantity }>();
   private readonly rejected = new Set<string>();
+  private readonly givesUpperLimits: boolean;
+  /** The row that is being read: its item, the quantity in its cell, and where its price starts. */
+  private row = { name: '', quantity: 0, from: 0 };
+
+  constructor(column: ColumnProfile | undefined) {
+    this.givesUpperLimits =
+      column?.meaning.main !== 'minQuantity' && UP_TO.test(column?.header ?? '');
+  }
+
+  /** Call it first for each row. Under "Up to", a price starts where that of the row above ends. */
+  next({ code, description }: Named, cell: string): void {
+    const [name, quantity] = [code || description, quantityFrom(cell) ?? 0];
+    const afterAbove = name === this.row.name ? this.row.quantity + ONE_UNIT : 0;
+    this.row = { name, quantity, from: this.givesUpperLimits ? afterAbove : quantity };
+  }
 
   /** Whether the row has become a break of an earlier item. If not, it is an item of its own. */
-  join(row: ItemFields, prices: ItemPrices, from: Quantity): boolean {
+  join(row: ItemFields, prices: ItemPrices, piecesInUnit: number): boolean {
+    const from = Math.ceil(this.row.from / piecesInUnit);
     const key = [row.code || [row.category, row.parentText, row.description], row.unit].join();
     const earlier = this.items.get(key);
     const { unitPrice = null, breaks = [] } = earlier?.item ?? {};
@@ -116,12 +134,12 @@ export class Tiers {
     return true;
   }
 
-  reject({ code, description }: Named, from: Quantity): void {
-    if (from <= ONE_UNIT) this.rejected.add(code || description);
+  reject(): void {
+    if (this.row.from <= ONE_UNIT) this.rejected.add(this.row.name);
   }
 
   /** Without the row for one piece, the price for a pallet would pass for that of one. */
-  lacksFirstPrice({ code, description }: Named, from: Quantity): boolean {
-    return from > ONE_UNIT && this.rejected.has(code || description);
+  lacksFirstPrice(): boolean {
+    return this.row.from > ONE_UNIT && this.rejected.has(this.row.name);
   }
 }

@@ -52,8 +52,14 @@ export function startReading(
     cost: new NumberColumn(marks.cost, decimals),
     packSize: new NumberColumn(marks.packSize, decimals),
   };
-  // Where only some sheets say that they include tax, the others do not.
-  const isSaidOfSome = tables.some(({ taxNotice }) => taxNotice);
+  const asked = tables.find(({ taxNotice }) => taxNotice)?.taxNotice;
+  function taxOf({ taxNotice }: PriceTable): Percent {
+    // Where only some sheets say that they include tax, the others do not.
+    if (!taxNotice) return asked ? 0 : taxIncluded;
+    // The answer was about the first sheet's rate, and another sheet may name its own.
+    const isOwn = taxIncluded > 0 && taxNotice.rate !== asked?.rate;
+    return (isOwn ? taxNotice.rate : null) ?? taxIncluded;
+  }
 
   return {
     choices,
@@ -63,11 +69,11 @@ export function startReading(
     units: new UnitResolver(choices, ownUnits, () => unitSpellings(tables), currency),
     numbers,
     exchange,
-    termsOf: ({ taxNotice }) => ({
+    termsOf: (table) => ({
       numbers,
       exchange,
       decimals,
-      taxIncluded: taxNotice || !isSaidOfSome ? taxIncluded : 0,
+      taxIncluded: taxOf(table),
     }),
     categoryFor: categorySpeller(),
   };

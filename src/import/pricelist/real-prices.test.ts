@@ -34,6 +34,14 @@ describe('a discount', () => {
     ['Price;% off', ['10;45'], ['5.50']],
     ['Price;Discount price', ['10;5.50'], ['5.50']],
     ['Prix HT;Remise', ['10;45'], ['5.50']],
+    ['Prix HT;Rem. %', ['10;45'], ['5.50']],
+    ['Preço;Desc. %', ['10;45'], ['5.50']],
+    ['Prezzo;Sc.1;Sc.2', ['10;30;10'], ['6.30']],
+    ['Listenpreis;Kundenrabatt', ['10;45'], ['5.50']],
+    ['List price;Net factor', ['10;0.55'], ['5.50']],
+    ['List price;Discount off list price', ['10;45%', '10;30%'], ['5.50', '7.00']],
+    ['Price;Pallet discount;Discount', ['10;60;45'], ['5.50']],
+    ['Price;Waste %', ['10;5'], ['10.00']],
     ['RRP;Trade price;Discount', ['20;10;5', '30;20;10'], ['9.50', '18.00']],
     [
       'List price;Discount;Net price',
@@ -63,10 +71,17 @@ describe('a discount', () => {
     expect(reasonsOf(result.rejected)).toEqual(['4 unclearDiscount', '5 unclearDiscount']);
   });
 
-  test('beside a net price alone is a question', async () => {
-    const file = bricks('Net price;Discount', '10;45');
+  test.each([
+    ['Net price;Discount', '10;45', 'discountTaken'],
+    ['Price;Terms', '10;45%', 'ownDiscount'],
+    ['Price;Afslag %', '10;45', 'ownDiscount'],
+    ['Price;Max discount', '10;45', 'ownDiscount'],
+    ['Price;Discount 10+', '10;45', 'ownDiscount'],
+    ['Price;Trade discount;Account discount', '10;45;50', 'ownDiscount'],
+  ])('under %s is a question', async (headers, cells, asked) => {
+    const file = bricks(headers, cells);
     const [{ kind, discount }] = (await preview(file, MATERIAL)).questions;
-    expect(kind).toBe('discountTaken');
+    expect(kind).toBe(asked);
     for (const [answer, price] of [
       [discount, '5.50'],
       [null, '10.00'],
@@ -111,6 +126,15 @@ describe('tax', () => {
     ['', 'Preis inkl. 19% MwSt.', 'taxIncluded'],
     ['', 'PVP con IVA', 'taxIncluded'],
     ['', 'Цена с НДС', 'taxIncluded'],
+    ['', 'Prix T.T.C.', 'taxIncluded'],
+    ['', 'Cena s DPH', 'taxIncluded'],
+    ['', 'Price w/ tax', 'taxIncluded'],
+    ['', 'Price w/o tax', undefined],
+    ['', 'Preço s/ IVA', undefined],
+    ['Prices include V.A.T.', 'Price', 'taxIncluded'],
+    ['Delivery is 25 plus VAT\nAll prices include VAT', 'Price', 'taxIncluded'],
+    ['Delivery is 30 including VAT', 'Price', undefined],
+    ['VAT no. 123. All the prices in this list include VAT', 'Price', 'taxIncluded'],
     ['', 'Bruttopreis', 'gross'],
     ['All prices include VAT', 'Price', 'taxIncluded'],
     ['Precios IVA incluido', 'Precio', 'taxIncluded'],
@@ -185,6 +209,8 @@ describe('a currency', () => {
     [bricks('Price;Currency', '5;usd', '5;GBP'), 'GBP', ['USD']],
     [`All prices in euros\n${bricks('Price', '5')}`, 'GBP', ['EUR']],
     [`ALL PRICES TOP QUALITY\n${bricks('Price', '5')}`, 'GBP', []],
+    [`Delivery price £25\nAll prices in euros\n${bricks('Price', '5')}`, 'GBP', ['EUR']],
+    [bricks('Price;In', '5;USD', '5;GBP'), 'GBP', ['USD']],
     [bricks('Price', '$5'), 'CAD', []],
     [bricks('Price USD', '$5'), 'CAD', ['USD']],
     [bricks('Price', 'US$ 5'), 'AUD', ['USD']],
@@ -216,6 +242,8 @@ describe('quantity breaks', () => {
     'Code;Description;Unit;From qty;Price\nA;Block;each;720;1.55\nA;Block;each;72;1.80\nA;Block;each;1;2.10',
     'Code;Description;Unit;Min qty;Price\nA;Block;each;;2.10\n;;;72;1.80\n;;;720;1.55',
     'Code;Description;Unit;Qty;Price\nA;Block;each;1-71;2.10\nA;Block;each;72-719;1.80\nA;Block;each;720+;1.55',
+    'Code;Description;Unit;Max qty;Price\nA;Block;each;71;2.10\nA;Block;each;719;1.80\nA;Block;each;9999;1.55',
+    'Code;Description;Unit;1-71;72-719;720+\nA;Block;each;2.10;1.80;1.55\nB;Brick;each;3.10;2.80;POA',
     bricks('Price 1+;Price 72+;Price 720+', '2.10;1.80;1.55'),
     bricks('1-71;72-719;720+', '2.10;1.80;1.55'),
     bricks('Preis;ab 72 Stk;ab 720 Stk', '2,10;1,80;1,55'),
@@ -231,6 +259,15 @@ describe('quantity breaks', () => {
     const file = 'Code;Description;Unit;Min qty;Price\nA;Block;each;1;n/a\nA;Block;each;72;1.80';
     const { accepted, rejected } = await preview(file, MATERIAL);
     expect([accepted, reasonsOf(rejected)]).toEqual([[], ['2 priceNotANumber', '3 noFirstPrice']]);
+  });
+
+  test.each([
+    'Code;Description;Unit;Price;Per;Min qty\nA;Screw;each;10;100;1\nA;Screw;each;8;100;1000',
+    bricks('Price;Per;Pallet qty;Pallet price', '10;100;1000;8'),
+  ])('of a price per 100 start at the same number of pieces, in layout %#', async (file) => {
+    expect((await preview(file, MATERIAL)).accepted).toMatchObject([
+      { unit: '100 each', breaks: [{ from: 10_000, price: 80_000 }] },
+    ]);
   });
 
   test("take the item's discount", async () => {
@@ -251,6 +288,15 @@ describe('a unit', () => {
     expect(itemsOf(await preview(bricks('Price', '£650.00 /1000'), MATERIAL))).toEqual([
       '|Brick 0|1000 each|650.00',
     ]);
+  });
+
+  test.each([
+    ['', 'Price per thousand', '1000 each'],
+    ['', 'Price per 500', '500 each'],
+    ['', 'Price per 25 kg bag', 'u'],
+    ['All prices are per 100 pieces', 'Price', '100 each'],
+  ])('under the title "%s" and the header "%s" is %s', async (title, header, unit) => {
+    expect(await unitsOf(`${title}\n${bricks(header, '650')}`)).toBe(unit);
   });
 
   test.each([
@@ -294,6 +340,17 @@ test.each([
     );
   },
 );
+
+test('"in rock" continues even a short heading', async () => {
+  const { accepted } = await preview(
+    'No;Description;Unit;Rate\n1;Excavate trenches;;\na);in soil;m3;10\nb);in rock;m3;30\n2;Backfill;m3;5',
+  );
+  expect(accepted.map(({ parentText }) => parentText)).toEqual([
+    'Excavate trenches',
+    'Excavate trenches',
+    '',
+  ]);
+});
 
 test("a short and a long text stay apart, and the barcode and maker's code are kept", async () => {
   const { accepted } = await preview(

@@ -1,11 +1,11 @@
 import type { Unit } from '@/domain/catalogue/units';
-import type { Quantity } from '@/domain/numbers/decimal';
 import { cellText } from '@/spreadsheet/read/cell-text';
 import type { Cell, Row } from '@/spreadsheet/read/cells';
 
 import { filledTexts, hasLetter, NO_COLUMN } from '../table/cell-kind';
 import { Layout } from '../table/layout';
 import { headsRows, type NextRow, Outline } from '../table/outline';
+import { basisInNotes } from '../table/price-basis';
 import { hasUnitAside, isShifted } from '../table/shifted-row';
 import { isTotalRow } from '../table/total-row';
 import { isDitto, isPackage } from '../table/trade-units';
@@ -13,7 +13,7 @@ import { COLUMN_ROLES, type ColumnRole } from './choices';
 import { PriceFault } from './conversion';
 import type { AcceptedRow, RejectReason, SkipReason } from './preview-types';
 import { PriceReader, type Prices } from './price-reader';
-import { quantityFrom, Tiers } from './quantity-breaks';
+import { Tiers } from './quantity-breaks';
 import type { Reading } from './reading';
 import type { PriceTable } from './sheets';
 
@@ -32,7 +32,7 @@ export class RowReader {
   private readonly layout: Layout<ColumnRole>;
   private readonly prices: PriceReader;
   private readonly outline = new Outline();
-  private readonly tiers = new Tiers();
+  private readonly tiers: Tiers;
   /** Of the item above, which a ditto mark or a further quantity break repeats. */
   private above: Names = { code: '', description: '', unit: '' };
 
@@ -42,7 +42,8 @@ export class RowReader {
     private readonly sheet: string | undefined,
     private readonly reading: Reading,
   ) {
-    this.layout = new Layout(table, COLUMN_ROLES, table.columns);
+    this.layout = new Layout(table, COLUMN_ROLES, table.columns, basisInNotes(table.notes));
+    this.tiers = new Tiers(table.columns.minQuantity?.column);
     this.prices = new PriceReader(table, this.layout, reading.termsOf(table));
   }
 
@@ -50,8 +51,9 @@ export class RowReader {
     const { at } = this.layout;
     const { cells } = row;
     const { choices, units } = this.reading;
-    if (row.hasOversizedCell) return this.reject(row, 'oversizedCell');
     const names = this.namesIn(cells);
+    if (at.minQuantity !== NO_COLUMN) this.tiers.next(names, cellText(cells[at.minQuantity]));
+    if (row.hasOversizedCell) return this.reject(row, 'oversizedCell');
     const { code, description } = names;
     const unitText = names.unit || (choices.defaultUnit ?? '');
     const prices = this.prices.read(row, unitText);
@@ -78,11 +80,18 @@ export class RowReader {
     const unit = units.resolve(spelling);
     if (unit === null) return this.reject(row, 'unknownUnit', spelling);
 
-    if (at.minQuantity !== NO_COLUMN && this.tiers.lacksFirstPrice(names, this.leastIn(cells))) {
+    if (at.minQuantity !== NO_COLUMN && this.tiers.lacksFirstPrice()) {
       return this.reject(row, 'noFirstPrice');
     }
 
     const hasPack = at.packSize !== NO_COLUMN && spelling === unitText;
+    // The file counts pieces, where the item's unit may be "100 pcs".
+    const basis = spelling.endsWith(` ${unitText}`) ? Number(/^\d+(?= )/.exec(spelling) ?? 1) : 1;
+    if (basis > 1)
+      prices.breaks = prices.breaks.map((step) => ({
+        ...step,
+        from: Math.ceil(step.from / basis),
+      }));
     const item: AcceptedRow = {
       row: row.number,
       sheet: this.sheet,
@@ -106,14 +115,9 @@ export class RowReader {
       barcode: at.barcode === NO_COLUMN ? '' : barcodeIn(cells[at.barcode]),
       makerCode: at.makerCode === NO_COLUMN ? '' : cellText(cells[at.makerCode]),
     };
-    const isBreak =
-      at.minQuantity !== NO_COLUMN && this.tiers.join(item, prices, this.leastIn(cells));
+    const isBreak = at.minQuantity !== NO_COLUMN && this.tiers.join(item, prices, basis);
     if (isBreak) this.note(row, 'quantityBreak');
     else this.reading.accepted.push(item);
-  }
-
-  private leastIn(cells: Cell[]): Quantity {
-    return quantityFrom(cellText(cells[this.layout.at.minQuantity])) ?? 0;
   }
 
   /** The row's code, description and unit, with what it leaves to the row above filled in. */
@@ -214,9 +218,8 @@ export class RowReader {
 
   /** `fault` is the column at fault, or the text to quote. */
   private reject({ cells, number }: Row, reason: RejectReason, fault: number | string = ''): void {
-    const names = this.namesIn(cells);
-    const { description } = names;
-    if (this.layout.at.minQuantity !== NO_COLUMN) this.tiers.reject(names, this.leastIn(cells));
+    const { description } = this.namesIn(cells);
+    if (this.layout.at.minQuantity !== NO_COLUMN) this.tiers.reject();
     const value = typeof fault === 'string' ? fault : cellText(cells[fault]);
     this.reading.rejected.push({ row: number, sheet: this.sheet, reason, description, value });
   }

@@ -87,3 +87,45 @@ test('a table whose prices are not found is named all the same', async () => {
   });
   expect((await preview(file)).sheetsToOffer).toEqual(['Hire']);
 });
+
+test('a further sheet with other headers is asked about its own discount', async () => {
+  const file = workbookOf({
+    Pipes: [
+      ['Description', 'Unit', 'List price', 'Discount'],
+      ['Pipe', 'm', 10, 40],
+    ],
+    Cables: [
+      ['Description', 'Unit', 'Net price', 'Discount'],
+      ['Cable', 'm', 5, 40],
+    ],
+  });
+  const choices = { kind: 'material', moreSheets: 'all' };
+  const [{ kind, sheet }] = (await preview(file, choices)).questions;
+  expect([kind, sheet.name]).toEqual(['discountTaken', 'Cables']);
+  for (const [answer, price] of [
+    [false, '5.00'],
+    [true, '3.00'],
+  ]) {
+    const result = await preview(file, { ...choices, sheetDiscounts: { [sheet.key]: answer } });
+    expect([itemsOf(result), result.questions]).toEqual([
+      ['|Pipe|ml|6.00', `|Cable|ml|${price}`],
+      [],
+    ]);
+  }
+});
+
+test('each sheet loses the rate of tax that it names', async () => {
+  const sheet = (rate, ...row) => [
+    [`Prices include ${rate}% VAT`],
+    ['Description', 'Unit', 'Price'],
+    row,
+  ];
+  const file = workbookOf({
+    Pipes: sheet(20, 'Pipe', 'm', 12),
+    Wool: sheet(5, 'Wool', 'm2', 10.5),
+  });
+  expect(itemsOf(await preview(file, { taxIncluded: 20_000 }))).toEqual([
+    '|Pipe|ml|10.00',
+    '|Wool|m2|10.00',
+  ]);
+});

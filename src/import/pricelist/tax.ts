@@ -2,24 +2,30 @@ import { DECIMALS, HUNDRED_PERCENT, parseDecimal, type Percent } from '@/domain/
 
 import { type ColumnProfile, type Found, headed, mentions } from '../table/column-profile';
 import { holds, valueOf } from '../table/column-sums';
-import { headerMeaning, saysNet, wordsOf } from '../table/header-meaning';
+import { headerMeaning, isAboutDelivery, saysNet, wordsOf } from '../table/header-meaning';
 import type { TaxNotice } from './preview-types';
 
 const words = (text: string) => new Set(wordsOf(text));
 
 const TAXES =
   words(`vat tax taxes taxe gst hst iva tva mwst ust mehrwertsteuer umsatzsteuer btw ндс kdv
-  impuestos impostos imposte igv moms`);
+  impuestos impostos imposte igv moms dph mva áfa alv pdv ddv φπα пдв`);
 const INCLUDING = words(`inc incl include includes included including inclusive with inkl inklusive
   enthalten einschließlich mit con incluido incluidos incluye incluyen comprise compris comprises
   incluse inclus inclusa incluso compresa comprensivi comprensivo com incluem inclusief c z с включая
-  включен включает учетом dahil`);
+  включен включает учетом dahil med vč včetně`);
 const EXCLUDING =
   words(`ex exc excl exclude excludes excluded excluding exclusive without plus before
   subject zzgl exkl zuzüglich ohne sin más hors esclusa escl oltre senza sem acresce exclusief bez без hariç`);
 const NEGATIONS = words('not no non nicht keine não niet nie не pas');
 /** Each of these says "with tax" by itself. */
 const TAXED = words('ttc tvac ivato ivati incgst incvat inclvat');
+/** Spellings that would fall apart, or mean the opposite, when taken word by word. */
+const SPELLINGS: [RegExp, string][] = [
+  [/\b([a-z])\.([a-z])\.(?:([a-z])\b)?/gi, '$1$2$3 '],
+  [/\bw\/o\b/gi, 'without '],
+  [/\bw\/|\bafter(?= (?:tax|vat|gst))|\bs(?= dph)/gi, 'with '],
+];
 const GROSS = /^(?:gross$|brut$|bruts$|brutt?o|lord[oi]$)/;
 const NAMED_RATE = /(\d{1,2}(?:[.,]\d{1,3})?) ?%/;
 /** How many words away from the tax's name "including" may stand. */
@@ -29,11 +35,16 @@ const HIGHEST_RATE = 30;
 
 /** What a header or a title says of the tax in prices, if anything. */
 export function taxIn(text: string): 'included' | 'excluded' | null {
-  const all = wordsOf(text);
+  const all = wordsOf(SPELLINGS.reduce((plain, [from, to]) => plain.replace(from, to), text));
   if (all.some((word) => TAXED.has(word))) return 'included';
   if (all.some((word) => /^(?:ht|htva|puht|pvht|exgst|exvat)$/.test(word))) return 'excluded';
-  const tax = all.findIndex((word) => TAXES.has(word));
-  for (let distance = 1; tax >= 0 && distance <= REACH; distance++) {
+  const said = all.map((word, at) => (TAXES.has(word) ? saidAround(all, at) : null));
+  return said.find(Boolean) ?? null;
+}
+
+/** By the nearest word to the tax's name that says anything. */
+function saidAround(all: string[], tax: number) {
+  for (let distance = 1; distance <= REACH; distance++) {
     for (const at of [tax - distance, tax + distance]) {
       if (EXCLUDING.has(all[at] ?? '')) return 'excluded';
       if (!INCLUDING.has(all[at] ?? '')) continue;
@@ -52,7 +63,11 @@ export function findTaxNotice(header: string, notes: readonly string[]): TaxNoti
     const [, digits] = NAMED_RATE.exec(text) ?? [];
     return { kind, text, rate: digits ? percentOf(digits.replace(',', '.')) : null };
   };
-  const saidIn = [header, ...notes].find(taxIn);
+  // Of notes that disagree, one may be about delivery or a single item. Asking is the safe side.
+  const told = notes.filter((note) => taxIn(note) && !isAboutDelivery(note));
+  const saidIn = taxIn(header)
+    ? header
+    : (told.find((note) => taxIn(note) === 'included') ?? told[0]);
 
   if (saidIn !== undefined)
     return taxIn(saidIn) === 'included' ? notice('taxIncluded', saidIn) : null;

@@ -151,7 +151,7 @@ interface Look {
 function lookOf(cell: Cell | undefined, text: string, mayBeUnit: boolean): Look {
   const isShort = text.length < LONGEST_CODE;
   const value = isShort ? roughNumber(cell) : null;
-  const isCode = isShort && CODE.test(text);
+  const isCode = isShort && CODE.test(text) && !text.endsWith('%');
   if (value !== null) {
     return { kind: 'numbers', value, isMoney: value % 1 !== 0 || MONEY.test(text), isCode };
   }

@@ -22,6 +22,11 @@ const WORD = /[a-z\u0370-\u052f\u0620-\u064a\u0e00-\u0e7f\u1100-\u11ff\u3040-\u9
 const CURRENCY_ALONE = /[€$£₽₺]|^\W*(?:eur|euros?|usd|gbp|chf|pln)\W*$/i;
 const NUMBERS_IT = /^(?:n|no|numero|code|codigo|id) | (?:no|nr|number|code|id)$/;
 const IN_PERCENT = /(?:^|[^\d ]) ?%/;
+const IN_CENTS = /\((?:p|ct)\)|¢/;
+/** "Discount off list price" is a discount, where "discount price" is a price. */
+const TAKEN_FROM = /\s(?:off|on|from|sobre|sur|auf|vom|su|sul|op)\s/i;
+/** Without the percent sign, these head a description or a remark. */
+const DISCOUNT_IN_SHORT = /^\W*(?:desc|rem|less)\W*\d?\W*$/i;
 const MEANINGS = Object.keys(HEADER_WORDS) as Meaning[];
 
 /** Lower-case words without accents, digits or punctuation. "UnitCost" is two. */
@@ -96,6 +101,7 @@ function longestPhrase(words: string[], at: number): { meanings: Meaning[]; leng
 function mainMeaning(all: Meaning[], header: string): Meaning | null {
   const has = (...meanings: readonly Meaning[]) => meanings.some((each) => all.includes(each));
   const main = MEANINGS.find((meaning) => has(meaning));
+  if (header.includes('%') && DISCOUNT_IN_SHORT.test(header)) return 'discount';
   if (main === undefined || main === 'filler') return CURRENCY_ALONE.test(header) ? 'price' : null;
   if (MARKS.includes(main)) return null;
   if (has('maker') && !has('price', 'cost', 'amount', 'description', 'barcode')) {
@@ -105,6 +111,8 @@ function mainMeaning(all: Meaning[], header: string): Meaning | null {
   if (main === 'amount' && has('quantity')) return 'quantity';
   // "Total unit cost" is a total of parts, not of several units.
   if (main === 'amount' && has('unit', 'single') && has('price', 'cost')) return 'price';
+  if (main === 'price' && IN_CENTS.test(header)) return 'cents';
+  if (main === 'price' && all[0] === 'discount' && TAKEN_FROM.test(header)) return 'discount';
   if (main === 'price' && IN_PERCENT.test(header) && !has(...QUALIFIERS)) return 'detail';
   // "Incl. VAT" heads a price, and "VAT" its rate.
   if (main === 'tax' && has('net', 'gross')) return 'price';
@@ -115,4 +123,13 @@ function mainMeaning(all: Meaning[], header: string): Meaning | null {
 /** "Net" may mean without tax or after the discount. "Ex VAT" is not in doubt, and is not this. */
 export function saysNet(header: string): boolean {
   return wordsOf(header).some((word) => /^net(?:t?$|t?o)/.test(word));
+}
+
+/** "Delivery £25 plus VAT" says nothing of the list's prices. */
+export function isAboutDelivery(note: string): boolean {
+  const start =
+    /^(?:deliver|carriage|shipping|freight|liefer(?:ung|k)|versand|fracht|livraison|portes|trasporto|frete)/;
+  return (
+    start.test(wordsOf(note)[0] ?? '') && /\d/.test(note) && !/\b(?:prices|preise)\b/i.test(note)
+  );
 }

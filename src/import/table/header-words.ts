@@ -5,7 +5,7 @@
  * price, "total price" an amount and "price date" neither.
  */
 export const HEADER_WORDS = {
-  currency: `currency, ccy, moneda, divisa, devise, währung, valuta, moeda, waluta, валюта, para birimi,
+  currency: `currency, curr, cur, ccy, moneda, divisa, devise, währung, valuta, moeda, waluta, валюта, para birimi,
     döviz`,
   taxRate: `vat rate, tax rate, gst rate, taux tva, taux de tva, tipo iva, tipo de iva, aliquota,
     aliquota iva, taxa iva, taxa de iva, steuersatz, mwst satz, ust satz, btw tarief, stawka vat,
@@ -47,12 +47,15 @@ export const HEADER_WORDS = {
   minQuantity: `min qty, minimum qty, min quantity, minimum quantity, moq, from, break, ab, abmenge,
     staffel, staffelmenge, mindestmenge, cantidad mínima, desde, a partir de, quantité minimum,
     quantité minimale, qté min, qté mini, quantità minima, quantidade mínima, vanaf, od ilości`,
-  discount: `discount, discounts, discount rate, disc, off, descuento, dto, dcto, remise, rabatt, rabattsatz,
-    sconto, desconto, korting, rabat, upust, скидка, iskonto`,
+  discount: `discount, discounts, discount rate, disc, off, descuento, dto, dcto, bonif, bonificación, remise, rabais,
+    *rabatt, rabattsatz, rab, *nachlass, sconto, sconti, sc, desconto, *korting, rabat, upust, скидка, знижка,
+    iskonto, indirim, sleva, zľava, popust, kedvezmény, reducere, alennus, έκπτωση, diskon`,
   /** What a list price is multiplied by, as American suppliers state a discount. */
-  multiplier: 'multiplier, mult',
-  tax: 'vat, tax, taxes, gst, hst, iva, tva, mwst, ust, btw, ндс, kdv',
-  detail: `margin, markup, margen, marge, weight, peso, poids,
+  multiplier: `multiplier, mult, net factor, multiplicador, multiplicateur, multiplikator, nettofaktor,
+    rabattfaktor`,
+  tax: 'vat, tax, taxes, gst, hst, iva, tva, mwst, ust, btw, ндс, kdv, dph, mva, moms',
+  detail: `margin, markup, profit, waste, wastage, merma, verschnitt, marża, ricarico, margem, aufschlag,
+    margen, marge, weight, peso, poids,
     gewicht, waga, вес, ağırlık, length, width, height, thickness, size, colour, color, stock, bestand,
     остаток, brand, marca, marque, factor, faktor, consumption, rendimiento, year, page`,
   remark:
@@ -127,9 +130,9 @@ export const HEADER_WORDS = {
   /** These three mark the parts of a price. */
   plant: `equipment, equip, plant, subcontract, subcontractor, other, gerät*, sonstiges, maquinaria,
     equipo, matériel, noli, attrezzature, equipamento, materieel, sprzęt`,
-  supply: `material, materials, supply, materiales, suministro, matériaux, fourniture, materiali,
+  supply: `material, materials, mat, supply, materiales, suministro, matériaux, fourniture, materiali,
     fornitura, materiaal, materiał, материал, материалы, материалов, malzeme, anyag`,
-  labour: `labor, labour, install, installation, fixing, mano de obra, main d oeuvre, pose, lohn*, montage,
+  labour: `labor, labour, lab, m o, install, installation, fixing, mano de obra, main d oeuvre, pose, lohn*, montage,
     manodopera, posa, mão de obra, arbeid, robocizna, работ, работа, работы, монтаж, işçilik, montaj, díj`,
   /** Words that change nothing. */
   filler:

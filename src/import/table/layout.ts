@@ -28,10 +28,12 @@ export class Layout<Role extends string = CommonRole> {
   /** Where a further header has put the first one's columns. */
   private moved: Map<ColumnProfile, number> | undefined;
 
+  /** `usualBasis` holds where the price's header names none. */
   constructor(
     readonly table: Table,
     private readonly roles: readonly (Role | CommonRole)[],
     private readonly columns: Partial<Record<Role | CommonRole, Found>>,
+    private readonly usualBasis = '',
   ) {
     const { header, sheet } = table;
     this.placeRoles();
@@ -49,7 +51,7 @@ export class Layout<Role extends string = CommonRole> {
   pricedUnit(cells: Cell[], unit: string): string {
     const { priceBasis, packSize, price } = this.at;
     const inCell = basisInCell(cells[price]);
-    let basis = inCell || this.basis;
+    let basis = inCell || this.basis || this.usualBasis;
     if (priceBasis !== NO_COLUMN) basis = cellText(cells[priceBasis]) || inCell;
     else if (this.isPricedByPack && !isPackage(unit)) basis = cellText(cells[packSize]);
     if (basis === '' || NOT_MANY.test(basis) || unit.startsWith(basis)) return unit;

@@ -97,6 +97,7 @@ function isParent({ code, text }: OutlineRow, next: NextRow, isNested: boolean):
   if (next.isItem) {
     const isSentence = words > 2 || (isNested && isAbove);
     if (isOnlySize(next.text) || (isSentence && continues(next.text))) return true;
+    if (continues(next.text) && PREPOSITION.test(next.text)) return true;
     if (text.endsWith(':') && words > 3) return true;
     const isLettered = /(?:^|[^a-z])[a-z]\W?$/.test(next.code);
     if (isSentence && isAbove && (isLettered || PREPOSITION.test(next.text))) return true;

@@ -8,6 +8,14 @@ import { wordsOf } from './header-meaning';
 /** "Per", "Price per" or "Price unit". Its contents tell whether it is itself the price. */
 const ENDS_IN_PER = /(?:^|[^a-z])(?:per|pro|je|par|por)\W*$|^(?:price|rate|cost).?(?:unit|uom)$/i;
 const PER_MANY = /(?:(?:^|\D)\/|\b(?:per|pro|je|par|por|les|x)|за) ?(1[., ]?000|100|10)(?!\d)/i;
+/** Any other number is a count only where no measure follows: "per 500", but not "per 25 kg bag". */
+const PER_COUNT =
+  /\b(?:per|pro|je|par|por) ([1-9]\d{1,2}|[1-9]000)(?: ?(?:pcs|pieces|units|stk?|stück|uds))?\W*$/i;
+const PER_THOUSAND =
+  /(?:\/|\b(?:per|pro|je|par|por|le|al|el) )(?:thousand|tausend|mille|millar|milheiro)\b/i;
+const PER_HUNDRED = /(?:\/|\b(?:per|pro|je) )(?:hundred|hundert)\b/i;
+const ABOUT_ALL_PRICES =
+  /^\W*(?:(?:all|alle|tous|todos|tutti) (?:\w{1,3} )?)?(?:prices|preise|precios|prix|prezzi|preços|prijzen) (?:are |sind )?(?:per|pro|je|par|por) /i;
 
 function saysPer(column: ColumnProfile): boolean {
   const { meaning, header } = column;
@@ -35,7 +43,14 @@ export function findPriceBasis(free: ColumnProfile[]): ColumnProfile | undefined
 
 /** The 100 of "Price per 100", or the empty string. */
 export function basisInHeader(header: string): string {
-  return PER_MANY.exec(header)?.[1]?.replace(/\D/, '') ?? '';
+  if (PER_THOUSAND.test(header)) return '1000';
+  if (PER_HUNDRED.test(header)) return '100';
+  return (PER_MANY.exec(header) ?? PER_COUNT.exec(header))?.[1]?.replace(/\D/, '') ?? '';
+}
+
+/** The 100 of a title such as "All prices are per 100", or the empty string. */
+export function basisInNotes(notes: readonly string[]): string {
+  return basisInHeader(notes.find((note) => ABOUT_ALL_PRICES.test(note)) ?? '');
 }
 
 /** The end of "650.00 /1000" or "4.50 per 100". */

@@ -15,10 +15,12 @@ export function questionText(question: Question, { t, format }: Locale, own = ''
         was: question.was,
       });
     case 'discountTaken':
-      return t('import.question.discountTaken', {
-        price: question.price,
-        discount: question.discount.header,
-      });
+    case 'ownDiscount': {
+      const { kind, discount, sheet } = question;
+      const price = kind === 'discountTaken' ? question.price : '';
+      const text = t(`import.question.${kind}`, { price, discount: discount.header });
+      return sheet ? `${t('pricelists.preview.onSheet', { sheet: sheet.name })}. ${text}` : text;
+    }
     case 'decimal': {
       const { row, text, readings } = question;
       const [point, comma] = [readings['.'], readings[',']].map((digits) =>

@@ -66,12 +66,20 @@ function useAnswers(draft: Draft, question: Question): ButtonProps[] {
       ];
     }
     case 'discountTaken':
+    case 'ownDiscount': {
+      const { kind, discount, sheet } = question;
+      const taking = (isTakenOff: boolean) =>
+        sheet
+          ? { sheetDiscounts: { ...choices.sheetDiscounts, [sheet.key]: isTakenOff } }
+          : { columns: { ...choices.columns, discount: isTakenOff ? discount : null } };
       return [
-        answer(t('import.answer.alreadyOff'), { columns: { ...choices.columns, discount: null } }),
-        answer(t('import.answer.takeOff'), {
-          columns: { ...choices.columns, discount: question.discount },
-        }),
+        answer(
+          t(`import.answer.${kind === 'ownDiscount' ? 'leavePrices' : 'alreadyOff'}`),
+          taking(false),
+        ),
+        answer(t('import.answer.takeOff'), taking(true)),
       ];
+    }
     case 'decimal':
       return (['.', ','] as const).map((decimalMark) => {
         const value = question.readings[decimalMark].replace('.', format.decimalMark);
