@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useMemo, useState } from 'react';
 
 import { useNavigator } from '@/data/navigation';
+import { partsInForce } from '@/domain/documents/document';
 import type { Edit } from '@/domain/documents/edits';
 import { takesDiscount } from '@/domain/documents/kinds';
 import { amountRule } from '@/domain/numbers/number-rules';
@@ -36,6 +37,8 @@ export const AgreeScreen = withEditableDocument(function Agree({ open, state }) 
   }, [wanted, pricing, header, document]);
   const full = money(undiscountedTotal(pricing, header));
 
+  const partNames = partsInForce(header).map(({ name }) => name);
+
   if (!takesDiscount(header)) throw new StoreError('notFound');
 
   function finish(edit: Edit) {
@@ -68,7 +71,9 @@ export const AgreeScreen = withEditableDocument(function Agree({ open, state }) 
         optional
         label={
           header.chargesTax
-            ? t('agree.totalWithTax', { tax: format.taxName(header.taxName) })
+            ? t('agree.totalWithTax', {
+                tax: format.taxName(partNames.join(' + ') || header.taxName),
+              })
             : t('agree.total')
         }
         hint={t('agree.undiscounted', { total: full })}
