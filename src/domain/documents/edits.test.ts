@@ -69,6 +69,8 @@ test.each([
 test('a section changes level with all that is in it', () => {
   expect(after(nestSection('B', 1), 'A(a)B(bC(c))D')).toBe('A(aB(bC(c)))D');
   expect(after(nestSection('B', 0), 'A(aB(b))D')).toBe('A(a)B(b)D');
+  expect(after(nestSection('B', 0), 'X(B(b)C(c)D(d))%')).toBe('X(C(c)D(d))B(b)%');
+  expect(after(nestSection('C', 1), 'A(B(C(c)D(d))E)')).toBe('A(B(D(d))C(c)E)');
 });
 
 test('closing overheads never become part of an alternative', () => {

@@ -153,7 +153,10 @@ export function possibleParents(lines: readonly Line[], index: number): Section[
   return parents.slice(0, SECTION_LEVELS - levels);
 }
 
-/** Moves a section, with all that is in it, to another level where it stands. */
+/**
+ * Moves a section, with all that is in it, to another level. It goes below a section that it leaves, or
+ * the rest of that one would become part of it.
+ */
 export function withSectionAtDepth(
   lines: readonly Line[],
   id: string,
@@ -161,12 +164,19 @@ export function withSectionAtDepth(
 ): readonly Line[] {
   const section = outline(lines).sections.get(lines.findIndex((line) => line.id === id));
   if (!section) return lines;
-  const isInside = (at: number) => at >= section.index && at < section.end;
-  return withClosingPercentFreed(
-    lines.map((line, at) =>
-      isInside(at) ? atDepth(line, line.depth - section.depth + depth) : line,
-    ),
-  );
+  const { index, end } = section;
+  const moved = lines
+    .slice(index, end)
+    .map((line) => atDepth(line, line.depth - section.depth + depth));
+  let left = section;
+  while (left.parent && left.depth > depth) left = left.parent;
+  const to = Math.max(end, Math.min(left.end, closingStart(lines)));
+  return withClosingPercentFreed([
+    ...lines.slice(0, index),
+    ...lines.slice(end, to),
+    ...moved,
+    ...lines.slice(to),
+  ]);
 }
 
 /** Overheads at the end belong to the whole job, and must not be dropped with an alternative above them. */

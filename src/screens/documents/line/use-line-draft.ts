@@ -50,7 +50,9 @@ export function useLineDraft({ open, state }: DocumentProps, { lineId, kind, pla
   const allowLeaving = useLeaveGuard(isIncomplete && (hasInvalid || stored !== found), {
     onDiscard() {
       open.discardInvalidText(lineId);
-      open.edit(found ? changeLine(lineId, fieldsOf(found)) : removeLine(lineId));
+      if (!found) return open.edit(removeLine(lineId));
+      // A heading that went back to its old level by itself would leave its lines behind.
+      open.edit(changeLine(lineId, { ...fieldsOf(found), depth: line.depth }));
     },
   });
 
