@@ -138,5 +138,5 @@ test('an estimate that was only tried out can be brought back', async () => {
   expect(await store.write(removeSamples)).toEqual([]);
   expect(await store.read(listDeletions)).toMatchObject([{ kind: 'estimate', name: project.name }]);
   await loadSamples();
-  expect(await column('SELECT number FROM documents')).toEqual(['SAMPLE 2']);
+  expect(await column('SELECT number FROM documents')).toEqual(['SAMPLE/2']);
 });

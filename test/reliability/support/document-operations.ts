@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import { addLines, changeHeader, changeLine, moveLine, removeLine } from '@/domain/documents/edits';
 import { lineFromItem } from '@/domain/documents/item-lines';
 import { KINDS } from '@/domain/documents/kinds';
+import { newLine } from '@/domain/documents/line';
 import { addByHand } from '@/domain/ordering/choices';
 import { materialOf } from '@/domain/ordering/material';
 import { creditableLines, creditLines } from '@/domain/pricing/credits';
@@ -96,6 +97,22 @@ async function printableOf(store, id, changes) {
   return buildPrintable({ header: { ...header, ...changes }, lines }, context, english);
 }
 
+/** Chance alone seldom gets as far as credits and orders for extra work. */
+async function signJobWithExtra(tx, projectId, material) {
+  const work = newLine(tx.newId(), { description: 'Tiling', quantity: 9_000, unitPrice: 100_300 });
+  const id = await createDocument(tx, { projectId, kind: 'estimate', title: 'Hall' }, [work]);
+  for (const status of ['sent', 'accepted']) await changeStatus(tx, id, status);
+  const extra = await getDocument(tx.db, await createExtraWork(tx, id, 'More'));
+  const [credit] = creditLines(
+    await getCreditBasis(tx.db, id),
+    new Map([[work.id, 1_000]]),
+    tx.newId,
+  );
+  const added = [lineFromItem(tx.newId(), material), { ...credit, rounding: -1 }];
+  await saveDocument(tx, extra, addLines(added)(extra));
+  await makeOrderLists(tx, extra.header.id);
+}
+
 export const DOCUMENT_OPERATIONS = {
   'create a document'({ r, model }) {
     const projectId = anyId(r, model.projects);
@@ -148,9 +165,7 @@ export const DOCUMENT_OPERATIONS = {
     const basis = await store.read(getCreditBasis, header.parentId);
     const dropped = r.pick(creditableLines(basis).filter(({ remaining }) => remaining > 0));
     const quantities = dropped && new Map([[dropped.line.id, r.int(1, dropped.remaining)]]);
-    // Chance seldom credits all of a job, which is when a credit has a rounding.
-    const rounded = (credit) => ({ ...credit, rounding: credit.rounding || r.pick([0, -1]) });
-    return quantities && addLines(creditLines(basis, quantities, newId).map(rounded));
+    return quantities && addLines(creditLines(basis, quantities, newId));
   }, isExtra),
 
   async 'change a status'({ r, model, store, tables }) {
@@ -196,6 +211,13 @@ export const DOCUMENT_OPERATIONS = {
       mayRefuse: involvesExtras(model, id),
       effect: (next) => (next.documents[id].status = 'accepted'),
     };
+  },
+  async 'sign a job, and order for its extra work'(user) {
+    const projectId = anyId(user.r, user.model.projects);
+    const material = await pickItem(user, 'material');
+    return (
+      projectId && material && { run: [signJobWithExtra, projectId, material], effect: 'adds' }
+    );
   },
   'add extra work'({ r, model }) {
     const id = anyId(r, model.documents, ({ status }) => status === 'accepted');
