@@ -4,6 +4,7 @@ import type { Row } from '@/spreadsheet/read/cells';
 
 import { type ColumnProfile, columnsOf } from '../table/column-profile';
 import { createCurrencyReader, type Currencies, currenciesInWords } from '../table/currencies';
+import { saysNet } from '../table/header-meaning';
 import type { Layout } from '../table/layout';
 import { nearestPrice } from '../table/number-column';
 import type { ColumnRole } from './choices';
@@ -25,6 +26,21 @@ export interface ConversionTerms {
   taxIncluded: Percent;
   /** Of the business's currency. */
   decimals: number;
+}
+
+/** Whether a further table's price differs in tax, currency or discount from the first, whose terms are used. */
+export function statesOtherTerms(header: string, table: PriceTable, own: string | undefined) {
+  const { price, discount, fullPrice } = table.columns;
+  const first = price?.column.header ?? '';
+  if (header === first) return false;
+  const [tax, currencies] = [taxIn(header), currenciesInWords(header)];
+  const usual = [currenciesInWords(first), currencyInNotes(table.notes), own ? [own] : currencies];
+  const expected = usual.find(({ length }) => length > 0) ?? [];
+  return (
+    (tax !== null && (tax === 'included') !== (table.taxNotice !== null)) ||
+    (currencies.length > 0 && !currencies.some((code) => expected.includes(code))) ||
+    (discount !== undefined && !fullPrice && saysNet(header) !== saysNet(first))
+  );
 }
 
 const FIGURES: readonly ColumnRole[] = ['price', 'fullPrice', 'cost', 'labour', 'material'];

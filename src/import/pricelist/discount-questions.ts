@@ -1,7 +1,12 @@
 import { type ColumnProfile, columnsOf, sure } from '../table/column-profile';
 import { isInUse } from '../table/table';
 import type { ColumnChoice, ImportChoices } from './choices';
-import { findUnknownPercentages, isDoubtful, mayBeDiscounted } from './discounts';
+import {
+  findUnknownPercentages,
+  isDoubtful,
+  mayBeDiscounted,
+  mayFollowOtherPrice,
+} from './discounts';
 import { isSameHeader } from './find-columns';
 import type { DiscountQuestion } from './preview-types';
 import type { PriceTable, SheetsFound } from './sheets';
@@ -47,7 +52,8 @@ function doubtAbout(
   }
   if (!isInUse(table, discount.column)) return null;
   const asked = { discount: named(discount.column) };
-  if (mayBeDiscounted(price.column))
+  const figures = table.profiles.filter((it) => !table.breaks.some((step) => step.price === it));
+  if (mayBeDiscounted(price.column) || mayFollowOtherPrice(price.column, figures))
     return { kind: 'discountTaken', price: price.column.header, ...asked };
   return isDoubtful(discount, table.profiles) ? { kind: 'ownDiscount', ...asked } : null;
 }

@@ -26,6 +26,8 @@ const NET = /^(?:n|net|nett|netto|neto|nto|líquido)\.?$/i;
 const CONDITIONAL =
   /\b(?:m[aá]x|up to|bis |hasta|jusqu|pal+[eé]|bulk|volum|qty|quanti|cantidad|mengen|staffel|cash|settlement|prompt|pronto|early)|\d ?\+(?! ?\d)|(?:from|ab|desde|dès|>) ?\d/i;
 const MOST_COMPARED = 8;
+/** Wide enough for a price that is rounded, or one that has tax in it. */
+const ROUGHLY = 0.25;
 
 /** What a discount cell makes of a price. `net` is a price that the supplier allows no discount on. */
 export type Discount = ((price: Fraction) => Fraction) | 'none' | 'net' | 'unclear';
@@ -56,12 +58,15 @@ function claimOf(column: ColumnProfile): number {
   return 4 * Math.sign(column.filled) - 2 * Number(isConditional) - Number(statesAmounts(column));
 }
 
-/** A discount that may not be the user's: it has a condition, or another has as good a claim. */
+/** A discount that may not be the user's: it has a condition or a rival, or is a "Cut off". */
 export function isDoubtful(found: Found, all: ColumnProfile[]): boolean {
   const { column } = found;
   const isRival = (other: ColumnProfile) =>
     !columnsOf(found).includes(other) && !holdsGroups(other) && claimOf(other) === claimOf(column);
-  return CONDITIONAL.test(column.header) || headed(all, column.meaning.main).some(isRival);
+  const isOtherOff = !column.meaning.complete && /^\w+\W+off$/i.test(column.header);
+  return (
+    isOtherOff || CONDITIONAL.test(column.header) || headed(all, column.meaning.main).some(isRival)
+  );
 }
 
 /** Percentages under a header that we don't know may be a discount, in any language. */
@@ -108,13 +113,32 @@ export function mayBeDiscounted(price: ColumnProfile): boolean {
   return mentions(price, 'paid') || saysNet(price.header);
 }
 
+/** Whether the discount may belong to a dearer column, although the figures do not quite add up. */
+export function mayFollowOtherPrice(price: ColumnProfile, all: ColumnProfile[]): boolean {
+  if (mentions(price, 'listed')) return false;
+  const others = headed(figuresAmong(all), 'price').filter(
+    (other) =>
+      !mentions(other, 'former') &&
+      (mentions(other, 'listed', 'nominal') || taxIn(other.header) !== 'included') &&
+      other.values.some((value, at) => value !== null && value > valueOf(price, at)),
+  );
+  return others.some(
+    (other) => mentions(other, 'listed') || isDiscounted(other, price, all, ROUGHLY),
+  );
+}
+
 function figuresAmong(columns: ColumnProfile[]): ColumnProfile[] {
   return headed(columns, 'price', 'cost', null)
     .filter(({ numbers }) => numbers > 0.5)
     .slice(0, MOST_COMPARED);
 }
 
-function isDiscounted(list: ColumnProfile, net: ColumnProfile, columns: ColumnProfile[]): boolean {
+function isDiscounted(
+  list: ColumnProfile,
+  net: ColumnProfile,
+  columns: ColumnProfile[],
+  tolerance?: number,
+): boolean {
   const found = list !== net && findDiscount(columns);
   if (!found) return false;
   const readers = columnsOf(found).map((column) => [column, createDiscountReader(column)] as const);
@@ -126,7 +150,7 @@ function isDiscounted(list: ColumnProfile, net: ColumnProfile, columns: ColumnPr
     }, full);
     return left === full ? 0 : Number(left.numerator) / Number(left.denominator);
   };
-  return holds(net, expected, { least: 1 });
+  return holds(net, expected, { least: 1, tolerance });
 }
 
 function statesAmounts({ header, meaning }: ColumnProfile): boolean {

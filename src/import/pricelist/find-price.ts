@@ -30,7 +30,14 @@ export function findPrice(
   const blank = headed(free, 'price', 'cost').find(hasNoFigures);
   // A catalogue may have costs and no prices; a cost is private and must not stand in for them.
   const mayUseCost = kind !== 'product' || blank?.meaning.main !== 'price';
-  const named = prices.length === 0 && mayUseCost ? headed(perUnit, 'cost') : prices;
+  const costs = headed(perUnit, 'cost');
+  // A merchant's "Your cost" beside the list price is what the builder pays.
+  const paid = costs.filter(
+    (cost) =>
+      kind !== 'service' && !partOf(cost) && (kind === 'material' || mentions(cost, 'paid')),
+  );
+  const isOnlyListed = paid.length > 0 && prices.every((price) => mentions(price, 'listed'));
+  const named = prices.length === 0 ? (mayUseCost ? costs : prices) : isOnlyListed ? paid : prices;
   const column = preferred(named);
   if (column) {
     if (isIncomplete(column, named, all)) return undefined;

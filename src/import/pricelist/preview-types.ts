@@ -15,6 +15,7 @@ export type RejectReason =
   | 'unknownUnit'
   | 'noPrice'
   | 'noFirstPrice'
+  | 'otherTerms'
   | 'unclearDiscount'
   | 'noRate'
   | 'errorCell'

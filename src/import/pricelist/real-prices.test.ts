@@ -42,6 +42,12 @@ describe('a discount', () => {
     ['List price;Discount off list price', ['10;45%', '10;30%'], ['5.50', '7.00']],
     ['Price;Pallet discount;Discount', ['10;60;45'], ['5.50']],
     ['Price;Waste %', ['10;5'], ['10.00']],
+    ['Price;Disc. Grp', ['10;12'], ['10.00']],
+    ['Preis;Rabatt-Gruppe', ['10;12'], ['10.00']],
+    ['Prezzo;Cod. sconto', ['10;12'], ['10.00']],
+    ['Price;Category discount', ['10;45'], ['5.50']],
+    ['List price;Your cost', ['10;5.50'], ['5.50']],
+    ['Price ex VAT;Price inc VAT;Discount', ['10;12;10'], ['9.00']],
     ['RRP;Trade price;Discount', ['20;10;5', '30;20;10'], ['9.50', '18.00']],
     [
       'List price;Discount;Net price',
@@ -73,6 +79,9 @@ describe('a discount', () => {
 
   test.each([
     ['Net price;Discount', '10;45', 'discountTaken'],
+    ['List price;Discount;Price', '20;45;10', 'discountTaken'],
+    ['RRP inc VAT;Discount;Trade ex VAT', '21.80;45;10', 'discountTaken'],
+    ['Price;Cut off', '10;45', 'ownDiscount'],
     ['Price;Terms', '10;45%', 'ownDiscount'],
     ['Price;Afslag %', '10;45', 'ownDiscount'],
     ['Price;Max discount', '10;45', 'ownDiscount'],
@@ -180,6 +189,17 @@ test("a percent item's figure has neither tax nor currency to take out", async (
     { currency: 'GBP' },
   );
   expect(pricesOf(result)).toEqual(['8.00', '5.00']);
+});
+
+test.each([
+  ['Price ex VAT', 'Price inc VAT'],
+  ['Price GBP', 'Price EUR'],
+  ['List price;Discount', 'Net price;Discount'],
+])('under %s, a further table headed %s is rejected and not misread', async (first, second) => {
+  const cells = first.includes(';') ? '10;40' : '10';
+  const file = [first, second, first].map((headers) => bricks(headers, cells)).join('\n');
+  const { accepted, rejected } = await preview(file, MATERIAL, { currency: 'GBP' });
+  expect([accepted.length, reasonsOf(rejected)]).toEqual([2, ['4 otherTerms']]);
 });
 
 test('a row of notes under the header and a total at the foot change nothing', async () => {
@@ -309,6 +329,11 @@ describe('a unit', () => {
     ['m2,do.,-do-,kg,〃,idem', 'm2,m2,m2,kg,kg,kg'],
   ])('among %s is read as %s', async (written, read) => {
     expect(await unitsOf(listOf(...written.split(',')))).toBe(read);
+  });
+
+  test('is a hundred in a chapter that says so, and only there', async () => {
+    const file = 'Item;Unit;Price\nScrews (price per 100);;\nScrew;each;4\nDoors;;\nDoor;each;90';
+    expect(await unitsOf(file)).toBe('100 each,u');
   });
 
   test('M beside EA is a thousand to an American, and a metre to others', async () => {

@@ -5,12 +5,12 @@ import type { Cell, Row } from '@/spreadsheet/read/cells';
 import { filledTexts, hasLetter, NO_COLUMN } from '../table/cell-kind';
 import { Layout } from '../table/layout';
 import { headsRows, type NextRow, Outline } from '../table/outline';
-import { basisInNotes } from '../table/price-basis';
+import { basisInHeading, basisInNotes } from '../table/price-basis';
 import { hasUnitAside, isShifted } from '../table/shifted-row';
 import { isTotalRow } from '../table/total-row';
 import { isDitto, isPackage } from '../table/trade-units';
 import { COLUMN_ROLES, type ColumnRole } from './choices';
-import { PriceFault } from './conversion';
+import { PriceFault, statesOtherTerms } from './conversion';
 import type { AcceptedRow, RejectReason, SkipReason } from './preview-types';
 import { PriceReader, type Prices } from './price-reader';
 import { Tiers } from './quantity-breaks';
@@ -35,6 +35,9 @@ export class RowReader {
   private readonly tiers: Tiers;
   /** Of the item above, which a ditto mark or a further quantity break repeats. */
   private above: Names = { code: '', description: '', unit: '' };
+
+  private chapter = { name: '', basis: '' };
+  private hasOtherTerms = false;
 
   /** `sheet` is the table's name, where several are read as one list. */
   constructor(
@@ -68,6 +71,7 @@ export class RowReader {
     if (description === '') return this.reject(row, 'noDescription');
     if (this.layout.width !== undefined && this.isOutOfLine(cells, unitText))
       return this.reject(row, 'extraCells');
+    if (this.hasOtherTerms) return this.reject(row, 'otherTerms', this.layout.furtherHeader);
     if (isFaulty) return this.reject(row, prices.reason, prices.column);
     if (!isPriced && choices.kind !== 'product') return this.reject(row, 'noPrice');
     if (unitText === '') return this.reject(row, 'noUnit');
@@ -76,7 +80,7 @@ export class RowReader {
       if (error) return this.reject(row, 'errorCell', error);
     }
 
-    const spelling = this.layout.pricedUnit(cells, unitText);
+    const spelling = this.layout.pricedUnit(cells, unitText, this.chapterBasis());
     const unit = units.resolve(spelling);
     if (unit === null) return this.reject(row, 'unknownUnit', spelling);
 
@@ -86,7 +90,8 @@ export class RowReader {
 
     const hasPack = at.packSize !== NO_COLUMN && spelling === unitText;
     // The file counts pieces, where the item's unit may be "100 pcs".
-    const basis = spelling.endsWith(` ${unitText}`) ? Number(/^\d+(?= )/.exec(spelling) ?? 1) : 1;
+    const isMultiple = spelling !== unitText && spelling.endsWith(` ${unitText}`);
+    const basis = isMultiple ? Number(/^\d+(?= )/.exec(spelling) ?? 1) : 1;
     if (basis > 1)
       prices.breaks = prices.breaks.map((step) => ({
         ...step,
@@ -118,6 +123,12 @@ export class RowReader {
     const isBreak = at.minQuantity !== NO_COLUMN && this.tiers.join(item, prices, basis);
     if (isBreak) this.note(row, 'quantityBreak');
     else this.reading.accepted.push(item);
+  }
+
+  private chapterBasis(): string {
+    const name = this.outline.chapter;
+    if (name !== this.chapter.name) this.chapter = { name, basis: basisInHeading(name) };
+    return this.chapter.basis;
   }
 
   /** The row's code, description and unit, with what it leaves to the row above filled in. */
@@ -178,7 +189,11 @@ export class RowReader {
       (hasFigure && /\d/.test(code)) || (unit !== '' && this.reading.units.hasMet(unit));
     if (isItem && description !== '') return false;
     if (RULE.test(description) && filledTexts(cells).every((text) => RULE.test(text))) return true;
-    if (this.layout.takeHeader(cells)) return this.note(row, 'repeatedHeader');
+    if (this.layout.takeHeader(cells)) {
+      const { own } = this.reading.exchange;
+      this.hasOtherTerms = statesOtherTerms(this.layout.furtherHeader, this.table, own);
+      return this.note(row, 'repeatedHeader');
+    }
     if (unit === '' && isTotalRow(cells, this.layout.at)) return this.note(row, 'total');
     if (unit !== '' || hasFigure || prices instanceof PriceFault) return false;
 

@@ -27,6 +27,8 @@ const IN_CENTS = /\((?:p|ct)\)|¢/;
 const TAKEN_FROM = /\s(?:off|on|from|sobre|sur|auf|vom|su|sul|op)\s/i;
 /** Without the percent sign, these head a description or a remark. */
 const DISCOUNT_IN_SHORT = /^\W*(?:desc|rem|less)\W*\d?\W*$/i;
+/** Beside the word for a discount, these head its group, which may well be a number. */
+const GROUP = /^(?:gr|grp|cat|band|type|key|klasse|classe?|tipo)$/;
 const MEANINGS = Object.keys(HEADER_WORDS) as Meaning[];
 
 /** Lower-case words without accents, digits or punctuation. "UnitCost" is two. */
@@ -114,10 +116,24 @@ function mainMeaning(all: Meaning[], header: string): Meaning | null {
   if (main === 'price' && IN_CENTS.test(header)) return 'cents';
   if (main === 'price' && all[0] === 'discount' && TAKEN_FROM.test(header)) return 'discount';
   if (main === 'price' && IN_PERCENT.test(header) && !has(...QUALIFIERS)) return 'detail';
+  if (main === 'discount' && !header.includes('%') && namesGroup(header, all))
+    return 'discountGroup';
   // "Incl. VAT" heads a price, and "VAT" its rate.
   if (main === 'tax' && has('net', 'gross')) return 'price';
   if (main === 'amount' && has('discount') && !has('net', 'gross')) return 'discount';
   return QUALIFIERS.includes(main) ? 'price' : main;
+}
+
+/** "Discount category" is a group, and "Category discount" a discount. A code is never a rate. */
+function namesGroup(header: string, all: Meaning[]): boolean {
+  const last = wordsOf(header).pop() ?? '';
+  const endsInGroup = all.at(-1) === 'category' && last !== 'trade';
+  return (
+    GROUP.test(last) ||
+    endsInGroup ||
+    all.includes('code') ||
+    /^(?:fam|gr)\w*\W+(?:dto|sc|rem|desc)/i.test(header)
+  );
 }
 
 /** "Net" may mean without tax or after the discount. "Ex VAT" is not in doubt, and is not this. */

@@ -20,6 +20,8 @@ export class Layout<Role extends string = CommonRole> {
   readonly at = {} as Record<Role | CommonRole, number>;
   /** How many cells a row of a text file should have. */
   width: number | undefined;
+  /** The price's header in a further table. Empty in the first. */
+  furtherHeader = '';
   /** The 100 of "Price per 100", or the empty string. */
   private basis: string;
   private readonly isPricedByPack: boolean;
@@ -48,10 +50,10 @@ export class Layout<Role extends string = CommonRole> {
   }
 
   /** A price for 100 pieces is never divided: its unit becomes "100 pcs". */
-  pricedUnit(cells: Cell[], unit: string): string {
+  pricedUnit(cells: Cell[], unit: string, ofChapter = ''): string {
     const { priceBasis, packSize, price } = this.at;
     const inCell = basisInCell(cells[price]);
-    let basis = inCell || this.basis || this.usualBasis;
+    let basis = inCell || ofChapter || this.basis || this.usualBasis;
     if (priceBasis !== NO_COLUMN) basis = cellText(cells[priceBasis]) || inCell;
     else if (this.isPricedByPack && !isPackage(unit)) basis = cellText(cells[packSize]);
     if (basis === '' || NOT_MANY.test(basis) || unit.startsWith(basis)) return unit;
@@ -71,6 +73,7 @@ export class Layout<Role extends string = CommonRole> {
     );
     this.placeRoles();
     this.basis = basisInHeader(labels[this.at.price] ?? '');
+    this.furtherHeader = cellText(cells[this.at.price]);
     this.width &&= cells.length;
     return true;
   }

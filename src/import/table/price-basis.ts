@@ -53,6 +53,12 @@ export function basisInNotes(notes: readonly string[]): string {
   return basisInHeader(notes.find((note) => ABOUT_ALL_PRICES.test(note)) ?? '');
 }
 
+/** The 100 of a chapter such as "Screws (price per 100)", or the empty string. */
+export function basisInHeading(heading: string): string {
+  const [said = ''] = /\b(?:pri[cxj]|pre[icçz])\S* (?:per|pro|je|par|por) .*/i.exec(heading) ?? [];
+  return said && basisInHeader(said);
+}
+
 /** The end of "650.00 /1000" or "4.50 per 100". */
 const BASIS_AT_END = / ?(?:\/|\b(?:per|pro|je|par|por)) ?(1[., ]?000|100)$/i;
 const basisByFormat = new WeakMap<NumberFormat, string>();

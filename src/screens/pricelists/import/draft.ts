@@ -51,7 +51,9 @@ export function withRole(
     const column =
       each === role ? chosen : preview.columns.find((it) => it !== chosen && it.role === each);
     // Choosing the discount's column says that it is to be taken off, which may still be a question.
-    if (column && isOpen(each)) return [];
+    // A "no" to it was about the old price, and stands only until that changes.
+    const staysRefused = choices.columns?.discount === null && role !== 'price';
+    if (isOpen(each) && (column || !staysRefused)) return [];
     return [[each, column ? { index: column.index, header: column.header } : null] as const];
   });
   return { columns: Object.fromEntries(entries), last: { ...choices.last, columns: undefined } };

@@ -120,3 +120,14 @@ test('a unit that the app knows can be corrected', async () => {
   await tap('Done');
   await see('per mL');
 });
+
+test('a discount that is new in a re-import can be declined', async () => {
+  await openPricelists();
+  await previewFile('rates.csv', 'code,description,unit,net price\n1,Sand,u,10');
+  await tap('Materials');
+  await tap('Confirm');
+  await tap(/^Rates/);
+  await reimport('code,description,unit,net price,discount\n1,Sand,u,11,40');
+  await tap('Already taken off');
+  await see(/Price 10\.00 → 11\.00/);
+});

@@ -71,7 +71,11 @@ function useAnswers(draft: Draft, question: Question): ButtonProps[] {
       const taking = (isTakenOff: boolean) =>
         sheet
           ? { sheetDiscounts: { ...choices.sheetDiscounts, [sheet.key]: isTakenOff } }
-          : { columns: { ...choices.columns, discount: isTakenOff ? discount : null } };
+          : {
+              columns: { ...choices.columns, discount: isTakenOff ? discount : null },
+              // Otherwise "no" would not reach a column that last time's file lacked.
+              last: { ...choices.last, columns: undefined },
+            };
       return [
         answer(
           t(`import.answer.${kind === 'ownDiscount' ? 'leavePrices' : 'alreadyOff'}`),
