@@ -93,13 +93,21 @@ export function alternativesIn(lines: readonly Countable[]): Alternatives[] {
   for (const section of outline(lines).sections.values()) {
     const choice = lines[section.index]?.choice;
     if (!choice) continue;
-    const indexes = section.children.filter((at) => /^(work|section)$/.test(lines[at]?.kind ?? ''));
+    const indexes = section.children.filter((at) => canBePicked(lines[at]));
     const find = (id: string | null) => indexes.find((at) => lines[at]?.id === id);
     const picked = find(choice.pickedId) ?? find(choice.recommendedId) ?? indexes[0];
     all.push({ section, indexes, picked });
   }
   return all;
 }
+
+export function isAlternative(lines: readonly Countable[], index: number): boolean {
+  const heading = lines[outline(lines).parents[index]?.index ?? -1];
+  return !!heading?.choice && canBePicked(lines[index]);
+}
+
+const canBePicked = (line: Countable | undefined) =>
+  line?.kind === 'work' || line?.kind === 'section';
 
 export interface Counting {
   /** For each line, whether its section counts it: it is no open option, and no unpicked alternative. */

@@ -6,6 +6,7 @@ import { found, StoreError } from '../db/errors';
 import type { Installation } from '../db/installation';
 import { migrate } from '../db/migrate';
 import { type Database, databaseOn, type Store, type Transaction } from '../db/store';
+import { fillMissedBlanks } from '../directory/change-settings';
 import { touchProject } from '../directory/projects';
 import { currentTitle } from '../directory/titles';
 import { checkExtraWork } from '../documents/extras';
@@ -76,6 +77,8 @@ export async function undoDeletion(
   await insert(found(contents.at(-1)));
   await db.delete(deletions).where(eq(deletions.id, id));
   back.names.push(deletion.name);
+  const documentIds = contents.at(-1)?.documents?.map((row) => String(row.id));
+  await fillMissedBlanks(tx, documentIds ?? []);
 
   if (deletion.kind === 'project') await touchProject(tx, recordId);
   else await rejoinProject(tx, recordId, listIds);

@@ -6,6 +6,9 @@ import { priceDocument } from '@/domain/pricing/pricing';
 import { buildPrintable } from '@/export/printable/build';
 import { createLocale } from '@/i18n/locale';
 
+import { listDeletions } from '../deleted/deletions';
+import { undoDeletion } from '../deleted/bring-back';
+import { deleteDocument } from '../documents/delete';
 import { getDocumentContext } from '../documents/context';
 import { createDocument, duplicateDocument } from '../documents/create';
 import { getDocument, getHeader } from '../documents/read';
@@ -157,4 +160,13 @@ describe('a copy', () => {
       discountAmount: 12_500n,
     });
   });
+});
+
+test('a draft that was deleted when the deposit and terms were first set takes them on its return', async () => {
+  const [missed, own] = [await draft(), await draft({ hasOwnDeposit: true })];
+  for (const id of [missed, own]) await store.write(deleteDocument, id);
+  await store.write(changeSettings, FIRST);
+  for (const { id } of await store.read(listDeletions)) await store.write(undoDeletion, id);
+  expect(await headerOf(missed)).toMatchObject({ depositRate: 30_000, terms: 'Net 14' });
+  expect(await headerOf(own)).toMatchObject({ depositRate: 0, terms: 'Net 14' });
 });

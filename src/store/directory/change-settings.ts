@@ -65,3 +65,19 @@ export async function changeSettings(
   await updateSettings(tx, changes);
   return changedIds;
 }
+
+/** For drafts that were in "Recently deleted" when the deposit or the terms were first set. */
+export async function fillMissedBlanks({ db }: Transaction, ids: readonly string[]) {
+  const after = await getSettings(db);
+  for (const { header, wasSent } of await listDrafts(db)) {
+    if (wasSent || !ids.includes(header.id)) continue;
+    const before = {
+      ...after,
+      ...(!header.hasOwnDeposit && { depositRate: 0 }),
+      ...(!header.hasOwnTerms && { terms: '' }),
+    };
+    const { blanks } = followSettings(header, { before, after });
+    if (Object.keys(blanks).length > 0)
+      await db.update(documents).set(blanks).where(eq(documents.id, header.id));
+  }
+}

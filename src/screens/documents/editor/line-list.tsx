@@ -4,7 +4,7 @@ import { type RefObject, useEffect, useRef } from 'react';
 import { hasInvalidField, hasInvalidText } from '@/data/document/invalid-text';
 import { isReadOnly } from '@/domain/documents/document';
 import { awaitsMeasuring, isCharge, isGoods, type Line } from '@/domain/documents/line';
-import { outline } from '@/domain/documents/outline';
+import { isAlternative, outline } from '@/domain/documents/outline';
 import { lastWorkIndex } from '@/domain/documents/placing';
 import type { DocumentProps } from '@/parts/document/with-document';
 import { EmptyState } from '@/ui/layout/empty-state';
@@ -56,6 +56,7 @@ export function LineList(props: DocumentProps) {
         key={line.id}
         {...row}
         {...{ line, open, focus, percentBase }}
+        isOption={line.option !== null && !isAlternative(lines, index)}
         hasWorkBelow={percentBase !== undefined && index < lastWork}
         isOutsideSections={percentBase !== undefined && sections.size > 0}
         offersMeasuring={isMeasuring && awaitsMeasuring(line)}

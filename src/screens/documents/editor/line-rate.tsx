@@ -36,7 +36,13 @@ export function rateText(
 }
 
 /** Whether it is counted, the line's packs, its own tax rate, and its cost while costs are shown. */
-export function useLineFacts({ line, decimals, taxName, isCounted }: LineRowProps): string {
+export function useLineFacts({
+  line,
+  decimals,
+  taxName,
+  isCounted,
+  isOption,
+}: LineRowProps): string {
   const { t, format } = useLocale();
   const cost =
     useSettings().showMargin &&
@@ -54,8 +60,7 @@ export function useLineFacts({ line, decimals, taxName, isCounted }: LineRowProp
     line.quantity % line.packSize === 0 &&
     t('ordering.packs', { count: line.quantity / line.packSize });
   const isAllowance = line.kind === 'work' && line.isAllowance;
-  const role =
-    !isCounted && !line.option ? t('editor.notChosen') : isAllowance && t('line.allowance');
+  const role = !isCounted && !isOption ? t('editor.notChosen') : isAllowance && t('line.allowance');
   return joinDetails(role, packs, tax, cost);
 }
 

@@ -45,7 +45,7 @@ export const LineRow = memo(function LineRow(props: LineRowProps) {
         {quantity}
         <LineRate {...props} />
         {props.offersMeasuring && <MeasureShortcut documentId={props.documentId} line={line} />}
-        {line.option && <OptionToggle {...props} />}
+        {props.isOption && <OptionToggle {...props} />}
       </Inline>
       {notices}
     </View>

@@ -66,7 +66,7 @@ export const TableRow = memo(function TableRow(props: LineRowProps) {
           <View style={styles.text}>
             {readOnly ? summary : <Touchable onPress={openLine}>{summary}</Touchable>}
           </View>
-          {line.option && <OptionToggle {...props} />}
+          {props.isOption && <OptionToggle {...props} />}
         </Inline>
         <View role="cell" style={table.quantity}>
           {quantity}

@@ -36,6 +36,8 @@ export interface LineRowProps extends RowProps<ChargeLine> {
   /** For a percent line: the sum that it is taken from, and whether it misses some work. */
   percentBase: Cents | undefined;
   hasWorkBelow: boolean;
+  /** An option that was moved into a choice is an alternative there, with no box of its own. */
+  isOption: boolean;
   /** No section's sum holds a percent line, so it is set apart from them. */
   isOutsideSections: boolean;
   /** Once one line is measured, the others are a tap from it. */

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { needsMaterialShare } from '@/domain/documents/document';
 import { isForClient } from '@/domain/documents/kinds';
-import { alternativesIn } from '@/domain/documents/outline';
+import { isAlternative } from '@/domain/documents/outline';
 import { NUMBER_RULES, priceRule } from '@/domain/numbers/number-rules';
 import { materialPriceOf, shareOf } from '@/domain/pricing/material-share';
 import { bindNumber, bindText } from '@/parts/document/bind-field';
@@ -23,9 +23,6 @@ export function MoreFields({ open, state, draft }: DocumentProps & { draft: Line
   const { t, format } = useLocale();
   const hasOptions = isForClient(header);
 
-  const isAlternative = alternativesIn(lines).some(({ indexes }) =>
-    indexes.includes(lines.indexOf(draft.line)),
-  );
   const price = line.unitPrice ?? 0;
   const [isOpen, setIsOpen] = useState(
     !hasOptions ||
@@ -62,7 +59,7 @@ export function MoreFields({ open, state, draft }: DocumentProps & { draft: Line
           )}
         />
       )}
-      {hasOptions && (line.option !== null || !isAlternative) && (
+      {hasOptions && !isAlternative(lines, lines.indexOf(draft.line)) && (
         <SwitchField
           label={t('line.option')}
           hint={t('line.optionHint')}

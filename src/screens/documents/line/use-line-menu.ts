@@ -9,6 +9,7 @@ import { useNavigator } from '@/data/navigation';
 import { useStore } from '@/data/reads';
 import { addLines } from '@/domain/documents/edits';
 import { copyLines, fieldsOf, type Line } from '@/domain/documents/line';
+import { isAlternative } from '@/domain/documents/outline';
 import { useAddLine } from '@/parts/document/use-add-line';
 import type { DocumentProps } from '@/parts/document/with-document';
 import { copyLineRecipes } from '@/store/ordering/recipes';
@@ -43,7 +44,8 @@ export function useLineMenu({ open, state }: DocumentProps, line: Line) {
         icon: ArrowUpDown,
         onPress: () => navigation.replace('Reorder', { id: header.id, lineId: line.id }),
       },
-      {
+      // A heading here would end the choice, and the alternatives below it would all be counted.
+      !isAlternative(lines, lines.indexOf(line)) && {
         label: t('line.startSection'),
         icon: Rows,
         onPress: () => navigation.replace('Section', { ...blankLine(header.id), aboveId: line.id }),
