@@ -2,6 +2,7 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { StyleSheet, View } from 'react-native';
 
 import type { Unit } from '@/domain/catalogue/units';
+import { completeRow } from '@/domain/measuring/draft-row';
 import { geometryOf } from '@/domain/measuring/geometry';
 import { rowQuantityText } from '@/domain/measuring/row';
 import { IconButton } from '@/ui/controls/button';
@@ -15,7 +16,6 @@ import { Text } from '@/ui/theme/text';
 import { useTextSize } from '@/ui/theme/text-size';
 import { space, TARGET, useColors } from '@/ui/theme/theme';
 
-import { completeRow } from '@/domain/measuring/draft-row';
 import { RowFields } from './row-fields';
 import { type RowActions, useRowMenu } from './use-row-menu';
 

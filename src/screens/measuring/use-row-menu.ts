@@ -5,10 +5,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import Slope from 'lucide-react-native/icons/triangle-right';
 
+import type { DraftRow } from '@/domain/measuring/draft-row';
 import { useDialogs } from '@/ui/overlays/dialogs';
 import { useLocale } from '@/ui/theme/locale';
-
-import type { DraftRow } from '@/domain/measuring/draft-row';
 
 export interface RowActions {
   row: DraftRow;

@@ -6,11 +6,11 @@ import { priceDocument } from '@/domain/pricing/pricing';
 import { buildPrintable } from '@/export/printable/build';
 import { createLocale } from '@/i18n/locale';
 
-import { listDeletions } from '../deleted/deletions';
 import { undoDeletion } from '../deleted/bring-back';
-import { deleteDocument } from '../documents/delete';
+import { listDeletions } from '../deleted/deletions';
 import { getDocumentContext } from '../documents/context';
 import { createDocument, duplicateDocument } from '../documents/create';
+import { deleteDocument } from '../documents/delete';
 import { getDocument, getHeader } from '../documents/read';
 import { saveDocument } from '../documents/save';
 import { changeStatus, recordSending } from '../documents/status';

@@ -6,9 +6,9 @@ import type { Line } from '@/domain/documents/line';
 import { isUnnamed } from '@/domain/documents/readiness';
 import type { Cents } from '@/domain/numbers/decimal';
 import { Touchable } from '@/ui/controls/touchable';
-import { SectionHeading, useRowStyles } from '@/ui/lists/row';
 import { Stack } from '@/ui/layout/layout';
 import { joinDetails } from '@/ui/lists/details';
+import { SectionHeading, useRowStyles } from '@/ui/lists/row';
 import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';
 

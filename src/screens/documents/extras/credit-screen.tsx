@@ -5,8 +5,8 @@ import { useMemo } from 'react';
 import { useNavigator } from '@/data/navigation';
 import { useRead, useStore } from '@/data/reads';
 import { PERCENT_UNIT } from '@/domain/catalogue/units';
-import { isCredit } from '@/domain/documents/line';
 import { isExtraWork } from '@/domain/documents/kinds';
+import { isCredit } from '@/domain/documents/line';
 import {
   creditableLines,
   type CreditBasis,
@@ -15,10 +15,10 @@ import {
   takenByLine,
 } from '@/domain/pricing/credits';
 import { priceDocument } from '@/domain/pricing/pricing';
+import { SaveFailure } from '@/parts/document/save-failure';
 import { type DocumentProps, withEditableDocument } from '@/parts/document/with-document';
 import { StoreError } from '@/store/db/errors';
 import { getCreditBasis } from '@/store/documents/extras';
-import { SaveFailure } from '@/parts/document/save-failure';
 import { Button } from '@/ui/controls/button';
 import type { NumberEntry } from '@/ui/forms/fields/use-number-entry';
 import { useLeaveGuard } from '@/ui/forms/use-leave-guard';

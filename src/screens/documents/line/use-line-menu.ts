@@ -2,8 +2,8 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Copy from 'lucide-react-native/icons/copy';
 import ListTree from 'lucide-react-native/icons/list-tree';
 import Rows from 'lucide-react-native/icons/rows-3';
-import TextIcon from 'lucide-react-native/icons/text-align-start';
 import Tags from 'lucide-react-native/icons/tags';
+import TextIcon from 'lucide-react-native/icons/text-align-start';
 
 import { useNavigator } from '@/data/navigation';
 import { useStore } from '@/data/reads';

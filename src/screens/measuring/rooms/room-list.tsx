@@ -9,14 +9,14 @@ import { type LengthSystem, lengthText } from '@/domain/measuring/length';
 import type { RoomFields } from '@/domain/measuring/room';
 import type { Formats } from '@/i18n/formats';
 import { getProject } from '@/store/directory/projects';
-import { Badge } from '@/ui/layout/badge';
-import { Row } from '@/ui/lists/row';
 import { listRooms } from '@/store/directory/rooms';
 import { Button } from '@/ui/controls/button';
+import { Badge } from '@/ui/layout/badge';
 import { EmptyState } from '@/ui/layout/empty-state';
 import { Screen } from '@/ui/layout/screen';
 import type { TopBarProps } from '@/ui/layout/top-bar';
 import { List } from '@/ui/lists/list';
+import { Row } from '@/ui/lists/row';
 import { useLocale } from '@/ui/theme/locale';
 
 export function RoomsScreen({ projectId }: { projectId: string }) {
