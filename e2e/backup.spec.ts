@@ -1,7 +1,7 @@
 import { newDevice, removeDevices } from '../test/reliability/support/device';
 import { dump } from '../test/reliability/support/dump';
 import { backupOf, receiveJob, restoreFrom } from '../test/reliability/support/files';
-import { fullBusiness } from '../test/reliability/support/operations';
+import { fullBusiness } from '../test/reliability/support/full-business';
 import { pages } from './pages';
 import { damageDatabase } from './support/files';
 import { expect, test } from './support/test';

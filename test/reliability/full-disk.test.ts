@@ -16,8 +16,9 @@ const exec = ({ store }, sql) => store.borrow((live) => live.exec(sql));
 
 /** Lets SQLite itself run out of pages, after `room` more than it has. */
 async function limitPages(device, room) {
-  // Small pages, packed tight, so that even a small write needs a new one.
-  await exec(device, 'PRAGMA max_page_count = 1000000; PRAGMA page_size = 512; VACUUM');
+  await exec(device, 'PRAGMA max_page_count = 1000000');
+  // Small pages, packed tight, so that even a small write needs a new one. A failure leaves them so.
+  if (room === 0) await exec(device, 'PRAGMA page_size = 512; VACUUM');
   const [[pages]] = await device.store.borrow((live) => live.query('PRAGMA page_count'));
   await exec(device, `PRAGMA max_page_count = ${pages + room}`);
 }

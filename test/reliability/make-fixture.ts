@@ -7,7 +7,7 @@ import { MIGRATIONS } from '@/store/db/migrate';
 import { newDevice, removeDevices } from './support/device';
 import { backupOf } from './support/files';
 import { fixturePath } from './support/fixtures';
-import { fullBusiness } from './support/operations';
+import { fullBusiness } from './support/full-business';
 
 async function main() {
   const device = await fullBusiness(await newDevice().launch());

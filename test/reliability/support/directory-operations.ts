@@ -23,8 +23,6 @@ import { items } from '@/store/schema';
 import { anyId } from './model';
 import * as any from './records';
 
-const SOURCE = { sourceFileName: 'rates.xlsx', importChoices: '{"kind":"service"}' };
-
 export async function pickItem({ r, store, tables }, kind) {
   const lists = tables.pricelists.filter((list) => !kind || list.kind === kind).map(({ id }) => id);
   const row = r.pick(tables.items.filter((item) => lists.includes(item.pricelist_id)));
@@ -99,16 +97,7 @@ export const DIRECTORY_OPERATIONS = {
   'set the logo': ({ r }) => ({ run: [setLogo, any.anyLogo(r)] }),
 
   'import a pricelist'({ r }) {
-    const kind = r.pick(['service', 'material', 'product']);
-    const list = {
-      ...SOURCE,
-      kind,
-      name: r.text(),
-      supplier: r.text(),
-      supplierEmail: r.text(),
-      deliveryCharge: r.price(),
-      freeDeliveryFrom: r.price(),
-    };
+    const list = any.anyPricelist(r, r.pick(['service', 'material', 'product']));
     const rows = r.some(3, 8, (index) => any.anyItem(r, index));
     const effect = (next, id) => (next.pricelists[id] = rows.length);
     return { run: [createPricelist, list, rows], effect, sparesLines: true };
@@ -120,7 +109,7 @@ export const DIRECTORY_OPERATIONS = {
     const rows = r.some(3, 8, (index) => any.anyItem(r, index));
     const plan = await planReimport(stored, rows);
     const effect = (next) => (next.pricelists[id] += plan.added.length - plan.removed.length);
-    return { run: [reimportPricelist, id, SOURCE, plan], effect, sparesLines: true };
+    return { run: [reimportPricelist, id, any.SOURCE, plan], effect, sparesLines: true };
   },
   'delete a pricelist'({ r, model }) {
     const id = anyId(r, model.pricelists);

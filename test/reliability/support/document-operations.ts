@@ -91,14 +91,14 @@ const editing = (choose, test) => async (user) => {
   };
 };
 
-async function printableOf(store, id, changes) {
+export async function printableOf(store, id, changes) {
   const { header, lines } = await store.read(getDocument, id);
   const context = await store.read(getDocumentContext, id);
   return buildPrintable({ header: { ...header, ...changes }, lines }, context, english);
 }
 
 /** Chance alone seldom gets as far as credits and orders for extra work. */
-async function signJobWithExtra(tx, projectId, material) {
+export async function signJobWithExtra(tx, projectId, material) {
   const work = newLine(tx.newId(), { description: 'Tiling', quantity: 9_000, unitPrice: 100_300 });
   const id = await createDocument(tx, { projectId, kind: 'estimate', title: 'Hall' }, [work]);
   for (const status of ['sent', 'accepted']) await changeStatus(tx, id, status);

@@ -1,19 +1,24 @@
-import { tableNames } from '@/store/backup/soundness';
-import { queryColumn, withConnection } from '@/store/db/connection';
+import { withConnection } from '@/store/db/connection';
+
+/** Each table with its columns, as the arguments of `json_object`. */
+const TABLES = `
+  SELECT own.name, group_concat(format('%Q, "%w"', field.name, field.name) ORDER BY cid)
+  FROM sqlite_schema own, pragma_table_info(own.name) field
+  WHERE own.type = 'table' AND own.name NOT GLOB 'sqlite_*'
+  GROUP BY own.name ORDER BY own.name`;
 
 /** Every row of every table, whatever the schema, apart from the record of backups itself. */
 export async function dumpOf(connection, leftOut = []) {
-  const tables = (await tableNames(connection))
-    .filter((name) => !['backup_state', ...leftOut].includes(name))
-    .sort();
-  const rows = {};
-  for (const table of tables) {
-    const columns = await queryColumn(connection, `SELECT name FROM pragma_table_info('${table}')`);
-    const pairs = columns.map((column) => `'${column}', "${column}"`);
-    const sql = `SELECT json_group_array(json_object(${pairs}) ORDER BY id) FROM "${table}"`;
-    rows[table] = JSON.parse((await queryColumn(connection, sql))[0]);
-  }
-  return rows;
+  const tables = (await connection.query(TABLES)).filter(
+    ([table]) => !['backup_state', ...leftOut].includes(table),
+  );
+  if (tables.length === 0) return {};
+  const selects = tables.map(
+    ([table, pairs]) =>
+      `(SELECT json_group_array(json_object(${pairs}) ORDER BY id) FROM "${table}")`,
+  );
+  const [rows] = await connection.query(`SELECT ${selects}`);
+  return Object.fromEntries(tables.map(([table], index) => [table, JSON.parse(rows[index])]));
 }
 
 export const dump = ({ store }) => store.borrow(dumpOf);

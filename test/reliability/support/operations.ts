@@ -2,7 +2,7 @@ import { StoreError } from '@/store/db/errors';
 
 import { DIRECTORY_OPERATIONS } from './directory-operations';
 import { DOCUMENT_OPERATIONS } from './document-operations';
-import { survey, unusedColumns } from './dump';
+import { survey } from './dump';
 import { modelOf } from './model';
 import { randomFrom } from './random';
 
@@ -40,20 +40,4 @@ export async function growBusiness(device, { seed = 1, rounds = 3, words, names 
     }
   }
   return device;
-}
-
-/** A business with a value in every column. Chance decides how long that takes, so it grows until it has. */
-export async function fullBusiness(device) {
-  await growBusiness(device, { seed: 7, rounds: 6 });
-  const isFull = async () =>
-    (await unusedColumns(device)).every((name) => name.endsWith('.is_sample'));
-  for (let seed = 8; seed < 48 && !(await isFull()); seed++) {
-    await growBusiness(device, { seed, rounds: 1 });
-    if ((await survey(device)).deletions.length > 0) continue;
-    await growBusiness(device, {
-      rounds: 1,
-      names: ['delete an estimate that lists were made from'],
-    });
-  }
-  return growBusiness(device, { rounds: 1, names: ['add the samples'] });
 }

@@ -22,6 +22,16 @@ export const anyRoom = (r) => ({
   openings: [{ kind: 'door', count: 1_000, width: 800, height: 2_050 }],
 });
 
+export const SOURCE = { sourceFileName: 'rates.xlsx', importChoices: '{"kind":"service"}' };
+
+export const anyPricelist = (r, kind) => ({
+  ...SOURCE,
+  ...texts(r, 'name', 'supplier', 'supplierEmail'),
+  kind,
+  deliveryCharge: r.price(),
+  freeDeliveryFrom: r.price(),
+});
+
 export const anyItem = (r, index) => ({
   code: `00${index}`,
   description: r.pick(['Adhesive', r.text()]),
@@ -41,7 +51,7 @@ export const anyItem = (r, index) => ({
   material: r.price(),
 });
 
-export const anyLine = (r, id, kind = 'work') =>
+export const anyLine = (r, id, kind = 'work', fields = {}) =>
   newLine(id, {
     ...texts(r, 'code', 'description', 'note'),
     kind: r.fraction() < 0.15 ? r.pick(['section', 'section', 'text']) : kind,
@@ -60,6 +70,7 @@ export const anyLine = (r, id, kind = 'work') =>
     delivered: r.pick([0, 1]),
     measurements: r.pick([null, [anyMeasurement(r)]]),
     draftRows: r.pick([null, null, [{ ...anyMeasurement(r), dimensions: [null, '4,'] }]]),
+    ...fields,
   });
 
 const anyMeasurement = (r) => ({
