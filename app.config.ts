@@ -1,5 +1,5 @@
 import { readdirSync } from 'node:fs';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 
 import type { ExpoConfig } from 'expo/config';
 import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
@@ -8,8 +8,8 @@ import { version } from './package.json';
 
 const ID = 'app.constructionestimates';
 const SLATE = '#1e293b';
-const LANGUAGES = readdirSync(join(__dirname, 'src/i18n/locales')).filter(
-  (name) => !name.includes('.'),
+const LANGUAGES = readdirSync(join(__dirname, 'src/i18n/locales')).map((file) =>
+  basename(file, '.json'),
 );
 
 // A development build loads its code from the computer, so it alone keeps the network.

@@ -4,7 +4,7 @@ import 'intl-pluralrules';
 import { createInstance, type i18n, type TFunction } from 'i18next';
 
 import type { Language } from './languages';
-import type * as english from './locales/en';
+import type english from './locales/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -20,12 +20,12 @@ interface Strings {
 
 /* eslint-disable @typescript-eslint/no-require-imports -- a language is loaded when first spoken */
 export const STRINGS: Record<Language, () => Strings> = {
-  en: () => require('./locales/en'),
-  es: () => require('./locales/es'),
-  fr: () => require('./locales/fr'),
-  de: () => require('./locales/de'),
-  it: () => require('./locales/it'),
-  pt: () => require('./locales/pt'),
+  en: () => require('./locales/en.json'),
+  es: () => require('./locales/es.json'),
+  fr: () => require('./locales/fr.json'),
+  de: () => require('./locales/de.json'),
+  it: () => require('./locales/it.json'),
+  pt: () => require('./locales/pt.json'),
 };
 /* eslint-enable @typescript-eslint/no-require-imports */
 

@@ -19,7 +19,7 @@ export function addressedInFull(
   const { t } = reader;
   const { client, project } = context;
   const isForTheClient = isForClient(header);
-  const heading = t(`printed.kinds.${header.kind}`);
+  const heading = t(`common.kinds.${header.kind}`);
   const title = header.title === heading ? '' : header.title;
   const clientLines = linesOf(
     client.name,

@@ -25,7 +25,7 @@ export function DocumentRow({ document, under, ...look }: Props) {
   const isHidden = useHidesPricesOf(kind);
   return (
     <Row
-      title={title || t(`printed.kinds.${kind}`)}
+      title={title || t(`common.kinds.${kind}`)}
       detail={joinDetails(
         number,
         supplier !== title && supplier,

@@ -34,7 +34,7 @@ export function ProjectScreen({ id }: { id: string }): ReactNode {
   const { project } = header;
   const edit = () => navigator.navigate('ProjectForm', { id });
   async function add(kind: DocumentKind) {
-    const title = pricesWholeJob({ kind }) ? project.name : t(`printed.kinds.${kind}`);
+    const title = pricesWholeJob({ kind }) ? project.name : t(`common.kinds.${kind}`);
     await openNewDocument(await store.write(createDocument, { projectId: id, kind, title }), kind);
   }
 

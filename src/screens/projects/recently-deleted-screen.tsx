@@ -51,7 +51,7 @@ function DeletionRow({ deletion }: { deletion: Deletion }) {
   const store = useStore();
   const dialogs = useDialogs();
   const { id, kind, clientName, numbers, deletedAt } = deletion;
-  const kindName = t(kind === 'project' ? 'home.project' : `printed.kinds.${kind}`);
+  const kindName = t(kind === 'project' ? 'home.project' : `common.kinds.${kind}`);
   const name = deletion.name || kindName;
   const detail = joinDetails(kindName, kind !== 'project' && numbers.join(), clientName);
   const count = Math.max(1, DAYS_KEPT - daysBetween(calendarDateOf(deletedAt), useToday()));

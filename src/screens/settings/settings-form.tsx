@@ -4,7 +4,7 @@ import { object, type ObjectShape } from 'yup';
 import { useNavigator } from '@/data/navigation';
 import { useSettings, useStore } from '@/data/reads';
 import type { Settings } from '@/domain/directory/settings';
-import type labels from '@/i18n/locales/en/settings.json';
+import type english from '@/i18n/locales/en.json';
 import { changeSettings, listDraftsBehind } from '@/store/directory/change-settings';
 import { SaveButton } from '@/ui/controls/save-button';
 import type { Action } from '@/ui/controls/use-action';
@@ -15,7 +15,7 @@ import { useDialogs } from '@/ui/overlays/dialogs';
 import { showToast } from '@/ui/overlays/toast';
 import { useLocale } from '@/ui/theme/locale';
 
-type FieldName = keyof typeof labels.fields;
+type FieldName = keyof typeof english.settings.fields;
 
 const DRAFTS_NAMED = 5;
 

@@ -1,8 +1,7 @@
 import { eq } from 'drizzle-orm';
 
 import { planReimport } from '@/domain/catalogue/reimport';
-import measure from '@/i18n/locales/en/measure.json';
-import samples from '@/i18n/locales/en/samples.json';
+import { measure, samples } from '@/i18n/locales/en.json';
 import { undoDeletion } from '@/store/deleted/bring-back';
 import { changeSettings } from '@/store/directory/change-settings';
 import { createClient, deleteClient, updateClient } from '@/store/directory/clients';

@@ -26,7 +26,7 @@ export const EditorScreen = withDocument(function Editor(props: DocumentProps) {
   const showMenu = useEditorMenu(props, useLeaveGuard(hasUnsaved));
   const clientView = useClientViewAction(props);
 
-  const name = header.number ?? t(`printed.kinds.${header.kind}`);
+  const name = header.number ?? t(`common.kinds.${header.kind}`);
   return (
     <Screen
       title={header.title}
