@@ -27,7 +27,7 @@ for (const language of LANGUAGES) {
   test.describe(`in ${language}`, () => {
     test.use({ locale: language, viewport: { width: 360, height: 640 } });
     // Sample data stands for the user's own.
-    const ownStrings = stringsIn({ ...STRINGS[language], samples: {} });
+    const ownStrings = stringsIn({ ...STRINGS[language](), samples: {} });
     // Roles and colours are the same in every language.
     const runsAxe = language === 'en';
 

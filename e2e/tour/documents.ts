@@ -127,7 +127,7 @@ export const closing = [
   [
     'Editor',
     'credited',
-    by('extras.dropAll', finish('common.save'), menu('editor.moveTo.sent'), see('statuses.sent')),
+    by('extras.dropAll', finish('common.done'), menu('editor.moveTo.sent'), see('statuses.sent')),
   ],
   ['Project', 'project with extra work', by(back, back)],
   ['Home', 'home with work waiting', by(back, see('home.waiting'))],

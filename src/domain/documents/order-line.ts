@@ -44,7 +44,7 @@ function atEarnedPrice(line: OrderLine): OrderLine {
   return atListedPrice(line, priceAt({ unitPrice: null, breaks: line.breaks }, line.quantity));
 }
 
-export function inWholePacks(quantity: Quantity, packSize: Quantity | null): Quantity {
+function inWholePacks(quantity: Quantity, packSize: Quantity | null): Quantity {
   const whole = roundUpToStep(quantity, packSize ?? 1);
   return whole > NUMBER_RULES.quantity.max ? quantity : whole;
 }

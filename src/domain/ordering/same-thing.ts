@@ -33,11 +33,11 @@ export function barcodeSpellings(barcode: string): string[] {
 /** "n/a" and "-" fill many a column, and say nothing. */
 export const isCode = (code: string) => /[1-9]/.test(code);
 
-export function sharesBarcode(a: ListedItem, b: ListedItem): boolean {
+function sharesBarcode(a: ListedItem, b: ListedItem): boolean {
   return isCode(a.barcode) && barcodeSpellings(a.barcode).includes(b.barcode);
 }
 
-export function sharesMakerCode(a: ListedItem, b: ListedItem): boolean {
+function sharesMakerCode(a: ListedItem, b: ListedItem): boolean {
   return isCode(a.makerCode) && a.makerCode.toUpperCase() === b.makerCode.toUpperCase();
 }
 

@@ -19,18 +19,16 @@ export function useHidesPricesOf(kind: DocumentKind | undefined): boolean {
   return useAreCostsHidden() && (!kind || KINDS[kind].pricesAreCosts);
 }
 
-export function ShowCostsButton({ variant }: { variant?: 'primary' }) {
-  const { t } = useLocale();
-  const store = useStore();
-  const show = () => store.write(updateSettings, { costsHidden: false });
-  return <Button variant={variant} label={t('margin.showCosts')} onPress={show} />;
-}
-
 /** Stands in for a screen that shows what the user pays. */
 export function HiddenCostsScreen({ title }: { title: string }) {
   const { t } = useLocale();
+  const store = useStore();
+  const show = () => store.write(updateSettings, { costsHidden: false });
   return (
-    <Screen title={title} footer={<ShowCostsButton variant="primary" />}>
+    <Screen
+      title={title}
+      footer={<Button variant="primary" label={t('margin.showCosts')} onPress={show} />}
+    >
       <EmptyState icon={EyeOff} title={t('margin.hidden')} hint={t('margin.hiddenHint')} />
     </Screen>
   );

@@ -78,6 +78,10 @@ test('a recipe with a missing or zero quantity is not saved', async () => {
   await tap('Save');
   await tap('Recipe: Rapid set');
   await editor.seeFigure('Cost per m²', '$3.40');
+
+  await tap('Count by what it holds (kg, l)');
+  await type('Takes (bag), Rapid set', '2');
+  await editor.seeFigure('Cost per m²', '$5.67');
 });
 
 test('removing a material leaves the one below it as it was typed', async () => {

@@ -35,7 +35,7 @@ export async function soundImage(app: Installation, store: Store, pace?: Pace) {
   return store.borrow(async (live) => ({ madeAt: app.now(), image: await live.serialize() }));
 }
 
-export async function tableNames(connection: Connection): Promise<string[]> {
+async function tableNames(connection: Connection): Promise<string[]> {
   const sql = "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT GLOB 'sqlite_*'";
   return (await queryColumn(connection, sql)).map(String);
 }

@@ -29,8 +29,9 @@ export function FormText<V extends FieldValues>({
   name,
   ...props
 }: Bound<V, TextFieldProps>) {
-  const { onChange, ...binding } = useBinding(control, name);
-  return <TextField {...props} {...binding} onChangeText={onChange} />;
+  const { value, onChange, ...binding } = useBinding(control, name);
+  // A field whose part of the form has been emptied is drawn once more, with no value.
+  return <TextField {...props} {...binding} value={value ?? ''} onChangeText={onChange} />;
 }
 
 export function FormNumber<V extends FieldValues>({

@@ -88,7 +88,7 @@ function Toast({ notice }: { notice: Notice }) {
   }, [notice]);
 
   return (
-    <View style={[styles.place, { top }]}>
+    <View testID="toast" style={[styles.place, { top }]}>
       <Inline
         wrap={useTextSize().isCramped}
         role="alert"

@@ -53,7 +53,7 @@ const dark: Colors = {
   warning: '#fde68a',
   warningFill: '#45330f',
   danger: '#fca5a5',
-  dangerFill: '#571c1c',
+  dangerFill: '#501919',
 };
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;

@@ -59,6 +59,7 @@ export function RateFields({ open }: { open: OpenDocument }) {
         {takesDiscount(header) && (
           <NumberField
             {...field}
+            grow={isRate || 'wide'}
             label={t('totals.discount')}
             suffix={isRate ? '%' : header.currency}
             rule={isRate ? NUMBER_RULES.share : fixedRule}

@@ -41,7 +41,7 @@ export function CreditRow({ line, remaining, decimals, entry, credit, onChange }
       {remaining > 0 && (
         <Inline wrap style={styles.top}>
           <NumberField
-            grow
+            grow="wide"
             optional
             label={t('extras.dropped')}
             aria-label={t('extras.droppedOf', { line: line.description })}

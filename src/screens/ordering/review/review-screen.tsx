@@ -15,6 +15,7 @@ import { Screen } from '@/ui/layout/screen';
 import { joinDetails } from '@/ui/lists/details';
 import { useDialogs } from '@/ui/overlays/dialogs';
 import { useLocale } from '@/ui/theme/locale';
+import { useTextSize } from '@/ui/theme/text-size';
 import { space } from '@/ui/theme/theme';
 
 import { LinesWithoutRecipe } from './lines-without-recipe';
@@ -36,6 +37,9 @@ export const OrderReviewScreen = withReview(function Review(props: ReviewProps) 
   const orders = ordersToMake(plan);
   const missing = plan.withoutRecipe.length;
   const showsLines = wantsLines && missing > 0;
+  const canMake = orders.length > 0 || isBehind;
+  // In large text, two buttons and a total would leave no room for the list.
+  const addsFromBar = useTextSize().isCramped && canMake;
 
   async function makeLists() {
     if (otherVersion) {
@@ -60,12 +64,14 @@ export const OrderReviewScreen = withReview(function Review(props: ReviewProps) 
     setWantsLines(false);
     navigator.navigate('OrderAdd', { id });
   }
+  const add = { icon: Plus, label: t('ordering.add'), onPress: addMaterial };
 
   return (
     <Screen
       title={t('ordering.title')}
       subtitle={joinDetails(estimate.title, extraCount > 0 && t('ordering.withExtras'))}
       layout="fill"
+      actions={[addsFromBar && add]}
       footer={
         <>
           {orders.length > 0 && (
@@ -76,8 +82,8 @@ export const OrderReviewScreen = withReview(function Review(props: ReviewProps) 
             />
           )}
           <Pair>
-            <Button grow icon={Plus} label={t('ordering.add')} onPress={addMaterial} />
-            {(orders.length > 0 || isBehind) && (
+            {!addsFromBar && <Button grow {...add} />}
+            {canMake && (
               <Button
                 grow
                 variant="primary"

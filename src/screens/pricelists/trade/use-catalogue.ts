@@ -72,5 +72,3 @@ export function useCatalogue(
     progress,
   };
 }
-
-export type TradePreview = NonNullable<ReturnType<typeof useCatalogue>['preview']>;

@@ -12,8 +12,8 @@ export interface FieldProps {
   label: string;
   error?: string;
   hint?: string;
-  /** Shares a row's width with its neighbours. */
-  grow?: boolean;
+  /** Shares a row's width with its neighbours. `wide` has room for a long figure and its unit. */
+  grow?: boolean | 'wide';
   /** At the right, inside the outline: a unit or a button. */
   trailing?: ReactNode;
 }
@@ -40,8 +40,9 @@ export function FieldFrame({
 }: Props) {
   const styles = useFieldStyles();
   const { scale } = useTextSize();
+  const flexBasis = (grow === 'wide' ? LEAST_WIDTH * 2 : LEAST_WIDTH) * scale;
   return (
-    <Stack gap="xs" style={grow && [styles.grow, { flexBasis: LEAST_WIDTH * scale }]}>
+    <Stack gap="xs" style={!!grow && [styles.grow, { flexBasis }]}>
       <Inline
         gap="none"
         style={[styles.outline, isFocused && styles.focused, !!error && styles.invalid]}
