@@ -18,7 +18,7 @@ interface Strings {
   [key: string]: string | Strings;
 }
 
-/* eslint-disable @typescript-eslint/no-require-imports -- a language is loaded when first spoken */
+/** A language is loaded when it is first spoken. */
 export const STRINGS: Record<Language, () => Strings> = {
   en: () => require('./locales/en.json'),
   es: () => require('./locales/es.json'),
@@ -27,7 +27,6 @@ export const STRINGS: Record<Language, () => Strings> = {
   it: () => require('./locales/it.json'),
   pt: () => require('./locales/pt.json'),
 };
-/* eslint-enable @typescript-eslint/no-require-imports */
 
 /** Romance languages have a plural of their own for millions, for which the usual one serves. */
 function withMillions(strings: Strings): Strings {
