@@ -11,6 +11,7 @@ import { isTotalRow } from '../table/total-row';
 import { isDitto, isPackage } from '../table/trade-units';
 import { COLUMN_ROLES, type ColumnRole } from './choices';
 import { PriceFault, statesOtherTerms } from './conversion';
+import { basisInDescription } from './described-basis';
 import type { AcceptedRow, RejectReason, SkipReason } from './preview-types';
 import { PriceReader, type Prices } from './price-reader';
 import { Tiers } from './quantity-breaks';
@@ -80,7 +81,9 @@ export class RowReader {
       if (error) return this.reject(row, 'errorCell', error);
     }
 
-    const spelling = this.layout.pricedUnit(cells, unitText, this.chapterBasis());
+    const stated = basisInDescription(description, unitText, names.unit !== '');
+    const piece = stated?.unit ?? unitText;
+    const spelling = this.layout.pricedUnit(cells, piece, this.chapterBasis(), stated?.count);
     const unit = units.resolve(spelling);
     if (unit === null) return this.reject(row, 'unknownUnit', spelling);
 
@@ -90,7 +93,7 @@ export class RowReader {
 
     const hasPack = at.packSize !== NO_COLUMN && spelling === unitText;
     // The file counts pieces, where the item's unit may be "100 pcs".
-    const isMultiple = spelling !== unitText && spelling.endsWith(` ${unitText}`);
+    const isMultiple = spelling !== piece && spelling.endsWith(` ${piece}`);
     const basis = isMultiple ? Number(/^\d+(?= )/.exec(spelling) ?? 1) : 1;
     if (basis > 1)
       prices.breaks = prices.breaks.map((step) => ({

@@ -50,11 +50,11 @@ export class Layout<Role extends string = CommonRole> {
   }
 
   /** A price for 100 pieces is never divided: its unit becomes "100 pcs". */
-  pricedUnit(cells: Cell[], unit: string, ofChapter = ''): string {
+  pricedUnit(cells: Cell[], unit: string, ofChapter = '', ofItem = ''): string {
     const { priceBasis, packSize, price } = this.at;
-    const inCell = basisInCell(cells[price]);
-    let basis = inCell || ofChapter || this.basis || this.usualBasis;
-    if (priceBasis !== NO_COLUMN) basis = cellText(cells[priceBasis]) || inCell;
+    const inRow = basisInCell(cells[price]) || ofItem;
+    let basis = inRow || ofChapter || this.basis || this.usualBasis;
+    if (priceBasis !== NO_COLUMN) basis = cellText(cells[priceBasis]) || inRow;
     else if (this.isPricedByPack && !isPackage(unit)) basis = cellText(cells[packSize]);
     if (basis === '' || NOT_MANY.test(basis) || unit.startsWith(basis)) return unit;
     return hasLetter(basis) ? basis : `${basis} ${unit}`;
