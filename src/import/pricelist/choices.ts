@@ -13,7 +13,6 @@ export const FIELD_ROLES = [
   'cost',
   'packSize',
 ] as const;
-export type FieldRole = (typeof FIELD_ROLES)[number];
 
 /**
  * Columns that say more about the price. Beside a `fullPrice`, the price is the one after the

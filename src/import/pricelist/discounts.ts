@@ -15,7 +15,7 @@ import { createCurrencyReader, currenciesInWords } from '../table/currencies';
 import { saysNet, wordsOf } from '../table/header-meaning';
 import { exactly } from '../table/number-column';
 import { readWrittenNumber } from '../table/number-text';
-import { createPercentReader } from '../table/percent-column';
+import { readPercent, scaleOfColumn } from '../table/percent-column';
 import { taxIn } from './tax';
 
 const WHOLE = fraction(1);
@@ -141,7 +141,9 @@ function isDiscounted(
 ): boolean {
   const found = list !== net && findDiscount(columns);
   if (!found) return false;
-  const readers = columnsOf(found).map((column) => [column, createDiscountReader(column)] as const);
+  const readers = columnsOf(found).map(
+    (column) => [column, createDiscountReader(column, () => column.texts)] as const,
+  );
   const expected = (at: number) => {
     const full = fraction(Math.round(valueOf(list, at) * 10_000), 10_000);
     const left = readers.reduce((price, [{ texts }, read]) => {
@@ -158,8 +160,11 @@ function statesAmounts({ header, meaning }: ColumnProfile): boolean {
 }
 
 /** Reads 45, 45 %, 0.45, a chain such as 30+10, a multiplier, or an amount of money. */
-export function createDiscountReader(column: ColumnProfile): (cell: Cell | undefined) => Discount {
-  const readPercent = createPercentReader(column);
+export function createDiscountReader(
+  column: ColumnProfile,
+  allCells: () => readonly (Cell | undefined)[],
+): (cell: Cell | undefined) => Discount {
+  const scale = scaleOfColumn(allCells);
   const currenciesOf = createCurrencyReader();
   const isInMoney = statesAmounts(column) && !column.header.includes('%');
 
@@ -176,12 +181,19 @@ export function createDiscountReader(column: ColumnProfile): (cell: Cell | undef
       return (price) => (isMultiplier ? multiply : subtract)(price, figure);
     }
 
-    const steps = (text.includes('+') ? text.split('+').map((step) => step.trim()) : [cell]).map(
-      readPercent,
+    // The steps of a chain are always percentages: 30+0.5 is not 30 and then 50.
+    return lessPercents(
+      text.includes('+')
+        ? text.split('+').map((step) => readPercent(step.trim(), (value) => value))
+        : [readPercent(cell, scale)],
     );
-    if (steps.some((step) => step === null || Number(step) > 100)) return 'unclear';
-    if (steps.every((step) => Number(step) === 0)) return 'none';
-    const shares = steps.map((step) => subtract(WHOLE, divide(exactly(step ?? '0'), HUNDRED)));
-    return (price) => shares.reduce(multiply, price);
   };
+}
+
+/** Takes the percentages off, one after the other. */
+function lessPercents(steps: readonly (string | null)[]): Discount {
+  if (steps.some((step) => step === null || Number(step) > 100)) return 'unclear';
+  if (steps.every((step) => Number(step) === 0)) return 'none';
+  const shares = steps.map((step) => subtract(WHOLE, divide(exactly(step ?? '0'), HUNDRED)));
+  return (price) => shares.reduce(multiply, price);
 }

@@ -10,7 +10,7 @@ import { NO_COLUMN } from '../table/cell-kind';
 import { type ColumnProfile, columnsOf, type Found } from '../table/column-profile';
 import type { Layout } from '../table/layout';
 import type { NumberColumn } from '../table/number-column';
-import { createPercentReader } from '../table/percent-column';
+import { readPercent, TAX_SCALE } from '../table/percent-column';
 import { withoutBasis } from '../table/price-basis';
 import type { ColumnRole } from './choices';
 import { Conversion, type ConversionTerms, PriceFault } from './conversion';
@@ -33,7 +33,6 @@ export class PriceReader {
   private readonly numbers: PriceTerms['numbers'];
   private readonly conversion: Conversion;
   private readonly discounts;
-  private readonly readTaxRate;
   /** Whether the price column is all that the table says of a price. */
   private readonly isPlain: boolean;
   private readonly percentUnits = new Map<string, boolean>();
@@ -48,9 +47,8 @@ export class PriceReader {
     this.conversion = new Conversion(table, layout, terms);
     this.discounts = columnsOf(columns.discount).map((column) => ({
       column,
-      read: createDiscountReader(column),
+      read: createDiscountReader(column, () => table.body.map(({ cells }) => cells[column.index])),
     }));
-    this.readTaxRate = columns.taxRate && createPercentReader(columns.taxRate.column);
     this.isPlain = breaks.length === 0 && !DERIVING.some((role) => columns[role]);
   }
 
@@ -89,7 +87,7 @@ export class PriceReader {
 
   private derive(row: Row, unit: string): Prices {
     const { columns, breaks } = this.table;
-    const taxDigits = this.readTaxRate?.(row.cells[this.layout.at.taxRate]);
+    const taxDigits = columns.taxRate && readPercent(row.cells[this.layout.at.taxRate], TAX_SCALE);
     const taxRate = taxDigits ? percentOf(taxDigits) : null;
     const figure = (column?: ColumnProfile) => this.figure(row, unit, column);
     const real = (value: Fraction | null, column?: ColumnProfile) =>

@@ -18,7 +18,7 @@ import { RowReader } from './row-reader';
 import type { PriceTable } from './sheets';
 
 /** Accepted and rejected rows together. */
-export const MOST_ROWS = 20_000;
+const MOST_ROWS = 20_000;
 const ROWS_PER_STEP = 100;
 
 export async function readRows(tables: PriceTable[], options: ReadingOptions, pace: Pace) {

@@ -25,6 +25,10 @@ describe('a discount', () => {
       ['5.50', '5.50', '5.50', '5.50'],
     ],
     ['Preis;Rabatt %', ['10;0,5', '10;2'], ['9.95', '9.80']],
+    ['Price;Discount', ['10;10', '10;0.5', '10;25'], ['9.00', '9.95', '7.50']],
+    ['Price;Discount', ['10;10%', '10;0.5', '10;1'], ['9.00', '9.95', '9.90']],
+    ['Price;Discount', ['10;0.1', '10;0.5', '10;0.25'], ['9.00', '5.00', '7.50']],
+    ['Price;Discount', ['100;30+0.5'], ['69.65']],
     ['Precio;Dto.', ['10;30+10', '10;neto'], ['6.30', '10.00']],
     ['Listino;Sconto 1;Sconto 2', ['10;30;10', '10;50;'], ['6.30', '5.00']],
     ['List price;Multiplier', ['10;0.55', '10;'], ['5.50', '10.00']],
@@ -67,6 +71,26 @@ describe('a discount', () => {
   test('that only one row of hundreds has is found', async () => {
     const rows = Array.from({ length: 300 }, (_, at) => (at === 101 ? '10;45' : '10;'));
     expect(pricesOf(await preview(bricks('Price;Discount', ...rows), MATERIAL))[101]).toBe('5.50');
+  });
+
+  test('of 0.5 follows the whole of its column, and not only the first rows', async () => {
+    const rows = Array.from(
+      { length: 300 },
+      (_, at) => ({ 0: '10;0.5', 101: '10;25' })[at] ?? '10;',
+    );
+    expect(pricesOf(await preview(bricks('Price;Discount', ...rows), MATERIAL))[0]).toBe('9.95');
+  });
+
+  test.each([
+    [['10;10', '10;25', '10;0.35'], [4]],
+    [['10;10', '10;50', '10;0.5'], [4]],
+    [
+      ['10;0.2', '10;0.5', '10;15'],
+      [2, 3],
+    ],
+  ])('that could be on either scale, as in %j, rejects rows %j', async (rows, doubtful) => {
+    const { rejected } = await preview(bricks('Price;Discount', ...rows), MATERIAL);
+    expect(reasonsOf(rejected)).toEqual(doubtful.map((row) => `${row} unclearDiscount`));
   });
 
   test('that cannot be read rejects its row', async () => {
