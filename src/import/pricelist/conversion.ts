@@ -12,6 +12,7 @@ import { currencyInNotes, type Exchange } from './exchange';
 import type { RejectReason } from './preview-types';
 import type { PriceTable } from './sheets';
 import { taxIn } from './tax';
+import type { TaxMarks } from './tax-marks';
 
 /** Why a row's price cannot be told, and the column at fault. */
 export class PriceFault {
@@ -52,13 +53,15 @@ export class Conversion {
   private readonly currenciesOf = createCurrencyReader();
   private readonly stated = new Map<ColumnProfile | undefined, Currencies>();
   private readonly taxed = new Set<ColumnProfile | undefined>();
+  private readonly marks: TaxMarks | undefined;
 
   constructor(
-    { columns, breaks, notes }: PriceTable,
+    { columns, breaks, notes, taxMarks }: PriceTable,
     private readonly layout: Layout<ColumnRole>,
     private readonly terms: ConversionTerms,
   ) {
     const price = columns.price?.column;
+    this.marks = taxMarks;
     const ofPrice = currenciesInWords(price?.header ?? '');
     const ofList = ofPrice.length > 0 ? ofPrice : currencyInNotes(notes);
     const isForeign = Boolean(price?.numbers && terms.exchange.rateFor([], ofList));
@@ -71,7 +74,7 @@ export class Conversion {
       if (!terms.taxIncluded) continue;
       // "Price inc VAT" speaks for the other prices, but not for the user's own cost.
       const isPlainCost =
-        column === columns.cost?.column && taxIn(price?.header ?? '') === 'included';
+        column === columns.cost?.column && (taxMarks || taxIn(price?.header ?? '') === 'included');
       const tax = taxIn(column.header) ?? (isPlainCost ? 'excluded' : 'included');
       if (column === price || tax === 'included') this.taxed.add(column);
     }
@@ -86,7 +89,8 @@ export class Conversion {
   convert(value: Fraction, row: Row, column: ColumnProfile | undefined, ownRate: Percent | null) {
     const rate = this.rateAt(row, column);
     if (rate === 'noRate') throw new PriceFault('noRate', this.layout.indexOf(column));
-    const tax = this.taxed.has(column) ? (ownRate ?? this.terms.taxIncluded) : 0;
+    const tax =
+      this.taxed.has(column) && this.includesTax(row) ? (ownRate ?? this.terms.taxIncluded) : 0;
     const net = multiply(value, fraction(HUNDRED_PERCENT, HUNDRED_PERCENT + tax));
     return this.round(rate ? multiply(net, rate) : net);
   }
@@ -95,6 +99,14 @@ export class Conversion {
     const price = nearestPrice(value, this.terms.decimals);
     if (typeof price === 'string') throw new PriceFault(price, this.layout.at.price);
     return price;
+  }
+
+  private includesTax({ cells }: Row): boolean {
+    if (!this.marks) return true;
+    const index = this.layout.indexOf(this.marks.column);
+    const mark = this.marks.read(cells[index]);
+    if (mark === 'unclear') throw new PriceFault('unclearTax', index);
+    return mark === 'unsaid' ? this.marks.isUsuallyIncluded : mark === 'included';
   }
 
   private rateAt({ cells }: Row, column: ColumnProfile | undefined) {

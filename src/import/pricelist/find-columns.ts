@@ -27,8 +27,9 @@ import {
 } from './choices';
 import { findDiscount, findDiscountGroup, findListPrice, findNetPrice } from './discounts';
 import { findCost, findParts, findPrice } from './find-price';
-import { type BreakColumn, findBreakColumns, findMinQuantity } from './quantity-breaks';
+import { findBreakColumns, findMinQuantity } from './quantity-breaks';
 import { findTaxRate } from './tax';
+import { findTaxMarks, findTaxRemarks } from './tax-marks';
 
 export type Columns = Partial<Record<ColumnRole, Found>>;
 
@@ -60,6 +61,8 @@ export function findColumns(all: ColumnProfile[], wishes: ColumnWishes) {
   for (const [index, role] of templateRoles(all).entries()) {
     assign(role, () => sure(free.find((column) => column.index === index)));
   }
+  const marks = findTaxMarks(free);
+  if (marks) take([marks]);
   assign('unit', () => findUnit(free));
   assign('parentText', () => sure(headed(free, 'parentText')[0]));
   assign('description', () => findDescription(free));
@@ -97,7 +100,7 @@ export function findColumns(all: ColumnProfile[], wishes: ColumnWishes) {
   const { discount, labour } = columns;
   if (discount) discount.others ??= findDiscount([discount.column, ...free])?.others;
   if (labour) labour.others ??= findParts(all, all)?.labour.others;
-  return { columns, breaks } satisfies { columns: Columns; breaks: BreakColumn[] };
+  return { columns, breaks, taxColumn: marks ?? findTaxRemarks(free) };
 }
 
 export const isSameHeader = (one: string, other: string) => fold(one) === fold(other);

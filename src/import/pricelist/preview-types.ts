@@ -17,6 +17,7 @@ export type RejectReason =
   | 'noFirstPrice'
   | 'otherTerms'
   | 'unclearDiscount'
+  | 'unclearTax'
   | 'noRate'
   | 'errorCell'
   | 'oversizedCell'

@@ -89,7 +89,7 @@ export async function previewImport(
   };
 }
 
-function previewColumns({ profiles, columns, breaks }: PriceTable): PreviewColumn[] {
+function previewColumns({ profiles, columns, breaks, taxMarks }: PriceTable): PreviewColumn[] {
   const joinedRole = (profile: ColumnProfile) =>
     breaks.some(({ price, from }) => profile === price || profile === from)
       ? 'minQuantity'
@@ -99,7 +99,7 @@ function previewColumns({ profiles, columns, breaks }: PriceTable): PreviewColum
       const { index, header, samples } = profile;
       const role = COLUMN_ROLES.find((each) => columns[each]?.column === profile) ?? null;
       const guessed = role !== null && columns[role]?.guessed === true;
-      const joins = joinedRole(profile);
+      const joins = profile === taxMarks?.column ? 'price' : joinedRole(profile);
       return { index, letter: columnLetters(index), header, samples, role, guessed, joins };
     })
     .filter(({ header, samples, role }) => header || samples.length > 0 || role);

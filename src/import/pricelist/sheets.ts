@@ -3,14 +3,14 @@ import type { Row, Workbook } from '@/spreadsheet/read/cells';
 import { Refusal } from '@/spreadsheet/read/refusal';
 
 import { filledTexts } from '../table/cell-kind';
-import { headed } from '../table/column-profile';
+import { type ColumnProfile, headed } from '../table/column-profile';
 import { findTable, type Table } from '../table/table';
 import { COLUMN_ROLES, type ColumnRole, type ImportChoices } from './choices';
 import { type Columns, type ColumnWishes, findColumns } from './find-columns';
 import type { Question, TaxNotice } from './preview-types';
 import type { BreakColumn } from './quantity-breaks';
 import { hasSameLayout, sheetsWithSameItems } from './sheet-likeness';
-import { findTaxNotice } from './tax';
+import { readTaxTerms, type TaxMarks } from './tax-marks';
 
 /** A sheet's table, with its columns given the roles of a pricelist. */
 export interface PriceTable extends Table {
@@ -21,6 +21,9 @@ export interface PriceTable extends Table {
   /** The short texts around the table, which may name a tax or a currency. */
   notes: string[];
   taxNotice: TaxNotice | null;
+  /** It may say which prices include tax. `taxMarks` is set once its cells are known to do so. */
+  taxColumn: ColumnProfile | undefined;
+  taxMarks?: TaxMarks;
 }
 
 export interface SheetsFound {
@@ -127,12 +130,12 @@ function lostSheet(all: Named[], choices: ImportChoices, tables: number): string
 }
 
 function withRoles(table: Named, choices: ImportChoices, wishes: ColumnWishes): PriceTable {
-  const { columns, breaks } = findColumns(table.profiles, wishes);
+  const { columns, breaks, taxColumn } = findColumns(table.profiles, wishes);
   const needed: ColumnRole[] = ['description'];
   if (!choices.defaultUnit) needed.push('unit');
   if (choices.kind !== 'product' && !(columns.labour && columns.material)) needed.push('price');
   const missing = needed.filter((role) => !columns[role]);
-  return { ...table, columns, breaks, missing, notes: [], taxNotice: null };
+  return { ...table, columns, breaks, taxColumn, missing, notes: [], taxNotice: null };
 }
 
 /** Columns chosen on the main sheet are followed into the others by their headers. */
@@ -146,7 +149,7 @@ function followingWishes({ profiles, columns }: PriceTable, wishes: ColumnWishes
 }
 
 function withNotes(table: PriceTable, coverNotes: string[]): PriceTable {
-  const { name, sheet, header, body, columns } = table;
+  const { name, sheet, header, body, columns, taxColumn } = table;
   const notes = [
     ...notesIn(sheet.rows.slice(0, header.start), Infinity),
     ...notesIn(body.slice(-NOTE_ROWS.foot), 1),
@@ -154,7 +157,8 @@ function withNotes(table: PriceTable, coverNotes: string[]): PriceTable {
     ...coverNotes,
   ];
   const price = (columns.price ?? columns.material)?.column;
-  return { ...table, notes, taxNotice: price?.numbers ? findTaxNotice(price.header, notes) : null };
+  const tax = price?.numbers ? readTaxTerms(price, taxColumn, body, notes) : {};
+  return { ...table, notes, ...tax };
 }
 
 /** The texts of the rows that have at most that many. */

@@ -1,6 +1,69 @@
-import { preview, priceText } from '@test/importing';
+import { preview, priceText, reasonsOf } from '@test/importing';
 
 const MATERIAL = { kind: 'material', keepUnits: true };
+
+const pricesOf = ({ accepted }) => accepted.map((item) => priceText(item.unitPrice));
+const bricks = (headers, ...rows) =>
+  [`Description;Unit;${headers}`, ...rows.map((cells, at) => `Brick ${at};each;${cells}`)].join(
+    '\n',
+  );
+
+describe('a column that says which prices include tax', () => {
+  const TAXED = { ...MATERIAL, taxIncluded: 20_000 };
+
+  test.each([
+    ['VAT included', 'Yes', 'No'],
+    ['Price includes VAT?', 'Y', 'N'],
+    ['Inc VAT', 'TRUE', 'FALSE'],
+    ['Tax included', '1', '0'],
+    ['VAT included', 'x', ''],
+    ['Ex VAT', 'No', 'Yes'],
+    ['VAT', 'incl.', 'excl.'],
+    ['VAT', 'Yes', 'No'],
+    ['Notes', 'inc VAT', 'Collection only'],
+    ['IVA incluido', 'Sí', 'No'],
+    ['TTC', 'Oui', 'Non'],
+    ['Type', 'TTC', 'HT'],
+    ['inkl. MwSt.', 'ja', 'nein'],
+    ['MwSt', 'brutto', 'netto'],
+    ['IVA inclusa', 'Sì', 'No'],
+    ['IVA incluído', 'Sim', 'Não'],
+  ])('headed "%s" asks, and takes it off "%s" but not "%s"', async (header, gross, net) => {
+    const file = bricks(`Price;${header}`, `12;${gross}`, `12;${net}`);
+    expect((await preview(file, MATERIAL)).questions).toMatchObject([{ kind: 'taxIncluded' }]);
+    const result = await preview(file, TAXED);
+    expect([pricesOf(result), result.questions]).toEqual([['10.00', '12.00'], []]);
+  });
+
+  test.each([
+    ['Price;VAT included', '12;No'],
+    ['Price ex VAT;VAT', '12;Yes'],
+    ['Price;Taxable', '12;Yes'],
+    ['Price;In stock', '12;Yes'],
+  ])('is not what %s is, as %s', async (headers, cells) => {
+    const result = await preview(bricks(headers, cells), MATERIAL);
+    expect([pricesOf(result), result.questions]).toEqual([['12.00'], []]);
+  });
+
+  test('outweighs a title, which speaks for the rows left blank', async () => {
+    const rows = bricks('Price;VAT included', '12;Yes', '12;No', '12;');
+    const result = await preview(`Prices include VAT\n${rows}`, TAXED);
+    expect(pricesOf(result)).toEqual(['10.00', '12.00', '10.00']);
+  });
+
+  test("uses the item's own rate, and rejects a mark that it cannot read", async () => {
+    const file = bricks('Price;VAT rate;VAT included', '10.50;5;Yes', '12;20;No', '12;20;ask');
+    const result = await preview(file, TAXED);
+    expect(pricesOf(result)).toEqual(['10.00', '12.00']);
+    expect(reasonsOf(result.rejected)).toEqual(['4 unclearTax']);
+  });
+
+  test('is found where one row of hundreds is marked', async () => {
+    const rows = Array.from({ length: 300 }, (_, at) => (at === 101 ? '12;Yes' : '12;'));
+    const prices = pricesOf(await preview(bricks('Price;VAT included', ...rows), TAXED));
+    expect(prices.slice(100, 102)).toEqual(['12.00', '10.00']);
+  });
+});
 
 describe('a price basis in a description', () => {
   test.each([

@@ -59,10 +59,11 @@ function saidAround(all: string[], tax: number) {
 
 /** Why the prices may include tax. Their own header outweighs the notes around the table. */
 export function findTaxNotice(header: string, notes: readonly string[]): TaxNotice | null {
-  const notice = (kind: TaxNotice['kind'], text: string): TaxNotice => {
-    const [, digits] = NAMED_RATE.exec(text) ?? [];
-    return { kind, text, rate: digits ? percentOf(digits.replace(',', '.')) : null };
-  };
+  const notice = (kind: TaxNotice['kind'], text: string) => ({
+    kind,
+    text,
+    rate: rateNamedIn(text),
+  });
   // Of notes that disagree, one may be about delivery or a single item. Asking is the safe side.
   const told = notes.filter((note) => taxIn(note) && !isAboutDelivery(note));
   const saidIn = taxIn(header)
@@ -72,11 +73,18 @@ export function findTaxNotice(header: string, notes: readonly string[]): TaxNoti
   if (saidIn !== undefined)
     return taxIn(saidIn) === 'included' ? notice('taxIncluded', saidIn) : null;
   if (saysNet(header)) return null;
-  const isGross = (text: string) =>
-    wordsOf(text).some((word) => GROSS.test(word)) && headerMeaning(text).main === 'price';
   const isBareInclusive = /^inc|^inkl/.test(wordsOf(header).pop() ?? '');
   const gross = isBareInclusive ? header : [header, ...notes].find(isGross);
   return gross === undefined ? null : notice('gross', gross);
+}
+
+export function isGross(text: string): boolean {
+  return wordsOf(text).some((word) => GROSS.test(word)) && headerMeaning(text).main === 'price';
+}
+
+export function rateNamedIn(text: string): Percent | null {
+  const [, digits] = NAMED_RATE.exec(text) ?? [];
+  return digits ? percentOf(digits.replace(',', '.')) : null;
 }
 
 export function percentOf(digits: string): Percent | null {
