@@ -30,6 +30,7 @@ const ANSWERS: Record<Question['kind'], string> = {
   changedColumn: '--columns',
   discountTaken: '--columns discount=- if it is, or discount=LETTER to take it off',
   ownDiscount: '--columns discount=LETTER to take a discount off, or discount=- for none',
+  noteDiscount: '--title-discount take or --title-discount leave',
   decimal: '--decimal . or --decimal ,',
   taxIncluded: '--tax-included RATE, or 0 for none',
   gross: '--tax-included RATE, or 0 for none',
@@ -59,6 +60,10 @@ async function main() {
   }
   if (preview.ignoresDiscounts)
     console.error(`${t('import.discountUnused')}. ${t('import.discountRule')}`);
+  for (const { text } of preview.noteDiscounts.filter(({ steps }) => !steps))
+    console.error(
+      `${t('import.noteDiscount.left', { text })}. ${t('import.noteDiscount.notForAll')}`,
+    );
   if (preview.stoppedAtRow) console.error(t('import.stoppedAtRow', { row: preview.stoppedAtRow }));
   const guessed = preview.columns.find(({ role, guessed }) => role === 'price' && guessed);
   if (guessed) console.error(t('import.priceGuessed', { column: guessed.letter }));

@@ -13,6 +13,7 @@ const USAGE = `Usage: npm run -s pricelist -- FILE… [options]
   --sheet 2                         the sheet, by number or by name; all for every table
   --columns code=A,price=F          the columns that are not found, or found wrong; - for none
   --decimal ,                       the decimal mark of numbers such as 1.250
+  --title-discount take|leave       what to do with a discount that a title names
   --tax-included 20                 the rate of tax that the prices include; 0 for none
   --currency GBP                    the business's currency
   --rate EUR=0.85,USD=0.8           what one of each is worth in it
@@ -35,6 +36,10 @@ export function readOptions(args: string[]) {
       values.decimal === undefined
         ? undefined
         : oneOf('--decimal', ['.', ','] as const, values.decimal),
+    noteDiscounts:
+      values['title-discount'] === undefined
+        ? undefined
+        : oneOf('--title-discount', ['take', 'leave'], values['title-discount']) === 'take',
     encoding: values.encoding,
     taxIncluded: values['tax-included'] === undefined ? undefined : readTax(values['tax-included']),
     rates: values.rate === undefined ? undefined : readRates(values.rate),
@@ -58,6 +63,7 @@ function parse(args: string[]) {
     groups: text,
     region: text,
     'tax-included': text,
+    'title-discount': text,
   };
   try {
     return parseArgs({

@@ -61,6 +61,8 @@ export interface ImportChoices {
   rates?: Record<string, string>;
   /** Whether a further sheet's discount is taken off, by the `key` of the question about it. */
   sheetDiscounts?: Record<string, boolean>;
+  /** Whether a discount that a title names is taken off: by its `key`, or one answer for all. */
+  noteDiscounts?: Record<string, boolean> | boolean;
   /** For rows without a unit. */
   defaultUnit?: Unit;
   /** Keeps every unknown unit that `units` does not mention. */

@@ -191,7 +191,7 @@ export function createDiscountReader(
 }
 
 /** Takes the percentages off, one after the other. */
-function lessPercents(steps: readonly (string | null)[]): Discount {
+export function lessPercents(steps: readonly (string | null)[]): Discount {
   if (steps.some((step) => step === null || Number(step) > 100)) return 'unclear';
   if (steps.every((step) => Number(step) === 0)) return 'none';
   const shares = steps.map((step) => subtract(WHOLE, divide(exactly(step ?? '0'), HUNDRED)));

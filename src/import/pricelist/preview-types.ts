@@ -86,12 +86,24 @@ export type DiscountQuestion = (
   sheet?: { name: string; key: string };
 };
 
+/** A discount that a title or a note names. */
+export interface NoteDiscount {
+  kind: 'noteDiscount';
+  text: string;
+  key: string;
+  /** Its percentages, as plain digits. Null where it has a condition, or is one of several. */
+  steps: string[] | null;
+  /** Undefined while the question about it is open. */
+  isTakenOff: boolean | undefined;
+}
+
 /** Something that only the user can settle. Nothing is imported while one is open. */
 export type Question =
   | { kind: 'sameItems'; sheets: string[] }
   | { kind: 'lostSheet'; was: string }
   | { kind: 'changedColumn'; role: ColumnRole; was: string }
   | DiscountQuestion
+  | NoteDiscount
   | ({ kind: 'decimal' } & DecimalQuestion)
   | TaxNotice
   | { kind: 'rate'; currency: string }
@@ -131,8 +143,10 @@ export interface ImportPreview extends RowsRead {
   columns: PreviewColumn[];
   /** Needed and not found. No rows are read while there are any. */
   missing: ColumnRole[];
-  /** The list is one of services, whose prices are not discounted, and has a column of discounts. */
+  /** The list is one of services, whose prices are not discounted, and the file gives discounts. */
   ignoresDiscounts: boolean;
+  /** Those that are no open question. */
+  noteDiscounts: NoteDiscount[];
   taxNotice: TaxNotice | null;
   /** The rate taken off the prices, given now or remembered. */
   taxIncluded: Percent | undefined;

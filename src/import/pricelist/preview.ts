@@ -8,6 +8,7 @@ import { isInUse } from '../table/table';
 import { COLUMN_ROLES, type ImportChoices } from './choices';
 import { settleDiscounts } from './discount-questions';
 import { findDiscount } from './discounts';
+import { settleNoteDiscounts } from './note-discounts';
 import type { ImportPreview, PreviewColumn, Question, RowsRead } from './preview-types';
 import { readRows } from './read-rows';
 import { changedColumn, sheetsToOffer, taxIncludedFor } from './remembered';
@@ -45,7 +46,9 @@ export async function previewImport(
   { ownUnits = [], currency, pace = createPace() }: PreviewOptions = {},
 ): Promise<ImportPreview> {
   const found = await findSheets(workbook, choices, currency, stage(pace, 0, READING));
-  const { tables, discountQuestion } = settleDiscounts(found.tables, choices);
+  const { tables: byColumns, discountQuestion } = settleDiscounts(found.tables, choices);
+  const { tables, noteDiscounts } = settleNoteDiscounts(byColumns, choices);
+  const isOfServices = choices.kind === 'service';
   const [{ name, sheet, header, missing }, ...more] = tables;
   const columns = previewColumns(tables[0]);
   const taxNotice = tables.find((table) => table.taxNotice)?.taxNotice ?? null;
@@ -62,6 +65,7 @@ export async function previewImport(
   const first = found.question ?? changedColumn(columns, choices);
   const rest = [
     discountQuestion,
+    ...noteDiscounts.filter(({ isTakenOff }) => isTakenOff === undefined),
     decimalQuestion && !decimalMark ? ({ kind: 'decimal', ...decimalQuestion } as const) : null,
     taxIncluded === undefined ? taxNotice : null,
     ...(currency === undefined && ownCurrency && unrated.length > 0
@@ -81,7 +85,9 @@ export async function previewImport(
     columns,
     missing,
     ignoresDiscounts:
-      choices.kind === 'service' && isInUse(tables[0], findDiscount(tables[0].profiles)?.column),
+      isOfServices &&
+      (noteDiscounts.length > 0 || isInUse(tables[0], findDiscount(tables[0].profiles)?.column)),
+    noteDiscounts: noteDiscounts.filter((it) => !isOfServices && it.isTakenOff !== undefined),
     taxNotice,
     taxIncluded,
     questions: first ? [first] : rest.filter((question) => question !== null),

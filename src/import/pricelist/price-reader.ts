@@ -14,7 +14,7 @@ import { readPercent, TAX_SCALE } from '../table/percent-column';
 import { withoutBasis } from '../table/price-basis';
 import type { ColumnRole } from './choices';
 import { Conversion, type ConversionTerms, PriceFault } from './conversion';
-import { createDiscountReader } from './discounts';
+import { createDiscountReader, type Discount, lessPercents } from './discounts';
 import { quantityFrom } from './quantity-breaks';
 import type { PriceTable } from './sheets';
 import { percentOf } from './tax';
@@ -33,6 +33,7 @@ export class PriceReader {
   private readonly numbers: PriceTerms['numbers'];
   private readonly conversion: Conversion;
   private readonly discounts;
+  private readonly noteDiscount: Discount;
   /** Whether the price column is all that the table says of a price. */
   private readonly isPlain: boolean;
   private readonly percentUnits = new Map<string, boolean>();
@@ -42,14 +43,15 @@ export class PriceReader {
     private readonly layout: Layout<ColumnRole>,
     terms: PriceTerms,
   ) {
-    const { columns, breaks } = table;
+    const { columns, breaks, noteDiscount } = table;
     this.numbers = terms.numbers;
     this.conversion = new Conversion(table, layout, terms);
     this.discounts = columnsOf(columns.discount).map((column) => ({
       column,
       read: createDiscountReader(column, () => table.body.map(({ cells }) => cells[column.index])),
     }));
-    this.isPlain = breaks.length === 0 && !DERIVING.some((role) => columns[role]);
+    this.noteDiscount = noteDiscount ? lessPercents(noteDiscount) : 'none';
+    this.isPlain = breaks.length === 0 && !noteDiscount && !DERIVING.some((role) => columns[role]);
   }
 
   read(row: Row, unit: string): Prices | PriceFault {
@@ -150,13 +152,14 @@ export class PriceReader {
   }
 
   private discountOf({ cells }: Row, isTaken: boolean) {
-    const all = this.discounts.map(({ column, read }) => {
+    const all: Discount[] = this.discounts.map(({ column, read }) => {
       const index = this.layout.indexOf(column);
       const discount = read(cells[index]);
       if (isTaken && discount !== 'net') return 'none';
       if (discount === 'unclear') throw new PriceFault('unclearDiscount', index);
       return discount;
     });
+    if (!all.includes('net')) all.push(this.noteDiscount);
     const steps = all.filter((discount) => typeof discount === 'function');
     const discounted = (price: Fraction | null) => {
       const left = price && notNegative(steps.reduce((value, step) => step(value), price));

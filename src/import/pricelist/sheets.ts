@@ -24,6 +24,8 @@ export interface PriceTable extends Table {
   /** It may say which prices include tax. `taxMarks` is set once its cells are known to do so. */
   taxColumn: ColumnProfile | undefined;
   taxMarks?: TaxMarks;
+  /** The percentages of a discount in the notes, once the user has said to take it off. */
+  noteDiscount?: string[];
 }
 
 export interface SheetsFound {

@@ -8,6 +8,84 @@ const bricks = (headers, ...rows) =>
     '\n',
   );
 
+describe('a discount in a title', () => {
+  const under = (title, choices, table = bricks('Price', '100')) =>
+    preview(`${title}\n${table}`, { ...MATERIAL, ...choices });
+
+  test.each([
+    ['All prices less 25% trade discount', '75.00'],
+    ['List prices less 25%', '75.00'],
+    ['25% off all prices', '75.00'],
+    ['Account: 1234;Discount:;25%;Date: May', '75.00'],
+    ['Discount %;25', '75.00'],
+    ['Less 25% discount, plus 20% VAT', '75.00'],
+    ['VAT 20% extra, discount 25%', '75.00'],
+    ['Less 25% + 20% VAT', '75.00'],
+    ['Prices do not include your 25% discount', '75.00'],
+    ['Prices include delivery. Discount 25%', '75.00'],
+    ['Less 25%. A further 5% discount on orders over 500', '75.00'],
+    ['Alle Preise abzüglich 25 % Rabatt zzgl. 19 % MwSt., 2 % Skonto', '75.00'],
+    ['Remise de 12,5 % sur tous les prix', '87.50'],
+    ['Descuento del 25 %, IVA no incluido', '75.00'],
+    ['VAT already included, 25% discount', '75.00'],
+    ['Sconto 30+10%', '63.00'],
+    ['Desconto de 25% sobre a tabela', '75.00'],
+  ])('"%s" is a question, and makes 100 into %s', async (title, price) => {
+    const { questions } = await under(title);
+    const [{ key }] = questions.filter(({ kind }) => kind === 'noteDiscount');
+    const answered = (answer) => under(title, { noteDiscounts: { [key]: answer }, taxIncluded: 0 });
+    const [taken, left] = [await answered(true), await answered(false)];
+    expect([pricesOf(taken), pricesOf(left), taken.questions]).toEqual([[price], ['100.00'], []]);
+    expect(priceText(taken.accepted[0].fullPrice)).toBe('100.00');
+  });
+
+  test.each([
+    'Prices include your 25% trade discount',
+    'Prices after 25% discount',
+    '25% discount already deducted',
+    '25 % Rabatt bereits abgezogen',
+    'Preise inkl. 25 % Rabatt',
+    'Remise de 25 % déjà déduite',
+    'Descuento del 25 % incluido',
+    'Sconto 25% già applicato',
+    'Preços já com desconto de 25%',
+    'Prices plus 20% VAT',
+    'Prices less 20% VAT',
+    'Discounts on request. VAT 20%',
+    '2 % Skonto',
+  ])('is not what "%s" says', async (title) => {
+    const result = await under(title, { noteDiscounts: true });
+    expect([pricesOf(result), result.noteDiscounts]).toEqual([['100.00'], []]);
+  });
+
+  test.each(['Up to 40% discount', 'Bricks less 25%, timber less 10%'])(
+    'such as "%s" is quoted and left',
+    async (text) => {
+      const result = await under(text, { noteDiscounts: true });
+      expect(pricesOf(result)).toEqual(['100.00']);
+      expect(result.noteDiscounts).toMatchObject([{ text, steps: null, isTakenOff: false }]);
+    },
+  );
+
+  test.each([
+    ['List price;Net price', '100;75'],
+    ['Price;Discount', '100;25'],
+  ])('is not taken off again under %s', async (headers, cells) => {
+    const result = await under('Less 25%', { noteDiscounts: true }, bricks(headers, cells));
+    expect(pricesOf(result)).toEqual(['75.00']);
+  });
+
+  test('is not offered as the rate of tax', async () => {
+    const { taxNotice } = await under('Less 25% discount, prices include 20% VAT');
+    expect(taxNotice.rate).toBe(20_000);
+  });
+
+  test('is not taken off services, and the preview says so', async () => {
+    const result = await under('Less 25%', { kind: 'service', noteDiscounts: true });
+    expect([pricesOf(result), result.ignoresDiscounts]).toEqual([['100.00'], true]);
+  });
+});
+
 describe('a column that says which prices include tax', () => {
   const TAXED = { ...MATERIAL, taxIncluded: 20_000 };
 

@@ -3,6 +3,7 @@ import { DECIMALS, HUNDRED_PERCENT, parseDecimal, type Percent } from '@/domain/
 import { type ColumnProfile, type Found, headed, mentions } from '../table/column-profile';
 import { holds, valueOf } from '../table/column-sums';
 import { headerMeaning, isAboutDelivery, saysNet, wordsOf } from '../table/header-meaning';
+import { percentsIn } from './note-percents';
 import type { TaxNotice } from './preview-types';
 
 const words = (text: string) => new Set(wordsOf(text));
@@ -27,7 +28,6 @@ const SPELLINGS: [RegExp, string][] = [
   [/\bw\/|\bafter(?= (?:tax|vat|gst))|\bs(?= dph)/gi, 'with '],
 ];
 const GROSS = /^(?:gross$|brut$|bruts$|brutt?o|lord[oi]$)/;
-const NAMED_RATE = /(\d{1,2}(?:[.,]\d{1,3})?) ?%/;
 /** How many words away from the tax's name "including" may stand. */
 const REACH = 4;
 /** No country's rate is higher. */
@@ -83,8 +83,8 @@ export function isGross(text: string): boolean {
 }
 
 export function rateNamedIn(text: string): Percent | null {
-  const [, digits] = NAMED_RATE.exec(text) ?? [];
-  return digits ? percentOf(digits.replace(',', '.')) : null;
+  const [digits] = percentsIn(text).find(({ meaning }) => meaning === 'other')?.steps ?? [];
+  return digits ? percentOf(digits) : null;
 }
 
 export function percentOf(digits: string): Percent | null {

@@ -4,6 +4,7 @@ import {
   type ColumnRole,
   type ImportChoices,
   type ImportPreview,
+  type NoteDiscount,
   type PreviewColumn,
 } from '@/import';
 
@@ -34,6 +35,11 @@ export function someOf(names: readonly string[]): string {
 
 export function columnTitle({ letter, header }: PreviewColumn): string {
   return header ? `${letter} · ${header}` : letter;
+}
+
+export function withNoteDiscount({ choices }: Draft, { key }: NoteDiscount, isTakenOff: boolean) {
+  const others = typeof choices.noteDiscounts === 'object' ? choices.noteDiscounts : {};
+  return { noteDiscounts: { ...others, [key]: isTakenOff } };
 }
 
 /**

@@ -4,10 +4,11 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Scale from 'lucide-react-native/icons/scale';
 
 import type { ItemChange } from '@/domain/catalogue/pricelist';
+import type { NoteDiscount } from '@/import';
 import { Banner } from '@/ui/layout/banner';
 import { useLocale } from '@/ui/theme/locale';
 
-import { columnTitle, type Draft, someOf } from './draft';
+import { columnTitle, type Draft, someOf, withNoteDiscount } from './draft';
 import { useChoosers } from './use-choosers';
 
 /** What is missing from the file, or worth a look before confirming. */
@@ -77,6 +78,9 @@ export function Notices({ draft }: { draft: Draft }) {
           }
         />
       )}
+      {preview.noteDiscounts.map((discount) => (
+        <NoteDiscountNotice key={discount.key} draft={draft} discount={discount} />
+      ))}
       <NewUnits draft={draft} />
       {withoutUnit > 0 && (
         <Banner
@@ -97,6 +101,24 @@ export function Notices({ draft }: { draft: Draft }) {
         <Banner tone="info" title={t('import.stoppedAtRow', { row: format.count(stoppedAtRow) })} />
       )}
     </>
+  );
+}
+
+/** It stays once answered, so that the answer can be changed. */
+function NoteDiscountNotice({ draft, discount }: { draft: Draft; discount: NoteDiscount }) {
+  const { t } = useLocale();
+  const { text, steps, isTakenOff } = discount;
+  const change = {
+    label: t(`import.answer.${isTakenOff ? 'leavePrices' : 'takeOff'}`),
+    onPress: () => draft.choose(withNoteDiscount(draft, discount, !isTakenOff)),
+  };
+  return (
+    <Banner
+      tone={steps ? 'info' : 'warning'}
+      title={t(`import.noteDiscount.${isTakenOff ? 'takenOff' : 'left'}`, { text })}
+      detail={steps ? undefined : t('import.noteDiscount.notForAll')}
+      actions={steps ? [change] : []}
+    />
   );
 }
 

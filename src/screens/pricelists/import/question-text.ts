@@ -21,6 +21,8 @@ export function questionText(question: Question, { t, format }: Locale, own = ''
       const text = t(`import.question.${kind}`, { price, discount: discount.header });
       return sheet ? `${t('pricelists.preview.onSheet', { sheet: sheet.name })}. ${text}` : text;
     }
+    case 'noteDiscount':
+      return t('import.question.noteDiscount', { text: question.text });
     case 'decimal': {
       const { row, text, readings } = question;
       const [point, comma] = [readings['.'], readings[',']].map((digits) =>

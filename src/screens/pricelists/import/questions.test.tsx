@@ -18,6 +18,24 @@ test('a discount comes off materials, with the list price beside the real one', 
   await see('List 10.00');
 });
 
+test('a discount in a title is asked about, can be undone, and is remembered', async () => {
+  const file = (price) => `Less 25% discount\ncode,description,unit,price\nA1,Cement,each,${price}`;
+  await openPricelists();
+  await previewFile('trade.csv', file('12.00'));
+  await tap('Import as materials');
+  await see(/^The file says “Less 25% discount”/);
+  expectNoConfirm();
+  await tap('No, leave the prices');
+  await see('12.00');
+  await tap('Take it off');
+  await see('9.00');
+  await tap('Confirm');
+
+  await tap(/^Trade/);
+  await reimport(file('24.00'));
+  await see(/Price 9\.00 → 18\.00/);
+});
+
 test('included tax and a foreign currency are asked for once, and remembered', async () => {
   const file = (price) => `code,description,unit,price inc VAT\nA1,Cement,each,CHF ${price}`;
   await openPricelists();

@@ -6,7 +6,7 @@ import type { ButtonProps } from '@/ui/controls/button';
 import { Banner } from '@/ui/layout/banner';
 import { useLocale } from '@/ui/theme/locale';
 
-import { columnTitle, type Draft, withRole } from './draft';
+import { columnTitle, type Draft, withNoteDiscount, withRole } from './draft';
 import { questionText } from './question-text';
 import { useChoosers } from './use-choosers';
 
@@ -84,6 +84,11 @@ function useAnswers(draft: Draft, question: Question): ButtonProps[] {
         answer(t('import.answer.takeOff'), taking(true)),
       ];
     }
+    case 'noteDiscount':
+      return [
+        answer(t('import.answer.leavePrices'), withNoteDiscount(draft, question, false)),
+        answer(t('import.answer.takeOff'), withNoteDiscount(draft, question, true)),
+      ];
     case 'decimal':
       return (['.', ','] as const).map((decimalMark) => {
         const value = question.readings[decimalMark].replace('.', format.decimalMark);
