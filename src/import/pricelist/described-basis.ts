@@ -23,10 +23,11 @@ export function basisInDescription(description: string, unit: string, isOwnUnit:
   // Searching every description of a long list would slow it down.
   if ((isOwnUnit && !description.includes('00')) || description.length > LONGEST_DESCRIPTION)
     return null;
-  const found = PHRASE.exec(description);
+  const text = description.replace(/\s+/g, ' ');
+  const found = PHRASE.exec(text);
   if (!found) return null;
   const [, per = '', written = '', named = ''] = found;
-  const before = description.slice(0, found.index);
+  const before = text.slice(0, found.index);
   const count = countOf(per.toLowerCase(), written.toLowerCase());
   if (!count || isOtherThanPrice(before, per.toLowerCase(), named)) return null;
 

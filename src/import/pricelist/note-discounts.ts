@@ -4,7 +4,7 @@ import { percentsIn } from './note-percents';
 import type { NoteDiscount } from './preview-types';
 import type { PriceTable, SheetsFound } from './sheets';
 
-const BARE_PERCENT = /^[\d.,+ -]+%$/;
+const BARE_PERCENT = /^[\d.,+\s-]+%$/;
 
 /** The discounts that titles and notes name, and the tables as the answers about them leave them. */
 export function settleNoteDiscounts(all: SheetsFound['tables'], choices: ImportChoices) {

@@ -53,7 +53,7 @@ function letterOf(token: string): string {
 export function percentsIn(note: string): NotePercent[] {
   if (!note.includes('%')) return [];
   // A label may carry the sign for its figure: "Discount %: 25".
-  const text = note.replace(/\(?%\)?:? (\d[\d.,]*)$/, '$1%');
+  const text = note.replace(/\s+/g, ' ').replace(/\(?%\)?:? (\d[\d.,]*)$/, '$1%');
   return text.split(BETWEEN_SENTENCES).flatMap((sentence) => {
     const tokens = (fold(sentence).match(TOKEN) ?? []).filter((token) => !FILLER.test(token));
     const letters = tokens.map(letterOf).join('');
