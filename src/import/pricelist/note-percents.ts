@@ -3,7 +3,7 @@ import { fold } from '@/domain/directory/search-text';
 import { headerMeaning } from '../table/header-meaning';
 
 /** A percentage in a sentence, and what the words around it make of it. */
-export interface NotePercent {
+interface NotePercent {
   /** Several for a chain such as 30+10 %. */
   steps: string[];
   meaning: 'discount' | 'discountTaken' | 'discountOnCondition' | 'other';
