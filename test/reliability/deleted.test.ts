@@ -130,7 +130,7 @@ test('what is deleted is in no search, figure or job file, and keeps its number'
   for (const gone of [id, extraId]) await store.write(deleteDocument, gone);
 
   expect((await store.read(searchEverything, '0003')).isEmpty).toBe(true);
-  expect((await store.read(getOverview, '2027-03-01')).recent).toMatchObject([
+  expect((await store.read(getOverview)).recent).toMatchObject([
     { accepted: [{ total: 4_000n }], latest: null },
   ]);
   const file = await makeJobFile(device, store, projectId, { withCosts: true });

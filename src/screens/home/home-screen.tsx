@@ -1,10 +1,9 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 
 import { useNavigator } from '@/data/navigation';
 import { useRead } from '@/data/reads';
-import { useToday } from '@/data/use-today';
 import { getOverview, type Overview } from '@/store/directory/home';
 import { Button } from '@/ui/controls/button';
 import { SearchField } from '@/ui/forms/fields/search-field';
@@ -27,7 +26,7 @@ import { WaitingEstimates } from './waiting-estimates';
 export function HomeScreen(): ReactNode {
   const { t } = useLocale();
   const navigator = useNavigator();
-  const overview = useRead(getOverview, useToday());
+  const overview = useRead(getOverview);
   const openSettings = () => navigator.navigate('Settings');
   const start = () => navigator.navigate('NewEstimate');
   if (!overview) return <LoadingScreen />;
@@ -73,12 +72,14 @@ function Sections({ overview }: { overview: Overview }) {
 }
 
 function Work({ overview }: { overview: Overview }) {
-  const { recent, waiting, hasMoreWaiting } = overview;
+  const { recent } = overview;
+  // What lies further down waits for the first frame, so that a launch shows the recent work sooner.
+  const isTopDrawn = useDeferredValue(true, false);
   return (
     <>
       {recent.length > 0 ? <RecentProjects projects={recent} /> : <FirstSteps {...overview} />}
-      <WaitingEstimates estimates={waiting} hasMore={hasMoreWaiting} />
-      <BackupReminder />
+      {isTopDrawn && <WaitingEstimates />}
+      {isTopDrawn && <BackupReminder />}
     </>
   );
 }

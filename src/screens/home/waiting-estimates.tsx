@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { useNavigator } from '@/data/navigation';
-import { usePagedRead } from '@/data/reads';
+import { usePagedRead, useRead } from '@/data/reads';
 import { useToday } from '@/data/use-today';
 import { type CalendarDate, daysBetween } from '@/domain/numbers/calendar-date';
 import { DocumentRow } from '@/parts/directory/document-row';
+import { getFirstWaiting } from '@/store/directory/home';
 import { type DocumentSummary, listWaitingEstimates } from '@/store/documents/summaries';
 import { Button } from '@/ui/controls/button';
 import { Badge, StatusBadge } from '@/ui/layout/badge';
@@ -16,17 +17,18 @@ import { useLocale } from '@/ui/theme/locale';
 
 const DAYS_OF_WARNING = 7;
 
-export function WaitingEstimates(props: { estimates: DocumentSummary[]; hasMore: boolean }) {
+export function WaitingEstimates() {
   const { t } = useLocale();
   const navigator = useNavigator();
   const showAll = () => navigator.navigate('Waiting');
-  if (props.estimates.length === 0) return null;
+  const waiting = useRead(getFirstWaiting, useToday());
+  if (!waiting?.estimates.length) return null;
   return (
     <>
       <SectionHeading title={t('home.waiting')}>
-        {props.hasMore && <Button variant="quiet" label={t('home.showAll')} onPress={showAll} />}
+        {waiting.hasMore && <Button variant="quiet" label={t('home.showAll')} onPress={showAll} />}
       </SectionHeading>
-      {props.estimates.map((estimate) => (
+      {waiting.estimates.map((estimate) => (
         <WaitingRow key={estimate.id} estimate={estimate} />
       ))}
     </>

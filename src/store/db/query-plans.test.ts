@@ -6,7 +6,7 @@ import { calendarDateOf } from '@/domain/numbers/calendar-date';
 import { createBusiness } from '../../../bench/app/business/business';
 import { getBackupReminder, getBackupState } from '../backup/state';
 import { listClients } from '../directory/clients';
-import { getOverview } from '../directory/home';
+import { getFirstWaiting, getOverview } from '../directory/home';
 import { listProjects } from '../directory/project-summaries';
 import { listCopies } from '../documents/history';
 import { getDocument } from '../documents/read';
@@ -74,6 +74,9 @@ test.each([
 });
 
 test('Home reads no table through: it counts and pages by indexes', async () => {
-  const scans = await scansIn(() => store.read(getOverview, calendarDateOf(Date.now())));
+  const scans = await scansIn(async () => {
+    await store.read(getOverview);
+    await store.read(getFirstWaiting, calendarDateOf(Date.now()));
+  });
   expect(scans.filter((step) => !/^SCAN \w+ USING .*INDEX/.test(step))).toEqual([]);
 });

@@ -24,20 +24,21 @@ const COUNTS = {
 
 export type Overview = Awaited<ReturnType<typeof getOverview>>;
 
-export async function getOverview(db: Database, today: CalendarDate) {
+export async function getOverview(db: Database) {
   // A launch waits for these, so their trips to SQLite's thread overlap.
-  const [totals, waiting, recent] = await Promise.all([
+  const [totals, recent] = await Promise.all([
     db.select(COUNTS).from(settings).get(),
-    listWaitingEstimates(db, today, firstOf(WAITING_ESTIMATES + 1)),
     listProjects(db, {}, firstOf(RECENT_PROJECTS)),
   ]);
   const { samples, ...counts } = found(totals);
+  return { counts, hasSamples: samples > 0, recent };
+}
+
+export async function getFirstWaiting(db: Database, today: CalendarDate) {
+  const waiting = await listWaitingEstimates(db, today, firstOf(WAITING_ESTIMATES + 1));
   return {
-    counts,
-    hasSamples: samples > 0,
-    recent,
-    waiting: waiting.slice(0, WAITING_ESTIMATES),
-    hasMoreWaiting: waiting.length > WAITING_ESTIMATES,
+    estimates: waiting.slice(0, WAITING_ESTIMATES),
+    hasMore: waiting.length > WAITING_ESTIMATES,
   };
 }
 

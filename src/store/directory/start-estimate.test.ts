@@ -21,7 +21,7 @@ beforeEach(async () => {
   store = await openTestStore({ connection });
 });
 
-const counts = async () => (await store.read(getOverview, '2027-01-06')).counts;
+const counts = async () => (await store.read(getOverview)).counts;
 
 test('only what is missing is created', async () => {
   const { projectId, title } = await store.read(getHeader, await store.write(startEstimate, START));
