@@ -1,5 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useEffect, useMemo } from 'react';
 
 import type { DocumentState, OpenDocument } from '@/data/document/open-document';
 import { useOpenDocument } from '@/data/document/open-documents';
@@ -28,6 +28,8 @@ export function withDocument<Params extends object = object>(
     const state = useDocumentState(open);
     const { kind, title } = state.document.header;
     const isHidden = useHidesPricesOf(kind);
+    // A field that goes with its screen is never told that it has lost the focus.
+    useEffect(() => open.endTyping, [open]);
     return useMemo(
       () =>
         isHidden ? (

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 
 import type { OpenDocument } from '@/data/document/open-document';
 import type { Unit } from '@/domain/catalogue/units';
@@ -39,7 +39,6 @@ export function useMeasuring(open: OpenDocument, { id, measurements, draftRows, 
   );
   const [addedKey, setAddedKey] = useState<number>();
   const latest = useRef(cards);
-  useEffect(() => open.endTyping, [open]);
 
   function update(change: (all: readonly Card[]) => readonly Card[]) {
     latest.current = change(latest.current);

@@ -97,6 +97,20 @@ test('a percent line that has work below it offers to move to the end', async ()
   await see('$15.30');
 });
 
+test('a new section that was left while its name was typed can be renamed', async () => {
+  await openEstimate();
+  await tap('Add section');
+  await type('Section name', 'Hall', { stay: true });
+  await tap('Done');
+  await tap(/^Hall/);
+  await type('Section name', 'Porch');
+  await tap('Done');
+  await restart();
+  await tap(/^Client A/);
+  await tap(/^E-\d{4}-0001/);
+  await see('Porch');
+});
+
 test('sections add up their lines, which move within and between them', async () => {
   await openEstimate();
   await tap('Add section');
