@@ -80,5 +80,7 @@ export const restartChangesNothing =
     const { route, controls } = before.screen;
     if (!KEPT_AS_TYPED.test(route) || controls.some(({ isInvalid }) => isInvalid)) return;
     const [was, is] = [before, after].map(({ screen }) => screen.figures.at(-1));
+    // A step within a screen, such as choosing a room, has no figure and no address of its own.
+    if (was === undefined) return;
     if (was !== is) return `${route} showed "${was}" before a restart and "${is}" after it.`;
   };
