@@ -40,10 +40,11 @@ export const PickerScreen = withEditableDocument<Params>(function Picker(props) 
     if (next.has(item.id)) asksForMarkup([item]);
   }
 
-  async function addPickedThen(leave: () => void) {
-    if (!(await add([...picked.values()]))) return;
-    allowLeaving();
-    leave();
+  function addPickedThen(leave: () => void) {
+    return add([...picked.values()], () => {
+      allowLeaving();
+      leave();
+    });
   }
 
   return (

@@ -18,14 +18,17 @@ export function usePicking(open: OpenDocument, kind: DocumentKind, sectionId?: s
 
   return {
     ...supplies,
-    /** False when the markup had to be asked for first. */
-    async add(items: readonly Item[]): Promise<boolean> {
-      if (items.length === 0) return true;
-      if (supplies.asksForMarkup(items)) return false;
+    /**
+     * Stops where the markup has to be asked for first. `onAdded` runs in the same turn as the edit,
+     * so a screen that it closes is not drawn again.
+     */
+    async add(items: readonly Item[], onAdded?: () => void): Promise<void> {
+      if (items.length === 0) return onAdded?.();
+      if (supplies.asksForMarkup(items)) return;
       const copies = items.map((item) => supplies.lineOf(store.environment.newId(), item));
       const added = await store.read(costPickedLines, copies);
       open.edit(addLines(added, { sectionId }));
-      return true;
+      onAdded?.();
     },
   };
 }
