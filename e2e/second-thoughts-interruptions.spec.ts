@@ -133,3 +133,16 @@ test('a tap on Home before the other screens have loaded is not lost', async ({ 
   await page.goBack();
   await user.see('Create a client');
 });
+
+test('a question on Home stays open while the other screens load', async ({ page, user }) => {
+  const scripts = [];
+  await page.route(/\/routes-\w+\.js$/, (route) => void scripts.push(route));
+  await page.goto('./');
+  await user.tap('Try with sample data');
+  await user.tap('Remove');
+  await user.see('Remove the sample data?');
+  await expect.poll(() => scripts.length).toBe(1);
+  await Promise.all([page.waitForEvent('requestfinished'), scripts[0].continue()]);
+  await user.tap('Delete');
+  await user.see('Try with sample data');
+});

@@ -2,9 +2,10 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
+  type NavigationContainerRef,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { type ComponentType, memo, useEffect, useMemo, useState } from 'react';
+import { type ComponentType, memo, useEffect, useMemo, useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { createLinking } from '@/platform/linking';
@@ -20,21 +21,38 @@ export const Navigator = memo(function Navigator() {
   const base = useIsDark() ? DarkTheme : DefaultTheme;
   const theme = { ...base, colors: { ...base.colors, background: useColors().ground } };
   const animation = useReducedMotion() ? 'fade' : 'default';
-  // A browser's Back can change the screen under an open sheet.
-  const { dismiss } = useDialogs();
   const ref = useNavigationContainerRef();
+  const closeStaleSheet = useCloseStaleSheet(ref);
   const { routes, onUnhandledAction } = useRoutes(ref);
   const screens = useMemo(() => routes && screensOf(routes), [routes]);
   const linking = useMemo(() => (routes ? linkingOf(routes) : undefined), [routes]);
   if (!screens) return null;
   return (
-    <NavigationContainer {...{ ref, theme, linking, onUnhandledAction }} onStateChange={dismiss}>
+    <NavigationContainer
+      {...{ ref, theme, linking, onUnhandledAction }}
+      onReady={closeStaleSheet}
+      onStateChange={closeStaleSheet}
+    >
       <Stack.Navigator initialRouteName="Home" screenOptions={{ headerShown: false, animation }}>
         {screens}
       </Stack.Navigator>
     </NavigationContainer>
   );
 });
+
+/**
+ * A browser's Back can change the screen under an open sheet. The navigator's state also changes
+ * when it learns of more screens, and that must leave a question open.
+ */
+function useCloseStaleSheet(navigator: Pick<NavigationContainerRef<object>, 'getRootState'>) {
+  const { dismiss } = useDialogs();
+  const shownKey = useRef<string>(undefined);
+  return () => {
+    const key = navigator.getRootState()?.routes.at(-1)?.key;
+    if (shownKey.current !== undefined && key !== shownKey.current) dismiss();
+    shownKey.current = key;
+  };
+}
 
 function screensOf(routes: Routes) {
   return Object.entries(routes).map(([name, { screen }]) => (
