@@ -15,10 +15,14 @@ export class Changes {
     return this.rows?.has(table) ?? true;
   }
 
+  /** The primary keys of the table's added, changed and deleted rows, or null if any may be. */
+  keysOf(table: string): readonly unknown[] | null {
+    return this.hasTable(table) ? (this.rows?.get(table) ?? null) : [];
+  }
+
   /** Whether the row with this primary key may have been added, changed or deleted. */
   hasRow(table: string, key: string | number): boolean {
-    const keys = this.rows?.get(table);
-    return !this.rows || keys === null || (keys?.includes(key) ?? false);
+    return this.keysOf(table)?.includes(key) ?? true;
   }
 
   /** Whether any of these statements names a table that changed, and so may now give other rows. */
