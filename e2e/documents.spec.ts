@@ -65,7 +65,7 @@ test('a full estimate goes out as a live workbook and a PDF, without its costs',
   });
   await user.tap('Add custom line');
   await user.tap('Option, tax rate and code');
-  await user.type('VAT for this line', '10');
+  await user.type('Sales tax for this line', '10');
   await app.editor.writeLine({ description: HOSTILE, quantity: '1.5', price: '10.35' });
   await user.tap('Add custom line');
   await user.tap('Option, tax rate and code');
@@ -97,7 +97,7 @@ test('a full estimate goes out as a live workbook and a PDF, without its costs',
     withoutResults(bytes, doubled),
   ]);
   const figures = (workbook) =>
-    [HOSTILE, 'Overheads', 'Subtotal', 'Discount', 'VAT', 'Total'].flatMap(
+    [HOSTILE, 'Overheads', 'Subtotal', 'Discount', 'Sales tax', 'Total'].flatMap(
       readWorkbook(workbook).figuresOf,
     );
   expect(figures(bytes)).toEqual([15.53, 51.55, 567.08, -56.71, 1.4, 99.28, 611.05]);

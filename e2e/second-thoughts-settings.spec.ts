@@ -30,7 +30,7 @@ test('no draft is left behind, and a copy starts from the settings of today', as
   const steps = { page, user, app };
   const hall = await writeEstimate(steps, 'Hall', '100');
   const porch = await writeEstimate(steps, 'Porch', '100');
-  await user.type('VAT', '0');
+  await user.type('Sales tax', '0');
   await writeEstimate(steps, 'Attic', '100');
   await user.tap('Set up');
   await user.type('Business name', 'Tile works');
@@ -124,7 +124,7 @@ test("a draft's currency can be changed, and brings its own decimals", async ({
   app,
 }) => {
   await writeEstimate({ page, user, app }, 'Hall', '1127');
-  await user.type('VAT', '10');
+  await user.type('Sales tax', '10');
   for (const [currency, tax, total] of [
     ['JPY', '113', '¥1,240'],
     ['KWD', '112.700', 'KWD\u00a01,239.700'],
@@ -134,7 +134,7 @@ test("a draft's currency can be changed, and brings its own decimals", async ({
     await user.see('Prices are not converted: 100 stays 100.');
     await user.type('Currency code', currency);
     await user.tap('Save');
-    await app.editor.seeFigure('VAT 10%', tax);
+    await app.editor.seeFigure('Sales tax 10%', tax);
     await app.editor.seeFigure('Total', total);
   }
   expect(readWorkbook((await app.editor.shareAsExcel()).bytes).figureOf('Total')).toBe(1240);

@@ -64,7 +64,7 @@ async function priceFromTheRoom(user, { home, pricelists, editor, onSite }) {
     await user.tap(new RegExp(`^${line}`));
     await user.tap('Option, tax rate and code');
     if (line === 'Heating mat') await user.tap('Offer as an option');
-    else await user.type('VAT for this line', '10');
+    else await user.type('Sales tax for this line', '10');
     await user.tap('Done');
   }
   for (const [section, firstLine] of [
@@ -85,9 +85,9 @@ async function negotiate(user, { editor, onSite }) {
   await user.see('Leaves out 1 line with no cost');
   await user.see('645.31');
   await editor.chooseFromMenu('Agree a total');
-  await user.type('Agreed total, with VAT', '2100');
+  await user.type('Agreed total, with Sales tax', '2100');
   await user.see('Must be at most $2,008.42, the total without a discount');
-  await user.type('Agreed total, with VAT', '1900');
+  await user.type('Agreed total, with Sales tax', '1900');
   await user.see('551.32');
   await user.tap('Agree this total');
   await editor.seeFigure('Discount', '−96.46');
@@ -140,7 +140,7 @@ async function seeTheAgreedFigures(user, editor) {
   await editor.seeFigure('Subtotal', '2,215.71');
   await editor.seeFigure('Discount', '−108.21');
   await editor.seeFigure('Net', '2,107.50');
-  await user.seeLabelled(/^VAT 10% on 1,290\.00 129\.00$/);
-  await user.seeLabelled(/^VAT 20% on 817\.50 163\.50$/);
+  await user.seeLabelled(/^Sales tax 10% on 1,290\.00 129\.00$/);
+  await user.seeLabelled(/^Sales tax 20% on 817\.50 163\.50$/);
   await editor.seeFigure('Total', '$2,400.00');
 }

@@ -17,7 +17,11 @@ export function Providers({ store = null, settings = null, children }: Props) {
   const language = supportedLanguage(
     ...(settings ? [settings.language] : deviceLocale().languages),
   );
-  const locale = useMemo(() => createLocale(language, deviceLocale().region), [language]);
+  const usesDollars = settings?.currency === 'USD';
+  const locale = useMemo(
+    () => createLocale(language, deviceLocale().region, usesDollars),
+    [language, usesDollars],
+  );
   return (
     <StoreContext value={store}>
       <SettingsContext value={settings}>

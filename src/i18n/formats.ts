@@ -1,4 +1,4 @@
-import { isBuiltInUnit, OFFERED_UNITS, type Unit } from '@/domain/catalogue/units';
+import type { Unit } from '@/domain/catalogue/units';
 import { decimalsOf, type Denomination } from '@/domain/numbers/currency';
 import {
   type Cents,
@@ -14,10 +14,11 @@ import type { DecimalMark } from '@/domain/numbers/typed-number';
 import { createDateFormats } from './date-format';
 import { createNumberFormat, type NumberFormat } from './number-format';
 import type { Translate } from './translator';
+import { createUnitNames } from './unit-names';
 
 export type Formats = ReturnType<typeof createFormats>;
 
-export function createFormats(locale: string, t: Translate) {
+export function createFormats(locale: string, t: Translate, isUS: boolean) {
   const number = createNumberFormat(locale);
   const decimalMark: DecimalMark = number(15, 1).includes(',') ? ',' : '.';
   const isSpaced = /\s/.test(new Intl.NumberFormat(locale, { style: 'percent' }).format(1));
@@ -25,11 +26,7 @@ export function createFormats(locale: string, t: Translate) {
   const currencyFormats: Record<string, NumberFormat> = {};
   const inCurrency = (currency: string) =>
     (currencyFormats[currency] ??= createNumberFormat(locale, { style: 'currency', currency }));
-
-  function unit(name: Unit): string {
-    const known = isBuiltInUnit(name) ? name : OFFERED_UNITS.find((offered) => offered === name);
-    return known ? t(`units.${known}`) : name;
-  }
+  const unit = createUnitNames(locale, t);
 
   return {
     ...createDateFormats(locale, t),
@@ -46,12 +43,12 @@ export function createFormats(locale: string, t: Translate) {
     priceWithSign: (price: Price, currency: string) =>
       inCurrency(currency)(price, DECIMALS.price, decimalsOf(currency)),
     quantity: (quantity: Quantity, of?: Unit) =>
-      number(quantity, DECIMALS.quantity) + (of ? `\u00a0${unit(of)}` : ''),
+      number(quantity, DECIMALS.quantity) + (of ? `\u00a0${unit(of, quantity)}` : ''),
     percent: (percent: Percent) => number(percent, DECIMALS.percent) + percentSign,
     /** For a field: no thousands marks, so that it can be edited and reads back the same. */
     entry: (value: number, { scale, minDecimals }: NumberRule) =>
       decimalText(value, scale, minDecimals).replace('.', decimalMark),
     /** The name that the user gave their tax, or the usual one. */
-    taxName: (name: string) => name || t('totals.vat'),
+    taxName: (name: string) => name || t(isUS ? 'totals.salesTax' : 'totals.vat'),
   };
 }

@@ -7,20 +7,30 @@ export interface Locale {
   language: Language;
   /** The device's country, which decides how numbers and dates are written. */
   region: string | null;
+  /**
+   * Whether the business is in the United States, with its feet and sales tax. Many devices elsewhere
+   * are set to American English, so its currency has to say so too.
+   */
+  isUS: boolean;
   /** `es-MX`. */
   tag: string;
   t: Translate;
   format: Formats;
 }
 
-export function createLocale(language: Language, region: string | null = null): Locale {
+export function createLocale(
+  language: Language,
+  region: string | null = null,
+  usesDollars = false,
+): Locale {
+  const isUS = region === 'US' && usesDollars;
   const tag = region ? `${language}-${region}` : language;
   const i18n = createI18n(language, tag);
   const t = remembering(i18n.getFixedT(tag));
-  const format = createFormats(tag, t);
+  const format = createFormats(tag, t, isUS);
   // `{{count, number}}` in a string is then written like every other figure.
   i18n.services.formatter?.add('number', format.count);
-  return { language, region, tag, t, format };
+  return { language, region, isUS, tag, t, format };
 }
 
 /** A screen asks for dozens of plain strings at each render, and i18next resolves each one afresh. */

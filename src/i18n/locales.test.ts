@@ -58,3 +58,29 @@ test('plurals follow the language', () => {
     '20.000 artículos',
   ]);
 });
+
+test.each([
+  ['en', 'day', '1 day, 1.5 days, 5 days'],
+  ['es', 'day', '1 día, 1,5 días, 5 días'],
+  ['fr', 'day', '1 jour, 1,5 jour, 5 jours'],
+  ['de', 'day', '1 Tag, 1,5 Tage, 5 Tage'],
+  ['it', 'day', '1 giorno, 1,5 giorni, 5 giorni'],
+  ['pt', 'day', '1 dia, 1,5 dia, 5 dias'],
+  ['en', 'Box', '1 Box, 1.5 Boxes, 5 Boxes'],
+  ['en', 'BOX', '1 BOX, 1.5 BOX, 5 BOX'],
+  ['en', 'SF', '1 SF, 1.5 SF, 5 SF'],
+  ['en', 'saco', '1 saco, 1.5 saco, 5 saco'],
+])('in %s, %s is counted %s', (language, unit, expected) => {
+  const { format } = createLocale(language);
+  const counted = [1000, 1500, 5000].map((quantity) => format.quantity(quantity, unit));
+  expect(counted.join(', ').replaceAll('\u00a0', ' ')).toBe(expected);
+});
+
+test('the tax is sales tax only for a business in the United States', () => {
+  const nameIn = (...where) => createLocale('en', ...where).format.taxName('');
+  expect([nameIn('US', true), nameIn('US', false), nameIn('EC', true)]).toEqual([
+    'Sales tax',
+    'VAT',
+    'VAT',
+  ]);
+});

@@ -63,10 +63,10 @@ export const ACCEPTANCE_CHECKS = {
     await user.see('50.00');
   },
 
-  async '5. discount and VAT give the net and the total'({ app, user }) {
+  async '5. discount and tax give the net and the total'({ app, user }) {
     await estimateWithOverheads({ app, user });
     await user.type('Discount', '10');
-    await user.type('VAT', '20');
+    await user.type('Sales tax', '20');
     await app.editor.seeFigure('Net', '495.00');
     await app.editor.seeFigure('Total', '$594.00');
   },
@@ -88,7 +88,7 @@ export const ACCEPTANCE_CHECKS = {
   async '7. a shared estimate opens with its lines and totals, and is sent'({ app, user, expect }) {
     await estimateWithOverheads({ app, user });
     await user.type('Discount', '10');
-    await user.type('VAT', '20');
+    await user.type('Sales tax', '20');
     await user.see('Draft');
     const { name, bytes } = await app.editor.shareAsExcel();
     await user.confirmSending();
@@ -99,7 +99,7 @@ export const ACCEPTANCE_CHECKS = {
     expect(name).toMatch(/\.xlsx$/);
     expect(row(/^Wall tiling/).slice(-4)).toEqual([12.5, 'm²', 40, 500]);
     expect(row(/^Overheads/).at(-1)).toBe(50);
-    const totals = [/^Subtotal/, /^Net/, /^VAT/, /^Total/].map((label) => row(label).at(-1));
+    const totals = [/^Subtotal/, /^Net/, /^Sales tax/, /^Total/].map((label) => row(label).at(-1));
     expect(totals).toEqual([550, 495, 99, 594]);
   },
 

@@ -27,3 +27,9 @@ test('an offered unit is known by its label once it is in use', () => {
 test("the user's own spelling of an offered unit takes its place", () => {
   expect(unitsToOffer(['Std.', 'day', 'kg']).join(' ')).toBe('u ml m2 m3 pct job Std. day kg');
 });
+
+test('where feet are used they come first, as the user spells them', () => {
+  expect(unitsToOffer(['bag', 'sf'], true).join(' ')).toBe(
+    'LF sf SY CY SQ u hour day job bag pct ml m2 m3',
+  );
+});

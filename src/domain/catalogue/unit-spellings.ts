@@ -1,5 +1,12 @@
 import { fold } from '../directory/search-text';
-import { BUILT_IN_UNITS, type BuiltInUnit, OFFERED_UNITS, type Unit } from './units';
+import {
+  BUILT_IN_UNITS,
+  type BuiltInUnit,
+  OFFERED_UNITS,
+  PERCENT_UNIT,
+  type Unit,
+  US_UNITS,
+} from './units';
 
 const BUILT_IN_SPELLINGS: Record<BuiltInUnit, string> = {
   u: `u, un, und, unid, unit, units, ud, uds, unidad, unidades, unidade, unité, unités, unità, ea, each,
@@ -26,9 +33,9 @@ const BUILT_IN_SPELLINGS: Record<BuiltInUnit, string> = {
 
 /** As the app's languages write the units that the line editor offers. */
 const OFFERED_SPELLINGS: Record<(typeof OFFERED_UNITS)[number], string> = {
-  hour: 'hour, h, hora, heure, stunde, std, ora',
-  day: 'day, día, jour, tag, giorno',
-  job: 'job, partida, trabajo, forfait, pauschal, a corpo, verba',
+  hour: 'hour, hours, h, hora, horas, heure, heures, stunde, stunden, std, ora, ore',
+  day: 'day, days, día, días, jour, jours, tag, tage, giorno, giorni',
+  job: 'job, jobs, partida, partidas, trabajo, forfait, forfaits, pauschal, a corpo, verba, verbas',
 };
 
 /** "per m²", "€/m²" and "price for a piece" all name the unit that follows. */
@@ -68,9 +75,14 @@ export function knownUnit(spelling: string, ownUnits: readonly Unit[]): Unit | u
   );
 }
 
-/** What a chooser lists. The hour is left out for a user who already has their own "h". */
-export function unitsToOffer(ownUnits: readonly Unit[]): Unit[] {
+/**
+ * What a chooser lists. The hour is left out for a user who already has their own "h". With
+ * `usesFeet` the units in feet come first, as the user spells them, and the metric ones last.
+ */
+export function unitsToOffer(ownUnits: readonly Unit[], usesFeet = false): Unit[] {
   const owned = ownUnits.map((unit) => OFFERED.get(unitKey(unit)));
   const offered = OFFERED_UNITS.filter((unit) => !owned.includes(unit));
-  return [...new Set([...BUILT_IN_UNITS, ...offered, ...ownUnits])];
+  if (!usesFeet) return [...new Set([...BUILT_IN_UNITS, ...offered, ...ownUnits])];
+  const inFeet = US_UNITS.map((unit) => knownUnit(unit, ownUnits) ?? unit);
+  return [...new Set([...inFeet, 'u', ...offered, ...ownUnits, PERCENT_UNIT, ...BUILT_IN_UNITS])];
 }

@@ -23,7 +23,7 @@ export interface Reader {
     price: (price: Price, decimals: number) => string;
     quantity: (quantity: Quantity) => string;
     percent: (percent: Percent) => string;
-    unit: (unit: string) => string;
+    unit: (unit: string, quantity?: Quantity) => string;
     taxName: (name: string) => string;
     date: (date: string) => string;
     dateTime: (moment: number) => string;

@@ -29,16 +29,14 @@ export function printedRows(
   const isItemised = !header.sectionTotalsOnly;
   const { sections, parents, isNested } = outline(lines);
   const offers = offersOf(document, pricing, reader);
-  const unitNames = new Map<string, string>();
 
   function itemise(row: PrintedRow, line: Charge, index: number) {
     if (line.code) row.code = line.code;
-    if (!unitNames.has(line.unit)) unitNames.set(line.unit, format.unit(line.unit));
-    row.unit = unitNames.get(line.unit);
+    row.unit = format.unit(line.unit, Number(line.quantity));
     row.quantity = figure.quantity(Number(line.quantity));
     if (line.kind === 'order' && line.packSize && line.quantity % line.packSize === 0) {
       const packs = format.number(line.quantity / line.packSize, 0);
-      row.packs = `${packs} × ${format.quantity(line.packSize)}\u00a0${row.unit}`;
+      row.packs = `${packs} × ${format.quantity(line.packSize)}\u00a0${format.unit(line.unit, line.packSize)}`;
     }
     if (showsAmounts && pricing.rates.length > 1)
       row.rate = figure.percent(taxRateOf(line, header));

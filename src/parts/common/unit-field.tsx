@@ -2,12 +2,14 @@ import { useState } from 'react';
 
 import { useStore } from '@/data/reads';
 import { knownUnit, unitsToOffer } from '@/domain/catalogue/unit-spellings';
-import { BUILT_IN_UNITS, OFFERED_UNITS, type Unit } from '@/domain/catalogue/units';
+import { BUILT_IN_UNITS, OFFERED_UNITS, type Unit, US_UNITS } from '@/domain/catalogue/units';
 import { knownUnits } from '@/store/pricelists/known-units';
 import { ButtonField } from '@/ui/forms/fields/button-field';
 import { TextField } from '@/ui/forms/fields/text-field';
 import { useDialogs } from '@/ui/overlays/dialogs';
 import { useLocale } from '@/ui/theme/locale';
+
+const NAMED_UNITS = [...BUILT_IN_UNITS, ...OFFERED_UNITS, ...US_UNITS];
 
 interface Props {
   value: Unit;
@@ -18,7 +20,7 @@ interface Props {
 
 /** Picks a built-in unit or one that the user already has, or takes a new one by name. */
 export function UnitField({ value, onChange, onOpen, grow }: Props) {
-  const { t, format } = useLocale();
+  const { t, format, isUS } = useLocale();
   const store = useStore();
   const dialogs = useDialogs();
   const [naming, setNaming] = useState<{ text: string; before: Unit; ownUnits: Unit[] } | null>(
@@ -29,8 +31,8 @@ export function UnitField({ value, onChange, onOpen, grow }: Props) {
   async function pick() {
     onOpen?.();
     const ownUnits = await store.read(knownUnits);
-    const units = unitsToOffer(ownUnits).map((unit) => {
-      const named = [...BUILT_IN_UNITS, ...OFFERED_UNITS].find((each) => each === unit);
+    const units = unitsToOffer(ownUnits, isUS).map((unit) => {
+      const named = NAMED_UNITS.find((each) => each === unit);
       return { value: unit, label: named ? t(`units.names.${named}`) : unit };
     });
     const options = [...units, { value: null, label: t('line.otherUnit') }];

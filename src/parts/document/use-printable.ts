@@ -68,5 +68,5 @@ function readersLanguage(header: OfKind, { context, accepted }: Sources, own: Lo
 }
 
 function localeFor(language: Locale['language'], own: Locale): Locale {
-  return language === own.language ? own : createLocale(language, own.region);
+  return language === own.language ? own : createLocale(language, own.region, own.isUS);
 }

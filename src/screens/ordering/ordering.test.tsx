@@ -117,7 +117,7 @@ test('a swapped and an added material are ordered once', async () => {
   await type('This much of the new one', '1');
   await type('Replaces this much', '25');
   await tap('Save');
-  await seeNeed({ Needed: '3.092 bag', 'To order': '4 bag' });
+  await seeNeed({ Needed: '3.092 bags', 'To order': '4 bags' });
 
   await tap('Add material');
   await tap('White tile');

@@ -16,7 +16,7 @@ import { SettingsForm, useSettingsForm } from './settings-form';
 const RATE = { rule: NUMBER_RULES.taxRate, suffix: '%', optional: true };
 
 export function TaxScreen(): ReactNode {
-  const { t } = useLocale();
+  const { t, format } = useLocale();
   const { text, optionalNumber } = fieldRules(t);
   const { field, submit, control } = useSettingsForm(
     {
@@ -38,7 +38,7 @@ export function TaxScreen(): ReactNode {
           <TaxPartsFields control={control} />
           <FormText
             {...field('taxName')}
-            placeholder={t('totals.vat')}
+            placeholder={format.taxName('')}
             hint={isInParts ? t('settings.parts.nameHint') : undefined}
             autoCorrect={false}
           />

@@ -3,13 +3,13 @@ import { app, openEstimate } from '@test/on-site';
 
 async function openAgreement() {
   await openEstimate({ description: 'Tiling', quantity: '1', price: '100' });
-  await type('VAT', '20');
+  await type('Sales tax', '20');
   await app.editor.chooseFromMenu('Agree a total');
 }
 
 test('a total that no discount gives is met from below, and says so', async () => {
   await openAgreement();
-  await type('Agreed total, with VAT', '100.05');
+  await type('Agreed total, with Sales tax', '100.05');
   await see('No discount gives exactly $100.05. The closest below is $100.04.');
   await tap('Agree this total');
   await app.editor.seeFigure('Total', '$100.04');

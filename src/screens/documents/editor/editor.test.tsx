@@ -141,15 +141,15 @@ test('sections add up their lines, which move within and between them', async ()
 
 test('an option counts once it is chosen, at its own tax rate', async () => {
   await openEstimate();
-  await type('VAT', '20');
+  await type('Sales tax', '20');
   await tap(/^Skirting/);
   await tap(/^Option, /);
   await tap('Offer as an option');
-  await type('VAT for this line', '10');
+  await type('Sales tax for this line', '10');
   await tap('Done');
   await see('$96.00');
   await tap('Choose option Skirting');
-  await see('VAT 10% on 15.00');
+  await see('Sales tax 10% on 15.00');
   await see('$112.50');
 });
 

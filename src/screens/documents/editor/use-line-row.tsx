@@ -71,7 +71,7 @@ export function useLineRow(props: LineRowProps) {
     return (
       <NumberChip
         label={t('editor.quantityOf', { line: line.description })}
-        unit={format.unit(line.unit)}
+        unit={format.unit(line.unit, Number(line.quantity))}
         input={entry.input}
         isInvalid={invalidQuantity !== undefined}
         inputRef={(input) => focus.register(line.id, input)}

@@ -8,11 +8,11 @@ import type { Choose } from './draft';
 
 /** The import's choices that are picked from a sheet of options. */
 export function useChoosers(choose: Choose) {
-  const { t, format } = useLocale();
+  const { t, format, isUS } = useLocale();
   const dialogs = useDialogs();
 
   const unitOptions = (ownUnits: readonly Unit[]): Option<Unit>[] =>
-    unitsToOffer(ownUnits).map((value) => ({
+    unitsToOffer(ownUnits, isUS).map((value) => ({
       value,
       label: format.unit(value),
     }));

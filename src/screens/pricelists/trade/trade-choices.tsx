@@ -37,7 +37,7 @@ export function TradeChoices({
   choose,
   openStep,
 }: Props) {
-  const { t, format } = useLocale();
+  const { t, format, isUS } = useLocale();
   const dialogs = useDialogs();
   const { regions, currency, isUpdate } = catalogue;
   const region = regions.find((name) => name === choices.region) ?? regions[0];
@@ -61,7 +61,7 @@ export function TradeChoices({
     const spelling = await dialogs.choose({ title: t('pricelists.trade.units'), options: units });
     if (spelling === undefined) return;
     const chosen = overview.units.get(spelling) ?? spelling;
-    const offered = unitsToOffer([...business.ownUnits, spelling, chosen]).filter(
+    const offered = unitsToOffer([...business.ownUnits, spelling, chosen], isUS).filter(
       (unit) => unit !== PERCENT_UNIT,
     );
     const unit = await dialogs.choose({
