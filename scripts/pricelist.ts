@@ -17,8 +17,9 @@ import { questionText, refusalText } from '@/screens/pricelists/import/question-
 import { columnLetters } from '@/spreadsheet/read/column-letters';
 
 import { catalogueReport } from './lib/catalogue-report';
+import { Stop, toJson } from './lib/command';
 import { itemJson } from './lib/item-json';
-import { readOptions, Stop } from './lib/pricelist-options';
+import { readOptions } from './lib/pricelist-options';
 
 const locale = createLocale('en');
 const { t } = locale;
@@ -144,17 +145,6 @@ function report(preview: ImportPreview) {
     })),
     skipped: preview.skipped.map((row) => ({ ...row, reason: t(`import.skipped.${row.reason}`) })),
   };
-}
-
-/** One row of the list to a line. */
-function toJson(result: object): string {
-  const value = (part: unknown) =>
-    Array.isArray(part) && part.length > 0
-      ? `[\n${part.map((row) => `    ${JSON.stringify(row)}`).join(',\n')}\n  ]`
-      : JSON.stringify(part);
-  return `{\n${Object.entries(result)
-    .map(([key, part]) => `  "${key}": ${value(part)}`)
-    .join(',\n')}\n}`;
 }
 
 main().catch((error: unknown) => {

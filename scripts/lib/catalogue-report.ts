@@ -11,8 +11,9 @@ import {
 } from '@/import/formats/catalogue';
 import { questionText } from '@/screens/pricelists/import/question-text';
 
+import { Stop } from './command';
 import { itemJson, priceJson } from './item-json';
-import { type readOptions, Stop } from './pricelist-options';
+import type { readOptions } from './pricelist-options';
 
 const QUANTITY_DECIMALS = 2 * DECIMALS.quantity;
 const withoutPause = () => undefined;

@@ -6,6 +6,8 @@ import { DECIMALS, parseDecimal, type Percent } from '@/domain/numbers/decimal';
 import { COLUMN_ROLES, type ImportChoices } from '@/import';
 import { columnIndex } from '@/spreadsheet/read/column-letters';
 
+import { Stop } from './command';
+
 const USAGE = `Usage: npm run -s pricelist -- FILE… [options]
   --kind service|material|product   what the list holds (default: service)
   --keep-units                      keep the units that the app does not know
@@ -20,9 +22,6 @@ const USAGE = `Usage: npm run -s pricelist -- FILE… [options]
   --encoding windows-1250           the encoding of a CSV file
   --groups 01,02                    the product groups to take of a DATANORM or BC3 catalogue
   --region Madrid                   the region whose prices to take of a BC3 price base`;
-
-/** Ends the command with its message. */
-export class Stop extends Error {}
 
 export function readOptions(args: string[]) {
   const { values, positionals } = parse(args);

@@ -1,5 +1,6 @@
 import type { Unit } from '../catalogue/units';
 import type { MeasureRow } from '../measuring/row';
+import type { CalendarDate } from '../numbers/calendar-date';
 import type { Percent, Price, Quantity } from '../numbers/decimal';
 
 export type BillFormat = 'xlsx' | 'xls' | 'ods' | 'csv' | 'gaeb-xml' | 'gaeb-90' | 'bc3';
@@ -79,6 +80,15 @@ export interface BidEntry {
 export interface Bid {
   bidder: { name: string; address: string };
   currency: string;
+  date: CalendarDate;
   /** By the key of the bill's entry. */
   entries: ReadonlyMap<string, BidEntry>;
+}
+
+export interface ReturnedFile {
+  /** Without the dot: `x84`. */
+  extension: string;
+  bytes: Uint8Array;
+  /** The total before tax that the file states, scaled like a price. Null where it has none. */
+  net: bigint | null;
 }
