@@ -52,10 +52,10 @@ function readOptions(args: string[]) {
   throw new Stop(USAGE);
 }
 
-function onFile<T>(name: string, use: (path: string) => T): T {
+function onFile<T>(name: string, act: (path: string) => T): T {
   try {
     // npm runs scripts in the project's root, wherever it was called from.
-    return use(resolve(process.env.INIT_CWD ?? '', name));
+    return act(resolve(process.env.INIT_CWD ?? '', name));
   } catch (error) {
     if (error instanceof BillRefusal) throw error;
     throw new Stop(`Cannot use ${name}: ${(error as Error).message}`);
