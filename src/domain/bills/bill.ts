@@ -2,6 +2,7 @@ import type { Unit } from '../catalogue/units';
 import type { MeasureRow } from '../measuring/row';
 import type { CalendarDate } from '../numbers/calendar-date';
 import type { Percent, Price, Quantity } from '../numbers/decimal';
+import type { RatePlace, SumRow } from './workbook-layout';
 
 export type BillFormat = 'xlsx' | 'xls' | 'ods' | 'csv' | 'gaeb-xml' | 'gaeb-90' | 'bc3';
 
@@ -42,7 +43,7 @@ export interface BillPosition extends Entry {
   /** The amount that the file gives it, scaled like a price. */
   statedAmount: bigint | null;
   /** Where a workbook has its rate. */
-  cell: { sheet: string; address: string } | null;
+  cell: RatePlace | null;
 }
 
 /** A surcharge or reduction on other positions. */
@@ -52,6 +53,8 @@ export interface BillPercentage extends Entry {
   /** The keys of the positions that it is a share of. */
   baseKeys: string[];
   statedAmount: bigint | null;
+  /** Where a workbook has it. */
+  cell?: RatePlace;
 }
 
 export type BillEntry = BillSection | BillRemark | BillPosition | BillPercentage;
@@ -66,6 +69,8 @@ export interface Bill {
   /** The total before tax that the file states, scaled like a price. */
   statedNet: bigint | null;
   entries: BillEntry[];
+  /** The rows in which a workbook adds up its amounts. */
+  sums?: SumRow[];
 }
 
 /** The builder's answer to one entry. */

@@ -4,7 +4,11 @@ import { createPace, type Pace } from '@/pacing/pace';
 import { MEGABYTE, Refusal, type RefusalCode } from '@/spreadsheet/read/refusal';
 import { openWorkbook } from '@/spreadsheet/read/workbook';
 
-import { tradeFormatOf } from '../formats/file-kind';
+import { type TradeFormat, tradeFormatOf } from '../formats/file-kind';
+import type { BillChoices, SpreadsheetPreview } from './sheets/choices';
+import { readSpreadsheetBill } from './sheets/read-sheets';
+
+export * from './sheets/choices';
 
 /** The spreadsheet reader's messages speak of pricelists. */
 const AS_BILL_REFUSAL: Record<RefusalCode, BillRefusalCode> = {
@@ -28,27 +32,49 @@ export function checkBillSize(size: number): void {
   if (size > BILL_LIMITS.megabytes * MEGABYTE) throw new BillRefusal('tooLarge');
 }
 
+export interface BillPreview {
+  bill: Bill;
+  /** What the user can correct. Null for the trade's own formats, which leave nothing open. */
+  spreadsheet: SpreadsheetPreview | null;
+}
+
 /** Reads a bill of any format, as its bytes decide. It rejects with a `BillRefusal`. */
-export async function readBill(bytes: Uint8Array, pace = createPace()): Promise<Bill> {
+export async function readBill(bytes: Uint8Array, pace?: Pace, choices?: BillChoices) {
+  const { bill } = await previewBill(bytes, pace, choices);
+  if (positionsIn(bill) === 0) throw new BillRefusal('noPositions');
+  return bill;
+}
+
+/** Like `readBill`, but a spreadsheet may have no positions, since other columns can be chosen. */
+export async function previewBill(
+  bytes: Uint8Array,
+  pace = createPace(),
+  choices: BillChoices = {},
+): Promise<BillPreview> {
   checkBillSize(bytes.length);
   try {
-    const bill = await readByFormat(bytes, pace);
-    const positions = bill.entries.filter(({ kind }) => kind === 'position').length;
-    if (positions === 0) throw new BillRefusal('noPositions');
+    const { bill, spreadsheet } = await readByFormat(bytes, pace, choices);
+    const positions = positionsIn(bill);
+    if (positions === 0 && !spreadsheet) throw new BillRefusal('noPositions');
     if (positions > BILL_LIMITS.positions || bill.entries.length > BILL_LIMITS.entries) {
       throw new BillRefusal('tooManyPositions');
     }
-    return bill;
+    return { bill, spreadsheet };
   } catch (error) {
     if (error instanceof Refusal) throw new BillRefusal(AS_BILL_REFUSAL[error.code], error.format);
     throw error;
   }
 }
 
-async function readByFormat(bytes: Uint8Array, pace: Pace): Promise<Bill> {
+const positionsIn = ({ entries }: Bill) => entries.filter(({ kind }) => kind === 'position').length;
+
+async function readByFormat(bytes: Uint8Array, pace: Pace, choices: BillChoices) {
   const format = tradeFormatOf(bytes);
+  if (format) return { bill: await readTradeBill(format, bytes, pace), spreadsheet: null };
+  return readSpreadsheetBill(await openWorkbook(bytes, pace), choices, pace);
+}
+
+async function readTradeBill(format: TradeFormat, bytes: Uint8Array, pace: Pace): Promise<Bill> {
   if (format === 'DATANORM') throw new BillRefusal('isCatalogue', format);
-  if (format) throw new BillRefusal('otherFormat', format);
-  await openWorkbook(bytes, pace);
-  throw new BillRefusal('noPositions');
+  throw new BillRefusal('otherFormat', format);
 }
