@@ -66,6 +66,7 @@ const HEADER: DocumentHeader = {
   deliveryAddress: '',
   willCollect: false,
   showsPricesToSupplier: false,
+  bill: null,
 };
 
 const heading = (description: string) => ({ kind: 'section' as const, description });

@@ -10,7 +10,7 @@ import { createDocument } from '@/store/documents/create';
 import { getDocument, getHeader } from '@/store/documents/read';
 import { saveDocument } from '@/store/documents/save';
 import { changeStatus } from '@/store/documents/status';
-import { FIELD_SHAPES } from '@/store/jobs/field-shapes';
+import { BILL_SHAPES, FIELD_SHAPES } from '@/store/jobs/field-shapes';
 import { JOB_TABLES, readJob } from '@/store/jobs/job';
 import { makeJobFile } from '@/store/jobs/job-file';
 
@@ -60,10 +60,10 @@ test('every table and column is accounted for', async () => {
     open: `createdAt updatedAt length width height openings discountRate discountAmount agreedTotal
       agreedSubtotal vatRate depositRate signature position quantity unitPrice measurements
       creditAmount packSize delivered printable decimals taxParts depth choice draft draftRows formerNames
-      earlierDiscountAmount rounding materialShare`,
+      earlierDiscountAmount rounding materialShare bill baseIds`,
     private:
       'cost sourceCost sourcePrice labourCost ingredients choices materialPrices breaks ' +
-      'placed keptRecipes extraIds',
+      'placed keptRecipes extraIds priceOrigin',
   };
   const columns = Object.values(JOB_TABLES).flatMap((table) =>
     Object.entries(getTableColumns(table)),
@@ -73,7 +73,8 @@ test('every table and column is accounted for', async () => {
     new Set(Object.values(known).join(' ').split(/\s+/)),
   );
   for (const [key, { dataType }] of columns) {
-    if (dataType === 'json') expect(FIELD_SHAPES).toHaveProperty(key);
+    if (dataType === 'json')
+      expect({ ...FIELD_SHAPES, bill: BILL_SHAPES.lines }).toHaveProperty(key);
   }
 });
 
@@ -123,7 +124,7 @@ test('without costs, no byte of the file depends on a cost or a private note', a
   const lists = "SELECT id FROM documents WHERE kind IN ('material', 'product')";
   await site.store.borrow((live) =>
     live.exec(`
-      UPDATE lines SET cost = 100, source_cost = 100, source_price = 100;
+      UPDATE lines SET cost = 100, source_cost = 100, source_price = 100, price_origin = NULL;
       UPDATE lines SET unit_price = 100 WHERE document_id IN (${lists});
       UPDATE sent_copies SET total = '' WHERE document_id IN (${lists});
       UPDATE printables SET printable = json_set(printable, '$.title', 'x') WHERE document_id IN (${lists});

@@ -7,6 +7,7 @@ import { unsavedRooms } from '@/data/typed-rooms';
 import { useToday } from '@/data/use-today';
 import { leaveNoteOnExit } from '@/platform/page-exit';
 import { scheduleDailySnapshots } from '@/store/backup/daily-snapshot';
+import { forgetUnusedBillFiles } from '@/store/bills/files';
 import { asStoreError } from '@/store/db/errors';
 import { forgetExpiredDeletions } from '@/store/deleted/deletions';
 import { rescueEdits } from '@/store/documents/rescued-edits';
@@ -42,6 +43,8 @@ export function Safeguards() {
 
   // On a full disk this waits for another day.
   useEffect(() => void forgetExpiredDeletions(store).catch(() => undefined), [store, today]);
+  // Only at a launch, since until then an Undo can bring back the file that a revision replaced.
+  useEffect(() => void forgetUnusedBillFiles(store).catch(() => undefined), [store]);
 
   return null;
 }

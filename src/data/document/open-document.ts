@@ -1,3 +1,4 @@
+import { breaksLock } from '@/domain/bills/lock';
 import { type Document, isReadOnly } from '@/domain/documents/document';
 import type { Edit } from '@/domain/documents/edits';
 import { priceDocument, type Pricing } from '@/domain/pricing/pricing';
@@ -30,6 +31,8 @@ export interface DocumentState extends EditHistory {
   invalidText: InvalidText;
   /** How often that text has stopped an action, so that a screen can point it out each time. */
   refusals: number;
+  /** How many keystrokes a locked bill has turned away. */
+  lockedKeystrokes: number;
   /** Why the last save failed, while the edits exist only on screen. */
   saveError: StoreError | null;
 }
@@ -54,6 +57,7 @@ export class OpenDocument {
       pricing,
       invalidText: {},
       refusals: 0,
+      lockedKeystrokes: 0,
       saveError: null,
     };
   }
@@ -84,7 +88,9 @@ export class OpenDocument {
 
   edit(edit: Edit): void {
     this.endTyping();
-    const history = record(this.state, edit(this.state.document));
+    const edited = edit(this.state.document);
+    if (breaksLock(this.state.document, edited)) throw new StoreError('billLocked');
+    const history = record(this.state, edited);
     this.change(history, withoutRemovedLines(this.state.invalidText, history.document));
   }
 
@@ -97,8 +103,10 @@ export class OpenDocument {
     if (this.typing?.key !== key) this.typing = { key, before: this.state };
     const { before } = this.typing;
     const others = withoutText(this.state.invalidText, key);
-    if (typeof typed === 'string') this.change(before, { ...others, [key]: typed });
-    else this.change(record(before, typed(before.document)), others);
+    if (typeof typed === 'string') return this.change(before, { ...others, [key]: typed });
+    const edited = typed(before.document);
+    if (!breaksLock(before.document, edited)) return this.change(record(before, edited), others);
+    this.publish({ invalidText: others, lockedKeystrokes: this.state.lockedKeystrokes + 1 });
   }
 
   endTyping = (): void => {

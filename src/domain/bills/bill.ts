@@ -4,7 +4,8 @@ import type { CalendarDate } from '../numbers/calendar-date';
 import type { Percent, Price, Quantity } from '../numbers/decimal';
 import type { RatePlace, SumRow } from './workbook-layout';
 
-export type BillFormat = 'xlsx' | 'xls' | 'ods' | 'csv' | 'gaeb-xml' | 'gaeb-90' | 'bc3';
+export const BILL_FORMATS = ['xlsx', 'xls', 'ods', 'csv', 'gaeb-xml', 'gaeb-90', 'bc3'] as const;
+export type BillFormat = (typeof BILL_FORMATS)[number];
 
 interface Entry {
   /** Names its place in the file. It is unique, and the same each time that the file is read. */

@@ -1,3 +1,4 @@
+import type { BillSource } from '../bills/source';
 import type { CalendarDate, Instant } from '../numbers/calendar-date';
 import type { Denomination } from '../numbers/currency';
 import type { Cents, Percent, Price } from '../numbers/decimal';
@@ -65,6 +66,8 @@ export interface DocumentFields extends OwnTerms {
   terms: string;
   showMeasurements: boolean;
   sectionTotalsOnly: boolean;
+  /** The client's bill of quantities that it prices, if it was made from one. */
+  bill: BillSource | null;
 
   supplier: string;
   supplierEmail: string;

@@ -51,9 +51,11 @@ export function changeLine(id: string, fields: Partial<LineFields>): Edit {
   return (document) => {
     const index = document.lines.findIndex((line) => line.id === id);
     const line = document.lines[index];
-    if (!line || changesNothing(fieldsOf(line), fields)) return document;
+    if (!line) return document;
+    const changes = withQuantityGiven(line, fields);
+    if (changesNothing(fieldsOf(line), changes)) return document;
     const lines = [...document.lines];
-    lines[index] = changed(line, fields, document);
+    lines[index] = changed(line, changes, document);
     return { ...document, lines };
   };
 }
@@ -130,6 +132,12 @@ export function pickAlternative(sectionId: string, pickedId: string): Edit {
     if (section?.kind !== 'section' || !section.choice) return document;
     return changeLine(sectionId, { choice: { ...section.choice, pickedId } })(document);
   };
+}
+
+/** Any quantity fills one that a bill left blank, 0 included. */
+function withQuantityGiven({ bill }: Line, fields: Partial<LineFields>): Partial<LineFields> {
+  if (bill?.openQuantity !== 'missing' || fields.quantity === undefined) return fields;
+  return { bill: { ...bill, openQuantity: 'given' }, ...fields };
 }
 
 /** The unit decides between goods and a percent line, and the document which goods they are. */

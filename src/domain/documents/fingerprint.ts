@@ -18,7 +18,7 @@ function printedValues(table: Record<string, Visibility>, ...except: string[]) {
 const PRINTED = {
   // A signature stands under the fingerprint, so it cannot be part of it.
   header: printedValues(FIELDS.header, 'signature'),
-  line: printedValues(FIELDS.line, 'measurements'),
+  line: printedValues(FIELDS.line, 'measurements', 'bill', 'baseIds'),
   company: printedValues(FIELDS.settings),
   client: printedValues(FIELDS.client),
   project: printedValues(FIELDS.project),
@@ -42,8 +42,15 @@ export function fingerprintOf({ header, lines }: PublicDocument, context: Docume
 
 function hashOfLine(line: PublicLine): number {
   let known = lineHashes.get(line);
-  if (known === undefined) lineHashes.set(line, (known = hash(PRINTED.line(line))));
+  if (known === undefined) lineHashes.set(line, (known = hash(valuesOfLine(line))));
   return known;
+}
+
+/** What only a bill's lines have is left out for the others, whose kept copies must still match. */
+function valuesOfLine(line: PublicLine): unknown[] {
+  const values = PRINTED.line(line);
+  if (!line.bill) return values;
+  return [values, { ...line.bill, key: null }, line.kind === 'percent' && line.baseIds];
 }
 
 /** Copies that were kept by the first release carry a fingerprint of fewer fields. */

@@ -3,6 +3,7 @@ import { PERCENT_UNIT, type Unit } from '../catalogue/units';
 import type { DraftRow } from '../measuring/draft-row';
 import { geometryOf } from '../measuring/geometry';
 import type { MeasureRow } from '../measuring/row';
+import type { CalendarDate } from '../numbers/calendar-date';
 import { type Cents, ONE_UNIT, type Percent, type Price, type Quantity } from '../numbers/decimal';
 import { NUMBER_RULES, type NumberRule } from '../numbers/number-rules';
 import type { MaterialShare } from '../pricing/material-share';
@@ -19,11 +20,36 @@ export interface Choice {
   pickedId: string | null;
 }
 
+/** What a line has from a client's bill of quantities, beyond the fields of any line. */
+export interface BillMark {
+  /** Its entry in the client's file. A copy of the line has none. */
+  key: string | null;
+  /** The client's own number for it. */
+  number: string;
+  /** The text above a sub-item such as "in rock". */
+  parentText: string;
+  isLumpSum: boolean;
+  /** It is priced in case it takes the place of another position, and is never an addition. */
+  isAlternative: boolean;
+  /** Null where the client fixed the quantity. One that is missing is stored as 0. */
+  openQuantity: 'missing' | 'given' | null;
+}
+
+/** Where a price that the user did not type came from. It holds while the line has that price. */
+export interface PriceOrigin {
+  kind: 'item' | 'line' | 'twin';
+  /** The pricelist's name, the earlier estimate's number, or that of the same position in this bill. */
+  name: string;
+  date: CalendarDate | null;
+  price: Price;
+}
+
 interface Placed {
   id: string;
   /** How many sections it stands in. `outline` makes the tree from this. */
   depth: number;
   description: string;
+  bill: BillMark | null;
 }
 
 /** A line with an amount. */
@@ -77,6 +103,7 @@ export interface WorkLine extends Goods {
   isAllowance: boolean;
   /** Null where nobody has said how much of it is material. */
   materialShare: MaterialShare | null;
+  priceOrigin: PriceOrigin | null;
 }
 
 export interface OrderLine extends Goods {
@@ -94,6 +121,8 @@ export interface PercentLine extends Charge {
   unit: typeof PERCENT_UNIT;
   quantity: Percent;
   sourceItemId: string | null;
+  /** Where a bill names the lines that it is a share of, they take the place of the work above. */
+  baseIds: string[] | null;
 }
 
 /** On extra work: takes back part of an accepted line, for an amount that was fixed when it was made. */
@@ -124,6 +153,7 @@ export interface LineFields
     Omit<OrderLine, 'kind' | 'quantity'> {
   kind: LineKind;
   quantity: number;
+  baseIds: string[] | null;
   creditedLineId: string | null;
   creditAmount: Cents | null;
   rounding: number;
@@ -133,6 +163,7 @@ const BLANK: Omit<LineFields, 'id'> = {
   kind: 'work',
   depth: 0,
   description: '',
+  bill: null,
   choice: null,
   code: '',
   note: '',
@@ -150,6 +181,8 @@ const BLANK: Omit<LineFields, 'id'> = {
   materialPrices: null,
   isAllowance: false,
   materialShare: null,
+  priceOrigin: null,
+  baseIds: null,
   packSize: null,
   delivered: 0,
   breaks: [],
@@ -169,11 +202,12 @@ export function newLine(id: string, fields: Partial<LineFields> = {}): Line {
 
 /** Keeps the fields that the kind has. Goods in percent are a percent line. */
 export function lineOf(fields: LineFields): Line {
-  const { id, kind, depth, description, code, note, vatRate, option, unit, quantity } = fields;
-  if (kind === 'section') return { id, kind, depth, description, choice: fields.choice };
-  if (kind === 'text') return { id, kind, depth, description };
+  const { id, kind, depth, description, bill, code, note, vatRate, option, unit, quantity } =
+    fields;
+  if (kind === 'section') return { id, kind, depth, description, bill, choice: fields.choice };
+  if (kind === 'text') return { id, kind, depth, description, bill };
 
-  const charge = { id, depth, description, code, note, vatRate, option, quantity };
+  const charge = { id, depth, description, bill, code, note, vatRate, option, quantity };
   const { unitPrice, cost, measurements, draftRows, sourceItemId, sourcePrice, materialShare } =
     fields;
   if (kind === 'credit') {
@@ -182,7 +216,13 @@ export function lineOf(fields: LineFields): Line {
     return { ...charge, ...credit, kind, unit, unitPrice, cost };
   }
   if (kind === 'percent' || unit === PERCENT_UNIT) {
-    return { ...charge, kind: 'percent', unit: PERCENT_UNIT, sourceItemId };
+    return {
+      ...charge,
+      kind: 'percent',
+      unit: PERCENT_UNIT,
+      sourceItemId,
+      baseIds: fields.baseIds,
+    };
   }
   const goods = { ...charge, unit, unitPrice, measurements, draftRows, sourceItemId, sourcePrice };
   return kind === 'order'
@@ -201,6 +241,7 @@ export function lineOf(fields: LineFields): Line {
         materialPrices: fields.materialPrices,
         isAllowance: fields.isAllowance,
         materialShare,
+        priceOrigin: fields.priceOrigin,
       };
 }
 
@@ -222,6 +263,30 @@ export function quantityRule(unit: Unit, packSize: Quantity | null = null): Numb
   return { ...NUMBER_RULES.quantity, step: packSize };
 }
 
+/** A bill's quantity may be nothing, a deduction, or larger than any that is typed for a plain line. */
+export function quantityRuleOf(
+  line: Pick<LineFields, 'unit' | 'bill'> & Partial<Pick<OrderLine, 'packSize'>>,
+) {
+  if (!line.bill) return quantityRule(line.unit, line.packSize);
+  return NUMBER_RULES[line.unit === PERCENT_UNIT ? 'billPercent' : 'billQuantity'];
+}
+
+type Marked = Pick<Line, 'bill'>;
+
+/** The client left the quantity or the percentage to the bidder, who has not given it yet. */
+export const lacksQuantity = ({ bill }: Marked) => bill?.openQuantity === 'missing';
+
+export function shownQuantity(line: Marked & { quantity: number }): number | null {
+  return lacksQuantity(line) ? null : line.quantity;
+}
+
+export const parentTextOf = ({ bill }: Marked) => bill?.parentText ?? '';
+
+/** Its description, after the client's number if it has one. */
+export function numbered({ bill, description }: Pick<Line, 'bill' | 'description'>): string {
+  return bill?.number ? `${bill.number} ${description}` : description;
+}
+
 export function isMeasured({ measurements, draftRows }: GoodsLine): boolean {
   return measurements !== null || draftRows !== null;
 }
@@ -234,19 +299,30 @@ export function hasTypedQuantity(line: Line): boolean {
 /** A length, an area or a volume that still has the quantity that it was picked with. */
 export function awaitsMeasuring(line: Line): boolean {
   if (!isGoods(line) || isMeasured(line)) return false;
-  return line.quantity === ONE_UNIT && geometryOf(line.unit).dimensions > 0;
+  const isUntouched = line.bill ? lacksQuantity(line) : line.quantity === ONE_UNIT;
+  return isUntouched && geometryOf(line.unit).dimensions > 0;
 }
 
-/** The same lines under new ids, by their old ones. Nothing of a copy has been delivered. */
-export function copyLines(lines: readonly Line[], newId: () => string): Map<string, Line> {
+/**
+ * The same lines under new ids, by their old ones. Nothing of a copy has been delivered, and it answers
+ * no position of a bill unless the whole bill is copied with it.
+ */
+export function copyLines(
+  lines: readonly Line[],
+  newId: () => string,
+  { withBill = false } = {},
+): Map<string, Line> {
   const ids = new Map<string | null, string>(lines.map(({ id }) => [id, newId()]));
   const copyOf = (id: string | null) => ids.get(id) ?? null;
   return new Map(
     lines.map((line) => {
-      const { choice, ...fields } = fieldsOf(line);
+      const { choice, bill, baseIds, ...fields } = fieldsOf(line);
       const copy = newLine(copyOf(line.id) ?? '', {
         ...fields,
         delivered: 0,
+        priceOrigin: null,
+        bill: bill && !withBill ? { ...bill, key: null, number: '' } : bill,
+        baseIds: baseIds && baseIds.map((id) => copyOf(id) ?? id),
         choice: choice && {
           recommendedId: copyOf(choice.recommendedId),
           pickedId: copyOf(choice.pickedId),

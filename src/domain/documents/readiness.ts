@@ -5,7 +5,7 @@ import type { Totals } from '../pricing/pricing';
 import { hasMissedTax } from './defaults';
 import { type Document, isPriceMissing, isReadOnly } from './document';
 import { isForClient } from './kinds';
-import { isGoods, type Line } from './line';
+import { isGoods, lacksQuantity, type Line } from './line';
 
 /** What the builder has to settle before a document leaves their hands, in the order of asking. */
 export const DOUBTS = [
@@ -14,6 +14,7 @@ export const DOUBTS = [
   'missedTax',
   'discountTooLarge',
   'staleAgreement',
+  'missingQuantities',
   'missingPrices',
   'expired',
 ] as const;
@@ -23,6 +24,7 @@ export type Doubt = (typeof DOUBTS)[number];
 export const WAIVABLE_DOUBTS: readonly Doubt[] = [
   'notSetUp',
   'missedTax',
+  'missingQuantities',
   'missingPrices',
   'expired',
 ];
@@ -57,6 +59,7 @@ export function doubtsAbout(
     missedTax: hasMissedTax(header, settings),
     discountTooLarge: isDiscountTooLarge(document, totals),
     staleAgreement: staleAgreedTotal(header, totals) !== null,
+    missingQuantities: lines.some(lacksQuantity),
     missingPrices: lines.some((line) => isPriceMissing(line, header.kind)),
     expired: header.validUntil !== null && header.validUntil < today,
   };

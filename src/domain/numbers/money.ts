@@ -17,7 +17,7 @@ export function amountOf(quantity: Quantity, unitPrice: Price, decimals: number)
   const perCent = 10 ** (DECIMALS.quantity + DECIMALS.price - decimals);
   // Below 2^53 whole numbers are exact, and far quicker than BigInts on Hermes.
   const lifted = quantity * unitPrice + perCent / 2;
-  if (quantity >= 0 && lifted <= Number.MAX_SAFE_INTEGER) {
+  if (quantity >= 0 && unitPrice >= 0 && lifted <= Number.MAX_SAFE_INTEGER) {
     return BigInt((lifted - (lifted % perCent)) / perCent);
   }
   return divideRounded(BigInt(quantity) * BigInt(unitPrice), BigInt(perCent));

@@ -41,6 +41,13 @@ export function amountRule(currencyDecimals: number): NumberRule {
 export const NUMBER_RULES = {
   quantity: { scale: DECIMALS.quantity, min: 1, max: 999_999_999, sums: true },
   percentQuantity: { ...percent, min: 1, sums: true },
+  billQuantity: {
+    scale: DECIMALS.quantity,
+    min: -999_999_999_999,
+    max: 999_999_999_999,
+    sums: true,
+  },
+  billPercent: { ...percent, min: -HUNDRED_PERCENT, max: 10 * HUNDRED_PERCENT, sums: true },
   price: priceRule(DECIMALS.cents),
   taxRate: percent,
   /** Discounts, deposits and the like. */

@@ -34,7 +34,8 @@ export function creditableLines({ accepted, credited }: CreditBasis): Creditable
   const taken = takenByLine(credited);
   return accepted
     .flatMap(chargedLines)
-    .filter((line): line is WorkLine => line.kind === 'work' && !!line.unitPrice)
+    .filter((line): line is WorkLine => line.kind === 'work')
+    .filter(({ unitPrice, quantity }) => (unitPrice ?? 0) > 0 && quantity > 0)
     .map((line) => ({ line, remaining: line.quantity - (taken.get(line.id)?.quantity ?? 0) }));
 }
 
@@ -73,7 +74,26 @@ function creditsFor(
   const taken = takenByLine(credited);
   return accepted.flatMap((document) => {
     const { lessDiscount, leftOnLine, leftAtRate } = leftToCredit(document, taken);
-    let [droppedAbove, taxedAbove] = [0n, 0n];
+    const { decimals } = document.header;
+    const charged = chargedLines(document);
+    const droppedWork = charged.flatMap((line, index) => {
+      const quantity = dropped.get(line.id);
+      if (line.kind !== 'work' || !quantity) return [];
+      const charge = amountOf(quantity, line.unitPrice ?? 0, decimals);
+      const taxed = taxedPartOf({ ...line, quantity }, undefined, document.header);
+      return { id: line.id, index, charge, taxed };
+    });
+
+    /** What the dropped work was charged on this line, and the taxed part where not all of it was. */
+    function chargeOn(line: WorkLine | PercentLine, at: number) {
+      if (line.kind === 'work') return droppedWork.find(({ index }) => index === at);
+      const base = droppedWork.filter(({ id, index }) => line.baseIds?.includes(id) ?? index < at);
+      const taxedBase = sumOf(base.map(({ charge, taxed }) => taxed ?? charge));
+      const charge = percentOf(sumOf(base.map((work) => work.charge)), line.quantity);
+      return charge > 0n
+        ? { charge, taxed: taxedPartOf(line, taxedBase, document.header) }
+        : undefined;
+    }
 
     /** As much of this amount as is left at the rate. */
     function take(rate: Percent, amount: Cents): Cents {
@@ -82,22 +102,12 @@ function creditsFor(
       return part;
     }
 
-    return chargedLines(document).flatMap((line): CreditLine[] => {
+    return charged.flatMap((line, index): CreditLine[] => {
       const isPercent = line.kind === 'percent';
       const quantity = dropped.get(line.id) ?? 0;
-      const charge = isPercent
-        ? percentOf(droppedAbove, line.quantity)
-        : amountOf(quantity, line.unitPrice ?? 0, document.header.decimals);
-      const taxedCharge = taxedPartOf(
-        isPercent ? line : { ...line, quantity },
-        taxedAbove,
-        document.header,
-      );
-      if (!isPercent) {
-        droppedAbove += charge;
-        taxedAbove += taxedCharge ?? charge;
-      }
-      if (charge === 0n && quantity === 0) return [];
+      const found = chargeOn(line, index);
+      if (!found) return [];
+      const { charge, taxed: taxedCharge } = found;
 
       const vatRate = taxRateOf(line, document.header);
       const wanted = least(lessDiscount(charge), leftOnLine.get(line.id) ?? 0n);
@@ -109,7 +119,16 @@ function creditsFor(
       const what = isPercent
         ? { quantity: Number(line.quantity), unitPrice: null, cost: 0 }
         : { quantity, unitPrice: line.unitPrice, cost: line.cost };
-      const plain = { id: newId(), depth: 0, note: '', option: null, code, description, unit };
+      const plain = {
+        id: newId(),
+        depth: 0,
+        note: '',
+        option: null,
+        bill: null,
+        code,
+        description,
+        unit,
+      };
       return [
         {
           ...plain,
@@ -186,7 +205,8 @@ function leftToCredit({ header, lines }: Document, taken: Taken) {
     if (isCredit(line))
       return addAtRate(leftAtRate, rate, -amount, -(taxedParts.get(index) ?? amount));
     const { amount: used = 0n, untaxed = 0n } = taken.get(line.id) ?? {};
-    leftOnLine.set(line.id, lessDiscount(amount) - used);
+    // A bill's deduction has nothing to credit.
+    if (amount >= 0n) leftOnLine.set(line.id, lessDiscount(amount) - used);
     addAtRate(leftAtRate, rate, -used, untaxed - used);
   });
   return { lessDiscount, leftOnLine, leftAtRate };

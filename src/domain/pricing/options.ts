@@ -59,6 +59,19 @@ function repricer(lines: readonly PricedLine[], terms: PricingTerms) {
   const { amounts, isCounted, percentBases, taxedParts, taxedBases } = sums;
   const { total } = totalsOf(sums, terms);
 
+  /** What a base of named lines, and its taxed part, gain when some lines change sides. */
+  function gainOfNamed(ids: readonly string[], flipped: readonly number[]): [Cents, Cents] {
+    let [work, taxed] = [0n, 0n];
+    for (const index of flipped) {
+      const line = lines[index];
+      if (line?.kind !== 'work' || !ids.includes(line.id)) continue;
+      const [sign, amount] = [isCounted[index] ? -1n : 1n, amounts[index] ?? 0n];
+      work += sign * amount;
+      taxed += sign * (taxedParts.get(index) ?? amount);
+    }
+    return [work, taxed];
+  }
+
   /** What the total gains if those of these lines that are counted are left out, and the reverse. */
   function changeOfTotal(indexes: readonly number[]): Cents {
     const flipped = new Set(indexes);
@@ -69,14 +82,18 @@ function repricer(lines: readonly PricedLine[], terms: PricingTerms) {
       const line = lines[index];
       if (!line || !isCharge(line)) continue;
       const before = amounts[index] ?? 0n;
+      const [baseGain, taxedBaseGain] =
+        line.kind === 'percent' && line.baseIds
+          ? gainOfNamed(line.baseIds, indexes)
+          : [workGained, taxedGained];
       const after =
         line.kind === 'percent'
-          ? percentOf((percentBases.get(index) ?? 0n) + workGained, line.quantity)
+          ? percentOf((percentBases.get(index) ?? 0n) + baseGain, line.quantity)
           : before;
       const willCount = isCounted[index] !== flipped.has(index);
       const gain = (willCount ? after : 0n) - (isCounted[index] ? before : 0n);
       const taxedAfter =
-        taxedPartOf(line, (taxedBases.get(index) ?? 0n) + taxedGained, terms) ?? after;
+        taxedPartOf(line, (taxedBases.get(index) ?? 0n) + taxedBaseGain, terms) ?? after;
       const taxedGain =
         (willCount ? taxedAfter : 0n) - (isCounted[index] ? (taxedParts.get(index) ?? before) : 0n);
       addAtRate(byRate, taxRateOf(line, terms), gain, taxedGain);

@@ -7,7 +7,7 @@ import { amountOf, percentOf, sumOf } from '../numbers/money';
 import { ALL_MATERIAL, materialPriceOf, partOf } from './material-share';
 
 export const PRICED_FIELDS = [
-  ...(['id', 'kind', 'depth', 'choice', 'option', 'vatRate'] as const),
+  ...(['id', 'kind', 'depth', 'choice', 'option', 'vatRate', 'baseIds'] as const),
   ...(['unit', 'quantity', 'unitPrice', 'creditAmount', 'rounding', 'materialShare'] as const),
 ];
 
@@ -82,6 +82,22 @@ export function sumLines(lines: readonly PricedLine[], terms: PricingTerms): Lin
   let workAbove = 0n;
   let labourAbove = 0n;
   let rounding = 0n;
+  let indexById: Map<string, number> | undefined;
+
+  /** The counted work among these lines, wherever they stand, and the part of it that is taxed. */
+  function namedBase(ids: readonly string[]): [Cents, Cents] {
+    indexById ??= new Map(lines.map(({ id }, index) => [id, index]));
+    let [work, taxed] = [0n, 0n];
+    for (const id of ids) {
+      const index = indexById.get(id) ?? -1;
+      const line = lines[index];
+      if (line?.kind !== 'work' || !isCounted[index]) continue;
+      const amount = amountOf(line.quantity, line.unitPrice ?? 0, terms.decimals);
+      work += amount;
+      taxed += taxedPartOf(line, undefined, terms) ?? amount;
+    }
+    return [work, taxed];
+  }
 
   function addToSection(index: number) {
     const heading = parents[index]?.index;
@@ -93,9 +109,12 @@ export function sumLines(lines: readonly PricedLine[], terms: PricingTerms): Lin
     if (line.kind === 'section' || line.kind === 'text') return void amounts.push(0n);
     let amount: Cents;
     if (line.kind === 'percent') {
-      amount = percentOf(workAbove, line.quantity);
-      percentBases.set(index, workAbove);
-      taxedBases.set(index, workAbove - labourAbove);
+      const [base, taxedBase] = line.baseIds
+        ? namedBase(line.baseIds)
+        : [workAbove, workAbove - labourAbove];
+      amount = percentOf(base, line.quantity);
+      percentBases.set(index, base);
+      taxedBases.set(index, taxedBase);
     } else if (line.kind === 'credit') {
       amount = -line.creditAmount;
       rounding += BigInt(line.rounding);

@@ -86,11 +86,13 @@ function factsOf(header: PublicHeader, { parent }: DocumentContext, { t, format 
   ].filter(({ text }) => text);
 }
 
-function columnsOf(rows: PrintedRow[], { taxName }: PublicHeader, { t, format }: Reader) {
+function columnsOf(rows: PrintedRow[], { taxName, bill }: PublicHeader, { t, format }: Reader) {
+  const labelOf = (key: Exclude<ColumnKey, 'rate'>) =>
+    t(`printed.columns.${key === 'code' && bill ? 'number' : key}`);
   return COLUMNS.filter((key) => key === 'description' || rows.some((row) => row[key])).map(
     (key) => ({
       key,
-      label: key === 'rate' ? format.taxName(taxName) : t(`printed.columns.${key}`),
+      label: key === 'rate' ? format.taxName(taxName) : labelOf(key),
     }),
   );
 }

@@ -2,7 +2,7 @@ import { PERCENT_UNIT } from '@/domain/catalogue/units';
 import { isPriceMissing } from '@/domain/documents/document';
 import type { PublicDocument, PublicLine } from '@/domain/documents/fields';
 import { KINDS } from '@/domain/documents/kinds';
-import { isCharge, isGoods } from '@/domain/documents/line';
+import { isCharge, isGoods, lacksQuantity, numbered } from '@/domain/documents/line';
 import { alternativesIn, depthIn, outline } from '@/domain/documents/outline';
 import type { PrintedRow } from '@/domain/documents/printable';
 import { describeRow } from '@/domain/measuring/row';
@@ -12,6 +12,7 @@ import { materialPriceOf } from '@/domain/pricing/material-share';
 import { choiceDifferences, optionAdditions } from '@/domain/pricing/options';
 import { type Pricing, taxRateOf } from '@/domain/pricing/pricing';
 
+import { withBillRows, withParentText } from './bill-rows';
 import { figuresFor, linesOf, type Reader } from './reader';
 
 type Charge = Extract<PublicLine, { unit: string }>;
@@ -31,9 +32,10 @@ export function printedRows(
   const offers = offersOf(document, pricing, reader);
 
   function itemise(row: PrintedRow, line: Charge, index: number) {
-    if (line.code) row.code = line.code;
+    const code = line.bill ? numberAndCode(line.bill.number, line.code) : line.code;
+    if (code) row.code = code;
     row.unit = format.unit(line.unit, Number(line.quantity));
-    row.quantity = figure.quantity(Number(line.quantity));
+    if (!lacksQuantity(line)) row.quantity = figure.quantity(Number(line.quantity));
     if (line.kind === 'order' && line.packSize && line.quantity % line.packSize === 0) {
       const packs = format.number(line.quantity / line.packSize, 0);
       row.packs = `${packs} × ${format.quantity(line.packSize)}\u00a0${format.unit(line.unit, line.packSize)}`;
@@ -57,18 +59,23 @@ export function printedRows(
     return linesOf(
       line.kind === 'credit' && t('printed.credit'),
       isAllowance(line) && t('printed.allowance'),
+      !!line.bill?.isLumpSum && t('printed.lumpSum'),
+      !!line.bill?.isAlternative && t('printed.alternativePosition'),
       line.note,
       ...(measured || []).map((row) => describeRow(row, line.unit, format.number)),
+      lacksQuantity(line) && t('printed.quantityMissing'),
       showsPrices && isPriceMissing(line, header.kind) && t('printed.priceMissing'),
     );
   }
 
   function rowOf(line: PublicLine, index: number): PrintedRow {
-    const number = isNested && sections.get(index)?.number;
+    // A bill's sections have the client's numbers, which ours would contradict.
+    const number = isNested && !header.bill && sections.get(index)?.number;
+    const name = isItemised && isCharge(line) ? line.description : numbered(line);
     const row: PrintedRow = {
       kind: printedKind(line),
       depth: depthIn(parents[index]),
-      description: number ? `${number} ${line.description}` : line.description,
+      description: number ? `${number} ${name}` : name,
       ...offers.get(index),
     };
     if (!pricing.isCounted[index]) row.isLeftOut = true;
@@ -105,13 +112,17 @@ export function printedRows(
 
   const rows = lines.map(rowOf);
   if (!showsPrices) return rows.filter((row) => row.kind !== 'percent' && !row.isLeftOut);
-  return isItemised ? rows : withLooseWorkSummed(rows);
+  if (isItemised) return withBillRows(rows, lines);
+  return withLooseWorkSummed(rows.map((row, index) => withParentText(row, lines[index])));
 }
 
 function printedKind(line: PublicLine): PrintedRow['kind'] {
   if (!isCharge(line)) return line.kind;
   return line.unit === PERCENT_UNIT ? 'percent' : 'work';
 }
+
+const numberAndCode = (number: string, code: string) =>
+  number === code ? code : `${number} ${code}`.trim();
 
 const isAllowance = (line: PublicLine) => line.kind === 'work' && line.isAllowance;
 
@@ -135,6 +146,8 @@ function offersOf({ header, lines }: PublicDocument, { isCounted }: Pricing, rea
   for (const [index, amount] of optionAdditions(lines, header)) {
     const line = lines[index];
     if (!line || !isCharge(line) || !line.option) continue;
+    // Ticking it would add it to the position that it is meant to replace.
+    if (line.bill?.isAlternative) continue;
     if (isOnHold(index, line.option === 'chosen')) continue;
     const adds = figuresFor(reader, header).money(amount);
     const caption = t(`printed.option.${line.option}`, { amount: adds.text });

@@ -19,6 +19,15 @@ const PADDING = 5;
 /** Shorter text is not worth measuring twice. */
 const LONG_TEXT = 200;
 
+/** With more, a formula would pass Excel's length. */
+const MOST_RUNS = 40;
+
+/** Rows of the sheet that follow each other, by their numbers. */
+interface Run {
+  first: number;
+  last: number;
+}
+
 /** Where the counted rows are, by their numbers in the sheet. */
 export interface TableRange {
   first: number;
@@ -41,6 +50,7 @@ export function addTable(grid: Grid, printable: Printable): TableRange {
   const sectionTotals = new Map<number, Cell | undefined>();
   /** For each row, the sheet's row at which it starts, or would if it were counted. */
   const starts: number[] = [];
+  const workRows = new Map<PrintedRow, number>();
   let above: PrintedRow['kind'] | undefined;
 
   rows.forEach((printed, index) => {
@@ -52,8 +62,14 @@ export function addTable(grid: Grid, printable: Printable): TableRange {
     if (row.kind === 'section') sectionTotals.set(index, addSection(grid, row));
     else {
       const isApart = parents[index] && above === 'work' && row.kind === 'percent';
-      const range = { first, last: grid.nextRow - 1 };
-      addLine(grid, row, range, isApart ? grid.styles.apart : grid.styles.line);
+      if (row.kind === 'work') workRows.set(printed, grid.nextRow);
+      const base = row.baseRows
+        ? runsOf(
+            row.baseRows.flatMap((at) => printable.rows[at] ?? []),
+            workRows,
+          )
+        : [{ first, last: grid.nextRow - 1 }];
+      addLine(grid, row, base, isApart ? grid.styles.apart : grid.styles.line);
     }
     above = row.kind;
   });
@@ -65,6 +81,24 @@ export function addTable(grid: Grid, printable: Printable): TableRange {
     if (cell) cell.formula = sumsOver(grid, from, to - 1).work();
   }
   return { first, last: grid.nextRow - 1, options };
+}
+
+/** Where a percentage's own rows stand, or null where no formula can name them all. */
+function runsOf(base: PrintedRow[], workRows: ReadonlyMap<PrintedRow, number>): Run[] | null {
+  const waiting = new Set(base.filter(({ isLeftOut }) => !isLeftOut));
+  const runs: Run[] = [];
+  let run: Run | null = null;
+  for (const [row, number] of workRows) {
+    if (!waiting.delete(row)) run = null;
+    else if (run) run.last = number;
+    else runs.push((run = { first: number, last: number }));
+  }
+  return waiting.size === 0 && runs.length <= MOST_RUNS ? runs : null;
+}
+
+function chargedWorkIn(grid: Grid, runs: Run[], column?: 'taxed'): string {
+  const sums = runs.map(({ first, last }) => sumsOver(grid, first, last, column).chargedWork());
+  return sums.length > 1 ? `(${sums.join('+')})` : (sums[0] ?? '0');
 }
 
 /** Without lines the subtotal adds up the whole column, where this amount would be counted twice. */
@@ -84,7 +118,7 @@ export function addOptions(grid: Grid, heading: string, { first, options }: Tabl
       addSection(grid, { kind: 'section', depth: 0, description: heading });
     }
     if (row.kind === 'section') addSection(grid, row);
-    else addLine(grid, row, { first, last: lastAbove }, grid.styles.line);
+    else addLine(grid, row, row.baseRows ? null : [{ first, last: lastAbove }], grid.styles.line);
   });
 }
 
@@ -98,12 +132,7 @@ function addSection(grid: Grid, row: PrintedRow): Cell | undefined {
   return total;
 }
 
-function addLine(
-  grid: Grid,
-  row: PrintedRow,
-  above: { first: number; last: number },
-  styles: RowStyles,
-) {
+function addLine(grid: Grid, row: PrintedRow, base: Run[] | null, styles: RowStyles) {
   const text = detailsOnPaper(row).join('\n');
   let cells = lineCells(grid, row, text ? grid.styles.opening : styles);
   if (row.description.length > LONG_TEXT && grid.heightOf(cells) + PADDING > TALLEST_ROW) {
@@ -113,10 +142,9 @@ function addLine(
   if (price && amount && row.quantity && !row.isCredit) {
     const product = `${grid.letterOf('quantity')}${grid.nextRow}*${grid.letterOf('unitPrice')}${grid.nextRow}`;
     amount.formula = toAmount(row.kind === 'percent' ? `${product}/100` : product, grid);
-    if (row.kind === 'percent')
-      price.formula = sumsOver(grid, above.first, above.last).chargedWork();
+    if (row.kind === 'percent' && base) price.formula = chargedWorkIn(grid, base);
     const taxed = cells[grid.indexOf('taxed')];
-    if (taxed) taxed.formula = taxedFormula(grid, row, above);
+    if (taxed && base) taxed.formula = taxedFormula(grid, row, base);
   }
   if (!text) return grid.add(cells, PADDING, LINE_HEIGHT);
 
@@ -131,11 +159,10 @@ function addLine(
 }
 
 /** The taxed part of the row that is about to be added. It keeps its share of a price that is changed. */
-function taxedFormula(grid: Grid, row: PrintedRow, above: { first: number; last: number }): string {
+function taxedFormula(grid: Grid, row: PrintedRow, base: Run[]): string {
   const cell = (key: ColumnKey) => `${grid.letterOf(key)}${grid.nextRow}`;
   if (row.kind === 'percent') {
-    const base = sumsOver(grid, above.first, above.last, 'taxed').chargedWork();
-    return toAmount(`${cell('quantity')}*${base}/100`, grid);
+    return toAmount(`${cell('quantity')}*${chargedWorkIn(grid, base, 'taxed')}/100`, grid);
   }
   if (row.taxedPrice === undefined) return cell('amount');
   const price = parseDecimal(row.taxedPrice, DECIMALS.price);

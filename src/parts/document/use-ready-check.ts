@@ -4,7 +4,7 @@ import { useSettings, useStore } from '@/data/reads';
 import { takeTax } from '@/domain/documents/defaults';
 import { isPriceMissing } from '@/domain/documents/document';
 import { changeHeader } from '@/domain/documents/edits';
-import { isSection, type Line } from '@/domain/documents/line';
+import { isSection, lacksQuantity, type Line } from '@/domain/documents/line';
 import {
   type Doubt,
   doubtsAbout,
@@ -111,6 +111,10 @@ export function useReadyCheck(open: OpenDocument) {
           message: t('agree.question'),
           remedies: [{ label: t('agree.keep'), apply: () => open.edit(keepDiscount) }, agreeAgain],
         };
+      case 'missingQuantities': {
+        const title = t('bill.missing.title', { count: lines.filter(lacksQuantity).length });
+        return { title, message: t('bill.missing.message'), remedies: [] };
+      }
       case 'missingPrices': {
         const count = lines.filter((line) => isPriceMissing(line, header.kind)).length;
         const title = t('sharing.missing.title', { count });

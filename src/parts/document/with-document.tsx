@@ -1,5 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
-import { type ReactNode, useEffect, useMemo } from 'react';
+import { type ReactNode, useEffect, useMemo, useRef } from 'react';
 
 import type { DocumentState, OpenDocument } from '@/data/document/open-document';
 import { useOpenDocument } from '@/data/document/open-documents';
@@ -8,6 +8,7 @@ import { isReadOnly } from '@/domain/documents/document';
 import { EmptyState } from '@/ui/layout/empty-state';
 import { LoadingScreen } from '@/ui/layout/loading-screen';
 import { Screen } from '@/ui/layout/screen';
+import { showToast } from '@/ui/overlays/toast';
 import { useLocale } from '@/ui/theme/locale';
 
 import { HiddenCostsScreen, useHidesPricesOf } from '../common/hidden-costs';
@@ -30,6 +31,7 @@ export function withDocument<Params extends object = object>(
     const isHidden = useHidesPricesOf(kind);
     // A field that goes with its screen is never told that it has lost the focus.
     useEffect(() => open.endTyping, [open]);
+    useLockNotice(state.lockedKeystrokes);
     return useMemo(
       () =>
         isHidden ? (
@@ -45,6 +47,17 @@ export function withDocument<Params extends object = object>(
     const open = useOpenDocument(params.id);
     return open ? <Loaded open={open} params={params} /> : <LoadingScreen />;
   };
+}
+
+/** Says why a keystroke did nothing. */
+function useLockNotice(lockedKeystrokes: number) {
+  const { t } = useLocale();
+  const seen = useRef(lockedKeystrokes);
+  useEffect(() => {
+    if (lockedKeystrokes > seen.current)
+      showToast({ message: t('errors.store.billLocked'), isError: true });
+    seen.current = lockedKeystrokes;
+  }, [lockedKeystrokes, t]);
 }
 
 /** The same for a screen that only edits, which a browser's history can reach after acceptance. */

@@ -6,6 +6,7 @@ export type StoreErrorCode =
   | 'notFound'
   | 'clientHasProjects'
   | 'estimateAccepted'
+  | 'billLocked'
   | 'hasExtraWork'
   | 'extrasBuildOnIt'
   | 'parentNotAccepted'

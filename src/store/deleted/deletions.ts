@@ -1,5 +1,7 @@
 import { desc, eq, lt, sql } from 'drizzle-orm';
 
+import type { BillSource } from '@/domain/bills/source';
+
 import { isAmong } from '../db/bulk';
 import { found } from '../db/errors';
 import type { Database, Store, Transaction } from '../db/store';
@@ -63,6 +65,9 @@ export async function readContents(db: Database, table: Deletable, id: string): 
   const referred = {
     clients: valuesOf(family, 'projects', 'client_id'),
     logos: valuesOf(family, 'sent_copies', 'logo_id'),
+    bill_files: valuesOf(family, 'documents', 'bill').map(
+      (json) => (JSON.parse(json) as BillSource).fileId,
+    ),
     recipes: followed.map((recipe) => recipe.id),
   };
   const around = [];

@@ -90,7 +90,9 @@ export async function duplicateDocument(
     neededBy: null,
   };
   const originals = lines.filter((line) => !isCredit(line));
-  const copies = copyLines(isSameJob ? originals : originals.map(asOffer), tx.newId);
+  const copies = copyLines(isSameJob ? originals : originals.map(asOffer), tx.newId, {
+    withBill: true,
+  });
   const copyId = await createDocument(tx, copy, [...copies.values()]);
   await copyLineRecipes(tx, copies, copyId);
   return copyId;

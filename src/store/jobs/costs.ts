@@ -37,6 +37,7 @@ const JOB_FIELDS: { [Name in JobTable]: FieldTable<Row<Name>> | 'private' } = {
     draft: 'internal',
     createdAt: 'internal',
   },
+  billFiles: { id: 'internal', base64: 'internal' },
   documents: { ...FIELDS.header, ...STAMPS },
   lines: { ...FIELDS.line, documentId: 'internal', position: 'printed' },
   logos: {

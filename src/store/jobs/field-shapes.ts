@@ -1,8 +1,10 @@
 import { mixed } from 'yup';
 
+import { BILL_FORMATS } from '@/domain/bills/bill';
+import type { BillSource } from '@/domain/bills/source';
 import type { PriceBreak } from '@/domain/catalogue/pricelist';
 import type { TaxPart } from '@/domain/documents/document';
-import type { Choice, MaterialPrice } from '@/domain/documents/line';
+import type { BillMark, Choice, MaterialPrice, PriceOrigin } from '@/domain/documents/line';
 import type { DraftRoom } from '@/domain/measuring/draft-room';
 import type { DraftRow, Entry } from '@/domain/measuring/draft-row';
 import { LENGTH_SYSTEMS } from '@/domain/measuring/length';
@@ -22,7 +24,8 @@ import { decimals, depth, instant, option, printable, signature } from './printa
 import { flag, listOf, oneOf, orNull, type Shape, shapeOf, text, upTo } from './shapes';
 
 type AnyRow = Job[JobTable][number];
-type ColumnName = AnyRow extends infer Row ? (Row extends unknown ? keyof Row : never) : never;
+type KeyOfAny<Row> = Row extends unknown ? keyof Row : never;
+type ColumnName = Exclude<KeyOfAny<AnyRow>, 'bill'>;
 type ValueOf<Name> = AnyRow extends infer Row
   ? Row extends unknown
     ? NonNullable<Row[Name & keyof Row]>
@@ -35,6 +38,7 @@ type FieldShapes = { [Name in ColumnName]?: Shape<ValueOf<Name>> } & {
 };
 
 const quantity = upTo(NUMBER_RULES.quantity.max);
+const billQuantity = upTo(NUMBER_RULES.billQuantity.max, NUMBER_RULES.billQuantity.min);
 const divisor = upTo(NUMBER_RULES.quantity.max, 1);
 const price = upTo(NUMBER_RULES.price.max);
 const percent = upTo(NUMBER_RULES.taxRate.max);
@@ -66,7 +70,26 @@ const ingredients = listOf(
   }),
 );
 
-/** By column name, which means the same in every table. */
+/** The column `bill` holds one thing for a document, and another for a line. */
+export const BILL_SHAPES: Partial<Record<JobTable, Shape<BillSource | BillMark>>> = {
+  documents: shapeOf<BillSource>({
+    fileId: text,
+    fileName: text,
+    format: oneOf(...BILL_FORMATS),
+    choices: text,
+    isLocked: flag,
+  }),
+  lines: shapeOf<BillMark>({
+    key: orNull(text),
+    number: text,
+    parentText: text,
+    isLumpSum: flag,
+    isAlternative: flag,
+    openQuantity: orNull(oneOf('missing', 'given')),
+  }),
+};
+
+/** By column name. Any other than `bill` means the same in every table. */
 export const FIELD_SHAPES: FieldShapes = {
   createdAt: instant,
   updatedAt: instant,
@@ -84,11 +107,11 @@ export const FIELD_SHAPES: FieldShapes = {
   taxParts: listOf(shapeOf<TaxPart>({ name: text, rate: percent })),
   depth,
   choice: shapeOf<Choice>({ recommendedId: orNull(text), pickedId: orNull(text) }),
-  quantity,
+  quantity: billQuantity,
   delivered: quantity,
   rounding: upTo(Number.MAX_SAFE_INTEGER, Number.MIN_SAFE_INTEGER),
   packSize: divisor,
-  unitPrice: price,
+  unitPrice: upTo(NUMBER_RULES.price.max, -NUMBER_RULES.price.max),
   sourcePrice: price,
   cost: price,
   sourceCost: price,
@@ -101,7 +124,7 @@ export const FIELD_SHAPES: FieldShapes = {
     shapeOf<MeasureRow>({
       label: text,
       deduct: flag,
-      count: quantity,
+      count: upTo(NUMBER_RULES.billQuantity.max),
       dimensions: listOf(length, 3),
       upright: flag,
       pitch: orNull(
@@ -156,6 +179,13 @@ export const FIELD_SHAPES: FieldShapes = {
       ),
     }),
   ),
+  baseIds: listOf(text),
+  priceOrigin: shapeOf<PriceOrigin>({
+    kind: oneOf('item', 'line', 'twin'),
+    name: text,
+    date: orNull(date),
+    price,
+  }),
   extraIds: listOf(text),
   choices: shapeOf<OrderChoices>({
     swaps: listOf(

@@ -6,13 +6,14 @@ import type { Database } from '../db/store';
 import * as schema from '../schema';
 
 const { clients, projects, rooms, documents, lines, recipes, orderChoices } = schema;
-const { orderRecords, logos, printables, sentCopies } = schema;
+const { orderRecords, logos, printables, sentCopies, billFiles } = schema;
 
 /** The tables that a job has rows in, each after those that it refers to. */
 export const JOB_TABLES = {
   clients,
   projects,
   rooms,
+  billFiles,
   documents,
   lines,
   logos,
@@ -49,6 +50,11 @@ export async function readJob(db: Database, projectId: string): Promise<Job | nu
     clients: await rowsOf(clients, clients.id, [project.clientId]),
     projects: [project],
     rooms: await rowsOf(rooms, rooms.projectId, [projectId]),
+    billFiles: await rowsOf(
+      billFiles,
+      billFiles.id,
+      own.flatMap(({ bill }) => bill?.fileId ?? []),
+    ),
     documents: own,
     lines: await rowsOf(lines, lines.documentId, documentIds),
     // A sender's logo stays on their copies, and never becomes the receiver's.

@@ -7,12 +7,12 @@ import { found } from '../db/errors';
 import type { Installation } from '../db/installation';
 import type { Database, Store, Transaction } from '../db/store';
 import { listProjectNames } from '../directory/projects';
-import { clients, logos, projects } from '../schema';
+import { billFiles, clients, logos, projects } from '../schema';
 import { withOwnCosts } from './costs';
 import { type Job, JOB_TABLES, readJob, writeJob } from './job';
 import { noteArrivedNumbers, resolveClashes } from './renumber';
 
-/** The tables whose rows belong to one project. A client or a logo can serve several. */
+/** The tables whose rows belong to one project. A client, a logo or a bill's file can serve several. */
 const OWNED = [
   'rooms',
   'documents',
@@ -69,6 +69,7 @@ export async function takeInJob(app: Installation, store: Store, incoming: Job):
 export async function saveJob({ db }: Transaction, incoming: Job) {
   const { job, project } = await planArrival(db, incoming);
   const knownLogos = await db.select({ id: logos.id }).from(logos);
+  const knownFiles = await db.select({ id: billFiles.id }).from(billFiles);
 
   await db.delete(projects).where(eq(projects.id, project.id));
   await writeJob(db, {
@@ -76,6 +77,7 @@ export async function saveJob({ db }: Transaction, incoming: Job) {
     // Removing the sample data must not remove what a colleague sent.
     projects: [{ ...project, isSample: false }],
     logos: job.logos.filter(({ id }) => !knownLogos.some((logo) => logo.id === id)),
+    billFiles: job.billFiles.filter(({ id }) => !knownFiles.some((file) => file.id === id)),
   });
   await noteArrivedNumbers(db, job);
 }

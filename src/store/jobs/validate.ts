@@ -3,7 +3,7 @@ import { boolean, mixed, number, type Schema, string } from 'yup';
 
 import { KINDS, pricesWholeJob } from '@/domain/documents/kinds';
 
-import { FIELD_SHAPES } from './field-shapes';
+import { BILL_SHAPES, FIELD_SHAPES } from './field-shapes';
 import { type Job, JOB_TABLE_NAMES, JOB_TABLES } from './job';
 import { asSchema } from './shapes';
 
@@ -11,13 +11,19 @@ import { asSchema } from './shapes';
 export function isValidJob(job: Job): boolean {
   const hasValidFields = JOB_TABLE_NAMES.every((name) =>
     Object.entries<Column>(getTableColumns(JOB_TABLES[name])).every(([key, column]) => {
-      const shape = asSchema(FIELD_SHAPES[key as keyof typeof FIELD_SHAPES] ?? shapeOfType(column));
+      const own =
+        key === 'bill' ? BILL_SHAPES[name] : FIELD_SHAPES[key as keyof typeof FIELD_SHAPES];
+      const shape = asSchema(own ?? shapeOfType(column));
       const values = new Set(job[name].map((row: Record<string, unknown>) => row[key]));
       if (!column.notNull) values.delete(null);
       return [...values].every((value) => shape.isValidSync(value, { strict: true }));
     }),
   );
-  return hasValidFields && job.documents.every((document) => isSound(document, job));
+  return (
+    hasValidFields &&
+    job.lines.every(hasSoundSigns) &&
+    job.documents.every((document) => isSound(document, job))
+  );
 }
 
 function shapeOfType({ dataType, enumValues }: Column): Schema {
@@ -29,8 +35,14 @@ function shapeOfType({ dataType, enumValues }: Column): Schema {
   return mixed().test((value) => typeof value === 'bigint' && value >= 0n);
 }
 
-/** Its status is one of its kind's, and its parent is what its kind needs. */
-function isSound({ kind, status, parentId }: Job['documents'][number], job: Job): boolean {
+/** Only a bill has deductions. */
+function hasSoundSigns({ bill, quantity, unitPrice }: Job['lines'][number]): boolean {
+  return bill !== null || (quantity >= 0 && (unitPrice ?? 0) >= 0);
+}
+
+/** Its status is one of its kind's, its parent is what its kind needs, and its bill's file is there. */
+function isSound({ kind, status, parentId, bill }: Job['documents'][number], job: Job): boolean {
+  if (bill && !job.billFiles.some(({ id }) => id === bill.fileId)) return false;
   if (!(status in KINDS[kind].moves)) return false;
   if (parentId === null) return KINDS[kind].parent !== 'amends';
   const parent = job.documents.find(({ id }) => id === parentId);

@@ -8,14 +8,17 @@ import {
   uniqueIndex,
 } from 'drizzle-orm/sqlite-core';
 
+import type { BillSource } from '@/domain/bills/source';
 import type { PriceBreak } from '@/domain/catalogue/pricelist';
 import type { Signature, TaxPart } from '@/domain/documents/document';
 import { DOCUMENT_KINDS, DOCUMENT_STATUSES } from '@/domain/documents/kinds';
 import {
+  type BillMark,
   type Choice,
   LINE_KINDS,
   type MaterialPrice,
   type OptionState,
+  type PriceOrigin,
 } from '@/domain/documents/line';
 import type { DraftRow } from '@/domain/measuring/draft-row';
 import type { MeasureRow } from '@/domain/measuring/row';
@@ -68,6 +71,8 @@ export const documents = sqliteTable(
     deliveryAddress: optionalText(),
     willCollect: flag(),
     showsPricesToSupplier: flag(),
+
+    bill: text({ mode: 'json' }).$type<BillSource>(),
   },
   (table) => [
     uniqueIndex('documents_by_number').on(table.number),
@@ -113,6 +118,9 @@ export const lines = sqliteTable(
     packSize: integer(),
     delivered: integer().notNull().default(0),
     breaks: text({ mode: 'json' }).$type<readonly PriceBreak[]>().notNull().default([]),
+    bill: text({ mode: 'json' }).$type<BillMark>(),
+    baseIds: text({ mode: 'json' }).$type<string[]>(),
+    priceOrigin: text({ mode: 'json' }).$type<PriceOrigin>(),
   },
   (table) => [
     index('lines_by_document').on(table.documentId, table.position),
@@ -120,3 +128,9 @@ export const lines = sqliteTable(
     index('lines_by_item').on(table.sourceItemId).where(isNotNull(table.sourceItemId)),
   ],
 );
+
+/** The clients' own files, each under its SHA-256, so that an estimate and its copies share one. */
+export const billFiles = sqliteTable('bill_files', {
+  id: id(),
+  base64: text().notNull(),
+});

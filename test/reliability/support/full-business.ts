@@ -1,9 +1,13 @@
+import { SMALL_BILL } from '@test/bill-entries';
 import { eq } from 'drizzle-orm';
 
+import { linesOfBill } from '@/domain/bills/lines';
 import { addLines, changeHeader } from '@/domain/documents/edits';
 import { lineFromItem } from '@/domain/documents/item-lines';
+import { fieldsOf, lineOf } from '@/domain/documents/line';
 import { addByHand } from '@/domain/ordering/choices';
 import { materialOf } from '@/domain/ordering/material';
+import { keepBillFile } from '@/store/bills/files';
 import { createClient } from '@/store/directory/clients';
 import { setLogo } from '@/store/directory/logo';
 import { createProject, updateProject } from '@/store/directory/projects';
@@ -57,10 +61,28 @@ async function fillEveryColumn(device) {
   await store.write(signJobWithExtra, projectId, material);
 
   const create = (fields) => store.write(createDocument, { projectId, title: r.text(), ...fields });
+  await keepBill(device, r, projectId);
   const droppedId = await create({ kind: 'estimate' });
   await create({ kind: 'material', parentId: droppedId });
   await store.write(deleteDocument, droppedId);
   return growBusiness(device, { rounds: 1, names: ['add the samples'] });
+}
+
+async function keepBill({ store, newId }, r, projectId) {
+  const file = { id: newId(), bytes: Buffer.from(r.text()) };
+  const bill = {
+    fileId: file.id,
+    fileName: 'Hall.x83',
+    format: 'gaeb-xml',
+    choices: '{}',
+    isLocked: true,
+  };
+  const priceOrigin = { kind: 'item', name: r.text(), date: r.date(), price: r.price() };
+  const lines = linesOfBill(SMALL_BILL, newId).map((line) =>
+    lineOf({ ...fieldsOf(line), priceOrigin }),
+  );
+  await store.write(keepBillFile, file);
+  await store.write(createDocument, { projectId, kind: 'estimate', title: 'Hall', bill }, lines);
 }
 
 async function importItems({ store }, r, kind) {
