@@ -2,31 +2,24 @@ import type { Unit } from '@/domain/catalogue/units';
 import { cellText } from '@/spreadsheet/read/cell-text';
 import type { Cell, Row } from '@/spreadsheet/read/cells';
 
-import { filledTexts, hasLetter, NO_COLUMN } from '../table/cell-kind';
+import { NO_COLUMN } from '../table/cell-kind';
 import { Layout } from '../table/layout';
-import { headsRows, type NextRow, Outline } from '../table/outline';
+import { Outline } from '../table/outline';
 import { basisInHeading, basisInNotes } from '../table/price-basis';
 import { hasUnitAside, isShifted } from '../table/shifted-row';
-import { isTotalRow } from '../table/total-row';
 import { isDitto, isPackage } from '../table/trade-units';
 import { COLUMN_ROLES, type ColumnRole } from './choices';
-import { PriceFault, statesOtherTerms } from './conversion';
+import { PriceFault } from './conversion';
 import { basisInDescription } from './described-basis';
-import type { AcceptedRow, RejectReason, SkipReason } from './preview-types';
-import { PriceReader, type Prices } from './price-reader';
+import type { AcceptedRow, RejectReason } from './preview-types';
+import { PriceReader } from './price-reader';
 import { Tiers } from './quantity-breaks';
 import type { Reading } from './reading';
+import { type Names, RowSkipper } from './row-skipper';
 import type { PriceTable } from './sheets';
 
 const ERROR_VALUE = /^#(?:N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|SPILL!)$/;
-const RULE = /^[-–—=_*.\s]*$/;
 const LONGEST_DITTO = 9;
-
-interface Names {
-  code: string;
-  description: string;
-  unit: string;
-}
 
 /** Sorts the rows of one table into accepted, rejected and skipped. */
 export class RowReader {
@@ -34,21 +27,22 @@ export class RowReader {
   private readonly prices: PriceReader;
   private readonly outline = new Outline();
   private readonly tiers: Tiers;
+  private readonly skipper: RowSkipper;
   /** Of the item above, which a ditto mark or a further quantity break repeats. */
   private above: Names = { code: '', description: '', unit: '' };
 
   private chapter = { name: '', basis: '' };
-  private hasOtherTerms = false;
 
   /** `sheet` is the table's name, where several are read as one list. */
   constructor(
-    private readonly table: PriceTable,
+    table: PriceTable,
     private readonly sheet: string | undefined,
     private readonly reading: Reading,
   ) {
     this.layout = new Layout(table, COLUMN_ROLES, table.columns, basisInNotes(table.notes));
     this.tiers = new Tiers(table.columns.minQuantity?.column);
     this.prices = new PriceReader(table, this.layout, reading.termsOf(table));
+    this.skipper = new RowSkipper(table, sheet, reading, this.layout, this.outline);
   }
 
   read(row: Row, index: number): void {
@@ -65,14 +59,14 @@ export class RowReader {
     const isFaulty = prices instanceof PriceFault;
     const isPriced = isFaulty || prices.unitPrice !== null;
     const isPlainItem = names.unit !== '' && description !== '' && isPriced && !isFaulty;
-    if (!isPlainItem && this.skip(row, index, names, prices)) return;
+    if (!isPlainItem && this.skipper.skip(row, index, names, prices)) return;
 
     const parentText = this.outline.addItem(code, description);
     this.above = names;
     if (description === '') return this.reject(row, 'noDescription');
     if (this.layout.width !== undefined && this.isOutOfLine(cells, unitText))
       return this.reject(row, 'extraCells');
-    if (this.hasOtherTerms) return this.reject(row, 'otherTerms', this.layout.furtherHeader);
+    if (this.skipper.hasOtherTerms) return this.reject(row, 'otherTerms', this.layout.furtherHeader);
     if (isFaulty) return this.reject(row, prices.reason, prices.column);
     if (!isPriced && choices.kind !== 'product') return this.reject(row, 'noPrice');
     if (unitText === '') return this.reject(row, 'noUnit');
@@ -124,7 +118,7 @@ export class RowReader {
       makerCode: at.makerCode === NO_COLUMN ? '' : cellText(cells[at.makerCode]),
     };
     const isBreak = at.minQuantity !== NO_COLUMN && this.tiers.join(item, prices, basis);
-    if (isBreak) this.note(row, 'quantityBreak');
+    if (isBreak) this.skipper.note(row, 'quantityBreak');
     else this.reading.accepted.push(item);
   }
 
@@ -176,62 +170,6 @@ export class RowReader {
     const size = this.reading.numbers.packSize.quantity(cell, unit, number);
     if (size === null || !isPackage(unit)) return size;
     return typeof cell === 'object' && cellText(cell).endsWith(` ${unit}`) ? size : null;
-  }
-
-  /** Whether the row is no item at all. */
-  private skip(
-    row: Row,
-    index: number,
-    { code, description, unit }: Names,
-    prices: Prices | PriceFault,
-  ): boolean {
-    const { cells } = row;
-    const hasFigure = !(prices instanceof PriceFault) && prices.unitPrice !== null;
-    // Nearly every row of a catalogue without prices or units comes this way, and should leave early.
-    const isItem =
-      (hasFigure && /\d/.test(code)) || (unit !== '' && this.reading.units.hasMet(unit));
-    if (isItem && description !== '') return false;
-    if (RULE.test(description) && filledTexts(cells).every((text) => RULE.test(text))) return true;
-    if (this.layout.takeHeader(cells)) {
-      const { own } = this.reading.exchange;
-      this.hasOtherTerms = statesOtherTerms(this.layout.furtherHeader, this.table, own);
-      return this.note(row, 'repeatedHeader');
-    }
-    if (unit === '' && isTotalRow(cells, this.layout.at)) return this.note(row, 'total');
-    if (unit !== '' || hasFigure || prices instanceof PriceFault) return false;
-
-    const next = this.rowAfter(index);
-    const heading =
-      description === ''
-        ? { code: '', text: filledTexts(cells).find(hasLetter) ?? this.outline.chapter }
-        : { code, text: description };
-    if (heading.code === '' ? this.isBareItem(cells, description) : !headsRows(heading, next)) {
-      return false;
-    }
-    return this.note(row, this.outline.addHeading(heading, next));
-  }
-
-  /** In a catalogue that gives no unit, code or price, a description alone is an item. */
-  private isBareItem(cells: Cell[], description: string): boolean {
-    if (this.reading.choices.kind !== 'product' || description === '') return false;
-    const { code, unit, price } = this.table.columns;
-    const { category, barcode, cost } = this.layout.at;
-    const hasItemCells = [category, barcode, cost].some((at) => cellText(cells[at]) !== '');
-    return hasItemCells || [code, unit, price].every((found) => !found?.column.filled);
-  }
-
-  private rowAfter(index: number): NextRow | undefined {
-    const { cells } = this.table.body[index + 1] ?? {};
-    if (!cells) return undefined;
-    const { code, description, unit, price, material } = this.layout.at;
-    const isItem = [unit, price, material].some((at) => cellText(cells[at]) !== '');
-    return { code: cellText(cells[code]), text: cellText(cells[description]), isItem };
-  }
-
-  private note({ cells, number }: Row, reason: SkipReason): true {
-    const text = filledTexts(cells).join(' · ');
-    this.reading.skipped.push({ row: number, sheet: this.sheet, reason, text });
-    return true;
   }
 
   /** `fault` is the column at fault, or the text to quote. */

@@ -57,7 +57,7 @@ export function ImportFlow({ file, kind, ownUnits, history, chooseFile }: Props)
     { ownUnits, currency },
     history && { items: history.items, keeps },
   );
-  const { saving, saveNewList, saveReimport, confirmRemoval } = useSaveImport();
+  const { saving, saveNewList, saveReimport } = useSaveImport();
   const closeStep = () => openStep(null);
   usePreventRemove(step !== null && !error, closeStep);
 
@@ -102,10 +102,10 @@ export function ImportFlow({ file, kind, ownUnits, history, chooseFile }: Props)
       ];
       return saveNewList(rows.length, (pace) => store.write(createPricelist, fields, rows, pace));
     }
-    if (plan.removesMost && !(await confirmRemoval(plan.removed.length, history.items.length)))
-      return;
-    await saveReimport(history.id, (pace) =>
-      store.write(reimportPricelist, history.id, source, plan, pace),
+    const { id, items } = history;
+    await saveReimport(
+      { id, removesMost: plan.removesMost, removed: plan.removed.length, all: items.length },
+      (pace) => store.write(reimportPricelist, id, source, plan, pace),
     );
   };
 

@@ -12,6 +12,14 @@ import { useProgress } from './use-preview';
 
 type Save = (pace: Pace) => Promise<unknown>;
 
+/** The list that is updated, and how many of all its items would go. */
+interface Reimport {
+  id: string;
+  removesMost: boolean;
+  removed: number;
+  all: number;
+}
+
 /** Saves what the preview shows in one transaction, which Cancel or a failure takes back whole. */
 export function useSaveImport() {
   const { t, format } = useLocale();
@@ -46,16 +54,8 @@ export function useSaveImport() {
     navigator.goBack();
   }
 
-  async function saveReimport(id: string, write: Save) {
-    if (!(await run(write))) return;
-    const affected = await store.read(listAffectedEstimates, id);
-    if (affected.length > 0) return navigator.replace('PriceRises', { id });
-    showToast({ message: t('pricelists.reimport.done') });
-    navigator.goBack();
-  }
-
-  const confirmRemoval = (removed: number, all: number) =>
-    dialogs.confirm({
+  async function saveReimport({ id, removesMost, removed, all }: Reimport, write: Save) {
+    const question = {
       title: t('import.removesMost.title', {
         removed: format.count(removed),
         all: format.count(all),
@@ -63,10 +63,16 @@ export function useSaveImport() {
       message: t('import.removesMost.message'),
       confirm: t('import.removesMost.confirm'),
       destructive: true,
-    });
+    };
+    if (removesMost && !(await dialogs.confirm(question))) return;
+    if (!(await run(write))) return;
+    const affected = await store.read(listAffectedEstimates, id);
+    if (affected.length > 0) return navigator.replace('PriceRises', { id });
+    showToast({ message: t('pricelists.reimport.done') });
+    navigator.goBack();
+  }
 
   return {
-    confirmRemoval,
     saving: running && { progress, cancel: () => running.abort() },
     saveNewList,
     saveReimport,

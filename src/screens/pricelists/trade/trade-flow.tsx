@@ -111,7 +111,7 @@ function TradePreview({ sources, list, ownUnits, chooseFile, catalogue, last, ba
     list?.id,
     options,
   );
-  const { saving, saveNewList, saveReimport, confirmRemoval } = useSaveImport();
+  const { saving, saveNewList, saveReimport } = useSaveImport();
   const closeStep = () => openStep(null);
   usePreventRemove(step !== null && !error, closeStep);
 
@@ -172,13 +172,12 @@ function TradePreview({ sources, list, ownUnits, chooseFile, catalogue, last, ba
       materialsName: t('pricelists.trade.materialsName', { name: name.trim() }),
     };
     const write = (pace: Pace) => store.write(importCatalogue, items, job, pace);
-    if (!list) return saveNewList(count, write);
-    if (
-      comparison?.removesMost &&
-      !(await confirmRemoval(comparison.counts.removed, list.itemCount))
-    )
-      return;
-    await saveReimport(list.id, write);
+    if (!list || !comparison) return saveNewList(count, write);
+    const { removesMost, counts } = comparison;
+    await saveReimport(
+      { id: list.id, removesMost, removed: counts.removed, all: list.itemCount },
+      write,
+    );
   }
 
   return (
