@@ -1,6 +1,6 @@
 import { HUNDRED_PERCENT, type Percent, type Price } from '@/domain/numbers/decimal';
 import { type Fraction, fraction, multiply } from '@/domain/numbers/fraction';
-import type { Row } from '@/spreadsheet/read/cells';
+import type { Cell, Row } from '@/spreadsheet/read/cells';
 
 import { type ColumnProfile, columnsOf } from '../table/column-profile';
 import { createCurrencyReader, type Currencies, currenciesInWords } from '../table/currencies';
@@ -49,7 +49,7 @@ const FIGURES: readonly ColumnRole[] = ['price', 'fullPrice', 'cost', 'labour', 
 /** Takes the tax out of a table's figures, and brings them into the business's currency. */
 export class Conversion {
   /** Whether a price without a currency sign needs nothing done to it. */
-  readonly leavesBarePrices: boolean;
+  private readonly leavesBarePrices: boolean;
   private readonly currenciesOf = createCurrencyReader();
   private readonly stated = new Map<ColumnProfile | undefined, Currencies>();
   private readonly taxed = new Set<ColumnProfile | undefined>();
@@ -78,6 +78,13 @@ export class Conversion {
       const tax = taxIn(column.header) ?? (isPlainCost ? 'excluded' : 'included');
       if (column === price || tax === 'included') this.taxed.add(column);
     }
+  }
+
+  /** Whether the cell holds the price itself, provided that it is a bare number. */
+  leaves(cell: Cell | undefined): boolean {
+    return (
+      this.leavesBarePrices && (typeof cell !== 'object' || this.currenciesOf(cell).length === 0)
+    );
   }
 
   /** Whether the row's figure in that column is other than the price. */

@@ -57,8 +57,7 @@ export class PriceReader {
   read(row: Row, unit: string): Prices | PriceFault {
     const { conversion, isPlain } = this;
     const cell = row.cells[this.layout.at.price];
-    const mayBeBare = isPlain && conversion.leavesBarePrices && typeof cell !== 'object';
-    const bare = mayBeBare ? this.numbers.price.bare(cell) : undefined;
+    const bare = isPlain && conversion.leaves(cell) ? this.numbers.price.bare(cell) : undefined;
     if (bare !== undefined) return this.asWritten(bare, row, unit);
 
     // A percent item's figure is no money, so it has neither tax, discount nor currency.

@@ -69,8 +69,11 @@ export function basisInCell(cell: Cell | undefined): string {
     return cell.endsWith('00') ? (BASIS_AT_END.exec(cell)?.[1]?.replace(/\D/, '') ?? '') : '';
   }
   if (typeof cell !== 'object') return '';
-  const basis = basisByFormat.get(cell.format) ?? basisInHeader(` ${wordsInFormat(cell.format)}`);
-  basisByFormat.set(cell.format, basis);
+  let basis = basisByFormat.get(cell.format);
+  if (basis === undefined) {
+    basis = basisInHeader(` ${wordsInFormat(cell.format)}`);
+    basisByFormat.set(cell.format, basis);
+  }
   return basis;
 }
 

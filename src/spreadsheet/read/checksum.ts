@@ -6,31 +6,36 @@ function shiftByte(start: number): number {
   return value;
 }
 
-/** What a byte adds to the checksum when it is the last of four, the third, the second, the first. */
-const LAST = new Int32Array(256).map((_, byte) => shiftByte(byte));
-const THIRD = LAST.map(shiftByte);
-const SECOND = THIRD.map(shiftByte);
-const FIRST = SECOND.map(shiftByte);
+/** What a byte adds to the checksum when it is the last of four, and what each half of the four adds. */
+function makeTables() {
+  const last = new Int32Array(256).map((_, byte) => shiftByte(byte));
+  const third = last.map(shiftByte);
+  const second = third.map(shiftByte);
+  return { last, low: pairs(second.map(shiftByte), second), high: pairs(third, last) };
+}
+
+function pairs(earlier: Int32Array, later: Int32Array): Int32Array {
+  const table = new Int32Array(2 ** 16);
+  for (let at = 0; at < 2 ** 16; at++) table[at] = earlier[at & 255]! ^ later[at >> 8]!;
+  return table;
+}
+
+let tables: ReturnType<typeof makeTables> | undefined;
 
 /**
  * The CRC-32 of a zip entry, continued from `previous`. One changed bit can alter a price and still
- * inflate. It takes four bytes a step, which on Hermes is twice as fast as the libraries' one.
+ * inflate. Libraries look up every byte, and on Hermes two lookups for four bytes are far quicker.
  */
 export function checksum(buffer: ArrayBuffer, length: number, previous: number): number {
+  const { low, high, last } = (tables ??= makeTables());
   const words = new Int32Array(buffer, 0, length >> 2);
-  // Hermes reaches a function's own variables sooner than the module's.
-  const first = FIRST;
-  const second = SECOND;
-  const third = THIRD;
-  const last = LAST;
   let crc = ~previous;
   for (let at = 0, end = words.length; at < end; at++) {
     crc ^= words[at]!;
-    crc =
-      first[crc & 255]! ^ second[(crc >> 8) & 255]! ^ third[(crc >> 16) & 255]! ^ last[crc >>> 24]!;
+    crc = low[crc & 0xffff]! ^ high[crc >>> 16]!;
   }
   for (const byte of new Uint8Array(buffer, length & ~3, length & 3)) {
-    crc = LAST[(crc ^ byte) & 255]! ^ (crc >>> 8);
+    crc = last[(crc ^ byte) & 255]! ^ (crc >>> 8);
   }
   return ~crc >>> 0;
 }

@@ -124,8 +124,8 @@ class SheetScanner implements TextConsumer {
       return text;
     }
     if (type === 'b') return stored === '1' ? 'TRUE' : 'FALSE';
-    const value = (type === undefined || type === 'n') && stored.trim() ? +stored : NaN;
-    if (!Number.isFinite(value)) return decodeXml(stored);
+    const value = type === undefined || type === 'n' ? +stored : NaN;
+    if (!Number.isFinite(value) || (value === 0 && stored.trim() === '')) return decodeXml(stored);
     const format = this.lookups.formats[style ? +style : 0];
     return format ? { value, format } : value;
   }

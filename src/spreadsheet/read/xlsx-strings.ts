@@ -2,7 +2,7 @@ import type { Pace } from '@/pacing/pace';
 
 import { Refusal } from './refusal';
 import { unpackText } from './unpack';
-import { decodeXml, richText, scanInPieces } from './xml-text';
+import { decodeXml, hasEscapes, richText, scanInPieces } from './xml-text';
 import type { ZipEntry } from './zip';
 
 /** A string without runs, as nearly all are. */
@@ -20,9 +20,11 @@ export async function readSharedStrings(entry: ZipEntry | undefined, pace: Pace)
 function scan(xml: string, strings: string[]): string {
   const parts = xml.split(PLAIN);
   const last = parts.length - 1;
+  const isEscaped = hasEscapes(xml);
   for (let at = 0; at < last; at += 2) {
     if (parts[at]) scanOthers(parts[at]!, strings);
-    strings.push(decodeXml(parts[at + 1]!));
+    const text = parts[at + 1]!;
+    strings.push(isEscaped || text.includes('&') ? decodeXml(text) : text);
   }
   if (strings.length > MOST_STRINGS) throw new Refusal('unpacksTooLarge');
   return scanOthers(parts[last]!, strings);

@@ -15,6 +15,11 @@ export function decodeXml(xml: string): string {
   return text.includes('\r') ? text.replace(/\r\r?\n?/g, '\n') : text;
 }
 
+/** Whether `decodeXml` has more than entities to decode, so that many texts can be checked at once. */
+export function hasEscapes(xml: string): boolean {
+  return xml.includes('_x') || xml.includes('\r');
+}
+
 function decodeEntity(entity: string, name?: string, decimal?: string, hex = ''): string {
   if (name) return ENTITIES[name] ?? entity;
   const code = decimal ? Number(decimal) : parseInt(hex, 16);
