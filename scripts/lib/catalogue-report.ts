@@ -9,6 +9,7 @@ import {
   refuseIfEmpty,
   type SourceFile,
 } from '@/import/formats/catalogue';
+import { writeScratch } from '@/platform/scratch.web';
 import { questionText } from '@/screens/pricelists/import/question-text';
 
 import { Stop } from './command';
@@ -25,7 +26,7 @@ export async function catalogueReport(
   locale: Locale,
 ) {
   const { t, format } = locale;
-  const catalogue = await openCatalogue(files, withoutPause);
+  const catalogue = await openCatalogue(files, withoutPause, { writeScratch });
   const { regions, indirectCosts, unreadFiles } = catalogue;
   const currency = catalogue.currency ?? '';
   const business = { currency: options.currency ?? currency, ownUnits: [] };

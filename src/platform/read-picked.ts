@@ -18,15 +18,19 @@ export function readerOf({ uri, size = 0 }: DocumentPickerAsset, place: number):
     read: () => whole ?? read(),
     async readPart(start, end) {
       if (size <= SMALL_BYTES) return (await (whole ??= read())).subarray(start, end);
-      const handle = (await (local ??= seekable(uri, place))).open(FileMode.ReadOnly);
-      try {
-        handle.offset = start;
-        return await handle.readBytes(end - start);
-      } finally {
-        handle.close();
-      }
+      return readPartOf(await (local ??= seekable(uri, place)), start, end);
     },
   };
+}
+
+export async function readPartOf(file: File, start: number, end: number): Promise<Uint8Array> {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    handle.offset = start;
+    return await handle.readBytes(end - start);
+  } finally {
+    handle.close();
+  }
 }
 
 /** What another Android app provides may be readable only from its start. The next pick overwrites the copy. */

@@ -1,10 +1,8 @@
-import type { DocumentPickerAsset } from 'expo-document-picker';
-
 import type { Reader } from './read-picked';
 
 const bytesOf = async (blob: Blob) => new Uint8Array(await blob.arrayBuffer());
 
-export function readerOf({ file }: DocumentPickerAsset): Reader {
+export function readerOf({ file }: { file?: Blob }): Reader {
   const blob = file ?? new Blob();
   return { read: () => bytesOf(blob), readPart: (start, end) => bytesOf(blob.slice(start, end)) };
 }

@@ -66,7 +66,8 @@ export class RowReader {
     if (description === '') return this.reject(row, 'noDescription');
     if (this.layout.width !== undefined && this.isOutOfLine(cells, unitText))
       return this.reject(row, 'extraCells');
-    if (this.skipper.hasOtherTerms) return this.reject(row, 'otherTerms', this.layout.furtherHeader);
+    if (this.skipper.hasOtherTerms)
+      return this.reject(row, 'otherTerms', this.layout.furtherHeader);
     if (isFaulty) return this.reject(row, prices.reason, prices.column);
     if (!isPriced && choices.kind !== 'product') return this.reject(row, 'noPrice');
     if (unitText === '') return this.reject(row, 'noUnit');

@@ -9,6 +9,7 @@ import { openConnection, openTestStore } from '@test/sqlite';
 import { BLANK_ITEM } from '@/domain/catalogue/pricelist';
 import { fileOfBytes, itemsOf, openCatalogue } from '@/import/formats/catalogue';
 import { createPace } from '@/pacing/pace';
+import { writeScratch } from '@/platform/scratch.web';
 
 import { deleteRecipe, getItemRecipe, saveRecipe } from '../ordering/recipes';
 import * as schema from '../schema';
@@ -24,7 +25,10 @@ import { importCatalogue } from './trade-import';
 async function importFiles(store, files, id, { pace = createPace(), ...given } = {}) {
   const last = id ? JSON.parse((await store.read(getTradeTarget, id)).importChoices).trade : {};
   const sources = Object.entries(files).map(([name, bytes]) => fileOfBytes(name, bytes));
-  const catalogue = await openCatalogue(sources, createPace(), last.tables);
+  const catalogue = await openCatalogue(sources, createPace(), {
+    writeScratch,
+    remembered: last.tables,
+  });
   const items = itemsOf(catalogue, given, { currency: 'EUR', ownUnits: [] });
   const options = { keepsMissing: catalogue.isUpdate, ...given };
   const comparison = id && (await store.read(compareCatalogue, id, items, options, createPace()));

@@ -6,6 +6,7 @@ import { zipSync as zip } from 'fflate';
 
 import { forEachEntry } from '@/domain/catalogue/trade-catalogue';
 import { createPace } from '@/pacing/pace';
+import { writeScratch } from '@/platform/scratch.web';
 import { Refusal } from '@/spreadsheet/read/refusal';
 
 import { CatalogueRefusal, fileOfBytes, isCatalogue, itemsOf, openCatalogue, overviewOf } from '.';
@@ -15,7 +16,7 @@ const filesOf = (files) =>
   Object.entries(files instanceof Uint8Array ? { 'a.001': files } : files).map(([name, bytes]) =>
     fileOfBytes(name, bytes),
   );
-const open = (files) => openCatalogue(filesOf(files), createPace());
+const open = (files) => openCatalogue(filesOf(files), createPace(), { writeScratch });
 
 async function entriesOf(files, choices = {}, business = BUSINESS) {
   const all = [];
@@ -34,6 +35,16 @@ const lines = async (...what) =>
   );
 
 describe('DATANORM', () => {
+  test('a zipped file that is put away in several pieces is read whole', async () => {
+    const codes = Array.from({ length: 3_000 }, (_, at) => String(at));
+    const records = codes.map(
+      (code) => `A;N;${code};00;Rohr ${code};;1;0;m;612;;;;${`${code * 7919} `.repeat(100)}`,
+    );
+    const file = datanorm4(records.join('\n'));
+    expect(file.length).toBeGreaterThan(2 * 2 ** 20);
+    expect((await items({ 'a.zip': zip({ 'a.001': file }) })).map((it) => it.code)).toEqual(codes);
+  });
+
   test('files that are picked together or zipped give discounted prices and named groups', async () => {
     for (const files of [
       WHOLESALER,
@@ -273,7 +284,9 @@ test.each([
 test('files past 100 MB are refused without being read through', async () => {
   const readPart = jest.fn(async () => WHOLESALER['DATANORM.001']);
   const files = ['a', 'b'].map((name) => ({ name, size: 51 * 2 ** 20, readPart }));
-  await expect(openCatalogue(files, createPace())).rejects.toMatchObject({ code: 'tooLarge' });
+  await expect(openCatalogue(files, createPace(), { writeScratch })).rejects.toMatchObject({
+    code: 'tooLarge',
+  });
   expect(readPart).toHaveBeenCalledTimes(2);
 });
 

@@ -20,13 +20,22 @@ const SPREADSHEET_NAME = /\.(?:xls[xmb]?|ods|csv|tsv)$/i;
 const SPREADSHEET_PARTS = ['[content_types].xml', 'content.xml'];
 /** How much of the time goes on unpacking, where the files come in an archive. */
 const UNPACKING = 0.4;
+/** Unpacked bytes are put away in pieces of about this size. */
+const PIECE_BYTES = MEGABYTE;
+
+interface Options {
+  /** Puts the pieces that `next` gives out of memory, and lets them be read as one file. */
+  writeScratch(next: () => Promise<Uint8Array | null>): Promise<SourceFile['readPart']>;
+  /** The last import's tables. */
+  remembered?: GroupTables;
+}
 
 /** A picked file, or one inside a picked archive. */
 interface Member {
   name: string;
   size: number;
   format: TradeFormat | undefined;
-  open(pace: Pace): Promise<SourceFile> | SourceFile;
+  open(pace: Pace, options: Options): Promise<SourceFile> | SourceFile;
 }
 
 /** Whether the files are for `openCatalogue`, and not one spreadsheet. It reads little of them. */
@@ -47,12 +56,12 @@ export async function isCatalogue(files: readonly SourceFile[]): Promise<boolean
 
 /**
  * Goes through DATANORM files or one BC3 file, loose or in zip archives, and notes where each item
- * is. It rejects with a `CatalogueRefusal` or a `Refusal`. `remembered` are the last import's tables.
+ * is. It rejects with a `CatalogueRefusal` or a `Refusal`.
  */
 export async function openCatalogue(
   files: readonly SourceFile[],
   pace: Pace,
-  remembered?: GroupTables,
+  options: Options,
 ): Promise<Catalogue & { unreadFiles: string[] }> {
   const members: Member[] = [];
   for (const file of files) members.push(...(await membersOf(file)));
@@ -68,9 +77,8 @@ export async function openCatalogue(
   const share = read.every(({ name }) => files.some((file) => file.name === name)) ? 0 : UNPACKING;
   let done = 0;
   for (const member of read) {
-    sources.push(
-      await member.open(stage(pace, (share * done) / size, (share * (done + member.size)) / size)),
-    );
+    const own = stage(pace, (share * done) / size, (share * (done + member.size)) / size);
+    sources.push(await member.open(own, options));
     done += member.size;
   }
   // Lets go of the archives.
@@ -78,7 +86,7 @@ export async function openCatalogue(
   const scanning = stage(pace, share, 1);
   const catalogue = isPriceBase
     ? await openPriceBase(sources[0] as SourceFile, scanning)
-    : await openDatanorm(sources, scanning, remembered);
+    : await openDatanorm(sources, scanning, options.remembered);
   return { ...catalogue, unreadFiles };
 }
 
@@ -104,20 +112,25 @@ async function membersOf(file: SourceFile): Promise<Member[]> {
       name: path,
       size: entry.size,
       format: tradeFormatOf(unpacking(entry)() ?? new Uint8Array()),
-      open: (pace: Pace) => unpacked(path, entry, pace),
+      open: (pace, options) => unpacked(path, entry, pace, options),
     }));
 }
 
 /** Packed data cannot be entered in the middle. It never unpacks past the size that it declares. */
-async function unpacked(name: string, entry: ZipEntry, pace: Pace): Promise<SourceFile> {
-  const bytes = new Uint8Array(entry.size);
+async function unpacked(name: string, entry: ZipEntry, pace: Pace, options: Options) {
   const next = unpacking(entry);
+  const buffer = new Uint8Array(2 * PIECE_BYTES);
   let size = 0;
-  for (let piece = next(); piece; piece = next()) {
-    bytes.set(piece, size);
-    await pace((size += piece.length) / bytes.length);
-  }
-  return fileOfBytes(name, bytes.subarray(0, size));
+  const readPart = await options.writeScratch(async () => {
+    let length = 0;
+    for (let bytes = next(); bytes; bytes = length < PIECE_BYTES ? next() : null) {
+      buffer.set(bytes, length);
+      length += bytes.length;
+      await pace((size += bytes.length) / entry.size);
+    }
+    return length > 0 ? buffer.slice(0, length) : null;
+  });
+  return { name, size, readPart };
 }
 
 export function fileOfBytes(name: string, bytes: Uint8Array): SourceFile {

@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import { useNavigator } from '@/data/navigation';
 import { useSettings, useStore } from '@/data/reads';
@@ -14,6 +14,7 @@ import {
 } from '@/import/formats/catalogue';
 import { createPace, type Pace } from '@/pacing/pace';
 import { KindSegments } from '@/parts/catalogue/kind-segments';
+import { clearScratch, writeScratch } from '@/platform/scratch';
 import type { getTradeTarget, TradeOptions } from '@/store/pricelists/trade-compare';
 import { importCatalogue } from '@/store/pricelists/trade-import';
 import type { RecipeMemory } from '@/store/pricelists/trade-recipes';
@@ -67,10 +68,14 @@ export function TradeFlow(props: Props) {
   );
   const open = useCallback(
     (signal: AbortSignal) =>
-      openCatalogue(sources, createPace({ signal, onProgress }), last.tables),
+      openCatalogue(sources, createPace({ signal, onProgress }), {
+        writeScratch,
+        remembered: last.tables,
+      }),
     [sources, last, onProgress],
   );
   const { result: catalogue, error } = useTask(open);
+  useEffect(() => clearScratch, []);
 
   const subtitle = someOf(sources.map(({ name }) => name));
   const bar = { exit: 'close', title: t('pricelists.preview.title'), subtitle } as const;
