@@ -73,7 +73,7 @@ test('a full estimate goes out as a live workbook and a PDF, without its costs',
   await app.editor.writeLine({ description: 'Heating mat', quantity: '1', price: '390' });
   await user.tap('Add custom line');
   await app.editor.writeLine({ description: 'Overheads', unit: 'Percent', quantity: '10' });
-  await user.type('Discount', '10');
+  await app.editor.setRates({ Discount: '10' });
   await app.editor.chooseFromMenu('Show cost and margin');
   await user.tap(/^Wall tiling/);
   await user.type('Your cost per unit', '23.87');

@@ -58,6 +58,7 @@ for (const viewport of [
     await keys.press(/^Wall tiling, 30/);
     await keys.type('Quantity of Wall tiling, 30 × 60', '12.5');
     await keys.type('Unit price of Wall tiling, 30 × 60', '40');
+    await keys.press(/^Discount and tax/);
     await keys.type('Sales tax', '20');
     await expect(table.getByRole('row').last().getByRole('cell').last()).toHaveText('500.00');
 

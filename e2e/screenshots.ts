@@ -56,7 +56,7 @@ test('screenshots', async ({ page, context, app, user }) => {
   }
 
   await page.goto(estimate);
-  await user.type('Discount', '5');
+  await app.editor.setRates({ Discount: '5' });
   await page.setViewportSize({ width: 1280, height: 860 });
   await user.see('Wall tiling, 30 × 60');
   await user.see('All categories');

@@ -95,6 +95,7 @@ test('a nameless line holds up signing, also by a link, and Discard restores a l
 });
 
 test('a discount never changes unseen', async ({ user, app }) => {
+  await user.tap(/^Discount and tax/);
   await user.type('Discount', '10');
   await app.editor.chooseFromMenu('Agree a total');
   await app.onSite.agree('800');
@@ -145,6 +146,7 @@ test('sections nest, and the client picks one of their alternatives', async ({
   user,
   app,
 }) => {
+  await user.tap(/^Discount and tax/);
   await user.type('Discount', '0.5', { stay: true });
   await user.seeValue('Discount', '0.5');
   await user.type('Discount', '0');

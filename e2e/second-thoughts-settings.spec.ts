@@ -30,7 +30,7 @@ test('no draft is left behind, and a copy starts from the settings of today', as
   const steps = { page, user, app };
   const hall = await writeEstimate(steps, 'Hall', '100');
   const porch = await writeEstimate(steps, 'Porch', '100');
-  await user.type('Sales tax', '0');
+  await app.editor.setRates({ 'Sales tax': '0' });
   await writeEstimate(steps, 'Attic', '100');
   await user.tap('Set up');
   await user.type('Business name', 'Tile works');
@@ -106,10 +106,10 @@ test('a tax in parts is rounded part by part, and another rate takes its place o
   await expect(user.field('Name of tax 2')).toHaveAttribute('aria-invalid', 'true');
   await user.type('Name of tax 2', 'QST');
   await user.tap('Save');
-  await app.editor.seeFigure('GST 5%', '4.35');
-  await app.editor.seeFigure('QST 9.975%', '8.68');
+  await app.editor.seeBreakdown({ 'GST 5%': '4.35', 'QST 9.975%': '8.68' });
   await app.editor.seeFigure('Total', '$100.00');
 
+  await user.tap(/^Discount and tax/);
   await user.type('Tax', '13');
   await user.see('Charged as one tax.');
   await app.editor.seeFigure('Total', '$98.28');
@@ -124,7 +124,7 @@ test("a draft's currency can be changed, and brings its own decimals", async ({
   app,
 }) => {
   await writeEstimate({ page, user, app }, 'Hall', '1127');
-  await user.type('Sales tax', '10');
+  await app.editor.setRates({ 'Sales tax': '10' });
   for (const [currency, tax, total] of [
     ['JPY', '113', '¥1,240'],
     ['KWD', '112.700', 'KWD\u00a01,239.700'],
@@ -134,7 +134,7 @@ test("a draft's currency can be changed, and brings its own decimals", async ({
     await user.see('Prices are not converted: 100 stays 100.');
     await user.type('Currency code', currency);
     await user.tap('Save');
-    await app.editor.seeFigure('Sales tax 10%', tax);
+    await app.editor.seeBreakdown({ 'Sales tax 10%': tax });
     await app.editor.seeFigure('Total', total);
   }
   expect(readWorkbook((await app.editor.shareAsExcel()).bytes).figureOf('Total')).toBe(1240);

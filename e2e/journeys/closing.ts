@@ -58,7 +58,8 @@ async function priceFromTheRoom(user, { home, pricelists, editor, onSite }) {
     await onSite.openRoomsFor(line);
     await onSite.takeFromRoom(part);
   }
-  for (const quantity of ['25.16 m²', '10.4 m', '7.68 m²']) await user.see(quantity);
+  for (const quantity of [/: 25\.16.m²$/, /: 10\.4.m$/, /: 7\.68.m²$/])
+    await user.seeLabelled(quantity);
 
   for (const line of ['Wall tiling', 'Floor tiling', 'Heating mat']) {
     await user.tap(new RegExp(`^${line}`));
@@ -90,13 +91,13 @@ async function negotiate(user, { editor, onSite }) {
   await user.type('Agreed total, with Sales tax', '1900');
   await user.see('551.32');
   await user.tap('Agree this total');
-  await editor.seeFigure('Discount', '−96.46');
+  await editor.seeBreakdown({ Discount: '−96.46' });
 
   await user.tap('Choose option Heating mat');
   await user.see('Agreed 1,900.00, now 2,413.38');
   await user.tap('Agree again');
   await onSite.agree('2400');
-  await seeTheAgreedFigures(user, editor);
+  await seeTheAgreedFigures(editor);
 }
 
 async function signInClientView(user, { onSite }) {
@@ -133,14 +134,16 @@ export async function findTheBathroom(user) {
   await user.tap(/^Bathroom refit/);
   await user.see('−$131.57');
   await user.tap(/^Bathroom refit.*2,400\.00/);
-  await seeTheAgreedFigures(user, editor);
+  await seeTheAgreedFigures(editor);
 }
 
-async function seeTheAgreedFigures(user, editor) {
-  await editor.seeFigure('Subtotal', '2,215.71');
-  await editor.seeFigure('Discount', '−108.21');
-  await editor.seeFigure('Net', '2,107.50');
-  await user.seeLabelled(/^Sales tax 10% on 1,290\.00 129\.00$/);
-  await user.seeLabelled(/^Sales tax 20% on 817\.50 163\.50$/);
+async function seeTheAgreedFigures(editor) {
+  await editor.seeBreakdown({
+    Subtotal: '2,215.71',
+    Discount: '−108.21',
+    Net: '2,107.50',
+    'Sales tax 10% on 1,290.00': '129.00',
+    'Sales tax 20% on 817.50': '163.50',
+  });
   await editor.seeFigure('Total', '$2,400.00');
 }

@@ -1,3 +1,9 @@
+/** The entries of the editor's menu that are one level down. */
+const GROUPS = [
+  [/^Prices/, /^(Agree a total|(Show|Hide) cost and margin|Price to a margin|Update prices)$/],
+  [/^Other actions/, /^(History|Copy to another project)$/],
+];
+
 export const editorPage = (user) => ({
   /** From the picker to the editor. */
   async pick(...descriptions) {
@@ -22,8 +28,24 @@ export const editorPage = (user) => ({
   seeQuantity: (line, quantity) => user.seeValue(`Quantity of ${line}`, quantity),
   seeFigure: (name, figure) => user.seeLabelled(`${name} ${figure}`),
 
+  /** Unfolds the header's discount and tax, types into them by their labels, and folds them again. */
+  async setRates(fields) {
+    await user.tap(/^Discount and tax/);
+    for (const [label, text] of Object.entries(fields)) await user.type(label, text);
+    await user.tap(/^Discount and tax/);
+  },
+
+  /** Opens the total's breakdown, finds these figures by their labels, and closes it again. */
+  async seeBreakdown(figures) {
+    await user.tap(/^Total /);
+    for (const row of Object.entries(figures)) await user.seeLabelled(row.join(' '));
+    await user.tap(/^Total /);
+  },
+
   async chooseFromMenu(action) {
     await user.tap('More actions');
+    const [group] = GROUPS.find(([, entries]) => entries.test(action)) ?? [];
+    if (group) await user.tap(group);
     await user.tap(action);
   },
 

@@ -26,17 +26,24 @@ export const editing = [
   [
     'Editor',
     'margin',
-    by(answer('margin.show'), ({ user, t }) => user.see(new RegExp(`^${t('margin.title')}`))),
+    by(answer('editor.menu.prices'), answer('margin.show'), ({ user, t }) =>
+      user.see(new RegExp(`^${t('margin.title')}`)),
+    ),
   ],
+  ['Editor', 'rates and breakdown', by('editor.rates', 'totals.total', see('totals.subtotal'))],
   ['Details', 'details', (visitor) => visitor.user.tap(new RegExp(visitor.t('details.edit')))],
-  ['Section', 'section', by(back, 'samples.categories.stripOut')],
+  ['Section', 'section', by(back, 'editor.rates', 'totals.total', 'samples.categories.stripOut')],
   [
     'Reorder',
     'reorder',
     by(back, menu('reorder.title'), see('reorder.up'), 'samples.items.removeWallTiles'),
   ],
   ['Text', 'text line', by(back, 'samples.items.removeWallTiles', menu('line.addText'))],
-  ['CopyToProject', 'copy to a project', by(back, menu('projects.copyTo'))],
+  [
+    'CopyToProject',
+    'copy to a project',
+    by(back, menu('editor.menu.others'), answer('projects.copyTo')),
+  ],
   ['Picker', 'picker', by(back, 'editor.addLine', see('pricelists.allCategories'))],
   ['Picker', 'categories', by('pricelists.allCategories')],
   [
@@ -101,8 +108,12 @@ export const closing = [
   [
     'Agree',
     'agree a total',
-    by(sampleEstimate, menu('agree.title'), see('agree.confirm'), ({ user }) =>
-      user.type(/./, '2000'),
+    by(
+      sampleEstimate,
+      menu('editor.menu.prices'),
+      answer('agree.title'),
+      see('agree.confirm'),
+      ({ user }) => user.type(/./, '2000'),
     ),
   ],
   [
@@ -120,7 +131,7 @@ export const closing = [
     by(type('signing.name', 'Client A'), sign, 'signing.accept', see('signing.send')),
   ],
   ['Editor', 'read-only', by(back, see('editor.locked'))],
-  ['History', 'history', menu('sharing.history.title')],
+  ['History', 'history', by(menu('editor.menu.others'), answer('sharing.history.title'))],
   ['KeptCopy', 'kept copy', by('statuses.sent')],
   ['Editor', 'extra work', by(back, back, finish('extras.add'), see('extras.creditWork'))],
   ['Credit', 'credit', by('extras.creditWork')],

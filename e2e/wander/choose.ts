@@ -11,7 +11,10 @@ const WEIGHTS = [
     /^(Client view|Add lines|Start a section here|Start estimate|Use this quantity|Try with sample data)$/,
     8,
   ],
-  [/^(Done|Save|More actions|Order materials|Add extra work|Credit dropped work)$/, 5],
+  [
+    /^(Done|Save|More actions|Prices and margin.*|Order materials|Add extra work|Credit dropped work)$/,
+    5,
+  ],
   [/^(Agree a total|Agree again|Swap for another|Leave out of the order|Choose option)/, 4],
   [/^(Add (line|section|custom line)|Undo|Share|Settings|New estimate|Mark |Reopen|All of it)/, 3],
   [/^(Back|Close|Cancel|Keep editing|Remove samples)$/, 1.5],

@@ -80,7 +80,7 @@ export function installWanderer(seed) {
       title: shown(document, 'h1').map(textOf)[0],
       dialog: dialog ? dialog.innerText.split('\n').filter(Boolean) : null,
       controls: elements.map(describe),
-      figures: shown(document, '[role=group][aria-label]').map(nameOf),
+      figures: shown(document, '[role=group][aria-label], [aria-expanded][aria-label]').map(nameOf),
       toasts: shown(document, '[role=alert]')
         .filter((alert) => !main?.contains(alert) && !dialog?.contains(alert))
         .map(textOf),

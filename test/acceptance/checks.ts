@@ -58,26 +58,25 @@ export const ACCEPTANCE_CHECKS = {
 
   async '4. a percent line is taken from the line above'({ app, user }) {
     await estimateWithOverheads({ app, user });
-    await app.editor.seeFigure('Subtotal', '550.00');
+    await app.editor.seeBreakdown({ Subtotal: '550.00' });
     await user.see('500.00');
     await user.see('50.00');
   },
 
   async '5. discount and tax give the net and the total'({ app, user }) {
     await estimateWithOverheads({ app, user });
-    await user.type('Discount', '10');
-    await user.type('Sales tax', '20');
-    await app.editor.seeFigure('Net', '495.00');
+    await app.editor.setRates({ Discount: '10', 'Sales tax': '20' });
+    await app.editor.seeBreakdown({ Net: '495.00' });
     await app.editor.seeFigure('Total', '$594.00');
   },
 
   async "6. a line's price is edited without changing the pricelist"({ app, user }) {
     await estimateFromPricelist({ app });
-    await app.editor.seeFigure('Subtotal', '40.00');
+    await app.editor.seeBreakdown({ Subtotal: '40.00' });
     await user.tap('Wall tiling');
     await user.type('Unit price', '35');
     await user.tap('Done');
-    await app.editor.seeFigure('Subtotal', '35.00');
+    await app.editor.seeBreakdown({ Subtotal: '35.00' });
     await user.tap('Back');
     await app.home.openPricelists();
     await user.tap('Services 2027');
@@ -87,8 +86,7 @@ export const ACCEPTANCE_CHECKS = {
 
   async '7. a shared estimate opens with its lines and totals, and is sent'({ app, user, expect }) {
     await estimateWithOverheads({ app, user });
-    await user.type('Discount', '10');
-    await user.type('Sales tax', '20');
+    await app.editor.setRates({ Discount: '10', 'Sales tax': '20' });
     await user.see('Draft');
     const { name, bytes } = await app.editor.shareAsExcel();
     await user.confirmSending();

@@ -52,6 +52,7 @@ test('a project is edited, and deleted only after a question', async () => {
 test('an estimate is copied to a project that is made on the way', async () => {
   await openSampleEstimate();
   await tap('More actions');
+  await tap(/^Other actions/);
   await tap('Copy to another project');
   await tap('New project');
   await type('Name', 'Upstairs');

@@ -13,10 +13,13 @@ import { Button } from '@/ui/controls/button';
 import { NumberField } from '@/ui/forms/fields/number-field';
 import type { NumberEntry } from '@/ui/forms/fields/use-number-entry';
 import { Banner } from '@/ui/layout/banner';
+import { FigureLine } from '@/ui/layout/figure-line';
+import { useIsKeyboardUp } from '@/ui/layout/keyboard';
 import { Screen } from '@/ui/layout/screen';
 import { useLocale } from '@/ui/theme/locale';
+import { useTextSize } from '@/ui/theme/text-size';
 
-import { Totals } from '../editor/totals';
+import { Breakdown } from '../editor/totals';
 import { MarginLine } from '../margin/margin-line';
 
 export const AgreeScreen = withEditableDocument(function Agree({ open, state }) {
@@ -24,6 +27,8 @@ export const AgreeScreen = withEditableDocument(function Agree({ open, state }) 
   const { header } = document;
   const { t, format } = useLocale();
   const navigation = useNavigator();
+  const { isCramped } = useTextSize();
+  const hasRoom = !useIsKeyboardUp() && !isCramped;
   const money = (amount: bigint) => format.money(amount, header);
   const [entry, setEntry] = useState<NumberEntry>(
     header.agreedTotal === null ? null : Number(header.agreedTotal),
@@ -61,7 +66,12 @@ export const AgreeScreen = withEditableDocument(function Agree({ open, state }) 
       layout="form"
       footer={
         <>
-          <Totals header={preview.header} totals={reached ?? pricing} />
+          {hasRoom && <Breakdown header={preview.header} totals={reached ?? pricing} />}
+          <FigureLine
+            variant="display"
+            label={t('totals.total')}
+            figure={format.money((reached ?? pricing).total, header)}
+          />
           <Button variant="primary" icon={Check} label={t('agree.confirm')} onPress={submit} />
         </>
       }

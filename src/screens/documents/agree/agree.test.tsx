@@ -3,6 +3,7 @@ import { app, openEstimate } from '@test/on-site';
 
 async function openAgreement() {
   await openEstimate({ description: 'Tiling', quantity: '1', price: '100' });
+  await tap(/^Discount and tax/);
   await type('Sales tax', '20');
   await app.editor.chooseFromMenu('Agree a total');
 }

@@ -5,6 +5,7 @@ const TILING = { description: 'Tiling', quantity: '1', price: '100' };
 
 test('the client chooses an option, signs for it, and the signed copy is offered', async () => {
   await openEstimate(TILING, { description: 'Heating', quantity: '1', price: '50' });
+  await tap(/^Discount and tax/);
   await type('Sales tax', '20');
   await tap(/^Heating/);
   await tap('Option, tax rate and code');

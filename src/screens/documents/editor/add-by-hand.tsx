@@ -1,15 +1,18 @@
 import Pencil from 'lucide-react-native/icons/pencil-line';
 import Rows from 'lucide-react-native/icons/rows-3';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useNavigator } from '@/data/navigation';
 import { useAddLine } from '@/parts/document/use-add-line';
-import { Button } from '@/ui/controls/button';
+import { Button, IconButton } from '@/ui/controls/button';
 import { Inline } from '@/ui/layout/layout';
 import { useLocale } from '@/ui/theme/locale';
 import { space } from '@/ui/theme/theme';
 import { useIsDesk } from '@/ui/theme/use-is-desk';
+
+/** In a narrower window, words would give the table's footer a second row. */
+const WIDTH_FOR_WORDS = 1180;
 
 /** The ways to add to a document without a pricelist. */
 export const AddByHand = memo(function AddByHand({ documentId }: { documentId: string }) {
@@ -17,23 +20,28 @@ export const AddByHand = memo(function AddByHand({ documentId }: { documentId: s
   const navigation = useNavigator();
   const { blankLine } = useAddLine();
   const isDesk = useIsDesk();
-  const variant = isDesk ? 'outlined' : 'quiet';
+  const isNarrowDesk = useWindowDimensions().width < WIDTH_FOR_WORDS && isDesk;
+  const actions = [
+    {
+      icon: Pencil,
+      label: t('editor.addCustomLine'),
+      onPress: () => navigation.push('Line', blankLine(documentId)),
+    },
+    {
+      icon: Rows,
+      label: t('editor.addSection'),
+      onPress: () => navigation.push('Section', blankLine(documentId)),
+    },
+  ];
   return (
     <Inline wrap style={!isDesk && styles.underLines}>
-      <Button
-        variant={variant}
-        grow={isDesk}
-        icon={Pencil}
-        label={t('editor.addCustomLine')}
-        onPress={() => navigation.push('Line', blankLine(documentId))}
-      />
-      <Button
-        variant={variant}
-        grow={isDesk}
-        icon={Rows}
-        label={t('editor.addSection')}
-        onPress={() => navigation.push('Section', blankLine(documentId))}
-      />
+      {actions.map((action) =>
+        isNarrowDesk ? (
+          <IconButton key={action.label} {...action} />
+        ) : (
+          <Button key={action.label} variant={isDesk ? 'outlined' : 'quiet'} {...action} />
+        ),
+      )}
     </Inline>
   );
 });

@@ -1,24 +1,25 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share-2';
-import { StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { isReadOnly } from '@/domain/documents/document';
 import { KINDS } from '@/domain/documents/kinds';
-import { staleAgreedTotal } from '@/domain/pricing/agreement';
 import { AgreementQuestion } from '@/parts/document/agreement-question';
 import { SaveFailure } from '@/parts/document/save-failure';
 import { useAddLine } from '@/parts/document/use-add-line';
 import type { DocumentProps } from '@/parts/document/with-document';
 import { Button } from '@/ui/controls/button';
 import { useIsKeyboardUp } from '@/ui/layout/keyboard';
-import { Inline, Pair, Stack } from '@/ui/layout/layout';
+import { Inline, Pair } from '@/ui/layout/layout';
 import { useLocale } from '@/ui/theme/locale';
+import { TARGET } from '@/ui/theme/theme';
 import { useIsDesk } from '@/ui/theme/use-is-desk';
 
 import { MarginLine } from '../margin/margin-line';
 import { useShareDocument } from '../sharing/use-share-document';
 import { AddByHand } from './add-by-hand';
-import { Totals } from './totals';
+import { Breakdown, Total } from './totals';
 import { useOrderingActions } from './use-ordering-actions';
 
 export function EditorFooter(props: DocumentProps) {
@@ -29,7 +30,7 @@ export function EditorFooter(props: DocumentProps) {
   const { order } = useOrderingActions(props);
   const { document, pricing } = props.state;
   const hasRoom = !useIsKeyboardUp();
-  const isAsking = staleAgreedTotal(header, pricing) !== null;
+  const [showsBreakdown, setShowsBreakdown] = useState(false);
   const isDesk = useIsDesk();
 
   // Until there is something to share, adding a line is the thing to do.
@@ -40,14 +41,20 @@ export function EditorFooter(props: DocumentProps) {
       <SaveFailure {...props} />
       {hasRoom && <AgreementQuestion {...props} />}
       <MarginLine document={document} />
+      {showsBreakdown && hasRoom && <Breakdown header={header} totals={pricing} />}
     </>
   );
   const totals = KINDS[header.kind].hasTotals && (
-    <Totals header={header} totals={pricing} isFolded={isAsking && !isDesk} />
+    <Total
+      header={header}
+      totals={pricing}
+      isOpen={showsBreakdown}
+      onToggle={() => setShowsBreakdown(!showsBreakdown)}
+    />
   );
   const buttons = (
-    <Pair>
-      {header.status === 'accepted' && order && <Button grow {...order} />}
+    <>
+      {header.status === 'accepted' && order && <Button grow={!isDesk} {...order} />}
       {!isReadOnly(header) && !isDesk && (
         <Button
           grow
@@ -58,42 +65,37 @@ export function EditorFooter(props: DocumentProps) {
         />
       )}
       <Button
-        grow
+        grow={!isDesk}
         variant={isEmpty ? 'outlined' : 'primary'}
         disabled={isEmpty}
         icon={Share}
         label={t('sharing.share')}
         onPress={() => offer()}
       />
-    </Pair>
+    </>
   );
 
-  if (!isDesk)
-    return (
-      <>
-        {notices}
-        {totals}
-        {buttons}
-      </>
-    );
   return (
     <>
       {notices}
-      <Inline gap="xl" style={styles.desk}>
-        <Stack grow gap="sm" style={styles.actions}>
+      {isDesk ? (
+        <Inline wrap gap="md">
           {!isReadOnly(header) && <AddByHand documentId={header.id} />}
+          <View style={styles.beside}>{totals}</View>
           {buttons}
-        </Stack>
-        <Stack gap="sm" style={styles.totals}>
-          {totals}
-        </Stack>
-      </Inline>
+        </Inline>
+      ) : (
+        <>
+          {totals && <View style={styles.above}>{totals}</View>}
+          <Pair>{buttons}</Pair>
+        </>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  desk: { alignItems: 'flex-end', justifyContent: 'space-between' },
-  actions: { maxWidth: 440 },
-  totals: { width: '45%', maxWidth: 360 },
+  beside: { marginLeft: 'auto', minWidth: 200 },
+  // The total's target is taller than its text, and may reach into the gaps around it.
+  above: { marginVertical: -6, minHeight: TARGET, justifyContent: 'center' },
 });

@@ -1,5 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import Building from 'lucide-react-native/icons/store';
+import { StyleSheet } from 'react-native';
 
 import { useNavigator } from '@/data/navigation';
 import { useSettings } from '@/data/reads';
@@ -12,48 +13,55 @@ import { OrderBanners } from '@/parts/ordering/order-banners';
 import { Banner } from '@/ui/layout/banner';
 import { Stack } from '@/ui/layout/layout';
 import { useLocale } from '@/ui/theme/locale';
+import { space } from '@/ui/theme/theme';
 
 import { AddExtraWorkButton, ExtraWorkBanner } from '../extras/extra-work';
 import { EditedBanner } from '../history/edited-banner';
 import { HeaderCard } from './header-card';
-import { HeadBreakdown } from './totals';
 
-/** What scrolls away above the lines: anything that needs attention, then the header. */
+/** What scrolls away above the lines: the header, then anything that needs attention. */
 export function EditorHead(props: DocumentProps) {
   const { header } = props.state.document;
   const { t } = useLocale();
   const navigation = useNavigator();
   const moveTo = useStatusChange(props.open);
   const needsSetUp = !isBusinessSetUp(useSettings()) && !isReadOnly(header);
+  const hasBanners =
+    needsSetUp || isReadOnly(header) || isForSupplier(header) || isExtraWork(header);
 
   return (
-    <Stack padded>
-      {needsSetUp && (
-        <Banner
-          icon={Building}
-          title={t('editor.setUp.title')}
-          actions={[
-            {
-              label: t('editor.setUp.action'),
-              onPress: () => navigation.push('BusinessSetup', { documentId: header.id }),
-            },
-          ]}
-        />
-      )}
-      {isReadOnly(header) && (
-        <Banner
-          tone="success"
-          icon={Lock}
-          title={t('editor.locked')}
-          actions={[{ label: t('editor.moveTo.draft'), onPress: () => moveTo('draft') }]}
-        />
-      )}
-      {isForSupplier(header) && <OrderBanners order={props.state.document} />}
-      <EditedBanner document={props.state.document} />
-      {isExtraWork(header) && <ExtraWorkBanner header={header} />}
+    <>
       <HeaderCard open={props.open} />
-      <HeadBreakdown header={header} totals={props.state.pricing} />
-      {isReadOnly(header) && <AddExtraWorkButton header={header} />}
-    </Stack>
+      {hasBanners && (
+        <Stack gap="sm" style={styles.banners}>
+          {needsSetUp && (
+            <Banner
+              icon={Building}
+              title={t('editor.setUp.title')}
+              actions={[
+                {
+                  label: t('editor.setUp.action'),
+                  onPress: () => navigation.push('BusinessSetup', { documentId: header.id }),
+                },
+              ]}
+            />
+          )}
+          {isReadOnly(header) && (
+            <Banner
+              tone="success"
+              icon={Lock}
+              title={t('editor.locked')}
+              actions={[{ label: t('editor.moveTo.draft'), onPress: () => moveTo('draft') }]}
+            />
+          )}
+          {isForSupplier(header) && <OrderBanners order={props.state.document} />}
+          {isExtraWork(header) && <ExtraWorkBanner header={header} />}
+          {isReadOnly(header) && <AddExtraWorkButton header={header} />}
+        </Stack>
+      )}
+      <EditedBanner document={props.state.document} />
+    </>
   );
 }
+
+const styles = StyleSheet.create({ banners: { padding: space.sm } });

@@ -57,6 +57,7 @@ test('an invalid quantity names its cause and leaves the total as it was', async
 
 test('undo and redo go through edits, deletions included', async () => {
   await openEstimate();
+  await tap(/^Discount and tax/);
   await type('Discount', '10');
   await tap(/^Skirting/);
   await tap('Delete line');
@@ -141,6 +142,7 @@ test('sections add up their lines, which move within and between them', async ()
 
 test('an option counts once it is chosen, at its own tax rate', async () => {
   await openEstimate();
+  await tap(/^Discount and tax/);
   await type('Sales tax', '20');
   await tap(/^Skirting/);
   await tap(/^Option, /);
@@ -149,6 +151,7 @@ test('an option counts once it is chosen, at its own tax rate', async () => {
   await tap('Done');
   await see('$96.00');
   await tap('Choose option Skirting');
+  await tap(/^Total /);
   await see('Sales tax 10% on 15.00');
   await see('$112.50');
 });

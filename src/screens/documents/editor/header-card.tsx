@@ -1,84 +1,146 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 
 import type { OpenDocument } from '@/data/document/open-document';
 import { useFromDocument } from '@/data/document/use-document-state';
 import { useNavigator } from '@/data/navigation';
-import { isReadOnly } from '@/domain/documents/document';
-import { isForClient } from '@/domain/documents/kinds';
+import { type DocumentHeader, isReadOnly } from '@/domain/documents/document';
+import { isForClient, takesDiscount } from '@/domain/documents/kinds';
+import { isDiscountTooLarge } from '@/domain/documents/readiness';
+import type { Locale } from '@/i18n/locale';
 import { Touchable } from '@/ui/controls/touchable';
 import { StatusBadge } from '@/ui/layout/badge';
-import { Inline, Spread, Stack } from '@/ui/layout/layout';
 import { joinDetails } from '@/ui/lists/details';
 import { Icon } from '@/ui/theme/icon';
 import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';
-import { makeStyles, RADIUS, space } from '@/ui/theme/theme';
-import { useIsDesk } from '@/ui/theme/use-is-desk';
+import { useTextSize } from '@/ui/theme/text-size';
+import { makeStyles, space, TARGET } from '@/ui/theme/theme';
 
 import { OrderFields, RateFields } from './header-fields';
 
+/** One band above the lines. The title and the number are in the top bar. */
 export const HeaderCard = memo(function HeaderCard({ open }: { open: OpenDocument }) {
-  const { header, deposit } = useFromDocument(open, ({ document, pricing }) => ({
-    header: document.header,
-    deposit: pricing.deposit,
-  }));
-  const { t, format } = useLocale();
+  const { header, deposit, hasFault } = useFromDocument(open, (state) => {
+    const { document, pricing, invalidText } = state;
+    const { id } = document.header;
+    const invalid = invalidText[`${id}/discount`] ?? invalidText[`${id}/vatRate`];
+    return {
+      header: document.header,
+      deposit: pricing.deposit,
+      hasFault: invalid !== undefined || isDiscountTooLarge(document, pricing),
+    };
+  });
+  const locale = useLocale();
+  const { t, format } = locale;
   const navigation = useNavigator();
   const styles = useStyles();
-  const isDesk = useIsDesk();
+  const { isCramped } = useTextSize();
+  const [isUnfolded, setIsUnfolded] = useState(false);
+  // A field in red unfolds by itself, and must not vanish under the key that corrects it.
+  if (hasFault && !isUnfolded) setIsUnfolded(true);
+
+  const isEditable = !isReadOnly(header);
+  const rates = isEditable && isForClient(header) && describeRates(header, locale);
   const terms = joinDetails(
     header.validUntil && t('editor.validUntil', { date: format.date(header.validUntil) }),
     header.depositRate > 0 && `${t('totals.deposit')} ${format.amount(deposit, header.decimals)}`,
   );
-
   const summary = (
-    <Spread
-      aside={
-        <Inline>
+    <>
+      <View style={styles.texts}>
+        <View style={styles.firstLine}>
           <StatusBadge status={header.status} />
-          {!isReadOnly(header) && (
-            <View role="img" aria-label={t('details.edit')}>
-              <Icon glyph={Pencil} color="muted" size={18} />
-            </View>
-          )}
-        </Inline>
-      }
-    >
-      <Text variant="strong" numberOfLines={2}>
-        {header.title}
-      </Text>
-      <Text variant="detail">{joinDetails(header.number, format.date(header.date))}</Text>
-      {terms ? <Text variant="detail">{terms}</Text> : null}
-    </Spread>
+          <Text variant="detail">{format.date(header.date)}</Text>
+        </View>
+        {terms ? <Text variant="caption">{terms}</Text> : null}
+      </View>
+      {isEditable && (
+        <View role="img" aria-label={t('details.edit')}>
+          <Icon glyph={Pencil} color="muted" size={16} />
+        </View>
+      )}
+    </>
   );
-  if (isReadOnly(header)) return <View style={styles.card}>{summary}</View>;
+  const summaryStyle = [styles.summary, isCramped && styles.ownLine];
 
   return (
-    <Stack style={[styles.card, isDesk && styles.wideCard]}>
-      <Touchable
-        style={isDesk && styles.summary}
-        onPress={() => navigation.push('Details', { id: header.id })}
-      >
-        {summary}
-      </Touchable>
-      <View style={isDesk && styles.fields}>
-        {isForClient(header) ? <RateFields open={open} /> : <OrderFields open={open} />}
-      </View>
-    </Stack>
+    <View style={styles.band}>
+      {isEditable ? (
+        <Touchable
+          style={summaryStyle}
+          onPress={() => navigation.push('Details', { id: header.id })}
+        >
+          {summary}
+        </Touchable>
+      ) : (
+        <View style={summaryStyle}>{summary}</View>
+      )}
+      {rates && (
+        <Touchable
+          repeats
+          aria-expanded={isUnfolded}
+          style={[styles.rates, isCramped && styles.ownLine]}
+          onPress={() => setIsUnfolded(!isUnfolded)}
+        >
+          <View style={styles.texts}>
+            <Text variant="label">{rates.title}</Text>
+            {rates.inUse ? <Text variant="caption">{rates.inUse}</Text> : null}
+          </View>
+          <Icon glyph={isUnfolded ? ChevronUp : ChevronDown} color="muted" size={16} />
+        </Touchable>
+      )}
+      {isEditable && (isForClient(header) ? rates && isUnfolded : true) && (
+        <View style={styles.fields}>
+          {isForClient(header) ? <RateFields open={open} /> : <OrderFields open={open} />}
+        </View>
+      )}
+    </View>
   );
 });
 
+/** What the folded fields are, and those that are in use. Null where there are none. */
+function describeRates(header: DocumentHeader, { t, format }: Locale) {
+  const { chargesTax, discountAmount, discountRate, vatRate } = header;
+  const tax = format.taxName(header.taxName);
+  const titleWithDiscount = t(chargesTax ? 'editor.rates' : 'totals.discount');
+  if (!chargesTax && !takesDiscount(header)) return null;
+  return {
+    title: takesDiscount(header) ? titleWithDiscount : tax,
+    inUse: joinDetails(
+      discountAmount === null
+        ? discountRate > 0 && `−${format.percent(discountRate)}`
+        : discountAmount > 0n && format.amount(-discountAmount, header.decimals),
+      chargesTax && vatRate > 0 && `${tax} ${format.percent(vatRate)}`,
+    ),
+  };
+}
+
 const useStyles = makeStyles((colors) => ({
-  wideCard: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xl },
-  summary: { flexGrow: 100, flexBasis: 280 },
-  fields: { flexGrow: 1, flexBasis: 320 },
-  card: {
-    padding: space.md,
-    borderWidth: 1,
+  band: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    borderBottomWidth: 1,
     borderColor: colors.divider,
-    borderRadius: RADIUS,
-    backgroundColor: colors.surface,
   },
+  summary: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    columnGap: space.sm,
+    minHeight: TARGET,
+  },
+  ownLine: { flexBasis: '100%', maxWidth: '100%', justifyContent: 'flex-start' },
+  rates: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '45%' },
+  firstLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  texts: { flexShrink: 1 },
+  fields: { width: '100%', paddingVertical: space.sm },
 }));

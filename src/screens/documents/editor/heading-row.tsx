@@ -45,7 +45,7 @@ export const HeadingRow = memo(function HeadingRow(props: RowProps) {
     </Stack>
   ) : (
     <SectionHeading title={title}>
-      {KINDS[kind].hasTotals && (
+      {KINDS[kind].hasTotals && amount !== 0n && (
         <Text variant="label" color="neutral" figure>
           {format.amount(amount, decimals)}
         </Text>

@@ -1,72 +1,108 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
+import { isPriceMissing } from '@/domain/documents/document';
 import { KINDS } from '@/domain/documents/kinds';
 import { isUnnamed } from '@/domain/documents/readiness';
 import { Touchable } from '@/ui/controls/touchable';
-import { Inline, Spread } from '@/ui/layout/layout';
-import { useRowStyles } from '@/ui/lists/row';
+import { joinDetails } from '@/ui/lists/details';
 import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';
-import { space, TARGET } from '@/ui/theme/theme';
+import { useTextSize } from '@/ui/theme/text-size';
+import { makeStyles, space, TARGET } from '@/ui/theme/theme';
 
 import { MeasureShortcut } from '../measure/measure-shortcut';
-import { LineRate } from './line-rate';
+import { rateText, useLineFacts } from './line-rate';
 import { OptionToggle } from './option-toggle';
+import { QuantityBox } from './quantity-box';
 import { type LineRowProps, useLineRow } from './use-line-row';
 
+/** A line on a phone. A screen holds ten, so a plain one is made of as few views as it can be. */
 export const LineRow = memo(function LineRow(props: LineRowProps) {
   const { kind, line, amount, readOnly } = props;
-  const { format } = useLocale();
-  const { name, ink, quantity, notices, openLine } = useLineRow(props);
+  const locale = useLocale();
+  const styles = useStyles();
+  const { isCramped } = useTextSize();
+  const { name, ink, input, source, notices, openLine } = useLineRow(props);
+  const { hasTotals } = KINDS[kind];
+  const rate = joinDetails(!hasTotals && line.code, rateText(props, locale), useLineFacts(props));
 
+  const summaryStyle = [styles.summary, isCramped && styles.ownLine];
   const summary = (
-    <Spread
-      style={styles.summary}
-      aside={
-        KINDS[kind].hasTotals && (
-          <Text variant="strong" color={ink} figure>
-            {format.amount(amount, props.decimals)}
-          </Text>
-        )
-      }
-    >
-      {!KINDS[kind].hasTotals && line.code ? <Text variant="detail">{line.code}</Text> : null}
-      <Text variant="strong" color={isUnnamed(line) ? 'danger' : ink} numberOfLines={3}>
+    <>
+      <Text
+        variant="strong"
+        color={isUnnamed(line) ? 'danger' : ink}
+        numberOfLines={3}
+        style={styles.ownLine}
+      >
         {name}
       </Text>
-    </Spread>
+      {rate ? (
+        <Text
+          variant="detail"
+          color={isPriceMissing(line, kind) ? 'danger' : 'muted'}
+          style={isCramped ? styles.ownLine : styles.rate}
+        >
+          {rate}
+        </Text>
+      ) : null}
+      {hasTotals && (
+        <Text variant="strong" color={ink} figure style={styles.amount}>
+          {locale.format.amount(amount, props.decimals)}
+        </Text>
+      )}
+    </>
   );
 
   return (
-    <View style={[useRowStyles().row, props.isOutsideSections && styles.apart]}>
-      {readOnly ? summary : <Touchable onPress={openLine}>{summary}</Touchable>}
-      <Inline wrap style={styles.controls}>
-        {quantity}
-        <LineRate {...props} />
-        {props.offersMeasuring && <MeasureShortcut documentId={props.documentId} line={line} />}
-        {props.isOption && <OptionToggle {...props} />}
-      </Inline>
-      {notices}
+    <View style={[styles.row, props.isOutsideSections && styles.apart]}>
+      <QuantityBox {...props} {...{ input, source }} />
+      {readOnly ? (
+        <View style={summaryStyle}>{summary}</View>
+      ) : (
+        <Touchable style={summaryStyle} onPress={openLine}>
+          {summary}
+        </Touchable>
+      )}
+      {(props.offersMeasuring || props.isOption) && (
+        <View style={styles.controls}>
+          {props.offersMeasuring && <MeasureShortcut documentId={props.documentId} line={line} />}
+          {props.isOption && <OptionToggle {...props} />}
+        </View>
+      )}
+      {notices && <View style={styles.notices}>{notices}</View>}
     </View>
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: 6,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
   apart: { marginTop: space.sm },
-  // The controls lie over the summary's foot, so that all of the row around them opens the line.
   summary: {
-    alignItems: 'flex-start',
-    paddingHorizontal: space.lg,
-    paddingTop: 10,
-    paddingBottom: TARGET,
-  },
-  controls: {
-    marginTop: -TARGET - 2,
-    minHeight: TARGET + 2,
-    paddingHorizontal: space.lg,
-    rowGap: 0,
+    flexGrow: 1,
+    flexBasis: '40%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
     alignContent: 'center',
-    pointerEvents: 'box-none',
+    justifyContent: 'flex-start',
+    columnGap: space.sm,
+    minHeight: TARGET,
   },
-});
+  ownLine: { flexBasis: '100%' },
+  rate: { flexGrow: 1, flexBasis: '40%' },
+  amount: { marginLeft: 'auto' },
+  controls: { flexBasis: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg },
+  notices: { flexGrow: 1, flexBasis: '100%', marginHorizontal: -space.lg, paddingTop: space.xs },
+}));

@@ -62,6 +62,7 @@ test('typing a quantity redraws its own row and no other', async () => {
 
 test('typing a discount redraws no row', async () => {
   await openEstimate();
+  await tap(/^Discount and tax/);
   const redrawn = watchRows();
   await type('Discount', '10');
   await see('$36.00');

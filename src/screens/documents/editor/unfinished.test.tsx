@@ -76,6 +76,7 @@ test('a change of unit keeps what was typed', async () => {
 
 test('a discount too large for a percentage does not linger as an amount', async () => {
   await openEstimate(TILING);
+  await tap(/^Discount and tax/);
   await type('Discount', '150');
   await tap('Edit details');
   await tap(/^Discount as an amount/);

@@ -1,11 +1,15 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
+import Clock from 'lucide-react-native/icons/clock';
 import Copy from 'lucide-react-native/icons/copy';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Send from 'lucide-react-native/icons/send';
+import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 
 import { useNavigator } from '@/data/navigation';
@@ -18,12 +22,14 @@ import { useStatusChange } from '@/parts/document/use-status-change';
 import type { DocumentProps } from '@/parts/document/with-document';
 import { duplicateDocument } from '@/store/documents/create';
 import { deleteDocument } from '@/store/documents/delete';
-import { useDialogs } from '@/ui/overlays/dialogs';
+import { listCopies } from '@/store/documents/history';
+import { type MenuAction, useDialogs } from '@/ui/overlays/dialogs';
 import { showToast } from '@/ui/overlays/toast';
+import type { Glyph } from '@/ui/theme/icon';
 import { useLocale } from '@/ui/theme/locale';
 
 import { useDealActions } from '../agree/use-deal-actions';
-import { useSharingActions } from '../sharing/use-sharing-actions';
+import { useShareDocument } from '../sharing/use-share-document';
 import { useOrderingActions } from './use-ordering-actions';
 
 const STATUS_ICONS = {
@@ -45,7 +51,7 @@ export function useEditorMenu({ open, state }: DocumentProps, allowLeaving: () =
   const currencyFor = useCopyCurrency();
   const moveTo = useStatusChange(open);
   const dealActions = useDealActions(state.document);
-  const sharingActions = useSharingActions(open, id);
+  const { shareAs } = useShareDocument(open);
   const { order, updatePrices } = useOrderingActions({ open, state });
 
   async function duplicate() {
@@ -70,28 +76,47 @@ export function useEditorMenu({ open, state }: DocumentProps, allowLeaving: () =
     navigation.goBack();
   }
 
-  const moves = nextStatuses(header).map((status) => ({
-    label: t(`editor.moveTo.${status}`),
-    icon: STATUS_ICONS[status],
-    onPress: () => moveTo(status),
-  }));
-  const reorder = lines.length > 1 &&
-    !isReadOnly(header) && {
-      label: t('reorder.title'),
-      icon: ArrowUpDown,
-      onPress: () => navigation.push('Reorder', { id }),
-    };
-  const copyLabel = t(isForClient(header) ? 'editor.duplicateEstimate' : 'editor.duplicateList');
+  /** An entry that opens a menu of its own, and names what is in it. */
+  function group(label: string, icon: Glyph, actions: (MenuAction | false)[]): MenuAction | false {
+    const detail = actions.flatMap((action) => (action ? action.label : [])).join(', ');
+    return detail !== '' && { label, icon, detail, onPress: () => dialogs.menu(label, actions) };
+  }
 
-  return () =>
-    dialogs.groupedMenu(title, [
-      [...moves, ...sharingActions],
-      [...dealActions, reorder, updatePrices],
-      [
-        { label: copyLabel, icon: Copy, onPress: duplicate },
-        { label: t('projects.copyTo'), icon: FolderInput, onPress: copyToProject },
-        order,
-        { label: t('common.delete'), icon: Trash, destructive: true, onPress: remove },
-      ],
+  // The first menu has nine entries at its fullest, so anything new belongs in one of its groups.
+  return async function showMenu() {
+    const copies = await store.read(listCopies, id);
+    const moves = nextStatuses(header).map((status) => ({
+      label: t(`editor.moveTo.${status}`),
+      icon: STATUS_ICONS[status],
+      onPress: () => moveTo(status),
+    }));
+    const others = [
+      ...moves.slice(2),
+      copies.length > 0 && {
+        label: t('sharing.history.title'),
+        icon: Clock,
+        onPress: () => navigation.push('History', { id }),
+      },
+      { label: t('projects.copyTo'), icon: FolderInput, onPress: copyToProject },
+    ];
+    await dialogs.menu(title, [
+      ...moves.slice(0, 2),
+      { label: t('sharing.asExcel'), icon: FileSpreadsheet, onPress: () => shareAs('excel') },
+      order,
+      lines.length > 1 &&
+        !isReadOnly(header) && {
+          label: t('reorder.title'),
+          icon: ArrowUpDown,
+          onPress: () => navigation.push('Reorder', { id }),
+        },
+      group(t('editor.menu.prices'), Tag, [...dealActions, updatePrices]),
+      {
+        label: t(isForClient(header) ? 'editor.duplicateEstimate' : 'editor.duplicateList'),
+        icon: Copy,
+        onPress: duplicate,
+      },
+      group(t('editor.menu.others'), Ellipsis, others),
+      { label: t('common.delete'), icon: Trash, destructive: true, onPress: remove },
     ]);
+  };
 }

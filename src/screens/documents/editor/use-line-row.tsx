@@ -62,10 +62,13 @@ export function useLineRow(props: LineRowProps) {
     ),
   });
 
+  const isMeasurable = !readOnly && isGoods(line) && isMeasured(line);
+  const isTyped = !readOnly && hasTypedQuantity(line);
+  const hasNotices = !!entry.error || isHalfMeasured(line) || (props.hasWorkBelow && !readOnly);
+
   function quantity() {
-    if (!readOnly && isGoods(line) && isMeasured(line))
-      return <MeasuredChip documentId={documentId} line={line} />;
-    if (readOnly || !hasTypedQuantity(line)) {
+    if (isMeasurable) return <MeasuredChip documentId={documentId} line={line} />;
+    if (!isTyped) {
       return <Text variant="strong">{format.quantity(Number(line.quantity), line.unit)}</Text>;
     }
     return (
@@ -82,9 +85,11 @@ export function useLineRow(props: LineRowProps) {
 
   return {
     name: isUnnamed(line) ? t('editor.unfinished') : line.description,
-    ink: props.isCounted ? ('text' as const) : ('muted' as const),
+    ink: props.isCounted ? 'text' : 'muted',
     quantity: quantity(),
-    notices: (
+    input: entry.input,
+    source: isTyped ? 'typed' : isMeasurable ? 'measured' : 'fixed',
+    notices: hasNotices && (
       <>
         <EntryProblem {...entry} />
         {isHalfMeasured(line) && (
@@ -110,7 +115,7 @@ export function useLineRow(props: LineRowProps) {
       isCredit(line)
         ? navigation.push('Credit', { id: documentId })
         : navigation.push('Line', { id: documentId, lineId: line.id }),
-  };
+  } as const;
 }
 
 export function EntryProblem({ error, readings }: ReturnType<typeof useNumberEntry>) {

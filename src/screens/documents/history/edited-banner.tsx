@@ -1,4 +1,5 @@
 import PencilLine from 'lucide-react-native/icons/pencil-line';
+import { View } from 'react-native';
 
 import { useNavigator } from '@/data/navigation';
 import { useRead } from '@/data/reads';
@@ -7,6 +8,7 @@ import { fingerprintOf } from '@/domain/documents/fingerprint';
 import { getLastCopy } from '@/store/documents/history';
 import { Banner } from '@/ui/layout/banner';
 import { useLocale } from '@/ui/theme/locale';
+import { space } from '@/ui/theme/theme';
 
 /** Says when the reader's last copy is no longer what is on screen. */
 export function EditedBanner({ document }: { document: Document }) {
@@ -18,12 +20,14 @@ export function EditedBanner({ document }: { document: Document }) {
   if (last.fingerprint === fingerprintOf(document, last.context)) return null;
 
   return (
-    <Banner
-      icon={PencilLine}
-      title={t(`sharing.history.editedSince.${last.event === 'accepted' ? 'accepted' : 'sent'}`)}
-      actions={[
-        { label: t('sharing.history.title'), onPress: () => navigation.push('History', { id }) },
-      ]}
-    />
+    <View style={{ padding: space.sm }}>
+      <Banner
+        icon={PencilLine}
+        title={t(`sharing.history.editedSince.${last.event === 'accepted' ? 'accepted' : 'sent'}`)}
+        actions={[
+          { label: t('sharing.history.title'), onPress: () => navigation.push('History', { id }) },
+        ]}
+      />
+    </View>
   );
 }

@@ -87,6 +87,7 @@ test('a typed cost gives a margin, which warns of a loss and below the floor', a
   await type('Your cost per unit', '45');
   await tap('Done');
   await see(/^Margin 10%$/);
+  await tap(/^Discount and tax/);
   await type('Discount', '20');
   await see('Below cost');
   await type('Discount', '');

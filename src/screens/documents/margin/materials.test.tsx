@@ -41,6 +41,7 @@ test('an estimate sells a discounted material at list price, and goes back to th
 
 test("only a line's material is taxed, and it keeps its share of a new price", async () => {
   await openEstimate({ description: 'Tiling', quantity: '10', price: '30' });
+  await tap(/^Discount and tax/);
   await type('Sales tax', '20');
   await app.editor.seeFigure('Total', '$360.00');
   await switchInDetails(/^Tax materials only\. 1 line names no material/);

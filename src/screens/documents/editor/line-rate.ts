@@ -1,27 +1,10 @@
-import { StyleSheet, View } from 'react-native';
-
 import { useSettings } from '@/data/reads';
 import { isPriceMissing } from '@/domain/documents/document';
 import type { Locale } from '@/i18n/locale';
 import { joinDetails } from '@/ui/lists/details';
 import { useLocale } from '@/ui/theme/locale';
-import { Text } from '@/ui/theme/text';
-import { useTextSize } from '@/ui/theme/text-size';
 
 import type { LineRowProps } from './use-line-row';
-
-export function LineRate(props: LineRowProps) {
-  const locale = useLocale();
-  const { scale } = useTextSize();
-  const facts = useLineFacts(props);
-  return (
-    <View style={[styles.rate, { flexBasis: 70 * scale }]}>
-      <Text variant="detail" color={isPriceMissing(props.line, props.kind) ? 'danger' : 'muted'}>
-        {joinDetails(rateText(props, locale), facts)}
-      </Text>
-    </View>
-  );
-}
 
 /** What the quantity is multiplied by. */
 export function rateText(
@@ -63,7 +46,3 @@ export function useLineFacts({
   const role = !isCounted && !isOption ? t('editor.notChosen') : isAllowance && t('line.allowance');
   return joinDetails(role, packs, tax, cost);
 }
-
-const styles = StyleSheet.create({
-  rate: { flexGrow: 1, pointerEvents: 'none' },
-});

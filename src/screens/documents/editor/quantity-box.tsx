@@ -1,0 +1,130 @@
+import Ruler from 'lucide-react-native/icons/ruler';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { useNavigator } from '@/data/navigation';
+import { Touchable } from '@/ui/controls/touchable';
+import { useFieldStyles } from '@/ui/forms/fields/field-frame';
+import { Input } from '@/ui/forms/fields/input';
+import type { useNumberEntry } from '@/ui/forms/fields/use-number-entry';
+import { Icon } from '@/ui/theme/icon';
+import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
+import { useTextSize } from '@/ui/theme/text-size';
+import { makeStyles, space, TARGET } from '@/ui/theme/theme';
+
+import type { LineRowProps } from './use-line-row';
+
+interface Props extends LineRowProps {
+  input: ReturnType<typeof useNumberEntry>['input'];
+  /** Typed in place, changed on the measuring screen, or not to be changed. */
+  source: 'typed' | 'measured' | 'fixed';
+}
+
+/** Wide enough for most quantities, so that the descriptions beside them line up. */
+const USUAL_WIDTH = 72;
+const WIDEST = 132;
+const DIGIT_WIDTH = 9.5;
+
+/** A phone row's quantity, with its unit beneath. */
+export function QuantityBox({ documentId, line, focus, invalidQuantity, input, source }: Props) {
+  const { t, format } = useLocale();
+  const navigation = useNavigator();
+  const [field, styles] = [useFieldStyles(), useStyles()];
+  const { scale } = useTextSize();
+  const [isFocused, setIsFocused] = useState(false);
+  const count = Number(line.quantity);
+  const unit = format.unit(line.unit, count);
+  const figure = source === 'typed' ? input.value : format.quantity(count);
+  const letters = Math.max(figure.length, unit.length * 0.75);
+  const width = Math.min(Math.max(USUAL_WIDTH, letters * DIGIT_WIDTH + space.md), WIDEST) * scale;
+  const box = [styles.box, { width }];
+
+  if (source === 'typed') {
+    const isInvalid = invalidQuantity !== undefined;
+    return (
+      <View style={box}>
+        <Input
+          {...input}
+          ref={(element) => focus.register(line.id, element)}
+          aria-label={t('editor.quantityOf', { line: line.description })}
+          aria-invalid={isInvalid}
+          enterKeyHint="next"
+          // The keypad of iOS has no such key, so it gets a button, which would always be in English.
+          inputAccessoryViewButtonLabel={t('common.next')}
+          submitBehavior="submit"
+          // The browser's input knows only this older name for the line above.
+          blurOnSubmit={false}
+          onSubmitEditing={() => void focus.moveBelow(line.id)}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => {
+            setIsFocused(false);
+            input.onBlur();
+          }}
+          style={[
+            field.input,
+            styles.outlined,
+            styles.input,
+            { paddingBottom: 16 * scale, minHeight: TARGET * scale },
+            isFocused && field.focused,
+            isInvalid && field.invalid,
+          ]}
+        />
+        <Text aria-hidden variant="caption" numberOfLines={1} style={styles.unit}>
+          {unit}
+        </Text>
+      </View>
+    );
+  }
+
+  const shown = (
+    <>
+      <Text variant="strong" style={styles.centred}>
+        {figure}
+      </Text>
+      <Text variant="caption" style={styles.centred}>
+        {unit}
+      </Text>
+    </>
+  );
+  const quantity = format.quantity(count, line.unit);
+  if (source === 'fixed') {
+    return (
+      <View accessible role="group" aria-label={quantity} style={box}>
+        {shown}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      aria-label={t('measure.change', { line: line.description, quantity })}
+      style={[box, styles.outlined]}
+      onPress={() => navigation.push('Measure', { id: documentId, lineId: line.id })}
+    >
+      {shown}
+      <View style={styles.ruler}>
+        <Icon glyph={Ruler} color="muted" size={12} />
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  box: { minHeight: TARGET, justifyContent: 'center' },
+  outlined: {
+    borderWidth: 1,
+    borderRadius: 8,
+    borderColor: colors.outline,
+    backgroundColor: colors.sunken,
+  },
+  input: { width: '100%', padding: 0, textAlign: 'center', fontWeight: '500' },
+  centred: { textAlign: 'center' },
+  unit: {
+    position: 'absolute',
+    bottom: 5,
+    width: '100%',
+    textAlign: 'center',
+    pointerEvents: 'none',
+  },
+  ruler: { position: 'absolute', left: space.xs, bottom: 6 },
+}));
