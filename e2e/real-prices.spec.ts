@@ -43,12 +43,7 @@ test('from two merchants’ files to the cheaper order', async ({ page, user, ap
   await importMerchant(TRADE_YARD, { charge: '30', freeFrom: '450' });
   await user.tap('Back');
 
-  await home.startEstimate({ client: 'Ann Lee', project: 'Bathroom' });
-  await editor.pick('Wall tiling');
-  await editor.setQuantity('Wall tiling', '18.4');
-  await editor.chooseFromMenu('Order materials');
-  await user.tap('Write recipe');
-  await user.see('Recipe');
+  await ordering.startTiledWall();
   await ordering.addIngredient('White tile', { quantity: '1', takes: 'm²', waste: '10' });
   await ordering.addIngredient('Flexible adhesive', { quantity: '4', takes: 'kg', waste: '5' });
   await user.tap('Save');

@@ -14,19 +14,14 @@ const MERCHANT = csv(
 );
 
 /** Ends in the review of 18.4 m² of wall, with its one order made on 6 March. */
-test.beforeEach(async ({ page, user, app: { home, pricelists, editor, ordering } }) => {
+test.beforeEach(async ({ page, user, app: { home, pricelists, ordering } }) => {
   await page.clock.setSystemTime(new Date(2027, 2, 6, 9));
   await page.goto('./');
   await pricelists.import(RATES);
   await home.openPricelists();
   await pricelists.import(MERCHANT, 'Materials');
   await user.tap('Back');
-  await home.startEstimate({ client: 'Ann Lee', project: 'Bathroom' });
-  await editor.pick('Wall tiling');
-  await editor.setQuantity('Wall tiling', '18.4');
-  await editor.chooseFromMenu('Order materials');
-  await user.tap('Write recipe');
-  await user.see('Recipe');
+  await ordering.startTiledWall();
   await ordering.addIngredient('White tile', { quantity: '1', takes: 'm²', waste: '10' });
   await ordering.addIngredient('Membrane', { quantity: '1', takes: 'm²' });
   await user.tap('Save');

@@ -1,4 +1,18 @@
+import { editorPage } from './editor';
+import { homePage } from './home';
+
 export const orderingPage = (user) => ({
+  /** From Home to the empty recipe of 18.4 m² of "Wall tiling", which a pricelist must hold. */
+  async startTiledWall() {
+    const editor = editorPage(user);
+    await homePage(user).startEstimate({ client: 'Ann Lee', project: 'Bathroom' });
+    await editor.pick('Wall tiling');
+    await editor.setQuantity('Wall tiling', '18.4');
+    await editor.chooseFromMenu('Order materials');
+    await user.tap('Write recipe');
+    await user.see('Recipe');
+  },
+
   /** On a recipe. `takes` is the unit of the material; the work is in m². */
   async addIngredient(material, { quantity, takes, covers, waste }) {
     await user.tap('Add material');
