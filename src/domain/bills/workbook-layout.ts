@@ -27,6 +27,8 @@ export interface RatePlace extends RowPlace {
   address: string;
   /** How much of a split rate is labour. Null where nothing says. */
   labourShare: Percent | null;
+  /** The sheet writes this reduction without a minus sign. */
+  isSubtracted?: boolean;
 }
 
 /** A subtotal, a line of a recap, or the tax and the total at the foot. */
@@ -36,6 +38,8 @@ export interface SumRow extends RowPlace {
   covers: { first: string; last: string } | null;
   /** For the tax and the total with it, where the row states one. */
   taxRate: Percent | null;
+  /** It only names a section, with no word for a total. */
+  isRecap: boolean;
   /** Whether it is the bill's total before tax, or one of the sums that add up to that. */
   isInTotal: boolean;
 }

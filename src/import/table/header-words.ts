@@ -33,7 +33,7 @@ export const HEADER_WORDS = {
     prijseenheid, unité de prix, unidad de precio`,
   amount: `total, totals, totale, totaal, subtotal, amount, extended, extension, ext, sum, importe, parcial,
     monto, montant, gesamt, *gesamtpreis, gesamtbetrag, betrag, summe, gp, importo, bedrag, totaalprijs,
-    wartość, razem, сумма, всего, итого, tutar, tutarı, toplam, celkem, összesen, valoare, jumlah harga,
+    wartość, razem, сумма, всего, итого, tutar, tutarı, toplam, celkem, összesen, ukupno, ukupna, iznos, valoare, jumlah harga,
     thành tiền, *合价, *金额, *金額, الإجمالي`,
   cost: `cost, costs, unitcost, purchase, buy, buying, coste, costo, compra, coût, achat, revient,
     déboursé, ek, *kosten, einkauf, einkaufspreis, ekpreis, selbstkostenpreis, acquisto, custo, inkoop,
@@ -41,7 +41,7 @@ export const HEADER_WORDS = {
   price: `price, prices, discount price, unitprice, rate, rates, rrp, srp, msrp, mrp, sell, selling, retail, charge, precio, precios,
     pvp, tarifa, venta, vr, vlr, valor, p u, pu, p unit, puht, pv, pvht, prix, tarif, vente, *preis, *preise,
     ep, vk, uvp, prezzo, prezzi, listino, preço, preços, venda, *prijs, tarief, cena, stawka, цена, цены,
-    стоимость, расценка, тариф, ціна, fiyat, fiyatı, *pris, hinta, preț, ár, egységár, τιμή, harga,
+    стоимость, расценка, тариф, ціна, fiyat, fiyatı, *pris, hinta, cijena, preț, ár, egységár, τιμή, harga,
     díj, đơn giá, *单价, *単価, *價格, *价格, *価格, *단가, سعر, السعر, ราคา*`,
   /** The quantity from which a price holds. */
   minQuantity: `min qty, minimum qty, min quantity, minimum quantity, moq, from, break, ab, abmenge,
@@ -53,7 +53,7 @@ export const HEADER_WORDS = {
   /** What a list price is multiplied by, as American suppliers state a discount. */
   multiplier: `multiplier, mult, net factor, multiplicador, multiplicateur, multiplikator, nettofaktor,
     rabattfaktor`,
-  tax: 'vat, tax, taxes, gst, hst, iva, tva, mwst, ust, btw, ндс, kdv, dph, mva, moms',
+  tax: 'vat, tax, taxes, gst, hst, iva, tva, mwst, ust, btw, ндс, kdv, dph, pdv, mva, moms',
   detail: `margin, markup, profit, waste, wastage, merma, verschnitt, marża, ricarico, margem, aufschlag,
     margen, marge, weight, peso, poids,
     gewicht, waga, вес, ağırlık, length, width, height, thickness, size, colour, color, stock, bestand,
@@ -68,7 +68,7 @@ export const HEADER_WORDS = {
   quantity: `qty, quantity, quantities, no off, count, cant, cantidad, medición, metrado, qté, qte, quantité, *menge,
     massen, anzahl, quantità, qtà, q tà, quantidade, qtd, qtde, quant, aantal, hoeveelheid, ilość,
     obmiar, количество, кол во, кол, объем, miktar, miktarı, volume, volumen, množství,
-    menny, mennyiség, cantitate, količina, ποσότητα, antal, määrä, khối lượng, số lượng, *数量, 工程量,
+    menny, mennyiség, cantitate, količina, kol, ποσότητα, antal, määrä, khối lượng, số lượng, *数量, 工程量,
     수량, الكمية`,
   category: `category, group, section, chapter, family, trade, class, division, categoría, familia, grupo,
     capítulo, rubro, sección, catégorie, famille, groupe, chapitre, lot, rubrique, kategorie, *gruppe, gewerk,
@@ -84,7 +84,7 @@ export const HEADER_WORDS = {
     'barcode, bar code, ean, ean code, code ean, gtin, upc, código de barras, code barre, code barres, codice a barre, штрихкод',
   unit: `unit, units, uom, u m, um, u o m, measure, unidad, unidades, ud, uds, und, unid, un, u, medida, unité,
     *einheit, einheiten, einh, me, eh, unità, misura, udm, unidade, eenheid, eenh, jednostka, jedn, jm, j m,
-    mj, ед, изм, единица, birim, birimi, enhet, enhed, jednotka, satuan,
+    mj, mjere, mjera, jedinica, ед, изм, единица, birim, birimi, enhet, enhed, jednotka, satuan,
     egység, μονάδα, đơn vị, đvt, *单位, 単位, 단위, الوحدة, หน่วย`,
   description: `description, descriptions, title, desc, descr, name, designation, particulars, details, text,
     specification, descripción, concepto, denominación, nombre, detalle, resumen, libellé, intitulé, nom,
@@ -95,7 +95,7 @@ export const HEADER_WORDS = {
     tên vật liệu, tên vật tư, *名称, 品名, 품명, الوصف, البيان, รายการ`,
   /** Often no more than the row's number. */
   position: `no, nr, n, num, number, #, pos, position, sl, sr, oz, número, nro, nummer, lp, l p, п п, номер,
-    poz, sıra, stt, 序号`,
+    poz, r br, rb, redni broj, stavka, sıra, stt, 序号`,
   /** Heads a description in one list and a code in the next. */
   item: `item, items, product, article, material, materials, service, services, work, task, artículo,
     producto, partida, labor, labour, equipment, mano de obra, materiales, equipo, main d oeuvre, matériaux, lohn, manodopera, materiali, mão de obra, servicio, actividad, produit, prestation, ouvrage, artikel, produkt, leistung,
@@ -109,10 +109,11 @@ export const HEADER_WORDS = {
   listed: `list, listen*, de tabela, listino, lista, catalogue, catalog, catálogo, catalogus*, katalog*,
     before discount, sin descuento, avant remise, vor rabatt, sem desconto`,
   net: `net, nett, ex, excl, excluding, exgst, without, before, neto, sin, s iva, ht, hors, netto*,
-    ohne, zzgl, escl, esclusa, sem, líquido, без, hariç`,
+    ohne, zzgl, escl, esclusa, sem, líquido, bez, без, hariç`,
   gross: `gross, inc, incl, including, incgst, with, bruto*, con, c iva, incluido, ttc, brut, brutto*, inkl, mit, lordo, ivato, inclusa, com, с ндс, dahil`,
   /** Marks the price of one unit, among several prices. */
-  single: 'each, per, unitario, unitaire, unitário, einzel*, einheits*, eenheids*, jednostkowa',
+  single:
+    'each, per, unitario, unitaire, unitário, einzel*, einheits*, eenheids*, jednostkowa, jedinična',
   /** Marks a price that no longer holds. */
   former: 'old, previous, was, anterior, ancien, alt, alter, vecchio, oude, stara, старая, eski',
   /** Marks a price that is seldom the one paid. */
@@ -141,8 +142,11 @@ export const HEADER_WORDS = {
 
 export type Meaning = keyof typeof HEADER_WORDS;
 
-/** How the label of a total, or of the tax on it, begins. */
+/** How the label of a total begins. */
 export const TOTAL_WORDS = `total, totals, subtotal, sub total, grand total, sum, carried forward,
   brought forward, suma, totales, sous total, montant total, summe, zwischensumme, gesamt, gesamtsumme,
   gesamtbetrag, nettosumme, übertrag, totale, subtotale, sommano, soma, totaal, subtotaal, razem, ogółem,
-  итого, всего, toplam, ara toplam, genel toplam, vat, tax, gst, iva, tva, mwst, ust, btw, ндс, kdv`;
+  итого, всего, toplam, ara toplam, genel toplam, ukupno, sveukupno`;
+
+/** How the label of the tax on a total begins. */
+export const TAX_WORDS = 'vat, tax, gst, iva, tva, mwst, ust, btw, ндс, kdv, pdv';

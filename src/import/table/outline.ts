@@ -28,7 +28,7 @@ const CHAPTER_NUMBER = /^(?:\D{3,} )?(?:\d{1,2}|[A-Z]|[IVX]{1,5})\W*$/;
 const SUB_ITEM_MARK = /^(?:[-–—•·]|\(?[a-z]\))/;
 const PREPOSITION =
   /^(?:in|on|to|with|for|up to|(?:not )?exceeding|en|con|de|para|avec|pour|mit|für|bis|aus|per|com|em) /i;
-const DITTO_START = /^(?:ditto|idem|desgl|dito|dto)\b/i;
+export const DITTO_START = /^(?:ditto|idem|desgl|dito|dto)\b/i;
 
 /** Follows a table's headings, to tell each item its chapter and the text that it continues. */
 export class Outline {
@@ -121,12 +121,12 @@ function reaches({ stem, reach }: Heading, code: string, text: string): boolean 
 }
 
 /** A code without the zeros and marks that pad a heading's: 2.1 for "2.1.00." */
-function stemOf(code: string): string {
+export function stemOf(code: string): string {
   return code.replace(/\s/g, '').replace(/(?:[.,-]0+)*[.,)-]*$/, '');
 }
 
 /** 2.1.3, 2.1a and "a)" are beneath 2.1, and 0101 is beneath 01. But 2.10 is not. */
-function isBeneath(written: string, stem: string): boolean {
+export function isBeneath(written: string, stem: string): boolean {
   if (stem === '') return false;
   if (written.startsWith(stem) && /^\.\w/.test(written.slice(stem.length))) return true;
   if (LETTERED.test(written)) return !LETTERED.test(stem);
@@ -138,7 +138,7 @@ function isBeneath(written: string, stem: string): boolean {
 }
 
 /** Whether a text reads as the rest of a sentence: "in rock", but not "uPVC gutter". */
-function continues(text: string): boolean {
+export function continues(text: string): boolean {
   const [word = ''] = text.split(' ', 1);
   const isLowerCase =
     word === word.toLowerCase() && word.charAt(0) !== word.charAt(0).toUpperCase();
@@ -146,6 +146,6 @@ function continues(text: string): boolean {
 }
 
 const wordCount = (text: string) => text.split(/\s+/).length;
-const isCapitals = (text: string) => hasLetter(text) && text === text.toUpperCase();
+export const isCapitals = (text: string) => hasLetter(text) && text === text.toUpperCase();
 const shouts = (text: string, below: string) =>
   isCapitals(text) && !isCapitals(below) && !/\d/.test(text.replace(/^[\d\W]+/, ''));

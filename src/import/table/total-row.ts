@@ -3,9 +3,11 @@ import type { Cell, Row } from '@/spreadsheet/read/cells';
 
 import { filledTexts, hasLetter, NO_COLUMN } from './cell-kind';
 import { headerMeaning, wordsOf } from './header-meaning';
-import { TOTAL_WORDS } from './header-words';
+import { TAX_WORDS, TOTAL_WORDS } from './header-words';
 
-const TOTALS = new Set(TOTAL_WORDS.split(',').map((entry) => wordsOf(entry).join(' ')));
+const TOTALS = new Set(
+  `${TOTAL_WORDS}, ${TAX_WORDS}`.split(',').map((entry) => wordsOf(entry).join(' ')),
+);
 const LONGEST_LABEL = 80;
 
 /** Whether a row that names no unit adds up others. */

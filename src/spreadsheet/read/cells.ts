@@ -18,6 +18,8 @@ export interface Row {
   cells: Cell[];
   /** A cell was longer than `LIMITS.cellCharacters`, and only its start is here. */
   hasOversizedCell?: true;
+  /** The columns whose cells are merged with those above, and only repeat them. */
+  mergedColumns?: number[];
 }
 
 export interface Sheet {

@@ -21,10 +21,12 @@ export function fillDown(rows: Row[], column: number, top: number, bottom: numbe
   const cell = rows[first]?.number === top ? rows[first].cells[column] : undefined;
   if (cell === undefined || cell === '') return;
   for (let at = first + 1; at < rows.length; at++) {
-    const { number, cells } = rows[at]!;
+    const row = rows[at]!;
+    const { number, cells } = row;
     if (number > bottom || (cells[column] ?? '') !== '') return;
     while (cells.length < column) cells.push('');
     cells[column] = cell;
+    (row.mergedColumns ??= []).push(column);
   }
 }
 

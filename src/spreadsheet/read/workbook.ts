@@ -11,8 +11,10 @@ import { isZip, listZip } from './zip';
 /** The container of .xls, .doc and encrypted .xlsx. */
 const COMPOUND_FILE = '\xd0\xcf\x11\xe0';
 
+export type WorkbookFile = Workbook & { format: 'xlsx' | 'xls' | 'ods' | 'csv' };
+
 /** Opens an .xlsx, .xls, .ods or text file, as its bytes decide. Each sheet is read only once. */
-export async function openWorkbook(bytes: Uint8Array, pace = createPace()): Promise<Workbook> {
+export async function openWorkbook(bytes: Uint8Array, pace = createPace()): Promise<WorkbookFile> {
   checkFileSize(bytes.length);
   return keepingSheets(await open(bytes, pace));
 }
@@ -26,20 +28,21 @@ export function checkFileSize(size: number): void {
 /** SheetJS is large, so it is loaded only for the files that need it. */
 const loadSheetJs = () => import('./sheetjs/sheetjs');
 
-async function open(bytes: Uint8Array, pace: Pace): Promise<Workbook> {
+async function open(bytes: Uint8Array, pace: Pace): Promise<WorkbookFile> {
   if (isZip(bytes)) {
     const zip = listZip(bytes);
-    return zip.has('content.xml') ? (await loadSheetJs()).openOds(zip, pace) : openXlsx(zip, pace);
+    if (!zip.has('content.xml')) return { ...(await openXlsx(zip, pace)), format: 'xlsx' };
+    return { ...(await (await loadSheetJs()).openOds(zip, pace)), format: 'ods' };
   }
   const start = byteText(bytes.subarray(0, 256));
   if (!start.startsWith(COMPOUND_FILE)) {
     refuseByStart(start);
-    return openCsv(bytes);
+    return { ...openCsv(bytes), format: 'csv' };
   }
   if (hasStream(bytes, 'EncryptedPackage')) throw new Refusal('passwordProtected');
   const isWorkbook = hasStream(bytes, 'workbook') || hasStream(bytes, 'book');
   if (!isWorkbook && hasStream(bytes, 'WordDocument')) throw new Refusal('otherFormat', 'Word');
-  return (await loadSheetJs()).openXls(bytes);
+  return { ...(await loadSheetJs()).openXls(bytes), format: 'xls' };
 }
 
 /** A compound file names its streams in UTF-16, at multiples of 128 bytes. */
@@ -52,10 +55,10 @@ function hasStream(bytes: Uint8Array, name: string): boolean {
   return false;
 }
 
-function keepingSheets(workbook: Workbook): Workbook {
+function keepingSheets(workbook: WorkbookFile): WorkbookFile {
   const kept = new Map<number, { encoding?: string; sheet: Sheet }>();
   return {
-    sheets: workbook.sheets,
+    ...workbook,
     async readSheet(index, pace, encoding) {
       const known = kept.get(index);
       if (known && known.encoding === encoding) return known.sheet;

@@ -1,0 +1,115 @@
+import { forEachInSteps, type Pace, stage } from '@/pacing/pace';
+import type { Workbook } from '@/spreadsheet/read/cells';
+import { Refusal } from '@/spreadsheet/read/refusal';
+
+import { filledTexts } from '../../table/cell-kind';
+import { findTable, type Table } from '../../table/table';
+import type { BillChoices } from './choices';
+import { type Columns, findColumns, type Rivals } from './columns';
+import { namedNumberIn } from './labels';
+import { joinMeasured } from './measured';
+import { RowReader } from './rows';
+
+export interface BillSheet {
+  name: string;
+  index: number;
+  table: Table;
+  columns: Columns;
+  rivals: Rivals;
+  reader: RowReader;
+  /** How plainly it is a bill. Only the sheets that are plainest are read unless the user says so. */
+  grade: number;
+}
+
+const GRADE = { none: 0, schedule: 1, unpriced: 2, bill: 3 };
+/** A bill's name may stand in two rows above the first header. */
+const HEADING_ROWS = 2;
+
+export const isSchedule = ({ unit, quantity }: Columns) => !unit && !quantity;
+
+/** The visible sheets and the chosen ones, each read row by row. */
+export async function readBillSheets(workbook: Workbook, choices: BillChoices, pace: Pace) {
+  const { sheets } = workbook;
+  const anyVisible = sheets.some(({ hidden }) => !hidden);
+  const tables: { name: string; index: number; table: Table }[] = [];
+  for (const [index, { name, hidden }] of sheets.entries()) {
+    if (hidden && anyVisible && choices.sheets?.[name] !== true) continue;
+    const own = stage(pace, (0.8 * index) / sheets.length, (0.8 * (index + 1)) / sheets.length);
+    try {
+      const sheet = await workbook.readSheet(index, own, choices.encoding);
+      tables.push({ name, index, table: await findTable(sheet, stage(own, 1, 1)) });
+    } catch (error) {
+      if (!(error instanceof Refusal) || choices.sheets?.[name] !== false) throw error;
+    }
+  }
+  if (tables.every(({ table }) => table.sheet.rows.length === 0)) throw new Refusal('empty');
+
+  const headerOf = ({ header }: Table) => header.labels.join('\n');
+  const chosenOn = (name: string) =>
+    Object.hasOwn(choices.columns ?? {}, name) ? choices.columns?.[name] : undefined;
+  const read: BillSheet[] = [];
+  for (const { name, index, table } of tables) {
+    const twin = tables.find(
+      (other) => chosenOn(other.name) && headerOf(other.table) === headerOf(table),
+    );
+    const { columns, rivals } = findColumns(
+      table.profiles,
+      chosenOn(name) ?? (twin && chosenOn(twin.name)) ?? {},
+    );
+    const reader = new RowReader({ name, index }, table, columns, choices);
+    await forEachInSteps([...headingRows(table), ...table.body], pace, (row) => {
+      reader.read(row);
+      joinMeasured(reader.lines);
+    });
+    read.push({
+      name,
+      index,
+      table,
+      columns,
+      rivals,
+      reader,
+      grade: gradeOf(table, columns, reader),
+    });
+    await pace(0.8 + (0.15 * read.length) / tables.length);
+  }
+  return read;
+}
+
+export function sheetsInUse(sheets: BillSheet[], choices: BillChoices): BillSheet[] {
+  const isLeftOut = ({ name }: BillSheet) => choices.sheets?.[name] === false;
+  const best = Math.max(
+    GRADE.schedule,
+    ...sheets.map((sheet) => (isLeftOut(sheet) ? 0 : sheet.grade)),
+  );
+  return sheets.filter(
+    (sheet) => choices.sheets?.[sheet.name] === true || (sheet.grade === best && !isLeftOut(sheet)),
+  );
+}
+
+function headingRows({ sheet, header }: Table) {
+  const above = sheet.rows.slice(Math.max(0, header.start - HEADING_ROWS), header.start);
+  const first = above.findIndex(({ cells }) => namedNumberIn(filledTexts(cells)[0] ?? ''));
+  const isRepeated = () =>
+    sheet.rows.slice(header.end).some(({ cells }) => {
+      const text = cells[0] || cells[1];
+      return typeof text === 'string' && text.slice(0, 4) === word && namedNumberIn(text) !== '';
+    });
+  const word = filledTexts(above[first]?.cells ?? [])[0]?.slice(0, 4);
+  // Without a second of its kind, "Lot 1" above the table is the title and no section.
+  return first >= 0 && isRepeated() ? above.slice(first) : [];
+}
+
+/** A sheet of measurements has no prices, a list of rates no quantities, and a recap neither units nor quantities. */
+function gradeOf({ header }: Table, columns: Columns, { lines }: RowReader): number {
+  const { description, unit, quantity, rate, amount, labourRate } = columns;
+  const hasPrices = Boolean(rate ?? amount ?? labourRate);
+  if (!description) return GRADE.none;
+  if (isSchedule(columns)) return header.recognised && hasPrices ? GRADE.schedule : GRADE.none;
+  const isSure = quantity?.guessed === false;
+  const hasPositions = lines.some(
+    (line) => line.kind === 'position' && (isSure || line.unit !== ''),
+  );
+  if (!hasPositions) return header.recognised && hasPrices ? GRADE.schedule : GRADE.none;
+  const isWhole = quantity && (hasPrices || !header.recognised) && (isSure || unit);
+  return isWhole ? GRADE.bill : GRADE.unpriced;
+}

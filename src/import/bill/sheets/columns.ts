@@ -1,0 +1,193 @@
+import { columnLetters } from '@/spreadsheet/read/column-letters';
+
+import {
+  best,
+  type ColumnProfile,
+  type Found,
+  guess,
+  headed,
+  mentions,
+  sure,
+} from '../../table/column-profile';
+import { factorsOf, holds, valueOf } from '../../table/column-sums';
+import { findDescription, findLongText, findUnit } from '../../table/find-names';
+import { BILL_ROLES, type BillRole, type ChosenColumns, type SheetColumn } from './choices';
+import { BIDDERS, KIND_HEADER, plainWords } from './words';
+
+export type Columns = Partial<Record<BillRole, Found>>;
+/** The columns between which neither headers nor arithmetic decide. */
+export type Rivals = Partial<Record<'quantity' | 'rate', ColumnProfile[]>>;
+
+const LONGEST_NUMBER = 20;
+
+/** The user's choices first; then each role takes the best of the columns still free. */
+export function findColumns(all: ColumnProfile[], chosen: ChosenColumns) {
+  const columns: Columns = {};
+  const rivals: Rivals = {};
+  let free = all;
+  const of = (role: BillRole) => columns[role]?.column;
+  const assign = (role: BillRole, find: () => Found | undefined) => {
+    const found = columns[role] || chosen[role] === null ? undefined : find();
+    if (!found) return;
+    columns[role] = found;
+    free = free.filter((column) => column !== found.column);
+  };
+  const decide = (role: keyof Rivals, candidates: ColumnProfile[]) => {
+    const factors = of('amount') && factorsAmong(all, of('amount')!);
+    const left = narrowed(
+      candidates,
+      (column) => factors?.includes(column) === true,
+      (column) => (role === 'rate' ? isBidders(column) : column.numbers > 0),
+      (column) => !mentions(column, 'gross', 'former'),
+      (column) => column.meaning.main !== 'cost',
+      (column) => role === 'quantity' && /total|gesamt/i.test(column.header),
+    );
+    if (left.length > 1) rivals[role] = left;
+    return left[0] && { column: left[0], guessed: left.length > 1 };
+  };
+
+  for (const role of BILL_ROLES) assign(role, () => sure(all[chosen[role] ?? -1]));
+  assign('unit', () => findUnit(free));
+  assign('description', () => findDescription(free) ?? guess(wordiest(free)));
+  assign('longText', () => sure(findLongText(free, of('description'))));
+  assign('kind', () => sure(free.find(({ header }) => KIND_HEADER.test(plainWords(header)))));
+
+  for (const [role, column] of findParts(free, of('description'))) assign(role, () => sure(column));
+  assign('amount', () => findAmount(free, all));
+  if (headed(free, 'quantity').length > 1) {
+    const isBlank = (column: ColumnProfile) => isBidders(column) && column.numbers === 0;
+    assign('bidQuantity', () => sure(headed(free, 'quantity').find(isBlank)));
+  }
+  assign('quantity', () => decide('quantity', headed(free, 'quantity')));
+  assign('rate', () => decide('rate', headed(free, 'price', 'cost')));
+
+  // Where the header is in unknown words, the usual order decides: quantity, rate, amount.
+  const figures = () => headed(free, null).filter(({ words, units }) => words + units < 0.5);
+  const after = (...roles: BillRole[]) => {
+    const last = Math.max(...roles.map((role) => of(role)?.index ?? -1));
+    return figures().find(({ index }) => index > last);
+  };
+  assign('quantity', () => guess(after('description')));
+  if (!of('labourRate')) {
+    assign('rate', () => guess(ifBefore(after('description', 'unit', 'quantity'), of('amount'))));
+  }
+  if (of('rate')) assign('amount', () => guess(amountAfter(of('rate')!, figures())));
+
+  assign('number', () => findNumber(free, of('description')));
+  assign('code', () => sure(headed(free, 'code')[0]));
+  assign('section', () => sure(headed(free, 'category').find(({ words }) => words > 0.5)));
+  return { columns, rivals };
+}
+
+const isBidders = ({ header }: ColumnProfile) => BIDDERS.test(plainWords(header));
+
+/** Applies each preference in turn, unless it would leave nothing. */
+function narrowed(
+  columns: ColumnProfile[],
+  ...preferences: ((column: ColumnProfile) => boolean)[]
+) {
+  return preferences.reduce(
+    (left, prefers) => (left.some(prefers) ? left.filter(prefers) : left),
+    columns,
+  );
+}
+
+function wordiest(free: ColumnProfile[]): ColumnProfile | undefined {
+  const wordy = free.filter(({ words }) => words > 0.5);
+  return best(wordy, ({ meanLength, filled }) => meanLength * filled);
+}
+
+/** A rate in two parts, and perhaps an amount for each. */
+function findParts(free: ColumnProfile[], description: ColumnProfile | undefined) {
+  const money = free.filter(
+    (column) =>
+      column.index > (description?.index ?? 0) &&
+      column.words < 0.5 &&
+      !mentions(column, 'time', 'quantity', 'code') &&
+      mentions(column, 'supply') !== mentions(column, 'labour'),
+  );
+  const [material, labour] = (['supply', 'labour'] as const).map((part) => {
+    const own = money.filter((column) => mentions(column, part));
+    const rate = own.find(({ meaning }) => meaning.main !== 'amount');
+    return { rate, amount: own.find((column) => column !== rate) };
+  });
+  if (!material?.rate || !labour?.rate) return [];
+  // Under one merged "Rate", the third column is headed "Total" and adds up the two parts.
+  const next = free.find(
+    ({ index }) => index === Math.max(material.rate!.index, labour.rate!.index) + 1,
+  );
+  const hasAmountLater = headed(free, 'amount').some(({ index }) => index > (next?.index ?? 0));
+  const isSum = next?.meaning.main === 'amount' && !money.includes(next) && hasAmountLater;
+  return [
+    ['materialRate', material.rate],
+    ['labourRate', labour.rate],
+    ['materialAmount', material.amount],
+    ['labourAmount', labour.amount],
+    ['rate', isSum ? next : undefined],
+  ] as const;
+}
+
+function findAmount(free: ColumnProfile[], all: ColumnProfile[]): Found | undefined {
+  const prices = headed(free, 'price', 'cost');
+  const [named] = narrowed(
+    headed(free, 'amount'),
+    (column) => column.index > (prices[0]?.index ?? 0),
+    isBidders,
+    (column) => factorsAmong(all, column) !== undefined,
+    (column) => !mentions(column, 'gross', 'tax'),
+  );
+  if (named) return sure(named);
+  // "Rate" and then "Price", or "Unit cost" and then "Cost".
+  const [rate, last] = prices.slice(-2);
+  const isPlain = last && !mentions(last, 'unit', 'single', 'gross') && !isBidders(last);
+  if (isPlain && (mentions(rate!, 'unit', 'single') || /rate|p\.? ?u/i.test(rate!.header))) {
+    return guess(last);
+  }
+  return guess(headed(free, null, 'price', 'cost').find((column) => factorsOf(column, all)));
+}
+
+/** The quantity and the rate that multiply to this column's figures, wherever they stand. */
+function factorsAmong(all: ColumnProfile[], amount: ColumnProfile): ColumnProfile[] | undefined {
+  for (const quantity of headed(all, 'quantity')) {
+    const rate = headed(all, 'price', 'cost').find((column) =>
+      holds(amount, (at) => valueOf(quantity, at) * valueOf(column, at)),
+    );
+    if (rate) return [quantity, rate];
+  }
+  return undefined;
+}
+
+function ifBefore(column: ColumnProfile | undefined, other: ColumnProfile | undefined) {
+  return column && column.index < (other?.index ?? Infinity) ? column : undefined;
+}
+
+/** In a blank bill, the amounts have a header, or are the zeros that their formulas give. */
+function amountAfter(rate: ColumnProfile, figures: ColumnProfile[]): ColumnProfile | undefined {
+  return figures.find(
+    ({ index, header, numbers, values }) =>
+      index > rate.index && (header !== '' || numbers > 0) && !values.some(Boolean),
+  );
+}
+
+function findNumber(free: ColumnProfile[], description: ColumnProfile | undefined) {
+  const isLeading = ({ index }: ColumnProfile) => index < (description?.index ?? 0);
+  const short = free.filter(({ meanLength, filled }) => filled > 0 && meanLength < LONGEST_NUMBER);
+  const leading = short.filter(isLeading);
+  return (
+    sure(headed(leading, 'position', 'item')[0] ?? headed(short, 'position')[0]) ??
+    guess(best(headed(leading, null, 'description', 'category').filter(isNumbering), fullness)) ??
+    sure(headed(leading, 'code')[0])
+  );
+}
+
+const fullness = ({ filled }: ColumnProfile) => filled;
+const isNumbering = ({ words, meanLength }: ColumnProfile) => words < 0.5 || meanLength < 5;
+
+export function describeColumns(profiles: ColumnProfile[], columns: Columns): SheetColumn[] {
+  return profiles.map((profile) => {
+    const { index, header, samples } = profile;
+    const role = BILL_ROLES.find((each) => columns[each]?.column === profile) ?? null;
+    const guessed = role !== null && columns[role]?.guessed === true;
+    return { index, letters: columnLetters(index), header, samples, role, guessed };
+  });
+}

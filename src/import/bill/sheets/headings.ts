@@ -1,0 +1,84 @@
+import { continues, isBeneath, isCapitals, isOnlySize, stemOf } from '../../table/outline';
+import { LONGEST_LABEL, namedNumberIn } from './labels';
+import { type Line, rowOf, type TextLine } from './lines';
+import { HOW_MEASURED, NOTE, plainWords } from './words';
+
+export type TextRole = 'section' | 'parent' | 'remark';
+
+const LONGEST_TITLE = { characters: 70, words: 5 };
+const PREPOSITION = /^(?:in|on|to|for|up to|(?:not )?exceeding|en|pour|bis|aus|em) /i;
+const LOWER_CASE_NUMBER = /^\(?(?:[a-z]|[ivx]{1,5})[.)]?$/;
+const START = 40;
+
+export const saysHowMeasured = (text: string) =>
+  text === '' || HOW_MEASURED.test(plainWords(text.slice(0, START)));
+
+/** Whether a text makes no sense without the one above it. */
+const leansOnAbove = (text: string) =>
+  continues(text) || isOnlySize(text) || PREPOSITION.test(text) || saysHowMeasured(text);
+
+function isSentence(text: string): boolean {
+  return (
+    text.length > LONGEST_TITLE.characters || (/[.:]$/.test(text) && text.split(' ').length > 2)
+  );
+}
+
+const isShout = (text: string) => text.length <= LONGEST_LABEL && isCapitals(text);
+
+function isTitle(text: string): boolean {
+  if (isShout(text)) return true;
+  return !isSentence(text) && !continues(text) && text.split(' ').length <= LONGEST_TITLE.words;
+}
+
+/**
+ * What a text above positions is. `next` is the line after it, and `below` the first after it that
+ * has a number or is a position.
+ */
+export function roleOfText(line: TextLine, next?: Line, below?: Line): TextRole {
+  const { number, description } = line;
+  if (line.isHeading || namedNumberIn(number)) return 'section';
+  if (line.notPriced || !below || NOTE.test(plainWords(description.slice(0, START))))
+    return 'remark';
+  const isAbovePosition = below.kind === 'position';
+  const isLeanedOn = isAbovePosition && leansOnAbove(below.description);
+  if (number === '') {
+    const isContinued =
+      next === below ? isLeanedOn : next?.number === '' && continues(next.description);
+    if (isTitle(description)) return isContinued && !isShout(description) ? 'parent' : 'section';
+    return isAbovePosition && (isLeanedOn || !description.endsWith('.')) ? 'parent' : 'remark';
+  }
+
+  const isNested = /\w\W+\w/.test(stemOf(number));
+  const owns = below.number === '' || isBeneath(below.number, stemOf(number));
+  const isHeading = isShout(description) || !isSentence(description);
+  if (!owns) return isHeading && !LOWER_CASE_NUMBER.test(number) ? 'section' : 'remark';
+  if (isAbovePosition && below.number === '' && saysHowMeasured(below.description)) return 'parent';
+  if (!isAbovePosition) return description.length > LONGEST_LABEL ? 'parent' : 'section';
+  if (!isHeading) return 'parent';
+  const hasSubItems = isNested && LOWER_CASE_NUMBER.test(below.number);
+  const isWrapped = next !== below && below.number === '' && isSentence(next?.description ?? '');
+  const isLeaning = isLeanedOn && (next === below || below.number === '') && !isShout(description);
+  return hasSubItems || isWrapped || (isLeaning && (next === below || continues(next!.description)))
+    ? 'parent'
+    : 'section';
+}
+
+/** Whether an unnumbered text goes on from the row above it, and does not lead into the next. */
+export function goesOn(line: TextLine, above: Line, next: Line | undefined, isUsual: boolean) {
+  const { description } = line;
+  if (line.number !== '' || line.isHeading || line.notPriced) return false;
+  const [gapAbove, gapBelow] = [
+    rowOf(line) - rowOf(above),
+    next ? rowOf(next) - rowOf(line) : Infinity,
+  ];
+  if (isTitle(description) && (gapAbove > 1 || (gapBelow === 1 && next?.kind === 'position'))) {
+    return false;
+  }
+  if (isUsual || continues(description)) return true;
+  if (gapAbove > 1 || (isShout(description) && next !== undefined)) return false;
+  const leadsIn =
+    gapBelow === 1 &&
+    next?.kind === 'position' &&
+    (description.endsWith(':') || leansOnAbove(next.description));
+  return !leadsIn;
+}

@@ -1,0 +1,164 @@
+import type { BillPosition } from '@/domain/bills/bill';
+import { ONE_UNIT } from '@/domain/numbers/decimal';
+import { forEachInSteps, type Pace } from '@/pacing/pace';
+import { columnLetters } from '@/spreadsheet/read/column-letters';
+
+import { isBeneath, isCapitals, stemOf } from '../../table/outline';
+import { headsRecap, nameKey, roleInText, saysTotal, splitHeading } from './labels';
+import { amountOf, isAbout, isItem, type Line, type TextLine, textLine } from './lines';
+import { asPercentage } from './percentages';
+import { plainWords, TAX } from './words';
+
+const LONGEST_TAX_LABEL = 40;
+
+/**
+ * Tells totals, recaps, percentages and lump sums from plain text, by their words, their figures and
+ * their neighbours. In a `schedule` no row has a unit or a quantity, and each numbered one is a lump sum.
+ */
+export async function settleLines(lines: Line[], kind: 'bill' | 'schedule' | 'recap', pace: Pace) {
+  const runs = new Runs(lines);
+  const names = new Set<string>();
+  let isInRecap = kind === 'recap';
+  let followsSum = false;
+
+  function settleText(line: TextLine, at: number): Line {
+    const { description, amount } = line;
+    const says = saysTotal(description);
+    if (says === 'carried') return { ...line, kind: 'carried' };
+    const mayBeTax = followsSum && (amount !== null || description.length <= LONGEST_TAX_LABEL);
+    if (mayBeTax && TAX.test(plainWords(description))) return { ...line, kind: 'total' };
+    const isMarked = amount !== null || isCapitals(description) || names.has(nameKey(description));
+    if (
+      says === 'surely' ||
+      (says === 'maybe' && isMarked && (amount !== null || !headsRecap(description)))
+    )
+      return { ...line, kind: 'total' };
+    if (description === '' && line.number === '') return { ...line, kind: 'total' };
+    const percentage = asPercentage(line, followsSum);
+    if (percentage) return percentage;
+    if (line.notPriced) return line;
+
+    const name = nameKey(description);
+    const isRepeated = followsSum && names.has(name);
+    if (name !== '') names.add(name);
+    isInRecap ||= headsRecap(description);
+    const next = lines[at + 1];
+    const headsNext = next !== undefined && isBeneath(next.number, stemOf(line.number));
+    if (amount && runs.startsRunOf(at, amount, headsNext)) return { ...line, isHeading: true };
+    if (amount && (isInRecap || isRepeated)) return { ...line, kind: 'recap' };
+    if (amount && runs.endsRunOf(at, amount)) return { ...line, kind: 'total' };
+    if (amount && (followsSum || kind === 'bill') && runs.isRepeated(amount)) {
+      return { ...line, kind: 'recap' };
+    }
+    if (headsNext) return line;
+    const isScheduled = kind === 'schedule' && line.number !== '' && !isInRecap;
+    return amount || isScheduled ? asLumpSum(line) : line;
+  }
+
+  await forEachInSteps(lines, pace, (given, at) => {
+    let line = given;
+    if (line.kind === 'position' && line.unit === '') line = withoutUnit(line, lines[at + 1]);
+    if (line.kind === 'text') line = settleText(line, at);
+    if (line.kind === 'text' && line.number === '')
+      line = { ...line, ...splitHeading(line.description) };
+    if (line.kind === 'position') {
+      isInRecap = false;
+      followsSum = false;
+    } else if (line.kind !== 'text' && line.kind !== 'carried') followsSum = true;
+    lines[at] = line;
+  });
+}
+
+/** Some programs give a chapter the quantity 1, and no unit. Any other such row counts pieces. */
+function withoutUnit(position: BillPosition, next: Line | undefined): Line {
+  const { key, cell, number, description, quantity } = position;
+  const isChapter = quantity === ONE_UNIT && next && isBeneath(next.number, stemOf(number));
+  if (!isChapter) return { ...position, unit: 'u' };
+  return {
+    ...textLine(key, cell!, description),
+    number,
+    amount: amountOf(position),
+    isHeading: true,
+  };
+}
+
+function asLumpSum({ key, place, number, description, longText, amount }: TextLine): BillPosition {
+  const column = place.columns.rate ?? place.columns.parts?.material.rate ?? place.columns.amount;
+  return {
+    kind: 'position',
+    key,
+    depth: 0,
+    number,
+    description,
+    longText,
+    parentText: '',
+    code: '',
+    unit: 'job',
+    quantity: ONE_UNIT,
+    price: amount || null,
+    role: roleInText(description),
+    isLumpSum: true,
+    measurements: null,
+    statedAmount: amount ? BigInt(amount) : null,
+    cell: { ...place, address: columnLetters(column ?? 0) + place.row, labourShare: null },
+  };
+}
+
+/** The running sum of the amounts, to recognise a figure as that of the positions beside it. */
+class Runs {
+  private readonly before: number[] = [0];
+  /** In cents: the running sum wherever positions give way to other rows, and each run's own sum. */
+  private readonly breaks = new Set([0]);
+  private readonly sums = new Set<number>();
+
+  constructor(private readonly lines: Line[]) {}
+
+  startsRunOf(at: number, amount: number, headsNext: boolean): boolean {
+    const next = this.lines[at + 1];
+    if (!next || (!headsNext && !isItem(next))) return false;
+    return (
+      headsNext ||
+      (this.has(this.breaks, this.sumBefore(at) + amount) && !this.isOne(at + 1, amount))
+    );
+  }
+
+  endsRunOf(at: number, amount: number): boolean {
+    const isUnnumbered = this.lines[at]!.number === '';
+    return (
+      this.has(this.breaks, this.sumBefore(at) - amount) &&
+      (isUnnumbered || !this.isOne(at - 1, amount))
+    );
+  }
+
+  isRepeated(amount: number): boolean {
+    this.sumBefore(0);
+    return this.has(this.sums, amount);
+  }
+
+  /** Two lump sums in a row may well be equal. */
+  private isOne(at: number, amount: number): boolean {
+    const line = this.lines[at];
+    return line?.kind === 'position' && line.isLumpSum && isAbout(amountOf(line), amount);
+  }
+
+  private has(set: Set<number>, amount: number): boolean {
+    const cents = Math.round(amount / 100);
+    return set.has(cents) || set.has(cents - 1) || set.has(cents + 1);
+  }
+
+  /** Worked out on first use, since most bills have no such figure. */
+  private sumBefore(at: number): number {
+    const { before, lines } = this;
+    if (before.length > 1) return before[at]!;
+    let [sum, start, count] = [0, 0, 0];
+    lines.forEach((line, index) => {
+      if (line.kind === 'position') [sum, count] = [sum + amountOf(line), count + 1];
+      before.push(sum);
+      if (lines[index + 1]?.kind === 'position') return;
+      this.breaks.add(Math.round(sum / 100));
+      if (count > 1) this.sums.add(Math.round((sum - start) / 100));
+      [start, count] = [sum, 0];
+    });
+    return before[at]!;
+  }
+}
