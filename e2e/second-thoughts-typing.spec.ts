@@ -1,29 +1,11 @@
 import { expect, test } from './support/test';
+import { typeQuickly } from './support/type-quickly';
 
 const ITEMS = Array.from({ length: 16 }, (_, row) => `Item ${String.fromCharCode(65 + row)}`);
 const LIST = {
   name: 'Rates.csv',
   content: ['description,unit,price', ...ITEMS.map((item) => `${item},m2,10.00`)].join('\n'),
 };
-
-/** Keys arrive every 15 ms whether or not the page, slowed six times, has dealt with the last. */
-async function typeQuickly(page, text) {
-  const devTools = await page.context().newCDPSession(page);
-  await devTools.send('Emulation.setCPUThrottlingRate', { rate: 6 });
-  const presses = [];
-  for (const character of text) {
-    const named = { '\n': ['Enter', 13, '\r'], '\t': ['Tab', 9] }[character];
-    const [key, windowsVirtualKeyCode, typed] = named ?? [character, undefined, character];
-    const press = { key, windowsVirtualKeyCode };
-    presses.push(
-      devTools.send('Input.dispatchKeyEvent', { ...press, type: 'keyDown', text: typed }),
-      devTools.send('Input.dispatchKeyEvent', { ...press, type: 'keyUp' }),
-    );
-    await new Promise((resolve) => setTimeout(resolve, 15));
-  }
-  await Promise.all(presses);
-  await devTools.send('Emulation.setCPUThrottlingRate', { rate: 1 });
-}
 
 test('quantities typed down a table at 15 ms a key are all stored', async ({ page, app, user }) => {
   await page.goto('./');

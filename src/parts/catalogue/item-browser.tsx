@@ -1,11 +1,12 @@
 import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { usePagedRead, useRead } from '@/data/reads';
+import { usePagedRead, useRead, useStore } from '@/data/reads';
 import { distinctCategories, spellingsOf } from '@/domain/catalogue/categories';
 import type { Item } from '@/domain/catalogue/pricelist';
 import { type ListScope, listWithCategories } from '@/store/pricelists/read';
 import { searchItems } from '@/store/pricelists/search-items';
+import { useAction } from '@/ui/controls/use-action';
 import { SearchField } from '@/ui/forms/fields/search-field';
 import { NoMatches } from '@/ui/layout/empty-state';
 import { Inline, Stack } from '@/ui/layout/layout';
@@ -20,6 +21,8 @@ import { ItemRow } from './item-row';
 
 interface Props extends ListScope {
   onPressItem: (item: Item) => unknown;
+  /** Enter in the search. It is given a way to the first match, which also empties the search. */
+  onEnter?: (takeFirst: () => Promise<Item | undefined>) => unknown;
   /** Makes the rows checkboxes. The owner toggles them in `onPressItem`. */
   selectedIds?: Pick<ReadonlySet<string>, 'has'>;
   /** Gives an item the price that a client may see. The supplier's other prices are then left out. */
@@ -30,7 +33,8 @@ interface Props extends ListScope {
 
 /** Search, filters and rows, for a `Screen` whose layout is `fill`. */
 export function ItemBrowser(props: Props) {
-  const { kind, pricelistId, onPressItem, selectedIds, present, empty } = props;
+  const { kind, pricelistId, onPressItem, onEnter, selectedIds, present, empty } = props;
+  const store = useStore();
   const { t } = useLocale();
   const dialogs = useDialogs();
   const [query, setQuery] = useState('');
@@ -46,6 +50,18 @@ export function ItemBrowser(props: Props) {
   const category = chosenCategory && spellingsOf(chosenCategory, categories)[0];
   const inListOrder = pricelistId !== undefined;
   const { rows, loadMore } = usePagedRead(searchItems, { ...scope, category, query, inListOrder });
+
+  // The rows on screen may be some keys behind a quick typist, so the search is made again.
+  async function takeFirst() {
+    const [first] = await store.read(
+      searchItems,
+      { ...scope, category, query },
+      { offset: 0, limit: 1 },
+    );
+    if (first) setQuery('');
+    return first;
+  }
+  const enter = useAction(() => query.trim() && onEnter?.(takeFirst));
 
   const list = useRef<ListRef>(null);
   useEffect(() => {
@@ -95,7 +111,16 @@ export function ItemBrowser(props: Props) {
   return (
     <>
       <Stack gap="xs" style={styles.filters}>
-        <SearchField label={t('pricelists.searchItems')} value={query} onChangeText={setQuery} />
+        <SearchField
+          label={t('pricelists.searchItems')}
+          value={query}
+          onChangeText={setQuery}
+          {...(onEnter && {
+            onSubmitEditing: enter,
+            submitBehavior: 'submit',
+            blurOnSubmit: false,
+          })}
+        />
         <Inline style={styles.chips}>
           {lists.length > 1 && (
             <FilterButton

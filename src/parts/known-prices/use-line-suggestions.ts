@@ -16,7 +16,7 @@ import {
 } from '@/domain/known-prices/suggestions';
 import { TEXT_LIMITS } from '@/domain/text';
 import { found } from '@/store/db/errors';
-import type { Database } from '@/store/db/store';
+import type { Database, Store } from '@/store/db/store';
 import { pastLinesIn } from '@/store/known-prices/past-lines';
 import { getSourceLines } from '@/store/known-prices/source-lines';
 import { costPickedLines } from '@/store/ordering/sources';
@@ -33,7 +33,7 @@ export function useLineSuggestions(
   typed: string,
   kinds: PricelistKind | readonly PricelistKind[] = KINDS[header.kind].pricelistKind,
 ): Suggestion[] {
-  const query = typed.length > TEXT_LIMITS.line ? '' : typed.trim();
+  const query = queryOf(typed);
   const items = useRead(findItems, { kind: kinds, query });
   const latest = useLatestLines(header, query !== '' && isForClient(header));
   return useMemo(
@@ -41,6 +41,23 @@ export function useLineSuggestions(
     [latest, items, query],
   );
 }
+
+/** The same for an action, which cannot wait for them to be drawn. */
+export async function findSuggestions(
+  store: Store,
+  header: Header,
+  typed: string,
+  kind: ItemFilter['kind'],
+): Promise<Suggestion[]> {
+  const [{ id, currency }, query] = [header, queryOf(typed)];
+  const [items, latest] = await Promise.all([
+    store.read(findItems, { kind, query }),
+    isForClient(header) ? pastLinesIn(store).latest({ id, currency }, () => undefined) : [],
+  ]);
+  return suggestionsOf(findPastLines(latest, query), items ?? []);
+}
+
+const queryOf = (typed: string) => (typed.length > TEXT_LIMITS.line ? '' : typed.trim());
 
 async function findItems(db: Database, filter: ItemFilter) {
   return filter.query ? searchItems(db, filter, { offset: 0, limit: MOST_SUGGESTIONS }) : undefined;

@@ -35,6 +35,14 @@ export function openCsv(bytes: Uint8Array): Workbook {
   };
 }
 
+/** The rows of cells that a spreadsheet put on the clipboard. */
+export function readCopiedCells(copied: string): Row[] {
+  const text = copied.replace(/\r\n?/g, '\n');
+  const reader = new RowReader(text, '\t', 0, true);
+  while (reader.position < text.length) reader.readSome();
+  return reader.rows;
+}
+
 class RowReader {
   readonly rows: Row[] = [];
   private readonly hasFormulas: boolean;
@@ -45,6 +53,8 @@ class RowReader {
     private readonly text: string,
     private readonly separator: string,
     public position: number,
+    /** A file may have been cut short. What is known to be whole has only stray quotes. */
+    private readonly isWhole = false,
   ) {
     this.hasFormulas = text.includes('="');
   }
@@ -53,7 +63,8 @@ class RowReader {
     const { data, errors, meta } = this.parse();
     const faultyRow = errors[0]?.row;
     if (faultyRow === 0) {
-      if (errors[0]?.code === 'MissingQuotes' && !this.hasRowsBelow()) throw new Refusal('cutOff');
+      const isUnclosed = errors[0]?.code === 'MissingQuotes';
+      if (isUnclosed && !this.isWhole && !this.hasRowsBelow()) throw new Refusal('cutOff');
       this.readLineAsTyped();
     } else if (data.length === 0 && this.window >= WINDOW.longestRow) {
       this.readLongRow();

@@ -12,7 +12,10 @@ import { makeStyles, space, TARGET } from '../../theme/theme';
 import { FieldError, useFieldStyles } from './field-frame';
 import { Input, useTextLimit } from './input';
 
-interface Props extends Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing'> {
+interface Props extends Pick<
+  TextInputProps,
+  'autoFocus' | 'onSubmitEditing' | 'submitBehavior' | 'blurOnSubmit'
+> {
   label: string;
   value: string;
   onChangeText: (query: string) => void;
