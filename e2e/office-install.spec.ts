@@ -111,25 +111,25 @@ test.describe('on a host with no rewrites', () => {
     await leaveEditor({ user });
     await expect(page).toHaveURL(baseURL);
     await user.tap('Bathroom refit');
-    await user.see('Material lists');
+    await user.see('Estimates');
     const projectLink = page.url();
 
     await user.tap(/E-\d{4}-0001/);
     await expect(page).toHaveURL(documentLink);
     await page.goBack();
-    await user.see('Material lists');
+    await user.see('Estimates');
     await page.goForward();
     await app.editor.seeFigure('Total', '$120.00');
 
     await page.reload();
     await app.editor.seeFigure('Total', '$120.00');
     await page.goBack();
-    await user.see('Material lists');
+    await user.see('Estimates');
 
     await page.goto(documentLink);
     await app.editor.seeFigure('Total', '$120.00');
     await page.goto(projectLink);
-    await user.see('Material lists');
+    await user.see('Estimates');
     await user.tap('Back');
     await app.home.isShown();
   });

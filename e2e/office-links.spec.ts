@@ -45,7 +45,7 @@ test('Back, Forward and reload keep to the screens that were opened', async ({ p
   await page.goBack();
   await user.see('Add line');
   await page.goBack();
-  await user.see('Material lists');
+  await user.see('Estimates');
   await page.goForward();
   await user.see('Add line');
   await page.goForward();
@@ -58,7 +58,7 @@ test('Back, Forward and reload keep to the screens that were opened', async ({ p
   await user.tap('More actions');
   await page.getByRole('dialog').waitFor();
   await page.goBack();
-  await user.see('Material lists');
+  await user.see('Estimates');
   await expect(page.getByRole('dialog')).toBeHidden();
 });
 
@@ -66,7 +66,7 @@ test('a link to a deleted project, or to nothing, leads home', async ({ page, us
   await page.goto('./');
   await user.tap('Try with sample data');
   await user.tap('Sample bathroom refit');
-  await user.see('Material lists');
+  await user.see('Estimates');
   const address = page.url();
   await app.editor.chooseFromMenu('Delete project');
   await user.tap('Delete');

@@ -141,7 +141,7 @@ export const closing = [
     by('extras.dropAll', finish('common.done'), menu('editor.moveTo.sent'), see('statuses.sent')),
   ],
   ['Project', 'project with extra work', by(back, back)],
-  ['Home', 'home with work waiting', by(back, see('home.waiting'))],
+  ['Home', 'home with work waiting', by(back, see('statuses.sent'))],
   [
     'Pricelist',
     'hidden costs',

@@ -1,3 +1,4 @@
+import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 
 import { useSettings, useStore } from '@/data/reads';
@@ -19,16 +20,23 @@ export function useHidesPricesOf(kind: DocumentKind | undefined): boolean {
   return useAreCostsHidden() && (!kind || KINDS[kind].pricesAreCosts);
 }
 
-/** Stands in for a screen that shows what the user pays. */
-export function HiddenCostsScreen({ title }: { title: string }) {
+export interface CostHiding {
+  /** The screen is of use without its costs, and leaves them out while they are hidden. */
+  hidesCostsItself?: boolean;
+}
+
+export function ShowCostsButton({ variant = 'quiet' }: { variant?: 'quiet' | 'primary' }) {
   const { t } = useLocale();
   const store = useStore();
   const show = () => store.write(updateSettings, { costsHidden: false });
+  return <Button variant={variant} icon={Eye} label={t('margin.showCosts')} onPress={show} />;
+}
+
+/** Stands in for a screen that shows what the user pays. */
+export function HiddenCostsScreen({ title }: { title: string }) {
+  const { t } = useLocale();
   return (
-    <Screen
-      title={title}
-      footer={<Button variant="primary" label={t('margin.showCosts')} onPress={show} />}
-    >
+    <Screen title={title} footer={<ShowCostsButton variant="primary" />}>
       <EmptyState icon={EyeOff} title={t('margin.hidden')} hint={t('margin.hiddenHint')} />
     </Screen>
   );

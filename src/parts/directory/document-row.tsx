@@ -10,7 +10,7 @@ import { useLocale } from '@/ui/theme/locale';
 
 import { useHidesPricesOf } from '../common/hidden-costs';
 
-type Look = Pick<ComponentProps<typeof Row>, 'icon' | 'detail' | 'aside'>;
+type Look = Pick<ComponentProps<typeof Row>, 'icon' | 'detail' | 'aside' | 'onPress'>;
 
 interface Props extends Look {
   document: DocumentSummary;

@@ -11,7 +11,7 @@ import { Screen } from '@/ui/layout/screen';
 import { showToast } from '@/ui/overlays/toast';
 import { useLocale } from '@/ui/theme/locale';
 
-import { HiddenCostsScreen, useHidesPricesOf } from '../common/hidden-costs';
+import { type CostHiding, HiddenCostsScreen, useHidesPricesOf } from '../common/hidden-costs';
 
 export interface DocumentProps {
   open: OpenDocument;
@@ -24,11 +24,12 @@ export interface DocumentProps {
  */
 export function withDocument<Params extends object = object>(
   Component: (props: DocumentProps & Params) => ReactNode,
+  { hidesCostsItself }: CostHiding = {},
 ): (params: { id: string } & Params) => ReactNode {
   function Loaded({ open, params }: { open: OpenDocument; params: Params }) {
     const state = useDocumentState(open);
     const { kind, title } = state.document.header;
-    const isHidden = useHidesPricesOf(kind);
+    const isHidden = useHidesPricesOf(kind) && !hidesCostsItself;
     // A field that goes with its screen is never told that it has lost the focus.
     useEffect(() => open.endTyping, [open]);
     useLockNotice(state.lockedKeystrokes);

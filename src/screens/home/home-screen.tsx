@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { useNavigator } from '@/data/navigation';
 import { useRead } from '@/data/reads';
@@ -15,13 +15,10 @@ import { useLocale } from '@/ui/theme/locale';
 import { space } from '@/ui/theme/theme';
 import { useIsDesk } from '@/ui/theme/use-is-desk';
 
-import { BackupReminder } from './backup-reminder';
 import { Counts } from './counts';
-import { FirstSteps } from './first-steps';
-import { RecentProjects } from './recent-projects';
 import { SamplesBanner } from './sample-actions';
 import { SearchResults } from './search-results';
-import { WaitingEstimates } from './waiting-estimates';
+import { Work } from './work';
 
 export function HomeScreen(): ReactNode {
   const { t } = useLocale();
@@ -68,19 +65,6 @@ function Sections({ overview }: { overview: Overview }) {
     >
       {isSearching ? <SearchResults query={query} /> : <Work overview={overview} />}
     </Columns>
-  );
-}
-
-function Work({ overview }: { overview: Overview }) {
-  const { recent } = overview;
-  // What lies further down waits for the first frame, so that a launch shows the recent work sooner.
-  const isTopDrawn = useDeferredValue(true, false);
-  return (
-    <>
-      {recent.length > 0 ? <RecentProjects projects={recent} /> : <FirstSteps {...overview} />}
-      {isTopDrawn && <WaitingEstimates />}
-      {isTopDrawn && <BackupReminder />}
-    </>
   );
 }
 

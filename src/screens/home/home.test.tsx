@@ -59,7 +59,7 @@ test('the samples price a job, and go without the user’s own work', async () =
   await see('Ann Lee · today');
 });
 
-test('a sent estimate waits on Home, with a warning as it runs out', async () => {
+test('a sent estimate is on Home once, with a warning as it runs out', async () => {
   await openSampleEstimate();
   await tap('More actions');
   await tap('Mark as sent');
@@ -75,8 +75,8 @@ test('a sent estimate waits on Home, with a warning as it runs out', async () =>
     const ahead = then.setDate(then.getDate() + days) - clock();
     later.mockImplementation(() => clock() + ahead);
     await restart();
-    await see('Waiting for an answer');
     await see(warning);
+    expect(texts().filter((text) => text === '$3,364.55')).toHaveLength(1);
   }
 });
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { useNavigator } from '@/data/navigation';
-import { usePagedRead, useRead } from '@/data/reads';
+import { usePagedRead } from '@/data/reads';
 import { useToday } from '@/data/use-today';
 import { type CalendarDate, daysBetween } from '@/domain/numbers/calendar-date';
 import { DocumentRow } from '@/parts/directory/document-row';
-import { getFirstWaiting } from '@/store/directory/home';
+import type { FirstWaiting } from '@/store/directory/home';
 import { type DocumentSummary, listWaitingEstimates } from '@/store/documents/summaries';
 import { Button } from '@/ui/controls/button';
 import { Badge, StatusBadge } from '@/ui/layout/badge';
@@ -17,12 +17,11 @@ import { useLocale } from '@/ui/theme/locale';
 
 const DAYS_OF_WARNING = 7;
 
-export function WaitingEstimates() {
+export function WaitingEstimates({ waiting }: { waiting: FirstWaiting }) {
   const { t } = useLocale();
   const navigator = useNavigator();
   const showAll = () => navigator.navigate('Waiting');
-  const waiting = useRead(getFirstWaiting, useToday());
-  if (!waiting?.estimates.length) return null;
+  if (waiting.estimates.length === 0) return null;
   return (
     <>
       <SectionHeading title={t('home.waiting')}>
@@ -59,7 +58,7 @@ function WaitingRow({ estimate }: { estimate: DocumentSummary }) {
   );
 }
 
-function ExpiryBadge({ validUntil }: { validUntil: CalendarDate | null }) {
+export function ExpiryBadge({ validUntil }: { validUntil: CalendarDate | null }) {
   const { t } = useLocale();
   const today = useToday();
   const count = validUntil === null ? Infinity : daysBetween(today, validUntil);

@@ -16,7 +16,7 @@ import { LoadingScreen } from '@/ui/layout/loading-screen';
 import { Screen } from '@/ui/layout/screen';
 import { useLocale } from '@/ui/theme/locale';
 
-import { DocumentSection, LISTED_KINDS } from './document-section';
+import { DocumentSections } from './document-sections';
 import { ProjectHeader } from './project-header';
 import { ProjectOrders } from './project-orders';
 import { useProjectMenu } from './use-project-menu';
@@ -64,15 +64,7 @@ export function ProjectScreen({ id }: { id: string }): ReactNode {
           </>
         }
       >
-        {LISTED_KINDS.map((kind) => (
-          <DocumentSection
-            key={kind}
-            kind={kind}
-            documents={documents}
-            clientName={header.client.name}
-            onAdd={() => add(kind)}
-          />
-        ))}
+        <DocumentSections documents={documents} clientName={header.client.name} onAdd={add} />
       </Columns>
     </Screen>
   );

@@ -64,7 +64,8 @@ test('an estimate is copied to a project that is made on the way', async () => {
   await see('Remove wall tiles');
 
   await tap('Back');
-  await see('Material lists');
+  await see('Add material list');
+  await seeNo('Material lists');
   await see(/^E-\d{4}-0001 · /);
   await seeNo(/^SAMPLE/);
 });

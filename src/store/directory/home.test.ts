@@ -1,6 +1,7 @@
 import { openTestStore } from '@test/sqlite';
 
-import { searchEverything } from './home';
+import { changeStatus } from '../documents/status';
+import { getFirstWaiting, searchEverything } from './home';
 import { updateSettings } from './settings';
 import { startEstimate } from './start-estimate';
 
@@ -51,4 +52,17 @@ test.each([
 
 test('a pasted page of text is only a search that finds nothing', async () => {
   expect(await search('word '.repeat(2_000))).toEqual([]);
+});
+
+test('an estimate waits in a row of its own only when its job is not among the recent', async () => {
+  const { documents } = await store.read(searchEverything, '2027');
+  for (const { id } of documents) await store.write(changeStatus, id, 'sent');
+  const [recent, ...others] = documents.map(({ projectId }) => projectId);
+
+  const { ofRecent, estimates, hasMore } = await store.read(getFirstWaiting, '2027-01-06', [
+    recent,
+  ]);
+  expect(ofRecent.map(({ projectId }) => projectId)).toEqual([recent]);
+  expect(estimates.map(({ projectId }) => projectId).sort()).toEqual(others.sort());
+  expect(hasMore).toBe(false);
 });

@@ -1,11 +1,12 @@
-import { sql } from 'drizzle-orm';
+import { not, sql } from 'drizzle-orm';
 
 import type { CalendarDate } from '@/domain/numbers/calendar-date';
 
+import { isAmong } from '../db/bulk';
 import { found } from '../db/errors';
 import type { Database } from '../db/store';
-import { findDocumentsByNumber, listWaitingEstimates } from '../documents/summaries';
-import { settings } from '../schema';
+import { findDocumentsByNumber, findWaiting, summariseInOrder } from '../documents/summaries';
+import { documents, settings } from '../schema';
 import { findClients } from './clients';
 import { listProjects } from './project-summaries';
 
@@ -34,11 +35,19 @@ export async function getOverview(db: Database) {
   return { counts, hasSamples: samples > 0, recent };
 }
 
-export async function getFirstWaiting(db: Database, today: CalendarDate) {
-  const waiting = await listWaitingEstimates(db, today, firstOf(WAITING_ESTIMATES + 1));
+export type FirstWaiting = Awaited<ReturnType<typeof getFirstWaiting>>;
+
+/** A job is on Home once. Those that it lists as recent only say that they wait, and until when. */
+export async function getFirstWaiting(db: Database, today: CalendarDate, recentIds: string[]) {
+  const isRecent = isAmong(documents.projectId, recentIds);
+  const [ofRecent, others] = await Promise.all([
+    findWaiting(db, today, isRecent),
+    findWaiting(db, today, not(isRecent)).limit(WAITING_ESTIMATES + 1),
+  ]);
   return {
-    estimates: waiting.slice(0, WAITING_ESTIMATES),
-    hasMore: waiting.length > WAITING_ESTIMATES,
+    ofRecent,
+    estimates: await summariseInOrder(db, others.slice(0, WAITING_ESTIMATES)),
+    hasMore: others.length > WAITING_ESTIMATES,
   };
 }
 

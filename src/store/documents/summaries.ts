@@ -94,16 +94,17 @@ const isStillOpen = and(
 );
 
 /** Sent estimates: the soonest to expire first, then those with no limit, then the just expired. */
-export async function listWaitingEstimates(db: Database, today: CalendarDate, page: Page) {
-  const { status, validUntil, date } = documents;
-  const waiting = await db
-    .select({ id: documents.id })
+export function findWaiting(db: Database, today: CalendarDate, where?: SQL) {
+  const { id, projectId, status, validUntil, date } = documents;
+  return db
+    .select({ id, projectId, validUntil })
     .from(documents)
     .innerJoin(projects, eq(projects.id, documents.projectId))
     .where(
       and(
         isKindThat(isForClient),
         isStillOpen,
+        where,
         eq(status, 'sent'),
         or(isNull(validUntil), gte(validUntil, addDays(today, -DAYS_TO_CHASE))),
       ),
@@ -112,10 +113,11 @@ export async function listWaitingEstimates(db: Database, today: CalendarDate, pa
       sql`iif(${validUntil} >= ${today}, ${validUntil}, NULL) NULLS LAST`,
       sql`${validUntil} DESC NULLS FIRST`,
       desc(date),
-    )
-    .limit(page.limit)
-    .offset(page.offset);
-  return summariseInOrder(db, waiting);
+    );
+}
+
+export async function listWaitingEstimates(db: Database, today: CalendarDate, page: Page) {
+  return summariseInOrder(db, await findWaiting(db, today).limit(page.limit).offset(page.offset));
 }
 
 export async function findDocumentsByNumber(db: Database, query: string, limit: number) {
@@ -136,7 +138,7 @@ export async function findDocumentsByNumber(db: Database, query: string, limit: 
 }
 
 /** A page is chosen first and priced afterwards, so that no line outside it is read. */
-async function summariseInOrder(db: Database, page: readonly { id: string }[]) {
+export async function summariseInOrder(db: Database, page: readonly { id: string }[]) {
   if (page.length === 0) return [];
   const ids = page.map(({ id }) => id);
   const summaries = await summariseDocuments(db, isAmong(documents.id, ids));

@@ -4,6 +4,7 @@ import { object } from 'yup';
 
 import { useNavigator } from '@/data/navigation';
 import { changeHeader } from '@/domain/documents/edits';
+import { ShowCostsButton, useHidesPricesOf } from '@/parts/common/hidden-costs';
 import { type DocumentProps, withDocument } from '@/parts/document/with-document';
 import { Button } from '@/ui/controls/button';
 import { fieldRules } from '@/ui/forms/field-rules';
@@ -13,17 +14,22 @@ import { useScreenForm } from '@/ui/forms/use-screen-form';
 import { Screen } from '@/ui/layout/screen';
 import { useDialogs } from '@/ui/overlays/dialogs';
 import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
 
 import { formatOptions } from './use-send';
 import { useShareDocument } from './use-share-document';
 
-export const SendOrderScreen = withDocument(function SendOrder({ open, state }: DocumentProps) {
+export const SendOrderScreen = withDocument(SendOrder, { hidesCostsItself: true });
+
+function SendOrder({ open, state }: DocumentProps) {
   const { header } = state.document;
   const { supplier, supplierEmail, neededBy, deliveryAddress, willCollect, showsPricesToSupplier } =
     header;
   const { t } = useLocale();
   const dialogs = useDialogs();
   const navigation = useNavigator();
+  // The file is as easily opened as the screen, so it has no prices while those are hidden.
+  const arePricesHidden = useHidesPricesOf(header.kind);
   const { shareAs } = useShareDocument(open);
 
   const rules = fieldRules(t);
@@ -34,7 +40,7 @@ export const SendOrderScreen = withDocument(function SendOrder({ open, state }: 
       neededBy,
       deliveryAddress,
       willCollect,
-      showsPricesToSupplier,
+      showsPricesToSupplier: showsPricesToSupplier && !arePricesHidden,
     },
     schema: object({
       supplier: rules.requiredText,
@@ -45,7 +51,9 @@ export const SendOrderScreen = withDocument(function SendOrder({ open, state }: 
       }),
     }),
     async save(fields) {
-      open.edit(changeHeader(fields));
+      open.edit(
+        changeHeader(arePricesHidden ? { ...fields, showsPricesToSupplier: false } : fields),
+      );
       await open.settle();
       const format = await dialogs.choose({
         title: t('sharing.order.title'),
@@ -85,11 +93,18 @@ export const SendOrderScreen = withDocument(function SendOrder({ open, state }: 
           label={t('sharing.order.address')}
         />
       )}
-      <FormSwitch
-        control={control}
-        name="showsPricesToSupplier"
-        label={t('sharing.order.showPrices')}
-      />
+      {arePricesHidden ? (
+        <>
+          <Text variant="detail">{t('sharing.order.withoutPrices')}</Text>
+          <ShowCostsButton />
+        </>
+      ) : (
+        <FormSwitch
+          control={control}
+          name="showsPricesToSupplier"
+          label={t('sharing.order.showPrices')}
+        />
+      )}
     </Screen>
   );
-});
+}

@@ -7,6 +7,7 @@ import type { Demand } from '@/domain/ordering/demands';
 import { materialKey } from '@/domain/ordering/material';
 import { findNeed, isOnlySpare, type Need, sharesOf } from '@/domain/ordering/plan';
 import { usePrices } from '@/parts/catalogue/use-prices';
+import { useAreCostsHidden } from '@/parts/common/hidden-costs';
 import { describeSupply } from '@/parts/ordering/describe';
 import { Button } from '@/ui/controls/button';
 import { SwitchField } from '@/ui/forms/fields/switch-field';
@@ -30,11 +31,14 @@ export interface MaterialParams {
 }
 
 /** One material of an order: where the need comes from, and what can be done about it. */
-export const OrderMaterialScreen = withReview<MaterialParams>(function Material(props) {
+export const OrderMaterialScreen = withReview<MaterialParams>(Material, { hidesCostsItself: true });
+
+function Material(props: ReviewProps & MaterialParams) {
   const { id, review, material, choose } = props;
   const { t, format } = useLocale();
   const dialogs = useDialogs();
   const navigator = useNavigator();
+  const areCostsHidden = useAreCostsHidden();
   const need = findNeed(review.plan, material);
   if (!need) return <NoLongerNeeded />;
 
@@ -64,7 +68,9 @@ export const OrderMaterialScreen = withReview<MaterialParams>(function Material(
       <List
         data={sharesOf(need)}
         ListHeaderComponent={<Summary {...props} need={need} />}
-        ListFooterComponent={isOnlySpare(need) ? null : <OtherSuppliers {...props} need={need} />}
+        ListFooterComponent={
+          isOnlySpare(need) || areCostsHidden ? null : <OtherSuppliers {...props} need={need} />
+        }
         renderItem={({ item: { demand, line, quantity } }) => (
           <Row
             title={
@@ -81,12 +87,14 @@ export const OrderMaterialScreen = withReview<MaterialParams>(function Material(
       />
     </Screen>
   );
-});
+}
 
 function Summary({ need, review, choose }: ReviewProps & { need: Need }) {
   const locale = useLocale();
   const { t } = locale;
   const { decimals } = usePrices();
+  const areCostsHidden = useAreCostsHidden();
+  const item = need.item && areCostsHidden ? { ...need.item, unitPrice: null } : need.item;
   const navigator = useNavigator();
   const replaced = need.demands.find(({ asked }) => materialKey(asked) !== need.key)?.asked;
   // Once it has been ordered, forgetting the swap would order the original as well.
@@ -100,7 +108,7 @@ function Summary({ need, review, choose }: ReviewProps & { need: Need }) {
       <Stack padded>
         <Stack gap="none">
           <Text variant="title">{need.material.description}</Text>
-          {need.item && <Text variant="detail">{describeSupply(need.item, locale, decimals)}</Text>}
+          {item && <Text variant="detail">{describeSupply(item, locale, decimals)}</Text>}
         </Stack>
         <NeedFigures need={need} />
         {replaced && (

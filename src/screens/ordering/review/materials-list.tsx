@@ -4,6 +4,7 @@ import { useNavigator } from '@/data/navigation';
 import { useSettings } from '@/data/reads';
 import { decimalsOf } from '@/domain/numbers/currency';
 import type { Need, SupplierNeeds } from '@/domain/ordering/plan';
+import { useAreCostsHidden } from '@/parts/common/hidden-costs';
 import { EmptyState } from '@/ui/layout/empty-state';
 import { List } from '@/ui/lists/list';
 import { SectionHeading } from '@/ui/lists/row';
@@ -50,9 +51,10 @@ export function MaterialsList(props: ReviewProps) {
 function SupplierHeading({ supplier, amount }: SupplierNeeds) {
   const { t, format } = useLocale();
   const { currency } = useSettings();
+  const showsCosts = !useAreCostsHidden();
   return (
     <SectionHeading title={supplier || t('ordering.noSupplier')}>
-      {amount > 0n && (
+      {showsCosts && amount > 0n && (
         <Text variant="label" color="neutral" figure>
           {format.amount(amount, decimalsOf(currency))}
         </Text>

@@ -5,6 +5,7 @@ import { decimalsOf } from '@/domain/numbers/currency';
 import type { Quantity } from '@/domain/numbers/decimal';
 import type { Offer } from '@/domain/ordering/offers';
 import { isTooLarge, type Need } from '@/domain/ordering/plan';
+import { useAreCostsHidden } from '@/parts/common/hidden-costs';
 import { describeSources } from '@/parts/ordering/describe';
 import { Touchable } from '@/ui/controls/touchable';
 import type { Action } from '@/ui/controls/use-action';
@@ -28,6 +29,7 @@ interface Props {
 export function NeedRow({ need, offers, onPress }: Props) {
   const locale = useLocale();
   const { currency } = useSettings();
+  const showsCosts = !useAreCostsHidden();
   return (
     <Touchable onPress={onPress} style={[useRowStyles().row, styles.row]}>
       <Spread
@@ -35,7 +37,7 @@ export function NeedRow({ need, offers, onPress }: Props) {
         aside={
           <>
             {need.isLeftOut && <Badge label={locale.t('ordering.leftOut')} />}
-            {need.amount > 0n && (
+            {showsCosts && need.amount > 0n && (
               <Text variant="strong" figure>
                 {locale.format.amount(need.amount, decimalsOf(currency))}
               </Text>
@@ -51,7 +53,7 @@ export function NeedRow({ need, offers, onPress }: Props) {
         </Text>
       </Spread>
       <NeedFigures need={need} />
-      {offers && (
+      {showsCosts && offers && (
         <Stack gap="none">
           {offers.map(({ item, quantity, amount }) => (
             <FigureLine
@@ -66,16 +68,17 @@ export function NeedRow({ need, offers, onPress }: Props) {
   );
 }
 
-/** Needed, ordered and left over, and whatever stands in the way. */
+/** Needed, ordered and left over, where they differ, and whatever stands in the way. */
 export function NeedFigures({ need }: { need: Need }) {
   const { t, format } = useLocale();
   const problem = isTooLarge(need) ? 'tooLarge' : need.problem;
   const inUnit = (quantity: Quantity) => format.quantity(quantity, need.material.unit);
   const packs = need.packs ? t('ordering.packs', { count: need.packs }) : undefined;
+  const isExact = need.needed === need.listed + need.toOrder && !(need.listed && need.toOrder);
   return (
     <>
       <Inline wrap style={styles.top}>
-        <Figure label={t('ordering.needed')} figure={inUnit(need.needed)} />
+        {!isExact && <Figure label={t('ordering.needed')} figure={inUnit(need.needed)} />}
         {need.listed > 0 && <Figure label={t('ordering.listed')} figure={inUnit(need.listed)} />}
         {(need.toOrder > 0 || need.listed === 0) && (
           <Figure
@@ -85,7 +88,9 @@ export function NeedFigures({ need }: { need: Need }) {
             packs={packs}
           />
         )}
-        <Figure label={t('ordering.leftOver')} figure={inUnit(need.leftOver)} />
+        {need.leftOver > 0 && (
+          <Figure label={t('ordering.leftOver')} figure={inUnit(need.leftOver)} />
+        )}
       </Inline>
       {problem && (
         <Text variant="detail" color="danger">

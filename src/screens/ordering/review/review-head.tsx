@@ -1,8 +1,10 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Copy from 'lucide-react-native/icons/copy';
 
+import { useNavigator } from '@/data/navigation';
 import { useRead, useStore } from '@/data/reads';
 import { ordersToMake } from '@/domain/ordering/lists';
+import { useAreCostsHidden } from '@/parts/common/hidden-costs';
 import { DocumentRow } from '@/parts/directory/document-row';
 import { DifferenceBanner } from '@/parts/ordering/order-banners';
 import { takeOverOrders } from '@/store/ordering/order';
@@ -22,6 +24,8 @@ export function ReviewHead({ id, review, choose }: ReviewProps) {
   const { estimate, plan, lists, differences, isBehind, otherVersion, comparison } = review;
   const { t } = useLocale();
   const store = useStore();
+  const navigator = useNavigator();
+  const areCostsHidden = useAreCostsHidden();
   const summaries = useRead(listOrderLists, estimate.id) ?? [];
   const isCovered =
     lists.length > 0 && ordersToMake(plan).length === 0 && !isBehind && differences.length === 0;
@@ -83,9 +87,20 @@ export function ReviewHead({ id, review, choose }: ReviewProps) {
       {banners.length > 0 && <Stack padded>{banners}</Stack>}
       {summaries.length > 0 && !isCovered && <SectionHeading title={t('ordering.lists')} />}
       {summaries.map((list) => (
-        <DocumentRow key={list.id} document={list} />
+        <DocumentRow
+          key={list.id}
+          document={list}
+          // An order's own screen is all costs, and sending it needs none.
+          onPress={() =>
+            navigator.navigate(areCostsHidden && list.status === 'draft' ? 'SendOrder' : 'Editor', {
+              id: list.id,
+            })
+          }
+        />
       ))}
-      {comparison && <SupplierComparison comparison={comparison} choose={choose} />}
+      {comparison && !areCostsHidden && (
+        <SupplierComparison comparison={comparison} choose={choose} />
+      )}
     </>
   );
 }

@@ -6,6 +6,7 @@ import { useSettings, useStore } from '@/data/reads';
 import { denominationOf } from '@/domain/numbers/currency';
 import { ordersToMake } from '@/domain/ordering/lists';
 import { isTooLarge, planTotal } from '@/domain/ordering/plan';
+import { ShowCostsButton, useAreCostsHidden } from '@/parts/common/hidden-costs';
 import { makeOrderLists, takeOverOrders } from '@/store/ordering/order';
 import { Button } from '@/ui/controls/button';
 import { Segments } from '@/ui/controls/choices';
@@ -22,7 +23,9 @@ import { LinesWithoutRecipe } from './lines-without-recipe';
 import { MaterialsList } from './materials-list';
 import { type ReviewProps, withReview } from './with-review';
 
-export const OrderReviewScreen = withReview(function Review(props: ReviewProps) {
+export const OrderReviewScreen = withReview(Review, { hidesCostsItself: true });
+
+function Review(props: ReviewProps) {
   const { id, review } = props;
   const { estimate, extraCount, plan, newOrderCount, isBehind, otherVersion } = review;
   const { t, format } = useLocale();
@@ -30,6 +33,7 @@ export const OrderReviewScreen = withReview(function Review(props: ReviewProps) 
   const dialogs = useDialogs();
   const { currency } = useSettings();
   const navigator = useNavigator();
+  const areCostsHidden = useAreCostsHidden();
   const [wantsLines, setWantsLines] = useState(plan.suppliers.length === 0);
   // A new list is drawn from its top, which is where the orders that were just made are.
   const [runs, setRuns] = useState(0);
@@ -74,7 +78,8 @@ export const OrderReviewScreen = withReview(function Review(props: ReviewProps) 
       actions={[addsFromBar && add]}
       footer={
         <>
-          {orders.length > 0 && (
+          {areCostsHidden && <ShowCostsButton />}
+          {!areCostsHidden && orders.length > 0 && (
             <FigureLine
               variant="display"
               label={t('ordering.toOrder')}
@@ -120,6 +125,6 @@ export const OrderReviewScreen = withReview(function Review(props: ReviewProps) 
       )}
     </Screen>
   );
-});
+}
 
 const tabs = { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs };

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useRead, useStore } from '@/data/reads';
 import type { Choice } from '@/domain/ordering/choices';
-import { HiddenCostsScreen, useAreCostsHidden } from '@/parts/common/hidden-costs';
+import { type CostHiding, HiddenCostsScreen, useAreCostsHidden } from '@/parts/common/hidden-costs';
 import { chooseForOrder } from '@/store/ordering/order';
 import { getOrderReview, type OrderReview } from '@/store/ordering/review';
 import { LoadingScreen } from '@/ui/layout/loading-screen';
@@ -18,12 +18,14 @@ export interface ReviewProps {
 /** Makes a screen of a component that works on an estimate's order. */
 export function withReview<Params extends object = object>(
   Component: (props: ReviewProps & Params) => ReactNode,
+  { hidesCostsItself }: CostHiding = {},
 ): (params: { id: string } & Params) => ReactNode {
   return function ReviewScreen(params) {
     const { t } = useLocale();
     const store = useStore();
     const review = useRead(getOrderReview, params.id);
-    if (useAreCostsHidden()) return <HiddenCostsScreen title={t('ordering.title')} />;
+    if (useAreCostsHidden() && !hidesCostsItself)
+      return <HiddenCostsScreen title={t('ordering.title')} />;
     if (!review) return <LoadingScreen />;
     const choose = (choice: Choice) => store.write(chooseForOrder, params.id, choice);
     return <Component {...params} review={review} choose={choose} />;
