@@ -9,6 +9,7 @@ import { pricelistRoutes } from '@/screens/pricelists/routes';
 import { projectRoutes } from '@/screens/projects/routes';
 import { backupRoutes } from '@/screens/settings/backup/routes';
 import { settingsRoutes } from '@/screens/settings/routes';
+import { templateRoutes } from '@/screens/templates/routes';
 
 /**
  * Each screen with its address. A screen's props are its params, which are all strings. It is given
@@ -24,6 +25,7 @@ export const ROUTES = {
   ...documentRoutes,
   ...pricelistRoutes,
   ...orderingRoutes,
+  ...templateRoutes,
 } satisfies Routes;
 
 export type Routes = Record<string, { path: string; screen: () => (params: never) => ReactNode }>;

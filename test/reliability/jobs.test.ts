@@ -51,7 +51,7 @@ async function siteAndOffice() {
 
 test('every table and column is accounted for', async () => {
   const staysAtHome =
-    'deletions item_grams item_links items pricelists sent_numbers settings'.split(' ');
+    'deletions item_grams item_links items pricelists sent_numbers settings templates'.split(' ');
   const tables = Object.keys(await dump(await newDevice().launch()));
   expect(tables).toEqual([...Object.values(JOB_TABLES).map(getTableName), ...staysAtHome].sort());
 
@@ -60,7 +60,7 @@ test('every table and column is accounted for', async () => {
     open: `createdAt updatedAt length width height openings discountRate discountAmount agreedTotal
       agreedSubtotal vatRate depositRate signature position quantity unitPrice measurements
       creditAmount packSize delivered printable decimals taxParts depth choice draft draftRows formerNames
-      earlierDiscountAmount rounding materialShare bill baseIds`,
+      earlierDiscountAmount rounding materialShare bill baseIds pitch`,
     private:
       'cost sourceCost sourcePrice labourCost ingredients choices materialPrices breaks ' +
       'placed keptRecipes extraIds priceOrigin',

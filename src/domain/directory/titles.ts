@@ -4,7 +4,10 @@ import { firstLineOf, type ProjectFields } from './project';
 import { fold } from './search-text';
 
 /** Shorter words, such as "Mr" or "de", tell nothing about a client. */
-const SHORTEST_NAME = 3;
+export const SHORTEST_NAME = 3;
+/** What parts words, as the inside of a character class. */
+export const WORD_BREAKS = `\\s,.:;!?'’"()/&+–-`;
+export const WORD = new RegExp(`[^${WORD_BREAKS}]+`, 'g');
 
 /** True of "12 Mill Lane" and of "Extra work: 12 Mill Lane". */
 export function isMadeFrom(title: string, name: string): boolean {
@@ -32,8 +35,8 @@ export function holds(title: string, name: string): boolean {
   return words.length > 0 && ` ${wordsOf(title).join(' ')} `.includes(` ${words.join(' ')} `);
 }
 
-function wordsOf(text: string): string[] {
-  return fold(text).match(/[^\s,.:;'"()/&+–-]+/g) ?? [];
+export function wordsOf(text: string): string[] {
+  return fold(text).match(WORD) ?? [];
 }
 
 type Naming = Pick<ProjectFields, 'name' | 'siteAddress'> & { clientName: string };

@@ -1,12 +1,15 @@
 import { ONE_UNIT } from '../numbers/decimal';
-import type { Entry } from './draft-row';
-import type { Length } from './length';
-import type { Opening, RoomFields } from './room';
+import type { DraftPitch, Entry } from './draft-row';
+import type { Length, LengthSystem } from './length';
+import type { MeasuredRoom, Opening, RoomFields } from './room';
 
 type Typed<Fields> = { [Key in keyof Fields]: Fields[Key] extends number ? Entry : Fields[Key] };
 
 /** A room while it is being typed. */
-export type DraftRoom = Typed<Omit<RoomFields, 'openings'>> & { openings: Typed<Opening>[] };
+export type DraftRoom = Typed<Omit<RoomFields, 'openings' | 'pitch'>> & {
+  openings: Typed<Opening>[];
+  pitch?: DraftPitch | null;
+};
 
 const isNumber = (entry: Entry): entry is number => typeof entry === 'number';
 
@@ -36,7 +39,7 @@ export function isAllOpenings({ length, width, height, openings }: DraftRoom): b
 
 /** Null until it has a name and all its sizes, and its doors and windows fit its walls. */
 export function completeRoom(draft: DraftRoom): RoomFields | null {
-  const { name, system, length, width, height, openings } = draft;
+  const { name, system, length, width, height, openings, pitch = null } = draft;
   const limits = openingLimits(draft);
   const fits = (gap: Typed<Opening>) =>
     isNumber(gap.count) &&
@@ -46,10 +49,11 @@ export function completeRoom(draft: DraftRoom): RoomFields | null {
   const isComplete =
     name.trim() !== '' &&
     [length, width, height].every(isNumber) &&
+    (!pitch || isNumber(pitch.value)) &&
     openings.every(fits) &&
     !isAllOpenings(draft);
   return isComplete
-    ? ({ name: name.trim(), system, length, width, height, openings } as RoomFields)
+    ? ({ name: name.trim(), system, length, width, height, openings, pitch } as RoomFields)
     : null;
 }
 
@@ -72,4 +76,42 @@ export function mapSizes(draft: DraftRoom, change: (size: Entry) => Entry): Draf
 export interface Room extends DraftRoom {
   id: string;
   projectId: string;
+}
+
+export function measuredRoom(room: Room): MeasuredRoom | null {
+  const complete = completeRoom(room);
+  return complete && { ...complete, id: room.id };
+}
+
+/** A new room of a project. The rooms of one house mostly share a tape and a height. */
+export function blankRoom(
+  others: readonly DraftRoom[],
+  usual: LengthSystem,
+  wanted?: LengthSystem,
+): DraftRoom {
+  const last = others.at(-1);
+  const system = wanted ?? last?.system ?? usual;
+  const height = last?.system === system && isNumber(last.height) ? last.height : null;
+  return { name: '', system, length: null, width: null, height, openings: [], pitch: null };
+}
+
+export function blankOpening(kind: Opening['kind']): Typed<Opening> {
+  return { kind, count: ONE_UNIT, width: null, height: null };
+}
+
+export function isBlankOpening({ width, height }: Typed<Opening>): boolean {
+  return width === null && height === null;
+}
+
+/** Whether anything has been typed into a new room. Choosing the tape alone is not typing. */
+export function isRoomStarted(room: DraftRoom, blank: DraftRoom): boolean {
+  const { name, length, width, height, pitch, openings } = room;
+  const hasOwnHeight =
+    height !== blank.height && (room.system === blank.system || blank.height === null);
+  return (
+    name !== '' ||
+    hasOwnHeight ||
+    [length, width, pitch?.value ?? null].some((size) => size !== null) ||
+    !openings.every(isBlankOpening)
+  );
 }

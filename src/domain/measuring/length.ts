@@ -4,6 +4,9 @@ import type { NumberRule } from '../numbers/number-rules';
 export const LENGTH_SYSTEMS = ['metric', 'imperial'] as const;
 export type LengthSystem = (typeof LENGTH_SYSTEMS)[number];
 
+export const usualSystem = (region: string | null): LengthSystem =>
+  region === 'US' ? 'imperial' : 'metric';
+
 /** Millimetres, or ten-thousandths of an inch, which hold a sixteenth exactly. */
 export type Length = number;
 

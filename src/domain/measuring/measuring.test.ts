@@ -1,6 +1,7 @@
 import { SEEDED } from '@test/any-document';
 import fc from 'fast-check';
 
+import { measure } from '@/i18n/locales/en.json';
 import { createNumberFormat } from '@/i18n/number-format';
 
 import { changeLine } from '../documents/edits';
@@ -14,6 +15,8 @@ import { readPitch } from './pitch';
 import { roomRows } from './room';
 import { describeRow, measuredQuantity, rowQuantity } from './row';
 import { readLength } from './typed-length';
+
+const LABELS = measure.parts;
 
 const row = (dimensions, more) => ({
   label: '',
@@ -35,6 +38,7 @@ const bathroom = {
   length: 3_200,
   width: 2_400,
   height: 2_500,
+  pitch: null,
   openings: [
     { kind: 'door', count: 1_000, width: 800, height: 2_050 },
     { kind: 'window', count: 1_000, width: 1_200, height: 1_000 },
@@ -50,7 +54,7 @@ test.each([
   ['volume', 'm3', 19_200],
   ['floor', 'SF', 82_688],
 ])("a room's %s in %s", (part, unit, quantity) => {
-  expect(measuredQuantity(roomRows(bathroom, part, unit, String), unit)).toBe(quantity);
+  expect(measuredQuantity(roomRows(bathroom, part, unit, LABELS), unit)).toBe(quantity);
 });
 
 test.each([
@@ -144,10 +148,10 @@ test('a deduction takes back exactly what the same row adds', () => {
 
 test('rows are described in the numbers of the reader', () => {
   const german = createNumberFormat('de');
-  const [walls, , door] = roomRows(bathroom, 'walls', 'm2', String);
+  const [walls, , door] = roomRows(bathroom, 'walls', 'm2', LABELS);
   const roof = row([10.5 * FOOT, 8 * FOOT], { pitch: { kind: 'rise', value: 9_000 } });
-  expect(describeRow(walls, 'm2', german)).toBe('longWalls: 2 × 3,20 × 2,50 = 16,00');
-  expect(describeRow(door, 'm2', german)).toBe('door: 1 × 0,80 × 2,05 = −1,64');
+  expect(describeRow(walls, 'm2', german)).toBe('Long walls, Bathroom: 2 × 3,20 × 2,50 = 16,00');
+  expect(describeRow(door, 'm2', german)).toBe('Door, Bathroom: 1 × 0,80 × 2,05 = −1,64');
   expect(describeRow(roof, 'SF', german)).toBe(`1 × 10' 6" × 8' (9/12) = 105,00`);
   expect(describeRow(row([], { label: 'Hall', count: 4_000 }), 'u', german)).toBe('Hall: 4');
 });
@@ -204,4 +208,14 @@ test('a room is not complete while its doors and windows do not fit its walls', 
       .map(withDoor)
       .map(completeRoom),
   ).toEqual([null, null, null]);
+});
+
+test('a factor and waste multiply a row before it is rounded, and are part of its working', () => {
+  const roof = row([40 * FOOT, 30 * FOOT], {
+    pitch: { kind: 'rise', value: 6_000 },
+    waste: 10_000,
+  });
+  const english = createNumberFormat('en');
+  expect(describeRow(roof, 'SQ', english)).toBe(`1 × 40' × 30' (6/12) + 10 % = 14.758`);
+  expect(describeRow(row([], { count: 3_000, factor: 2_000 }), 'u', english)).toBe('3 × 2 = 6');
 });

@@ -1,7 +1,7 @@
 import { type Fraction, fraction } from '../numbers/fraction';
 import type { NumberRule } from '../numbers/number-rules';
 import { type DecimalMark, readTypedNumber, type TypedNumber } from '../numbers/typed-number';
-import type { WriteNumber } from './length';
+import type { LengthSystem, WriteNumber } from './length';
 
 /** A roof's slope in thousandths: of a degree, or of the rise over a run of twelve. */
 export interface Pitch {
@@ -12,6 +12,11 @@ export interface Pitch {
 export const PITCH_RULES: Record<Pitch['kind'], NumberRule> = {
   degrees: { scale: 3, min: 1, max: 85_000 },
   rise: { scale: 3, min: 1, max: 60_000 },
+};
+
+export const USUAL_PITCH_KIND: Record<LengthSystem, Pitch['kind']> = {
+  metric: 'degrees',
+  imperial: 'rise',
 };
 
 const RUN = 12_000;

@@ -2,7 +2,8 @@ import type { Unit } from '../catalogue/units';
 import { ONE_UNIT, type Quantity } from '../numbers/decimal';
 import { geometryOf } from './geometry';
 import { convertLength, type Length, type LengthSystem } from './length';
-import type { MeasureRow } from './row';
+import type { Pitch } from './pitch';
+import type { MeasureRow, RoomPart, RoomSource, RowName } from './row';
 
 export interface Opening {
   kind: 'door' | 'window';
@@ -18,57 +19,73 @@ export interface RoomFields {
   width: Length;
   height: Length;
   openings: Opening[];
+  /** Of its roof, where the room is a whole building. */
+  pitch?: Pitch | null;
 }
 
-const PARTS = [[], ['skirting', 'perimeter'], ['walls', 'floor', 'ceiling'], ['volume']] as const;
-export type RoomPart = (typeof PARTS)[number][number];
+export interface MeasuredRoom extends RoomFields {
+  id: string;
+}
 
-export type RowName = 'longWalls' | 'shortWalls' | 'floor' | 'ceiling' | 'volume' | Opening['kind'];
+export type RowLabels = Record<RowName, string>;
+
+const PARTS = [
+  [],
+  ['skirting', 'perimeter'],
+  ['walls', 'floor', 'ceiling', 'roof'],
+  ['volume'],
+] as const;
+
+export const isOpening = (name: RowName | undefined) => name === 'door' || name === 'window';
 
 /** What a room can give a line of that unit. */
-export function roomParts(unit: Unit): readonly RoomPart[] {
-  return PARTS[geometryOf(unit).dimensions];
+export function roomParts(unit: Unit, { pitch }: Pick<RoomFields, 'pitch'> = {}): RoomPart[] {
+  return [...PARTS[geometryOf(unit).dimensions]].filter((part) => part !== 'roof' || pitch);
 }
 
-/** Walls leave out doors and windows; skirting is the perimeter less the doors. */
+/** Each row is labelled with its name and the room's, and remembers where it came from. */
 export function roomRows(
-  room: RoomFields,
+  room: MeasuredRoom,
   part: RoomPart,
   unit: Unit,
-  labelOf: (name: RowName) => string,
-): MeasureRow[] {
-  const { length, width, height, openings } = room;
-  const row = (name: RowName, count: Quantity, ...lengths: Length[]): MeasureRow => ({
-    label: labelOf(name),
-    deduct: name === 'door' || name === 'window',
+  labels: RowLabels,
+): (MeasureRow & { from: RoomSource })[] {
+  const rows = sizesOf(room, part);
+  const gave = rows.map(([name]) => name);
+  return rows.map(([name, count, ...sizes], index) => ({
+    label: `${labels[name]}, ${room.name}`,
+    deduct: isOpening(name),
     count,
-    dimensions: lengths.map((size) => convertLength(size, room.system, geometryOf(unit).system)),
+    dimensions: sizes.map((size) => convertLength(size, room.system, geometryOf(unit).system)),
     upright: part === 'walls',
-    pitch: null,
-  });
-  const walls = (...up: Length[]) => [
-    row('longWalls', 2 * ONE_UNIT, Math.max(length, width), ...up),
-    row('shortWalls', 2 * ONE_UNIT, Math.min(length, width), ...up),
+    pitch: (part === 'roof' && room.pitch) || null,
+    from: { roomId: room.id, part, gave, index, typed: [] },
+  }));
+}
+
+type Sizes = [name: RowName, count: Quantity, ...sizes: Length[]];
+
+/** Walls leave out doors and windows; skirting is the perimeter less the doors. */
+function sizesOf({ length, width, height, openings }: RoomFields, part: RoomPart): Sizes[] {
+  const walls = (...up: Length[]): Sizes[] => [
+    ['longWalls', 2 * ONE_UNIT, Math.max(length, width), ...up],
+    ['shortWalls', 2 * ONE_UNIT, Math.min(length, width), ...up],
   ];
+  const doors = openings.filter(({ kind }) => kind === 'door');
 
   switch (part) {
     case 'walls':
       return [
         ...walls(height),
-        ...openings.map((gap) => row(gap.kind, gap.count, gap.width, gap.height)),
+        ...openings.map((gap): Sizes => [gap.kind, gap.count, gap.width, gap.height]),
       ];
     case 'perimeter':
       return walls();
     case 'skirting':
-      return [
-        ...walls(),
-        ...openings.flatMap((gap) =>
-          gap.kind === 'door' ? row('door', gap.count, gap.width) : [],
-        ),
-      ];
+      return [...walls(), ...doors.map((door): Sizes => ['door', door.count, door.width])];
     case 'volume':
-      return [row(part, ONE_UNIT, length, width, height)];
+      return [[part, ONE_UNIT, length, width, height]];
     default:
-      return [row(part, ONE_UNIT, length, width)];
+      return [[part, ONE_UNIT, length, width]];
   }
 }

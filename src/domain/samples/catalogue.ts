@@ -39,10 +39,20 @@ const SERVICES = {
     paintWalls: { unit: 'm2', price: '9.5' },
     paintCeiling: { unit: 'm2', price: '11' },
     paintDoor: { unit: 'u', price: '70', cost: '42' },
+    coverFloor: { unit: 'm2', price: '2.5', cost: '1.2' },
+    fillWalls: { unit: 'm2', price: '3', cost: '1.6' },
+    paintSkirting: { unit: 'ml', price: '4.5', cost: '2.5' },
   },
   general: {
     finalClean: { unit: 'u', price: '90', cost: '55' },
     overheads: { unit: 'pct', price: '10' },
+  },
+  roofing: {
+    scaffold: { unit: 'm2', price: '12', cost: '9' },
+    stripRoof: { unit: 'm2', price: '14', cost: '8.5' },
+    underlay: { unit: 'm2', price: '17', cost: '10.5' },
+    roofTiling: { unit: 'm2', price: '46' },
+    fascia: { unit: 'ml', price: '28', cost: '17' },
   },
 };
 
@@ -76,6 +86,9 @@ const MATERIALS = {
   painting: {
     paint: { unit: 'u', price: '38' },
     primer: { unit: 'u', price: '21' },
+  },
+  roofing: {
+    roofTile: { unit: 'u', price: '1.4', pack: '40' },
   },
 };
 

@@ -1,5 +1,5 @@
 import { BLANK_ITEM, type ItemFields, type PricelistKind } from '../catalogue/pricelist';
-import type { RowName } from '../measuring/room';
+import type { RowLabels } from '../measuring/room';
 import { DECIMALS, parseDecimal } from '../numbers/decimal';
 import { SAMPLE_CATALOGUE } from './catalogue';
 
@@ -17,7 +17,8 @@ export interface SampleTexts {
   categories: Record<SampleCategory, string>;
   items: Record<SampleItemName, string>;
   job: { client: string; project: string; address: string; room: string; number: string };
-  rows: Record<RowName, string>;
+  templates: Record<'bathroom' | 'painting' | 'roof', string>;
+  rows: RowLabels;
 }
 
 interface Entry {

@@ -1,8 +1,8 @@
 import type { Item } from '../catalogue/pricelist';
 import { lineFromItem } from '../documents/item-lines';
 import { fieldsOf, type Line, type LineFields, lineOf, newLine } from '../documents/line';
-import { type RoomFields, type RoomPart, roomRows } from '../measuring/room';
-import { measuredQuantity } from '../measuring/row';
+import { type RoomFields, roomRows } from '../measuring/room';
+import { measuredQuantity, type RoomPart } from '../measuring/row';
 import { ONE_UNIT } from '../numbers/decimal';
 import type { SampleCategory, SampleItemName, SampleTexts } from './items';
 
@@ -22,14 +22,19 @@ export function sampleRoom(texts: SampleTexts): RoomFields {
   };
 }
 
-export function sampleLines(items: SampleItems, texts: SampleTexts, newId: () => string): Line[] {
+export function sampleLines(
+  items: SampleItems,
+  texts: SampleTexts,
+  roomId: string,
+  newId: () => string,
+): Line[] {
   const section = (name: SampleCategory) =>
     newLine(newId(), { kind: 'section', description: texts.categories[name] });
   const work = (name: SampleItemName, fields?: Partial<LineFields>) =>
     lineOf({ ...fieldsOf(lineFromItem(newId(), items[name])), depth: 1, ...fields });
   function measured(name: SampleItemName, part: RoomPart) {
     const { unit } = items[name];
-    const measurements = roomRows(sampleRoom(texts), part, unit, (row) => texts.rows[row]);
+    const measurements = roomRows({ ...sampleRoom(texts), id: roomId }, part, unit, texts.rows);
     return work(name, { measurements, quantity: measuredQuantity(measurements, unit) });
   }
 

@@ -21,6 +21,7 @@ const RECIPES: [service: SampleItemName, labour: string, ...Amounts[]][] = [
   ['fitBasin', '72', ['silicone', '1', '3', '0'], ['wastePipe', '1.5', '1', '10']],
   ['paintWalls', '4.5', ['paint', '1', '55', '5']],
   ['paintCeiling', '5.5', ['paint', '1', '55', '5']],
+  ['roofTiling', '16', ['roofTile', '10', '1', '0']],
 ];
 
 const scaled = (text: string, decimals: number) => Number(parseDecimal(text, decimals));

@@ -1,7 +1,8 @@
 import { useNavigator } from '@/data/navigation';
 import { useStore } from '@/data/reads';
-import { type DocumentKind, KINDS } from '@/domain/documents/kinds';
+import { type DocumentKind, isForClient, KINDS } from '@/domain/documents/kinds';
 import { hasItems } from '@/store/pricelists/read';
+import { hasTemplates } from '@/store/templates/templates';
 
 /** The ways to a new line. `sectionId` is the heading to add it under. */
 export function useAddLine() {
@@ -14,7 +15,10 @@ export function useAddLine() {
 
   /** The picker, or a blank line when there is nothing to pick from. */
   async function routeToNewLine(id: string, kind: DocumentKind, sectionId?: string) {
-    return (await store.read(hasItems, KINDS[kind].picksFrom))
+    const hasChoice =
+      (await store.read(hasItems, KINDS[kind].picksFrom)) ||
+      (isForClient({ kind }) && (await store.read(hasTemplates)));
+    return hasChoice
       ? (['Picker', { id, ...(sectionId && { sectionId }) }] as const)
       : (['Line', blankLine(id, sectionId)] as const);
   }

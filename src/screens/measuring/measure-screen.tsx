@@ -21,6 +21,7 @@ import { Text } from '@/ui/theme/text';
 
 import { RoomPicker } from './room-picker';
 import { RowCard } from './row-card';
+import { ScalingFields } from './scaling-fields';
 import { useMeasuring } from './use-measuring';
 
 interface Params {
@@ -58,7 +59,7 @@ export const MeasureScreen = withEditableDocument<Params>(function Measure(props
       <RoomPicker
         {...{ header, unit, description }}
         onPick={(picked) => {
-          measuring.addRows(picked);
+          measuring.backFromRooms(picked);
           setIsPickingRoom(false);
         }}
       />
@@ -116,6 +117,7 @@ export const MeasureScreen = withEditableDocument<Params>(function Measure(props
             onPress={() => setIsPickingRoom(true)}
           />
         )}
+        <ScalingFields scaling={measuring.scaling} onChange={measuring.scale} />
         {system === 'imperial' && <Text variant="detail">{t('measure.feetHint')}</Text>}
       </Stack>
     </Screen>

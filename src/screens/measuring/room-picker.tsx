@@ -5,16 +5,17 @@ import { View } from 'react-native';
 import { useNavigator } from '@/data/navigation';
 import type { Unit } from '@/domain/catalogue/units';
 import type { DocumentHeader } from '@/domain/documents/document';
-import { completeRoom, type Room } from '@/domain/measuring/draft-room';
+import { measuredRoom, type Room } from '@/domain/measuring/draft-room';
 import { geometryOf } from '@/domain/measuring/geometry';
-import { roomParts, roomRows, type RowName } from '@/domain/measuring/room';
+import { roomParts, roomRows } from '@/domain/measuring/room';
 import { measuredQuantity, type MeasureRow } from '@/domain/measuring/row';
 import { useReadersLocale } from '@/parts/document/use-printable';
+import { describeSize } from '@/parts/rooms/room-words';
 import { IconButton } from '@/ui/controls/button';
 import { Row, SectionHeading } from '@/ui/lists/row';
 import { useLocale } from '@/ui/theme/locale';
 
-import { describeSize, RoomList, RoomRow } from './rooms/room-list';
+import { RoomList, RoomRow } from './rooms/room-list';
 
 interface Props {
   header: DocumentHeader;
@@ -29,11 +30,11 @@ export function RoomPicker({ header, description, unit, onPick }: Props) {
   const { projectId } = header;
   const { t, format } = useLocale();
   const forClient = useReadersLocale(header)?.t ?? t;
+  const labels = forClient('measure.parts', { returnObjects: true });
   const navigation = useNavigator();
 
   function renderRoom(room: Room) {
-    const labelOf = (name: RowName) => `${forClient(`measure.parts.${name}`)}, ${room.name}`;
-    const complete = completeRoom(room);
+    const complete = measuredRoom(room);
     const edit = () => navigation.push('RoomForm', { projectId, id: room.id });
     if (!complete) return <RoomRow room={room} />;
     return (
@@ -47,8 +48,8 @@ export function RoomPicker({ header, description, unit, onPick }: Props) {
           />
         </SectionHeading>
 
-        {roomParts(unit).map((part) => {
-          const rows = roomRows(complete, part, unit, labelOf);
+        {roomParts(unit, complete).map((part) => {
+          const rows = roomRows(complete, part, unit, labels);
           return (
             <Row
               key={part}

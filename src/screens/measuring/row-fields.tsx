@@ -1,9 +1,10 @@
-import { useRef } from 'react';
-import { StyleSheet, type TextInputInstance, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { LengthSystem } from '@/domain/measuring/length';
-import { PITCH_RULES, readPitch } from '@/domain/measuring/pitch';
 import { NUMBER_RULES } from '@/domain/numbers/number-rules';
+import { lengthInput } from '@/parts/rooms/length-input';
+import { PitchField } from '@/parts/rooms/pitch-field';
+import { useFieldChain } from '@/parts/rooms/use-field-chain';
 import { NumberField } from '@/ui/forms/fields/number-field';
 import type { NumberEntry } from '@/ui/forms/fields/use-number-entry';
 import { Inline, Stack } from '@/ui/layout/layout';
@@ -11,7 +12,6 @@ import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';
 import { useTextSize } from '@/ui/theme/text-size';
 
-import { lengthInput } from './rooms/length-input';
 import type { RowActions } from './use-row-menu';
 
 interface Props extends RowActions {
@@ -31,7 +31,7 @@ const SHARES = {
 
 export function RowFields({ row, onChange, system, showsMissing, isJustAdded }: Props) {
   const locale = useLocale();
-  const { t, format } = locale;
+  const { t } = locale;
   const { pitch, dimensions } = row;
   const names = (row.upright ? UPRIGHT : FLAT).slice(0, dimensions.length);
   const isVolume = dimensions.length === 3;
@@ -40,7 +40,7 @@ export function RowFields({ row, onChange, system, showsMissing, isJustAdded }: 
     isVolume && scale <= 1
       ? styles.half
       : { flexGrow: SHARES[kind].grow, flexBasis: SHARES[kind].width * scale };
-  const inputs = useRef<(TextInputInstance | null)[]>([]);
+  const chained = useFieldChain(names);
   const field = (entry: NumberEntry) => ({
     entry,
     optional: true,
@@ -69,15 +69,8 @@ export function RowFields({ row, onChange, system, showsMissing, isJustAdded }: 
                 {...field(dimensions[index] ?? null)}
                 {...lengthInput(system, locale)}
                 label={t(`measure.${name}`)}
-                ref={(input) => {
-                  inputs.current[index] = input;
-                }}
                 autoFocus={isJustAdded && index === 0}
-                {...(index + 1 < names.length && {
-                  enterKeyHint: 'next',
-                  submitBehavior: 'submit',
-                })}
-                onSubmitEditing={() => inputs.current[index + 1]?.focus()}
+                {...chained(name)}
                 onChange={(entry) =>
                   onChange({
                     dimensions: dimensions.map((old, at) => (at === index ? entry : old)),
@@ -89,16 +82,10 @@ export function RowFields({ row, onChange, system, showsMissing, isJustAdded }: 
         ))}
       </Inline>
       {pitch && (
-        <NumberField
-          {...field(pitch.value)}
-          label={t('measure.pitch')}
-          suffix={pitch.kind === 'rise' ? '/12' : '°'}
-          rule={PITCH_RULES[pitch.kind]}
-          notation={{
-            read: (text) => readPitch(text, pitch.kind, format.decimalMark),
-            write: (value) => format.entry(value, PITCH_RULES[pitch.kind]),
-          }}
-          onChange={(value) => onChange({ pitch: { ...pitch, value } })}
+        <PitchField
+          pitch={pitch}
+          error={field(pitch.value).error}
+          onChange={(typed) => onChange({ pitch: typed })}
         />
       )}
     </>

@@ -1,13 +1,19 @@
 import { useRef, useState } from 'react';
 
 import type { OpenDocument } from '@/data/document/open-document';
-import type { Unit } from '@/domain/catalogue/units';
 import { changeLine } from '@/domain/documents/edits';
-import { type GoodsLine, type LineFields, quantityRule } from '@/domain/documents/line';
-import { blankRow, completeRow, type DraftRow, isStarted } from '@/domain/measuring/draft-row';
+import { type GoodsLine } from '@/domain/documents/line';
+import {
+  blankRow,
+  type DraftRow,
+  isStarted,
+  measuredFields,
+  type Scaling,
+  sumUp,
+  withScaling,
+} from '@/domain/measuring/draft-row';
 import { geometryOf } from '@/domain/measuring/geometry';
-import { measuredQuantity } from '@/domain/measuring/row';
-import { ruleProblem } from '@/domain/numbers/number-rules';
+import { withTyped } from '@/domain/measuring/takes';
 
 /** The key keeps a row's fields, and the focus, with it when another row is removed. */
 interface Card {
@@ -15,55 +21,57 @@ interface Card {
   row: DraftRow;
 }
 
-function sumUp(cards: readonly Card[], unit: Unit) {
-  const started = cards.map(({ row }) => row).filter(isStarted);
-  const rows = started.flatMap((draft) => completeRow(draft) ?? []);
-  const quantity = measuredQuantity(rows, unit);
-  const problem = ruleProblem(quantity, quantityRule(unit));
-  return { started, rows, quantity, problem, isComplete: rows.length === started.length };
+interface Sheet {
+  cards: readonly Card[];
+  scaling: Scaling;
 }
 
-/** Rows that give a quantity become the line's. Any others are kept with it as they were typed. */
-function fieldsFor(cards: readonly Card[], unit: Unit): Partial<LineFields> {
-  const { started, rows, quantity, problem, isComplete } = sumUp(cards, unit);
-  if (started.length === 0) return { measurements: null, draftRows: null };
-  const draftRows = isComplete && !problem ? null : started;
-  return problem ? { draftRows } : { quantity, measurements: rows, draftRows };
-}
+const rowsOf = ({ cards, scaling }: Sheet) => cards.map(({ row }) => withScaling(row, scaling));
 
 /** A line's rows while they are edited. Each keystroke is saved, and one Undo takes them all back. */
 export function useMeasuring(open: OpenDocument, { id, measurements, draftRows, unit }: GoodsLine) {
   const { dimensions } = geometryOf(unit);
-  const [cards, setCards] = useState<readonly Card[]>(() =>
-    (draftRows ?? measurements ?? [blankRow(dimensions)]).map((row, key) => ({ key, row })),
-  );
+  const stored: readonly DraftRow[] = draftRows ?? measurements ?? [];
+  const [sheet, setSheet] = useState<Sheet>(() => ({
+    cards: (stored[0] ? stored : [blankRow(dimensions)]).map((row, key) => ({ key, row })),
+    scaling: { factor: stored[0]?.factor, waste: stored[0]?.waste },
+  }));
   const [addedKey, setAddedKey] = useState<number>();
-  const latest = useRef(cards);
+  const latest = useRef(sheet);
 
-  function update(change: (all: readonly Card[]) => readonly Card[]) {
-    latest.current = change(latest.current);
-    setCards(latest.current);
-    open.type(`${id}/quantity`, changeLine(id, fieldsFor(latest.current, unit)));
+  function save(changes: Partial<Sheet>) {
+    latest.current = { ...latest.current, ...changes };
+    setSheet(latest.current);
+    open.type(`${id}/quantity`, changeLine(id, measuredFields(rowsOf(latest.current), unit)));
   }
+  const update = (change: (all: readonly Card[]) => readonly Card[]) =>
+    save({ cards: change(latest.current.cards) });
+  const { cards, scaling } = sheet;
   const nextKey = Math.max(-1, ...cards.map(({ key }) => key)) + 1;
+  const asCards = (rows: readonly DraftRow[]) =>
+    rows.map((row, index) => ({ key: nextKey + index, row }));
 
   return {
-    ...sumUp(cards, unit),
+    ...sumUp(rowsOf(sheet), unit),
     cards,
+    scaling,
     addedKey,
     addRow(deduct: boolean) {
       const row = { ...blankRow(dimensions, cards.at(-1)?.row.upright), deduct };
       update((all) => [...all, { key: nextKey, row }]);
       setAddedKey(nextKey);
     },
-    addRows(rows: DraftRow[]) {
-      const added = rows.map((row, index) => ({ key: nextKey + index, row }));
-      if (added.length > 0) update((all) => [...all.filter(({ row }) => isStarted(row)), ...added]);
+    /** Starts from the stored rows, since a room that was corrected meanwhile may have changed them. */
+    backFromRooms(picked: readonly DraftRow[]) {
+      const all = asCards([...stored.filter(isStarted), ...picked]);
       setAddedKey(undefined);
+      if (picked.length > 0) return save({ cards: all });
+      if (all.length > 0) setSheet((latest.current = { scaling, cards: all }));
     },
+    scale: (fields: Scaling) => save({ scaling: { ...latest.current.scaling, ...fields } }),
     change: (key: number, fields: Partial<DraftRow>) =>
       update((all) =>
-        all.map((card) => (card.key === key ? { key, row: { ...card.row, ...fields } } : card)),
+        all.map((card) => (card.key === key ? { key, row: withTyped(card.row, fields) } : card)),
       ),
     remove: (key: number) => update((all) => all.filter((card) => card.key !== key)),
   };

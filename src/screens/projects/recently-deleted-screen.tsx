@@ -20,6 +20,7 @@ import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';
 
 const DAYS_OF_WARNING = 3;
+const KIND_NAMES = { project: 'home.project', template: 'templates.kind' } as const;
 
 export function RecentlyDeletedScreen(): ReactNode {
   const { t } = useLocale();
@@ -51,7 +52,9 @@ function DeletionRow({ deletion }: { deletion: Deletion }) {
   const store = useStore();
   const dialogs = useDialogs();
   const { id, kind, clientName, numbers, deletedAt } = deletion;
-  const kindName = t(kind === 'project' ? 'home.project' : `common.kinds.${kind}`);
+  const kindName = t(
+    kind === 'project' || kind === 'template' ? KIND_NAMES[kind] : `common.kinds.${kind}`,
+  );
   const name = deletion.name || kindName;
   const detail = joinDetails(kindName, kind !== 'project' && numbers.join(), clientName);
   const count = Math.max(1, DAYS_KEPT - daysBetween(calendarDateOf(deletedAt), useToday()));

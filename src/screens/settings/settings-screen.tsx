@@ -2,6 +2,7 @@ import Coins from 'lucide-react-native/icons/coins';
 import FileText from 'lucide-react-native/icons/file-text';
 import Hash from 'lucide-react-native/icons/hash';
 import Languages from 'lucide-react-native/icons/languages';
+import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import Percent from 'lucide-react-native/icons/percent';
 import Store from 'lucide-react-native/icons/store';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
@@ -104,6 +105,11 @@ function EstimateRows() {
         icon={TrendingUp}
         title={t('settings.markup')}
         onPress={() => navigator.navigate('MarkupSettings')}
+      />
+      <SettingsRow
+        icon={LayoutTemplate}
+        title={t('templates.title')}
+        onPress={() => navigator.navigate('Templates')}
       />
     </>
   );

@@ -13,7 +13,7 @@ import { checkExtraWork } from '../documents/extras';
 import { isNumber } from '../documents/numbers';
 import { getHeader } from '../documents/read';
 import { deletions, documents, type Rows } from '../schema';
-import { type Deletable, NEWEST_FIRST, readContents, SCHEMA_VERSION } from './deletions';
+import { type KeptTable, NEWEST_FIRST, readContents, SCHEMA_VERSION } from './deletions';
 import { hasRow, insertRows, rootOf } from './rows';
 
 export interface BroughtBack {
@@ -81,7 +81,7 @@ export async function undoDeletion(
   await fillMissedBlanks(tx, documentIds ?? []);
 
   if (deletion.kind === 'project') await touchProject(tx, recordId);
-  else await rejoinProject(tx, recordId, listIds);
+  else if (deletion.kind !== 'template') await rejoinProject(tx, recordId, listIds);
   return back;
 }
 
@@ -141,6 +141,7 @@ async function withFreeNumbers(db: Database, rows: Rows, back: BroughtBack): Pro
   return { ...rows, documents: free };
 }
 
-function tableOf({ kind }: Pick<typeof deletions.$inferSelect, 'kind'>): Deletable {
+function tableOf({ kind }: Pick<typeof deletions.$inferSelect, 'kind'>): KeptTable {
+  if (kind === 'template') return 'templates';
   return kind === 'project' ? 'projects' : 'documents';
 }

@@ -12,6 +12,8 @@ export const DAYS_KEPT = 30;
 const KEPT_MS = DAYS_KEPT * 86_400_000;
 
 export type Deletable = 'projects' | 'documents';
+/** A template is deleted in the same way, but nothing is at stake with it. */
+export type KeptTable = Deletable | 'templates';
 export type Deletion = Awaited<ReturnType<typeof listDeletions>>[number];
 
 export const NEWEST_FIRST = desc(sql`rowid`);
@@ -25,8 +27,8 @@ export function listDeletions(db: Database) {
     .orderBy(NEWEST_FIRST);
 }
 
-/** Deletes a project or a document, and keeps all that is needed to bring it back. */
-export async function moveToDeleted({ db, now, newId }: Transaction, table: Deletable, id: string) {
+/** Deletes a project, a document or a template, and keeps all that is needed to bring it back. */
+export async function moveToDeleted({ db, now, newId }: Transaction, table: KeptTable, id: string) {
   const contents = await readContents(db, table, id);
   const own = contents.slice(-1);
   const record = found(own[0]?.[table]?.[0]);
@@ -38,7 +40,7 @@ export async function moveToDeleted({ db, now, newId }: Transaction, table: Dele
   await db.insert(deletions).values({
     id: newId(),
     recordId: id,
-    kind: (record.kind ?? 'project') as Deletion['kind'],
+    kind: (record.kind ?? (table === 'templates' ? 'template' : 'project')) as Deletion['kind'],
     name: String(record.title ?? record.name),
     clientName: valuesOf(contents, 'clients', 'name').join(),
     numbers: valuesOf(own, 'documents', 'number'),
@@ -51,7 +53,7 @@ export async function moveToDeleted({ db, now, newId }: Transaction, table: Dele
 }
 
 /** The record, after everything that it refers to: any of that may be gone by the time it returns. */
-export async function readContents(db: Database, table: Deletable, id: string): Promise<Rows[]> {
+export async function readContents(db: Database, table: KeptTable, id: string): Promise<Rows[]> {
   const own = await readWhole(db, table, id);
   const { project_id: projectId, parent_id: parentId } = found(own[table]?.[0]);
   const family = [own];

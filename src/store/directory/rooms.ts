@@ -15,18 +15,18 @@ export async function listRooms(db: Database, projectId: string): Promise<Room[]
   return rows.map(({ draft, createdAt: _createdAt, ...room }) => ({ ...room, ...draft }));
 }
 
-const NO_SIZES = { length: 0, width: 0, height: 0, openings: [] };
+const NO_SIZES = { length: 0, width: 0, height: 0, openings: [], pitch: null };
 
-/** Lines hold copies of a room's sizes, so changing or deleting it changes no estimate. */
+/** Lines hold copies of a room's sizes, so saving or deleting it changes no estimate by itself. */
 export async function saveRoom(
   tx: Transaction,
   projectId: string,
   typed: DraftRoom,
   id = tx.newId(),
 ) {
-  const { name, system, length, width, height, openings } = typed;
+  const { name, system, length, width, height, openings, pitch } = typed;
   const complete = completeRoom(typed);
-  const draft = complete ? null : { name, system, length, width, height, openings };
+  const draft = complete ? null : { name, system, length, width, height, openings, pitch };
   const fields = { ...(complete ?? { name, system, ...NO_SIZES }), draft };
   await tx.db
     .insert(rooms)

@@ -34,6 +34,7 @@ const JOB_FIELDS: { [Name in JobTable]: FieldTable<Row<Name>> | 'private' } = {
     width: 'internal',
     height: 'internal',
     openings: 'internal',
+    pitch: 'internal',
     draft: 'internal',
     createdAt: 'internal',
   },

@@ -6,11 +6,17 @@ import type { PriceBreak } from '@/domain/catalogue/pricelist';
 import type { TaxPart } from '@/domain/documents/document';
 import type { BillMark, Choice, MaterialPrice, PriceOrigin } from '@/domain/documents/line';
 import type { DraftRoom } from '@/domain/measuring/draft-room';
-import type { DraftRow, Entry } from '@/domain/measuring/draft-row';
+import type { DraftPitch, DraftRow, Entry } from '@/domain/measuring/draft-row';
 import { LENGTH_SYSTEMS } from '@/domain/measuring/length';
 import { type Pitch, PITCH_RULES } from '@/domain/measuring/pitch';
 import type { Opening } from '@/domain/measuring/room';
-import type { MeasureRow } from '@/domain/measuring/row';
+import {
+  type MeasureRow,
+  ROOM_PARTS,
+  type RoomSource,
+  ROW_NAMES,
+  TYPED_FIELDS,
+} from '@/domain/measuring/row';
 import { addDays } from '@/domain/numbers/calendar-date';
 import { NUMBER_RULES } from '@/domain/numbers/number-rules';
 import type { OrderChoices, Swap } from '@/domain/ordering/choices';
@@ -21,7 +27,7 @@ import { ALL_MATERIAL } from '@/domain/pricing/material-share';
 
 import type { Job, JobTable } from './job';
 import { decimals, depth, instant, option, printable, signature } from './printable-shape';
-import { flag, listOf, oneOf, orNull, type Shape, shapeOf, text, upTo } from './shapes';
+import { flag, listOf, oneOf, optional, orNull, type Shape, shapeOf, text, upTo } from './shapes';
 
 type AnyRow = Job[JobTable][number];
 type KeyOfAny<Row> = Row extends unknown ? keyof Row : never;
@@ -54,6 +60,20 @@ const entry = mixed<NonNullable<Entry>>()
     (value) =>
       value === null || typeof value === 'string' || length.isValidSync(value, { strict: true }),
   );
+
+const pitchKind = oneOf('degrees', 'rise');
+const pitch = shapeOf<Pitch>({ kind: pitchKind, value: upTo(PITCH_RULES.degrees.max) });
+const draftPitch = orNull(shapeOf<DraftPitch>({ kind: pitchKind, value: entry }));
+const roomSource = optional(
+  shapeOf<RoomSource>({
+    roomId: text,
+    part: oneOf(...ROOM_PARTS),
+    gave: listOf(oneOf(...ROW_NAMES)),
+    index: length,
+    typed: listOf(oneOf(...TYPED_FIELDS)),
+  }),
+);
+const typedScale = optional(entry.nonNullable());
 
 const materialFields = { itemId: text, code: text, description: text, unit: text };
 const material = shapeOf<Material>(materialFields);
@@ -127,9 +147,10 @@ export const FIELD_SHAPES: FieldShapes = {
       count: upTo(NUMBER_RULES.billQuantity.max),
       dimensions: listOf(length, 3),
       upright: flag,
-      pitch: orNull(
-        shapeOf<Pitch>({ kind: oneOf('degrees', 'rise'), value: upTo(PITCH_RULES.degrees.max) }),
-      ),
+      pitch: orNull(pitch),
+      factor: optional(divisor),
+      waste: optional(percent),
+      from: roomSource,
     }),
   ),
   draftRows: listOf(
@@ -139,9 +160,10 @@ export const FIELD_SHAPES: FieldShapes = {
       upright: flag,
       count: entry,
       dimensions: listOf(entry, 3),
-      pitch: orNull(
-        shapeOf<NonNullable<DraftRow['pitch']>>({ kind: oneOf('degrees', 'rise'), value: entry }),
-      ),
+      pitch: draftPitch,
+      factor: typedScale,
+      waste: typedScale,
+      from: roomSource,
     }),
   ),
   draft: shapeOf<DraftRoom>({
@@ -150,6 +172,7 @@ export const FIELD_SHAPES: FieldShapes = {
     length: entry,
     width: entry,
     height: entry,
+    pitch: optional(draftPitch),
     openings: listOf(
       shapeOf<DraftRoom['openings'][number]>({
         kind: oneOf('door', 'window'),
@@ -167,6 +190,7 @@ export const FIELD_SHAPES: FieldShapes = {
       height: length,
     }),
   ),
+  pitch,
   ingredients,
   breaks: listOf(shapeOf<PriceBreak>({ from: quantity, price })),
   materialPrices: listOf(shapeOf<MaterialPrice>({ itemId: text, price: orNull(price) })),

@@ -6,11 +6,13 @@ import { BLANK_PROJECT } from '@/domain/directory/project';
 import { sampleItems, type SampleTexts } from '@/domain/samples/items';
 import { type SampleItems, sampleLines, sampleRoom } from '@/domain/samples/job';
 import { sampleRecipes } from '@/domain/samples/recipes';
+import { sampleTemplates } from '@/domain/samples/templates';
 
 import type { Database, Transaction } from '../db/store';
 import { createClient } from '../directory/clients';
 import { createProject } from '../directory/projects';
 import { saveRoom } from '../directory/rooms';
+import { getSettings } from '../directory/settings';
 import { createDocument } from '../documents/create';
 import { isNumberTaken } from '../documents/numbers';
 import { saveRecipe } from '../ordering/recipes';
@@ -18,11 +20,16 @@ import { costPickedLines } from '../ordering/sources';
 import { createPricelist } from '../pricelists/lists';
 import { writeItems } from '../pricelists/write-items';
 import { clients, projects } from '../schema';
+import { saveTemplate } from '../templates/templates';
 
 export async function addSamples(tx: Transaction, texts: SampleTexts) {
   const items = await addLists(tx, texts);
   for (const recipe of sampleRecipes(items)) await saveRecipe(tx, recipe);
   await addJob(tx, items, texts);
+  const { currency } = await getSettings(tx.db);
+  for (const { name, contents } of sampleTemplates(items, texts, currency)) {
+    await saveTemplate(tx, contents, { name, isSample: true });
+  }
 }
 
 /** Sample items count as imported, which tells them from those that the user adds to the lists. */
@@ -61,7 +68,7 @@ async function addJob(tx: Transaction, items: SampleItems, texts: SampleTexts) {
   await createDocument(
     asSample,
     { projectId: id, kind: 'estimate', title: name, number: await freeNumber(db, number, id) },
-    await costPickedLines(db, sampleLines(items, texts, tx.newId)),
+    await costPickedLines(db, sampleLines(items, texts, id, tx.newId)),
   );
 }
 

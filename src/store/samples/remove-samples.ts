@@ -6,13 +6,24 @@ import { moveToDeleted } from '../deleted/deletions';
 import { deleteUnusedRecipes } from '../ordering/deleted-items';
 import { deletePricelist } from '../pricelists/lists';
 import { writeItems } from '../pricelists/write-items';
-import { clients, documents, items, pricelists, projects, rooms, sentCopies } from '../schema';
+import {
+  clients,
+  documents,
+  items,
+  pricelists,
+  projects,
+  rooms,
+  sentCopies,
+  templates,
+} from '../schema';
 
 /** Takes what is still a sample. The rest is the user's from then on, and its names are returned. */
 export async function removeSamples(tx: Transaction): Promise<string[]> {
   const { db } = tx;
   const listIds = await removeLists(tx);
   await removeEstimate(tx);
+  // One that was renamed or replaced is no longer marked as a sample.
+  await db.delete(templates).where(eq(templates.isSample, true));
   for (const statement of REMOVE_IF_EMPTY) await db.run(statement);
   await deleteUnusedRecipes(tx);
 

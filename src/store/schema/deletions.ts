@@ -10,9 +10,9 @@ export type Rows = Record<string, Record<string, string | number | null>[]>;
 /** "Recently deleted". What is here has left its own tables, so no other query can meet it. */
 export const deletions = sqliteTable('deletions', {
   id: id(),
-  /** The id of the project or the document. */
+  /** The id of the project, the document or the template. */
   recordId: text().notNull(),
-  kind: text({ enum: ['project', ...DOCUMENT_KINDS] }).notNull(),
+  kind: text({ enum: ['project', 'template', ...DOCUMENT_KINDS] }).notNull(),
   name: text().notNull(),
   clientName: text().notNull(),
   /** The numbers of its documents, which no other document may take meanwhile. */

@@ -1,4 +1,4 @@
-import { isNotNull } from 'drizzle-orm';
+import { isNotNull, sql } from 'drizzle-orm';
 import {
   type AnySQLiteColumn,
   index,
@@ -124,6 +124,9 @@ export const lines = sqliteTable(
   },
   (table) => [
     index('lines_by_document').on(table.documentId, table.position),
+    index('headings_by_document')
+      .on(table.documentId)
+      .where(sql`${table.kind} = 'section'`),
     index('lines_by_unit').on(table.unit),
     index('lines_by_item').on(table.sourceItemId).where(isNotNull(table.sourceItemId)),
   ],

@@ -7,3 +7,4 @@ export * from './pricelists';
 export * from './projects';
 export * from './rooms';
 export * from './settings';
+export * from './templates';

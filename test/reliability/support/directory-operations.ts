@@ -18,6 +18,8 @@ import { storedItems } from '@/store/pricelists/read';
 import { addSamples } from '@/store/samples/add-samples';
 import { removeSamples } from '@/store/samples/remove-samples';
 import { items } from '@/store/schema';
+import { readForSaving } from '@/store/templates/origins';
+import { deleteTemplate, saveTemplate } from '@/store/templates/templates';
 
 import { anyId } from './model';
 import * as any from './records';
@@ -85,6 +87,18 @@ export const DIRECTORY_OPERATIONS = {
     const id = anyId(r, model.projects);
     return id && { run: [saveRoom, id, any.anyRoom(r)] };
   },
+  async 'save a template'({ r, model, store }) {
+    const fromId = anyId(r, model.documents, ({ kind }) => kind === 'estimate');
+    const saving = fromId && (await store.read(readForSaving, { fromId }, measure.parts));
+    return (
+      saving && { run: [saveTemplate, saving.withNotes, { name: r.text() }], sparesLines: true }
+    );
+  },
+  'delete a template': ({ r, tables }) =>
+    tables.templates.length > 0 && {
+      run: [deleteTemplate, r.pick(tables.templates).id],
+      sparesLines: true,
+    },
   'change the settings': ({ r }) => ({
     run: [changeSettings, any.anySettings(r), r.flag()],
     sparesAllButDrafts: true,

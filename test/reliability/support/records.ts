@@ -20,6 +20,7 @@ export const anyRoom = (r) => ({
   width: r.quantity(),
   height: r.quantity(),
   openings: [{ kind: 'door', count: 1_000, width: 800, height: 2_050 }],
+  pitch: r.pick([null, { kind: 'rise', value: 6_000 }]),
 });
 
 export const SOURCE = { sourceFileName: 'rates.xlsx', importChoices: '{"kind":"service"}' };
@@ -73,6 +74,8 @@ export const anyLine = (r, id, kind = 'work', fields = {}) =>
     ...fields,
   });
 
+const FLOOR = { part: 'floor', gave: ['floor'], index: 0, typed: ['size1'] };
+
 const anyMeasurement = (r) => ({
   label: r.text(),
   deduct: false,
@@ -80,6 +83,7 @@ const anyMeasurement = (r) => ({
   dimensions: [r.quantity(), r.quantity()],
   upright: r.flag(),
   pitch: r.pick([null, { kind: 'degrees', value: 30_000 }]),
+  ...r.pick([{}, { factor: 2_000, waste: 10_000, from: { ...FLOOR, roomId: r.text() } }]),
 });
 
 const TAX_PARTS = [

@@ -6,6 +6,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FolderInput from 'lucide-react-native/icons/folder-input';
+import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Send from 'lucide-react-native/icons/send';
@@ -69,6 +70,11 @@ export function useEditorMenu({ open, state }: DocumentProps, allowLeaving: () =
     navigation.push('CopyToProject', { id });
   }
 
+  async function saveAsTemplate() {
+    await open.settle();
+    navigation.push('SaveTemplate', { id });
+  }
+
   async function remove() {
     if (!(await askToDelete('documents', id, title))) return;
     await store.write(deleteDocument, id);
@@ -98,6 +104,12 @@ export function useEditorMenu({ open, state }: DocumentProps, allowLeaving: () =
         onPress: () => navigation.push('History', { id }),
       },
       { label: t('projects.copyTo'), icon: FolderInput, onPress: copyToProject },
+      isForClient(header) &&
+        lines.length > 0 && {
+          label: t('templates.save'),
+          icon: LayoutTemplate,
+          onPress: saveAsTemplate,
+        },
     ];
     await dialogs.menu(title, [
       ...moves.slice(0, 2),

@@ -73,7 +73,14 @@ export const PickerScreen = withEditableDocument<Params>(function Picker(props) 
         </Pair>
       }
     >
-      <PickableItems picking={picking} selectedIds={picked} onPressItem={toggle} />
+      <PickableItems
+        picking={picking}
+        selectedIds={picked}
+        onPressItem={toggle}
+        onPressOrigin={(origin) =>
+          addPickedThen(() => navigation.replace('AddTemplate', picking.paramsFor(origin)))
+        }
+      />
     </Screen>
   );
 });

@@ -3,7 +3,8 @@ import { useFromDocument } from '@/data/document/use-document-state';
 import { useStore } from '@/data/reads';
 import type { Item } from '@/domain/catalogue/pricelist';
 import { addLines } from '@/domain/documents/edits';
-import type { DocumentKind } from '@/domain/documents/kinds';
+import { type DocumentKind, isForClient } from '@/domain/documents/kinds';
+import type { Origin } from '@/domain/templates/template';
 import { costPickedLines } from '@/store/ordering/sources';
 
 import { useSupplyPicking } from './use-supply-picking';
@@ -18,6 +19,12 @@ export function usePicking(open: OpenDocument, kind: DocumentKind, sectionId?: s
 
   return {
     ...supplies,
+    takesTemplates: isForClient({ kind }),
+    paramsFor: (origin: Origin) => ({
+      id: open.getState().document.header.id,
+      ...origin,
+      ...(sectionId && { sectionId }),
+    }),
     /**
      * Stops where the markup has to be asked for first. `onAdded` runs in the same turn as the edit,
      * so a screen that it closes is not drawn again.

@@ -14,7 +14,8 @@ export function useSupplyPicking(documentKind: DocumentKind, sellsAtList: boolea
   const terms = { ...useSettings(), sellsAtList };
   const navigation = useNavigator();
   // Until they are read the usual kind is assumed, so that its items are read at the same time.
-  const lists = useRead(listPricelists) ?? [];
+  const read = useRead(listPricelists);
+  const lists = read ?? [];
   const [chosenKind, chooseKind] = useState<PricelistKind>();
 
   const { pricelistKind: own, picksFrom, lineKind } = KINDS[documentKind];
@@ -28,6 +29,7 @@ export function useSupplyPicking(documentKind: DocumentKind, sellsAtList: boolea
 
   return {
     kinds,
+    hasNoItems: read !== undefined && kinds.length === 0,
     kind: chosenKind ?? kinds[0] ?? own,
     chooseKind,
     lineOf,

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { object } from 'yup';
 
+import { useNavigator } from '@/data/navigation';
 import { useStore } from '@/data/reads';
 import { defaultProjectName } from '@/domain/directory/project';
 import { useNamesakeQuestion } from '@/parts/directory/use-namesake-question';
@@ -11,6 +12,7 @@ import type { ClientSummary } from '@/store/directory/clients';
 import { type EstimateStart, startEstimate } from '@/store/directory/start-estimate';
 import { Button } from '@/ui/controls/button';
 import { fieldRules } from '@/ui/forms/field-rules';
+import { ButtonField } from '@/ui/forms/fields/button-field';
 import { FormText } from '@/ui/forms/form-fields';
 import { KEYBOARDS } from '@/ui/forms/keyboards';
 import { useScreenForm } from '@/ui/forms/use-screen-form';
@@ -19,6 +21,7 @@ import { useLocale } from '@/ui/theme/locale';
 
 import { ChosenClient } from './chosen-client';
 import { ClientSuggestions } from './client-suggestions';
+import { StartFromChooser, type StartingPoint } from './start-from-chooser';
 
 const BLANK: EstimateStart = {
   clientId: null,
@@ -34,9 +37,12 @@ const BLANK: EstimateStart = {
 export function NewEstimateScreen(): ReactNode {
   const { t } = useLocale();
   const store = useStore();
+  const navigation = useNavigator();
   const openNewDocument = useOpenNewDocument();
   const askAboutNamesakes = useNamesakeQuestion();
   const [client, setClient] = useState<ClientSummary | null>(null);
+  const [from, setFrom] = useState<StartingPoint | null>(null);
+  const [isChoosing, setIsChoosing] = useState(false);
   // A known client needs no phone or email, but what was typed stays in sight and is saved.
   const [hasTypedContact, setHasTypedContact] = useState(false);
   const { text, requiredText, email } = fieldRules(t);
@@ -50,7 +56,11 @@ export function NewEstimateScreen(): ReactNode {
       siteAddress: text,
     }),
     save: (start) => store.write(startEstimate, start),
-    onSaved: (id) => openNewDocument(id, 'estimate', 'replace'),
+    onSaved(id) {
+      if (!from) return openNewDocument(id, 'estimate', 'replace');
+      navigation.replace('Editor', { id });
+      return navigation.push('AddTemplate', { id, ...from.origin });
+    },
   });
   const [clientName, siteAddress, projectId] = useWatch({
     control,
@@ -74,6 +84,14 @@ export function NewEstimateScreen(): ReactNode {
     await submit();
   }
 
+  if (isChoosing) {
+    const startFrom = (chosen: StartingPoint | null) => {
+      setFrom(chosen);
+      setIsChoosing(false);
+    };
+    return <StartFromChooser onChoose={startFrom} onExit={() => startFrom(from)} />;
+  }
+
   return (
     <Screen
       title={t('home.newEstimate')}
@@ -83,6 +101,11 @@ export function NewEstimateScreen(): ReactNode {
         <Button variant="primary" icon={ArrowRight} label={t('home.start')} onPress={start} />
       }
     >
+      <ButtonField
+        label={t('templates.startFrom')}
+        text={from?.name ?? t('templates.blank')}
+        onPress={() => setIsChoosing(true)}
+      />
       {client ? (
         <ChosenClient client={client} control={control} onClear={() => choose(null)} />
       ) : (

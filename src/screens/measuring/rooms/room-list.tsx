@@ -5,9 +5,8 @@ import type { ReactElement } from 'react';
 import { useNavigator } from '@/data/navigation';
 import { useRead } from '@/data/reads';
 import { completeRoom, type Room } from '@/domain/measuring/draft-room';
-import { type LengthSystem, lengthText } from '@/domain/measuring/length';
-import type { RoomFields } from '@/domain/measuring/room';
-import type { Formats } from '@/i18n/formats';
+import type { LengthSystem } from '@/domain/measuring/length';
+import { describeSize } from '@/parts/rooms/room-words';
 import { getProject } from '@/store/directory/projects';
 import { listRooms } from '@/store/directory/rooms';
 import { Button } from '@/ui/controls/button';
@@ -42,15 +41,6 @@ export function RoomRow({ room }: { room: Room }) {
       onPress={() => navigation.push('RoomForm', { projectId: room.projectId, id: room.id })}
     />
   );
-}
-
-/** "3.20 × 2.40 × 2.50 m". */
-export function describeSize(
-  { length, width, height, system }: RoomFields,
-  format: Formats,
-): string {
-  const sizes = [length, width, height].map((size) => lengthText(size, system, format.number));
-  return sizes.join(' × ') + (system === 'metric' ? ' m' : '');
 }
 
 interface Props extends TopBarProps {

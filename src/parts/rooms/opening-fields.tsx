@@ -1,10 +1,14 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 
-import { type DraftRoom, isAllOpenings, openingLimits } from '@/domain/measuring/draft-room';
+import {
+  blankOpening,
+  type DraftRoom,
+  isAllOpenings,
+  openingLimits,
+} from '@/domain/measuring/draft-room';
 import type { Entry } from '@/domain/measuring/draft-row';
 import { lengthText } from '@/domain/measuring/length';
-import { ONE_UNIT } from '@/domain/numbers/decimal';
 import { NUMBER_RULES } from '@/domain/numbers/number-rules';
 import { Button, IconButton } from '@/ui/controls/button';
 import { FieldError } from '@/ui/forms/fields/field-frame';
@@ -14,6 +18,7 @@ import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';
 
 import { lengthInput } from './length-input';
+import type { ChainedField } from './use-field-chain';
 
 const SIZES = ['width', 'height'] as const;
 
@@ -21,10 +26,11 @@ interface Props {
   room: DraftRoom;
   onChange: (openings: DraftRoom['openings']) => void;
   /** The error for an entry that is still empty, once that is one. */
-  missing: (entry: Entry) => string | undefined;
+  missing: (opening: DraftRoom['openings'][number], entry: Entry) => string | undefined;
+  chained: ChainedField;
 }
 
-export function OpeningFields({ room, onChange, missing }: Props) {
+export function OpeningFields({ room, onChange, missing, chained }: Props) {
   const locale = useLocale();
   const { t, format } = locale;
   const { openings, system } = room;
@@ -39,7 +45,7 @@ export function OpeningFields({ room, onChange, missing }: Props) {
           optional: true,
           label: t(`measure.${key}`),
           entry: opening[key],
-          error: missing(opening[key]),
+          error: missing(opening, opening[key]),
           onChange: (entry: Entry) =>
             onChange(openings.map((each) => (each === opening ? { ...each, [key]: entry } : each))),
         });
@@ -62,7 +68,12 @@ export function OpeningFields({ room, onChange, missing }: Props) {
             <Pair>
               <NumberField {...field('count')} rule={NUMBER_RULES.quantity} />
               {SIZES.map((size) => (
-                <NumberField key={size} {...field(size)} {...lengthInput(system, locale)} />
+                <NumberField
+                  key={size}
+                  {...field(size)}
+                  {...lengthInput(system, locale)}
+                  {...chained(`${index}/${size}`)}
+                />
               ))}
             </Pair>
             {tooLarge && (
@@ -83,9 +94,7 @@ export function OpeningFields({ room, onChange, missing }: Props) {
             key={kind}
             icon={Plus}
             label={t(`measure.add.${kind}`)}
-            onPress={() =>
-              onChange([...openings, { kind, count: ONE_UNIT, width: null, height: null }])
-            }
+            onPress={() => onChange([...openings, blankOpening(kind)])}
           />
         ))}
       </Pair>
