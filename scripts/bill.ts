@@ -2,11 +2,15 @@ import { readFileSync, statSync, writeFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import type { Bid, BidEntry, Bill, BillPosition } from '@/domain/bills/bill';
+import { bidOf } from '@/domain/bills/bid';
+import type { Bill, BillPosition } from '@/domain/bills/bill';
+import { linesOfBill } from '@/domain/bills/lines';
 import { BillRefusal } from '@/domain/bills/refusal';
+import type { Line } from '@/domain/documents/line';
 import { calendarDateOf } from '@/domain/numbers/calendar-date';
+import { decimalsOf } from '@/domain/numbers/currency';
 import { DECIMALS, decimalText, parseDecimal, type Price } from '@/domain/numbers/decimal';
-import { amountOf, sumOf } from '@/domain/numbers/money';
+import { priceDocument } from '@/domain/pricing/pricing';
 import { returnBill } from '@/export/bill';
 import { createLocale } from '@/i18n/locale';
 import { checkBillSize, readBill } from '@/import/bill';
@@ -18,7 +22,18 @@ const USAGE = `Usage: npm run -s bill -- FILE [options]
   --prices PRICES.json   a list of unit prices, one for each position; null leaves one unpriced
   --out FILE             where to write the file that goes back to the client`;
 const PRICE = /^\d{1,11}(?:\.\d+)?$/;
+const NO_TERMS = {
+  discountRate: 0,
+  discountAmount: null,
+  chargesTax: false,
+  vatRate: 0,
+  taxParts: [],
+  taxesMaterialsOnly: false,
+  depositRate: 0,
+};
 
+const priceText = (price: number | bigint | null) =>
+  price === null ? null : decimalText(price, DECIMALS.price, DECIMALS.cents);
 const { t } = createLocale('en');
 
 async function main() {
@@ -29,13 +44,28 @@ async function main() {
   });
   const bill = await readBill(source);
   const positions = bill.entries.filter((entry) => entry.kind === 'position');
+  let ids = 0;
+  const lines = linesOfBill(bill, () => String(ids++));
+  const currency = bill.currency ?? 'EUR';
+  let returnedNet: string | null | undefined;
   if (prices !== undefined && out !== undefined) {
-    const bid = bidOf(bill, positions, readPrices(prices, positions.length));
-    const returned = await returnBill(source, bill, bid, createPace());
+    const priced = withPrices(lines, positions, readPrices(prices, positions.length));
+    const sender = {
+      bidder: { name: '', address: '' },
+      currency,
+      date: calendarDateOf(Date.now()),
+    };
+    const returned = await returnBill(source, bill, bidOf(bill, priced, sender), createPace());
     if (!returned) throw new Stop(`A bill in ${bill.format} cannot go back in its own format.`);
     onFile(out, (path) => writeFileSync(path, returned.bytes));
+    returnedNet = priceText(returned.net);
   }
-  console.log(toJson(report(bill, positions)));
+  console.log(
+    toJson({
+      ...(returnedNet !== undefined && { returnedNet }),
+      ...report(bill, positions, lines, decimalsOf(currency)),
+    }),
+  );
 }
 
 function readOptions(args: string[]) {
@@ -74,30 +104,20 @@ function readPrices(name: string, count: number): (Price | null)[] {
   });
 }
 
-function bidOf(bill: Bill, positions: BillPosition[], prices: (Price | null)[]): Bid {
-  const entries = new Map<string, BidEntry>();
-  positions.forEach(({ key, quantity }, at) =>
-    entries.set(key, { price: prices[at] ?? null, quantity, rate: null }),
+function withPrices(lines: Line[], positions: BillPosition[], prices: (Price | null)[]): Line[] {
+  const byKey = new Map(positions.map(({ key }, at) => [key, prices[at] ?? null]));
+  return lines.map((line) =>
+    line.kind === 'work' ? { ...line, unitPrice: byKey.get(line.bill?.key ?? '') ?? null } : line,
   );
-  return {
-    bidder: { name: '', address: '' },
-    currency: bill.currency ?? 'EUR',
-    date: calendarDateOf(Date.now()),
-    entries,
-  };
 }
 
-function report(bill: Bill, positions: BillPosition[]) {
-  const priceText = (price: number | bigint | null) =>
-    price === null ? null : decimalText(price, DECIMALS.price, DECIMALS.cents);
-  const amounts = positions
-    .filter(({ role }) => role === 'counted')
-    .map(({ quantity, price }) => amountOf(quantity ?? 0, price ?? 0, DECIMALS.cents));
+function report(bill: Bill, positions: BillPosition[], lines: Line[], decimals: number) {
+  const { net } = priceDocument(lines, { ...NO_TERMS, decimals });
   return {
     format: bill.format,
     title: bill.title,
     currency: bill.currency,
-    net: decimalText(sumOf(amounts), DECIMALS.cents, DECIMALS.cents),
+    net: decimalText(net, decimals, decimals),
     statedNet: priceText(bill.statedNet),
     positions: positions.map((position) => ({
       number: position.number,

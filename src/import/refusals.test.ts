@@ -85,12 +85,18 @@ test.each([
     () => zip({ mimetype: 'application/vnd.oasis.opendocument.text', 'content.xml': '<a/>' }),
   ],
   ['ZIP', () => zip({ 'prices.csv': 'a,b' })],
-  ['GAEB', () => textFile('<?xml version="1.0"?>\n<GAEB xmlns="x"></GAEB>')],
-  ['GAEB', () => textFile(`${'00        83'.padEnd(74)}000001\r\n`)],
   ['DATANORM', () => textFile('V;050;A;20260101;EUR;\nA;N;1;Rohr;;MTR;1;1;612;;;')],
   ['BC3', () => textFile('~V||FIEBDC-3/2016||\n~C|A|m|Tubo|1.5|')],
 ])('a file in %s is refused by name', async (format, build) => {
   await expect(preview(build())).rejects.toMatchObject({ code: 'otherFormat', format });
+});
+
+test.each([
+  '<?xml version="1.0"?>\n<GAEB xmlns="x"></GAEB>',
+  `${'00        83'.padEnd(74)}000001\r\n`,
+  '#begin[GAEB]\r\n',
+])('a GAEB file is refused as a bill: %j', async (text) => {
+  await expect(preview(textFile(text))).rejects.toMatchObject({ code: 'isBill' });
 });
 
 describe('a mutated file gives a result or a refusal', () => {

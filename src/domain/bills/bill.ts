@@ -2,6 +2,7 @@ import type { Unit } from '../catalogue/units';
 import type { MeasureRow } from '../measuring/row';
 import type { CalendarDate } from '../numbers/calendar-date';
 import type { Percent, Price, Quantity } from '../numbers/decimal';
+import type { TradeForm } from './trade-form';
 import type { RatePlace, SumRow } from './workbook-layout';
 
 export const BILL_FORMATS = ['xlsx', 'xls', 'ods', 'csv', 'gaeb-xml', 'gaeb-90', 'bc3'] as const;
@@ -53,6 +54,10 @@ export interface BillPercentage extends Entry {
   rate: Percent | null;
   /** The keys of the positions that it is a share of. */
   baseKeys: string[];
+  /** By key, where it is a share of only so much of a position. */
+  baseQuantities?: Record<string, Quantity>;
+  /** It is priced, but stays outside the total. */
+  isOptional?: boolean;
   statedAmount: bigint | null;
   /** Where a workbook has it. */
   cell?: RatePlace;
@@ -72,6 +77,8 @@ export interface Bill {
   entries: BillEntry[];
   /** The rows in which a workbook adds up its amounts. */
   sums?: SumRow[];
+  /** What the answer to a GAEB or BC3 file repeats of it. */
+  form?: TradeForm;
 }
 
 /** The builder's answer to one entry. */

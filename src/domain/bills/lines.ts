@@ -72,8 +72,9 @@ function fieldsFor(
 
   const bill = markOf(key, { number, openQuantity: entry.rate === null ? 'missing' : 'given' });
   const baseIds = entry.baseKeys.flatMap((baseKey) => ids.get(baseKey) ?? []);
+  const option = entry.isOptional ? 'open' : null;
   return {
-    fields: { ...texts, kind: 'percent', quantity: entry.rate ?? 0, baseIds, bill },
+    fields: { ...texts, kind: 'percent', quantity: entry.rate ?? 0, baseIds, option, bill },
     overflow,
   };
 }

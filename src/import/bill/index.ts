@@ -4,9 +4,10 @@ import { createPace, type Pace } from '@/pacing/pace';
 import { MEGABYTE, Refusal, type RefusalCode } from '@/spreadsheet/read/refusal';
 import { openWorkbook } from '@/spreadsheet/read/workbook';
 
-import { type TradeFormat, tradeFormatOf } from '../formats/file-kind';
+import { tradeFormatOf } from '../formats/file-kind';
 import type { BillChoices, SpreadsheetPreview } from './sheets/choices';
 import { readSpreadsheetBill } from './sheets/read-sheets';
+import { readTradeBill, refuseZippedCatalogue } from './trade';
 
 export * from './sheets/choices';
 
@@ -71,10 +72,6 @@ const positionsIn = ({ entries }: Bill) => entries.filter(({ kind }) => kind ===
 async function readByFormat(bytes: Uint8Array, pace: Pace, choices: BillChoices) {
   const format = tradeFormatOf(bytes);
   if (format) return { bill: await readTradeBill(format, bytes, pace), spreadsheet: null };
+  refuseZippedCatalogue(bytes);
   return readSpreadsheetBill(await openWorkbook(bytes, pace), choices, pace);
-}
-
-async function readTradeBill(format: TradeFormat, bytes: Uint8Array, pace: Pace): Promise<Bill> {
-  if (format === 'DATANORM') throw new BillRefusal('isCatalogue', format);
-  throw new BillRefusal('otherFormat', format);
 }

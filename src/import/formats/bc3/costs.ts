@@ -1,7 +1,7 @@
 import { add, type Fraction, fraction, multiply, roundTo } from '@/domain/numbers/fraction';
 import type { Pace } from '@/pacing/pace';
 
-import { type Bc3File, type Concept, numberOf } from './records';
+import { type Bc3File, type Concept, numberOf, quantityOf } from './records';
 
 const NOTHING = fraction(0);
 const DEEPEST = 12;
@@ -56,7 +56,8 @@ export class Costs {
       materials.set(cost.concept.code, { cost, quantity: tidy(add(before, quantity)) });
     }
 
-    for (const { code, quantity } of parts) {
+    for (const part of parts) {
+      const [{ code }, quantity] = [part, quantityOf(part)];
       if (!quantity) return null;
       let amount: Fraction;
       if (PERCENTAGE.test(code)) {

@@ -5,12 +5,17 @@ import { type Fraction, fraction, roundTo } from '@/domain/numbers/fraction';
 import { type Pace, stage } from '@/pacing/pace';
 import { LIMITS } from '@/spreadsheet/read/refusal';
 
-import type { Catalogue, SourceFile, Terms } from '../catalogue/catalogue';
+import {
+  type Catalogue,
+  CatalogueRefusal,
+  type SourceFile,
+  type Terms,
+} from '../catalogue/catalogue';
 import { KeyTable } from '../catalogue/key-table';
 import { converted, isTooDear } from '../catalogue/prices';
 import { detached } from '../catalogue/record-index';
 import { type Cost, Costs } from './costs';
-import { type Bc3File, type Concept, numberOf, openBc3 } from './records';
+import { type Bc3File, type Concept, openBc3 } from './records';
 
 /** The share of the work that is going through the file. The rest is walking its chapters. */
 const SCANNING = 0.85;
@@ -26,11 +31,11 @@ interface Place {
 /** A BC3 file as a price base: the concepts that stand directly in its chapters, each once. */
 export async function openPriceBase(source: SourceFile, pace: Pace): Promise<Catalogue> {
   const file = await openBc3(source, stage(pace, 0, SCANNING));
+  // A bill that has prices is as good a source of them as a price base.
+  if (file.isMeasured && !file.isPriced) throw new CatalogueRefusal('isBill');
   const { title, codes, places, names } = await findItems(file, stage(pace, SCANNING, 1));
   const [, , , , labels = ''] = file.property;
-  const [, decimalsAndCurrency = '', percentages = ''] = file.settings;
-  const percent = numberOf(percentages.split('\\')[0] ?? '', fraction(0)) ?? fraction(0);
-  const indirectCosts = Math.max(0, Number(roundTo(percent, DECIMALS.percent)));
+  const { currency, indirectCosts } = file;
   const regions = labels
     .split('\\')
     .slice(1)
@@ -41,7 +46,7 @@ export async function openPriceBase(source: SourceFile, pace: Pace): Promise<Cat
     format: 'BC3',
     kind: 'service',
     title,
-    currency: /\\\s*([A-Z]{3})\s*(?:\\|$)/.exec(decimalsAndCurrency)?.[1] ?? null,
+    currency,
     regions: regions.length > 1 ? regions : [],
     indirectCosts,
     isUpdate: false,

@@ -1,7 +1,8 @@
 // FIEBDC-3. A record begins with ~ and a letter, its fields lie between bars, and their parts between
 // backslashes. Price bases and bills of quantities are the same records.
-import { parseDecimal, powerOfTen } from '@/domain/numbers/decimal';
-import { type Fraction, fraction, multiply } from '@/domain/numbers/fraction';
+import { partValues } from '@/domain/bills/trade-form';
+import { DECIMALS, parseDecimal, type Percent, powerOfTen } from '@/domain/numbers/decimal';
+import { type Fraction, fraction, multiply, roundTo } from '@/domain/numbers/fraction';
 import type { Pace } from '@/pacing/pace';
 import { Refusal } from '@/spreadsheet/read/refusal';
 
@@ -23,8 +24,20 @@ export interface Concept {
   /** 1 is labour, 2 plant and 3 material. Many files say 0 of everything. */
   type: string;
   text: string;
-  /** What one unit is made of. Under a chapter, the quantity in the bill. Null if unreadable. */
-  parts: { code: string; quantity: Fraction | null }[];
+  /** What one unit is made of, or what stands in a chapter. */
+  parts: Part[];
+}
+
+interface Part {
+  code: string;
+  factor: string;
+  output: string;
+}
+
+/** Under a chapter, this is the quantity in the bill. Null if it is unreadable. */
+export function quantityOf(part: Part): Fraction | null {
+  const [factor, output] = [numberOf(part.factor, ONE), numberOf(part.output, ONE)];
+  return factor && output && multiply(factor, output);
 }
 
 /** Null for anything but a number with a decimal point. An empty field gives `blank`. */
@@ -38,14 +51,21 @@ export function numberOf(field: string, blank: Fraction): Fraction | null {
 }
 
 /** A concept can have several codes, and references may leave out a chapter's #. */
-function codeOf(field: string): string {
+export function codeOf(field: string): string {
   return (field.split('\\', 1)[0] ?? '').trim().replace(/##?$/, '');
 }
 
 export type Bc3File = Awaited<ReturnType<typeof openBc3>>;
 
-/** Notes where each concept's records are, since they may come in any order. */
-export async function openBc3(file: SourceFile, pace: Pace) {
+/**
+ * Notes where each concept's records are, since they may come in any order. `visit` sees every
+ * record, with its letter and the code of its concept.
+ */
+export async function openBc3(
+  file: SourceFile,
+  pace: Pace,
+  visit?: (kind: string, code: string, record: string) => void,
+) {
   const layout: TextLayout = { boundary: { byte: 0x7e, begins: true } };
   const blocks = new TextBlocks();
   const index = new RecordIndex(blocks);
@@ -53,17 +73,21 @@ export async function openBc3(file: SourceFile, pace: Pace) {
   const header = {
     root: null as string | null,
     property: [] as string[],
-    settings: [] as string[],
+    isPriced: false,
+    isMeasured: false,
   };
+  let settings: string[] = [];
   let conceptCount = 0;
 
   function note(record: string, block: number, at: number) {
     const kind = record[1]?.toUpperCase() ?? '';
     if (kind === 'V') header.property = record.split('|').map(detached);
-    if (kind === 'K') header.settings = record.split('|').map(detached);
-    if (kind === '' || !'CDYT'.includes(kind)) return;
-    const field = record.split('|', 2)[1] ?? '';
+    if (kind === 'K') settings = record.split('|').map(detached);
+    if (kind === 'M') header.isMeasured = true;
+    if (kind === 'C') header.isPriced ||= /[1-9]/.test(record.split('|', 5)[4] ?? '');
+    const field = kind !== '' && 'CDYT'.includes(kind) ? (record.split('|', 2)[1] ?? '') : '';
     const code = codeOf(field);
+    visit?.(kind, code, record);
     if (code === '') return;
     index.add(code, block, at, at + record.length);
     if (/#\s*(?:\\|$)/.test(field)) chapters.add(detached(code));
@@ -87,6 +111,7 @@ export async function openBc3(file: SourceFile, pace: Pace) {
   const splitsTexts = /3\/95/.test(header.property[2] ?? '');
   return {
     ...header,
+    ...settingsOf(settings),
     chapters,
     codes: index.keys,
     /** Undefined for a code that the file only refers to. */
@@ -95,6 +120,19 @@ export async function openBc3(file: SourceFile, pace: Pace) {
         conceptOf(codes[at]!, text, splitsTexts),
       );
     },
+  };
+}
+
+function settingsOf([, decimalsAndCurrency = '', percentages = '']: string[]) {
+  const percent = numberOf(percentages.split('\\')[0] ?? '', fraction(0)) ?? fraction(0);
+  const indirectCosts: Percent = Math.max(0, Number(roundTo(percent, DECIMALS.percent)));
+  // A minus before the decimals means "at most".
+  const [, decimals = '2'] =
+    /^-?([0-4])$/.exec(decimalsAndCurrency.split('\\')[6]?.trim() ?? '') ?? [];
+  return {
+    currency: /\\\s*([A-Z]{3})\s*(?:\\|$)/.exec(decimalsAndCurrency)?.[1] ?? null,
+    indirectCosts,
+    priceDecimals: Number(decimals),
   };
 }
 
@@ -128,7 +166,8 @@ function conceptOf(code: string, records: string, splitsTexts: boolean): Concept
       rest = (fields[2] ?? '').replace(/\r\n?/g, '\n');
       concept.text = rest.trim();
     } else if (kind === 'D' || kind === 'Y') {
-      concept.parts = (kind === 'Y' ? concept.parts : []).concat(partsOf(fields));
+      if (kind === 'D') concept.parts = [];
+      partsOf(fields).forEach((part) => concept.parts.push(part));
     }
   });
   // Programs of 1995 cut one text in two, in the middle of a word, to fill the summary and the text.
@@ -139,18 +178,12 @@ function conceptOf(code: string, records: string, splitsTexts: boolean): Concept
   return isDefined ? concept : undefined;
 }
 
-/** A part is a code, a factor and a yield. Since 2016 a second field may hold them, with a fourth value. */
-function partsOf([, , plain = '', extended = '']: string[]): Concept['parts'] {
-  const size = plain.trim() === '' ? 4 : 3;
-  const values = (size === 3 ? plain : extended).split('\\');
-  const parts: Concept['parts'] = [];
+function partsOf(fields: string[]): Part[] {
+  const { size, values } = partValues(fields);
+  const parts: Part[] = [];
   for (let at = 0; at < values.length; at += size) {
     const code = codeOf(values[at] ?? '');
-    const [factor, output] = [
-      numberOf(values[at + 1] ?? '', ONE),
-      numberOf(values[at + 2] ?? '', ONE),
-    ];
-    if (code) parts.push({ code, quantity: factor && output && multiply(factor, output) });
+    if (code) parts.push({ code, factor: values[at + 1] ?? '', output: values[at + 2] ?? '' });
   }
   return parts;
 }

@@ -18,6 +18,7 @@ export type CatalogueRefusalCode =
   | 'tooManyItems'
   | 'damaged'
   | 'oldVersion'
+  | 'isBill'
   | 'mixed'
   | 'severalFiles'
   | 'noItems'

@@ -1,0 +1,139 @@
+// The client's own records go back byte for byte, whatever their encoding, but for the figures. All
+// that explains the old prices stays out: breakdowns, resources, suppliers and indirect costs.
+import type { Bid, ReturnedFile } from '@/domain/bills/bill';
+import { type Bc3Form, partValues } from '@/domain/bills/trade-form';
+import { decimalsOf } from '@/domain/numbers/currency';
+import { DECIMALS, decimalText } from '@/domain/numbers/decimal';
+import { forEachInSteps, type Pace } from '@/pacing/pace';
+import { byteText } from '@/spreadsheet/read/text';
+
+import { type Bc3Prices, priceBc3 } from './bc3-totals';
+import { joinBytes } from './bytes';
+
+const TILDE = 0x7e;
+const BAR = 0x7c;
+const STEP = 8_192;
+const LINE_END = Uint8Array.of(13, 10);
+
+export async function writeBc3(
+  source: Uint8Array,
+  form: Bc3Form,
+  bid: Bid,
+  pace: Pace,
+): Promise<ReturnedFile> {
+  const figures = await priceBc3(form, bid, pace);
+  const used = new Set(figures.prices.keys());
+  form.codes.forEach(({ code }) => used.add(code));
+  // A later list of a chapter's parts replaces those before it.
+  const lastLists = new Map<string, number>();
+  await forEachInSteps(form.records, pace, ({ kind, code }, at) => {
+    if (kind === 'D' && form.chapters.has(code)) lastLists.set(code, at);
+  });
+
+  const [year, month, day] = bid.date.split('-');
+  const date = `${day}${month}${year?.slice(2)}`;
+  const written = new Map<string, number>();
+  const pieces: Uint8Array[] = [];
+  const header = { V: [] as string[], K: ['~K'] };
+  let start = source.indexOf(TILDE);
+  for (const [at, { kind, code, chapter }] of form.records.entries()) {
+    const next = source.indexOf(TILDE, start + 1);
+    const whole = source.subarray(start, next < 0 ? undefined : next);
+    // What follows a record's last bar is no part of it.
+    const record = whole.subarray(0, whole.lastIndexOf(BAR) + 1 || undefined);
+    start = next;
+    if (kind === 'V' || kind === 'K') header[kind] = fieldsOf(record);
+    else if (kind === 'C' && used.has(code)) {
+      const price = figures.prices.get(code) ?? null;
+      const text = price === null ? '' : decimalText(price, DECIMALS.price);
+      pieces.push(recordOf(changed(fieldsOf(record), { 4: text, 5: date })));
+    } else if ((kind === 'D' || kind === 'Y') && form.chapters.has(code)) {
+      if (at >= (lastLists.get(code) ?? 0))
+        pieces.push(recordOf(partsRecord(fieldsOf(record), code, form, figures, written)));
+    } else if (/^[TMN]$/.test(kind) && used.has(code) && (chapter === '' || used.has(chapter))) {
+      pieces.push(record, LINE_END);
+    }
+    if (at % 50 === 0) await pace(at / form.records.length);
+  }
+
+  // One price for each concept, so the header no longer names regions.
+  const property =
+    header.V.length > 0 ? [changed(header.V, { 4: header.V[4]?.split('\\')[0] ?? '' })] : [];
+  const head = [...property, settingsRecord(header.K, bid)].map(recordOf);
+  const bytes = await joinBytes([...head, ...pieces], (piece) => piece, pace);
+  return { extension: 'bc3', bytes, net: figures.net };
+}
+
+/** Each byte as one character, so that text in any encoding passes through unchanged. */
+function fieldsOf(record: Uint8Array): string[] {
+  const pieces: string[] = [];
+  for (let at = 0; at < record.length; at += STEP)
+    pieces.push(byteText(record.subarray(at, at + STEP)));
+  return pieces.join('').replace(/\|$/, '').split('|');
+}
+
+function recordOf(fields: string[]): Uint8Array {
+  const text = `${fields.join('|')}|\r\n`;
+  const bytes = new Uint8Array(text.length);
+  for (let at = 0; at < text.length; at++) bytes[at] = text.charCodeAt(at);
+  return bytes;
+}
+
+function changed(values: readonly string[], changes: Record<number, string>): string[] {
+  return Array.from(Object.assign([...values], changes), (value) => value ?? '');
+}
+
+/** A chapter's parts with the bid's percentages. `written` counts them, since a list may go on in further records. */
+function partsRecord(
+  fields: string[],
+  chapter: string,
+  form: Bc3Form,
+  { rates }: Bc3Prices,
+  written: Map<string, number>,
+): string[] {
+  const parts = form.chapters.get(chapter) ?? [];
+  const { size, values } = partValues(fields);
+  const kept: string[] = [];
+  let count = written.get(chapter) ?? 0;
+  for (let at = 0; at < values.length; at += size) {
+    const name = values[at]!;
+    const part = /^[\s\0\x1a]*#{0,2}\s*$/.test(name) ? undefined : parts[count++];
+    if (!part?.quantity) continue;
+    const rate = rates.get(`${chapter}\\${part.code}`);
+    const figures =
+      rate === undefined
+        ? `${values[at + 1] ?? ''}\\${values[at + 2] ?? ''}`
+        : `1\\${decimalText(rate, DECIMALS.percent + 2)}`;
+    kept.push(`${name}\\${figures}\\`);
+  }
+  written.set(chapter, count);
+  return [fields[0]!, fields[1]!, kept.join('')];
+}
+
+/**
+ * The bid's prices hold their indirect costs, and no reduction is taken off them. The decimals
+ * are set so that the client's program rounds no price, and rounds amounts as we do.
+ */
+function settingsRecord([kind = '', early = '', percentages = '', late = '']: string[], bid: Bid) {
+  let decimals: number = DECIMALS.cents;
+  bid.entries.forEach(({ price }) => {
+    while ((price ?? 0) % 10 ** (DECIMALS.price - decimals) !== 0) decimals++;
+  });
+  const [price, amount] = [String(decimals), String(decimalsOf(bid.currency))];
+  const list = (values: string[]) => `${values.join('\\')}\\`;
+  const fields = [
+    kind,
+    list(
+      changed(early.split('\\').slice(0, 9), { 5: price, 6: price, 7: amount, 8: bid.currency }),
+    ),
+    changed(percentages.split('\\'), { 0: '0', 3: '' }).join('\\'),
+  ];
+  // Since 2002 a third field says the same in more detail, and ends with the currency too.
+  const details = late.split('\\');
+  const last = details.findIndex((value) => /[A-Z]/i.test(value));
+  if (last > 6) {
+    const changes = { 1: amount, 6: price, [last - 1]: price, [last]: bid.currency };
+    fields.push(list(changed(details.slice(0, last + 1), changes)));
+  }
+  return fields;
+}
