@@ -37,21 +37,25 @@ export class Changes {
 /**
  * Has SQLite itself note each row that changes, so that none is missed: not one that a delete takes
  * with it, nor one of a table that is added later. The notes and their triggers are temporary, so
- * they are no part of the file or of a backup.
+ * they are no part of the file or of a backup. They are in memory, so they stop once they are too many.
  */
 export async function startNotingChanges(connection: Connection): Promise<void> {
   const tables = await connection.query(`
     SELECT name, coalesce((SELECT name FROM pragma_table_info(t.name) WHERE pk = 1), 'rowid')
     FROM sqlite_schema t WHERE type = 'table' AND name NOT LIKE 'sqlite%'`);
-  const triggers = tables.flatMap(([table, key]) =>
-    Object.entries({ INSERT: 'new', UPDATE: 'new', DELETE: 'old' }).map(
+  const triggers = tables.flatMap(([table, key]) => {
+    const notes = `FROM changed_rows WHERE table_name = '${table}'`;
+    return Object.entries({ INSERT: 'new', UPDATE: 'new', DELETE: 'old' }).map(
       ([event, row]) => `
         CREATE TEMP TRIGGER IF NOT EXISTS "${table} ${event}" AFTER ${event} ON main."${table}"
-        BEGIN INSERT INTO changed_rows VALUES ('${table}', ${row}."${key}"); END;`,
-    ),
-  );
+        WHEN NOT EXISTS (SELECT 1 ${notes} AND place = ${MOST_ROWS_NAMED})
+        BEGIN INSERT INTO changed_rows VALUES
+          ('${table}', coalesce((SELECT max(place) ${notes}) + 1, 0), ${row}."${key}"); END;`,
+    );
+  });
   await connection.exec(`
-    CREATE TEMP TABLE IF NOT EXISTS changed_rows (table_name, row_key);
+    CREATE TEMP TABLE IF NOT EXISTS changed_rows
+      (table_name, place, row_key, PRIMARY KEY (table_name, place)) WITHOUT ROWID;
     ${triggers.join('')}`);
 }
 
