@@ -17,3 +17,12 @@ export function fileName(title: string, extension: string): string {
     .replace(/[ .]+$/, '');
   return `${stem.replace(WINDOWS_DEVICE, '$1_') || '_'}.${extension}`;
 }
+
+/** "merchant-2027.xlsx" gives "Merchant 2027". */
+export function nameFromFile(fileName: string): string {
+  const words = fileName
+    .replace(/\.[a-z\d]+$/i, '')
+    .replace(/[-_\s]+/g, ' ')
+    .trim();
+  return words.charAt(0).toUpperCase() + words.slice(1);
+}

@@ -1,10 +1,8 @@
 import { useSettings } from '@/data/reads';
-import type { Action } from '@/ui/controls/use-action';
+import { ChoiceRow } from '@/parts/preview/choices';
 import { joinDetails } from '@/ui/lists/details';
-import { Row } from '@/ui/lists/row';
 import { useDialogs } from '@/ui/overlays/dialogs';
 import { useLocale } from '@/ui/theme/locale';
-import { Text } from '@/ui/theme/text';
 
 import { type Draft, someOf } from './draft';
 import { useChoosers } from './use-choosers';
@@ -93,19 +91,3 @@ export function ChoiceRows({ draft: { preview, choices, choose, openStep } }: { 
     </>
   );
 }
-
-export function ChoiceRow(props: { title: string; detail: string; onPress: Action }) {
-  const { t } = useLocale();
-  return (
-    <Row
-      {...props}
-      aside={
-        <Text variant="label" style={link}>
-          {t('pricelists.preview.change')}
-        </Text>
-      }
-    />
-  );
-}
-
-const link = { textDecorationLine: 'underline' } as const;

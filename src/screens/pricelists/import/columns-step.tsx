@@ -5,20 +5,17 @@ import {
   PRICE_ROLES,
   TEXT_ROLES,
 } from '@/import';
+import { ColumnRow, columnTitle, EncodingField, samplesOf } from '@/parts/preview/choices';
 import { Button } from '@/ui/controls/button';
 import { ButtonField } from '@/ui/forms/fields/button-field';
-import { Badge } from '@/ui/layout/badge';
 import { Stack } from '@/ui/layout/layout';
 import { Screen } from '@/ui/layout/screen';
-import { Row } from '@/ui/lists/row';
 import { useDialogs } from '@/ui/overlays/dialogs';
 import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';
 
-import { columnTitle, type StepProps, withRole } from './draft';
+import { type StepProps, withRole } from './draft';
 import { useChoosers } from './use-choosers';
-
-const SAMPLE_LENGTH = 28;
 
 const COMMON_ROLES = FIELD_ROLES.filter((role) => role !== 'packSize');
 const MORE_ROLES = { aboutPrice: PRICE_ROLES, aboutItem: ['packSize', ...TEXT_ROLES] } as const;
@@ -30,7 +27,7 @@ export function ColumnsStep({ draft, onDone }: StepProps) {
   const { preview, choices, ownUnits, choose } = draft;
   const { t, format } = useLocale();
   const dialogs = useDialogs();
-  const { chooseEncoding, chooseDefaultUnit } = useChoosers(choose);
+  const { chooseDefaultUnit } = useChoosers(choose);
   const roleName = (role: ColumnRole | null) =>
     role ? t(`import.role.${role}`) : t('pricelists.preview.notUsed');
 
@@ -68,19 +65,11 @@ export function ColumnsStep({ draft, onDone }: StepProps) {
         <Text variant="detail">{t('pricelists.preview.columnsHint')}</Text>
       </Stack>
       {preview.columns.map((column) => (
-        <Row
+        <ColumnRow
           key={column.index}
-          title={columnTitle(column)}
-          detail={samplesOf(column)}
-          aside={
-            <>
-              <Badge
-                label={roleName(column.role ?? column.joins)}
-                tone={(column.role ?? column.joins) ? 'info' : 'neutral'}
-              />
-              {column.guessed && <Badge label={t('pricelists.preview.guess')} tone="warning" />}
-            </>
-          }
+          column={column}
+          roleName={roleName(column.role ?? column.joins)}
+          isUsed={!!(column.role ?? column.joins)}
           onPress={() => chooseRole(column)}
         />
       ))}
@@ -100,20 +89,9 @@ export function ColumnsStep({ draft, onDone }: StepProps) {
           onPress={() => draft.openStep('rates')}
         />
         {preview.encoding !== null && (
-          <ButtonField
-            label={t('pricelists.preview.encoding')}
-            text={preview.encoding.toUpperCase()}
-            hint={t('pricelists.preview.encodingHint')}
-            onPress={() => chooseEncoding(choices.encoding)}
-          />
+          <EncodingField inUse={preview.encoding} chosen={choices.encoding} choose={choose} />
         )}
       </Stack>
     </Screen>
   );
-}
-
-function samplesOf({ samples }: PreviewColumn): string {
-  const shorten = (text: string) =>
-    text.length > SAMPLE_LENGTH ? `${text.slice(0, SAMPLE_LENGTH)}…` : text;
-  return samples.map(shorten).join(' · ');
 }

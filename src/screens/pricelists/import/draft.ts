@@ -33,10 +33,6 @@ export function someOf(names: readonly string[]): string {
   return names.slice(0, NAMED).join(', ') + (names.length > NAMED ? '…' : '');
 }
 
-export function columnTitle({ letter, header }: PreviewColumn): string {
-  return header ? `${letter} · ${header}` : letter;
-}
-
 export function withNoteDiscount({ choices }: Draft, { key }: NoteDiscount, isTakenOff: boolean) {
   const others = typeof choices.noteDiscounts === 'object' ? choices.noteDiscounts : {};
   return { noteDiscounts: { ...others, [key]: isTakenOff } };

@@ -5,8 +5,10 @@ import { useNavigator } from '@/data/navigation';
 import { useSettings, useStore } from '@/data/reads';
 import type { PricelistKind } from '@/domain/catalogue/pricelist';
 import type { Unit } from '@/domain/catalogue/units';
+import { nameFromFile } from '@/domain/documents/file-name';
 import { type ImportChoices, type ImportPreview, recall, remember } from '@/import';
 import { KindSegments } from '@/parts/catalogue/kind-segments';
+import { CancelAndConfirm, Working } from '@/parts/preview/working';
 import type { PickedFile } from '@/platform/pick-file';
 import { createPricelist, reimportPricelist } from '@/store/pricelists/lists';
 import type { ImportHistory } from '@/store/pricelists/read';
@@ -29,7 +31,6 @@ import { SheetsStep } from './sheets-step';
 import { UnitsStep } from './units-step';
 import { usePreview } from './use-preview';
 import { useSaveImport } from './use-save-import';
-import { CancelAndConfirm, Working } from './working';
 
 interface Props {
   file: PickedFile;
@@ -161,13 +162,4 @@ function rowGroups(preview: ImportPreview): RowGroup[] {
   return (['accepted', 'rejected', 'skipped'] as const)
     .map((name) => ({ name, entries: preview[name] }))
     .filter(({ name, entries }) => name !== 'skipped' || entries.length > 0);
-}
-
-/** "merchant-2027.xlsx" gives "Merchant 2027". */
-export function nameFromFile(fileName: string): string {
-  const words = fileName
-    .replace(/\.[a-z\d]+$/i, '')
-    .replace(/[-_\s]+/g, ' ')
-    .trim();
-  return words.charAt(0).toUpperCase() + words.slice(1);
 }

@@ -1,4 +1,3 @@
-import FileUp from 'lucide-react-native/icons/file-up';
 import { useCallback, useState } from 'react';
 
 import { useStore } from '@/data/reads';
@@ -12,15 +11,13 @@ import {
 } from '@/import/formats/catalogue';
 import { type ImportTarget, usePickedFiles } from '@/parts/catalogue/use-import-pricelist';
 import { HiddenCostsScreen, useAreCostsHidden } from '@/parts/common/hidden-costs';
+import { NoFile } from '@/parts/preview/without-preview';
 import { type PickedFile, pickFiles } from '@/platform/pick-file';
 import { StoreError } from '@/store/db/errors';
 import { knownUnits } from '@/store/pricelists/known-units';
 import { getImportHistory } from '@/store/pricelists/read';
 import { getTradeTarget } from '@/store/pricelists/trade-compare';
-import { Button } from '@/ui/controls/button';
-import { EmptyState } from '@/ui/layout/empty-state';
 import { LoadingScreen } from '@/ui/layout/loading-screen';
-import { Screen } from '@/ui/layout/screen';
 import { useLocale } from '@/ui/theme/locale';
 
 import { TradeFlow } from '../trade/trade-flow';
@@ -61,18 +58,11 @@ export function ImportScreen({ id, kind = 'service' }: ImportTarget) {
   if (sources) return <TradeFlow {...{ ownUnits, list, sources, chooseFile }} />;
   if (file) return <ImportFlow {...{ ownUnits, history, file, kind, chooseFile }} />;
   return (
-    <Screen
-      {...bar}
-      footer={
-        <Button variant="primary" label={t('pricelists.preview.chooseFile')} onPress={chooseFile} />
-      }
-    >
-      <EmptyState
-        icon={FileUp}
-        title={t('pricelists.import')}
-        hint={t('pricelists.preview.fileHint')}
-      />
-    </Screen>
+    <NoFile
+      {...{ bar, chooseFile }}
+      title={t('pricelists.import')}
+      hint={t('pricelists.preview.fileHint')}
+    />
   );
 }
 

@@ -5,10 +5,11 @@ import Scale from 'lucide-react-native/icons/scale';
 
 import type { ItemChange } from '@/domain/catalogue/pricelist';
 import type { NoteDiscount } from '@/import';
+import { columnTitle } from '@/parts/preview/choices';
 import { Banner } from '@/ui/layout/banner';
 import { useLocale } from '@/ui/theme/locale';
 
-import { columnTitle, type Draft, someOf, withNoteDiscount } from './draft';
+import { type Draft, someOf, withNoteDiscount } from './draft';
 import { useChoosers } from './use-choosers';
 
 /** What is missing from the file, or worth a look before confirming. */

@@ -1,13 +1,11 @@
 import { type PropsWithChildren, useState } from 'react';
-import { View } from 'react-native';
 
 import { type Change, CHANGES, type ReimportPlan } from '@/domain/catalogue/reimport';
-import { Touchable } from '@/ui/controls/touchable';
+import { Tabs } from '@/parts/preview/tabs';
 import { Stack } from '@/ui/layout/layout';
 import { List } from '@/ui/lists/list';
 import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';
-import { makeStyles, space } from '@/ui/theme/theme';
 
 import { type Entry, EntryRow } from './entry-row';
 
@@ -33,7 +31,6 @@ const sizeOf = ({ count, entries }: RowGroup) => count ?? entries.length;
 /** The preview of a spreadsheet or a catalogue: a tab for each kind of change and of row. */
 export function PreviewRows({ plan, counts, rows, usual, children }: Props) {
   const { t, format } = useLocale();
-  const styles = useStyles();
   const [chosen, setChosen] = useState<RowGroup['name']>();
   const changes = CHANGES.map((name): RowGroup => ({
     name,
@@ -53,25 +50,15 @@ export function PreviewRows({ plan, counts, rows, usual, children }: Props) {
         <>
           {children}
           {plan && changes.length === 0 && <Note text={t('pricelists.reimport.unchanged')} />}
-          <View role={shown && 'tablist'} style={styles.tabs}>
-            {groups.map((group) => (
-              <Touchable
-                key={group.name}
-                role="tab"
-                aria-selected={group === shown}
-                onPress={() => setChosen(group.name)}
-                style={[styles.tab, group === shown && styles.chosen]}
-              >
-                <Text
-                  variant="label"
-                  color={group === shown ? 'text' : 'muted'}
-                  style={styles.label}
-                >
-                  {`${t(`pricelists.groups.${group.name}`)} ${format.count(sizeOf(group))}`}
-                </Text>
-              </Touchable>
-            ))}
-          </View>
+          <Tabs
+            tabs={groups.map((group) => ({
+              name: group.name,
+              label: t(`pricelists.groups.${group.name}`),
+              count: sizeOf(group),
+            }))}
+            shown={shown?.name}
+            onChoose={setChosen}
+          />
         </>
       }
       ListFooterComponent={
@@ -89,17 +76,3 @@ function Note({ text }: { text: string }) {
     </Stack>
   );
 }
-
-const useStyles = makeStyles((colors) => ({
-  // They wrap onto more rows, so that no count is ever out of view.
-  tabs: { flexDirection: 'row', flexWrap: 'wrap' },
-  tab: {
-    flexGrow: 1,
-    maxWidth: '100%',
-    paddingHorizontal: space.sm,
-    borderBottomWidth: 3,
-    borderColor: colors.divider,
-  },
-  chosen: { borderColor: colors.selected },
-  label: { textAlign: 'center' },
-}));

@@ -2,11 +2,12 @@ import CircleHelp from 'lucide-react-native/icons/circle-question-mark';
 
 import { useSettings } from '@/data/reads';
 import type { Question } from '@/import';
+import { columnTitle } from '@/parts/preview/choices';
 import type { ButtonProps } from '@/ui/controls/button';
 import { Banner } from '@/ui/layout/banner';
 import { useLocale } from '@/ui/theme/locale';
 
-import { columnTitle, type Draft, withNoteDiscount, withRole } from './draft';
+import { type Draft, withNoteDiscount, withRole } from './draft';
 import { questionText } from './question-text';
 import { useChoosers } from './use-choosers';
 

@@ -1,6 +1,6 @@
 import { unitsToOffer } from '@/domain/catalogue/unit-spellings';
 import type { Unit } from '@/domain/catalogue/units';
-import { ENCODINGS, type ImportPreview } from '@/import';
+import { type ImportPreview } from '@/import';
 import { type Option, useDialogs } from '@/ui/overlays/dialogs';
 import { useLocale } from '@/ui/theme/locale';
 
@@ -30,19 +30,6 @@ export function useChoosers(choose: Choose) {
       if (sheet === undefined || sheet === chosen) return;
       // Columns are chosen anew for another sheet, but follow one that has only been renamed.
       choose({ sheet, moreSheets: undefined, ...(chosen !== undefined && { columns: undefined }) });
-    },
-
-    async chooseEncoding(chosen = '') {
-      const encoding = await dialogs.choose<string>({
-        title: t('pricelists.preview.encoding'),
-        message: t('pricelists.preview.encodingHint'),
-        options: [
-          { value: '', label: t('pricelists.preview.automatic') },
-          ...ENCODINGS.map((value) => ({ value, label: value.toUpperCase() })),
-        ],
-        chosen,
-      });
-      if (encoding !== undefined) choose({ encoding: encoding || undefined });
     },
 
     async chooseDefaultUnit(ownUnits: readonly Unit[], chosen = '') {

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 
 import { useTask } from '@/data/use-task';
 import type { StoredItem } from '@/domain/catalogue/pricelist';
@@ -6,6 +6,7 @@ import { planReimport } from '@/domain/catalogue/reimport';
 import type { Unit } from '@/domain/catalogue/units';
 import { checkFileSize, type ImportChoices, openWorkbook, previewImport } from '@/import';
 import { createPace } from '@/pacing/pace';
+import { useProgress } from '@/parts/preview/use-saving';
 import type { PickedFile } from '@/platform/pick-file';
 
 /** Reads the file under the choices, again when they change. Leaving the screen stops the work. */
@@ -49,11 +50,4 @@ export function usePreview(
     error: opened.error ?? read.error,
     progress,
   };
-}
-
-/** Moves in tenths, since drawing each step would slow the work that it reports. */
-export function useProgress() {
-  const [progress, setProgress] = useState(0);
-  const report = useCallback((done: number) => setProgress(Math.floor(done * 10) / 10), []);
-  return [progress, report] as const;
 }

@@ -1,16 +1,10 @@
-import { useEffect, useState } from 'react';
-
 import { useNavigator } from '@/data/navigation';
 import { useStore } from '@/data/reads';
-import { createPace, type Pace } from '@/pacing/pace';
+import { type Save, useSaving } from '@/parts/preview/use-saving';
 import { listAffectedEstimates } from '@/store/ordering/price-rises';
 import { useDialogs } from '@/ui/overlays/dialogs';
 import { showToast } from '@/ui/overlays/toast';
 import { useLocale } from '@/ui/theme/locale';
-
-import { useProgress } from './use-preview';
-
-type Save = (pace: Pace) => Promise<unknown>;
 
 /** The list that is updated, and how many of all its items would go. */
 interface Reimport {
@@ -20,33 +14,11 @@ interface Reimport {
   all: number;
 }
 
-/** Saves what the preview shows in one transaction, which Cancel or a failure takes back whole. */
+/** Saves a list from its preview, and leads on from there. */
 export function useSaveImport() {
   const { t, format } = useLocale();
   const [store, navigator, dialogs] = [useStore(), useNavigator(), useDialogs()];
-  const [running, setRunning] = useState<AbortController | null>(null);
-  const [progress, showProgress] = useProgress();
-  useEffect(() => () => running?.abort(), [running]);
-
-  /** Whether the write went through with the user still here to be led on. */
-  async function run(write: Save): Promise<boolean> {
-    const controller = new AbortController();
-    setRunning(controller);
-    showProgress(0);
-    try {
-      const pace = createPace({ signal: controller.signal, onProgress: showProgress });
-      await write((done) => {
-        // The end is always shown, since Cancel can do nothing from then on.
-        if (done === 1) showProgress(1);
-        return pace(done);
-      });
-      return navigator.isFocused();
-    } catch (error) {
-      setRunning(null);
-      if (controller.signal.aborted) return false;
-      throw error;
-    }
-  }
+  const { run, saving } = useSaving();
 
   async function saveNewList(count: number, write: Save) {
     if (!(await run(write))) return;
@@ -73,7 +45,7 @@ export function useSaveImport() {
   }
 
   return {
-    saving: running && { progress, cancel: () => running.abort() },
+    saving,
     saveNewList,
     saveReimport,
   };

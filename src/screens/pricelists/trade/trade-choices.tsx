@@ -8,10 +8,10 @@ import {
   needsRate,
   type ProductGroup,
 } from '@/import/formats/catalogue';
+import { ChoiceRow } from '@/parts/preview/choices';
 import { useDialogs } from '@/ui/overlays/dialogs';
 import { useLocale } from '@/ui/theme/locale';
 
-import { ChoiceRow } from '../import/choice-rows';
 import { someOf } from '../import/draft';
 
 /** A sound catalogue has a few dozen. */

@@ -6,6 +6,7 @@ import { useSettings, useStore } from '@/data/reads';
 import { useTask } from '@/data/use-task';
 import type { PricelistKind } from '@/domain/catalogue/pricelist';
 import type { Unit } from '@/domain/catalogue/units';
+import { nameFromFile } from '@/domain/documents/file-name';
 import {
   type CatalogueChoices,
   type GroupTables,
@@ -14,6 +15,8 @@ import {
 } from '@/import/formats/catalogue';
 import { createPace, type Pace } from '@/pacing/pace';
 import { KindSegments } from '@/parts/catalogue/kind-segments';
+import { useProgress } from '@/parts/preview/use-saving';
+import { CancelAndConfirm, Working } from '@/parts/preview/working';
 import { clearScratch, writeScratch } from '@/platform/scratch';
 import type { getTradeTarget, TradeOptions } from '@/store/pricelists/trade-compare';
 import { importCatalogue } from '@/store/pricelists/trade-import';
@@ -26,12 +29,9 @@ import type { TopBarProps } from '@/ui/layout/top-bar';
 import { useLocale } from '@/ui/theme/locale';
 
 import { someOf } from '../import/draft';
-import { nameFromFile } from '../import/import-flow';
 import { PreviewRows, type RowGroup } from '../import/preview-rows';
 import { Refused } from '../import/refused';
-import { useProgress } from '../import/use-preview';
 import { useSaveImport } from '../import/use-save-import';
-import { CancelAndConfirm, Working } from '../import/working';
 import { GroupsStep, RateStep } from './steps';
 import { TradeChoices } from './trade-choices';
 import { TradeNotices } from './trade-notices';

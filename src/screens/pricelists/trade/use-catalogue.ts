@@ -12,9 +12,8 @@ import {
   refuseIfEmpty,
 } from '@/import/formats/catalogue';
 import { createPace } from '@/pacing/pace';
+import { useProgress } from '@/parts/preview/use-saving';
 import { compareCatalogue, type TradeOptions } from '@/store/pricelists/trade-compare';
-
-import { useProgress } from '../import/use-preview';
 
 /** Counts the catalogue, and then compares it with the list that it updates, again when a choice changes. */
 export function useCatalogue(
