@@ -16,6 +16,7 @@ export const DOUBTS = [
   'staleAgreement',
   'missingQuantities',
   'missingPrices',
+  'unusualPrices',
   'expired',
 ] as const;
 export type Doubt = (typeof DOUBTS)[number];
@@ -26,6 +27,7 @@ export const WAIVABLE_DOUBTS: readonly Doubt[] = [
   'missedTax',
   'missingQuantities',
   'missingPrices',
+  'unusualPrices',
   'expired',
 ];
 
@@ -50,6 +52,8 @@ export function doubtsAbout(
   totals: Totals,
   settings: Settings,
   today: CalendarDate,
+  /** How many of a bill's prices are far from the user's usual ones, where that has been looked up. */
+  unusualPrices = 0,
 ): Doubt[] {
   const { header, lines } = document;
   if (isReadOnly(header)) return [];
@@ -61,6 +65,7 @@ export function doubtsAbout(
     staleAgreement: staleAgreedTotal(header, totals) !== null,
     missingQuantities: lines.some(lacksQuantity),
     missingPrices: lines.some((line) => isPriceMissing(line, header.kind)),
+    unusualPrices: unusualPrices > 0,
     expired: header.validUntil !== null && header.validUntil < today,
   };
   return DOUBTS.filter((doubt) => holds[doubt]);

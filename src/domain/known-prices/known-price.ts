@@ -1,6 +1,7 @@
 import { unitKey } from '../catalogue/unit-spellings';
 import type { Unit } from '../catalogue/units';
 import { fold } from '../directory/search-text';
+import type { WorkLine } from '../documents/line';
 import type { CalendarDate } from '../numbers/calendar-date';
 import type { Price } from '../numbers/decimal';
 
@@ -22,6 +23,7 @@ export interface PriceSource {
   name: string;
   /** The document's. An item's price is today's. */
   date: CalendarDate | null;
+  isSample?: boolean;
 }
 
 /** What the user sells a piece of work for: an item of their services, or a line that they priced. */
@@ -30,6 +32,8 @@ export interface KnownPrice extends Wording {
   id: string;
   price: Price;
   source: PriceSource;
+  /** Empty unless it is all that tells an item from another of its list. */
+  category: string;
   /** Its `textKey`. */
   text: string;
 }
@@ -43,16 +47,42 @@ export function plainText(text: string): string {
   return fold(text).replace(DECIMAL_COMMA, '$1.').replace(PUNCTUATION, ' ').trim();
 }
 
-export function textKey({ parentText, description }: Wording): string {
+type Text = Pick<Wording, 'parentText' | 'description'>;
+
+export function textKey({ parentText, description }: Text): string {
   return plainText(`${parentText} ${description}`);
 }
 
 /** On one line, as a list of suggestions shows it and a new line takes it. */
-export function wholeText({ parentText, description }: Wording): string {
+export function wholeText({ parentText, description }: Text): string {
   return parentText ? `${parentText.replace(/[\s:]+$/, '')}: ${description}` : description;
 }
 
 /** Equal for the same text in the same unit. */
 export function workKey({ text, unit }: Pick<KnownPrice, 'text' | 'unit'>): string {
   return `${unitKey(unit)}\n${text}`;
+}
+
+/** Only on a bill is the note a long text. Elsewhere it is a remark to one client. */
+export function wordingOf(
+  line: Pick<WorkLine, 'code' | 'description' | 'unit' | 'note' | 'bill'>,
+): Wording {
+  const { code, description, unit, note, bill } = line;
+  return {
+    code,
+    description,
+    unit,
+    parentText: bill?.parentText ?? '',
+    longText: bill ? note : '',
+  };
+}
+
+export function keyOfLine(line: WorkLine): string {
+  return workKey({ text: textKey(wordingOf(line)), unit: line.unit });
+}
+
+export function addTo<Value>(groups: Map<string, Value[]>, key: string, value: Value): void {
+  const group = groups.get(key);
+  if (group) group.push(value);
+  else groups.set(key, [value]);
 }

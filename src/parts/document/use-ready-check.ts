@@ -12,11 +12,14 @@ import {
   isUnnamed,
   WAIVABLE_DOUBTS,
 } from '@/domain/documents/readiness';
+import type { UnusualPrice } from '@/domain/known-prices/price-book';
 import { addDays, calendarDateOf } from '@/domain/numbers/calendar-date';
 import { keepDiscount } from '@/domain/pricing/agreement';
 import { type Option, useDialogs } from '@/ui/overlays/dialogs';
 import { useLocale } from '@/ui/theme/locale';
 
+import { describeUnusual } from '../known-prices/describe';
+import { useUnusualPrices } from '../known-prices/use-unusual-prices';
 import { describeAgreementChange } from './agreement-question';
 import { useNumberCheck } from './use-number-check';
 
@@ -55,13 +58,14 @@ export function useReadyCheck(open: OpenDocument) {
   const dialogs = useDialogs();
   const navigation = useNavigator();
   const hasOwnNumber = useNumberCheck(open);
+  const findUnusual = useUnusualPrices();
 
-  function doubts(): Doubt[] {
+  function doubts(unusual: readonly UnusualPrice[] = []): Doubt[] {
     const { document, pricing } = open.getState();
-    return doubtsAbout(document, pricing, settings, calendarDateOf(now()));
+    return doubtsAbout(document, pricing, settings, calendarDateOf(now()), unusual.length);
   }
 
-  function questionAbout(doubt: Doubt): Question {
+  function questionAbout(doubt: Doubt, unusual: readonly UnusualPrice[]): Question {
     const state = open.getState();
     const { header, lines } = state.document;
     const { id } = header;
@@ -120,6 +124,14 @@ export function useReadyCheck(open: OpenDocument) {
         const title = t('sharing.missing.title', { count });
         return { title, message: t('sharing.missing.message'), remedies: [] };
       }
+      case 'unusualPrices': {
+        const apply = () => navigation.push('PriceBill', { id, only: 'unusual' });
+        return {
+          title: t('known.unusual.title', { count: unusual.length }),
+          message: describeUnusual(unusual, header, locale),
+          remedies: [{ label: t('known.unusual.screen'), apply, leaves: true }],
+        };
+      }
       case 'expired': {
         const validUntil = addDays(calendarDateOf(now()), settings.validDays ?? USUAL_VALID_DAYS);
         const label = t('sharing.expired.extend', { date: format.date(validUntil) });
@@ -134,8 +146,8 @@ export function useReadyCheck(open: OpenDocument) {
   }
 
   /** Gives the remedy that was chosen, null to go ahead without one, and undefined to stop. */
-  async function ask(doubt: Doubt, anyway: string) {
-    const { remedies, ...question } = questionAbout(doubt);
+  async function ask(doubt: Doubt, anyway: string, unusual: readonly UnusualPrice[]) {
+    const { remedies, ...question } = questionAbout(doubt, unusual);
     if (remedies.length === 0) {
       return (await dialogs.confirm({ ...question, confirm: anyway })) ? null : undefined;
     }
@@ -152,11 +164,13 @@ export function useReadyCheck(open: OpenDocument) {
     ignored = [],
   }: Check): Promise<Doubt[] | null> {
     const waived = [...ignored];
+    const unusual = waived.includes('unusualPrices') ? [] : await findUnusual(await open.settle());
+    if (!unusual) return null;
     for (;;) {
       await open.settle();
-      const doubt = doubts().find((each) => !waived.includes(each));
+      const doubt = doubts(unusual).find((each) => !waived.includes(each));
       if (!doubt) return (await hasOwnNumber()) ? waived : null;
-      const remedy = await ask(doubt, anyway);
+      const remedy = await ask(doubt, anyway, unusual);
       if (remedy === null) waived.push(doubt);
       remedy?.apply();
       if (remedy === undefined || remedy?.leaves) return null;

@@ -10,6 +10,7 @@ import { SectionScreen } from './line/section-screen';
 import { TextScreen } from './line/text-screen';
 import { MarkupScreen } from './margin/markup-screen';
 import { PickerScreen } from './picker/picker-screen';
+import { PriceBillScreen } from './price-bill/price-bill-screen';
 import { ReorderScreen } from './reorder/reorder-screen';
 import { SendOrderScreen } from './sharing/send-order-screen';
 
@@ -21,6 +22,7 @@ export const documentRoutes = {
   Section: { screen: () => SectionScreen, path: 'documents/:id/sections/:lineId' },
   Text: { screen: () => TextScreen, path: 'documents/:id/texts/:lineId' },
   Reorder: { screen: () => ReorderScreen, path: 'documents/:id/reorder' },
+  PriceBill: { screen: () => PriceBillScreen, path: 'documents/:id/price' },
   Agree: { screen: () => AgreeScreen, path: 'documents/:id/agree' },
   Markup: { screen: () => MarkupScreen, path: 'markup' },
   ClientView: { screen: () => ClientViewScreen, path: 'documents/:id/client' },

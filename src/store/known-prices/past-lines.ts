@@ -7,6 +7,7 @@ import {
   type KnownPrice,
   type PriceSource,
   textKey,
+  wordingOf,
   workKey,
 } from '@/domain/known-prices/known-price';
 import { createPace, forEachInSteps, type Pace } from '@/pacing/pace';
@@ -18,7 +19,7 @@ import { documents, lines } from '../schema';
 
 /** Each read is short, so that a keystroke's save never waits long behind one. */
 const DOCUMENTS_PER_READ = 50;
-const LINES_PER_READ = 1_000;
+const LINES_PER_READ = 500;
 
 /** The document being priced. Its own lines are not past, and nor is a price in another currency. */
 export interface PricingFor {
@@ -119,22 +120,23 @@ async function readLines(store: Store, wanted: readonly PriceSource[]): Promise<
   const pace = createPace();
   for (let offset = 0; ; offset += LINES_PER_READ) {
     const rows = await store.read(pageOfLines, [...sources.keys()], offset);
-    await forEachInSteps(rows, pace, ({ documentId, price, ...row }) => {
-      const source = sources.get(documentId);
-      const line = { ...row, parentText: '', longText: '' };
-      const text = textKey(line);
-      if (source && price && text) found.get(documentId)?.push({ ...line, price, source, text });
+    await forEachInSteps(rows, pace, (row) => {
+      const { id, documentId, price } = row;
+      const [source, wording] = [sources.get(documentId), wordingOf(row)];
+      const text = textKey(wording);
+      if (!source || !price || !text) return;
+      found.get(documentId)?.push({ ...wording, id, category: '', price, source, text });
     });
     if (rows.length < LINES_PER_READ) return found;
   }
 }
 
 function pageOfLines(db: Database, documentIds: string[], offset: number) {
-  const { id, documentId, code, description, unit, unitPrice: price } = lines;
+  const { id, documentId, code, description, note, bill, unit, unitPrice: price } = lines;
   return readRows(
     db,
     db
-      .select({ id, documentId, code, description, unit, price })
+      .select({ id, documentId, code, description, note, bill, unit, price })
       .from(lines)
       .where(and(isAmong(documentId, documentIds), eq(lines.kind, 'work'), gt(price, 0)))
       .orderBy(documentId, desc(lines.position))

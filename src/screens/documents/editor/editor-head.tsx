@@ -17,6 +17,8 @@ import { space } from '@/ui/theme/theme';
 
 import { AddExtraWorkButton, ExtraWorkBanner } from '../extras/extra-work';
 import { EditedBanner } from '../history/edited-banner';
+import { BillProgress } from '../price-bill/bill-progress';
+import { SaveLinesBanner } from '../sharing/save-lines-banner';
 import { HeaderCard } from './header-card';
 
 /** What scrolls away above the lines: the header, then anything that needs attention. */
@@ -27,7 +29,11 @@ export function EditorHead(props: DocumentProps) {
   const moveTo = useStatusChange(props.open);
   const needsSetUp = !isBusinessSetUp(useSettings()) && !isReadOnly(header);
   const hasBanners =
-    needsSetUp || isReadOnly(header) || isForSupplier(header) || isExtraWork(header);
+    needsSetUp ||
+    isReadOnly(header) ||
+    isForSupplier(header) ||
+    isExtraWork(header) ||
+    !!header.bill;
 
   return (
     <>
@@ -54,12 +60,14 @@ export function EditorHead(props: DocumentProps) {
               actions={[{ label: t('editor.moveTo.draft'), onPress: () => moveTo('draft') }]}
             />
           )}
+          {header.bill && <BillProgress document={props.state.document} />}
           {isForSupplier(header) && <OrderBanners order={props.state.document} />}
           {isExtraWork(header) && <ExtraWorkBanner header={header} />}
           {isReadOnly(header) && <AddExtraWorkButton header={header} />}
         </Stack>
       )}
       <EditedBanner document={props.state.document} />
+      {!isForSupplier(header) && <SaveLinesBanner {...props} />}
     </>
   );
 }

@@ -18,6 +18,7 @@ import { Pair } from '@/ui/layout/layout';
 import { Screen } from '@/ui/layout/screen';
 import { useLocale } from '@/ui/theme/locale';
 
+import { DescriptionField } from './description-field';
 import { MoreFields } from './more-fields';
 import { PriceFields } from './price-fields';
 import { useLineDraft } from './use-line-draft';
@@ -92,7 +93,7 @@ export const LineScreen = withEditableDocument<Params>(function LineEditor(props
         </>
       }
     >
-      <TextField multiline label={t('line.description')} {...draft.descriptionField} />
+      <DescriptionField {...props} draft={draft} />
       <PriceFields {...props} draft={draft} />
       <TextField
         multiline

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+
+import {
+  isSection,
+  lacksQuantity,
+  type Line,
+  numbered,
+  parentTextOf,
+} from '@/domain/documents/line';
+import type { Position } from '@/domain/known-prices/positions';
+import { Button } from '@/ui/controls/button';
+import { Inline, Stack } from '@/ui/layout/layout';
+import { joinDetails } from '@/ui/lists/details';
+import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
+
+/** Longer texts start folded, so that the suggestions stay in view above the keypad. */
+const SHOWN_LENGTH = 160;
+
+/** What the client asks for, under the heading that it stands in. */
+export function PositionText({ position, lines }: { position: Position; lines: readonly Line[] }) {
+  const { t, format } = useLocale();
+  const [isWhole, setIsWhole] = useState(false);
+  const { note, depth, unit, option, bill } = position;
+  const parentText = parentTextOf(position);
+  const heading = lines
+    .slice(0, lines.indexOf(position))
+    .findLast((line) => isSection(line) && line.depth < depth);
+  const isFolded = !isWhole && Math.max(note.length, parentText.length) > SHOWN_LENGTH;
+  const folding = { numberOfLines: isFolded ? 2 : undefined };
+
+  return (
+    <Stack padded gap="xs">
+      {heading && <Text variant="caption">{numbered(heading)}</Text>}
+      {parentText ? <Text {...folding}>{parentText}</Text> : null}
+      <Text variant="strong" role="heading" aria-level={2} aria-live="polite">
+        {numbered(position)}
+      </Text>
+      {note ? (
+        <Text variant="detail" {...folding}>
+          {note}
+        </Text>
+      ) : null}
+      <Inline wrap style={{ justifyContent: 'space-between' }}>
+        <Text variant="label">
+          {joinDetails(
+            position.kind === 'work' &&
+              (lacksQuantity(position)
+                ? format.unit(unit)
+                : format.quantity(position.quantity, unit)),
+            position.code,
+            option !== null && t(bill?.isAlternative ? 'known.alternative' : 'known.optional'),
+          )}
+        </Text>
+        {isFolded && (
+          <Button variant="quiet" label={t('known.wholeText')} onPress={() => setIsWhole(true)} />
+        )}
+      </Inline>
+    </Stack>
+  );
+}
