@@ -89,6 +89,6 @@ test('from two merchants’ files to the cheaper order', async ({ page, user, ap
   const rows = XLSX.utils.sheet_to_json(Sheets[SheetNames[0]], { header: 1 });
   expect(rows.filter(([code]) => /^700\d$/.test(code)).map((row) => row.slice(-4))).toEqual([
     [21, 'm²', 17.6, 369.6],
-    [4, 'bag', 22, 88],
+    [4, 'bags', 22, 88],
   ]);
 });

@@ -44,3 +44,19 @@ test('on a tablet an accepted estimate has no field to type in', async () => {
   await seeNo('Add custom line');
   expect(user.screen.queryAllByLabelText(/^Unit price of /)).toHaveLength(0);
 });
+
+test('on a tablet the last row adds a supplier’s item at its marked-up price, never at its cost', async () => {
+  await launchApp();
+  await tap('Try with sample data');
+  await see('Recently edited');
+  await app.home.startEstimate({ client: 'Client A', project: 'Bathroom refit' });
+  await type('New line', 'white wall tile');
+  await tap(/^Wall tile.*M201/);
+  await type('Markup', '25');
+  await tap('Save');
+  await see('27.38');
+  await seeNo(/21\.90/);
+  await tap(/^Wall tile.*M201/);
+  await seeLabelled('Total $27.38');
+  await seeValue('New line', '');
+});

@@ -18,14 +18,14 @@ import { HeadingRow } from './heading-row';
 import { LineRow } from './line-row';
 import { Table, TableHeading } from './table';
 import { TableRow } from './table-row';
-import { useQuantityFocus } from './use-quantity-focus';
+import { useCellFocus } from './cell-focus';
 
 export function LineList(props: DocumentProps) {
   const { open, state } = props;
   const { header, lines } = state.document;
   const { t } = useLocale();
   const list = useRef<ListRef>(null);
-  const focus = useQuantityFocus(open, list);
+  const focus = useCellFocus(open, list);
   useScrollToAdded(lines, list);
   useScrollToInvalid(props, list);
   const isDesk = useIsDesk();
@@ -83,7 +83,7 @@ export function LineList(props: DocumentProps) {
     return (
       <>
         <EditorHead {...props} />
-        <Table header={header}>{empty || <List {...rows} role="rowgroup" />}</Table>
+        <Table {...{ open, focus, header }}>{empty || <List {...rows} role="rowgroup" />}</Table>
       </>
     );
   }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { type TextInputInstance, View } from 'react-native';
+import { View } from 'react-native';
 
+import { directionOf, isShiftEnter } from '@/platform/keys';
 import { useFieldStyles } from '@/ui/forms/fields/field-frame';
 import { Input } from '@/ui/forms/fields/input';
 import type { useNumberEntry } from '@/ui/forms/fields/use-number-entry';
@@ -8,17 +9,20 @@ import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';
 import { makeStyles, TARGET } from '@/ui/theme/theme';
 
+import type { CellFocus, Column } from './cell-focus';
+
 interface Props {
   label: string;
   input: ReturnType<typeof useNumberEntry>['input'];
   isInvalid: boolean;
   unit?: string;
-  inputRef?: (input: TextInputInstance | null) => void;
-  onNext?: () => void;
+  focus: CellFocus;
+  lineId: string;
+  column: Column;
 }
 
 /** A number edited in place. The input lies over its unit, so the whole chip takes the tap. */
-export function NumberChip({ label, input, isInvalid, unit, inputRef, onNext }: Props) {
+export function NumberChip({ label, input, isInvalid, unit, focus, lineId, column }: Props) {
   const { t } = useLocale();
   const [field, styles] = [useFieldStyles(), useChipStyles()];
   const [isFocused, setIsFocused] = useState(false);
@@ -35,7 +39,7 @@ export function NumberChip({ label, input, isInvalid, unit, inputRef, onNext }: 
       </View>
       <Input
         {...input}
-        ref={inputRef}
+        ref={(element) => focus.register(lineId, element, column)}
         aria-label={label}
         aria-invalid={isInvalid}
         enterKeyHint="next"
@@ -44,7 +48,11 @@ export function NumberChip({ label, input, isInvalid, unit, inputRef, onNext }: 
         submitBehavior="submit"
         // The browser's input knows only this older name for the line above.
         blurOnSubmit={false}
-        onSubmitEditing={onNext}
+        onSubmitEditing={() => focus.moveBelow(lineId, column)}
+        onKeyPress={(event) => {
+          const direction = isShiftEnter(event) ? 'up' : directionOf(event);
+          if (direction && focus.move(lineId, column, direction)) event.preventDefault();
+        }}
         onFocus={() => setIsFocused(true)}
         onBlur={() => {
           setIsFocused(false);

@@ -55,7 +55,7 @@ export function QuantityBox({ documentId, line, focus, invalidQuantity, input, s
           submitBehavior="submit"
           // The browser's input knows only this older name for the line above.
           blurOnSubmit={false}
-          onSubmitEditing={() => void focus.moveBelow(line.id)}
+          onSubmitEditing={() => focus.moveBelow(line.id)}
           onFocus={() => setIsFocused(true)}
           onBlur={() => {
             setIsFocused(false);

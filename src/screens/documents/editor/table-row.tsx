@@ -77,7 +77,9 @@ export const TableRow = memo(function TableRow(props: LineRowProps) {
               label={t('editor.priceOf', { line: line.description })}
               input={price.input}
               isInvalid={invalidPrice !== undefined}
-              onNext={() => void props.focus.moveBelow(line.id)}
+              focus={props.focus}
+              lineId={line.id}
+              column="unitPrice"
             />
           ) : (
             <Text variant="detail" figure>

@@ -1,31 +1,47 @@
-import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
+import { type PropsWithChildren, useRef } from 'react';
+import { View, type ViewInstance } from 'react-native';
 
-import { type DocumentHeader } from '@/domain/documents/document';
+import type { OpenDocument } from '@/data/document/open-document';
+import { type DocumentHeader, isReadOnly } from '@/domain/documents/document';
 import { KINDS } from '@/domain/documents/kinds';
 import { Inline } from '@/ui/layout/layout';
 import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';
 import { makeStyles, space } from '@/ui/theme/theme';
 
+import { NewRow } from '../desk/new-row';
+import { usePastedRows } from '../desk/use-pasted-rows';
+import type { CellFocus } from './cell-focus';
 import { HeadingRow, type RowProps } from './heading-row';
 
-export function Table({ header, children }: PropsWithChildren<{ header: DocumentHeader }>) {
+interface Props {
+  open: OpenDocument;
+  focus: CellFocus;
+  header: DocumentHeader;
+}
+
+export function Table({ children, ...props }: PropsWithChildren<Props>) {
+  const { open, header } = props;
+  const area = useRef<ViewInstance>(null);
+  usePastedRows(open, area, !isReadOnly(header));
   const { t } = useLocale();
   const styles = useTableStyles();
   const columns = ['description', 'quantity', 'unitPrice', 'amount'] as const;
   return (
-    <View role="table" aria-label={header.title} style={styles.table}>
-      <Inline role="row" style={[styles.cells, styles.head]}>
-        {columns.slice(0, KINDS[header.kind].hasTotals ? undefined : -1).map((column) => (
-          <View key={column} role="columnheader" style={styles[column]}>
-            <Text variant="label" color="muted">
-              {t(`line.${column}`)}
-            </Text>
-          </View>
-        ))}
-      </Inline>
-      {children}
+    <View ref={area} style={styles.table}>
+      <View role="table" aria-label={header.title} style={styles.table}>
+        <Inline role="row" style={[styles.cells, styles.head]}>
+          {columns.slice(0, KINDS[header.kind].hasTotals ? undefined : -1).map((column) => (
+            <View key={column} role="columnheader" style={styles[column]}>
+              <Text variant="label" color="muted">
+                {t(`line.${column}`)}
+              </Text>
+            </View>
+          ))}
+        </Inline>
+        {children}
+      </View>
+      {!isReadOnly(header) && <NewRow {...props} />}
     </View>
   );
 }

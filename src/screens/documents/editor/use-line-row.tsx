@@ -26,11 +26,11 @@ import { space } from '@/ui/theme/theme';
 import { MeasuredChip } from '../measure/measured-chip';
 import type { RowProps } from './heading-row';
 import { NumberChip } from './number-chip';
-import type { QuantityFocus } from './use-quantity-focus';
+import type { CellFocus } from './cell-focus';
 
 export interface LineRowProps extends RowProps<ChargeLine> {
   open: OpenDocument;
-  focus: QuantityFocus;
+  focus: CellFocus;
   invalidQuantity: string | undefined;
   invalidPrice: string | undefined;
   /** For a percent line: the sum that it is taken from, and whether it misses some work. */
@@ -77,8 +77,9 @@ export function useLineRow(props: LineRowProps) {
         unit={format.unit(line.unit, Number(line.quantity))}
         input={entry.input}
         isInvalid={invalidQuantity !== undefined}
-        inputRef={(input) => focus.register(line.id, input)}
-        onNext={() => void focus.moveBelow(line.id)}
+        focus={focus}
+        lineId={line.id}
+        column="quantity"
       />
     );
   }
