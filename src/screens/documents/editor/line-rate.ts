@@ -1,6 +1,7 @@
 import { useSettings } from '@/data/reads';
 import { isPriceMissing } from '@/domain/documents/document';
 import type { Locale } from '@/i18n/locale';
+import { describeOrigin } from '@/parts/known-prices/describe';
 import { joinDetails } from '@/ui/lists/details';
 import { useLocale } from '@/ui/theme/locale';
 
@@ -18,7 +19,7 @@ export function rateText(
   return isPriceMissing(line, kind) ? t('editor.priceMissing') : '';
 }
 
-/** Whether it is counted, the line's packs, its own tax rate, and its cost while costs are shown. */
+/** Whether it is counted, its packs, own tax rate and price's origin, and its cost while costs are shown. */
 export function useLineFacts({
   line,
   decimals,
@@ -26,7 +27,8 @@ export function useLineFacts({
   isCounted,
   isOption,
 }: LineRowProps): string {
-  const { t, format } = useLocale();
+  const locale = useLocale();
+  const { t, format } = locale;
   const cost =
     useSettings().showMargin &&
     'cost' in line &&
@@ -44,5 +46,6 @@ export function useLineFacts({
     t('ordering.packs', { count: line.quantity / line.packSize });
   const isAllowance = line.kind === 'work' && line.isAllowance;
   const role = !isCounted && !isOption ? t('editor.notChosen') : isAllowance && t('line.allowance');
-  return joinDetails(role, packs, tax, cost);
+  const origin = line.bill && (describeOrigin(line, locale) ?? null);
+  return joinDetails(role, packs, tax, cost, origin);
 }

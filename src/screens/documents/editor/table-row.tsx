@@ -2,10 +2,10 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { isPriceMissing } from '@/domain/documents/document';
-import { changeLine } from '@/domain/documents/edits';
 import { KINDS } from '@/domain/documents/kinds';
 import { isGoods } from '@/domain/documents/line';
 import { isHalfMeasured, isUnnamed } from '@/domain/documents/readiness';
+import { givePrice } from '@/domain/known-prices/positions';
 import { priceRule } from '@/domain/numbers/number-rules';
 import { bindNumber } from '@/parts/document/bind-field';
 import { Touchable } from '@/ui/controls/touchable';
@@ -38,7 +38,7 @@ export const TableRow = memo(function TableRow(props: LineRowProps) {
       { open, invalidText: { [key]: invalidPrice } },
       key,
       isGoods(line) ? line.unitPrice : null,
-      (unitPrice) => changeLine(line.id, { unitPrice }),
+      (unitPrice) => givePrice(line.id, { unitPrice }),
     ),
   });
 

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import type { Unit } from '@/domain/catalogue/units';
 import { quantityRule } from '@/domain/documents/line';
+import { givePrice } from '@/domain/known-prices/positions';
 import { inUnit } from '@/domain/measuring/conversion';
 import { ONE_UNIT } from '@/domain/numbers/decimal';
 import { NUMBER_RULES, priceRule, ruleProblem } from '@/domain/numbers/number-rules';
@@ -9,6 +10,7 @@ import { readTypedNumber } from '@/domain/numbers/typed-number';
 import { UnitField } from '@/parts/common/unit-field';
 import { bindNumber } from '@/parts/document/bind-field';
 import type { DocumentProps } from '@/parts/document/with-document';
+import { describeOrigin } from '@/parts/known-prices/describe';
 import { NumberField } from '@/ui/forms/fields/number-field';
 import { Banner } from '@/ui/layout/banner';
 import { Pair } from '@/ui/layout/layout';
@@ -25,7 +27,8 @@ export function PriceFields({ open, state, draft }: DocumentProps & { draft: Lin
   // A percent line has no price, so a slip onto % and back must not lose the one that was typed.
   const [lastGoods, setLastGoods] = useState(line);
   const { header, lines } = state.document;
-  const { t, format } = useLocale();
+  const locale = useLocale();
+  const { t, format } = locale;
   const typing = { open, invalidText: state.invalidText };
   const quantityKey = `${line.id}/quantity` as const;
   const percentBase = state.pricing.percentBases.get(lines.indexOf(draft.line)) ?? 0n;
@@ -117,11 +120,14 @@ export function PriceFields({ open, state, draft }: DocumentProps & { draft: Lin
         <NumberField
           optional
           label={t('line.unitPrice')}
-          hint={line.sourceItemId ? t('line.priceHint') : undefined}
+          hint={
+            describeOrigin(draft.line, locale) ??
+            (line.sourceItemId ? t('line.priceHint') : undefined)
+          }
           suffix={header.currency}
           rule={priceRule(header.decimals)}
           {...bindNumber(typing, `${line.id}/unitPrice`, line.unitPrice, (unitPrice) =>
-            change({ unitPrice }),
+            line.bill ? givePrice(line.id, { unitPrice }) : change({ unitPrice }),
           )}
         />
       )}

@@ -160,7 +160,8 @@ test('history keeps what was sent, and the editor says when that is out of date'
   await see('A copy is kept in History');
   await see(/ · Accepted$/);
 
-  await chooseFromMenu('History');
+  await chooseFromMenu(/^Other actions/);
+  await tap('History');
   await see('$200.00');
   await tap('$80.00');
   await see(/^2\seach × 40\.00$/);
