@@ -19,8 +19,8 @@ export async function returnBill(
   if (form?.format === 'gaeb-xml') return writeX84(bill, form, bid, pace);
   if (form?.format === 'gaeb-90') return writeD84(bill, form, bid, pace);
   if (form?.format === 'bc3') return writeBc3(source, form, bid, pace);
-  switch (bill.format) {
-    default:
-      return null;
-  }
+  if (bill.format !== 'xlsx') return null;
+  // The parser of formulas is large, so it is loaded only when a workbook goes back.
+  const { returnWorkbook } = await import('./workbook/return-workbook');
+  return returnWorkbook(source, bill, bid, pace);
 }

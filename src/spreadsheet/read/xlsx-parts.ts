@@ -60,7 +60,7 @@ export async function readFormats(entry: ZipEntry | undefined, epoch: number, pa
 }
 
 /** Names come without their namespace prefix, which differs from producer to producer. */
-async function visitElements(entry: ZipEntry | undefined, pace: Pace, visit: Visitor) {
+export async function visitElements(entry: ZipEntry | undefined, pace: Pace, visit: Visitor) {
   if (!entry) return;
   const open: string[] = [];
   const parser = new Parser()

@@ -9,32 +9,40 @@ import { type Lookups, readXlsxSheet } from './xlsx-sheet';
 import { readSharedStrings } from './xlsx-strings';
 import type { ZipEntry } from './zip';
 
-/** Reads the list of sheets. Their cells, and the strings that they share, wait until asked for. */
-export async function openXlsx(zip: Map<string, ZipEntry>, pace: Pace): Promise<Workbook> {
-  const start = stage(pace, 0, 0);
-  const main = (await readRelationships(zip, '', start)).find(
+/** Where a workbook's parts are. `allNames` has those of chart sheets too. */
+export async function readPackage(zip: Map<string, ZipEntry>, pace: Pace) {
+  const main = (await readRelationships(zip, '', pace)).find(
     (part) => part.type === 'officeDocument',
   );
   const path = main?.path ?? 'xl/workbook.xml';
   const entry = path.endsWith('.xml') ? zip.get(path) : undefined;
   const { sheets: listed, epoch } = entry
-    ? await readWorkbookPart(entry, start)
+    ? await readWorkbookPart(entry, pace)
     : { sheets: [], epoch: 0 };
   if (listed.length === 0) throw refusalOfArchive(zip);
 
-  const parts = await readRelationships(zip, path, start);
+  const parts = await readRelationships(zip, path, pace);
   const partOfType = (type: string) =>
     zip.get(parts.find((part) => part.type === type)?.path ?? '');
   const partsById = new Map(parts.map((part) => [part.id, part]));
-  const sheets = listed.filter(({ id }) => partsById.get(id)?.type === 'worksheet');
+  const sheets = listed.flatMap(({ id, name, hidden }) => {
+    const part = partsById.get(id);
+    return part?.type === 'worksheet' ? { name, hidden, path: part.path } : [];
+  });
   if (sheets.length === 0) throw new Refusal('damaged');
+  return { path, epoch, sheets, partOfType, allNames: listed.map(({ name }) => name) };
+}
+
+/** Reads the list of sheets. Their cells, and the strings that they share, wait until asked for. */
+export async function openXlsx(zip: Map<string, ZipEntry>, pace: Pace): Promise<Workbook> {
+  const { sheets, epoch, partOfType } = await readPackage(zip, stage(pace, 0, 0));
 
   let lookups: Lookups | undefined;
   const unpacked = new Map<number, number>();
   return {
     sheets: sheets.map(({ name, hidden }) => ({ name, hidden })),
     async readSheet(index, sheetPace) {
-      const sheet = zip.get(partsById.get(sheets[index]?.id)?.path ?? '');
+      const sheet = zip.get(sheets[index]?.path ?? '');
       if (!sheet) throw new Refusal('damaged');
       unpacked.set(index, allowanceOf(sheet));
       if (

@@ -2,6 +2,8 @@ import { Refusal } from './refusal';
 import { byteText } from './text';
 
 export interface ZipEntry {
+  /** As the archive spells it. */
+  name: Uint8Array;
   data: Uint8Array;
   deflated: boolean;
   /** Unpacked, as the archive declares it. */
@@ -65,7 +67,9 @@ function readDirectory(bytes: Uint8Array): Map<string, ZipEntry> {
     const [size, packedSize, header] = [field(24), field(20), field(42)];
 
     const start = header + 30 + u16(header + 26) + u16(header + 28);
-    entries.set(partName(byteText(bytes.subarray(at + 46, extras))), {
+    const name = bytes.subarray(at + 46, extras);
+    entries.set(partName(byteText(name)), {
+      name,
       data: bytes.subarray(start, start + packedSize),
       deflated: u16(at + 10) !== 0,
       size,

@@ -1,13 +1,14 @@
 import { Deflate } from 'pako';
 
 import { checksum } from '../read/checksum';
+import type { ZipEntry } from '../read/zip';
 
 /** The lightest packing already leaves a sixth of a sheet. */
 const LIGHTEST = 1;
 const SIGNATURE = { entry: 0x04034b50, directoryEntry: 0x02014b50, end: 0x06054b50 };
 const VERSION = 20;
 const UTF8_NAMES = 0x800;
-const DEFLATED = 8;
+const [STORED, DEFLATED] = [0, 8];
 /** The earliest that a zip file can name, so that the same sheet always gives the same bytes. */
 const FIRST_OF_JANUARY_1980 = 0x21;
 
@@ -35,7 +36,8 @@ export class Archive {
       },
       close: () => {
         deflate.push(new Uint8Array(), true);
-        this.addPacked(filename, deflate.result, crc, size);
+        const name = this.encoder.encode(filename);
+        this.copy({ name, data: deflate.result, deflated: true, checksum: crc, size });
       },
     };
   }
@@ -61,11 +63,12 @@ export class Archive {
     return bytes;
   }
 
-  /** An entry is described twice in the same words: before its data, and in the directory. */
-  private addPacked(filename: string, packed: Uint8Array, crc: number, size: number): void {
-    const name = Array.from(this.encoder.encode(filename));
+  /** Adds an entry that is already packed. */
+  copy({ name: spelling, data: packed, deflated, checksum: crc, size }: ZipEntry): void {
+    const name = Array.from(spelling);
+    // An entry is described twice in the same words: before its data, and in the directory.
     const description = [
-      ...[VERSION, UTF8_NAMES, DEFLATED, 0, FIRST_OF_JANUARY_1980].flatMap(u16),
+      ...[VERSION, UTF8_NAMES, deflated ? DEFLATED : STORED, 0, FIRST_OF_JANUARY_1980].flatMap(u16),
       ...[crc, packed.length, size].flatMap(u32),
       ...[name.length, 0].flatMap(u16),
     ];
