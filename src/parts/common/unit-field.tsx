@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 
 import { useStore } from '@/data/reads';
 import { knownUnit, unitsToOffer } from '@/domain/catalogue/unit-spellings';
@@ -27,6 +27,11 @@ export function UnitField({ value, onChange, onOpen, grow }: Props) {
     null,
   );
   const label = t('line.unit');
+  // The choice comes some renders after the tap, and `onOpen` has changed its owner's state by then.
+  const latestOnChange = useRef(onChange);
+  useLayoutEffect(() => {
+    latestOnChange.current = onChange;
+  });
 
   async function pick() {
     onOpen?.();
@@ -38,7 +43,7 @@ export function UnitField({ value, onChange, onOpen, grow }: Props) {
     const options = [...units, { value: null, label: t('line.otherUnit') }];
     const picked = await dialogs.choose<Unit | null>({ title: label, options, chosen: value });
     if (picked === null) setNaming({ text: '', before: value, ownUnits });
-    else if (picked) onChange(picked);
+    else if (picked) latestOnChange.current(picked);
   }
 
   if (!naming) return <ButtonField {...{ label, grow }} text={format.unit(value)} onPress={pick} />;

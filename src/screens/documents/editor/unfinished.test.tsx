@@ -74,6 +74,16 @@ test('a change of unit keeps what was typed', async () => {
   await tap('Unit: m²');
 });
 
+test('a unit that is picked keeps the quantity and the price typed just before', async () => {
+  await openEstimate(TILING);
+  await tap(/^Tiling/);
+  await type('Quantity', '3');
+  await type('Unit price', '450');
+  await tap('Unit: each');
+  await tap('Day');
+  await see('$1,350.00');
+});
+
 test('a discount too large for a percentage does not linger as an amount', async () => {
   await openEstimate(TILING);
   await tap(/^Discount and tax/);
