@@ -1,7 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil-line';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, useState } from 'react';
-import { type TextInputProps, View } from 'react-native';
+import { type TextInputProps, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { OpenDocument } from '@/data/document/open-document';
@@ -17,6 +17,7 @@ import { Row } from '@/ui/lists/row';
 import { Icon } from '@/ui/theme/icon';
 import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';
+import { useTextSize } from '@/ui/theme/text-size';
 import { makeStyles, space, TARGET } from '@/ui/theme/theme';
 
 import type { CellFocus } from '../editor/cell-focus';
@@ -28,11 +29,18 @@ interface Props {
   header: DocumentHeader;
 }
 
+/** The matches rise from the row, so only as many are shown as fit under the top bar. */
+const CHOICE_HEIGHT = 90;
+const OTHER_HEIGHTS = 270;
+
 /** The table's last row, which stays in view. What is typed here is searched for, and Enter adds it. */
 export const NewRow = memo(function NewRow({ open, focus, header }: Props) {
   const { t } = useLocale();
   const [field, styles] = [useFieldStyles(), useStyles()];
   const { bottom } = useSafeAreaInsets();
+  const places = Math.floor(
+    (useWindowDimensions().height / useTextSize().scale - OTHER_HEIGHTS) / CHOICE_HEIGHT,
+  );
   const [text, setText] = useState('');
   const [isFocused, setIsFocused] = useState(false);
   // Null until an arrow key has chosen. Enter then takes the best match for all that has been typed.
@@ -46,7 +54,7 @@ export const NewRow = memo(function NewRow({ open, focus, header }: Props) {
   const limit = useTextLimit('long', { value: text, onChangeText: type });
 
   const description = text.trim();
-  const choices = [...suggestions, 'asTyped' as const];
+  const choices = [...suggestions.slice(0, Math.max(1, places)), 'asTyped' as const];
   const keyOf = (choice: Choice | undefined) =>
     typeof choice === 'object' ? choice.key : 'asTyped';
   const chosen = choices.find((choice) => keyOf(choice) === chosenKey);

@@ -16,6 +16,7 @@ import { TextField } from '@/ui/forms/fields/text-field';
 import { Pair, Spread, Stack } from '@/ui/layout/layout';
 import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';
+import { useIsDesk } from '@/ui/theme/use-is-desk';
 
 export function RateFields({ open }: { open: OpenDocument }) {
   const { header, invalidText, subtotal, isTooLarge } = useFromDocument(open, (state) => ({
@@ -115,19 +116,24 @@ const toTheRight = { textAlign: 'right' } as const;
 export function OrderFields({ open }: { open: OpenDocument }) {
   const { id, supplier, neededBy } = useFromDocument(open, ({ document }) => document.header);
   const { t } = useLocale();
+  // At a desk the head does not scroll away, so it keeps to one row.
+  const isDesk = useIsDesk();
+  const Fields = isDesk ? Pair : Stack;
   return (
-    <Stack gap="sm">
+    <Fields gap="sm">
       <TextField
+        grow={isDesk}
         label={t('details.supplier')}
         autoCapitalize="words"
         {...bindText(open, `${id}/supplier`, supplier, (text) => changeHeader({ supplier: text }))}
       />
       <DateField
+        grow={isDesk}
         label={t('details.neededBy')}
         value={neededBy}
         onChange={(date) => open.edit(changeHeader({ neededBy: date }))}
         onClear={() => open.edit(changeHeader({ neededBy: null }))}
       />
-    </Stack>
+    </Fields>
   );
 }

@@ -22,6 +22,7 @@ interface Props {
   onPressItem: (item: Item) => unknown;
   /** Instead of opening a template or a past section above this screen. */
   onPressOrigin?: (origin: Origin) => unknown;
+  onEnter?: (takeFirst: () => Promise<Item | undefined>) => unknown;
 }
 
 /** The items of each kind that the user has, and for an estimate templates and past sections too. */

@@ -5,6 +5,7 @@ import { useNavigator } from '@/data/navigation';
 import type { Item } from '@/domain/catalogue/pricelist';
 import { useAddLine } from '@/parts/document/use-add-line';
 import { withEditableDocument } from '@/parts/document/with-document';
+import { hasKeyboard } from '@/platform/keys';
 import { Button } from '@/ui/controls/button';
 import { useLeaveGuard } from '@/ui/forms/use-leave-guard';
 import { Pair } from '@/ui/layout/layout';
@@ -40,11 +41,20 @@ export const PickerScreen = withEditableDocument<Params>(function Picker(props) 
     if (next.has(item.id)) asksForMarkup([item]);
   }
 
-  function addPickedThen(leave: () => void) {
-    return add([...picked.values()], () => {
+  function addPickedThen(leave: () => void, items = picked) {
+    return add([...items.values()], () => {
       allowLeaving();
       leave();
     });
+  }
+
+  async function addFirstMatch(takeFirst: () => Promise<Item | undefined>) {
+    const item = await takeFirst();
+    if (!item) return;
+    // It stays ticked if the markup has to be asked for first.
+    const all = new Map(picked).set(item.id, item);
+    setPicked(all);
+    await addPickedThen(navigation.goBack, all);
   }
 
   return (
@@ -77,6 +87,8 @@ export const PickerScreen = withEditableDocument<Params>(function Picker(props) 
         picking={picking}
         selectedIds={picked}
         onPressItem={toggle}
+        // On a phone that key is how the keyboard is put away.
+        onEnter={hasKeyboard() ? addFirstMatch : undefined}
         onPressOrigin={(origin) =>
           addPickedThen(() => navigation.replace('AddTemplate', picking.paramsFor(origin)))
         }
