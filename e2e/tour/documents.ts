@@ -34,11 +34,27 @@ export const editing = [
   ['Details', 'details', (visitor) => visitor.user.tap(new RegExp(visitor.t('details.edit')))],
   ['Section', 'section', by(back, 'editor.rates', 'totals.total', 'samples.categories.stripOut')],
   [
-    'Reorder',
-    'reorder',
-    by(back, menu('reorder.title'), see('reorder.up'), 'samples.items.removeWallTiles'),
+    'PriceToMargin',
+    'price to a margin',
+    by(menu('margin.target.title'), type('margin.title', '30')),
   ],
-  ['Text', 'text line', by(back, 'samples.items.removeWallTiles', menu('line.addText'))],
+  ['Editor', 'finding', by(back, back, 'editor.find.open', see('editor.find.foldAll'))],
+  ['Editor', 'selecting', by('selection.select', 'editor.find.close', 'selection.all')],
+  [
+    'LinesTaxRate',
+    'tax rate of lines',
+    by(sheet('selection.actions'), answer('selection.taxRate')),
+  ],
+  [
+    'LinesPrices',
+    'prices of lines',
+    by(back, sheet('selection.actions'), answer('selection.changePrices')),
+  ],
+  [
+    'Text',
+    'text line',
+    by(back, 'common.done', 'samples.items.removeWallTiles', menu('line.addText')),
+  ],
   [
     'CopyToProject',
     'copy to a project',

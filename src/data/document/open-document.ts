@@ -1,6 +1,7 @@
 import { breaksLock } from '@/domain/bills/lock';
 import { type Document, isReadOnly } from '@/domain/documents/document';
 import type { Edit } from '@/domain/documents/edits';
+import { withContents } from '@/domain/documents/moving';
 import { priceDocument, type Pricing } from '@/domain/pricing/pricing';
 import { asStoreError, StoreError } from '@/store/db/errors';
 import type { Store, Transaction } from '@/store/db/store';
@@ -25,6 +26,7 @@ import {
   withoutRemovedLines,
   withoutText,
 } from './invalid-text';
+import { type DocumentView, PLAIN_VIEW, showing } from './view';
 
 export interface DocumentState extends EditHistory {
   pricing: Pricing;
@@ -35,6 +37,7 @@ export interface DocumentState extends EditHistory {
   lockedKeystrokes: number;
   /** Why the last save failed, while the edits exist only on screen. */
   saveError: StoreError | null;
+  view: DocumentView;
 }
 
 /** A document being worked on. Each edit shows at once, is saved behind it, and can be undone. */
@@ -44,6 +47,7 @@ export class OpenDocument {
   private saving: Promise<void> = Promise.resolve();
   private typing: { key: FieldKey; before: EditHistory } | null = null;
   private readonly listeners = new Set<() => void>();
+  private findSectionInView: (() => string | undefined) | undefined;
   private stopWatching: (() => void) | undefined;
 
   constructor(
@@ -59,6 +63,7 @@ export class OpenDocument {
       refusals: 0,
       lockedKeystrokes: 0,
       saveError: null,
+      view: PLAIN_VIEW,
     };
   }
 
@@ -118,6 +123,29 @@ export class OpenDocument {
     this.publish({ invalidText: withoutText(this.state.invalidText, keyOrLineId) });
   }
 
+  changeView(changes: Partial<DocumentView>): void {
+    this.publish({ view: { ...this.state.view, ...changes } });
+  }
+
+  /** Has the editor unfold what hides a line, and scroll to it. */
+  reveal(id: string, viewPosition = 0.4): void {
+    this.changeView({ ...showing(this.state, id), goal: { id, viewPosition } });
+  }
+
+  startSelecting(id: string): void {
+    this.changeView({ selected: withContents(this.state.document.lines, [id]) });
+    this.reveal(id);
+  }
+
+  /** Where new lines go, as the `sectionId` of their place. Only the editor's list can tell. */
+  sectionInView(): string | undefined {
+    return this.findSectionInView?.();
+  }
+
+  findSectionInViewBy(find: () => string | undefined): void {
+    this.findSectionInView = find;
+  }
+
   /** An entry that is not valid is the last thing done, so it alone is taken back. */
   undo = (): void =>
     this.travel(hasInvalidText(this.state.invalidText) ? this.state : undo(this.state));
@@ -164,7 +192,10 @@ export class OpenDocument {
     if (stored.lines !== saved.lines || isReadOnly(stored.header)) this.endTyping();
     if (this.typing) this.typing.before = carryHeader(this.typing.before, saved, stored);
     const invalidText = withoutHiddenFields(this.state.invalidText, stored);
-    this.publish({ ...rebase(this.state, stored), invalidText });
+    const view = isReadOnly(stored.header)
+      ? { ...this.state.view, selected: null }
+      : this.state.view;
+    this.publish({ ...rebase(this.state, stored), invalidText, view });
   }
 
   private readonly saveChanges = (tx: Transaction, saved: Document, edited: Document) =>

@@ -3,15 +3,19 @@ import {
   addLines,
   changeLine,
   moveLine,
+  moveLines,
   moveToSection,
   nestSection,
   offerChoice,
   removeLine,
-  stepLine,
+  stepLines,
 } from './edits';
 import { lineFromItem } from './item-lines';
 import { newLine } from './line';
+import { possibleTargets, withCopies } from './moving';
 import { countedLines, outline } from './outline';
+import { sectionToAddTo } from './placing';
+import { removeLines, withTicked } from './selection';
 
 /** Capitals are headings, and % is a percent line. Brackets hold what stands in the heading before. */
 function documentOf(text) {
@@ -61,6 +65,10 @@ test.each([
   ['N', { sectionId: 'A' }, 'A(B(b))C', 'A(B(b)N)C'],
   ['N', { aboveId: 'b' }, 'abcA(d)', 'aN(bc)A(d)'],
   ['N', { aboveId: 'b' }, 'A(abc)', 'A(a)N(bc)'],
+  ['n', {}, 'A(a%)', 'A(an%)'],
+  ['n', {}, 'X(ab)%', 'X(ab)n%'],
+  ['N', {}, 'a%', 'aN%'],
+  ['n', { sectionId: 'a' }, 'abA(c)', 'abnA(c)'],
   ['n', { belowId: 'a' }, 'A(a)B', 'A(an)B'],
 ])('%s added at %j to %s gives %s', (id, place, before, expected) => {
   expect(after(adding(id, place), before)).toBe(expected);
@@ -91,11 +99,14 @@ test('a line moves to any place', () => {
   expect(after(moveLine('c', 0), 'abc')).toBe('cab');
   expect(after(moveLine('%', Infinity), 'a%bc')).toBe('abc%');
   expect(after(moveLine('a', 2), 'A(a)B(b)')).toBe('AB(ab)');
-  expect(after(moveLine('B', 3), 'A(a)B(bc)')).toBe('A(ab)B(c)');
 });
 
 test.each([
-  ['B', 1, 'A(a)B(bc)', 'A(ab)B(c)'],
+  ['B', 1, 'A(a)B(bc)', 'A(a)B(bc)'],
+  ['B', -1, 'A(a)B(bc%)', 'B(bc)A(a%)'],
+  ['A', 1, 'A(a)B(bc%)', 'B(bc)A(a%)'],
+  ['bd', -1, 'abcd', 'bdac'],
+  ['ab', 1, 'A(ab)B(c)', 'AB(abc)'],
   ['A', 1, 'A(aB(b))C(c)', 'C(c)A(aB(b))'],
   ['C', -1, 'X(B(b)C(cd))%', 'X(C(cd)B(b))%'],
   ['C', -1, 'X(bC(c))', 'X(C(c)b)'],
@@ -103,22 +114,70 @@ test.each([
   ['B', -1, 'A(aB(b))', 'A(aB(b))'],
   ['B', 1, 'A(B(b))C', 'A(B(b))C'],
 ])('%s stepped by %i in %s gives %s', (id, by, before, expected) => {
-  expect(after(stepLine(id, by), before)).toBe(expected);
+  expect(after(stepLines(new Set(id), by), before)).toBe(expected);
 });
 
 test('reordering alternatives does not change which is counted, and none stays an option', () => {
   const { lines } = [
     changeLine('a', { option: 'open' }),
     offerChoice('A', { recommendedId: null, pickedId: null }),
-    stepLine('b', -1),
+    stepLines(new Set('b'), -1),
   ].reduce((document, edit) => edit(document), documentOf('A(ab)'));
   expect(countedLines(lines)).toMatchObject([{ id: 'A' }, { id: 'a', option: null }]);
 });
 
 test('a line moved to a section goes after its work, and above a closing percentage', () => {
-  expect(after(moveToSection('c', 'A'), 'A(a)B(bc)')).toBe('A(ac)B(b)');
-  expect(after(moveToSection('a', 'B'), 'A(a)B(b%)')).toBe('AB(ba%)');
-  expect(after(moveToSection('a', 'B'), 'A(a)BC(c)')).toBe('AB(a)C(c)');
+  expect(after(moveToSection(new Set('c'), 'A'), 'A(a)B(bc)')).toBe('A(ac)B(b)');
+  expect(after(moveToSection(new Set('a'), 'B'), 'A(a)B(b%)')).toBe('AB(ba%)');
+  expect(after(moveToSection(new Set('a'), 'B'), 'A(a)BC(c)')).toBe('AB(a)C(c)');
+});
+
+test.each([
+  ['A', 'c', 'A(a)B(bcde)', 'A(a)B(bcde)'],
+  ['A', 'e', 'A(a)B(bcde)C', 'B(bcde)A(a)C'],
+  ['B', 'E', 'A(B(b))C(D(d)E(e))', 'AC(D(d)B(b)E(e))'],
+  ['B', 'A', 'A(aB(bC(c)))', 'B(bC(c))A(a)'],
+  ['aC', 'B', 'A(ax)B(b)C(c%)', 'A(xa)C(c)B(b%)'],
+])('%s dropped above %s in %s gives %s', (ids, above, before, expected) => {
+  const index = documentOf(before).lines.findIndex(({ id }) => id === above);
+  expect(after(moveLines(new Set(ids), index), before)).toBe(expected);
+});
+
+test('a section goes into another as its sub-section, but not into itself or too deep', () => {
+  expect(after(moveToSection(new Set('B'), 'A'), 'A(a)B(bC(c))')).toBe('A(aB(bC(c)))');
+  const { lines } = documentOf('A(B(C(c)))D(E(e))');
+  expect(possibleTargets(lines, new Set('D')).map(({ number }) => number)).toEqual(['1', '1.1']);
+});
+
+test('the last section is deleted and copied without the closing overheads', () => {
+  expect(after(removeLines(new Set('B')), 'A(a)B(bC(c%))')).toBe('A(a%)');
+  const copying = ({ lines }) => {
+    const copies = new Map([1, 2].map((at) => [lines[at].id, { ...lines[at], id: 'Cc'[at - 1] }]));
+    return { lines: withCopies(lines, copies) };
+  };
+  expect(after(copying, 'aB(b%)')).toBe('aB(b)C(c%)');
+});
+
+test('a heading is selected only with all that is in it', () => {
+  const { lines } = documentOf('A(aB(bc))D(d%)');
+  const all = withTicked(lines, new Set(), ['A', 'D'], true);
+  expect([...all].join('')).toBe('AaBbcDd');
+  expect([...withTicked(lines, all, ['b'], false)].join('')).toBe('acDd');
+});
+
+test.each([
+  ['b', 'A(aB(b))C(c)', 'B'],
+  ['c', 'A(a)C(c%)', undefined],
+  ['b', 'A(X(ab))C', 'A'],
+  ['a', 'abC(c)', 'a'],
+])('with %s of %s in view, new lines go to %s', (inView, text, expected) => {
+  const { lines } = documentOf(text);
+  expect(
+    sectionToAddTo(
+      lines,
+      lines.find(({ id }) => id === inView),
+    ),
+  ).toBe(expected);
 });
 
 describe('a picked item', () => {

@@ -10,14 +10,13 @@ import {
   type LineFields,
   lineOf,
 } from './line';
+import { type LineIds, withLinesInSection, withLinesMoved, withLinesStepped } from './moving';
 import { afterEdit } from './order-line';
 import { alternativesIn } from './outline';
 import {
   type Place,
   withClosingPercentFreed,
-  withLineMoved,
   withLinesAt,
-  withLineStepped,
   withoutLine,
   withSectionAtDepth,
 } from './placing';
@@ -48,15 +47,21 @@ export function changeDiscount(discount: Pick<DocumentFields, 'discountRate' | '
 
 /** Fields that the line's kind does not have are passed over. */
 export function changeLine(id: string, fields: Partial<LineFields>): Edit {
+  return changeLines((line) => (line.id === id ? fields : undefined));
+}
+
+/** Changes each line for which there are fields. */
+export function changeLines(
+  fieldsFor: (line: Line, index: number) => Partial<LineFields> | undefined,
+): Edit {
   return (document) => {
-    const index = document.lines.findIndex((line) => line.id === id);
-    const line = document.lines[index];
-    if (!line) return document;
-    const changes = withQuantityGiven(line, fields);
-    if (changesNothing(fieldsOf(line), changes)) return document;
-    const lines = [...document.lines];
-    lines[index] = changed(line, changes, document);
-    return { ...document, lines };
+    const lines = document.lines.map((line, index) => {
+      const fields = fieldsFor(line, index);
+      if (!fields) return line;
+      const changes = withQuantityGiven(line, fields);
+      return changesNothing(fieldsOf(line), changes) ? line : changed(line, changes, document);
+    });
+    return withLines(document, lines);
   };
 }
 
@@ -72,7 +77,7 @@ export function changeNewLine(blank: Line, fields: Partial<LineFields>, place?: 
   };
 }
 
-/** Adds at the end, unless a place is named. */
+/** Adds at the end, above any closing percent line, unless a place is named. */
 export function addLines(added: readonly Line[], place?: Place): Edit {
   return ({ header, lines }) => ({ header, lines: withLinesAt(lines, added, place) });
 }
@@ -82,24 +87,25 @@ export function removeLine(id: string): Edit {
   return ({ header, lines }) => ({ header, lines: withoutLine(lines, id) });
 }
 
-/** Moves a line so that it ends up at `index`. */
+/** Moves a line so that it ends up at `index`. A heading takes its section along. */
 export function moveLine(id: string, index: number): Edit {
-  return ({ header, lines }) => ({ header, lines: withLineMoved(lines, id, index) });
-}
-
-export function stepLine(id: string, by: 1 | -1): Edit {
   return (document) => {
-    const lines = withLineStepped(document.lines, id, by);
-    return lines ? { ...document, lines } : document;
+    const isDown = index > document.lines.findIndex((line) => line.id === id);
+    return moveLines(new Set([id]), isDown ? index + 1 : index)(document);
   };
 }
 
-/** Moves a line to the end of a section's work. */
-export function moveToSection(id: string, sectionId: string): Edit {
-  return ({ header, lines }) => {
-    const moved = lines.filter((line) => line.id === id);
-    return { header, lines: withLinesAt(withoutLine(lines, id), moved, { sectionId }) };
-  };
+export function moveLines(ids: LineIds, aboveIndex: number): Edit {
+  return (document) => withLines(document, withLinesMoved(document.lines, ids, aboveIndex));
+}
+
+export function stepLines(ids: LineIds, by: 1 | -1): Edit {
+  return (document) =>
+    withLines(document, withLinesStepped(document.lines, ids, by) ?? document.lines);
+}
+
+export function moveToSection(ids: LineIds, sectionId: string): Edit {
+  return (document) => withLines(document, withLinesInSection(document.lines, ids, sectionId));
 }
 
 export function nestSection(id: string, depth: number): Edit {
@@ -158,6 +164,14 @@ function withoutStaleRows(before: Line, after: Line): Line {
   return isSameKind && after.quantity === before.quantity
     ? after
     : { ...after, measurements: null, draftRows: null };
+}
+
+/** The same document where no line differs, so that Undo gains no empty step. */
+function withLines(document: Document, lines: readonly Line[]): Document {
+  const isSame =
+    lines.length === document.lines.length &&
+    lines.every((line, at) => line === document.lines[at]);
+  return isSame ? document : { ...document, lines };
 }
 
 function changesNothing<T extends object>(record: T, fields: Partial<T>): boolean {

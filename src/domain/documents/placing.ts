@@ -6,7 +6,10 @@ import { depthIn, outline, type Section, SECTION_LEVELS } from './outline';
  * line adds it afresh to the document as it was before.
  */
 export interface Place {
-  /** After the work of this section, and before any percentage that closes it. */
+  /**
+   * After the work of this section, and before any percentage that closes it. A line outside every
+   * section stands for the run of such lines that it is in.
+   */
   sectionId?: string;
   /** A heading that is put above a line starts a section with it. */
   aboveId?: string;
@@ -22,14 +25,15 @@ export function lastWorkIndex(lines: readonly Line[]): number {
 export function withLinesAt(lines: readonly Line[], added: readonly Line[], place: Place = {}) {
   const [first] = added;
   if (!first) return lines;
-  const { index, parent } = locate(lines, place, isSection(first));
+  const { index, parent } = locate(lines, place, added);
   const placed = added.map((line) => atDepth(line, line.depth - first.depth + depthIn(parent)));
   const all = [...lines.slice(0, index), ...placed, ...lines.slice(index)];
   const isLoneHeading = added.length === 1 && isSection(first);
   return isLoneHeading && place.aboveId ? takingLinesBelow(all, index) : all;
 }
 
-function locate(lines: readonly Line[], place: Place, isHeading: boolean) {
+function locate(lines: readonly Line[], place: Place, added: readonly Line[]) {
+  const isHeading = added[0]?.kind === 'section';
   const { sections, parents } = outline(lines);
   const indexOf = (id: string | undefined) => lines.findIndex((line) => line.id === id);
 
@@ -42,6 +46,10 @@ function locate(lines: readonly Line[], place: Place, isHeading: boolean) {
     return { index: end ?? workEnd(lines, section), parent: section };
   }
 
+  const loose = indexOf(place.sectionId);
+  const nextHeading = [...sections.keys()].find((at) => at > loose);
+  if (loose >= 0 && !parents[loose] && nextHeading) return { index: nextHeading, parent: null };
+
   const below = indexOf(place.belowId);
   if (below >= 0) return { index: sections.get(below)?.end ?? below + 1, parent: parents[below] };
 
@@ -50,7 +58,18 @@ function locate(lines: readonly Line[], place: Place, isHeading: boolean) {
     const parent = parents[above];
     return { index: above, parent: isHeading && !sections.has(above) ? parent?.parent : parent };
   }
-  return { index: lines.length, parent: isHeading ? null : openAtEnd(lines) };
+  const index = added.every(({ kind }) => kind === 'percent') ? lines.length : closingStart(lines);
+  return { index, parent: isHeading ? null : openAtEnd(lines.slice(0, index)) };
+}
+
+/** The `sectionId` that adds beside this line, though never as an alternative. None means the end. */
+export function sectionToAddTo(lines: readonly Line[], line: Line): string | undefined {
+  const index = lines.indexOf(line);
+  const { sections } = outline(lines);
+  if (![...sections.keys()].some((at) => at > index)) return undefined;
+  const section = openAtEnd(lines.slice(0, index + 1));
+  if (section) return lines[section.index]?.id;
+  return sectionAbove(lines, index + 1) ? undefined : line.id;
 }
 
 function workEnd(lines: readonly Line[], { index, end }: Section): number {
@@ -69,12 +88,12 @@ function openAtEnd(lines: readonly Line[]): Section | null {
 }
 
 /** The section that the line above this index starts or stands in. */
-function sectionAbove(lines: readonly Line[], index: number): Section | null {
+export function sectionAbove(lines: readonly Line[], index: number): Section | null {
   const { sections, parents } = outline(lines);
   return sections.get(index - 1) ?? parents[index - 1] ?? null;
 }
 
-function isChoice(lines: readonly Line[], { index }: Section): boolean {
+export function isChoice(lines: readonly Line[], { index }: Section): boolean {
   const heading = lines[index];
   return heading?.kind === 'section' && heading.choice !== null;
 }
@@ -100,44 +119,6 @@ export function withoutLine(lines: readonly Line[], id: string): readonly Line[]
     atDepth(line, firstHeading < 0 || at < firstHeading ? joinedDepth : line.depth - 1),
   );
   return [...lines.slice(0, index), ...freed, ...lines.slice(section.end)];
-}
-
-/** A line joins the section that it lands in, and a heading takes the lines that it lands above. */
-export function withLineMoved(lines: readonly Line[], id: string, to: number): readonly Line[] {
-  const moved = lines.find((line) => line.id === id);
-  if (!moved) return lines;
-  const others = withoutLine(lines, id);
-  const index = Math.min(Math.max(0, to), others.length);
-  const room = depthIn(sectionAbove(others, index));
-  const placed = atDepth(moved, isSection(moved) ? Math.min(moved.depth, room) : room);
-  const all = [...others.slice(0, index), placed, ...others.slice(index)];
-  return withClosingPercentFreed(isSection(moved) ? takingLinesBelow(all, index) : all);
-}
-
-/**
- * One step up or down, or null where there is none. A heading by itself would take nested sections and
- * choices apart on its way, so in such an outline a section passes its neighbour with all that is in it.
- */
-export function withLineStepped(lines: readonly Line[], id: string, by: 1 | -1) {
-  const index = lines.findIndex((line) => line.id === id);
-  const { sections, parents, isNested } = outline(lines);
-  const section = sections.get(index);
-  if (!section || !(isNested || [...sections.values()].some((each) => isChoice(lines, each))))
-    return lines[index + by] ? withLineMoved(lines, id, index + by) : null;
-
-  const { parent } = section;
-  const neighbours =
-    parent && isChoice(lines, parent)
-      ? parent.children.filter((at) => lines[at]?.kind !== 'percent')
-      : [...sections.keys()].filter((at) => parents[at] === parent);
-  const passed = neighbours[neighbours.indexOf(index) + by];
-  if (passed === undefined) return null;
-
-  const endOf = (at: number) => Math.min(sections.get(at)?.end ?? at + 1, closingStart(lines));
-  const moved = lines.slice(index, endOf(index));
-  const others = [...lines.slice(0, index), ...lines.slice(endOf(index))];
-  const to = by < 0 ? passed : endOf(passed) - moved.length;
-  return withClosingPercentFreed([...others.slice(0, to), ...moved, ...others.slice(to)]);
 }
 
 /** The sections that the one at this index can be part of, from the outermost in. */
@@ -187,10 +168,10 @@ export function withClosingPercentFreed(lines: readonly Line[]): readonly Line[]
 }
 
 /** The index from which there are only percent lines. */
-function closingStart(lines: readonly Line[]): number {
+export function closingStart(lines: readonly Line[]): number {
   return lines.findLastIndex((line) => line.kind !== 'percent') + 1;
 }
 
-function atDepth(line: Line, depth: number): Line {
+export function atDepth(line: Line, depth: number): Line {
   return line.depth === depth ? line : { ...line, depth: Math.max(0, depth) };
 }

@@ -46,6 +46,27 @@ export function lineFromSupply(id: string, item: Item, terms: SellingTerms): Lin
   return { ...line, materialShare, cost, sourceCost: cost, unitPrice, sourcePrice: unitPrice };
 }
 
+/** The price of what costs this much. A typed cost already holds any tax that was paid on it. */
+export function markedUp(cost: Price | null, markup: Percent | null, decimals: number) {
+  if (!cost || markup === null) return null;
+  return Math.min(raisePrice(cost, markup, decimals), NUMBER_RULES.price.max);
+}
+
+/** A line's new cost, and its new price too if it had none or had the one that the markup gave. */
+export function withCost(
+  line: Line | undefined,
+  cost: Price | null,
+  markup: Percent | null,
+  decimals: number,
+) {
+  const unitPrice = markedUp(cost, markup, decimals);
+  const hasOwnPrice =
+    line?.kind === 'work' &&
+    line.unitPrice !== null &&
+    line.unitPrice !== markedUp(line.cost, markup, decimals);
+  return unitPrice === null || hasOwnPrice ? { cost } : { cost, unitPrice };
+}
+
 function raiseWithinLimit(price: Price, percent: Percent, { currency }: MarkupTerms): Price {
   return Math.min(raisePrice(price, percent, decimalsOf(currency)), NUMBER_RULES.price.max);
 }

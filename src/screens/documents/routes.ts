@@ -9,9 +9,10 @@ import { LineScreen } from './line/line-screen';
 import { SectionScreen } from './line/section-screen';
 import { TextScreen } from './line/text-screen';
 import { MarkupScreen } from './margin/markup-screen';
+import { PriceToMarginScreen } from './margin/price-to-margin-screen';
 import { PickerScreen } from './picker/picker-screen';
 import { PriceBillScreen } from './price-bill/price-bill-screen';
-import { ReorderScreen } from './reorder/reorder-screen';
+import { LinesPricesScreen, LinesTaxRateScreen } from './selection/change-screens';
 import { SendOrderScreen } from './sharing/send-order-screen';
 
 export const documentRoutes = {
@@ -21,7 +22,9 @@ export const documentRoutes = {
   Line: { screen: () => LineScreen, path: 'documents/:id/lines/:lineId' },
   Section: { screen: () => SectionScreen, path: 'documents/:id/sections/:lineId' },
   Text: { screen: () => TextScreen, path: 'documents/:id/texts/:lineId' },
-  Reorder: { screen: () => ReorderScreen, path: 'documents/:id/reorder' },
+  LinesTaxRate: { screen: () => LinesTaxRateScreen, path: 'documents/:id/tax-rate' },
+  LinesPrices: { screen: () => LinesPricesScreen, path: 'documents/:id/change-prices' },
+  PriceToMargin: { screen: () => PriceToMarginScreen, path: 'documents/:id/margin' },
   PriceBill: { screen: () => PriceBillScreen, path: 'documents/:id/price' },
   Agree: { screen: () => AgreeScreen, path: 'documents/:id/agree' },
   Markup: { screen: () => MarkupScreen, path: 'markup' },

@@ -5,7 +5,7 @@ import { ScreenScroll } from '../layout/screen';
 
 export type ListRef = Pick<
   FlashListRef<unknown>,
-  'scrollToIndex' | 'scrollToOffset' | 'scrollToTop'
+  'scrollToIndex' | 'scrollToOffset' | 'scrollToTop' | 'computeVisibleIndices'
 >;
 
 /** What both this and the browser's list do. */

@@ -12,14 +12,14 @@ export function List<Row>(props: ListProps<Row>) {
   const { ref, keyExtractor, renderItem, extraData, onEndReached, role, tabIndex } = props;
   const rows = props.data ?? [];
   const keyAt = (index: number) => keyExtractor?.(rows[index] as Row, index) ?? String(index);
-  const { scroller, body, drawn, scrollToIndex } = useRowsInView(rows.length, keyAt, onEndReached);
+  const { scroller, body, drawn, ...steering } = useRowsInView(rows.length, keyAt, onEndReached);
   useEffect(() => {
     if (tabIndex === undefined) keepScrollableByKeys(scroller.current);
   });
   useImperativeHandle(ref, () => ({
     scrollToTop: () => scroller.current?.scrollTo(0, 0),
     scrollToOffset: ({ offset }) => scroller.current?.scrollTo(0, offset),
-    scrollToIndex,
+    ...steering,
   }));
 
   return (

@@ -126,6 +126,10 @@ export function useRowsInView(
     body,
     drawn: { ...drawn, first, end },
     scrollToIndex,
+    computeVisibleIndices() {
+      const [from, to] = measure(0);
+      return { startIndex: from, endIndex: to - 1 };
+    },
   };
 }
 

@@ -3,6 +3,7 @@ import Rows from 'lucide-react-native/icons/rows-3';
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import type { OpenDocument } from '@/data/document/open-document';
 import { useNavigator } from '@/data/navigation';
 import { useAddLine } from '@/parts/document/use-add-line';
 import { Button, IconButton } from '@/ui/controls/button';
@@ -15,7 +16,8 @@ import { useIsDesk } from '@/ui/theme/use-is-desk';
 const WIDTH_FOR_WORDS = 1180;
 
 /** The ways to add to a document without a pricelist. */
-export const AddByHand = memo(function AddByHand({ documentId }: { documentId: string }) {
+export const AddByHand = memo(function AddByHand({ open }: { open: OpenDocument }) {
+  const documentId = open.getState().document.header.id;
   const { t } = useLocale();
   const navigation = useNavigator();
   const { blankLine } = useAddLine();
@@ -25,7 +27,9 @@ export const AddByHand = memo(function AddByHand({ documentId }: { documentId: s
     {
       icon: Pencil,
       label: t('editor.addCustomLine'),
-      onPress: () => navigation.push('Line', blankLine(documentId)),
+      // On a phone it stands under the last line, and adds there.
+      onPress: () =>
+        navigation.push('Line', blankLine(documentId, isDesk ? open.sectionInView() : undefined)),
     },
     {
       icon: Rows,

@@ -2,6 +2,7 @@ import { type RefObject, useEffect, useMemo } from 'react';
 import { Keyboard, type TextInputInstance } from 'react-native';
 
 import type { OpenDocument } from '@/data/document/open-document';
+import { shownLines } from '@/data/document/view';
 import { hasFixedQuantity } from '@/domain/bills/lock';
 import { hasTypedQuantity, isGoods, type Line } from '@/domain/documents/line';
 import { type Direction, holdKeysDuring } from '@/platform/keys';
@@ -78,8 +79,9 @@ export class CellFocus {
     return holdKeysDuring(async () => {
       const before = new Set(this.open.getState().document.lines.map(({ id }) => id));
       await add();
-      const added = this.shownLines().find(({ id }) => !before.has(id));
+      const added = this.open.getState().document.lines.find(({ id }) => !before.has(id));
       if (!added || !this.hasCell(added, 'quantity')) return false;
+      if (!this.shownLines().includes(added)) this.open.reveal(added.id);
       this.justAdded = goBack && { lineId: added.id, goBack };
       return this.reach(added.id, 'quantity');
     });
@@ -100,7 +102,7 @@ export class CellFocus {
   }
 
   private shownLines(): readonly Line[] {
-    return this.open.getState().document.lines;
+    return shownLines(this.open.getState());
   }
 
   private hasCell(line: Line, column: Column): boolean {

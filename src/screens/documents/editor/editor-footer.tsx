@@ -1,4 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
 import Share from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +11,7 @@ import { AgreementQuestion } from '@/parts/document/agreement-question';
 import { SaveFailure } from '@/parts/document/save-failure';
 import { useAddLine } from '@/parts/document/use-add-line';
 import type { DocumentProps } from '@/parts/document/with-document';
-import { Button } from '@/ui/controls/button';
+import { Button, IconButton } from '@/ui/controls/button';
 import { useIsKeyboardUp } from '@/ui/layout/keyboard';
 import { Inline, Pair } from '@/ui/layout/layout';
 import { useLocale } from '@/ui/theme/locale';
@@ -17,18 +19,23 @@ import { TARGET } from '@/ui/theme/theme';
 import { useIsDesk } from '@/ui/theme/use-is-desk';
 
 import { MarginLine } from '../margin/margin-line';
+import { SelectionButtons } from '../selection/selection-buttons';
 import { useShareDocument } from '../sharing/use-share-document';
 import { AddByHand } from './add-by-hand';
 import { Breakdown, Total } from './totals';
 import { useOrderingActions } from './use-ordering-actions';
 
+/** Up to this many lines are in view at once, and need no search. */
+const LINES_AT_A_GLANCE = 7;
+
 export function EditorFooter(props: DocumentProps) {
+  const { open } = props;
   const { header } = props.state.document;
   const { t } = useLocale();
   const { addLine } = useAddLine();
-  const { offer } = useShareDocument(props.open);
+  const { offer } = useShareDocument(open);
   const { order } = useOrderingActions(props);
-  const { document, pricing } = props.state;
+  const { document, pricing, view } = props.state;
   const hasRoom = !useIsKeyboardUp();
   const [showsBreakdown, setShowsBreakdown] = useState(false);
   const isDesk = useIsDesk();
@@ -52,7 +59,17 @@ export function EditorFooter(props: DocumentProps) {
       onToggle={() => setShowsBreakdown(!showsBreakdown)}
     />
   );
-  const buttons = (
+  const isFinding = view.query !== null;
+  const find = (isFinding || document.lines.length > LINES_AT_A_GLANCE) && (
+    <IconButton
+      icon={isFinding ? SearchX : Search}
+      label={t(isFinding ? 'editor.find.close' : 'editor.find.open')}
+      onPress={() => open.changeView({ query: isFinding ? null : '' })}
+    />
+  );
+  const buttons = view.selected ? (
+    <SelectionButtons {...props} selected={view.selected} />
+  ) : (
     <>
       {header.status === 'accepted' && order && <Button grow={!isDesk} {...order} />}
       {!isReadOnly(header) && !isDesk && (
@@ -61,7 +78,7 @@ export function EditorFooter(props: DocumentProps) {
           variant={isEmpty ? 'primary' : 'outlined'}
           icon={Plus}
           label={t('editor.addLine')}
-          onPress={() => addLine(header.id, header.kind)}
+          onPress={() => addLine(header.id, header.kind, open.sectionInView())}
         />
       )}
       <Button
@@ -79,14 +96,20 @@ export function EditorFooter(props: DocumentProps) {
     <>
       {notices}
       {isDesk ? (
-        <Inline wrap gap="md">
-          {!isReadOnly(header) && <AddByHand documentId={header.id} />}
+        <Inline wrap>
+          {find}
+          {!isReadOnly(header) && !view.selected && <AddByHand open={open} />}
           <View style={styles.beside}>{totals}</View>
           {buttons}
         </Inline>
       ) : (
         <>
-          {totals && <View style={styles.above}>{totals}</View>}
+          {(totals || find) && (
+            <View style={styles.above}>
+              {find}
+              <View style={styles.total}>{totals}</View>
+            </View>
+          )}
           <Pair>{buttons}</Pair>
         </>
       )}
@@ -97,5 +120,6 @@ export function EditorFooter(props: DocumentProps) {
 const styles = StyleSheet.create({
   beside: { marginLeft: 'auto', minWidth: 200 },
   // The total's target is taller than its text, and may reach into the gaps around it.
-  above: { marginVertical: -6, minHeight: TARGET, justifyContent: 'center' },
+  above: { marginVertical: -6, minHeight: TARGET, flexDirection: 'row', alignItems: 'center' },
+  total: { flex: 1 },
 });

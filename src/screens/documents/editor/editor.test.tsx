@@ -120,9 +120,11 @@ test('sections add up their lines, which move within and between them', async ()
   await writeLine('Paint', '1', '7');
   await tap('Done');
   await tap('More actions');
-  await tap('Reorder lines');
-  await tap('To a section');
-  await tap('Hall');
+  await tap('Select and reorder lines');
+  await tap(/^Tiling/);
+  await tap('Actions');
+  await tap('Move to a section');
+  await tap('1 Hall');
   await tap('Move up');
   await tap('Done');
   await see('87.00');

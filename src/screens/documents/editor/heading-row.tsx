@@ -1,27 +1,52 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
+import { View } from 'react-native';
 
+import type { OpenDocument } from '@/data/document/open-document';
 import { useNavigator } from '@/data/navigation';
 import { type DocumentKind, KINDS } from '@/domain/documents/kinds';
 import type { Line } from '@/domain/documents/line';
+import type { Section } from '@/domain/documents/outline';
 import { isUnnamed } from '@/domain/documents/readiness';
 import type { Cents } from '@/domain/numbers/decimal';
+import type { Translate } from '@/i18n/translator';
 import { Touchable } from '@/ui/controls/touchable';
-import { Stack } from '@/ui/layout/layout';
 import { joinDetails } from '@/ui/lists/details';
-import { SectionHeading, useRowStyles } from '@/ui/lists/row';
+import { Icon } from '@/ui/theme/icon';
 import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';
+import { useTextSize } from '@/ui/theme/text-size';
+import { makeStyles, space, TARGET } from '@/ui/theme/theme';
 
 export interface RowProps<Shown extends Line = Line> {
+  open: OpenDocument;
   documentId: string;
   kind: DocumentKind;
   line: Shown;
   amount: Cents;
   decimals: number;
-  /** A section's, where sections nest. */
+  /** A section's. */
   number?: string;
+  /** Undefined for what cannot be folded: a line, an empty section, and any during a search. */
+  isFolded?: boolean;
   isCounted: boolean;
   readOnly: boolean;
+}
+
+export const nameOf = (line: Line, t: Translate) =>
+  isUnnamed(line) ? t('editor.unfinished') : line.description;
+
+/** A section of a client's bill keeps the number that the client gave it. */
+export const numberOf = (heading: Line, section: Section | undefined) =>
+  heading.bill?.number || section?.number;
+
+/** Sections to choose from, by their headings' ids. */
+export function sectionOptions(lines: readonly Line[], sections: readonly Section[], t: Translate) {
+  return sections.flatMap((section) => {
+    const line = lines[section.index];
+    return line ? { value: line.id, label: `${numberOf(line, section)} ${nameOf(line, t)}` } : [];
+  });
 }
 
 /** A line without an amount of its own: a section's heading, or a text. */
@@ -29,37 +54,104 @@ export const HeadingRow = memo(function HeadingRow(props: RowProps) {
   const { documentId, kind, line, amount, decimals, number, isCounted, readOnly } = props;
   const { t, format } = useLocale();
   const navigation = useNavigator();
-  const name = isUnnamed(line) ? t('editor.unfinished') : line.description;
-  const { row } = useRowStyles();
+  const styles = useStyles();
+  const { isCramped } = useTextSize();
+  const name = nameOf(line, t);
   const isSection = line.kind === 'section';
   const title = joinDetails(
-    number ? `${number} ${name}` : name,
+    name,
     isSection && line.choice !== null && t('editor.chooseOne'),
     !isCounted && t('editor.notChosen'),
   );
-  const heading = !isSection ? (
-    <Stack padded style={row}>
-      <Text color={isUnnamed(line) ? 'danger' : 'text'} numberOfLines={4}>
-        {name}
-      </Text>
-    </Stack>
+  const content = !isSection ? (
+    <Text color={isUnnamed(line) ? 'danger' : 'text'} numberOfLines={4}>
+      {name}
+    </Text>
   ) : (
-    <SectionHeading title={title}>
+    <>
+      <Text variant="label" color="muted">
+        {number}
+      </Text>
+      <Text
+        role="heading"
+        aria-level={2}
+        variant="label"
+        color="neutral"
+        style={[styles.title, isCramped && styles.wholeTitle]}
+      >
+        {title}
+      </Text>
       {KINDS[kind].hasTotals && amount !== 0n && (
         <Text variant="label" color="neutral" figure>
           {format.amount(amount, decimals)}
         </Text>
       )}
-    </SectionHeading>
+    </>
   );
-  if (readOnly) return heading;
-  return (
+  const style = isSection ? styles.heading : styles.text;
+  const body = readOnly ? (
+    <View style={style}>{content}</View>
+  ) : (
     <Touchable
+      style={style}
       onPress={() =>
         navigation.push(isSection ? 'Section' : 'Text', { id: documentId, lineId: line.id })
       }
     >
-      {heading}
+      {content}
     </Touchable>
   );
+  if (!isSection) return body;
+  return (
+    <View style={styles.row}>
+      <FoldButton {...props} />
+      {body}
+    </View>
+  );
 });
+
+export function FoldButton({ open, line, isFolded }: Pick<RowProps, 'open' | 'line' | 'isFolded'>) {
+  const { t } = useLocale();
+  const styles = useStyles();
+  if (isFolded === undefined) return <View style={styles.fold} />;
+  function toggle() {
+    const folded = new Set(open.getState().view.folded);
+    if (!folded.delete(line.id)) folded.add(line.id);
+    open.changeView({ folded });
+  }
+  return (
+    <Touchable
+      repeats
+      aria-label={t(isFolded ? 'editor.unfold' : 'editor.fold', { section: nameOf(line, t) })}
+      style={styles.fold}
+      onPress={toggle}
+    >
+      <Icon glyph={isFolded ? ChevronRight : ChevronDown} color="muted" />
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  row: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.divider },
+  fold: { width: TARGET, alignItems: 'center' },
+  heading: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    columnGap: space.sm,
+    minHeight: TARGET,
+    paddingRight: space.lg,
+  },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
+  wholeTitle: { flexBasis: '80%' },
+  text: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,9 +1,12 @@
 import ListPlus from 'lucide-react-native/icons/list-plus';
-import { type RefObject, useEffect, useRef } from 'react';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { hasInvalidField, hasInvalidText } from '@/data/document/invalid-text';
+import { isSearching, shownLines } from '@/data/document/view';
 import { isReadOnly } from '@/domain/documents/document';
 import { awaitsMeasuring, isCharge, isGoods, type Line } from '@/domain/documents/line';
+import { blockEnd } from '@/domain/documents/moving';
 import { isAlternative, outline } from '@/domain/documents/outline';
 import { lastWorkIndex } from '@/domain/documents/placing';
 import type { DocumentProps } from '@/parts/document/with-document';
@@ -12,32 +15,47 @@ import { List, type ListRef } from '@/ui/lists/list';
 import { useLocale } from '@/ui/theme/locale';
 import { useIsDesk } from '@/ui/theme/use-is-desk';
 
+import { DragStrip } from '../selection/drag-strip';
+import { type DrawnRows, SelectRow } from '../selection/select-row';
 import { AddByHand } from './add-by-hand';
+import { useCellFocus } from './cell-focus';
 import { EditorHead } from './editor-head';
-import { HeadingRow } from './heading-row';
+import { FindBar } from './find-bar';
+import { HeadingRow, numberOf } from './heading-row';
 import { LineRow } from './line-row';
 import { Table, TableHeading } from './table';
 import { TableRow } from './table-row';
-import { useCellFocus } from './cell-focus';
+import { useListPosition } from './use-list-position';
 
 export function LineList(props: DocumentProps) {
   const { open, state } = props;
-  const { header, lines } = state.document;
+  const { document, view } = state;
+  const { header, lines } = document;
+  const { selected } = view;
+  const shown = useMemo(() => shownLines({ document, view }), [document, view]);
+  const [drawn] = useState<DrawnRows>(() => new Map());
   const { t } = useLocale();
   const list = useRef<ListRef>(null);
   const focus = useCellFocus(open, list);
-  useScrollToAdded(lines, list);
-  useScrollToInvalid(props, list);
+  useListPosition(props, list);
   const isDesk = useIsDesk();
   const [Row, Heading] = isDesk ? [TableRow, TableHeading] : [LineRow, HeadingRow];
   const lastWork = lastWorkIndex(lines);
-  const { sections, isNested } = outline(lines);
+  const { sections } = outline(lines);
   const isMeasuring =
     !isReadOnly(header) && lines.some((line) => isGoods(line) && line.measurements);
+  // Between the results of a search there is no telling where a line would land.
+  const canDrag = selected !== null && !isSearching(view);
 
   // Rows get only their own plain values, so an edit redraws just the rows whose figures it changed.
-  function renderItem({ item: line, index }: { item: Line; index: number }) {
+  function renderItem({ item: line, index: at }: { item: Line; index: number }) {
+    const index = shown === lines ? at : lines.indexOf(line);
+    const section = sections.get(index);
+    const canFold = section && !isSearching(view) && blockEnd(lines, index) > index + 1;
     const row = {
+      open,
+      number: section && numberOf(line, section),
+      isFolded: canFold ? view.folded.has(line.id) : undefined,
       documentId: header.id,
       kind: header.kind,
       amount: state.pricing.amounts[index] ?? 0n,
@@ -45,17 +63,18 @@ export function LineList(props: DocumentProps) {
       isCounted: !!state.pricing.isCounted[index],
       readOnly: isReadOnly(header),
     };
-    if (!isCharge(line)) {
-      const number = isNested ? sections.get(index)?.number : undefined;
-      return <Heading {...row} {...{ line, number }} />;
+    if (selected) {
+      const look = { isSelected: selected.has(line.id), isInTable: isDesk, hasGrip: canDrag };
+      return <SelectRow key={line.id} {...row} {...look} {...{ line, drawn }} />;
     }
+    if (!isCharge(line)) return <Heading {...row} line={line} />;
     const percentBase = state.pricing.percentBases.get(index);
     return (
       <Row
         // The list reuses a row for other lines, which must not inherit what was being typed.
         key={line.id}
         {...row}
-        {...{ line, open, focus, percentBase }}
+        {...{ line, focus, percentBase }}
         isOption={line.option !== null && !isAlternative(lines, index)}
         hasWorkBelow={percentBase !== undefined && index < lastWork}
         isOutsideSections={percentBase !== undefined && sections.size > 0}
@@ -69,58 +88,56 @@ export function LineList(props: DocumentProps) {
 
   const rows = {
     ref: list,
-    data: lines,
+    data: shown,
     extraData: state,
     renderItem,
     keyExtractor: (line: Line) => line.id,
     getItemType: (line: Line) => String(isCharge(line)),
   };
-  const empty = lines.length === 0 && (
-    <EmptyState icon={ListPlus} title={t('editor.empty')} hint={t('editor.emptyHint')} />
-  );
+  const empty =
+    lines.length === 0 ? (
+      <EmptyState icon={ListPlus} title={t('editor.empty')} hint={t('editor.emptyHint')} />
+    ) : (
+      shown.length === 0 && (
+        <EmptyState icon={SearchX} title={t('editor.find.none')} hint={t('editor.find.noneHint')} />
+      )
+    );
+  const head = !selected && view.query === null ? <EditorHead {...props} /> : null;
+  const findBar = view.query !== null && <FindBar {...props} />;
+  const dragStrip = canDrag && <DragStrip {...{ open, list, drawn }} />;
 
   if (isDesk) {
     return (
       <>
-        <EditorHead {...props} />
-        <Table {...{ open, focus, header }}>{empty || <List {...rows} role="rowgroup" />}</Table>
+        {head}
+        {findBar}
+        <Table {...{ open, focus, header }}>
+          <View style={styles.fill}>
+            {empty || <List {...rows} role="rowgroup" />}
+            {dragStrip}
+          </View>
+        </Table>
       </>
     );
   }
   return (
-    <List
-      {...rows}
-      ListHeaderComponent={<EditorHead {...props} />}
-      ListFooterComponent={
-        <>
-          {empty}
-          {!isReadOnly(header) && <AddByHand documentId={header.id} />}
-        </>
-      }
-    />
+    <>
+      {findBar}
+      <View style={styles.fill}>
+        <List
+          {...rows}
+          ListHeaderComponent={head}
+          ListFooterComponent={
+            <>
+              {empty}
+              {head && !isReadOnly(header) && <AddByHand open={open} />}
+            </>
+          }
+        />
+        {dragStrip}
+      </View>
+    </>
   );
 }
 
-/** Brings lines into view when they are added, since their quantities are what is typed next. */
-function useScrollToAdded(lines: readonly Line[], list: RefObject<ListRef | null>) {
-  const previous = useRef(lines);
-  useEffect(() => {
-    const before = previous.current;
-    previous.current = lines;
-    if (lines.length <= before.length || before.length === 0) return;
-    const index = lines.findIndex((line, at) => line.id !== before[at]?.id);
-    // Gliding there would draw every row on the way.
-    void list.current?.scrollToIndex({ index, viewPosition: 0.4, animated: false });
-  }, [lines, list]);
-}
-
-/** "Correct the field marked in red" is no help while that field is far out of sight. */
-function useScrollToInvalid({ open, state }: DocumentProps, list: RefObject<ListRef | null>) {
-  useEffect(() => {
-    const { document, invalidText } = open.getState();
-    if (!hasInvalidText(invalidText)) return;
-    const index = document.lines.findIndex(({ id }) => hasInvalidField(invalidText, id));
-    if (index < 0) list.current?.scrollToTop({ animated: false });
-    else void list.current?.scrollToIndex({ index, viewPosition: 0.3, animated: false });
-  }, [open, list, state.refusals]);
-}
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,4 +1,3 @@
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
@@ -7,6 +6,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Send from 'lucide-react-native/icons/send';
@@ -30,6 +30,7 @@ import type { Glyph } from '@/ui/theme/icon';
 import { useLocale } from '@/ui/theme/locale';
 
 import { useDealActions } from '../agree/use-deal-actions';
+import { usePriceToMarginAction } from '../margin/use-price-to-margin-action';
 import { useShareDocument } from '../sharing/use-share-document';
 import { useOrderingActions } from './use-ordering-actions';
 
@@ -52,6 +53,7 @@ export function useEditorMenu({ open, state }: DocumentProps, allowLeaving: () =
   const currencyFor = useCopyCurrency();
   const moveTo = useStatusChange(open);
   const dealActions = useDealActions(state.document);
+  const priceToMargin = usePriceToMarginAction(state.document);
   const { shareAs } = useShareDocument(open);
   const { order, updatePrices } = useOrderingActions({ open, state });
 
@@ -117,11 +119,11 @@ export function useEditorMenu({ open, state }: DocumentProps, allowLeaving: () =
       order,
       lines.length > 1 &&
         !isReadOnly(header) && {
-          label: t('reorder.title'),
-          icon: ArrowUpDown,
-          onPress: () => navigation.push('Reorder', { id }),
+          label: t('selection.title'),
+          icon: ListChecks,
+          onPress: () => open.changeView({ selected: new Set() }),
         },
-      group(t('editor.menu.prices'), Tag, [...dealActions, updatePrices]),
+      group(t('editor.menu.prices'), Tag, [...dealActions, priceToMargin(), updatePrices]),
       {
         label: t(isForClient(header) ? 'editor.duplicateEstimate' : 'editor.duplicateList'),
         icon: Copy,

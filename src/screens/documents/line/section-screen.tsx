@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 
@@ -16,21 +17,25 @@ import { useLocale } from '@/ui/theme/locale';
 
 import { SectionFields } from './section-fields';
 import { useLineDraft } from './use-line-draft';
+import { useSectionMenu } from './use-section-menu';
 
 interface Params {
   lineId: string;
   /** The line that a new section starts with. */
   aboveId?: string;
+  /** The section that a new one is part of. */
+  sectionId?: string;
 }
 
 export const SectionScreen = withEditableDocument<Params>(function Section(props) {
-  const { lineId, aboveId } = props;
+  const { lineId, aboveId, sectionId } = props;
   const { document, pricing } = props.state;
   const { header } = document;
   const { t, format } = useLocale();
   const navigation = useNavigator();
   const { routeToNewLine } = useAddLine();
-  const draft = useLineDraft(props, { lineId, kind: 'section', place: { aboveId } });
+  const draft = useLineDraft(props, { lineId, kind: 'section', place: { aboveId, sectionId } });
+  const showMenu = useSectionMenu(props, draft.line);
   const done = () => draft.finish(navigation.goBack);
 
   async function addLines() {
@@ -59,6 +64,11 @@ export const SectionScreen = withEditableDocument<Params>(function Section(props
           label: t('line.section.delete'),
           icon: Trash,
           onPress: remove,
+        },
+        draft.isStored && {
+          label: t('common.more'),
+          icon: EllipsisVertical,
+          onPress: () => draft.finish(showMenu),
         },
       ]}
       footer={

@@ -42,7 +42,10 @@ export function useLineMenu({ open, state }: DocumentProps, line: Line) {
       lines.length > 1 && {
         label: t('line.move'),
         icon: ArrowUpDown,
-        onPress: () => navigation.replace('Reorder', { id: header.id, lineId: line.id }),
+        onPress() {
+          open.startSelecting(line.id);
+          navigation.popTo('Editor', { id: header.id });
+        },
       },
       // A heading here would end the choice, and the alternatives below it would all be counted.
       !isAlternative(lines, lines.indexOf(line)) && {

@@ -11,7 +11,7 @@ import { useSupplyPicking } from './use-supply-picking';
 
 export type Picking = ReturnType<typeof usePicking>;
 
-/** Turns items into lines: at the end of the document, or of the section with that heading. */
+/** Turns items into lines: at the end of the section with that heading, or else of the one in view. */
 export function usePicking(open: OpenDocument, kind: DocumentKind, sectionId?: string) {
   const store = useStore();
   const sellsAtList = useFromDocument(open, ({ document }) => document.header.sellsAtList);
@@ -34,7 +34,7 @@ export function usePicking(open: OpenDocument, kind: DocumentKind, sectionId?: s
       if (supplies.asksForMarkup(items)) return;
       const copies = items.map((item) => supplies.lineOf(store.environment.newId(), item));
       const added = await store.read(costPickedLines, copies);
-      open.edit(addLines(added, { sectionId }));
+      open.edit(addLines(added, { sectionId: sectionId ?? open.sectionInView() }));
       onAdded?.();
     },
   };

@@ -1,0 +1,86 @@
+import FoldVertical from 'lucide-react-native/icons/fold-vertical';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import TableOfContents from 'lucide-react-native/icons/table-of-contents';
+import UnfoldVertical from 'lucide-react-native/icons/unfold-vertical';
+import { View } from 'react-native';
+
+import { isReadOnly } from '@/domain/documents/document';
+import { isSection } from '@/domain/documents/line';
+import { outline } from '@/domain/documents/outline';
+import type { DocumentProps } from '@/parts/document/with-document';
+import { Button } from '@/ui/controls/button';
+import { SearchField } from '@/ui/forms/fields/search-field';
+import { Inline } from '@/ui/layout/layout';
+import { useDialogs } from '@/ui/overlays/dialogs';
+import { useLocale } from '@/ui/theme/locale';
+import { makeStyles, space } from '@/ui/theme/theme';
+
+import { sectionOptions } from './heading-row';
+
+/** The ways around a long document: search, a jump to a section, and folding all of them. */
+export function FindBar({ open, state: { document, view } }: DocumentProps) {
+  const { header, lines } = document;
+  const { t } = useLocale();
+  const dialogs = useDialogs();
+  const styles = useStyles();
+  const headingIds = lines.filter(isSection).map(({ id }) => id);
+  const isFolded = headingIds.some((id) => view.folded.has(id));
+
+  async function jump() {
+    const options = sectionOptions(lines, [...outline(lines).sections.values()], t);
+    const id = await dialogs.choose({ title: t('editor.find.jump'), options });
+    if (!id) return;
+    const folded = new Set([...view.folded].filter((other) => other !== id));
+    open.changeView({ query: null, folded });
+    open.reveal(id, 0);
+  }
+
+  return (
+    <View style={styles.bar}>
+      <SearchField
+        autoFocus
+        label={t('editor.find.search')}
+        value={view.query ?? ''}
+        onChangeText={(query) => open.changeView({ query })}
+      />
+      <Inline wrap gap="none">
+        {headingIds.length > 0 && (
+          <>
+            <Button
+              variant="quiet"
+              icon={TableOfContents}
+              label={t('editor.find.jump')}
+              onPress={jump}
+            />
+            <Button
+              variant="quiet"
+              icon={isFolded ? UnfoldVertical : FoldVertical}
+              label={t(isFolded ? 'editor.find.unfoldAll' : 'editor.find.foldAll')}
+              onPress={() =>
+                open.changeView({ query: '', folded: new Set(isFolded ? [] : headingIds) })
+              }
+            />
+          </>
+        )}
+        {!view.selected && !isReadOnly(header) && (
+          <Button
+            variant="quiet"
+            icon={ListChecks}
+            label={t('selection.select')}
+            onPress={() => open.changeView({ selected: new Set() })}
+          />
+        )}
+      </Inline>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  bar: {
+    padding: space.sm,
+    paddingBottom: 0,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+}));
