@@ -4,6 +4,7 @@ import { directory, firstLaunch, settings } from './directory';
 import { closing, editing, measuring } from './documents';
 import { importing, ordering, pricelists } from './pricelists';
 import { addressOf, readPaths } from './routes';
+import { templates } from './templates';
 import { visitorOf } from './visitor';
 
 /**
@@ -20,6 +21,7 @@ export const LEGS = {
   pricelists,
   importing,
   ordering,
+  templates,
 };
 
 export async function walk(page, leg, language, atStop) {

@@ -79,7 +79,12 @@ export function retake(take: Take, room: MeasuredRoom, unit: Unit, labels: RowLa
     const isWanted = place === undefined && (like || places.length === 0);
     return isWanted ? [{ ...row, deduct: like?.deduct ?? !first.deduct }] : [];
   });
-  return withinWalls(rows).map((row) => withScaling(row, first));
+  // A kind that was removed stays removed, also by way of a room that has none of it.
+  const names = fresh.map(nameOf);
+  const absent = gave.filter((name) => !names.includes(name) && !take.map(nameOf).includes(name));
+  return withinWalls(rows).map((row) =>
+    withScaling({ ...row, from: { ...row.from, gave: [...row.from.gave, ...absent] } }, first),
+  );
 }
 
 function asTyped(fresh: TakenRow, kept: TakenRow): TakenRow {

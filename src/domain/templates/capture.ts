@@ -1,4 +1,5 @@
 // From one client's lines to lines that know nothing of that client.
+import { wordsOf } from '../directory/titles';
 import { lineFromItem } from '../documents/item-lines';
 import {
   fieldsOf,
@@ -57,9 +58,10 @@ export function capture(
   );
   const slots = [...new Set(rowsOfLines.flat().flatMap(({ from }) => from?.roomId ?? []))];
 
-  function wording(description: string): Partial<TemplateLine> {
+  function wording(description: string, isHeading: boolean): Partial<TemplateLine> {
+    // In "Fit kitchen units" the word names a kind of work, and not the room called Kitchen.
     const named = job.rooms
-      .filter(({ name }) => name.trim() !== '')
+      .filter(({ name }) => wordsOf(name).length > (isHeading ? 0 : 1))
       .sort((a, b) => b.name.length - a.name.length);
     const room = named.find(({ id, name }) => slots.includes(id) && phrase(name).test(description));
     const found = room && phrase(room.name).exec(description);
@@ -87,7 +89,7 @@ export function capture(
     return {
       ...carriedFields(fields),
       description,
-      ...(!isListedText && wording(description)),
+      ...(!isListedText && wording(description, line.kind === 'section')),
       ...listPrice(fields),
       ...measuring(rowsOfLines[at] ?? [], fields, slots),
       id: `${at}`,
@@ -107,7 +109,12 @@ function isOfItsJob(line: Line): boolean {
   return line.baseIds !== null || ruleProblem(line.quantity, NUMBER_RULES.percentQuantity) !== null;
 }
 
-function listPrice({ unitPrice, sourcePrice }: LineFields): Partial<TemplateLine> {
+function listPrice({
+  unitPrice,
+  sourcePrice: picked,
+  sourceItemId,
+}: LineFields): Partial<TemplateLine> {
+  const sourcePrice = sourceItemId === null ? null : picked;
   if (sourcePrice === null && (unitPrice ?? 0) < 0) return { unitPrice: null };
   if (sourcePrice === null || sourcePrice === unitPrice) return {};
   return { unitPrice: sourcePrice, wasNegotiated: true };

@@ -1,7 +1,8 @@
 // A template's lines, measured from the new rooms and made ready for an estimate.
-import { addLines, type Edit } from '../documents/edits';
+import type { Edit } from '../documents/edits';
 import { copyLines, fieldsOf, isGoods, isSection, type Line, newLine } from '../documents/line';
-import { outline } from '../documents/outline';
+import { outline, SECTION_LEVELS } from '../documents/outline';
+import { withClosingPercentFreed, withLinesAt } from '../documents/placing';
 import { measuredFields } from '../measuring/draft-row';
 import type { MeasuredRoom, RowLabels } from '../measuring/room';
 import { retake } from '../measuring/takes';
@@ -53,16 +54,22 @@ export function fit(template: readonly TodaysLine[], fitting: Fitting): FittedLi
   ];
 }
 
-/** Above the percentages that close the estimate, which then cover the new work too. */
+/** Into a section, or else above the percentages that close the estimate and then cover the new work. */
 export function addFitted(fitted: readonly FittedLine[], sectionId?: string): Edit {
-  return (document) => {
+  return ({ header, lines }) => {
     const added = fitted.map(({ line }) => line);
-    if (sectionId) return addLines(added, { sectionId })(document);
-    const { lines } = document;
     const end = lines.findLastIndex(({ kind }) => kind !== 'percent') + 1;
-    const closing = lines.slice(end).map((line) => ({ ...line, depth: 0 }));
-    return { ...document, lines: [...lines.slice(0, end), ...added, ...closing] };
+    const all = sectionId
+      ? withLinesAt(lines, added, { sectionId })
+      : withClosingPercentFreed([...lines.slice(0, end), ...added, ...lines.slice(end)]);
+    return { header, lines: all.map(withinLevels) };
   };
+}
+
+/** A section for its room can take a template past the deepest level. */
+function withinLevels(line: Line): Line {
+  const deepest = isSection(line) ? SECTION_LEVELS - 1 : SECTION_LEVELS;
+  return line.depth > deepest ? { ...line, depth: deepest } : line;
 }
 
 function isSamePercent(a: Line, b: Line): boolean {

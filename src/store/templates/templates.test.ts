@@ -183,6 +183,11 @@ describe('the first client', () => {
     ]);
   });
 
+  test('has a room whose name is also a word of the trade', async () => {
+    await add(newLine('blind', { description: 'Fit nursery blind' }));
+    expect((await started([[HALL]])).at(-1).line.description).toBe('Fit nursery blind');
+  });
+
   test('has sections that are offered by themselves', async () => {
     const sections = await store.read(listPastSections);
     expect(sections.map(({ heading }) => heading)).toEqual(['nursery: extras', 'Taps']);

@@ -7,6 +7,7 @@ import { Badge } from '@/ui/layout/badge';
 import { joinDetails } from '@/ui/lists/details';
 import { Row, SectionHeading } from '@/ui/lists/row';
 import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
 
 interface Props {
   fitted: FittedLine;
@@ -34,7 +35,14 @@ export function FittedRow({ fitted, money }: Props) {
         .filter(Boolean)
         .join('\n')}
       figure={line.kind === 'percent' ? format.percent(quantity) : price}
-      aside={was && <Badge tone="warning" label={t('templates.was', { price: was })} />}
+      aside={
+        <>
+          {price && unit !== 'u' && (
+            <Text variant="detail">{t('pricelists.per', { unit: format.unit(unit) })}</Text>
+          )}
+          {was && <Badge tone="warning" label={t('templates.was', { price: was })} />}
+        </>
+      }
     />
   );
 }

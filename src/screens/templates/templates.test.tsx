@@ -1,0 +1,45 @@
+import { launchApp, restart, see, seeNo, tap, type } from '@test/app';
+import { app } from '@test/on-site';
+
+async function startFrom(origin, client) {
+  await tap('New estimate');
+  await type('Client name', client);
+  await tap(/^Start from: /);
+  await tap(origin);
+  await tap('Start estimate');
+}
+
+async function typeHouse() {
+  await type('Room name', 'House');
+  await tap('Metres');
+  await type('Length', '10');
+  await type('Width', '5');
+  await type('Height', '3');
+}
+
+test('a roof asks for its pitch, and its waste is changed and saved over the template', async () => {
+  await launchApp();
+  await tap('Try with sample data');
+  await startFrom(/^New roof/, 'Client A');
+  await typeHouse();
+  await tap('Add 6 lines');
+  await see('A room’s sizes are not complete.');
+  await type('Roof pitch', '60');
+  await tap('Add 6 lines');
+  await tap(/^Measurements of Lay concrete roof tiles: 110\s/);
+  await type('Waste', '15');
+  await tap('Use this quantity');
+
+  await app.editor.chooseFromMenu('Save as template');
+  await type('Template name', 'new roof');
+  await tap('Save');
+  await see('Replace the template New roof?');
+  await tap('Replace');
+  await seeNo('Template name');
+
+  await restart();
+  await startFrom(/^new roof/, 'Client B');
+  await typeHouse();
+  await type('Roof pitch', '60');
+  await see(/^115\sm² · Roof \+ 15%$/);
+});
