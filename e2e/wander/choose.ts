@@ -17,6 +17,7 @@ const WEIGHTS = [
   ],
   [/^(Agree a total|Agree again|Swap for another|Leave out of the order|Choose option)/, 4],
   [/^(Add (line|section|custom line)|Undo|Share|Settings|New estimate|Mark |Reopen|All of it)/, 3],
+  [/^(Select and reorder lines|Actions|Move (up|down|section|to a section)|Change \d+ lines?)$/, 3],
   [/^(Back|Close|Cancel|Keep editing|Remove samples)$/, 1.5],
   [/^(SAMPLE|[A-Z]+-\d{4}-\d)/, 4],
 ];

@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { BLANK_ITEM } from '../catalogue/pricelist';
 import {
   addLines,
@@ -12,8 +14,8 @@ import {
 } from './edits';
 import { lineFromItem } from './item-lines';
 import { newLine } from './line';
-import { possibleTargets, withCopies } from './moving';
-import { countedLines, outline } from './outline';
+import { possibleTargets, withContents, withCopies } from './moving';
+import { countedLines, depthIn, outline } from './outline';
 import { sectionToAddTo } from './placing';
 import { removeLines, withTicked } from './selection';
 
@@ -141,6 +143,25 @@ test.each([
 ])('%s dropped above %s in %s gives %s', (ids, above, before, expected) => {
   const index = documentOf(before).lines.findIndex(({ id }) => id === above);
   expect(after(moveLines(new Set(ids), index), before)).toBe(expected);
+});
+
+test('no move loses a line, takes a moved section apart, or leaves a depth that is not true', () => {
+  const document = documentOf('aA(bB(cC(d))X(eD(f)))E(gh)FG(i%)');
+  const ids = document.lines.map(({ id }) => id);
+  const contentsOf = ({ lines }, id) => [...withContents(lines, [id])].join('');
+  const move = fc.oneof(
+    fc.nat(ids.length).map((index) => (moved) => moveLines(moved, index)),
+    fc.constantFrom(1, -1).map((by) => (moved) => stepLines(moved, by)),
+  );
+  fc.assert(
+    fc.property(fc.subarray(ids, { minLength: 1, maxLength: 3 }), move, (moved, editOf) => {
+      const { lines } = editOf(new Set(moved))(document);
+      expect(lines.map(({ id }) => id).sort()).toEqual([...ids].sort());
+      expect(lines.map(({ depth }) => depth)).toEqual(outline(lines).parents.map(depthIn));
+      for (const id of moved) expect(contentsOf({ lines }, id)).toBe(contentsOf(document, id));
+    }),
+    { seed: 14, numRuns: 1000 },
+  );
 });
 
 test('a section goes into another as its sub-section, but not into itself or too deep', () => {

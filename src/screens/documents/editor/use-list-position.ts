@@ -46,8 +46,10 @@ export function useListPosition({ open, state }: DocumentProps, list: RefObject<
     const { document, invalidText } = open.getState();
     if (!hasInvalidText(invalidText)) return;
     const line = document.lines.find(({ id }) => hasInvalidField(invalidText, id));
-    if (line) open.reveal(line.id);
-    else list.current?.scrollToTop({ animated: false });
+    if (line) return open.reveal(line.id);
+    // The field is in the header, whose place the search takes.
+    open.changeView({ query: null });
+    list.current?.scrollToTop({ animated: false });
   }, [open, list, state.refusals]);
 
   useEffect(

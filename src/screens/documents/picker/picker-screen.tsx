@@ -22,7 +22,8 @@ interface Params {
 
 export const PickerScreen = withEditableDocument<Params>(function Picker(props) {
   const { open, sectionId } = props;
-  const { header } = props.state.document;
+  const { header, lines } = props.state.document;
+  const section = lines.find(({ id, kind }) => id === sectionId && kind === 'section');
   const { t } = useLocale();
   const navigation = useNavigator();
   const { blankLine } = useAddLine();
@@ -60,7 +61,7 @@ export const PickerScreen = withEditableDocument<Params>(function Picker(props) 
   return (
     <Screen
       title={t('picker.title')}
-      subtitle={header.title}
+      subtitle={section?.description ?? header.title}
       exit="close"
       layout="fill"
       footer={

@@ -128,4 +128,6 @@ export function SelectionButtons(props: DocumentProps & { selected: LineIds }) {
   );
 }
 
-const styles = StyleSheet.create({ buttons: { flexGrow: 1, flexShrink: 1, minWidth: 220 } });
+const styles = StyleSheet.create({
+  buttons: { flexGrow: 1, flexShrink: 1, minWidth: 220, maxWidth: 480 },
+});
