@@ -25,6 +25,56 @@
       #root {
         display: flex;
       }
+      /* The defaults of a Box and of Words, which any other style overrides. */
+      :where(.box, .words) {
+        box-sizing: border-box;
+        margin: 0;
+        padding: 0;
+        border: 0 solid;
+      }
+      :where(.box) {
+        display: flex;
+        flex-direction: column;
+        flex-shrink: 0;
+        align-content: flex-start;
+        min-width: 0;
+        min-height: 0;
+        position: relative;
+        list-style: none;
+      }
+      :where(.words) {
+        display: inline;
+        font:
+          14px -apple-system,
+          BlinkMacSystemFont,
+          'Segoe UI',
+          Roboto,
+          Helvetica,
+          Arial,
+          sans-serif;
+        text-align: start;
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
+      :where(.words .words) {
+        font: inherit;
+        text-align: inherit;
+        white-space: inherit;
+      }
+      :where(.one-line, .some-lines) {
+        max-width: 100%;
+        text-overflow: ellipsis;
+      }
+      :where(.one-line) {
+        overflow: hidden;
+        white-space: nowrap;
+        overflow-wrap: normal;
+      }
+      :where(.some-lines) {
+        display: -webkit-box;
+        -webkit-box-orient: vertical;
+        overflow: clip;
+      }
       .screen {
         position: absolute;
         inset: 0;

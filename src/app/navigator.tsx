@@ -17,6 +17,9 @@ import type { Routes } from './routes';
 import { Stack } from './stack';
 import { useRoutes } from './use-routes';
 
+/** Through the navigator's options, each title would draw it again. */
+const SET_BY_SCREENS = { enabled: false };
+
 export const Navigator = memo(function Navigator() {
   const base = useIsDark() ? DarkTheme : DefaultTheme;
   const theme = { ...base, colors: { ...base.colors, background: useColors().ground } };
@@ -30,6 +33,7 @@ export const Navigator = memo(function Navigator() {
   return (
     <NavigationContainer
       {...{ ref, theme, linking, onUnhandledAction }}
+      documentTitle={SET_BY_SCREENS}
       onReady={closeStaleSheet}
       onStateChange={closeStaleSheet}
     >

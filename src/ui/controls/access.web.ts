@@ -44,7 +44,10 @@ export const SELECTS_ON_FOCUS = {
   },
 };
 
-/** Focus goes to a screen's title as it opens, and back to where it was when the user returns. */
+/**
+ * Focus goes to a screen's title as it opens, and back to where it was when the user returns. The
+ * browser's tab and history take their names from the same title.
+ */
 export function useScreenFocus(ref: RefObject<HTMLElement | null>, title: string) {
   const navigation = use(NavigationContext);
   const lastFocused = useRef<HTMLElement | null>(null);
@@ -61,6 +64,7 @@ export function useScreenFocus(ref: RefObject<HTMLElement | null>, title: string
 
     function takeFocus() {
       if (!screen || navigation?.isFocused() === false) return;
+      if (title) document.title = title;
       if (screen.contains(document.activeElement) || document.querySelector('[aria-modal]')) return;
       const heading = screen.querySelector('h1');
       if (heading) heading.tabIndex = -1;

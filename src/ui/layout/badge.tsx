@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { ProjectStatus } from '@/domain/directory/project';
 import type { DocumentStatus } from '@/domain/documents/kinds';
@@ -6,14 +6,15 @@ import type { DocumentStatus } from '@/domain/documents/kinds';
 import { useLocale } from '../theme/locale';
 import { Text } from '../theme/text';
 import { space, type Tone, useColors } from '../theme/theme';
+import { Box } from './box';
 
 export function Badge({ label, tone = 'neutral' }: { label: string; tone?: Tone }) {
   return (
-    <View style={[styles.badge, { backgroundColor: useColors()[`${tone}Fill`] }]}>
+    <Box style={[styles.badge, { backgroundColor: useColors()[`${tone}Fill`] }]}>
       <Text variant="caption" color={tone} style={styles.label}>
         {label}
       </Text>
-    </View>
+    </Box>
   );
 }
 

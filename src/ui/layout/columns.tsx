@@ -1,17 +1,18 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { space } from '../theme/theme';
 import { useIsDesk } from '../theme/use-is-desk';
+import { Box } from './box';
 
 /** On a tablet or desktop `side` stands at the left, in a `roomy` screen. On a phone it is first. */
 export function Columns({ side, children }: PropsWithChildren<{ side: ReactNode }>) {
   const isDesk = useIsDesk();
   return (
-    <View style={isDesk && styles.columns}>
-      <View style={isDesk && styles.side}>{side}</View>
-      <View style={isDesk && styles.main}>{children}</View>
-    </View>
+    <Box style={isDesk && styles.columns}>
+      <Box style={isDesk && styles.side}>{side}</Box>
+      <Box style={isDesk && styles.main}>{children}</Box>
+    </Box>
   );
 }
 

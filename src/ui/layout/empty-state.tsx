@@ -1,11 +1,11 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { type Glyph, Icon } from '../theme/icon';
 import { useLocale } from '../theme/locale';
 import { Text } from '../theme/text';
 import { makeStyles, space } from '../theme/theme';
+import { Box } from './box';
 import { Stack } from './layout';
 
 interface Props {
@@ -20,9 +20,9 @@ export function EmptyState({ icon, title, hint, children }: Props) {
   const styles = useStyles();
   return (
     <Stack gap="sm" style={styles.empty}>
-      <View style={styles.disc}>
+      <Box style={styles.disc}>
         <Icon glyph={icon} color="neutral" size={28} />
-      </View>
+      </Box>
       <Text variant="title" style={styles.centred}>
         {title}
       </Text>

@@ -1,17 +1,16 @@
 // A browser shrinks the page for its keyboard and scrolls to the field by itself.
-import { useRef } from 'react';
+import { type PropsWithChildren, useRef } from 'react';
 import { ScrollView, type ScrollViewProps, useWindowDimensions } from 'react-native';
 
 export { Fragment as KeyboardProvider } from 'react';
-export { View as KeyboardStickyView } from 'react-native';
+
+export const OverKeyboard = ({ children }: PropsWithChildren) => children;
 
 const HEIGHT_LEFT_BY_A_KEYBOARD = 520;
 
 export function useIsKeyboardUp(): boolean {
   return useWindowDimensions().height < HEIGHT_LEFT_BY_A_KEYBOARD;
 }
-
-export const useHeightOverKeyboard = () => [0, undefined] as const;
 
 export function KeyboardAwareScrollView(props: ScrollViewProps) {
   const scroller = useRef<never>(null);

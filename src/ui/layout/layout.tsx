@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useTextSize } from '../theme/text-size';
 import { space } from '../theme/theme';
+import { Box, type BoxProps } from './box';
 
-interface Props extends ViewProps {
+interface Props extends BoxProps {
   gap?: keyof typeof space | 'none';
   /** Inset from the screen's edges. */
   padded?: boolean;
@@ -14,7 +15,7 @@ interface Props extends ViewProps {
 
 export function Stack({ gap = 'md', padded, grow, style, ...props }: Props) {
   return (
-    <View {...props} style={[gaps[gap], padded && styles.padded, grow && styles.grow, style]} />
+    <Box {...props} style={[gaps[gap], padded && styles.padded, grow && styles.grow, style]} />
   );
 }
 
@@ -31,7 +32,7 @@ export function Spread({ aside, children, style, ...props }: Props & { aside?: R
       gap={isCramped ? 'xs' : 'md'}
       style={[!isCramped && styles.inline, style, isCramped && styles.stacked]}
     >
-      <View style={!isCramped && styles.grow}>{children}</View>
+      <Box style={!isCramped && styles.grow}>{children}</Box>
       {aside}
     </Stack>
   );

@@ -1,9 +1,9 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect, useState } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useColors } from '../theme/theme';
+import { Box } from './box';
+import { useInsets } from './insets';
 import { Screen } from './screen';
 import { TOP_BAR_HEIGHT } from './top-bar';
 
@@ -17,13 +17,15 @@ export function LoadingScreen() {
   const [isSlow, setIsSlow] = useState(false);
   const navigation = use(NavigationContext);
   const bar = {
-    height: useSafeAreaInsets().top + TOP_BAR_HEIGHT,
+    boxSizing: 'content-box',
+    height: TOP_BAR_HEIGHT,
+    paddingTop: useInsets().top,
     backgroundColor: useColors().bar,
-  };
+  } as const;
   useEffect(() => {
     const timer = setTimeout(() => setIsSlow(true), SLOW_MS);
     return () => clearTimeout(timer);
   }, []);
-  if (!isSlow) return <View aria-busy style={bar} />;
+  if (!isSlow) return <Box aria-busy style={bar} />;
   return <Screen title="" exit={navigation?.canGoBack() ? 'back' : 'none'} />;
 }

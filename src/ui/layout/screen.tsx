@@ -1,13 +1,14 @@
-import { createContext, type ReactNode, type Ref, use, useRef } from 'react';
-import { type ScrollViewProps, useWindowDimensions, View, type ViewInstance } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createContext, type ReactNode, type Ref, use, useRef, useState } from 'react';
+import { type ScrollViewProps, type ViewInstance } from 'react-native';
 
 import { useScreenFocus } from '../controls/access';
 import { MainAction } from '../controls/button';
 import { useTextSize } from '../theme/text-size';
 import { COLUMN_WIDTH, FORM_WIDTH, makeStyles, space, TWO_COLUMN_WIDTH } from '../theme/theme';
 import { useIsDesk } from '../theme/use-is-desk';
-import { KeyboardAwareScrollView, KeyboardStickyView, useHeightOverKeyboard } from './keyboard';
+import { Box } from './box';
+import { useInsets } from './insets';
+import { KeyboardAwareScrollView, OverKeyboard } from './keyboard';
 import { Stack } from './layout';
 import { TopBar, type TopBarProps } from './top-bar';
 
@@ -28,16 +29,13 @@ interface Props extends TopBarProps {
 const DESK_FOOTER_WIDTH = 420;
 
 const FooterHeight = createContext(0);
-/** In a lower window, a footer on top of the keyboard would hide the field being typed in. */
-const HEIGHT_FOR_RIDING_FOOTER = 500;
 
 /** The frame of every screen, and the one owner of insets and the keyboard. */
 export function Screen(props: Props) {
   const { children, footer, layout = 'scroll', wide, roomy, aside, ...bar } = props;
   const styles = useStyles();
-  const { bottom, left, right } = useSafeAreaInsets();
-  const [footerHeight, onFooterLayout] = useHeightOverKeyboard();
-  const footerRides = useWindowDimensions().height >= HEIGHT_FOR_RIDING_FOOTER;
+  const { bottom, left, right } = useInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
   const frame = useRef<ViewInstance>(null);
   useScreenFocus(frame, bar.title);
   const mainAction = useRef(null);
@@ -52,13 +50,13 @@ export function Screen(props: Props) {
     layout !== 'form' && [styles.deskFooter, { maxWidth: DESK_FOOTER_WIDTH * scale }];
 
   return (
-    <View ref={frame} style={[styles.screen, { paddingLeft: left, paddingRight: right }]}>
+    <Box ref={frame} style={[styles.screen, { paddingLeft: left, paddingRight: right }]}>
       <TopBar {...bar} maxWidth={maxWidth} />
       <MainAction value={layout === 'form' ? mainAction : null}>
-        <View role="main" style={styles.panes}>
-          <View style={styles.fill}>
-            <FooterHeight value={footer && footerRides ? footerHeight : 0}>
-              <View
+        <Box role="main" style={styles.panes}>
+          <Box style={styles.fill}>
+            <FooterHeight value={footer ? footerHeight : 0}>
+              <Box
                 style={[
                   styles.fill,
                   layout === 'fill' && column,
@@ -72,24 +70,24 @@ export function Screen(props: Props) {
                     {children}
                   </ScreenScroll>
                 )}
-              </View>
+              </Box>
             </FooterHeight>
             {footer ? (
-              <KeyboardStickyView enabled={footerRides} offset={{ opened: bottom }}>
-                <View style={[styles.footer, { paddingBottom: bottom }]} onLayout={onFooterLayout}>
-                  <View style={column}>
+              <OverKeyboard onHeight={setFooterHeight}>
+                <Box style={[styles.footer, { paddingBottom: bottom }]}>
+                  <Box style={column}>
                     <Stack gap="sm" style={[styles.footerContent, footerWidth]}>
                       {footer}
                     </Stack>
-                  </View>
-                </View>
-              </KeyboardStickyView>
+                  </Box>
+                </Box>
+              </OverKeyboard>
             ) : null}
-          </View>
-          {aside ? <View style={styles.aside}>{aside}</View> : null}
-        </View>
+          </Box>
+          {aside ? <Box style={styles.aside}>{aside}</Box> : null}
+        </Box>
       </MainAction>
-    </View>
+    </Box>
   );
 }
 

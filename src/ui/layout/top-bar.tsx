@@ -2,8 +2,7 @@ import { NavigationContext } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
 import { use, useEffect, useEffectEvent } from 'react';
-import { BackHandler, Platform, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BackHandler, Platform, useWindowDimensions } from 'react-native';
 
 import { type ButtonProps, IconButton } from '../controls/button';
 import type { Glyph } from '../theme/icon';
@@ -11,6 +10,8 @@ import { useLocale } from '../theme/locale';
 import { Text } from '../theme/text';
 import { useTextSize } from '../theme/text-size';
 import { makeStyles, space, TARGET } from '../theme/theme';
+import { Box } from './box';
+import { useInsets } from './insets';
 import { Inline, Stack } from './layout';
 
 export const TOP_BAR_HEIGHT = 60;
@@ -33,18 +34,14 @@ export function TopBar(props: TopBarProps & { maxWidth: number | undefined }) {
   const { t } = useLocale();
   const styles = useStyles();
   const navigation = use(NavigationContext);
-  const { top } = useSafeAreaInsets();
-  // The browser's tab and history take their names from this.
-  useEffect(() => {
-    if (Platform.OS === 'web') navigation?.setOptions({ title });
-  }, [navigation, title]);
+  const { top } = useInsets();
   useBackGesture(onExit);
   const buttons = actions.filter(Boolean).length + Number(exit !== 'none');
   const room = useWindowDimensions().width - buttons * TARGET - 2 * space.md;
   const isLong = title.length * LETTER_WIDTH * useTextSize().scale > room;
 
   return (
-    <View role="banner" style={[styles.bar, { paddingTop: top }]}>
+    <Box role="banner" style={[styles.bar, { paddingTop: top }]}>
       <Inline gap="none" style={[styles.content, { maxWidth }]}>
         {exit !== 'none' && (
           <IconButton
@@ -74,7 +71,7 @@ export function TopBar(props: TopBarProps & { maxWidth: number | undefined }) {
           (action) => action && <IconButton key={action.label} color="onBar" {...action} />,
         )}
       </Inline>
-    </View>
+    </Box>
   );
 }
 

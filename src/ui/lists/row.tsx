@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Touchable, type TouchableProps } from '../controls/touchable';
+import { Box } from '../layout/box';
 import { Inline, Spread } from '../layout/layout';
 import { type Glyph, Icon } from '../theme/icon';
 import { Text } from '../theme/text';
@@ -38,14 +38,14 @@ export function Row(props: Props) {
   const styles = useRowStyles();
   const { isCramped } = useTextSize();
   const figures = !!(figure || aside) && (
-    <View style={isCramped ? styles.below : styles.aside}>
+    <Box style={isCramped ? styles.below : styles.aside}>
       {figure ? (
         <Text variant="strong" figure>
           {figure}
         </Text>
       ) : null}
       {aside}
-    </View>
+    </Box>
   );
   const layout = [styles.content, !!control && (isCramped ? styles.ownLine : styles.besideControl)];
   const content = (
@@ -75,9 +75,9 @@ export function Row(props: Props) {
           {content}
         </Touchable>
       ) : (
-        <View style={layout}>{content}</View>
+        <Box style={layout}>{content}</Box>
       )}
-      {control ? <View style={styles.control}>{control}</View> : null}
+      {control ? <Box style={styles.control}>{control}</Box> : null}
     </Inline>
   );
 }

@@ -6,13 +6,14 @@ import {
   useMemo,
   useState,
 } from 'react';
-import { Keyboard, Platform, View } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 
 import type { Translate } from '@/i18n/translator';
 
 import { Button, type ButtonProps } from '../controls/button';
 import { DOUBLE_TAP_MS } from '../controls/tap-shield';
 import type { Action } from '../controls/use-action';
+import { Box } from '../layout/box';
 import { Pair } from '../layout/layout';
 import { useLocale } from '../theme/locale';
 import { useProvided } from '../theme/use-provided';
@@ -49,9 +50,9 @@ export function DialogProvider({ children }: PropsWithChildren) {
   return (
     <DialogContext value={dialogs}>
       {/* TalkBack would otherwise wander into the screen behind the sheet. */}
-      <View style={fill} aria-hidden={Platform.OS === 'android' && sheet !== null}>
+      <Box style={fill} aria-hidden={Platform.OS === 'android' && sheet !== null}>
         {children}
-      </View>
+      </Box>
       {sheet}
     </DialogContext>
   );

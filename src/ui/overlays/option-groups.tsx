@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
+import { Box } from '../layout/box';
 import { useTextSize } from '../theme/text-size';
 import { makeStyles, space } from '../theme/theme';
 
@@ -14,13 +15,13 @@ export function OptionGroups({ groups }: { groups: readonly ReactNode[][] }) {
   const { scale } = useTextSize();
   const cell = width / 2 >= LEAST_COLUMN * scale ? styles.half : styles.whole;
   return groups.map((rows, group) => (
-    <View key={group} style={styles.group}>
+    <Box key={group} style={styles.group}>
       {rows.map((row, index) => (
-        <View key={index} style={cell}>
+        <Box key={index} style={cell}>
           {row}
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   ));
 }
 

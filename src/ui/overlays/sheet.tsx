@@ -1,8 +1,8 @@
 import X from 'lucide-react-native/icons/x';
 import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../controls/button';
+import { useInsets } from '../layout/insets';
 import { Stack } from '../layout/layout';
 import { useLocale } from '../theme/locale';
 import { Text } from '../theme/text';
@@ -13,8 +13,8 @@ import { Overlay, type OverlayProps } from './overlay';
 export function Sheet({ message, children, ...overlay }: OverlayProps & { message?: string }) {
   const { t } = useLocale();
   const styles = useStyles();
-  const { bottom, left, right } = useSafeAreaInsets();
-  const padding = { paddingBottom: bottom + space.sm, paddingLeft: left, paddingRight: right };
+  const { bottom, left, right } = useInsets();
+  const padding = { paddingBottom: bottom, paddingLeft: left, paddingRight: right };
   return (
     <Overlay {...overlay}>
       <ScrollView style={styles.sheet} contentContainerStyle={padding}>
@@ -25,6 +25,7 @@ export function Sheet({ message, children, ...overlay }: OverlayProps & { messag
           {message ? <Text color="muted">{message}</Text> : null}
         </Stack>
         {children}
+        <View style={styles.foot} />
         {/* Last, so that focus starts on the first answer. */}
         <View style={styles.close}>
           <IconButton
@@ -46,6 +47,7 @@ const useStyles = makeStyles((colors) => ({
     borderTopLeftRadius: 16,
     borderTopRightRadius: 16,
   },
+  foot: { height: space.sm },
   title: { marginRight: TARGET - space.sm },
   close: { position: 'absolute', top: space.xs, right: space.xs },
   heading: { padding: space.lg, paddingBottom: space.sm },

@@ -1,11 +1,10 @@
 import { useEffect, useLayoutEffect, useSyncExternalStore } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { announce } from '../controls/access';
 import { Touchable } from '../controls/touchable';
 import type { Action, WatchStaleness } from '../controls/use-action';
-import { Inline } from '../layout/layout';
+import { useInsets } from '../layout/insets';
 import { TOP_BAR_HEIGHT } from '../layout/top-bar';
 import { Text } from '../theme/text';
 import { useTextSize } from '../theme/text-size';
@@ -79,7 +78,7 @@ export function ToastHost() {
 function Toast({ notice }: { notice: Notice }) {
   const { message, action, isError } = notice;
   const styles = useStyles();
-  const top = useSafeAreaInsets().top + TOP_BAR_HEIGHT + space.sm;
+  const { top } = useInsets();
   const color = isError ? 'danger' : 'onSelected';
   useEffect(() => {
     announce(notice.message);
@@ -89,10 +88,9 @@ function Toast({ notice }: { notice: Notice }) {
 
   return (
     <View testID="toast" style={[styles.place, { top }]}>
-      <Inline
-        wrap={useTextSize().isCramped}
+      <View
         role="alert"
-        style={[styles.toast, isError && styles.error]}
+        style={[styles.toast, useTextSize().isCramped && styles.wrapped, isError && styles.error]}
         // A tap on the message puts it away.
         onStartShouldSetResponder={() => true}
         onResponderRelease={clearToasts}
@@ -112,16 +110,24 @@ function Toast({ notice }: { notice: Notice }) {
             </Text>
           </Touchable>
         )}
-      </Inline>
+      </View>
     </View>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  place: { position: 'absolute', width: '100%', alignItems: 'center', pointerEvents: 'box-none' },
+  place: {
+    position: 'absolute',
+    marginTop: TOP_BAR_HEIGHT + space.sm,
+    width: '100%',
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
   toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
     justifyContent: 'flex-end',
-    rowGap: 0,
+    columnGap: space.sm,
     width: '92%',
     maxWidth: COLUMN_WIDTH,
     minHeight: TARGET,
@@ -130,6 +136,7 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.selected,
     boxShadow: `0 2px 10px ${colors.scrim}`,
   },
+  wrapped: { flexWrap: 'wrap' },
   error: { backgroundColor: colors.dangerFill },
   message: { flexGrow: 1, flexShrink: 1, paddingVertical: space.md, fontWeight: '500' },
   action: { textAlign: 'right', textDecorationLine: 'underline' },

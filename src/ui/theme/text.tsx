@@ -1,11 +1,12 @@
 import { memo } from 'react';
-import { StyleSheet, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 
+import { Words, type WordsProps } from '../layout/box';
 import { fontLength } from './font';
 import { useTextSize } from './text-size';
 import { type Color, useColors } from './theme';
 
-interface Props extends TextProps {
+interface Props extends WordsProps {
   variant?: Variant;
   color?: Color;
   /** Right-aligned, in digits of equal width. */
@@ -25,7 +26,7 @@ export const Text = memo(function Text({
   const { scale } = useTextSize();
   const ownSize = limitedSize(variant, scale);
   return (
-    <NativeText
+    <Words
       {...props}
       // Larger text gets more lines, so that it says as much before it is cut.
       numberOfLines={numberOfLines && Math.ceil(numberOfLines * scale)}

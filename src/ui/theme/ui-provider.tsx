@@ -1,11 +1,11 @@
 import { type PropsWithChildren, useEffect } from 'react';
 import { useColorScheme } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { Locale } from '@/i18n/locale';
 
 import { declareLanguage } from '../controls/access';
 import { TapShield } from '../controls/tap-shield';
+import { InsetsProvider } from '../layout/insets';
 import { KeyboardProvider } from '../layout/keyboard';
 import { DialogProvider } from '../overlays/dialogs';
 import { ToastHost } from '../overlays/toast';
@@ -19,13 +19,13 @@ export function UiProvider({ locale, children }: PropsWithChildren<{ locale: Loc
     <LocaleContext value={locale}>
       <IsDarkContext value={useColorScheme() === 'dark'}>
         <TextSizeProvider>
-          <SafeAreaProvider>
+          <InsetsProvider>
             <KeyboardProvider>
               <DialogProvider>{children}</DialogProvider>
               <ToastHost />
               <TapShield />
             </KeyboardProvider>
-          </SafeAreaProvider>
+          </InsetsProvider>
         </TextSizeProvider>
       </IsDarkContext>
     </LocaleContext>

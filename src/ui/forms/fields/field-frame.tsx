@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect } from 'react';
-import { View } from 'react-native';
 
 import { announce } from '../../controls/access';
+import { Box } from '../../layout/box';
 import { Inline, Stack } from '../../layout/layout';
 import { fontLength } from '../../theme/font';
 import { Text } from '../../theme/text';
@@ -47,7 +47,7 @@ export function FieldFrame({
         gap="none"
         style={[styles.outline, isFocused && styles.focused, !!error && styles.invalid]}
       >
-        <View style={styles.body}>
+        <Box style={styles.body}>
           <Text
             aria-hidden
             variant="caption"
@@ -57,7 +57,7 @@ export function FieldFrame({
             {label}
           </Text>
           {children}
-        </View>
+        </Box>
         {trailing}
       </Inline>
       {error ? <FieldError id={noteId} message={error} /> : null}

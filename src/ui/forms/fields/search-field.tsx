@@ -1,9 +1,10 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { type TextInputProps, View } from 'react-native';
+import { type TextInputProps } from 'react-native';
 
 import { IconButton } from '../../controls/button';
+import { Box } from '../../layout/box';
 import { Inline } from '../../layout/layout';
 import { Icon } from '../../theme/icon';
 import { useLocale } from '../../theme/locale';
@@ -30,7 +31,7 @@ export function SearchField({ label, ...input }: Props) {
     <>
       <Inline style={[field.outline, isFocused && field.focused, styles.search]}>
         <Icon glyph={Search} color="muted" />
-        <View style={styles.body}>
+        <Box style={styles.body}>
           {/* Not a placeholder, which cannot wrap and so would be cut off. */}
           <Text aria-hidden color="muted" style={styles.prompt}>
             {input.value === '' && label}
@@ -46,7 +47,7 @@ export function SearchField({ label, ...input }: Props) {
             onBlur={() => setIsFocused(false)}
             style={[field.input, styles.input]}
           />
-        </View>
+        </Box>
         {input.value !== '' && (
           <IconButton label={t('common.clearSearch')} icon={X} onPress={() => onChangeText('')} />
         )}
