@@ -1,3 +1,6 @@
+import { readFileSync } from 'node:fs';
+import { gunzipSync } from 'node:zlib';
+
 import { newDevice, removeDevices } from '../test/reliability/support/device';
 import { dump } from '../test/reliability/support/dump';
 import { backupOf, receiveJob, restoreFrom } from '../test/reliability/support/files';
@@ -72,6 +75,24 @@ test("a backup of native SQLite, as a phone's is, goes through the browser and b
   const newPhone = await newDevice().launch();
   await restoreFrom(newPhone, bytes);
   expect(await dump(newPhone)).toEqual(await dump(phone));
+});
+
+test("the first release's backup is upgraded in the browser as it is on a phone", async ({
+  page,
+  user,
+}) => {
+  const old = () => gunzipSync(readFileSync('test/reliability/fixtures/version-1.backup.gz'));
+  await page.goto('./');
+  await user.tapAndPick('Restore a backup', { name: 'old.backup', content: old() });
+  await user.tap('Restore');
+  await user.see('Recently edited');
+  await user.tap('Settings');
+  const { bytes } = await user.tapAndReceive(/^Export backup/);
+
+  const [direct, viaBrowser] = [await newDevice().launch(), await newDevice().launch()];
+  await restoreFrom(direct, old());
+  await restoreFrom(viaBrowser, bytes);
+  expect(await dump(viaBrowser)).toEqual(await dump(direct));
 });
 
 test('one job moves into another business', async ({ page, user, browser, baseURL }) => {

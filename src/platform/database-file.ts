@@ -8,6 +8,8 @@ export function openWhenFree<Database>(open: () => Promise<Database>): Promise<D
   return open();
 }
 
+export { deserializeDatabaseAsync as openImage } from 'expo-sqlite';
+
 export function readFileOf(databaseName: string): Promise<Uint8Array> {
   return new File(`file://${defaultDatabaseDirectory}`, databaseName).bytes();
 }

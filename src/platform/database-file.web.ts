@@ -1,4 +1,10 @@
-import type { SQLiteDatabase } from 'expo-sqlite';
+import {
+  backupDatabaseAsync,
+  deserializeDatabaseAsync,
+  openDatabaseAsync,
+  type SQLiteDatabase,
+  type SQLiteOpenOptions,
+} from 'expo-sqlite';
 
 /** Longer than the page before a reload takes to let go, so that it is not taken for another tab. */
 const HANDOVER_MS = 1_000;
@@ -50,6 +56,24 @@ export async function openWhenFree<Database>(open: () => Promise<Database>): Pro
     await new Promise((resolve) => setTimeout(resolve, RETRY_MS));
   }
   return open();
+}
+
+/**
+ * expo-sqlite tells SQLite a wrong size for the bytes, so a database that grew in place, as one does
+ * in an upgrade, would overwrite other memory. They are only read, into a database that can grow.
+ */
+export async function openImage(image: Uint8Array, options: SQLiteOpenOptions) {
+  const sourceDatabase = await deserializeDatabaseAsync(image, options);
+  const destDatabase = await openDatabaseAsync(':memory:', options);
+  try {
+    await backupDatabaseAsync({ sourceDatabase, destDatabase });
+    return destDatabase;
+  } catch (error) {
+    await destDatabase.closeAsync();
+    throw error;
+  } finally {
+    await sourceDatabase.closeAsync();
+  }
 }
 
 export async function readFileOf(databaseName: string): Promise<Uint8Array> {

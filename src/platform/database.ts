@@ -1,14 +1,13 @@
 import {
   backupDatabaseAsync,
   deleteDatabaseAsync,
-  deserializeDatabaseAsync,
   openDatabaseAsync,
   type SQLiteDatabase,
 } from 'expo-sqlite';
 
 import type { Connection, SqlValue } from '@/store/db/connection';
 
-import { openWhenFree, readFileOf } from './database-file';
+import { openImage, openWhenFree, readFileOf } from './database-file';
 import { Statements } from './statements';
 
 const NAME = 'estimates.db';
@@ -20,9 +19,7 @@ export async function openDatabase(): Promise<Connection> {
 export async function openScratch(image?: Uint8Array): Promise<Connection> {
   const options = { useNewConnection: true };
   return new ExpoConnection(
-    await (image
-      ? deserializeDatabaseAsync(image, options)
-      : openDatabaseAsync(':memory:', options)),
+    await (image ? openImage(image, options) : openDatabaseAsync(':memory:', options)),
   );
 }
 

@@ -38,7 +38,7 @@ export function inspectFile<T>(
 
 async function load(app: Installation, kind: FileKind, bytes: Uint8Array) {
   const madeAt = await unseal(app, kind, bytes);
-  return { madeAt, opening: app.openScratch(bytes) };
+  return { madeAt, opening: asDamage(app.openScratch(bytes)) };
 }
 
 /** Whatever SQLite cannot read in a file is the file's fault. */
