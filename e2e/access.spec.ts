@@ -1,4 +1,4 @@
-import { STRINGS } from '../src/i18n/translator';
+import { STRINGS } from '../src/i18n/strings';
 import { findFaults, loadAxe } from './access/looks';
 import { expect, test } from './support/test';
 import { LEGS, titleOf, walk } from './tour';

@@ -1,4 +1,4 @@
-import { STRINGS } from '@/i18n/translator';
+import { STRINGS } from '@/i18n/strings';
 
 import { addressOf, readPaths } from '../tour/routes';
 

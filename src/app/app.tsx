@@ -1,5 +1,4 @@
 import { StatusBar } from 'expo-status-bar';
-import { useDeferredValue } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
 import { FailedLaunchScreen, OpenElsewhereScreen } from './launch/failed-launch-screen';
@@ -25,11 +24,10 @@ export default function App() {
   );
 }
 
-/** All but the first screen is set up while SQLite opens, in short turns that never hold it up. */
 function LaunchedApp() {
-  const { store, settings, isOpenElsewhere } = useLaunch();
-  const isUnderWay = useDeferredValue(true, false);
-  if (!isUnderWay) return null;
+  const launch = useLaunch();
+  if (!launch) return null;
+  const { store, settings, isOpenElsewhere } = launch;
   return (
     <Providers store={store} settings={settings}>
       {isOpenElsewhere ? <OpenElsewhereScreen /> : <Navigator />}

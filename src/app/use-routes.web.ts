@@ -3,6 +3,8 @@ import { use, useEffect, useRef, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 
 import { StoreContext } from '@/data/reads';
+import { LANGUAGES } from '@/i18n/languages';
+import { fetchLanguage } from '@/i18n/strings';
 import { HomeScreen } from '@/screens/home/home-screen';
 
 import type { Routes } from './routes';
@@ -24,7 +26,7 @@ export function useRoutes(navigator: NavigatorRef) {
   useEffect(() => {
     // The store answers in order, so this comes after the reads that Home has just asked for.
     const turn = startsAtHome ? store?.read(async () => undefined) : Promise.resolve();
-    turn?.then(() => import('./routes')).then(({ ROUTES }) => setAll(ROUTES), showBoundary);
+    turn?.then(fetchTheRest).then(({ ROUTES }) => setAll(ROUTES), showBoundary);
   }, [startsAtHome, store, showBoundary]);
 
   useEffect(() => {
@@ -35,4 +37,10 @@ export function useRoutes(navigator: NavigatorRef) {
     routes: all ?? (startsAtHome ? HOME_ALONE : null),
     onUnhandledAction: all ? undefined : (action: NavigationAction) => (earlyTap.current = action),
   };
+}
+
+/** Beyond Home any language may be needed at once, since a document is written in its client's. */
+async function fetchTheRest() {
+  const [routes] = await Promise.all([import('./routes'), ...LANGUAGES.map(fetchLanguage)]);
+  return routes;
 }

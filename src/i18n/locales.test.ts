@@ -1,6 +1,6 @@
 import { LANGUAGES } from './languages';
 import { createLocale } from './locale';
-import { STRINGS } from './translator';
+import { STRINGS } from './strings';
 
 const flatten = (strings, prefix = '') =>
   Object.entries(strings).flatMap(([key, value]) =>

@@ -5,6 +5,7 @@ import { createInstance, type i18n, type TFunction } from 'i18next';
 
 import type { Language } from './languages';
 import type english from './locales/en.json';
+import { STRINGS, type Strings } from './strings';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -13,20 +14,6 @@ declare module 'i18next' {
 }
 
 export type Translate = TFunction;
-
-interface Strings {
-  [key: string]: string | Strings;
-}
-
-/** A language is loaded when it is first spoken. */
-export const STRINGS: Record<Language, () => Strings> = {
-  en: () => require('./locales/en.json'),
-  es: () => require('./locales/es.json'),
-  fr: () => require('./locales/fr.json'),
-  de: () => require('./locales/de.json'),
-  it: () => require('./locales/it.json'),
-  pt: () => require('./locales/pt.json'),
-};
 
 /** Romance languages have a plural of their own for millions, for which the usual one serves. */
 function withMillions(strings: Strings): Strings {

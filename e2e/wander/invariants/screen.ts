@@ -1,7 +1,7 @@
 import { priceDocument } from '@/domain/pricing/pricing';
 import { LANGUAGES } from '@/i18n/languages';
 import { createLocale } from '@/i18n/locale';
-import { STRINGS } from '@/i18n/translator';
+import { STRINGS } from '@/i18n/strings';
 import { getDocument } from '@/store/documents/read';
 
 import { toEnglish } from '../screen';

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 
 import { openDocumentsOf } from '@/data/document/open-documents';
@@ -6,12 +6,13 @@ import { installation } from '@/data/installation';
 import { keepUnchanged } from '@/data/keep-unchanged';
 import type { Settings } from '@/domain/directory/settings';
 import { supportedLanguage } from '@/i18n/languages';
+import { fetchLanguage } from '@/i18n/strings';
 import { claimDatabase } from '@/platform/database-file';
 import { deviceLocale } from '@/platform/device';
 import { readExitNote, removeExitNote } from '@/platform/page-exit';
 import { launchStore } from '@/store/db/open-store';
 import type { Store } from '@/store/db/store';
-import { getSettings } from '@/store/directory/settings';
+import { type DeviceDefaults, getSettings } from '@/store/directory/settings';
 import { saveRescuedEdits } from '@/store/documents/rescued-edits';
 
 /** Both are null until the database is open. */
@@ -25,15 +26,20 @@ const OPENING: Launch = { store: null, settings: null };
 
 /**
  * Opens the store for as long as the app is mounted, and keeps its settings up to date. A failure
- * goes to the error boundary.
+ * goes to the error boundary. Null until the device's language can be spoken.
  */
-export function useLaunch(): Launch {
-  const [launch, setLaunch] = useState(OPENING);
+export function useLaunch(): Launch | null {
+  const [launch, setLaunch] = useState<Launch | null>(null);
   const { showBoundary } = useErrorBoundary();
   useEffect(() => {
     async function readSettings(store: Store) {
-      const settings = await store.read(getSettings);
-      setLaunch((last) => keepUnchanged(last, { store, settings }));
+      // Within the read, so that two quick changes of language arrive in their order.
+      const settings = await store.read(async (db) => {
+        const stored = await getSettings(db);
+        await fetchLanguage(supportedLanguage(stored.language));
+        return stored;
+      });
+      setLaunch((last) => keepUnchanged<Launch | null>(last, { store, settings }));
     }
     function start(store: Store) {
       store.onCommit((_, changes) => {
@@ -41,19 +47,28 @@ export function useLaunch(): Launch {
       });
       return readSettings(store);
     }
-    const opening = open(() => setLaunch({ ...OPENING, isOpenElsewhere: true }));
-    opening.then(start).catch(showBoundary);
+    const { languages, currency } = deviceLocale();
+    const language = supportedLanguage(...languages);
+    const opening = open({ language, currency }, () =>
+      setLaunch({ ...OPENING, isOpenElsewhere: true }),
+    );
+    // All but the first screen is set up while SQLite opens, in short turns that never hold it up.
+    const speaking = fetchLanguage(language).then(() =>
+      startTransition(() => setLaunch((last) => last ?? OPENING)),
+    );
+    speaking
+      .then(() => opening)
+      .then(start)
+      .catch(showBoundary);
     return () => void opening.then((store) => store.close()).catch(() => undefined);
   }, [showBoundary]);
   return launch;
 }
 
-async function open(onOpenElsewhere: () => void): Promise<Store> {
+async function open(defaults: DeviceDefaults, onOpenElsewhere: () => void): Promise<Store> {
   await claimDatabase(onOpenElsewhere);
-  const { languages, currency } = deviceLocale();
-  const language = supportedLanguage(...languages);
   const [store, note] = await Promise.all([
-    launchStore(installation, { language, currency }),
+    launchStore(installation, defaults),
     // Read meanwhile, since the first use of a browser's local storage is slow.
     Promise.resolve().then(readExitNote).catch(console.error),
   ]);

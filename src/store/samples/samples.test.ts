@@ -5,7 +5,7 @@ import { BLANK_ITEM } from '@/domain/catalogue/pricelist';
 import { isBuiltInUnit } from '@/domain/catalogue/units';
 import { removeLine } from '@/domain/documents/edits';
 import { LANGUAGES } from '@/i18n/languages';
-import { STRINGS } from '@/i18n/translator';
+import { STRINGS } from '@/i18n/strings';
 
 import { listDeletions } from '../deleted/deletions';
 import { updateClient } from '../directory/clients';

@@ -15,7 +15,7 @@ import { addFitted, fit } from '@/domain/templates/fit';
 import { needsOf } from '@/domain/templates/template';
 import { todaysLines } from '@/domain/templates/todays-lines';
 import { LANGUAGES } from '@/i18n/languages';
-import { STRINGS } from '@/i18n/translator';
+import { STRINGS } from '@/i18n/strings';
 
 import { undoDeletion } from '../deleted/bring-back';
 import { listDeletions } from '../deleted/deletions';
