@@ -13,11 +13,11 @@ export function useIsKeyboardUp(): boolean {
 const HEIGHT_FOR_RIDING_FOOTER = 500;
 
 /** Rides on the keyboard, and says how much that hides above it. */
-export function OverKeyboard(props: PropsWithChildren<{ onHeight: (height: number) => void }>) {
+export function OverKeyboard(props: PropsWithChildren<{ onHeight?: (height: number) => void }>) {
   const { onHeight, children } = props;
   const [height, setHeight] = useState(0);
   const rides = useWindowDimensions().height >= HEIGHT_FOR_RIDING_FOOTER;
-  useEffect(() => onHeight(rides ? height : 0), [onHeight, rides, height]);
+  useEffect(() => onHeight?.(rides ? height : 0), [onHeight, rides, height]);
   return (
     <KeyboardStickyView enabled={rides} offset={{ opened: useSafeAreaInsets().bottom }}>
       <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>{children}</View>

@@ -17,7 +17,6 @@ import { Box } from '../layout/box';
 import { Pair } from '../layout/layout';
 import { useLocale } from '../theme/locale';
 import { useProvided } from '../theme/use-provided';
-import { OptionGroups } from './option-groups';
 import { type OptionLook, OptionRow } from './option-row';
 import { Sheet } from './sheet';
 
@@ -131,17 +130,6 @@ function createDialogs(setSheet: (sheet: ReactNode) => void, t: Translate) {
     async menu(title: string, actions: readonly (MenuAction | false)[]) {
       const options = actions.flatMap((action) => (action ? [{ ...action, value: action }] : []));
       await (await choose({ title, options }))?.onPress();
-    },
-    /** The same for more actions than a list can show at a glance. */
-    async groupedMenu(title: string, groups: readonly (MenuAction | false)[][]) {
-      const picked = await ask<MenuAction>({ title }, (answer) => {
-        const rowsOf = (actions: (MenuAction | false)[]) =>
-          actions.flatMap((action) =>
-            action ? <OptionRow {...action} isNarrow onPress={() => answer(action)} /> : [],
-          );
-        return <OptionGroups groups={groups.map(rowsOf).filter((rows) => rows.length > 0)} />;
-      });
-      await picked?.onPress();
     },
   };
 }

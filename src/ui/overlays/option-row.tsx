@@ -16,7 +16,6 @@ export interface OptionLook {
 
 interface Props extends OptionLook {
   isChosen?: boolean;
-  isNarrow?: boolean;
   onPress: () => void;
 }
 
@@ -24,14 +23,10 @@ interface Props extends OptionLook {
 const CHOSEN = Platform.OS === 'web' ? { 'aria-current': true } : { 'aria-selected': true };
 
 export function OptionRow(props: Props) {
-  const { label, detail, icon, destructive, isChosen, isNarrow, onPress } = props;
+  const { label, detail, icon, destructive, isChosen, onPress } = props;
   const color = destructive ? 'danger' : 'text';
   return (
-    <Touchable
-      onPress={onPress}
-      {...(isChosen && CHOSEN)}
-      style={[styles.option, isNarrow && styles.narrow]}
-    >
+    <Touchable onPress={onPress} {...(isChosen && CHOSEN)} style={styles.option}>
       {icon && <Icon glyph={icon} color={color} size={22} />}
       <Stack grow gap="none">
         <Text variant={isChosen ? 'strong' : 'body'} color={color}>
@@ -52,5 +47,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
-  narrow: { gap: space.sm, paddingRight: 0, paddingVertical: space.xs },
 });

@@ -2,7 +2,6 @@ import Pencil from 'lucide-react-native/icons/pencil-line';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, useState } from 'react';
 import { type TextInputProps, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { OpenDocument } from '@/data/document/open-document';
 import type { DocumentHeader } from '@/domain/documents/document';
@@ -11,7 +10,7 @@ import { directionOf, hasKeyboard, isShiftEnter, rememberFocus } from '@/platfor
 import { useAction } from '@/ui/controls/use-action';
 import { FieldError, useFieldStyles } from '@/ui/forms/fields/field-frame';
 import { Input, useTextLimit } from '@/ui/forms/fields/input';
-import { KeyboardStickyView } from '@/ui/layout/keyboard';
+import { OverKeyboard } from '@/ui/layout/keyboard';
 import { Inline } from '@/ui/layout/layout';
 import { Row } from '@/ui/lists/row';
 import { Icon } from '@/ui/theme/icon';
@@ -37,7 +36,6 @@ const OTHER_HEIGHTS = 270;
 export const NewRow = memo(function NewRow({ open, focus, header }: Props) {
   const { t } = useLocale();
   const [field, styles] = [useFieldStyles(), useStyles()];
-  const { bottom } = useSafeAreaInsets();
   const places = Math.floor(
     (useWindowDimensions().height / useTextSize().scale - OTHER_HEIGHTS) / CHOICE_HEIGHT,
   );
@@ -78,7 +76,7 @@ export const NewRow = memo(function NewRow({ open, focus, header }: Props) {
 
   const label = t(hasKeyboard() ? 'desk.typeOrPaste' : 'desk.type');
   return (
-    <KeyboardStickyView offset={{ opened: bottom }}>
+    <OverKeyboard>
       <Inline style={[styles.row, isFocused && field.focused]}>
         <Icon glyph={Plus} color="muted" />
         <View style={styles.body}>
@@ -134,7 +132,7 @@ export const NewRow = memo(function NewRow({ open, focus, header }: Props) {
           </Text>
         </View>
       )}
-    </KeyboardStickyView>
+    </OverKeyboard>
   );
 });
 
