@@ -2,6 +2,7 @@ import { STRINGS } from '../src/i18n/strings';
 import { findFaults, loadAxe } from './access/looks';
 import { expect, test } from './support/test';
 import { LEGS, titleOf, walk } from './tour';
+import { followAddresses } from './tour/addresses';
 import { readPaths } from './tour/routes';
 import { visitorOf } from './tour/visitor';
 
@@ -45,12 +46,15 @@ for (const language of LANGUAGES) {
       test(`${title} can be read and reached in every look`, async ({ page }) => {
         test.slow();
         if (runsAxe) await loadAxe(page);
-        await walk(page, leg, language, async ({ name }) => {
+        const addresses = new Map();
+        await walk(page, leg, language, async ({ route, name }) => {
+          addresses.set(route, page.url());
           const picture = PICTURES && `${PICTURES}/${language}/${title}-${name}`;
           const faults = await findFaults(page, { ownStrings, runsAxe, picture });
           expect.soft(faults, name).toEqual([]);
         });
         await expect(page.locator('html')).toHaveAttribute('lang', new RegExp(`^${language}`));
+        if (language === 'en') await followAddresses(page, addresses);
       });
     }
   });

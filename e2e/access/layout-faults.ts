@@ -2,17 +2,28 @@
 export function findLayoutFaults(ownStrings) {
   const faults = new Set();
   const root = document.querySelector('[aria-modal]') ?? document.body;
-  const isShown = (element) =>
-    element.checkVisibility({ opacityProperty: true, visibilityProperty: true });
+  // Every word asks about the same few boxes.
+  function remembered(find) {
+    const known = new Map();
+    return (element) => known.get(element) ?? known.set(element, find(element)).get(element);
+  }
+  const boxOf = remembered((box) => {
+    const { overflowX, overflowY } = getComputedStyle(box);
+    const confines = overflowX !== 'visible' || box.matches('button');
+    return { overflowX, overflowY, confines, edge: box.getBoundingClientRect() };
+  });
+  const isShown = remembered((element) =>
+    element.checkVisibility({ opacityProperty: true, visibilityProperty: true }),
+  );
   const all = (selector) => [...root.querySelectorAll(selector)].filter(isShown);
   const nameOf = (element) => (element.ariaLabel || element.textContent).slice(0, 50);
   const report = (fault, element) => faults.add(`${fault}: ${nameOf(element)}`);
   const overlap = (a, b, from, to) => Math.min(a[to], b[to]) - Math.max(a[from], b[from]);
-  const ancestorsOf = (element) =>
-    element ? [element, ...ancestorsOf(element.parentElement)] : [];
+  const ancestorsOf = remembered((element) =>
+    element ? [element, ...ancestorsOf(element.parentElement)] : [],
+  );
   const scrolls = (overflow) => overflow === 'auto' || overflow === 'scroll';
-  const scrollerOf = (element) =>
-    ancestorsOf(element).find((box) => scrolls(getComputedStyle(box).overflowY));
+  const scrollerOf = (element) => ancestorsOf(element).find((box) => scrolls(boxOf(box).overflowY));
 
   function textsIn(element) {
     const walker = document.createTreeWalker(element, NodeFilter.SHOW_TEXT);
@@ -35,11 +46,9 @@ export function findLayoutFaults(ownStrings) {
   function isCut(rect, element) {
     let [checksX, checksY] = [true, true];
     for (const box of ancestorsOf(element)) {
-      const { overflowX, overflowY } = getComputedStyle(box);
-      const edge = box.getBoundingClientRect();
+      const { overflowX, overflowY, confines, edge } = boxOf(box);
       checksX &&= !scrolls(overflowX);
       checksY &&= !scrolls(overflowY);
-      const confines = overflowX !== 'visible' || box.matches('button');
       if (confines && checksX && overlap(rect, edge, 'left', 'right') < rect.width - 2) return true;
       if (confines && checksY && overlap(rect, edge, 'top', 'bottom') < rect.height - 3)
         return true;

@@ -21,5 +21,7 @@ export const chromiumOptions = ({ isLight = false } = {}) => ({
     '--disable-component-update',
     '--disable-sync',
     '--disable-quic',
+    // A test's page closes before the last tier of compiling has repaid its cost.
+    ...(isLight ? ['--js-flags=--no-turbofan --liftoff-only'] : []),
   ],
 });
