@@ -4,7 +4,7 @@ import type { OpenDocument } from '@/data/document/open-document';
 import { useStore } from '@/data/reads';
 import { addLines } from '@/domain/documents/edits';
 import { KINDS } from '@/domain/documents/kinds';
-import { newLine } from '@/domain/documents/line';
+import { isSection, newLine } from '@/domain/documents/line';
 import type { ColumnQuestion } from '@/import/paste/columns';
 import type { Column } from '@/import/paste/contents';
 import {
@@ -63,7 +63,11 @@ export function usePastedRows(open: OpenDocument, area: RefObject<unknown>, isEd
     const added = lines.map((fields) =>
       newLine(store.environment.newId(), { kind: KINDS[kind].lineKind, ...fields }),
     );
-    open.edit(addLines(added));
+    // Sections that are pasted stand beside the document's own, and not inside the one in view.
+    const heading = added.findIndex(isSection);
+    const loose = added.slice(0, heading < 0 ? undefined : heading);
+    const addLoose = addLines(loose, { sectionId: open.sectionInView() });
+    open.edit((document) => addLines(added.slice(loose.length))(addLoose(document)));
     offerUndo(open, t('desk.paste.added', { count: added.length }), t);
   }
 

@@ -39,7 +39,7 @@ export function useTypedLine(open: OpenDocument, header: DocumentHeader, text: s
       taken === 'asTyped'
         ? newLine(store.environment.newId(), { kind: lineKind, description: text.trim() })
         : await suggestedLine(taken, lineKind);
-    open.edit(addLines([line]));
+    open.edit(addLines([line], { sectionId: open.sectionInView() }));
     onAdded();
   }
 

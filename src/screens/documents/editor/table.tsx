@@ -2,6 +2,7 @@ import { type PropsWithChildren, useRef } from 'react';
 import { View, type ViewInstance } from 'react-native';
 
 import type { OpenDocument } from '@/data/document/open-document';
+import { useFromDocument } from '@/data/document/use-document-state';
 import { type DocumentHeader, isReadOnly } from '@/domain/documents/document';
 import { KINDS } from '@/domain/documents/kinds';
 import { Inline } from '@/ui/layout/layout';
@@ -23,7 +24,9 @@ interface Props {
 export function Table({ children, ...props }: PropsWithChildren<Props>) {
   const { open, header } = props;
   const area = useRef<ViewInstance>(null);
-  usePastedRows(open, area, !isReadOnly(header));
+  const isSelecting = useFromDocument(open, ({ view }) => view.selected !== null);
+  const takesLines = !isReadOnly(header) && !isSelecting;
+  usePastedRows(open, area, takesLines);
   const { t } = useLocale();
   const styles = useTableStyles();
   const columns = ['description', 'quantity', 'unitPrice', 'amount'] as const;
@@ -41,7 +44,7 @@ export function Table({ children, ...props }: PropsWithChildren<Props>) {
         </Inline>
         {children}
       </View>
-      {!isReadOnly(header) && <NewRow {...props} />}
+      {takesLines && <NewRow {...props} />}
     </View>
   );
 }
