@@ -46,4 +46,15 @@ test('a builder with no spreadsheet has their own prices by the third quote', as
   await startQuote('Client C');
   await app.editor.pick('Skim ceiling', 'Hang door');
   await user.see('$99.00');
+  await user.tap('Add custom line');
+  await app.editor.writeLine({ description: 'Fit letterbox', quantity: '1', price: '30' });
+  await user.see('$129.00');
+  await user.settle();
+
+  // A line that never became an item is found by the picker's search too.
+  await startQuote('Client D');
+  await user.type('Search items', 'letter');
+  await user.see('Lines you have priced before');
+  await user.tap(/^Fit letterbox/);
+  await user.see('$30.00');
 });

@@ -19,6 +19,8 @@ import { CategoryList } from './category-list';
 import { FilterButton } from './filter-button';
 import { ItemRow } from './item-row';
 
+const FEW_ITEMS = 5;
+
 interface Props extends ListScope {
   onPressItem: (item: Item) => unknown;
   /** Enter in the search. It is given a way to the first match, which also empties the search. */
@@ -27,6 +29,8 @@ interface Props extends ListScope {
   selectedIds?: Pick<ReadonlySet<string>, 'has'>;
   /** Gives an item the price that a client may see. The supplier's other prices are then left out. */
   present?: (item: Item) => Item;
+  /** What else a search may be meant for. It follows the items when they are few, or none. */
+  renderMore?: (query: string, found: readonly Item[]) => ReactElement;
   /** Shown instead when there are no items at all. */
   empty: ReactElement;
 }
@@ -98,6 +102,9 @@ export function ItemBrowser(props: Props) {
     );
   }
 
+  const findsFew = rows && rows.length < FEW_ITEMS && query.trim() !== '';
+  const more = findsFew ? props.renderMore?.(query, rows) : null;
+
   const chooseList = async () => {
     const options = [
       { value: '', label: t('pricelists.allLists') },
@@ -144,7 +151,8 @@ export function ItemBrowser(props: Props) {
         // By place, so that a new search rewrites the rows in view and need not mount them again.
         keyExtractor={(_item, index) => `${index}`}
         onEndReached={loadMore}
-        ListEmptyComponent={rows ? <NoMatches /> : null}
+        ListEmptyComponent={rows && !more ? <NoMatches /> : null}
+        ListFooterComponent={more}
         renderItem={renderItem}
       />
     </>

@@ -63,7 +63,8 @@ async function findItems(db: Database, filter: ItemFilter) {
   return filter.query ? searchItems(db, filter, { offset: 0, limit: MOST_SUGGESTIONS }) : undefined;
 }
 
-function useLatestLines({ id, currency }: Header, isWanted: boolean) {
+/** The last line of each wording, the latest first. */
+export function useLatestLines({ id, currency }: Header, isWanted: boolean) {
   const store = useStore();
   const [latest, setLatest] = useState<KnownPrice[]>([]);
   useEffect(() => {

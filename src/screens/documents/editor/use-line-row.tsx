@@ -24,9 +24,9 @@ import { Text } from '@/ui/theme/text';
 import { space } from '@/ui/theme/theme';
 
 import { MeasuredChip } from '../measure/measured-chip';
+import type { CellFocus } from './cell-focus';
 import type { RowProps } from './heading-row';
 import { NumberChip } from './number-chip';
-import type { CellFocus } from './cell-focus';
 
 export interface LineRowProps extends RowProps<ChargeLine> {
   open: OpenDocument;

@@ -1,5 +1,5 @@
 import Tags from 'lucide-react-native/icons/tags';
-import { useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useNavigator } from '@/data/navigation';
@@ -20,13 +20,15 @@ interface Props {
   picking: Picking;
   selectedIds?: ReadonlyMap<string, Item>;
   onPressItem: (item: Item) => unknown;
+  /** What else a search among the services may be meant for. */
+  renderMore?: (query: string, found: readonly Item[]) => ReactElement;
   /** Instead of opening a template or a past section above this screen. */
   onPressOrigin?: (origin: Origin) => unknown;
   onEnter?: (takeFirst: () => Promise<Item | undefined>) => unknown;
 }
 
 /** The items of each kind that the user has, and for an estimate templates and past sections too. */
-export function PickableItems({ picking, onPressOrigin, ...selection }: Props) {
+export function PickableItems({ picking, onPressOrigin, renderMore, ...selection }: Props) {
   const { t } = useLocale();
   const navigation = useNavigator();
   const importPricelist = useImportPricelist({ kind: picking.kind });
@@ -65,6 +67,7 @@ export function PickableItems({ picking, onPressOrigin, ...selection }: Props) {
         <ItemBrowser
           {...selection}
           kind={kind}
+          renderMore={kind === 'service' ? renderMore : undefined}
           present={picking.asOffered}
           empty={
             kinds.length > 0 ? (

@@ -3,8 +3,11 @@ import { useState } from 'react';
 
 import { useNavigator } from '@/data/navigation';
 import type { Item } from '@/domain/catalogue/pricelist';
+import { addLines } from '@/domain/documents/edits';
+import type { Suggestion } from '@/domain/known-prices/suggestions';
 import { useAddLine } from '@/parts/document/use-add-line';
 import { withEditableDocument } from '@/parts/document/with-document';
+import { useSuggestedLine } from '@/parts/known-prices/use-line-suggestions';
 import { hasKeyboard } from '@/platform/keys';
 import { Button } from '@/ui/controls/button';
 import { useLeaveGuard } from '@/ui/forms/use-leave-guard';
@@ -12,6 +15,7 @@ import { Pair } from '@/ui/layout/layout';
 import { Screen } from '@/ui/layout/screen';
 import { useLocale } from '@/ui/theme/locale';
 
+import { PastMatches } from './past-matches';
 import { PickableItems } from './pickable-items';
 import { usePicking } from './use-picking';
 
@@ -34,6 +38,7 @@ export const PickerScreen = withEditableDocument<Params>(function Picker(props) 
     question: t('picker.discard', { returnObjects: true }),
   });
   const { add, asksForMarkup } = picking;
+  const lineFrom = useSuggestedLine();
 
   function toggle(item: Item) {
     const next = new Map(picked);
@@ -56,6 +61,14 @@ export const PickerScreen = withEditableDocument<Params>(function Picker(props) 
     const all = new Map(picked).set(item.id, item);
     setPicked(all);
     await addPickedThen(navigation.goBack, all);
+  }
+
+  async function addPast(suggestion: Suggestion) {
+    const line = await lineFrom(suggestion, 'work');
+    await addPickedThen(() => {
+      open.edit(addLines([line], { sectionId }));
+      navigation.goBack();
+    });
   }
 
   return (
@@ -88,6 +101,9 @@ export const PickerScreen = withEditableDocument<Params>(function Picker(props) 
         picking={picking}
         selectedIds={picked}
         onPressItem={toggle}
+        renderMore={(query, items) => (
+          <PastMatches {...{ header, query, items }} onPress={addPast} />
+        )}
         // On a phone that key is how the keyboard is put away.
         onEnter={hasKeyboard() ? addFirstMatch : undefined}
         onPressOrigin={(origin) =>
