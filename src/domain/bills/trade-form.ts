@@ -32,11 +32,16 @@ export interface Gaeb90Form {
   marks: Map<string, { number: string; isLot: boolean; hasFreeQuantity: boolean }>;
 }
 
+export interface Bc3Part {
+  code: string;
+  quantity: Fraction;
+}
+
 export interface Bc3Form {
   format: 'bc3';
   tops: string[];
-  /** The parts of each chapter of the bill. Those that the bill leaves out have no quantity. */
-  chapters: Map<string, { code: string; quantity: Fraction | null }[]>;
+  /** One that the bill leaves out has no parts. It stays, since measurements count their way past it. */
+  chapters: Map<string, Bc3Part[]>;
   /** The code and chapter of each position and percentage, by its key. */
   codes: Map<string, { code: string; chapter: string }>;
   /** Each record's letter and codes, in the file's order. A measurement has a chapter too. */

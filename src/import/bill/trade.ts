@@ -18,17 +18,16 @@ export async function readTradeBill(
   bytes: Uint8Array,
   pace: Pace,
 ): Promise<Bill> {
-  const file = fileOfBytes('', bytes);
-  try {
-    if (format === 'GAEB XML') return await readGaebXml(bytes, pace);
-    if (format === 'GAEB 90') return await readGaeb90(file, pace);
-    if (format === 'BC3') return await readBc3Bill(file, pace);
-  } catch (error) {
-    // The code that cuts a file into records is shared with catalogues, and refuses in their words.
-    if (!(error instanceof CatalogueRefusal)) throw error;
-    throw new BillRefusal(error.code === 'tooManyItems' ? 'tooManyPositions' : 'damaged');
-  }
+  if (format === 'GAEB XML') return readGaebXml(bytes, pace);
+  if (format === 'GAEB 90') return readGaeb90(bytes, pace);
+  if (format === 'BC3') return readBc3Bill(fileOfBytes('', bytes), pace).catch(refuseAsBill);
   throw new BillRefusal(format === 'DATANORM' ? 'isCatalogue' : 'otherFormat', format);
+}
+
+/** The code that cuts a BC3 file into records is shared with price bases, and refuses in their words. */
+function refuseAsBill(error: unknown): never {
+  if (!(error instanceof CatalogueRefusal)) throw error;
+  throw new BillRefusal(error.code === 'tooManyItems' ? 'tooManyPositions' : 'damaged');
 }
 
 /** Suppliers mostly send DATANORM zipped, and that would be refused as just any archive. */

@@ -42,15 +42,19 @@ export class BillEntries {
     return entry;
   }
 
-  addRemark(depth: number, shortText: string, longText: string): void {
-    const texts = { description: oneLine(shortText), longText: paragraphs(longText) };
-    if (texts.description === '' && texts.longText === '') return;
-    this.add('', { kind: 'remark', depth, number: '', ...texts });
+  addRemark(depth: number, shortText: string, fullText: string): void {
+    const [heading, longText] = [oneLine(shortText), paragraphs(fullText)];
+    if (heading === '' && longText === '') return;
+    // Programs make up a heading from the start of a text that has none.
+    const description = oneLine(longText.slice(0, 2 * heading.length)).startsWith(heading)
+      ? ''
+      : heading;
+    this.add('', { kind: 'remark', depth, number: '', description, longText });
   }
 
-  /** A copy of the keys, for a percentage. */
-  base(keys: readonly string[]): string[] {
-    this.charge(keys.length * KEY_SIZE);
+  /** A copy of the keys, for a percentage. `searched` is how many entries they were found among. */
+  base(keys: readonly string[], searched = keys.length): string[] {
+    this.charge(searched * KEY_SIZE);
     return keys.slice();
   }
 
@@ -99,6 +103,7 @@ export function oneLine(text: string): string {
 function paragraphs(text: string): string {
   return text
     .replace(CONTROL_CHARACTERS, ' ')
+    .replace(/\t[\t ]*/g, '  ')
     .split('\n')
     .map((line) => line.trimEnd())
     .filter((line, at, lines) => line !== '' || lines[at - 1] !== '')

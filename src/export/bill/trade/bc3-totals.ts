@@ -7,7 +7,7 @@ import { fraction, multiply, roundTo } from '@/domain/numbers/fraction';
 import { forEachInSteps, type Pace } from '@/pacing/pace';
 
 export interface Bc3Prices {
-  /** Of every position and chapter by its code, scaled like a price. Null for one left unpriced. */
+  /** Of everything in the bill by its code, scaled like a price. Null for one left unpriced. */
   prices: Map<string, bigint | null>;
   /** By `chapter\code`. */
   rates: Map<string, Percent>;
@@ -24,8 +24,11 @@ export async function priceBc3(form: Bc3Form, bid: Bid, pace: Pace): Promise<Bc3
   }
   await forEachInSteps([...form.codes], pace, ([key, { code, chapter }]) => {
     const { price = null, rate = null } = bid.entries.get(key) ?? {};
-    if (percentagePrefix(code) !== null) setOnce(rates, `${chapter}\\${code}`, rate ?? 0, code);
-    else setOnce(prices, code, price === null ? null : BigInt(price), code);
+    if (percentagePrefix(code) === null)
+      return setOnce(prices, code, price === null ? null : BigInt(price), code);
+    setOnce(rates, `${chapter}\\${code}`, rate ?? 0, code);
+    // Programs show a percentage's price as its rate, and take the rate itself from the chapter.
+    prices.set(code, BigInt(rate ?? 0) * powerOfTen(DECIMALS.price - DECIMALS.percent));
   });
 
   const decimals = decimalsOf(bid.currency);
@@ -35,7 +38,6 @@ export async function priceBc3(form: Bc3Form, bid: Bid, pace: Pace): Promise<Bc3
     const sum = (prefix: string) =>
       amounts.reduce((all, [code, amount]) => (code.startsWith(prefix) ? all + amount : all), 0n);
     for (const { code, quantity } of form.chapters.get(chapter) ?? []) {
-      if (!quantity) continue;
       if (form.chapters.has(code) && !prices.has(code)) await totalOf(code);
       const prefix = form.chapters.has(code) ? null : percentagePrefix(code);
       const exact =

@@ -11,7 +11,8 @@ import { type Bc3Prices, priceBc3 } from './bc3-totals';
 import { joinBytes } from './bytes';
 
 const TILDE = 0x7e;
-const BAR = 0x7c;
+const SPACE = 0x20;
+const BLANKS = /[\s\0\x1a]/g;
 const STEP = 8_192;
 const LINE_END = Uint8Array.of(13, 10);
 
@@ -22,12 +23,12 @@ export async function writeBc3(
   pace: Pace,
 ): Promise<ReturnedFile> {
   const figures = await priceBc3(form, bid, pace);
-  const used = new Set(figures.prices.keys());
-  form.codes.forEach(({ code }) => used.add(code));
+  const used = figures.prices;
+  const hasParts = (code: string) => Boolean(form.chapters.get(code)?.length);
   // A later list of a chapter's parts replaces those before it.
   const lastLists = new Map<string, number>();
   await forEachInSteps(form.records, pace, ({ kind, code }, at) => {
-    if (kind === 'D' && form.chapters.has(code)) lastLists.set(code, at);
+    if (kind === 'D') lastLists.set(code, at);
   });
 
   const [year, month, day] = bid.date.split('-');
@@ -38,9 +39,9 @@ export async function writeBc3(
   let start = source.indexOf(TILDE);
   for (const [at, { kind, code, chapter }] of form.records.entries()) {
     const next = source.indexOf(TILDE, start + 1);
-    const whole = source.subarray(start, next < 0 ? undefined : next);
-    // What follows a record's last bar is no part of it.
-    const record = whole.subarray(0, whole.lastIndexOf(BAR) + 1 || undefined);
+    let end = next < 0 ? source.length : next;
+    while (source[end - 1]! <= SPACE) end--;
+    const record = source.subarray(start, end);
     start = next;
     if (kind === 'V' || kind === 'K') header[kind] = fieldsOf(record);
     else if (kind === 'C' && used.has(code)) {
@@ -50,7 +51,7 @@ export async function writeBc3(
     } else if ((kind === 'D' || kind === 'Y') && form.chapters.has(code)) {
       if (at >= (lastLists.get(code) ?? 0))
         pieces.push(recordOf(partsRecord(fieldsOf(record), code, form, figures, written)));
-    } else if (/^[TMN]$/.test(kind) && used.has(code) && (chapter === '' || used.has(chapter))) {
+    } else if (/^[TMN]$/.test(kind) && used.has(code) && (chapter === '' || hasParts(chapter))) {
       pieces.push(record, LINE_END);
     }
     if (at % 50 === 0) await pace(at / form.records.length);
@@ -97,8 +98,8 @@ function partsRecord(
   let count = written.get(chapter) ?? 0;
   for (let at = 0; at < values.length; at += size) {
     const name = values[at]!;
-    const part = /^[\s\0\x1a]*#{0,2}\s*$/.test(name) ? undefined : parts[count++];
-    if (!part?.quantity) continue;
+    const part = /^#{0,2}$/.test(name.replace(BLANKS, '')) ? undefined : parts[count++];
+    if (!part) continue;
     const rate = rates.get(`${chapter}\\${part.code}`);
     const figures =
       rate === undefined

@@ -47,6 +47,9 @@ export async function writeX84(
   body.endList();
 
   const { project, award, boq } = form;
+  const version = form.version || LATEST.version;
+  // Drafts of the latest version have earlier dates, which its schema refuses.
+  const versionDate = version === LATEST.version ? LATEST.date : form.versionDate;
   const breakdown = form.breakdown.map(({ type, length, isNumeric, alignment }) =>
     tag(
       'BoQBkdn',
@@ -61,8 +64,8 @@ export async function writeX84(
     `<GAEB xmlns="${escape(form.namespace.replace(/\/DA\d\d\w?\//, '/DA84/') || LATEST.namespace)}">`,
     tag(
       'GAEBInfo',
-      text('Version', form.version || LATEST.version) +
-        text('VersDate', form.versionDate || LATEST.date) +
+      text('Version', version) +
+        text('VersDate', versionDate) +
         text('Date', bid.date) +
         text('ProgSystem', PROGRAM),
     ),

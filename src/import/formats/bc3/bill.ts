@@ -1,5 +1,5 @@
 import type { Bill } from '@/domain/bills/bill';
-import { BillRefusal } from '@/domain/bills/refusal';
+import { BILL_LIMITS, BillRefusal } from '@/domain/bills/refusal';
 import type { Bc3Form } from '@/domain/bills/trade-form';
 import { type Pace, stage } from '@/pacing/pace';
 
@@ -10,6 +10,8 @@ import { type Bc3File, codeOf, openBc3 } from './records';
 
 /** The share of the work that is going through the file. The rest is walking its chapters. */
 const SCANNING = 0.3;
+/** Forty for each position of the largest bill, which leaves room for its resources. */
+const MOST_RECORDS = 40 * BILL_LIMITS.positions;
 const CHAPTERS_PER_STEP = 25;
 /** What the header may say that a file holds: a budget, or a valuation of one. */
 const BILL_TYPES = ['2', '3'];
@@ -19,6 +21,7 @@ export async function readBc3Bill(source: SourceFile, pace: Pace): Promise<Bill>
   const records: Bc3Form['records'] = [];
   const measured: Measured = new Map();
   const file = await openBc3(source, stage(pace, 0, SCANNING), (kind, code, record) => {
+    if (records.length >= MOST_RECORDS) throw new BillRefusal('tooManyPositions');
     if (kind !== 'M' && kind !== 'N') return void records.push({ kind, code, chapter: '' });
     const [, codes = '', , , lines = ''] = record.split('|');
     const [child = '', chapter = ''] = codes.split('\\').map(codeOf).filter(Boolean).reverse();
@@ -28,7 +31,7 @@ export async function readBc3Bill(source: SourceFile, pace: Pace): Promise<Bill>
     measured.set(key, list);
     // N adds lines to the measurement before it.
     if (kind === 'N' && list.length > 0) list[list.length - 1]!.push(lines);
-    else list.push([lines]);
+    else if (list.length < BILL_LIMITS.positions) list.push([lines]);
   });
 
   const walk = new ChapterWalk(file, measured, stage(pace, SCANNING, 1));

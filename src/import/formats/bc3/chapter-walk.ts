@@ -1,5 +1,5 @@
 import { BILL_LIMITS, BillRefusal } from '@/domain/bills/refusal';
-import { type Bc3Form, percentagePrefix } from '@/domain/bills/trade-form';
+import { type Bc3Form, type Bc3Part, percentagePrefix } from '@/domain/bills/trade-form';
 import { DECIMALS, HUNDRED_PERCENT, ONE_UNIT, powerOfTen } from '@/domain/numbers/decimal';
 import { type Fraction, fraction, multiply, reduced, roundTo } from '@/domain/numbers/fraction';
 import type { Pace } from '@/pacing/pace';
@@ -61,14 +61,16 @@ export class ChapterWalk {
     if (above.path.includes(chapter.code)) throw new BillRefusal('cycle', chapter.code);
     if ((this.parts += chapter.parts.length) > MOST_PARTS)
       throw new BillRefusal('tooManyPositions');
+    const parts: Bc3Part[] = [];
+    this.chapters.set(chapter.code, parts);
+    // Arquímedes parks the concepts that nothing uses in a chapter named @SinRef.
+    if (chapter.code.startsWith('@') && chapter.code !== file.root) return;
     const isRoot = chapter.code === file.root;
     const { depth } = above;
     const place = { ...above, path: [...above.path, chapter.code], depth: depth + Number(!isRoot) };
     if (isRoot) entries.addRemark(0, '', plainText(chapter.text));
     else entries.add(chapter.code, { kind: 'section', depth, ...namesOf(chapter) });
 
-    const parts: NonNullable<ReturnType<Bc3Form['chapters']['get']>> = [];
-    this.chapters.set(chapter.code, parts);
     /** Where each part's entries begin, for a percentage to find those above it. */
     const starts: number[] = [];
     for (let at = 0; at < chapter.parts.length; at += CONCEPTS_PER_STEP) {
@@ -79,13 +81,10 @@ export class ChapterWalk {
       );
       for (let of = 0; of < some.length; of++) {
         const [{ code }, concept, quantity] = [some[of]!, concepts[of], quantityOf(some[of]!)];
-        // Arquímedes parks the concepts that nothing uses in a chapter named @SinRef.
-        const isParked = code.startsWith('@') && file.chapters.has(code);
-        parts.push({ code, quantity: isParked ? null : quantity });
-        starts.push(entries.list.length);
-        if (isParked) continue;
         if (!concept) throw new BillRefusal('damaged');
         if (!quantity) throw new BillRefusal('badNumber', code);
+        parts.push({ code, quantity });
+        starts.push(entries.list.length);
         if (file.chapters.has(code)) await this.addChapter(concept, within(place, quantity));
         else if (percentagePrefix(code) === null) await this.addPosition(concept, quantity, place);
         else
@@ -136,7 +135,7 @@ export class ChapterWalk {
       depth: place.depth,
       ...namesOf(concept),
       rate: checked(roundTo(share, DECIMALS.percent + 2), 'percent', code),
-      baseKeys: this.entries.base(keys),
+      baseKeys: keys,
       isOptional: place.isOptional,
       statedAmount: null,
     });
@@ -144,14 +143,15 @@ export class ChapterWalk {
     await this.pace();
   }
 
-  private keysAbove(code: string, parts: { code: string }[], starts: number[]): string[] {
+  private keysAbove(code: string, parts: Bc3Part[], starts: number[]): string[] {
     const prefix = percentagePrefix(code) ?? '';
-    return parts.slice(0, -1).flatMap((part, at) => {
+    const keys = parts.slice(0, -1).flatMap((part, at) => {
       const entries = part.code.startsWith(prefix)
         ? this.entries.list.slice(starts[at], starts[at + 1])
         : [];
       return entries.filter(({ kind }) => kind === 'position').map(({ key }) => key);
     });
+    return this.entries.base(keys, this.entries.list.length - starts[0]!);
   }
 
   /** With the indirect costs, rounded as the file's own program does before it multiplies. */
@@ -176,7 +176,12 @@ function within(place: Place, quantity: Fraction): Place {
 }
 
 function namesOf({ code, summary, text }: Concept) {
-  const { description, longText } = textsOf(summary, plainText(text));
+  const long = plainText(text);
+  // Some programs fill the summary with the start of the text, and cut it in the middle of a word.
+  const isCut =
+    long.startsWith(summary) &&
+    /^[\wÀ-ÿ]{2}$/.test(long.slice(summary.length - 1, summary.length + 1));
+  const { description, longText } = textsOf(isCut ? '' : summary, long);
   return { number: oneLine(code), description, longText };
 }
 

@@ -3,30 +3,24 @@ import { BillRefusal } from '@/domain/bills/refusal';
 import type { Pace } from '@/pacing/pace';
 
 import { checkGaebPhase, currencyOf, oneLine } from '../bill-entries';
-import type { SourceFile } from '../catalogue/catalogue';
-import { TextBlocks } from '../catalogue/text-blocks';
 import { Body } from './body';
-import { columns, field, figure } from './records';
+import { columns, field, figure, forEachRecord } from './records';
 
-const LINES = { boundary: { byte: 0x0a, begins: false } };
 const KEPT_TYPES = ['00', '01', '02', '03', '08', '99'];
 
-export async function readGaeb90(file: SourceFile, pace: Pace): Promise<Bill> {
+export async function readGaeb90(bytes: Uint8Array, pace: Pace): Promise<Bill> {
   const body = new Body();
   const head = new Map<string, string>();
   let records = 0;
-  await new TextBlocks().scan(file, LINES, pace, (text) => {
-    for (const record of text.split(/[\r\n]+/)) {
-      if (record.trim() === '') continue;
-      records++;
-      const type = record.slice(0, 2);
-      if (type === '00') {
-        checkGaebPhase('D', field(record, 11, 12));
-        body.setMask(columns(record, 63, 71));
-      }
-      if (!KEPT_TYPES.includes(type)) body.read(type, record.slice(0, 74));
-      else if (!head.has(type)) head.set(type, record);
+  await forEachRecord(bytes, pace, (record) => {
+    records++;
+    const type = record.slice(0, 2);
+    if (type === '00') {
+      checkGaebPhase('D', field(record, 11, 12));
+      body.setMask(columns(record, 63, 71));
     }
+    if (!KEPT_TYPES.includes(type)) body.read(type, record.slice(0, 74));
+    else if (!head.has(type)) head.set(type, record);
   });
   body.finish();
 
