@@ -37,6 +37,8 @@ const ROLE_OF_HEADER: Partial<Record<Meaning, Role>> = {
   amount: 'amount',
   position: 'position',
 };
+/** Under "Item": 1, 2.3 or B. */
+const ROW_MARK = /^(?:[\d.]{1,8}|[A-Z]{1,2})$/;
 /** A column's role is judged by this many rows. */
 const SAMPLE = 200;
 
@@ -87,6 +89,11 @@ export function findColumns(
   give('description', words().sort((a, b) => wordiness(b) - wordiness(a))[0]);
   const leading = () => free().filter(({ index }) => index < (found.description ?? 0));
   give('code', leading().find(looksLikeCodes));
+  const items = leading().filter((column) => headerMeaning(column.header).main === 'item');
+  give(
+    'position',
+    items.find(({ texts }) => texts.every((text) => ROW_MARK.test(text))),
+  );
   const hasSpareFigure = figures().length > 2 && !productAmong(figures(), sample);
   if (hasSpareFigure) give('position', leading().find(countsUp));
   // A unit that we do not know is a short word between the figures, or just before them.

@@ -26,6 +26,10 @@ test.each([
   ['the quantity first', ['12.5|m2|Wall tiling|40.00', '2|day|Skip hire|1250.50']],
   ['the price first, with its sign', ['Wall tiling|$40.00|m2|12.5', 'Skip hire|$1,250.50|day|2']],
   ['units beside the quantities', ['Wall tiling|40|12.5 m2', 'Skip hire|1250.5|2 days']],
+  [
+    'lettered items',
+    ['Item|Description|Qty|Unit|Rate', 'A|Wall tiling|12.5|m2|40', 'B|Skip hire|2|day|1250.5'],
+  ],
   ['numbered rows', ['1|Wall tiling|12.5|m2|40', '2|Skip hire|2|day|1250.5']],
   ['a header', ['Rate|Unit|Item|Qty', '40|m2|Wall tiling|12.5', '1250.5|day|Skip hire|2']],
   [

@@ -168,8 +168,8 @@ function priceOfOne(amount: Price, quantity: Quantity, decimals: number): Price 
 /** Words alone head the rows below them. With an amount they do so only if it is those rows' sum. */
 function withHeadings(rows: PastedRow[]): Partial<LineFields>[] {
   let depth = 0;
-  return rows.map(({ fields, isBare, amount }, index) => {
-    const below = isBare ? rows.slice(index + 1) : [];
+  return rows.map(({ fields, isBare, amount, doubt }, index) => {
+    const below = isBare && !doubt ? rows.slice(index + 1) : [];
     const end = below.findIndex((row) => row.isBare);
     const sum = below
       .slice(0, end < 0 ? undefined : end)
