@@ -13,14 +13,16 @@ import { DECIMALS, decimalText, parseDecimal, type Price } from '@/domain/number
 import { priceDocument } from '@/domain/pricing/pricing';
 import { returnBill } from '@/export/bill';
 import { createLocale } from '@/i18n/locale';
-import { checkBillSize, readBill } from '@/import/bill';
+import { checkBillSize } from '@/import/bill';
 import { createPace } from '@/pacing/pace';
 
+import { readAnswered, SHEET_OPTIONS, SHEET_USAGE } from './lib/bill-choices';
 import { Stop, toJson } from './lib/command';
 
 const USAGE = `Usage: npm run -s bill -- FILE [options]
   --prices PRICES.json   a list of unit prices, one for each position; null leaves one unpriced
-  --out FILE             where to write the file that goes back to the client`;
+  --out FILE             where to write the file that goes back to the client
+${SHEET_USAGE}`;
 const PRICE = /^\d{1,11}(?:\.\d+)?$/;
 const NO_TERMS = {
   discountRate: 0,
@@ -37,12 +39,12 @@ const priceText = (price: number | bigint | null) =>
 const { t } = createLocale('en');
 
 async function main() {
-  const { file, prices, out } = readOptions(process.argv.slice(2));
+  const { file, prices, out, ...sheetOptions } = readOptions(process.argv.slice(2));
   const source = onFile(file, (path) => {
     checkBillSize(statSync(path).size);
     return readFileSync(path);
   });
-  const bill = await readBill(source);
+  const { bill, spreadsheet } = await readAnswered(source, sheetOptions);
   const positions = bill.entries.filter((entry) => entry.kind === 'position');
   let ids = 0;
   const lines = linesOfBill(bill, () => String(ids++));
@@ -63,6 +65,10 @@ async function main() {
   console.log(
     toJson({
       ...(returnedNet !== undefined && { returnedNet }),
+      ...(spreadsheet && {
+        sheets: spreadsheet.sheets.map(({ name, used }) => ({ name, used })),
+        unread: spreadsheet.unread,
+      }),
       ...report(bill, positions, lines, decimalsOf(currency)),
     }),
   );
@@ -70,7 +76,11 @@ async function main() {
 
 function readOptions(args: string[]) {
   try {
-    const options = { prices: { type: 'string' }, out: { type: 'string' } } as const;
+    const options = {
+      prices: { type: 'string' },
+      out: { type: 'string' },
+      ...SHEET_OPTIONS,
+    } as const;
     const { values, positionals } = parseArgs({ args, options, allowPositionals: true });
     const [file] = positionals;
     if (file && positionals.length === 1 && !values.prices === !values.out) {

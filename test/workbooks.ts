@@ -1,4 +1,4 @@
-import { strToU8, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 const RELATIONS = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
 
@@ -49,12 +49,16 @@ export function zip(parts, options = {}) {
 
 export const workbook = (contents) => zip(workbookParts(contents));
 
-/** Cells are text, numbers, or `[number, style]`. */
+/** Cells are text, numbers, `[number, style]`, or a formula `{ f, v }` with its stored result. */
 export function rowsXml(rows) {
   const cellXml = (cell, reference) => {
     if (cell === '') return '';
     if (typeof cell === 'string')
       return `<c r="${reference}" t="inlineStr"><is><t>${escape(cell)}</t></is></c>`;
+    if ('f' in Object(cell)) {
+      const stored = cell.v === undefined ? '' : `<v>${cell.v}</v>`;
+      return `<c r="${reference}"><f${cell.attributes ?? ''}>${escape(cell.f)}</f>${stored}</c>`;
+    }
     const [value, style = 0] = [cell].flat();
     return `<c r="${reference}" s="${style}"><v>${value}</v></c>`;
   };
@@ -68,4 +72,26 @@ export function rowsXml(rows) {
 
 function escape(text) {
   return text.replace(/[&<>"]/g, (character) => `&#${character.charCodeAt(0)};`);
+}
+
+/** The same workbook with the namespaces and content types that other programs insist on. */
+export function forOtherPrograms(bytes) {
+  const SCHEMAS = 'http://schemas.openxmlformats.org';
+  const TYPE = 'application/vnd.openxmlformats';
+  const parts = Object.entries(unzipSync(bytes)).map(([name, part]) => [
+    name,
+    strFromU8(part)
+      .replace('<Relationships', `$& xmlns="${SCHEMAS}/package/2006/relationships"`)
+      .replace(
+        /<(?:workbook|worksheet|sst|styleSheet)\b/,
+        `$& xmlns="${SCHEMAS}/spreadsheetml/2006/main"`,
+      )
+      .replace(/ r:id="r(\d+)"/g, (found, at) => ` sheetId="${Number(at) + 1}"${found}`),
+  ]);
+  const types = `<Types xmlns="${SCHEMAS}/package/2006/content-types">
+    <Default Extension="rels" ContentType="${TYPE}-package.relationships+xml"/>
+    <Default Extension="xml" ContentType="${TYPE}-officedocument.spreadsheetml.worksheet+xml"/>
+    <Override PartName="/xl/workbook.xml" ContentType="${TYPE}-officedocument.spreadsheetml.sheet.main+xml"/>
+  </Types>`;
+  return zip({ '[Content_Types].xml': types, ...Object.fromEntries(parts) });
 }

@@ -8,11 +8,14 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 const SHEET = 'xl/worksheets/sheet1.xml';
 
-/** The workbook without the results of its formulas, and with an edit to its sheet if one is given. */
+/** The workbook without the results of its formulas, and with an edit to its first sheet if one is given. */
 export function withoutResults(bytes, edit = (xml) => xml) {
   const parts = unzipSync(bytes);
-  const xml = edit(strFromU8(parts[SHEET])).replace(/<\/f><v>[^<]*<\/v>/g, '</f>');
-  return zipSync({ ...parts, [SHEET]: strToU8(xml) });
+  for (const name of Object.keys(parts).filter((part) => part.startsWith('xl/worksheets/sheet'))) {
+    const xml = name === SHEET ? edit(strFromU8(parts[name])) : strFromU8(parts[name]);
+    parts[name] = strToU8(xml.replace(/(<\/f>|<f [^>]*\/>)<v>[^<]*<\/v>/g, '$1'));
+  }
+  return zipSync(parts);
 }
 
 /** Opens each workbook in one run of LibreOffice, with a profile of its own, and saves it again. */

@@ -2,11 +2,9 @@ import { parseArgs } from 'node:util';
 
 import { PRICELIST_KINDS } from '@/domain/catalogue/pricelist';
 import { CURRENCY_CODES } from '@/domain/numbers/currency';
-import { DECIMALS, parseDecimal, type Percent } from '@/domain/numbers/decimal';
 import { COLUMN_ROLES, type ImportChoices } from '@/import';
-import { columnIndex } from '@/spreadsheet/read/column-letters';
 
-import { Stop } from './command';
+import { oneOf, readColumnPairs, readPercent, Stop } from './command';
 
 const USAGE = `Usage: npm run -s pricelist -- FILE… [options]
   --kind service|material|product   what the list holds (default: service)
@@ -40,7 +38,10 @@ export function readOptions(args: string[]) {
         ? undefined
         : oneOf('--title-discount', ['take', 'leave'], values['title-discount']) === 'take',
     encoding: values.encoding,
-    taxIncluded: values['tax-included'] === undefined ? undefined : readTax(values['tax-included']),
+    taxIncluded:
+      values['tax-included'] === undefined
+        ? undefined
+        : readPercent('--tax-included', values['tax-included']),
     rates: values.rate === undefined ? undefined : readRates(values.rate),
   };
   const currency = values.currency === undefined ? undefined : readCurrency(values.currency);
@@ -76,22 +77,10 @@ function parse(args: string[]) {
 }
 
 function readColumns(text: string): ImportChoices['columns'] {
+  const pairs = readColumnPairs(text, COLUMN_ROLES);
   return Object.fromEntries(
-    text.split(',').map((pair) => {
-      const [, role = '', letters] = /^\s*(\w+)=([a-z]{1,2}|-)\s*$/i.exec(pair) ?? [];
-      if (!letters) throw new Stop(`--columns takes pairs such as price=F, not "${pair}".`);
-      return [
-        oneOf('--columns', COLUMN_ROLES, role),
-        letters === '-' ? null : { index: columnIndex(letters) },
-      ];
-    }),
+    pairs.map(([role, index]) => [role, index === null ? null : { index }]),
   );
-}
-
-function readTax(text: string): Percent {
-  const [, digits] = /^(\d{1,2}(?:[.,]\d{1,3})?) ?%?$/.exec(text) ?? [];
-  if (!digits) throw new Stop(`--tax-included takes a rate such as 20 or 5.5, not "${text}".`);
-  return Number(parseDecimal(digits.replace(',', '.'), DECIMALS.percent));
 }
 
 function readCurrency(text: string): string {
@@ -107,13 +96,5 @@ function readRates(text: string): ImportChoices['rates'] {
       if (!Number(digits)) throw new Stop(`--rate takes pairs such as EUR=0.85, not "${pair}".`);
       return [readCurrency(code), digits];
     }),
-  );
-}
-
-function oneOf<T extends string>(option: string, allowed: readonly T[], value: string): T {
-  const found = allowed.find((each) => each.toLowerCase() === value.toLowerCase());
-  if (found) return found;
-  throw new Stop(
-    `${option} takes ${allowed.map((each) => `"${each}"`).join(' or ')}, not "${value}".`,
   );
 }

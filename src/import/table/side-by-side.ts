@@ -23,7 +23,7 @@ export async function stackTables(labels: string[], body: Row[], pace: Pace) {
 }
 
 /** Where each table begins, if the headers name the same columns several times over. */
-function tableStarts(labels: string[]): number[] {
+export function tableStarts(labels: string[]): number[] {
   const kinds = labels.map((label) => {
     const { main, all, complete } = headerMeaning(label);
     if (main === 'description' || main === 'item') return 'description';

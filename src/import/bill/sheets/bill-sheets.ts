@@ -1,3 +1,5 @@
+import type { BillPosition } from '@/domain/bills/bill';
+import { ONE_UNIT } from '@/domain/numbers/decimal';
 import { forEachInSteps, type Pace, stage } from '@/pacing/pace';
 import type { Workbook } from '@/spreadsheet/read/cells';
 import { Refusal } from '@/spreadsheet/read/refusal';
@@ -6,9 +8,10 @@ import { filledTexts } from '../../table/cell-kind';
 import { findTable, type Table } from '../../table/table';
 import type { BillChoices } from './choices';
 import { type Columns, findColumns, type Rivals } from './columns';
-import { namedNumberIn } from './labels';
-import { joinMeasured } from './measured';
+import { headsRecap, namedNumberIn, nameKey } from './labels';
+
 import { RowReader } from './rows';
+import { SheetLayout } from './sheet-layout';
 
 export interface BillSheet {
   name: string;
@@ -56,11 +59,8 @@ export async function readBillSheets(workbook: Workbook, choices: BillChoices, p
       table.profiles,
       chosenOn(name) ?? (twin && chosenOn(twin.name)) ?? {},
     );
-    const reader = new RowReader({ name, index }, table, columns, choices);
-    await forEachInSteps([...headingRows(table), ...table.body], pace, (row) => {
-      reader.read(row);
-      joinMeasured(reader.lines);
-    });
+    const reader = new RowReader(new SheetLayout(name, index, table, columns), table.body, choices);
+    await forEachInSteps(headingRows(table).concat(table.body), pace, (row) => reader.read(row));
     read.push({
       name,
       index,
@@ -68,7 +68,10 @@ export async function readBillSheets(workbook: Workbook, choices: BillChoices, p
       columns,
       rivals,
       reader,
-      grade: gradeOf(table, columns, reader),
+      grade: Math.min(
+        gradeOf(table, columns, reader),
+        repeatsOthers(name, reader, sheets) ? GRADE.schedule : GRADE.bill,
+      ),
     });
     await pace(0.8 + (0.15 * read.length) / tables.length);
   }
@@ -97,6 +100,17 @@ function headingRows({ sheet, header }: Table) {
   const word = filledTexts(above[first]?.cells ?? [])[0]?.slice(0, 4);
   // Without a second of its kind, "Lot 1" above the table is the title and no section.
   return first >= 0 && isRepeated() ? above.slice(first) : [];
+}
+
+/** A recap may give each of the other sheets a unit and a quantity of 1. */
+function repeatsOthers(name: string, { lines }: RowReader, sheets: Workbook['sheets']): boolean {
+  const positions = lines.filter((line) => line.kind === 'position');
+  if (sheets.length < 2 || positions.some(({ quantity }) => (quantity ?? ONE_UNIT) !== ONE_UNIT))
+    return false;
+  const others = new Set(sheets.map((sheet) => (sheet.name === name ? '' : nameKey(sheet.name))));
+  others.delete('');
+  const isRepeat = ({ description }: BillPosition) => others.has(nameKey(description));
+  return headsRecap(name) || positions.slice(0, sheets.length).filter(isRepeat).length > 1;
 }
 
 /** A sheet of measurements has no prices, a list of rates no quantities, and a recap neither units nor quantities. */

@@ -48,9 +48,12 @@ export function findColumns(all: ColumnProfile[], chosen: ChosenColumns) {
 
   for (const role of BILL_ROLES) assign(role, () => sure(all[chosen[role] ?? -1]));
   assign('unit', () => findUnit(free));
+  if (headed(free, 'quantity').length > 0) assign('unit', () => guess(headed(free, 'unit')[0]));
   assign('description', () => findDescription(free) ?? guess(wordiest(free)));
   assign('longText', () => sure(findLongText(free, of('description'))));
-  assign('kind', () => sure(free.find(({ header }) => KIND_HEADER.test(plainWords(header)))));
+  assign('kind', () =>
+    sure(free.find(({ header, codes }) => codes < 0.5 && KIND_HEADER.test(plainWords(header)))),
+  );
 
   for (const [role, column] of findParts(free, of('description'))) assign(role, () => sure(column));
   assign('amount', () => findAmount(free, all));
@@ -181,7 +184,7 @@ function findNumber(free: ColumnProfile[], description: ColumnProfile | undefine
 }
 
 const fullness = ({ filled }: ColumnProfile) => filled;
-const isNumbering = ({ words, meanLength }: ColumnProfile) => words < 0.5 || meanLength < 5;
+const isNumbering = ({ words, meanLength }: ColumnProfile) => words < 0.5 || meanLength < 3;
 
 export function describeColumns(profiles: ColumnProfile[], columns: Columns): SheetColumn[] {
   return profiles.map((profile) => {

@@ -1,7 +1,7 @@
 import { continues, isBeneath, isCapitals, isOnlySize, stemOf } from '../../table/outline';
 import { LONGEST_LABEL, namedNumberIn } from './labels';
 import { type Line, rowOf, type TextLine } from './lines';
-import { HOW_MEASURED, NOTE, plainWords } from './words';
+import { CONTINUED, HOW_MEASURED, NOTE, plainWords } from './words';
 
 export type TextRole = 'section' | 'parent' | 'remark';
 
@@ -12,6 +12,10 @@ const START = 40;
 
 export const saysHowMeasured = (text: string) =>
   text === '' || HOW_MEASURED.test(plainWords(text.slice(0, START)));
+
+/** "Walls (cont'd)", at the top of a page. */
+export const repeatsHeading = ({ description }: TextLine) =>
+  description.length <= LONGEST_LABEL && CONTINUED.test(plainWords(description));
 
 /** Whether a text makes no sense without the one above it. */
 const leansOnAbove = (text: string) =>

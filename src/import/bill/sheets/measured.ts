@@ -12,7 +12,7 @@ const MOST_MEASUREMENTS = 500;
  */
 export function joinMeasured(lines: Line[]): void {
   const last = lines[lines.length - 1];
-  if (last?.kind !== 'position' || last.number !== '' || last.quantity === null) return;
+  if (last?.kind !== 'position' || last.quantity === null) return;
   if (last.description !== '' && !isClosing(last)) return;
   const start = headOf(lines);
   const head = lines[start];

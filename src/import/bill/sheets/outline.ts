@@ -2,11 +2,10 @@ import type { BillEntry, BillPosition } from '@/domain/bills/bill';
 import { forEachInSteps, type Pace } from '@/pacing/pace';
 
 import { continues, DITTO_START, isBeneath, stemOf } from '../../table/outline';
-import { goesOn, roleOfText, saysHowMeasured } from './headings';
-import { LONGEST_LABEL, nameKey, roleInText } from './labels';
+import { goesOn, repeatsHeading, roleOfText, saysHowMeasured } from './headings';
+import { headsRecap, LONGEST_LABEL, nameKey, roleInText } from './labels';
 import { isItem, type Item, joinTexts, type Line, type TextLine } from './lines';
 import { type Section, Sections, type Span } from './sections';
-import { CONTINUED, plainWords } from './words';
 
 /** A row that adds up others, with what the outline knows about it. */
 export interface SumLine {
@@ -68,10 +67,11 @@ export class SheetOutline {
         lines[at - 1]?.kind === 'position',
     );
     const positions = described.length > 0 ? lines.filter(isItem).length : 0;
-    this.hasTextsBelow = described.length > positions * TEXT_BELOW.share;
+    this.hasTextsBelow = described.length > 0 && described.length >= positions * TEXT_BELOW.share;
   }
 
   async build(pace: Pace): Promise<Span> {
+    this.findRecapEnd(0);
     await forEachInSteps(this.lines, pace, (line, at) => {
       if (line.kind === 'position') this.addPosition(line);
       else if (line.kind === 'percentage') this.addItem(line);
@@ -140,6 +140,8 @@ export class SheetOutline {
       return;
     }
     this.last = undefined;
+    if (headsRecap(line.description) && this.findRecapEnd(at) > at) return;
+    if (this.sections.open.length > 0 && repeatsHeading(line)) return;
     if (isPlain && this.completesHeading(line)) return;
     const role = roleOfText(line, next, this.below(at));
     if (waiting && isPlain && (waiting.stem !== '' || role !== 'section')) {
@@ -162,8 +164,7 @@ export class SheetOutline {
   private completesHeading({ description }: TextLine): boolean {
     const entry = this.outline.entries.at(-1);
     const section = this.sections.open.at(-1);
-    if (CONTINUED.test(plainWords(description.slice(-20))))
-      return description.length <= LONGEST_LABEL && section !== undefined;
+
     if (entry?.kind !== 'section' || !section || this.parents.length > 0) return false;
     if (entry.description !== '') return entry.description === description;
     entry.description = description;
@@ -191,7 +192,6 @@ export class SheetOutline {
   }
 
   private addTotal(line: TextLine, at: number): void {
-    const { lines, outline } = this;
     this.closeParents(() => false);
     this.last = undefined;
     const label = `${line.number} ${line.description}`;
@@ -199,15 +199,21 @@ export class SheetOutline {
       line,
       line.kind === 'total' ? this.sections.finish(label, this.lastTotalAt) : undefined,
     );
-    this.lastTotalAt = outline.items.length;
+    this.lastTotalAt = this.outline.items.length;
+    if (at > this.recapEnd) this.findRecapEnd(at);
+    // What follows the last sum of a sheet is about all of it.
     if (at === this.sheetEnd) this.sections.keep(0);
-    if (at <= this.recapEnd) return;
+  }
+
+  /** Notes the last total between this line and the next position. */
+  private findRecapEnd(at: number): number {
+    const { lines } = this;
     let next = at;
     for (; next < lines.length && lines[next]!.kind !== 'position'; next++) {
       if (lines[next]!.kind === 'total' || lines[next]!.kind === 'recap') this.recapEnd = next;
     }
-    // What follows the last sum of a sheet is about all of it.
     if (next === lines.length) this.sheetEnd = this.recapEnd;
+    return this.recapEnd;
   }
 
   private addSum(line: TextLine, section?: Section): void {

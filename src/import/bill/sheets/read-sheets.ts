@@ -33,7 +33,7 @@ export async function readSpreadsheetBill(
   for (const sheet of used) await addSheet(sheet, outline, used.length > 1, pace);
   if (outline.items.length > 2 * BILL_LIMITS.positions) throw new BillRefusal('tooManyPositions');
   for (const { name, index, table } of sheets.filter((sheet) => !used.includes(sheet))) {
-    const lines: Line[] = readRecapSheet(name, index, table, outline.sections);
+    const lines: Line[] = readRecapSheet(name, index, table.sheet.rows, outline.sections);
     await settleLines(lines, 'recap', pace);
     await addRecap(lines, outline, pace);
   }
@@ -109,7 +109,7 @@ function previewOf(workbook: Workbook, sheets: BillSheet[], used: BillSheet[]): 
       };
     }),
     questions: used.flatMap(questionsOf),
-    unread: used.flatMap(({ reader }) => reader.unread),
+    unread: used.flatMap(({ reader }) => reader.prices.unread),
     needsLabourShare: used.some(
       ({ columns, reader }) => columns.labourRate && reader.lines.some(isUnsplit),
     ),

@@ -1,4 +1,5 @@
 import type { BillPosition } from '@/domain/bills/bill';
+import { BillRefusal } from '@/domain/bills/refusal';
 import { ONE_UNIT } from '@/domain/numbers/decimal';
 import { forEachInSteps, type Pace } from '@/pacing/pace';
 import { columnLetters } from '@/spreadsheet/read/column-letters';
@@ -10,6 +11,7 @@ import { asPercentage } from './percentages';
 import { plainWords, TAX } from './words';
 
 const LONGEST_TAX_LABEL = 40;
+const LARGEST = Number.MAX_SAFE_INTEGER;
 
 /**
  * Tells totals, recaps, percentages and lump sums from plain text, by their words, their figures and
@@ -20,6 +22,17 @@ export async function settleLines(lines: Line[], kind: 'bill' | 'schedule' | 're
   const names = new Set<string>();
   let isInRecap = kind === 'recap';
   let followsSum = false;
+
+  let headings: Set<string> | undefined;
+  /** A recap may come first, and name sections that are still to come. */
+  const namesHeading = (name: string) => {
+    headings ??= new Set(
+      lines.flatMap((line) =>
+        line.kind === 'text' && !line.amount ? nameKey(line.description) : [],
+      ),
+    );
+    return name !== '' && headings.has(name);
+  };
 
   function settleText(line: TextLine, at: number): Line {
     const { description, amount } = line;
@@ -45,7 +58,8 @@ export async function settleLines(lines: Line[], kind: 'bill' | 'schedule' | 're
     const next = lines[at + 1];
     const headsNext = next !== undefined && isBeneath(next.number, stemOf(line.number));
     if (amount && runs.startsRunOf(at, amount, headsNext)) return { ...line, isHeading: true };
-    if (amount && (isInRecap || isRepeated)) return { ...line, kind: 'recap' };
+    if (amount && (isInRecap || isRepeated || namesHeading(name)))
+      return { ...line, kind: 'recap' };
     if (amount && runs.endsRunOf(at, amount)) return { ...line, kind: 'total' };
     if (amount && (followsSum || kind === 'bill') && runs.isRepeated(amount)) {
       return { ...line, kind: 'recap' };
@@ -62,11 +76,18 @@ export async function settleLines(lines: Line[], kind: 'bill' | 'schedule' | 're
     if (line.kind === 'text' && line.number === '')
       line = { ...line, ...splitHeading(line.description) };
     if (line.kind === 'position') {
+      checkFigures(line);
       isInRecap = false;
       followsSum = false;
     } else if (line.kind !== 'text' && line.kind !== 'carried') followsSum = true;
     lines[at] = line;
   });
+}
+
+function checkFigures({ quantity, price, number, cell }: BillPosition): void {
+  const [size, rate] = [quantity ?? 0, price ?? 0];
+  if (size < LARGEST && size > -LARGEST && rate < LARGEST && rate > -LARGEST) return;
+  throw new BillRefusal('badNumber', number || cell!.address);
 }
 
 /** Some programs give a chapter the quantity 1, and no unit. Any other such row counts pieces. */

@@ -173,6 +173,7 @@ class SpanFinder {
       };
     }
     if (at === sheet.to) return whole;
+    if (at === sheet.from) return sheet;
     const outer = this.outline.sections.findLast(
       ({ from, to }) => to === at && from < (last?.span?.from ?? 0),
     );
