@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 
+import { bills } from './bills';
 import { directory, firstLaunch, settings } from './directory';
 import { closing, editing, measuring } from './documents';
 import { importing, ordering, pricelists } from './pricelists';
@@ -20,6 +21,7 @@ export const LEGS = {
   closing,
   pricelists,
   importing,
+  bills,
   ordering,
   templates,
 };

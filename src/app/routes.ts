@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { billRoutes } from '@/screens/bills/routes';
 import { clientRoutes } from '@/screens/clients/routes';
 import { documentRoutes } from '@/screens/documents/routes';
 import { homeRoutes } from '@/screens/home/routes';
@@ -23,6 +24,7 @@ export const ROUTES = {
   ...settingsRoutes,
   ...backupRoutes,
   ...documentRoutes,
+  ...billRoutes,
   ...pricelistRoutes,
   ...orderingRoutes,
   ...templateRoutes,

@@ -1,5 +1,6 @@
 import { type Line, shownQuantity } from '../documents/line';
 import type { Bid, BidEntry, Bill } from './bill';
+import { quantityOf } from './lines';
 
 /** The lines that answer a bill's entries, by the entries' keys. */
 export function linesByKey(lines: readonly Line[]): Map<string, Line> {
@@ -29,7 +30,7 @@ export function bidOf(
       answers.set(entry.key, { price: null, quantity: null, rate });
     } else if (entry.kind === 'position') {
       const work = line?.kind === 'work' ? line : null;
-      const quantity = entry.quantity ?? (work && shownQuantity(work));
+      const quantity = quantityOf(entry) ?? (work && shownQuantity(work));
       answers.set(entry.key, { price: work?.unitPrice ?? null, quantity, rate: null });
     }
   }

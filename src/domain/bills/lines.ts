@@ -79,9 +79,14 @@ function fieldsFor(
   };
 }
 
+/** Null where the client left it to the bidder, which a lump sum's never is. */
+export function quantityOf({ quantity, isLumpSum }: BillPosition) {
+  return quantity ?? (isLumpSum ? ONE_UNIT : null);
+}
+
 function workOf(position: BillPosition): Partial<LineFields> {
   const { key, number, code, role, isLumpSum } = position;
-  const quantity = position.quantity ?? (isLumpSum ? ONE_UNIT : null);
+  const quantity = quantityOf(position);
   return {
     code,
     // With the percent unit it would become a share of other lines, and lose its price.

@@ -65,6 +65,15 @@ export function changeLines(
   };
 }
 
+/** Null empties again a quantity that a bill left blank. */
+export function changeQuantity(
+  { id, bill }: Pick<Line, 'id' | 'bill'>,
+  quantity: number | null,
+): Edit {
+  if (quantity !== null) return changeLine(id, { quantity });
+  return changeLine(id, { quantity: 0, bill: bill && { ...bill, openQuantity: 'missing' } });
+}
+
 /** A new line joins the document with its first change, and leaves it again if all of it is erased. */
 export function changeNewLine(blank: Line, fields: Partial<LineFields>, place?: Place): Edit {
   return (document) => {

@@ -1,8 +1,9 @@
 import { BLANK_CLIENT } from '@/domain/directory/client';
 import { BLANK_PROJECT, defaultProjectName } from '@/domain/directory/project';
+import type { Line } from '@/domain/documents/line';
 
 import type { Transaction } from '../db/store';
-import { createDocument } from '../documents/create';
+import { createDocument, type NewDocument } from '../documents/create';
 import { completeClient, createClient } from './clients';
 import { createProject, getProject } from './projects';
 
@@ -17,13 +18,28 @@ export interface EstimateStart {
   siteAddress: string;
 }
 
+export const BLANK_START: EstimateStart = {
+  clientId: null,
+  clientName: '',
+  phone: '',
+  email: '',
+  projectId: null,
+  projectName: '',
+  siteAddress: '',
+};
+
 /** An estimate with whatever it lacks of a client and a project: all of them, or none. */
-export async function startEstimate(tx: Transaction, start: EstimateStart): Promise<string> {
+export async function startEstimate(
+  tx: Transaction,
+  start: EstimateStart,
+  fields: Partial<NewDocument> = {},
+  lines: readonly Line[] = [],
+): Promise<string> {
   const { clientId, phone, email } = start;
   if (clientId) await completeClient(tx, clientId, { phone, email });
   const projectId = start.projectId ?? (await startProject(tx, start));
   const { name } = await getProject(tx.db, projectId);
-  return createDocument(tx, { projectId, kind: 'estimate', title: name });
+  return createDocument(tx, { projectId, kind: 'estimate', title: name, ...fields }, lines);
 }
 
 async function startProject(tx: Transaction, start: EstimateStart) {

@@ -72,7 +72,7 @@ function InClientsHands(props: DocumentProps & Params & { printable: Printable }
   const clientName = useRead(getDocumentContext, header.id)?.client.name;
   const { doubts } = useReadyCheck(open);
   const changeStatus = useChangeStatus(open);
-  const share = useShareDocument(open);
+  const share = useShareDocument(open, { returnsBill: false });
   const [isSigning, setIsSigning] = useState(false);
 
   // A doubt is the builder's to settle, so the client is never asked about one.

@@ -1,4 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
 import Building from 'lucide-react-native/icons/store';
 import { StyleSheet } from 'react-native';
 
@@ -61,6 +62,18 @@ export function EditorHead(props: DocumentProps) {
             />
           )}
           {header.bill && <BillProgress document={props.state.document} />}
+          {header.bill?.isLocked === false && !isReadOnly(header) && (
+            <Banner
+              icon={LockOpen}
+              title={t('bill.unlocked')}
+              actions={[
+                {
+                  label: t('bill.gap.answer.show'),
+                  onPress: () => navigation.push('Bill', { id: header.id }),
+                },
+              ]}
+            />
+          )}
           {isForSupplier(header) && <OrderBanners order={props.state.document} />}
           {isExtraWork(header) && <ExtraWorkBanner header={header} />}
           {isReadOnly(header) && <AddExtraWorkButton header={header} />}

@@ -4,6 +4,7 @@ import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { isSearching, shownLines } from '@/data/document/view';
+import { hasFixedQuantity, isFixed } from '@/domain/bills/lock';
 import { isReadOnly } from '@/domain/documents/document';
 import { awaitsMeasuring, isCharge, isGoods, type Line } from '@/domain/documents/line';
 import { blockEnd } from '@/domain/documents/moving';
@@ -75,8 +76,13 @@ export function LineList(props: DocumentProps) {
         key={line.id}
         {...row}
         {...{ line, focus, percentBase }}
-        isOption={line.option !== null && !isAlternative(lines, index)}
-        hasWorkBelow={percentBase !== undefined && index < lastWork}
+        isOption={
+          line.option !== null &&
+          !isAlternative(lines, index) &&
+          !(line.bill?.isAlternative && isFixed(header, line))
+        }
+        hasFixedQuantity={hasFixedQuantity(header, line)}
+        hasWorkBelow={line.kind === 'percent' && !line.baseIds && index < lastWork}
         isOutsideSections={percentBase !== undefined && sections.size > 0}
         offersMeasuring={isMeasuring && awaitsMeasuring(line)}
         invalidQuantity={state.invalidText[`${line.id}/quantity`]}

@@ -1,5 +1,6 @@
 import { useSettings } from '@/data/reads';
 import { isPriceMissing } from '@/domain/documents/document';
+import { lacksQuantity } from '@/domain/documents/line';
 import type { Locale } from '@/i18n/locale';
 import { describeOrigin } from '@/parts/known-prices/describe';
 import { joinDetails } from '@/ui/lists/details';
@@ -14,7 +15,9 @@ export function rateText(
 ): string {
   if (line.kind === 'credit') return t('editor.credit');
   if (line.kind === 'percent')
-    return t('editor.ofAbove', { sum: format.amount(percentBase ?? 0n, decimals) });
+    return t(line.baseIds ? 'bill.percentOf' : 'editor.ofAbove', {
+      sum: format.amount(percentBase ?? 0n, decimals),
+    });
   if (line.unitPrice !== null) return `× ${format.price(line.unitPrice, decimals)}`;
   return isPriceMissing(line, kind) ? t('editor.priceMissing') : '';
 }
@@ -46,6 +49,13 @@ export function useLineFacts({
     t('ordering.packs', { count: line.quantity / line.packSize });
   const isAllowance = line.kind === 'work' && line.isAllowance;
   const role = !isCounted && !isOption ? t('editor.notChosen') : isAllowance && t('line.allowance');
+  const inBill =
+    line.bill &&
+    joinDetails(
+      lacksQuantity(line) && t('bill.quantityMissing'),
+      line.bill.isAlternative && t('bill.kind.alternative'),
+      line.bill.isLumpSum && t('bill.kind.lumpSum'),
+    );
   const origin = line.bill && (describeOrigin(line, locale) ?? null);
-  return joinDetails(role, packs, tax, cost, origin);
+  return joinDetails(inBill, role, packs, tax, cost, origin);
 }

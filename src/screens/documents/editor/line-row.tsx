@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { isPriceMissing } from '@/domain/documents/document';
 import { KINDS } from '@/domain/documents/kinds';
+import { lacksQuantity } from '@/domain/documents/line';
 import { isUnnamed } from '@/domain/documents/readiness';
 import { Touchable } from '@/ui/controls/touchable';
 import { joinDetails } from '@/ui/lists/details';
@@ -41,7 +42,7 @@ export const LineRow = memo(function LineRow(props: LineRowProps) {
       {rate ? (
         <Text
           variant="detail"
-          color={isPriceMissing(line, kind) ? 'danger' : 'muted'}
+          color={isPriceMissing(line, kind) || lacksQuantity(line) ? 'danger' : 'muted'}
           style={isCramped ? styles.ownLine : styles.rate}
         >
           {rate}

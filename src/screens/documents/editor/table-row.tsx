@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { priceRuleOf } from '@/domain/bills/source';
 import { isPriceMissing } from '@/domain/documents/document';
 import { KINDS } from '@/domain/documents/kinds';
 import { isGoods } from '@/domain/documents/line';
 import { isHalfMeasured, isUnnamed } from '@/domain/documents/readiness';
 import { givePrice } from '@/domain/known-prices/positions';
-import { priceRule } from '@/domain/numbers/number-rules';
 import { bindNumber } from '@/parts/document/bind-field';
 import { Touchable } from '@/ui/controls/touchable';
 import { useNumberEntry } from '@/ui/forms/fields/use-number-entry';
@@ -32,7 +32,7 @@ export const TableRow = memo(function TableRow(props: LineRowProps) {
   const { name, ink, quantity, notices, openLine } = useLineRow(props);
   const key = `${line.id}/unitPrice` as const;
   const price = useNumberEntry({
-    rule: priceRule(props.decimals),
+    rule: priceRuleOf(open.getState().document.header),
     optional: true,
     ...bindNumber(
       { open, invalidText: { [key]: invalidPrice } },

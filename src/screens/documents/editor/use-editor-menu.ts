@@ -3,6 +3,7 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
 import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FileLock from 'lucide-react-native/icons/file-lock';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
@@ -100,6 +101,11 @@ export function useEditorMenu({ open, state }: DocumentProps, allowLeaving: () =
     }));
     const others = [
       ...moves.slice(2),
+      header.bill !== null && {
+        label: t('bill.title'),
+        icon: FileLock,
+        onPress: () => navigation.push('Bill', { id }),
+      },
       copies.length > 0 && {
         label: t('sharing.history.title'),
         icon: Clock,

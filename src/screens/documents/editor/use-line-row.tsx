@@ -2,14 +2,17 @@ import { StyleSheet } from 'react-native';
 
 import type { OpenDocument } from '@/data/document/open-document';
 import { useNavigator } from '@/data/navigation';
-import { changeLine, moveLine } from '@/domain/documents/edits';
+import { parentStart } from '@/domain/catalogue/parent-text';
+import { changeQuantity, moveLine } from '@/domain/documents/edits';
 import {
   type ChargeLine,
   hasTypedQuantity,
   isCredit,
   isGoods,
   isMeasured,
-  quantityRule,
+  numbered,
+  quantityRuleOf,
+  shownQuantity,
 } from '@/domain/documents/line';
 import { isHalfMeasured, isUnnamed } from '@/domain/documents/readiness';
 import type { Cents } from '@/domain/numbers/decimal';
@@ -28,6 +31,8 @@ import type { CellFocus } from './cell-focus';
 import type { RowProps } from './heading-row';
 import { NumberChip } from './number-chip';
 
+const PARENT_LENGTH = 50;
+
 export interface LineRowProps extends RowProps<ChargeLine> {
   open: OpenDocument;
   focus: CellFocus;
@@ -38,6 +43,8 @@ export interface LineRowProps extends RowProps<ChargeLine> {
   hasWorkBelow: boolean;
   /** An option that was moved into a choice is an alternative there, with no box of its own. */
   isOption: boolean;
+  /** The client's bill states it, and is locked. */
+  hasFixedQuantity: boolean;
   /** No section's sum holds a percent line, so it is set apart from them. */
   isOutsideSections: boolean;
   /** Once one line is measured, the others are a tap from it. */
@@ -53,17 +60,19 @@ export function useLineRow(props: LineRowProps) {
   const navigation = useNavigator();
   const key = `${line.id}/quantity` as const;
   const entry = useNumberEntry({
-    rule: quantityRule(line.unit, line.kind === 'order' ? line.packSize : null),
+    rule: quantityRuleOf(line),
+    optional: !!line.bill?.openQuantity,
     ...bindNumber(
       { open, invalidText: { [key]: invalidQuantity } },
       key,
-      line.quantity,
-      (quantity) => changeLine(line.id, { quantity }),
+      shownQuantity(line),
+      (quantity) => changeQuantity(line, quantity),
     ),
   });
 
-  const isMeasurable = !readOnly && isGoods(line) && isMeasured(line);
-  const isTyped = !readOnly && hasTypedQuantity(line);
+  const isFree = !readOnly && !props.hasFixedQuantity;
+  const isMeasurable = isFree && isGoods(line) && isMeasured(line);
+  const isTyped = isFree && hasTypedQuantity(line);
   const hasNotices = !!entry.error || isHalfMeasured(line) || (props.hasWorkBelow && !readOnly);
 
   function quantity() {
@@ -85,7 +94,7 @@ export function useLineRow(props: LineRowProps) {
   }
 
   return {
-    name: isUnnamed(line) ? t('editor.unfinished') : line.description,
+    name: isUnnamed(line) ? t('editor.unfinished') : nameOf(line),
     ink: props.isCounted ? 'text' : 'muted',
     quantity: quantity(),
     input: entry.input,
@@ -117,6 +126,15 @@ export function useLineRow(props: LineRowProps) {
         ? navigation.push('Credit', { id: documentId })
         : navigation.push('Line', { id: documentId, lineId: line.id }),
   } as const;
+}
+
+/** A bill's sub-item, such as "in rock", means nothing without the start of the text above it. */
+function nameOf(line: ChargeLine): string {
+  if (!line.bill?.parentText) return numbered(line);
+  return numbered({
+    ...line,
+    description: `${parentStart(line.bill, PARENT_LENGTH).replace(/[\s:]+$/, '')}: ${line.description}`,
+  });
 }
 
 export function EntryProblem({ error, readings }: ReturnType<typeof useNumberEntry>) {

@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 
 import { useNavigator } from '@/data/navigation';
+import { isFixed } from '@/domain/bills/lock';
 import { isForClient, KINDS } from '@/domain/documents/kinds';
 import { isCharge, isCredit } from '@/domain/documents/line';
 import { bindText } from '@/parts/document/bind-field';
@@ -19,6 +20,7 @@ import { Screen } from '@/ui/layout/screen';
 import { useLocale } from '@/ui/theme/locale';
 
 import { DescriptionField } from './description-field';
+import { FixedDetails, FixedText } from './fixed-text';
 import { MoreFields } from './more-fields';
 import { PriceFields } from './price-fields';
 import { useLineDraft } from './use-line-draft';
@@ -43,6 +45,7 @@ export const LineScreen = withEditableDocument<Params>(function LineEditor(props
   // Headings and credits have screens of their own.
   if (!isCharge(line) || isCredit(line)) throw new StoreError('notFound');
   const amount = state.pricing.amounts[lines.indexOf(line)] ?? 0n;
+  const isLocked = isFixed(header, line);
   const addAnother = () => navigation.replace('Line', blankLine(header.id, sectionId));
 
   return (
@@ -51,12 +54,13 @@ export const LineScreen = withEditableDocument<Params>(function LineEditor(props
       subtitle={header.title}
       layout="form"
       actions={[
-        isStored && {
-          label: t('line.delete'),
-          icon: Trash,
-          onPress: () =>
-            draft.remove({ title: t('line.deleteQuestion'), message: line.description }),
-        },
+        isStored &&
+          !isLocked && {
+            label: t('line.delete'),
+            icon: Trash,
+            onPress: () =>
+              draft.remove({ title: t('line.deleteQuestion'), message: line.description }),
+          },
         isStored && {
           label: t('common.more'),
           icon: EllipsisVertical,
@@ -93,13 +97,17 @@ export const LineScreen = withEditableDocument<Params>(function LineEditor(props
         </>
       }
     >
-      <DescriptionField {...props} draft={draft} />
+      {isLocked ? <FixedText line={line} /> : <DescriptionField {...props} draft={draft} />}
       <PriceFields {...props} draft={draft} />
-      <TextField
-        multiline
-        label={t(isForClient(header) ? 'line.clientNote' : 'line.note')}
-        {...bindText(open, `${lineId}/note`, line.note, (note) => change({ note }))}
-      />
+      {isLocked ? (
+        <FixedDetails {...{ open, line }} />
+      ) : (
+        <TextField
+          multiline
+          label={t(isForClient(header) ? 'line.clientNote' : 'line.note')}
+          {...bindText(open, `${lineId}/note`, line.note, (note) => change({ note }))}
+        />
+      )}
       <MoreFields {...props} draft={draft} />
     </Screen>
   );

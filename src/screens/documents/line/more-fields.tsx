@@ -1,6 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 
+import { isFixed } from '@/domain/bills/lock';
 import { needsMaterialShare } from '@/domain/documents/document';
 import { isForClient } from '@/domain/documents/kinds';
 import { isAlternative } from '@/domain/documents/outline';
@@ -22,6 +23,7 @@ export function MoreFields({ open, state, draft }: DocumentProps & { draft: Line
   const { header, lines } = state.document;
   const { t, format } = useLocale();
   const hasOptions = isForClient(header);
+  const isLocked = isFixed(header, line);
 
   const price = line.unitPrice ?? 0;
   const [isOpen, setIsOpen] = useState(
@@ -59,7 +61,7 @@ export function MoreFields({ open, state, draft }: DocumentProps & { draft: Line
           )}
         />
       )}
-      {hasOptions && !isAlternative(lines, lines.indexOf(draft.line)) && (
+      {hasOptions && !isLocked && !isAlternative(lines, lines.indexOf(draft.line)) && (
         <SwitchField
           label={t('line.option')}
           hint={t('line.optionHint')}
@@ -90,11 +92,13 @@ export function MoreFields({ open, state, draft }: DocumentProps & { draft: Line
           )}
         />
       )}
-      <TextField
-        label={t('line.code')}
-        autoCapitalize="characters"
-        {...bindText(open, `${line.id}/code`, line.code, (code) => change({ code }))}
-      />
+      {!isLocked && (
+        <TextField
+          label={t('line.code')}
+          autoCapitalize="characters"
+          {...bindText(open, `${line.id}/code`, line.code, (code) => change({ code }))}
+        />
+      )}
     </>
   );
 }

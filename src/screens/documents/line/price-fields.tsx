@@ -1,11 +1,14 @@
 import { useState } from 'react';
 
+import { hasFixedQuantity, isFixed } from '@/domain/bills/lock';
+import { priceRuleOf } from '@/domain/bills/source';
 import type { Unit } from '@/domain/catalogue/units';
-import { quantityRule } from '@/domain/documents/line';
+import { changeQuantity } from '@/domain/documents/edits';
+import { quantityRuleOf, shownQuantity } from '@/domain/documents/line';
 import { givePrice } from '@/domain/known-prices/positions';
 import { inUnit } from '@/domain/measuring/conversion';
 import { ONE_UNIT } from '@/domain/numbers/decimal';
-import { NUMBER_RULES, priceRule, ruleProblem } from '@/domain/numbers/number-rules';
+import { NUMBER_RULES, ruleProblem } from '@/domain/numbers/number-rules';
 import { readTypedNumber } from '@/domain/numbers/typed-number';
 import { UnitField } from '@/parts/common/unit-field';
 import { bindNumber } from '@/parts/document/bind-field';
@@ -29,6 +32,7 @@ export function PriceFields({ open, state, draft }: DocumentProps & { draft: Lin
   const { header, lines } = state.document;
   const locale = useLocale();
   const { t, format } = locale;
+  const [isLocked, isQuantityFree] = [isFixed(header, line), !hasFixedQuantity(header, line)];
   const typing = { open, invalidText: state.invalidText };
   const quantityKey = `${line.id}/quantity` as const;
   const percentBase = state.pricing.percentBases.get(lines.indexOf(draft.line)) ?? 0n;
@@ -51,7 +55,7 @@ export function PriceFields({ open, state, draft }: DocumentProps & { draft: Lin
 
   /** The quantity is read again: 250 m² cannot become 250 %, but stays on screen to be corrected. */
   function changeUnit(unit: Unit) {
-    const rule = quantityRule(unit);
+    const rule = quantityRuleOf({ unit, bill: line.bill });
     const sized = convertedTo(unit) ?? { quantity: before.quantity };
     const fits = !ruleProblem(sized.quantity, rule);
     const unfit = fits ? undefined : format.entry(sized.quantity, NUMBER_RULES.quantity);
@@ -76,21 +80,29 @@ export function PriceFields({ open, state, draft }: DocumentProps & { draft: Lin
 
   return (
     <>
-      <Pair>
-        <NumberField
-          grow
-          offersSums
-          label={t('line.quantity')}
-          hint={
-            line.packSize === null
-              ? undefined
-              : t('ordering.packsOf', { size: format.quantity(line.packSize, line.unit) })
-          }
-          rule={quantityRule(line.unit, line.packSize)}
-          {...bindNumber(typing, quantityKey, line.quantity, (quantity) => change({ quantity }))}
-        />
-        <UnitField grow value={line.unit} onOpen={startChangingUnit} onChange={changeUnit} />
-      </Pair>
+      {isQuantityFree && (
+        <Pair>
+          <NumberField
+            grow
+            offersSums
+            label={t('line.quantity')}
+            hint={
+              line.packSize === null
+                ? undefined
+                : t('ordering.packsOf', { size: format.quantity(line.packSize, line.unit) })
+            }
+            rule={quantityRuleOf(line)}
+            optional={!!line.bill?.openQuantity}
+            suffix={isLocked ? format.unit(line.unit) : undefined}
+            {...bindNumber(typing, quantityKey, shownQuantity(line), (quantity) =>
+              quantity === null ? changeQuantity(line, null) : change({ quantity }),
+            )}
+          />
+          {!isLocked && (
+            <UnitField grow value={line.unit} onOpen={startChangingUnit} onChange={changeUnit} />
+          )}
+        </Pair>
+      )}
       {wasConverted && (
         <Banner
           title={t('measure.converted', {
@@ -111,10 +123,12 @@ export function PriceFields({ open, state, draft }: DocumentProps & { draft: Lin
           ]}
         />
       )}
-      {!isPercent && <MeasureButton documentId={header.id} draft={draft} />}
+      {!isPercent && isQuantityFree && <MeasureButton documentId={header.id} draft={draft} />}
       {isPercent ? (
         <Text variant="detail">
-          {t('line.percentHint', { sum: format.amount(percentBase, header.decimals) })}
+          {t(line.baseIds ? 'bill.percentOf' : 'line.percentHint', {
+            sum: format.amount(percentBase, header.decimals),
+          })}
         </Text>
       ) : (
         <NumberField
@@ -125,7 +139,7 @@ export function PriceFields({ open, state, draft }: DocumentProps & { draft: Lin
             (line.sourceItemId ? t('line.priceHint') : undefined)
           }
           suffix={header.currency}
-          rule={priceRule(header.decimals)}
+          rule={priceRuleOf(header)}
           {...bindNumber(typing, `${line.id}/unitPrice`, line.unitPrice, (unitPrice) =>
             line.bill ? givePrice(line.id, { unitPrice }) : change({ unitPrice }),
           )}

@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 
 import { useNavigator } from '@/data/navigation';
+import { isFixed } from '@/domain/bills/lock';
 import { removeLine } from '@/domain/documents/edits';
 import { priceDocument } from '@/domain/pricing/pricing';
 import { SaveFailure } from '@/parts/document/save-failure';
@@ -15,6 +16,7 @@ import { Pair } from '@/ui/layout/layout';
 import { Screen } from '@/ui/layout/screen';
 import { useLocale } from '@/ui/theme/locale';
 
+import { FixedDetails, FixedText } from './fixed-text';
 import { SectionFields } from './section-fields';
 import { useLineDraft } from './use-line-draft';
 import { useSectionMenu } from './use-section-menu';
@@ -35,7 +37,9 @@ export const SectionScreen = withEditableDocument<Params>(function Section(props
   const navigation = useNavigator();
   const { routeToNewLine } = useAddLine();
   const draft = useLineDraft(props, { lineId, kind: 'section', place: { aboveId, sectionId } });
-  const showMenu = useSectionMenu(props, draft.line);
+  const { line } = draft;
+  const isLocked = isFixed(header, line);
+  const showMenu = useSectionMenu(props, line);
   const done = () => draft.finish(navigation.goBack);
 
   async function addLines() {
@@ -60,11 +64,12 @@ export const SectionScreen = withEditableDocument<Params>(function Section(props
       subtitle={header.title}
       layout="form"
       actions={[
-        draft.isStored && {
-          label: t('line.section.delete'),
-          icon: Trash,
-          onPress: remove,
-        },
+        draft.isStored &&
+          !isLocked && {
+            label: t('line.section.delete'),
+            icon: Trash,
+            onPress: remove,
+          },
         draft.isStored && {
           label: t('common.more'),
           icon: EllipsisVertical,
@@ -87,13 +92,20 @@ export const SectionScreen = withEditableDocument<Params>(function Section(props
         </>
       }
     >
-      <TextField
-        label={t('line.section.name')}
-        hint={t('line.section.hint')}
-        onSubmitEditing={done}
-        {...draft.descriptionField}
-      />
-      {draft.line.kind === 'section' && <SectionFields {...props} heading={draft.line} />}
+      {isLocked ? (
+        <>
+          <FixedText line={line} />
+          <FixedDetails open={props.open} line={line} />
+        </>
+      ) : (
+        <TextField
+          label={t('line.section.name')}
+          hint={t('line.section.hint')}
+          onSubmitEditing={done}
+          {...draft.descriptionField}
+        />
+      )}
+      {line.kind === 'section' && !isLocked && <SectionFields {...props} heading={line} />}
     </Screen>
   );
 });

@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import Trash from 'lucide-react-native/icons/trash';
 
 import { useNavigator } from '@/data/navigation';
+import { isFixed } from '@/domain/bills/lock';
 import { SaveFailure } from '@/parts/document/save-failure';
 import { withEditableDocument } from '@/parts/document/with-document';
 import { Button } from '@/ui/controls/button';
@@ -9,6 +10,7 @@ import { TextField } from '@/ui/forms/fields/text-field';
 import { Screen } from '@/ui/layout/screen';
 import { useLocale } from '@/ui/theme/locale';
 
+import { FixedDetails, FixedText } from './fixed-text';
 import { useLineDraft } from './use-line-draft';
 
 interface Params {
@@ -23,15 +25,18 @@ export const TextScreen = withEditableDocument<Params>(function TextLine(props) 
   const { t } = useLocale();
   const navigation = useNavigator();
   const draft = useLineDraft(props, { lineId, kind: 'text', place: { belowId } });
-  const remove = () =>
-    draft.remove({ title: t('line.deleteQuestion'), message: draft.line.description });
+  const { line } = draft;
+  const isLocked = isFixed(props.state.document.header, line);
+  const remove = () => draft.remove({ title: t('line.deleteQuestion'), message: line.description });
 
   return (
     <Screen
       title={t('line.text')}
       subtitle={props.state.document.header.title}
       layout="form"
-      actions={[draft.isStored && { label: t('line.delete'), icon: Trash, onPress: remove }]}
+      actions={[
+        draft.isStored && !isLocked && { label: t('line.delete'), icon: Trash, onPress: remove },
+      ]}
       footer={
         <>
           <SaveFailure {...props} />
@@ -44,7 +49,14 @@ export const TextScreen = withEditableDocument<Params>(function TextLine(props) 
         </>
       }
     >
-      <TextField multiline label={t('line.text')} {...draft.descriptionField} />
+      {isLocked ? (
+        <>
+          <FixedText line={line} />
+          <FixedDetails open={props.open} line={line} />
+        </>
+      ) : (
+        <TextField multiline label={t('line.text')} {...draft.descriptionField} />
+      )}
     </Screen>
   );
 });

@@ -7,6 +7,7 @@ import TextIcon from 'lucide-react-native/icons/text-align-start';
 
 import { useNavigator } from '@/data/navigation';
 import { useStore } from '@/data/reads';
+import { isFixed } from '@/domain/bills/lock';
 import { addLines } from '@/domain/documents/edits';
 import { copyLines, fieldsOf, type Line } from '@/domain/documents/line';
 import { isAlternative } from '@/domain/documents/outline';
@@ -39,20 +40,23 @@ export function useLineMenu({ open, state }: DocumentProps, line: Line) {
 
   return () =>
     dialogs.menu(line.description, [
-      lines.length > 1 && {
-        label: t('line.move'),
-        icon: ArrowUpDown,
-        onPress() {
-          open.startSelecting(line.id);
-          navigation.popTo('Editor', { id: header.id });
+      lines.length > 1 &&
+        !isFixed(header, line) && {
+          label: t('line.move'),
+          icon: ArrowUpDown,
+          onPress() {
+            open.startSelecting(line.id);
+            navigation.popTo('Editor', { id: header.id });
+          },
         },
-      },
       // A heading here would end the choice, and the alternatives below it would all be counted.
-      !isAlternative(lines, lines.indexOf(line)) && {
-        label: t('line.startSection'),
-        icon: Rows,
-        onPress: () => navigation.replace('Section', { ...blankLine(header.id), aboveId: line.id }),
-      },
+      !isAlternative(lines, lines.indexOf(line)) &&
+        !isFixed(header, line) && {
+          label: t('line.startSection'),
+          icon: Rows,
+          onPress: () =>
+            navigation.replace('Section', { ...blankLine(header.id), aboveId: line.id }),
+        },
       {
         label: t('line.addText'),
         icon: TextIcon,

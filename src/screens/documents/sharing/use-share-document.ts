@@ -11,6 +11,7 @@ import type { Version } from '@/export/printable/build';
 import { showFailure } from '@/parts/common/failure';
 import { useMakePrintable } from '@/parts/document/use-printable';
 import { useReadyCheck } from '@/parts/document/use-ready-check';
+import { useShareFile } from '@/parts/files/use-share-file';
 import type { ShareOutcome } from '@/platform/outgoing';
 import { getDocumentLogo } from '@/store/documents/accepted';
 import { numberOrder, returnOrderNumber } from '@/store/documents/order-number';
@@ -20,22 +21,26 @@ import { type Option, useDialogs } from '@/ui/overlays/dialogs';
 import { showToast } from '@/ui/overlays/toast';
 import { useLocale } from '@/ui/theme/locale';
 
+import { returnOption, useReturnBill } from './use-return-bill';
 import { type Format, formatOptions, useSend } from './use-send';
 
-/** From the tap on Share to the status "sent". */
-export function useShareDocument(open: OpenDocument) {
+/** From the tap on Share to the status "sent". Returning a bill can lead to prices, so a client cannot. */
+export function useShareDocument(open: OpenDocument, { returnsBill = true } = {}) {
   const { t } = useLocale();
   const store = useStore();
   const dialogs = useDialogs();
   const navigation = useNavigator();
   const makePrintable = useMakePrintable();
   const send = useSend();
+  const shareFile = useShareFile();
+  const makeReturn = useReturnBill(open);
   const { check, doubts } = useReadyCheck(open);
 
   /** Asks how, and then shares. A list can also go to a supplier, as an order. */
   async function offer() {
     const { header } = await open.settle();
-    const options: Option<Format | 'order' | 'setUp'>[] = formatOptions(t);
+    const options: Option<Format | 'bill' | 'order' | 'setUp'>[] = formatOptions(t);
+    if (header.bill && returnsBill) options.unshift(returnOption(header.bill, t));
     if (isForSupplier(header)) {
       for (const option of options) option.detail = t('sharing.forOffice');
       options.unshift({
@@ -57,13 +62,20 @@ export function useShareDocument(open: OpenDocument) {
   }
 
   /** Says whether a file was handed over. */
-  async function shareAs(format: Format, version: Version = 'full', answered: Doubt[] = []) {
+  async function shareAs(
+    asked: Format | 'bill',
+    version: Version = 'full',
+    answered: Doubt[] = [],
+  ) {
     const { header } = await open.settle();
     const { id, showsPricesToSupplier } = header;
     const isForOffice = version === 'full' && isForSupplier(header);
     const showsPrices = version === 'full' || showsPricesToSupplier;
     const ignored: Doubt[] = showsPrices ? answered : [...answered, 'missingPrices'];
     if (!(await check({ anyway: t('sharing.missing.confirm'), ignored }))) return false;
+
+    const form = asked === 'bill' ? await makeReturn() : asked;
+    if (!form) return false;
 
     // The number is stored before the file leaves, since a phone may close the app meanwhile.
     const taken = version === 'order' ? await store.write(numberOrder, id) : null;
@@ -75,7 +87,10 @@ export function useShareDocument(open: OpenDocument) {
     const record = () => markSent(isForOffice ? recordOfficeCopy : recordSending, id, printable);
     let outcome: ShareOutcome = 'cancelled';
     try {
-      outcome = await send(format, printable, await store.read(getDocumentLogo, id), record);
+      outcome =
+        typeof form === 'string'
+          ? await send(form, printable, await store.read(getDocumentLogo, id), record)
+          : await shareFile(form, record);
     } finally {
       if (taken && outcome === 'cancelled') await store.write(returnOrderNumber, taken);
     }

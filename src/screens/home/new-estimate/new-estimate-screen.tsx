@@ -1,4 +1,5 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import FileUp from 'lucide-react-native/icons/file-up';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { object } from 'yup';
@@ -6,16 +7,18 @@ import { object } from 'yup';
 import { useNavigator } from '@/data/navigation';
 import { useStore } from '@/data/reads';
 import { defaultProjectName } from '@/domain/directory/project';
+import { useOpenBill } from '@/parts/bills/use-open-bill';
 import { useNamesakeQuestion } from '@/parts/directory/use-namesake-question';
 import { useOpenNewDocument } from '@/parts/document/use-open-new-document';
 import type { ClientSummary } from '@/store/directory/clients';
-import { type EstimateStart, startEstimate } from '@/store/directory/start-estimate';
+import { BLANK_START, startEstimate } from '@/store/directory/start-estimate';
 import { Button } from '@/ui/controls/button';
 import { fieldRules } from '@/ui/forms/field-rules';
 import { ButtonField } from '@/ui/forms/fields/button-field';
 import { FormText } from '@/ui/forms/form-fields';
 import { KEYBOARDS } from '@/ui/forms/keyboards';
 import { useScreenForm } from '@/ui/forms/use-screen-form';
+import { Pair } from '@/ui/layout/layout';
 import { Screen } from '@/ui/layout/screen';
 import { useLocale } from '@/ui/theme/locale';
 
@@ -23,22 +26,13 @@ import { ChosenClient } from './chosen-client';
 import { ClientSuggestions } from './client-suggestions';
 import { StartFromChooser, type StartingPoint } from './start-from-chooser';
 
-const BLANK: EstimateStart = {
-  clientId: null,
-  clientName: '',
-  phone: '',
-  email: '',
-  projectId: null,
-  projectName: '',
-  siteAddress: '',
-};
-
 /** Only the client's name is needed: the rest has a default or can wait. */
 export function NewEstimateScreen(): ReactNode {
   const { t } = useLocale();
   const store = useStore();
   const navigation = useNavigator();
   const openNewDocument = useOpenNewDocument();
+  const openBill = useOpenBill();
   const askAboutNamesakes = useNamesakeQuestion();
   const [client, setClient] = useState<ClientSummary | null>(null);
   const [from, setFrom] = useState<StartingPoint | null>(null);
@@ -46,8 +40,8 @@ export function NewEstimateScreen(): ReactNode {
   // A known client needs no phone or email, but what was typed stays in sight and is saved.
   const [hasTypedContact, setHasTypedContact] = useState(false);
   const { text, requiredText, email } = fieldRules(t);
-  const { control, submit, setValue, getValues } = useScreenForm({
-    values: BLANK,
+  const { control, submit, setValue, getValues, release, trigger } = useScreenForm({
+    values: BLANK_START,
     schema: object({
       clientName: requiredText,
       phone: text,
@@ -84,6 +78,11 @@ export function NewEstimateScreen(): ReactNode {
     await submit();
   }
 
+  /** The bill may name the client, so only what was typed has to be right. */
+  async function startFromFile() {
+    if (await trigger('email')) await openBill.asNewEstimate({ typed: getValues(), release });
+  }
+
   if (isChoosing) {
     const startFrom = (chosen: StartingPoint | null) => {
       setFrom(chosen);
@@ -98,7 +97,16 @@ export function NewEstimateScreen(): ReactNode {
       exit="close"
       layout="form"
       footer={
-        <Button variant="primary" icon={ArrowRight} label={t('home.start')} onPress={start} />
+        <Pair>
+          <Button grow icon={FileUp} label={t('bill.fromFile')} onPress={startFromFile} />
+          <Button
+            grow
+            variant="primary"
+            icon={ArrowRight}
+            label={t('home.start')}
+            onPress={start}
+          />
+        </Pair>
       }
     >
       <ButtonField

@@ -1,0 +1,78 @@
+import type { Edit } from '../documents/edits';
+import { fieldsOf, lacksQuantity, type Line, type LineFields, lineOf } from '../documents/line';
+import { linesByKey } from './bid';
+import { pairRevised, type Pairs } from './pairing';
+import type { BillSource } from './source';
+
+/** The lines of a revised bill, with all that the builder had put into those that they continue. */
+export function revisedLines(own: readonly Line[], revised: readonly Line[]): Line[] {
+  return merged(own, revised, pairRevised(own, revised));
+}
+
+/** The same for the bill that the estimate was made from, which puts the client's words back. */
+export function restoredLines(own: readonly Line[], original: readonly Line[]): Line[] {
+  const byKey = linesByKey(own);
+  const pairs: Pairs = new Map();
+  const lines = original.map((line) => {
+    const known = byKey.get(line.bill?.key ?? '');
+    // A percentage is the builder's to set, as a price is, whatever the file proposed.
+    const isRated = line.kind === 'percent' && known?.kind === 'percent';
+    const restored = isRated ? { ...line, quantity: known.quantity, bill: known.bill } : line;
+    if (known) pairs.set(restored, known);
+    return restored;
+  });
+  return merged(own, lines, pairs);
+}
+
+/** Makes these the estimate's lines, as those of this bill, and locks them. */
+export function takeBill(source: BillSource, lines: readonly Line[]): Edit {
+  return ({ header }) => ({ header: { ...header, bill: { ...source, isLocked: true } }, lines });
+}
+
+function merged(own: readonly Line[], theirs: readonly Line[], pairs: Pairs): Line[] {
+  const ids = new Map(theirs.map((line) => [line.id, (pairs.get(line) ?? line).id]));
+  const { above, closing } = ownLinesAround(own, new Set(pairs.values()));
+  const lines = theirs.flatMap((line) => {
+    const known = pairs.get(line);
+    const fields = fieldsOf(line);
+    const baseIds = fields.baseIds?.map((id) => ids.get(id) ?? id) ?? null;
+    const kept = known && buildersPart(fieldsOf(known), fields);
+    return [...(above.get(known) ?? []), lineOf({ ...fields, baseIds, ...kept })];
+  });
+  return [...lines, ...closing];
+}
+
+/** The builder's own lines, each by the next line of the bill that stays. */
+function ownLinesAround(own: readonly Line[], staying: ReadonlySet<Line>) {
+  const above = new Map<Line | undefined, Line[]>();
+  let waiting: Line[] = [];
+  for (const line of own) {
+    if (!line.bill?.key) waiting.push(line);
+    else if (staying.has(line) && waiting.length > 0) {
+      above.set(line, waiting);
+      waiting = [];
+    }
+  }
+  return { above, closing: waiting };
+}
+
+function buildersPart(own: LineFields, theirs: LineFields): Partial<LineFields> {
+  const { id, vatRate, isAllowance, quantity, measurements, draftRows } = own;
+  const isTakenUp =
+    own.option === 'chosen' && theirs.option !== null && !theirs.bill?.isAlternative;
+  const common = { id, vatRate, isAllowance, ...(isTakenUp && { option: own.option }) };
+  // A price is never converted between units.
+  if (own.unit !== theirs.unit) return common;
+
+  const { cost, sourceCost, sourcePrice, sourceItemId, materialPrices, materialShare } = own;
+  const keepsQuantity = lacksQuantity(theirs) && !!own.bill?.openQuantity;
+  return {
+    ...common,
+    ...{ cost, sourceCost, sourcePrice, sourceItemId, materialPrices, materialShare },
+    ...(own.unitPrice !== null && { unitPrice: own.unitPrice, priceOrigin: own.priceOrigin }),
+    ...(keepsQuantity && { quantity, measurements, draftRows }),
+    ...(keepsQuantity && {
+      bill: theirs.bill && { ...theirs.bill, openQuantity: own.bill?.openQuantity ?? null },
+    }),
+  };
+}
