@@ -1,7 +1,7 @@
 import { SERVICES, workbookRows } from '../test/acceptance/files';
 import { expect, test } from './support/test';
 
-test('a three-line estimate for a new client is shared within 12 taps of Home', async ({
+test('a three-line estimate for a new client is shared within 9 taps of Home', async ({
   page,
   app,
   user,
@@ -33,5 +33,5 @@ test('a three-line estimate for a new client is shared within 12 taps of Home', 
 
   const total = workbookRows(bytes).findLast(([label]) => /^Total/.test(label));
   expect(total.at(-1)).toBe(728);
-  expect(await page.evaluate(() => window.taps)).toBeLessThanOrEqual(12);
+  expect(await page.evaluate(() => window.taps)).toBeLessThanOrEqual(9);
 });

@@ -110,14 +110,17 @@ test('an earlier estimate comes at today’s prices, without its client’s room
   await user.seeNo(/Sample client|Bathroom/);
 });
 
-test('an estimate is saved as a template, picked into another job, renamed and deleted', async ({
+test('a section is saved as a template, picked into another job, renamed and deleted', async ({
   page,
   app,
   user,
 }) => {
   await user.tap('Sample bathroom refit');
   await user.tap(/^SAMPLE · /);
-  await app.editor.chooseFromMenu('Save as template');
+  await user.tap('Strip out');
+  await user.seeValue('Section name', 'Strip out');
+  await user.tap('More actions');
+  await user.tap('Save as template');
   await user.type('Template name', 'Clear out');
   await user.tap('Save');
   await user.see('Saved as the template Clear out');
@@ -131,8 +134,9 @@ test('an estimate is saved as a template, picked into another job, renamed and d
   await user.tap('Clear search');
   await user.tap(/^Clear out/);
   await typeOn(page, user, 'Loo', '6', '4', '8');
-  await user.tap('Add 11 lines');
-  await user.see('11 lines added');
+  await user.tap('Add 3 lines');
+  await user.see('3 lines added');
+  await user.see(/Loo: Strip out$/);
   await user.see('Lift floor tiles');
 
   await page.goto('./?/templates');

@@ -7,7 +7,7 @@ import { measuredFields } from '../measuring/draft-row';
 import type { MeasuredRoom, RowLabels } from '../measuring/room';
 import { retake } from '../measuring/takes';
 import { LEFT_OUT } from './telling-words';
-import { slotId, type TemplateLine } from './template';
+import { slotId, type TemplateContents, type TemplateLine } from './template';
 import type { TodaysLine } from './todays-lines';
 
 export interface Fitting {
@@ -22,6 +22,20 @@ export interface Fitting {
 
 /** A heading that is made for a room has no saved line. */
 export type FittedLine = Pick<TodaysLine, 'line'> & Partial<TodaysLine>;
+
+/**
+ * The section that was in view takes a few plain lines. Lines with sections or a room of their own
+ * go to the end instead, unless that section is empty and so was made for them.
+ */
+export function sectionFor(
+  { lines, roomCount }: TemplateContents,
+  present: readonly Line[],
+  inViewId: string | undefined,
+): string | undefined {
+  if (roomCount === 0 && !lines.some(({ kind }) => kind === 'section')) return inViewId;
+  const section = outline(present).sections.get(present.findIndex(({ id }) => id === inViewId));
+  return section?.children.length === 0 ? inViewId : undefined;
+}
 
 export function fit(template: readonly TodaysLine[], fitting: Fitting): FittedLine[] {
   const { rooms, present, sectionId, newId } = fitting;

@@ -11,7 +11,7 @@ import { blankRow, measuredFields, withScaling } from '@/domain/measuring/draft-
 import { roomRows } from '@/domain/measuring/room';
 import { withTyped } from '@/domain/measuring/takes';
 import { materialOf } from '@/domain/ordering/material';
-import { addFitted, fit } from '@/domain/templates/fit';
+import { addFitted, fit, sectionFor } from '@/domain/templates/fit';
 import { needsOf } from '@/domain/templates/template';
 import { todaysLines } from '@/domain/templates/todays-lines';
 import { LANGUAGES } from '@/i18n/languages';
@@ -329,6 +329,15 @@ describe('a corrected room', () => {
     await job.move(job.id, 'sent');
     expect(await store.read(listDraftsBehind, corrected({ length: 9_000 }))).toEqual([]);
   });
+});
+
+test('the section in view takes plain lines, and a room only while it is empty', async () => {
+  const heading = (id) => newLine(id, { kind: 'section' });
+  const present = [heading('full'), newLine('line', { depth: 1 }), heading('empty')];
+  const placesOf = ({ plain }) => ['full', 'empty'].map((id) => sectionFor(plain, present, id));
+  expect(placesOf(await saved())).toEqual(['full', 'empty']);
+  await measure('floor', rowsOf('floor'));
+  expect(placesOf(await saved())).toEqual([undefined, 'empty']);
 });
 
 test('a template is replaced, renamed, deleted and brought back', async () => {

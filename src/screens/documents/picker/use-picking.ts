@@ -23,7 +23,7 @@ export function usePicking(open: OpenDocument, kind: DocumentKind, sectionId?: s
     paramsFor: (origin: Origin) => ({
       id: open.getState().document.header.id,
       ...origin,
-      ...(sectionId && { sectionId }),
+      sectionId: sectionId ?? open.sectionInView(),
     }),
     /**
      * Stops where the markup has to be asked for first. `onAdded` runs in the same turn as the edit,

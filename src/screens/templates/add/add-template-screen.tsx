@@ -6,7 +6,7 @@ import { useRead, useStore } from '@/data/reads';
 import type { Room } from '@/domain/measuring/draft-room';
 import type { RowLabels } from '@/domain/measuring/room';
 import { priceDocument } from '@/domain/pricing/pricing';
-import { addFitted, fit, type FittedLine } from '@/domain/templates/fit';
+import { addFitted, fit, type FittedLine, sectionFor } from '@/domain/templates/fit';
 import { type Origin, workCount } from '@/domain/templates/template';
 import { todaysLines } from '@/domain/templates/todays-lines';
 import { offerUndo } from '@/parts/document/offer-undo';
@@ -36,7 +36,7 @@ interface Placing {
 
 export const AddTemplateScreen = withEditableDocument<Origin & Placing>(
   function AddTemplate(props) {
-    const { open, state, sectionId } = props;
+    const { open, state } = props;
     const { projectId } = state.document.header;
     const origin =
       'templateId' in props
@@ -46,6 +46,7 @@ export const AddTemplateScreen = withEditableDocument<Origin & Placing>(
     const start = useRead(readStart, origin, labels);
     const rooms = useRead(listRooms, projectId);
     if (!labels || !start || !rooms) return <LoadingScreen />;
+    const sectionId = sectionFor(start.contents, state.document.lines, props.sectionId);
     return <Fitting {...{ open, state, sectionId, start, rooms, labels }} />;
   },
 );
