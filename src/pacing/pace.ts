@@ -46,9 +46,10 @@ export async function forEachInSteps<T>(
   list: readonly T[],
   pace: Pace,
   visit: (entry: T, index: number) => void,
+  perStep = ENTRIES_PER_STEP,
 ): Promise<void> {
-  for (let start = 0; start < list.length; start += ENTRIES_PER_STEP) {
-    list.slice(start, start + ENTRIES_PER_STEP).forEach((entry, at) => visit(entry, start + at));
+  for (let start = 0; start < list.length; start += perStep) {
+    list.slice(start, start + perStep).forEach((entry, at) => visit(entry, start + at));
     await pace();
   }
 }

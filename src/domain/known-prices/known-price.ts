@@ -1,3 +1,5 @@
+import { forEachInSteps, type Pace } from '@/pacing/pace';
+
 import { unitKey } from '../catalogue/unit-spellings';
 import type { Unit } from '../catalogue/units';
 import { fold } from '../directory/search-text';
@@ -79,6 +81,17 @@ export function wordingOf(
 
 export function keyOfLine(line: WorkLine): string {
   return workKey({ text: textKey(wordingOf(line)), unit: line.unit });
+}
+
+/** A schedule of rates spends a page on one item, so texts are gone through few at a time. */
+const TEXTS_PER_STEP = 20;
+
+export function forEachText<Worded>(
+  list: readonly Worded[],
+  pace: Pace,
+  visit: (entry: Worded) => void,
+) {
+  return forEachInSteps(list, pace, visit, TEXTS_PER_STEP);
 }
 
 export function addTo<Value>(groups: Map<string, Value[]>, key: string, value: Value): void {

@@ -1,7 +1,7 @@
 import { forEachInSteps, type Pace } from '@/pacing/pace';
 
 import type { Line } from '../documents/line';
-import { type KnownPrice, textKey, wordingOf } from './known-price';
+import { forEachText, type KnownPrice, textKey, wordingOf } from './known-price';
 import { codeKey, SameWork } from './same-work';
 
 /** The price of each unpriced position that is the very same work as a known one, by the line's id. */
@@ -10,7 +10,7 @@ export async function matchBill(lines: readonly Line[], known: readonly KnownPri
   await forEachInSteps(known, pace, (each) => same.add(each));
   const sharedCodes = await codesOfSeveralTexts(lines, pace);
   const matches = new Map<string, KnownPrice>();
-  await forEachInSteps(lines, pace, (line) => {
+  await forEachText(lines, pace, (line) => {
     if (line.kind !== 'work' || line.unitPrice !== null) return;
     const wording = wordingOf(line);
     const match = same.certain(
@@ -25,7 +25,7 @@ export async function matchBill(lines: readonly Line[], known: readonly KnownPri
 async function codesOfSeveralTexts(lines: readonly Line[], pace: Pace): Promise<Set<string>> {
   const texts = new Map<string, string>();
   const shared = new Set<string>();
-  await forEachInSteps(lines, pace, (line) => {
+  await forEachText(lines, pace, (line) => {
     if (line.kind !== 'work' || !line.code) return;
     const wording = wordingOf(line);
     const [code, text] = [codeKey(wording), textKey(wording)];

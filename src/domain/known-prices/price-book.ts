@@ -2,7 +2,7 @@ import type { Pace } from '@/pacing/pace';
 
 import type { Line, WorkLine } from '../documents/line';
 import type { Price } from '../numbers/decimal';
-import { type KnownPrice, wordingOf, workKey } from './known-price';
+import { forEachText, type KnownPrice, wordingOf, workKey } from './known-price';
 import { LikenessIndex } from './likeness/likeness';
 import { SameWork } from './same-work';
 
@@ -14,7 +14,6 @@ const FAR_FROM_SAME = 1.5;
 const FAR_FROM_ALIKE = 3;
 /** Work that is less alike says nothing about a price. */
 const ALIKE = 0.4;
-const ADDED_PER_STEP = 50;
 
 export interface UnusualPrice {
   line: WorkLine;
@@ -31,13 +30,10 @@ export class PriceBook {
   /** Items first, and then past lines from the latest back. */
   static async of(known: readonly KnownPrice[], pace: Pace): Promise<PriceBook> {
     const book = new PriceBook();
-    for (let start = 0; start < known.length; start += ADDED_PER_STEP) {
-      known.slice(start, start + ADDED_PER_STEP).forEach((each) => {
-        book.same.add(each);
-        book.alike.add(each);
-      });
-      await pace(start / known.length);
-    }
+    await forEachText(known, pace, (each) => {
+      book.same.add(each);
+      book.alike.add(each);
+    });
     return book;
   }
 

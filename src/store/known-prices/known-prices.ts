@@ -1,9 +1,14 @@
 import { and, eq, gt } from 'drizzle-orm';
 
 import type { Pricelist } from '@/domain/catalogue/pricelist';
-import { type KnownPrice, type PriceSource, textKey } from '@/domain/known-prices/known-price';
+import {
+  forEachText,
+  type KnownPrice,
+  type PriceSource,
+  textKey,
+} from '@/domain/known-prices/known-price';
 import { PriceBook } from '@/domain/known-prices/price-book';
-import { forEachInSteps, type Pace, stage } from '@/pacing/pace';
+import { type Pace } from '@/pacing/pace';
 
 import { readRows } from '../db/bulk';
 import type { Database, Store } from '../db/store';
@@ -30,8 +35,7 @@ export async function readKnownPrices(store: Store, pricing: PricingFor, pace: P
 }
 
 export async function readPriceBook(store: Store, pricing: PricingFor, pace: Pace) {
-  const known = await readKnownPrices(store, pricing, stage(pace, 0, 0.4));
-  return PriceBook.of(known, stage(pace, 0.4, 1));
+  return PriceBook.of(await readKnownPrices(store, pricing, pace), pace);
 }
 
 async function readItems(
@@ -44,7 +48,7 @@ async function readItems(
   const source: PriceSource = { kind: 'item', id, name, date: null, isSample };
   for (let last: number | undefined = -1; last !== undefined;) {
     const page: Awaited<ReturnType<typeof pageOfItems>> = await store.read(pageOfItems, id, last);
-    await forEachInSteps(page, pace, (item) => {
+    await forEachText(page, pace, (item) => {
       const { code, description, parentText, longText, unit, price } = item;
       if (!price) return;
       const category = item.repeatsDescription ? item.category : '';

@@ -4,6 +4,7 @@ import { and, desc, eq, gt, ne, sql } from 'drizzle-orm';
 
 import { isForClient } from '@/domain/documents/kinds';
 import {
+  forEachText,
   type KnownPrice,
   type PriceSource,
   textKey,
@@ -120,7 +121,7 @@ async function readLines(store: Store, wanted: readonly PriceSource[]): Promise<
   const pace = createPace();
   for (let offset = 0; ; offset += LINES_PER_READ) {
     const rows = await store.read(pageOfLines, [...sources.keys()], offset);
-    await forEachInSteps(rows, pace, (row) => {
+    await forEachText(rows, pace, (row) => {
       const { id, documentId, price } = row;
       const [source, wording] = [sources.get(documentId), wordingOf(row)];
       const text = textKey(wording);

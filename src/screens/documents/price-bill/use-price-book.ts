@@ -5,10 +5,10 @@ import { useStore } from '@/data/reads';
 import { useTask } from '@/data/use-task';
 import type { DocumentHeader } from '@/domain/documents/document';
 import type { Line } from '@/domain/documents/line';
-import { textKey, wordingOf } from '@/domain/known-prices/known-price';
+import { forEachText, textKey, wordingOf } from '@/domain/known-prices/known-price';
 import { originOf } from '@/domain/known-prices/positions';
 import type { PriceBook } from '@/domain/known-prices/price-book';
-import { createPace, forEachInSteps } from '@/pacing/pace';
+import { createPace } from '@/pacing/pace';
 import { readPriceBook } from '@/store/known-prices/known-prices';
 
 /** The user's prices, read while the first position is already on screen. */
@@ -21,7 +21,7 @@ export function usePriceBook(open: OpenDocument, findsUnusual: boolean) {
         const book = await readPriceBook(store, open.getState().document.header, pace);
         const { header, lines } = open.getState().document;
         const unusual = findsUnusual ? await book.unusualAmong(lines, pace) : [];
-        await forEachInSteps(lines, pace, (line) => noteTypedPrice(book, line, header));
+        await forEachText(lines, pace, (line) => noteTypedPrice(book, line, header));
         return { book, unusualIds: new Set(unusual.map(({ line }) => line.id)) };
       },
       [store, open, findsUnusual],
