@@ -8,11 +8,13 @@ import { isReadOnly } from '@/domain/documents/document';
 import { isSection } from '@/domain/documents/line';
 import { outline } from '@/domain/documents/outline';
 import type { DocumentProps } from '@/parts/document/with-document';
-import { Button } from '@/ui/controls/button';
+import { Button, type ButtonProps, IconButton } from '@/ui/controls/button';
 import { SearchField } from '@/ui/forms/fields/search-field';
 import { Inline } from '@/ui/layout/layout';
 import { useDialogs } from '@/ui/overlays/dialogs';
+import type { Glyph } from '@/ui/theme/icon';
 import { useLocale } from '@/ui/theme/locale';
+import { useTextSize } from '@/ui/theme/text-size';
 import { makeStyles, space } from '@/ui/theme/theme';
 
 import { sectionOptions } from './heading-row';
@@ -46,14 +48,8 @@ export function FindBar({ open, state: { document, view } }: DocumentProps) {
       <Inline wrap gap="none">
         {headingIds.length > 0 && (
           <>
-            <Button
-              variant="quiet"
-              icon={TableOfContents}
-              label={t('editor.find.jump')}
-              onPress={jump}
-            />
-            <Button
-              variant="quiet"
+            <Tool icon={TableOfContents} label={t('editor.find.jump')} onPress={jump} />
+            <Tool
               icon={isFolded ? UnfoldVertical : FoldVertical}
               label={t(isFolded ? 'editor.find.unfoldAll' : 'editor.find.foldAll')}
               onPress={() =>
@@ -63,8 +59,7 @@ export function FindBar({ open, state: { document, view } }: DocumentProps) {
           </>
         )}
         {!view.selected && !isReadOnly(header) && (
-          <Button
-            variant="quiet"
+          <Tool
             icon={ListChecks}
             label={t('selection.select')}
             onPress={() => open.changeView({ selected: new Set() })}
@@ -72,6 +67,15 @@ export function FindBar({ open, state: { document, view } }: DocumentProps) {
         )}
       </Inline>
     </View>
+  );
+}
+
+/** With large text, the words would leave the lines no room. */
+function Tool(props: ButtonProps & { icon: Glyph }) {
+  return useTextSize().isCramped ? (
+    <IconButton {...props} />
+  ) : (
+    <Button variant="quiet" {...props} />
   );
 }
 
