@@ -15,6 +15,7 @@ import { Banner } from '@/ui/layout/banner';
 import { Stack } from '@/ui/layout/layout';
 import { useLocale } from '@/ui/theme/locale';
 import { space } from '@/ui/theme/theme';
+import { useIsDesk } from '@/ui/theme/use-is-desk';
 
 import { AddExtraWorkButton, ExtraWorkBanner } from '../extras/extra-work';
 import { EditedBanner } from '../history/edited-banner';
@@ -28,7 +29,9 @@ export function EditorHead(props: DocumentProps) {
   const { t } = useLocale();
   const navigation = useNavigator();
   const moveTo = useStatusChange(props.open);
-  const needsSetUp = !isBusinessSetUp(useSettings()) && !isReadOnly(header);
+  // At a desk nothing scrolls away, so the picker's pane asks for this and the lines keep their room.
+  const isDesk = useIsDesk();
+  const needsSetUp = !isBusinessSetUp(useSettings()) && !isReadOnly(header) && !isDesk;
   const hasBanners =
     needsSetUp ||
     isReadOnly(header) ||
@@ -41,18 +44,7 @@ export function EditorHead(props: DocumentProps) {
       <HeaderCard open={props.open} />
       {hasBanners && (
         <Stack gap="sm" style={styles.banners}>
-          {needsSetUp && (
-            <Banner
-              icon={Building}
-              title={t('editor.setUp.title')}
-              actions={[
-                {
-                  label: t('editor.setUp.action'),
-                  onPress: () => navigation.push('BusinessSetup', { documentId: header.id }),
-                },
-              ]}
-            />
-          )}
+          {needsSetUp && <SetUpBanner documentId={header.id} />}
           {isReadOnly(header) && (
             <Banner
               tone="success"
@@ -82,6 +74,19 @@ export function EditorHead(props: DocumentProps) {
       <EditedBanner document={props.state.document} />
       {!isForSupplier(header) && <SaveLinesBanner {...props} />}
     </>
+  );
+}
+
+export function SetUpBanner({ documentId }: { documentId: string }) {
+  const { t } = useLocale();
+  const navigation = useNavigator();
+  const setUp = () => navigation.push('BusinessSetup', { documentId });
+  return (
+    <Banner
+      icon={Building}
+      title={t('editor.setUp.title')}
+      actions={[{ label: t('editor.setUp.action'), onPress: setUp }]}
+    />
   );
 }
 

@@ -71,7 +71,7 @@ export const useTableStyles = makeStyles((colors) => {
   return {
     table: { flex: 1 },
     cells: { gap: space.sm, paddingHorizontal: space.lg },
-    head: { paddingBottom: space.sm, borderBottomWidth: 1, borderColor: colors.outline },
+    head: { paddingVertical: space.xs, borderBottomWidth: 1, borderColor: colors.outline },
     description: { flex: 1, minWidth: 0 },
     quantity: { ...figures, width: '22%' },
     unitPrice: figures,
