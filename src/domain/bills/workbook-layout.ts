@@ -38,6 +38,8 @@ export interface SumRow extends RowPlace {
   covers: { first: string; last: string } | null;
   /** For the tax and the total with it, where the row states one. */
   taxRate: Percent | null;
+  /** It adds up optional positions and alternatives too, and so is not the bill's total. */
+  countsOptions: boolean;
   /** It only names a section, with no word for a total. */
   isRecap: boolean;
   /** Whether it is the bill's total before tax, or one of the sums that add up to that. */

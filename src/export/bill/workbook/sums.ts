@@ -41,7 +41,7 @@ export async function writeSums(
         (places.get(sum.covers.last) ?? -1) + 1,
       );
       const counted = covered.filter(
-        (item) => item.kind === 'percentage' || item.role === 'counted',
+        (item) => sum.countsOptions || item.kind === 'percentage' || item.role === 'counted',
       );
       const before =
         sum.kind !== 'net' && base ? base.address : adder.formula(counted, part, sum.sheet);
@@ -94,9 +94,9 @@ function wantedFields(book: WorkbookEditor, sums: readonly SumRow[]) {
     )
     .filter(({ area }) => area.top < area.bottom);
   const sumRows = new Set(sums.map(({ sheet, row }) => `${sheet}!${row}`));
-  return (field: Field, { isRecap, sheet: name }: SumRow) => {
+  return (field: Field, { isRecap, countsOptions, sheet: name }: SumRow) => {
     if (!field.isBlank) return field.isOpen;
-    if (isRecap && filledRecaps.has(name)) return false;
+    if (countsOptions || (isRecap && filledRecaps.has(name))) return false;
     const { row, column } = field;
     return !ranges.some(({ sheet, area }) => {
       const isInside =

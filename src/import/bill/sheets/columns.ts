@@ -12,7 +12,7 @@ import {
 import { factorsOf, holds, valueOf } from '../../table/column-sums';
 import { findDescription, findLongText, findUnit } from '../../table/find-names';
 import { BILL_ROLES, type BillRole, type ChosenColumns, type SheetColumn } from './choices';
-import { BIDDERS, KIND_HEADER, plainWords } from './words';
+import { BIDDERS, KIND_HEADER } from './words';
 
 export type Columns = Partial<Record<BillRole, Found>>;
 /** The columns between which neither headers nor arithmetic decide. */
@@ -52,7 +52,7 @@ export function findColumns(all: ColumnProfile[], chosen: ChosenColumns) {
   assign('description', () => findDescription(free) ?? guess(wordiest(free)));
   assign('longText', () => sure(findLongText(free, of('description'))));
   assign('kind', () =>
-    sure(free.find(({ header, codes }) => codes < 0.5 && KIND_HEADER.test(plainWords(header)))),
+    sure(free.find(({ header, codes }) => codes < 0.5 && KIND_HEADER.is(header))),
   );
 
   for (const [role, column] of findParts(free, of('description'))) assign(role, () => sure(column));
@@ -82,7 +82,7 @@ export function findColumns(all: ColumnProfile[], chosen: ChosenColumns) {
   return { columns, rivals };
 }
 
-const isBidders = ({ header }: ColumnProfile) => BIDDERS.test(plainWords(header));
+const isBidders = ({ header }: ColumnProfile) => BIDDERS.isIn(header);
 
 /** Applies each preference in turn, unless it would leave nothing. */
 function narrowed(

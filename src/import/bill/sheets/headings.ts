@@ -1,7 +1,8 @@
 import { continues, isBeneath, isCapitals, isOnlySize, stemOf } from '../../table/outline';
 import { LONGEST_LABEL, namedNumberIn } from './labels';
 import { type Line, rowOf, type TextLine } from './lines';
-import { CONTINUED, HOW_MEASURED, NOTE, plainWords } from './words';
+import { plainWords } from './phrases';
+import { CONTINUED, HOW_MEASURED, NOTE } from './words';
 
 export type TextRole = 'section' | 'parent' | 'remark';
 
@@ -11,11 +12,13 @@ const LOWER_CASE_NUMBER = /^\(?(?:[a-z]|[ivx]{1,5})[.)]?$/;
 const START = 40;
 
 export const saysHowMeasured = (text: string) =>
-  text === '' || HOW_MEASURED.test(plainWords(text.slice(0, START)));
+  text === '' || HOW_MEASURED.starts(text.slice(0, START));
 
 /** "Walls (cont'd)", at the top of a page. */
 export const repeatsHeading = ({ description }: TextLine) =>
-  description.length <= LONGEST_LABEL && CONTINUED.test(plainWords(description));
+  /(?:[).]|nued|suite)$/i.test(description.slice(-5)) &&
+  description.length <= LONGEST_LABEL &&
+  CONTINUED.test(plainWords(description));
 
 /** Whether a text makes no sense without the one above it. */
 const leansOnAbove = (text: string) =>
@@ -41,8 +44,7 @@ function isTitle(text: string): boolean {
 export function roleOfText(line: TextLine, next?: Line, below?: Line): TextRole {
   const { number, description } = line;
   if (line.isHeading || namedNumberIn(number)) return 'section';
-  if (line.notPriced || !below || NOTE.test(plainWords(description.slice(0, START))))
-    return 'remark';
+  if (line.notPriced || !below || NOTE.starts(description.slice(0, START))) return 'remark';
   const isAbovePosition = below.kind === 'position';
   const isLeanedOn = isAbovePosition && leansOnAbove(below.description);
   if (number === '') {

@@ -6,6 +6,7 @@ import { TEXT_LIMITS } from '@/domain/text';
 import { hasLetter } from '../../table/cell-kind';
 import { headerMeaning } from '../../table/header-meaning';
 import { isDitto, looksLikeUnit } from '../../table/trade-units';
+import { plainWords } from './phrases';
 import * as words from './words';
 
 export interface UnitLook {
@@ -18,14 +19,14 @@ const ONE = /^(?:one |1 ?(?=\D)|per )/i;
 
 export function lookOfUnit(written: string): UnitLook {
   const spelling = written.replace(/\s+/g, ' ').replace(ONE, '');
-  const plain = words.plainWords(spelling);
+
   const builtIn = builtInUnit(spelling);
   const unit = builtIn ?? spelling.slice(0, TEXT_LIMITS.unit);
   if (builtIn === PERCENT_UNIT) return { kind: 'percent', unit };
   if (isDitto(spelling)) return { kind: 'ditto', unit: 'u' };
   if (!hasLetter(spelling)) return { kind: 'none', unit: 'u' };
-  if (words.NOT_PRICED.test(plain)) return { kind: 'notPriced', unit };
-  if (words.LUMP_SUM.test(plain)) return { kind: 'lumpSum', unit };
+  if (words.NOT_PRICED.is(spelling)) return { kind: 'notPriced', unit };
+  if (words.LUMP_SUM.is(spelling)) return { kind: 'lumpSum', unit };
   return { kind: looksLikeUnit(spelling) ? 'usual' : 'unknown', unit };
 }
 
@@ -39,9 +40,16 @@ export function roleInText(text: string): BillPosition['role'] {
   const mark = text[text.length - 1] === ')' ? text.slice(text.lastIndexOf('(')) : '';
   const marked = MAY_MARK.test(text) ? text : mark !== '' && MAY_MARK.test(mark) ? mark : '';
   if (marked === '') return 'counted';
-  const plain = words.plainWords(marked.slice(0, LONGEST_MARK));
-  if (words.ALTERNATIVE.test(plain)) return 'alternative';
-  return words.OPTIONAL.test(plain) ? 'optional' : 'counted';
+
+  if (words.ALTERNATIVE.starts(marked.slice(0, LONGEST_MARK))) return 'alternative';
+  return words.OPTIONAL.starts(marked.slice(0, LONGEST_MARK)) ? 'optional' : 'counted';
+}
+
+/** "Total with options", which is not the bill's total. */
+export function addsOptions(label: string): boolean {
+  return (
+    (words.OPTIONAL.isIn(label) || words.ALTERNATIVE.isIn(label)) && !words.WITHOUT.isIn(label)
+  );
 }
 
 export const LONGEST_LABEL = 120;
@@ -50,30 +58,29 @@ const MEASURE = /\d ?(?:mm|cm|m|kg|kw|w)\b/i;
 /** `maybe` for "Masonry total", which its words cannot tell from "Thickness in total". */
 export function saysTotal(text: string): 'surely' | 'maybe' | 'carried' | 'no' {
   if (text.length > LONGEST_LABEL) return 'no';
-  const plain = words.plainWords(text);
-  const isCarried = words.CARRIED.test(plain) && !words.GOES_TO_SUMMARY.test(plain);
+  const plain = plainWords(text);
+  const isCarried = words.CARRIED.isIn(text) && !words.GOES_TO_SUMMARY.isIn(text);
   // A "report" is carried only in French, where it stands alone.
   if (isCarried && (!/\breport\b/.test(plain) || plain === 'report')) return 'carried';
-  if (words.GOES_TO_SUMMARY.test(plain)) return 'surely';
-  if (words.STARTS_TOTAL.test(plain) && !MEASURE.test(text)) return 'surely';
-  return words.HOLDS_TOTAL.test(plain) ? 'maybe' : 'no';
+  if (words.GOES_TO_SUMMARY.isIn(text)) return 'surely';
+  if ((words.TOTAL.starts(text) || plain === 'sum') && !MEASURE.test(text)) return 'surely';
+  return words.TOTAL.isIn(text) ? 'maybe' : 'no';
 }
 
 /** What a row at the foot has to do with tax. */
 export function taxKindOf(label: string, followsTax: boolean): 'net' | 'tax' | 'gross' {
-  const plain = words.plainWords(label);
-  const { all } = headerMeaning(label);
-  if (words.WITH_TAX.test(plain)) return 'gross';
-  if (!words.TAX.test(plain)) return followsTax && !all.includes('net') ? 'gross' : 'net';
-  if (!words.HOLDS_TOTAL.test(plain)) return 'tax';
-  if (all.includes('net') || /exclu/.test(plain)) return 'net';
-  return followsTax || all.includes('gross') || /inclu/.test(plain) ? 'gross' : 'tax';
+  const plain = plainWords(label);
+
+  if (words.WITH_TAX.isIn(label)) return 'gross';
+  const says = (meaning: 'net' | 'gross') => headerMeaning(label).all.includes(meaning);
+  if (!words.TAX.isIn(label)) return followsTax && !says('net') ? 'gross' : 'net';
+  if (!words.TOTAL.isIn(label)) return 'tax';
+  if (says('net') || /exclu/.test(plain)) return 'net';
+  return followsTax || says('gross') || /inclu/.test(plain) ? 'gross' : 'tax';
 }
 
 export function headsRecap(text: string): boolean {
-  return (
-    text.length <= LONGEST_LABEL && words.RECAP.test(words.plainWords(text).replaceAll(' ', ''))
-  );
+  return text.length <= LONGEST_LABEL && words.RECAP.test(plainWords(text).replaceAll(' ', ''));
 }
 
 const NAMED =
@@ -85,7 +92,7 @@ const NUMBERED =
 export function namedNumberIn(text: string): string {
   const [number = '', word = ''] = NAMED.exec(text) ?? [];
   const isApart = /[\s\d.]/.test(number.charAt(word.length));
-  return isApart && words.CHAPTER_WORD.test(words.plainWords(word)) ? number : '';
+  return isApart && words.CHAPTER_WORD.is(word) ? number : '';
 }
 
 /** A heading that has its number in the same cell, as the two apart. */
@@ -97,7 +104,12 @@ export function splitHeading(text: string): { number: string; description: strin
 
 /** Under which a total's label and its section's heading meet. */
 export function nameKey(text: string): string {
-  return text.length > LONGEST_LABEL ? '' : words.plainWords(text).replace(words.AROUND_NAME, '');
+  return text.length > LONGEST_LABEL
+    ? ''
+    : plainWords(text)
+        .split(' ')
+        .filter((word) => !words.AROUND_NAME.has(word))
+        .join('');
 }
 
 /** "1.2" for "Titel 01.02.", and "B" for "B.". */

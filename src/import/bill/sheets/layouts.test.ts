@@ -300,6 +300,30 @@ describe('kinds of position', () => {
     expect(each(await read(rows(60)), 'role')[1]).toBe('counted');
   });
 
+  test('a total of the options, or with them, is not the total', async () => {
+    const bill = await read([
+      HEADER,
+      ['1', 'Walls', 'm2', 10, 5, 50],
+      sumRow('Total HT', 50),
+      ['', 'OPTIONS'],
+      ['2', 'Trim', 'm', 2, 5, 10],
+      sumRow('Total', 10),
+      sumRow('Total HT avec options', 60),
+    ]);
+    expect(each(bill, 'role')).toEqual(['counted', 'optional']);
+    expect(bill.statedNet).toBe(500_000n);
+  });
+
+  test('a percentage on a recap is of every sheet', async () => {
+    const sheet = (text) => [HEADER, ['1', text, 'm2', 10], sumRow('Total')];
+    const Summary = [['Section', 'Amount'], ['Walls'], ['Roof'], ['Contingency 5%'], ['Total']];
+    const bill = await read({ Summary, Walls: sheet('Plaster'), Roof: sheet('Tiles') });
+    expect(bill.entries.at(-1)).toMatchObject({ depth: 0, rate: 5_000, baseKeys: ['1:2', '2:2'] });
+    expect(bill.sums.filter(({ isInTotal }) => isInTotal)).toMatchObject([
+      { sheet: 'Summary', row: 5 },
+    ]);
+  });
+
   test('lump sums keep their amounts, and rows marked PM or included are remarks', async () => {
     const bill = await read([
       HEADER,

@@ -34,6 +34,8 @@ export function textLine(key: string, place: RowPlace, description: string): Tex
 export const isItem = (line: Line): line is Item =>
   line.kind === 'position' || line.kind === 'percentage';
 
+export const isCounted = (item: Item) => item.kind === 'percentage' || item.role === 'counted';
+
 export const rowOf = (line: Line) => (isItem(line) ? line.cell!.row : line.place.row);
 
 /** What the file gives as its amount, or else would give. Scaled like a price. */
@@ -47,4 +49,5 @@ export function isAbout(one: number, other: number): boolean {
   return Math.abs(one - other) <= 200 + Math.abs(one) / 100_000;
 }
 
-export const joinTexts = (...texts: string[]) => texts.filter(Boolean).join('\n');
+export const joinTexts = (above: string, below: string) =>
+  above && below ? `${above}\n${below}` : above || below;

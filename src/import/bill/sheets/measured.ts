@@ -28,7 +28,10 @@ export function joinMeasured(lines: Line[]): void {
     ...last,
     number: head.number,
     description: head.description,
-    longText: joinTexts(head.longText, ...between.map(({ description }) => description)),
+    longText: between.reduce(
+      (text, { description }) => joinTexts(text, description),
+      head.longText,
+    ),
     unit: last.unit || own?.unit || (named.kind === 'none' ? '' : named.unit),
     code: own?.code ?? last.code,
     role: own?.role ?? last.role,

@@ -1,10 +1,10 @@
 import type { BillEntry, BillPosition } from '@/domain/bills/bill';
 import { forEachInSteps, type Pace } from '@/pacing/pace';
 
-import { continues, DITTO_START, isBeneath, stemOf } from '../../table/outline';
-import { goesOn, repeatsHeading, roleOfText, saysHowMeasured } from './headings';
-import { headsRecap, LONGEST_LABEL, nameKey, roleInText } from './labels';
+import { goesOn, repeatsHeading, roleOfText } from './headings';
+import { headsRecap, LONGEST_LABEL, nameKey } from './labels';
 import { isItem, type Item, joinTexts, type Line, type TextLine } from './lines';
+import { Parents } from './parents';
 import { type Section, Sections, type Span } from './sections';
 
 /** A row that adds up others, with what the outline knows about it. */
@@ -25,15 +25,6 @@ export interface Outline {
   sums: SumLine[];
 }
 
-/** A text above positions that belongs to them. */
-interface Parent {
-  line: TextLine;
-  stem: string;
-  /** The unnumbered rows that go on from it. */
-  more: string[];
-  positions: BillPosition[];
-}
-
 /** Where most positions have a long text in the row below, any text there is one. */
 const TEXT_BELOW = { share: 0.5, length: 50 };
 const MOST_ROWS_OF_TEXT = 200;
@@ -41,16 +32,15 @@ const MOST_ROWS_OF_TEXT = 200;
 /** Gives a sheet's lines their places: in sections, under parent texts, or as remarks. */
 export class SheetOutline {
   private readonly sections: Sections;
-  private readonly parents: Parent[] = [];
+  private readonly parents = new Parents((line) => this.addEntry('remark', line));
   private readonly span: Span;
   private readonly hasTextsBelow: boolean;
   /** The position that the last line was, or went on from. */
   private last: BillPosition | undefined;
-  private lastWholeText = '';
   private lastTotalAt: number;
   /** Up to this line, texts stand between totals, as the lines of a recap do. */
   private recapEnd = -1;
-  private sheetEnd = -1;
+  private lookedTo = 0;
 
   constructor(
     private readonly lines: Line[],
@@ -81,43 +71,20 @@ export class SheetOutline {
         this.addSum({ ...line, kind: 'recap' });
       else this.addText(line, at);
     });
-    this.closeParents(() => false);
+    this.parents.closeAll();
     this.sections.keep(0);
     this.span.to = this.outline.items.length;
     return this.span;
   }
 
   private addPosition(position: BillPosition): void {
-    const { number, description } = position;
-    const { parents, sections } = this;
-    if (parents.length > 0) {
-      this.closeParents((parent) => reaches(parent, position));
-      for (const parent of parents) parent.positions.push(position);
-      position.parentText = joinTexts(
-        ...parents.flatMap(({ line, more }) => [line.description, ...more]),
-      );
-      if (number === '')
-        position.number = parents.findLast(({ stem }) => stem !== '')?.line.number ?? '';
-      if (position.role === 'counted') position.role = roleInText(position.parentText);
-    }
-    const isDitto =
-      'DdIi'.includes(description.charAt(0)) && DITTO_START.test(description.slice(0, 6));
-    const isSubItem = parents.length === 0 && this.last && this.isSubItemOf(this.last, position);
-    if (isDitto || isSubItem)
-      position.parentText = joinTexts(position.parentText, this.lastWholeText);
-    else this.lastWholeText = description;
+    const { sections } = this;
+    const { number } = position;
+    this.parents.place(position, this.last);
     sections.placePosition(number);
-    if (position.role === 'counted')
-      position.role = sections.open[sections.open.length - 1]?.role ?? 'counted';
+    if (position.role === 'counted') position.role = sections.role;
     this.addItem(position);
     this.last = position;
-  }
-
-  /** A priced row may be followed by "- formwork", with no number. */
-  private isSubItemOf(above: BillPosition, { number, description }: BillPosition): boolean {
-    return (
-      number === '' && (above.number !== '' || above.parentText !== '') && continues(description)
-    );
   }
 
   private addItem(item: Item): void {
@@ -130,33 +97,28 @@ export class SheetOutline {
   private addText(line: TextLine, at: number): void {
     const { lines, last } = this;
     const next = lines[at + 1];
-    const waiting = this.parents.findLast(({ positions }) => positions.length === 0);
     const isPlain = line.number === '' && !line.isHeading && !line.notPriced;
     if (
       last &&
       goesOn(line, lines[at - 1]!, next?.kind === 'total' ? undefined : next, this.hasTextsBelow)
     ) {
-      last.longText = joinTexts(last.longText, line.description, line.longText);
+      last.longText = joinTexts(last.longText, joinTexts(line.description, line.longText));
       return;
     }
     this.last = undefined;
-    if (headsRecap(line.description) && this.findRecapEnd(at) > at) return;
+    if (next?.kind !== 'position' && headsRecap(line.description) && this.findRecapEnd(at) > at)
+      return;
     if (this.sections.open.length > 0 && repeatsHeading(line)) return;
     if (isPlain && this.completesHeading(line)) return;
     const role = roleOfText(line, next, this.below(at));
-    if (waiting && isPlain && (waiting.stem !== '' || role !== 'section')) {
-      waiting.more.push(joinTexts(line.description, line.longText));
-      return;
-    }
-    this.closeParents(
-      ({ stem }) => role !== 'section' && stem !== '' && (isPlain || isBeneath(line.number, stem)),
-    );
+    if (isPlain && this.parents.extend(line, role === 'section')) return;
+    if (role === 'section') this.parents.closeAll();
+    else this.parents.closeBefore(line);
     if (role === 'section') this.addSection(line);
     else if (role === 'remark') this.addEntry('remark', line);
     else {
       this.sections.placePosition(line.number);
-      const more = line.longText ? [line.longText] : [];
-      this.parents.push({ line, stem: stemOf(line.number), more, positions: [] });
+      this.parents.add(line);
     }
   }
 
@@ -164,8 +126,7 @@ export class SheetOutline {
   private completesHeading({ description }: TextLine): boolean {
     const entry = this.outline.entries.at(-1);
     const section = this.sections.open.at(-1);
-
-    if (entry?.kind !== 'section' || !section || this.parents.length > 0) return false;
+    if (entry?.kind !== 'section' || !section || !this.parents.isEmpty) return false;
     if (entry.description !== '') return entry.description === description;
     entry.description = description;
     section.name = nameKey(description);
@@ -192,7 +153,7 @@ export class SheetOutline {
   }
 
   private addTotal(line: TextLine, at: number): void {
-    this.closeParents(() => false);
+    this.parents.closeAll();
     this.last = undefined;
     const label = `${line.number} ${line.description}`;
     this.addSum(
@@ -202,17 +163,17 @@ export class SheetOutline {
     this.lastTotalAt = this.outline.items.length;
     if (at > this.recapEnd) this.findRecapEnd(at);
     // What follows the last sum of a sheet is about all of it.
-    if (at === this.sheetEnd) this.sections.keep(0);
+    if (at === this.recapEnd && this.lookedTo === this.lines.length) this.sections.keep(0);
   }
 
   /** Notes the last total between this line and the next position. */
   private findRecapEnd(at: number): number {
     const { lines } = this;
-    let next = at;
+    let next = Math.max(at, this.lookedTo);
     for (; next < lines.length && lines[next]!.kind !== 'position'; next++) {
       if (lines[next]!.kind === 'total' || lines[next]!.kind === 'recap') this.recapEnd = next;
     }
-    if (next === lines.length) this.sheetEnd = this.recapEnd;
+    this.lookedTo = next;
     return this.recapEnd;
   }
 
@@ -229,37 +190,6 @@ export class SheetOutline {
     }
     return undefined;
   }
-
-  private closeParents(stays: (parent: Parent) => boolean): void {
-    const { parents } = this;
-    while (parents.length > 0 && !stays(parents[parents.length - 1]!)) {
-      const { line, more, positions } = parents.pop()!;
-      if (positions.length === 0)
-        this.addEntry('remark', { ...line, longText: joinTexts(...more) });
-      if (positions.length === 1) takeOwnText(positions[0]!, line, more);
-    }
-  }
-}
-
-function reaches({ stem, positions }: Parent, { number, description }: BillPosition): boolean {
-  if (stem !== '') return number === '' || isBeneath(number, stem);
-  const [first] = positions;
-  // After sub-items in lower case, a position in a sentence of its own is none of them.
-  return !first || !continues(first.description) || continues(description);
-}
-
-/** The texts above the only priced row of a position are its own, and no parent's. */
-function takeOwnText(position: BillPosition, { number, description }: TextLine, more: string[]) {
-  const above = joinTexts(description, ...more);
-  if (position.number !== number || !position.parentText.endsWith(above)) return;
-  const isWrapped = /^[a-zà-ÿ]/.test(position.description) && !/[.:]$/.test(above) && number !== '';
-  if (saysHowMeasured(position.description)) {
-    position.longText = joinTexts(...more, position.description, position.longText);
-    position.description = description;
-  } else if (isWrapped)
-    position.description = [description, ...more, position.description].join(' ');
-  else return;
-  position.parentText = position.parentText.slice(0, -above.length).trimEnd();
 }
 
 /** A heading with nothing to price beneath it is only a remark. */

@@ -7,7 +7,7 @@ import { roughNumber } from '../../table/cell-kind';
 import { scaled } from './figures';
 import { LONGEST_LABEL } from './labels';
 import type { TextLine } from './lines';
-import { plainWords, REDUCTION, SURCHARGE } from './words';
+import { REDUCTION, SURCHARGE } from './words';
 
 const PERCENT = /(\d{1,3}(?:[.,]\d{1,3})?) ?%/;
 
@@ -44,9 +44,9 @@ export function asPercentage(line: TextLine, followsSum: boolean): BillPercentag
   const { key, number, description, longText, place, amount } = line;
   if (!line.isInPercent && !line.rate && !line.quantity && !description.includes('%')) return;
   const { percent, column } = percentOf(line);
-  const plain = description.length > LONGEST_LABEL ? '' : plainWords(description);
-  const isReduction = REDUCTION.test(plain);
-  const isNamed = isReduction || SURCHARGE.test(plain);
+  const label = description.length > LONGEST_LABEL ? '' : description;
+  const isReduction = REDUCTION.isIn(label);
+  const isNamed = isReduction || SURCHARGE.isIn(label);
   const hasPlace = followsSum || amount !== null || number !== '';
   const isInText = description.includes('%') && isNamed && hasPlace;
   const isInCell = line.isInPercent || (percent !== null && column !== null);

@@ -8,7 +8,7 @@ import type { SpreadsheetPreview } from './choices';
 import type { Figures } from './figures';
 import { roleInText } from './labels';
 import type { SheetLayout } from './sheet-layout';
-import { LUMP_SUM, plainWords, RATE_ONLY } from './words';
+import { LUMP_SUM, RATE_ONLY } from './words';
 
 /** Reads a row's rate and amount, and the words that stand in place of a figure. */
 export class PriceReader {
@@ -58,13 +58,13 @@ export class PriceReader {
     const { layout } = this;
     const text = this.figures.read(cells[column], 0, row) === null ? cellText(cells[column]) : '';
     if (text === '' || (!/\d/.test(text) && !hasLetter(text))) return;
-    const plain = plainWords(text);
-    const role = RATE_ONLY.test(plain) ? 'optional' : roleInText(text);
+
+    const role = RATE_ONLY.is(text) ? 'optional' : roleInText(text);
     if (role !== 'counted') position.role = role;
     // A remark in the amount's cell leaves the row out of the file's own total.
     else if (column === layout.at.amount)
       position.statedAmount = position.price === null ? null : 0n;
-    else if (LUMP_SUM.test(plain)) position.isLumpSum = true;
+    else if (LUMP_SUM.is(text)) position.isLumpSum = true;
     else this.unread.push({ sheet: layout.sheet, address: layout.addressOf(column, row), text });
   }
 }

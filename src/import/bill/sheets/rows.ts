@@ -11,7 +11,7 @@ import { type Line, textLine } from './lines';
 import { joinMeasured } from './measured';
 import { PriceReader } from './prices';
 import type { SheetLayout } from './sheet-layout';
-import { NOT_PRICED, plainWords } from './words';
+import { NOT_PRICED } from './words';
 
 const LONGEST_NUMBER = 24;
 const LONGEST_UNKNOWN_UNIT = 12;
@@ -68,7 +68,7 @@ export class RowReader {
 
     const rate = cells[at.rate];
     const isRateWords = typeof rate === 'string' && rate !== '' && hasLetter(rate);
-    const mark = isRateWords && NOT_PRICED.test(plainWords(rate)) ? rate.trim() : '';
+    const mark = isRateWords && NOT_PRICED.is(rate) ? rate.trim() : '';
     const description = cellText(cells[at.description]);
     if (mark === '' && isPosition(description, unit, quantity, inQuantity)) {
       this.addPosition(cells, row, description, (this.lastUnit = unit), quantity);

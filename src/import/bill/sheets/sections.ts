@@ -32,6 +32,11 @@ export class Sections {
     private readonly count: () => number,
   ) {}
 
+  /** An optional section makes its positions optional. */
+  get role(): BillPosition['role'] {
+    return this.open[this.open.length - 1]?.role ?? 'counted';
+  }
+
   add(number: string, description: string): Section {
     const stem = stemOf(number);
     const style = this.styleOf(number, stem, description);
@@ -44,7 +49,7 @@ export class Sections {
       number: numberKey(number),
       stem,
       style,
-      role: own === 'counted' ? (this.open.at(-1)?.role ?? own) : own,
+      role: own === 'counted' ? this.role : own,
       isFinished: false,
     };
     this.open.push(section);

@@ -8,9 +8,11 @@ import { isBeneath, isCapitals, stemOf } from '../../table/outline';
 import { headsRecap, nameKey, roleInText, saysTotal, splitHeading } from './labels';
 import { amountOf, isAbout, isItem, type Line, type TextLine, textLine } from './lines';
 import { asPercentage } from './percentages';
-import { plainWords, TAX } from './words';
+import { TAX } from './words';
 
 const LONGEST_TAX_LABEL = 40;
+/** A longer text with no figure beside it is a sentence, and no label. */
+const LONGEST_BLANK_LABEL = 80;
 const LARGEST = Number.MAX_SAFE_INTEGER;
 
 /**
@@ -36,14 +38,18 @@ export async function settleLines(lines: Line[], kind: 'bill' | 'schedule' | 're
 
   function settleText(line: TextLine, at: number): Line {
     const { description, amount } = line;
+    const isProse =
+      amount === null && description.length > LONGEST_BLANK_LABEL && !isCapitals(description);
+    if (isProse && !line.isInPercent && kind !== 'schedule') return line;
     const says = saysTotal(description);
     if (says === 'carried') return { ...line, kind: 'carried' };
     const mayBeTax = followsSum && (amount !== null || description.length <= LONGEST_TAX_LABEL);
-    if (mayBeTax && TAX.test(plainWords(description))) return { ...line, kind: 'total' };
-    const isMarked = amount !== null || isCapitals(description) || names.has(nameKey(description));
+    if (mayBeTax && TAX.isIn(description)) return { ...line, kind: 'total' };
+    const isMarked = () =>
+      amount !== null || isCapitals(description) || names.has(nameKey(description));
     if (
       says === 'surely' ||
-      (says === 'maybe' && isMarked && (amount !== null || !headsRecap(description)))
+      (says === 'maybe' && isMarked() && (amount !== null || !headsRecap(description)))
     )
       return { ...line, kind: 'total' };
     if (description === '' && line.number === '') return { ...line, kind: 'total' };
@@ -55,6 +61,7 @@ export async function settleLines(lines: Line[], kind: 'bill' | 'schedule' | 're
     const isRepeated = followsSum && names.has(name);
     if (name !== '') names.add(name);
     isInRecap ||= headsRecap(description);
+    if (!amount && kind !== 'schedule') return line;
     const next = lines[at + 1];
     const headsNext = next !== undefined && isBeneath(next.number, stemOf(line.number));
     if (amount && runs.startsRunOf(at, amount, headsNext)) return { ...line, isHeading: true };
@@ -85,8 +92,7 @@ export async function settleLines(lines: Line[], kind: 'bill' | 'schedule' | 're
 }
 
 function checkFigures({ quantity, price, number, cell }: BillPosition): void {
-  const [size, rate] = [quantity ?? 0, price ?? 0];
-  if (size < LARGEST && size > -LARGEST && rate < LARGEST && rate > -LARGEST) return;
+  if (Math.abs(quantity ?? 0) < LARGEST && Math.abs(price ?? 0) < LARGEST) return;
   throw new BillRefusal('badNumber', number || cell!.address);
 }
 

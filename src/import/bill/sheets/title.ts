@@ -5,7 +5,8 @@ import { filledTexts, hasLetter } from '../../table/cell-kind';
 import { createCurrencyReader, currenciesInWords } from '../../table/currencies';
 import type { Table } from '../../table/table';
 import type { Columns } from './columns';
-import { ANY_BILL, CLIENT_LABEL, plainWords, PROJECT_LABEL } from './words';
+import type { Phrases } from './phrases';
+import { ANY_BILL, CLIENT_LABEL, PROJECT_LABEL } from './words';
 
 const ROWS_SEARCHED = 40;
 const SHORTEST_TITLE = 8;
@@ -13,13 +14,12 @@ const SHORTEST_TITLE = 8;
 /** From the rows above the tables and on cover sheets. */
 export function findTitle(rows: Row[]): { title: string; client: string } {
   const texts = rows.slice(0, ROWS_SEARCHED).map(({ cells }) => filledTexts(cells));
-  const labelled = (label: RegExp) => {
+  const labelled = (label: Phrases) => {
     for (const row of texts) {
       for (const [at, text] of row.entries()) {
         const [name = '', ...rest] = text.split(':');
         const value =
-          label.test(plainWords(name.slice(0, ROWS_SEARCHED))) &&
-          (rest.join(':').trim() || row[at + 1]);
+          label.is(name.slice(0, ROWS_SEARCHED)) && (rest.join(':').trim() || row[at + 1]);
         if (value) return value;
       }
     }
@@ -30,7 +30,7 @@ export function findTitle(rows: Row[]): { title: string; client: string } {
     text.length <= TEXT_LIMITS.line &&
     hasLetter(text) &&
     !text.includes(':') &&
-    !ANY_BILL.test(plainWords(text));
+    !ANY_BILL.is(text);
   const onOneLine = (text = '') =>
     text.trim().split('\n')[0]!.replace(/\s+/g, ' ').trim().slice(0, TEXT_LIMITS.line);
   return {

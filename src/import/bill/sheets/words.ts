@@ -1,16 +1,5 @@
-import { wordsOf } from '../../table/header-meaning';
 import { TAX_WORDS, TOTAL_WORDS } from '../../table/header-words';
-
-/** A list of phrases as the alternatives of a pattern, for text that went through `plainWords`. */
-const anyOf = (list: string) => `(?:${list.split(',').map(plainWords).join('|')})`;
-const whole = (list: string) => new RegExp(`^${anyOf(list)}$`);
-const starting = (list: string) => new RegExp(`^${anyOf(list)}(?: |$)`);
-const holding = (list: string) => new RegExp(`(?:^| )${anyOf(list)}(?: |$)`);
-
-/** Lower-case words with single spaces between them, and no accents, digits or punctuation. */
-export function plainWords(text: string): string {
-  return wordsOf(text).join(' ');
-}
+import { Phrases, plainWords } from './phrases';
 
 const MORE_TOTALS = `sous totaux, totaux, total général, titelsumme, angebotssumme, endsumme, bruttosumme,
   gesamtpreis, nettobetrag, bruttobetrag, montant ht, montant h t, montant ttc, montant t t c, importe total,
@@ -22,85 +11,91 @@ const TO_SUMMARY = 'carried to, to summary, to collection, to general summary, t
 const CHAPTERS = `bill, section, part, chapter, division, element, lot, chapitre, capítulo, cap, subcapítulo,
   capitolo, lote, lotto, titel, los, abschnitt, gewerk, kapitel, hoofdstuk, dział, раздел`;
 
-export const STARTS_TOTAL = new RegExp(`${starting(TOTALS).source}|^sum$`);
-export const HOLDS_TOTAL = holding(TOTALS);
-export const GOES_TO_SUMMARY = holding(TO_SUMMARY);
+export const TOTAL = new Phrases(TOTALS);
+export const GOES_TO_SUMMARY = new Phrases(TO_SUMMARY);
 export const GRAND_TOTAL =
-  holding(`grand, general, générale, generale, geral, complessivo, gesamtsumme,
+  new Phrases(`grand, general, générale, generale, geral, complessivo, gesamtsumme,
   angebotssumme, endsumme, nettosumme, sveukupno, tender, bid, offer, contract, presupuesto, net, netto,
   ht, h t, excl, excluding, exclusive, ogółem, всего`);
 /** A running total at the foot or the top of a page. */
 export const CARRIED =
-  holding(`carried forward, brought forward, carry forward, c f, b f, übertrag, report,
+  new Phrases(`carried forward, brought forward, carry forward, c f, b f, übertrag, report,
   à reporter, suma y sigue, suma anterior, riporto, a riportare, a transportar, prijenos, donos`);
-export const TAX = holding(
+export const TAX = new Phrases(
   `${TAX_WORDS}, t v a, i v a, mehrwertsteuer, umsatzsteuer, igv, igic, hst`,
 );
-export const WITH_TAX = holding('ttc, t t c, brutto, bruttosumme, bruttobetrag, ivato');
+export const WITH_TAX = new Phrases('ttc, t t c, brutto, bruttosumme, bruttobetrag, ivato');
 /** Tested without spaces, since such headings are often  S P A C E D  O U T. */
 export const RECAP =
   /re[ck]apitul|summary|^collection|collection$|resumen|resumo|zusammenstellung|zusammenfassung|riepilogo/;
 /** What a total's label holds besides the name of its section. */
-export const AROUND_NAME = new RegExp(
-  `\\b${anyOf(`${MORE_TOTALS}, ${TOTAL_WORDS}, ${CHAPTERS}, bez, pdv a, carried, to, summary, collection, general, for, of,
-    no, nr, n, ht, de, du, del`)}\\b| `,
-  'g',
+export const AROUND_NAME = new Set(
+  plainWords(
+    `${MORE_TOTALS} ${TOTAL_WORDS} ${CHAPTERS} ${TO_SUMMARY} bez pdv a for of no nr n du del`,
+  ).split(' '),
 );
-export const CHAPTER_WORD = whole(CHAPTERS);
+export const CHAPTER_WORD = new Phrases(CHAPTERS);
 export const CONTINUED = / (?:cont|cont d|contd|continued|suite|fortsetzung|continuacion|segue)$/;
 export const NOTE =
-  starting(`note, notes, nb, n b, nota, notas, remarque, hinweis, anmerkung, vorbemerkung,
+  new Phrases(`note, notes, nb, n b, nota, notas, remarque, hinweis, anmerkung, vorbemerkung,
   vorbemerkungen, observación, observaciones, obs, napomena, uwaga, примечание`);
 
 /** In place of a unit or a rate, these say that the row is not to be priced. */
 export const NOT_PRICED =
-  whole(`pm, p m, pour mémoire, mémoire, inclus, incluse, compris, non compris, hors lot,
+  new Phrases(`pm, p m, pour mémoire, mémoire, inclus, incluse, compris, non compris, hors lot,
   sans objet, so, néant, incl, inc, included, excluded, by others, n a, note, info, incluido, incluso,
   compreso, incluído, enthalten, inkl, bauseits, entfällt, hinweis, text, uključeno`);
 export const LUMP_SUM =
-  whole(`ls, l s, lump sum, lumpsum, sum, item, job, prov sum, provisional sum, p sum, ps,
+  new Phrases(`ls, l s, lump sum, lumpsum, sum, item, job, prov sum, provisional sum, p sum, ps,
   pc sum, forfait, ff, fft, forf, psch, pschl, pausch, pauschal, pauschale, pa, p a, partida alzada,
   gl, glb, global, a corpo, corpo, ac, vb, vg, verba, valor global, pauš, paušal, paušalno, ryczałt`);
 export const RATE_ONLY =
-  whole(`rate only, ro, r o, nur ep, nur e p, nep, n ep, nur einheitspreis, prix unitaire seul,
+  new Phrases(`rate only, ro, r o, nur ep, nur e p, nep, n ep, nur einheitspreis, prix unitaire seul,
   solo precio, solo prezzo`);
 export const OPTIONAL =
-  starting(`option, options, optional, optionen, optionnel, optionnelle, en option, pse,
+  new Phrases(`option, options, optional, optionen, optionnel, optionnelle, en option, pse,
   prestations supplémentaires, prestation supplémentaire, bedarf, bedarfsposition, bedarfspositionen,
   bedarfspos, eventualposition, eventualpositionen, eventualpos, eventual, opcional, opcionales,
   opción, opcionais, opção, opzionale, opzionali, opzione, opzioni, opcija, opcionalno, rate only`);
-export const ALTERNATIVE = starting(`alternative, alternatives, alternate, alternates, alternativ,
+export const ALTERNATIVE =
+  new Phrases(`alternative, alternatives, alternate, alternates, alternativ,
   alternativposition, alternativpositionen, alternativpos, wahlposition, wahlpos, variante, variantes,
   alternativa, alternativas, in alternativa, alternativno`);
+export const WITHOUT = new Phrases(
+  'without, excl, excluding, hors, sans, ohne, sin, senza, sem, bez',
+);
+export const OF_ITEM_ABOVE = new Phrases(
+  'above item, item above, preceding item, on item, last item',
+);
 export const SURCHARGE =
-  holding(`contingency, contingencies, overhead, overheads, profit, attendance,
+  new Phrases(`contingency, contingencies, overhead, overheads, profit, attendance,
   preliminaries, fee, fees, imprévus, aléas, prorata, frais généraux, imprevistos, gastos generales,
   beneficio, costes indirectos, utilidad, zuschlag, unvorhergesehenes, imprevisti, spese generali, utile, bdi,
   nepredviđeni`);
 export const REDUCTION =
-  holding(`discount, rebate, remise, rabais, descuento, baja, nachlass, rabatt, abschlag,
+  new Phrases(`discount, rebate, remise, rabais, descuento, baja, nachlass, rabatt, abschlag,
   sconto, ribasso, desconto, popust`);
 /** The last row of a position that runs over several says only how it is measured. */
 export const HOW_MEASURED =
-  starting(`per, rate per, price per, measured, le m, le mètre, l unité, l ensemble,
+  new Phrases(`per, rate per, price per, measured, le m, le mètre, l unité, l ensemble,
   por m, por metro, por unidad, je, pro, abrechnung, al m, al metro, cadauno, obračun, paušalni obračun`);
 export const BIDDERS =
-  holding(`bidder, tenderer, contractor, offered, offer, bid, entreprise, entrepreneur, ent,
+  new Phrases(`bidder, tenderer, contractor, offered, offer, bid, entreprise, entrepreneur, ent,
   bieter, angebot, oferta, ofertado, ofertada, licitador, offerto, offerta, proposta, proposto, ponuditelja`);
 export const KIND_HEADER =
-  whole(`type, kind, item type, status, art, positionsart, pos art, typ, tipo, nat,
+  new Phrases(`type, kind, item type, status, art, positionsart, pos art, typ, tipo, nat,
   nature, option, vrsta`);
 
 export const CLIENT_LABEL =
-  whole(`client, employer, owner, customer, maître d ouvrage, maîtrise d ouvrage,
+  new Phrases(`client, employer, owner, customer, maître d ouvrage, maîtrise d ouvrage,
   maître de l ouvrage, cliente, promotor, propiedad, bauherr, auftraggeber, committente, dono de obra,
   dono da obra, investitor, naručitelj`);
 export const PROJECT_LABEL =
-  whole(`project, project name, job, contract, name of work, projet, affaire, opération,
+  new Phrases(`project, project name, job, contract, name of work, projet, affaire, opération,
   chantier, proyecto, obra, projekt, bauvorhaben, baumaßnahme, progetto, oggetto, lavori, projeto,
   empreitada, građevina`);
 /** What every bill is called, which tells one from another no better than nothing. */
 export const ANY_BILL =
-  whole(`bill of quantities, bills of quantities, boq, schedule of quantities, dpgf, dqe, dce,
+  new Phrases(`bill of quantities, bills of quantities, boq, schedule of quantities, dpgf, dqe, dce,
   bpu, leistungsverzeichnis, lv, presupuesto, mediciones, computo metrico, mapa de quantidades, orçamento,
   troškovnik, for, at`);
