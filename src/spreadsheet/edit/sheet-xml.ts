@@ -64,7 +64,7 @@ const ATTRIBUTES = new Map(NAMES.map((name) => [name, pattern(name)]));
 const attribute = (attributes: string, name: (typeof NAMES)[number]) =>
   ATTRIBUTES.get(name)!.exec(attributes)?.[1];
 const isOn = (flag: string | undefined) => flag === '1' || flag === 'true';
-const TAGS_PER_STEP = 500;
+const TAGS_PER_STEP = 200;
 const LAST_COLUMN = 16_383;
 
 export const addressOf = (row: number, column: number) => columnLetters(column) + row;

@@ -31,11 +31,19 @@ export interface Sheet {
   text?: { encoding: string; separator: string };
 }
 
+/** A column whose formulas multiply two others. */
+export interface Product {
+  result: number;
+  factors: number[];
+}
+
 export interface Workbook {
   /** A text file has one sheet, without a name. */
   sheets: { name: string; hidden: boolean }[];
   /** `encoding` overrides the one detected in a text file. */
   readSheet(index: number, pace: Pace, encoding?: string): Promise<Sheet>;
+  /** Only an .xlsx tells. It unpacks the sheet again. */
+  readProducts?(index: number, pace: Pace): Promise<Product[]>;
 }
 
 const KEPT_OF_OVERSIZED = 100;

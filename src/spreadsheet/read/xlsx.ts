@@ -5,6 +5,7 @@ import { refusalOfArchive } from './other-formats';
 import { LIMITS, MEGABYTE, Refusal } from './refusal';
 import { allowanceOf } from './unpack';
 import { readFormats, readRelationships, readWorkbookPart } from './xlsx-parts';
+import { readProducts } from './xlsx-products';
 import { type Lookups, readXlsxSheet } from './xlsx-sheet';
 import { readSharedStrings } from './xlsx-strings';
 import type { ZipEntry } from './zip';
@@ -41,6 +42,7 @@ export async function openXlsx(zip: Map<string, ZipEntry>, pace: Pace): Promise<
   const unpacked = new Map<number, number>();
   return {
     sheets: sheets.map(({ name, hidden }) => ({ name, hidden })),
+    readProducts: (index, sheetPace) => readProducts(zip.get(sheets[index]?.path ?? ''), sheetPace),
     async readSheet(index, sheetPace) {
       const sheet = zip.get(sheets[index]?.path ?? '');
       if (!sheet) throw new Refusal('damaged');

@@ -1,7 +1,7 @@
 import type { Bid, Bill, ReturnedFile } from '@/domain/bills/bill';
 import { BillRefusal } from '@/domain/bills/refusal';
 import { decimalsOf } from '@/domain/numbers/currency';
-import { forEachInSteps, type Pace, stage } from '@/pacing/pace';
+import { type Pace, stage } from '@/pacing/pace';
 import { editWorkbook } from '@/spreadsheet/edit/editor';
 import { Refusal } from '@/spreadsheet/read/refusal';
 
@@ -35,10 +35,11 @@ async function writeBid(
   );
   const adder = new AmountAdder(book, sums);
 
-  await forEachInSteps(items, pace, (item) => {
+  for (const item of items) {
     if (item.kind === 'position')
       writePosition(book, item, item.cell, bid.entries.get(item.key), decimals);
-  });
+    await pace();
+  }
   const byKey = new Map(items.map((item) => [item.key, item]));
   for (const item of items) {
     if (item.kind !== 'percentage') continue;

@@ -4,12 +4,12 @@ import { forEachInSteps, type Pace, stage } from '@/pacing/pace';
 import type { Workbook } from '@/spreadsheet/read/cells';
 import { Refusal } from '@/spreadsheet/read/refusal';
 
-import { filledTexts } from '../../table/cell-kind';
-import { findTable, type Table } from '../../table/table';
+import type { Table } from '../../table/table';
 import type { BillChoices } from './choices';
-import { type Columns, findColumns, type Rivals } from './columns';
-import { headsRecap, namedNumberIn, nameKey } from './labels';
+import type { Columns, Rivals } from './columns';
+import { headsRecap, nameKey } from './labels';
 
+import { findBillTable, placeColumns, rowsAboveHeader } from './bill-table';
 import { RowReader } from './rows';
 import { SheetLayout } from './sheet-layout';
 
@@ -25,8 +25,6 @@ export interface BillSheet {
 }
 
 const GRADE = { none: 0, schedule: 1, unpriced: 2, bill: 3 };
-/** A bill's name may stand in two rows above the first header. */
-const HEADING_ROWS = 2;
 
 export const isSchedule = ({ unit, quantity }: Columns) => !unit && !quantity;
 
@@ -40,7 +38,7 @@ export async function readBillSheets(workbook: Workbook, choices: BillChoices, p
     const own = stage(pace, (0.8 * index) / sheets.length, (0.8 * (index + 1)) / sheets.length);
     try {
       const sheet = await workbook.readSheet(index, own, choices.encoding);
-      tables.push({ name, index, table: await findTable(sheet, stage(own, 1, 1)) });
+      tables.push({ name, index, table: await findBillTable(sheet, stage(own, 1, 1)) });
     } catch (error) {
       if (!(error instanceof Refusal) || choices.sheets?.[name] !== false) throw error;
     }
@@ -51,16 +49,16 @@ export async function readBillSheets(workbook: Workbook, choices: BillChoices, p
   const chosenOn = (name: string) =>
     Object.hasOwn(choices.columns ?? {}, name) ? choices.columns?.[name] : undefined;
   const read: BillSheet[] = [];
-  for (const { name, index, table } of tables) {
+  for (const { name, index, table: found } of tables) {
     const twin = tables.find(
-      (other) => chosenOn(other.name) && headerOf(other.table) === headerOf(table),
+      (other) => chosenOn(other.name) && headerOf(other.table) === headerOf(found),
     );
-    const { columns, rivals } = findColumns(
-      table.profiles,
-      chosenOn(name) ?? (twin && chosenOn(twin.name)) ?? {},
-    );
+    const chosen = chosenOn(name) ?? (twin && chosenOn(twin.name)) ?? {};
+    const { table, columns, rivals } = await placeColumns(workbook, index, found, chosen, pace);
     const reader = new RowReader(new SheetLayout(name, index, table, columns), table.body, choices);
-    await forEachInSteps(headingRows(table).concat(table.body), pace, (row) => reader.read(row));
+    await forEachInSteps(rowsAboveHeader(table, columns).concat(table.body), pace, (row) =>
+      reader.read(row),
+    );
     read.push({
       name,
       index,
@@ -87,19 +85,6 @@ export function sheetsInUse(sheets: BillSheet[], choices: BillChoices): BillShee
   return sheets.filter(
     (sheet) => choices.sheets?.[sheet.name] === true || (sheet.grade === best && !isLeftOut(sheet)),
   );
-}
-
-function headingRows({ sheet, header }: Table) {
-  const above = sheet.rows.slice(Math.max(0, header.start - HEADING_ROWS), header.start);
-  const first = above.findIndex(({ cells }) => namedNumberIn(filledTexts(cells)[0] ?? ''));
-  const isRepeated = () =>
-    sheet.rows.slice(header.end).some(({ cells }) => {
-      const text = cells[0] || cells[1];
-      return typeof text === 'string' && text.slice(0, 4) === word && namedNumberIn(text) !== '';
-    });
-  const word = filledTexts(above[first]?.cells ?? [])[0]?.slice(0, 4);
-  // Without a second of its kind, "Lot 1" above the table is the title and no section.
-  return first >= 0 && isRepeated() ? above.slice(first) : [];
 }
 
 /** A recap may give each of the other sheets a unit and a quantity of 1. */

@@ -1,3 +1,4 @@
+import type { Product } from '@/spreadsheet/read/cells';
 import { columnLetters } from '@/spreadsheet/read/column-letters';
 
 import {
@@ -46,7 +47,8 @@ export function findColumns(all: ColumnProfile[], chosen: ChosenColumns) {
     return left[0] && { column: left[0], guessed: left.length > 1 };
   };
 
-  for (const role of BILL_ROLES) assign(role, () => sure(all[chosen[role] ?? -1]));
+  for (const role of BILL_ROLES)
+    assign(role, () => sure(free.find(({ index }) => index === chosen[role])));
   assign('unit', () => findUnit(free));
   if (headed(free, 'quantity').length > 0) assign('unit', () => guess(headed(free, 'unit')[0]));
   assign('description', () => findDescription(free) ?? guess(wordiest(free)));
@@ -70,7 +72,11 @@ export function findColumns(all: ColumnProfile[], chosen: ChosenColumns) {
     const last = Math.max(...roles.map((role) => of(role)?.index ?? -1));
     return figures().find(({ index }) => index > last);
   };
-  assign('quantity', () => guess(after('description')));
+  const hasFigures = ({ index, numbers }: ColumnProfile) =>
+    index > (of('description')?.index ?? 0) && numbers > 0.5;
+  assign('quantity', () =>
+    guess(ifBefore(figures().find(hasFigures), of('rate')) ?? after('description')),
+  );
   if (!of('labourRate')) {
     assign('rate', () => guess(ifBefore(after('description', 'unit', 'quantity'), of('amount'))));
   }
@@ -80,6 +86,33 @@ export function findColumns(all: ColumnProfile[], chosen: ChosenColumns) {
   assign('code', () => sure(headed(free, 'code')[0]));
   assign('section', () => sure(headed(free, 'category').find(({ words }) => words > 0.5)));
   return { columns, rivals };
+}
+
+/** Whether the sheet's formulas could tell more than its headers have. */
+export function isInDoubt({ quantity, rate, amount, labourRate }: Columns): boolean {
+  return !labourRate && [quantity, rate, amount].some((found) => !found || found.guessed);
+}
+
+/** The columns of an amount's formula. In a blank bill nothing else may show where the rates go. */
+export function columnsOfProduct(
+  { result, factors }: Product,
+  all: ColumnProfile[],
+  { bidQuantity }: Columns,
+): ChosenColumns {
+  const likeness = (index: number) => {
+    const main = all[index]?.meaning.main;
+    return Number(main === 'quantity') - Number(main === 'price' || main === 'cost');
+  };
+  const [quantity = 0, rate] = [...factors].sort(
+    (one, other) => likeness(other) - likeness(one) || one - other,
+  );
+  // Length times width makes a quantity, and a rate times an exchange rate another rate.
+  const main = all[result]?.meaning.main;
+  if (main === 'quantity' || likeness(quantity) < 0 || all[rate ?? 0]?.meaning.main === 'detail')
+    return {};
+  return quantity === bidQuantity?.column.index
+    ? { rate, amount: result }
+    : { quantity, rate, amount: result };
 }
 
 const isBidders = ({ header }: ColumnProfile) => BIDDERS.isIn(header);

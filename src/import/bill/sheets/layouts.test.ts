@@ -71,6 +71,36 @@ describe('columns', () => {
     expect(figures(bill)[1]).toEqual(['ml', 7, 9.5, 'E2']);
   });
 
+  test("the amounts' formulas show where the rates go", async () => {
+    const row = (at) => [
+      at,
+      'Plaster to walls',
+      'm2',
+      10,
+      '',
+      '',
+      { f: `ROUND($D${at}*F${at},2)` },
+    ];
+    expect(figures(await read([row(1), row(2)]))[1]).toEqual(['m2', 10, null, 'F2']);
+    const { bill, spreadsheet } = await previewBill(
+      billFile([[...HEADER.slice(0, 4), 'Rate A', 'Rate B', 'Amount'], row(2)]),
+    );
+    expect([figures(bill)[0][3], spreadsheet.questions]).toEqual(['F2', []]);
+  });
+
+  test('the header may follow pages of conditions, or the first positions', async () => {
+    const conditions = Array.from({ length: 150 }, () => [
+      '',
+      'The contractor shall keep the site clean.',
+    ]);
+    const header = ['Item', 'Description', 'Unit', 'Qty', 'Remarks', 'Rate'];
+    const rows = [['1', 'Plaster', 'm2', 10], header, ['2', 'Paint', 'm2', 10]];
+    expect(figures(await read([...conditions, ...rows])).map((position) => position[3])).toEqual([
+      'F151',
+      'F153',
+    ]);
+  });
+
   test('a second table to the right keeps its own cells', async () => {
     const [header, row] = [HEADER.slice(1), (text) => [text, 'm2', 10, '', '']];
     const bill = await read([
@@ -235,6 +265,22 @@ describe('texts', () => {
       ...PLASTER,
       longText: expect.stringContaining(LONG),
     });
+  });
+
+  test('sub-items take the unit of their parent, and a unit may stand under the text', async () => {
+    const bill = await read([
+      HEADER,
+      ['1', 'Copper pipe, fixed to walls', 'm'],
+      ['a)', '15 mm', '', 20],
+      ['b)', '22 mm', '', 8],
+      ['2', 'Screed.'],
+      ['', 'm2', '', 5],
+    ]);
+    expect(positionsOf(bill)).toMatchObject([
+      { unit: 'ml', parentText: 'Copper pipe, fixed to walls' },
+      { unit: 'ml' },
+      { number: '2', description: 'Screed.', unit: 'm2' },
+    ]);
   });
 
   test('figures merged over two rows of text are one position', async () => {

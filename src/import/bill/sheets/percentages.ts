@@ -40,14 +40,18 @@ export function percentOf({ place, quantity, rate, description, isInPercent }: T
 }
 
 /** The row as a surcharge or a reduction, if it is one. Its base is found once all sums are known. */
-export function asPercentage(line: TextLine, followsSum: boolean): BillPercentage | undefined {
+export function asPercentage(
+  line: TextLine,
+  followsSum: boolean,
+  isAmongSums: boolean,
+): BillPercentage | undefined {
   const { key, number, description, longText, place, amount } = line;
   if (!line.isInPercent && !line.rate && !line.quantity && !description.includes('%')) return;
   const { percent, column } = percentOf(line);
   const label = description.length > LONGEST_LABEL ? '' : description;
   const isReduction = REDUCTION.isIn(label);
   const isNamed = isReduction || SURCHARGE.isIn(label);
-  const hasPlace = followsSum || amount !== null || number !== '';
+  const hasPlace = followsSum || isAmongSums || amount !== null || number !== '';
   const isInText = description.includes('%') && isNamed && hasPlace;
   const isInCell = line.isInPercent || (percent !== null && column !== null);
   if (!isInCell && !isInText && !(percent !== null && followsSum && amount !== null)) return;

@@ -1,5 +1,5 @@
 import type { BillPosition } from '@/domain/bills/bill';
-import { DECIMALS } from '@/domain/numbers/decimal';
+import { DECIMALS, ONE_UNIT } from '@/domain/numbers/decimal';
 import { cellText } from '@/spreadsheet/read/cell-text';
 import type { Cell, Row } from '@/spreadsheet/read/cells';
 
@@ -69,7 +69,12 @@ export class RowReader {
     const rate = cells[at.rate];
     const isRateWords = typeof rate === 'string' && rate !== '' && hasLetter(rate);
     const mark = isRateWords && NOT_PRICED.is(rate) ? rate.trim() : '';
-    const description = cellText(cells[at.description]);
+    let description = cellText(cells[at.description]);
+    // Under a position's text, its unit may stand in the same column.
+    if (unit.kind === 'none' && quantity !== null && description.length <= LONGEST_UNKNOWN_UNIT) {
+      const said = this.unitOf(description);
+      if (said.kind === 'usual' || said.kind === 'lumpSum') [unit, description] = [said, ''];
+    }
     if (mark === '' && isPosition(description, unit, quantity, inQuantity)) {
       this.addPosition(cells, row, description, (this.lastUnit = unit), quantity);
     } else this.addText(cells, row, description, unit, mark);
@@ -98,7 +103,7 @@ export class RowReader {
       quantity,
       price: null,
       role: roleInText(description),
-      isLumpSum: unit.kind === 'lumpSum',
+      isLumpSum: unit.kind === 'lumpSum' && (quantity === null || quantity === ONE_UNIT),
       measurements: null,
       statedAmount: null,
       cell: { sheet, row, columns, address: rateLetters + digits, labourShare: null },

@@ -36,6 +36,10 @@ export async function settleLines(lines: Line[], kind: 'bill' | 'schedule' | 're
     return name !== '' && headings.has(name);
   };
 
+  const isAboveTotal = (at: number) =>
+    lines[at]!.description.includes('%') &&
+    saysTotal(lines[at + 1]?.description ?? '') === 'surely';
+
   function settleText(line: TextLine, at: number): Line {
     const { description, amount } = line;
     const isProse =
@@ -53,7 +57,7 @@ export async function settleLines(lines: Line[], kind: 'bill' | 'schedule' | 're
     )
       return { ...line, kind: 'total' };
     if (description === '' && line.number === '') return { ...line, kind: 'total' };
-    const percentage = asPercentage(line, followsSum);
+    const percentage = asPercentage(line, followsSum, isInRecap || isAboveTotal(at));
     if (percentage) return percentage;
     if (line.notPriced) return line;
 
@@ -78,6 +82,7 @@ export async function settleLines(lines: Line[], kind: 'bill' | 'schedule' | 're
 
   await forEachInSteps(lines, pace, (given, at) => {
     let line = given;
+    if (line.kind === 'position' && line.quantity === null) line = handDownUnit(line, lines, at);
     if (line.kind === 'position' && line.unit === '') line = withoutUnit(line, lines[at + 1]);
     if (line.kind === 'text') line = settleText(line, at);
     if (line.kind === 'text' && line.number === '')
@@ -94,6 +99,21 @@ export async function settleLines(lines: Line[], kind: 'bill' | 'schedule' | 're
 function checkFigures({ quantity, price, number, cell }: BillPosition): void {
   if (Math.abs(quantity ?? 0) < LARGEST && Math.abs(price ?? 0) < LARGEST) return;
   throw new BillRefusal('badNumber', number || cell!.address);
+}
+
+/** A row with a unit and no quantity is the text of the rows beneath it that have only quantities. */
+function handDownUnit(position: BillPosition, lines: Line[], at: number): Line {
+  const { key, cell, number, description, longText, unit, price } = position;
+  let next = at + 1;
+  for (
+    let line = lines[next];
+    line?.kind === 'position' && line.unit === '' && price === null;
+    line = lines[++next]
+  ) {
+    if (line.number !== '' && !isBeneath(line.number, stemOf(number))) break;
+    line.unit = unit;
+  }
+  return next === at + 1 ? position : { ...textLine(key, cell!, description), number, longText };
 }
 
 /** Some programs give a chapter the quantity 1, and no unit. Any other such row counts pieces. */

@@ -118,7 +118,7 @@ export class SpanFinder {
     const whole = { from: isRecapSheet ? 0 : sheet.from, to: at };
     const isAtEnd = !this.hasPositions(at, sheet.to);
     const isGrand = isAtEnd && this.saysGrand(line.description, isFirst);
-    if (isFirst) return isGrand ? whole : { from: since, to: at };
+    if (isFirst) return isGrand && this.hasPositions(since, at) ? whole : { from: since, to: at };
     const named = this.named(line.number, line.description, at, sheet);
     if (named) return named;
     const isAllKnown = recap.every((sum) => sum.span || sum.line.amount === null);
