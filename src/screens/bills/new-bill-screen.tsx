@@ -4,8 +4,8 @@ import { useState } from 'react';
 
 import { useNavigator } from '@/data/navigation';
 import { useSettings, useStore } from '@/data/reads';
-import { isPriceMissing } from '@/domain/documents/document';
 import { nameFromFile } from '@/domain/documents/file-name';
+import { isOpen } from '@/domain/known-prices/positions';
 import { denominationOf } from '@/domain/numbers/currency';
 import { TEXT_LIMITS } from '@/domain/text';
 import { stage } from '@/pacing/pace';
@@ -58,7 +58,7 @@ export function NewBillScreen() {
         stage(pace, 0, 0.8),
       );
       const id = await store.write(startBill, start, { source, bytes, currency, lines }, pace);
-      const needsPrices = lines.some((line) => isPriceMissing(line, 'estimate'));
+      const needsPrices = lines.some(isOpen);
       next = ['Editor', ...(needsPrices ? ['PriceBill'] : [])].map((name) => ({
         name,
         params: { id },

@@ -8,7 +8,7 @@ import { describeSource } from '@/parts/known-prices/describe';
 import { Stack } from '@/ui/layout/layout';
 import { Progress } from '@/ui/layout/progress';
 import { joinDetails } from '@/ui/lists/details';
-import { Row } from '@/ui/lists/row';
+import { Row, SectionHeading } from '@/ui/lists/row';
 import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';
 
@@ -40,23 +40,26 @@ export function LikelyPrices({ likely, chosen, unit, header, onTake }: Props) {
     );
   }
   return (
-    <View role="radiogroup" aria-label={t('known.suggestions')}>
-      {likely.map((known) => (
-        <Row
-          key={known.id}
-          role="radio"
-          aria-checked={known === chosen}
-          title={wholeText({ ...known, parentText: parentStart(known, PARENT_LENGTH) })}
-          titleLines={3}
-          detail={joinDetails(
-            known.category,
-            known.source.id === header.id && t('known.thisBill'),
-            describeSource(known.source, locale),
-          )}
-          figure={format.price(known.price, header.decimals)}
-          onPress={() => onTake(known)}
-        />
-      ))}
-    </View>
+    <>
+      <SectionHeading title={t('known.likeliest')} />
+      <View role="radiogroup" aria-label={t('known.likeliest')}>
+        {likely.map((known) => (
+          <Row
+            key={known.id}
+            role="radio"
+            aria-checked={known === chosen}
+            title={wholeText({ ...known, parentText: parentStart(known, PARENT_LENGTH) })}
+            titleLines={3}
+            detail={joinDetails(
+              known.category,
+              known.source.id === header.id && t('known.thisBill'),
+              describeSource(known.source, locale),
+            )}
+            figure={format.price(known.price, header.decimals)}
+            onPress={() => onTake(known)}
+          />
+        ))}
+      </View>
+    </>
   );
 }

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import {
   isSection,
@@ -30,7 +31,7 @@ export function PositionText({ position, lines }: { position: Position; lines: r
   const folding = { numberOfLines: isFolded ? 2 : undefined };
 
   return (
-    <Stack padded gap="xs">
+    <Stack padded gap="xs" style={styles.text}>
       {heading && <Text variant="caption">{numbered(heading)}</Text>}
       {parentText ? <Text {...folding}>{parentText}</Text> : null}
       <Text variant="strong" role="heading" aria-level={2} aria-live="polite">
@@ -41,13 +42,12 @@ export function PositionText({ position, lines }: { position: Position; lines: r
           {note}
         </Text>
       ) : null}
-      <Inline wrap style={{ justifyContent: 'space-between' }}>
+      <Inline wrap style={styles.facts}>
         <Text variant="label">
           {joinDetails(
             position.kind === 'work' &&
-              (lacksQuantity(position)
-                ? format.unit(unit)
-                : format.quantity(position.quantity, unit)),
+              !lacksQuantity(position) &&
+              format.quantity(position.quantity, unit),
             position.code,
             option !== null && t(bill?.isAlternative ? 'known.alternative' : 'known.optional'),
           )}
@@ -59,3 +59,8 @@ export function PositionText({ position, lines }: { position: Position; lines: r
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  text: { paddingBottom: 0 },
+  facts: { justifyContent: 'space-between' },
+});

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import StepBack from 'lucide-react-native/icons/step-back';
 import { useState } from 'react';
 
 import { useNavigator } from '@/data/navigation';
@@ -56,7 +56,7 @@ export const PriceBillScreen = withEditableDocument<Params>(function PriceBill(p
     actions: [
       trail.length > 1 && {
         label: t('known.previous'),
-        icon: StepBack,
+        icon: ChevronUp,
         repeats: true,
         onPress() {
           open.endTyping();
