@@ -14,6 +14,7 @@ import { Pair } from '@/ui/layout/layout';
 import { joinDetails } from '@/ui/lists/details';
 import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';
+import { useTextSize } from '@/ui/theme/text-size';
 
 interface Props extends DocumentProps, PropsWithChildren {
   position: Position;
@@ -31,6 +32,7 @@ export function Figures(props: Props) {
   const { header } = state.document;
   const { id, bill } = position;
   const { t, format } = useLocale();
+  const { isCramped } = useTextSize();
   const priceInput = useRef<TextInputInstance>(null);
   const typing = { open, invalidText: state.invalidText };
   const isWork = position.kind === 'work';
@@ -48,7 +50,7 @@ export function Figures(props: Props) {
   const quantityField = asksQuantity && (
     <NumberField
       {...keys}
-      grow={!isWork}
+      grow={!isWork && !isCramped}
       optional
       autoFocus={startsAtQuantity || !isWork}
       label={t(isWork ? 'line.quantity' : 'known.percentage')}
@@ -63,11 +65,11 @@ export function Figures(props: Props) {
     <>
       {isWork && quantityField}
       <Remark {...props} />
-      <Pair style={styles.row}>
+      <Pair style={isCramped ? styles.column : styles.row}>
         {isWork ? (
           <NumberField
             {...keys}
-            grow
+            grow={!isCramped}
             optional
             ref={priceInput}
             autoFocus={!startsAtQuantity}
@@ -118,4 +120,7 @@ function Remark({ state, position, book }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ row: { alignItems: 'flex-end' } });
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-end' },
+  column: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'stretch' },
+});
