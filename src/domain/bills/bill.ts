@@ -52,7 +52,7 @@ export interface BillPosition extends Entry {
 export interface BillPercentage extends Entry {
   kind: 'percentage';
   rate: Percent | null;
-  /** The keys of the positions that it is a share of. */
+  /** The keys of the positions, and of the percentages above it, that it is a share of. */
   baseKeys: string[];
   /** By key, where it is a share of only so much of a position. */
   baseQuantities?: Record<string, Quantity>;

@@ -59,6 +59,33 @@ describe('a bill as lines', () => {
     expect(creditsFit({ ...basis, credited: credit('1.1') })).toBe(true);
   });
 
+  describe('10 % of 4 out of 10 m² at 10.00, and 50 % of the two together', () => {
+    const wallOf = (role) =>
+      estimateOf(
+        billOf([
+          position('1', 'Wall', { quantity: 10_000, price: 100_000, role }),
+          percentage('2', 'Height', ['1'], { rate: 10_000, baseQuantities: { 1: 4_000 } }),
+          percentage('3', 'Night', ['1', '2'], { rate: 50_000 }),
+        ]),
+      );
+    const wall = wallOf('counted');
+
+    test('come to 4.00 and 52.00, in a copy too', () => {
+      const copies = [...copyLines(wall.lines, newId).values()];
+      expect(priceDocument(copies, header).amounts).toEqual([100_00n, 4_00n, 52_00n]);
+    });
+
+    test('are part of what the work adds as an option', () => {
+      expect(optionAdditions(wallOf('optional').lines, header).get(0)).toBe(156_00n);
+    });
+
+    test('are credited in proportion', () => {
+      const half = new Map([[wall.lines[0].id, 5_000]]);
+      const credits = creditLines({ accepted: [wall], credited: [] }, half, newId);
+      expect(credits.map(({ creditAmount }) => creditAmount)).toEqual([50_00n, 2_00n, 26_00n]);
+    });
+  });
+
   test.each([
     [99_999_999_999, 99_999_999_990, 999_999_999_890_000_00n],
     [1_500, -103_500, -15_53n],

@@ -71,7 +71,10 @@ function fieldsFor(
   if (entry.kind === 'position') return { fields: { ...texts, ...workOf(entry) }, overflow };
 
   const bill = markOf(key, { number, openQuantity: entry.rate === null ? 'missing' : 'given' });
-  const baseIds = entry.baseKeys.flatMap((baseKey) => ids.get(baseKey) ?? []);
+  const baseKeys = entry.baseKeys.filter((baseKey) => ids.has(baseKey));
+  const baseIds = baseKeys.map((baseKey) => ids.get(baseKey) ?? '');
+  const parts = entry.baseQuantities;
+  if (parts) bill.baseQuantities = baseKeys.map((baseKey) => parts[baseKey] ?? null);
   const option = entry.isOptional ? 'open' : null;
   return {
     fields: { ...texts, kind: 'percent', quantity: entry.rate ?? 0, baseIds, option, bill },

@@ -33,6 +33,8 @@ export interface BillMark {
   isAlternative: boolean;
   /** Null where the client fixed the quantity. One that is missing is stored as 0. */
   openQuantity: 'missing' | 'given' | null;
+  /** For each of a percentage's `baseIds`: the part of its quantity that counts, or null for all. */
+  baseQuantities?: (Quantity | null)[];
 }
 
 /** Where a price that the user did not type came from. It holds while the line has that price. */

@@ -68,8 +68,8 @@ export interface PrintedRow extends Partial<Record<FigureKey, Figure>> {
   taxedPrice?: string;
   /** The note and the measurements. */
   details?: string[];
-  /** For a percent row that is a share of some rows only: their indexes. */
-  baseRows?: number[];
+  /** For a percent row that is a share of some rows only: their indexes. Null if they are not whole rows of work. */
+  baseRows?: number[] | null;
   /** A credit's amount was agreed earlier, and follows from nothing on this page. */
   isCredit?: true;
   /** The total leaves it out: an open option, or an alternative that is not picked and all in it. */

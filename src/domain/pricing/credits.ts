@@ -12,7 +12,15 @@ import { countedLines } from '../documents/outline';
 import { type Cents, divideRounded, type Percent, type Quantity } from '../numbers/decimal';
 import { amountOf, percentOf, sumOf } from '../numbers/money';
 import { partOf, shareOf } from './material-share';
-import { addAtRate, priceDocument, taxedPartOf, taxRateOf } from './pricing';
+import {
+  addAtRate,
+  type Charge,
+  namedBase,
+  priceDocument,
+  taxedPartOf,
+  taxRateOf,
+  workCharge,
+} from './pricing';
 
 /** What one piece of extra work may take back. */
 export interface CreditBasis {
@@ -81,18 +89,34 @@ function creditsFor(
       if (line.kind !== 'work' || !quantity) return [];
       const charge = amountOf(quantity, line.unitPrice ?? 0, decimals);
       const taxed = taxedPartOf({ ...line, quantity }, undefined, document.header);
-      return { id: line.id, index, charge, taxed };
+      return { line, quantity, index, charge, taxed };
     });
+    const droppedById = new Map(droppedWork.map((work) => [work.line.id, work]));
+    const percentCharges = new Map<string, Charge>();
+
+    /** Where a percentage is on part of a quantity, that part is dropped in the same proportion. */
+    function chargeOfNamed(id: string, part: Quantity | null): Charge | undefined {
+      const work = droppedById.get(id);
+      if (!work) return percentCharges.get(id);
+      const { line, quantity } = work;
+      const share = BigInt(part ?? line.quantity) * BigInt(quantity);
+      return workCharge(line, Number(divideRounded(share, BigInt(line.quantity))), document.header);
+    }
 
     /** What the dropped work was charged on this line, and the taxed part where not all of it was. */
     function chargeOn(line: WorkLine | PercentLine, at: number) {
-      if (line.kind === 'work') return droppedWork.find(({ index }) => index === at);
-      const base = droppedWork.filter(({ id, index }) => line.baseIds?.includes(id) ?? index < at);
-      const taxedBase = sumOf(base.map(({ charge, taxed }) => taxed ?? charge));
-      const charge = percentOf(sumOf(base.map((work) => work.charge)), line.quantity);
-      return charge > 0n
-        ? { charge, taxed: taxedPartOf(line, taxedBase, document.header) }
-        : undefined;
+      if (line.kind === 'work') return droppedById.get(line.id);
+      const above = droppedWork.filter(({ index }) => index < at);
+      const [base, taxedBase] = line.baseIds
+        ? namedBase(line, chargeOfNamed)
+        : [
+            sumOf(above.map(({ charge }) => charge)),
+            sumOf(above.map(({ charge, taxed }) => taxed ?? charge)),
+          ];
+      const charge = percentOf(base, line.quantity);
+      const taxed = taxedPartOf(line, taxedBase, document.header);
+      percentCharges.set(line.id, [charge, taxed ?? charge]);
+      return charge > 0n ? { charge, taxed } : undefined;
     }
 
     /** As much of this amount as is left at the rate. */

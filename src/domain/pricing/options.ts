@@ -1,15 +1,18 @@
 import { isCharge } from '../documents/line';
 import { alternativesIn, counting, outline } from '../documents/outline';
-import type { Cents } from '../numbers/decimal';
+import type { Cents, Quantity } from '../numbers/decimal';
 import { percentOf } from '../numbers/money';
 import {
   addAtRate,
+  type Charge,
+  namedBase,
   type PricedLine,
   type PricingTerms,
   sumLines,
   taxedPartOf,
   taxRateOf,
   totalsOf,
+  workCharge,
 } from './pricing';
 
 /**
@@ -59,32 +62,29 @@ function repricer(lines: readonly PricedLine[], terms: PricingTerms) {
   const { amounts, isCounted, percentBases, taxedParts, taxedBases } = sums;
   const { total } = totalsOf(sums, terms);
 
-  /** What a base of named lines, and its taxed part, gain when some lines change sides. */
-  function gainOfNamed(ids: readonly string[], flipped: readonly number[]): [Cents, Cents] {
-    let [work, taxed] = [0n, 0n];
-    for (const index of flipped) {
-      const line = lines[index];
-      if (line?.kind !== 'work' || !ids.includes(line.id)) continue;
-      const [sign, amount] = [isCounted[index] ? -1n : 1n, amounts[index] ?? 0n];
-      work += sign * amount;
-      taxed += sign * (taxedParts.get(index) ?? amount);
-    }
-    return [work, taxed];
-  }
-
   /** What the total gains if those of these lines that are counted are left out, and the reverse. */
   function changeOfTotal(indexes: readonly number[]): Cents {
     const flipped = new Set(indexes);
     const byRate = new Map(sums.byRate);
     let { subtotal } = sums;
     let [workGained, taxedGained] = [0n, 0n];
+    const flippedById = new Map(indexes.map((index) => [lines[index]?.id, index]));
+    const percentGains = new Map<string, Charge>();
+    function gainOfNamed(id: string, part: Quantity | null): Charge | undefined {
+      const index = flippedById.get(id) ?? lines.length;
+      const line = lines[index];
+      if (line?.kind !== 'work') return percentGains.get(id);
+      const [amount, taxed] = workCharge(line, part, terms);
+      return isCounted[index] ? [-amount, -taxed] : [amount, taxed];
+    }
+
     for (const index of [...new Set([...flipped, ...percentBases.keys()])].sort((a, b) => a - b)) {
       const line = lines[index];
       if (!line || !isCharge(line)) continue;
       const before = amounts[index] ?? 0n;
       const [baseGain, taxedBaseGain] =
         line.kind === 'percent' && line.baseIds
-          ? gainOfNamed(line.baseIds, indexes)
+          ? namedBase(line, gainOfNamed)
           : [workGained, taxedGained];
       const after =
         line.kind === 'percent'
@@ -98,6 +98,7 @@ function repricer(lines: readonly PricedLine[], terms: PricingTerms) {
         (willCount ? taxedAfter : 0n) - (isCounted[index] ? (taxedParts.get(index) ?? before) : 0n);
       addAtRate(byRate, taxRateOf(line, terms), gain, taxedGain);
       subtotal += gain;
+      if (line.kind === 'percent') percentGains.set(line.id, [gain, taxedGain]);
       if (line.kind === 'percent' || line.kind === 'credit') continue;
       workGained += gain;
       taxedGained += taxedGain;

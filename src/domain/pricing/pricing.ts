@@ -2,12 +2,12 @@ import { PERCENT_UNIT } from '../catalogue/units';
 import { type DocumentHeader, partsInForce, type TaxPart } from '../documents/document';
 import type { Line } from '../documents/line';
 import { counting, outline } from '../documents/outline';
-import { type Cents, divideRounded, type Percent } from '../numbers/decimal';
+import { type Cents, divideRounded, type Percent, type Quantity } from '../numbers/decimal';
 import { amountOf, percentOf, sumOf } from '../numbers/money';
 import { ALL_MATERIAL, materialPriceOf, partOf } from './material-share';
 
 export const PRICED_FIELDS = [
-  ...(['id', 'kind', 'depth', 'choice', 'option', 'vatRate', 'baseIds'] as const),
+  ...(['id', 'kind', 'depth', 'choice', 'option', 'vatRate', 'baseIds', 'bill'] as const),
   ...(['unit', 'quantity', 'unitPrice', 'creditAmount', 'rounding', 'materialShare'] as const),
 ];
 
@@ -15,6 +15,10 @@ type PricedPart<Some> = Some extends unknown
   ? Pick<Some, keyof Some & (typeof PRICED_FIELDS)[number]>
   : never;
 export type PricedLine = PricedPart<Line>;
+type PricedOf<Kind> = Extract<PricedLine, { kind: Kind }>;
+
+/** An amount, and the part of it that is taxed. */
+export type Charge = readonly [amount: Cents, taxed: Cents];
 
 export type PricingTerms = Pick<
   DocumentHeader,
@@ -84,19 +88,14 @@ export function sumLines(lines: readonly PricedLine[], terms: PricingTerms): Lin
   let rounding = 0n;
   let indexById: Map<string, number> | undefined;
 
-  /** The counted work among these lines, wherever they stand, and the part of it that is taxed. */
-  function namedBase(ids: readonly string[]): [Cents, Cents] {
-    indexById ??= new Map(lines.map(({ id }, index) => [id, index]));
-    let [work, taxed] = [0n, 0n];
-    for (const id of ids) {
-      const index = indexById.get(id) ?? -1;
-      const line = lines[index];
-      if (line?.kind !== 'work' || !isCounted[index]) continue;
-      const amount = amountOf(line.quantity, line.unitPrice ?? 0, terms.decimals);
-      work += amount;
-      taxed += taxedPartOf(line, undefined, terms) ?? amount;
-    }
-    return [work, taxed];
+  /** Work counts wherever it stands, and another percent line only if it stands above. */
+  function chargeOfNamed(id: string, part: Quantity | null): Charge | undefined {
+    indexById ??= new Map(lines.map((line, index) => [line.id, index]));
+    const index = indexById.get(id) ?? -1;
+    const [line, amount] = [lines[index], amounts[index]];
+    if (!isCounted[index]) return undefined;
+    if (line?.kind === 'work') return workCharge(line, part, terms);
+    return amount === undefined ? undefined : [amount, taxedParts.get(index) ?? amount];
   }
 
   function addToSection(index: number) {
@@ -110,7 +109,7 @@ export function sumLines(lines: readonly PricedLine[], terms: PricingTerms): Lin
     let amount: Cents;
     if (line.kind === 'percent') {
       const [base, taxedBase] = line.baseIds
-        ? namedBase(line.baseIds)
+        ? namedBase(line, chargeOfNamed)
         : [workAbove, workAbove - labourAbove];
       amount = percentOf(base, line.quantity);
       percentBases.set(index, base);
@@ -144,6 +143,35 @@ export function sumLines(lines: readonly PricedLine[], terms: PricingTerms): Lin
     subtotal: sumOf([...rateSums.values()]),
     rounding,
   };
+}
+
+/**
+ * The base of a percent line that names its lines. `chargeOf` is asked for each, with the part of its
+ * quantity that the percentage is limited to, if any.
+ */
+export function namedBase(
+  { baseIds, bill }: PricedOf<'percent'>,
+  chargeOf: (id: string, part: Quantity | null) => Charge | undefined,
+): Charge {
+  let [base, taxedBase] = [0n, 0n];
+  baseIds?.forEach((id, at) => {
+    const charge = chargeOf(id, bill?.baseQuantities?.[at] ?? null);
+    if (!charge) return;
+    base += charge[0];
+    taxedBase += charge[1];
+  });
+  return [base, taxedBase];
+}
+
+/** What a line of work comes to, or that part of its quantity. */
+export function workCharge(
+  line: PricedOf<'work'>,
+  part: Quantity | null,
+  terms: PricingTerms,
+): Charge {
+  const work = part === null ? line : { ...line, quantity: part };
+  const amount = amountOf(work.quantity, work.unitPrice ?? 0, terms.decimals);
+  return [amount, taxedPartOf(work, undefined, terms) ?? amount];
 }
 
 /**

@@ -25,7 +25,10 @@ export function withBillRows(rows: PrintedRow[], lines: readonly PublicLine[]): 
   for (const line of lines) {
     if (line.kind !== 'percent' || !line.baseIds) continue;
     const row = all[indexById.get(line.id) ?? -1];
-    if (row) row.baseRows = line.baseIds.flatMap((id) => indexById.get(id) ?? []);
+    const base = line.baseIds.flatMap((id) => indexById.get(id) ?? []);
+    const isOfWholeWork =
+      !line.bill?.baseQuantities && base.every((at) => all[at]?.kind !== 'percent');
+    if (row) row.baseRows = isOfWholeWork ? base : null;
   }
   return all;
 }

@@ -69,7 +69,8 @@ export function addTable(grid: Grid, printable: Printable): TableRange {
             workRows,
           )
         : [{ first, last: grid.nextRow - 1 }];
-      addLine(grid, row, base, isApart ? grid.styles.apart : grid.styles.line);
+      const styles = isApart ? grid.styles.apart : grid.styles.line;
+      addLine(grid, row, row.baseRows === null ? null : base, styles);
     }
     above = row.kind;
   });
@@ -118,7 +119,13 @@ export function addOptions(grid: Grid, heading: string, { first, options }: Tabl
       addSection(grid, { kind: 'section', depth: 0, description: heading });
     }
     if (row.kind === 'section') addSection(grid, row);
-    else addLine(grid, row, row.baseRows ? null : [{ first, last: lastAbove }], grid.styles.line);
+    else
+      addLine(
+        grid,
+        row,
+        row.baseRows === undefined ? [{ first, last: lastAbove }] : null,
+        grid.styles.line,
+      );
   });
 }
 

@@ -106,6 +106,7 @@ export const BILL_SHAPES: Partial<Record<JobTable, Shape<BillSource | BillMark>>
     isLumpSum: flag,
     isAlternative: flag,
     openQuantity: orNull(oneOf('missing', 'given')),
+    baseQuantities: optional(listOf(orNull(billQuantity))),
   }),
 };
 

@@ -46,7 +46,7 @@ const row = shapeOf<PrintedRow>({
   taxedPrice: optional(digits),
   rate: optional(figure),
   amount: optional(figure),
-  baseRows: optional(listOf(upTo(Number.MAX_SAFE_INTEGER))),
+  baseRows: optional(orNull(listOf(upTo(Number.MAX_SAFE_INTEGER)))),
   isCredit: mark,
   isLeftOut: mark,
   option: optional(

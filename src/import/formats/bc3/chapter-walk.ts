@@ -149,7 +149,9 @@ export class ChapterWalk {
       const entries = part.code.startsWith(prefix)
         ? this.entries.list.slice(starts[at], starts[at + 1])
         : [];
-      return entries.filter(({ kind }) => kind === 'position').map(({ key }) => key);
+      return entries
+        .filter(({ kind }) => kind === 'position' || kind === 'percentage')
+        .map(({ key }) => key);
     });
     return this.entries.base(keys, this.entries.list.length - starts[0]!);
   }

@@ -5,6 +5,7 @@ import type { Pace } from '@/pacing/pace';
 
 import {
   BillEntries,
+  checked,
   checkGaebPhase,
   isLumpSumUnit,
   oneLine,
@@ -66,15 +67,22 @@ export class Body {
 
   async resolveLists(pace: Pace): Promise<void> {
     for (const [percentage, list] of this.lists) {
-      const keys = new Set<string>();
+      /** How much of each position it covers. Nothing stands for all of it. */
+      const parts = new Map<BillPosition, number>();
       for (const member of list) {
-        const { key } = this.positions.get(attribute(find(member, 'RefItem'), 'IDRef')) ?? {};
-        if (key === undefined) continue;
-        keys.add(key);
-        const quantity = figureAt(member, 'SubQty', 'quantity', percentage.number);
-        if (quantity) (percentage.baseQuantities ??= {})[key] = quantity;
+        const position = this.positions.get(attribute(find(member, 'RefItem'), 'IDRef'));
+        const part = figureAt(member, 'SubQty', 'quantity', percentage.number) ?? 0;
+        if (position) parts.set(position, (parts.get(position) ?? 0) + part);
       }
-      percentage.baseKeys = this.entries.base([...keys]);
+      for (const [{ key, quantity }, part] of parts) {
+        if (part === 0 || part === quantity) continue;
+        (percentage.baseQuantities ??= {})[key] = checked(
+          BigInt(part),
+          'quantity',
+          percentage.number,
+        );
+      }
+      percentage.baseKeys = this.entries.base([...parts.keys()].map(({ key }) => key));
       await pace();
     }
   }
