@@ -4,6 +4,7 @@ import type { Pace } from '@/pacing/pace';
 import { writeBc3 } from './trade/bc3';
 import { writeD84 } from './trade/d84';
 import { writeX84 } from './trade/x84';
+import { returnWorkbook } from './workbook/return-workbook';
 
 /**
  * The client's own file with the bid in it, or null for a format that cannot be written. `bill` is
@@ -20,7 +21,5 @@ export async function returnBill(
   if (form?.format === 'gaeb-90') return writeD84(bill, form, bid, pace);
   if (form?.format === 'bc3') return writeBc3(source, form, bid, pace);
   if (bill.format !== 'xlsx') return null;
-  // The parser of formulas is large, so it is loaded only when a workbook goes back.
-  const { returnWorkbook } = await import('./workbook/return-workbook');
   return returnWorkbook(source, bill, bid, pace);
 }

@@ -2,14 +2,12 @@ import { BillRefusal } from '@/domain/bills/refusal';
 import type { BillSource } from '@/domain/bills/source';
 import { fileName } from '@/domain/documents/file-name';
 import type { Translate } from '@/i18n/translator';
+import { readBill } from '@/import/bill';
 import type { Pace } from '@/pacing/pace';
 import type { OutgoingFile } from '@/platform/outgoing';
 import { XLSX_TYPE } from '@/spreadsheet/write/xlsx';
 import { getBillFile } from '@/store/bills/files';
 import type { Store } from '@/store/db/store';
-
-/** Most users never open a bill, so its readers are loaded by the first that is opened. */
-export const loadBillReaders = () => import('@/import/bill');
 
 /** The client's file that is kept with an estimate, and the bill as it reads. */
 export async function readSource(
@@ -17,10 +15,7 @@ export async function readSource(
   { fileId, choices }: Pick<BillSource, 'fileId' | 'choices'>,
   pace: Pace,
 ) {
-  const [bytes, { readBill }] = await Promise.all([
-    store.read(getBillFile, fileId),
-    loadBillReaders(),
-  ]);
+  const bytes = await store.read(getBillFile, fileId);
   return { bytes, bill: await readBill(bytes, pace, JSON.parse(choices)) };
 }
 

@@ -84,6 +84,7 @@ function EntryRow({ entry, decimals }: { entry: Entry; decimals: number }) {
     return <Row title={numbered(entry.line)} detail={changes.join('\n')} />;
   }
   if ('ours' in entry) {
+    const row = !!entry.place && t('pricelists.preview.row', { row: entry.place.row });
     const ours = format.amount(entry.ours, decimals);
     const stated =
       entry.stated === null
@@ -92,7 +93,7 @@ function EntryRow({ entry, decimals }: { entry: Entry; decimals: number }) {
     return (
       <Row
         title={numbered(entry.line)}
-        detail={`${working(entry.line, decimals, locale)} = ${ours}\n${stated}`}
+        detail={`${working(entry.line, decimals, locale)} = ${ours}\n${joinDetails(stated, entry.place?.sheet ?? '', row)}`}
       />
     );
   }

@@ -4,9 +4,8 @@ import { useStore } from '@/data/reads';
 import { useTask } from '@/data/use-task';
 import { linesOfBill } from '@/domain/bills/lines';
 import type { BillSource } from '@/domain/bills/source';
-import type { BillChoices } from '@/import/bill/sheets/choices';
+import { type BillChoices, checkBillSize, previewBill } from '@/import/bill';
 import { createPace } from '@/pacing/pace';
-import { loadBillReaders } from '@/parts/bills/source-file';
 import { useWaitingBill } from '@/parts/bills/use-open-bill';
 import { useProgress } from '@/parts/preview/use-saving';
 import { sha256 } from '@/platform/device';
@@ -24,7 +23,6 @@ export function useBillReading(firstChoices: BillChoices = {}) {
 
   const load = useCallback(async () => {
     if (!file) return undefined;
-    const { checkBillSize } = await loadBillReaders();
     if (file.size !== undefined) checkBillSize(file.size);
     const bytes = await file.read();
     return { file, bytes, fileId: hexOf(await sha256(bytes as Uint8Array<ArrayBuffer>)) };
@@ -36,7 +34,6 @@ export function useBillReading(firstChoices: BillChoices = {}) {
     async (signal: AbortSignal) => {
       if (!loaded) return undefined;
       const { file, bytes, fileId } = loaded;
-      const { previewBill } = await loadBillReaders();
       const preview = await previewBill(bytes, createPace({ signal, onProgress }), choices);
       const { format } = preview.bill;
       const source: BillSource = {

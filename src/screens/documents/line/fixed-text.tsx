@@ -3,7 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { OpenDocument } from '@/data/document/open-document';
 import { roleOf } from '@/domain/bills/comparison';
 import { lockBill } from '@/domain/bills/lock';
-import { fieldsOf, isCharge, type Line, numbered, parentTextOf } from '@/domain/documents/line';
+import { fieldsOf, isCharge, type Line, numbered } from '@/domain/documents/line';
 import { describeRow } from '@/domain/measuring/row';
 import { Banner } from '@/ui/layout/banner';
 import { Stack } from '@/ui/layout/layout';
@@ -25,7 +25,6 @@ export function FixedText({ line }: { line: Line }) {
     );
   return (
     <Stack gap="xs">
-      {parentTextOf(line) ? <Text color="muted">{parentTextOf(line)}</Text> : null}
       <Text variant={line.kind === 'text' ? undefined : 'strong'}>{numbered(line)}</Text>
       {facts ? <Text>{facts}</Text> : null}
     </Stack>

@@ -6,7 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useNavigator } from '@/data/navigation';
 import { isFixed } from '@/domain/bills/lock';
 import { isForClient, KINDS } from '@/domain/documents/kinds';
-import { isCharge, isCredit } from '@/domain/documents/line';
+import { isCharge, isCredit, parentTextOf } from '@/domain/documents/line';
 import { bindText } from '@/parts/document/bind-field';
 import { SaveFailure } from '@/parts/document/save-failure';
 import { useAddLine } from '@/parts/document/use-add-line';
@@ -18,6 +18,7 @@ import { FigureLine } from '@/ui/layout/figure-line';
 import { Pair } from '@/ui/layout/layout';
 import { Screen } from '@/ui/layout/screen';
 import { useLocale } from '@/ui/theme/locale';
+import { Text } from '@/ui/theme/text';
 
 import { DescriptionField } from './description-field';
 import { FixedDetails, FixedText } from './fixed-text';
@@ -97,6 +98,7 @@ export const LineScreen = withEditableDocument<Params>(function LineEditor(props
         </>
       }
     >
+      {parentTextOf(line) ? <Text color="muted">{parentTextOf(line)}</Text> : null}
       {isLocked ? <FixedText line={line} /> : <DescriptionField {...props} draft={draft} />}
       <PriceFields {...props} draft={draft} />
       {isLocked ? (

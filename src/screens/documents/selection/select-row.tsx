@@ -6,7 +6,7 @@ import { View, type ViewInstance } from 'react-native';
 
 import { foundLines, isSearching } from '@/data/document/view';
 import { KINDS } from '@/domain/documents/kinds';
-import { isCharge, isGoods, isSection } from '@/domain/documents/line';
+import { isCharge, isGoods, isSection, lacksQuantity } from '@/domain/documents/line';
 import { withContents } from '@/domain/documents/moving';
 import { withTicked } from '@/domain/documents/selection';
 import { Touchable } from '@/ui/controls/touchable';
@@ -50,7 +50,8 @@ export const SelectRow = memo(function SelectRow(props: Props) {
     open.changeView({ selected: withTicked(document.lines, selected, ids, isTicked) });
   }
 
-  const quantity = isCharge(line) ? format.quantity(Number(line.quantity), line.unit) : '';
+  const quantity =
+    isCharge(line) && !lacksQuantity(line) ? format.quantity(Number(line.quantity), line.unit) : '';
   const price =
     isGoods(line) && line.unitPrice !== null ? format.price(line.unitPrice, decimals) : '';
   const sum = isCharge(line) || amount !== 0n ? format.amount(amount, decimals) : '';

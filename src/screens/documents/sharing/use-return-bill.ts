@@ -9,6 +9,7 @@ import { type ReturnGap, returnGap, spreadDiscount } from '@/domain/bills/return
 import type { BillSource } from '@/domain/bills/source';
 import { type Document, isReadOnly } from '@/domain/documents/document';
 import { calendarDateOf } from '@/domain/numbers/calendar-date';
+import { returnBill } from '@/export/bill';
 import type { Translate } from '@/i18n/translator';
 import { type Pace, stage } from '@/pacing/pace';
 import { billRefusalText, outgoingBill, readSource } from '@/parts/bills/source-file';
@@ -57,7 +58,6 @@ export function useReturnBill(open: OpenDocument) {
       currency: document.header.currency,
       date: calendarDateOf(store.environment.now()),
     });
-    const { returnBill } = await import('@/export/bill');
     const returned = await returnBill(bytes, bill, bid, stage(pace, 0.5, 1));
     return {
       file: returned && outgoingBill(source.fileName, returned.bytes, returned.extension),
