@@ -63,6 +63,8 @@ export function roomRows(
   }));
 }
 
+export const roomNameIn = (label: string) => /, (.+)/.exec(label)?.[1];
+
 type Sizes = [name: RowName, count: Quantity, ...sizes: Length[]];
 
 /** Walls leave out doors and windows; skirting is the perimeter less the doors. */

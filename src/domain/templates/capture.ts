@@ -13,7 +13,7 @@ import { outline } from '../documents/outline';
 import { measuredRoom, type Room } from '../measuring/draft-room';
 import { blankRow, type DraftRow, withScaling } from '../measuring/draft-row';
 import { geometryOf } from '../measuring/geometry';
-import type { RowLabels } from '../measuring/room';
+import { roomNameIn, type RowLabels } from '../measuring/room';
 import { recognised, takesOf, withoutRoom } from '../measuring/takes';
 import { ONE_UNIT } from '../numbers/decimal';
 import { NUMBER_RULES, ruleProblem } from '../numbers/number-rules';
@@ -24,6 +24,8 @@ import { carriedFields, slotId, type TemplateContents, type TemplateLine } from 
 export interface Capturing extends Job, Pick<PriceSources, 'catalogue' | 'recipes'> {
   rooms: readonly Room[];
   labels: RowLabels;
+  /** Items that were typed in the app. One that was saved from a line may name that line's client. */
+  typedItemIds?: ReadonlySet<string>;
   /** Typed notes and text lines may say anything, so they stay behind unless the user wants them. */
   keepsNotes: boolean;
 }
@@ -42,7 +44,8 @@ export function capture(
 ): TemplateContents {
   const { currency, lines: all } = work;
   const { catalogue, recipes, labels, keepsNotes } = job;
-  const tradeText = [...catalogue.values()].map((item) => `${item.description} ${item.category}`);
+  const imported = [...catalogue.values()].filter(({ id }) => !job.typedItemIds?.has(id));
+  const tradeText = imported.map((item) => `${item.description} ${item.category}`);
   const scrub = withoutClient(job, tradeText.join(' '));
   const keptNote = (text: string) => (keepsNotes && scrub(text) === text ? text : '');
   const lines = all.filter((line) =>
@@ -57,10 +60,11 @@ export function capture(
       : [],
   );
   const slots = [...new Set(rowsOfLines.flat().flatMap(({ from }) => from?.roomId ?? []))];
+  const roomNames = [...job.rooms, ...namesInLabels(rowsOfLines.flat())];
 
   function wording(description: string, isHeading: boolean): Partial<TemplateLine> {
     // In "Fit kitchen units" the word names a kind of work, and not the room called Kitchen.
-    const named = job.rooms
+    const named = roomNames
       .filter(({ name }) => wordsOf(name).length > (isHeading ? 0 : 1))
       .sort((a, b) => b.name.length - a.name.length);
     const room = named.find(({ id, name }) => slots.includes(id) && phrase(name).test(description));
@@ -84,7 +88,10 @@ export function capture(
     const description = [parentTextOf(line), line.description].filter(Boolean).join(': ');
     const item = catalogue.get(fields.sourceItemId ?? '');
     const listed = item && fieldsOf(lineFromItem('', item));
-    const isListedText = !!item && [item.description, listed?.description].includes(description);
+    const isListedText =
+      !!item &&
+      !job.typedItemIds?.has(item.id) &&
+      [item.description, listed?.description].includes(description);
     const recipe = recipes.get(line.id);
     return {
       ...carriedFields(fields),
@@ -101,6 +108,15 @@ export function capture(
   }
 
   return { currency, roomCount: slots.length, lines: lines.map(carried) };
+}
+
+/** A room may since have been renamed or deleted, or be another project's. Its rows still name it. */
+function namesInLabels(rows: readonly DraftRow[]): Pick<Room, 'id' | 'name'>[] {
+  const named = rows.flatMap(({ label, from }) => {
+    const name = roomNameIn(label);
+    return from && name && !from.typed.includes('label') ? { id: from.roomId, name } : [];
+  });
+  return [...new Map(named.map((room) => [`${room.id} ${room.name}`, room])).values()];
 }
 
 /** Credits, and those percentages of a client's bill that no plain estimate can hold. */

@@ -72,9 +72,15 @@ async function readPast(db: Database, { fromId, headingId }: PastOrigin, labels:
   const { header, lines: all } = await getDocument(db, fromId);
   const work = { currency: header.currency, lines: headingId ? sectionLines(all, headingId) : all };
   const { client, project } = await getProjectWithClient(db, header.projectId);
+  const sources = await getPriceSources(db, work.lines);
+  const typedItems = await db
+    .select({ id: items.id })
+    .from(items)
+    .where(and(isAmong(items.id, [...sources.catalogue.keys()]), eq(items.isImported, false)));
   const job = {
-    ...(await getPriceSources(db, work.lines)),
+    ...sources,
     ...{ client, labels, siteAddress: project.siteAddress },
+    typedItemIds: new Set(typedItems.map(({ id }) => id)),
     rooms: await listRooms(db, project.id),
   };
   const title = headingId ? (work.lines[0]?.description ?? '') : header.title;

@@ -22,8 +22,9 @@ import { listDeletions } from '../deleted/deletions';
 import { updateClient } from '../directory/clients';
 import { listDraftsBehind, updateDraftsFrom } from '../directory/measured-drafts';
 import { getProject } from '../directory/projects';
-import { saveRoom } from '../directory/rooms';
+import { deleteRoom, saveRoom } from '../directory/rooms';
 import { getDocument } from '../documents/read';
+import { saveCustomLines } from '../known-prices/save-custom-lines';
 import { saveRecipe } from '../ordering/recipes';
 import { updateItem } from '../pricelists/items';
 import { deletePricelist } from '../pricelists/lists';
@@ -181,6 +182,24 @@ describe('the first client', () => {
       { description: 'Chrome' },
       { description: 'Brass' },
     ]);
+  });
+
+  test.each([
+    [
+      'renamed',
+      (store) => store.write(saveRoom, job.projectId, { ...NURSERY, name: 'Box' }, NURSERY.id),
+    ],
+    ['deleted', (store) => store.write(deleteRoom, { ...NURSERY, projectId: job.projectId })],
+  ])('has a room that was %s after a heading took its name', async (_how, change) => {
+    await change(store);
+    expect((await started([[HALL]]))[2].line.description).toBe('Hall: extras');
+  });
+
+  test('is named in a line that has since been saved as an item', async () => {
+    await job.edit(job.id, changeLine('piano', { unitPrice: 500_000 }));
+    const [{ itemId }] = (await store.write(saveCustomLines, job.id, 'My prices')).saved;
+    await job.edit(job.id, changeLine('piano', { sourceItemId: itemId, sourcePrice: 500_000 }));
+    expect((await started([[HALL]]))[3].line.description).toBe('Move …’s piano');
   });
 
   test('has a room whose name is also a word of the trade', async () => {
