@@ -15,7 +15,7 @@ import { writeItems } from '../pricelists/write-items';
 import { items, pricelists } from '../schema';
 
 /** The lists of services that were made in the app, which no file can overwrite. */
-function ownLists(db: Database) {
+export function ownLists(db: Database) {
   const { id, kind, sourceFileName, isSample } = pricelists;
   return db
     .select({ id })

@@ -1,5 +1,5 @@
 // What lines can be started from, and each of them read as a template.
-import { and, desc, eq, exists, sql } from 'drizzle-orm';
+import { and, desc, eq, exists, inArray, type SQL, sql } from 'drizzle-orm';
 
 import { isForClient } from '@/domain/documents/kinds';
 import { newLine } from '@/domain/documents/line';
@@ -7,13 +7,14 @@ import type { RowLabels } from '@/domain/measuring/room';
 import type { Recipe } from '@/domain/ordering/recipe';
 import { capture, sectionLines } from '@/domain/templates/capture';
 import { withoutClient } from '@/domain/templates/telling-words';
-import type { Origin, TemplateContents } from '@/domain/templates/template';
+import type { Origin, TemplateContents, TemplateLine } from '@/domain/templates/template';
 
 import { isAmong, readRows } from '../db/bulk';
 import type { Database, Transaction } from '../db/store';
 import { getProjectWithClient } from '../directory/projects';
 import { listRooms } from '../directory/rooms';
 import { getDocument, isKindThat } from '../documents/read';
+import { ownLists } from '../known-prices/save-custom-lines';
 import { saveRecipe } from '../ordering/recipes';
 import { getCatalogue, getListedItems, getPriceSources } from '../ordering/sources';
 import { clients, documents, items, lines, projects } from '../schema';
@@ -119,31 +120,46 @@ export async function readStart(db: Database, origin: Origin, labels?: RowLabels
   return { name, contents, sources: await getPriceSources(db, saved, itemIds) };
 }
 
-/** A list that was deleted and imported afresh has new ids. Its items are known by all else. */
+/**
+ * A list that was deleted and imported afresh has new ids, and a line that was written by hand may
+ * since have been saved as an item. Both items are known by their code, description and unit.
+ */
 async function withItemsFound(db: Database, contents: TemplateContents): Promise<TemplateContents> {
+  const { lines: all } = contents;
   const listed = await getCatalogue(
     db,
-    contents.lines.flatMap(({ sourceItemId }) => sourceItemId ?? []),
+    all.flatMap(({ sourceItemId }) => sourceItemId ?? []),
   );
-  const lost = contents.lines.filter(
-    ({ sourceItemId }) => sourceItemId && !listed.has(sourceItemId),
+  const lost = all.filter(({ sourceItemId }) => sourceItemId && !listed.has(sourceItemId));
+  const custom = all.filter(
+    (line) => line.kind === 'work' && !line.sourceItemId && !line.isAllowance,
   );
-  if (lost.length === 0) return contents;
+  const itemIds = new Map([
+    ...(await findItems(db, lost)),
+    ...(await findItems(db, custom, inArray(items.pricelistId, ownLists(db)))),
+  ]);
+  const found = all.map((line) => ({
+    ...line,
+    sourceItemId: itemIds.get(line.id) ?? line.sourceItemId,
+  }));
+  return { ...contents, lines: found };
+}
+
+/** Pairs of a line's id and an item's, for each line that exactly one item matches. */
+async function findItems(db: Database, sought: TemplateLine[], among: SQL = sql`1`) {
+  if (sought.length === 0) return [];
+  const descriptions = sought.map(({ description }) => description);
   const namesakes = await getListedItems(
     db,
-    isAmong(
-      items.description,
-      lost.map(({ description }) => description),
-    ),
+    sql`${among} and ${isAmong(items.description, descriptions)}`,
   );
-  const found = contents.lines.map((line) => {
+  return sought.flatMap((line) => {
     const [item, another] = namesakes.filter(
       ({ code, description, unit }) =>
         code === line.code && description === line.description && unit === line.unit,
     );
-    return item && !another && lost.includes(line) ? { ...line, sourceItemId: item.id } : line;
+    return item && !another ? [[line.id, item.id] as const] : [];
   });
-  return { ...contents, lines: found };
 }
 
 /** Call it before the lines are added. Each recipe has the id of its line. */

@@ -108,6 +108,21 @@ describe('prices', () => {
     expect((await started())[0].line).toMatchObject({ unitPrice: 700_000, sourceItemId: id });
   });
 
+  test('of lines written by hand follow the items that were saved from them later', async () => {
+    await add(newLine('door', { description: 'Hang door', unitPrice: 850_000 }));
+    const templateId = await store.write(saveTemplate, (await saved()).plain, { name: 'Doors' });
+    const [{ itemId }] = (await store.write(saveCustomLines, job.id, 'My prices')).saved;
+    await store.write(updateItem, itemId, {
+      ...BLANK_ITEM,
+      description: 'Hang door',
+      unitPrice: 900_000,
+    });
+    expect((await started([], { origin: { templateId } }))[2]).toMatchObject({
+      line: { unitPrice: 900_000, sourceItemId: itemId },
+      notice: { kind: 'changed', from: 850_000 },
+    });
+  });
+
   test('in another currency are not taken over', async () => {
     await add(newLine('skip', { description: 'Skip hire', unitPrice: 2_000_000, cost: 1_000_000 }));
     expect((await started()).at(-1).line.unitPrice).toBe(2_000_000);
