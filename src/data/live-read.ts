@@ -2,8 +2,12 @@ import type { Database, Store } from '@/store/db/store';
 
 import { keepUnchanged } from './keep-unchanged';
 
-/** `last` is the latest result for the same question, if there has been one. */
-export type Reading<Result> = (db: Database, last: Result | undefined) => Promise<Result>;
+/** `last` is the latest result for the same question, and `trace` the statements that it rests on. */
+export type Reading<Result> = (
+  db: Database,
+  last: Result | undefined,
+  trace: string[],
+) => Promise<Result>;
 
 type Answer<Result> = { result: Result } | { error: unknown };
 
@@ -25,7 +29,6 @@ interface Screen {
  */
 export class LiveRead<Result> {
   private asked: Question<Result> | undefined;
-  private answer: Answer<Result> | undefined;
   private statements: string[] = [];
   private isStale = false;
   private latestRun: object | undefined;
@@ -34,6 +37,7 @@ export class LiveRead<Result> {
   constructor(
     private readonly store: Store,
     private readonly screen: Screen | undefined,
+    private answer?: Answer<Result>,
   ) {}
 
   getAnswer = () => this.answer;
@@ -73,7 +77,9 @@ export class LiveRead<Result> {
     this.statements = statements;
     // A run that a later one has replaced in the queue is skipped, as much of a typed search is.
     const read = async (db: Database) =>
-      this.latestRun === thisRun ? { result: await reading(db, question?.last?.result) } : null;
+      this.latestRun === thisRun
+        ? { result: await reading(db, question?.last?.result, statements) }
+        : null;
 
     showTogether(this.store.readTraced(read, statements), (outcome) => {
       if (this.latestRun === thisRun) this.latestRun = undefined;

@@ -13,6 +13,7 @@ import type { Page } from '@/store/db/search';
 import type { Database, Read, Store } from '@/store/db/store';
 import { useProvided } from '@/ui/theme/use-provided';
 
+import { keptReadsOf } from './kept-reads';
 import { LiveRead, type Reading } from './live-read';
 
 export const StoreContext = createContext<Store | null>(null);
@@ -32,6 +33,20 @@ export function useSettings(): Settings {
  */
 export function useRead<Args extends unknown[], Result>(read: Read<Args, Result>, ...args: Args) {
   return useLiveRead([read, args], (db) => read(db, ...args)).result;
+}
+
+/** The same for a result that outlives its screen, so that the next has it in its first render. */
+export function useKeptRead<Args extends unknown[], Result>(
+  read: Read<Args, Result>,
+  ...args: Args
+) {
+  const reads = keptReadsOf(useStore());
+  const kept = reads.find(read, args);
+  return useLiveRead<Result>(
+    [read, args],
+    (db, _, trace) => reads.answer(db, trace, read, args),
+    kept && { result: kept.result },
+  ).result;
 }
 
 const PAGE_SIZE = 30;
@@ -57,10 +72,14 @@ export function usePagedRead<Filter, Row>(read: Read<[Filter, Page], Row[]>, fil
   return { rows: result?.rows, loadMore };
 }
 
-function useLiveRead<Result>(question: unknown, reading: Reading<Result>) {
+function useLiveRead<Result>(
+  question: unknown,
+  reading: Reading<Result>,
+  first?: { result: Result },
+) {
   const store = useStore();
   const screen = use(NavigationContext);
-  const [live] = useState(() => new LiveRead<Result>(store, screen));
+  const [live] = useState(() => new LiveRead<Result>(store, screen, first));
   const answer = useSyncExternalStore(live.subscribe, live.getAnswer);
   useLayoutEffect(() => live.ask(question, reading));
   if (answer && 'error' in answer) throw answer.error;

@@ -1,7 +1,7 @@
 import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { usePagedRead, useRead, useStore } from '@/data/reads';
+import { useKeptRead, usePagedRead, useStore } from '@/data/reads';
 import { distinctCategories, spellingsOf } from '@/domain/catalogue/categories';
 import type { Item } from '@/domain/catalogue/pricelist';
 import { type ListScope, listWithCategories } from '@/store/pricelists/read';
@@ -46,7 +46,7 @@ export function ItemBrowser(props: Props) {
   const [chosenCategory, setChosenCategory] = useState<string>();
   const [isChoosingCategory, setIsChoosingCategory] = useState(false);
 
-  const lists = useRead(listWithCategories, { kind, pricelistId });
+  const lists = useKeptRead(listWithCategories, { kind, pricelistId });
   const chosenList = lists?.find(({ id }) => id === chosenListId);
   const scope = { kind, pricelistId: pricelistId ?? chosenList?.id };
   const shownLists = chosenList ? [chosenList] : (lists ?? []);

@@ -1,3 +1,4 @@
+import { keptReadsOf } from '@/data/kept-reads';
 import { useNavigator } from '@/data/navigation';
 import { useStore } from '@/data/reads';
 import { type DocumentKind, isForClient, KINDS } from '@/domain/documents/kinds';
@@ -16,7 +17,7 @@ export function useAddLine() {
   /** The picker, or a blank line when there is nothing to pick from. */
   async function routeToNewLine(id: string, kind: DocumentKind, sectionId?: string) {
     const hasChoice =
-      (await store.read(hasItems, KINDS[kind].picksFrom)) ||
+      (await keptReadsOf(store).read(hasItems, KINDS[kind].picksFrom)) ||
       (isForClient({ kind }) && (await store.read(hasTemplates)));
     return hasChoice
       ? (['Picker', { id, ...(sectionId && { sectionId }) }] as const)

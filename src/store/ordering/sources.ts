@@ -44,14 +44,21 @@ export async function getRecipes(db: Database, ids: readonly string[]): Promise<
 /** The recipes and items that the lines come from, and any other items that are asked for. */
 export async function getPriceSources(
   db: Database,
-  allLines: readonly Line[],
+  lines: readonly Line[],
   otherItemIds: readonly string[] = [],
 ): Promise<PriceSources> {
-  const lines = allLines.filter(isGoods);
-  const sourceIds = lines.flatMap(({ sourceItemId }) => sourceItemId ?? []);
-  const found = await getRecipes(db, [...sourceIds, ...lines.map(({ id }) => id)]);
+  return sourcesWith(db, await getRecipesOf(db, lines), [...sourceIdsOf(lines), ...otherItemIds]);
+}
+
+const sourceIdsOf = (lines: readonly Line[]) =>
+  lines.filter(isGoods).flatMap(({ sourceItemId }) => sourceItemId ?? []);
+
+const getRecipesOf = (db: Database, lines: readonly Line[]) =>
+  getRecipes(db, [...sourceIdsOf(lines), ...lines.filter(isGoods).map(({ id }) => id)]);
+
+async function sourcesWith(db: Database, found: Recipes, otherItemIds: readonly string[]) {
   const ingredients = [...found.values()].flatMap((recipe) => recipe.ingredients);
-  const itemIds = [...sourceIds, ...ingredients.map(({ itemId }) => itemId), ...otherItemIds];
+  const itemIds = [...ingredients.map(({ itemId }) => itemId), ...otherItemIds];
   return {
     recipes: found,
     catalogue: await getCatalogue(db, itemIds),
@@ -61,5 +68,7 @@ export async function getPriceSources(
 
 /** Lines that were just picked for an estimate, with the cost that their recipes give them. */
 export async function costPickedLines(db: Database, lines: readonly Line[]): Promise<Line[]> {
-  return withRecipeCosts(lines, await getPriceSources(db, lines));
+  const found = await getRecipesOf(db, lines);
+  if (found.size === 0) return [...lines];
+  return withRecipeCosts(lines, await sourcesWith(db, found, sourceIdsOf(lines)));
 }

@@ -84,7 +84,7 @@ test('a keystroke is drawn once, and saved without reading the document again', 
     'select changed_rows',
   ]);
   expect(titles).toHaveLength(1);
-  expect(renders).toBeLessThan(70);
+  expect(renders).toBeLessThan(55);
 });
 
 test('an estimate opens from one statement, with no screen before it and each row drawn once', async () => {
@@ -100,5 +100,26 @@ test('an estimate opens from one statement, with no screen before it and each ro
   expect(statements.length).toBeLessThan(5);
   expect(titles).not.toContain('');
   expect(rows).toHaveBeenCalledTimes(LINES.length);
-  expect(renders).toBeLessThan(250);
+  expect(renders).toBeLessThan(140);
+});
+
+test('the picker opens again in one pass, and a line without a recipe needs one read', async () => {
+  await launchApp();
+  await tap('Try with sample data');
+  await tap('Sample bathroom refit');
+  await tap(/^SAMPLE · /);
+  await tap('Add line');
+  await see('All categories');
+  await tap('Close');
+
+  const opening = await costOf(() => tap('Add line'));
+  expect(opening.titles).toHaveLength(1);
+  // The items that were used lately, and the others.
+  expect(opening.statements).toEqual(['select selected', 'select selected']);
+
+  await type('Search items', 'final clean');
+  await tap(/^Final clean/);
+  jest.restoreAllMocks();
+  const { statements } = await costOf(() => tap('Add 1 line'));
+  expect(statements.findIndex((gist) => !gist.startsWith('select'))).toBe(1);
 });

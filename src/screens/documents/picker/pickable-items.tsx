@@ -1,6 +1,6 @@
 import Tags from 'lucide-react-native/icons/tags';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useNavigator } from '@/data/navigation';
 import type { Item, PricelistKind } from '@/domain/catalogue/pricelist';
@@ -10,6 +10,7 @@ import { useImportPricelist } from '@/parts/catalogue/use-import-pricelist';
 import { OriginList } from '@/parts/templates/origin-list';
 import { Button } from '@/ui/controls/button';
 import { Segments } from '@/ui/controls/choices';
+import { Box } from '@/ui/layout/box';
 import { EmptyState } from '@/ui/layout/empty-state';
 import { useLocale } from '@/ui/theme/locale';
 import { space } from '@/ui/theme/theme';
@@ -52,14 +53,14 @@ export function PickableItems({ picking, onPressOrigin, renderMore, ...selection
   return (
     <>
       {tabs.length > 1 && (
-        <View style={styles.tabs}>
+        <Box style={styles.tabs}>
           <Segments
             label={t('pricelists.kind')}
             options={tabs}
             value={showsTemplates ? null : kind}
             onChange={chooseTab}
           />
-        </View>
+        </Box>
       )}
       {showsTemplates ? (
         <OriginList past="sections" onChoose={onPressOrigin ?? openOrigin} />

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useNavigator } from '@/data/navigation';
-import { useRead, useSettings } from '@/data/reads';
+import { useKeptRead, useSettings } from '@/data/reads';
 import { type Item, type PricelistKind } from '@/domain/catalogue/pricelist';
 import { lineFromItem } from '@/domain/documents/item-lines';
 import { type DocumentKind, KINDS } from '@/domain/documents/kinds';
@@ -14,7 +14,7 @@ export function useSupplyPicking(documentKind: DocumentKind, sellsAtList: boolea
   const terms = { ...useSettings(), sellsAtList };
   const navigation = useNavigator();
   // Until they are read the usual kind is assumed, so that its items are read at the same time.
-  const read = useRead(listPricelists);
+  const read = useKeptRead(listPricelists);
   const lists = read ?? [];
   const [chosenKind, chooseKind] = useState<PricelistKind>();
 
