@@ -1,4 +1,4 @@
-import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { buildSync } from 'esbuild';
@@ -10,8 +10,8 @@ const WORKER = 'service-worker.js';
 /** Has the page register the service worker. The development server's page has none. */
 export function registerServiceWorker(site: string): void {
   const page = path.join(site, 'index.html');
-  const script = '<script src="./register.js" defer></script>';
-  copyFileSync(path.join(__dirname, 'register.js'), path.join(site, 'register.js'));
+  // In the page itself, since each script that is fetched delays a launch.
+  const script = `<script>${readFileSync(path.join(__dirname, 'register.js'), 'utf8')}</script>`;
   writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `${script}</head>`));
 }
 

@@ -1,3 +1,6 @@
+// Loaded while SQLite opens, so that the first statement need not wait for it.
+import '@/store/schema';
+
 import {
   DarkTheme,
   DefaultTheme,

@@ -6,6 +6,8 @@ import { StoreContext } from '@/data/reads';
 import { LANGUAGES } from '@/i18n/languages';
 import { fetchLanguage } from '@/i18n/strings';
 import { HomeScreen } from '@/screens/home/home-screen';
+import type { Store } from '@/store/db/store';
+import { afterNextFrame } from '@/ui/layout/after-next-frame.web';
 
 import type { Routes } from './routes';
 import type { NavigatorRef } from './use-routes';
@@ -14,7 +16,7 @@ const HOME_ALONE: Routes = { Home: { screen: () => HomeScreen, path: '' } };
 
 /**
  * A browser parses all of a script before it runs any, so the other screens are a second script,
- * which is loaded once Home has its data. A link to one of them, or a tap that is quicker, waits.
+ * which is loaded once Home is drawn. A link to one of them, or a tap that is quicker, waits.
  */
 export function useRoutes(navigator: NavigatorRef) {
   const store = use(StoreContext);
@@ -24,8 +26,7 @@ export function useRoutes(navigator: NavigatorRef) {
   const earlyTap = useRef<NavigationAction>(null);
 
   useEffect(() => {
-    // The store answers in order, so this comes after the reads that Home has just asked for.
-    const turn = startsAtHome ? store?.read(async () => undefined) : Promise.resolve();
+    const turn = startsAtHome ? store && homeIsDrawn(store) : Promise.resolve();
     turn?.then(fetchTheRest).then(({ ROUTES }) => setAll(ROUTES), showBoundary);
   }, [startsAtHome, store, showBoundary]);
 
@@ -37,6 +38,12 @@ export function useRoutes(navigator: NavigatorRef) {
     routes: all ?? (startsAtHome ? HOME_ALONE : null),
     onUnhandledAction: all ? undefined : (action: NavigationAction) => (earlyTap.current = action),
   };
+}
+
+async function homeIsDrawn(store: Store) {
+  // The store answers in order, so this comes after the reads that Home has just asked for.
+  await store.read(async () => undefined);
+  await new Promise<void>(afterNextFrame);
 }
 
 /** Beyond Home any language may be needed at once, since a document is written in its client's. */

@@ -18,6 +18,9 @@ export interface Locale {
   format: Formats;
 }
 
+/** Each is slow to make, and a locale is made again for a change of currency or a document. */
+const translators: Record<string, ReturnType<typeof createI18n>> = {};
+
 export function createLocale(
   language: Language,
   region: string | null = null,
@@ -25,7 +28,7 @@ export function createLocale(
 ): Locale {
   const isUS = region === 'US' && usesDollars;
   const tag = region ? `${language}-${region}` : language;
-  const i18n = createI18n(language, tag);
+  const i18n = (translators[tag] ??= createI18n(language, tag));
   const t = remembering(i18n.getFixedT(tag));
   const format = createFormats(tag, t, isUS);
   // `{{count, number}}` in a string is then written like every other figure.

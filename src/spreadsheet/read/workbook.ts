@@ -4,6 +4,8 @@ import type { Sheet, Workbook } from './cells';
 import { openCsv } from './csv';
 import { refuseByStart } from './other-formats';
 import { LIMITS, MEGABYTE, Refusal } from './refusal';
+import { openOds } from './sheetjs/ods';
+import { openXls } from './sheetjs/xls';
 import { byteText } from './text';
 import { openXlsx } from './xlsx';
 import { isZip, listZip } from './zip';
@@ -25,14 +27,11 @@ export function checkFileSize(size: number): void {
   if (size > LIMITS.fileMegabytes * MEGABYTE) throw new Refusal('tooLarge');
 }
 
-/** SheetJS is large, so it is loaded only for the files that need it. */
-const loadSheetJs = () => import('./sheetjs/sheetjs');
-
 async function open(bytes: Uint8Array, pace: Pace): Promise<WorkbookFile> {
   if (isZip(bytes)) {
     const zip = listZip(bytes);
     if (!zip.has('content.xml')) return { ...(await openXlsx(zip, pace)), format: 'xlsx' };
-    return { ...(await (await loadSheetJs()).openOds(zip, pace)), format: 'ods' };
+    return { ...(await openOds(zip, pace)), format: 'ods' };
   }
   const start = byteText(bytes.subarray(0, 256));
   if (!start.startsWith(COMPOUND_FILE)) {
@@ -42,7 +41,7 @@ async function open(bytes: Uint8Array, pace: Pace): Promise<WorkbookFile> {
   if (hasStream(bytes, 'EncryptedPackage')) throw new Refusal('passwordProtected');
   const isWorkbook = hasStream(bytes, 'workbook') || hasStream(bytes, 'book');
   if (!isWorkbook && hasStream(bytes, 'WordDocument')) throw new Refusal('otherFormat', 'Word');
-  return { ...(await loadSheetJs()).openXls(bytes), format: 'xls' };
+  return { ...(await openXls(bytes)), format: 'xls' };
 }
 
 /** A compound file names its streams in UTF-16, at multiples of 128 bytes. */

@@ -76,11 +76,11 @@ export function useColors(): Colors {
   return useIsDark() ? dark : light;
 }
 
-/** A hook for styles that depend on the theme. Each theme's sheet is built once, when first used. */
-export function makeStyles<Styles extends Parameters<typeof StyleSheet.create>[0]>(
-  build: (colors: Colors) => Styles,
-) {
-  const create = (colors: Colors) => StyleSheet.create(build(colors));
+type Sheet = Parameters<typeof StyleSheet.create>[0];
+
+/** A hook for styles that depend on the theme. Each is compiled once a theme, when it is first used. */
+export function makeStyles<Styles extends Sheet>(build: (colors: Colors) => Styles) {
+  const create = (colors: Colors) => compiledOnUse(build(colors));
   const sheets = new Map<Colors, ReturnType<typeof create>>();
   return function useStyles() {
     const colors = useColors();
@@ -88,4 +88,15 @@ export function makeStyles<Styles extends Parameters<typeof StyleSheet.create>[0
     sheets.set(colors, sheet);
     return sheet;
   };
+}
+
+/** In a browser each style becomes rules of the page, and a screen uses only some of a sheet. */
+function compiledOnUse<Styles extends Sheet>(styles: Styles) {
+  const sheet = {} as ReturnType<typeof StyleSheet.create<Styles>>;
+  for (const [name, style] of Object.entries(styles)) {
+    let compiled: unknown;
+    const get = () => (compiled ??= StyleSheet.create({ style }).style);
+    Object.defineProperty(sheet, name, { get, enumerable: true });
+  }
+  return sheet;
 }

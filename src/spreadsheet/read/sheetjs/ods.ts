@@ -9,7 +9,7 @@ import { LIMITS, Refusal } from '../refusal';
 import { unpackText } from '../unpack';
 import { decodeXml, scanInPieces } from '../xml-text';
 import type { ZipEntry } from '../zip';
-import { readWithSheetJs, toRow } from './read';
+import { loadSheetJs, readWithSheetJs, toRow } from './read';
 
 const SPREADSHEET = 'application/vnd.oasis.opendocument.spreadsheet';
 const OPENING = /<table:table(-row)?(\s[^<>]*|\/)?>/g;
@@ -42,6 +42,7 @@ export async function openOds(zip: Map<string, ZipEntry>, pace: Pace): Promise<W
   const type = await textOf('mimetype');
   if (type && !type.startsWith(SPREADSHEET)) throw new Refusal('otherFormat', 'OpenDocument');
 
+  await loadSheetJs();
   const scanner = new ContentScanner();
   const write = scanInPieces((xml) => scanner.scan(xml));
   await unpackText(zip.get('content.xml') as ZipEntry, { write }, pace);

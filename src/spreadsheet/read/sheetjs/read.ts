@@ -1,15 +1,18 @@
-import { type CellObject, type ParsingOptions, read, set_cptable, utils } from '@e965/xlsx';
-import * as codePages from '@e965/xlsx/dist/cpexcel';
+import type { CellObject, ParsingOptions } from '@e965/xlsx';
 
 import { type Cell, clipped, type Row } from '../cells';
 import { LIMITS, Refusal } from '../refusal';
 
-// Workbooks from before Excel 97 hold their text in the code page of their country.
-set_cptable(codePages);
+let sheetJs: typeof import('./sheetjs');
+
+/** SheetJS is large, so it is loaded only for the files that need it. Call this before the rest. */
+export async function loadSheetJs(): Promise<void> {
+  sheetJs = await import('./sheetjs');
+}
 
 export function readWithSheetJs(data: Uint8Array | string, options: ParsingOptions) {
   try {
-    return read(data, { dense: true, cellFormula: false, cellHTML: false, ...options });
+    return sheetJs.read(data, { dense: true, cellFormula: false, cellHTML: false, ...options });
   } catch (error) {
     throw new Refusal(/password|encrypt/i.test(String(error)) ? 'passwordProtected' : 'damaged');
   }
@@ -33,6 +36,6 @@ export function toRow(
 
 function textOf(cell: CellObject): string {
   if (cell.t === 'b') return cell.v ? 'TRUE' : 'FALSE';
-  if (cell.t === 'e') return utils.format_cell(cell);
+  if (cell.t === 'e') return sheetJs.utils.format_cell(cell);
   return String(cell.v).replace(/\r\n?/g, '\n').replaceAll('\0', '');
 }

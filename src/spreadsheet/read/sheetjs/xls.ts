@@ -6,10 +6,11 @@ import { addRow, type Cell, type Row, type Workbook } from '../cells';
 import { fillDown } from '../merges';
 import { EPOCH_1900, EPOCH_1904, type NumberFormat, numberFormat } from '../number-format';
 import { Refusal } from '../refusal';
-import { readWithSheetJs, toRow } from './read';
+import { loadSheetJs, readWithSheetJs, toRow } from './read';
 
 /** Excel 5 to 2003. SheetJS reads the whole file in one step. */
-export function openXls(bytes: Uint8Array): Workbook {
+export async function openXls(bytes: Uint8Array): Promise<Workbook> {
+  await loadSheetJs();
   const book = readWithSheetJs(bytes, { type: 'array', cellNF: true, cellText: false });
   if (book.SheetNames.length === 0) throw new Refusal('damaged');
   const epoch = book.Workbook?.WBProps?.date1904 ? EPOCH_1904 : EPOCH_1900;
