@@ -75,6 +75,14 @@
         -webkit-box-orient: vertical;
         overflow: clip;
       }
+      /* `strict` tells the browser that nothing inside can move anything outside. */
+      .scroller {
+        display: flex;
+        flex: 1;
+        flex-direction: column;
+        overflow: hidden auto;
+        contain: strict;
+      }
       .screen {
         position: absolute;
         inset: 0;

@@ -1,5 +1,6 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
+import { Box } from '../layout/box';
 import { Text } from '../theme/text';
 import { makeStyles, RADIUS, space } from '../theme/theme';
 import { Touchable } from './touchable';
@@ -15,9 +16,9 @@ interface Props<Value> {
 /** Two to four choices that share the width. */
 export function Segments<Value>({ label, ...choice }: Props<Value>) {
   return (
-    <View role="radiogroup" aria-label={label} style={useStyles().segments}>
+    <Box role="radiogroup" aria-label={label} style={useStyles().segments}>
       <Options {...choice} shape="segment" />
-    </View>
+    </Box>
   );
 }
 
@@ -25,17 +26,17 @@ export function Segments<Value>({ label, ...choice }: Props<Value>) {
 export function Chips<Value>({ label, ...choice }: Props<Value>) {
   const styles = useStyles();
   return (
-    <View>
+    <Box>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
       >
-        <View role="radiogroup" aria-label={label} style={styles.chips}>
+        <Box role="radiogroup" aria-label={label} style={styles.chips}>
           <Options {...choice} shape="chip" />
-        </View>
+        </Box>
       </ScrollView>
-    </View>
+    </Box>
   );
 }
 
@@ -52,11 +53,11 @@ function Options<Value>(props: Omit<Props<Value>, 'label'> & { shape: 'segment' 
         onPress={() => onChange(option.value)}
         style={shape === 'segment' && [styles.segment, isChosen && styles.chosen]}
       >
-        <View style={shape === 'chip' && [styles.chip, isChosen && styles.chosen]}>
+        <Box style={shape === 'chip' && [styles.chip, isChosen && styles.chosen]}>
           <Text variant="label" color={isChosen ? 'onSelected' : 'text'} style={styles.label}>
             {option.label}
           </Text>
-        </View>
+        </Box>
       </Touchable>
     );
   });

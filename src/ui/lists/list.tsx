@@ -9,7 +9,11 @@ export type ListRef = Pick<
 >;
 
 /** What both this and the browser's list do. */
-export type ListProps<Row> = { ref?: Ref<ListRef> } & Pick<
+export type ListProps<Row> = {
+  ref?: Ref<ListRef>;
+  /** How many rows usually fill a phone's screen. A browser draws that many in its first pass. */
+  firstRows?: number;
+} & Pick<
   FlashListProps<Row>,
   | 'data'
   | 'renderItem'
@@ -27,7 +31,7 @@ const DRAWN_BEYOND_VIEW = 250;
 const FIRST_ROWS = { initialDrawBatchSize: 4 };
 
 /** Draws only the rows in view. It goes in a `Screen` whose layout is `fill`. */
-export function List<Row>({ ref, ...props }: ListProps<Row>) {
+export function List<Row>({ ref, firstRows: _, ...props }: ListProps<Row>) {
   return (
     <FlashList
       ref={ref as Ref<FlashListRef<Row>>}

@@ -12,7 +12,12 @@ export function List<Row>(props: ListProps<Row>) {
   const { ref, keyExtractor, renderItem, extraData, onEndReached, role, tabIndex } = props;
   const rows = props.data ?? [];
   const keyAt = (index: number) => keyExtractor?.(rows[index] as Row, index) ?? String(index);
-  const { scroller, body, drawn, ...steering } = useRowsInView(rows.length, keyAt, onEndReached);
+  const { scroller, body, drawn, ...steering } = useRowsInView(
+    rows.length,
+    keyAt,
+    onEndReached,
+    props.firstRows,
+  );
   useEffect(() => {
     if (tabIndex === undefined) keepScrollableByKeys(scroller.current);
   });
@@ -23,7 +28,7 @@ export function List<Row>(props: ListProps<Row>) {
   }));
 
   return (
-    <div ref={scroller} {...{ role, tabIndex }} style={scrolling}>
+    <div ref={scroller} {...{ role, tabIndex }} className="scroller">
       {props.ListHeaderComponent}
       <div style={{ ...blank, height: drawn.above }} />
       <div ref={body}>
@@ -52,5 +57,3 @@ const Cell = memo(function Cell<Row>({ renderItem, ...info }: CellProps<Row>) {
 // When a guessed height is corrected, the browser keeps a row in its place, and never a blank.
 const blank = { flexShrink: 0, overflowAnchor: 'none' } as const;
 const column = { display: 'flex', flexDirection: 'column' } as const;
-// `strict` tells the browser that nothing in the list can move anything outside it.
-const scrolling = { ...column, flex: 1, overflow: 'hidden auto', contain: 'strict' } as const;

@@ -1,5 +1,7 @@
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 
+import { afterNextFrame } from '../layout/after-next-frame.web';
+
 /** Enough to fill a phone's screen, so that a list usually opens with one render and one layout. */
 const FIRST_ROWS = 7;
 const DRAWN_BEYOND_VIEW = 300;
@@ -25,19 +27,21 @@ export function useRowsInView(
   count: number,
   keyAt: (index: number) => string,
   onEndReached: (() => void) | null | undefined,
+  firstRows = FIRST_ROWS,
 ) {
   const scroller = useRef<HTMLDivElement>(null);
   const body = useRef<HTMLDivElement>(null);
   const jump = useRef<Target & { onArrived: () => void }>(null);
+  const rowsPerView = useRef(firstRows);
   const [heights] = useState(() => new Map<string, number>());
-  const [drawn, setDrawn] = useState<Drawn>({ first: 0, end: FIRST_ROWS, above: 0, below: 0 });
+  const [drawn, setDrawn] = useState<Drawn>({ first: 0, end: firstRows, above: 0, below: 0 });
   const end = Math.min(drawn.end, count);
   const first = Math.min(drawn.first, end);
   const heightAt = (index: number) => heights.get(keyAt(index)) ?? GUESSED_HEIGHT;
 
   function drawing(from: number, to: number): Drawn {
     // At the list's end there is room for rows that may follow, which then need no second render.
-    const next = { first: from, end: to < count ? to : Math.max(to + 1, FIRST_ROWS) };
+    const next = { first: from, end: to < count ? to : Math.max(to + 1, firstRows) };
     let [above, below] = [0, 0];
     for (let index = 0; index < from; index++) above += heightAt(index);
     for (let index = to; index < count; index++) below += heightAt(index);
@@ -73,6 +77,7 @@ export function useRowsInView(
     const row = jump.current && body.current?.children[jump.current.index - first];
     if (row && scroller.current) scrollTo(row, scroller.current, jump.current?.viewPosition);
     const [from, to] = measure(0);
+    rowsPerView.current = Math.max(firstRows, to - from);
     // More rows may move the one that is jumped to, so the jump lasts until the view is full.
     if (from < first || to > end) return setDrawn(drawing(from, to));
     jump.current?.onArrived();
@@ -112,9 +117,9 @@ export function useRowsInView(
       if (index < 0 || index >= count) return onArrived();
       jump.current?.onArrived();
       jump.current = { index, viewPosition, onArrived };
-      const wanted = index - Math.ceil(FIRST_ROWS * viewPosition);
-      const from = Math.max(0, Math.min(wanted, count - FIRST_ROWS));
-      const to = Math.min(count, Math.max(from + FIRST_ROWS, index + 1));
+      const rows = rowsPerView.current;
+      const from = Math.max(0, Math.min(index - Math.ceil(rows * viewPosition), count - rows));
+      const to = Math.min(count, Math.max(from + rows, index + 1));
       // Rows that stay in view must not be mounted again, or a field in one would lose the focus.
       const isNear = from <= end && to >= first;
       setDrawn(isNear ? drawing(Math.min(first, from), Math.max(end, to)) : drawing(from, to));
@@ -137,13 +142,4 @@ function scrollTo(row: Element, view: Element, viewPosition = 0) {
   const { top, height } = row.getBoundingClientRect();
   const wantedTop = view.getBoundingClientRect().top + (view.clientHeight - height) * viewPosition;
   view.scrollTop += top - wantedTop;
-}
-
-function afterNextFrame(work: () => void): () => void {
-  let timer: number | undefined;
-  const frame = requestAnimationFrame(() => (timer = window.setTimeout(work)));
-  return () => {
-    cancelAnimationFrame(frame);
-    clearTimeout(timer);
-  };
 }

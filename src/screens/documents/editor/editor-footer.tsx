@@ -3,7 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Share from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { isReadOnly } from '@/domain/documents/document';
 import { KINDS } from '@/domain/documents/kinds';
@@ -12,6 +12,7 @@ import { SaveFailure } from '@/parts/document/save-failure';
 import { useAddLine } from '@/parts/document/use-add-line';
 import type { DocumentProps } from '@/parts/document/with-document';
 import { Button, IconButton } from '@/ui/controls/button';
+import { Box } from '@/ui/layout/box';
 import { useIsKeyboardUp } from '@/ui/layout/keyboard';
 import { Inline, Pair } from '@/ui/layout/layout';
 import { useLocale } from '@/ui/theme/locale';
@@ -99,16 +100,16 @@ export function EditorFooter(props: DocumentProps) {
         <Inline wrap>
           {find}
           {!isReadOnly(header) && !view.selected && <AddByHand open={open} />}
-          <View style={styles.beside}>{totals}</View>
+          <Box style={styles.beside}>{totals}</Box>
           {buttons}
         </Inline>
       ) : (
         <>
           {(totals || find) && (
-            <View style={styles.above}>
+            <Box style={styles.above}>
               {find}
-              <View style={styles.total}>{totals}</View>
-            </View>
+              <Box style={styles.total}>{totals}</Box>
+            </Box>
           )}
           <Pair>{buttons}</Pair>
         </>

@@ -2,7 +2,6 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { memo, useState } from 'react';
-import { View } from 'react-native';
 
 import type { OpenDocument } from '@/data/document/open-document';
 import { useFromDocument } from '@/data/document/use-document-state';
@@ -13,6 +12,7 @@ import { isDiscountTooLarge } from '@/domain/documents/readiness';
 import type { Locale } from '@/i18n/locale';
 import { Touchable } from '@/ui/controls/touchable';
 import { StatusBadge } from '@/ui/layout/badge';
+import { Box } from '@/ui/layout/box';
 import { joinDetails } from '@/ui/lists/details';
 import { Icon } from '@/ui/theme/icon';
 import { useLocale } from '@/ui/theme/locale';
@@ -51,24 +51,24 @@ export const HeaderCard = memo(function HeaderCard({ open }: { open: OpenDocumen
   );
   const summary = (
     <>
-      <View style={styles.texts}>
-        <View style={styles.firstLine}>
+      <Box style={styles.texts}>
+        <Box style={styles.firstLine}>
           <StatusBadge status={header.status} />
           <Text variant="detail">{format.date(header.date)}</Text>
-        </View>
+        </Box>
         {terms ? <Text variant="caption">{terms}</Text> : null}
-      </View>
+      </Box>
       {isEditable && (
-        <View role="img" aria-label={t('details.edit')}>
+        <Box role="img" aria-label={t('details.edit')}>
           <Icon glyph={Pencil} color="muted" size={16} />
-        </View>
+        </Box>
       )}
     </>
   );
   const summaryStyle = [styles.summary, isCramped && styles.ownLine];
 
   return (
-    <View style={styles.band}>
+    <Box style={styles.band}>
       {isEditable ? (
         <Touchable
           style={summaryStyle}
@@ -77,7 +77,7 @@ export const HeaderCard = memo(function HeaderCard({ open }: { open: OpenDocumen
           {summary}
         </Touchable>
       ) : (
-        <View style={summaryStyle}>{summary}</View>
+        <Box style={summaryStyle}>{summary}</Box>
       )}
       {rates && (
         <Touchable
@@ -86,19 +86,19 @@ export const HeaderCard = memo(function HeaderCard({ open }: { open: OpenDocumen
           style={[styles.rates, isCramped && styles.ownLine]}
           onPress={() => setIsUnfolded(!isUnfolded)}
         >
-          <View style={styles.texts}>
+          <Box style={styles.texts}>
             <Text variant="label">{rates.title}</Text>
             {rates.inUse ? <Text variant="caption">{rates.inUse}</Text> : null}
-          </View>
+          </Box>
           <Icon glyph={isUnfolded ? ChevronUp : ChevronDown} color="muted" size={16} />
         </Touchable>
       )}
       {isEditable && (isForClient(header) ? rates && isUnfolded : true) && (
-        <View style={styles.fields}>
+        <Box style={styles.fields}>
           {isForClient(header) ? <RateFields open={open} /> : <OrderFields open={open} />}
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 });
 

@@ -1,7 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
-import { View } from 'react-native';
 
 import type { OpenDocument } from '@/data/document/open-document';
 import { useNavigator } from '@/data/navigation';
@@ -12,6 +11,7 @@ import { isUnnamed } from '@/domain/documents/readiness';
 import type { Cents } from '@/domain/numbers/decimal';
 import type { Translate } from '@/i18n/translator';
 import { Touchable } from '@/ui/controls/touchable';
+import { Box } from '@/ui/layout/box';
 import { joinDetails } from '@/ui/lists/details';
 import { Icon } from '@/ui/theme/icon';
 import { useLocale } from '@/ui/theme/locale';
@@ -90,7 +90,7 @@ export const HeadingRow = memo(function HeadingRow(props: RowProps) {
   );
   const style = isSection ? styles.heading : styles.text;
   const body = readOnly ? (
-    <View style={style}>{content}</View>
+    <Box style={style}>{content}</Box>
   ) : (
     <Touchable
       style={style}
@@ -103,17 +103,17 @@ export const HeadingRow = memo(function HeadingRow(props: RowProps) {
   );
   if (!isSection) return body;
   return (
-    <View style={styles.row}>
+    <Box style={styles.row}>
       <FoldButton {...props} />
       {body}
-    </View>
+    </Box>
   );
 });
 
 export function FoldButton({ open, line, isFolded }: Pick<RowProps, 'open' | 'line' | 'isFolded'>) {
   const { t } = useLocale();
   const styles = useStyles();
-  if (isFolded === undefined) return <View style={styles.fold} />;
+  if (isFolded === undefined) return <Box style={styles.fold} />;
   function toggle() {
     const folded = new Set(open.getState().view.folded);
     if (!folded.delete(line.id)) folded.add(line.id);

@@ -1,7 +1,7 @@
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { isSearching, shownLines } from '@/data/document/view';
 import { hasFixedQuantity, isFixed } from '@/domain/bills/lock';
@@ -11,6 +11,7 @@ import { blockEnd } from '@/domain/documents/moving';
 import { isAlternative, outline } from '@/domain/documents/outline';
 import { lastWorkIndex } from '@/domain/documents/placing';
 import type { DocumentProps } from '@/parts/document/with-document';
+import { Box } from '@/ui/layout/box';
 import { EmptyState } from '@/ui/layout/empty-state';
 import { List, type ListRef } from '@/ui/lists/list';
 import { useLocale } from '@/ui/theme/locale';
@@ -95,6 +96,7 @@ export function LineList(props: DocumentProps) {
   const rows = {
     ref: list,
     data: shown,
+    firstRows: 9,
     extraData: state,
     renderItem,
     keyExtractor: (line: Line) => line.id,
@@ -118,10 +120,10 @@ export function LineList(props: DocumentProps) {
         {head}
         {findBar}
         <Table {...{ open, focus, header }}>
-          <View style={styles.fill}>
+          <Box style={styles.fill}>
             {empty || <List {...rows} role="rowgroup" />}
             {dragStrip}
-          </View>
+          </Box>
         </Table>
       </>
     );
@@ -129,7 +131,7 @@ export function LineList(props: DocumentProps) {
   return (
     <>
       {findBar}
-      <View style={styles.fill}>
+      <Box style={styles.fill}>
         <List
           {...rows}
           ListHeaderComponent={head}
@@ -141,7 +143,7 @@ export function LineList(props: DocumentProps) {
           }
         />
         {dragStrip}
-      </View>
+      </Box>
     </>
   );
 }

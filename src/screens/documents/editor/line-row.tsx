@@ -1,11 +1,11 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 
 import { isPriceMissing } from '@/domain/documents/document';
 import { KINDS } from '@/domain/documents/kinds';
 import { lacksQuantity } from '@/domain/documents/line';
 import { isUnnamed } from '@/domain/documents/readiness';
 import { Touchable } from '@/ui/controls/touchable';
+import { Box } from '@/ui/layout/box';
 import { joinDetails } from '@/ui/lists/details';
 import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';
@@ -57,23 +57,23 @@ export const LineRow = memo(function LineRow(props: LineRowProps) {
   );
 
   return (
-    <View style={[styles.row, props.isOutsideSections && styles.apart]}>
+    <Box style={[styles.row, props.isOutsideSections && styles.apart]}>
       <QuantityBox {...props} {...{ input, source }} />
       {readOnly ? (
-        <View style={summaryStyle}>{summary}</View>
+        <Box style={summaryStyle}>{summary}</Box>
       ) : (
         <Touchable style={summaryStyle} onPress={openLine}>
           {summary}
         </Touchable>
       )}
       {(props.offersMeasuring || props.isOption) && (
-        <View style={styles.controls}>
+        <Box style={styles.controls}>
           {props.offersMeasuring && <MeasureShortcut documentId={props.documentId} line={line} />}
           {props.isOption && <OptionToggle {...props} />}
-        </View>
+        </Box>
       )}
-      {notices && <View style={styles.notices}>{notices}</View>}
-    </View>
+      {notices && <Box style={styles.notices}>{notices}</Box>}
+    </Box>
   );
 });
 

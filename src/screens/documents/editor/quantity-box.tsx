@@ -1,12 +1,12 @@
 import Ruler from 'lucide-react-native/icons/ruler';
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { useNavigator } from '@/data/navigation';
 import { Touchable } from '@/ui/controls/touchable';
 import { useFieldStyles } from '@/ui/forms/fields/field-frame';
 import { Input } from '@/ui/forms/fields/input';
 import type { useNumberEntry } from '@/ui/forms/fields/use-number-entry';
+import { Box } from '@/ui/layout/box';
 import { Icon } from '@/ui/theme/icon';
 import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';
@@ -43,7 +43,7 @@ export function QuantityBox({ documentId, line, focus, invalidQuantity, input, s
   if (source === 'typed') {
     const isInvalid = invalidQuantity !== undefined;
     return (
-      <View style={box}>
+      <Box style={box}>
         <Input
           {...input}
           ref={(element) => focus.register(line.id, element)}
@@ -73,7 +73,7 @@ export function QuantityBox({ documentId, line, focus, invalidQuantity, input, s
         <Text aria-hidden variant="caption" numberOfLines={1} style={styles.unit}>
           {unit}
         </Text>
-      </View>
+      </Box>
     );
   }
 
@@ -90,9 +90,9 @@ export function QuantityBox({ documentId, line, focus, invalidQuantity, input, s
   const quantity = format.quantity(count, line.unit);
   if (source === 'fixed') {
     return (
-      <View accessible role="group" aria-label={quantity} style={box}>
+      <Box accessible role="group" aria-label={quantity} style={box}>
         {shown}
-      </View>
+      </Box>
     );
   }
   return (
@@ -102,9 +102,9 @@ export function QuantityBox({ documentId, line, focus, invalidQuantity, input, s
       onPress={() => navigation.push('Measure', { id: documentId, lineId: line.id })}
     >
       {shown}
-      <View style={styles.ruler}>
+      <Box style={styles.ruler}>
         <Icon glyph={Ruler} color="muted" size={12} />
-      </View>
+      </Box>
     </Touchable>
   );
 }
