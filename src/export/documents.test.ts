@@ -92,6 +92,33 @@ test('a section of open options alone is not printed empty', async () => {
   expect(html).toContain('Loft · Option');
 });
 
+test('an empty section is not printed, and one of words alone has no sum', async () => {
+  const heading = (description, fields) => ({ kind: 'section', description, ...fields });
+  const work = (description) => ({ description, unitPrice: 1_000_000 });
+  const lines = [
+    heading('Garage'),
+    heading('Roof', { depth: 1 }),
+    heading('Floor', { choice: { recommendedId: null, pickedId: null } }),
+    work('Oak'),
+    heading('Leave as it is', { depth: 1 }),
+    heading('Exclusions'),
+    { kind: 'text', description: 'No painting' },
+    heading('Loft'),
+    { description: 'Overheads', unit: 'pct', quantity: 10_000 },
+  ];
+  const { printable, workbook } = await made(estimate({}, lines));
+  expect(printable.rows.map(({ description, amount }) => [description, amount?.value])).toEqual([
+    ['2 Floor', '100.00'],
+    ['Oak', '100.00'],
+    ['2.1 Leave as it is', '0.00'],
+    ['3 Exclusions', undefined],
+    ['No painting', undefined],
+    ['Overheads', '10.00'],
+  ]);
+  expect(workbook.figureOf('Subtotal')).toBe(110);
+  expect((await made(estimate({}, [heading('Garage')]))).workbook.figureOf('Total')).toBe(0);
+});
+
 test('a discount that credits outweigh stays in the workbook, for when the work grows', async () => {
   const credit = { description: 'Bath', kind: 'credit', creditedLineId: 'x', creditAmount: 90_00n };
   const lines = [{ description: 'Work', unitPrice: 10_000 }, credit];

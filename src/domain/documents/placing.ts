@@ -168,7 +168,7 @@ export function withClosingPercentFreed(lines: readonly Line[]): readonly Line[]
 }
 
 /** The index from which there are only percent lines. */
-export function closingStart(lines: readonly Line[]): number {
+export function closingStart(lines: readonly { kind: string }[]): number {
   return lines.findLastIndex((line) => line.kind !== 'percent') + 1;
 }
 

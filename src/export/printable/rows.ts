@@ -4,6 +4,7 @@ import type { PublicDocument, PublicLine } from '@/domain/documents/fields';
 import { KINDS } from '@/domain/documents/kinds';
 import { isCharge, isGoods, lacksQuantity, numbered } from '@/domain/documents/line';
 import { alternativesIn, depthIn, outline } from '@/domain/documents/outline';
+import { closingStart } from '@/domain/documents/placing';
 import type { PrintedRow } from '@/domain/documents/printable';
 import { describeRow } from '@/domain/measuring/row';
 import type { Cents } from '@/domain/numbers/decimal';
@@ -110,10 +111,32 @@ export function printedRows(
     });
   }
 
-  const rows = lines.map(rowOf);
-  if (!showsPrices) return rows.filter((row) => row.kind !== 'percent' && !row.isLeftOut);
-  if (isItemised) return withBillRows(rows, lines);
-  return withLooseWorkSummed(rows.map((row, index) => withParentText(row, lines[index])));
+  function arranged(rows: PrintedRow[]): PrintedRow[] {
+    if (!showsPrices) return rows.filter((row) => row.kind !== 'percent' && !row.isLeftOut);
+    if (isItemised) return withBillRows(rows, lines);
+    return withLooseWorkSummed(rows.map((row, index) => withParentText(row, lines[index])));
+  }
+
+  const rows = arranged(lines.map(rowOf));
+  // A bill goes back with every heading that its client wrote.
+  return lines.some(({ bill }) => bill) ? rows : withoutEmptySections(rows);
+}
+
+/**
+ * Drops the headings with nothing under them, and the sum of nothing beside one that holds no work.
+ * An empty alternative stays, since it is how a client picks "none of these".
+ */
+function withoutEmptySections(rows: PrintedRow[]): PrintedRow[] {
+  const { sections } = outline(rows);
+  const closing = closingStart(rows);
+  return rows.flatMap((row, index): PrintedRow | [] => {
+    const section = sections.get(index);
+    if (!section || row.alternative) return row;
+    const inside = rows.slice(index + 1, Math.min(section.end, closing));
+    if (inside.some(({ kind, alternative }) => kind === 'work' || alternative)) return row;
+    const { amount: _, ...heading } = row;
+    return inside.every(({ kind }) => kind === 'section') ? [] : heading;
+  });
 }
 
 function printedKind(line: PublicLine): PrintedRow['kind'] {
