@@ -217,4 +217,6 @@ test('a cost gives a price, and a section or the estimate is priced to a margin'
   await page.goto(address);
   await user.see('Costs are hidden');
   await user.seeNo(/Margin/);
+  await page.goto('./?/markup');
+  await user.see('Costs are hidden');
 });

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { object } from 'yup';
 
@@ -7,6 +8,7 @@ import { ONE_PRICE } from '@/domain/numbers/decimal';
 import { NUMBER_RULES } from '@/domain/numbers/number-rules';
 import { sellingPrice } from '@/domain/pricing/markup';
 import { usePrices } from '@/parts/catalogue/use-prices';
+import { HiddenCostsScreen, useAreCostsHidden } from '@/parts/common/hidden-costs';
 import { updateSettings } from '@/store/directory/settings';
 import { SaveButton } from '@/ui/controls/save-button';
 import { fieldRules } from '@/ui/forms/field-rules';
@@ -40,6 +42,10 @@ export function MarkupScreen() {
     markup: valid(typed.markup),
     purchaseTaxRate: valid(typed.purchaseTaxRate),
   });
+  // The first answer gives nothing away, but a browser's history can lead here again after it.
+  const [wasAnswered] = useState(markup !== null);
+  if (useAreCostsHidden() && wasAnswered)
+    return <HiddenCostsScreen title={t('margin.markupTitle')} />;
 
   return (
     <Screen
