@@ -37,6 +37,12 @@ export function FindBar({ open, state: { document, view } }: DocumentProps) {
     open.reveal(id, 0);
   }
 
+  function foldOrUnfold() {
+    open.changeView({ query: '', folded: new Set(isFolded ? [] : headingIds) });
+    // The list keeps its offset, which would show only the last of the headings.
+    if (!isFolded && lines[0]) open.reveal(lines[0].id, 0);
+  }
+
   return (
     <View style={styles.bar}>
       <SearchField
@@ -52,9 +58,7 @@ export function FindBar({ open, state: { document, view } }: DocumentProps) {
             <Tool
               icon={isFolded ? UnfoldVertical : FoldVertical}
               label={t(isFolded ? 'editor.find.unfoldAll' : 'editor.find.foldAll')}
-              onPress={() =>
-                open.changeView({ query: '', folded: new Set(isFolded ? [] : headingIds) })
-              }
+              onPress={foldOrUnfold}
             />
           </>
         )}
