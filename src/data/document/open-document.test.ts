@@ -1,6 +1,6 @@
 import { addProject, openConnection, openTestStore } from '@test/sqlite';
 
-import { addLines, changeLine, removeLine } from '@/domain/documents/edits';
+import { addLines, changeLine, moveToSection, removeLine } from '@/domain/documents/edits';
 import { newLine } from '@/domain/documents/line';
 import { changeSettings } from '@/store/directory/change-settings';
 import { createDocument } from '@/store/documents/create';
@@ -101,4 +101,13 @@ test('an invalid entry holds nothing up once its field is gone', async () => {
   await store.write(changeSettings, { chargesTax: false });
   await open.refresh();
   expect((await open.settle()).header.chargesTax).toBe(false);
+});
+
+test('a line that is moved into a ticked section is ticked, and one that is gone is not', () => {
+  open.edit(addLines([newLine('A', { kind: 'section' })]));
+  open.startSelecting('A');
+  open.edit(moveToSection(new Set('a'), 'A'));
+  expect([...open.getState().view.selected]).toEqual(['A', 'a']);
+  open.edit(removeLine('a'));
+  expect([...open.getState().view.selected]).toEqual(['A']);
 });

@@ -221,11 +221,13 @@ export class OpenDocument {
 
   private publish(changes: Partial<DocumentState>): void {
     const { document = this.state.document } = changes;
-    const pricing =
-      document === this.state.document
-        ? this.state.pricing
-        : priceDocument(document.lines, document.header);
-    this.state = { ...this.state, ...changes, pricing };
+    const isEdited = document !== this.state.document;
+    const pricing = isEdited ? priceDocument(document.lines, document.header) : this.state.pricing;
+    let { view = this.state.view } = changes;
+    // Whatever lands in a ticked section will share its fate, so it has to show a tick too.
+    if (isEdited && view.selected)
+      view = { ...view, selected: withContents(document.lines, view.selected) };
+    this.state = { ...this.state, ...changes, pricing, view };
     this.listeners.forEach((listener) => listener());
   }
 }

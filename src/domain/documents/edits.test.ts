@@ -17,7 +17,7 @@ import { newLine } from './line';
 import { possibleTargets, withContents, withCopies } from './moving';
 import { countedLines, depthIn, outline } from './outline';
 import { sectionToAddTo } from './placing';
-import { removeLines, withTicked } from './selection';
+import { linesToRemove, possibleOptions, removeLines, withTicked } from './selection';
 
 /** Capitals are headings, and % is a percent line. Brackets hold what stands in the heading before. */
 function documentOf(text) {
@@ -170,13 +170,31 @@ test('a section goes into another as its sub-section, but not into itself or too
   expect(possibleTargets(lines, new Set('D')).map(({ number }) => number)).toEqual(['1', '1.1']);
 });
 
-test('the last section is deleted and copied without the closing overheads', () => {
+test('the last section is deleted without the closing overheads', () => {
   expect(after(removeLines(new Set('B')), 'A(a)B(bC(c%))')).toBe('A(a%)');
+});
+
+test.each([
+  ['Bb', 'aB(b%)', 'aB(b)B(b%)'],
+  ['ac', 'abcd', 'abcacd'],
+  ['ac', 'A(a)X(bc)', 'A(aa)X(bcc)'],
+  ['aXbc', 'aX(bc)', 'aaX(bc)X(bc)'],
+  ['AaBb%', 'A(a)B(b%)', 'A(a)B(b)A(a)B(b%%)'],
+  ['Aa', 'A(ab)B', 'A(ab)A(a)B'],
+])('%s copied in %s gives %s', (ids, before, expected) => {
   const copying = ({ lines }) => {
-    const copies = new Map([1, 2].map((at) => [lines[at].id, { ...lines[at], id: 'Cc'[at - 1] }]));
-    return { lines: withCopies(lines, copies) };
+    const originals = lines.filter(({ id }) => ids.includes(id));
+    return { lines: withCopies(lines, new Map(originals.map((line) => [line.id, { ...line }]))) };
   };
-  expect(after(copying, 'aB(b%)')).toBe('aB(b)C(c%)');
+  expect(after(copying, before)).toBe(expected);
+});
+
+test('credits are deleted together, and an alternative is not offered as an option', () => {
+  const idsOf = (lines) => lines.map(({ id }) => id).join('');
+  const extra = [newLine('a'), ...[...'bc'].map((id) => newLine(id, { kind: 'credit' }))];
+  expect(idsOf(linesToRemove(extra, new Set('a')))).toBe('a');
+  expect(idsOf(linesToRemove(extra, new Set('b')))).toBe('bc');
+  expect(idsOf(possibleOptions(documentOf('aX(bC(c))').lines, new Set('aXbCc')))).toBe('ac');
 });
 
 test('a heading is selected only with all that is in it', () => {

@@ -117,13 +117,23 @@ export function withLinesStepped(lines: readonly Line[], ids: LineIds, by: 1 | -
   return index === undefined ? null : insert(rest, blocks, { index, parent });
 }
 
-/** Puts copies below the last of their originals, and above any closing percent line. */
+/**
+ * Puts each copy in the section of its original, below the last there that is copied. So a line from
+ * elsewhere never becomes an alternative. `copies` are by the ids of their originals.
+ */
 export function withCopies(lines: readonly Line[], copies: ReadonlyMap<string, Line>) {
-  const { blocks } = takeOut(lines, new Set(copies.keys()));
-  const copyOf = (line: Line) => copies.get(line.id) ?? line;
-  const copied = blocks.map(([first, ...inside]): Block => [copyOf(first), ...inside.map(copyOf)]);
-  const below = lines.findLastIndex(({ id }) => copies.has(id)) + 1;
-  return insert(lines, copied, landing(lines, copied, Math.min(below, closingStart(lines))));
+  const { parents } = outline(lines);
+  const groups = new Map<string, { end: number; copied: Line[] }>();
+  for (const block of takeOut(lines, new Set(copies.keys())).blocks) {
+    const index = lines.indexOf(block[0]);
+    // Work stays above the sub-sections, and percent lines below the work.
+    const key = `${parents[index]?.index}/${isSection(block[0])}/${index < closingStart(lines)}`;
+    const copied = block.flatMap(({ id }) => copies.get(id) ?? []);
+    const earlier = groups.get(key)?.copied ?? [];
+    groups.set(key, { end: index + block.length, copied: [...earlier, ...copied] });
+  }
+  const below = new Map([...groups.values()].map(({ end, copied }) => [end - 1, copied]));
+  return withClosingPercentFreed(lines.flatMap((line, at) => [line, ...(below.get(at) ?? [])]));
 }
 
 /** The sections that could take these lines: not themselves, and none that would nest too deep. */

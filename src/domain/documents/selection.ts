@@ -31,6 +31,12 @@ export function headingsAround(lines: readonly Line[], ids: LineIds): LineIds {
   return headings;
 }
 
+/** Credits are worked out together, with their share of the overheads, so they go together too. */
+export function linesToRemove(lines: readonly Line[], ids: LineIds): Line[] {
+  const hasCredit = lines.some((line) => isCredit(line) && ids.has(line.id));
+  return lines.filter((line) => ids.has(line.id) || (hasCredit && isCredit(line)));
+}
+
 export function removeLines(ids: LineIds): Edit {
   return ({ header, lines }) => ({
     header,
@@ -46,13 +52,21 @@ export function adjustableLines(lines: readonly Line[], ids: LineIds) {
   return lines.filter(isAdjustable).filter(({ id }) => ids.has(id));
 }
 
-/** An alternative is no option besides, and an option that was chosen stays chosen. */
+/** An alternative cannot be an option besides. */
+export function possibleOptions(lines: readonly Line[], ids: LineIds) {
+  const others = lines.filter((_, index) => !isAlternative(lines, index));
+  return adjustableLines(others, ids);
+}
+
+/** An option that was chosen stays chosen. */
 export function makeOptional(ids: LineIds, isOptional: boolean): Edit {
-  return (document) =>
-    changeLines((line, index) => {
-      if (!ids.has(line.id) || !isAdjustable(line) || isAlternative(document.lines, index)) return;
+  return (document) => {
+    const possible = new Set<Line>(possibleOptions(document.lines, ids));
+    return changeLines((line) => {
+      if (!isAdjustable(line) || !possible.has(line)) return;
       return { option: isOptional ? (line.option ?? 'open') : null };
     })(document);
+  };
 }
 
 /** Null gives them the document's rate again. */

@@ -6,30 +6,26 @@ import Tags from 'lucide-react-native/icons/tags';
 import TextIcon from 'lucide-react-native/icons/text-align-start';
 
 import { useNavigator } from '@/data/navigation';
-import { useStore } from '@/data/reads';
 import { isFixed } from '@/domain/bills/lock';
-import { addLines } from '@/domain/documents/edits';
-import { copyLines, fieldsOf, type Line } from '@/domain/documents/line';
+import { fieldsOf, type Line } from '@/domain/documents/line';
 import { isAlternative } from '@/domain/documents/outline';
 import { useAddLine } from '@/parts/document/use-add-line';
 import type { DocumentProps } from '@/parts/document/with-document';
-import { copyLineRecipes } from '@/store/ordering/recipes';
 import { useDialogs } from '@/ui/overlays/dialogs';
 import { useLocale } from '@/ui/theme/locale';
+
+import { useDuplicateLines } from '../selection/use-duplicate-lines';
 
 export function useLineMenu({ open, state }: DocumentProps, line: Line) {
   const { header, lines } = state.document;
   const { t } = useLocale();
   const dialogs = useDialogs();
   const navigation = useNavigator();
-  const store = useStore();
+  const duplicateLines = useDuplicateLines(open);
   const { blankLine } = useAddLine();
 
   async function duplicate() {
-    const lineId = store.environment.newId();
-    const copies = copyLines([line], () => lineId);
-    await store.write(copyLineRecipes, copies, header.id);
-    open.edit(addLines([...copies.values()], { belowId: line.id }));
+    const [lineId = line.id] = await duplicateLines([line.id]);
     navigation.replace('Line', { id: header.id, lineId });
   }
 

@@ -5,7 +5,6 @@ import { useState } from 'react';
 import { useNavigator } from '@/data/navigation';
 import type { Edit } from '@/domain/documents/edits';
 import { KINDS } from '@/domain/documents/kinds';
-import { withContents } from '@/domain/documents/moving';
 import {
   adjustableLines,
   giveTaxRate,
@@ -24,8 +23,7 @@ import { FigureLine } from '@/ui/layout/figure-line';
 import { Screen } from '@/ui/layout/screen';
 import { useLocale } from '@/ui/theme/locale';
 
-const selectedIn = ({ state: { document, view } }: DocumentProps) =>
-  withContents(document.lines, view.selected ?? []);
+const selectedIn = ({ state }: DocumentProps) => state.view.selected ?? new Set<string>();
 
 export const LinesTaxRateScreen = withEditableDocument(function LinesTaxRate(props) {
   const { header, lines } = props.state.document;

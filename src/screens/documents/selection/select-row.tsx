@@ -59,6 +59,8 @@ export const SelectRow = memo(function SelectRow(props: Props) {
   const detail = joinDetails(
     !isInTable && quantity + (price && ` × ${price}`),
     !isInTable && isCramped && hasTotals && sum,
+    isSection(line) && line.choice !== null && t('editor.chooseOne'),
+    !props.isCounted && !(isCharge(line) && line.option) && t('editor.notChosen'),
     isCharge(line) && line.option !== null && t(`editor.option.${line.option}`),
     isCharge(line) &&
       line.vatRate !== null &&

@@ -8,17 +8,19 @@ import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet } from 'react-native';
 
+import { isSearching } from '@/data/document/view';
 import { useNavigator } from '@/data/navigation';
 import { moveToSection, stepLines } from '@/domain/documents/edits';
 import { isForClient } from '@/domain/documents/kinds';
-import { isGoods } from '@/domain/documents/line';
+import { isCredit, isGoods } from '@/domain/documents/line';
+import { type LineIds, possibleTargets, withLinesStepped } from '@/domain/documents/moving';
 import {
-  type LineIds,
-  possibleTargets,
-  withContents,
-  withLinesStepped,
-} from '@/domain/documents/moving';
-import { adjustableLines, makeOptional, removeLines } from '@/domain/documents/selection';
+  adjustableLines,
+  linesToRemove,
+  makeOptional,
+  possibleOptions,
+  removeLines,
+} from '@/domain/documents/selection';
 import type { DocumentProps } from '@/parts/document/with-document';
 import { Button, IconButton } from '@/ui/controls/button';
 import { Inline } from '@/ui/layout/layout';
@@ -34,20 +36,20 @@ const NAMED_LINES = 8;
 
 /** The arrows stay under the thumb while the lines travel, and do for a screen reader what dragging does. */
 export function SelectionButtons(props: DocumentProps & { selected: LineIds }) {
-  const { open, state } = props;
+  const { open, state, selected: ids } = props;
   const { header, lines } = state.document;
   const { t } = useLocale();
   const dialogs = useDialogs();
   const navigation = useNavigator();
   const duplicate = useDuplicateLines(open);
   const priceToMargin = usePriceToMarginAction(state.document);
-  const ids = withContents(lines, props.selected);
   const chosen = lines.filter(({ id }) => ids.has(id));
   const firstId = chosen[0]?.id ?? '';
 
   const step = (by: 1 | -1) => ({
     repeats: true,
-    disabled: !withLinesStepped(lines, ids, by),
+    // During a search, a step would pass a line that is out of sight.
+    disabled: isSearching(state.view) || !withLinesStepped(lines, ids, by),
     onPress() {
       open.edit(stepLines(ids, by));
       open.reveal(firstId);
@@ -55,19 +57,21 @@ export function SelectionButtons(props: DocumentProps & { selected: LineIds }) {
   });
 
   async function remove() {
-    const names = chosen.slice(0, NAMED_LINES).map((line) => nameOf(line, t).slice(0, 60));
-    const unnamed = chosen.length - names.length;
+    const removed = linesToRemove(lines, ids);
+    const names = removed.slice(0, NAMED_LINES).map((line) => nameOf(line, t).slice(0, 60));
+    const unnamed = removed.length - names.length;
     const message = [...names, ...(unnamed > 0 ? [t('selection.andMore', { more: unnamed })] : [])];
-    const title = t('selection.deleteQuestion', { count: chosen.length });
+    const title = t('selection.deleteQuestion', { count: removed.length });
     if (!(await dialogs.confirmDelete({ title, message: message.join('\n') }))) return;
-    open.edit(removeLines(ids));
+    open.edit(removeLines(new Set(removed.map(({ id }) => id))));
     open.changeView({ selected: open.getState().document.lines.length > 0 ? new Set() : null });
   }
 
   function showActions() {
     const targets = sectionOptions(lines, possibleTargets(lines, ids), t);
     const adjustable = isForClient(header) ? adjustableLines(lines, ids) : [];
-    const areOptions = adjustable.every(({ option }) => option !== null);
+    const optional = isForClient(header) ? possibleOptions(lines, ids) : [];
+    const areOptions = optional.every(({ option }) => option !== null);
     async function pickSection() {
       const id = await dialogs.choose({ title: t('selection.toSection'), options: targets });
       if (!id) return;
@@ -80,12 +84,12 @@ export function SelectionButtons(props: DocumentProps & { selected: LineIds }) {
         icon: FolderInput,
         onPress: pickSection,
       },
-      {
+      !chosen.every(isCredit) && {
         label: t('selection.copy'),
         icon: Copy,
         onPress: async () => open.changeView({ selected: new Set(await duplicate(ids)) }),
       },
-      adjustable.length > 0 && {
+      optional.length > 0 && {
         label: t(areOptions ? 'selection.notOptional' : 'selection.optional'),
         icon: SquareDashed,
         onPress: () => open.edit(makeOptional(ids, !areOptions)),

@@ -1,6 +1,6 @@
 import type { OpenDocument } from '@/data/document/open-document';
 import { useStore } from '@/data/reads';
-import { copyLines } from '@/domain/documents/line';
+import { copyLines, isCredit } from '@/domain/documents/line';
 import { withContents, withCopies } from '@/domain/documents/moving';
 import { copyLineRecipes } from '@/store/ordering/recipes';
 
@@ -10,7 +10,8 @@ export function useDuplicateLines(open: OpenDocument) {
   return async (ids: Iterable<string>): Promise<string[]> => {
     const { header, lines } = open.getState().document;
     const all = withContents(lines, ids);
-    const originals = lines.filter(({ id }) => all.has(id));
+    // A copy of a credit would take the same work back twice.
+    const originals = lines.filter((line) => all.has(line.id) && !isCredit(line));
     const copies = copyLines(originals, store.environment.newId);
     await store.write(copyLineRecipes, copies, header.id);
     open.edit((document) => ({ ...document, lines: withCopies(document.lines, copies) }));
