@@ -24,6 +24,7 @@ test.each([
   'A1*"1,5"',
   'A1+[1]Other!A1',
   'A1+E1',
+  'A1+OFFSET(A1,-999999999,0)',
   'SUM(A1',
   'constructor(A1)',
 ])('%s is left without a result', async (formula) => {

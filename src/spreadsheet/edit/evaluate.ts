@@ -33,7 +33,7 @@ const ARITHMETIC: Record<string, (left: number, right: number) => number> = {
 /** What a cell with this formula shows. It throws `Uncalculable` rather than guess. */
 export function evaluate(term: Term, context: Context): Value {
   const value = caught(() => single(operandOf(term, context)) ?? 0);
-  if (typeof value === 'number' && !Number.isFinite(value)) throw new Uncalculable();
+  if (typeof value === 'number' && !Number.isFinite(tidy(value))) throw new Uncalculable();
   return value;
 }
 

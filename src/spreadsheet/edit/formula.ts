@@ -47,40 +47,43 @@ export interface Scope {
   table(name: string): NamedTable | undefined;
 }
 
-const LAST = { row: 1_048_576, column: 16_383 };
+export const LAST = { row: 1_048_576, column: 16_383 };
 /** Excel's own limit. */
 const LONGEST_FORMULA = 8_192;
-const DEEPEST_NAME = 3;
+const DELETED_RANGE = /(?:'[^']{0,70}'|[\w.]{1,31})!#REF!/g;
+/** Names may refer to each other, even in a circle. */
+const MOST_NAMES = 20;
 const ALL_FIXED = { top: true, left: true, bottom: true, right: true };
 const UNKNOWN: Term = { kind: 'unknown' };
 const valueTerm = (value: Value): Term => ({ kind: 'value', value });
 
 export function readFormula(text: string, scope: Scope): Formula {
   const formula: Formula = { term: UNKNOWN, references: [], isOpaque: false };
-  let namesLeft = 20;
+  let namesLeft = MOST_NAMES;
   const opaque = () => ((formula.isOpaque = true), UNKNOWN);
   const noted = (reference: Reference) => (formula.references.push(reference), reference);
 
-  function read(source: string, depth: number): Term {
-    if (source.length > LONGEST_FORMULA || depth > DEEPEST_NAME || namesLeft-- < 0) return opaque();
+  function read(source: string): Term {
+    if (source.length > LONGEST_FORMULA || namesLeft-- < 0) return opaque();
     try {
-      const mended = source.replace(/(?:'[^']*'|[\w.]+)!#REF!/g, '#REF!');
-      return termOf(parse(tokenize(mended)), depth);
+      // The parser refuses the reference that a deleted range leaves behind.
+      const mended = source.includes('!#REF!') ? source.replace(DELETED_RANGE, '#REF!') : source;
+      return termOf(parse(tokenize(mended)));
     } catch {
       return opaque();
     }
   }
 
-  function termOf(node: AstExpression | null, depth: number): Term {
+  function termOf(node: AstExpression | null): Term {
     if (node === null) return valueTerm(null);
     if (node.type === 'Literal') return valueTerm(node.value);
     if (node.type === 'ErrorLiteral') return valueTerm(new CellError(node.value));
     if (node.type === 'ReferenceIdentifier') {
-      return node.kind === 'table' ? inTable(node.value) : referenceOf(node.value, depth);
+      return node.kind === 'table' ? inTable(node.value) : referenceOf(node.value);
     }
     if (node.type === 'ArrayExpression') return UNKNOWN;
     if (node.type === 'LambdaExpression' || node.type === 'LetExpression') return opaque();
-    const terms = node.arguments.map((argument) => termOf(argument, depth));
+    const terms = node.arguments.map((argument) => termOf(argument));
     if (node.type === 'CallExpression') {
       const name = node.callee.name.toUpperCase().replace(/^_XLFN\./, '');
       if (name === 'OFFSET') return offset(terms);
@@ -97,7 +100,7 @@ export function readFormula(text: string, scope: Scope): Formula {
     return opaque();
   }
 
-  function referenceOf(written: string, depth: number): Term {
+  function referenceOf(written: string): Term {
     const parsed = parseA1Ref(written);
     if (parsed?.workbookName) return UNKNOWN;
     // "First:Last!A1" is that cell on several sheets.
@@ -107,7 +110,7 @@ export function readFormula(text: string, scope: Scope): Formula {
       const definition = scope.definition(parsed.name, sheet);
       if (definition === undefined) return UNKNOWN;
       // A name with a relative reference means another cell wherever it is used.
-      return /[!:]\$?[A-Z]+\d|[!:][A-Z]/.test(definition) ? opaque() : read(definition, depth + 1);
+      return /[!:]\$?[A-Z]+\d|[!:][A-Z]/.test(definition) ? opaque() : read(definition);
     }
     const { top, left, bottom, right, $top, $left, $bottom, $right } = parsed.range;
     const area = {
@@ -173,7 +176,7 @@ export function readFormula(text: string, scope: Scope): Formula {
     return noted({ ...first, area: { ...first.area, bottom, right }, fixed });
   }
 
-  formula.term = read(text, 0);
+  formula.term = read(text);
   return formula;
 }
 

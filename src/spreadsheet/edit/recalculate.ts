@@ -21,6 +21,9 @@ export interface Names {
 /** How many cells may be looked at, in one range and in all. Formulas beyond that lose their results. */
 const MOST_CELLS = { range: 300_000, all: 30_000_000 };
 
+/** A longer range is taken for whole columns or rows. */
+const LONGEST = { rows: 20_000, columns: 256 };
+
 /** Brings the stored results of formulas up to date, which previews and mail programs show. */
 export class Calculator {
   private readonly byName: Map<string, SheetXml>;
@@ -105,12 +108,12 @@ export class Calculator {
     const cut = (size: number, used: number, most: number) =>
       size > most ? Math.max(1, Math.min(size, used)) : size;
     // Whole columns and rows end with the sheet's last cell.
-    const height = cut(
-      area.bottom - area.top + 1,
-      (sheet.rows.at(-1)?.number ?? 0) - area.top + 1,
-      20_000,
+    const height = cut(area.bottom - area.top + 1, sheet.lastRow - area.top + 1, LONGEST.rows);
+    const width = cut(
+      area.right - area.left + 1,
+      sheet.lastColumn - area.left + 1,
+      LONGEST.columns,
     );
-    const width = cut(area.right - area.left + 1, sheet.lastColumn - area.left + 1, 256);
     if (height * width > MOST_CELLS.range) throw new Uncalculable();
     const grid: Grid = { width, values: new Array<Value>(height * width).fill(null) };
     const isSubtotal = (cell: XmlCell) => /SUBTOTAL\(/i.test(cell.formula?.text ?? '');
@@ -131,7 +134,7 @@ export class Calculator {
     const sheet =
       reference.sheet === '' ? cell.sheet : this.byName.get(reference.sheet.toLowerCase());
     const area = array ? reference.area : moved(reference, cell.row - row, cell.column - column);
-    return sheet && { sheet, area };
+    return sheet && area.top >= 1 && area.left >= 0 ? { sheet, area } : undefined;
   }
 
   private formulaOf({ formula, sheet }: XmlCell): Formula {

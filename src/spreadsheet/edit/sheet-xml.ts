@@ -2,13 +2,13 @@ import { translateFormulaToA1, translateFormulaToR1C1 } from '@borgar/fx/xlsx';
 
 import type { Pace } from '@/pacing/pace';
 
-import { plainDigits } from '../read/cell-text';
 import { columnIndex, columnLetters } from '../read/column-letters';
 import { Refusal } from '../read/refusal';
-import { decodeXml, richText } from '../read/xml-text';
+import { decodeXml } from '../read/xml-text';
 import { escapeXml } from '../write/xml';
-import { type Area, areaOf, type Formula } from './formula';
-import { CellError, type Value } from './values';
+import { attribute, type CellContent, cellXml, FORMULA, isOn, valueOf } from './cell-xml';
+import { type Area, areaOf, type Formula, LAST } from './formula';
+import type { Value } from './values';
 
 /** A formula as the cell at `row` and `column` has it. All cells that share it have the same object. */
 export interface WrittenFormula {
@@ -20,18 +20,14 @@ export interface WrittenFormula {
   read?: Formula;
 }
 
-export interface XmlCell {
+export interface XmlCell extends CellContent {
   sheet: SheetXml;
   row: number;
   column: number;
   /** Where it stands in the sheet's XML. A new cell has no length there. */
   start: number;
   end: number;
-  attributes: string;
-  /** Undefined for a formula whose result is not known. */
-  value: Value | undefined;
   formula?: WrittenFormula;
-  formulaXml: string;
   isChanged?: boolean;
 }
 
@@ -45,35 +41,16 @@ interface XmlRow {
 }
 
 const OPENING = /<((?:[\w.-]+:)?)(row|c|col)(\s[^<>]*|\/)?>/g;
-const FORMULA = /<(?:[\w.-]+:)?f(\s[^<>]*?)?(?:\/>|>([^<]*)<\/(?:[\w.-]+:)?f>)/;
-const VALUE = /<(?:[\w.-]+:)?v(?:\s[^<>]*[^/<>])?>([^<]*)/;
-const pattern = (name: string) => new RegExp(`\\s${name}\\s*=\\s*["']([^"']*)["']`);
-const NAMES = [
-  'r',
-  's',
-  't',
-  'si',
-  'ref',
-  'min',
-  'max',
-  'style',
-  'hidden',
-  'customFormat',
-] as const;
-const ATTRIBUTES = new Map(NAMES.map((name) => [name, pattern(name)]));
-const attribute = (attributes: string, name: (typeof NAMES)[number]) =>
-  ATTRIBUTES.get(name)!.exec(attributes)?.[1];
-const isOn = (flag: string | undefined) => flag === '1' || flag === 'true';
 const TAGS_PER_STEP = 200;
-const LAST_COLUMN = 16_383;
 
 export const addressOf = (row: number, column: number) => columnLetters(column) + row;
 
 /** A worksheet's XML. Only the cells that are changed are written anew, and all else stays as it is. */
 export class SheetXml {
-  readonly rows: XmlRow[] = [];
   readonly formulas: XmlCell[] = [];
   readonly changed: XmlCell[] = [];
+  /** The last row with something in it. Formatting may run on far below. */
+  lastRow = 0;
   lastColumn = 0;
   hasLostFormula = false;
   private readonly byNumber = new Map<number, XmlRow>();
@@ -97,8 +74,8 @@ export class SheetXml {
       if (element === 'col') this.columnStyles.push(attributes);
       else if (element === 'row') {
         const number = Number(attribute(attributes, 'r') ?? (row?.number ?? 0) + 1);
-        if (!(number > (row?.number ?? 0))) throw new Refusal('damaged');
-        this.rows.push((row = { number, attributes, start: opening.lastIndex, cells: [] }));
+        if (!(number > (row?.number ?? 0) && number <= LAST.row)) throw new Refusal('damaged');
+        row = { number, attributes, start: opening.lastIndex, cells: [] };
         this.byNumber.set(number, row);
         this.prefix = prefix;
       } else if (row) {
@@ -106,7 +83,7 @@ export class SheetXml {
         const close = isEmpty ? opening.lastIndex : xml.indexOf(`</${prefix}c>`, opening.lastIndex);
         const letters = /^[A-Za-z]+/.exec(attribute(attributes, 'r') ?? '')?.[0];
         const column = letters ? columnIndex(letters) : row.cells.length;
-        if (close < 0 || column > LAST_COLUMN) throw new Refusal('damaged');
+        if (close < 0 || column > LAST.column) throw new Refusal('damaged');
         const content = xml.slice(opening.lastIndex, close);
         opening.lastIndex = isEmpty ? close : close + prefix.length + '</c>'.length;
         const cell = this.add(
@@ -117,6 +94,7 @@ export class SheetXml {
           attributes.replace(/\/$/, ''),
         );
         if (content !== '') this.fill(cell, content, strings, shared);
+        if (cell.value !== null) this.lastRow = row.number;
       }
       if (++count % TAGS_PER_STEP === 0) await pace(opening.lastIndex / xml.length);
     }
@@ -144,7 +122,7 @@ export class SheetXml {
 
   /** Visits the cells that exist in an area, and answers how many places it looked at. */
   visit({ top, left, bottom, right }: Area, visitor: (cell: XmlCell) => void): number {
-    const last = Math.min(bottom, this.rows.at(-1)?.number ?? 0);
+    const last = Math.min(bottom, this.lastRow);
     const lastColumn = Math.min(right, this.lastColumn);
     for (let number = top; number <= last; number++) {
       const cells = this.byNumber.get(number)?.cells;
@@ -159,6 +137,7 @@ export class SheetXml {
   /** Puts a number, a formula or nothing in a cell of a row that has other cells. */
   write(number: number, column: number, content: number | string | null): void {
     const cell = this.cell(number, column) ?? this.insert(number, column);
+    this.lastRow = Math.max(this.lastRow, number);
     if (cell.formula) this.dropFormula(cell);
     cell.attributes = cell.attributes.replace(/\s[cv]m\s*=\s*["']\d+["']/g, '');
     if (typeof content === 'string') {
@@ -180,7 +159,7 @@ export class SheetXml {
     for (const cell of this.changed.sort(
       (one, other) => one.start - other.start || one.column - other.column,
     )) {
-      yield this.xml.slice(at, cell.start) + this.cellXml(cell);
+      yield this.xml.slice(at, cell.start) + cellXml(cell, this.prefix);
       at = cell.end;
     }
     yield this.xml.slice(at);
@@ -269,30 +248,4 @@ export class SheetXml {
     cell.formula = { text, row: cell.row, column: cell.column };
     cell.formulaXml = `<${this.prefix}f>${escapeXml(text)}</${this.prefix}f>`;
   }
-
-  private cellXml({ attributes, formulaXml, value }: XmlCell): string {
-    const { prefix } = this;
-    const [type, stored] = storedAs(value);
-    const opening = `<${prefix}c${attributes.replace(ATTRIBUTES.get('t')!, '')}${type && ` t="${type}"`}>`;
-    const valueXml = stored === undefined ? '' : `<${prefix}v>${escapeXml(stored)}</${prefix}v>`;
-    return `${opening}${formulaXml}${valueXml}</${prefix}c>`;
-  }
-}
-
-function valueOf(type: string | undefined, content: string, strings: string[]): Value | undefined {
-  if (type === 'inlineStr') return richText(content);
-  const stored = VALUE.exec(content)?.[1];
-  if (type === 'str') return decodeXml(stored ?? '');
-  if (!stored) return undefined;
-  if (type === 's') return strings[Number(stored)];
-  if (type === 'b') return stored === '1';
-  if (type === 'e') return new CellError(decodeXml(stored));
-  return Number.isFinite(Number(stored)) ? Number(stored) : decodeXml(stored);
-}
-
-function storedAs(value: Value | undefined): [type: string, text?: string] {
-  if (typeof value === 'number') return ['', plainDigits(value)];
-  if (typeof value === 'string') return ['str', value];
-  if (typeof value === 'boolean') return ['b', String(Number(value))];
-  return value ? ['e', value.message] : [''];
 }

@@ -2,6 +2,7 @@ import type { SumRow } from '@/domain/bills/workbook-layout';
 import { DECIMALS, decimalText, HUNDRED_PERCENT, ONE_PRICE } from '@/domain/numbers/decimal';
 import type { Pace } from '@/pacing/pace';
 import type { WorkbookEditor } from '@/spreadsheet/edit/editor';
+import { tidy } from '@/spreadsheet/edit/values';
 
 import { type AmountAdder, amountColumns, type Part, type Placed } from './amounts';
 import { Field } from './cells';
@@ -127,7 +128,7 @@ export function shownNet(
     .filter(({ isInTotal }) => isInTotal)
     .flatMap((sum) => fieldsOf(book, sum, 'whole'));
   const total = fields.reduce((sum, { number }) => sum + (number ?? NaN), 0);
-  if (fields.length === 0 || !Number.isFinite(total)) return null;
-  const smallestUnits = Math.round(Number((total * 10 ** decimals).toPrecision(15)));
+  const smallestUnits = Math.round(tidy(total * 10 ** decimals));
+  if (fields.length === 0 || !Number.isFinite(smallestUnits)) return null;
   return BigInt(smallestUnits) * BigInt(ONE_PRICE / 10 ** decimals);
 }

@@ -5,11 +5,10 @@ import type { Workbook } from '@/spreadsheet/read/cells';
 import { Refusal } from '@/spreadsheet/read/refusal';
 
 import type { Table } from '../../table/table';
+import { findBillTable, placeColumns, rowsAboveHeader } from './bill-table';
 import type { BillChoices } from './choices';
 import type { Columns, Rivals } from './columns';
 import { headsRecap, nameKey } from './labels';
-
-import { findBillTable, placeColumns, rowsAboveHeader } from './bill-table';
 import { RowReader } from './rows';
 import { SheetLayout } from './sheet-layout';
 

@@ -175,10 +175,17 @@ function findAmount(free: ColumnProfile[], all: ColumnProfile[]): Found | undefi
   if (named) return sure(named);
   // "Rate" and then "Price", or "Unit cost" and then "Cost".
   const [rate, last] = prices.slice(-2);
-  const isPlain = last && !mentions(last, 'unit', 'single', 'gross') && !isBidders(last);
-  if (isPlain && (mentions(rate!, 'unit', 'single') || /rate|p\.? ?u/i.test(rate!.header))) {
+  const isOfOne = (column: ColumnProfile) =>
+    mentions(column, 'unit', 'single') || /rate|p\.? ?u/i.test(column.header);
+  if (
+    rate &&
+    last &&
+    isOfOne(rate) &&
+    !isOfOne(last) &&
+    !mentions(last, 'gross') &&
+    !isBidders(last)
+  )
     return guess(last);
-  }
   return guess(headed(free, null, 'price', 'cost').find((column) => factorsOf(column, all)));
 }
 

@@ -9,6 +9,7 @@ import { digitsWithMark, readWrittenNumber } from '../../table/number-text';
 const SCALES = [1, 10, 100, 1_000, 10_000];
 /** No bill has such a figure, and arithmetic on it could overflow. */
 const LARGEST = 1e20;
+const ENOUGH_PROOF = 200;
 
 /** Reads a sheet's figures. Unlike a pricelist's, they may be zero or negative. */
 export class Figures {
@@ -59,8 +60,6 @@ export class Figures {
     return (this.provenMark = new Set(marks).size === 1 ? marks[0]! : null);
   }
 }
-
-const ENOUGH_PROOF = 200;
 
 export function scaled(value: number, decimals: number): number | null {
   if (!(value < LARGEST && value > -LARGEST)) return null;

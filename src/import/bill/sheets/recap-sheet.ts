@@ -19,7 +19,7 @@ export function readRecapSheet(name: string, index: number, rows: Row[], section
   if (rows.length > MOST_ROWS) return [];
   const header = rows.slice(0, TOP_ROWS).find(({ cells }) => amountHeaderIn(cells) > 0);
   // Without a header, the sums are the last figures of their rows.
-  const lastFigure = ({ cells }: Row) => cells.findLastIndex((cell) => roughNumber(cell) !== null);
+  const lastFigure = ({ cells }: Row) => cells.findLastIndex(mayBeSum);
   const column = header ? amountHeaderIn(header.cells) : Math.max(...rows.map(lastFigure));
   if (column < 1) return [];
 
@@ -37,6 +37,12 @@ export function readRecapSheet(name: string, index: number, rows: Row[], section
     (line) => line.amount !== null || saysTotal(line.description) === 'surely',
   );
   return isRecap && addsUp ? lines : [];
+}
+
+/** A fraction is a rate of tax. */
+function mayBeSum(cell: Cell): boolean {
+  const figure = roughNumber(cell);
+  return figure !== null && !(figure > 0 && figure < 1);
 }
 
 function amountHeaderIn(cells: Cell[]): number {

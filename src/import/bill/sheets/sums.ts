@@ -1,3 +1,4 @@
+import { BillRefusal } from '@/domain/bills/refusal';
 import type { SumRow } from '@/domain/bills/workbook-layout';
 import { forEachInSteps, type Pace } from '@/pacing/pace';
 
@@ -5,6 +6,10 @@ import { isCounted, type Item } from './lines';
 import type { Outline } from './outline';
 import { percentOf } from './percentages';
 import { SpanFinder, type Sum } from './spans';
+
+const SUMS_PER_STEP = 20;
+/** Each percentage lists its positions, so thousands of both would fill the memory. */
+const MOST_BASES = 1_000_000;
 
 /** Finds what each total adds up and each percentage is taken of, and with that the stated total. */
 export async function settleSums(outline: Outline, pace: Pace) {
@@ -14,8 +19,11 @@ export async function settleSums(outline: Outline, pace: Pace) {
     finder.add(sum, outline.sums[at + 1]);
     if (at % SUMS_PER_STEP === 0) await pace();
   }
+  let bases = 0;
   await forEachInSteps(items, pace, (item, at) => {
-    if (item.kind === 'percentage') item.baseKeys = finder.baseOf(item, at);
+    if (item.kind !== 'percentage') return;
+    item.baseKeys = finder.baseOf(item, at);
+    if ((bases += item.baseKeys.length) > MOST_BASES) throw new BillRefusal('tooManyPositions');
   });
   const parts = new Set(partsOfTotal(finder.sums, items));
   const stated = [...parts].reduce((sum, { line }) => sum + (line.amount ?? 0), 0);
@@ -38,8 +46,6 @@ export async function settleSums(outline: Outline, pace: Pace) {
   });
   return { sums, statedNet: stated ? BigInt(stated) : null };
 }
-
-const SUMS_PER_STEP = 20;
 
 /** The grand total, or else the widest sums that together cover the bill. None if they leave a gap. */
 function partsOfTotal(sums: Sum[], items: Item[]): Sum[] {
