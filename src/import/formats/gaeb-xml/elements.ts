@@ -4,7 +4,7 @@ import { decode, Parser } from 'saxen';
 
 import { BillRefusal } from '@/domain/bills/refusal';
 import type { Pace } from '@/pacing/pace';
-import { byteText, createDecoder } from '@/spreadsheet/read/text';
+import { createDecoder, detectEncoding } from '@/spreadsheet/read/text';
 
 const PIECE = 8_192;
 /** The parser holds an unfinished tag or text back, and goes through it again with each piece. */
@@ -12,6 +12,8 @@ const LONGEST_RUN = 131_072;
 const LONGEST_TEXT = 1_000_000;
 const DEEPEST = 200;
 const MOST_CHILDREN = 10_000;
+/** The declaration is not asked, since programs write one encoding and declare another. */
+const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'windows-1252'];
 
 const names = (list: string) => new Set(list.split(/\s+/));
 const TEXTS = names('DetailTxt TextOutlTxt LblTx OutlineAddText DetailAddText');
@@ -67,7 +69,9 @@ export async function readElements(bytes: Uint8Array, visitor: Visitor, pace: Pa
     .on('error', () => {
       throw new BillRefusal('damaged');
     });
-  const decoder = await createDecoder(encodingOf(bytes));
+  const encoding = await detectEncoding(bytes, ENCODINGS, pace);
+  if (!encoding) throw new BillRefusal('damaged');
+  const decoder = await createDecoder(encoding);
   for (let at = 0; at < bytes.length; at += PIECE) {
     const piece = decoder.write(bytes.subarray(at, at + PIECE));
     const isInPicture = tree.isSkipping && !piece.includes('<') && !piece.includes('>');
@@ -80,14 +84,6 @@ export async function readElements(bytes: Uint8Array, visitor: Visitor, pace: Pa
   parser.end();
   if (tree.root?.name !== 'GAEB') throw new BillRefusal('otherFormat', 'XML');
   return tree.root;
-}
-
-function encodingOf(bytes: Uint8Array): string {
-  const start = byteText(bytes.subarray(0, 200));
-  if (/^(?:\xff\xfe|\xfe\xff)/.test(start)) return 'utf-16';
-  const declared = /^\s*<\?xml[^>]*encoding=["']([\w-]+)/.exec(start)?.[1] ?? 'utf-8';
-  // A declaration that can be read byte by byte is not in UTF-16, whatever it says.
-  return /^utf-?16/i.test(declared) ? 'utf-8' : declared;
 }
 
 class Tree {
