@@ -5,7 +5,7 @@ import { type Pace, stage } from '@/pacing/pace';
 
 import { currencyOf, oneLine } from '../bill-entries';
 import type { SourceFile } from '../catalogue/catalogue';
-import { ChapterWalk, type Measured } from './chapter-walk';
+import { ChapterWalk, type Measured, type Measurement } from './chapter-walk';
 import { type Bc3File, codeOf, openBc3 } from './records';
 
 /** The share of the work that is going through the file. The rest is walking its chapters. */
@@ -23,15 +23,15 @@ export async function readBc3Bill(source: SourceFile, pace: Pace): Promise<Bill>
   const file = await openBc3(source, stage(pace, 0, SCANNING), (kind, code, record) => {
     if (records.length >= MOST_RECORDS) throw new BillRefusal('tooManyPositions');
     if (kind !== 'M' && kind !== 'N') return void records.push({ kind, code, chapter: '' });
-    const [, codes = '', , , lines = ''] = record.split('|');
+    const [, codes = '', , total = '', lines = ''] = record.split('|');
     const [child = '', chapter = ''] = codes.split('\\').map(codeOf).filter(Boolean).reverse();
     records.push({ kind, code: child, chapter });
-    const key = `${chapter}\\${child}`;
-    const list = measured.get(key) ?? [];
-    measured.set(key, list);
+    const inChapter = measured.get(chapter) ?? new Map<string, Measurement[]>();
+    const list = inChapter.get(child) ?? [];
+    measured.set(chapter, inChapter.set(child, list));
     // N adds lines to the measurement before it.
-    if (kind === 'N' && list.length > 0) list[list.length - 1]!.push(lines);
-    else if (list.length < BILL_LIMITS.positions) list.push([lines]);
+    if (kind === 'N' && list.length > 0) list[list.length - 1]!.lines.push(lines);
+    else if (list.length < BILL_LIMITS.positions) list.push({ total, lines: [lines] });
   });
 
   const walk = new ChapterWalk(file, measured, stage(pace, SCANNING, 1));

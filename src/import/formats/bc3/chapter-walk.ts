@@ -4,17 +4,24 @@ import { DECIMALS, HUNDRED_PERCENT, ONE_UNIT, powerOfTen } from '@/domain/number
 import { type Fraction, fraction, multiply, reduced, roundTo } from '@/domain/numbers/fraction';
 import type { Pace } from '@/pacing/pace';
 
-import { BillEntries, checked, isLumpSumUnit, oneLine, textsOf } from '../bill-entries';
+import { BillEntries, checked, isLumpSumUnit, oneLine } from '../bill-entries';
 import { Costs } from './costs';
 import { measurementsOf } from './measurements';
 import { type Bc3File, type Concept, quantityOf } from './records';
+import { namesOf, plainText } from './texts';
 
 const CONCEPTS_PER_STEP = 25;
 const ONE = fraction(1);
 const MOST_PARTS = 2 * BILL_LIMITS.entries;
 
-/** By `chapter\code`: the lines of each measurement, in the pieces that its records hold. */
-export type Measured = Map<string, string[][]>;
+export interface Measurement {
+  total: string;
+  /** In the pieces that its records hold. */
+  lines: string[];
+}
+
+/** By chapter, which may be left empty, and then by code. */
+export type Measured = Map<string, Map<string, Measurement[]>>;
 
 interface Place {
   /** The codes of the chapters above, from the top down. */
@@ -33,6 +40,7 @@ export class ChapterWalk {
   readonly codes: Bc3Form['codes'] = new Map();
   hasQuantities = false;
   private readonly costs: Costs;
+  private readonly unmarkedChapters = new Map<string, boolean>();
   private parts = 0;
 
   constructor(
@@ -57,7 +65,7 @@ export class ChapterWalk {
   }
 
   private async addChapter(chapter: Concept, above: Place): Promise<void> {
-    const { file, entries, pace } = this;
+    const { file, entries, measured, pace } = this;
     if (above.path.includes(chapter.code)) throw new BillRefusal('cycle', chapter.code);
     if ((this.parts += chapter.parts.length) > MOST_PARTS)
       throw new BillRefusal('tooManyPositions');
@@ -80,13 +88,23 @@ export class ChapterWalk {
         pace,
       );
       for (let of = 0; of < some.length; of++) {
-        const [{ code }, concept, quantity] = [some[of]!, concepts[of], quantityOf(some[of]!)];
+        const [{ code, factor, output }, concept] = [some[of]!, concepts[of]];
         if (!concept) throw new BillRefusal('damaged');
+        // A code that stands twice in one chapter has a measurement for each time.
+        const measurement = (
+          measured.get(chapter.code)?.get(code) ?? measured.get('')?.get(code)
+        )?.shift();
+        const quantity = quantityOf({
+          code,
+          factor,
+          output: output.trim() || (measurement?.total ?? ''),
+        });
         if (!quantity) throw new BillRefusal('badNumber', code);
         parts.push({ code, quantity });
         starts.push(entries.list.length);
-        if (file.chapters.has(code)) await this.addChapter(concept, within(place, quantity));
-        else if (percentagePrefix(code) === null) await this.addPosition(concept, quantity, place);
+        if (await this.isChapter(concept)) await this.addChapter(concept, within(place, quantity));
+        else if (percentagePrefix(code) === null)
+          await this.addPosition(concept, quantity, place, measurement);
         else
           await this.addPercentage(concept, quantity, place, this.keysAbove(code, parts, starts));
       }
@@ -94,7 +112,30 @@ export class ChapterWalk {
     }
   }
 
-  private async addPosition(concept: Concept, each: Fraction, place: Place): Promise<void> {
+  /** Some programs mark only the top chapters with a #. The others have no unit, and lead to measured work. */
+  private async isChapter({ code, unit, parts }: Concept): Promise<boolean> {
+    const { file, measured, unmarkedChapters, pace } = this;
+    if (file.chapters.has(code)) return true;
+    if (unit !== '' || parts.length === 0) return false;
+    if (measured.has(code)) return true;
+    if (!unmarkedChapters.has(code)) {
+      // Noted before its parts are asked, since they may lead back to it.
+      unmarkedChapters.set(code, false);
+      for (const part of parts) {
+        const [concept] = await file.concepts([part.code], pace);
+        if (concept && (await this.isChapter(concept))) unmarkedChapters.set(code, true);
+        await pace();
+      }
+    }
+    return unmarkedChapters.get(code)!;
+  }
+
+  private async addPosition(
+    concept: Concept,
+    each: Fraction,
+    place: Place,
+    measurement?: Measurement,
+  ): Promise<void> {
     const { code } = concept;
     const chapter = place.path[place.path.length - 1]!;
     const unit = this.entries.unitOf(concept.unit);
@@ -104,10 +145,7 @@ export class ChapterWalk {
       code,
     );
     this.hasQuantities ||= quantity !== ONE_UNIT && quantity !== 0;
-    // A code that stands twice in one chapter has a measurement for each time.
-    const lines = (
-      this.measured.get(`${chapter}\\${code}`) ?? this.measured.get(`\\${code}`)
-    )?.shift();
+    const lines = measurement?.lines.join('');
     const { key } = this.entries.add(`${chapter}\\${code}`, {
       kind: 'position',
       depth: place.depth,
@@ -120,7 +158,7 @@ export class ChapterWalk {
       price: await this.priceOf(concept),
       role: place.isOptional ? 'optional' : 'counted',
       isLumpSum: isLumpSumUnit(concept.unit),
-      measurements: lines ? await measurementsOf(lines.join(''), unit, quantity, this.pace) : null,
+      measurements: lines ? await measurementsOf(lines, unit, quantity, this.pace) : null,
       statedAmount: null,
       cell: null,
     });
@@ -175,25 +213,4 @@ export class ChapterWalk {
 function within(place: Place, quantity: Fraction): Place {
   if (quantity.numerator === 0n) return { ...place, isOptional: true };
   return { ...place, times: reduced(multiply(place.times, quantity)) };
-}
-
-function namesOf({ code, summary, text }: Concept) {
-  const long = plainText(text);
-  // Some programs fill the summary with the start of the text, and cut it in the middle of a word.
-  const isCut =
-    long.startsWith(summary) &&
-    /^[\wÀ-ÿ]{2}$/.test(long.slice(summary.length - 1, summary.length + 1));
-  const { description, longText } = textsOf(isCut ? '' : summary, long);
-  return { number: oneLine(code), description, longText };
-}
-
-/** Some programs write their long texts in RTF. */
-function plainText(text: string): string {
-  if (!text.startsWith('{\\rtf')) return text;
-  return text
-    .replace(/\{\\(?:\*|f\d|colortbl)[^{}]*\}|\n/g, '')
-    .replace(/\\'([\da-f]{2})|\\([a-z]+)-?\d* ?|[{}]/gi, (_, hex?: string, word?: string) => {
-      if (hex) return String.fromCharCode(parseInt(hex, 16));
-      return word === 'par' || word === 'line' ? '\n' : '';
-    });
 }
