@@ -1,4 +1,12 @@
-import { gaeb90, gaebXml, house, returned, SHELL_90, SHELL_XML } from '@test/trade-bills';
+import {
+  gaeb90,
+  gaebXml,
+  gaebXmlText,
+  house,
+  returned,
+  SHELL_90,
+  SHELL_XML,
+} from '@test/trade-bills';
 import { decode } from 'iconv-lite/web';
 
 import { readBill } from '@/import/bill';
@@ -59,6 +67,12 @@ describe('an X84', () => {
     expect(await x84({ phase: 86, version })).toContain(
       `GAEB_DA_XML/${namespace}">\n<GAEBInfo><Version>${version}</Version><VersDate>2013-10<`,
     );
+  });
+
+  test('is in the latest version if the bill has no namespace', async () => {
+    const bare = gaebXmlText(SHELL_XML, { version: '3.1' }).replace(/ xmlns="[^"]*"/, '');
+    const { bytes } = await returned(Buffer.from(bare), answering());
+    expect(decode(bytes, 'utf-8')).toBe(await x84());
   });
 
   test("holds the builder's name and address as text, in fields of the schema's lengths", async () => {

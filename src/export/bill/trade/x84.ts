@@ -15,7 +15,7 @@ const PROGRAM = 'Construction Estimates';
 const LATEST = {
   namespace: 'http://www.gaeb.de/GAEB_DA_XML/DA84/3.3',
   version: '3.3',
-  date: '2021-05',
+  versionDate: '2021-05',
 };
 const XML_ID = /^[A-Za-z_][\w.-]*$/;
 const ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' };
@@ -37,19 +37,19 @@ const totals = (sum: bigint, subject: string) =>
 /** In the version that the bill came in, which is the one that the client's program surely reads. */
 export async function writeX84(
   bill: Bill,
-  form: GaebXmlForm,
+  asked: GaebXmlForm,
   bid: Bid,
   pace: Pace,
 ): Promise<ReturnedFile> {
+  // Any other gets the latest version's own date, since its schema refuses those of its drafts.
+  const isOlder = asked.namespace && asked.version && asked.version < LATEST.version;
+  const form = isOlder ? asked : { ...asked, ...LATEST };
   const body = new Body(form);
   const boqId = body.idOf(form.boq.id);
   const total = await writeBid(bill, bid, body, pace);
   body.endList();
 
-  const { project, award, boq } = form;
-  const version = form.version || LATEST.version;
-  // Drafts of the latest version have earlier dates, which its schema refuses.
-  const versionDate = version === LATEST.version ? LATEST.date : form.versionDate;
+  const { project, award, boq, version, versionDate } = form;
   const breakdown = form.breakdown.map(({ type, length, isNumeric, alignment }) =>
     tag(
       'BoQBkdn',
@@ -61,7 +61,7 @@ export async function writeX84(
   );
   const head = [
     '<?xml version="1.0" encoding="UTF-8"?>',
-    `<GAEB xmlns="${escape(form.namespace.replace(/\/DA\d\d\w?\//, '/DA84/') || LATEST.namespace)}">`,
+    `<GAEB xmlns="${escape(form.namespace.replace(/\/DA\d\d\w?\//, '/DA84/'))}">`,
     tag(
       'GAEBInfo',
       text('Version', version) +
