@@ -6,11 +6,12 @@ import { bidOf } from '@/domain/bills/bid';
 import type { Bill, BillPosition } from '@/domain/bills/bill';
 import { linesOfBill } from '@/domain/bills/lines';
 import { BillRefusal } from '@/domain/bills/refusal';
+import { countingIds } from '@/domain/bills/returning';
+import { sumsOfBill } from '@/domain/bills/stated-total';
 import type { Line } from '@/domain/documents/line';
 import { calendarDateOf } from '@/domain/numbers/calendar-date';
 import { decimalsOf } from '@/domain/numbers/currency';
 import { DECIMALS, decimalText, parseDecimal, type Price } from '@/domain/numbers/decimal';
-import { priceDocument } from '@/domain/pricing/pricing';
 import { returnBill } from '@/export/bill';
 import { createLocale } from '@/i18n/locale';
 import { checkBillSize } from '@/import/bill';
@@ -23,16 +24,7 @@ const USAGE = `Usage: npm run -s bill -- FILE [options]
   --prices PRICES.json   a list of unit prices, one for each position; null leaves one unpriced
   --out FILE             where to write the file that goes back to the client
 ${SHEET_USAGE}`;
-const PRICE = /^\d{1,11}(?:\.\d+)?$/;
-const NO_TERMS = {
-  discountRate: 0,
-  discountAmount: null,
-  chargesTax: false,
-  vatRate: 0,
-  taxParts: [],
-  taxesMaterialsOnly: false,
-  depositRate: 0,
-};
+const PRICE = /^(-?)(\d{1,10}(?:\.\d{1,4}0*)?)$/;
 
 const priceText = (price: number | bigint | null) =>
   price === null ? null : decimalText(price, DECIMALS.price, DECIMALS.cents);
@@ -46,11 +38,13 @@ async function main() {
   });
   const { bill, spreadsheet } = await readAnswered(source, sheetOptions);
   const positions = bill.entries.filter((entry) => entry.kind === 'position');
-  let ids = 0;
-  const lines = linesOfBill(bill, () => String(ids++));
+  const lines = linesOfBill(bill, countingIds());
   const currency = bill.currency ?? 'EUR';
-  let returnedNet: string | null | undefined;
+  let totals = {};
   if (prices !== undefined && out !== undefined) {
+    if ([file, prices].some((input) => isSameFile(input, out))) {
+      throw new Stop(`--out would overwrite ${out}. Name another file.`);
+    }
     const priced = withPrices(lines, positions, readPrices(prices, positions.length));
     const sender = {
       bidder: { name: '', address: '' },
@@ -60,16 +54,16 @@ async function main() {
     const returned = await returnBill(source, bill, bidOf(bill, priced, sender), createPace());
     if (!returned) throw new Stop(`A bill in ${bill.format} cannot go back in its own format.`);
     onFile(out, (path) => writeFileSync(path, returned.bytes));
-    returnedNet = priceText(returned.net);
+    totals = { pricedNet: netOf(priced, currency), returnedNet: priceText(returned.net) };
   }
   console.log(
     toJson({
-      ...(returnedNet !== undefined && { returnedNet }),
+      ...totals,
       ...(spreadsheet && {
         sheets: spreadsheet.sheets.map(({ name, used }) => ({ name, used })),
         unread: spreadsheet.unread,
       }),
-      ...report(bill, positions, lines, decimalsOf(currency)),
+      ...report(bill, positions, netOf(lines, currency)),
     }),
   );
 }
@@ -83,7 +77,9 @@ function readOptions(args: string[]) {
     } as const;
     const { values, positionals } = parseArgs({ args, options, allowPositionals: true });
     const [file] = positionals;
-    if (file && positionals.length === 1 && !values.prices === !values.out) {
+    const isReturned = values.prices && values.out;
+    const isOnlyRead = values.prices === undefined && values.out === undefined;
+    if (file && positionals.length === 1 && (isReturned || isOnlyRead)) {
       return { file, ...values };
     }
   } catch (error) {
@@ -92,10 +88,13 @@ function readOptions(args: string[]) {
   throw new Stop(USAGE);
 }
 
+/** npm runs scripts in the project's root, wherever it was called from. */
+const pathOf = (name: string) => resolve(process.env.INIT_CWD ?? '', name);
+const isSameFile = (a: string, b: string) => pathOf(a) === pathOf(b);
+
 function onFile<T>(name: string, act: (path: string) => T): T {
   try {
-    // npm runs scripts in the project's root, wherever it was called from.
-    return act(resolve(process.env.INIT_CWD ?? '', name));
+    return act(pathOf(name));
   } catch (error) {
     if (error instanceof BillRefusal) throw error;
     throw new Stop(`Cannot use ${name}: ${(error as Error).message}`);
@@ -103,14 +102,22 @@ function onFile<T>(name: string, act: (path: string) => T): T {
 }
 
 function readPrices(name: string, count: number): (Price | null)[] {
-  const list: unknown = onFile(name, (path) => JSON.parse(readFileSync(path, 'utf8')));
+  const list: unknown = onFile(name, (path) =>
+    JSON.parse(new TextDecoder().decode(readFileSync(path))),
+  );
   if (!Array.isArray(list) || list.length !== count) {
     throw new Stop(`${name} must be a list of ${count} prices, one for each position.`);
   }
-  return list.map((price: unknown) => {
+  return list.map((price: unknown, at) => {
     if (price === null) return null;
-    if (!PRICE.test(String(price))) throw new Stop(`${JSON.stringify(price)} is not a price.`);
-    return Number(parseDecimal(String(price), DECIMALS.price));
+    const written = JSON.stringify(price);
+    const [, sign, digits] = PRICE.exec(typeof price === 'string' ? price : written) ?? [];
+    if (!digits) {
+      throw new Stop(
+        `Price ${at + 1} of ${name}, ${written}, must be like 12.50, with at most four decimals.`,
+      );
+    }
+    return Number(parseDecimal(digits, DECIMALS.price)) * (sign ? -1 : 1);
   });
 }
 
@@ -121,13 +128,17 @@ function withPrices(lines: Line[], positions: BillPosition[], prices: (Price | n
   );
 }
 
-function report(bill: Bill, positions: BillPosition[], lines: Line[], decimals: number) {
-  const { net } = priceDocument(lines, { ...NO_TERMS, decimals });
+function netOf(lines: Line[], currency: string): string {
+  const decimals = decimalsOf(currency);
+  return decimalText(sumsOfBill(lines, decimals).subtotal, decimals, decimals);
+}
+
+function report(bill: Bill, positions: BillPosition[], net: string) {
   return {
     format: bill.format,
     title: bill.title,
     currency: bill.currency,
-    net: decimalText(net, decimals, decimals),
+    net,
     statedNet: priceText(bill.statedNet),
     positions: positions.map((position) => ({
       number: position.number,

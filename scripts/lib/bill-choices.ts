@@ -35,6 +35,8 @@ export async function readAnswered(source: Uint8Array, options: Options) {
     encoding,
   };
   let preview = await previewBill(source, undefined, choices);
+  const [given] = Object.keys(options);
+  if (given && !preview.spreadsheet) throw new Stop(`--${given} is only for a spreadsheet.`);
   const names = preview.spreadsheet?.sheets.map(({ name }) => name);
   if (names && (sheet ?? columns)) {
     const wanted = sheet?.map((given) =>
