@@ -149,6 +149,8 @@ export class Body {
     const unit = textAt(item, 'QU');
     const stated = figureAt(item, 'Qty', 'quantity', number);
     const isWhole = isYes(item, 'LumpSumItem');
+    // Programs write a zero where they have no quantity for an open position or a lump sum.
+    const quantity = isYes(item, 'QtyTBD') ? stated || null : isWhole ? stated || ONE_UNIT : stated;
     const reference = find(item, 'RefRNo') ?? find(item, 'RefPerfNo');
     const position = entries.add(number, {
       kind: 'position',
@@ -159,7 +161,7 @@ export class Body {
       parentText: (reference && this.descriptions.get(attribute(reference, 'IDRef'))) ?? '',
       code: '',
       unit: entries.unitOf(unit),
-      quantity: isYes(item, 'QtyTBD') ? stated || null : (stated ?? (isWhole ? ONE_UNIT : null)),
+      quantity,
       price: figureAt(item, 'UP', 'price', number) || null,
       role,
       isLumpSum: isWhole || isLumpSumUnit(unit),
