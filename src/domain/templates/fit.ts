@@ -2,7 +2,7 @@
 import type { Edit } from '../documents/edits';
 import { copyLines, fieldsOf, isGoods, isSection, type Line, newLine } from '../documents/line';
 import { outline, SECTION_LEVELS } from '../documents/outline';
-import { withClosingPercentFreed, withLinesAt } from '../documents/placing';
+import { closingStart, withClosingPercentFreed, withLinesAt } from '../documents/placing';
 import { measuredFields } from '../measuring/draft-row';
 import type { MeasuredRoom, RowLabels } from '../measuring/room';
 import { retake } from '../measuring/takes';
@@ -72,7 +72,7 @@ export function fit(template: readonly TodaysLine[], fitting: Fitting): FittedLi
 export function addFitted(fitted: readonly FittedLine[], sectionId?: string): Edit {
   return ({ header, lines }) => {
     const added = fitted.map(({ line }) => line);
-    const end = lines.findLastIndex(({ kind }) => kind !== 'percent') + 1;
+    const end = closingStart(lines);
     const all = sectionId
       ? withLinesAt(lines, added, { sectionId })
       : withClosingPercentFreed([...lines.slice(0, end), ...added, ...lines.slice(end)]);

@@ -17,6 +17,8 @@ export interface TodaysLine {
   saved: TemplateLine;
   line: Line;
   notice: PriceNotice | null;
+  /** It has a tax rate that no item gives it today, and that may have been right only for the first job. */
+  hasOwnRate?: boolean;
   /** Its own recipe. The labour in it has a cost, which means nothing in another currency. */
   recipe?: Recipe;
 }
@@ -42,9 +44,8 @@ export function todaysLines(
     );
   }
 
-  function priced(saved: TemplateLine): TodaysLine {
+  function priced(saved: TemplateLine, today: LineFields | null): TodaysLine {
     const own = carriedFields(saved);
-    const today = pickedToday(saved);
     if (today) {
       const { code, unitPrice, sourcePrice, cost, sourceCost } = today;
       const line = newLine(saved.id, {
@@ -65,7 +66,11 @@ export function todaysLines(
     return { saved, line, notice: keptNotice(saved, isOtherCurrency) };
   }
 
-  const all = contents.lines.map(priced);
+  const all = contents.lines.map((saved) => {
+    const today = pickedToday(saved);
+    const hasOwnRate = saved.vatRate !== null && (today?.vatRate ?? null) === null;
+    return { ...priced(saved, today), hasOwnRate };
+  });
   const ownRecipes = contents.lines.flatMap(({ id, recipe }) =>
     recipe ? [[id, isOtherCurrency ? { ...recipe, labourCost: null } : recipe] as const] : [],
   );

@@ -12,6 +12,7 @@ import { roomRows } from '@/domain/measuring/room';
 import { withTyped } from '@/domain/measuring/takes';
 import { materialOf } from '@/domain/ordering/material';
 import { addFitted, fit, sectionFor } from '@/domain/templates/fit';
+import { noteworthy, remarksOn } from '@/domain/templates/remarks';
 import { needsOf } from '@/domain/templates/template';
 import { todaysLines } from '@/domain/templates/todays-lines';
 import { LANGUAGES } from '@/i18n/languages';
@@ -363,6 +364,14 @@ describe('a corrected room', () => {
     await job.move(job.id, 'sent');
     expect(await store.read(listDraftsBehind, corrected({ length: 9_000 }))).toEqual([]);
   });
+});
+
+test('a typed area and a typed tax rate are put forward to be checked, once for all rooms', async () => {
+  await measure('wall', rowsOf('walls'));
+  await job.edit(job.id, changeLine('wall', { vatRate: 0 }));
+  const { changed, toCheck } = noteworthy(await started([[HALL, DEN]]));
+  expect(changed).toEqual([]);
+  expect(toCheck.map(remarksOn)).toEqual([['ownRate'], ['typedSize']]);
 });
 
 test('the section in view takes plain lines, and a room only while it is empty', async () => {

@@ -7,6 +7,7 @@ import type { Room } from '@/domain/measuring/draft-room';
 import type { RowLabels } from '@/domain/measuring/room';
 import { priceDocument } from '@/domain/pricing/pricing';
 import { addFitted, fit, type FittedLine, sectionFor } from '@/domain/templates/fit';
+import { noteworthy } from '@/domain/templates/remarks';
 import { type Origin, workCount } from '@/domain/templates/template';
 import { todaysLines } from '@/domain/templates/todays-lines';
 import { offerUndo } from '@/parts/document/offer-undo';
@@ -72,8 +73,14 @@ function Fitting({ open, state: { document }, sectionId, start, rooms, labels }:
     fit(today, { rooms: choices.rooms, labels, present, sectionId, newId });
   const preview = fitWith(counter());
   const count = workCount({ lines: preview.map(({ line }) => line) });
-  const changed = today.filter(({ notice }) => notice && 'from' in notice);
-  const changes = changed.length > 0 && t('templates.changed', { count: changed.length });
+  const notable = noteworthy(preview);
+  const groups = (['changed', 'toCheck'] as const)
+    .filter((name) => notable[name].length > 0)
+    .map((name) => ({
+      title: t(`templates.${name}`, { count: notable[name].length }),
+      lines: notable[name],
+    }));
+  const summary = joinDetails(...groups.map(({ title }) => title));
   const { total } = priceDocument(addFitted(preview, sectionId)(document).lines, header);
 
   async function add() {
@@ -86,18 +93,13 @@ function Fitting({ open, state: { document }, sectionId, start, rooms, labels }:
     );
     if (recipes.length > 0) await store.write(saveOwnRecipes, header.id, recipes);
     open.edit(addFitted(fitted, sectionId));
-    navigation.goBack();
-    offerUndo(open, joinDetails(t('templates.added', { count }), changes), t);
+    navigation.popTo('Editor', { id: header.id });
+    offerUndo(open, joinDetails(t('templates.added', { count }), summary), t);
   }
 
-  // What changed comes first, since the rest can be read in the editor.
+  // What needs a look comes first, since the rest can be read in the editor.
   const entries: (FittedLine | string)[] = [
-    ...(changes
-      ? [
-          changes,
-          ...changed.map((each) => preview.find(({ saved }) => saved === each.saved) ?? each),
-        ]
-      : []),
+    ...groups.flatMap(({ title, lines }) => [title, ...lines]),
     t('templates.allLines'),
     ...preview,
   ];
@@ -110,7 +112,7 @@ function Fitting({ open, state: { document }, sectionId, start, rooms, labels }:
       layout="fill"
       footer={
         <>
-          {changes && <Text variant="label">{changes}</Text>}
+          {!!summary && <Text variant="label">{summary}</Text>}
           {choices.isComplete && (
             <FigureLine
               variant="display"

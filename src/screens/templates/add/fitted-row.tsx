@@ -1,7 +1,7 @@
 import { fieldsOf, isGoods } from '@/domain/documents/line';
-import { geometryOf } from '@/domain/measuring/geometry';
 import type { Denomination } from '@/domain/numbers/currency';
 import type { FittedLine } from '@/domain/templates/fit';
+import { remarksOn } from '@/domain/templates/remarks';
 import type { Locale } from '@/i18n/locale';
 import { Badge } from '@/ui/layout/badge';
 import { joinDetails } from '@/ui/lists/details';
@@ -19,10 +19,13 @@ export function FittedRow({ fitted, money }: Props) {
   const locale = useLocale();
   const { t, format } = locale;
   const { line, notice } = fitted;
-  if (line.kind === 'section') return <SectionHeading title={line.description} />;
-  if (line.kind === 'text') return <Row title={line.description} />;
+  const { unit, quantity, unitPrice, draftRows, vatRate } = fieldsOf(line);
+  const rate = format.percent(vatRate ?? 0);
+  const remarks = remarksOn(fitted).map((remark) => t(`templates.notices.${remark}`, { rate }));
+  if (line.kind === 'section' && remarks.length === 0) {
+    return <SectionHeading title={line.description} />;
+  }
 
-  const { unit, quantity, unitPrice, draftRows } = fieldsOf(line);
   const price = unitPrice === null ? undefined : format.priceWithSign(unitPrice, money.currency);
   const was =
     (notice?.kind === 'changed' && format.priceWithSign(notice.from, money.currency)) ||
@@ -31,7 +34,7 @@ export function FittedRow({ fitted, money }: Props) {
   return (
     <Row
       title={line.description}
-      detail={[joinDetails(size, ...partsOf(fitted, locale)), ...remarksOn(fitted, locale)]
+      detail={[joinDetails(size, ...partsOf(fitted, locale)), ...remarks]
         .filter(Boolean)
         .join('\n')}
       figure={line.kind === 'percent' ? format.percent(quantity) : price}
@@ -58,16 +61,4 @@ function partsOf({ saved }: FittedLine, { t, format }: Locale): string[] {
       .filter(Boolean)
       .join(' '),
   );
-}
-
-function remarksOn({ line, saved, notice }: FittedLine, { t }: Locale): string[] {
-  const isTypedSize = isGoods(line) && !saved?.blankRow && geometryOf(line.unit).dimensions > 0;
-  const remarks = [
-    notice && !('from' in notice) && notice.kind,
-    saved?.wasReworded && ('reworded' as const),
-    saved?.hadOwnRows && ('ownRows' as const),
-    saved?.takes?.length === 0 && ('toMeasure' as const),
-    isTypedSize && ('typedSize' as const),
-  ];
-  return remarks.flatMap((remark) => (remark ? t(`templates.notices.${remark}`) : []));
 }
