@@ -3,7 +3,7 @@ import { useNavigator } from '@/data/navigation';
 import { useStore } from '@/data/reads';
 import { type DocumentKind, isForClient, KINDS } from '@/domain/documents/kinds';
 import { hasItems } from '@/store/pricelists/read';
-import { hasTemplates } from '@/store/templates/templates';
+import { hasOrigins } from '@/store/templates/templates';
 
 /** The ways to a new line. `sectionId` is the heading to add it under. */
 export function useAddLine() {
@@ -14,14 +14,14 @@ export function useAddLine() {
     return { id, lineId: store.environment.newId(), ...(sectionId && { sectionId }) };
   }
 
-  /** The picker, or a blank line when there is nothing to pick from. */
+  /** The picker, or a blank line when there are no items to pick. */
   async function routeToNewLine(id: string, kind: DocumentKind, sectionId?: string) {
-    const hasChoice =
-      (await keptReadsOf(store).read(hasItems, KINDS[kind].picksFrom)) ||
-      (isForClient({ kind }) && (await store.read(hasTemplates)));
-    return hasChoice
-      ? (['Picker', { id, ...(sectionId && { sectionId }) }] as const)
-      : (['Line', blankLine(id, sectionId)] as const);
+    if (await keptReadsOf(store).read(hasItems, KINDS[kind].picksFrom)) {
+      return ['Picker', { id, ...(sectionId && { sectionId }) }] as const;
+    }
+    const canReuse = isForClient({ kind }) && (await store.read(hasOrigins, id));
+    const offer = canReuse && ({ offers: 'templates' } as const);
+    return ['Line', { ...blankLine(id, sectionId), ...offer }] as const;
   }
 
   return {

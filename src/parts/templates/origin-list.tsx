@@ -8,7 +8,7 @@ import { useRead } from '@/data/reads';
 import { isFoundBy } from '@/domain/directory/search-text';
 import type { Origin } from '@/domain/templates/template';
 import type { Locale } from '@/i18n/locale';
-import { listPastEstimates, listPastSections, type PastWork } from '@/store/templates/origins';
+import { listPastWork, type PastWork } from '@/store/templates/origins';
 import { listTemplates, type TemplateSummary } from '@/store/templates/templates';
 import { Button } from '@/ui/controls/button';
 import { SearchField } from '@/ui/forms/fields/search-field';
@@ -19,33 +19,34 @@ import { List } from '@/ui/lists/list';
 import { Row, SectionHeading } from '@/ui/lists/row';
 import { useLocale } from '@/ui/theme/locale';
 
-type Entry = TemplateSummary | PastWork | 'templates' | 'past';
+type Group = 'templates' | 'own' | 'sections' | 'estimates';
+type Entry = TemplateSummary | PastWork | Group;
+
+const NO_WORK = { own: [], sections: [], estimates: [] };
 
 interface Props {
-  /** What is offered of past jobs, below the templates. */
-  past: 'estimates' | 'sections';
+  /** The estimate that the lines are for, once there is one. It is offered sections too. */
+  target?: { id: string; isEmpty: boolean };
   onChoose: (origin: Origin, name: string) => unknown;
   /** Rows above the list, for as long as nothing is searched for. */
   first?: ReactElement;
 }
 
 /** Templates and past work to take lines from, for a `Screen` whose layout is `fill`. */
-export function OriginList({ past, onChoose, first }: Props) {
+export function OriginList({ target, onChoose, first }: Props) {
   const locale = useLocale();
   const { t, format } = locale;
   const navigation = useNavigator();
   const [query, setQuery] = useState('');
   const templates = useRead(listTemplates);
-  const work: PastWork[] | undefined = useRead(
-    past === 'estimates' ? listPastEstimates : listPastSections,
-  );
+  const { id, isEmpty = true } = target ?? {};
+  const work = useRead(listPastWork, id);
   const entries = useMemo(
-    () => templates && entriesOf(templates, work ?? [], query),
-    [templates, work, query],
+    () => templates && entriesOf({ ...NO_WORK, ...work, templates }, query, isEmpty),
+    [templates, work, query, isEmpty],
   );
 
   function renderEntry(entry: Entry) {
-    if (entry === 'past') return <SectionHeading title={t(`templates.past.${past}`)} />;
     if (entry === 'templates') {
       return (
         <SectionHeading title={t('templates.title')}>
@@ -57,6 +58,7 @@ export function OriginList({ past, onChoose, first }: Props) {
         </SectionHeading>
       );
     }
+    if (typeof entry === 'string') return <SectionHeading title={t(`templates.past.${entry}`)} />;
     if ('name' in entry) {
       const choose = () => onChoose({ templateId: entry.id }, entry.name);
       return (
@@ -125,12 +127,21 @@ export function describeTemplate(
   );
 }
 
-function entriesOf(allTemplates: TemplateSummary[], allWork: PastWork[], query: string): Entry[] {
-  const templates = allTemplates.filter(({ name }) => isFoundBy(name, query));
-  const work = allWork.filter(
-    ({ heading = '', title, number, clientName }) =>
-      !query || isFoundBy(`${heading} ${title} ${number ?? ''} ${clientName}`, query),
-  );
-  const group = (heading: Entry, rows: Entry[]) => (rows.length > 0 ? [heading, ...rows] : []);
-  return [...group('templates', templates), ...group('past', work)];
+/** An empty estimate is more likely to want a whole job than a section. */
+function entriesOf(
+  groups: Record<Group, (TemplateSummary | PastWork)[]>,
+  query: string,
+  isEmpty: boolean,
+): Entry[] {
+  const order: Group[] = isEmpty
+    ? ['templates', 'estimates', 'sections']
+    : ['templates', 'own', 'sections', 'estimates'];
+  return order.flatMap((group) => {
+    const rows = groups[group].filter((row) => !query || isFoundBy(searchTextOf(row), query));
+    return rows.length > 0 ? [group, ...rows] : [];
+  });
+}
+
+function searchTextOf(row: TemplateSummary | PastWork): string {
+  return 'name' in row ? row.name : [row.heading, row.title, row.number, row.clientName].join(' ');
 }

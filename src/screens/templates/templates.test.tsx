@@ -43,3 +43,19 @@ test('a roof asks for its pitch, and its waste is changed and saved over the tem
   await type('Roof pitch', '60');
   await see(/^115\sm² · Roof \+ 15%$/);
 });
+
+test('without a pricelist a new line opens at once, and leads to earlier estimates', async () => {
+  await launchApp();
+  await app.home.startEstimate({ client: 'Client A', project: 'Porch' });
+  await see('Add another');
+  await app.editor.writeLine({ description: 'Hang door', quantity: '2', price: '85' });
+  await see('$170.00');
+
+  await restart();
+  await app.home.startEstimate({ client: 'Client B', project: 'Shed' });
+  await see('New line');
+  await tap('Templates');
+  await tap(/^Porch/);
+  await tap('Add 1 line');
+  await app.editor.seeFigure('Total', '$170.00');
+});

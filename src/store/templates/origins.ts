@@ -35,7 +35,7 @@ const ABOUT = {
 const NEWEST_FIRST = desc(documents.createdAt);
 
 /** With no totals, since the next client may be looking on. */
-export function listPastEstimates(db: Database) {
+function listPastEstimates(db: Database) {
   const work = db
     .select({ id: lines.id })
     .from(lines)
@@ -52,7 +52,7 @@ export function listPastEstimates(db: Database) {
   );
 }
 
-export function listPastSections(db: Database): Promise<PastWork[]> {
+function listPastSections(db: Database): Promise<PastWork[]> {
   return readRows(
     db,
     db
@@ -65,6 +65,17 @@ export function listPastSections(db: Database): Promise<PastWork[]> {
       .where(and(sql`${lines.kind} = 'section'`, isKindThat(isForClient)))
       .orderBy(NEWEST_FIRST, documents.id, lines.position),
   );
+}
+
+/** What an estimate can take lines from. One that is yet to be made starts from a whole estimate. */
+export async function listPastWork(db: Database, targetId?: string) {
+  const isOther = ({ fromId }: PastWork) => fromId !== targetId;
+  const sections = targetId ? await listPastSections(db) : [];
+  return {
+    own: sections.filter((section) => !isOther(section)),
+    sections: sections.filter(isOther),
+    estimates: (await listPastEstimates(db)).filter(isOther),
+  };
 }
 
 type PastOrigin = Extract<Origin, { fromId: string }>;

@@ -31,7 +31,7 @@ import { updateItem } from '../pricelists/items';
 import { deletePricelist } from '../pricelists/lists';
 import { addSamples } from '../samples/add-samples';
 import { removeSamples } from '../samples/remove-samples';
-import { listPastSections, readForSaving, readStart } from './origins';
+import { listPastWork, readForSaving, readStart } from './origins';
 import {
   deleteTemplate,
   getTemplate,
@@ -224,7 +224,13 @@ describe('the first client', () => {
   });
 
   test('has sections that are offered by themselves', async () => {
-    const sections = await store.read(listPastSections);
+    expect(await store.read(listPastWork, job.id)).toMatchObject({
+      own: [{}, {}],
+      sections: [],
+      estimates: [],
+    });
+    const { sections, estimates } = await store.read(listPastWork, 'another estimate');
+    expect(estimates).toMatchObject([{ fromId: job.id }]);
     expect(sections.map(({ heading }) => heading)).toEqual(['nursery: extras', 'Taps']);
     const origin = { fromId: job.id, headingId: sections[1].headingId };
     expect(figures(await started([], { origin })).map(([name]) => name)).toEqual([

@@ -1,13 +1,15 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 
 import { fold } from '@/domain/directory/search-text';
+import { isForClient } from '@/domain/documents/kinds';
 import { type TemplateContents, workCount } from '@/domain/templates/template';
 
 import { found } from '../db/errors';
 import type { Database, Transaction } from '../db/store';
 import { moveToDeleted } from '../deleted/deletions';
+import { isKindThat } from '../documents/read';
 import { staysSample } from '../samples/stays-sample';
-import { templates } from '../schema';
+import { documents, templates } from '../schema';
 
 export type TemplateSummary = Awaited<ReturnType<typeof listTemplates>>[number];
 
@@ -20,8 +22,14 @@ export async function listTemplates(db: Database) {
   );
 }
 
-export async function hasTemplates(db: Database): Promise<boolean> {
-  return (await db.$count(templates)) > 0;
+/** Whether there is a template, or an estimate besides this one, to take lines from. */
+export async function hasOrigins(db: Database, documentId: string): Promise<boolean> {
+  const other = await db
+    .select({ id: documents.id })
+    .from(documents)
+    .where(and(isKindThat(isForClient), ne(documents.id, documentId)))
+    .limit(1);
+  return other.length > 0 || (await db.$count(templates)) > 0;
 }
 
 export async function getTemplate(db: Database, id: string) {

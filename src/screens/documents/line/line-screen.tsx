@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 
@@ -31,6 +32,8 @@ interface Params {
   lineId: string;
   /** The heading that a new line goes under. */
   sectionId?: string;
+  /** It was opened in place of the picker, which has no items but has templates or past jobs. */
+  offers?: 'templates';
 }
 
 export const LineScreen = withEditableDocument<Params>(function LineEditor(props) {
@@ -48,6 +51,9 @@ export const LineScreen = withEditableDocument<Params>(function LineEditor(props
   const amount = state.pricing.amounts[lines.indexOf(line)] ?? 0n;
   const isLocked = isFixed(header, line);
   const addAnother = () => navigation.replace('Line', blankLine(header.id, sectionId));
+  const offersTemplates = props.offers === 'templates' && !isStored;
+  const openTemplates = () =>
+    navigation.replace('Picker', { id: header.id, ...(sectionId && { sectionId }) });
 
   return (
     <Screen
@@ -79,7 +85,15 @@ export const LineScreen = withEditableDocument<Params>(function LineEditor(props
             />
           )}
           <Pair>
-            {draft.isNew && (
+            {offersTemplates && (
+              <Button
+                grow
+                icon={LayoutTemplate}
+                label={t('templates.title')}
+                onPress={openTemplates}
+              />
+            )}
+            {draft.isNew && !offersTemplates && (
               <Button
                 grow
                 icon={Plus}

@@ -23,12 +23,12 @@ interface Props {
   onPressItem: (item: Item) => unknown;
   /** What else a search among the services may be meant for. */
   renderMore?: (query: string, found: readonly Item[]) => ReactElement;
-  /** Instead of opening a template or a past section above this screen. */
+  /** Instead of opening a template or past work above this screen. */
   onPressOrigin?: (origin: Origin) => unknown;
   onEnter?: (takeFirst: () => Promise<Item | undefined>) => unknown;
 }
 
-/** The items of each kind that the user has, and for an estimate templates and past sections too. */
+/** The items of each kind that the user has, and for an estimate templates and past jobs too. */
 export function PickableItems({ picking, onPressOrigin, renderMore, ...selection }: Props) {
   const { t } = useLocale();
   const navigation = useNavigator();
@@ -63,7 +63,7 @@ export function PickableItems({ picking, onPressOrigin, renderMore, ...selection
         </Box>
       )}
       {showsTemplates ? (
-        <OriginList past="sections" onChoose={onPressOrigin ?? openOrigin} />
+        <OriginList target={picking.target()} onChoose={onPressOrigin ?? openOrigin} />
       ) : (
         <ItemBrowser
           {...selection}

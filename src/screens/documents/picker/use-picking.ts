@@ -20,6 +20,10 @@ export function usePicking(open: OpenDocument, kind: DocumentKind, sectionId?: s
   return {
     ...supplies,
     takesTemplates: isForClient({ kind }),
+    target() {
+      const { header, lines } = open.getState().document;
+      return { id: header.id, isEmpty: lines.length === 0 };
+    },
     paramsFor: (origin: Origin) => ({
       id: open.getState().document.header.id,
       ...origin,

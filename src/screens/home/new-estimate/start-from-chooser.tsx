@@ -23,7 +23,6 @@ export function StartFromChooser({ onChoose, onExit }: Props) {
   return (
     <Screen title={t('templates.startFrom')} layout="fill" onExit={onExit}>
       <OriginList
-        past="estimates"
         onChoose={(origin, name) => onChoose({ origin, name })}
         first={<Row icon={File} title={t('templates.blank')} onPress={() => onChoose(null)} />}
       />
