@@ -6,7 +6,8 @@ import type { MeasuredRoom, Opening, RoomFields } from './room';
 type Typed<Fields> = { [Key in keyof Fields]: Fields[Key] extends number ? Entry : Fields[Key] };
 
 /** A room while it is being typed. */
-export type DraftRoom = Typed<Omit<RoomFields, 'openings' | 'pitch'>> & {
+export type DraftRoom = Typed<Omit<RoomFields, 'height' | 'openings' | 'pitch'>> & {
+  height: Entry;
   openings: Typed<Opening>[];
   pitch?: DraftPitch | null;
 };
@@ -37,7 +38,7 @@ export function isAllOpenings({ length, width, height, openings }: DraftRoom): b
   return gaps >= 2 * (length + width) * height;
 }
 
-/** Null until it has a name and all its sizes, and its doors and windows fit its walls. */
+/** Null until it has a name and its sizes, and its doors and windows fit its walls. */
 export function completeRoom(draft: DraftRoom): RoomFields | null {
   const { name, system, length, width, height, openings, pitch = null } = draft;
   const limits = openingLimits(draft);
@@ -48,7 +49,8 @@ export function completeRoom(draft: DraftRoom): RoomFields | null {
     );
   const isComplete =
     name.trim() !== '' &&
-    [length, width, height].every(isNumber) &&
+    [length, width].every(isNumber) &&
+    (isNumber(height) || (height === null && pitch !== null)) &&
     (!pitch || isNumber(pitch.value)) &&
     openings.every(fits) &&
     !isAllOpenings(draft);

@@ -17,7 +17,8 @@ export interface RoomFields {
   system: LengthSystem;
   length: Length;
   width: Length;
-  height: Length;
+  /** Only a roof can do without one. */
+  height: Length | null;
   openings: Opening[];
   /** Of its roof, where the room is a whole building. */
   pitch?: Pitch | null;
@@ -38,9 +39,13 @@ const PARTS = [
 
 export const isOpening = (name: RowName | undefined) => name === 'door' || name === 'window';
 
+export const usesHeight = (part: RoomPart) => part === 'walls' || part === 'volume';
+
 /** What a room can give a line of that unit. */
-export function roomParts(unit: Unit, { pitch }: Pick<RoomFields, 'pitch'> = {}): RoomPart[] {
-  return [...PARTS[geometryOf(unit).dimensions]].filter((part) => part !== 'roof' || pitch);
+export function roomParts(unit: Unit, { pitch, height }: RoomFields): RoomPart[] {
+  return [...PARTS[geometryOf(unit).dimensions]].filter((part) =>
+    part === 'roof' ? pitch : height !== null || !usesHeight(part),
+  );
 }
 
 /** Each row is labelled with its name and the room's, and remembers where it came from. */
@@ -74,19 +79,17 @@ function sizesOf({ length, width, height, openings }: RoomFields, part: RoomPart
     ['shortWalls', 2 * ONE_UNIT, Math.min(length, width), ...up],
   ];
   const doors = openings.filter(({ kind }) => kind === 'door');
+  const gaps = openings.map((gap): Sizes => [gap.kind, gap.count, gap.width, gap.height]);
 
   switch (part) {
     case 'walls':
-      return [
-        ...walls(height),
-        ...openings.map((gap): Sizes => [gap.kind, gap.count, gap.width, gap.height]),
-      ];
+      return height === null ? [] : [...walls(height), ...gaps];
     case 'perimeter':
       return walls();
     case 'skirting':
       return [...walls(), ...doors.map((door): Sizes => ['door', door.count, door.width])];
     case 'volume':
-      return [[part, ONE_UNIT, length, width, height]];
+      return height === null ? [] : [[part, ONE_UNIT, length, width, height]];
     default:
       return [[part, ONE_UNIT, length, width]];
   }

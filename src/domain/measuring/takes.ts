@@ -1,7 +1,14 @@
 // Rows that came from a room are taken again: from the same room once it is corrected, or from another.
 import type { Unit } from '../catalogue/units';
 import { type DraftRow, withScaling } from './draft-row';
-import { isOpening, type MeasuredRoom, roomParts, roomRows, type RowLabels } from './room';
+import {
+  isOpening,
+  type MeasuredRoom,
+  roomParts,
+  roomRows,
+  type RowLabels,
+  usesHeight,
+} from './room';
 import type { RoomSource, TypedField } from './row';
 
 export type TakenRow = DraftRow & { from: RoomSource };
@@ -49,17 +56,17 @@ export function withTyped(row: DraftRow, fields: Partial<DraftRow>): DraftRow {
   return { ...edited, from: { ...row.from, typed: [...typed] } };
 }
 
-/** The rows with those of this room taken from it again. */
+/** The rows with those of this room taken from it again. Walls stay as they are if its height is gone. */
 export function followRoom(
   rows: readonly DraftRow[],
   room: MeasuredRoom,
   unit: Unit,
   labels: RowLabels,
 ): DraftRow[] {
+  const follows = ({ roomId, part }: RoomSource) =>
+    roomId === room.id && (room.height !== null || !usesHeight(part));
   return gathered(rows).flatMap((group) =>
-    Array.isArray(group) && group[0].from.roomId === room.id
-      ? retake(group, room, unit, labels)
-      : group,
+    Array.isArray(group) && follows(group[0].from) ? retake(group, room, unit, labels) : group,
   );
 }
 
@@ -158,7 +165,7 @@ export function recognised(
   const known = [...rows];
   if (known.every(isTaken)) return known;
   const offered = rooms.flatMap((room) =>
-    roomParts(unit).map((part) => roomRows(room, part, unit, labels)),
+    roomParts(unit, room).map((part) => roomRows(room, part, unit, labels)),
   );
   const isCopy = (row: DraftRow | undefined, of: DraftRow) =>
     !!row?.label &&

@@ -1,6 +1,6 @@
 import type { LineFields } from '../documents/line';
 import type { DraftRow } from '../measuring/draft-row';
-import type { Opening } from '../measuring/room';
+import { type Opening, type RoomFields, usesHeight } from '../measuring/room';
 import type { Take } from '../measuring/takes';
 import type { Recipe } from '../ordering/recipe';
 
@@ -67,7 +67,7 @@ export function takesIn({ lines }: Pick<TemplateContents, 'lines'>, slot: number
     .filter(([{ from }]) => from.roomId === slotId(slot));
 }
 
-/** What a room must tell, besides its sizes, to fill this slot. */
+/** What a room must tell, besides its length and width, to fill this slot. */
 export function needsOf(contents: TemplateContents, slot: number) {
   const takes = takesIn(contents, slot);
   const deducts = (take: Take, kind: Opening['kind']) => {
@@ -77,10 +77,18 @@ export function needsOf(contents: TemplateContents, slot: number) {
   };
   return {
     hasPitch: takes.some(([{ from }]) => from.part === 'roof'),
+    hasHeight: takes.some(([{ from }]) => usesHeight(from.part)),
     openings: (['door', 'window'] as const).filter((kind) =>
       takes.some((take) => deducts(take, kind)),
     ),
   };
+}
+
+/** What a complete room still lacks to fill this slot. */
+export function lackOf(room: RoomFields, contents: TemplateContents, slot: number) {
+  const { hasPitch, hasHeight } = needsOf(contents, slot);
+  if (hasPitch && !room.pitch) return 'needsPitch';
+  return hasHeight && room.height === null ? 'needsHeight' : null;
 }
 
 export function workCount({ lines }: { lines: readonly Pick<LineFields, 'kind'>[] }): number {

@@ -33,6 +33,8 @@ interface Props {
   /** With this, the name and any door or window may be left empty. */
   defaultName?: string;
   hidesOpenings?: boolean;
+  /** Even if it is a roof. */
+  needsHeight?: boolean;
 }
 
 export function RoomFields(props: Props) {
@@ -40,6 +42,7 @@ export function RoomFields(props: Props) {
   const locale = useLocale();
   const { t } = locale;
   const { system, pitch, openings } = room;
+  const mayLackHeight = !!pitch && !props.needsHeight;
   const inSystem = useOtherTape(room);
   const chained = useFieldChain([
     'name',
@@ -83,7 +86,7 @@ export function RoomFields(props: Props) {
             key={size}
             label={t(`measure.${size}`)}
             entry={room[size]}
-            error={missing(room[size])}
+            error={size === 'height' && mayLackHeight ? undefined : missing(room[size])}
             onChange={(entry) => change({ [size]: entry })}
             {...lengthInput(system, locale)}
             {...chained(size)}

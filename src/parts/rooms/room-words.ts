@@ -15,7 +15,9 @@ export function describeSize(
   { length, width, height, system, pitch }: RoomFields,
   format: Formats,
 ): string {
-  const sizes = [length, width, height].map((size) => lengthText(size, system, format.number));
+  const sizes = [length, width, height]
+    .filter((size) => size !== null)
+    .map((size) => lengthText(size, system, format.number));
   const slope = pitch ? `, ${pitchText(pitch, format.number)}` : '';
   return sizes.join(' × ') + (system === 'metric' ? ' m' : '') + slope;
 }

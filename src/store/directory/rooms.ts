@@ -25,7 +25,9 @@ export async function saveRoom(
   id = tx.newId(),
 ) {
   const { name, system, length, width, height, openings, pitch } = typed;
-  const complete = completeRoom(typed);
+  // The column cannot be empty, so a roof without a height is kept as it was typed.
+  const checked = completeRoom(typed);
+  const complete = checked?.height ? { ...checked, height: checked.height } : null;
   const draft = complete ? null : { name, system, length, width, height, openings, pitch };
   const fields = { ...(complete ?? { name, system, ...NO_SIZES }), draft };
   await tx.db

@@ -7,13 +7,14 @@ import { BLANK_ITEM } from '@/domain/catalogue/pricelist';
 import { BLANK_CLIENT } from '@/domain/directory/client';
 import { addLines, changeHeader, changeLine } from '@/domain/documents/edits';
 import { newLine } from '@/domain/documents/line';
+import { measuredRoom } from '@/domain/measuring/draft-room';
 import { blankRow, measuredFields, withScaling } from '@/domain/measuring/draft-row';
-import { roomRows } from '@/domain/measuring/room';
+import { roomParts, roomRows } from '@/domain/measuring/room';
 import { withTyped } from '@/domain/measuring/takes';
 import { materialOf } from '@/domain/ordering/material';
 import { addFitted, fit, sectionFor } from '@/domain/templates/fit';
 import { noteworthy, remarksOn } from '@/domain/templates/remarks';
-import { needsOf } from '@/domain/templates/template';
+import { lackOf, needsOf } from '@/domain/templates/template';
 import { todaysLines } from '@/domain/templates/todays-lines';
 import { LANGUAGES } from '@/i18n/languages';
 import { STRINGS } from '@/i18n/strings';
@@ -23,7 +24,7 @@ import { listDeletions } from '../deleted/deletions';
 import { updateClient } from '../directory/clients';
 import { listDraftsBehind, updateDraftsFrom } from '../directory/measured-drafts';
 import { getProject } from '../directory/projects';
-import { deleteRoom, saveRoom } from '../directory/rooms';
+import { deleteRoom, listRooms, saveRoom } from '../directory/rooms';
 import { getDocument } from '../documents/read';
 import { saveCustomLines } from '../known-prices/save-custom-lines';
 import { saveRecipe } from '../ordering/recipes';
@@ -264,7 +265,11 @@ describe('a new room', () => {
     await measure('wall', [half(long, 3_000), half(short, 2_419), doors]);
     const [wall] = await started([[{ ...HALL, openings: [window, door, door] }]]);
     expect(wall.line.quantity).toBe(12_000 * 1.2 - 2 * 800 * 1.2);
-    expect(needsOf((await saved()).plain, 0)).toEqual({ hasPitch: false, openings: ['door'] });
+    expect(needsOf((await saved()).plain, 0)).toEqual({
+      hasPitch: false,
+      hasHeight: true,
+      openings: ['door'],
+    });
   });
 
   test('has its own pitch, where a floor was measured as a roof', async () => {
@@ -274,6 +279,23 @@ describe('a new room', () => {
     expect(JSON.stringify(await saved())).not.toContain('33000');
     const [, roof] = await started([[{ ...DEN, pitch: { kind: 'degrees', value: 60_000 } }]]);
     expect(roof.line.quantity).toBe(30_000);
+  });
+
+  test('needs no height if it is a roof, unless its walls are measured', async () => {
+    const roof = { ...DEN, height: null, pitch: { kind: 'degrees', value: 60_000 } };
+    await store.write(saveRoom, job.projectId, roof, roof.id);
+    const stored = measuredRoom(
+      (await store.read(listRooms, job.projectId)).find(({ id }) => id === roof.id),
+    );
+    expect(roomParts('m2', stored)).toEqual(['floor', 'ceiling', 'roof']);
+    await measure('floor', rowsOf('roof', stored));
+    expect(lackOf(stored, (await saved()).plain, 0)).toBeNull();
+    expect((await started([[stored]]))[1].line.quantity).toBe(30_000);
+
+    await measure('wall', rowsOf('walls', DEN));
+    expect(lackOf(stored, (await saved()).plain, 0)).toBe('needsHeight');
+    const corrected = { projectId: job.projectId, room: stored, labels };
+    expect(await store.read(listDraftsBehind, corrected)).toEqual([]);
   });
 
   test('replaces rows that were copied before rows remembered their room', async () => {

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { useNavigator } from '@/data/navigation';
 import { completeRoom, type Room } from '@/domain/measuring/draft-room';
-import { needsOf, takesIn, type TemplateContents } from '@/domain/templates/template';
+import { lackOf, needsOf, takesIn, type TemplateContents } from '@/domain/templates/template';
 import { RoomFields } from '@/parts/rooms/room-fields';
 import { describeSize } from '@/parts/rooms/room-words';
 import { Button, IconButton } from '@/ui/controls/button';
@@ -33,7 +33,7 @@ export function RoomSlot({ contents, slot, choices, showsMissing }: Props) {
   const { t, format } = useLocale();
   const navigation = useNavigator();
   const dialogs = useDialogs();
-  const { hasPitch, openings } = needsOf(contents, slot);
+  const { hasHeight, openings } = needsOf(contents, slot);
   const { existing, slots } = choices;
   const newRooms = choices.newRoomsOf(slot);
   const isOnlySlot = slots.length === 1;
@@ -43,8 +43,9 @@ export function RoomSlot({ contents, slot, choices, showsMissing }: Props) {
     const { id, projectId } = room;
     const complete = completeRoom(room);
     const title = room.name.trim() || t('measure.room');
-    if (!complete || (hasPitch && !complete.pitch)) {
-      const detail = t(complete ? 'templates.needsPitch' : 'measure.unfinishedRoom');
+    const lack = complete && lackOf(complete, contents, slot);
+    if (!complete || lack) {
+      const detail = t(lack ? `templates.${lack}` : 'measure.unfinishedRoom');
       const edit = () => navigation.push('RoomForm', { projectId, id });
       return <Row key={id} title={title} detail={detail} detailColor="danger" onPress={edit} />;
     }
@@ -91,6 +92,7 @@ export function RoomSlot({ contents, slot, choices, showsMissing }: Props) {
             showsMissing={showsMissing && (choices.hasNone || choices.isStarted(room))}
             autoFocus={slot === 0 || hasOthers}
             defaultName={room.defaultName}
+            needsHeight={hasHeight}
             hidesOpenings={openings.length === 0}
           />
         </Stack>

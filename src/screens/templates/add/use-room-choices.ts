@@ -13,7 +13,7 @@ import {
 } from '@/domain/measuring/draft-room';
 import { usualSystem } from '@/domain/measuring/length';
 import { USUAL_PITCH_KIND } from '@/domain/measuring/pitch';
-import { needsOf, type TemplateContents } from '@/domain/templates/template';
+import { lackOf, needsOf, type TemplateContents } from '@/domain/templates/template';
 import { deleteRoom } from '@/store/directory/rooms';
 import { useLeaveGuard } from '@/ui/forms/use-leave-guard';
 import { useLocale } from '@/ui/theme/locale';
@@ -86,9 +86,8 @@ export function useRoomChoices(
       .filter((each) => each.slot === slot && (!each.fresh || isStarted(each.fresh)))
       .map(({ id, fresh }) => {
         const room = fresh ? asRoom(fresh) : stored.find((each) => each.id === id);
-        return room && (room.pitch || !needsOf(contents, slot).hasPitch)
-          ? measuredRoom(room)
-          : null;
+        const complete = room && measuredRoom(room);
+        return complete && !lackOf(complete, contents, slot) ? complete : null;
       }),
   );
   const all = chosen.flat();
