@@ -63,7 +63,7 @@ test.each([
   const r = randomFrom(3);
   const waiting = new Set(Object.keys(OPERATIONS));
   let failures = 0;
-  for (let round = 0; round < 10 && waiting.size > 0; round++) {
+  for (let round = 0; round < 30 && waiting.size > 0; round++) {
     for (const name of waiting) {
       const step = await plan(name, device, r, await survey(device));
       const count = step ? await advanceFailure(device, step, limit) : null;

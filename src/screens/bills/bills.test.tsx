@@ -19,7 +19,7 @@ async function openBillScreen() {
 test('a bill is checked, locked, changed, and returned with what differs said first', async () => {
   await preview('hall.xlsx', billWorkbook(PRICED_ROWS));
   await see("The file's total is $1,680.00, but its positions come to $1,780.00");
-  await see(/^30.m × 10.00 = 300.00\s+The file says 200.00$/);
+  await see(/^30.m × 10.00 = 300.00\s+The file says 200.00 · Bill · Row 6$/);
   await tap('Confirm');
   await seeLabelled('Total $1,780.00');
   expect(screen.queryByLabelText(/^Quantity of/)).toBeNull();

@@ -1,5 +1,7 @@
+import { SMALL_BILL } from '@test/bill-entries';
 import { eq } from 'drizzle-orm';
 
+import { linesOfBill } from '@/domain/bills/lines';
 import { addLines, changeHeader, changeLine, moveLine, removeLine } from '@/domain/documents/edits';
 import { lineFromItem } from '@/domain/documents/item-lines';
 import { KINDS } from '@/domain/documents/kinds';
@@ -9,6 +11,8 @@ import { materialOf } from '@/domain/ordering/material';
 import { creditableLines, creditLines } from '@/domain/pricing/credits';
 import { buildPrintable } from '@/export/printable/build';
 import { createLocale } from '@/i18n/locale';
+import { startBill } from '@/store/bills/start-bill';
+import { BLANK_START } from '@/store/directory/start-estimate';
 import { getDocumentContext } from '@/store/documents/context';
 import { createDocument, duplicateDocument } from '@/store/documents/create';
 import { createExtraWork } from '@/store/documents/create-extra';
@@ -119,6 +123,21 @@ export const DOCUMENT_OPERATIONS = {
     const kind = r.pick(['estimate', 'estimate', 'estimate', 'material', 'product']);
     const effect = (next, id) => (next.documents[id] = draft(projectId, kind));
     return projectId && { run: [createDocument, { projectId, kind, title: r.text() }], effect };
+  },
+  "open a client's bill"({ r, model, newId }) {
+    const projectId = anyId(r, model.projects);
+    const lines = linesOfBill(SMALL_BILL, newId);
+    const source = {
+      fileId: newId(),
+      fileName: r.text(),
+      format: 'bc3',
+      choices: '{}',
+      isLocked: true,
+    };
+    const bill = { source, bytes: Buffer.from(r.text()), currency: 'EUR', lines };
+    const effect = (next, id) =>
+      (next.documents[id] = draft(projectId, 'estimate', { lines: modelLines(lines) }));
+    return projectId && { run: [startBill, { ...BLANK_START, projectId }, bill], effect };
   },
   'duplicate a document'({ r, model }) {
     const id = anyId(r, model.documents, (document) => !isExtra(document));

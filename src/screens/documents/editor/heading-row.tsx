@@ -5,7 +5,7 @@ import { memo } from 'react';
 import type { OpenDocument } from '@/data/document/open-document';
 import { useNavigator } from '@/data/navigation';
 import { type DocumentKind, KINDS } from '@/domain/documents/kinds';
-import type { Line } from '@/domain/documents/line';
+import { type Line, numbered } from '@/domain/documents/line';
 import type { Section } from '@/domain/documents/outline';
 import { isUnnamed } from '@/domain/documents/readiness';
 import type { Cents } from '@/domain/numbers/decimal';
@@ -34,18 +34,23 @@ export interface RowProps<Shown extends Line = Line> {
   readOnly: boolean;
 }
 
-export const nameOf = (line: Line, t: Translate) =>
-  isUnnamed(line) ? t('editor.unfinished') : line.description;
+/** A heading's number is shown apart from its name. */
+export function nameOf(line: Line, t: Translate): string {
+  if (isUnnamed(line)) return t('editor.unfinished');
+  return line.kind === 'section' ? line.description : numbered(line);
+}
 
-/** A section of a client's bill keeps the number that the client gave it. */
+/** A section of a client's bill has the client's number or none, since ours would contradict theirs. */
 export const numberOf = (heading: Line, section: Section | undefined) =>
-  heading.bill?.number || section?.number;
+  heading.bill?.key ? heading.bill.number : section?.number;
 
 /** Sections to choose from, by their headings' ids. */
 export function sectionOptions(lines: readonly Line[], sections: readonly Section[], t: Translate) {
   return sections.flatMap((section) => {
     const line = lines[section.index];
-    return line ? { value: line.id, label: `${numberOf(line, section)} ${nameOf(line, t)}` } : [];
+    return line
+      ? { value: line.id, label: `${numberOf(line, section)} ${nameOf(line, t)}`.trim() }
+      : [];
   });
 }
 
