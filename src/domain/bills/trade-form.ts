@@ -50,6 +50,12 @@ export interface Bc3Form {
 
 export type TradeForm = GaebXmlForm | Gaeb90Form | Bc3Form;
 
+/** How many characters `startsBc3Record` needs to see. */
+export const BC3_MARK_LENGTH = 6;
+
+/** A BC3 record starts with a tilde, a letter and a bar. Any other tilde is text, as in "~5 cm". */
+export const startsBc3Record = (text: string) => /^~[A-Za-z] *\|/.test(text);
+
 /** A BC3 code with this sign is a share of the parts above it whose codes begin as its own does. */
 export function percentagePrefix(code: string): string | null {
   return code.includes('%') ? code.slice(0, code.indexOf('%')) : null;

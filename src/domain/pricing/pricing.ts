@@ -227,7 +227,7 @@ export function totalsOf(
 }
 
 /** Each part of a tax is rounded by itself. A line with another rate has that one tax. */
-export function taxedAt(rate: Percent, net: Cents, terms: PricingTerms): RateTotal {
+function taxedAt(rate: Percent, net: Cents, terms: PricingTerms): RateTotal {
   const named = rate === terms.vatRate ? partsInForce(terms) : [];
   const parts = named.length > 0 ? named : [{ name: '', rate }];
   return {

@@ -1,7 +1,12 @@
 // The client's own records go back byte for byte, whatever their encoding, but for the figures. All
 // that explains the old prices stays out: breakdowns, resources, suppliers and indirect costs.
 import type { Bid, ReturnedFile } from '@/domain/bills/bill';
-import { type Bc3Form, partValues } from '@/domain/bills/trade-form';
+import {
+  BC3_MARK_LENGTH,
+  type Bc3Form,
+  partValues,
+  startsBc3Record,
+} from '@/domain/bills/trade-form';
 import { decimalsOf } from '@/domain/numbers/currency';
 import { DECIMALS, decimalText } from '@/domain/numbers/decimal';
 import { forEachInSteps, type Pace } from '@/pacing/pace';
@@ -36,10 +41,10 @@ export async function writeBc3(
   const written = new Map<string, number>();
   const pieces: Uint8Array[] = [];
   const header = { V: [] as string[], K: ['~K'] };
-  let start = source.indexOf(TILDE);
+  let start = nextRecord(source, 0);
   for (const [at, { kind, code, chapter }] of form.records.entries()) {
-    const next = source.indexOf(TILDE, start + 1);
-    let end = next < 0 ? source.length : next;
+    const next = nextRecord(source, start + 1);
+    let end = next;
     while (source[end - 1]! <= SPACE) end--;
     const record = source.subarray(start, end);
     start = next;
@@ -63,6 +68,13 @@ export async function writeBc3(
   const head = [...property, settingsRecord(header.K, bid)].map(recordOf);
   const bytes = await joinBytes([...head, ...pieces], (piece) => piece, pace);
   return { extension: 'bc3', bytes, net: figures.net };
+}
+
+function nextRecord(source: Uint8Array, from: number): number {
+  let at = source.indexOf(TILDE, from);
+  while (at >= 0 && !startsBc3Record(byteText(source.subarray(at, at + BC3_MARK_LENGTH))))
+    at = source.indexOf(TILDE, at + 1);
+  return at < 0 ? source.length : at;
 }
 
 /** Each byte as one character, so that text in any encoding passes through unchanged. */

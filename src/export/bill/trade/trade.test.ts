@@ -156,6 +156,15 @@ describe('a BC3 file', () => {
     },
   );
 
+  test('keeps a text whole that has tildes in it, however long', async () => {
+    const text = `Ladrillo hueco${' de ~5 cm ~aprox'.repeat(1_500)}`;
+    const source = house((file) => file.replace('Ladrillo hueco', text));
+    for (const bytes of [source, (await returned(source, answer)).bytes]) {
+      const { entries } = await readBill(bytes);
+      expect(entries.find(({ number }) => number === 'MURO').longText).toContain(`${text}\n`);
+    }
+  });
+
   test('reads back as the bid', async () => {
     const bill = await readBill((await returned(house(), answer)).bytes);
     expect(bill.statedNet).toBe(6_207_400n);

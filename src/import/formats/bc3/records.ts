@@ -1,10 +1,11 @@
 // FIEBDC-3. A record begins with ~ and a letter, its fields lie between bars, and their parts between
 // backslashes. Price bases and bills of quantities are the same records.
-import { partValues } from '@/domain/bills/trade-form';
+import { BC3_MARK_LENGTH, partValues, startsBc3Record } from '@/domain/bills/trade-form';
 import { DECIMALS, parseDecimal, type Percent, powerOfTen } from '@/domain/numbers/decimal';
 import { type Fraction, fraction, multiply, roundTo } from '@/domain/numbers/fraction';
 import type { Pace } from '@/pacing/pace';
 import { Refusal } from '@/spreadsheet/read/refusal';
+import { byteText } from '@/spreadsheet/read/text';
 
 import { CATALOGUE_LIMITS, CatalogueRefusal, type SourceFile } from '../catalogue/catalogue';
 import { detached, RecordIndex } from '../catalogue/record-index';
@@ -12,6 +13,10 @@ import { TextBlocks, type TextLayout } from '../catalogue/text-blocks';
 
 const NUMBER = /^([+-]?)(\d{0,12}(?:\.\d{0,12})?)$/;
 const ONE = fraction(1);
+const LAYOUT: TextLayout = {
+  boundary: { byte: 0x7e, begins: true },
+  isBoundary: (bytes, at) => startsBc3Record(byteText(bytes.subarray(at, at + BC3_MARK_LENGTH))),
+};
 
 /** A chapter, a piece of work or a resource. */
 export interface Concept {
@@ -66,7 +71,6 @@ export async function openBc3(
   pace: Pace,
   visit?: (kind: string, code: string, record: string) => void,
 ) {
-  const layout: TextLayout = { boundary: { byte: 0x7e, begins: true } };
   const blocks = new TextBlocks();
   const index = new RecordIndex(blocks);
   const chapters = new Set<string>();
@@ -97,11 +101,10 @@ export async function openBc3(
     }
   }
 
-  await blocks.scan(file, layout, pace, (text, block, isLast) => {
+  await blocks.scan(file, LAYOUT, pace, (text, block, isLast) => {
     let record = '';
-    for (let at = text.indexOf('~'); at >= 0 && at < text.length; at += record.length) {
-      const next = text.indexOf('~', at + 1);
-      record = text.slice(at, next < 0 ? undefined : next);
+    for (let at = nextRecord(text, 0); at < text.length; at += record.length) {
+      record = text.slice(at, nextRecord(text, at + 1));
       note(record, block, at);
     }
     // Every record ends with a bar.
@@ -121,6 +124,14 @@ export async function openBc3(
       );
     },
   };
+}
+
+/** Where the next record starts, or the text's end. */
+function nextRecord(text: string, from: number): number {
+  let at = text.indexOf('~', from);
+  while (at >= 0 && !startsBc3Record(text.slice(at, at + BC3_MARK_LENGTH)))
+    at = text.indexOf('~', at + 1);
+  return at < 0 ? text.length : at;
 }
 
 function settingsOf([, decimalsAndCurrency = '', percentages = '']: string[]) {
@@ -148,9 +159,10 @@ function conceptOf(code: string, records: string, splitsTexts: boolean): Concept
   };
   let isDefined = false;
   let [start, rest] = ['', ''];
-  records.split('~').forEach((record) => {
-    const fields = record.split('|');
-    const kind = record[0]?.toUpperCase();
+  for (let at = 0, end = 0; at < records.length; at = end) {
+    end = nextRecord(records, at + 1);
+    const fields = records.slice(at, end).split('|');
+    const kind = records[at + 1]?.toUpperCase();
     if (kind === 'C') {
       // A later record changes the fields that it fills.
       const [, , unit = '', summary = '', prices = '', , type = ''] = fields.map((each) =>
@@ -169,7 +181,7 @@ function conceptOf(code: string, records: string, splitsTexts: boolean): Concept
       if (kind === 'D') concept.parts = [];
       partsOf(fields).forEach((part) => concept.parts.push(part));
     }
-  });
+  }
   // Programs of 1995 cut one text in two, in the middle of a word, to fill the summary and the text.
   if (splitsTexts && /^\s*[a-záéíóúñ,.]/.test(rest) && !rest.startsWith(start)) {
     concept.summary = (start + rest).replace(/\s+/g, ' ').trim();

@@ -18,6 +18,8 @@ const END_OF_FILE = /[\0\x1a]/g;
 export interface TextLayout {
   /** The byte that stands between records, and whether it begins the next or ends the last. */
   boundary: { byte: number; begins: boolean };
+  /** For a format in which that byte may also stand inside a record. */
+  isBoundary?(bytes: Uint8Array, at: number): boolean;
 }
 
 interface Block {
@@ -102,13 +104,17 @@ function readingAhead(file: SourceFile): SourceFile {
   };
 }
 
-async function wholeRecords(file: SourceFile, start: number, { boundary }: TextLayout) {
+async function wholeRecords(file: SourceFile, start: number, layout: TextLayout) {
+  const { byte, begins } = layout.boundary;
   for (let size = BLOCK_BYTES; size <= LONGEST_RECORD; size *= 4) {
     const end = Math.min(start + size, file.size);
     const bytes = await file.readPart(start, end);
     if (bytes.length < end - start) break;
     if (end === file.size) return bytes;
-    const length = bytes.lastIndexOf(boundary.byte) + (boundary.begins ? 0 : 1);
+    let last = bytes.lastIndexOf(byte);
+    while (last > 0 && layout.isBoundary?.(bytes, last) === false)
+      last = bytes.lastIndexOf(byte, last - 1);
+    const length = last + (begins ? 0 : 1);
     if (length > 0) return bytes.subarray(0, length);
   }
   throw new CatalogueRefusal('damaged');
