@@ -30,7 +30,7 @@ interface Props {
 
 /** The matches rise from the row, so only as many are shown as fit under the top bar. */
 const CHOICE_HEIGHT = 90;
-const OTHER_HEIGHTS = 270;
+const OTHER_HEIGHTS = 290;
 
 /** The table's last row, which stays in view. What is typed here is searched for, and Enter adds it. */
 export const NewRow = memo(function NewRow({ open, focus, header }: Props) {
@@ -77,61 +77,68 @@ export const NewRow = memo(function NewRow({ open, focus, header }: Props) {
   const label = t(hasKeyboard() ? 'desk.typeOrPaste' : 'desk.type');
   return (
     <OverKeyboard>
-      <Inline style={[styles.row, isFocused && field.focused]}>
-        <Icon glyph={Plus} color="muted" />
-        <View style={styles.body}>
-          <Text aria-hidden color="muted">
-            {text === '' && label}
-          </Text>
-          <Input
-            ref={focus.registerNewRow}
-            aria-label={t('desk.newLine')}
-            value={text}
-            onChangeText={limit.onChangeText}
-            enterKeyHint="next"
-            submitBehavior="submit"
-            blurOnSubmit={false}
-            onSubmitEditing={takeMarked}
-            onKeyPress={onKeyPress}
-            onFocus={() => setIsFocused(true)}
-            onBlur={() => setIsFocused(false)}
-            style={[field.input, styles.input]}
-          />
-        </View>
-      </Inline>
-      {limit.refusal ? <FieldError message={limit.refusal} /> : null}
-      {description !== '' && (
-        <View style={styles.choices}>
-          <View role="radiogroup" aria-label={t('desk.newLine')}>
-            {choices.map((choice) => (
-              <View key={keyOf(choice)} style={[styles.choice, choice === marked && styles.marked]}>
-                {choice === 'asTyped' ? (
-                  <Row
-                    role="radio"
-                    aria-checked={choice === marked}
-                    icon={Pencil}
-                    title={t('desk.asTyped', { description })}
-                    titleLines={1}
-                    onPress={() => take(choice)}
-                  />
-                ) : (
-                  <SuggestionRow
-                    suggestion={choice}
-                    header={header}
-                    selected={choice === marked}
-                    onPress={() => take(choice)}
-                  />
-                )}
-              </View>
-            ))}
+      {/* The matches rise from this box, since in a browser the one around it draws nothing. */}
+      <View>
+        <Inline style={[styles.row, isFocused && field.focused]}>
+          <Icon glyph={Plus} color="muted" />
+          <View style={styles.body}>
+            <Text aria-hidden color="muted">
+              {text === '' && label}
+            </Text>
+            <Input
+              ref={focus.registerNewRow}
+              aria-label={t('desk.newLine')}
+              value={text}
+              onChangeText={limit.onChangeText}
+              enterKeyHint="next"
+              submitBehavior="submit"
+              blurOnSubmit={false}
+              onSubmitEditing={takeMarked}
+              onKeyPress={onKeyPress}
+              onFocus={() => setIsFocused(true)}
+              onBlur={() => setIsFocused(false)}
+              style={[field.input, styles.input]}
+            />
           </View>
-          <Text aria-live="polite" variant="caption" numberOfLines={1} style={styles.hint}>
-            {t('desk.enterAdds', {
-              description: typeof marked === 'object' ? marked.description : description,
-            })}
-          </Text>
-        </View>
-      )}
+        </Inline>
+        {limit.refusal ? <FieldError message={limit.refusal} /> : null}
+        {description !== '' && (
+          <View style={styles.choices}>
+            <View role="radiogroup" aria-label={t('desk.newLine')}>
+              {choices.map((choice) => (
+                <View
+                  key={keyOf(choice)}
+                  style={[styles.choice, choice === marked && styles.marked]}
+                >
+                  {choice === 'asTyped' ? (
+                    <Row
+                      role="radio"
+                      aria-checked={choice === marked}
+                      icon={Pencil}
+                      title={t('desk.asTyped', { description })}
+                      titleLines={1}
+                      detail={t('desk.unitHint')}
+                      onPress={() => take(choice)}
+                    />
+                  ) : (
+                    <SuggestionRow
+                      suggestion={choice}
+                      header={header}
+                      selected={choice === marked}
+                      onPress={() => take(choice)}
+                    />
+                  )}
+                </View>
+              ))}
+            </View>
+            <Text aria-live="polite" variant="caption" numberOfLines={1} style={styles.hint}>
+              {t('desk.enterAdds', {
+                description: typeof marked === 'object' ? marked.description : description,
+              })}
+            </Text>
+          </View>
+        )}
+      </View>
     </OverKeyboard>
   );
 });
