@@ -105,7 +105,7 @@ export const HeaderCard = memo(function HeaderCard({ open }: { open: OpenDocumen
 /** What the folded fields are, and those that are in use. Null where there are none. */
 function describeRates(header: DocumentHeader, { t, format }: Locale) {
   const { chargesTax, discountAmount, discountRate, vatRate } = header;
-  const tax = format.taxName(header.taxName);
+  const [tax, rate] = [format.taxName(header.taxName), format.percent(vatRate)];
   const titleWithDiscount = t(chargesTax ? 'editor.rates' : 'totals.discount');
   if (!chargesTax && !takesDiscount(header)) return null;
   return {
@@ -114,7 +114,7 @@ function describeRates(header: DocumentHeader, { t, format }: Locale) {
       discountAmount === null
         ? discountRate > 0 && `−${format.percent(discountRate)}`
         : discountAmount > 0n && format.amount(-discountAmount, header.decimals),
-      chargesTax && vatRate > 0 && `${tax} ${format.percent(vatRate)}`,
+      chargesTax && vatRate > 0 && (takesDiscount(header) ? `${tax} ${rate}` : rate),
     ),
   };
 }
