@@ -39,6 +39,7 @@ test.describe('at a desk', () => {
     await test.step('the arrows choose among the matches', async () => {
       await page.keyboard.type('wall');
       await user.see('Enter adds “Wall tiling”');
+      await expect(page.getByRole('radiogroup', { name: 'New line' })).toBeInViewport({ ratio: 1 });
       await page.keyboard.press('ArrowDown');
       await user.see('Enter adds “Wall painting”');
       await page.keyboard.type('\n30\n');
@@ -99,7 +100,16 @@ test.describe('at a desk', () => {
       await user.field('Quantity of Labour').click();
       await page.keyboard.press('Enter');
       await isFocused(user, 'New line');
-      await typeQuickly(page, 'Gate\n2\t50\n');
+      await typeQuickly(page, 'Gate\n2 SF\t50\n');
+      await app.editor.seeFigure('Total', '$6,932.50');
+      await user.see('SF');
+    });
+
+    await test.step('the keys undo and redo', async () => {
+      await isFocused(user, 'New line');
+      await page.keyboard.press('ControlOrMeta+Z');
+      await app.editor.seeFigure('Total', '$6,832.50');
+      await page.keyboard.press('ControlOrMeta+Y');
       await app.editor.seeFigure('Total', '$6,932.50');
     });
 

@@ -35,3 +35,11 @@ export async function holdKeysDuring(move: () => Promise<boolean>): Promise<void
 export function watchPastedCells(_area: unknown, _onPaste: (text: string) => void): () => void {
   return () => undefined;
 }
+
+/** Calls back for Ctrl+Z and Ctrl+Y while `isInFront`, unless a field has text of its own to undo. */
+export function watchUndoKeys(
+  _isInFront: () => boolean,
+  _actions: { undo: () => void; redo: () => void },
+): () => void {
+  return () => undefined;
+}

@@ -89,3 +89,22 @@ export function watchPastedCells(area: HTMLElement | null, onPaste: (text: strin
   document.addEventListener('paste', take);
   return () => document.removeEventListener('paste', take);
 }
+
+export function watchUndoKeys(
+  isInFront: () => boolean,
+  { undo, redo }: { undo: () => void; redo: () => void },
+) {
+  function take(event: KeyboardEvent) {
+    if (!(event.ctrlKey || event.metaKey) || event.altKey || !/^[zy]$/i.test(event.key)) return;
+    const field = (event.target as Element).closest<HTMLInputElement>('input, textarea');
+    // A figure is part of the document from its first key, and a search is not.
+    const hasOwnText = !!field?.value && field.inputMode !== 'decimal';
+    if (hasOwnText || !isInFront() || document.querySelector('[aria-modal]')) return;
+    event.preventDefault();
+    if (event.shiftKey || /y/i.test(event.key)) redo();
+    else undo();
+  }
+  // react-native-web keeps an input's keys from bubbling.
+  document.addEventListener('keydown', take, true);
+  return () => document.removeEventListener('keydown', take, true);
+}

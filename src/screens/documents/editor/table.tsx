@@ -1,10 +1,12 @@
-import { type PropsWithChildren, useRef } from 'react';
+import { type PropsWithChildren, useEffect, useRef } from 'react';
 import { View, type ViewInstance } from 'react-native';
 
 import type { OpenDocument } from '@/data/document/open-document';
 import { useFromDocument } from '@/data/document/use-document-state';
+import { useNavigator } from '@/data/navigation';
 import { type DocumentHeader, isReadOnly } from '@/domain/documents/document';
 import { KINDS } from '@/domain/documents/kinds';
+import { watchUndoKeys } from '@/platform/keys';
 import { Inline } from '@/ui/layout/layout';
 import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';
@@ -27,6 +29,8 @@ export function Table({ children, ...props }: PropsWithChildren<Props>) {
   const isSelecting = useFromDocument(open, ({ view }) => view.selected !== null);
   const takesLines = !isReadOnly(header) && !isSelecting;
   usePastedRows(open, area, takesLines);
+  const navigation = useNavigator();
+  useEffect(() => watchUndoKeys(() => navigation.isFocused(), open), [navigation, open]);
   const { t } = useLocale();
   const styles = useTableStyles();
   const columns = ['description', 'quantity', 'unitPrice', 'amount'] as const;

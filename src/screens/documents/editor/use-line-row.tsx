@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { OpenDocument } from '@/data/document/open-document';
 import { useNavigator } from '@/data/navigation';
 import { parentStart } from '@/domain/catalogue/parent-text';
-import { changeQuantity, moveLine } from '@/domain/documents/edits';
+import { changeLine, changeQuantity, moveLine } from '@/domain/documents/edits';
 import {
   type ChargeLine,
   hasTypedQuantity,
@@ -15,7 +15,9 @@ import {
   shownQuantity,
 } from '@/domain/documents/line';
 import { isHalfMeasured, isUnnamed } from '@/domain/documents/readiness';
+import { splitOffUnit, takesTypedUnit } from '@/domain/documents/typed-quantity';
 import type { Cents } from '@/domain/numbers/decimal';
+import { readTypedNumber } from '@/domain/numbers/typed-number';
 import { bindNumber } from '@/parts/document/bind-field';
 import { Button } from '@/ui/controls/button';
 import { FieldError } from '@/ui/forms/fields/field-frame';
@@ -59,8 +61,19 @@ export function useLineRow(props: LineRowProps) {
   const { t, format } = useLocale();
   const navigation = useNavigator();
   const key = `${line.id}/quantity` as const;
+  const rule = quantityRuleOf(line);
   const entry = useNumberEntry({
-    rule: quantityRuleOf(line),
+    rule,
+    ...(takesTypedUnit(line) && {
+      notation: {
+        read: (text) => readTypedNumber(splitOffUnit(text).figure, rule, format.decimalMark),
+        write: (value) => format.entry(value, rule),
+      },
+      onRead(quantity, text) {
+        const { unit } = splitOffUnit(text);
+        open.type(key, changeLine(line.id, { quantity, ...(unit && { unit }) }));
+      },
+    }),
     optional: !!line.bill?.openQuantity,
     ...bindNumber(
       { open, invalidText: { [key]: invalidQuantity } },

@@ -22,6 +22,8 @@ export interface NumberEntryProps {
   /** Whether it may be left empty. */
   optional?: boolean;
   onChange: (entry: NumberEntry) => void;
+  /** Takes the place of `onChange` for a number, where the text says more than the number does. */
+  onRead?: (value: number, text: string) => void;
   onBlur?: () => void;
 }
 
@@ -43,7 +45,8 @@ export function useNumberEntry(props: NumberEntryProps) {
     const whenUnread = optional && text.trim() === '' ? null : text;
     const next = reading.problem ? whenUnread : reading.value;
     setTyped({ text, entry: next });
-    onChange(next);
+    if (props.onRead && typeof next === 'number') props.onRead(next, text);
+    else onChange(next);
   }
 
   const isUnfinished = typed !== null && UNFINISHED.test(typed.text);
