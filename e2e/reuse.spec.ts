@@ -101,11 +101,12 @@ test('an earlier estimate comes at today’s prices, without its client’s room
   await typeOn(page, user, 'Cloakroom');
   await user.see('1 price has changed');
   await user.see('was $9.00');
+  await user.see('1 line to check');
   await user.tap('Metres');
   await user.field('Room name').focus();
   await typeOn(page, user, '', '2', '1', '2.5');
   await user.tap(/^Add \d+ lines$/);
-  await user.see(/lines added · 1 price has changed$/);
+  await user.see(/lines added · 1 price has changed · 1 line to check$/);
   await seeMeasured(user, 'Remove wall tiles', '15');
   await user.seeNo(/Sample client|Bathroom/);
 });
@@ -135,7 +136,7 @@ test('a section is saved as a template, picked into another job, renamed and del
   await user.tap(/^Clear out/);
   await typeOn(page, user, 'Loo', '6', '4', '8');
   await user.tap('Add 3 lines');
-  await user.see('3 lines added');
+  await user.see('3 lines added · 1 line to check');
   await user.see(/Loo: Strip out$/);
   await user.see('Lift floor tiles');
 

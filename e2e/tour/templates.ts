@@ -11,7 +11,7 @@ export const templates = [
   [
     'Picker',
     'templates to pick',
-    by(back, 'editor.addLine', 'templates.title', see('templates.past.sections')),
+    by(back, 'editor.addLine', 'templates.title', see('templates.past.own')),
   ],
   [
     'NewEstimate',

@@ -2,7 +2,12 @@
 import type { Edit } from '../documents/edits';
 import { copyLines, fieldsOf, isGoods, isSection, type Line, newLine } from '../documents/line';
 import { outline, SECTION_LEVELS } from '../documents/outline';
-import { closingStart, withClosingPercentFreed, withLinesAt } from '../documents/placing';
+import {
+  closingStart,
+  lastWorkIndex,
+  withClosingPercentFreed,
+  withLinesAt,
+} from '../documents/placing';
 import { measuredFields } from '../measuring/draft-row';
 import type { MeasuredRoom, RowLabels } from '../measuring/room';
 import { retake } from '../measuring/takes';
@@ -21,7 +26,11 @@ export interface Fitting {
 }
 
 /** A heading that is made for a room has no saved line. */
-export type FittedLine = Pick<TodaysLine, 'line'> & Partial<TodaysLine>;
+export interface FittedLine extends Partial<TodaysLine> {
+  line: Line;
+  /** A percentage that stood above some of the work, and now stands below all of it. */
+  wasMoved?: boolean;
+}
 
 /**
  * The section that was in view takes a few plain lines. Lines with sections or a room of their own
@@ -56,15 +65,15 @@ export function fit(template: readonly TodaysLine[], fitting: Fitting): FittedLi
 
   // A percentage is of all the work above it, so it comes once, after the last room.
   const work = all.filter(({ line }) => line.kind !== 'percent');
-  const percents = all.filter(({ line }) => line.kind === 'percent');
+  const lastWork = lastWorkIndex(all.map(({ line }) => line));
+  const percents = all.flatMap((each, at) =>
+    each.line.kind === 'percent' ? { ...atDepth(each, 0), wasMoved: at < lastWork } : [],
+  );
   return [
     ...only.flatMap((room) =>
       copied(asSection(measured(work, [room], fitting.labels), room), newId),
     ),
-    ...copied(
-      percents.map((each) => atDepth(each, 0)),
-      newId,
-    ),
+    ...copied(percents, newId),
   ];
 }
 

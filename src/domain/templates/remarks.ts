@@ -4,11 +4,12 @@ import { geometryOf } from '../measuring/geometry';
 import type { FittedLine } from './fit';
 
 /** Each is a reason to look at the line before the estimate is sent. */
-export function remarksOn({ line, saved, notice, hasOwnRate }: FittedLine) {
+export function remarksOn({ line, saved, notice, hasOwnRate, wasMoved }: FittedLine) {
   const isTypedSize = isGoods(line) && !saved?.blankRow && geometryOf(line.unit).dimensions > 0;
   const remarks = [
     notice && !('from' in notice) && notice.kind,
     hasOwnRate && 'ownRate',
+    wasMoved && 'movedPercent',
     saved?.wasReworded && 'reworded',
     saved?.hadOwnRows && 'ownRows',
     saved?.takes?.length === 0 && 'toMeasure',

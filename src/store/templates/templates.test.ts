@@ -402,6 +402,15 @@ test('a typed area and a typed tax rate are put forward to be checked, once for 
   expect(toCheck.map(remarksOn)).toEqual([['ownRate'], ['typedSize']]);
 });
 
+test('a percentage that several rooms move below more work is put forward too', async () => {
+  await measure('wall', rowsOf('walls'));
+  const percent = (id) => newLine(id, { description: id, unit: 'pct', quantity: 10_000 });
+  await add(percent('Uplift'), newLine('skip', { unitPrice: 10_000 }), percent('Overheads'));
+  const remarks = async (rooms) => (await started([rooms])).slice(-2).map(remarksOn);
+  expect(await remarks([HALL])).toEqual([[], []]);
+  expect(await remarks([HALL, DEN])).toEqual([['movedPercent'], []]);
+});
+
 test('the section in view takes plain lines, and a room only while it is empty', async () => {
   const heading = (id) => newLine(id, { kind: 'section' });
   const present = [heading('full'), newLine('line', { depth: 1 }), heading('empty')];

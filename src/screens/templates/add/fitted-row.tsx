@@ -19,11 +19,14 @@ export function FittedRow({ fitted, money }: Props) {
   const locale = useLocale();
   const { t, format } = locale;
   const { line, notice } = fitted;
-  const { unit, quantity, unitPrice, draftRows, vatRate } = fieldsOf(line);
+  const { unit, quantity, unitPrice, draftRows, vatRate, option, choice, isAllowance } =
+    fieldsOf(line);
   const rate = format.percent(vatRate ?? 0);
   const remarks = remarksOn(fitted).map((remark) => t(`templates.notices.${remark}`, { rate }));
   if (line.kind === 'section' && remarks.length === 0) {
-    return <SectionHeading title={line.description} />;
+    return (
+      <SectionHeading title={joinDetails(line.description, !!choice && t('editor.chooseOne'))} />
+    );
   }
 
   const price = unitPrice === null ? undefined : format.priceWithSign(unitPrice, money.currency);
@@ -31,10 +34,11 @@ export function FittedRow({ fitted, money }: Props) {
     (notice?.kind === 'changed' && format.priceWithSign(notice.from, money.currency)) ||
     (notice?.kind === 'percentChanged' && format.percent(notice.from));
   const size = isGoods(line) && !draftRows && format.quantity(quantity, unit);
+  const roles = [!!option && t('editor.option.open'), isAllowance && t('line.allowance')];
   return (
     <Row
       title={line.description}
-      detail={[joinDetails(size, ...partsOf(fitted, locale)), ...remarks]
+      detail={[joinDetails(size, ...partsOf(fitted, locale), ...roles), ...remarks]
         .filter(Boolean)
         .join('\n')}
       figure={line.kind === 'percent' ? format.percent(quantity) : price}
