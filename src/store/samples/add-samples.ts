@@ -8,7 +8,7 @@ import { type SampleItems, sampleLines, sampleRoom } from '@/domain/samples/job'
 import { sampleRecipes } from '@/domain/samples/recipes';
 import { sampleTemplates } from '@/domain/samples/templates';
 
-import type { Database, Transaction } from '../db/store';
+import type { Transaction } from '../db/store';
 import { createClient } from '../directory/clients';
 import { createProject } from '../directory/projects';
 import { saveRoom } from '../directory/rooms';
@@ -60,21 +60,14 @@ async function addJob(tx: Transaction, items: SampleItems, texts: SampleTexts) {
   // The sample room and estimate are known by having their project's id, which no copy inherits.
   const asSample = { ...tx, newId: () => id };
   await saveRoom(asSample, id, sampleRoom(texts));
-  // An earlier sample may have been sent, or kept as the user's own.
+  // An earlier sample may have been sent, kept as the user's own, or be in "Recently deleted".
   let { number } = texts.job;
   for (let suffix = 2; await isNumberTaken(db, number, id); suffix++) {
     number = `${texts.job.number}/${suffix}`;
   }
   await createDocument(
     asSample,
-    { projectId: id, kind: 'estimate', title: name, number: await freeNumber(db, number, id) },
+    { projectId: id, kind: 'estimate', title: name, number },
     await costPickedLines(db, sampleLines(items, texts, id, tx.newId)),
   );
-}
-
-/** An earlier sample estimate may have been sent, or be waiting in "Recently deleted". */
-async function freeNumber(db: Database, number: string, id: string): Promise<string> {
-  let free = number;
-  for (let count = 2; await isNumberTaken(db, free, id); count++) free = `${number} ${count}`;
-  return free;
 }
