@@ -161,7 +161,7 @@ test('sections nest, and the client picks one of their alternatives', async ({
   }
   await addLine({ user, app }, { description: 'Tray', quantity: '1', price: '220' });
   await addLine({ user, app }, { description: 'Wet room', quantity: '1', price: '640' });
-  await user.see('1 Bathroom');
+  await user.control('1 Bathroom 860.00');
   await expect(page.getByText('860.00').filter({ visible: true })).toHaveCount(2);
 
   await user.tap(/^1\.1 Shower/);
