@@ -66,6 +66,13 @@ test.each([
   expect(needsOf(oneRecipe(BAG, { covers: 6_000 }, area))).toMatchObject([{ toOrder, amount }]);
 });
 
+test("a bill's deduction lowers an order, but never below nothing", () => {
+  const job = oneRecipe(BAG, { covers: 6_000 }, 30_000);
+  const less = (area) => needsOf(withLine(job, workLine('less', 'work', -area)));
+  expect(less(12_000)).toMatchObject([{ needed: 3_000, toOrder: 3_000, amount: 51_00n }]);
+  expect(less(42_000)).toMatchObject([{ needed: 0, toOrder: 0, leftOver: 0, amount: 0n }]);
+});
+
 test('a material priced by the bag and used by the kilo is ordered and priced in bags', () => {
   const bag = { ...BAG, unitPrice: 179_900 };
   const amounts = { quantity: 3_500, contents: { quantity: 22_500, unit: 'kg' } };

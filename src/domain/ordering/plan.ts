@@ -81,7 +81,9 @@ function needOf(key: string, tally: Tally, input: OrderInput, isLeftOut: boolean
   const item = currentItem(tally.material, catalogue);
   const material = item ? materialOf(item) : tally.material;
   const packSize = item?.packSize ?? null;
-  const exact = total(tally.demands.map(({ quantity, perUnit }) => taken(quantity, perUnit)));
+  const demanded = total(tally.demands.map(({ quantity, perUnit }) => taken(quantity, perUnit)));
+  // A bill's deductions can outweigh its work.
+  const exact = demanded.numerator < 0n ? fraction(0) : demanded;
   const needed = roundUp(exact);
   const short = tally.listed.length === 0 ? exact : subtract(exact, total(tally.listed));
   const missing = short === exact ? needed : roundUp(short);
