@@ -2,6 +2,7 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import { useState } from 'react';
 
 import { useNavigator } from '@/data/navigation';
+import { lacksQuantity } from '@/domain/documents/line';
 import { Touchable } from '@/ui/controls/touchable';
 import { useFieldStyles } from '@/ui/forms/fields/field-frame';
 import { Input } from '@/ui/forms/fields/input';
@@ -35,7 +36,8 @@ export function QuantityBox({ documentId, line, focus, invalidQuantity, input, s
   const [isFocused, setIsFocused] = useState(false);
   const count = Number(line.quantity);
   const unit = format.unit(line.unit, count);
-  const figure = source === 'typed' ? input.value : format.quantity(count);
+  const fixedFigure = lacksQuantity(line) ? '–' : format.quantity(count);
+  const figure = source === 'typed' ? input.value : fixedFigure;
   const letters = Math.max(figure.length, unit.length * 0.75);
   const width = Math.min(Math.max(USUAL_WIDTH, letters * DIGIT_WIDTH + space.md), WIDEST) * scale;
   const box = [styles.box, { width }];

@@ -10,6 +10,7 @@ import {
   isCredit,
   isGoods,
   isMeasured,
+  lacksQuantity,
   numbered,
   quantityRuleOf,
   shownQuantity,
@@ -90,6 +91,8 @@ export function useLineRow(props: LineRowProps) {
 
   function quantity() {
     if (isMeasurable) return <MeasuredChip documentId={documentId} line={line} />;
+    if (!isTyped && lacksQuantity(line))
+      return <Text variant="strong">{format.unit(line.unit)}</Text>;
     if (!isTyped) {
       return <Text variant="strong">{format.quantity(Number(line.quantity), line.unit)}</Text>;
     }

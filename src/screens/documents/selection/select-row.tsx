@@ -58,6 +58,7 @@ export const SelectRow = memo(function SelectRow(props: Props) {
   const { hasTotals } = KINDS[kind];
   const detail = joinDetails(
     !isInTable && quantity + (price && ` × ${price}`),
+    lacksQuantity(line) && t('bill.quantityMissing'),
     !isInTable && isCramped && hasTotals && sum,
     isSection(line) && line.choice !== null && t('editor.chooseOne'),
     !props.isCounted && !(isCharge(line) && line.option) && t('editor.notChosen'),

@@ -1,6 +1,8 @@
 import { useNavigator } from '@/data/navigation';
-import type { GoodsLine } from '@/domain/documents/line';
+import { parentStart } from '@/domain/catalogue/parent-text';
+import { type GoodsLine, lacksQuantity, numbered, parentTextOf } from '@/domain/documents/line';
 import { Stack } from '@/ui/layout/layout';
+import { joinDetails } from '@/ui/lists/details';
 import { List } from '@/ui/lists/list';
 import { Row } from '@/ui/lists/row';
 import { useLocale } from '@/ui/theme/locale';
@@ -20,8 +22,13 @@ export function LinesWithoutRecipe({ id, lines }: { id: string; lines: readonly 
       }
       renderItem={({ item: line }) => (
         <Row
-          title={line.description}
-          detail={format.quantity(line.quantity, line.unit)}
+          title={numbered(line)}
+          detail={joinDetails(
+            lacksQuantity(line)
+              ? t('bill.quantityMissing')
+              : format.quantity(line.quantity, line.unit),
+            parentStart({ parentText: parentTextOf(line) }),
+          )}
           aside={
             <Text variant="label" style={link}>
               {t('recipes.write')}
