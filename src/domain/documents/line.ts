@@ -322,7 +322,7 @@ export function copyLines(
       const copy = newLine(copyOf(line.id) ?? '', {
         ...fields,
         delivered: 0,
-        priceOrigin: null,
+        priceOrigin: withBill ? fields.priceOrigin : null,
         bill: bill && !withBill ? { ...bill, key: null, number: '' } : bill,
         baseIds: baseIds && baseIds.map((id) => copyOf(id) ?? id),
         choice: choice && {
