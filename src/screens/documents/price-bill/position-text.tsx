@@ -14,9 +14,10 @@ import { Inline, Stack } from '@/ui/layout/layout';
 import { joinDetails } from '@/ui/lists/details';
 import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';
+import { useIsDesk } from '@/ui/theme/use-is-desk';
 
 /** Longer texts start folded, so that the suggestions stay in view above the keypad. */
-const SHOWN_LENGTH = 160;
+const FOLDING = { phone: { length: 160, lines: 2 }, desk: { length: 900, lines: 10 } };
 
 /** What the client asks for, under the heading that it stands in. */
 export function PositionText({ position, lines }: { position: Position; lines: readonly Line[] }) {
@@ -27,8 +28,9 @@ export function PositionText({ position, lines }: { position: Position; lines: r
   const heading = lines
     .slice(0, lines.indexOf(position))
     .findLast((line) => isSection(line) && line.depth < depth);
-  const isFolded = !isWhole && Math.max(note.length, parentText.length) > SHOWN_LENGTH;
-  const folding = { numberOfLines: isFolded ? 2 : undefined };
+  const shown = FOLDING[useIsDesk() ? 'desk' : 'phone'];
+  const isFolded = !isWhole && Math.max(note.length, parentText.length) > shown.length;
+  const folding = { numberOfLines: isFolded ? shown.lines : undefined };
 
   return (
     <Stack padded gap="xs" style={styles.text}>
