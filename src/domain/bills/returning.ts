@@ -78,9 +78,9 @@ function netOfBid({ entries }: Bill, bid: Bid, decimals: number): Cents {
 export const spreadDiscount: Edit = (document) => {
   const { subtotal, net } = priceDocument(document.lines, document.header);
   if (net === subtotal) return document;
-  const rule = priceRuleOf(document.header);
   const lines = document.lines.map((line) => {
     if (line.kind !== 'work' || !line.unitPrice) return line;
+    const rule = priceRuleOf(document.header, line);
     const lowered = BigInt(line.unitPrice) * net;
     const decimals = allowedDecimals(Math.abs(Number(lowered / subtotal)), rule);
     const step = BigInt(10 ** (DECIMALS.price - decimals));

@@ -15,15 +15,19 @@ export interface BillSource {
 
 const GAEB_PRICE_DECIMALS = 3;
 
-/** What a unit price may be in this document. One for a GAEB file has that format's decimals. */
-export function priceRuleOf({
-  bill,
-  decimals,
-}: {
-  bill: Pick<BillSource, 'format'> | null;
-  decimals: number;
-}): NumberRule {
+/**
+ * What a line's unit price may be. One for a GAEB file has that format's decimals, and a bill's
+ * position may be a credit, such as for salvage, which only its price can say.
+ */
+export function priceRuleOf(
+  { bill, decimals }: { bill: Pick<BillSource, 'format'> | null; decimals: number },
+  line: { bill: object | null },
+): NumberRule {
   const rule = priceRule(decimals);
   const isGaeb = bill?.format === 'gaeb-xml' || bill?.format === 'gaeb-90';
-  return isGaeb ? { ...rule, decimals: () => GAEB_PRICE_DECIMALS } : rule;
+  return {
+    ...rule,
+    ...(isGaeb && { decimals: () => GAEB_PRICE_DECIMALS }),
+    ...(line.bill && { min: -rule.max, sums: true }),
+  };
 }

@@ -24,7 +24,8 @@ export const HUNDRED_PERCENT: Percent = 100_000;
 
 /** A unit price has two decimals, three where its currency has, and four below 1. */
 export function priceDecimals(price: number | bigint, currencyDecimals: number): number {
-  return price < ONE_PRICE ? DECIMALS.price : Math.max(DECIMALS.cents, currencyDecimals);
+  const isSmall = price < ONE_PRICE && price > -ONE_PRICE;
+  return isSmall ? DECIMALS.price : Math.max(DECIMALS.cents, currencyDecimals);
 }
 
 /** Half-up. A negative amount rounds as its positive twin does, so a credit mirrors its charge. */

@@ -90,3 +90,8 @@ test('taxing materials only changes no amount, and the nets still add up', () =>
   });
   fc.assert(property, SEEDED);
 });
+
+test("only the material in a bill's credit takes tax off", () => {
+  const credit = (materialShare) => materialPriceOf({ unitPrice: -300_000, materialShare }, 2);
+  expect([credit(null), credit(shareOf(1, 3))]).toEqual([0, -100_000]);
+});

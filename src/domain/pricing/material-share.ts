@@ -26,5 +26,10 @@ export function materialPriceOf(
 ): Price {
   const price = unitPrice ?? 0;
   if (materialShare === ALL_MATERIAL) return price;
-  return Math.min(price, roundPrice(BigInt(price) * BigInt(materialShare ?? 0), WHOLE, decimals));
+  const size = Math.abs(price);
+  const part = Math.min(
+    size,
+    roundPrice(BigInt(size) * BigInt(materialShare ?? 0), WHOLE, decimals),
+  );
+  return price < 0 ? 0 - part : part;
 }

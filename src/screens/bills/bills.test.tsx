@@ -1,4 +1,16 @@
-import { device, launchApp, restart, screen, see, seeLabelled, seeNo, tap, type } from '@test/app';
+import { workbookRows } from '@test/acceptance/files';
+import {
+  device,
+  launchApp,
+  restart,
+  screen,
+  see,
+  seeLabelled,
+  seeNo,
+  seeValue,
+  tap,
+  type,
+} from '@test/app';
 import { billCsv, billWorkbook, PRICED_ROWS, REVISED_ROWS } from '@test/bill-files';
 import { readWorkbook } from '@test/workbook';
 
@@ -71,6 +83,35 @@ test('a revision keeps the prices, lists its changes, and can be undone', async 
   expect(texts).toEqual(
     expect.arrayContaining(['No.', '1 Earthwork', '1.2', 'Backfill with gravel']),
   );
+});
+
+test('a credit and a blank percentage are priced, corrected, and returned', async () => {
+  const rows = [
+    ['1', 'Take down the wall', 'm2', 10],
+    ['2', 'Credit for salvaged bricks', 't', 2],
+    ['3', 'Contingency on the above', '%', ''],
+  ];
+  await preview('wall.xlsx', billWorkbook(rows));
+  await see('Positions 3');
+  await tap('Confirm');
+  await type('Unit price', '40');
+  await tap('Next');
+  await see('2 Credit for salvaged bricks');
+  await type('Unit price', '-30');
+  await tap('Next');
+  await see('3 Contingency on the above');
+  await tap('Previous position');
+  await seeValue('Unit price', '-30.00');
+  await type('Unit price', '-50');
+  await tap('Next');
+  await type('Percentage', '5');
+  await tap('Next');
+  await seeLabelled('Total $315.00');
+  await tap('Done');
+  await tap('Share');
+  await tap(/^Return the bill/);
+  const returned = workbookRows((await device.takeSharedFile()).bytes);
+  expect(returned.slice(1).map((row) => row.at(-1))).toEqual([400, -100, 15]);
 });
 
 test('a file that is no bill is refused by name, and another can be chosen', async () => {

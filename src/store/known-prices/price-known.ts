@@ -35,13 +35,13 @@ export async function priceWhatIsKnown(
     await pace(start / used.length);
   }
 
-  const rule = priceRuleOf({ bill, decimals: decimalsOf(currency) });
+  const terms = { bill, decimals: decimalsOf(currency) };
   const priced = [...lines];
   await forEachInSteps(lines, pace, (line, at) => {
     const match = matches.get(line.id);
     const source = match && sources.get(match.id);
     // A price with more decimals than the client's file can hold is left for the user to round.
-    if (!source || ruleProblem(match.price, rule)) return;
+    if (!source || ruleProblem(match.price, priceRuleOf(terms, line))) return;
     priced[at] = lineOf({ ...fieldsOf(line), ...fieldsAt(match, source) });
   });
   return priced;

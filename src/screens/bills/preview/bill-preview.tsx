@@ -4,6 +4,7 @@ import { type PropsWithChildren, useMemo, useState } from 'react';
 import { useNavigator } from '@/data/navigation';
 import { BillRefusal } from '@/domain/bills/refusal';
 import { checkStatedTotal } from '@/domain/bills/stated-total';
+import { isPosition } from '@/domain/known-prices/positions';
 import type { Denomination } from '@/domain/numbers/currency';
 import { billRefusalText } from '@/parts/bills/source-file';
 import { ChoiceRow, useEncodingChooser } from '@/parts/preview/choices';
@@ -77,8 +78,9 @@ export function BillPreview(props: Props) {
     return <SheetsStep {...{ reading, spreadsheet }} onDone={stopCorrecting} />;
   }
 
-  const positions = lines.filter(({ kind }) => kind === 'work').length;
-  const isReady = !isOutdated && positions > 0 && !spreadsheet?.questions.length;
+  const positions = lines.filter(isPosition).length;
+  const hasWork = lines.some(({ kind }) => kind === 'work');
+  const isReady = !isOutdated && hasWork && !spreadsheet?.questions.length;
   const sheets = spreadsheet?.sheets ?? [];
   const [firstSheet] = sheets.filter(({ used }) => used);
   const layout = joinDetails(
@@ -108,7 +110,7 @@ export function BillPreview(props: Props) {
           {spreadsheet && (
             <SheetQuestions
               {...{ reading, spreadsheet }}
-              isEmpty={positions === 0}
+              isEmpty={!hasWork}
               onCorrect={() => setIsCorrecting(true)}
             />
           )}

@@ -32,7 +32,7 @@ export const TableRow = memo(function TableRow(props: LineRowProps) {
   const { name, ink, quantity, notices, openLine } = useLineRow(props);
   const key = `${line.id}/unitPrice` as const;
   const price = useNumberEntry({
-    rule: priceRuleOf(open.getState().document.header),
+    rule: priceRuleOf(open.getState().document.header, line),
     optional: true,
     ...bindNumber(
       { open, invalidText: { [key]: invalidPrice } },

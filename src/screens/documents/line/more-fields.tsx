@@ -25,7 +25,8 @@ export function MoreFields({ open, state, draft }: DocumentProps & { draft: Line
   const hasOptions = isForClient(header);
   const isLocked = isFixed(header, line);
 
-  const price = line.unitPrice ?? 0;
+  // Of a bill's credit, too, the material is typed without a sign.
+  const price = Math.abs(line.unitPrice ?? 0);
   const [isOpen, setIsOpen] = useState(
     !hasOptions ||
       header.taxesMaterialsOnly ||
@@ -55,7 +56,7 @@ export function MoreFields({ open, state, draft }: DocumentProps & { draft: Line
           {...bindNumber(
             { open, invalidText: state.invalidText },
             `${line.id}/materialShare`,
-            line.materialShare === null ? null : materialPriceOf(line, header.decimals),
+            line.materialShare === null ? null : Math.abs(materialPriceOf(line, header.decimals)),
             (material) =>
               change({ materialShare: material === null ? null : shareOf(material, price) }),
           )}

@@ -139,7 +139,8 @@ export function PriceFields({ open, state, draft }: DocumentProps & { draft: Lin
             (line.sourceItemId ? t('line.priceHint') : undefined)
           }
           suffix={header.currency}
-          rule={priceRuleOf(header)}
+          offersSums={!!line.bill}
+          rule={priceRuleOf(header, line)}
           {...bindNumber(typing, `${line.id}/unitPrice`, line.unitPrice, (unitPrice) =>
             line.bill ? givePrice(line.id, { unitPrice }) : change({ unitPrice }),
           )}

@@ -2,7 +2,7 @@ import { type PropsWithChildren, useRef, useState } from 'react';
 import { StyleSheet, type TextInputInstance } from 'react-native';
 
 import { priceRuleOf } from '@/domain/bills/source';
-import { changeLine } from '@/domain/documents/edits';
+import { changeQuantity } from '@/domain/documents/edits';
 import { hasTypedQuantity, quantityRuleOf, shownQuantity } from '@/domain/documents/line';
 import { givePrice, originOf, type Position, twinsOf } from '@/domain/known-prices/positions';
 import type { PriceBook } from '@/domain/known-prices/price-book';
@@ -40,18 +40,13 @@ export function Figures(props: Props) {
   const [startsAtQuantity] = useState(asksQuantity && shownQuantity(position) === null);
   const keys = { enterKeyHint: 'next', blurOnSubmit: false } as const;
 
-  const giveQuantity = (quantity: number | null) =>
-    changeLine(
-      id,
-      quantity === null
-        ? { quantity: 0, bill: bill && { ...bill, openQuantity: 'missing' } }
-        : { quantity },
-    );
+  const giveQuantity = (quantity: number | null) => changeQuantity(position, quantity);
   const quantityField = asksQuantity && (
     <NumberField
       {...keys}
       grow={!isWork && !isCramped}
       optional
+      offersSums
       autoFocus={startsAtQuantity || !isWork}
       label={t(isWork ? 'line.quantity' : 'known.percentage')}
       suffix={format.unit(position.unit)}
@@ -75,7 +70,8 @@ export function Figures(props: Props) {
             autoFocus={!startsAtQuantity}
             label={t('line.unitPrice')}
             suffix={header.currency}
-            rule={priceRuleOf(header)}
+            offersSums
+            rule={priceRuleOf(header, position)}
             {...bindNumber(typing, `${id}/unitPrice`, position.unitPrice, (unitPrice) =>
               givePrice(id, { unitPrice }),
             )}

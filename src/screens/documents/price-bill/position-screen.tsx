@@ -55,7 +55,7 @@ export function PositionScreen({ open, state, position, frame, book, onNext }: P
   }
 
   async function take(known: KnownPrice) {
-    const [key, rule] = [`${id}/unitPrice` as const, priceRuleOf(header)];
+    const [key, rule] = [`${id}/unitPrice` as const, priceRuleOf(header, position)];
     setMarked(undefined);
     if (ruleProblem(known.price, rule)) return open.type(key, format.entry(known.price, rule));
     await open.save();
