@@ -1,7 +1,9 @@
+import { forEachInSteps, type Pace } from '@/pacing/pace';
+
 import { fieldsOf, type Line, parentTextOf, shownQuantity } from '../documents/line';
 import { outline } from '../documents/outline';
 
-/** What a client would notice about a position. Prices are not among it. */
+/** What can change about a position. */
 export interface Aspects {
   number: string;
   description: string;
@@ -10,6 +12,8 @@ export interface Aspects {
   code: string;
   unit: string;
   quantity: number | null;
+  /** The unit price. */
+  rate: number | null;
   role: 'counted' | 'optional' | 'alternative' | 'lumpSum';
   /** The id of its heading. */
   section: string | undefined;
@@ -31,13 +35,18 @@ export interface Comparison {
 }
 
 /** How two versions of an estimate's lines differ, line by line under their ids. */
-export function compareLines(before: readonly Line[], after: readonly Line[]): Comparison {
-  const [was, is] = [aspectsById(before), aspectsById(after)];
-  const changes = after.flatMap((line) => {
+export async function compareLines(
+  before: readonly Line[],
+  after: readonly Line[],
+  pace: Pace,
+): Promise<Comparison> {
+  const [was, is] = [await aspectsById(before, pace), await aspectsById(after, pace)];
+  const changes: LineChange[] = [];
+  await forEachInSteps(after, pace, (line) => {
     const [old, now] = [was.get(line.id), is.get(line.id)];
-    if (!old || !now) return [];
+    if (!old || !now) return;
     const changed = (Object.keys(old) as (keyof Aspects)[]).filter((key) => old[key] !== now[key]);
-    return changed.length > 0 ? { line, before: old, after: now, changed } : [];
+    if (changed.length > 0) changes.push({ line, before: old, after: now, changed });
   });
   const isRenumbered = ({ changed }: LineChange) => changed.every((key) => key === 'number');
   return {
@@ -48,25 +57,25 @@ export function compareLines(before: readonly Line[], after: readonly Line[]): C
   };
 }
 
-function aspectsById(lines: readonly Line[]): Map<string, Aspects> {
+async function aspectsById(lines: readonly Line[], pace: Pace) {
   const { parents } = outline(lines);
-  return new Map(
-    lines.map((line, index) => {
-      const fields = fieldsOf(line);
-      const aspects: Aspects = {
-        number: line.bill?.number ?? '',
-        description: line.description,
-        parentText: parentTextOf(line),
-        longText: fields.note,
-        code: fields.code,
-        unit: fields.unit,
-        quantity: shownQuantity(fields),
-        role: roleOf(line),
-        section: lines[parents[index]?.index ?? -1]?.id,
-      };
-      return [line.id, aspects];
-    }),
-  );
+  const byId = new Map<string, Aspects>();
+  await forEachInSteps(lines, pace, (line, index) => {
+    const fields = fieldsOf(line);
+    byId.set(line.id, {
+      number: line.bill?.number ?? '',
+      description: line.description,
+      parentText: parentTextOf(line),
+      longText: fields.note,
+      code: fields.code,
+      unit: fields.unit,
+      quantity: shownQuantity(fields),
+      rate: fields.unitPrice,
+      role: roleOf(line),
+      section: lines[parents[index]?.index ?? -1]?.id,
+    });
+  });
+  return byId;
 }
 
 export function roleOf(line: Line): Aspects['role'] {

@@ -1,3 +1,5 @@
+import { forEachInSteps, type Pace } from '@/pacing/pace';
+
 import { PERCENT_UNIT } from '../catalogue/units';
 import { type BillMark, type Line, type LineFields, newLine } from '../documents/line';
 import { SECTION_LEVELS } from '../documents/outline';
@@ -9,24 +11,37 @@ import type { Bill, BillEntry, BillPosition } from './bill';
 
 /** Stands in for a description where the bill has no word at all, since a line needs one. */
 const NO_TEXT = '–';
+/** An entry takes several copies of its fields, and on a phone a native call for its id. */
+const ENTRIES_PER_STEP = 50;
 
 /** The estimate's lines for a bill. Each entry gives one, and text lines for what does not fit in it. */
 export function linesOfBill({ entries }: Pick<Bill, 'entries'>, newId: () => string): Line[] {
   const ids = new Map(entries.map(({ key }) => [key, newId()]));
-  return entries.flatMap((entry) => {
-    const { fields, overflow } = fieldsFor(entry, ids);
-    const line = newLine(ids.get(entry.key) ?? '', fields);
-    const depth = line.depth + (line.kind === 'section' ? 1 : 0);
-    const continued = overflow.map((description, at) =>
-      newLine(newId(), {
-        kind: 'text',
-        depth,
-        description,
-        bill: markOf(`${entry.key}+${at + 1}`),
-      }),
-    );
-    return [line, ...continued];
-  });
+  return entries.flatMap((entry) => linesOfEntry(entry, ids, newId));
+}
+
+/** The same for a screen, which has to go on drawing. */
+export async function linesOfBillInSteps(
+  { entries }: Pick<Bill, 'entries'>,
+  newId: () => string,
+  pace: Pace,
+): Promise<Line[]> {
+  const ids = new Map<string, string>();
+  const lines: Line[] = [];
+  await forEachInSteps(entries, pace, ({ key }) => ids.set(key, newId()), ENTRIES_PER_STEP);
+  const add = (entry: BillEntry) => lines.push(...linesOfEntry(entry, ids, newId));
+  await forEachInSteps(entries, pace, add, ENTRIES_PER_STEP);
+  return lines;
+}
+
+function linesOfEntry(entry: BillEntry, ids: ReadonlyMap<string, string>, newId: () => string) {
+  const { fields, overflow } = fieldsFor(entry, ids);
+  const line = newLine(ids.get(entry.key) ?? '', fields);
+  const depth = line.depth + (line.kind === 'section' ? 1 : 0);
+  const continued = overflow.map((description, at) =>
+    newLine(newId(), { kind: 'text', depth, description, bill: markOf(`${entry.key}+${at + 1}`) }),
+  );
+  return [line, ...continued];
 }
 
 function markOf(key: string, more?: Partial<BillMark>): BillMark {

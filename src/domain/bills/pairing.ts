@@ -1,6 +1,9 @@
+import { forEachInSteps, type Pace } from '@/pacing/pace';
+
 import { fold } from '../directory/search-text';
 import { fieldsOf, type Line, type LineFields, parentTextOf } from '../documents/line';
 import { outline } from '../documents/outline';
+import { addTo, forEachText } from '../known-prices/known-price';
 
 /** For each line of a revised bill, the line of the estimate that it continues. */
 export type Pairs = Map<Line, Line>;
@@ -11,6 +14,8 @@ interface Entry extends LineFields {
   /** The headings above it. */
   path: string;
   text: string;
+  /** Found when it is first compared. */
+  words?: Set<string>;
 }
 
 type Trait = 'number' | 'path' | 'text' | 'note' | 'unit' | 'quantity' | 'code';
@@ -38,41 +43,39 @@ const LEAST_SHARED = 0.6;
 /** So that thousands of rows with one short text are not each compared with all the others. */
 const MOST_CANDIDATES = 20;
 
-export function pairRevised(own: readonly Line[], revised: readonly Line[]): Pairs {
+export async function pairRevised(own: readonly Line[], revised: readonly Line[], pace: Pace) {
   const pairs: Pairs = new Map();
   const taken = new Set<Line>();
-  const [before, after] = [entriesOf(own).filter(({ bill }) => bill?.key), entriesOf(revised)];
+  const before = (await entriesOf(own, pace)).filter(({ bill }) => bill?.key);
+  const after = await entriesOf(revised, pace);
 
   function pair(was: Entry, is: Entry) {
     pairs.set(is.line, was.line);
     taken.add(was.line);
   }
 
-  function pairBy(traits: Trait[], fits: (was: Entry, is: Entry) => boolean) {
+  async function pairBy(traits: Trait[], fits: (was: Entry, is: Entry) => boolean) {
     const keyOf = (entry: Entry) => [entry.kind, ...traits.map((it) => entry[it])].join('\0');
     const isBlank = (entry: Entry) =>
       traits.some((it) => (it === 'code' || it === 'number') && !entry[it]);
     const waiting = new Map<string, Entry[]>();
-    for (const entry of before.filter((it) => !taken.has(it.line) && !isBlank(it))) {
-      const key = keyOf(entry);
-      waiting
-        .set(key, waiting.get(key) ?? [])
-        .get(key)
-        ?.push(entry);
-    }
-    for (const entry of after.filter(({ line }) => !pairs.has(line))) {
+    await forEachInSteps(before, pace, (entry) => {
+      if (!taken.has(entry.line) && !isBlank(entry)) addTo(waiting, keyOf(entry), entry);
+    });
+    const unpaired = after.filter(({ line }) => !pairs.has(line));
+    await forEachText(unpaired, pace, (entry) => {
       const candidates = waiting.get(keyOf(entry)) ?? [];
       const at = candidates.slice(0, MOST_CANDIDATES).findIndex((was) => fits(was, entry));
       for (const was of at < 0 ? [] : candidates.splice(at, 1)) pair(was, entry);
-    }
+    });
   }
 
-  for (const traits of SAME_WORDS) pairBy(traits, () => true);
-  for (const traits of REWORDED) pairBy(traits, areAlike);
+  for (const traits of SAME_WORDS) await pairBy(traits, () => true);
+  for (const traits of REWORDED) await pairBy(traits, areAlike);
 
   // What was both reworded and renumbered is still known by the line that it follows.
   const following = new Map(before.map((entry, at) => [before[at - 1]?.line, entry]));
-  after.forEach((entry, at) => {
+  await forEachText(after, pace, (entry, at) => {
     const above = after[at - 1]?.line;
     if (pairs.has(entry.line) || (above && !pairs.has(above))) return;
     const was = following.get(above && pairs.get(above));
@@ -83,10 +86,10 @@ export function pairRevised(own: readonly Line[], revised: readonly Line[]): Pai
   return pairs;
 }
 
-function entriesOf(lines: readonly Line[]): Entry[] {
+async function entriesOf(lines: readonly Line[], pace: Pace): Promise<Entry[]> {
   const { parents } = outline(lines);
   const entries: Entry[] = [];
-  lines.forEach((line, index) => {
+  await forEachText(lines, pace, (line, index) => {
     const heading = entries[parents[index]?.index ?? -1];
     entries.push({
       ...fieldsOf(line),
@@ -107,4 +110,6 @@ function areAlike(one: Entry, other: Entry): boolean {
   return 2 * shared >= LEAST_SHARED * (words.size + others.size);
 }
 
-const wordsOf = ({ text, note }: Entry) => new Set(fold(`${text} ${note}`).match(/[^\s,.;:()]+/g));
+function wordsOf(entry: Entry): Set<string> {
+  return (entry.words ??= new Set(fold(`${entry.text} ${entry.note}`).match(/[^\s,.;:()]+/g)));
+}

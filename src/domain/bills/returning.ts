@@ -1,23 +1,24 @@
+import { forEachInSteps, type Pace } from '@/pacing/pace';
+
 import type { Document } from '../documents/document';
 import { changeDiscount, type Edit } from '../documents/edits';
 import { fieldsOf, isCharge, type Line } from '../documents/line';
 import { type Cents, DECIMALS, divideRounded } from '../numbers/decimal';
+import { rescale } from '../numbers/money';
 import { allowedDecimals } from '../numbers/number-rules';
 import { priceDocument } from '../pricing/pricing';
-import type { Bid, Bill } from './bill';
-import { compareLines, type Comparison } from './comparison';
-import { linesOfBill } from './lines';
+import type { Bid, Bill, BillEntry } from './bill';
+import { compareLines } from './comparison';
+import { linesOfBillInSteps } from './lines';
 import { restoredLines } from './revision';
 import { priceRuleOf } from './source';
 import { asAmount, sumsOfBill } from './stated-total';
 
 /** What the builder has added to the client's bill, taken from it, or changed in it. */
-export function differencesFromBill(bill: Bill, lines: readonly Line[]): Comparison {
-  const original = restoredLines(lines, linesOfBill(bill, countingIds()));
-  return compareLines(
-    original.filter((line) => line.bill?.key),
-    lines,
-  );
+export async function differencesFromBill(bill: Bill, lines: readonly Line[], pace: Pace) {
+  const original = await linesOfBillInSteps(bill, countingIds(), pace);
+  const theirs = (await restoredLines(lines, original, pace)).filter((line) => line.bill?.key);
+  return compareLines(theirs, lines, pace);
 }
 
 /** Ids for lines that are compared or shown, and never stored. */
@@ -39,21 +40,23 @@ export interface ReturnGap {
   takenUp: number;
   /** The file's, where the estimate is in another. */
   currency: string | null;
-  /** The file's own formulas or rounding give another total than its prices do here. */
+  /** The file's own formulas give a total that its prices do not. */
   addsUpOtherwise: boolean;
 }
 
 /** Null where the two agree. `statedNet` is the total in the file that goes back. */
-export function returnGap(
+export async function returnGap(
   { header, lines }: Document,
   bill: Bill,
   bid: Bid,
   statedNet: bigint | null,
-): ReturnGap | null {
+  pace: Pace,
+): Promise<ReturnGap | null> {
   const { net: ownNet, discount } = priceDocument(lines, header);
-  const bidNet = netOfBid(bill, bid, header.decimals);
+  const answered = await linesOfBid(bill, bid, pace);
+  const bidNet = sumsOfBill(answered, header.decimals).subtotal;
   const fileNet = statedNet === null ? bidNet : asAmount(statedNet, header.decimals);
-  const { added, removed, revised } = differencesFromBill(bill, lines);
+  const { added, removed, revised } = await differencesFromBill(bill, lines, pace);
   const causes = {
     discount,
     added: added.length,
@@ -63,15 +66,26 @@ export function returnGap(
       (line) => line.bill?.key && !line.bill.isAlternative && fieldsOf(line).option === 'chosen',
     ).length,
     currency: bill.currency === header.currency ? null : bill.currency,
-    addsUpOtherwise: fileNet !== bidNet,
+    addsUpOtherwise: fileNet !== bidNet && fileNet !== netRoundedOnce(answered, header.decimals),
   };
-  const agrees = fileNet === ownNet && !Object.values(causes).some(Boolean);
+  const agrees = bidNet === ownNet && !Object.values(causes).some(Boolean);
   return agrees ? null : { fileNet, ownNet, ...causes };
 }
 
-function netOfBid({ entries }: Bill, bid: Bid, decimals: number): Cents {
-  const answered = entries.map((entry) => ({ ...entry, ...bid.entries.get(entry.key) }));
-  return sumsOfBill(linesOfBill({ entries: answered }, countingIds()), decimals).subtotal;
+async function linesOfBid({ entries }: Bill, bid: Bid, pace: Pace): Promise<Line[]> {
+  const answered: BillEntry[] = [];
+  await forEachInSteps(entries, pace, (entry) =>
+    answered.push({ ...entry, ...bid.entries.get(entry.key) }),
+  );
+  return linesOfBillInSteps({ entries: answered }, countingIds(), pace);
+}
+
+/** Most workbooks round no amount. The cents by which their total then differs are nobody's mistake. */
+function netRoundedOnce(lines: readonly Line[], decimals: number): Cents {
+  const exact = DECIMALS.quantity + DECIMALS.price;
+  const { subtotal } = sumsOfBill(lines, exact);
+  // A file's total comes to us scaled like a price.
+  return asAmount(rescale(subtotal, exact, DECIMALS.price), decimals);
 }
 
 /** A client's file has no place for a discount, so this takes it off each price instead. */

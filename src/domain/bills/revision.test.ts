@@ -3,6 +3,7 @@ import fc from 'fast-check';
 
 import { addLines, changeHeader, changeLine, removeLine } from '../documents/edits';
 import { newLine, numbered, shownQuantity } from '../documents/line';
+import { withTwinsFilled } from '../known-prices/positions';
 import { priceDocument } from '../pricing/pricing';
 import { bidOf } from './bid';
 import { compareLines } from './comparison';
@@ -19,30 +20,36 @@ const linesOf = (...entries) => linesOfBill(billOf(entries), newId);
 /** Numbered in their order, as a revision renumbers them. */
 const listOf = (positions) =>
   linesOf(...positions.map(([text, more], at) => position(`${at + 1}`, text, more)));
+const pace = () => {};
+const revise = (own, revised, earlier = billOf([])) => revisedLines(own, revised, earlier, pace);
 const prices = (lines) => lines.map((line) => [line.description, line.unitPrice]);
 
 describe('a revised bill', () => {
-  test('keeps every price, however its positions are moved and renumbered', () => {
+  test('keeps every price, however its positions are moved and renumbered', async () => {
     const all = Array.from({ length: 30 }, (_, at) => [`Pipe DN${at}`, { price: at + 1 }]);
-    fc.assert(
-      fc.property(fc.shuffledSubarray(all), fc.shuffledSubarray(all), (first, second) => {
-        const own = listOf(first);
-        const revised = revisedLines(own, listOf(second.map(([text]) => [text])));
-        expect(prices(revised)).toEqual(
-          second.map((it) => [it[0], first.includes(it) ? it[1].price : null]),
-        );
-        const { added, removed, revised: changed } = compareLines(own, revised);
-        expect([added.length, removed.length, changed.length]).toEqual([
-          second.filter((it) => !first.includes(it)).length,
-          first.filter((it) => !second.includes(it)).length,
-          0,
-        ]);
-      }),
+    await fc.assert(
+      fc.asyncProperty(
+        fc.shuffledSubarray(all),
+        fc.shuffledSubarray(all),
+        async (first, second) => {
+          const own = listOf(first);
+          const revised = await revise(own, listOf(second.map(([text]) => [text])));
+          expect(prices(revised)).toEqual(
+            second.map((it) => [it[0], first.includes(it) ? it[1].price : null]),
+          );
+          const { added, removed, revised: changed } = await compareLines(own, revised, pace);
+          expect([added.length, removed.length, changed.length]).toEqual([
+            second.filter((it) => !first.includes(it)).length,
+            first.filter((it) => !second.includes(it)).length,
+            0,
+          ]);
+        },
+      ),
       { seed: 15, numRuns: 60 },
     );
   });
 
-  test('tells twins apart by their section and the text above them', () => {
+  test('tells twins apart by their section and the text above them', async () => {
     const twins = (order, price) =>
       order.flatMap((floor, at) => [
         section(`${at}`, floor),
@@ -54,21 +61,21 @@ describe('a revised bill', () => {
           }),
         ),
       ]);
-    const revised = revisedLines(
+    const revised = await revise(
       linesOf(...twins(['East', 'North'], true)),
       linesOf(...twins(['North', 'East'], null)),
     );
     expect(revised.flatMap(({ unitPrice }) => unitPrice ?? [])).toEqual([50, 51, 40, 41]);
   });
 
-  test('keeps the price of a reworded position, but not in another unit or for other work', () => {
+  test('keeps the price of a reworded position, but not in another unit or for other work', async () => {
     const own = listOf([
       ['Strip topsoil', { price: 1 }],
       ['Brick wall in cement mortar, 240 mm', { price: 2 }],
       ['Skirting', { price: 3 }],
       ['Oak door', { price: 4 }],
     ]);
-    const revised = revisedLines(
+    const revised = await revise(
       own,
       listOf([
         ['Site hut'],
@@ -79,10 +86,10 @@ describe('a revised bill', () => {
       ]),
     );
     expect(revised.map(({ unitPrice }) => unitPrice)).toEqual([null, 1, 2, null, null]);
-    const { revised: changed, renumbered, removed } = compareLines(own, revised);
+    const { revised: changed, renumbered, removed } = await compareLines(own, revised, pace);
     expect(changed.map((it) => it.changed)).toEqual([
       ['number', 'description'],
-      ['number', 'unit'],
+      ['number', 'unit', 'rate'],
     ]);
     expect([renumbered.map(({ line }) => numbered(line)), removed.map(numbered)]).toEqual([
       ['2 Strip topsoil'],
@@ -90,7 +97,24 @@ describe('a revised bill', () => {
     ]);
   });
 
-  test("keeps the builder's own quantities, rates, costs and lines", () => {
+  test("follows a sum that the client's bill stated, unless the builder has changed it", async () => {
+    const sums = (price) => ['Drains', 'Signs'].map((text) => position(text, text, { price }));
+    const [drains, signs] = linesOf(...sums(5_000));
+    const own = [drains, { ...signs, unitPrice: 6_000 }];
+    const revised = await revise(own, linesOf(...sums(8_000)), billOf(sums(5_000)));
+    expect(revised.map(({ unitPrice }) => unitPrice)).toEqual([8_000, 6_000]);
+    expect((await compareLines(own, revised, pace)).revised).toMatchObject([{ changed: ['rate'] }]);
+  });
+
+  test('gives a new twin the price that was given', async () => {
+    const own = listOf([['Skirting', { price: 7 }]]);
+    const next = listOf([['Skirting'], ['Skirting'], ['Skirting', { longText: 'In oak' }]]);
+    const filled = await withTwinsFilled(await revise(own, next), pace);
+    expect(filled.map(({ unitPrice }) => unitPrice)).toEqual([7, 7, null]);
+    expect(filled[1].priceOrigin).toMatchObject({ kind: 'twin', name: '1' });
+  });
+
+  test("keeps the builder's own quantities, rates, costs and lines", async () => {
     const bill = (key) => [
       position(key, 'Fence', { quantity: null }),
       percentage('%', 'Winter', [key]),
@@ -101,7 +125,7 @@ describe('a revised bill', () => {
       changeLine(winter.id, { quantity: 10_000 }),
       addLines([newLine('own', { description: 'Skip' })], { belowId: fence.id }),
     ].reduce((document, edit) => edit(document), { header, lines: [fence, winter] });
-    const revised = revisedLines(own.lines, linesOf(position('z', 'Gate'), ...bill('b')));
+    const revised = await revise(own.lines, linesOf(position('z', 'Gate'), ...bill('b')));
     expect(revised.map((line) => [line.description, shownQuantity(line)])).toEqual([
       ['Gate', 10_000],
       ['Fence', 8_000],
@@ -122,15 +146,15 @@ describe('returning a bill', () => {
   const small = { header, lines: linesOfBill(SMALL_BILL, newId) };
   const idOf = (key) => small.lines.find(({ bill }) => bill.key === key).id;
   const gapOf = (document, statedNet = null, bill = SMALL_BILL) =>
-    returnGap(document, bill, bidOf(bill, document.lines, {}), statedNet);
+    returnGap(document, bill, bidOf(bill, document.lines, {}), statedNet, pace);
 
-  test('asks nothing about prices, percentages and quantities that were left open', () => {
+  test('asks nothing about prices, percentages and quantities that were left open', async () => {
     const priced = [
       changeLine(idOf('1.1'), { unitPrice: 123_450 }),
       changeLine(idOf('2.2'), { quantity: 3_000 }),
       changeLine(idOf('2.3'), { quantity: 7_500 }),
     ].reduce((document, edit) => edit(document), small);
-    expect(gapOf(priced)).toBeNull();
+    expect(await gapOf(priced)).toBeNull();
   });
 
   test.each([
@@ -156,33 +180,45 @@ describe('returning a bill', () => {
     ],
     ['an option taken up', changeLine(idOf('1.3'), { option: 'chosen' }), { takenUp: 1 }],
     ['a deleted position', removeLine(idOf('2.1')), { removed: 1, fileNet: 1_269_45n }],
-  ])('names %s', (_, edit, gap) => {
-    expect(gapOf(edit(small))).toMatchObject({ fileNet: 1_769_45n, ...gap });
+  ])('names %s', async (_, edit, gap) => {
+    expect(await gapOf(edit(small))).toMatchObject({ fileNet: 1_769_45n, ...gap });
   });
 
-  test("names a total that the client's own formulas get wrong, and another currency", () => {
-    expect(gapOf(small, 1_769_4500n)).toBeNull();
-    expect(gapOf(small, 1_700_0000n)).toMatchObject({ fileNet: 1_700_00n, addsUpOtherwise: true });
-    expect(gapOf(small, null, { ...SMALL_BILL, currency: 'CHF' })).toMatchObject({
+  test("names a total that the client's own formulas get wrong, and another currency", async () => {
+    expect(await gapOf(small, 1_769_4500n)).toBeNull();
+    expect(await gapOf(small, 1_700_0000n)).toMatchObject({
+      fileNet: 1_700_00n,
+      addsUpOtherwise: true,
+    });
+    expect(await gapOf(small, null, { ...SMALL_BILL, currency: 'CHF' })).toMatchObject({
       currency: 'CHF',
     });
   });
 
-  test('a discount can go into the prices, to the decimals of the format', () => {
+  test('asks nothing about a file that only leaves its amounts unrounded', async () => {
+    const bill = billOf(
+      ['a', 'b', 'c'].map((key) => position(key, key, { quantity: 1_500, price: 10_100 })),
+    );
+    const document = { header, lines: linesOfBill(bill, newId) };
+    expect(await gapOf(document, 4_5450n, bill)).toBeNull();
+    expect(await gapOf(document, 4_5300n, bill)).toMatchObject({ fileNet: 4_53n, ownNet: 4_56n });
+  });
+
+  test('a discount can go into the prices, to the decimals of the format', async () => {
     const lowered = spreadDiscount(changeHeader({ discountAmount: 69_45n })(small));
     expect(lowered.lines[1].unitPrice).toBe(297_830);
-    expect([priceDocument(lowered.lines, lowered.header).net, gapOf(lowered)]).toEqual([
+    expect([priceDocument(lowered.lines, lowered.header).net, await gapOf(lowered)]).toEqual([
       1_700_00n,
       null,
     ]);
   });
 
-  test("the client's texts can be put back, with the prices kept", () => {
+  test("the client's texts can be put back, with the prices kept", async () => {
     const edited = removeLine(idOf('1'))(
       changeLine(idOf('1.1'), { description: 'x', unitPrice: 5 })(small),
     );
-    const restored = restoredLines(edited.lines, linesOfBill(SMALL_BILL, newId));
-    expect(Object.values(differencesFromBill(SMALL_BILL, restored)).flat()).toEqual([]);
+    const restored = await restoredLines(edited.lines, linesOfBill(SMALL_BILL, newId), pace);
+    expect(Object.values(await differencesFromBill(SMALL_BILL, restored, pace)).flat()).toEqual([]);
     expect(restored[1]).toMatchObject({ description: 'in rock', unitPrice: 5 });
   });
 });

@@ -89,7 +89,7 @@ const TEXTS_PER_STEP = 20;
 export function forEachText<Worded>(
   list: readonly Worded[],
   pace: Pace,
-  visit: (entry: Worded) => void,
+  visit: (entry: Worded, index: number) => void,
 ) {
   return forEachInSteps(list, pace, visit, TEXTS_PER_STEP);
 }

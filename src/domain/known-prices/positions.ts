@@ -1,14 +1,18 @@
+import type { Pace } from '@/pacing/pace';
+
 import { changeLine, type Edit } from '../documents/edits';
 import {
+  fieldsOf,
   lacksQuantity,
   type Line,
   type LineFields,
+  lineOf,
   type PercentLine,
   type PriceOrigin,
   type WorkLine,
 } from '../documents/line';
 import { setFields } from './edits';
-import { keyOfLine, type KnownPrice, plainText } from './known-price';
+import { forEachText, keyOfLine, type KnownPrice, plainText } from './known-price';
 import { priceFieldsOf } from './suggestions';
 
 /** A line of a bill that the bidder has to put a figure to. */
@@ -80,13 +84,34 @@ export function givePrice(id: string, fields: Partial<LineFields>): Edit {
         twin.unitPrice === null ||
         (originOf(twin)?.kind === 'twin' && twin.unitPrice === before.unitPrice),
     );
-    const price = fields.unitPrice ?? null;
     if (followers.length === 0 || edited === document) return edited;
-    const name = before.bill.number;
-    const priceOrigin =
-      price === null ? null : ({ kind: 'twin', name, date: null, price } as const);
+    const priceOrigin = twinOrigin(before, fields.unitPrice ?? null);
     return setFields(new Map(followers.map((twin) => [twin.id, { ...fields, priceOrigin }])))(
       edited,
     );
   };
+}
+
+/** Gives each unpriced position the price of its first twin that has one, as after a revision. */
+export async function withTwinsFilled(lines: readonly Line[], pace: Pace): Promise<Line[]> {
+  const keyOf = (line: WorkLine) => `${cachedKey(line)}\n${plainText(line.note)}`;
+  const leaders = new Map<string, WorkLine>();
+  await forEachText(lines, pace, (line) => {
+    if (line.kind !== 'work' || !line.bill || line.unitPrice === null) return;
+    const key = keyOf(line);
+    if (!leaders.has(key)) leaders.set(key, line);
+  });
+  const filled = [...lines];
+  await forEachText(lines, pace, (line, at) => {
+    if (line.kind !== 'work' || !line.bill || line.unitPrice !== null) return;
+    const leader = leaders.get(keyOf(line));
+    if (!leader) return;
+    const priceOrigin = twinOrigin(leader, leader.unitPrice);
+    filled[at] = lineOf({ ...fieldsOf(line), ...priceFieldsOf(fieldsOf(leader)), priceOrigin });
+  });
+  return filled;
+}
+
+function twinOrigin({ bill }: WorkLine, price: number | null): PriceOrigin | null {
+  return price === null ? null : { kind: 'twin', name: bill?.number ?? '', date: null, price };
 }

@@ -80,7 +80,7 @@ function EntryRow({ entry, decimals }: { entry: Entry; decimals: number }) {
     );
   }
   if ('changed' in entry) {
-    const changes = entry.changed.map((aspect) => describeChange(aspect, entry, locale));
+    const changes = entry.changed.map((aspect) => describeChange(aspect, entry, decimals, locale));
     return <Row title={numbered(entry.line)} detail={changes.join('\n')} />;
   }
   if ('ours' in entry) {
@@ -129,6 +129,7 @@ function working(line: Line, decimals: number, { t, format }: Locale): string {
 function describeChange(
   aspect: keyof Aspects,
   { before, after }: LineChange,
+  decimals: number,
   { t, format }: Locale,
 ): string {
   const change = (label: string, write: (aspects: Aspects) => string) =>
@@ -143,6 +144,10 @@ function describeChange(
     case 'quantity':
       return change(t('bill.role.quantity'), ({ quantity, unit }) =>
         quantity === null ? '' : format.quantity(quantity, unit),
+      );
+    case 'rate':
+      return change(t('bill.role.rate'), ({ rate }) =>
+        rate === null ? '' : format.price(rate, decimals),
       );
     default: {
       const start = startOfDifference(before[aspect], after[aspect]);

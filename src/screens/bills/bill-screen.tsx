@@ -1,11 +1,11 @@
 import FileDown from 'lucide-react-native/icons/file-down';
 import FileUp from 'lucide-react-native/icons/file-up';
-import { useCallback, useMemo } from 'react';
+import { useCallback } from 'react';
 
 import { useStore } from '@/data/reads';
 import { useTask } from '@/data/use-task';
 import type { Bill } from '@/domain/bills/bill';
-import { linesOfBill } from '@/domain/bills/lines';
+import { linesOfBillInSteps } from '@/domain/bills/lines';
 import { lockBill } from '@/domain/bills/lock';
 import { differencesFromBill } from '@/domain/bills/returning';
 import { restoredLines, takeBill } from '@/domain/bills/revision';
@@ -48,18 +48,24 @@ export const BillScreen = withDocument(function ClientsBill({ open, state }) {
       readSource(store, { fileId, choices }, createPace({ signal, onProgress })),
     [store, fileId, choices, onProgress],
   );
-  const { result, error, isOutdated } = useTask(read);
-  const bill = isOutdated ? undefined : result?.bill;
-  const differences = useMemo(() => bill && differencesFromBill(bill, lines), [bill, lines]);
+  const reading = useTask(read);
+  const bill = reading.isOutdated ? undefined : reading.result?.bill;
+  const compare = useCallback(
+    async (signal: AbortSignal) => bill && differencesFromBill(bill, lines, createPace({ signal })),
+    [bill, lines],
+  );
+  const comparing = useTask(compare);
+  const differences = bill && comparing.result;
+  const error = reading.error ?? comparing.error;
   const groups = differences ? groupsOf(differences) : [];
   const differs = groups.some(({ entries }) => entries.length > 0);
   const canRestore =
     !readOnly && groups.some(({ name, entries }) => name !== 'added' && entries.length > 0);
 
-  function restore(original: Bill) {
-    open.edit(
-      takeBill(source, restoredLines(lines, linesOfBill(original, store.environment.newId))),
-    );
+  async function restore(original: Bill) {
+    const pace = createPace();
+    const theirs = await linesOfBillInSteps(original, store.environment.newId, pace);
+    open.edit(takeBill(source, await restoredLines(lines, theirs, pace)));
     offerUndo(open, t('bill.restored'), t);
   }
 
@@ -93,8 +99,8 @@ export const BillScreen = withDocument(function ClientsBill({ open, state }) {
           {error && (
             <Banner tone="danger" title={billRefusalText(error, t) ?? describeFailure(error, t)} />
           )}
-          {!error && !bill && <Progress label={t('bill.comparing')} done={progress} />}
-          {bill && (
+          {!error && !differences && <Progress label={t('bill.comparing')} done={progress} />}
+          {bill && differences && (
             <Banner
               tone={differs ? 'warning' : 'success'}
               title={t(differs ? 'bill.differs' : 'bill.same')}

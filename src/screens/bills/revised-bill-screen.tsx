@@ -1,11 +1,14 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useMemo } from 'react';
+import { useCallback } from 'react';
 
 import { useNavigator } from '@/data/navigation';
 import { useStore } from '@/data/reads';
+import { useTask } from '@/data/use-task';
 import { compareLines } from '@/domain/bills/comparison';
 import { revisedLines, takeBill } from '@/domain/bills/revision';
 import type { Line } from '@/domain/documents/line';
+import { withTwinsFilled } from '@/domain/known-prices/positions';
+import { createPace } from '@/pacing/pace';
 import { offerUndo } from '@/parts/document/offer-undo';
 import { withEditableDocument } from '@/parts/document/with-document';
 import { useSaving } from '@/parts/preview/use-saving';
@@ -13,6 +16,7 @@ import { keepBillFile } from '@/store/bills/files';
 import { found } from '@/store/db/errors';
 import { priceWhatIsKnown } from '@/store/known-prices/price-known';
 import { Banner } from '@/ui/layout/banner';
+import { Progress } from '@/ui/layout/progress';
 import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';
 
@@ -25,20 +29,27 @@ export const RevisedBillScreen = withEditableDocument(function RevisedBill({ ope
   const { header, lines } = state.document;
   const { t } = useLocale();
   const [store, navigator] = [useStore(), useNavigator()];
-  // Corrections name columns by their place, which the revision may have changed.
-  const { labourShare } = JSON.parse(found(header.bill ?? undefined).choices);
-  const reading = useBillReading({ labourShare });
+  const reading = useBillReading(found(header.bill ?? undefined));
   const { run, saving } = useSaving();
   const { read } = reading;
 
-  const revision = useMemo(() => {
-    const revised = read && revisedLines(lines, read.lines);
-    return revised && { revised, changes: groupsOf(compareLines(lines, revised)) };
-  }, [lines, read]);
+  const revise = useCallback(
+    async (signal: AbortSignal) => {
+      if (!read) return undefined;
+      const pace = createPace({ signal });
+      const revised = await revisedLines(lines, read.lines, found(read.earlierBill), pace);
+      return { revised, changes: groupsOf(await compareLines(lines, revised, pace)) };
+    },
+    [lines, read],
+  );
+  const { result, error, isOutdated } = useTask(revise);
+  if (error) throw error;
+  const revision = isOutdated ? undefined : result;
 
   async function confirm({ source, bytes }: ReadBill, revised: readonly Line[]) {
     const isSaved = await run(async (pace) => {
-      const priced = await priceWhatIsKnown(store, revised, { ...header, bill: source }, pace);
+      const filled = await withTwinsFilled(revised, pace);
+      const priced = await priceWhatIsKnown(store, filled, { ...header, bill: source }, pace);
       await pace(1);
       await store.write(keepBillFile, { id: source.fileId, bytes });
       open.edit(takeBill(source, priced));
@@ -58,7 +69,11 @@ export const RevisedBillScreen = withEditableDocument(function RevisedBill({ ope
       changes={revision?.changes}
       onConfirm={read && revision && (() => confirm(read, revision.revised))}
     >
-      <Text>{t(hasChanges ? 'bill.revision.hint' : 'bill.revision.same')}</Text>
+      {revision ? (
+        <Text>{t(hasChanges ? 'bill.revision.hint' : 'bill.revision.same')}</Text>
+      ) : (
+        <Progress label={t('bill.comparing')} />
+      )}
       {foreign && (
         <Banner
           icon={TriangleAlert}

@@ -61,7 +61,7 @@ export function useReturnBill(open: OpenDocument) {
     const returned = await returnBill(bytes, bill, bid, stage(pace, 0.5, 1));
     return {
       file: returned && outgoingBill(source.fileName, returned.bytes, returned.extension),
-      gap: returned && returnGap(document, bill, bid, returned.net),
+      gap: returned && (await returnGap(document, bill, bid, returned.net, pace)),
     };
   }
 
