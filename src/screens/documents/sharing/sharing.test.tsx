@@ -152,6 +152,7 @@ test('history keeps what was sent, and the editor says when that is out of date'
 
   await restart();
   await tap(/^Flat 2/);
+  await tap(/E-\d{4}-0001/);
   await chooseFromMenu('Mark accepted');
   await see(/ · Accepted$/);
   await share('PDF');
