@@ -4,7 +4,8 @@ import fc from 'fast-check';
 
 import { newLine } from '../documents/line';
 import { sumOf } from '../numbers/money';
-import { creditableLines, creditLines, creditsFit } from './credits';
+import { creditableLines, creditsFit } from './creditable';
+import { creditLines } from './credits';
 import { priceDocument } from './pricing';
 
 function estimate(lines, more) {

@@ -3,7 +3,7 @@ import { and, eq, isNotNull, ne, or } from 'drizzle-orm';
 import { type Document, type DocumentHeader } from '@/domain/documents/document';
 import { isExtraWork, isForClient } from '@/domain/documents/kinds';
 import { isCredit, lineOf } from '@/domain/documents/line';
-import { type CreditBasis, creditsFit } from '@/domain/pricing/credits';
+import { type CreditBasis, creditsFit } from '@/domain/pricing/creditable';
 
 import { StoreError } from '../db/errors';
 import type { Database } from '../db/store';

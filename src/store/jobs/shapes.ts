@@ -1,5 +1,7 @@
 import { array, boolean, number, object, type Schema, string } from 'yup';
 
+import { NUMBER_RULES } from '@/domain/numbers/number-rules';
+
 // Schemas that the compiler holds against the domain's types, so that neither can change alone.
 
 /** A schema that lets through values of this type. */
@@ -33,3 +35,8 @@ export const flag = boolean().required();
 export const mark = boolean().isTrue().optional();
 export const oneOf = <const Value extends string>(...values: Value[]) => text.oneOf(values);
 export const upTo = (max: number, min = 0) => number().required().integer().min(min).max(max);
+
+export const quantity = upTo(NUMBER_RULES.quantity.max);
+export const divisor = upTo(NUMBER_RULES.quantity.max, 1);
+export const percent = upTo(NUMBER_RULES.taxRate.max);
+export const length = upTo(Number.MAX_SAFE_INTEGER);

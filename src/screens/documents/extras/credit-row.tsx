@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Cents } from '@/domain/numbers/decimal';
 import { NUMBER_RULES } from '@/domain/numbers/number-rules';
-import type { CreditableLine } from '@/domain/pricing/credits';
+import type { CreditableLine } from '@/domain/pricing/creditable';
 import { Button } from '@/ui/controls/button';
 import { NumberField } from '@/ui/forms/fields/number-field';
 import type { NumberEntry } from '@/ui/forms/fields/use-number-entry';

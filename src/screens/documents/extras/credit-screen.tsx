@@ -7,13 +7,8 @@ import { useRead, useStore } from '@/data/reads';
 import { PERCENT_UNIT } from '@/domain/catalogue/units';
 import { isExtraWork } from '@/domain/documents/kinds';
 import { isCredit } from '@/domain/documents/line';
-import {
-  creditableLines,
-  type CreditBasis,
-  creditLines,
-  replaceCredits,
-  takenByLine,
-} from '@/domain/pricing/credits';
+import { creditableLines, type CreditBasis, takenByLine } from '@/domain/pricing/creditable';
+import { creditLines, replaceCredits } from '@/domain/pricing/credits';
 import { priceDocument } from '@/domain/pricing/pricing';
 import { SaveFailure } from '@/parts/document/save-failure';
 import { type DocumentProps, withEditableDocument } from '@/parts/document/with-document';
