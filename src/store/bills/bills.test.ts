@@ -6,6 +6,7 @@ import { sign } from '@test/signing';
 import { readWorkbook } from '@test/workbook';
 
 import { linesOfBill } from '@/domain/bills/lines';
+import { givePrice } from '@/domain/known-prices/positions';
 import { toSheet } from '@/export/workbook/workbook';
 import { createPace } from '@/pacing/pace';
 import { writeXlsx } from '@/spreadsheet/write/xlsx';
@@ -32,10 +33,11 @@ const source = {
   isLocked: true,
 };
 
-async function withBill(pace) {
+async function withBill(pace, change = (lines) => lines) {
   const device = await newDevice().launch();
   const { store } = device;
-  const bill = { source, bytes, currency: 'EUR', lines: linesOfBill(SMALL_BILL, device.newId) };
+  const lines = change(linesOfBill(SMALL_BILL, device.newId));
+  const bill = { source, bytes, currency: 'EUR', lines };
   const start = () => store.write(startBill, { ...BLANK_START, clientName: 'Council' }, bill, pace);
   return { device, store, start, countFiles: () => store.read(async (db) => db.$count(billFiles)) };
 }
@@ -77,6 +79,20 @@ test('a signed bill travels in a job file, with its deduction and its file', asy
   );
   expect(await office.store.read(getDocument, id)).toEqual(sent);
   expect(await office.store.read(getBillFile, 'hash')).toEqual(bytes);
+});
+
+test('a job file opens when a twin has taken a negative price', async () => {
+  const { device, store, start } = await withBill(undefined, (lines) => {
+    const credit = lines.find(({ kind }) => kind === 'work');
+    const twin = { ...credit, id: 'twin', unitPrice: null, bill: { ...credit.bill, key: 'twin' } };
+    const document = { header: { kind: 'estimate' }, lines: [...lines, twin] };
+    return givePrice(credit.id, { unitPrice: -300_000 })(document).lines;
+  });
+  const { header, lines } = await store.read(getDocument, await start());
+  expect(lines.at(-1).priceOrigin).toMatchObject({ kind: 'twin', price: -300_000 });
+  const office = await newDevice({ name: 'b' }).launch();
+  await receiveJob(office, await makeJobFile(device, store, header.projectId, { withCosts: true }));
+  expect((await office.store.read(getDocument, header.id)).lines).toEqual(lines);
 });
 
 test("it prints with the client's numbers, and its percentage sums the rows that it names", async () => {

@@ -46,6 +46,7 @@ type FieldShapes = { [Name in ColumnName]?: Shape<ValueOf<Name>> } & {
 
 const billQuantity = upTo(NUMBER_RULES.billQuantity.max, NUMBER_RULES.billQuantity.min);
 const price = upTo(NUMBER_RULES.price.max);
+const billPrice = upTo(NUMBER_RULES.price.max, -NUMBER_RULES.price.max);
 const date = text
   .test((value) => !value || (!Number.isNaN(Date.parse(value)) && addDays(value, 0) === value))
   .min(10);
@@ -107,7 +108,7 @@ export const FIELD_SHAPES: FieldShapes = {
   delivered: quantity,
   rounding: upTo(Number.MAX_SAFE_INTEGER, Number.MIN_SAFE_INTEGER),
   packSize: divisor,
-  unitPrice: upTo(NUMBER_RULES.price.max, -NUMBER_RULES.price.max),
+  unitPrice: billPrice,
   sourcePrice: price,
   cost: price,
   sourceCost: price,
@@ -134,7 +135,7 @@ export const FIELD_SHAPES: FieldShapes = {
     kind: oneOf('item', 'line', 'twin'),
     name: text,
     date: orNull(date),
-    price,
+    price: billPrice,
   }),
   extraIds: listOf(text),
   choices: shapeOf<OrderChoices>({
