@@ -13,6 +13,11 @@ export const TEXT_LIMITS = {
 
 export type TextKind = keyof typeof TEXT_LIMITS;
 
+/** The start of a text, with an ellipsis where there is more. */
+export function shortened(text: string, length: number): string {
+  return text.length > length ? `${text.slice(0, length)}…` : text;
+}
+
 /** All but tabs and line breaks. */
 const CONTROL_CHARACTER = /[\0-\x08\v\f\x0e-\x1f\x7f]/g;
 

@@ -3,7 +3,8 @@ import { forEachInSteps, type Pace } from '@/pacing/pace';
 import { fold } from '../directory/search-text';
 import { fieldsOf, type Line, type LineFields, parentTextOf } from '../documents/line';
 import { outline } from '../documents/outline';
-import { addTo, forEachText } from '../known-prices/known-price';
+import { addTo } from '../groups';
+import { forEachText } from '../known-prices/known-price';
 
 /** For each line of a revised bill, the line of the estimate that it continues. */
 export type Pairs = Map<Line, Line>;

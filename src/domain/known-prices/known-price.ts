@@ -55,11 +55,6 @@ export function textKey({ parentText, description }: Text): string {
   return plainText(`${parentText} ${description}`);
 }
 
-/** On one line, as a list of suggestions shows it and a new line takes it. */
-export function wholeText({ parentText, description }: Text): string {
-  return parentText ? `${parentText.replace(/[\s:]+$/, '')}: ${description}` : description;
-}
-
 /** Equal for the same text in the same unit. */
 export function workKey({ text, unit }: Pick<KnownPrice, 'text' | 'unit'>): string {
   return `${unitKey(unit)}\n${text}`;
@@ -92,10 +87,4 @@ export function forEachText<Worded>(
   visit: (entry: Worded, index: number) => void,
 ) {
   return forEachInSteps(list, pace, visit, TEXTS_PER_STEP);
-}
-
-export function addTo<Value>(groups: Map<string, Value[]>, key: string, value: Value): void {
-  const group = groups.get(key);
-  if (group) group.push(value);
-  else groups.set(key, [value]);
 }

@@ -1,6 +1,6 @@
 import type { Pace } from '@/pacing/pace';
 
-import { changeLine, type Edit } from '../documents/edits';
+import { changeLine, changeLines, type Edit } from '../documents/edits';
 import {
   fieldsOf,
   lacksQuantity,
@@ -11,7 +11,6 @@ import {
   type PriceOrigin,
   type WorkLine,
 } from '../documents/line';
-import { setFields } from './edits';
 import { forEachText, keyOfLine, type KnownPrice, plainText } from './known-price';
 import { priceFieldsOf } from './suggestions';
 
@@ -86,9 +85,9 @@ export function givePrice(id: string, fields: Partial<LineFields>): Edit {
     );
     if (followers.length === 0 || edited === document) return edited;
     const priceOrigin = twinOrigin(before, fields.unitPrice ?? null);
-    return setFields(new Map(followers.map((twin) => [twin.id, { ...fields, priceOrigin }])))(
-      edited,
-    );
+    const following = new Set<Line>(followers);
+    const twinFields = { ...fields, priceOrigin };
+    return changeLines((line) => (following.has(line) ? twinFields : undefined))(edited);
   };
 }
 

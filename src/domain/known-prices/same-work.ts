@@ -1,6 +1,7 @@
 import { unitKey } from '../catalogue/unit-spellings';
 import { fold } from '../directory/search-text';
-import { addTo, type KnownPrice, plainText, textKey, type Wording, workKey } from './known-price';
+import { addTo } from '../groups';
+import { type KnownPrice, plainText, textKey, type Wording, workKey } from './known-price';
 import { wordsOf } from './likeness/words';
 
 /** "7", "12a" or "B" is a place in some list, whichever column it stands in. */

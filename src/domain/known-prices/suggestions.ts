@@ -1,10 +1,11 @@
+import { wholeText } from '../catalogue/parent-text';
 import type { Item } from '../catalogue/pricelist';
 import type { Unit } from '../catalogue/units';
 import { fold } from '../directory/search-text';
 import { lineFromItem } from '../documents/item-lines';
 import type { LineFields } from '../documents/line';
 import type { Price } from '../numbers/decimal';
-import { type KnownPrice, plainText, type PriceSource, wholeText, workKey } from './known-price';
+import { type KnownPrice, plainText, type PriceSource, workKey } from './known-price';
 
 export const MOST_SUGGESTIONS = 5;
 /** Past lines leave the items this many places, where there are as many. */

@@ -1,8 +1,8 @@
 import type { GoodsLine, Line } from '../documents/line';
+import { addTo } from '../groups';
 import type { Quantity } from '../numbers/decimal';
 import { type Fraction, fraction, multiply } from '../numbers/fraction';
 import { type OrderChoices, replacementsOf } from './choices';
-import { addTo } from './groups';
 import { type Catalogue, currentItem, type Material, materialKey } from './material';
 import type { Listed } from './orders';
 import { type Recipe, recipeFor, type Recipes, takenPerUnit } from './recipe';

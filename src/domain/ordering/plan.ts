@@ -1,12 +1,12 @@
 import type { GoodsLine } from '../documents/line';
 import { priceAt } from '../documents/order-line';
+import { addTo } from '../groups';
 import { decimalsOf } from '../numbers/currency';
 import { type Cents, type Quantity, roundUpToStep } from '../numbers/decimal';
 import { add, type Fraction, fraction, multiply, subtract } from '../numbers/fraction';
 import { amountOf, sumOf } from '../numbers/money';
 import { NUMBER_RULES } from '../numbers/number-rules';
 import { type Demand, type OrderInput, type Tally, tallyMaterials } from './demands';
-import { addTo } from './groups';
 import {
   currentItem,
   type ListedItem,

@@ -1,3 +1,4 @@
+import { shortened } from '@/domain/text';
 import { ENCODINGS } from '@/import/pricelist/choices';
 import type { Action } from '@/ui/controls/use-action';
 import { ButtonField } from '@/ui/forms/fields/button-field';
@@ -38,9 +39,7 @@ export function columnTitle({ letter, header }: Pick<Column, 'letter' | 'header'
 }
 
 export function samplesOf({ samples }: Column): string {
-  const shorten = (text: string) =>
-    text.length > SAMPLE_LENGTH ? `${text.slice(0, SAMPLE_LENGTH)}…` : text;
-  return samples.map(shorten).join(' · ');
+  return samples.map((text) => shortened(text, SAMPLE_LENGTH)).join(' · ');
 }
 
 interface ColumnProps {

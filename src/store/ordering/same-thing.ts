@@ -2,8 +2,8 @@
 import { and, or, type SQL, sql } from 'drizzle-orm';
 
 import { hasSupplier } from '@/domain/catalogue/pricelist';
+import { addTo } from '@/domain/groups';
 import type { Ratio } from '@/domain/ordering/choices';
-import { addTo } from '@/domain/ordering/groups';
 import { type ListedItem, type Material, supplierKey } from '@/domain/ordering/material';
 import {
   barcodeSpellings,

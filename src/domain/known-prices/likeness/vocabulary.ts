@@ -1,4 +1,4 @@
-import { addTo } from '../known-price';
+import { addTo } from '../../groups';
 import { gramsOf, synonymsOf, termsOf } from './words';
 
 /** How close a synonym is, where the same term is 1. */

@@ -29,7 +29,7 @@ export class CellFocus {
     private readonly list: RefObject<ListRef | null>,
   ) {}
 
-  register(lineId: string, input: TextInputInstance | null, column: Column = 'quantity'): void {
+  register(lineId: string, input: TextInputInstance | null, column: Column): void {
     const key = keyOf(lineId, column);
     if (input) this.inputs.set(key, input);
     else this.inputs.delete(key);
@@ -41,7 +41,7 @@ export class CellFocus {
   };
 
   /** What Enter does. */
-  moveBelow(lineId: string, column: Column = 'quantity'): void {
+  moveBelow(lineId: string, column: Column): void {
     const { justAdded } = this;
     this.justAdded = undefined;
     if (justAdded?.lineId === lineId) justAdded.goBack();

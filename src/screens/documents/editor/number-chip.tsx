@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type AriaAttributes, type ComponentProps, useState } from 'react';
 import { View } from 'react-native';
 
 import { directionOf, isShiftEnter } from '@/platform/keys';
@@ -15,17 +15,41 @@ interface Props {
   label: string;
   input: ReturnType<typeof useNumberEntry>['input'];
   isInvalid: boolean;
-  unit?: string;
   focus: CellFocus;
   lineId: string;
   column: Column;
 }
 
-/** A number edited in place. The input lies over its unit, so the whole chip takes the tap. */
-export function NumberChip({ label, input, isInvalid, unit, focus, lineId, column }: Props) {
+/** What every number that is typed in a line's row has: Enter goes on to the line below. */
+export function useCellInput({ label, input, isInvalid, focus, lineId, column }: Props) {
   const { t } = useLocale();
-  const [field, styles] = [useFieldStyles(), useChipStyles()];
   const [isFocused, setIsFocused] = useState(false);
+  const inputProps = {
+    ...input,
+    ref: (element) => focus.register(lineId, element, column),
+    'aria-label': label,
+    'aria-invalid': isInvalid,
+    enterKeyHint: 'next',
+    // The keypad of iOS has no such key, so it gets a button, which would always be in English.
+    inputAccessoryViewButtonLabel: t('common.next'),
+    submitBehavior: 'submit',
+    // The browser's input knows only this older name for the line above.
+    blurOnSubmit: false,
+    onSubmitEditing: () => focus.moveBelow(lineId, column),
+    onFocus: () => setIsFocused(true),
+    onBlur() {
+      setIsFocused(false);
+      input.onBlur();
+    },
+  } satisfies ComponentProps<typeof Input> & AriaAttributes;
+  return { inputProps, isFocused };
+}
+
+/** A number edited in place. The input lies over its unit, so the whole chip takes the tap. */
+export function NumberChip({ unit, ...props }: Props & { unit?: string }) {
+  const { input, isInvalid, focus, lineId, column } = props;
+  const [field, styles] = [useFieldStyles(), useChipStyles()];
+  const { inputProps, isFocused } = useCellInput(props);
   return (
     <View style={styles.target}>
       <View
@@ -38,25 +62,10 @@ export function NumberChip({ label, input, isInvalid, unit, focus, lineId, colum
         {unit ? <Text variant="strong">{unit}</Text> : null}
       </View>
       <Input
-        {...input}
-        ref={(element) => focus.register(lineId, element, column)}
-        aria-label={label}
-        aria-invalid={isInvalid}
-        enterKeyHint="next"
-        // The keypad of iOS has no such key, so it gets a button, which would always be in English.
-        inputAccessoryViewButtonLabel={t('common.next')}
-        submitBehavior="submit"
-        // The browser's input knows only this older name for the line above.
-        blurOnSubmit={false}
-        onSubmitEditing={() => focus.moveBelow(lineId, column)}
+        {...inputProps}
         onKeyPress={(event) => {
           const direction = isShiftEnter(event) ? 'up' : directionOf(event);
           if (direction && focus.move(lineId, column, direction)) event.preventDefault();
-        }}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => {
-          setIsFocused(false);
-          input.onBlur();
         }}
         style={[field.input, styles.input]}
       />

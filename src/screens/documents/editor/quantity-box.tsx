@@ -1,5 +1,4 @@
 import Ruler from 'lucide-react-native/icons/ruler';
-import { useState } from 'react';
 
 import { useNavigator } from '@/data/navigation';
 import { lacksQuantity } from '@/domain/documents/line';
@@ -14,6 +13,7 @@ import { Text } from '@/ui/theme/text';
 import { useTextSize } from '@/ui/theme/text-size';
 import { makeStyles, space, TARGET } from '@/ui/theme/theme';
 
+import { useCellInput } from './number-chip';
 import type { LineRowProps } from './use-line-row';
 
 interface Props extends LineRowProps {
@@ -33,7 +33,15 @@ export function QuantityBox({ documentId, line, focus, invalidQuantity, input, s
   const navigation = useNavigator();
   const [field, styles] = [useFieldStyles(), useStyles()];
   const { scale } = useTextSize();
-  const [isFocused, setIsFocused] = useState(false);
+  const isInvalid = invalidQuantity !== undefined;
+  const { inputProps, isFocused } = useCellInput({
+    label: t('editor.quantityOf', { line: line.description }),
+    input,
+    isInvalid,
+    focus,
+    lineId: line.id,
+    column: 'quantity',
+  });
   const count = Number(line.quantity);
   const unit = format.unit(line.unit, count);
   const fixedFigure = lacksQuantity(line) ? '–' : format.quantity(count);
@@ -43,26 +51,10 @@ export function QuantityBox({ documentId, line, focus, invalidQuantity, input, s
   const box = [styles.box, { width }];
 
   if (source === 'typed') {
-    const isInvalid = invalidQuantity !== undefined;
     return (
       <Box style={box}>
         <Input
-          {...input}
-          ref={(element) => focus.register(line.id, element)}
-          aria-label={t('editor.quantityOf', { line: line.description })}
-          aria-invalid={isInvalid}
-          enterKeyHint="next"
-          // The keypad of iOS has no such key, so it gets a button, which would always be in English.
-          inputAccessoryViewButtonLabel={t('common.next')}
-          submitBehavior="submit"
-          // The browser's input knows only this older name for the line above.
-          blurOnSubmit={false}
-          onSubmitEditing={() => focus.moveBelow(line.id)}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => {
-            setIsFocused(false);
-            input.onBlur();
-          }}
+          {...inputProps}
           style={[
             field.input,
             styles.outlined,

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { parentStart } from '@/domain/catalogue/parent-text';
+import { wholeTextInBrief } from '@/domain/catalogue/parent-text';
 import type { Unit } from '@/domain/catalogue/units';
 import type { DocumentHeader } from '@/domain/documents/document';
-import { type KnownPrice, wholeText } from '@/domain/known-prices/known-price';
+import type { KnownPrice } from '@/domain/known-prices/known-price';
 import { describeSource } from '@/parts/known-prices/describe';
 import { Stack } from '@/ui/layout/layout';
 import { Progress } from '@/ui/layout/progress';
@@ -11,9 +11,6 @@ import { joinDetails } from '@/ui/lists/details';
 import { Row, SectionHeading } from '@/ui/lists/row';
 import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';
-
-/** This much of a parent's text leaves room for the sub-item's own. */
-const PARENT_LENGTH = 50;
 
 interface Props {
   /** Undefined while the user's prices are being read. */
@@ -48,7 +45,7 @@ export function LikelyPrices({ likely, chosen, unit, header, onTake }: Props) {
             key={known.id}
             role="radio"
             aria-checked={known === chosen}
-            title={wholeText({ ...known, parentText: parentStart(known, PARENT_LENGTH) })}
+            title={wholeTextInBrief(known)}
             titleLines={3}
             detail={joinDetails(
               known.category,

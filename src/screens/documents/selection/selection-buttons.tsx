@@ -21,6 +21,7 @@ import {
   possibleOptions,
   removeLines,
 } from '@/domain/documents/selection';
+import { shortened } from '@/domain/text';
 import type { DocumentProps } from '@/parts/document/with-document';
 import { Button, IconButton } from '@/ui/controls/button';
 import { Inline } from '@/ui/layout/layout';
@@ -33,6 +34,7 @@ import { useDuplicateLines } from './use-duplicate-lines';
 
 /** The question before a deletion names this many lines, and counts the rest. */
 const NAMED_LINES = 8;
+const NAME_LENGTH = 60;
 
 /** The arrows stay under the thumb while the lines travel, and do for a screen reader what dragging does. */
 export function SelectionButtons(props: DocumentProps & { selected: LineIds }) {
@@ -58,7 +60,9 @@ export function SelectionButtons(props: DocumentProps & { selected: LineIds }) {
 
   async function remove() {
     const removed = linesToRemove(lines, ids);
-    const names = removed.slice(0, NAMED_LINES).map((line) => nameOf(line, t).slice(0, 60));
+    const names = removed
+      .slice(0, NAMED_LINES)
+      .map((line) => shortened(nameOf(line, t), NAME_LENGTH));
     const unnamed = removed.length - names.length;
     const message = [...names, ...(unnamed > 0 ? [t('selection.andMore', { more: unnamed })] : [])];
     const title = t('selection.deleteQuestion', { count: removed.length });

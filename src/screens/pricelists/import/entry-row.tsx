@@ -2,6 +2,7 @@ import { useSettings } from '@/data/reads';
 import type { ItemChange, ItemFields } from '@/domain/catalogue/pricelist';
 import { decimalsOf } from '@/domain/numbers/currency';
 import type { Price } from '@/domain/numbers/decimal';
+import { shortened } from '@/domain/text';
 import type { ColumnRole, RejectedRow, SkippedRow } from '@/import';
 import type { CatalogueOverview } from '@/import/formats/catalogue';
 import { ItemRow } from '@/parts/catalogue/item-row';
@@ -18,9 +19,6 @@ const EXTRAS = ['taxRate', 'labour', 'material', 'cost', 'packSize', 'discountGr
 /** These rows have no fault: they wait for an answer from the user. */
 const WAITING: readonly RejectedRow['reason'][] = ['unknownUnit', 'noRate', 'ambiguousNumber'];
 
-const shorten = (text: string) =>
-  text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE)}…` : text;
-
 export function EntryRow({ entry }: { entry: Entry }) {
   const { t } = useLocale();
   if ('before' in entry) return <ChangedItem {...entry} />;
@@ -34,7 +32,7 @@ export function EntryRow({ entry }: { entry: Entry }) {
   if ('text' in entry) {
     return <Row title={entry.text} detail={`${place} · ${t(`import.skipped.${entry.reason}`)}`} />;
   }
-  const text = shorten(entry.value);
+  const text = shortened(entry.value, LONGEST_QUOTE);
   const quote = text && ` ${t('pricelists.preview.quoted', { text })}`;
   return (
     <Row
@@ -64,7 +62,7 @@ function ChangedItem({ before, after }: ItemChange) {
   const changes = (Object.keys(was) as (keyof typeof was)[])
     .filter((role) => was[role] !== is[role])
     .map((role) => {
-      const [from, to] = [was[role], is[role]].map((text) => shorten(text) || '–');
+      const [from, to] = [was[role], is[role]].map((text) => shortened(text, LONGEST_QUOTE) || '–');
       return `${t(`import.role.${role}`)} ${from} → ${to}`;
     });
   return <ItemRow item={after} note={joinDetails(...changes)} />;
