@@ -24,7 +24,7 @@ const USAGE = `Usage: npm run -s bill -- FILE [options]
   --prices PRICES.json   a list of unit prices, one for each position; null leaves one unpriced
   --out FILE             where to write the file that goes back to the client
 ${SHEET_USAGE}`;
-const PRICE = /^(-?)(\d{1,10}(?:\.\d{1,4}0*)?)$/;
+const PRICE = /^-?\d{1,10}(?:\.\d{1,4}0*)?$/;
 
 const priceText = (price: number | bigint | null) =>
   price === null ? null : decimalText(price, DECIMALS.price, DECIMALS.cents);
@@ -111,13 +111,13 @@ function readPrices(name: string, count: number): (Price | null)[] {
   return list.map((price: unknown, at) => {
     if (price === null) return null;
     const written = JSON.stringify(price);
-    const [, sign, digits] = PRICE.exec(typeof price === 'string' ? price : written) ?? [];
+    const [digits] = PRICE.exec(typeof price === 'string' ? price : written) ?? [];
     if (!digits) {
       throw new Stop(
         `Price ${at + 1} of ${name}, ${written}, must be like 12.50, with at most four decimals.`,
       );
     }
-    return Number(parseDecimal(digits, DECIMALS.price)) * (sign ? -1 : 1);
+    return Number(parseDecimal(digits, DECIMALS.price));
   });
 }
 

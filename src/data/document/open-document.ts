@@ -26,7 +26,7 @@ import {
   withoutRemovedLines,
   withoutText,
 } from './invalid-text';
-import { type DocumentView, PLAIN_VIEW, showing } from './view';
+import { type DocumentView, PLAIN_VIEW, viewShowing } from './view';
 
 export interface DocumentState extends EditHistory {
   pricing: Pricing;
@@ -129,7 +129,7 @@ export class OpenDocument {
 
   /** Has the editor unfold what hides a line, and scroll to it. */
   reveal(id: string, viewPosition = 0.4): void {
-    this.changeView({ ...showing(this.state, id), goal: { id, viewPosition } });
+    this.changeView({ ...viewShowing(this.state, id), goal: { id, viewPosition } });
   }
 
   startSelecting(id: string): void {
@@ -142,7 +142,7 @@ export class OpenDocument {
     return this.findSectionInView?.();
   }
 
-  findSectionInViewBy(find: () => string | undefined): void {
+  setSectionFinder(find: () => string | undefined): void {
     this.findSectionInView = find;
   }
 
@@ -224,7 +224,7 @@ export class OpenDocument {
     const isEdited = document !== this.state.document;
     const pricing = isEdited ? priceDocument(document.lines, document.header) : this.state.pricing;
     let { view = this.state.view } = changes;
-    // Whatever lands in a ticked section will share its fate, so it has to show a tick too.
+    // A line that enters a ticked section would be moved or deleted with it, so it is ticked too.
     if (isEdited && view.selected)
       view = { ...view, selected: withContents(document.lines, view.selected) };
     this.state = { ...this.state, ...changes, pricing, view };

@@ -59,7 +59,7 @@ export function foundLines(lines: readonly Line[], query: string): LineIds {
 }
 
 /** The view without any fold or search that hides this line. */
-export function showing({ document, view }: Shown, id: string): DocumentView {
+export function viewShowing({ document, view }: Shown, id: string): DocumentView {
   const around = headingsAround(document.lines, new Set([id]));
   const folded = new Set([...view.folded].filter((heading) => !around.has(heading)));
   const isFound = shownLines({ document, view }).some((line) => line.id === id);

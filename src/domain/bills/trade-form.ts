@@ -1,4 +1,5 @@
 // What the answer to a GAEB or BC3 file must repeat of it, beyond what an estimate keeps.
+import { DECIMALS } from '../numbers/decimal';
 import type { Fraction } from '../numbers/fraction';
 
 export interface GaebXmlForm {
@@ -55,6 +56,9 @@ export const BC3_MARK_LENGTH = 6;
 
 /** A BC3 record starts with a tilde, a letter and a bar. Any other tilde is text, as in "~5 cm". */
 export const startsBc3Record = (text: string) => /^~[A-Za-z] *\|/.test(text);
+
+/** BC3 writes 5 % as 0.05, so a `Percent` has this many decimals there. */
+export const BC3_RATE_DECIMALS = DECIMALS.percent + 2;
 
 /** A BC3 code with this sign is a share of the parts above it whose codes begin as its own does. */
 export function percentagePrefix(code: string): string | null {

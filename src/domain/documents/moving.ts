@@ -61,7 +61,7 @@ function stopsNear(lines: readonly Line[], blocks: readonly Block[], gap: number
   return { stops: [...neighbours, Math.min(parent?.end ?? Infinity, closingStart(lines))], parent };
 }
 
-function landing(lines: readonly Line[], blocks: readonly Block[], gap: number) {
+function nearestStop(lines: readonly Line[], blocks: readonly Block[], gap: number) {
   const { stops, parent } = stopsNear(lines, blocks, gap);
   const index = stops.reduce((a, b) => (Math.abs(b - gap) < Math.abs(a - gap) ? b : a));
   return { index, parent };
@@ -88,22 +88,22 @@ function insert(
   ]);
 }
 
-function dropping(lines: readonly Line[], ids: LineIds, aboveIndex: number) {
+function planDrop(lines: readonly Line[], ids: LineIds, aboveIndex: number) {
   const { blocks, rest } = takeOut(lines, ids);
   const taken = new Set<Line>(blocks.flat());
   const gap = lines.slice(0, aboveIndex).filter((line) => !taken.has(line)).length;
-  return { blocks, rest, place: landing(rest, blocks, gap) };
+  return { blocks, rest, place: nearestStop(rest, blocks, gap) };
 }
 
 /** Moves the lines to the gap above an index, or as near to it as a section can go. */
 export function withLinesMoved(lines: readonly Line[], ids: LineIds, aboveIndex: number) {
-  const { blocks, rest, place } = dropping(lines, ids, aboveIndex);
+  const { blocks, rest, place } = planDrop(lines, ids, aboveIndex);
   return insert(rest, blocks, place);
 }
 
-/** The line that they would then stand above, if any. */
+/** The line that the moved lines would stand above after `withLinesMoved`, if any. */
 export function lineBelowDrop(lines: readonly Line[], ids: LineIds, aboveIndex: number) {
-  const { rest, place } = dropping(lines, ids, aboveIndex);
+  const { rest, place } = planDrop(lines, ids, aboveIndex);
   return rest[place.index];
 }
 
@@ -118,8 +118,8 @@ export function withLinesStepped(lines: readonly Line[], ids: LineIds, by: 1 | -
 }
 
 /**
- * Puts each copy in the section of its original, below the last there that is copied. So a line from
- * elsewhere never becomes an alternative. `copies` are by the ids of their originals.
+ * Puts each copy in its original's section, below the last copied line of that section, so that no
+ * copy becomes an alternative by accident. `copies` are keyed by the ids of their originals.
  */
 export function withCopies(lines: readonly Line[], copies: ReadonlyMap<string, Line>) {
   const { parents } = outline(lines);

@@ -3,7 +3,7 @@ import { OFFERED_UNITS, PERCENT_UNIT, type Unit, US_UNITS } from '../catalogue/u
 import { TEXT_LIMITS } from '../text';
 import { isGoods, type Line } from './line';
 
-/** A figure or a sum, and then a word. An "x" that no letter follows is the sum's. */
+/** A figure or a sum, and then a word. The "x" in "3 x 4" multiplies, and starts no word. */
 const WITH_UNIT = /^([\d\s.,'()*/+x×-]*[\d)])(\s*)((?!x(?![a-z]))[a-zà-öø-ÿ].*)$/i;
 
 /** An item's price is for its own unit, and a bill's unit is the client's. */

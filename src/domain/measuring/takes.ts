@@ -1,4 +1,5 @@
-// Rows that came from a room are taken again: from the same room once it is corrected, or from another.
+// A "take" is the rows that one part of a room, such as its walls, gave to a line. It can be taken
+// again: from the same room once that is corrected, or from another.
 import type { Unit } from '../catalogue/units';
 import { type DraftRow, withScaling } from './draft-row';
 import {
@@ -13,7 +14,7 @@ import type { RoomSource, TypedField } from './row';
 
 export type TakenRow = DraftRow & { from: RoomSource };
 
-/** What is left of the rows that one part of one room gave. */
+/** Without any rows that the user has removed since. */
 export type Take = [TakenRow, ...TakenRow[]];
 
 const isTaken = (row: DraftRow): row is TakenRow => row.from !== undefined;

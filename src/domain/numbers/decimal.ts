@@ -43,7 +43,7 @@ export function powerOfTen(exponent: number): bigint {
   return BigInt('1'.padEnd(exponent + 1, '0'));
 }
 
-/** Plain digits with an optional point ("12.5") as a scaled integer, rounded half-up. */
+/** Plain digits with an optional sign and point ("-12.5") as a scaled integer, rounded half-up. */
 export function parseDecimal(text: string, decimals: number): bigint {
   const [whole = '', fraction = ''] = text.split('.');
   return divideRounded(

@@ -37,8 +37,10 @@ export class BillEntries {
       throw new BillRefusal('tooManyPositions');
     }
     if (entry.depth > BILL_LIMITS.depth) throw new BillRefusal('tooDeep');
-    this.charge(name.length + entry.number.length + entry.description.length);
-    this.charge(entry.longText.length + (entry.kind === 'position' ? entry.parentText.length : 0));
+    this.countSize(name.length + entry.number.length + entry.description.length);
+    this.countSize(
+      entry.longText.length + (entry.kind === 'position' ? entry.parentText.length : 0),
+    );
     return entry;
   }
 
@@ -54,7 +56,7 @@ export class BillEntries {
 
   /** A copy of the keys, for a percentage. `searched` is how many entries they were found among. */
   base(keys: readonly string[], searched = keys.length): string[] {
-    this.charge(searched * KEY_SIZE);
+    this.countSize(searched * KEY_SIZE);
     return keys.slice();
   }
 
@@ -63,13 +65,14 @@ export class BillEntries {
     let unit = this.units.get(spelling);
     if (unit === undefined) {
       unit = builtInUnit(spelling) ?? (oneLine(spelling) || 'u');
-      this.units.set(spelling, unit === PERCENT_UNIT ? (unit = '%') : unit);
+      if (unit === PERCENT_UNIT) unit = '%';
+      this.units.set(spelling, unit);
     }
     return unit;
   }
 
   /** References can repeat one text thousands of times, so a small file could make a huge bill. */
-  private charge(characters: number): void {
+  private countSize(characters: number): void {
     this.size += characters;
     if (this.size > BILL_LIMITS.megabytes * MEGABYTE) throw new BillRefusal('tooLarge');
   }
@@ -138,7 +141,11 @@ export function subDescription(sub: {
 export const isLumpSumUnit = (spelling: string) => LUMP_SUM.test(spelling);
 
 /** Refuses the bill, naming the position, where a figure is unreadable (null) or out of all bounds. */
-export function checked(value: bigint | null, kind: keyof typeof LARGEST, number: string): number {
+export function checkedFigure(
+  value: bigint | null,
+  kind: keyof typeof LARGEST,
+  number: string,
+): number {
   const figure = value === null ? NaN : Number(value);
   if (Math.abs(figure) <= LARGEST[kind]) return figure;
   throw new BillRefusal('badNumber', number);

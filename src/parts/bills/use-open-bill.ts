@@ -5,7 +5,7 @@ import { prepareDetector } from '@/spreadsheet/read/text';
 import type { Store } from '@/store/db/store';
 import type { EstimateStart } from '@/store/directory/start-estimate';
 
-/** What New estimate hands to the preview: what was typed there, and leave to close it unasked. */
+/** What New estimate hands to the preview: what was typed, and a way to drop its leave guard. */
 export interface BillStart {
   typed: EstimateStart;
   release: () => void;
@@ -21,7 +21,7 @@ export function useOpenBill() {
 
   async function pick(start?: BillStart) {
     const picking = pickFile();
-    // Nobody waits for the app while the picker is open. A failure shows again when a file is read.
+    // The detector loads slowly, so it loads behind the picker. A failure shows when the file is read.
     prepareDetector().catch(() => undefined);
     const file = await picking;
     if (file) waiting.set(store, { file, start });

@@ -3,6 +3,7 @@
 import type { Bid, ReturnedFile } from '@/domain/bills/bill';
 import {
   BC3_MARK_LENGTH,
+  BC3_RATE_DECIMALS,
   type Bc3Form,
   partValues,
   startsBc3Record,
@@ -18,7 +19,7 @@ import { joinBytes } from './bytes';
 const TILDE = 0x7e;
 const SPACE = 0x20;
 const BLANKS = /[\s\0\x1a]/g;
-const STEP = 8_192;
+const BYTES_PER_PIECE = 8_192;
 const LINE_END = Uint8Array.of(13, 10);
 
 export async function writeBc3(
@@ -28,7 +29,7 @@ export async function writeBc3(
   pace: Pace,
 ): Promise<ReturnedFile> {
   const figures = await priceBc3(form, bid, pace);
-  const used = figures.prices;
+  const { prices } = figures;
   const hasParts = (code: string) => Boolean(form.chapters.get(code)?.length);
   // A later list of a chapter's parts replaces those before it.
   const lastLists = new Map<string, number>();
@@ -49,14 +50,14 @@ export async function writeBc3(
     const record = source.subarray(start, end);
     start = next;
     if (kind === 'V' || kind === 'K') header[kind] = fieldsOf(record);
-    else if (kind === 'C' && used.has(code)) {
-      const price = figures.prices.get(code) ?? null;
+    else if (kind === 'C' && prices.has(code)) {
+      const price = prices.get(code) ?? null;
       const text = price === null ? '' : decimalText(price, DECIMALS.price);
-      pieces.push(recordOf(changed(fieldsOf(record), { 4: text, 5: date })));
+      pieces.push(recordOf(withFields(fieldsOf(record), { 4: text, 5: date })));
     } else if ((kind === 'D' || kind === 'Y') && form.chapters.has(code)) {
       if (at >= (lastLists.get(code) ?? 0))
         pieces.push(recordOf(partsRecord(fieldsOf(record), code, form, figures, written)));
-    } else if (/^[TMN]$/.test(kind) && used.has(code) && (chapter === '' || hasParts(chapter))) {
+    } else if (/^[TMN]$/.test(kind) && prices.has(code) && (chapter === '' || hasParts(chapter))) {
       pieces.push(record, LINE_END);
     }
     if (at % 50 === 0) await pace(at / form.records.length);
@@ -64,7 +65,7 @@ export async function writeBc3(
 
   // One price for each concept, so the header no longer names regions.
   const property =
-    header.V.length > 0 ? [changed(header.V, { 4: header.V[4]?.split('\\')[0] ?? '' })] : [];
+    header.V.length > 0 ? [withFields(header.V, { 4: header.V[4]?.split('\\')[0] ?? '' })] : [];
   const head = [...property, settingsRecord(header.K, bid)].map(recordOf);
   const bytes = await joinBytes([...head, ...pieces], (piece) => piece, pace);
   return { extension: 'bc3', bytes, net: figures.net };
@@ -80,8 +81,8 @@ function nextRecord(source: Uint8Array, from: number): number {
 /** Each byte as one character, so that text in any encoding passes through unchanged. */
 function fieldsOf(record: Uint8Array): string[] {
   const pieces: string[] = [];
-  for (let at = 0; at < record.length; at += STEP)
-    pieces.push(byteText(record.subarray(at, at + STEP)));
+  for (let at = 0; at < record.length; at += BYTES_PER_PIECE)
+    pieces.push(byteText(record.subarray(at, at + BYTES_PER_PIECE)));
   return pieces.join('').replace(/\|$/, '').split('|');
 }
 
@@ -92,7 +93,7 @@ function recordOf(fields: string[]): Uint8Array {
   return bytes;
 }
 
-function changed(values: readonly string[], changes: Record<number, string>): string[] {
+function withFields(values: readonly string[], changes: Record<number, string>): string[] {
   return Array.from(Object.assign([...values], changes), (value) => value ?? '');
 }
 
@@ -116,7 +117,7 @@ function partsRecord(
     const figures =
       rate === undefined
         ? `${values[at + 1] ?? ''}\\${values[at + 2] ?? ''}`
-        : `1\\${decimalText(rate, DECIMALS.percent + 2)}`;
+        : `1\\${decimalText(rate, BC3_RATE_DECIMALS)}`;
     kept.push(`${name}\\${figures}\\`);
   }
   written.set(chapter, count);
@@ -137,16 +138,16 @@ function settingsRecord([kind = '', early = '', percentages = '', late = '']: st
   const fields = [
     kind,
     list(
-      changed(early.split('\\').slice(0, 9), { 5: price, 6: price, 7: amount, 8: bid.currency }),
+      withFields(early.split('\\').slice(0, 9), { 5: price, 6: price, 7: amount, 8: bid.currency }),
     ),
-    changed(percentages.split('\\'), { 0: '0', 3: '' }).join('\\'),
+    withFields(percentages.split('\\'), { 0: '0', 3: '' }).join('\\'),
   ];
   // Since 2002 a third field says the same in more detail, and ends with the currency too.
   const details = late.split('\\');
   const last = details.findIndex((value) => /[A-Z]/i.test(value));
   if (last > 6) {
     const changes = { 1: amount, 6: price, [last - 1]: price, [last]: bid.currency };
-    fields.push(list(changed(details.slice(0, last + 1), changes)));
+    fields.push(list(withFields(details.slice(0, last + 1), changes)));
   }
   return fields;
 }

@@ -12,6 +12,7 @@ const QUANTITY: Width = [DECIMALS.quantity, 3, 11];
 const PRICE: Width = [DECIMALS.price, 3, 11];
 const AMOUNT: Width = [DECIMALS.cents, 2, 12];
 const RATE: Width = [DECIMALS.percent, 2, 5];
+/** The last six of a record's 80 columns hold its counter. */
 const CONTENT = 74;
 
 /** Its sign, in a column of its own, and its digits. */

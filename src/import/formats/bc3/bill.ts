@@ -45,7 +45,7 @@ export async function readBc3Bill(source: SourceFile, pace: Pace): Promise<Bill>
     if (!isBill && file.isPriced) throw new BillRefusal('isCatalogue', 'BC3');
   }
   // Also after a refusal, since a price base that passes a bill's limits still belongs elsewhere.
-  await walk.through(tops).catch((error: unknown) => {
+  await walk.addChapters(tops).catch((error: unknown) => {
     if (error instanceof BillRefusal) refuseCatalogue();
     throw error;
   });

@@ -1,10 +1,15 @@
 import { BILL_LIMITS, BillRefusal } from '@/domain/bills/refusal';
-import { type Bc3Form, type Bc3Part, percentagePrefix } from '@/domain/bills/trade-form';
+import {
+  BC3_RATE_DECIMALS,
+  type Bc3Form,
+  type Bc3Part,
+  percentagePrefix,
+} from '@/domain/bills/trade-form';
 import { DECIMALS, HUNDRED_PERCENT, ONE_UNIT, powerOfTen } from '@/domain/numbers/decimal';
 import { type Fraction, fraction, multiply, reduced, roundTo } from '@/domain/numbers/fraction';
 import type { Pace } from '@/pacing/pace';
 
-import { BillEntries, checked, isLumpSumUnit, oneLine } from '../bill-entries';
+import { BillEntries, checkedFigure, isLumpSumUnit, oneLine } from '../bill-entries';
 import { Costs } from './costs';
 import { measurementsOf } from './measurements';
 import { type Bc3File, type Concept, quantityOf } from './records';
@@ -56,7 +61,7 @@ export class ChapterWalk {
     return (total && roundTo(total, DECIMALS.price)) || null;
   }
 
-  async through(tops: readonly string[]): Promise<void> {
+  async addChapters(tops: readonly string[]): Promise<void> {
     for (const code of tops) {
       const [top] = await this.file.concepts([code], this.pace);
       if (!top) throw new BillRefusal('damaged');
@@ -137,9 +142,9 @@ export class ChapterWalk {
     measurement?: Measurement,
   ): Promise<void> {
     const { code } = concept;
-    const chapter = place.path[place.path.length - 1]!;
+    const chapter = place.path.at(-1)!;
     const unit = this.entries.unitOf(concept.unit);
-    const quantity = checked(
+    const quantity = checkedFigure(
       roundTo(multiply(each, place.times), DECIMALS.quantity),
       'quantity',
       code,
@@ -167,12 +172,12 @@ export class ChapterWalk {
 
   private async addPercentage(concept: Concept, share: Fraction, place: Place, keys: string[]) {
     const { code } = concept;
-    const chapter = place.path[place.path.length - 1]!;
+    const chapter = place.path.at(-1)!;
     const { key } = this.entries.add(`${chapter}\\${code}`, {
       kind: 'percentage',
       depth: place.depth,
       ...namesOf(concept),
-      rate: checked(roundTo(share, DECIMALS.percent + 2), 'percent', code),
+      rate: checkedFigure(roundTo(share, BC3_RATE_DECIMALS), 'percent', code),
       baseKeys: keys,
       isOptional: place.isOptional,
       statedAmount: null,
@@ -206,7 +211,7 @@ export class ChapterWalk {
       const raised = multiply(price, fraction(HUNDRED_PERCENT + indirectCosts, HUNDRED_PERCENT));
       price = fraction(roundTo(raised, priceDecimals), powerOfTen(priceDecimals));
     }
-    return checked(price && roundTo(price, DECIMALS.price), 'price', concept.code) || null;
+    return checkedFigure(price && roundTo(price, DECIMALS.price), 'price', concept.code) || null;
   }
 }
 

@@ -116,7 +116,7 @@ async function membersOf(file: SourceFile): Promise<Member[]> {
     }));
 }
 
-/** Packed data cannot be entered in the middle. It never unpacks past the size that it declares. */
+/** Packed data can only be read from its start, so it is unpacked into a scratch file. */
 async function unpacked(name: string, entry: ZipEntry, pace: Pace, options: Options) {
   const next = unpacking(entry);
   const buffer = new Uint8Array(2 * PIECE_BYTES);

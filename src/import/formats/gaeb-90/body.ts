@@ -4,7 +4,7 @@ import type { Gaeb90Form } from '@/domain/bills/trade-form';
 
 import {
   BillEntries,
-  checked,
+  checkedFigure,
   isLumpSumUnit,
   oneLine,
   subDescription,
@@ -104,7 +104,7 @@ export class Body {
     const [number, parts] = [field(record, 3, 11), numberParts(record, this.mask)];
     const holds = (group: Group) =>
       group.isLot ||
-      (group.number !== number && group.parts.every((part, at) => part === plain(parts[at])));
+      (group.number !== number && group.parts.every((part, at) => part === unpadded(parts[at])));
     while (groups.length > 0 && !holds(groups[groups.length - 1]!)) {
       groups.pop();
       this.block.clear();
@@ -127,7 +127,7 @@ export class Body {
     const { key } = this.entries.add(number, { kind: 'section', depth, number, ...texts });
     const own = columns(record, 3, isLot ? 4 : 11);
     this.marks.set(key, { number: own, isLot, hasFreeQuantity: false });
-    const shared = parts.map(plain);
+    const shared = parts.map(unpadded);
     while (shared[shared.length - 1] === '') shared.pop();
     const isAlternative = !isLot && field(record, 12) === 'A';
     this.groups.push({ number: own.trim(), parts: shared, isLot, isAlternative });
@@ -144,7 +144,7 @@ export class Body {
     const statedAmount = (role === 'counted' && figure(prices, 25, 36, 2)) || null;
     const hasFreeQuantity = field(record, 22) !== '';
     const read = (value: bigint | null | undefined, kind: 'quantity' | 'price' | 'percent') =>
-      value === undefined ? null : checked(value, kind, number);
+      value === undefined ? null : checkedFigure(value, kind, number);
     let key: string;
 
     if (field(record, 20) === 'Z') {
@@ -197,7 +197,7 @@ export class Body {
 }
 
 /** A part of a number without the zeros that some programs pad it with. */
-const plain = (part = '') => part.replace(/^0+/, '');
+const unpadded = (part = '') => part.replace(/^0+/, '');
 
 function itemTexts({ short, long, subDescriptions }: Draft) {
   const subTexts = subDescriptions.map((sub) =>

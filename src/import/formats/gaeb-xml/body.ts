@@ -5,7 +5,7 @@ import type { Pace } from '@/pacing/pace';
 
 import {
   BillEntries,
-  checked,
+  checkedFigure,
   checkGaebPhase,
   isLumpSumUnit,
   oneLine,
@@ -13,7 +13,7 @@ import {
   textsOf,
 } from '../bill-entries';
 import { all, attribute, type Element, find, textAt } from './elements';
-import { amountAt, describe, figureAt, isWithdrawn, isYes, itemTexts, roleOf } from './values';
+import { amountAt, figureAt, isWithdrawn, isYes, itemTexts, roleOf, shortAndLong } from './values';
 
 interface Category {
   element: Element;
@@ -50,7 +50,7 @@ export class Body {
       this.categories.pop();
       this.block.clear();
     } else if (name === 'Remark' || name === 'PerfDescr') {
-      const texts = all(element, 'Description').map(describe);
+      const texts = all(element, 'Description').map(shortAndLong);
       const heading = textAt(element, 'PerfLbl') || (texts[0]?.short ?? '');
       this.entries.addRemark(depth, heading, texts.map(({ long }) => long).join('\n\n'));
       this.descriptions.set(attribute(element, 'ID'), oneLine(heading));
@@ -76,7 +76,7 @@ export class Body {
       }
       for (const [{ key, quantity }, part] of parts) {
         if (part === 0 || part === quantity) continue;
-        (percentage.baseQuantities ??= {})[key] = checked(
+        (percentage.baseQuantities ??= {})[key] = checkedFigure(
           BigInt(part),
           'quantity',
           percentage.number,
@@ -106,7 +106,10 @@ export class Body {
       isAlternative: above?.isAlternative || roleOf(element) === 'alternative',
       isWithdrawn: above?.isWithdrawn || isWithdrawn(element),
     };
-    const texts = textsOf(textAt(element, 'LblTx'), describe(find(element, 'Description')).long);
+    const texts = textsOf(
+      textAt(element, 'LblTx'),
+      shortAndLong(find(element, 'Description')).long,
+    );
     const depth = categories.length - 1;
     this.mark(this.entries.add(number, { kind: 'section', depth, number, ...texts }).key, element);
     this.block.clear();

@@ -2,15 +2,13 @@
 import type { BillPosition } from '@/domain/bills/bill';
 import { DECIMALS, parseDecimal } from '@/domain/numbers/decimal';
 
-import { checked, subDescription, textsOf } from '../bill-entries';
+import { checkedFigure, subDescription, textsOf } from '../bill-entries';
 import { all, type Element, find, textAt } from './elements';
 
-const DECIMAL = /^([+-]?)(\d{0,20}(?:\.\d{0,20})?)$/;
+const DECIMAL = /^[+-]?(?=\.?\d)\d{0,20}(?:\.\d{0,20})?$/;
 
 function scaled(text: string, decimals: number): bigint | null {
-  const [, sign, digits = ''] = DECIMAL.exec(text) ?? [];
-  if (digits === '' || digits === '.') return null;
-  return parseDecimal(`0${digits}`, decimals) * (sign === '-' ? -1n : 1n);
+  return DECIMAL.test(text) ? parseDecimal(text, decimals) : null;
 }
 
 /** Null where the element is empty or missing. */
@@ -21,7 +19,7 @@ export function figureAt(
   number: string,
 ): number | null {
   const text = textAt(element, name);
-  return text === '' ? null : checked(scaled(text, DECIMALS[kind]), kind, number);
+  return text === '' ? null : checkedFigure(scaled(text, DECIMALS[kind]), kind, number);
 }
 
 /** An unpriced file may state zeros, which are no amounts. */
@@ -43,7 +41,7 @@ export function roleOf(element: Element): BillPosition['role'] {
 }
 
 /** A description with only a short text has it outside `CompleteText`. */
-export function describe(description: Element | undefined) {
+export function shortAndLong(description: Element | undefined) {
   const complete = find(description, 'CompleteText') ?? description;
   return {
     short: textAt(complete, 'OutlineText', 'OutlTxt', 'TextOutlTxt'),
@@ -52,9 +50,9 @@ export function describe(description: Element | undefined) {
 }
 
 export function itemTexts(item: Element) {
-  const { short, long } = describe(find(item, 'Description'));
+  const { short, long } = shortAndLong(find(item, 'Description'));
   const subTexts = all(item, 'SubDescr').map((sub) => {
-    const texts = describe(find(sub, 'Description'));
+    const texts = shortAndLong(find(sub, 'Description'));
     const quantity = scaled(textAt(sub, 'Qty'), DECIMALS.quantity);
     const [number, unit] = [textAt(sub, 'SubDNo'), textAt(sub, 'QU')];
     return subDescription({ number, quantity, unit, ...texts });

@@ -11,7 +11,7 @@ import type { ListRef } from '@/ui/lists/list';
 /** The columns that are typed in. A phone has only the first. */
 export type Column = 'quantity' | 'unitPrice';
 
-/** No key waits longer than this for a row that is never drawn. */
+/** How long held keys wait for their row to be drawn before they are dropped. */
 const PATIENCE_MS = 3_000;
 
 const keyOf = (lineId: string, column: Column) => `${lineId}/${column}`;

@@ -54,7 +54,7 @@ export function useListPosition({ open, state }: DocumentProps, list: RefObject<
 
   useEffect(
     () =>
-      open.findSectionInViewBy(() => {
+      open.setSectionFinder(() => {
         if (!list.current || !navigation.isFocused()) return undefined;
         const now = open.getState();
         const shown = shownLines(now);

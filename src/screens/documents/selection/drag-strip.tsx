@@ -2,7 +2,7 @@ import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'rea
 import { Platform, View, type ViewInstance } from 'react-native';
 
 import type { OpenDocument } from '@/data/document/open-document';
-import { showing, shownLines } from '@/data/document/view';
+import { shownLines, viewShowing } from '@/data/document/view';
 import { moveLines } from '@/domain/documents/edits';
 import type { Line } from '@/domain/documents/line';
 import { lineBelowDrop, type LineIds, withContents } from '@/domain/documents/moving';
@@ -93,7 +93,7 @@ export function DragStrip({ open, list, drawn }: Props) {
     letGo();
     if (!held?.hasMoved) return;
     open.edit(moveLines(held.ids, gapAt(held).index));
-    open.changeView(showing(open.getState(), held.line.id));
+    open.changeView(viewShowing(open.getState(), held.line.id));
   });
 
   const scrollAtEdge = useEffectEvent(() => {
