@@ -87,7 +87,7 @@ export const NewRow = memo(function NewRow({ open, focus, header }: Props) {
             </Text>
             <Input
               ref={focus.registerNewRow}
-              aria-label={t('desk.newLine')}
+              aria-label={t('line.new')}
               value={text}
               onChangeText={limit.onChangeText}
               enterKeyHint="next"
@@ -104,7 +104,7 @@ export const NewRow = memo(function NewRow({ open, focus, header }: Props) {
         {limit.refusal ? <FieldError message={limit.refusal} /> : null}
         {description !== '' && (
           <View style={styles.choices}>
-            <View role="radiogroup" aria-label={t('desk.newLine')}>
+            <View role="radiogroup" aria-label={t('line.new')}>
               {choices.map((choice) => (
                 <View
                   key={keyOf(choice)}

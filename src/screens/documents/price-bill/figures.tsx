@@ -48,7 +48,7 @@ export function Figures(props: Props) {
       optional
       offersSums
       autoFocus={startsAtQuantity || !isWork}
-      label={t(isWork ? 'line.quantity' : 'known.percentage')}
+      label={t(isWork ? 'line.quantity' : 'pricelists.item.percentage')}
       suffix={format.unit(position.unit)}
       rule={quantityRuleOf(position)}
       {...bindNumber(typing, `${id}/quantity`, shownQuantity(position), giveQuantity)}

@@ -51,7 +51,8 @@ export function PositionText({ position, lines }: { position: Position; lines: r
               !lacksQuantity(position) &&
               format.quantity(position.quantity, unit),
             position.code,
-            option !== null && t(bill?.isAlternative ? 'known.alternative' : 'known.optional'),
+            option !== null &&
+              t(bill?.isAlternative ? 'bill.kind.alternative' : 'bill.kind.optional'),
           )}
         </Text>
         {isFolded && (

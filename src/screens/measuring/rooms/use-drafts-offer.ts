@@ -42,11 +42,11 @@ export function useDraftsOffer(typed: Room, labels: RowLabels, isCorrected: bool
       const isWanted = await dialogs.confirm({
         title: t('measure.drafts.title', { count }),
         message: [...behind.map(describe), t('measure.drafts.hint')].join('\n'),
-        confirm: t('measure.drafts.update'),
+        confirm: t('settings.drafts.update'),
         cancel: t('measure.drafts.leave'),
       });
       if (isWanted) await store.write(updateDraftsFrom, corrected);
-      if (isWanted) showToast({ message: t('measure.drafts.updated', { count }) });
+      if (isWanted) showToast({ message: t('settings.drafts.updated', { count }) });
     }
     skip();
   }
