@@ -11,7 +11,7 @@ export interface FigureColumns extends PriceColumns {
   /** For the bidder's own quantity, beside the client's. */
   bidQuantity: number | null;
   /** Where a rate is split. `rate` and `amount` are then the sums of both parts. */
-  parts: { material: PriceColumns; labour: PriceColumns } | null;
+  parts: { material: PriceColumns; labour: PriceColumns; otherRates: number[] } | null;
 }
 
 /** A row of a workbook, and where its figures are. */
@@ -27,6 +27,8 @@ export interface RatePlace extends RowPlace {
   address: string;
   /** How much of a split rate is labour. Null where nothing says. */
   labourShare: Percent | null;
+  /** Where the rate is for many units: the sheet's figures are ours times these. */
+  scale?: { quantity: number; rate: number };
   /** The sheet writes this reduction without a minus sign. */
   isSubtracted?: boolean;
 }

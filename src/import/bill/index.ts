@@ -2,7 +2,6 @@ import type { Bill } from '@/domain/bills/bill';
 import { BILL_LIMITS, BillRefusal, type BillRefusalCode } from '@/domain/bills/refusal';
 import { createPace, type Pace } from '@/pacing/pace';
 import { MEGABYTE, Refusal, type RefusalCode } from '@/spreadsheet/read/refusal';
-import { openWorkbook } from '@/spreadsheet/read/workbook';
 
 import { tradeFormatOf } from '../formats/file-kind';
 import type { BillChoices, SpreadsheetPreview } from './sheets/choices';
@@ -73,5 +72,5 @@ async function readByFormat(bytes: Uint8Array, pace: Pace, choices: BillChoices)
   const format = tradeFormatOf(bytes);
   if (format) return { bill: await readTradeBill(format, bytes, pace), spreadsheet: null };
   refuseZippedCatalogue(bytes);
-  return readSpreadsheetBill(await openWorkbook(bytes, pace), choices, pace);
+  return readSpreadsheetBill(bytes, choices, pace);
 }

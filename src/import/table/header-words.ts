@@ -26,7 +26,8 @@ export const HEADER_WORDS = {
     consumption rate, markup rate, margin rate, overhead rate, valor iva, valor del iva, hsn, hsn code,
     sac code, supplier id, vendor id, project id, project code, project name, vendor name,
     origem, en lettres, zip code, postal code, region code, country code, delivery charge, delivery cost,
-    shipping cost, freight cost, transport cost, thousands, ribu, тыс, en letra, in words, in lettere, por extenso`,
+    shipping cost, freight cost, transport cost, thousands, ribu, тыс, en letra, in words, in lettere, por extenso,
+    con letra, en letras, toutes lettres, in worten, slovima`,
   cents: 'cents, cts, pence, paise, ps, centavos, centimes',
   /** The number of units that the price is for, as in "12.50 per 100". */
   priceBasis: `price basis, price quantity, preiseinheit, preisbasis, preismenge, pe,
@@ -66,6 +67,7 @@ export const HEADER_WORDS = {
     verpackungseinheit, confezione, quantità per confezione, embalagem, tamanho da embalagem,
     quantidade por embalagem, verpakking, opakowanie, упаковка, фасовка, ambalaj`,
   quantity: `qty, quantity, quantities, no off, count, cant, cantidad, medición, metrado, qté, qte, quantité, *menge,
+    quantités, qtés, cantidades, mediciones, quantidades, količine, mengen, ausmass,
     massen, anzahl, quantità, qtà, q tà, quantidade, qtd, qtde, quant, aantal, hoeveelheid, ilość,
     obmiar, количество, кол во, кол, объем, miktar, miktarı, volume, volumen, množství,
     menny, mennyiség, cantitate, količina, kol, ποσότητα, antal, määrä, khối lượng, số lượng, *数量, 工程量,

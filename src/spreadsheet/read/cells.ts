@@ -27,6 +27,8 @@ export interface Sheet {
   rows: Row[];
   /** The last row looked at, when reading gave up in a long run of formatted, empty rows. */
   stoppedAtRow?: number;
+  /** The columns of an .xlsx in which some formula has no stored result. */
+  uncalculated?: ReadonlySet<number>;
   /** How a text file was read. */
   text?: { encoding: string; separator: string };
 }

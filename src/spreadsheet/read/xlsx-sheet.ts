@@ -37,13 +37,15 @@ const LONGEST_EMPTY_RUN = { rows: 10_000, characters: 2 * MEGABYTE };
 export async function readXlsxSheet(entry: ZipEntry, lookups: Lookups, pace: Pace): Promise<Sheet> {
   const scanner = new SheetScanner(lookups);
   await unpackText(entry, scanner, pace);
-  if (scanner.done) return { rows: scanner.rows, stoppedAtRow: scanner.row.number - 1 };
+  const { rows, uncalculated } = scanner;
+  if (scanner.done) return { rows, uncalculated, stoppedAtRow: scanner.row.number - 1 };
   if (!scanner.complete) throw new Refusal('damaged');
-  return { rows: scanner.rows };
+  return { rows, uncalculated };
 }
 
 class SheetScanner implements TextConsumer {
   readonly rows: Row[] = [];
+  readonly uncalculated = new Set<number>();
   row: Row = { number: 0, cells: [] };
   done = false;
   complete = false;
@@ -72,6 +74,7 @@ class SheetScanner implements TextConsumer {
       if (parts[at]) this.scanOthers(parts[at]!);
       if (parts[at + 1]) this.startRow(parts[at + 1]);
       this.put(parts[at + 2], this.cell(parts[at + 5], parts[at + 4], parts[at + 3]));
+      if (parts[at + 5] === '' && parts[at + 4] !== 'str') this.uncalculated.add(this.column);
     }
     const rest = this.scanOthers(parts[last]!);
     this.complete = SHEET_END.test(rest);
@@ -110,6 +113,7 @@ class SheetScanner implements TextConsumer {
       (type === 'inlineStr' && richText(content)) ||
       this.cell(VALUE.exec(content)?.[1], type, STYLE.exec(attributes)?.[1]);
     this.put(REFERENCE.exec(attributes)?.[1], cell);
+    if (cell === '' && content !== '') this.uncalculated.add(this.column);
   }
 
   private cell(

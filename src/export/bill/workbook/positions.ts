@@ -1,4 +1,5 @@
 import type { BidEntry, BillPosition } from '@/domain/bills/bill';
+import { quantityOf } from '@/domain/bills/lines';
 import type { PriceColumns, RatePlace } from '@/domain/bills/workbook-layout';
 import {
   DECIMALS,
@@ -7,7 +8,6 @@ import {
   ONE_PRICE,
   ONE_UNIT,
   type Price,
-  type Quantity,
 } from '@/domain/numbers/decimal';
 import { amountOf, roundPrice } from '@/domain/numbers/money';
 import type { WorkbookEditor } from '@/spreadsheet/edit/editor';
@@ -24,15 +24,22 @@ export function writePosition(
 ): void {
   const { columns } = place;
   const at = (column: number | null) => fieldAt(book, place, column);
-  const price = answer?.price ?? null;
-  const quantity = answer?.quantity ?? position.quantity ?? (position.isLumpSum ? ONE_UNIT : null);
-  const { material, labour } = columns.parts ?? {};
+  const { scale = { quantity: 1, rate: 1 } } = place;
+  const times = (figure: number | null, factor: number) => figure && figure * factor;
+  const asked = times(quantityOf(position), scale.quantity);
+  const quantity = times(answer?.quantity ?? null, scale.quantity) ?? asked;
+  const price = times(answer?.price ?? null, scale.rate);
+  const basis = scale.quantity * scale.rate;
+  const { material, labour, otherRates = [] } = columns.parts ?? {};
   const all = [columns, material, labour].flatMap((each) => each ?? []);
   const hasFormula = all.some(({ amount }) => at(amount)?.formula !== undefined);
   const counted = at(columns.bidQuantity ?? columns.quantity);
-  if (counted && quantity !== null && needsQuantity(counted, position, quantity, hasFormula)) {
+  const isOwn = quantity !== asked;
+  if (counted && quantity !== null && needsQuantity(counted, position, isOwn, hasFormula)) {
     counted.write(quantity / ONE_UNIT);
   }
+  // A price has only a share of labour, so what the file had under equipment goes under material.
+  for (const column of otherRates) if (at(column)?.number) at(column)?.write(null);
   if (price === null) {
     // A price that the file came with is not the builder's.
     if (position.price === null) return;
@@ -51,9 +58,8 @@ export function writePosition(
     const isWords =
       typeof factor !== 'string' && (!factor || typeof factor.cell?.value === 'string');
     if (isLeftOut || isWords) return;
-    field?.fill(
-      `ROUND(${typeof factor === 'string' ? factor : factor!.address}*${rate},${decimals})`,
-    );
+    const product = `${typeof factor === 'string' ? factor : factor!.address}*${rate}`;
+    field?.fill(`ROUND(${product}${basis === 1 ? '' : `/${basis}`},${decimals})`);
   };
 
   if (material && labour) {
@@ -67,24 +73,19 @@ export function writePosition(
     at(columns.rate)?.fill(sum);
     writeAmount(columns, `(${sum})`);
   } else if (columns.rate === null) {
-    at(columns.amount)?.write(Number(amountOf(quantity ?? 0, price, decimals)) / 10 ** decimals);
+    const amount = amountOf((quantity ?? 0) / scale.quantity, price / scale.rate, decimals);
+    at(columns.amount)?.write(Number(amount) / 10 ** decimals);
   } else {
     at(columns.rate)?.write(price / ONE_PRICE);
     writeAmount(columns, at(columns.rate)!.address);
   }
 }
 
-function needsQuantity(
-  field: Field,
-  position: BillPosition,
-  quantity: Quantity,
-  hasFormula: boolean,
-) {
+function needsQuantity(field: Field, position: BillPosition, isOwn: boolean, hasFormula: boolean) {
   const value = field.cell?.value;
-  // The client's formula has no stored result, so the reader saw no quantity.
+  // The client's formula gives the quantity, though the file has no result for it.
   if (field.formula !== undefined && value === undefined) return false;
-  const isAsked = position.quantity ?? (position.isLumpSum ? ONE_UNIT : null);
-  if (quantity !== isAsked) return true;
+  if (isOwn) return true;
   if (field.isBlank) return hasFormula || !position.isLumpSum;
   // The client's formula would fail on "12,5" in another country, or on "12 m²" anywhere.
   return (

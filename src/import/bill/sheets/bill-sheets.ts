@@ -1,16 +1,18 @@
 import type { BillPosition } from '@/domain/bills/bill';
 import { ONE_UNIT } from '@/domain/numbers/decimal';
 import { forEachInSteps, type Pace, stage } from '@/pacing/pace';
-import type { Workbook } from '@/spreadsheet/read/cells';
+import type { Row, Workbook } from '@/spreadsheet/read/cells';
 import { Refusal } from '@/spreadsheet/read/refusal';
 
+import { filledTexts } from '../../table/cell-kind';
 import type { Table } from '../../table/table';
 import { findBillTable, placeColumns, rowsAboveHeader } from './bill-table';
 import type { BillChoices } from './choices';
-import type { Columns, Rivals } from './columns';
-import { headsRecap, nameKey } from './labels';
+import { type Columns, isSchedule, type Rivals } from './columns';
+import { headsRecap, nameKey, saysTotal } from './labels';
 import { RowReader } from './rows';
 import { SheetLayout } from './sheet-layout';
+import { UNMEASURED_PART } from './words';
 
 export interface BillSheet {
   name: string;
@@ -24,8 +26,6 @@ export interface BillSheet {
 }
 
 const GRADE = { none: 0, schedule: 1, unpriced: 2, bill: 3 };
-
-export const isSchedule = ({ unit, quantity }: Columns) => !unit && !quantity;
 
 /** The visible sheets and the chosen ones, each read row by row. */
 export async function readBillSheets(workbook: Workbook, choices: BillChoices, pace: Pace) {
@@ -82,7 +82,23 @@ export function sheetsInUse(sheets: BillSheet[], choices: BillChoices): BillShee
     ...sheets.map((sheet) => (isLeftOut(sheet) ? 0 : sheet.grade)),
   );
   return sheets.filter(
-    (sheet) => choices.sheets?.[sheet.name] === true || (sheet.grade === best && !isLeftOut(sheet)),
+    (sheet) =>
+      choices.sheets?.[sheet.name] === true ||
+      (!isLeftOut(sheet) && (sheet.grade === best || isUnmeasuredPart(sheet, sheets))),
+  );
+}
+
+/** Preliminaries have no quantities, but a total of their own that a recap takes up. */
+function isUnmeasuredPart(sheet: BillSheet, all: BillSheet[]): boolean {
+  const { name, grade, columns, reader } = sheet;
+  if (grade !== GRADE.schedule || !isSchedule(columns) || headsRecap(name)) return false;
+  if (!reader.lines.some(({ description }) => saysTotal(description) === 'surely')) return false;
+  const key = nameKey(name);
+  const namesIt = ({ cells }: Row) => filledTexts(cells).some((text) => nameKey(text) === key);
+  const isRecap = (other: BillSheet) => other.grade < GRADE.unpriced && headsRecap(other.name);
+  return (
+    UNMEASURED_PART.isIn(name) ||
+    (key !== '' && all.some((other) => isRecap(other) && other.table.sheet.rows.some(namesIt)))
   );
 }
 
@@ -104,10 +120,9 @@ function gradeOf({ header }: Table, columns: Columns, { lines }: RowReader): num
   if (!description) return GRADE.none;
   if (isSchedule(columns)) return header.recognised && hasPrices ? GRADE.schedule : GRADE.none;
   const isSure = quantity?.guessed === false;
-  const hasPositions = lines.some(
-    (line) => line.kind === 'position' && (isSure || line.unit !== ''),
-  );
+  const hasUnits = lines.some((line) => line.kind === 'position' && line.unit !== '');
+  const hasPositions = hasUnits || (isSure && lines.some(({ kind }) => kind === 'position'));
   if (!hasPositions) return header.recognised && hasPrices ? GRADE.schedule : GRADE.none;
-  const isWhole = quantity && (hasPrices || !header.recognised) && (isSure || unit);
+  const isWhole = quantity && (header.recognised ? hasPrices && (isSure || unit) : hasUnits);
   return isWhole ? GRADE.bill : GRADE.unpriced;
 }

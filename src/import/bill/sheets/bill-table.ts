@@ -3,8 +3,9 @@ import { cellText } from '@/spreadsheet/read/cell-text';
 import type { Row, Sheet, Workbook } from '@/spreadsheet/read/cells';
 import { LIMITS } from '@/spreadsheet/read/refusal';
 
-import { filledTexts, roughNumber } from '../../table/cell-kind';
+import { filledTexts, hasNumber, roughNumber } from '../../table/cell-kind';
 import { profileColumns } from '../../table/column-profile';
+import { headerMeaning } from '../../table/header-meaning';
 import { findTable, type Table } from '../../table/table';
 import { looksLikeUnit } from '../../table/trade-units';
 import type { ChosenColumns } from './choices';
@@ -18,17 +19,40 @@ const HEADING_ROWS = 2;
 
 export async function findBillTable(sheet: Sheet, pace: Pace): Promise<Table> {
   const first = await findTable(sheet, pace);
-  if (first.header.recognised) return first;
+  if (first.header.recognised) return withSubHeader(first, pace);
   for (const skipped of LATER_STARTS.filter((count) => count < sheet.rows.length)) {
     const { header, ...table } = await findTable({ rows: sheet.rows.slice(skipped) }, pace);
     if (!header.recognised) continue;
-    return {
-      ...table,
-      sheet,
-      header: { ...header, start: header.start + skipped, end: header.end + skipped },
-    };
+    const moved = { ...header, start: header.start + skipped, end: header.end + skipped };
+    return withSubHeader({ ...table, sheet, header: moved }, pace);
   }
   return first;
+}
+
+/** Takes in a second row of the header in words that we don't know, such as "MOE" and "Entreprise". */
+async function withSubHeader(table: Table, pace: Pace): Promise<Table> {
+  const { header } = table;
+  const [main, second] = header.rows;
+  const [row, ...body] = table.body;
+  if (!main || second || row?.number !== main.number + 1 || hasNumber(row.cells)) return table;
+  const lower = row.cells.map((cell, at) =>
+    row.mergedColumns?.includes(at) ? '' : cellText(cell),
+  );
+  const described = header.labels.findIndex((text) => headerMeaning(text).main === 'description');
+  // A merged header has its text in its first column only.
+  const splitsOne = lower.some((text, at) => text && lower[at - 1] && !header.labels[at]);
+  if (!splitsOne || lower.findIndex(Boolean) <= Math.max(1, described)) return table;
+  let group = '';
+  const labels = Array.from({ length: Math.max(lower.length, header.labels.length) }, (_, at) => {
+    group = header.labels[at] || (lower[at] ? group : '');
+    return `${group} ${lower[at] ?? ''}`.trim();
+  });
+  return {
+    ...table,
+    body,
+    header: { ...header, rows: [main, row], labels, end: header.end + 1 },
+    profiles: await profileColumns(body, labels, pace),
+  };
 }
 
 /** Gives the columns their roles: as the user chose, then as the formulas show, then as they look. */
@@ -43,7 +67,7 @@ export async function placeColumns(
   const isChosen = ['quantity', 'rate', 'amount'].some((role) => role in chosen);
   const [product] =
     (!isChosen &&
-      isInDoubt(found.columns) &&
+      isInDoubt(found.columns, table.profiles) &&
       (await workbook.readProducts?.(index, () => pace()))) ||
     [];
   const width = product ? Math.max(product.result, ...product.factors) + 1 : 0;

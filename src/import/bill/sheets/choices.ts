@@ -18,8 +18,12 @@ export const BILL_ROLES = [
   'kind',
   /** For the bidder's own quantity, beside the client's. */
   'bidQuantity',
+  /** How many units the rate is for. */
+  'priceBasis',
   'materialRate',
   'labourRate',
+  /** The parts of a rate besides those two, such as equipment. */
+  'otherRate',
   'materialAmount',
   'labourAmount',
 ] as const;

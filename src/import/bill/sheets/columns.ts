@@ -4,6 +4,7 @@ import { columnLetters } from '@/spreadsheet/read/column-letters';
 import {
   best,
   type ColumnProfile,
+  columnsOf,
   type Found,
   guess,
   headed,
@@ -12,6 +13,7 @@ import {
 } from '../../table/column-profile';
 import { factorsOf, holds, valueOf } from '../../table/column-sums';
 import { findDescription, findLongText, findUnit } from '../../table/find-names';
+import { findPriceBasis, namesPricedUnit } from '../../table/price-basis';
 import { BILL_ROLES, type BillRole, type ChosenColumns, type SheetColumn } from './choices';
 import { BIDDERS, KIND_HEADER } from './words';
 
@@ -25,13 +27,13 @@ const LONGEST_NUMBER = 20;
 export function findColumns(all: ColumnProfile[], chosen: ChosenColumns) {
   const columns: Columns = {};
   const rivals: Rivals = {};
-  let free = all;
+  let free = all.filter((column) => !isTimesSign(column));
   const of = (role: BillRole) => columns[role]?.column;
   const assign = (role: BillRole, find: () => Found | undefined) => {
     const found = columns[role] || chosen[role] === null ? undefined : find();
     if (!found) return;
     columns[role] = found;
-    free = free.filter((column) => column !== found.column);
+    free = free.filter((column) => !columnsOf(found).includes(column));
   };
   const decide = (role: keyof Rivals, candidates: ColumnProfile[]) => {
     const factors = of('amount') && factorsAmong(all, of('amount')!);
@@ -48,16 +50,23 @@ export function findColumns(all: ColumnProfile[], chosen: ChosenColumns) {
   };
 
   for (const role of BILL_ROLES)
-    assign(role, () => sure(free.find(({ index }) => index === chosen[role])));
+    assign(role, () => sure(all.find(({ index }) => index === chosen[role])));
   assign('unit', () => findUnit(free));
+  assign('priceBasis', () => sure(findPriceBasis(free) ?? free.find(namesPricedUnit)));
   if (headed(free, 'quantity').length > 0) assign('unit', () => guess(headed(free, 'unit')[0]));
   assign('description', () => findDescription(free) ?? guess(wordiest(free)));
+  // Each position's unit may stand below its text, in the same column.
+  if (!of('description') && !('unit' in chosen) && columns.unit && of('unit')!.words > 0) {
+    columns.description = columns.unit;
+    delete columns.unit;
+  }
   assign('longText', () => sure(findLongText(free, of('description'))));
   assign('kind', () =>
     sure(free.find(({ header, codes }) => codes < 0.5 && KIND_HEADER.is(header))),
   );
 
   for (const [role, column] of findParts(free, of('description'))) assign(role, () => sure(column));
+  if (of('labourRate')) assign('otherRate', () => findOtherRates(free, of('description')));
   assign('amount', () => findAmount(free, all));
   if (headed(free, 'quantity').length > 1) {
     const isBlank = (column: ColumnProfile) => isBidders(column) && column.numbers === 0;
@@ -74,13 +83,23 @@ export function findColumns(all: ColumnProfile[], chosen: ChosenColumns) {
   };
   const hasFigures = ({ index, numbers }: ColumnProfile) =>
     index > (of('description')?.index ?? 0) && numbers > 0.5;
+  // An empty column is no quantity in a list of lump sums, which has amounts and no units.
+  const mayBeBlank = of('unit') ?? !of('amount');
   assign('quantity', () =>
-    guess(ifBefore(figures().find(hasFigures), of('rate')) ?? after('description')),
+    guess(
+      ifBefore(figures().find(hasFigures), of('rate')) ??
+        (mayBeBlank ? after('description') : undefined),
+    ),
   );
   if (!of('labourRate')) {
     assign('rate', () => guess(ifBefore(after('description', 'unit', 'quantity'), of('amount'))));
   }
   if (of('rate')) assign('amount', () => guess(amountAfter(of('rate')!, figures())));
+  // Where nothing is measured, the one column of prices holds each row's amount.
+  if (isSchedule(columns) && !of('amount') && chosen.rate === undefined && columns.rate) {
+    columns.amount = columns.rate;
+    delete columns.rate;
+  }
 
   assign('number', () => findNumber(free, of('description')));
   assign('code', () => sure(headed(free, 'code')[0]));
@@ -88,9 +107,13 @@ export function findColumns(all: ColumnProfile[], chosen: ChosenColumns) {
   return { columns, rivals };
 }
 
+export const isSchedule = ({ unit, quantity }: Columns) => !unit && !quantity;
+
 /** Whether the sheet's formulas could tell more than its headers have. */
-export function isInDoubt({ quantity, rate, amount, labourRate }: Columns): boolean {
-  return !labourRate && [quantity, rate, amount].some((found) => !found || found.guessed);
+export function isInDoubt({ quantity, rate, amount, labourRate }: Columns, all: ColumnProfile[]) {
+  if (labourRate) return false;
+  const hasRival = headed(all, 'price', 'cost').length > 1;
+  return hasRival || [quantity, rate, amount].some((found) => !found || found.guessed);
 }
 
 /** The columns of an amount's formula. In a blank bill nothing else may show where the rates go. */
@@ -115,6 +138,10 @@ export function columnsOfProduct(
     : { quantity, rate, amount: result };
 }
 
+/** Some bills have "à" or "x" between each quantity and its rate. */
+const isTimesSign = ({ samples, header }: ColumnProfile) =>
+  header === '' && samples.length === 1 && /^[aàáx×@]$/.test(samples[0]!);
+
 const isBidders = ({ header }: ColumnProfile) => BIDDERS.isIn(header);
 
 /** Applies each preference in turn, unless it would leave nothing. */
@@ -133,25 +160,38 @@ function wordiest(free: ColumnProfile[]): ColumnProfile | undefined {
   return best(wordy, ({ meanLength, filled }) => meanLength * filled);
 }
 
-/** A rate in two parts, and perhaps an amount for each. */
-function findParts(free: ColumnProfile[], description: ColumnProfile | undefined) {
-  const money = free.filter(
+function moneyColumns(free: ColumnProfile[], description: ColumnProfile | undefined) {
+  return free.filter(
     (column) =>
       column.index > (description?.index ?? 0) &&
       column.words < 0.5 &&
-      !mentions(column, 'time', 'quantity', 'code') &&
-      mentions(column, 'supply') !== mentions(column, 'labour'),
+      !mentions(column, 'time', 'quantity', 'code'),
   );
-  const [material, labour] = (['supply', 'labour'] as const).map((part) => {
+}
+
+/** Equipment and subcontractors, beside material and labour. Their amounts play no part. */
+function findOtherRates(free: ColumnProfile[], description: ColumnProfile | undefined) {
+  const [column, ...others] = moneyColumns(free, description).filter(
+    (each) => mentions(each, 'plant') && each.meaning.main !== 'amount',
+  );
+  return column && { column, others, guessed: false };
+}
+
+/** A rate in two parts, and perhaps an amount for each. */
+function findParts(free: ColumnProfile[], description: ColumnProfile | undefined) {
+  const all = moneyColumns(free, description);
+  // Austrian bills split a rate into wages and "other".
+  const supply = all.some((column) => mentions(column, 'supply')) ? 'supply' : 'plant';
+  const money = all.filter((column) => mentions(column, supply) !== mentions(column, 'labour'));
+  const [material, labour] = ([supply, 'labour'] as const).map((part) => {
     const own = money.filter((column) => mentions(column, part));
     const rate = own.find(({ meaning }) => meaning.main !== 'amount');
     return { rate, amount: own.find((column) => column !== rate) };
   });
   if (!material?.rate || !labour?.rate) return [];
   // Under one merged "Rate", the third column is headed "Total" and adds up the two parts.
-  const next = free.find(
-    ({ index }) => index === Math.max(material.rate!.index, labour.rate!.index) + 1,
-  );
+  const last = Math.max(material.rate.index, labour.rate.index);
+  const next = free.find((column) => column.index > last && !mentions(column, 'plant'));
   const hasAmountLater = headed(free, 'amount').some(({ index }) => index > (next?.index ?? 0));
   const isSum = next?.meaning.main === 'amount' && !money.includes(next) && hasAmountLater;
   return [
@@ -191,7 +231,9 @@ function findAmount(free: ColumnProfile[], all: ColumnProfile[]): Found | undefi
 
 /** The quantity and the rate that multiply to this column's figures, wherever they stand. */
 function factorsAmong(all: ColumnProfile[], amount: ColumnProfile): ColumnProfile[] | undefined {
-  for (const quantity of headed(all, 'quantity')) {
+  // The bidder's quantities mostly equal the client's, and count where they do not.
+  const quantities = headed(all, 'quantity');
+  for (const quantity of [...quantities.filter(isBidders), ...quantities]) {
     const rate = headed(all, 'price', 'cost').find((column) =>
       holds(amount, (at) => valueOf(quantity, at) * valueOf(column, at)),
     );
@@ -229,7 +271,7 @@ const isNumbering = ({ words, meanLength }: ColumnProfile) => words < 0.5 || mea
 export function describeColumns(profiles: ColumnProfile[], columns: Columns): SheetColumn[] {
   return profiles.map((profile) => {
     const { index, header, samples } = profile;
-    const role = BILL_ROLES.find((each) => columns[each]?.column === profile) ?? null;
+    const role = BILL_ROLES.find((each) => columnsOf(columns[each]).includes(profile)) ?? null;
     const guessed = role !== null && columns[role]?.guessed === true;
     return { index, letters: columnLetters(index), header, samples, role, guessed };
   });

@@ -2,7 +2,7 @@ import { continues, isBeneath, isCapitals, isOnlySize, stemOf } from '../../tabl
 import { LONGEST_LABEL, namedNumberIn } from './labels';
 import { type Line, rowOf, type TextLine } from './lines';
 import { plainWords } from './phrases';
-import { CONTINUED, HOW_MEASURED, NOTE } from './words';
+import { CONTINUED, HOW_MEASURED, LOCATION, NOTE } from './words';
 
 export type TextRole = 'section' | 'parent' | 'remark';
 
@@ -10,6 +10,7 @@ const LONGEST_TITLE = { characters: 70, words: 5 };
 const PREPOSITION = /^(?:in|on|to|for|up to|(?:not )?exceeding|en|pour|bis|aus|em) /i;
 const LOWER_CASE_NUMBER = /^\(?(?:[a-z]|[ivx]{1,5})[.)]?$/;
 const START = 40;
+const MOST_WRAPPED_ROWS = 12;
 
 export const saysHowMeasured = (text: string) =>
   text === '' || HOW_MEASURED.starts(text.slice(0, START));
@@ -54,6 +55,8 @@ export function roleOfText(line: TextLine, next?: Line, below?: Line): TextRole 
     return isAbovePosition && (isLeanedOn || !description.endsWith('.')) ? 'parent' : 'remark';
   }
 
+  if (description.endsWith(',') && next?.kind === 'text' && continues(next.description))
+    return 'parent';
   const isNested = /\w\W+\w/.test(stemOf(number));
   const owns = below.number === '' || isBeneath(below.number, stemOf(number));
   const isHeading = isShout(description) || !isSentence(description);
@@ -69,10 +72,24 @@ export function roleOfText(line: TextLine, next?: Line, below?: Line): TextRole 
     : 'section';
 }
 
+/** Whether a sentence begins in this line and runs on, row by row, to a position's figures. */
+export function runsIntoPosition(lines: Line[], at: number): boolean {
+  if (continues(lines[at]!.description)) return false;
+  for (let next = at + 1; next <= at + MOST_WRAPPED_ROWS; next++) {
+    const [above, line] = [lines[next - 1]!, lines[next]];
+    if (!line || rowOf(line) > rowOf(above) + 1 || above.description.endsWith('.')) break;
+    if (!/^[a-zà-ÿ]/.test(line.description)) break;
+    if (line.kind !== 'text') return line.kind === 'position' && next > at + 1;
+    if (line.number !== '') break;
+  }
+  return false;
+}
+
 /** Whether an unnumbered text goes on from the row above it, and does not lead into the next. */
 export function goesOn(line: TextLine, above: Line, next: Line | undefined, isUsual: boolean) {
   const { description } = line;
   if (line.number !== '' || line.isHeading || line.notPriced) return false;
+  if (LOCATION.test(description)) return true;
   const [gapAbove, gapBelow] = [
     rowOf(line) - rowOf(above),
     next ? rowOf(next) - rowOf(line) : Infinity,

@@ -32,7 +32,7 @@ export function lookOfUnit(written: string): UnitLook {
 
 /** Few texts pass this, and only they are worth splitting into words. */
 const MAY_MARK =
-  /^[([*]? ?(?:op[tcçz]|alt|vari|bedarf|event|wahl|pse|rate only|[ei]n [oa]|prestations? s)/i;
+  /^[([*]{0,3} ?(?:op[tcçz]|alt|(?:add|deduct|bid)\w* alt|vari|bedarf|event|wahl|pse|rate only|[ei]n [oa]|prestations? s)/i;
 const LONGEST_MARK = 40;
 
 /** "Optional: …" or "… (alternative)". */

@@ -1,7 +1,7 @@
 import type { BillEntry, BillPosition } from '@/domain/bills/bill';
 import { forEachInSteps, type Pace } from '@/pacing/pace';
 
-import { goesOn, repeatsHeading, roleOfText } from './headings';
+import { goesOn, repeatsHeading, roleOfText, runsIntoPosition } from './headings';
 import { headsRecap, LONGEST_LABEL, nameKey } from './labels';
 import { isItem, type Item, joinTexts, type Line, type TextLine } from './lines';
 import { Parents } from './parents';
@@ -100,6 +100,7 @@ export class SheetOutline {
     const isPlain = line.number === '' && !line.isHeading && !line.notPriced;
     if (
       last &&
+      !runsIntoPosition(lines, at) &&
       goesOn(line, lines[at - 1]!, next?.kind === 'total' ? undefined : next, this.hasTextsBelow)
     ) {
       last.longText = joinTexts(last.longText, joinTexts(line.description, line.longText));

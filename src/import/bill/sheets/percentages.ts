@@ -7,7 +7,7 @@ import { roughNumber } from '../../table/cell-kind';
 import { scaled } from './figures';
 import { LONGEST_LABEL } from './labels';
 import type { TextLine } from './lines';
-import { REDUCTION, SURCHARGE } from './words';
+import { ADDS, REDUCTION, SURCHARGE } from './words';
 
 const PERCENT = /(\d{1,3}(?:[.,]\d{1,3})?) ?%/;
 
@@ -49,8 +49,9 @@ export function asPercentage(
   if (!line.isInPercent && !line.rate && !line.quantity && !description.includes('%')) return;
   const { percent, column } = percentOf(line);
   const label = description.length > LONGEST_LABEL ? '' : description;
-  const isReduction = REDUCTION.isIn(label);
-  const isNamed = isReduction || SURCHARGE.isIn(label);
+  const isReduction =
+    REDUCTION.isIn(label) || (amount ?? 0) < 0 || (followsSum && /^less /i.test(label));
+  const isNamed = isReduction || SURCHARGE.isIn(label) || (followsSum && ADDS.starts(label));
   const hasPlace = followsSum || isAmongSums || amount !== null || number !== '';
   const isInText = description.includes('%') && isNamed && hasPlace;
   const isInCell = line.isInPercent || (percent !== null && column !== null);

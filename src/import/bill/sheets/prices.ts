@@ -4,6 +4,7 @@ import { cellText } from '@/spreadsheet/read/cell-text';
 import type { Cell } from '@/spreadsheet/read/cells';
 
 import { hasLetter, NO_COLUMN } from '../../table/cell-kind';
+import { withoutBasis } from '../../table/price-basis';
 import type { SpreadsheetPreview } from './choices';
 import type { Figures } from './figures';
 import { roleInText } from './labels';
@@ -34,7 +35,7 @@ export class PriceReader {
     const { at, columns } = this.layout;
     const rate = cells[at.rate];
     const amount = this.amountOf(cells, row);
-    if (rate) position.price = this.figures.read(rate, DECIMALS.price, row) || null;
+    if (rate) position.price = this.figures.read(withoutBasis(rate), DECIMALS.price, row) || null;
     if (columns.parts) this.addParts(position, cells, row);
     if (position.quantity === null) this.readWords(position, cells, at.quantity, row);
     if (rate && position.price === null) this.readWords(position, cells, at.rate, row);
@@ -47,9 +48,11 @@ export class PriceReader {
   }
 
   private addParts(position: BillPosition, cells: Cell[], row: number): void {
-    const { materialRate, labourRate } = this.layout.at;
-    const labour = this.figures.read(cells[labourRate], DECIMALS.price, row) ?? 0;
-    const sum = labour + (this.figures.read(cells[materialRate], DECIMALS.price, row) ?? 0);
+    const { at, otherRates } = this.layout;
+    const part = (column: number) => this.figures.read(cells[column], DECIMALS.price, row) ?? 0;
+    const labour = part(at.labourRate);
+    let sum = labour + part(at.materialRate);
+    for (const column of otherRates) sum += part(column);
     position.price ??= sum || null;
     position.cell!.labourShare = sum ? (labour / sum) * HUNDRED_PERCENT : this.labourShare;
   }

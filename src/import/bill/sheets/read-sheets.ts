@@ -2,12 +2,14 @@ import type { Bill } from '@/domain/bills/bill';
 import { BILL_LIMITS, BillRefusal } from '@/domain/bills/refusal';
 import type { Pace } from '@/pacing/pace';
 import type { Workbook } from '@/spreadsheet/read/cells';
-import type { WorkbookFile } from '@/spreadsheet/read/workbook';
+import { columnLetters } from '@/spreadsheet/read/column-letters';
+import { openWorkbook } from '@/spreadsheet/read/workbook';
 
-import { type BillSheet, isSchedule, readBillSheets, sheetsInUse } from './bill-sheets';
+import { type BillSheet, readBillSheets, sheetsInUse } from './bill-sheets';
 import type { BillChoices, BillQuestion, SpreadsheetPreview } from './choices';
 import { settleCodes } from './codes';
-import { describeColumns } from './columns';
+import { describeColumns, isSchedule } from './columns';
+import { formulasOf, type OpenFormulas } from './formulas';
 import { nameKey, numberKey } from './labels';
 import type { Line } from './lines';
 import { type Outline, SheetOutline, withoutEmptySections } from './outline';
@@ -20,17 +22,28 @@ import { findCurrency, findTitle } from './title';
 const positionsOf = (lines: Line[]) => lines.filter((line) => line.kind === 'position');
 
 export async function readSpreadsheetBill(
-  workbook: WorkbookFile,
+  bytes: Uint8Array,
   choices: BillChoices,
   pace: Pace,
 ): Promise<{ bill: Bill; spreadsheet: SpreadsheetPreview }> {
-  const sheets = await readBillSheets(workbook, choices, pace);
+  const workbook = await openWorkbook(bytes, pace);
+  const openFormulas = formulasOf(workbook.format === 'xlsx' ? bytes : null, pace);
+  let sheets = await readBillSheets(workbook, choices, pace);
+  const calculated = sheets.some(lacksResults) && (await (await openFormulas())?.withResults());
+  if (calculated) {
+    const waiting: Pace = () => pace();
+    sheets = await readBillSheets(await openWorkbook(calculated, waiting), choices, waiting);
+  }
   const used = sheetsInUse(sheets, choices);
   if (used.reduce((sum, { reader }) => sum + reader.lines.length, 0) > 2 * BILL_LIMITS.entries) {
     throw new BillRefusal('tooManyPositions');
   }
   const outline: Outline = { entries: [], items: [], sections: [], sums: [] };
-  for (const sheet of used) await addSheet(sheet, outline, used.length > 1, pace);
+  for (const sheet of used) {
+    await sheet.reader.bases.settle(sheet.reader.lines, openFormulas, pace);
+    await addSheet(sheet, outline, used.length > 1, pace);
+    await listUncalculated(sheet, openFormulas);
+  }
   if (outline.items.length > 2 * BILL_LIMITS.positions) throw new BillRefusal('tooManyPositions');
   for (const { name, index, table } of sheets.filter((sheet) => !used.includes(sheet))) {
     const lines: Line[] = readRecapSheet(name, index, table.sheet.rows, outline.sections);
@@ -48,10 +61,31 @@ export async function readSpreadsheetBill(
       ...above,
     ]),
     currency: first ? findCurrency(first.table, first.columns) : null,
-    ...(await settleSums(outline, pace)),
+    ...(await settleSums(outline, openFormulas, pace)),
     entries: withoutEmptySections(outline.entries),
   };
   return { bill, spreadsheet: previewOf(workbook, sheets, used) };
+}
+
+/** Amounts can be done without, but a quantity or a rate cannot. */
+function lacksResults({ table, columns }: BillSheet): boolean {
+  const { quantity, rate, materialRate, labourRate } = columns;
+  return [quantity, rate, materialRate, labourRate].some(
+    (found) => found && table.sheet.uncalculated?.has(found.column.index),
+  );
+}
+
+/** A quantity whose formula we cannot work out is not one that the client left to the bidder. */
+async function listUncalculated(sheet: BillSheet, openFormulas: OpenFormulas): Promise<void> {
+  const formulas = lacksResults(sheet) && (await openFormulas());
+  if (!formulas) return;
+  for (const { quantity, cell } of positionsOf(sheet.reader.lines)) {
+    const column = cell!.columns.quantity;
+    const text = quantity === null && formulas.textAt(cell!, column);
+    if (!text) continue;
+    const address = columnLetters(column!) + cell!.row;
+    sheet.reader.prices.unread.push({ sheet: sheet.name, address, text: `=${text}` });
+  }
 }
 
 /** Among several, each sheet is a section. */

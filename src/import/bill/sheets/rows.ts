@@ -6,10 +6,11 @@ import type { Cell, Row } from '@/spreadsheet/read/cells';
 import { filledTexts, hasLetter, NO_COLUMN } from '../../table/cell-kind';
 import type { BillChoices } from './choices';
 import { Figures } from './figures';
-import { lookOfUnit, roleInText, type UnitLook } from './labels';
+import { lookOfUnit, roleInText, saysTotal, type UnitLook } from './labels';
 import { type Line, textLine } from './lines';
 import { joinMeasured } from './measured';
 import { PriceReader } from './prices';
+import { RateBases } from './rate-bases';
 import type { SheetLayout } from './sheet-layout';
 import { NOT_PRICED } from './words';
 
@@ -24,6 +25,7 @@ export class RowReader {
   readonly lines: Line[] = [];
   readonly figures: Figures;
   readonly prices: PriceReader;
+  readonly bases: RateBases;
   private readonly units = new Map<Cell | undefined, UnitLook>();
   private lastUnit = lookOfUnit('');
   private lastNumber = '';
@@ -43,6 +45,7 @@ export class RowReader {
       labourRate,
     ]);
     this.prices = new PriceReader(layout, this.figures, choices.labourShare ?? null);
+    this.bases = new RateBases(layout, this.figures);
   }
 
   read(source: Row): void {
@@ -117,6 +120,7 @@ export class RowReader {
       position.role = roleInText(cellText(cells[at.kind]));
     }
     this.prices.price(position, cells, row);
+    this.bases.note(position, cells);
     this.lines.push(position);
     if (position.number === '') joinMeasured(this.lines);
   }
@@ -137,10 +141,21 @@ export class RowReader {
     line.longText = cellText(cells[at.longText]);
     if (line.longText === text) line.longText = '';
     line.amount = this.prices.amountOf(cells, row);
+    if (
+      line.amount === null &&
+      cells.length > at.amount + 1 &&
+      (text === '' || saysTotal(text) !== 'no')
+    ) {
+      const amount = layout.outerAmount;
+      line.amount = this.figures.read(cells[amount], DECIMALS.price, row);
+      if (line.amount !== null) line.place.columns = { ...layout.columns, amount };
+    }
     line.quantity = cells[at.quantity];
     line.rate = cells[at.rate];
     line.isInPercent = unit.kind === 'percent';
-    line.notPriced = mark || (unit.kind === 'notPriced' ? unit.unit : '');
+    const remark = cells[at.amount];
+    const isRemarked = typeof remark === 'string' && remark !== '' && NOT_PRICED.is(remark);
+    line.notPriced = mark || (unit.kind === 'notPriced' ? unit.unit : isRemarked ? remark : '');
     if (line.description || line.number || line.amount) this.lines.push(line);
   }
 

@@ -5,14 +5,15 @@ import { forEachInSteps, type Pace } from '@/pacing/pace';
 import { columnLetters } from '@/spreadsheet/read/column-letters';
 
 import { isBeneath, isCapitals, stemOf } from '../../table/outline';
-import { headsRecap, nameKey, roleInText, saysTotal, splitHeading } from './labels';
+import { headsRecap, nameKey, roleInText, saysTotal, splitHeading, taxKindOf } from './labels';
 import { amountOf, isAbout, isItem, type Line, type TextLine, textLine } from './lines';
 import { asPercentage } from './percentages';
-import { TAX } from './words';
+import { CASH_DISCOUNT, PRIME_COST, REDUCTION, RESTATED, SURCHARGE, TAX } from './words';
 
 const LONGEST_TAX_LABEL = 40;
 /** A longer text with no figure beside it is a sentence, and no label. */
 const LONGEST_BLANK_LABEL = 80;
+const TOTAL_OF = /^total (\S+)$/i;
 const LARGEST = Number.MAX_SAFE_INTEGER;
 
 /**
@@ -24,6 +25,7 @@ export async function settleLines(lines: Line[], kind: 'bill' | 'schedule' | 're
   const names = new Set<string>();
   let isInRecap = kind === 'recap';
   let followsSum = false;
+  let followsTax = false;
 
   let headings: Set<string> | undefined;
   /** A recap may come first, and name sections that are still to come. */
@@ -34,6 +36,13 @@ export async function settleLines(lines: Line[], kind: 'bill' | 'schedule' | 're
       ),
     );
     return name !== '' && headings.has(name);
+  };
+
+  let totalled: Set<string> | undefined;
+  /** Whether some row reads "Total" and then this number. */
+  const isTotalled = (number: string) => {
+    totalled ??= new Set(lines.flatMap(({ description }) => TOTAL_OF.exec(description)?.[1] ?? []));
+    return totalled.has(number);
   };
 
   const isAboveTotal = (at: number) =>
@@ -48,7 +57,11 @@ export async function settleLines(lines: Line[], kind: 'bill' | 'schedule' | 're
     const says = saysTotal(description);
     if (says === 'carried') return { ...line, kind: 'carried' };
     const mayBeTax = followsSum && (amount !== null || description.length <= LONGEST_TAX_LABEL);
-    if (mayBeTax && TAX.isIn(description)) return { ...line, kind: 'total' };
+    if (followsSum && RESTATED.starts(description)) return { ...line, kind: 'recap', amount: null };
+    if (mayBeTax && TAX.isIn(description)) {
+      followsTax ||= taxKindOf(description, false) !== 'net';
+      return { ...line, kind: 'total' };
+    }
     const isMarked = () =>
       amount !== null || isCapitals(description) || names.has(nameKey(description));
     if (
@@ -57,9 +70,10 @@ export async function settleLines(lines: Line[], kind: 'bill' | 'schedule' | 're
     )
       return { ...line, kind: 'total' };
     if (description === '' && line.number === '') return { ...line, kind: 'total' };
+    if (followsTax && !isInRecap && isAboutPayment(line)) return { ...line, amount: null };
     const percentage = asPercentage(line, followsSum, isInRecap || isAboveTotal(at));
     if (percentage) return percentage;
-    if (line.notPriced) return line;
+    if (line.notPriced || line.isHeading) return line;
 
     const name = nameKey(description);
     const isRepeated = followsSum && names.has(name);
@@ -83,17 +97,25 @@ export async function settleLines(lines: Line[], kind: 'bill' | 'schedule' | 're
   await forEachInSteps(lines, pace, (given, at) => {
     let line = given;
     if (line.kind === 'position' && line.quantity === null) line = handDownUnit(line, lines, at);
-    if (line.kind === 'position' && line.unit === '') line = withoutUnit(line, lines[at + 1]);
+    if (line.kind === 'position' && line.unit === '')
+      line = withoutUnit(line, lines[at + 1], isTotalled);
     if (line.kind === 'text') line = settleText(line, at);
     if (line.kind === 'text' && line.number === '')
       line = { ...line, ...splitHeading(line.description) };
     if (line.kind === 'position') {
       checkFigures(line);
       isInRecap = false;
-      followsSum = false;
+      followsSum = followsTax = false;
     } else if (line.kind !== 'text' && line.kind !== 'carried') followsSum = true;
     lines[at] = line;
   });
+}
+
+/** Below the tax, a retention, a tax withheld or the sum payable is no part of the price. */
+function isAboutPayment({ number, description, amount, rate }: TextLine): boolean {
+  if (number !== '' || (amount === null && !rate && !description.includes('%'))) return false;
+  if (CASH_DISCOUNT.isIn(description)) return true;
+  return ![SURCHARGE, REDUCTION, PRIME_COST].some((words) => words.isIn(description));
 }
 
 function checkFigures({ quantity, price, number, cell }: BillPosition): void {
@@ -117,9 +139,14 @@ function handDownUnit(position: BillPosition, lines: Line[], at: number): Line {
 }
 
 /** Some programs give a chapter the quantity 1, and no unit. Any other such row counts pieces. */
-function withoutUnit(position: BillPosition, next: Line | undefined): Line {
+function withoutUnit(
+  position: BillPosition,
+  next: Line | undefined,
+  isTotalled: (number: string) => boolean,
+): Line {
   const { key, cell, number, description, quantity } = position;
-  const isChapter = quantity === ONE_UNIT && next && isBeneath(next.number, stemOf(number));
+  const isChapter =
+    quantity === ONE_UNIT && next && (isBeneath(next.number, stemOf(number)) || isTotalled(number));
   if (!isChapter) return { ...position, unit: 'u' };
   return {
     ...textLine(key, cell!, description),

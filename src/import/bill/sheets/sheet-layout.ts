@@ -5,6 +5,7 @@ import type { Cell, Row } from '@/spreadsheet/read/cells';
 import { columnLetters } from '@/spreadsheet/read/column-letters';
 
 import { NO_COLUMN } from '../../table/cell-kind';
+import { columnsOf, mentions } from '../../table/column-profile';
 import { headerMeaning } from '../../table/header-meaning';
 import { Layout } from '../../table/layout';
 import { tableStarts } from '../../table/side-by-side';
@@ -17,6 +18,9 @@ export class SheetLayout {
   readonly at: Record<BillRole, number>;
   columns!: FigureColumns;
   rateLetters = '';
+  readonly rateHeader: string;
+  /** Where the rate has more parts than material and labour. */
+  otherRates: number[] = [];
   /** A row's key is this and its number. */
   keyStart: string;
   private readonly layout: Layout<BillRole>;
@@ -28,9 +32,10 @@ export class SheetLayout {
     readonly sheet: string,
     private readonly sheetIndex: number,
     private readonly table: Table,
-    columns: Columns,
+    private readonly found: Columns,
   ) {
-    this.layout = new Layout(table, BILL_ROLES, columns);
+    this.layout = new Layout(table, BILL_ROLES, found);
+    this.rateHeader = found.rate?.column.header ?? '';
     this.at = this.layout.at;
     this.keyStart = `${sheetIndex}:`;
     this.placeFigures();
@@ -52,6 +57,16 @@ export class SheetLayout {
 
   placeOf(row: number): RowPlace {
     return { sheet: this.sheet, row, columns: this.columns };
+  }
+
+  /** Some bills have their totals in a column of their own, right of the amounts. */
+  get outerAmount(): number {
+    const { amount } = this.at;
+    const next = this.table.profiles[amount + 1];
+    const isFree = amount !== NO_COLUMN && !Object.values(this.at).includes(amount + 1);
+    const isMoney =
+      !next || ([null, 'amount'].includes(next.meaning.main) && !mentions(next, 'gross', 'tax'));
+    return isFree && isMoney ? amount + 1 : NO_COLUMN;
   }
 
   addressOf(column: number, row: number): string {
@@ -87,7 +102,12 @@ export class SheetLayout {
     const of = (role: BillRole) => (at[role] === NO_COLUMN ? null : at[role] + this.side.shift);
     const material = { rate: of('materialRate'), amount: of('materialAmount') };
     const labour = { rate: of('labourRate'), amount: of('labourAmount') };
-    const parts = material.rate !== null && labour.rate !== null ? { material, labour } : null;
+    this.otherRates = columnsOf(this.found.otherRate)
+      .map((column) => this.layout.indexOf(column))
+      .filter((index) => index !== NO_COLUMN);
+    const otherRates = this.otherRates.map((index) => index + this.side.shift);
+    const isSplit = material.rate !== null && labour.rate !== null;
+    const parts = isSplit ? { material, labour, otherRates } : null;
     const amount = of('amount');
     // A bill with no column for prices gets them in the first free one.
     const rate = of('rate') ?? (parts || amount !== null ? null : this.table.profiles.length);

@@ -3,11 +3,11 @@ import type { SumRow } from '@/domain/bills/workbook-layout';
 import { HUNDRED_PERCENT } from '@/domain/numbers/decimal';
 
 import { addsOptions, nameKey, numberKey, taxKindOf } from './labels';
-import { amountOf, isAbout, isCounted } from './lines';
+import { amountOf, isAbout, isCounted, type Item } from './lines';
 import type { Outline, SumLine } from './outline';
 import { plainWords } from './phrases';
 import type { Section, Span } from './sections';
-import { GOES_TO_SUMMARY, GRAND_TOTAL, OF_ITEM_ABOVE } from './words';
+import { GOES_TO_SUMMARY, GRAND_TOTAL, OF_ITEM_ABOVE, ON_PRIME_COST, PRIME_COST } from './words';
 
 export interface Sum extends SumLine {
   kind: SumRow['kind'];
@@ -76,26 +76,33 @@ export class SpanFinder {
   }
 
   /** The sum just above it, or else its section. A stated amount may show another base. */
-  baseOf(percentage: BillPercentage, at: number): string[] {
+  baseOf(percentage: BillPercentage, at: number) {
     const { items, sections } = this.outline;
-    let to = at;
-    while (items[to - 1]?.kind === 'percentage') to--;
+    const { description, cell, rate } = percentage;
     const before = this.sums.findLast(
-      (sum) => sum.at <= at && sum.reach && sum.line.place.sheet === percentage.cell?.sheet,
+      (sum) => sum.at <= at && sum.reach && sum.line.place.sheet === cell?.sheet,
     );
+    // Percentages in a row share one base. With a sum between them, they compound.
+    let to = at;
+    while (items[to - 1]?.kind === 'percentage' && to !== before?.at) to--;
     const section = sections.findLast(({ from, to: end }) => from < to && end > at);
     const usual = before && before.at >= to ? before.reach!.from : (section?.from ?? 0);
-    const starts = [
-      OF_ITEM_ABOVE.isIn(percentage.description) ? to - 1 : usual,
-      to - 1,
-      before?.at ?? 0,
-      0,
-    ];
-    const share = (from: number) =>
-      (this.sumOf({ from, to }) * (percentage.rate ?? 0)) / HUNDRED_PERCENT;
-    const from = starts.find((start) => isAbout(share(start), amountOf(percentage))) ?? starts[0]!;
-    const base = items.slice(Math.max(0, from), to);
-    return base.filter((item) => item.kind === 'position' && isCounted(item)).map(({ key }) => key);
+    const isOfOne = before?.at !== to && isOfItem(description, items[to - 1]);
+    const starts = [isOfOne ? to - 1 : usual, to - 1, before?.at ?? 0, 0];
+    const spans = starts.flatMap((from) => [to, at].map((end) => ({ from, to: end })));
+    const { statedAmount } = percentage;
+    const fits = (sum: number) =>
+      isAbout((sum * (rate ?? 0)) / HUNDRED_PERCENT, Number(statedAmount));
+    const shown = statedAmount ? spans.find((span) => fits(this.sumOf(span))) : undefined;
+    const span = shown ?? spans[0]!;
+    const base = items.slice(Math.max(0, span.from), span.to).filter(isCounted);
+    if (!statedAmount || shown) return { base, isContradicted: false };
+    // It may leave out other percentages, or the sums that the client has set.
+    const part = [
+      base.filter(({ kind }) => kind === 'position'),
+      base.filter((item) => !isPrimeCost(item)),
+    ].find((each) => fits(each.reduce((sum, item) => sum + amountOf(item), 0)));
+    return { base: part ?? base, isContradicted: !part };
   }
 
   private byWords({ line, at, sheet, section }: SumLine): Span | undefined {
@@ -184,6 +191,19 @@ export class SpanFinder {
   private sumOf({ from, to }: Span): number {
     return this.counted[to]! - this.counted[from]!;
   }
+}
+
+const isPrimeCost = (item: Item) =>
+  item.kind === 'position' &&
+  item.isLumpSum &&
+  (PRIME_COST.is(item.unit) || PRIME_COST.isIn(item.description));
+
+/** Whether a percentage's words tie it to the item right above it. */
+function isOfItem(description: string, above: Item | undefined): boolean {
+  if (OF_ITEM_ABOVE.isIn(description)) return true;
+  if (above?.kind !== 'position') return false;
+  const isNamed = /\bitem (?:no\.? ?)?(\S*\w)/i.exec(description)?.[1] === above.number;
+  return isNamed || (isPrimeCost(above) && ON_PRIME_COST.isIn(description));
 }
 
 function joined(one: Span | undefined, other: Span | undefined): Span | undefined {

@@ -1,18 +1,21 @@
+import type { BillPercentage } from '@/domain/bills/bill';
 import { BillRefusal } from '@/domain/bills/refusal';
 import type { SumRow } from '@/domain/bills/workbook-layout';
 import { forEachInSteps, type Pace } from '@/pacing/pace';
 
+import type { OpenFormulas } from './formulas';
 import { isCounted, type Item } from './lines';
 import type { Outline } from './outline';
 import { percentOf } from './percentages';
 import { SpanFinder, type Sum } from './spans';
 
 const SUMS_PER_STEP = 20;
+const LONG_BILL = 1_000;
 /** Each percentage lists its positions, so thousands of both would fill the memory. */
 const MOST_BASES = 1_000_000;
 
 /** Finds what each total adds up and each percentage is taken of, and with that the stated total. */
-export async function settleSums(outline: Outline, pace: Pace) {
+export async function settleSums(outline: Outline, openFormulas: OpenFormulas, pace: Pace) {
   const { items } = outline;
   const finder = new SpanFinder(outline);
   for (const [at, sum] of outline.sums.entries()) {
@@ -20,11 +23,19 @@ export async function settleSums(outline: Outline, pace: Pace) {
     if (at % SUMS_PER_STEP === 0) await pace();
   }
   let bases = 0;
+  const inDoubt: BillPercentage[] = [];
   await forEachInSteps(items, pace, (item, at) => {
     if (item.kind !== 'percentage') return;
-    item.baseKeys = finder.baseOf(item, at);
-    if ((bases += item.baseKeys.length) > MOST_BASES) throw new BillRefusal('tooManyPositions');
+    const { base, isContradicted } = finder.baseOf(item, at);
+    item.baseKeys = base.map(({ key }) => key);
+    if ((bases += base.length) > MOST_BASES) throw new BillRefusal('tooManyPositions');
+    // One percentage below all positions leaves little doubt, so a long bill does not wait for its formula.
+    const isLone = at === items.length - 1 && items[at - 1]?.kind === 'position';
+    if (isContradicted || !isLone || items.length < LONG_BILL) inDoubt.push(item);
   });
+  const sumRows = outline.sums.map(({ line }) => line.place);
+  if (inDoubt.length > 0) await (await openFormulas())?.findBases(inDoubt, items, sumRows);
+  liftLastPercentages(outline);
   const parts = new Set(partsOfTotal(finder.sums, items));
   const stated = [...parts].reduce((sum, { line }) => sum + (line.amount ?? 0), 0);
   const sums: SumRow[] = [];
@@ -45,6 +56,17 @@ export async function settleSums(outline: Outline, pace: Pace) {
     });
   });
   return { sums, statedNet: stated ? BigInt(stated) : null };
+}
+
+/** Percentages of the whole bill stand below its last section, and not in it. */
+function liftLastPercentages({ entries, items }: Outline): void {
+  const first = items.find(isCounted)?.key;
+  const end = entries.findLastIndex(({ kind }) => kind === 'position' || kind === 'section');
+  let isLifted = false;
+  for (const entry of entries.slice(end + 1)) {
+    isLifted ||= entry.kind === 'percentage' && entry.baseKeys[0] === first;
+    if (isLifted) entry.depth = 0;
+  }
 }
 
 /** The grand total, or else the widest sums that together cover the bill. None if they leave a gap. */

@@ -1,10 +1,10 @@
 import { TAX_WORDS, TOTAL_WORDS } from '../../table/header-words';
 import { Phrases, plainWords } from './phrases';
 
-const MORE_TOTALS = `sous totaux, totaux, total général, titelsumme, angebotssumme, endsumme, bruttosumme,
+const MORE_TOTALS = `sous totaux, totaux, total général, titelsumme, zwischentotal, angebotssumme, endsumme, bruttosumme,
   gesamtpreis, nettobetrag, bruttobetrag, montant ht, montant h t, montant ttc, montant t t c, importe total,
   base imponible, presupuesto de ejecución, presupuesto base, importo totale, importo complessivo,
-  imponibile, valor total, skupaj, celkem, tender sum, contract sum, net amount`;
+  imponibile, valor total, skupaj, celkem, tender sum, tender total, bid total, contract sum, net amount`;
 /** "Sum" by itself is a total, but a "provisional sum" is none. */
 const TOTALS = `${TOTAL_WORDS.replace(/\bsum,/, '')}, ${MORE_TOTALS}`;
 const TO_SUMMARY = 'carried to, to summary, to collection, to general summary, to final summary';
@@ -36,6 +36,8 @@ export const AROUND_NAME = new Set(
 );
 export const CHAPTER_WORD = new Phrases(CHAPTERS);
 export const CONTINUED = / (?:cont|cont d|contd|continued|suite|fortsetzung|continuacion|segue)$/;
+/** Says where the position above it is built. */
+export const LOCATION = /^(?:lo[ck]a[lct]|ubica|einbauort|emplacement)\S* ?:/i;
 export const NOTE =
   new Phrases(`note, notes, nb, n b, nota, notas, remarque, hinweis, anmerkung, vorbemerkung,
   vorbemerkungen, observación, observaciones, obs, napomena, uwaga, примечание`);
@@ -43,14 +45,14 @@ export const NOTE =
 /** In place of a unit or a rate, these say that the row is not to be priced. */
 export const NOT_PRICED =
   new Phrases(`pm, p m, pour mémoire, mémoire, inclus, incluse, compris, non compris, hors lot,
-  sans objet, so, néant, incl, inc, included, excluded, by others, n a, note, info, incluido, incluso,
+  sans objet, so, néant, incl, inc, included, excluded, by others, n a, not applicable, not used, nil, nic, note, info, incluido, incluso,
   compreso, incluído, enthalten, inkl, bauseits, entfällt, hinweis, text, uključeno`);
 export const LUMP_SUM =
   new Phrases(`ls, l s, lump sum, lumpsum, sum, item, job, prov sum, provisional sum, p sum, ps,
   pc sum, forfait, ff, fft, forf, psch, pschl, pausch, pauschal, pauschale, pa, p a, partida alzada,
   gl, glb, global, a corpo, corpo, ac, vb, vg, verba, valor global, pauš, paušal, paušalno, ryczałt`);
 export const RATE_ONLY =
-  new Phrases(`rate only, ro, r o, nur ep, nur e p, nep, n ep, nur einheitspreis, prix unitaire seul,
+  new Phrases(`rate only, ro, r o, qro, quote rate only, quote rate, nur e preis, nur ep, nur e p, nep, n ep, nur einheitspreis, prix unitaire seul,
   solo precio, solo prezzo`);
 export const OPTIONAL =
   new Phrases(`option, options, optional, optionen, optionnel, optionnelle, en option, pse,
@@ -58,12 +60,24 @@ export const OPTIONAL =
   bedarfspos, eventualposition, eventualpositionen, eventualpos, eventual, opcional, opcionales,
   opción, opcionais, opção, opzionale, opzionali, opzione, opzioni, opcija, opcionalno, rate only`);
 export const ALTERNATIVE =
-  new Phrases(`alternative, alternatives, alternate, alternates, alternativ,
+  new Phrases(`alternative, alternatives, alternate, alternates, add alternate, add alternates,
+  additive alternate, additive alternates, deduct alternate, deductive alternate, bid alternate, bid alternates, alternativ,
   alternativposition, alternativpositionen, alternativpos, wahlposition, wahlpos, variante, variantes,
   alternativa, alternativas, in alternativa, alternativno`);
 export const WITHOUT = new Phrases(
   'without, excl, excluding, hors, sans, ohne, sin, senza, sem, bez',
 );
+/** It repeats the total above it, in round figures or in words. */
+export const RESTATED =
+  new Phrases(`say, or say, rounded, rounded off, round off, in words, amount in words, arrondi, arrêté,
+  gerundet, redondeo, arrotondato, arredondado, zaokruženo`);
+/** Parts of a bill that often have only lump sums, on a sheet with no units or quantities. */
+export const UNMEASURED_PART =
+  new Phrases(`preliminaries, prelims, preliminary, general requirements, general conditions, general items,
+  provisional sums, pc sums, allowances, installation de chantier, baustelleneinrichtung, estaleiro`);
+export const PRIME_COST = new Phrases('prime cost, pc sum, p c sum, provisional sum, prov sum, ps');
+/** Below a prime cost sum, these are a share of it alone. */
+export const ON_PRIME_COST = new Phrases('profit, attendance');
 export const OF_ITEM_ABOVE = new Phrases(
   'above item, item above, preceding item, on item, last item',
 );
@@ -72,9 +86,13 @@ export const SURCHARGE =
   preliminaries, fee, fees, imprévus, aléas, prorata, frais généraux, imprevistos, gastos generales,
   beneficio, costes indirectos, utilidad, zuschlag, unvorhergesehenes, imprevisti, spese generali, utile, bdi,
   nepredviđeni`);
+/** A reduction for paying early. Below the tax it is a term of payment. */
+const CASH_DISCOUNTS = 'skonto, escompte';
+export const CASH_DISCOUNT = new Phrases(CASH_DISCOUNTS);
+export const ADDS = new Phrases('add, plus, zuzüglich, más');
 export const REDUCTION =
   new Phrases(`discount, rebate, remise, rabais, descuento, baja, nachlass, rabatt, abschlag,
-  sconto, ribasso, desconto, popust`);
+  sconto, ribasso, desconto, popust, ${CASH_DISCOUNTS}`);
 /** The last row of a position that runs over several says only how it is measured. */
 export const HOW_MEASURED =
   new Phrases(`per, rate per, price per, measured, le m, le mètre, l unité, l ensemble,
