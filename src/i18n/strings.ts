@@ -4,7 +4,7 @@ export interface Strings {
   [key: string]: string | Strings;
 }
 
-/** A phone reads a language from its bundle when it is first spoken. */
+/** A phone reads a language from its bundle when it is first used. */
 export const STRINGS: Record<Language, () => Strings> = {
   en: () => require('./locales/en.json'),
   es: () => require('./locales/es.json'),
@@ -14,5 +14,5 @@ export const STRINGS: Record<Language, () => Strings> = {
   pt: () => require('./locales/pt.json'),
 };
 
-/** In a browser a language has to be fetched before it can be spoken. */
+/** In a browser a language has to be fetched before it can be used. */
 export async function fetchLanguage(_language: Language): Promise<void> {}

@@ -26,7 +26,7 @@ const OPENING: Launch = { store: null, settings: null };
 
 /**
  * Opens the store for as long as the app is mounted, and keeps its settings up to date. A failure
- * goes to the error boundary. Null until the device's language can be spoken.
+ * goes to the error boundary. Null until the strings of the device's language are loaded.
  */
 export function useLaunch(): Launch | null {
   const [launch, setLaunch] = useState<Launch | null>(null);
@@ -52,7 +52,7 @@ export function useLaunch(): Launch | null {
     const opening = open({ language, currency }, () =>
       setLaunch({ ...OPENING, isOpenElsewhere: true }),
     );
-    // All but the first screen is set up while SQLite opens, in short turns that never hold it up.
+    // The app's frame renders while SQLite opens, as a transition so that it never delays the opening.
     const speaking = fetchLanguage(language).then(() =>
       startTransition(() => setLaunch((last) => last ?? OPENING)),
     );

@@ -2,7 +2,7 @@ import { forEachInSteps, type Pace } from '@/pacing/pace';
 
 import type { Document } from '../documents/document';
 import { changeDiscount, type Edit } from '../documents/edits';
-import { fieldsOf, isCharge, type Line } from '../documents/line';
+import { countingIds, fieldsOf, isCharge, type Line } from '../documents/line';
 import { type Cents, DECIMALS, divideRounded } from '../numbers/decimal';
 import { rescale } from '../numbers/money';
 import { allowedDecimals } from '../numbers/number-rules';
@@ -19,12 +19,6 @@ export async function differencesFromBill(bill: Bill, lines: readonly Line[], pa
   const original = await linesOfBillInSteps(bill, countingIds(), pace);
   const theirs = (await restoredLines(lines, original, pace)).filter((line) => line.bill?.key);
   return compareLines(theirs, lines, pace);
-}
-
-/** Ids for lines that are compared or shown, and never stored. */
-export function countingIds(): () => string {
-  let count = 0;
-  return () => String(count++);
 }
 
 /** All in which the returned file says something else than the estimate does. */

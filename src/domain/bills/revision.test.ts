@@ -2,13 +2,13 @@ import { billOf, percentage, position, section, SMALL_BILL } from '@test/bill-en
 import fc from 'fast-check';
 
 import { addLines, changeHeader, changeLine, removeLine } from '../documents/edits';
-import { newLine, numbered, shownQuantity } from '../documents/line';
+import { countingIds, newLine, numbered, shownQuantity } from '../documents/line';
 import { withTwinsFilled } from '../known-prices/positions';
 import { priceDocument } from '../pricing/pricing';
 import { bidOf } from './bid';
 import { compareLines } from './comparison';
 import { linesOfBill } from './lines';
-import { countingIds, differencesFromBill, returnGap, spreadDiscount } from './returning';
+import { differencesFromBill, returnGap, spreadDiscount } from './returning';
 import { restoredLines, revisedLines } from './revision';
 import { checkStatedTotal } from './stated-total';
 

@@ -41,7 +41,7 @@ export interface Bc3Part {
 export interface Bc3Form {
   format: 'bc3';
   tops: string[];
-  /** One that the bill leaves out has no parts. It stays, since measurements count their way past it. */
+  /** A chapter that the bill leaves out stays here without parts, since measurements refer to places in a list. */
   chapters: Map<string, Bc3Part[]>;
   /** The code and chapter of each position and percentage, by its key. */
   codes: Map<string, { code: string; chapter: string }>;

@@ -49,6 +49,12 @@ export function newLine(id: string, fields: Partial<LineFields> = {}): Line {
   return lineOf({ ...BLANK, ...fields, id });
 }
 
+/** Ids for lines that are compared or shown, and never stored. */
+export function countingIds(): () => string {
+  let count = 0;
+  return () => String(count++);
+}
+
 /** Keeps the fields that the kind has. Goods in percent are a percent line. */
 export function lineOf(fields: LineFields): Line {
   const { id, kind, depth, description, bill, code, note, vatRate, option, unit, quantity } =

@@ -1,10 +1,10 @@
 import type { ComponentType, Ref } from 'react';
 import { Text, type TextProps, View, type ViewInstance, type ViewProps } from 'react-native';
 
-type Still<Props> = Omit<Props, `on${string}`>;
+type WithoutEvents<Props> = Omit<Props, `on${string}`>;
 
-export type BoxProps = Still<ViewProps> & { ref?: Ref<ViewInstance> };
-export type WordsProps = Still<TextProps>;
+export type BoxProps = WithoutEvents<ViewProps> & { ref?: Ref<ViewInstance> };
+export type WordsProps = WithoutEvents<TextProps>;
 
 /** A `View` that takes no events, which makes it much cheaper in a browser. */
 export const Box: ComponentType<BoxProps> = View;

@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 
 import { useNavigator } from '@/data/navigation';
 import { useRead, useStore } from '@/data/reads';
+import { countingIds } from '@/domain/documents/line';
 import type { Room } from '@/domain/measuring/draft-room';
 import type { RowLabels } from '@/domain/measuring/room';
 import { priceDocument } from '@/domain/pricing/pricing';
@@ -71,7 +72,7 @@ function Fitting({ open, state: { document }, sectionId, start, rooms, labels }:
   const today = useMemo(() => todaysLines(contents, sources, header), [contents, sources, header]);
   const fitWith = (newId: () => string) =>
     fit(today, { rooms: choices.rooms, labels, present, sectionId, newId });
-  const preview = fitWith(counter());
+  const preview = fitWith(countingIds());
   const count = workCount({ lines: preview.map(({ line }) => line) });
   const notable = noteworthy(preview);
   const groups = (['changed', 'toCheck'] as const)
@@ -156,10 +157,4 @@ function Fitting({ open, state: { document }, sectionId, start, rooms, labels }:
       />
     </Screen>
   );
-}
-
-/** Ids for lines that are only shown. */
-function counter() {
-  let count = 0;
-  return () => `${count++}`;
 }
