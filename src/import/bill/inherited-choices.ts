@@ -28,7 +28,7 @@ export async function inheritedChoices(
   return { ...kept, columns: found };
 }
 
-/** A file that is refused is refused again, with its remedies, when the preview reads it. */
+/** A refusal is ignored here, since the preview reads the file again and shows it. */
 async function sheetsOf(bytes: Uint8Array, choices: BillChoices, pace: Pace) {
   try {
     return (await previewBill(bytes, pace, choices)).spreadsheet?.sheets ?? [];

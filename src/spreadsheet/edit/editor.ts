@@ -34,31 +34,32 @@ export interface WorkbookEditor {
 
 export async function editWorkbook(bytes: Uint8Array, pace: Pace): Promise<WorkbookEditor> {
   const zip = listZip(bytes);
-  const start = stage(pace, 0, 0);
-  const book = await readPackage(zip, start);
+  const withoutProgress = stage(pace, 0, 0);
+  const book = await readPackage(zip, withoutProgress);
   const entries = book.sheets.map(({ path }) => zip.get(path));
   const sizes = entries.map((entry) => entry?.size ?? 0);
   const size = sizes.reduce((sum, each) => sum + each, 1);
   if (size > MOST_MEGABYTES * MEGABYTE) throw new Refusal('unpacksTooLarge');
-  const strings = await readSharedStrings(book.partOfType('sharedStrings'), start);
+  const strings = await readSharedStrings(book.partOfType('sharedStrings'), withoutProgress);
   const formats: (NumberFormat | null)[] = await readFormats(
     book.partOfType('styles'),
     book.epoch,
-    start,
+    withoutProgress,
   );
 
   const sheets: SheetXml[] = [];
   const tables: NamedTable[] = [];
   let done = 0;
   for (const [at, { name, path }] of book.sheets.entries()) {
-    const sheet = new SheetXml(name, await textOf(entries[at], start));
+    const sheet = new SheetXml(name, await textOf(entries[at], withoutProgress));
     await sheet.scan(strings, stage(pace, done / size, (done += sizes[at]!) / size));
     sheets.push(sheet);
-    for (const part of await readRelationships(zip, path, start)) {
-      if (part.type === 'table') tables.push(...(await readTable(zip.get(part.path), name, start)));
+    for (const part of await readRelationships(zip, path, withoutProgress)) {
+      if (part.type === 'table')
+        tables.push(...(await readTable(zip.get(part.path), name, withoutProgress)));
     }
   }
-  const workbookXml = await textOf(zip.get(book.path), start);
+  const workbookXml = await textOf(zip.get(book.path), withoutProgress);
   const calculator = new Calculator(sheets, {
     definitions: definitionsIn(workbookXml, book.allNames),
     tables,
@@ -68,20 +69,16 @@ export async function editWorkbook(bytes: Uint8Array, pace: Pace): Promise<Workb
     const uncalculated = await calculator.run(stage(savePace, 0, 0.6));
     const packing = stage(savePace, 0.6, 1);
     const changed = new Map<ZipEntry | undefined, Iterable<string> | null>();
-    sheets.forEach(
-      (sheet, at) => sheet.changed.length > 0 && changed.set(entries[at], sheet.pieces()),
-    );
+    sheets.forEach((sheet, at) => {
+      if (sheet.changed.length > 0) changed.set(entries[at], sheet.pieces());
+    });
     if (uncalculated > 0) changed.set(zip.get(book.path), [calculatingOnLoad(workbookXml)]);
     // Excel reports damage if this index lists a cell that has no formula. It makes a new one.
     if (book.partOfType('calcChain') && sheets.some((sheet) => sheet.hasLostFormula)) {
       changed.set(book.partOfType('calcChain'), null);
-      for (const entry of [
-        zip.get('[content_types].xml'),
-        zip.get(book.path.replace(/[^/]*$/, '_rels/$&.rels')),
-      ]) {
-        changed.set(entry, [
-          (await textOf(entry, packing)).replace(/<[^<>]*calcChain[^<>]*\/>/g, ''),
-        ]);
+      for (const path of ['[content_types].xml', book.path.replace(/[^/]*$/, '_rels/$&.rels')]) {
+        const xml = await textOf(zip.get(path), packing);
+        changed.set(zip.get(path), [xml.replace(/<[^<>]*calcChain[^<>]*\/>/g, '')]);
       }
     }
     return pack([...zip.values()], changed, packing);

@@ -62,9 +62,9 @@ function operandOf(term: Term, context: Context): Operand {
   }
   const operands = terms.map((_, index) => at(index));
   if (term.kind === 'operator') return operate(name, operands, context.isArray);
-  const formula = FUNCTIONS.get(name);
-  if (!formula) throw new Uncalculable();
-  return formula(operands);
+  const call = FUNCTIONS.get(name);
+  if (!call) throw new Uncalculable();
+  return call(operands);
 }
 
 function operate(sign: string, [left = null, right = null]: Operand[], isArray: boolean): Operand {

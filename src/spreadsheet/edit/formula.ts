@@ -60,8 +60,16 @@ const valueTerm = (value: Value): Term => ({ kind: 'value', value });
 export function readFormula(text: string, scope: Scope): Formula {
   const formula: Formula = { term: UNKNOWN, references: [], isOpaque: false };
   let namesLeft = MOST_NAMES;
-  const opaque = () => ((formula.isOpaque = true), UNKNOWN);
-  const noted = (reference: Reference) => (formula.references.push(reference), reference);
+
+  function opaque(): Term {
+    formula.isOpaque = true;
+    return UNKNOWN;
+  }
+
+  function noted(reference: Reference): Term {
+    formula.references.push(reference);
+    return reference;
+  }
 
   function read(source: string): Term {
     if (source.length > LONGEST_FORMULA || namesLeft-- < 0) return opaque();

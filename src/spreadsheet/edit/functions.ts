@@ -14,9 +14,9 @@ import {
   type Value,
 } from './values';
 
-type Formula = (operands: Operand[]) => Operand;
+type SheetFunction = (operands: Operand[]) => Operand;
 
-const add = (numbers: number[]) => numbers.reduce((sum, number) => sum + number, 0);
+const sum = (numbers: number[]) => numbers.reduce((total, number) => total + number, 0);
 const allValues = (operands: Operand[]) => operands.flatMap((operand) => gridOf(operand).values);
 
 /** Text in a range is passed over, but text that is given directly must be a number. */
@@ -29,7 +29,7 @@ function numbersIn(operands: Operand[]): number[] {
 }
 
 const ofNumbers =
-  (combine: (numbers: number[]) => number): Formula =>
+  (combine: (numbers: number[]) => number): SheetFunction =>
   (operands) => {
     const numbers = numbersIn(operands);
     return numbers.length === 0 ? 0 : combine(numbers);
@@ -40,20 +40,20 @@ const toStep = (round: (size: number) => number, value: number, step: number) =>
   step === 0 ? 0 : tidy(Math.sign(value) * round(tidy(Math.abs(value / step))) * Math.abs(step));
 
 const toDigits =
-  (round: (size: number) => number): Formula =>
+  (round: (size: number) => number): SheetFunction =>
   ([value, digits]) =>
     toStep(round, toNumber(value), 10 ** -Math.trunc(toNumber(digits)));
 
 const toMultiple =
-  (round: (size: number) => number): Formula =>
+  (round: (size: number) => number): SheetFunction =>
   ([value, step]) => {
     // Programs differ on which way a negative number goes.
     if (toNumber(value) < 0 || toNumber(step) < 0) throw new Uncalculable();
     return toStep(round, toNumber(value), toNumber(step));
   };
 
-const is =
-  (holds: (value: Value) => boolean): Formula =>
+const testsValue =
+  (holds: (value: Value) => boolean): SheetFunction =>
   (operands) => {
     const values = allValues(operands);
     if (values.length > 1) throw new Uncalculable();
@@ -117,13 +117,13 @@ function cellOf({ width, values }: Grid, row: number, column: number): Grid {
 const SUM_CODES = { all: 9, visible: 109 };
 
 /** The functions that add up and look up prices. IF and IFERROR are the evaluator's, as they are lazy. */
-export const FUNCTIONS = new Map<string, Formula>(
-  Object.entries<Formula>({
-    SUM: ofNumbers(add),
+export const FUNCTIONS = new Map<string, SheetFunction>(
+  Object.entries<SheetFunction>({
+    SUM: ofNumbers(sum),
     PRODUCT: ofNumbers((numbers) => numbers.reduce((product, number) => product * number)),
     MIN: ofNumbers((numbers) => numbers.reduce((least, number) => Math.min(least, number))),
     MAX: ofNumbers((numbers) => numbers.reduce((most, number) => Math.max(most, number))),
-    AVERAGE: (operands) => add(numbersIn(operands)) / numbersIn(operands).length,
+    AVERAGE: (operands) => sum(numbersIn(operands)) / numbersIn(operands).length,
     COUNT: (operands) => allValues(operands).filter((value) => typeof value === 'number').length,
     COUNTA: (operands) => allValues(operands).filter((value) => value !== null).length,
     SUBTOTAL: ([operand, ...ranges]) => {
@@ -134,7 +134,7 @@ export const FUNCTIONS = new Map<string, Formula>(
           skipped?.get(at) === 'subtotal' || (code === SUM_CODES.visible && skipped?.has(at));
         return { width, values: values.filter((_, at) => !isLeftOut(at)) };
       });
-      return add(numbersIn(kept));
+      return sum(numbersIn(kept));
     },
     SUMPRODUCT: (operands) => {
       const grids = operands.map(gridOf);
@@ -142,15 +142,15 @@ export const FUNCTIONS = new Map<string, Formula>(
       if (grids.some(({ values }) => values.length !== length)) throw new CellError('#VALUE!');
       const factor = (value: Value | undefined) =>
         typeof single(value) === 'number' ? Number(value) : 0;
-      return add(
+      return sum(
         Array.from({ length }, (_, at) =>
           grids.reduce((product, { values }) => product * factor(values[at]), 1),
         ),
       );
     },
     SUMIF: ([range = null, criterion = null, summed = range]) =>
-      add(numbersIn([where(summed, [range, criterion])])),
-    SUMIFS: ([summed, ...pairs]) => add(numbersIn([where(summed, pairs)])),
+      sum(numbersIn([where(summed, [range, criterion])])),
+    SUMIFS: ([summed, ...pairs]) => sum(numbersIn([where(summed, pairs)])),
     COUNTIF: ([range = null, criterion]) => {
       const matches = matcher(criterion);
       // A range is cut off at the sheet's last cell, so its empty cells cannot be counted.
@@ -178,10 +178,10 @@ export const FUNCTIONS = new Map<string, Formula>(
     NOT: ([value]) => toNumber(value) === 0,
     TRUE: () => true,
     FALSE: () => false,
-    ISBLANK: is((value) => value === null),
-    ISNUMBER: is((value) => typeof value === 'number'),
-    ISTEXT: is((value) => typeof value === 'string'),
-    ISERROR: is((value) => value instanceof CellError),
+    ISBLANK: testsValue((value) => value === null),
+    ISNUMBER: testsValue((value) => typeof value === 'number'),
+    ISTEXT: testsValue((value) => typeof value === 'string'),
+    ISERROR: testsValue((value) => value instanceof CellError),
     CONCATENATE: (operands) => operands.map(toText).join(''),
 
     MATCH: ([sought, range = null, mode]) => indexOf(sought, gridOf(range).values, mode) + 1,

@@ -37,7 +37,7 @@ export class Calculator {
     this.byName = new Map(sheets.map((sheet) => [sheet.name.toLowerCase(), sheet]));
   }
 
-  /** Answers how many formulas are left without a result. No result is left that may be out of date. */
+  /** Returns how many formulas have no result. A result that may be out of date is removed. */
   async run(pace: Pace): Promise<number> {
     const { states } = this;
     const formulas = this.sheets.flatMap((sheet) => sheet.formulas).filter((cell) => cell.formula);
@@ -92,7 +92,7 @@ export class Calculator {
     if (value !== cell.value || value === undefined) cell.sheet.setValue(cell, value);
   }
 
-  /** Answers false once too many cells have been looked at. */
+  /** Returns false once too many cells have been looked at. */
   private visitInputs(cell: XmlCell, visitor: (input: XmlCell) => void): boolean {
     for (const { sheet, area } of this.inputsOf(cell)) {
       if (this.looked > MOST_CELLS.all) return false;

@@ -120,7 +120,7 @@ export class SheetXml {
     return attribute(this.columnStyles.find(covers) ?? '', 'style');
   }
 
-  /** Visits the cells that exist in an area, and answers how many places it looked at. */
+  /** Visits the cells that exist in an area, and returns how many places it looked at. */
   visit({ top, left, bottom, right }: Area, visitor: (cell: XmlCell) => void): number {
     const last = Math.min(bottom, this.lastRow);
     const lastColumn = Math.min(right, this.lastColumn);

@@ -55,18 +55,17 @@ const RANKS = ['number', 'string', 'boolean'];
 /** Negative, zero or positive. An empty cell equals 0 and "", and any text is above any number. */
 export function compare(first: Operand | undefined, second: Operand | undefined): number {
   const [one, other] = [single(first), single(second)];
-  const plain = (value: typeof one, beside: typeof one) => {
-    if (value === null)
-      return typeof beside === 'string' ? '' : typeof beside === 'boolean' ? false : 0;
-    return typeof value === 'string'
-      ? value.toLowerCase()
-      : value === true || value === false
-        ? value
-        : tidy(value);
-  };
-  const [left, right] = [plain(one, other), plain(other, one)];
+  const [left, right] = [comparable(one, other), comparable(other, one)];
   if (typeof left !== typeof right) return RANKS.indexOf(typeof left) - RANKS.indexOf(typeof right);
   return left === right ? 0 : left < right ? -1 : 1;
+}
+
+function comparable(value: Exclude<Value, CellError>, beside: Value) {
+  if (typeof value === 'string') return value.toLowerCase();
+  if (typeof value === 'number') return tidy(value);
+  if (value !== null) return value;
+  if (typeof beside === 'string') return '';
+  return typeof beside === 'boolean' ? false : 0;
 }
 
 export const COMPARISONS: Record<string, (order: number) => boolean> = {

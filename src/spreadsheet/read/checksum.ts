@@ -6,7 +6,7 @@ function shiftByte(start: number): number {
   return value;
 }
 
-/** What a byte adds to the checksum when it is the last of four, and what each half of the four adds. */
+/** Lookup tables for a single byte, and for the low and the high half of a four-byte word. */
 function makeTables() {
   const last = new Int32Array(256).map((_, byte) => shiftByte(byte));
   const third = last.map(shiftByte);

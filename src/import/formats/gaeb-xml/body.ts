@@ -67,7 +67,7 @@ export class Body {
 
   async resolveLists(pace: Pace): Promise<void> {
     for (const [percentage, list] of this.lists) {
-      /** How much of each position it covers. Nothing stands for all of it. */
+      /** How much of each position it covers. 0 stands for all of it. */
       const parts = new Map<BillPosition, number>();
       for (const member of list) {
         const position = this.positions.get(attribute(find(member, 'RefItem'), 'IDRef'));

@@ -12,7 +12,7 @@ const LONGEST_RUN = 131_072;
 const LONGEST_TEXT = 1_000_000;
 const DEEPEST = 200;
 const MOST_CHILDREN = 10_000;
-/** The declaration is not asked, since programs write one encoding and declare another. */
+/** The XML declaration is ignored, since programs write one encoding and declare another. */
 const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'windows-1252'];
 
 const names = (list: string) => new Set(list.split(/\s+/));
