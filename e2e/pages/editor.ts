@@ -1,6 +1,9 @@
 /** The entries of the editor's menu that are one level down. */
 const GROUPS = [
-  [/^Prices/, /^(Agree a total|(Show|Hide) cost and margin|Price to a margin|Update prices)$/],
+  [
+    /^Prices and margin/,
+    /^(Agree a total|(Show|Hide) cost and margin|Price to a margin|Update prices)$/,
+  ],
   [/^Other actions/, /^(Client's bill|History|Copy to another project|Save as template)$/],
 ];
 

@@ -18,6 +18,9 @@ export function browserUser(page) {
   const user = {
     async control(name) {
       await named(name).or(shown(name)).first().waitFor();
+      if (await named(name).count()) return named(name).last();
+      // The same words may be on the last screen or in a toast, while the control is on its way.
+      await user.settle();
       return ((await named(name).count()) ? named(name) : shown(name)).last();
     },
 
