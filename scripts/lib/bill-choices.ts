@@ -59,7 +59,7 @@ function questionText(question: BillQuestion): string {
   if (question.kind === 'columns') {
     const { role, candidates } = question;
     const answers = candidates.map(
-      ({ letters, header }) => `--columns ${role}=${letters} for "${header}"`,
+      ({ letter, header }) => `--columns ${role}=${letter} for "${header}"`,
     );
     return `${t(`bill.whichColumn.${role}`)} (${answers.join(', or ')})`;
   }

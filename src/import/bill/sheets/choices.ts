@@ -48,7 +48,7 @@ export interface BillChoices {
 
 export interface SheetColumn {
   index: number;
-  letters: string;
+  letter: string;
   header: string;
   samples: string[];
   role: BillRole | null;

@@ -31,10 +31,10 @@ function isSentence(text: string): boolean {
   );
 }
 
-const isShout = (text: string) => text.length <= LONGEST_LABEL && isCapitals(text);
+const isCapitalHeading = (text: string) => text.length <= LONGEST_LABEL && isCapitals(text);
 
 function isTitle(text: string): boolean {
-  if (isShout(text)) return true;
+  if (isCapitalHeading(text)) return true;
   return !isSentence(text) && !continues(text) && text.split(' ').length <= LONGEST_TITLE.words;
 }
 
@@ -51,7 +51,8 @@ export function roleOfText(line: TextLine, next?: Line, below?: Line): TextRole 
   if (number === '') {
     const isContinued =
       next === below ? isLeanedOn : next?.number === '' && continues(next.description);
-    if (isTitle(description)) return isContinued && !isShout(description) ? 'parent' : 'section';
+    if (isTitle(description))
+      return isContinued && !isCapitalHeading(description) ? 'parent' : 'section';
     return isAbovePosition && (isLeanedOn || !description.endsWith('.')) ? 'parent' : 'remark';
   }
 
@@ -59,14 +60,15 @@ export function roleOfText(line: TextLine, next?: Line, below?: Line): TextRole 
     return 'parent';
   const isNested = /\w\W+\w/.test(stemOf(number));
   const owns = below.number === '' || isBeneath(below.number, stemOf(number));
-  const isHeading = isShout(description) || !isSentence(description);
+  const isHeading = isCapitalHeading(description) || !isSentence(description);
   if (!owns) return isHeading && !LOWER_CASE_NUMBER.test(number) ? 'section' : 'remark';
   if (isAbovePosition && below.number === '' && saysHowMeasured(below.description)) return 'parent';
   if (!isAbovePosition) return description.length > LONGEST_LABEL ? 'parent' : 'section';
   if (!isHeading) return 'parent';
   const hasSubItems = isNested && LOWER_CASE_NUMBER.test(below.number);
   const isWrapped = next !== below && below.number === '' && isSentence(next?.description ?? '');
-  const isLeaning = isLeanedOn && (next === below || below.number === '') && !isShout(description);
+  const isLeaning =
+    isLeanedOn && (next === below || below.number === '') && !isCapitalHeading(description);
   return hasSubItems || isWrapped || (isLeaning && (next === below || continues(next!.description)))
     ? 'parent'
     : 'section';
@@ -98,7 +100,7 @@ export function goesOn(line: TextLine, above: Line, next: Line | undefined, isUs
     return false;
   }
   if (isUsual || continues(description)) return true;
-  if (gapAbove > 1 || (isShout(description) && next !== undefined)) return false;
+  if (gapAbove > 1 || (isCapitalHeading(description) && next !== undefined)) return false;
   const leadsIn =
     gapBelow === 1 &&
     next?.kind === 'position' &&

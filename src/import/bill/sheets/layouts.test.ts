@@ -128,7 +128,7 @@ describe('columns', () => {
     expect(figures(await read(rows("Engineer's rate", "Bidder's rate")))[0][3]).toBe('F2');
     const file = billFile(rows('Rate A', 'Rate B'));
     expect((await previewBill(file)).spreadsheet.questions).toMatchObject([
-      { kind: 'columns', role: 'rate', candidates: [{ letters: 'E' }, { letters: 'F' }] },
+      { kind: 'columns', role: 'rate', candidates: [{ letter: 'E' }, { letter: 'F' }] },
     ]);
     const answered = await previewBill(file, undefined, { columns: { Bill: { rate: 5 } } });
     expect(answered.spreadsheet.questions).toEqual([]);

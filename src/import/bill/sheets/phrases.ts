@@ -1,3 +1,5 @@
+import { addTo } from '@/domain/groups';
+
 import { wordsOf } from '../../table/header-meaning';
 
 const MOST_REMEMBERED = 2_000;
@@ -18,8 +20,7 @@ export class Phrases {
 
   constructor(list: string) {
     for (const phrase of list.split(',').map(plainWords)) {
-      const word = firstWord(phrase);
-      this.byFirstWord.set(word, [...(this.byFirstWord.get(word) ?? []), phrase]);
+      addTo(this.byFirstWord, firstWord(phrase), phrase);
     }
   }
 

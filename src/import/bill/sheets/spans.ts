@@ -1,5 +1,6 @@
 import type { BillPercentage } from '@/domain/bills/bill';
 import type { SumRow } from '@/domain/bills/workbook-layout';
+import { addTo } from '@/domain/groups';
 import { HUNDRED_PERCENT } from '@/domain/numbers/decimal';
 
 import { addsOptions, nameKey, numberKey, taxKindOf } from './labels';
@@ -42,9 +43,7 @@ export class SpanFinder {
       positions.push(positions[at]! + (counts && item.kind === 'position' ? 1 : 0));
     });
     for (const section of outline.sections.filter(({ from, to, name }) => to > from && name)) {
-      const same = this.byName.get(section.name);
-      if (same) same.push(section);
-      else this.byName.set(section.name, [section]);
+      addTo(this.byName, section.name, section);
     }
   }
 

@@ -87,7 +87,7 @@ export function BillPreview(props: Props) {
     sheets.length > 1 &&
       t('bill.sheetsRead', { all: sheets.length, used: sheets.filter(({ used }) => used).length }),
     ...(firstSheet?.columns ?? []).map(
-      ({ role, letters }) => !!role && `${t(`bill.role.${role}`)}\u00a0${letters}`,
+      ({ role, letter }) => !!role && `${t(`bill.role.${role}`)}\u00a0${letter}`,
     ),
   );
   const groups: RowGroup[] = [

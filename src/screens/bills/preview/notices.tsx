@@ -49,7 +49,7 @@ function Question({ reading, spreadsheet, question }: SheetProps & { question: B
   if (question.kind === 'columns') {
     const { sheet, role, candidates } = question;
     const answers = candidates.map((column) => ({
-      label: columnTitle({ ...column, letter: column.letters }),
+      label: columnTitle(column),
       onPress: () => choose(withRole(choices, sheet, column, role)),
     }));
     return (

@@ -96,7 +96,7 @@ function Columns({ reading, sheet }: { reading: BillReading; sheet: SheetPreview
   const roleName = (role: BillRole | null) =>
     role ? t(`bill.role.${role}`) : t('pricelists.preview.notUsed');
 
-  async function chooseRole(column: SheetColumn & { letter: string }) {
+  async function chooseRole(column: SheetColumn) {
     const question = {
       title: columnTitle(column),
       message: samplesOf(column),
@@ -115,17 +115,15 @@ function Columns({ reading, sheet }: { reading: BillReading; sheet: SheetPreview
     if (role !== undefined) reading.choose(withRole(reading.choices, sheet.name, column, role));
   }
 
-  return sheet.columns
-    .map((column) => ({ ...column, letter: column.letters }))
-    .map((column) => (
-      <ColumnRow
-        key={column.index}
-        column={column}
-        roleName={roleName(column.role)}
-        isUsed={column.role !== null}
-        onPress={() => chooseRole(column)}
-      />
-    ));
+  return sheet.columns.map((column) => (
+    <ColumnRow
+      key={column.index}
+      column={column}
+      roleName={roleName(column.role)}
+      isUsed={column.role !== null}
+      onPress={() => chooseRole(column)}
+    />
+  ));
 }
 
 /** Gives a column this role, in place of the one that it had. */
