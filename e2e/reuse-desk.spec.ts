@@ -119,6 +119,39 @@ test.describe('at a desk', () => {
     await user.restart();
     await app.editor.seeFigure('Total', '$6,932.50');
   });
+
+  test('a pasted percentage is checked, and one cell may bring its sign', async ({
+    page,
+    user,
+    app,
+  }) => {
+    const header = 'Description|Qty|Unit|Price|Amount';
+    await user.field('New line').click();
+    await paste(page, [header, 'Tiling|2|m2|40.00|80.00', 'Overheads|10|%||8.00']);
+    await app.editor.seeFigure('Total', '$88.00');
+    await paste(page, [header, 'Doors|1|u|20.00|20.00', 'Profit|5|%||1.00']);
+    await user.see('Profit: its amount will differ from the sheet’s 1.00.');
+    await user.tap('Cancel');
+    await user.seeNo('Check before pasting');
+
+    await user.field('Unit price of Tiling').click();
+    await paste(page, ['$1,250.00']);
+    await app.editor.seeFigure('Total', '$2,750.00');
+  });
+
+  test('in a narrow window, Enter in the picker adds the first match to what is ticked', async ({
+    page,
+    user,
+    app,
+  }) => {
+    await page.setViewportSize({ width: 600, height: 700 });
+    await user.tap('Add line');
+    await user.tap(/^Skirting/);
+    await user.see('Add 1 line');
+    await user.field('Search items').click();
+    await typeQuickly(page, 'wall pai\n');
+    await app.editor.seeFigure('Total', '$15.50');
+  });
 });
 
 test('in the US a roof is measured in squares, with pitch and waste', async ({

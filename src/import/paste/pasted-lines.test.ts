@@ -1,4 +1,5 @@
 import { NO_COLUMN } from '../table/cell-kind';
+import { withoutSignOf } from '../table/currencies';
 import { PASTE_LIMITS, readPaste } from './pasted-lines';
 
 const TARGET = { currency: 'USD', decimals: 2, ownUnits: ['Kg'] };
@@ -84,6 +85,7 @@ test('headings become sections, and sums are left out', () => {
     'Overheads: 10 pct at ?',
   ]);
   expect(reading.lines.map(({ depth = 0 }) => depth)).toEqual([0, 1, 1, 0, 1, 1]);
+  expect(reading.percentAmounts).toMatchObject([{ index: 5, amount: 3_800n }]);
 });
 
 test('a list of descriptions is a line each', () => {
@@ -152,4 +154,19 @@ test('what is past a limit, or has no words, is refused', () => {
   expect(read([...rows, rows[0]])).toEqual({ refusal: 'tooLarge' });
   expect(read([`${'word '.repeat(4_000)}|2|m2|40`])).toMatchObject({ refusal: 'tooLong' });
   expect(read(['1|2', '3|4'])).toEqual({ refusal: 'noDescription' });
+});
+
+test.each([
+  ['USD', ' $1,250.00 ', '1,250.00'],
+  ['EUR', '1.250,00\u00a0€', '1.250,00'],
+  ['CHF', 'Fr. 12.50', '12.50'],
+  ['BRL', 'R$ 12,50', '12,50'],
+  ['USD', '$.50', '.50'],
+  ['USD', '$-5', '-5'],
+  ['USD', '€12.50', '€12.50'],
+  ['USD', 'CA$12.50', 'CA$12.50'],
+  ['USD', '$12k', '$12k'],
+  ['USD', '12,', '12,'],
+])('one cell for a price in %s, “%s”, is read as “%s”', (currency, text, figure) => {
+  expect(withoutSignOf(currency, text)).toBe(figure);
 });

@@ -2,7 +2,13 @@ import { knownUnit } from '@/domain/catalogue/unit-spellings';
 import { OFFERED_UNITS, PERCENT_UNIT, type Unit, US_UNITS } from '@/domain/catalogue/units';
 import { type LineFields, quantityRule } from '@/domain/documents/line';
 import type { Denomination } from '@/domain/numbers/currency';
-import { DECIMALS, ONE_UNIT, type Price, type Quantity } from '@/domain/numbers/decimal';
+import {
+  type Cents,
+  DECIMALS,
+  ONE_UNIT,
+  type Price,
+  type Quantity,
+} from '@/domain/numbers/decimal';
 import { roundTo } from '@/domain/numbers/fraction';
 import { amountOf, rescale, roundPrice } from '@/domain/numbers/money';
 import { priceRule, ruleProblem } from '@/domain/numbers/number-rules';
@@ -41,7 +47,20 @@ export type PasteReading =
   | { whichColumn: ColumnQuestion }
   | { whichNumber: DecimalQuestion }
   /** A line without a kind is work, or what an order has in its place. */
-  | { lines: Partial<LineFields>[]; doubts: RowDoubt[]; unused: Column[] };
+  | {
+      lines: Partial<LineFields>[];
+      doubts: RowDoubt[];
+      percentAmounts: PercentAmount[];
+      unused: Column[];
+    };
+
+/** What the sheet made of a percent row, which can be checked only once it stands among the other lines. */
+export interface PercentAmount {
+  /** Among the pasted lines. */
+  index: number;
+  amount: Cents;
+  doubt: RowDoubt;
+}
 
 /** Rows copied from a spreadsheet, as lines. Where they can be read in two ways it gives a question. */
 export function readPaste(
@@ -85,7 +104,10 @@ export function readPaste(
   if (tooLong !== undefined) return { refusal: 'tooLong', line: cellText(tooLong) };
   const lines = withHeadings(read.rows);
   if (lines.length === 0) return { refusal: 'noDescription' };
-  return { lines, doubts: read.rows.flatMap(({ doubt }) => doubt ?? []), unused };
+  const percentAmounts = read.rows.flatMap(({ percent }, index) =>
+    percent ? { ...percent, index } : [],
+  );
+  return { lines, doubts: read.rows.flatMap(({ doubt }) => doubt ?? []), percentAmounts, unused };
 }
 
 const ROWS_ABOVE_A_HEADER = 5;
@@ -97,6 +119,7 @@ interface PastedRow {
   isBare: boolean;
   amount: Price | null;
   doubt?: RowDoubt;
+  percent?: Omit<PercentAmount, 'index'>;
 }
 
 function readRows(body: string[][], at: Columns, target: PasteTarget, mark?: DecimalMark) {
@@ -139,7 +162,12 @@ function readRows(body: string[][], at: Columns, target: PasteTarget, mark?: Dec
       const doubt = { description, cause: 'quantity', text: cell('quantity') } as const;
       return pasted({ unit: unit === PERCENT_UNIT ? 'u' : unit }, doubt);
     }
-    if (unit === PERCENT_UNIT) return pasted({ quantity });
+    const doubt = { description, cause: 'amount', text: cell('amount') } as const;
+    const inSheet = amount === null ? null : rescale(BigInt(amount), DECIMALS.price, decimals);
+    if (unit === PERCENT_UNIT) {
+      const percent = inSheet === null ? undefined : { amount: inSheet, doubt };
+      return pasted({ quantity }).map((each) => ({ ...each, percent }));
+    }
 
     const written = cell('unitPrice') || cell('amount');
     const doubting = (cause: RowDoubt['cause'], text = written) =>
@@ -152,10 +180,7 @@ function readRows(body: string[][], at: Columns, target: PasteTarget, mark?: Dec
       return doubting('price');
     }
     // A discount column, or decimals that the sheet hides, would otherwise change the sum unseen.
-    const differs =
-      amount !== null &&
-      amountOf(quantity, unitPrice, decimals) !== rescale(BigInt(amount), DECIMALS.price, decimals);
-    const doubt = { description, cause: 'amount', text: cell('amount') } as const;
+    const differs = inSheet !== null && amountOf(quantity, unitPrice, decimals) !== inSheet;
     return pasted({ quantity, unitPrice }, differs ? doubt : undefined);
   });
   return { rows, numbers };

@@ -73,6 +73,15 @@ export function currenciesInWords(text: string): Currencies {
   return narrowest(signsIn(text).filter((sign) => !ALSO_WORDS.has(sign)));
 }
 
+const AROUND_FIGURES = /^((?:[a-z]\.|[^\d.,(+-])*)(.*?)([^\d)]*)$/i;
+
+/** "$1,250.00" without its sign, if that can stand for this currency. Any other text stays as it is. */
+export function withoutSignOf(currency: string, text: string): string {
+  const [, before = '', figure = '', after = ''] = AROUND_FIGURES.exec(text.trim()) ?? [];
+  const sign = (before + after).trim().toUpperCase().replace(/\.$/, '');
+  return BY_SIGN.get(sign)?.includes(currency) ? figure : text;
+}
+
 const FIGURES = /[\d.,' -]+/g;
 
 /** Reads the currency that cells show. Few signs and formats differ, so each is looked up once. */

@@ -2,9 +2,10 @@ import { type RefObject, useEffect, useRef } from 'react';
 
 import type { OpenDocument } from '@/data/document/open-document';
 import { useStore } from '@/data/reads';
-import { addLines } from '@/domain/documents/edits';
+import { addLines, type Edit } from '@/domain/documents/edits';
 import { KINDS } from '@/domain/documents/kinds';
 import { isSection, newLine } from '@/domain/documents/line';
+import { priceDocument } from '@/domain/pricing/pricing';
 import type { ColumnQuestion } from '@/import/paste/columns';
 import type { Column } from '@/import/paste/contents';
 import {
@@ -58,8 +59,7 @@ export function usePastedRows(open: OpenDocument, area: RefObject<unknown>, isEd
       return decimalMark && addRows(text, { ...answers, decimalMark });
     }
 
-    const { lines, doubts, unused } = reading;
-    if (!(await acceptsDoubts(doubts, unused, lines.length))) return;
+    const { lines, doubts, percentAmounts, unused } = reading;
     const added = lines.map((fields) =>
       newLine(store.environment.newId(), { kind: KINDS[kind].lineKind, ...fields }),
     );
@@ -67,7 +67,16 @@ export function usePastedRows(open: OpenDocument, area: RefObject<unknown>, isEd
     const heading = added.findIndex(isSection);
     const loose = added.slice(0, heading < 0 ? undefined : heading);
     const addLoose = addLines(loose, { sectionId: open.sectionInView() });
-    open.edit((document) => addLines(added.slice(loose.length))(addLoose(document)));
+    const addAll: Edit = (document) => addLines(added.slice(loose.length))(addLoose(document));
+
+    const after = addAll(open.getState().document);
+    const { amounts } = priceDocument(after.lines, after.header);
+    const amountsById = new Map(after.lines.map(({ id }, at) => [id, amounts[at]]));
+    const differing = percentAmounts.flatMap(({ index, amount, doubt }) =>
+      amountsById.get(added[index]?.id ?? '') === amount ? [] : doubt,
+    );
+    if (!(await acceptsDoubts([...doubts, ...differing], unused, lines.length))) return;
+    open.edit(addAll);
     offerUndo(open, t('desk.paste.added', { count: added.length }), t);
   }
 

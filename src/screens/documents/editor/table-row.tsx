@@ -5,9 +5,10 @@ import { priceRuleOf } from '@/domain/bills/source';
 import { isPriceMissing } from '@/domain/documents/document';
 import { KINDS } from '@/domain/documents/kinds';
 import { isGoods } from '@/domain/documents/line';
-import { isHalfMeasured, isUnnamed } from '@/domain/documents/readiness';
+import { isUnnamed } from '@/domain/documents/readiness';
 import { givePrice } from '@/domain/known-prices/positions';
 import { bindNumber } from '@/parts/document/bind-field';
+import { priceEntry } from '@/parts/document/price-entry';
 import { Touchable } from '@/ui/controls/touchable';
 import { useNumberEntry } from '@/ui/forms/fields/use-number-entry';
 import { Inline } from '@/ui/layout/layout';
@@ -31,8 +32,9 @@ export const TableRow = memo(function TableRow(props: LineRowProps) {
   const table = useTableStyles();
   const { name, ink, quantity, notices, openLine } = useLineRow(props);
   const key = `${line.id}/unitPrice` as const;
+  const { header } = open.getState().document;
   const price = useNumberEntry({
-    rule: priceRuleOf(open.getState().document.header, line),
+    ...priceEntry(priceRuleOf(header, line), header.currency, format),
     optional: true,
     ...bindNumber(
       { open, invalidText: { [key]: invalidPrice } },
@@ -43,8 +45,7 @@ export const TableRow = memo(function TableRow(props: LineRowProps) {
   });
 
   const hasTypedPrice = !readOnly && isGoods(line);
-  const hasNotices =
-    props.hasWorkBelow || isHalfMeasured(line) || (invalidQuantity ?? invalidPrice) !== undefined;
+  const hasNotices = !!notices || (invalidQuantity ?? invalidPrice) !== undefined;
   const detail = joinDetails(line.code, useLineFacts(props), line.note);
   const summary = (
     <View style={styles.summary}>

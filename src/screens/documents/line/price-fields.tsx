@@ -12,6 +12,7 @@ import { NUMBER_RULES, ruleProblem } from '@/domain/numbers/number-rules';
 import { readTypedNumber } from '@/domain/numbers/typed-number';
 import { UnitField } from '@/parts/common/unit-field';
 import { bindNumber } from '@/parts/document/bind-field';
+import { priceEntry } from '@/parts/document/price-entry';
 import type { DocumentProps } from '@/parts/document/with-document';
 import { describeOrigin } from '@/parts/known-prices/describe';
 import { NumberField } from '@/ui/forms/fields/number-field';
@@ -140,7 +141,7 @@ export function PriceFields({ open, state, draft }: DocumentProps & { draft: Lin
           }
           suffix={header.currency}
           offersSums={!!line.bill}
-          rule={priceRuleOf(header, line)}
+          {...priceEntry(priceRuleOf(header, line), header.currency, format)}
           {...bindNumber(typing, `${line.id}/unitPrice`, line.unitPrice, (unitPrice) =>
             line.bill ? givePrice(line.id, { unitPrice }) : change({ unitPrice }),
           )}

@@ -6,6 +6,7 @@ import { priceRule } from '@/domain/numbers/number-rules';
 import { markedUp, withCost } from '@/domain/pricing/markup';
 import { marginFor } from '@/domain/pricing/target-margin';
 import { bindNumber } from '@/parts/document/bind-field';
+import { priceEntry } from '@/parts/document/price-entry';
 import type { DocumentProps } from '@/parts/document/with-document';
 import { Button } from '@/ui/controls/button';
 import { NumberField } from '@/ui/forms/fields/number-field';
@@ -44,7 +45,7 @@ export function CostField({ open, state, draft }: DocumentProps & { draft: LineD
         label={t('margin.cost')}
         hint={t('margin.private')}
         suffix={currency}
-        rule={priceRule(decimals)}
+        {...priceEntry(priceRule(decimals), currency, format)}
         {...bindNumber(
           { open, invalidText: state.invalidText },
           `${line.id}/cost`,
