@@ -1,5 +1,4 @@
 // What the sample pricelists hold, by category. The names are keys of the `samples` strings.
-// Only built-in units appear, so that a sample can never make another unit known to the importer.
 
 const SERVICES = {
   stripOut: {
@@ -113,5 +112,14 @@ const PRODUCTS = {
     vanity: { unit: 'u' },
   },
 };
+
+/** In the United States these take the place of the roofing entries. */
+export const US_ROOFING = {
+  scaffold: { unit: 'SF', price: '1.1', cost: '0.85' },
+  stripRoof: { unit: 'SQ', price: '130', cost: '80' },
+  underlay: { unit: 'SQ', price: '160', cost: '98' },
+  roofTiling: { unit: 'SQ', price: '430' },
+  fascia: { unit: 'LF', price: '8.5', cost: '5.2' },
+} satisfies Record<keyof typeof SERVICES.roofing, unknown>;
 
 export const SAMPLE_CATALOGUE = { service: SERVICES, material: MATERIALS, product: PRODUCTS };

@@ -1,7 +1,7 @@
 import { BLANK_ITEM, type ItemFields, type PricelistKind } from '../catalogue/pricelist';
 import type { RowLabels } from '../measuring/room';
 import { DECIMALS, parseDecimal } from '../numbers/decimal';
-import { SAMPLE_CATALOGUE } from './catalogue';
+import { SAMPLE_CATALOGUE, US_ROOFING } from './catalogue';
 
 type KeysOf<Union> = Union extends unknown ? keyof Union : never;
 type ValuesOf<Union> = Union extends unknown ? Union[keyof Union] : never;
@@ -29,8 +29,11 @@ interface Entry {
 }
 
 /** The items of one sample list, coded by category and place: S302 is the third one's second. */
-export function sampleItems(kind: PricelistKind, texts: SampleTexts) {
-  const categories: Record<string, Record<string, Entry>> = SAMPLE_CATALOGUE[kind];
+export function sampleItems(kind: PricelistKind, texts: SampleTexts, isUS: boolean) {
+  const categories: Record<string, Record<string, Entry>> = {
+    ...SAMPLE_CATALOGUE[kind],
+    ...(isUS && kind === 'service' && { roofing: US_ROOFING }),
+  };
   return Object.entries(categories).flatMap(([category, entries], chapter) =>
     Object.entries(entries).map(([key, { unit, price, cost, pack }], place) => {
       const name = key as SampleItemName;

@@ -5,9 +5,10 @@ import type { SampleItemName } from './items';
 import type { SampleItems } from './job';
 
 type Amounts = [material: SampleItemName, quantity: string, covers: string, waste: string];
+type Entry = [service: SampleItemName, labour: string, ...Amounts[]];
 
 // prettier-ignore
-const RECIPES: [service: SampleItemName, labour: string, ...Amounts[]][] = [
+const RECIPES: Entry[] = [
   ['removeWallTiles', '5.5'],
   ['removeSkirting', '2'],
   ['removeSuite', '85'],
@@ -21,13 +22,15 @@ const RECIPES: [service: SampleItemName, labour: string, ...Amounts[]][] = [
   ['fitBasin', '72', ['silicone', '1', '3', '0'], ['wastePipe', '1.5', '1', '10']],
   ['paintWalls', '4.5', ['paint', '1', '55', '5']],
   ['paintCeiling', '5.5', ['paint', '1', '55', '5']],
-  ['roofTiling', '16', ['roofTile', '10', '1', '0']],
 ];
+const ROOF_BY_METRE: Entry = ['roofTiling', '16', ['roofTile', '10', '1', '0']];
+const ROOF_BY_SQUARE: Entry = ['roofTiling', '150', ['roofTile', '93', '1', '0']];
 
 const scaled = (text: string, decimals: number) => Number(parseDecimal(text, decimals));
 
 export function sampleRecipes(items: SampleItems): Recipe[] {
-  return RECIPES.map(([service, labour, ...amounts]) => ({
+  const roof = items.roofTiling.unit === 'SQ' ? ROOF_BY_SQUARE : ROOF_BY_METRE;
+  return [...RECIPES, roof].map(([service, labour, ...amounts]) => ({
     id: items[service].id,
     unit: items[service].unit,
     labourCost: scaled(labour, DECIMALS.price),

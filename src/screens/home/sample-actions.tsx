@@ -9,10 +9,11 @@ import { useDialogs } from '@/ui/overlays/dialogs';
 import { useLocale } from '@/ui/theme/locale';
 
 export function TrySamplesButton() {
-  const { t } = useLocale();
+  const { t, isUS } = useLocale();
   const store = useStore();
   const rows = t('measure.parts', { returnObjects: true });
-  const add = () => store.write(addSamples, { ...t('samples', { returnObjects: true }), rows });
+  const add = () =>
+    store.write(addSamples, { ...t('samples', { returnObjects: true }), rows }, isUS);
   return <Button variant="quiet" label={t('samples.try')} onPress={add} />;
 }
 

@@ -1,13 +1,18 @@
 import { sql } from 'drizzle-orm';
 
-import { isBuiltInUnit, type Unit } from '@/domain/catalogue/units';
+import { isBuiltInUnit, type Unit, US_UNITS } from '@/domain/catalogue/units';
 
 import type { Database } from '../db/store';
 import { pricelists } from '../schema';
 
-/** The units beyond the built-in ones that items and lines use. The samples use none. */
+/** The units beyond the built-in ones that items and lines use. Those of the sample roof do not count. */
 export async function knownUnits(db: Database): Promise<Unit[]> {
-  const lists = await db.select({ units: pricelists.units }).from(pricelists);
+  const lists = await db
+    .select({ units: pricelists.units, isSample: pricelists.isSample })
+    .from(pricelists);
+  const ofLists = lists.flatMap(({ units, isSample }) =>
+    isSample ? units.filter((unit) => !US_UNITS.some((each) => each === unit)) : units,
+  );
   // Hops through the index from one unit to the next, where DISTINCT would visit every line.
   const ofLines = await db.values<[Unit]>(sql`
     WITH RECURSIVE used(unit) AS (
@@ -16,6 +21,6 @@ export async function knownUnits(db: Database): Promise<Unit[]> {
       SELECT (SELECT min(unit) FROM lines WHERE unit > used.unit) FROM used WHERE unit IS NOT NULL
     )
     SELECT unit FROM used WHERE unit IS NOT NULL`);
-  const units = new Set([...lists.flatMap((list) => list.units), ...ofLines.flat()]);
+  const units = new Set([...ofLists, ...ofLines.flat()]);
   return [...units].filter((unit) => unit !== '' && !isBuiltInUnit(unit)).sort();
 }

@@ -22,8 +22,8 @@ import { writeItems } from '../pricelists/write-items';
 import { clients, projects } from '../schema';
 import { saveTemplate } from '../templates/templates';
 
-export async function addSamples(tx: Transaction, texts: SampleTexts) {
-  const items = await addLists(tx, texts);
+export async function addSamples(tx: Transaction, texts: SampleTexts, isUS = false) {
+  const items = await addLists(tx, texts, isUS);
   for (const recipe of sampleRecipes(items)) await saveRecipe(tx, recipe);
   await addJob(tx, items, texts);
   const { currency } = await getSettings(tx.db);
@@ -33,12 +33,12 @@ export async function addSamples(tx: Transaction, texts: SampleTexts) {
 }
 
 /** Sample items count as imported, which tells them from those that the user adds to the lists. */
-async function addLists(tx: Transaction, texts: SampleTexts) {
+async function addLists(tx: Transaction, texts: SampleTexts, isUS: boolean) {
   const stored = [];
   for (const kind of PRICELIST_KINDS) {
     const list = { kind, name: texts.lists[kind], supplier: texts.suppliers[kind], isSample: true };
     const listId = await createPricelist(tx, list);
-    const samples = sampleItems(kind, texts);
+    const samples = sampleItems(kind, texts, isUS);
     const added = samples.map(({ fields }) => asImported(fields));
     const ids = await writeItems(tx, listId, { added });
     const place = { pricelistId: listId, repeatsDescription: false };
