@@ -86,6 +86,7 @@ test('a copy for another client does not name the first', async ({ page, user, a
   await user.see('Loft');
   await app.editor.chooseFromMenu('Copy to another project');
   await user.tap('Bo Ek');
+  await user.tap('Add 1 line');
   await user.see(/0003 · Draft$/);
   expect((await app.editor.shareAsExcel()).name).toMatch(/0003 Bo Ek.xlsx$/);
 });

@@ -56,12 +56,22 @@ test('no draft is left behind, and a copy starts from the settings of today', as
   await page.goto(porch);
   await app.editor.chooseFromMenu('Copy to another project');
   await user.tap(/^Attic/);
-  await user.tap(/^Use EUR/);
+  await user.see(/Needs a price: the last one was in another currency$/);
+  await user.tap('Add 1 line');
+  await user.see(/^1 line added/);
+  await user.tap(/^Tiling/);
+  await user.type('Unit price', '100');
+  await user.tap('Done');
   await app.editor.seeFigure('Total', '€120.00');
+  await page.goto(porch);
+  await app.editor.chooseFromMenu('Copy to another project');
+  await user.tap(/^Porch/);
+  await user.tap(/^Use EUR/);
+  await app.editor.seeFigure('Total', '€100.00');
   await page.goto(porch);
   await app.editor.chooseFromMenu('Duplicate estimate');
   await user.tap('Keep USD');
-  await user.see(/-0005 · Draft$/);
+  await user.see(/-0006 · Draft$/);
   await app.editor.seeFigure('Total', '$100.00');
 });
 

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useNavigator } from '@/data/navigation';
 import { useRead, useStore } from '@/data/reads';
 import { useCopyCurrency } from '@/parts/document/use-copy-currency';
-import { copyToProject } from '@/store/documents/copy-to-project';
-import { getHeader } from '@/store/documents/read';
+import { copyToProject, reachesAnotherClient } from '@/store/documents/copy-to-project';
+import { getHeader, getLines } from '@/store/documents/read';
 import { LoadingScreen } from '@/ui/layout/loading-screen';
 import { useLocale } from '@/ui/theme/locale';
 
@@ -20,14 +20,19 @@ export function CopyToProjectScreen({ id }: { id: string }): ReactNode {
 
   /** Back from the copy leads to its own project, not to a look-alike in another. */
   const copyTo = async (projectId: string) => {
-    const currency = await currencyFor(header);
-    if (!currency) return;
+    const startsAfresh = await store.read(reachesAnotherClient, id, projectId);
+    const currency = startsAfresh ? undefined : await currencyFor(header);
+    if (!startsAfresh && !currency) return;
+    const hasLinesToAdd = startsAfresh && (await store.read(getLines, id)).length > 0;
     const copyId = await store.write(copyToProject, id, projectId, currency);
     navigator.reset({
       routes: [
         { name: 'Home' },
         { name: 'Project', params: { id: projectId } },
         { name: 'Editor', params: { id: copyId } },
+        ...(hasLinesToAdd
+          ? [{ name: 'AddTemplate', params: { id: copyId, fromId: id } } as const]
+          : []),
       ],
     });
   };
