@@ -36,11 +36,21 @@ export function isUnnamed(line: Line): boolean {
   return line.description.trim() === '';
 }
 
+/** Stands where a name from another job was taken out. A bare "…" may be the writer's own. */
+export const LEFT_OUT = '[…]';
+
+/** The words of a client's bill are the client's, whatever they hold. */
+export function hasNameLeftOut({ bill, description }: Line): boolean {
+  return !bill && description.includes(LEFT_OUT);
+}
+
+export const needsWords = (line: Line) => isUnnamed(line) || hasNameLeftOut(line);
+
 export function isHalfMeasured(line: Line): boolean {
   return isGoods(line) && line.draftRows !== null;
 }
 
-export const isUnfinished = (line: Line) => isUnnamed(line) || isHalfMeasured(line);
+export const isUnfinished = (line: Line) => needsWords(line) || isHalfMeasured(line);
 
 /** A fixed discount that would give all of the work away, and more. */
 export function isDiscountTooLarge({ header }: Document, { subtotal }: Totals): boolean {

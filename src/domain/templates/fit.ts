@@ -8,10 +8,10 @@ import {
   withClosingPercentFreed,
   withLinesAt,
 } from '../documents/placing';
+import { LEFT_OUT } from '../documents/readiness';
 import { measuredFields } from '../measuring/draft-row';
 import type { MeasuredRoom, RowLabels } from '../measuring/room';
 import { retake } from '../measuring/takes';
-import { LEFT_OUT } from './telling-words';
 import { slotId, type TemplateContents, type TemplateLine } from './template';
 import type { TodaysLine } from './todays-lines';
 

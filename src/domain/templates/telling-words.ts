@@ -2,20 +2,19 @@ import type { ClientFields } from '../directory/client';
 import { firstLineOf } from '../directory/project';
 import { fold } from '../directory/search-text';
 import { SHORTEST_NAME, WORD, WORD_BREAKS, wordsOf } from '../directory/titles';
-
-export const LEFT_OUT = '…';
+import { LEFT_OUT } from '../documents/readiness';
 
 export interface Job {
   client: Pick<ClientFields, 'name' | 'company' | 'address' | 'phone' | 'email'>;
   siteAddress: string;
 }
 
-const LEFT_OUT_TWICE = new RegExp(`${LEFT_OUT}(\\s*${LEFT_OUT})+`, 'g');
+const escaped = (text: string) => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
+const LEFT_OUT_TWICE = new RegExp(`(${escaped(LEFT_OUT)})(\\s*\\1)+`, 'g');
 
 /** Finds a name as whole words, in any case. */
 export function phrase(name: string, flags = 'i'): RegExp {
-  const escaped = name.trim().replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
-  return new RegExp(`(?<![^${WORD_BREAKS}])${escaped}(?![^${WORD_BREAKS}])`, flags);
+  return new RegExp(`(?<![^${WORD_BREAKS}])${escaped(name.trim())}(?![^${WORD_BREAKS}])`, flags);
 }
 
 /**
@@ -46,4 +45,10 @@ export function withoutClient({ client, siteAddress }: Job, tradeText: string) {
       .reduce((rest, name) => rest.replace(name, LEFT_OUT), text)
       .replace(WORD, (word) => (isName(word) ? LEFT_OUT : word))
       .replace(LEFT_OUT_TWICE, LEFT_OUT);
+}
+
+/** Gives the test of whether a text tells whose job it was. */
+export function tellsOf(job: Job) {
+  const scrub = withoutClient(job, '');
+  return (text: string) => scrub(text) !== text;
 }

@@ -8,8 +8,10 @@ import { isSection, lacksQuantity, type Line } from '@/domain/documents/line';
 import {
   type Doubt,
   doubtsAbout,
+  hasNameLeftOut,
   isUnfinished,
-  isUnnamed,
+  LEFT_OUT,
+  needsWords,
   WAIVABLE_DOUBTS,
 } from '@/domain/documents/readiness';
 import type { UnusualPrice } from '@/domain/known-prices/price-book';
@@ -34,7 +36,7 @@ interface Question {
 }
 
 function screenToFinish(line: Line) {
-  if (!isUnnamed(line)) return 'Measure';
+  if (!needsWords(line)) return 'Measure';
   if (line.kind === 'text') return 'Text';
   return isSection(line) ? 'Section' : 'Line';
 }
@@ -83,7 +85,9 @@ export function useReadyCheck(open: OpenDocument) {
             .forEach((line) => navigation.push(screenToFinish(line), { id, lineId: line.id }));
         return {
           title: t('sharing.unfinished.title', { count: unfinished.length }),
-          message: t('sharing.unfinished.message'),
+          message: unfinished.some(hasNameLeftOut)
+            ? t('editor.nameLeftOut', { mark: LEFT_OUT })
+            : t('sharing.unfinished.message'),
           remedies: [{ label: t('sharing.unfinished.finish'), apply: finish, leaves: true }],
         };
       }

@@ -3,7 +3,7 @@ import { object } from 'yup';
 import { useNavigator } from '@/data/navigation';
 import { useRead, useStore } from '@/data/reads';
 import { fold } from '@/domain/directory/search-text';
-import { LEFT_OUT } from '@/domain/templates/telling-words';
+import { LEFT_OUT } from '@/domain/documents/readiness';
 import { type TemplateContents, workCount } from '@/domain/templates/template';
 import { type DocumentProps, withDocument } from '@/parts/document/with-document';
 import { useRowLabels } from '@/parts/rooms/room-words';

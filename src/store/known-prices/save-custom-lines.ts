@@ -8,7 +8,8 @@ import { textKey, wordingOf, workKey } from '@/domain/known-prices/known-price';
 import { isAmong, readRows } from '../db/bulk';
 import { found } from '../db/errors';
 import type { Database, Transaction } from '../db/store';
-import { getLines } from '../documents/read';
+import { getProjectWithClient } from '../directory/projects';
+import { getDocument } from '../documents/read';
 import { createPricelist, deletePricelist } from '../pricelists/lists';
 import { getPricelist, LIST_ORDER, storedItems } from '../pricelists/read';
 import { writeItems } from '../pricelists/write-items';
@@ -25,7 +26,7 @@ export function ownLists(db: Database) {
 }
 
 /** The `workKey` of each of their items. */
-export async function listOwnWork(db: Database): Promise<string[]> {
+async function listOwnWork(db: Database): Promise<string[]> {
   const { parentText, description, unit } = items;
   const rows = await readRows(
     db,
@@ -37,9 +38,17 @@ export async function listOwnWork(db: Database): Promise<string[]> {
   return rows.map((row) => workKey({ text: textKey(row), unit: row.unit }));
 }
 
+/** What decides which of a project's custom lines can become items. */
+export async function readSavingBasis(db: Database, projectId: string) {
+  const { client, project } = await getProjectWithClient(db, projectId);
+  return { listed: await listOwnWork(db), job: { client, siteAddress: project.siteAddress } };
+}
+
 /** Makes an item of each custom line that is not one yet. An item that exists keeps its price. */
 export async function saveCustomLines(tx: Transaction, documentId: string, newListName: string) {
-  const lines = unlistedLines(await getLines(tx.db, documentId), await listOwnWork(tx.db));
+  const { header, lines: all } = await getDocument(tx.db, documentId);
+  const { listed, job } = await readSavingBasis(tx.db, header.projectId);
+  const lines = unlistedLines(all, listed, job);
   if (lines.length === 0) return null;
   const [own] = await ownLists(tx.db);
   const listId = own?.id ?? (await createPricelist(tx, { name: newListName, kind: 'service' }));

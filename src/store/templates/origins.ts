@@ -6,7 +6,7 @@ import { newLine } from '@/domain/documents/line';
 import type { RowLabels } from '@/domain/measuring/room';
 import type { Recipe } from '@/domain/ordering/recipe';
 import { capture, sectionLines } from '@/domain/templates/capture';
-import { withoutClient } from '@/domain/templates/telling-words';
+import { tellsOf } from '@/domain/templates/telling-words';
 import type { Origin, TemplateContents, TemplateLine } from '@/domain/templates/template';
 
 import { isAmong, readRows } from '../db/bulk';
@@ -98,7 +98,7 @@ async function readPast(db: Database, { fromId, headingId }: PastOrigin, labels:
   const title = headingId ? (work.lines[0]?.description ?? '') : header.title;
   return {
     /** Empty where the title would tell whose job it was. */
-    name: withoutClient(job, '')(title) === title ? title : '',
+    name: tellsOf(job)(title) ? '' : title,
     captured: (keepsNotes: boolean) => capture(work, { ...job, keepsNotes }),
   };
 }

@@ -25,10 +25,12 @@ import { updateClient } from '../directory/clients';
 import { listDraftsBehind, updateDraftsFrom } from '../directory/measured-drafts';
 import { getProject } from '../directory/projects';
 import { deleteRoom, listRooms, saveRoom } from '../directory/rooms';
+import { copyToProject } from '../documents/copy-to-project';
 import { getDocument } from '../documents/read';
 import { saveCustomLines } from '../known-prices/save-custom-lines';
 import { saveRecipe } from '../ordering/recipes';
-import { updateItem } from '../pricelists/items';
+import { addItem, updateItem } from '../pricelists/items';
+import { knownUnits } from '../pricelists/known-units';
 import { deletePricelist } from '../pricelists/lists';
 import { addSamples } from '../samples/add-samples';
 import { removeSamples } from '../samples/remove-samples';
@@ -187,14 +189,35 @@ describe('the first client', () => {
     expect(JSON.stringify(plain)).not.toMatch(/Key under the mat|Excludes/);
   });
 
+  test('leaves nothing in an estimate that is copied to another client', async () => {
+    const projectId = await addProject(store, { name: 'Quay Road' });
+    const copyId = await store.write(copyToProject, job.id, projectId);
+    expect(await store.read(getDocument, copyId)).toMatchObject({
+      header: { title: 'Quay Road', discountRate: 0 },
+      lines: [],
+    });
+  });
+
+  test('has a copy in a second project, which a correction of the first one’s room leaves alone', async () => {
+    const { clientId } = await store.read(getProject, job.projectId);
+    const copyId = await store.write(copyToProject, job.id, await addProject(store, { clientId }));
+    const wallOf = async (id) => (await store.read(getDocument, id)).lines[0];
+    const before = await wallOf(copyId);
+    expect(before).toMatchObject({ note: 'Key under the mat', quantity: 25_340 });
+    const corrected = { projectId: job.projectId, room: { ...NURSERY, length: 4_217 }, labels };
+    await store.write(updateDraftsFrom, corrected);
+    expect((await wallOf(job.id)).quantity).toBe(30_340);
+    expect(await wallOf(copyId)).toEqual(before);
+  });
+
   test('made choices that are open again, and a room whose name the new one takes', async () => {
     const lines = (await started([[HALL]])).map(({ line }) => line);
     expect(lines).toMatchObject([
       { option: 'open', note: '', quantity: 28_360 },
       { measurements: null, draftRows: [{ label: '', dimensions: [null, null] }] },
       { description: 'Hall: extras' },
-      { description: 'Move …’s piano' },
-      { description: 'Sand wood floor at …' },
+      { description: 'Move […]’s piano' },
+      { description: 'Sand wood floor at […]' },
       { choice: { recommendedId: lines[6].id, pickedId: null } },
       { description: 'Chrome' },
       { description: 'Brass' },
@@ -212,11 +235,20 @@ describe('the first client', () => {
     expect((await started([[HALL]]))[2].line.description).toBe('Hall: extras');
   });
 
+  test('is named in lines that Save as items leaves out', async () => {
+    for (const id of ['piano', 'sand', 'a']) {
+      await job.edit(job.id, changeLine(id, { unitPrice: 500_000 }));
+    }
+    const { saved: items } = await store.write(saveCustomLines, job.id, 'My prices');
+    expect(items.map(({ line }) => line.description)).toEqual(['Chrome']);
+  });
+
   test('is named in a line that has since been saved as an item', async () => {
     await job.edit(job.id, changeLine('piano', { unitPrice: 500_000 }));
-    const [{ itemId }] = (await store.write(saveCustomLines, job.id, 'My prices')).saved;
+    const item = { ...BLANK_ITEM, description: 'Move Ann Wood’s piano', unitPrice: 500_000 };
+    const itemId = await store.write(addItem, { name: 'My prices', kind: 'service' }, item);
     await job.edit(job.id, changeLine('piano', { sourceItemId: itemId, sourcePrice: 500_000 }));
-    expect((await started([[HALL]]))[3].line.description).toBe('Move …’s piano');
+    expect((await started([[HALL]]))[3].line.description).toBe('Move […]’s piano');
   });
 
   test('has a room whose name is also a word of the trade', async () => {
@@ -437,6 +469,17 @@ test('a template is replaced, renamed, deleted and brought back', async () => {
   const [deletion] = await store.read(listDeletions);
   await store.write(undoDeletion, deletion.id);
   expect(await store.read(getTemplate, id)).toEqual(before);
+});
+
+test('the sample roof in squares is costed by the square, and teaches the import no unit', async () => {
+  await store.write(addSamples, { ...STRINGS.en().samples, rows: labels }, true);
+  const { id } = (await store.read(listTemplates)).find(({ name }) => name === 'New roof');
+  expect((await started([], { origin: { templateId: id } }))[3].line).toMatchObject({
+    unit: 'SQ',
+    unitPrice: 4_300_000,
+    cost: 2_802_000,
+  });
+  expect(await store.read(knownUnits)).not.toContain('SQ');
 });
 
 test.each(LANGUAGES)(

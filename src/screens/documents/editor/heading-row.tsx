@@ -7,7 +7,7 @@ import { useNavigator } from '@/data/navigation';
 import { type DocumentKind, KINDS } from '@/domain/documents/kinds';
 import { type Line, numbered } from '@/domain/documents/line';
 import type { Section } from '@/domain/documents/outline';
-import { isUnnamed } from '@/domain/documents/readiness';
+import { hasNameLeftOut, isUnnamed, needsWords } from '@/domain/documents/readiness';
 import type { Cents } from '@/domain/numbers/decimal';
 import type { Translate } from '@/i18n/translator';
 import { Touchable } from '@/ui/controls/touchable';
@@ -69,7 +69,7 @@ export const HeadingRow = memo(function HeadingRow(props: RowProps) {
     !isCounted && t('editor.notChosen'),
   );
   const content = !isSection ? (
-    <Text color={isUnnamed(line) ? 'danger' : 'text'} numberOfLines={4}>
+    <Text color={needsWords(line) ? 'danger' : 'text'} numberOfLines={4}>
       {name}
     </Text>
   ) : (
@@ -81,7 +81,7 @@ export const HeadingRow = memo(function HeadingRow(props: RowProps) {
         role="heading"
         aria-level={2}
         variant="label"
-        color="neutral"
+        color={hasNameLeftOut(line) ? 'danger' : 'neutral'}
         style={[styles.title, isCramped && styles.wholeTitle]}
       >
         {title}

@@ -15,7 +15,7 @@ import {
   quantityRuleOf,
   shownQuantity,
 } from '@/domain/documents/line';
-import { isHalfMeasured, isUnnamed } from '@/domain/documents/readiness';
+import { hasNameLeftOut, isHalfMeasured, isUnnamed, LEFT_OUT } from '@/domain/documents/readiness';
 import { splitOffUnit, takesTypedUnit } from '@/domain/documents/typed-quantity';
 import type { Cents } from '@/domain/numbers/decimal';
 import { readTypedNumber } from '@/domain/numbers/typed-number';
@@ -87,7 +87,11 @@ export function useLineRow(props: LineRowProps) {
   const isFree = !readOnly && !props.hasFixedQuantity;
   const isMeasurable = isFree && isGoods(line) && isMeasured(line);
   const isTyped = isFree && hasTypedQuantity(line);
-  const hasNotices = !!entry.error || isHalfMeasured(line) || (props.hasWorkBelow && !readOnly);
+  const lacks = [
+    hasNameLeftOut(line) && t('editor.nameLeftOut', { mark: LEFT_OUT }),
+    isHalfMeasured(line) && t('measure.unfinished'),
+  ].filter((message) => message !== false);
+  const hasNotices = !!entry.error || lacks.length > 0 || (props.hasWorkBelow && !readOnly);
 
   function quantity() {
     if (isMeasurable) return <MeasuredChip documentId={documentId} line={line} />;
@@ -118,11 +122,11 @@ export function useLineRow(props: LineRowProps) {
     notices: hasNotices && (
       <>
         <EntryProblem {...entry} />
-        {isHalfMeasured(line) && (
-          <Stack style={styles.problem}>
-            <FieldError message={t('measure.unfinished')} />
+        {lacks.map((message) => (
+          <Stack key={message} style={styles.problem}>
+            <FieldError message={message} />
           </Stack>
-        )}
+        ))}
         {props.hasWorkBelow && !readOnly && (
           <Inline style={styles.advice}>
             <Text variant="detail" color="warning" style={styles.adviceText}>

@@ -5,7 +5,7 @@ import { useNavigator } from '@/data/navigation';
 import { changeLine, changeNewLine, removeLine } from '@/domain/documents/edits';
 import { fieldsOf, type LineFields, type LineKind, newLine } from '@/domain/documents/line';
 import type { Place } from '@/domain/documents/placing';
-import { isUnnamed } from '@/domain/documents/readiness';
+import { hasNameLeftOut, isUnnamed, LEFT_OUT, needsWords } from '@/domain/documents/readiness';
 import { bindText } from '@/parts/document/bind-field';
 import type { DocumentProps } from '@/parts/document/with-document';
 import { useLeaveGuard } from '@/ui/forms/use-leave-guard';
@@ -56,6 +56,11 @@ export function useLineDraft({ open, state }: DocumentProps, { lineId, kind, pla
     },
   });
 
+  function descriptionError() {
+    if (hasNameLeftOut(line)) return t('editor.nameLeftOut', { mark: LEFT_OUT });
+    return showsMissing && isUnnamed(line) ? t('errors.field.required') : undefined;
+  }
+
   return {
     line,
     /** What the screen's fields show. */
@@ -67,8 +72,8 @@ export function useLineDraft({ open, state }: DocumentProps, { lineId, kind, pla
       ...bindText(open, `${lineId}/description`, line.description, (description) =>
         change({ description }),
       ),
-      autoFocus: !found || isUnnamed(found),
-      error: showsMissing && isUnnamed(line) ? t('errors.field.required') : undefined,
+      autoFocus: !found || needsWords(found),
+      error: descriptionError(),
     },
     /** Goes on if the line is complete, or was never started; otherwise shows what is missing. */
     finish(next: () => unknown) {

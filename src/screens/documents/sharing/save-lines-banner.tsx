@@ -10,7 +10,7 @@ import { isCustomWork, unlistedLines } from '@/domain/known-prices/custom-lines'
 import { setFields } from '@/domain/known-prices/edits';
 import type { DocumentProps } from '@/parts/document/with-document';
 import {
-  listOwnWork,
+  readSavingBasis,
   saveCustomLines,
   type SavedLines,
   unsaveCustomLines,
@@ -36,8 +36,11 @@ function Offer({ open, state }: DocumentProps) {
   const { header, lines } = state.document;
   const { t } = useLocale();
   const store = useStore();
-  const listed = useRead(listOwnWork);
-  const count = useMemo(() => listed && unlistedLines(lines, listed).length, [lines, listed]);
+  const basis = useRead(readSavingBasis, header.projectId);
+  const count = useMemo(
+    () => basis && unlistedLines(lines, basis.listed, basis.job).length,
+    [lines, basis],
+  );
 
   function relink(
     { saved }: SavedLines,
