@@ -9,8 +9,8 @@ import {
 } from '@test/bill-sheets';
 
 import { linesOfBill } from '@/domain/bills/lines';
-import { countingIds } from '@/domain/bills/returning';
 import { sumsOfBill } from '@/domain/bills/stated-total';
+import { countingIds } from '@/domain/documents/line';
 
 import { previewBill, readBill } from '..';
 
