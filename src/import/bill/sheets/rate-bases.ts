@@ -32,6 +32,7 @@ const DIVIDES = /\/|%|\* ?0?\.0*1\b/;
 /** Finds the rates that are for 10, 100 or 1,000 units, beside a quantity that counts single ones. */
 export class RateBases {
   private readonly bases = new Map<RatePlace | null, Basis>();
+  private readonly inUnits = new Map<Cell | undefined, Basis | null>();
   private readonly inHeader: number;
 
   constructor(
@@ -44,15 +45,18 @@ export class RateBases {
   note(position: BillPosition, cells: Cell[]): void {
     const { at } = this.layout;
     const rate = cells[at.rate];
-    const isPlain = !this.inHeader && at.priceBasis === NO_COLUMN && position.price === null;
-    if (isPlain && !rate && !MAY_BE_MANY.test(position.unit)) return;
-    const written = cellText(cells[at.unit]);
-    const inUnit = basisIn(written);
+    const written = cells[at.unit];
+    let inUnit = this.inUnits.get(written);
+    if (inUnit === undefined)
+      this.inUnits.set(written, (inUnit = basisIn(cellText(written)) ?? null));
+    // Nearly every row ends here.
+    const isPlain = !inUnit && !this.inHeader && at.priceBasis === NO_COLUMN;
+    if (isPlain && (!rate || (amountShows(position, 1) && !basisInCell(rate)))) return;
     const per = cells[at.priceBasis];
     const count =
       (this.figures.read(per, DECIMALS.quantity, position.cell!.row) ?? 0) / ONE_UNIT ||
       (basisIn(cellText(per))?.count ?? (Number(basisInCell(rate)) || this.inHeader));
-    const unit = inUnit?.unit ?? written;
+    const unit = inUnit?.unit ?? cellText(written);
     const basis = count > 1 ? { count, unit, isOfRate: true } : inUnit;
     const shown = USUAL_COUNTS.find((each) => amountShows(position, each));
     if (shown) this.bases.set(position.cell, { count: shown, unit, isOfRate: true });
