@@ -29,6 +29,7 @@ const REFERENCE = /\sr\s*=\s*["']([A-Za-z]*)(\d*)/;
 const STYLE = /\ss\s*=\s*["'](\d+)/;
 const TYPE = /\st\s*=\s*["'](\w+)/;
 const VALUE = /<(?:[\w.-]+:)?v(?:\s[^<>]*)?>([^<]*)/;
+const FORMULA = /<(?:[\w.-]+:)?f[\s>]/;
 const SHEET_END = /<\/(?:[\w.-]+:)?sheetData>|sheetData\s*\/>/;
 
 /** Formatting can run on for a million rows below a table. This much of it ends the reading. */
@@ -74,7 +75,8 @@ class SheetScanner implements TextConsumer {
       if (parts[at]) this.scanOthers(parts[at]!);
       if (parts[at + 1]) this.startRow(parts[at + 1]);
       this.put(parts[at + 2], this.cell(parts[at + 5], parts[at + 4], parts[at + 3]));
-      if (parts[at + 5] === '' && parts[at + 4] !== 'str') this.uncalculated.add(this.column);
+      if (parts[at + 5] === '' && (parts[at + 4] ?? 'n') === 'n')
+        this.uncalculated.add(this.column);
     }
     const rest = this.scanOthers(parts[last]!);
     this.complete = SHEET_END.test(rest);
@@ -113,7 +115,7 @@ class SheetScanner implements TextConsumer {
       (type === 'inlineStr' && richText(content)) ||
       this.cell(VALUE.exec(content)?.[1], type, STYLE.exec(attributes)?.[1]);
     this.put(REFERENCE.exec(attributes)?.[1], cell);
-    if (cell === '' && content !== '') this.uncalculated.add(this.column);
+    if (cell === '' && content !== '' && FORMULA.test(content)) this.uncalculated.add(this.column);
   }
 
   private cell(

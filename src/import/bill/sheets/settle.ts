@@ -71,6 +71,8 @@ export async function settleLines(lines: Line[], kind: 'bill' | 'schedule' | 're
     )
       return { ...line, kind: 'total' };
     if (description === '' && line.number === '') return { ...line, kind: 'total' };
+    // A numbered heading begins the next lot.
+    if (line.number !== '') followsTax = false;
     if (followsTax && !isInRecap && isAboutPayment(line)) return { ...line, amount: null };
     const percentage = asPercentage(line, followsSum, isInRecap || isAboveTotal(at));
     if (percentage) return percentage;
@@ -113,8 +115,8 @@ export async function settleLines(lines: Line[], kind: 'bill' | 'schedule' | 're
 }
 
 /** Below the tax, a retention, a tax withheld or the sum payable is no part of the price. */
-function isAboutPayment({ number, description, amount, rate }: TextLine): boolean {
-  if (number !== '' || (amount === null && !rate && !description.includes('%'))) return false;
+function isAboutPayment({ description, amount, rate }: TextLine): boolean {
+  if (amount === null && !rate && !description.includes('%')) return false;
   if (CASH_DISCOUNT.isIn(description)) return true;
   return ![SURCHARGE, REDUCTION, PRIME_COST].some((words) => words.isIn(description));
 }
