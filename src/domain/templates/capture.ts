@@ -1,4 +1,5 @@
 // From one client's lines to lines that know nothing of that client.
+import { wholeText } from '../catalogue/parent-text';
 import { wordsOf } from '../directory/titles';
 import { lineFromItem } from '../documents/item-lines';
 import {
@@ -86,7 +87,7 @@ export function capture(
   function carried(line: Line, at: number): TemplateLine {
     const fields = fieldsOf(line);
     const { note, option, choice } = fields;
-    const description = [parentTextOf(line), line.description].filter(Boolean).join(': ');
+    const description = wholeText({ ...line, parentText: parentTextOf(line) });
     const item = catalogue.get(fields.sourceItemId ?? '');
     const listed = item && fieldsOf(lineFromItem('', item));
     const isListedText =

@@ -107,7 +107,7 @@ function measured(
   const byId = new Map(rooms.map((room, slot) => [slotId(slot), room]));
   return withoutEmptyRooms(all, rooms).map((each) => {
     const { saved, line } = each;
-    const description = describe(saved, rooms);
+    const description = withRoomName(saved, rooms);
     const rows = (saved.takes ?? []).flatMap((take) => {
       const room = byId.get(take[0].from.roomId);
       return room ? retake(take, room, saved.unit, labels) : [];
@@ -118,7 +118,10 @@ function measured(
   });
 }
 
-function describe({ description, roomName }: TemplateLine, rooms: (MeasuredRoom | undefined)[]) {
+function withRoomName(
+  { description, roomName }: TemplateLine,
+  rooms: (MeasuredRoom | undefined)[],
+) {
   if (!roomName) return description;
   const name = rooms[roomName.slot]?.name ?? LEFT_OUT;
   return description.slice(0, roomName.at) + name + description.slice(roomName.at);

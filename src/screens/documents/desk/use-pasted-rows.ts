@@ -6,6 +6,7 @@ import { addLines, type Edit } from '@/domain/documents/edits';
 import { KINDS } from '@/domain/documents/kinds';
 import { isSection, newLine } from '@/domain/documents/line';
 import { priceDocument } from '@/domain/pricing/pricing';
+import { shortened } from '@/domain/text';
 import type { ColumnQuestion } from '@/import/paste/columns';
 import type { Column } from '@/import/paste/contents';
 import {
@@ -27,9 +28,8 @@ const DOUBTS_NAMED = 6;
 const CELLS_SHOWN = 3;
 const LONGEST_QUOTE = 40;
 
-const shortened = (text: string) =>
-  text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE)}…` : text;
-const sampleOf = ({ texts }: Column) => texts.slice(0, CELLS_SHOWN).map(shortened).join(' · ');
+const quote = (text: string) => shortened(text, LONGEST_QUOTE);
+const sampleOf = ({ texts }: Column) => texts.slice(0, CELLS_SHOWN).map(quote).join(' · ');
 
 /** Makes lines of the rows that are pasted from a spreadsheet, as one step of Undo. */
 export function usePastedRows(open: OpenDocument, area: RefObject<unknown>, isEditable: boolean) {
@@ -43,7 +43,7 @@ export function usePastedRows(open: OpenDocument, area: RefObject<unknown>, isEd
     const reading = readPaste(text, { currency, decimals, ownUnits }, answers);
     if ('refusal' in reading) {
       const message = t(`desk.paste.refusal.${reading.refusal}`, {
-        line: shortened(reading.line ?? ''),
+        line: quote(reading.line ?? ''),
         rows: format.count(PASTE_LIMITS.rows),
         characters: format.count(PASTE_LIMITS.characters),
       });
@@ -84,7 +84,7 @@ export function usePastedRows(open: OpenDocument, area: RefObject<unknown>, isEd
     const options = candidates.map((column) => ({
       value: column.index,
       label: sampleOf(column),
-      detail: shortened(column.header) || t('desk.paste.column', { number: column.index + 1 }),
+      detail: quote(column.header) || t('desk.paste.column', { number: column.index + 1 }),
     }));
     return dialogs.choose({
       title: t(`desk.paste.which.${role}`),
@@ -102,11 +102,9 @@ export function usePastedRows(open: OpenDocument, area: RefObject<unknown>, isEd
 
   async function acceptsDoubts(doubts: RowDoubt[], unused: Column[], count: number) {
     const all = [
-      ...unused.map((it) =>
-        t('desk.paste.unused', { column: shortened(it.header) || sampleOf(it) }),
-      ),
+      ...unused.map((it) => t('desk.paste.unused', { column: quote(it.header) || sampleOf(it) })),
       ...doubts.map(({ cause, description, text }) =>
-        t(`desk.paste.doubt.${cause}`, { line: shortened(description), text: shortened(text) }),
+        t(`desk.paste.doubt.${cause}`, { line: quote(description), text: quote(text) }),
       ),
     ];
     if (all.length === 0) return true;

@@ -1,8 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import type { OpenDocument } from '@/data/document/open-document';
 import { useNavigator } from '@/data/navigation';
-import { parentStart } from '@/domain/catalogue/parent-text';
+import { wholeTextInBrief } from '@/domain/catalogue/parent-text';
 import { changeLine, changeQuantity, moveLine } from '@/domain/documents/edits';
 import {
   type ChargeLine,
@@ -34,10 +33,7 @@ import type { CellFocus } from './cell-focus';
 import type { RowProps } from './heading-row';
 import { NumberChip } from './number-chip';
 
-const PARENT_LENGTH = 50;
-
 export interface LineRowProps extends RowProps<ChargeLine> {
-  open: OpenDocument;
   focus: CellFocus;
   invalidQuantity: string | undefined;
   invalidPrice: string | undefined;
@@ -95,10 +91,11 @@ export function useLineRow(props: LineRowProps) {
 
   function quantity() {
     if (isMeasurable) return <MeasuredChip documentId={documentId} line={line} />;
-    if (!isTyped && lacksQuantity(line))
-      return <Text variant="strong">{format.unit(line.unit)}</Text>;
     if (!isTyped) {
-      return <Text variant="strong">{format.quantity(Number(line.quantity), line.unit)}</Text>;
+      const text = lacksQuantity(line)
+        ? format.unit(line.unit)
+        : format.quantity(Number(line.quantity), line.unit);
+      return <Text variant="strong">{text}</Text>;
     }
     return (
       <NumberChip
@@ -148,13 +145,9 @@ export function useLineRow(props: LineRowProps) {
   } as const;
 }
 
-/** A bill's sub-item, such as "in rock", means nothing without the start of the text above it. */
-function nameOf(line: ChargeLine): string {
-  if (!line.bill?.parentText) return numbered(line);
-  return numbered({
-    ...line,
-    description: `${parentStart(line.bill, PARENT_LENGTH).replace(/[\s:]+$/, '')}: ${line.description}`,
-  });
+function nameOf({ bill, description }: ChargeLine): string {
+  if (!bill?.parentText) return numbered({ bill, description });
+  return numbered({ bill, description: wholeTextInBrief({ ...bill, description }) });
 }
 
 export function EntryProblem({ error, readings }: ReturnType<typeof useNumberEntry>) {

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 
 import { useRead, useSettings, useStore } from '@/data/reads';
 import { isReadOnly } from '@/domain/documents/document';
+import { changeLines } from '@/domain/documents/edits';
 import { itemFromLine, linkToItem } from '@/domain/documents/item-lines';
 import type { LineFields } from '@/domain/documents/line';
 import { isCustomWork, unlistedLines } from '@/domain/known-prices/custom-lines';
-import { setFields } from '@/domain/known-prices/edits';
 import type { DocumentProps } from '@/parts/document/with-document';
 import {
   readSavingBasis,
@@ -47,7 +47,8 @@ function Offer({ open, state }: DocumentProps) {
     fieldsFor: (each: SavedLines['saved'][number]) => Partial<LineFields>,
   ) {
     if (isReadOnly(open.getState().document.header)) return;
-    open.edit(setFields(new Map(saved.map((each) => [each.line.id, fieldsFor(each)]))));
+    const changes = new Map(saved.map((each) => [each.line.id, fieldsFor(each)]));
+    open.edit(changeLines(({ id }) => changes.get(id)));
   }
 
   async function save() {
