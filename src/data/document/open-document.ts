@@ -1,7 +1,7 @@
 import { breaksLock } from '@/domain/bills/lock';
+import { withContents } from '@/domain/documents/arranging/moving';
 import { type Document, isReadOnly } from '@/domain/documents/document';
 import type { Edit } from '@/domain/documents/edits';
-import { withContents } from '@/domain/documents/moving';
 import { priceDocument, type Pricing } from '@/domain/pricing/pricing';
 import { asStoreError, StoreError } from '@/store/db/errors';
 import type { Store, Transaction } from '@/store/db/store';

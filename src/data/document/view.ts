@@ -1,8 +1,8 @@
 import { isFoundBy } from '@/domain/directory/search-text';
+import { blockEnd, type LineIds, withContents } from '@/domain/documents/arranging/moving';
+import { headingsAround } from '@/domain/documents/arranging/selection';
 import type { Document } from '@/domain/documents/document';
 import { fieldsOf, type Line, numbered } from '@/domain/documents/line';
-import { blockEnd, type LineIds, withContents } from '@/domain/documents/moving';
-import { headingsAround } from '@/domain/documents/selection';
 
 /** How the editor shows an open document. None of it is saved, and Undo leaves it alone. */
 export interface DocumentView {

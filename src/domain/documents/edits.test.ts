@@ -1,6 +1,9 @@
 import fc from 'fast-check';
 
 import { BLANK_ITEM } from '../catalogue/pricelist';
+import { possibleTargets, withContents, withCopies } from './arranging/moving';
+import { sectionToAddTo } from './arranging/placing';
+import { linesToRemove, possibleOptions, removeLines, withTicked } from './arranging/selection';
 import {
   addLines,
   changeLine,
@@ -14,10 +17,7 @@ import {
 } from './edits';
 import { lineFromItem } from './item-lines';
 import { newLine } from './line';
-import { possibleTargets, withContents, withCopies } from './moving';
 import { countedLines, depthIn, outline } from './outline';
-import { sectionToAddTo } from './placing';
-import { linesToRemove, possibleOptions, removeLines, withTicked } from './selection';
 
 /** Capitals are headings, and % is a percent line. Brackets hold what stands in the heading before. */
 function documentOf(text) {

@@ -1,4 +1,17 @@
 import { geometryOf } from '../measuring/geometry';
+import {
+  type LineIds,
+  withLinesInSection,
+  withLinesMoved,
+  withLinesStepped,
+} from './arranging/moving';
+import {
+  type Place,
+  withClosingPercentFreed,
+  withLinesAt,
+  withoutLine,
+  withSectionAtDepth,
+} from './arranging/placing';
 import type { Document, DocumentFields } from './document';
 import { KINDS } from './kinds';
 import {
@@ -10,16 +23,8 @@ import {
   type LineFields,
   lineOf,
 } from './line';
-import { type LineIds, withLinesInSection, withLinesMoved, withLinesStepped } from './moving';
 import { afterEdit } from './order-line';
 import { alternativesIn } from './outline';
-import {
-  type Place,
-  withClosingPercentFreed,
-  withLinesAt,
-  withoutLine,
-  withSectionAtDepth,
-} from './placing';
 
 /**
  * An edit makes a new document and shares every line that it leaves alone. Undo is then a list of

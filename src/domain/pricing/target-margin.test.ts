@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
+import { setPrices } from '../documents/arranging/selection';
 import { newLine } from '../documents/line';
-import { setPrices } from '../documents/selection';
 import { marginOf } from './margin';
 import { withCost } from './markup';
 import { marginFor, markupFor, priceToMargin } from './target-margin';

@@ -1,6 +1,6 @@
+import type { LineIds } from '../documents/arranging/moving';
 import type { Document } from '../documents/document';
 import type { WorkLine } from '../documents/line';
-import type { LineIds } from '../documents/moving';
 import { countedLines } from '../documents/outline';
 import {
   DECIMALS,

@@ -1,13 +1,13 @@
 // A template's lines, measured from the new rooms and made ready for an estimate.
-import type { Edit } from '../documents/edits';
-import { copyLines, fieldsOf, isGoods, isSection, type Line, newLine } from '../documents/line';
-import { outline, SECTION_LEVELS } from '../documents/outline';
 import {
   closingStart,
   lastWorkIndex,
   withClosingPercentFreed,
   withLinesAt,
-} from '../documents/placing';
+} from '../documents/arranging/placing';
+import type { Edit } from '../documents/edits';
+import { copyLines, fieldsOf, isGoods, isSection, type Line, newLine } from '../documents/line';
+import { outline, SECTION_LEVELS } from '../documents/outline';
 import { LEFT_OUT } from '../documents/readiness';
 import { measuredFields } from '../measuring/draft-row';
 import type { MeasuredRoom, RowLabels } from '../measuring/room';

@@ -1,10 +1,10 @@
 import { PERCENT_UNIT } from '@/domain/catalogue/units';
+import { closingStart } from '@/domain/documents/arranging/placing';
 import { isPriceMissing } from '@/domain/documents/document';
 import type { PublicDocument, PublicLine } from '@/domain/documents/fields';
 import { KINDS } from '@/domain/documents/kinds';
 import { isCharge, isGoods, lacksQuantity, numbered } from '@/domain/documents/line';
 import { alternativesIn, depthIn, outline } from '@/domain/documents/outline';
-import { closingStart } from '@/domain/documents/placing';
 import type { PrintedRow } from '@/domain/documents/printable';
 import { describeRow } from '@/domain/measuring/row';
 import type { Cents } from '@/domain/numbers/decimal';

@@ -17,7 +17,7 @@ import { useLocale } from '@/ui/theme/locale';
 import { useTextSize } from '@/ui/theme/text-size';
 import { makeStyles, space } from '@/ui/theme/theme';
 
-import { sectionOptions } from './heading-row';
+import { sectionOptions } from './rows/heading-row';
 
 /** The ways around a long document: search, a jump to a section, and folding all of them. */
 export function FindBar({ open, state: { document, view } }: DocumentProps) {

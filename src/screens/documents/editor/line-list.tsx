@@ -5,11 +5,11 @@ import { StyleSheet } from 'react-native';
 
 import { isSearching, shownLines } from '@/data/document/view';
 import { hasFixedQuantity, isFixed } from '@/domain/bills/lock';
+import { blockEnd } from '@/domain/documents/arranging/moving';
+import { lastWorkIndex } from '@/domain/documents/arranging/placing';
 import { isReadOnly } from '@/domain/documents/document';
 import { awaitsMeasuring, isCharge, isGoods, type Line } from '@/domain/documents/line';
-import { blockEnd } from '@/domain/documents/moving';
 import { isAlternative, outline } from '@/domain/documents/outline';
-import { lastWorkIndex } from '@/domain/documents/placing';
 import type { DocumentProps } from '@/parts/document/with-document';
 import { Box } from '@/ui/layout/box';
 import { EmptyState } from '@/ui/layout/empty-state';
@@ -23,10 +23,10 @@ import { AddByHand } from './add-by-hand';
 import { useCellFocus } from './cell-focus';
 import { EditorHead } from './editor-head';
 import { FindBar } from './find-bar';
-import { HeadingRow, numberOf } from './heading-row';
-import { LineRow } from './line-row';
+import { HeadingRow, numberOf } from './rows/heading-row';
+import { LineRow } from './rows/line-row';
+import { TableRow } from './rows/table-row';
 import { Table, TableHeading } from './table';
-import { TableRow } from './table-row';
 import { useListPosition } from './use-list-position';
 
 export function LineList(props: DocumentProps) {

@@ -5,7 +5,7 @@ import { Text, TextInput, View } from 'react-native';
 
 import * as frame from '@/ui/layout/top-bar';
 
-import * as row from './use-line-row';
+import * as row from './rows/use-line-row';
 
 const LINES = ['Tiling', 'Skirting', 'Painting', 'Plastering'];
 

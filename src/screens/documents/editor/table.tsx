@@ -15,7 +15,7 @@ import { makeStyles, space } from '@/ui/theme/theme';
 import { NewRow } from '../desk/new-row';
 import { usePastedRows } from '../desk/use-pasted-rows';
 import type { CellFocus } from './cell-focus';
-import { HeadingRow, type RowProps } from './heading-row';
+import { HeadingRow, type RowProps } from './rows/heading-row';
 
 interface Props {
   open: OpenDocument;

@@ -3,7 +3,7 @@ import { type RefObject, useEffect, useLayoutEffect, useRef } from 'react';
 import { hasInvalidField, hasInvalidText } from '@/data/document/invalid-text';
 import { shownLines } from '@/data/document/view';
 import { useNavigator } from '@/data/navigation';
-import { sectionToAddTo } from '@/domain/documents/placing';
+import { sectionToAddTo } from '@/domain/documents/arranging/placing';
 import type { DocumentProps } from '@/parts/document/with-document';
 import type { ListRef } from '@/ui/lists/list';
 

@@ -1,8 +1,8 @@
+import { possibleParents } from '@/domain/documents/arranging/placing';
 import { nestSection, offerChoice } from '@/domain/documents/edits';
 import { isForClient } from '@/domain/documents/kinds';
 import type { SectionLine } from '@/domain/documents/line';
 import { alternativesIn, depthIn, outline } from '@/domain/documents/outline';
-import { possibleParents } from '@/domain/documents/placing';
 import type { DocumentProps } from '@/parts/document/with-document';
 import { SelectField } from '@/ui/forms/fields/select-field';
 import { SwitchField } from '@/ui/forms/fields/switch-field';

@@ -2,9 +2,9 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { hasInvalidField } from '@/data/document/invalid-text';
 import { useNavigator } from '@/data/navigation';
+import type { Place } from '@/domain/documents/arranging/placing';
 import { changeLine, changeNewLine, removeLine } from '@/domain/documents/edits';
 import { fieldsOf, type LineFields, type LineKind, newLine } from '@/domain/documents/line';
-import type { Place } from '@/domain/documents/placing';
 import { hasNameLeftOut, isUnnamed, LEFT_OUT, needsWords } from '@/domain/documents/readiness';
 import { bindText } from '@/parts/document/bind-field';
 import type { DocumentProps } from '@/parts/document/with-document';

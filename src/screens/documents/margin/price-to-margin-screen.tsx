@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { useSettings } from '@/data/reads';
-import { withContents } from '@/domain/documents/moving';
-import { setPrices } from '@/domain/documents/selection';
+import { withContents } from '@/domain/documents/arranging/moving';
+import { setPrices } from '@/domain/documents/arranging/selection';
 import { HUNDRED_PERCENT, ONE_PRICE } from '@/domain/numbers/decimal';
 import { raisePrice } from '@/domain/numbers/money';
 import { NUMBER_RULES } from '@/domain/numbers/number-rules';

@@ -8,7 +8,7 @@ import { Icon } from '@/ui/theme/icon';
 import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';
 
-import { useChipStyles } from '../editor/number-chip';
+import { useChipStyles } from '../editor/rows/number-chip';
 
 /** A quantity that comes from rows, and so is changed there. */
 export function MeasuredChip({ documentId, line }: { documentId: string; line: GoodsLine }) {

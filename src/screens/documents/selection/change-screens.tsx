@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { useState } from 'react';
 
 import { useNavigator } from '@/data/navigation';
-import type { Edit } from '@/domain/documents/edits';
-import { KINDS } from '@/domain/documents/kinds';
 import {
   adjustableLines,
   giveTaxRate,
   pricesChangedBy,
   setPrices,
-} from '@/domain/documents/selection';
+} from '@/domain/documents/arranging/selection';
+import type { Edit } from '@/domain/documents/edits';
+import { KINDS } from '@/domain/documents/kinds';
 import type { Price } from '@/domain/numbers/decimal';
 import { NUMBER_RULES } from '@/domain/numbers/number-rules';
 import { priceDocument } from '@/domain/pricing/pricing';

@@ -3,16 +3,16 @@ import { Platform, View, type ViewInstance } from 'react-native';
 
 import type { OpenDocument } from '@/data/document/open-document';
 import { shownLines, viewShowing } from '@/data/document/view';
+import { lineBelowDrop, type LineIds, withContents } from '@/domain/documents/arranging/moving';
 import { moveLines } from '@/domain/documents/edits';
 import type { Line } from '@/domain/documents/line';
-import { lineBelowDrop, type LineIds, withContents } from '@/domain/documents/moving';
 import { useAction } from '@/ui/controls/use-action';
 import type { ListRef } from '@/ui/lists/list';
 import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';
 import { makeStyles, RADIUS, space, TARGET } from '@/ui/theme/theme';
 
-import { nameOf } from '../editor/heading-row';
+import { nameOf } from '../editor/rows/heading-row';
 import type { DrawnRows } from './select-row';
 
 /** A finger that has moved less than this has only touched a grip. */

@@ -5,10 +5,10 @@ import { memo } from 'react';
 import { View, type ViewInstance } from 'react-native';
 
 import { foundLines, isSearching } from '@/data/document/view';
+import { withContents } from '@/domain/documents/arranging/moving';
+import { withTicked } from '@/domain/documents/arranging/selection';
 import { KINDS } from '@/domain/documents/kinds';
 import { isCharge, isGoods, isSection, lacksQuantity } from '@/domain/documents/line';
-import { withContents } from '@/domain/documents/moving';
-import { withTicked } from '@/domain/documents/selection';
 import { Touchable } from '@/ui/controls/touchable';
 import { joinDetails } from '@/ui/lists/details';
 import { Icon } from '@/ui/theme/icon';
@@ -17,7 +17,7 @@ import { Text } from '@/ui/theme/text';
 import { useTextSize } from '@/ui/theme/text-size';
 import { makeStyles, space, TARGET } from '@/ui/theme/theme';
 
-import { FoldButton, nameOf, type RowProps } from '../editor/heading-row';
+import { FoldButton, nameOf, type RowProps } from '../editor/rows/heading-row';
 import { useTableStyles, WideRow } from '../editor/table';
 
 /** The rows that are drawn, by their lines' ids, so that a drag can tell which it is over. */

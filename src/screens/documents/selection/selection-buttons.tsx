@@ -10,17 +10,21 @@ import { StyleSheet } from 'react-native';
 
 import { isSearching } from '@/data/document/view';
 import { useNavigator } from '@/data/navigation';
-import { moveToSection, stepLines } from '@/domain/documents/edits';
-import { isForClient } from '@/domain/documents/kinds';
-import { isCredit, isGoods } from '@/domain/documents/line';
-import { type LineIds, possibleTargets, withLinesStepped } from '@/domain/documents/moving';
+import {
+  type LineIds,
+  possibleTargets,
+  withLinesStepped,
+} from '@/domain/documents/arranging/moving';
 import {
   adjustableLines,
   linesToRemove,
   makeOptional,
   possibleOptions,
   removeLines,
-} from '@/domain/documents/selection';
+} from '@/domain/documents/arranging/selection';
+import { moveToSection, stepLines } from '@/domain/documents/edits';
+import { isForClient } from '@/domain/documents/kinds';
+import { isCredit, isGoods } from '@/domain/documents/line';
 import { shortened } from '@/domain/text';
 import type { DocumentProps } from '@/parts/document/with-document';
 import { Button, IconButton } from '@/ui/controls/button';
@@ -28,7 +32,7 @@ import { Inline } from '@/ui/layout/layout';
 import { useDialogs } from '@/ui/overlays/dialogs';
 import { useLocale } from '@/ui/theme/locale';
 
-import { nameOf, sectionOptions } from '../editor/heading-row';
+import { nameOf, sectionOptions } from '../editor/rows/heading-row';
 import { usePriceToMarginAction } from '../margin/use-price-to-margin-action';
 import { useDuplicateLines } from './use-duplicate-lines';
 

@@ -1,7 +1,7 @@
 import type { OpenDocument } from '@/data/document/open-document';
 import { useStore } from '@/data/reads';
+import { withContents, withCopies } from '@/domain/documents/arranging/moving';
 import { copyLines, isCredit } from '@/domain/documents/line';
-import { withContents, withCopies } from '@/domain/documents/moving';
 import { copyLineRecipes } from '@/store/ordering/recipes';
 
 /** Copies lines and sections below themselves, with their recipes, and gives the copies' ids. */

@@ -28,8 +28,8 @@ import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';
 import { space } from '@/ui/theme/theme';
 
-import { MeasuredChip } from '../measure/measured-chip';
-import type { CellFocus } from './cell-focus';
+import { MeasuredChip } from '../../measure/measured-chip';
+import type { CellFocus } from '../cell-focus';
 import type { RowProps } from './heading-row';
 import { NumberChip } from './number-chip';
 

@@ -1,5 +1,5 @@
-import { isGoods, isSection, type Line } from './line';
-import { depthIn, outline, type Section, SECTION_LEVELS } from './outline';
+import { isGoods, isSection, type Line } from '../line';
+import { depthIn, outline, type Section, SECTION_LEVELS } from '../outline';
 
 /**
  * Where lines go, told by their neighbours. An index would go stale, since each keystroke of a new

@@ -1,6 +1,6 @@
 // Moves several lines at once. A heading always takes its section with it.
-import { isSection, type Line } from './line';
-import { depthIn, outline, type Section, SECTION_LEVELS } from './outline';
+import { isSection, type Line } from '../line';
+import { depthIn, outline, type Section, SECTION_LEVELS } from '../outline';
 import {
   atDepth,
   closingStart,

@@ -12,8 +12,8 @@ import { Text } from '@/ui/theme/text';
 import { useTextSize } from '@/ui/theme/text-size';
 import { makeStyles, space, TARGET } from '@/ui/theme/theme';
 
-import { MeasureShortcut } from '../measure/measure-shortcut';
-import { rateText, useLineFacts } from './line-rate';
+import { MeasureShortcut } from '../../measure/measure-shortcut';
+import { rateText, useLineFacts } from './line-facts';
 import { OptionToggle } from './option-toggle';
 import { QuantityBox } from './quantity-box';
 import { type LineRowProps, useLineRow } from './use-line-row';

@@ -1,11 +1,11 @@
 // What can be done to several lines at once. Each is one edit, and so one step of Undo.
-import type { Percent, Price } from '../numbers/decimal';
-import { raisePrice } from '../numbers/money';
-import type { Document } from './document';
-import { changeLines, type Edit } from './edits';
-import { type GoodsLine, isCharge, isCredit, isGoods, type Line, type PercentLine } from './line';
+import type { Percent, Price } from '../../numbers/decimal';
+import { raisePrice } from '../../numbers/money';
+import type { Document } from '../document';
+import { changeLines, type Edit } from '../edits';
+import { type GoodsLine, isCharge, isCredit, isGoods, type Line, type PercentLine } from '../line';
+import { isAlternative, outline } from '../outline';
 import { type LineIds, takeOut, withContents } from './moving';
-import { isAlternative, outline } from './outline';
 import { withClosingPercentFreed } from './placing';
 
 /** A heading is selected only together with all that is in it, so unticking a line unticks it too. */

@@ -9,7 +9,7 @@ import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';
 import { makeStyles, TARGET } from '@/ui/theme/theme';
 
-import type { CellFocus, Column } from './cell-focus';
+import type { CellFocus, Column } from '../cell-focus';
 
 interface Props {
   label: string;

@@ -18,10 +18,10 @@ import { useLocale } from '@/ui/theme/locale';
 import { Text } from '@/ui/theme/text';
 import { space, TARGET } from '@/ui/theme/theme';
 
-import { rateText, useLineFacts } from './line-rate';
+import { useTableStyles, WideRow } from '../table';
+import { rateText, useLineFacts } from './line-facts';
 import { NumberChip } from './number-chip';
 import { OptionToggle } from './option-toggle';
-import { useTableStyles, WideRow } from './table';
 import { EntryProblem, type LineRowProps, useLineRow } from './use-line-row';
 
 /** A line on a tablet or desktop, where there is room to type its price in place too. */
