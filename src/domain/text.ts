@@ -13,6 +13,9 @@ export const TEXT_LIMITS = {
 
 export type TextKind = keyof typeof TEXT_LIMITS;
 
+/** Stands where a name from another job was taken out. A bare "…" may be the writer's own. */
+export const LEFT_OUT = '[…]';
+
 /** The start of a text, with an ellipsis where there is more. */
 export function shortened(text: string, length: number): string {
   return text.length > length ? `${text.slice(0, length)}…` : text;

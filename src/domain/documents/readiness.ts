@@ -2,6 +2,7 @@ import { isBusinessSetUp, type Settings } from '../directory/settings';
 import type { CalendarDate } from '../numbers/calendar-date';
 import { staleAgreedTotal } from '../pricing/agreement';
 import type { Totals } from '../pricing/pricing';
+import { LEFT_OUT } from '../text';
 import { hasMissedTax } from './defaults';
 import { type Document, isPriceMissing, isReadOnly } from './document';
 import { isForClient } from './kinds';
@@ -35,9 +36,6 @@ export const WAIVABLE_DOUBTS: readonly Doubt[] = [
 export function isUnnamed(line: Line): boolean {
   return line.description.trim() === '';
 }
-
-/** Stands where a name from another job was taken out. A bare "…" may be the writer's own. */
-export const LEFT_OUT = '[…]';
 
 /** The words of a client's bill are the client's, whatever they hold. */
 export function hasNameLeftOut({ bill, description }: Line): boolean {

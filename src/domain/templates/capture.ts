@@ -11,7 +11,6 @@ import {
   parentTextOf,
 } from '../documents/line';
 import { outline } from '../documents/outline';
-import { LEFT_OUT } from '../documents/readiness';
 import { measuredRoom, type Room } from '../measuring/draft-room';
 import { blankRow, type DraftRow, withScaling } from '../measuring/draft-row';
 import { geometryOf } from '../measuring/geometry';
@@ -20,6 +19,7 @@ import { recognised, takesOf, withoutRoom } from '../measuring/takes';
 import { ONE_UNIT } from '../numbers/decimal';
 import { NUMBER_RULES, ruleProblem } from '../numbers/number-rules';
 import type { PriceSources } from '../ordering/todays-prices';
+import { LEFT_OUT } from '../text';
 import { type Job, phrase, withoutClient } from './telling-words';
 import { carriedFields, slotId, type TemplateContents, type TemplateLine } from './template';
 

@@ -8,10 +8,10 @@ import {
 import type { Edit } from '../documents/edits';
 import { copyLines, fieldsOf, isGoods, isSection, type Line, newLine } from '../documents/line';
 import { outline, SECTION_LEVELS } from '../documents/outline';
-import { LEFT_OUT } from '../documents/readiness';
 import { measuredFields } from '../measuring/draft-row';
 import type { MeasuredRoom, RowLabels } from '../measuring/room';
 import { retake } from '../measuring/takes';
+import { LEFT_OUT } from '../text';
 import { slotId, type TemplateContents, type TemplateLine } from './template';
 import type { TodaysLine } from './todays-lines';
 

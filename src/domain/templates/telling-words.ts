@@ -2,7 +2,7 @@ import type { ClientFields } from '../directory/client';
 import { firstLineOf } from '../directory/project';
 import { fold } from '../directory/search-text';
 import { SHORTEST_NAME, WORD, WORD_BREAKS, wordsOf } from '../directory/titles';
-import { LEFT_OUT } from '../documents/readiness';
+import { LEFT_OUT } from '../text';
 
 export interface Job {
   client: Pick<ClientFields, 'name' | 'company' | 'address' | 'phone' | 'email'>;

@@ -10,13 +10,13 @@ import {
   doubtsAbout,
   hasNameLeftOut,
   isUnfinished,
-  LEFT_OUT,
   needsWords,
   WAIVABLE_DOUBTS,
 } from '@/domain/documents/readiness';
 import type { UnusualPrice } from '@/domain/known-prices/price-book';
 import { addDays, calendarDateOf } from '@/domain/numbers/calendar-date';
 import { keepDiscount } from '@/domain/pricing/agreement';
+import { LEFT_OUT } from '@/domain/text';
 import { type Option, useDialogs } from '@/ui/overlays/dialogs';
 import { useLocale } from '@/ui/theme/locale';
 

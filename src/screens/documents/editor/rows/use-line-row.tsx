@@ -14,10 +14,11 @@ import {
   quantityRuleOf,
   shownQuantity,
 } from '@/domain/documents/line';
-import { hasNameLeftOut, isHalfMeasured, isUnnamed, LEFT_OUT } from '@/domain/documents/readiness';
+import { hasNameLeftOut, isHalfMeasured, isUnnamed } from '@/domain/documents/readiness';
 import { splitOffUnit, takesTypedUnit } from '@/domain/documents/typed-quantity';
 import type { Cents } from '@/domain/numbers/decimal';
 import { readTypedNumber } from '@/domain/numbers/typed-number';
+import { LEFT_OUT } from '@/domain/text';
 import { bindNumber } from '@/parts/document/bind-field';
 import { Button } from '@/ui/controls/button';
 import { FieldError } from '@/ui/forms/fields/field-frame';
