@@ -6,13 +6,13 @@ import { Refusal } from '@/spreadsheet/read/refusal';
 
 import { filledTexts } from '../../table/cell-kind';
 import type { Table } from '../../table/table';
-import { findBillTable, placeColumns, rowsAboveHeader } from './bill-table';
 import type { BillChoices } from './choices';
-import { type Columns, isSchedule, type Rivals } from './columns';
-import { headsRecap, nameKey, saysTotal } from './labels';
-import { RowReader } from './rows';
-import { SheetLayout } from './sheet-layout';
-import { UNMEASURED_PART } from './words';
+import { findBillTable, placeColumns, rowsAboveHeader } from './columns/bill-table';
+import { type Columns, isSchedule, type Rivals } from './columns/columns';
+import { SheetLayout } from './columns/sheet-layout';
+import { RowReader } from './rows/rows';
+import { headsRecap, nameKey, saysTotal } from './words/labels';
+import { UNMEASURED_PART } from './words/words';
 
 export interface BillSheet {
   name: string;

@@ -7,17 +7,17 @@ import { openWorkbook } from '@/spreadsheet/read/workbook';
 
 import { type BillSheet, readBillSheets, sheetsInUse } from './bill-sheets';
 import type { BillChoices, BillQuestion, SpreadsheetPreview } from './choices';
-import { settleCodes } from './codes';
-import { describeColumns, isSchedule } from './columns';
+import { describeColumns, isSchedule } from './columns/columns';
 import { formulasOf, type OpenFormulas } from './formulas';
-import { nameKey, numberKey } from './labels';
 import type { Line } from './lines';
-import { type Outline, SheetOutline, withoutEmptySections } from './outline';
+import { type Outline, SheetOutline, withoutEmptySections } from './outline/outline';
+import type { Section } from './outline/sections';
+import { settleSums } from './outline/sums';
 import { readRecapSheet } from './recap-sheet';
-import type { Section } from './sections';
-import { settleLines } from './settle';
-import { settleSums } from './sums';
+import { settleCodes } from './rows/codes';
+import { settleLines } from './rows/settle';
 import { findCurrency, findTitle } from './title';
+import { nameKey, numberKey } from './words/labels';
 
 const positionsOf = (lines: Line[]) => lines.filter((line) => line.kind === 'position');
 

@@ -4,11 +4,11 @@ import type { Cell, Row } from '@/spreadsheet/read/cells';
 
 import { filledTexts, hasLetter, hasNumber, roughNumber } from '../../table/cell-kind';
 import { headerMeaning } from '../../table/header-meaning';
-import { scaled } from './figures';
-import { headsRecap, nameKey, saysTotal } from './labels';
 import { type TextLine, textLine } from './lines';
-import { shownPercent } from './percentages';
-import type { Section } from './sections';
+import type { Section } from './outline/sections';
+import { scaled } from './rows/figures';
+import { shownPercent } from './rows/percentages';
+import { headsRecap, nameKey, saysTotal } from './words/labels';
 
 const MOST_ROWS = 500;
 const TOP_ROWS = 15;

@@ -4,9 +4,9 @@ import type { Row } from '@/spreadsheet/read/cells';
 import { filledTexts, hasLetter } from '../../table/cell-kind';
 import { createCurrencyReader, currenciesInWords } from '../../table/currencies';
 import type { Table } from '../../table/table';
-import type { Columns } from './columns';
-import type { Phrases } from './phrases';
-import { ANY_BILL, CLIENT_LABEL, PROJECT_LABEL } from './words';
+import type { Columns } from './columns/columns';
+import type { Phrases } from './words/phrases';
+import { ANY_BILL, CLIENT_LABEL, PROJECT_LABEL } from './words/words';
 
 const ROWS_SEARCHED = 40;
 const SHORTEST_TITLE = 8;

@@ -3,8 +3,8 @@ import type { DecimalMark } from '@/domain/numbers/typed-number';
 import { plainDigits } from '@/spreadsheet/read/cell-text';
 import type { Cell, Row } from '@/spreadsheet/read/cells';
 
-import type { DecimalQuestion } from '../../table/number-column';
-import { digitsWithMark, readWrittenNumber } from '../../table/number-text';
+import type { DecimalQuestion } from '../../../table/number-column';
+import { digitsWithMark, readWrittenNumber } from '../../../table/number-text';
 
 const SCALES = [1, 10, 100, 1_000, 10_000];
 /** No bill has such a figure, and arithmetic on it could overflow. */

@@ -4,12 +4,19 @@ import { ONE_UNIT } from '@/domain/numbers/decimal';
 import { forEachInSteps, type Pace } from '@/pacing/pace';
 import { columnLetters } from '@/spreadsheet/read/column-letters';
 
-import { isBeneath, isCapitals, stemOf } from '../../table/outline';
-import { headsRecap, nameKey, roleInText, saysTotal, splitHeading, taxKindOf } from './labels';
-import { amountOf, type Line, type TextLine, textLine } from './lines';
+import { isBeneath, isCapitals, stemOf } from '../../../table/outline';
+import { amountOf, type Line, type TextLine, textLine } from '../lines';
+import {
+  headsRecap,
+  nameKey,
+  roleInText,
+  saysTotal,
+  splitHeading,
+  taxKindOf,
+} from '../words/labels';
+import { CASH_DISCOUNT, PRIME_COST, REDUCTION, RESTATED, SURCHARGE, TAX } from '../words/words';
 import { asPercentage } from './percentages';
 import { Runs } from './runs';
-import { CASH_DISCOUNT, PRIME_COST, REDUCTION, RESTATED, SURCHARGE, TAX } from './words';
 
 const LONGEST_TAX_LABEL = 40;
 /** A longer text with no figure beside it is a sentence, and no label. */

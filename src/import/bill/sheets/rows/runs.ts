@@ -1,4 +1,4 @@
-import { amountOf, isAbout, isItem, type Line } from './lines';
+import { amountOf, isAbout, isItem, type Line } from '../lines';
 
 /** The running sum of the amounts, to recognise a figure as that of the positions beside it. */
 export class Runs {

@@ -1,7 +1,7 @@
 import type { BillPosition } from '@/domain/bills/bill';
 
-import { isBeneath, isCapitals, stemOf } from '../../table/outline';
-import { namedNumberIn, nameKey, numberKey, roleInText } from './labels';
+import { isBeneath, isCapitals, stemOf } from '../../../table/outline';
+import { namedNumberIn, nameKey, numberKey, roleInText } from '../words/labels';
 
 /** Items from `from` up to but not including `to`, counted through the whole bill. */
 export interface Span {

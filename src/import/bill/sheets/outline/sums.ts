@@ -3,10 +3,10 @@ import { BillRefusal } from '@/domain/bills/refusal';
 import type { SumRow } from '@/domain/bills/workbook-layout';
 import { forEachInSteps, type Pace } from '@/pacing/pace';
 
-import type { OpenFormulas } from './formulas';
-import { isCounted, type Item } from './lines';
+import type { OpenFormulas } from '../formulas';
+import { isCounted, type Item } from '../lines';
+import { percentOf } from '../rows/percentages';
 import type { Outline } from './outline';
-import { percentOf } from './percentages';
 import { SpanFinder, type Sum } from './spans';
 
 const SUMS_PER_STEP = 20;

@@ -3,11 +3,11 @@ import { DECIMALS, HUNDRED_PERCENT, type Percent } from '@/domain/numbers/decima
 import type { Cell } from '@/spreadsheet/read/cells';
 import { columnLetters } from '@/spreadsheet/read/column-letters';
 
-import { roughNumber } from '../../table/cell-kind';
+import { roughNumber } from '../../../table/cell-kind';
+import type { TextLine } from '../lines';
+import { LONGEST_LABEL } from '../words/labels';
+import { ADDS, REDUCTION, SURCHARGE } from '../words/words';
 import { scaled } from './figures';
-import { LONGEST_LABEL } from './labels';
-import type { TextLine } from './lines';
-import { ADDS, REDUCTION, SURCHARGE } from './words';
 
 const PERCENT = /(\d{1,3}(?:[.,]\d{1,3})?) ?%/;
 

@@ -6,13 +6,13 @@ import { forEachInSteps, type Pace } from '@/pacing/pace';
 import { cellText } from '@/spreadsheet/read/cell-text';
 import type { Cell } from '@/spreadsheet/read/cells';
 
-import { NO_COLUMN } from '../../table/cell-kind';
-import { basisInCell, basisInHeader } from '../../table/price-basis';
+import { NO_COLUMN } from '../../../table/cell-kind';
+import { basisInCell, basisInHeader } from '../../../table/price-basis';
+import type { SheetLayout } from '../columns/sheet-layout';
+import type { OpenFormulas } from '../formulas';
+import { isAbout, type Line } from '../lines';
+import { lookOfUnit } from '../words/labels';
 import type { Figures } from './figures';
-import type { OpenFormulas } from './formulas';
-import { lookOfUnit } from './labels';
-import { isAbout, type Line } from './lines';
-import type { SheetLayout } from './sheet-layout';
 
 /** How many units a rate is for, and the name of one. */
 interface Basis {

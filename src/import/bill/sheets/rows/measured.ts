@@ -1,7 +1,7 @@
 import type { BillPosition } from '@/domain/bills/bill';
 
-import { lookOfUnit, saysTotal } from './labels';
-import { amountOf, joinTexts, type Line, textLine } from './lines';
+import { amountOf, joinTexts, type Line, textLine } from '../lines';
+import { lookOfUnit, saysTotal } from '../words/labels';
 
 const MAY_CLOSE = /^(?:tot|som|sum|suma|subtot|ukupno|razem)/i;
 const MOST_MEASUREMENTS = 500;

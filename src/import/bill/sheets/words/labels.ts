@@ -3,9 +3,9 @@ import { builtInUnit } from '@/domain/catalogue/unit-spellings';
 import { PERCENT_UNIT, type Unit } from '@/domain/catalogue/units';
 import { TEXT_LIMITS } from '@/domain/text';
 
-import { hasLetter } from '../../table/cell-kind';
-import { headerMeaning } from '../../table/header-meaning';
-import { isDitto, looksLikeUnit } from '../../table/trade-units';
+import { hasLetter } from '../../../table/cell-kind';
+import { headerMeaning } from '../../../table/header-meaning';
+import { isDitto, looksLikeUnit } from '../../../table/trade-units';
 import { plainWords } from './phrases';
 import * as words from './words';
 

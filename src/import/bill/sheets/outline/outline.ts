@@ -1,9 +1,9 @@
 import type { BillEntry, BillPosition } from '@/domain/bills/bill';
 import { forEachInSteps, type Pace } from '@/pacing/pace';
 
+import { isItem, type Item, joinTexts, type Line, type TextLine } from '../lines';
+import { headsRecap, LONGEST_LABEL, nameKey } from '../words/labels';
 import { goesOn, repeatsHeading, roleOfText, runsIntoPosition } from './headings';
-import { headsRecap, LONGEST_LABEL, nameKey } from './labels';
-import { isItem, type Item, joinTexts, type Line, type TextLine } from './lines';
 import { Parents } from './parents';
 import { type Section, Sections, type Span } from './sections';
 

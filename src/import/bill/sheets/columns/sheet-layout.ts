@@ -4,13 +4,13 @@ import { cellText } from '@/spreadsheet/read/cell-text';
 import type { Cell, Row } from '@/spreadsheet/read/cells';
 import { columnLetters } from '@/spreadsheet/read/column-letters';
 
-import { NO_COLUMN } from '../../table/cell-kind';
-import { columnsOf, mentions } from '../../table/column-profile';
-import { headerMeaning } from '../../table/header-meaning';
-import { Layout } from '../../table/layout';
-import { tableStarts } from '../../table/side-by-side';
-import type { Table } from '../../table/table';
-import { BILL_ROLES, type BillRole } from './choices';
+import { NO_COLUMN } from '../../../table/cell-kind';
+import { columnsOf, mentions } from '../../../table/column-profile';
+import { headerMeaning } from '../../../table/header-meaning';
+import { Layout } from '../../../table/layout';
+import { tableStarts } from '../../../table/side-by-side';
+import type { Table } from '../../../table/table';
+import { BILL_ROLES, type BillRole } from '../choices';
 import type { Columns } from './columns';
 
 /** Where each role's cells are in the row that is being read, and where that row is in the workbook. */

@@ -1,8 +1,8 @@
-import { continues, isBeneath, isCapitals, isOnlySize, stemOf } from '../../table/outline';
-import { LONGEST_LABEL, namedNumberIn } from './labels';
-import { type Line, rowOf, type TextLine } from './lines';
-import { plainWords } from './phrases';
-import { CONTINUED, HOW_MEASURED, LOCATION, NOTE } from './words';
+import { continues, isBeneath, isCapitals, isOnlySize, stemOf } from '../../../table/outline';
+import { type Line, rowOf, type TextLine } from '../lines';
+import { LONGEST_LABEL, namedNumberIn } from '../words/labels';
+import { plainWords } from '../words/phrases';
+import { CONTINUED, HOW_MEASURED, LOCATION, NOTE } from '../words/words';
 
 export type TextRole = 'section' | 'parent' | 'remark';
 

@@ -1,6 +1,6 @@
 import { addTo } from '@/domain/groups';
 
-import { wordsOf } from '../../table/header-meaning';
+import { wordsOf } from '../../../table/header-meaning';
 
 const MOST_REMEMBERED = 2_000;
 const remembered = new Map<string, string>();

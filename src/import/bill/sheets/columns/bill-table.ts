@@ -3,14 +3,14 @@ import { cellText } from '@/spreadsheet/read/cell-text';
 import type { Row, Sheet, Workbook } from '@/spreadsheet/read/cells';
 import { LIMITS } from '@/spreadsheet/read/refusal';
 
-import { filledTexts, hasNumber, roughNumber } from '../../table/cell-kind';
-import { profileColumns } from '../../table/column-profile';
-import { headerMeaning } from '../../table/header-meaning';
-import { findTable, type Table } from '../../table/table';
-import { looksLikeUnit } from '../../table/trade-units';
-import type { ChosenColumns } from './choices';
+import { filledTexts, hasNumber, roughNumber } from '../../../table/cell-kind';
+import { profileColumns } from '../../../table/column-profile';
+import { headerMeaning } from '../../../table/header-meaning';
+import { findTable, type Table } from '../../../table/table';
+import { looksLikeUnit } from '../../../table/trade-units';
+import type { ChosenColumns } from '../choices';
+import { namedNumberIn } from '../words/labels';
 import { type Columns, columnsOfProduct, findColumns, isInDoubt } from './columns';
-import { namedNumberIn } from './labels';
 
 /** A pricelist's header is in its first hundred rows. A bill's may follow pages of conditions. */
 const LATER_STARTS = [90, 180, 270, 360, 450];

@@ -6,9 +6,9 @@ import {
   headed,
   mentions,
   sure,
-} from '../../table/column-profile';
-import { factorsOf, holds, valueOf } from '../../table/column-sums';
-import { BIDDERS } from './words';
+} from '../../../table/column-profile';
+import { factorsOf, holds, valueOf } from '../../../table/column-sums';
+import { BIDDERS } from '../words/words';
 
 export const isBidders = ({ header }: ColumnProfile) => BIDDERS.isIn(header);
 

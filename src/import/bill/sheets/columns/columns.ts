@@ -10,10 +10,11 @@ import {
   headed,
   mentions,
   sure,
-} from '../../table/column-profile';
-import { findDescription, findLongText, findUnit } from '../../table/find-names';
-import { findPriceBasis, namesPricedUnit } from '../../table/price-basis';
-import { BILL_ROLES, type BillRole, type ChosenColumns, type SheetColumn } from './choices';
+} from '../../../table/column-profile';
+import { findDescription, findLongText, findUnit } from '../../../table/find-names';
+import { findPriceBasis, namesPricedUnit } from '../../../table/price-basis';
+import { BILL_ROLES, type BillRole, type ChosenColumns, type SheetColumn } from '../choices';
+import { KIND_HEADER } from '../words/words';
 import {
   amountAfter,
   factorsAmong,
@@ -23,7 +24,6 @@ import {
   isBidders,
   narrowed,
 } from './money-columns';
-import { KIND_HEADER } from './words';
 
 export type Columns = Partial<Record<BillRole, Found>>;
 /** The columns between which neither headers nor arithmetic decide. */

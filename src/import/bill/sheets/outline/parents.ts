@@ -1,9 +1,9 @@
 import type { BillPosition } from '@/domain/bills/bill';
 
-import { continues, DITTO_START, isBeneath, stemOf } from '../../table/outline';
+import { continues, DITTO_START, isBeneath, stemOf } from '../../../table/outline';
+import { joinTexts, type TextLine } from '../lines';
+import { roleInText } from '../words/labels';
 import { saysHowMeasured } from './headings';
-import { roleInText } from './labels';
-import { joinTexts, type TextLine } from './lines';
 
 interface Parent {
   line: TextLine;

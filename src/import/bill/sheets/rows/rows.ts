@@ -3,16 +3,16 @@ import { DECIMALS, ONE_UNIT } from '@/domain/numbers/decimal';
 import { cellText } from '@/spreadsheet/read/cell-text';
 import type { Cell, Row } from '@/spreadsheet/read/cells';
 
-import { filledTexts, hasLetter, NO_COLUMN } from '../../table/cell-kind';
-import type { BillChoices } from './choices';
+import { filledTexts, hasLetter, NO_COLUMN } from '../../../table/cell-kind';
+import type { BillChoices } from '../choices';
+import type { SheetLayout } from '../columns/sheet-layout';
+import { type Line, textLine } from '../lines';
+import { lookOfUnit, roleInText, saysTotal, type UnitLook } from '../words/labels';
+import { NOT_PRICED } from '../words/words';
 import { Figures } from './figures';
-import { lookOfUnit, roleInText, saysTotal, type UnitLook } from './labels';
-import { type Line, textLine } from './lines';
 import { joinMeasured } from './measured';
 import { PriceReader } from './prices';
 import { RateBases } from './rate-bases';
-import type { SheetLayout } from './sheet-layout';
-import { NOT_PRICED } from './words';
 
 const LONGEST_NUMBER = 24;
 const LONGEST_UNKNOWN_UNIT = 12;

@@ -3,12 +3,18 @@ import type { SumRow } from '@/domain/bills/workbook-layout';
 import { addTo } from '@/domain/groups';
 import { HUNDRED_PERCENT } from '@/domain/numbers/decimal';
 
-import { addsOptions, nameKey, numberKey, taxKindOf } from './labels';
-import { amountOf, isAbout, isCounted, type Item } from './lines';
+import { amountOf, isAbout, isCounted, type Item } from '../lines';
+import { addsOptions, nameKey, numberKey, taxKindOf } from '../words/labels';
+import { plainWords } from '../words/phrases';
+import {
+  GOES_TO_SUMMARY,
+  GRAND_TOTAL,
+  OF_ITEM_ABOVE,
+  ON_PRIME_COST,
+  PRIME_COST,
+} from '../words/words';
 import type { Outline, SumLine } from './outline';
-import { plainWords } from './phrases';
 import type { Section, Span } from './sections';
-import { GOES_TO_SUMMARY, GRAND_TOTAL, OF_ITEM_ABOVE, ON_PRIME_COST, PRIME_COST } from './words';
 
 export interface Sum extends SumLine {
   kind: SumRow['kind'];

@@ -3,13 +3,13 @@ import { DECIMALS, HUNDRED_PERCENT, ONE_UNIT, type Percent } from '@/domain/numb
 import { cellText } from '@/spreadsheet/read/cell-text';
 import type { Cell } from '@/spreadsheet/read/cells';
 
-import { hasLetter, NO_COLUMN } from '../../table/cell-kind';
-import { withoutBasis } from '../../table/price-basis';
-import type { SpreadsheetPreview } from './choices';
+import { hasLetter, NO_COLUMN } from '../../../table/cell-kind';
+import { withoutBasis } from '../../../table/price-basis';
+import type { SpreadsheetPreview } from '../choices';
+import type { SheetLayout } from '../columns/sheet-layout';
+import { roleInText } from '../words/labels';
+import { LUMP_SUM, RATE_ONLY } from '../words/words';
 import type { Figures } from './figures';
-import { roleInText } from './labels';
-import type { SheetLayout } from './sheet-layout';
-import { LUMP_SUM, RATE_ONLY } from './words';
 
 /** Reads a row's rate and amount, and the words that stand in place of a figure. */
 export class PriceReader {

@@ -1,4 +1,4 @@
-import { TAX_WORDS, TOTAL_WORDS } from '../../table/header-words';
+import { TAX_WORDS, TOTAL_WORDS } from '../../../table/header-words';
 import { Phrases, plainWords } from './phrases';
 
 const MORE_TOTALS = `sous totaux, totaux, total général, titelsumme, zwischentotal, angebotssumme, endsumme, bruttosumme,
