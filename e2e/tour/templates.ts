@@ -27,6 +27,6 @@ export const templates = [
   [
     'RenameTemplate',
     'rename a template',
-    by(named('samples.templates.roof'), answer('templates.rename')),
+    by(named('samples.templates.roof'), answer('pricelists.rename')),
   ],
 ];

@@ -121,7 +121,7 @@ export function describeTemplate(
   { t }: Locale,
 ) {
   return joinDetails(
-    t('templates.lines', { count: lineCount }),
+    t('prices.lines', { count: lineCount }),
     roomCount > 0 && t('templates.measuresItself'),
     isSample && t('templates.sample'),
   );

@@ -101,7 +101,7 @@ function SaveForm({ state, name: offered, plain, withNotes, templates }: Props) 
         name="name"
         label={t('templates.name')}
         hint={joinDetails(
-          t('templates.lines', { count: workCount(plain) }),
+          t('prices.lines', { count: workCount(plain) }),
           plain.roomCount > 0 && t('templates.measuresItself'),
         )}
         autoFocus
@@ -157,7 +157,7 @@ function RenameForm({ id, name, others }: { id: string; name: string; others: Te
   });
   return (
     <Screen
-      title={t('templates.rename')}
+      title={t('pricelists.rename')}
       exit="close"
       layout="form"
       footer={<SaveButton onPress={submit} />}

@@ -56,7 +56,7 @@ function TemplateRow({ template }: { template: TemplateSummary }) {
   const showMenu = () =>
     dialogs.menu(name, [
       {
-        label: t('templates.rename'),
+        label: t('pricelists.rename'),
         icon: Pencil,
         onPress: () => navigation.push('RenameTemplate', { id }),
       },
