@@ -1,7 +1,7 @@
 import { unitKey } from '../../catalogue/unit-spellings';
 import { type KnownPrice, plainText, type Wording, workKey } from '../known-price';
 import { type Term, Vocabulary } from './vocabulary';
-import { wordsOf } from './words';
+import { abbreviationsIn, initialsOf, wordsOf } from './words';
 
 /** The rest of a specification is mostly standards and conditions. */
 const LONGEST_TEXT = 600;
@@ -44,6 +44,7 @@ function withoutMiddle(text: string): string {
  */
 export class LikenessIndex {
   private readonly vocabulary = new Vocabulary<Entry>();
+  private readonly abbreviations = new Set<string>();
   private readonly entries = new Map<string, Entry>();
 
   /** A wording keeps the first price that it is added with, until that same line or item is added again. */
@@ -57,6 +58,7 @@ export class LikenessIndex {
     if (known.category) words.push(...wordsOf(plainText(known.category)));
     entry.terms = this.vocabulary.add(words, unitKey(known.unit), entry);
     this.entries.set(key, entry);
+    for (const short of abbreviationsIn(known.description)) this.abbreviations.add(short);
   }
 
   /** The likest first. */
@@ -82,7 +84,9 @@ export class LikenessIndex {
     const worths = new Map<Term<Entry>, number>();
     let total = 0;
     const weighText = (text: string, textShare: number) => {
-      for (const [place, word] of [...new Set(wordsOf(text))].entries()) {
+      const words = wordsOf(text);
+      const spelledOut = initialsOf(words).filter((short) => this.abbreviations.has(short));
+      for (const [place, word] of [...new Set([...words, ...spelledOut])].entries()) {
         const share = textShare / (1 + place / HALF_WAY);
         let best = 0;
         for (const { term, closeness, rarity } of vocabulary.relativesOf(word)) {

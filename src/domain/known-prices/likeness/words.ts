@@ -22,6 +22,18 @@ export function wordsOf(text: string): string[] {
   return (text.match(WORD) ?? []).filter((word) => !IS_FILLER.has(word));
 }
 
+/** Those of a description's words that are in capitals, unless all are: DPM, VMC. */
+export function abbreviationsIn(description: string): string[] {
+  if (!/[a-z]/.test(description)) return [];
+  return (description.match(/\b[A-Z]{3,5}\b/g) ?? []).map((word) => word.toLowerCase());
+}
+
+/** What each run of three to five words would be abbreviated to. */
+export function initialsOf(words: readonly string[]): string[] {
+  const letters = words.map((word) => word[0]).join('');
+  return words.flatMap((_, at) => [3, 4, 5].map((length) => letters.slice(at, at + length)));
+}
+
 /** The word's own term, and those of the parts of a compound. */
 export function termsOf(word: string): string[] {
   return [...new Set([word, ...(word.match(COMPOUND_PART) ?? [])].map(termOf))];
