@@ -166,7 +166,9 @@ function findNumber(free: ColumnProfile[], description: ColumnProfile | undefine
   return (
     sure(headed(leading, 'position', 'item')[0] ?? headed(short, 'position')[0]) ??
     guess(best(headed(leading, null, 'description', 'category').filter(isNumbering), fullness)) ??
-    sure(headed(leading, 'code')[0] ?? headed(short, 'code')[0])
+    sure(headed(leading, 'code')[0]) ??
+    // Further right, a reference that repeats is a clause of the specification.
+    guess(headed(short, 'code').find(({ distinct }) => distinct === 1))
   );
 }
 
