@@ -2,8 +2,8 @@ import { forEachInSteps, type Pace } from '@/pacing/pace';
 
 import type { Document } from '../documents/document';
 import { changeDiscount, type Edit } from '../documents/edits';
-import { countingIds, fieldsOf, isCharge, type Line } from '../documents/line';
-import { type Cents, DECIMALS, divideRounded } from '../numbers/decimal';
+import { countingIds, fieldsOf, isCharge, type Line, type WorkLine } from '../documents/line';
+import { type Cents, DECIMALS, divideRounded, type Price } from '../numbers/decimal';
 import { rescale } from '../numbers/money';
 import { allowedDecimals } from '../numbers/number-rules';
 import { priceDocument } from '../pricing/pricing';
@@ -82,17 +82,45 @@ function netRoundedOnce(lines: readonly Line[], decimals: number): Cents {
   return asAmount(rescale(subtotal, exact, DECIMALS.price), decimals);
 }
 
-/** A client's file has no place for a discount, so this takes it off each price instead. */
-export const spreadDiscount: Edit = (document) => {
-  const { subtotal, net } = priceDocument(document.lines, document.header);
-  if (net === subtotal) return document;
-  const lines = document.lines.map((line) => {
-    if (line.kind !== 'work' || !line.unitPrice) return line;
-    const rule = priceRuleOf(document.header, line);
-    const lowered = BigInt(line.unitPrice) * net;
-    const decimals = allowedDecimals(Math.abs(Number(lowered / subtotal)), rule);
-    const step = BigInt(10 ** (DECIMALS.price - decimals));
-    return { ...line, unitPrice: Number(divideRounded(lowered, subtotal * step) * step) };
-  });
-  return changeDiscount({ discountRate: 0, discountAmount: null })({ ...document, lines });
-};
+/**
+ * A client's file has no place for a discount, so this takes it off each of the builder's prices instead.
+ * It changes nothing where those come to less than the discount.
+ */
+export function spreadDiscount(bill: Pick<Bill, 'entries'>): Edit {
+  const clientsPrices = provisionalSums(bill);
+  const isBuilders = (line: Line): line is WorkLine =>
+    line.kind === 'work' &&
+    !line.isAllowance &&
+    clientsPrices.get(line.bill?.key) !== line.unitPrice;
+
+  return (document) => {
+    const { header } = document;
+    const { subtotal, net } = priceDocument(document.lines, header);
+    const unpriced = document.lines.map((it) => (isBuilders(it) ? { ...it, unitPrice: 0 } : it));
+    const fixed = priceDocument(unpriced, header).subtotal;
+    const [before, after] = [subtotal - fixed, net - fixed];
+    if (after === before || after < 0n) return document;
+
+    const lines = document.lines.map((line) => {
+      if (!isBuilders(line) || !line.unitPrice) return line;
+      const lowered = BigInt(line.unitPrice) * after;
+      const decimals = allowedDecimals(
+        Math.abs(Number(lowered / before)),
+        priceRuleOf(header, line),
+      );
+      const step = BigInt(10 ** (DECIMALS.price - decimals));
+      return { ...line, unitPrice: Number(divideRounded(lowered, before * step) * step) };
+    });
+    return changeDiscount({ discountRate: 0, discountAmount: null })({ ...document, lines });
+  };
+}
+
+/** By key. In a bill that is mostly priced, the prices are only somebody's estimate. */
+function provisionalSums({ entries }: Pick<Bill, 'entries'>) {
+  const positions = entries.filter((entry) => entry.kind === 'position');
+  const priced = positions.filter(({ price }) => price);
+  const sums = priced.length > positions.length / 2 ? [] : priced;
+  return new Map<string | null | undefined, Price | null>(
+    sums.map(({ key, price }) => [key, price]),
+  );
+}

@@ -205,12 +205,26 @@ describe('returning a bill', () => {
   });
 
   test('a discount can go into the prices, to the decimals of the format', async () => {
-    const lowered = spreadDiscount(changeHeader({ discountAmount: 69_45n })(small));
+    const lowered = spreadDiscount(SMALL_BILL)(changeHeader({ discountAmount: 69_45n })(small));
     expect(lowered.lines[1].unitPrice).toBe(297_830);
     expect([priceDocument(lowered.lines, lowered.header).net, await gapOf(lowered)]).toEqual([
       1_700_00n,
       null,
     ]);
+  });
+
+  test("a discount leaves the client's provisional sum as it is", () => {
+    const sum = { quantity: 1_000, price: 5_000_0000 };
+    const bill = billOf([position('a', 'Wall'), position('b', 'Provisional sum', sum)]);
+    const [wall, provisional] = linesOfBill(bill, newId);
+    const priced = { header, lines: [{ ...wall, unitPrice: 100_0000 }, provisional] };
+    const discounted = (discountAmount) => changeHeader({ discountAmount })(priced);
+
+    const lowered = spreadDiscount(bill)(discounted(300_00n));
+    expect(lowered.lines.map(({ unitPrice }) => unitPrice)).toEqual([70_0000, 5_000_0000]);
+    expect(priceDocument(lowered.lines, lowered.header).net).toBe(5_700_00n);
+    const tooLarge = discounted(1_000_01n);
+    expect(spreadDiscount(bill)(tooLarge)).toBe(tooLarge);
   });
 
   test("the client's texts can be put back, with the prices kept", async () => {

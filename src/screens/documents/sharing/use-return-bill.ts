@@ -8,6 +8,7 @@ import type { BillFormat } from '@/domain/bills/bill';
 import { type ReturnGap, returnGap, spreadDiscount } from '@/domain/bills/returning';
 import type { BillSource } from '@/domain/bills/source';
 import { type Document, isReadOnly } from '@/domain/documents/document';
+import type { Edit } from '@/domain/documents/edits';
 import { calendarDateOf } from '@/domain/numbers/calendar-date';
 import { returnBill } from '@/export/bill';
 import type { Translate } from '@/i18n/translator';
@@ -61,11 +62,13 @@ export function useReturnBill(open: OpenDocument) {
     const returned = await returnBill(bytes, bill, bid, stage(pace, 0.5, 1));
     return {
       file: returned && outgoingBill(source.fileName, returned.bytes, returned.extension),
+      spread: spreadDiscount(bill),
       gap: returned && (await returnGap(document, bill, bid, returned.net, pace)),
     };
   }
 
-  function askAbout(gap: ReturnGap, { header }: Document) {
+  function askAbout(gap: ReturnGap, document: Document, spread: Edit) {
+    const { header } = document;
     const money = (amount: bigint) => format.money(amount, header);
     const counted = (['added', 'removed', 'revised', 'takenUp'] as const).filter(
       (key) => gap[key] > 0,
@@ -77,7 +80,7 @@ export function useReturnBill(open: OpenDocument) {
       gap.addsUpOtherwise && t('bill.gap.addsUpOtherwise'),
     ];
     const answers = [
-      gap.discount !== 0n && !isReadOnly(header) && 'spread',
+      !isReadOnly(header) && spread(document) !== document && 'spread',
       gap.added + gap.removed + gap.revised > 0 && 'show',
       'excel',
       'anyway',
@@ -115,13 +118,13 @@ export function useReturnBill(open: OpenDocument) {
       return offerOurWorkbook(reason);
     }
     if (!written) return undefined;
-    const { file, gap } = written;
+    const { file, gap, spread } = written;
     if (!file) return offerOurWorkbook(t('bill.return.ours', { format: source.format }));
 
-    const answer = gap ? await askAbout(gap, document) : 'anyway';
+    const answer = gap ? await askAbout(gap, document, spread) : 'anyway';
     if (answer === 'show') navigator.push('Bill', { id: document.header.id });
     if (answer === 'spread') {
-      open.edit(spreadDiscount);
+      open.edit(spread);
       const net = format.money(open.getState().pricing.net, document.header);
       offerUndo(open, t('bill.gap.spreadDone', { net }), t);
     }
