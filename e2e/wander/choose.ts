@@ -7,17 +7,21 @@ const WEIGHTS = [
   // A restore replaces the whole business, which no check could follow.
   [/^Restore( a backup)?$/, 0],
   [/^(Accept and sign|Accept|Agree this total|Make \d+ orders?|Add \d+ lines?)$/, 12],
+  // These lie two or three menus deep.
+  [
+    /^(Price to a margin|Select and reorder lines|Prices and margin.*|Copy to another project)$/,
+    16,
+  ],
+  [/^(Actions|Select all|Change \d+ (lines?|prices?)|Search the lines)$/, 12],
+  [/^(More actions|Find a line or section|Templates)$/, 7],
   [
     /^(Client view|Add lines|Start a section here|Start estimate|Use this quantity|Try with sample data)$/,
     8,
   ],
-  [
-    /^(Done|Save|More actions|Prices and margin.*|Order materials|Add extra work|Credit dropped work)$/,
-    5,
-  ],
+  [/^(Done|Save|Order materials|Add extra work|Credit dropped work)$/, 5],
   [/^(Agree a total|Agree again|Swap for another|Leave out of the order|Choose option)/, 4],
   [/^(Add (line|section|custom line)|Undo|Share|Settings|New estimate|Mark |Reopen|All of it)/, 3],
-  [/^(Select and reorder lines|Actions|Move (up|down|section|to a section)|Change \d+ lines?)$/, 3],
+  [/^Move (up|down|section|to a section)$/, 3],
   [/^(Back|Close|Cancel|Keep editing|Remove samples)$/, 1.5],
   [/^(SAMPLE|[A-Z]+-\d{4}-\d)/, 4],
 ];
