@@ -89,7 +89,7 @@ function PricelistForm({ list }: { list?: Pricelist }) {
               control={control}
               name="deliveryCharge"
               label={t('pricelists.deliveryCharge')}
-              rule={prices.rule}
+              {...prices.entry}
             />
             <FormNumber
               grow
@@ -97,7 +97,7 @@ function PricelistForm({ list }: { list?: Pricelist }) {
               control={control}
               name="freeDeliveryFrom"
               label={t('pricelists.freeDeliveryFrom')}
-              rule={prices.rule}
+              {...prices.entry}
             />
           </Pair>
           <Text variant="caption">{t('pricelists.deliveryHint')}</Text>

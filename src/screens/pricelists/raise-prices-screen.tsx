@@ -39,7 +39,7 @@ function RaisePrices({ list }: { list: Pricelist }) {
   const { count, highest } = useRead(pricesToRaise, scope) ?? { count: 0, highest: null };
 
   const prices = usePrices();
-  const limit = prices.rule.max;
+  const limit = prices.entry.rule.max;
   const { control, submit } = useScreenForm({
     values: { percent: null as number | null },
     schema: object({

@@ -154,7 +154,7 @@ export function RecipeForm({ subject, estimateId, save }: Props) {
         name="labourCost"
         label={t('recipes.labour', { per })}
         hint={t('recipes.labourHint')}
-        rule={prices.rule}
+        {...prices.entry}
       />
     </Screen>
   );

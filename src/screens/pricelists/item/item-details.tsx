@@ -69,7 +69,7 @@ export function ItemDetails({ control, kind, values }: Props) {
   }
 
   const field = (name: Detail) => ({ control, name, label: label(name) });
-  const price = { optional: true, grow: true, rule: prices.rule };
+  const price = { optional: true, grow: true, ...prices.entry };
   const isOffered = (...names: Detail[]) =>
     hasSupplier(kind) || names.some((name) => filled.includes(name));
   return (
@@ -134,7 +134,7 @@ function Breaks({ control }: Pick<Props, 'control'>) {
             control={control}
             name={`breaks.${index}.price`}
             label={t('pricelists.item.breakPrice')}
-            rule={prices.rule}
+            {...prices.entry}
           />
           <IconButton
             label={t('pricelists.item.removeBreak')}

@@ -113,7 +113,7 @@ export function ItemForm({ form, pricelistId, discounts = [], children, ...bar }
           control={control}
           name="unitPrice"
           label={priceLabel}
-          rule={prices.rule}
+          {...prices.entry}
         />
         <UnitField grow value={unit.value} onChange={unit.onChange} />
       </Pair>
@@ -130,7 +130,7 @@ export function ItemForm({ form, pricelistId, discounts = [], children, ...bar }
               ? t('pricelists.item.costHint')
               : t('pricelists.item.costOfShares', { cost: prices.write(shares) })
           }
-          rule={prices.rule}
+          {...prices.entry}
         />
         <FormText
           grow
