@@ -16,6 +16,8 @@ export function newLines() {
       asked = { documentId, sectionId: params.lineId };
     } else if (action.english === 'Start a section here') {
       asked = { documentId, aboveId: params.lineId };
+    } else if (action.english === 'Add a sub-section') {
+      asked = { documentId, sectionId: params.lineId };
     } else if (/^(back|open)$/.test(action.kind) || action.english === 'Duplicate line') {
       asked = undefined;
     }
@@ -35,7 +37,10 @@ function misplaced({ documentId, sectionId, aboveId }, before, after) {
   if (aboveId) {
     return lines[at + 1] !== wanted && `${name} is not just above "${wanted.description}".`;
   }
-  const heading = lines.slice(0, at).findLast(isHeading);
+  // A sub-section comes after its elder siblings, whose headings are as deep as its own.
+  const canHold = (line) =>
+    isHeading(line) && (!isHeading(lines[at]) || line.depth < lines[at].depth);
+  const heading = lines.slice(0, at).findLast(canHold);
   if (heading !== wanted) {
     return `${name} was added to "${wanted.description}" but is under "${heading?.description}".`;
   }
