@@ -1,3 +1,4 @@
+import { BLANK_ITEM } from '@/domain/catalogue/pricelist';
 import type { Unit } from '@/domain/catalogue/units';
 import { cellText } from '@/spreadsheet/read/cell-text';
 import type { Cell, Row } from '@/spreadsheet/read/cells';
@@ -95,29 +96,28 @@ export class RowReader {
         ...step,
         from: Math.ceil(step.from / basis),
       }));
-    const item: AcceptedRow = {
-      row: row.number,
-      sheet: this.sheet,
-      code,
-      description,
-      parentText: at.parentText === NO_COLUMN ? parentText : cellText(cells[at.parentText]),
-      longText: at.longText === NO_COLUMN ? '' : otherThan(description, cells[at.longText]),
-      unit,
-      category: this.reading.categoryFor(this.categoryIn(cells)),
-      packSize: hasPack ? this.packSize(row, unit) : null,
-      unitPrice: prices.unitPrice,
-      fullPrice: prices.fullPrice,
-      breaks: prices.breaks,
-      listPrice: prices.listPrice,
-      isNet: prices.isNet,
-      discountGroup: at.discountGroup === NO_COLUMN ? '' : cellText(cells[at.discountGroup]),
-      taxRate: prices.taxRate,
-      cost: prices.cost,
-      labour: prices.labour,
-      material: prices.material,
-      barcode: at.barcode === NO_COLUMN ? '' : barcodeIn(cells[at.barcode]),
-      makerCode: at.makerCode === NO_COLUMN ? '' : cellText(cells[at.makerCode]),
-    };
+    const item = blankRow();
+    item.row = row.number;
+    item.sheet = this.sheet;
+    item.code = code;
+    item.description = description;
+    item.parentText = at.parentText === NO_COLUMN ? parentText : cellText(cells[at.parentText]);
+    item.unit = unit;
+    item.category = this.reading.categoryFor(this.categoryIn(cells));
+    if (hasPack) item.packSize = this.packSize(row, unit);
+    if (at.longText !== NO_COLUMN) item.longText = otherThan(description, cells[at.longText]);
+    if (at.discountGroup !== NO_COLUMN) item.discountGroup = cellText(cells[at.discountGroup]);
+    if (at.barcode !== NO_COLUMN) item.barcode = barcodeIn(cells[at.barcode]);
+    if (at.makerCode !== NO_COLUMN) item.makerCode = cellText(cells[at.makerCode]);
+    item.unitPrice = prices.unitPrice;
+    item.fullPrice = prices.fullPrice;
+    item.breaks = prices.breaks;
+    item.listPrice = prices.listPrice;
+    item.isNet = prices.isNet;
+    item.taxRate = prices.taxRate;
+    item.cost = prices.cost;
+    item.labour = prices.labour;
+    item.material = prices.material;
     const isBreak = at.minQuantity !== NO_COLUMN && this.tiers.join(item, prices, basis);
     if (isBreak) this.skipper.note(row, 'quantityBreak');
     else this.reading.accepted.push(item);
@@ -180,6 +180,33 @@ export class RowReader {
     const value = typeof fault === 'string' ? fault : cellText(cells[fault]);
     this.reading.rejected.push({ row: number, sheet: this.sheet, reason, description, value });
   }
+}
+
+/** Hermes makes an object of constants in one step, and any other field by field, twice as slowly. */
+function blankRow(): AcceptedRow {
+  return {
+    row: 0,
+    code: '',
+    description: '',
+    parentText: '',
+    longText: '',
+    unit: '',
+    category: '',
+    packSize: null,
+    unitPrice: null,
+    fullPrice: null,
+    listPrice: null,
+    isNet: false,
+    discountGroup: '',
+    taxRate: null,
+    cost: null,
+    labour: null,
+    material: null,
+    barcode: '',
+    makerCode: '',
+    sheet: undefined,
+    breaks: BLANK_ITEM.breaks,
+  };
 }
 
 function otherThan(description: string, cell: Cell | undefined): string {

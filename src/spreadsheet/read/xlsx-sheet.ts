@@ -18,10 +18,10 @@ export interface Lookups {
 /**
  * A cell as Excel and most others write it, with the start of its row if it is the first. It
  * captures the row's number and the cell's column, style, type and value. On Hermes, splitting by
- * this takes a fraction of the time of an XML parser.
+ * this takes a fraction of the time of an XML parser, and `(?:…|)` less than `(?:…)?`.
  */
 const USUAL_CELL =
-  /<(?:\/row><row r="(\d+)"[^<>]*><)?c r="([A-Z]+)\d+"(?: s="(\d+)")?(?: t="(\w+)")?(?:><(?:f[^<]*<(?:\/f><)?)?(?:v|is><t(?: xml:space="preserve")?)>([^<]*)<\/(?:v|t><\/is)><\/c>|\/>)/;
+  /<(?:\/row><row r="(\d+)"[^<>]*><|)c r="([A-Z]+)\d+"(?: s="(\d+)"|)(?: t="(\w+)"|)(?:><(?:|f[^<]*<(?:\/f><|))(?:v|is><t(?: xml:space="preserve"|))>([^<]*)<\/(?:v|t><\/is)><\/c>|\/>)/;
 /** The text before a match, and its five captures. */
 const STRIDE = 6;
 const OPENING = /<((?:[\w.-]+:)?)(row|c)(\s[^<>]*|\/)?>/g;
@@ -34,6 +34,8 @@ const SHEET_END = /<\/(?:[\w.-]+:)?sheetData>|sheetData\s*\/>/;
 
 /** Formatting can run on for a million rows below a table. This much of it ends the reading. */
 const LONGEST_EMPTY_RUN = { rows: 10_000, characters: 2 * MEGABYTE };
+
+const { columns: MOST_COLUMNS, cellCharacters: LONGEST_CELL } = LIMITS;
 
 export async function readXlsxSheet(entry: ZipEntry, lookups: Lookups, pace: Pace): Promise<Sheet> {
   const scanner = new SheetScanner(lookups);
@@ -71,10 +73,15 @@ class SheetScanner implements TextConsumer {
     if (this.complete) return fillMerges(xml, this.rows);
     const parts = xml.split(USUAL_CELL);
     const last = parts.length - 1;
+    const { strings } = this.lookups;
     for (let at = 0; at < last; at += STRIDE) {
       if (parts[at]) this.scanOthers(parts[at]!);
       if (parts[at + 1]) this.startRow(parts[at + 1]);
-      this.put(parts[at + 2], this.cell(parts[at + 5], parts[at + 4], parts[at + 3]));
+      const stored = parts[at + 5];
+      const type = parts[at + 4];
+      // Most cells are a shared text, and each call that they are spared counts on Hermes.
+      const text = type === 's' && stored && strings[+stored];
+      this.put(parts[at + 2], text || this.cell(stored, type, parts[at + 3]));
       if (parts[at + 5] === '' && (parts[at + 4] ?? 'n') === 'n')
         this.uncalculated.add(this.column);
     }
@@ -139,14 +146,14 @@ class SheetScanner implements TextConsumer {
   /** A cell without a reference follows the one before it. */
   private put(letters: string | undefined, cell: Cell): void {
     const column = (this.column = letters ? columnIndex(letters) : this.column + 1);
-    if (cell === '' || column >= LIMITS.columns) return;
+    if (cell === '' || column >= MOST_COLUMNS) return;
     const { cells } = this.row;
     if (cells.length === 0) {
       addRow(this.rows, this.row);
       this.emptyRows = 0;
     }
     while (cells.length < column) cells.push('');
-    const isLong = typeof cell === 'string' && cell.length > LIMITS.cellCharacters;
+    const isLong = typeof cell === 'string' && cell.length > LONGEST_CELL;
     cells[column] = isLong ? clipped(cell, this.row) : cell;
   }
 }
