@@ -1,7 +1,7 @@
 import type { BillPercentage } from '@/domain/bills/bill';
 import type { RowPlace } from '@/domain/bills/workbook-layout';
 import type { Pace } from '@/pacing/pace';
-import type { WorkbookEditor } from '@/spreadsheet/edit/editor';
+import { editWorkbook, type WorkbookEditor } from '@/spreadsheet/edit/editor';
 import type { XmlCell } from '@/spreadsheet/edit/sheet-xml';
 import { Refusal } from '@/spreadsheet/read/refusal';
 
@@ -19,7 +19,6 @@ export function formulasOf(xlsx: Uint8Array | null, pace: Pace): OpenFormulas {
   let opened: Promise<Formulas | undefined> | undefined;
   const open = async () => {
     if (!xlsx) return undefined;
-    const { editWorkbook } = await import('@/spreadsheet/edit/editor');
     try {
       return new Formulas(await editWorkbook(xlsx, () => pace()), () => pace());
     } catch (error) {
