@@ -63,14 +63,15 @@ test.each([
   const r = randomFrom(3);
   const waiting = new Set(Object.keys(OPERATIONS));
   let failures = 0;
-  for (let round = 0; round < 30 && waiting.size > 0; round++) {
+  for (let round = 0; round < 60 && waiting.size > 0; round++) {
     for (const name of waiting) {
       const step = await plan(name, device, r, await survey(device));
       const count = step ? await advanceFailure(device, step, limit) : null;
       if (count !== null) waiting.delete(name);
       failures += count;
     }
-    if (waiting.size > 0) await growBusiness(device, { seed: 10 + round, rounds: 1 });
+    // A rule refuses some writes by chance, and another try is far quicker than more records.
+    if (waiting.size > 0 && round % 10 === 9) await growBusiness(device, { seed: 10 + round, rounds: 1 });
   }
   expect([...waiting]).toEqual([]);
 
