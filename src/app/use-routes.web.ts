@@ -44,6 +44,8 @@ async function homeIsDrawn(store: Store) {
   // The store answers in order, so this comes after the reads that Home has just asked for.
   await store.read(async () => undefined);
   await new Promise<void>(afterNextFrame);
+  // What lies further down on Home is drawn a frame later.
+  await new Promise<void>(afterNextFrame);
 }
 
 /** Beyond Home any language may be needed at once, since a document is written in its client's. */
