@@ -71,7 +71,8 @@ test.each([
       failures += count;
     }
     // A rule refuses some writes by chance, and another try is far quicker than more records.
-    if (waiting.size > 0 && round % 10 === 9) await growBusiness(device, { seed: 10 + round, rounds: 1 });
+    if (waiting.size > 0 && round % 10 === 9)
+      await growBusiness(device, { seed: 10 + round, rounds: 1 });
   }
   expect([...waiting]).toEqual([]);
 
